@@ -1,0 +1,93 @@
+import {
+  findTerms,
+  type FoundTerms,
+  indexTermGroups,
+  isRuleSatisfied,
+  type TermRule,
+} from "../../lib/term-rules.ts";
+import { type ControlTopic, FRAMEWORK_DATA, type FrameworkDefinition } from "./framework-data.ts";
+import type { FrameworkMatch } from "./schemas.ts";
+
+type FrameworkInput = {
+  title: string;
+  summary: string;
+  productNames: string[];
+  /** Set for an entry from a dedicated regulator's own feed. */
+  regulator: { sourceName: string; frameworkIds: string[] } | null;
+  isKevListing: boolean;
+};
+
+const KEV_EVIDENCE = "Listed in CISA’s Known Exploited Vulnerabilities catalogue";
+
+const { frameworks, topics, groups } = FRAMEWORK_DATA;
+
+const termIndex = indexTermGroups(groups, [
+  ...frameworks.flatMap(({ direct, scope }) => [...direct, ...scope]),
+  ...frameworks.flatMap(({ controls }) => controls.flatMap((control) => control.rules)),
+  ...topics.map(({ rule }) => rule),
+]);
+
+const listFormat = new Intl.ListFormat("en-GB");
+
+/** Quotes the item's words for each group of `rule`, except those inside another quotation. */
+function formatEvidence(rule: TermRule, { inText }: FoundTerms): string {
+  const phrases = [
+    ...new Set([...rule.inTitle, ...rule.inText].flatMap((name) => inText.get(name) ?? [])),
+  ];
+  const distinctPhrases = phrases.filter(
+    (phrase) => !phrases.some((other) => other !== phrase && other.includes(phrase)),
+  );
+  return listFormat.format(distinctPhrases.map((phrase) => `“${phrase}”`));
+}
+
+function findEvidence(rules: TermRule[], foundTerms: FoundTerms): string | undefined {
+  const rule = rules.find((candidate) => isRuleSatisfied(candidate, foundTerms));
+  return rule && formatEvidence(rule, foundTerms);
+}
+
+function findReason(
+  framework: FrameworkDefinition,
+  { regulator, isKevListing }: FrameworkInput,
+  foundTerms: FoundTerms,
+): Pick<FrameworkMatch, "matchType" | "evidence"> | null {
+  if (regulator?.frameworkIds.includes(framework.id)) {
+    return { matchType: "direct", evidence: `Published by ${regulator.sourceName}` };
+  }
+  for (const matchType of ["direct", "scope"] as const) {
+    const evidence = findEvidence(framework[matchType], foundTerms);
+    if (evidence) return { matchType, evidence };
+  }
+  if (isKevListing && framework.matchesKevListings) {
+    return { matchType: "control", evidence: KEV_EVIDENCE };
+  }
+  return null;
+}
+
+/** `itemTopics` is in order of precedence; the first that has a control decides. */
+function findControl(
+  { controls }: FrameworkDefinition,
+  itemTopics: ControlTopic[],
+  foundTerms: FoundTerms,
+): FrameworkMatch["control"] {
+  const [control] = [
+    ...controls.filter(({ rules }) => rules.some((rule) => isRuleSatisfied(rule, foundTerms))),
+    ...itemTopics.flatMap((topic) => controls.filter((each) => each.topics.includes(topic))),
+  ];
+  return control ? { id: control.id, title: control.title } : null;
+}
+
+function listItemTopics(foundTerms: FoundTerms, isKevListing: boolean): ControlTopic[] {
+  if (isKevListing) return ["vulnerability"];
+  return topics.filter(({ rule }) => isRuleSatisfied(rule, foundTerms)).map(({ topic }) => topic);
+}
+
+/** Returns at most one match a framework (direct, else scope, else control), in display order. */
+export function matchFrameworks(input: FrameworkInput): FrameworkMatch[] {
+  const foundTerms = findTerms(termIndex, input.title, [input.summary, ...input.productNames]);
+  const itemTopics = listItemTopics(foundTerms, input.isKevListing);
+  return frameworks.flatMap((framework) => {
+    const reason = findReason(framework, input, foundTerms);
+    if (!reason) return [];
+    return { id: framework.id, ...reason, control: findControl(framework, itemTopics, foundTerms) };
+  });
+}

@@ -26,6 +26,15 @@ function splitWords(text: string): Word[] {
   return words;
 }
 
+const MAX_CACHED_TEXT_COUNT = 8;
+const wordsByText = new Map<string, Word[]>();
+
+/** The three classifiers read the same title and summary in turn, so each is split once. */
+function splitWordsCached(text: string): Word[] {
+  if (wordsByText.size > MAX_CACHED_TEXT_COUNT) wordsByText.clear();
+  return getOrCreate(wordsByText, text, () => splitWords(text));
+}
+
 function createNode(): TermIndex {
   return { terms: [], wordNodes: new Map(), prefixNodes: new Map() };
 }
@@ -76,7 +85,7 @@ export function buildTermIndex(termsByGroup: Record<string, string[]>): TermInde
 
 /** Returns the matches in order of `start`. The time is linear in the length of `text`. */
 export function findTermMatches(index: TermIndex, text: string): TermMatch[] {
-  const words = splitWords(text);
+  const words = splitWordsCached(text);
   const matches: TermMatch[] = [];
 
   function followWord(node: TermIndex, firstIndex: number, wordIndex: number): void {

@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { buildTermIndex, findTermMatches, type TermIndex, type TermMatch } from "./term-index.ts";
 
-/** Words inside a term of this group count for no other group: "Red Sox" hides "Sox". */
+/** No other term can start inside a term of this group: "Red Sox" hides "Sox". */
 const IGNORED_GROUP = "ignored";
 
 const groupNamesSchema = z.array(z.string()).default([]);
@@ -52,7 +52,8 @@ function findPhrases(index: TermIndex, text: string): Map<string, string> {
   let ignoredEnd = 0;
   for (const { groupName, start, end } of matches) {
     if (groupName === IGNORED_GROUP) ignoredEnd = Math.max(ignoredEnd, end);
-    if (end > ignoredEnd && !phrases.has(groupName)) phrases.set(groupName, text.slice(start, end));
+    if (start >= ignoredEnd && !phrases.has(groupName))
+      phrases.set(groupName, text.slice(start, end));
   }
   return phrases;
 }

@@ -19,6 +19,10 @@ type FrameworkInput = {
 
 const KEV_EVIDENCE = "Listed in CISA’s Known Exploited Vulnerabilities catalogue";
 
+// NVD lists the flawed product first, then products that only bundle it: a library's flaw is not
+// in a sector's scope because one of those is an ERP system.
+const MAX_PRODUCT_COUNT = 3;
+
 const { frameworks, topics, groups } = FRAMEWORK_DATA;
 
 const termIndex = indexTermGroups(groups, [
@@ -83,7 +87,8 @@ function listItemTopics(foundTerms: FoundTerms, isKevListing: boolean): ControlT
 
 /** Returns at most one match a framework (direct, else scope, else control), in display order. */
 export function matchFrameworks(input: FrameworkInput): FrameworkMatch[] {
-  const foundTerms = findTerms(termIndex, input.title, [input.summary, ...input.productNames]);
+  const productNames = input.productNames.slice(0, MAX_PRODUCT_COUNT);
+  const foundTerms = findTerms(termIndex, input.title, [input.summary, ...productNames]);
   const itemTopics = listItemTopics(foundTerms, input.isKevListing);
   return frameworks.flatMap((framework) => {
     const reason = findReason(framework, input, foundTerms);

@@ -21,18 +21,23 @@ describe("findTermMatches", () => {
   });
 
   it("matches regular plurals", () => {
-    expect(findPhrases(["flaw", "patch", "utility", "PLC"], "flaws patches utilities PLCs")).toEqual(
-      ["flaws", "patches", "utilities", "PLCs"],
-    );
+    expect(
+      findPhrases(["flaw", "patch", "utility", "PLC"], "flaws patches utilities PLCs"),
+    ).toEqual(["flaws", "patches", "utilities", "PLCs"]);
   });
 
   it("matches a word that ends in an asterisk as a prefix", () => {
-    expect(findPhrases(["active exploit*"], "Active exploitation")).toEqual(["Active exploitation"]);
+    expect(findPhrases(["active exploit*"], "Active exploitation")).toEqual([
+      "Active exploitation",
+    ]);
   });
 
-  it.each(["zero-day", "zero day", "zero\u2011day", "zero \n day"])("reads %j as one term", (text) => {
-    expect(findPhrases(["zero-day"], text)).toEqual([text]);
-  });
+  it.each(["zero-day", "zero day", "zero\u2011day", "zero \n day"])(
+    "reads %j as one term",
+    (text) => {
+      expect(findPhrases(["zero-day"], text)).toEqual([text]);
+    },
+  );
 
   it("separates letters from digits", () => {
     expect(findPhrases(["NIS 2"], "NIS2, NIS-2 and NIS 20")).toEqual(["NIS2", "NIS-2"]);
@@ -43,7 +48,9 @@ describe("findTermMatches", () => {
   });
 
   it("reads a text of 100,000 partial matches to its end", () => {
-    expect(findPhrases(["data breach"], `${"data ".repeat(100_000)}breach`)).toEqual(["data breach"]);
+    expect(findPhrases(["data breach"], `${"data ".repeat(100_000)}breach`)).toEqual([
+      "data breach",
+    ]);
   });
 });
 

@@ -89,7 +89,9 @@ describe("controls", () => {
 
   it("links a KEV listing to ten vulnerability controls, whatever its text", () => {
     const matches = matchItem("Authentication bypass used by ransomware", { isKevListing: true });
-    expect(matches.map(({ id, matchType, control }) => `${id} ${matchType} ${control?.id}`)).toEqual([
+    expect(
+      matches.map(({ id, matchType, control }) => `${id} ${matchType} ${control?.id}`),
+    ).toEqual([
       "nist-csf control PR.PS-02",
       "nist-800-53 control SI-2",
       "iso-27001 control A.8.8",

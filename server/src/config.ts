@@ -1,0 +1,43 @@
+import { z } from "zod";
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+
+const commaSeparatedSchema = z
+  .string()
+  .transform((text) => text.split(",").map((value) => value.trim()))
+  .default([]);
+
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  APP_SECRET: z.string().min(32),
+  PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, "")),
+  CONTACT_EMAIL: z.email(),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  SERVER_ROLE: z.enum(["all", "api", "worker"]).default("all"),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().optional(),
+  PUSH_RELAY_URL: httpUrlSchema.optional(),
+  BILLING_WEBHOOK_SECRET: z.string().optional(),
+  NVD_API_KEY: z.string().optional(),
+  SOURCES_FILE: z.string().optional(),
+  TRUST_PROXY: z.string().optional(),
+  CORS_ORIGINS: commaSeparatedSchema,
+  OUTBOUND_ALLOWED_HOSTS: commaSeparatedSchema,
+});
+
+export type Config = z.output<typeof configSchema>;
+
+/** Validates the environment. A variable that is set to the empty string counts as unset. */
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const variables = Object.entries(environment).filter(([, value]) => value !== "");
+  const result = configSchema.safeParse(Object.fromEntries(variables), {
+    error: (issue) => (issue.input === undefined ? "required" : undefined),
+  });
+  if (!result.success) {
+    const problems = result.error.issues.map(
+      (issue) => `${issue.path[0]?.toString()}: ${issue.message}`,
+    );
+    throw new Error(`Invalid environment. ${problems.join("; ")}`);
+  }
+  return result.data;
+}

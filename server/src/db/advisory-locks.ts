@@ -1,0 +1,5 @@
+/** Every PostgreSQL advisory lock key that the server takes. */
+export const ADVISORY_LOCK_KEYS = {
+  migrations: 7_100_001,
+  itemWrites: 7_100_002,
+} as const;

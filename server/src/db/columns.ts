@@ -1,0 +1,6 @@
+import { type PgTimestampBuilderInitial, timestamp } from "drizzle-orm/pg-core";
+
+/** Millisecond precision, so that a value survives the round trip through `Date` and cursors. */
+export function timestampColumn(): PgTimestampBuilderInitial<""> {
+  return timestamp({ withTimezone: true, precision: 3 });
+}

@@ -1,0 +1,33 @@
+import { eq } from "drizzle-orm";
+import { z } from "zod";
+
+import { defineRoute, type Route } from "../../http/route.ts";
+import { timezoneSchema } from "../auth/schemas.ts";
+import { users } from "../auth/tables.ts";
+import { getMe, meSchema } from "./me.ts";
+
+const getMeRoute = defineRoute({
+  method: "get",
+  path: "/me",
+  operationId: "getMe",
+  summary: "Get the signed-in user, with their tier and its limits",
+  response: meSchema,
+  handle: ({ context, user }) => getMe(context, user),
+});
+
+const updateMeRoute = defineRoute({
+  method: "patch",
+  path: "/me",
+  operationId: "updateMe",
+  summary: "Change the time zone or the push switch",
+  body: z
+    .object({ timezone: timezoneSchema.optional(), pushEnabled: z.boolean().optional() })
+    .refine((changes) => Object.keys(changes).length > 0, "There is nothing to change."),
+  response: meSchema,
+  async handle({ context, user, body }) {
+    await context.db.update(users).set(body).where(eq(users.id, user.id));
+    return getMe(context, user);
+  },
+});
+
+export const accountRoutes: Route[] = [getMeRoute, updateMeRoute];

@@ -1,0 +1,4 @@
+import type { Route } from "../../http/route.ts";
+import { sessionRoutes } from "./session-routes.ts";
+
+export const authRoutes: Route[] = [...sessionRoutes];

@@ -1,0 +1,37 @@
+import { z } from "zod";
+
+function isTimeZone(name: string): boolean {
+  try {
+    return new Intl.DateTimeFormat("en", { timeZone: name }).resolvedOptions().timeZone !== "";
+  } catch {
+    return false;
+  }
+}
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, "This email address is too long.")
+  .regex(z.regexes.html5Email, "Enter a valid email address.");
+
+export const passwordSchema = z
+  .string()
+  .min(1, "Enter your password.")
+  .max(256, "Use at most 256 characters.");
+
+export const newPasswordSchema = z
+  .string()
+  .min(8, "Use at least 8 characters.")
+  .max(256, "Use at most 256 characters.");
+
+export const timezoneSchema = z
+  .string()
+  .max(64)
+  .refine(isTimeZone, "Choose a time zone such as Europe/London.");
+
+export const tokensSchema = z
+  .object({ accessToken: z.string(), refreshToken: z.string() })
+  .meta({ id: "Tokens" });
+
+export type Tokens = z.infer<typeof tokensSchema>;

@@ -1,0 +1,146 @@
+import { describe, expect, test } from "vitest";
+
+import { setUpTestServer } from "../../../test/test-server.ts";
+import { createTestUser, TEST_PASSWORD } from "../../../test/test-users.ts";
+import { users } from "./tables.ts";
+
+const server = setUpTestServer();
+
+const signUp = (fields = {}) =>
+  server.api
+    .post("/auth/signup")
+    .send({ email: "analyst@example.com", password: TEST_PASSWORD, timezone: "UTC", ...fields });
+const signIn = (email: string, password = TEST_PASSWORD) =>
+  server.api.post("/auth/signin").send({ email, password });
+const refresh = (refreshToken: string) => server.api.post("/auth/refresh").send({ refreshToken });
+const getMe = (token: string) => server.api.get("/me").auth(token, { type: "bearer" });
+
+describe("sign-up", () => {
+  test("starts a session for a Free account", async () => {
+    const { body: tokens } = await signUp();
+
+    const response = await getMe(tokens.accessToken);
+
+    expect(response.body).toMatchObject({ email: "analyst@example.com", tier: "free" });
+  });
+
+  test("stores the password as an argon2id hash", async () => {
+    await signUp();
+
+    const [user] = await server.context.db.select().from(users);
+
+    expect(user!.passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
+  });
+
+  test("refuses an address that differs from an account's only in case", async () => {
+    await signUp();
+
+    const response = await signUp({ email: "Analyst@Example.com" });
+
+    expect(response.body).toMatchObject({ status: 409, code: "email_taken" });
+  });
+
+  test.each([
+    ["email", "not an address"],
+    ["password", "short"],
+    ["timezone", "Mars/Olympus"],
+  ])("names an invalid %s", async (field, value) => {
+    const response = await signUp({ [field]: value });
+
+    expect(Object.keys(response.body.fieldErrors)).toEqual([field]);
+  });
+});
+
+describe("sign-in", () => {
+  test("ignores the case of the address and spaces around it", async () => {
+    await signUp();
+
+    const response = await signIn("  ANALYST@example.com ");
+
+    expect(response.status).toBe(200);
+  });
+
+  test("answers an unknown address and a wrong password alike", async () => {
+    const user = await createTestUser(server);
+
+    const wrongPassword = await signIn(user.email, "wrong password");
+    const unknownAddress = await signIn("unknown@example.com");
+
+    expect(wrongPassword.status).toBe(401);
+    expect(unknownAddress.body).toEqual(wrongPassword.body);
+  });
+
+  test("is rate-limited after ten wrong passwords", async () => {
+    const user = await createTestUser(server);
+    await Promise.all(Array.from({ length: 10 }, () => signIn(user.email, "wrong password")));
+
+    const response = await signIn(user.email);
+
+    expect(response.body).toMatchObject({ status: 429, retryAt: expect.any(String) });
+  });
+
+  test("does not count correct passwords toward the rate limit", async () => {
+    const user = await createTestUser(server);
+    for (let attempt = 0; attempt < 10; attempt += 1) await signIn(user.email);
+
+    const response = await signIn(user.email);
+
+    expect(response.status).toBe(200);
+  });
+});
+
+describe("tokens", () => {
+  test("an access token expires after 15 minutes", async () => {
+    const { body: tokens } = await signUp();
+    server.clock.advance({ minutes: 15 });
+
+    const response = await getMe(tokens.accessToken);
+
+    expect(response.status).toBe(401);
+  });
+
+  test("a refresh token is not accepted as an access token", async () => {
+    const { body: tokens } = await signUp();
+
+    const response = await getMe(tokens.refreshToken);
+
+    expect(response.status).toBe(401);
+  });
+
+  test("a refresh rotates the refresh token", async () => {
+    const user = await createTestUser(server);
+
+    const response = await refresh(user.refreshToken);
+
+    expect(response.status).toBe(200);
+    expect(response.body.refreshToken).not.toBe(user.refreshToken);
+  });
+
+  test("a refresh whose response was lost can be repeated", async () => {
+    const user = await createTestUser(server);
+    await refresh(user.refreshToken);
+
+    const { body: tokens } = await refresh(user.refreshToken);
+
+    expect((await getMe(tokens.accessToken)).status).toBe(200);
+  });
+
+  test("reusing a refresh token after its successor revokes the session", async () => {
+    const user = await createTestUser(server);
+    const { body: second } = await refresh(user.refreshToken);
+    const { body: third } = await refresh(second.refreshToken);
+
+    const reuse = await refresh(user.refreshToken);
+
+    expect(reuse.status).toBe(401);
+    expect((await refresh(third.refreshToken)).status).toBe(401);
+  });
+
+  test("signing out invalidates the access token at once", async () => {
+    const user = await createTestUser(server);
+
+    await server.api.post("/auth/signout").send({ refreshToken: user.refreshToken });
+
+    expect((await user.api.get("/me")).status).toBe(401);
+  });
+});

@@ -1,0 +1,73 @@
+import { z } from "zod";
+
+import { ApiError } from "../../http/api-error.ts";
+import { definePublicRoute, type Route } from "../../http/route.ts";
+import { limitRequestsByAddress } from "./address-limit.ts";
+import { createUser, findUserByCredentials } from "./credentials.ts";
+import {
+  emailSchema,
+  newPasswordSchema,
+  passwordSchema,
+  timezoneSchema,
+  tokensSchema,
+} from "./schemas.ts";
+import { endSession, refreshSession, startSession } from "./sessions.ts";
+
+const refreshTokenBodySchema = z.object({ refreshToken: z.string() });
+
+const totpChallengeSchema = z
+  .object({ challengeToken: z.string().describe("For `/auth/totp` or `/auth/backup`.") })
+  .meta({ id: "TotpChallenge" });
+
+const signUpRoute = definePublicRoute({
+  method: "post",
+  path: "/auth/signup",
+  operationId: "signUp",
+  summary: "Create an account and start a session",
+  body: z.object({ email: emailSchema, password: newPasswordSchema, timezone: timezoneSchema }),
+  response: tokensSchema,
+  status: 201,
+  async handle({ context, request, body }) {
+    await limitRequestsByAddress(context, request);
+    const user = await createUser(context, body);
+    return startSession(context, user.id);
+  },
+});
+
+const signInRoute = definePublicRoute({
+  method: "post",
+  path: "/auth/signin",
+  operationId: "signIn",
+  summary: "Start a session, or a challenge when two-factor sign-in is on",
+  body: z.object({ email: emailSchema, password: passwordSchema }),
+  response: z.union([tokensSchema, totpChallengeSchema]),
+  async handle({ context, request, body }) {
+    await limitRequestsByAddress(context, request);
+    const user = await findUserByCredentials(context, body);
+    if (user === null) {
+      throw new ApiError(401, "invalid_credentials", "The email address or password is not right.");
+    }
+    return startSession(context, user.id);
+  },
+});
+
+const refreshRoute = definePublicRoute({
+  method: "post",
+  path: "/auth/refresh",
+  operationId: "refreshSession",
+  summary: "Exchange a refresh token for new tokens",
+  body: refreshTokenBodySchema,
+  response: tokensSchema,
+  handle: ({ context, body }) => refreshSession(context, body.refreshToken),
+});
+
+const signOutRoute = definePublicRoute({
+  method: "post",
+  path: "/auth/signout",
+  operationId: "signOut",
+  summary: "End a session and remove its push token",
+  body: refreshTokenBodySchema,
+  handle: ({ context, body }) => endSession(context, body.refreshToken),
+});
+
+export const sessionRoutes: Route[] = [signUpRoute, signInRoute, refreshRoute, signOutRoute];

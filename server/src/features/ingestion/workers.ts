@@ -1,0 +1,3 @@
+import type { Worker } from "../../jobs/worker.ts";
+
+export const ingestionWorkers: Worker[] = [];

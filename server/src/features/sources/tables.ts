@@ -1,0 +1,24 @@
+import { boolean, integer, jsonb, pgTable, text } from "drizzle-orm/pg-core";
+
+import { timestampColumn } from "../../db/columns.ts";
+import type { SourceDefinition } from "./source-definition.ts";
+
+export const sources = pgTable("sources", {
+  id: text().primaryKey(),
+  definition: jsonb().$type<SourceDefinition>().notNull(),
+  /** False once the source is switched off in, or removed from, the catalogue. */
+  active: boolean().notNull(),
+  /** Null means due now. */
+  nextPollAt: timestampColumn(),
+  lastFetchedAt: timestampColumn(),
+  /** Null until the first import has finished; that import alerts no one. */
+  lastSuccessAt: timestampColumn(),
+  lastError: text(),
+  consecutiveFailureCount: integer().notNull().default(0),
+  etag: text(),
+  lastModified: text(),
+  /** Where an incremental importer resumes. Its format belongs to that importer. */
+  syncCursor: text(),
+});
+
+export type SourceRow = typeof sources.$inferSelect;

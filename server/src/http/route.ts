@@ -1,0 +1,103 @@
+import type { Request, Response } from "express";
+import type { z } from "zod";
+
+import type { Context } from "../context.ts";
+import { authenticateRequest, type CurrentUser } from "../features/auth/current-user.ts";
+import { ApiError } from "./api-error.ts";
+
+interface RouteContract<Params, Query, Body, Result> {
+  method: "get" | "post" | "put" | "patch" | "delete";
+  /** In OpenAPI syntax: `/rules/{id}`. */
+  path: string;
+  operationId: string;
+  summary: string;
+  params?: z.ZodObject & z.ZodType<Params>;
+  query?: z.ZodObject & z.ZodType<Query>;
+  body?: z.ZodType<Body>;
+  /** The handler's result is parsed with it, which drops undeclared fields. Without it: 204. */
+  response?: z.ZodType<Result>;
+  status?: 200 | 201;
+  /** For a handler that returns text. The default is JSON. */
+  contentType?: "text/csv" | "text/html";
+}
+
+interface RouteInput<Params, Query, Body> {
+  context: Context;
+  params: Params;
+  query: Query;
+  body: Body;
+  request: Request;
+  response: Response;
+}
+
+type RouteDefinition<Params, Query, Body, Result, Extra> = RouteContract<
+  Params,
+  Query,
+  Body,
+  Result
+> & {
+  handle(input: RouteInput<Params, Query, Body> & Extra): Promise<NoInfer<Result>>;
+};
+
+export interface Route extends RouteContract<unknown, unknown, unknown, unknown> {
+  isPublic: boolean;
+  respond(context: Context, request: Request, response: Response): Promise<void>;
+}
+
+function parseInput<Value>(schema: z.ZodType<Value> | undefined, input: unknown): Value {
+  if (schema === undefined) return undefined as Value;
+  const result = schema.safeParse(input ?? {});
+  if (result.success) return result.data;
+
+  const fieldErrors = Object.fromEntries(
+    result.error.issues.toReversed().map((issue) => [issue.path.join("."), issue.message]),
+  );
+  const detail = result.error.issues[0]?.message ?? "The request is not valid.";
+  throw new ApiError(400, "invalid_request", detail, { fieldErrors });
+}
+
+async function runHandler<Params, Query, Body, Result, Extra>(
+  route: RouteDefinition<Params, Query, Body, Result, Extra>,
+  input: { context: Context; request: Request; response: Response } & Extra,
+): Promise<void> {
+  const { request, response } = input;
+  const result = await route.handle({
+    ...input,
+    params: parseInput(route.params, request.params),
+    query: parseInput(route.query, request.query),
+    body: parseInput(route.body, request.body),
+  });
+
+  if (route.response === undefined) {
+    response.status(204).end();
+    return;
+  }
+  response
+    .status(route.status ?? 200)
+    .type(route.contentType ?? "json")
+    .send(route.response.parse(result));
+}
+
+/** Defines a route that needs a bearer token. Its handler also receives the `user`. */
+export function defineRoute<Params, Query, Body, Result = void>(
+  route: RouteDefinition<Params, Query, Body, Result, { user: CurrentUser }>,
+): Route {
+  return {
+    ...route,
+    isPublic: false,
+    async respond(context, request, response) {
+      const user = await authenticateRequest(context, request);
+      await runHandler(route, { context, request, response, user });
+    },
+  };
+}
+
+export function definePublicRoute<Params, Query, Body, Result = void>(
+  route: RouteDefinition<Params, Query, Body, Result, object>,
+): Route {
+  return {
+    ...route,
+    isPublic: true,
+    respond: (context, request, response) => runHandler(route, { context, request, response }),
+  };
+}

@@ -1,0 +1,57 @@
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  hkdfSync,
+  randomBytes,
+  webcrypto,
+} from "node:crypto";
+
+const IV_BYTES = 12;
+const AUTH_TAG_BYTES = 16;
+
+export interface Keys {
+  signing: webcrypto.CryptoKey;
+  encryption: Uint8Array;
+  hashing: Uint8Array;
+}
+
+export async function deriveKeys(appSecret: string): Promise<Keys> {
+  const deriveKey = (purpose: string): Uint8Array<ArrayBuffer> =>
+    new Uint8Array(hkdfSync("sha256", appSecret, "sevline", purpose, 32));
+  return {
+    signing: await webcrypto.subtle.importKey(
+      "raw",
+      deriveKey("signing"),
+      { name: "HMAC", hash: "SHA-256" },
+      false,
+      ["sign", "verify"],
+    ),
+    encryption: deriveKey("encryption"),
+    hashing: deriveKey("hashing"),
+  };
+}
+
+/** A keyed hash, so that a database dump alone is not enough to brute-force a short code. */
+export function hashSecret(keys: Keys, secret: string): string {
+  return createHmac("sha256", keys.hashing).update(secret).digest("base64url");
+}
+
+/** AES-256-GCM. The result is the base64 of IV, authentication tag and ciphertext. */
+export function encryptSecret(keys: Keys, plaintext: string): string {
+  const iv = randomBytes(IV_BYTES);
+  const cipher = createCipheriv("aes-256-gcm", keys.encryption, iv);
+  const ciphertext = Buffer.concat([cipher.update(plaintext), cipher.final()]);
+  return Buffer.concat([iv, cipher.getAuthTag(), ciphertext]).toString("base64");
+}
+
+export function decryptSecret(keys: Keys, encrypted: string): string {
+  const bytes = Buffer.from(encrypted, "base64");
+  const ciphertextStart = IV_BYTES + AUTH_TAG_BYTES;
+  const decipher = createDecipheriv("aes-256-gcm", keys.encryption, bytes.subarray(0, IV_BYTES));
+  decipher.setAuthTag(bytes.subarray(IV_BYTES, ciphertextStart));
+  return Buffer.concat([
+    decipher.update(bytes.subarray(ciphertextStart)),
+    decipher.final(),
+  ]).toString();
+}

@@ -1,0 +1,18 @@
+import { alertWorkers } from "./features/alerts/workers.ts";
+import { authWorkers } from "./features/auth/workers.ts";
+import { digestWorkers } from "./features/digests/workers.ts";
+import { ingestionWorkers } from "./features/ingestion/workers.ts";
+import { itemWorkers } from "./features/items/workers.ts";
+import { orgWorkers } from "./features/orgs/workers.ts";
+import { ruleWorkers } from "./features/rules/workers.ts";
+import type { Worker } from "./jobs/worker.ts";
+
+export const workers: Worker[] = [
+  ...authWorkers,
+  ...itemWorkers,
+  ...ruleWorkers,
+  ...alertWorkers,
+  ...digestWorkers,
+  ...orgWorkers,
+  ...ingestionWorkers,
+];

@@ -1,8 +1,9 @@
 import { describe, expect, it } from "vitest";
 
+import type { SourceType } from "../sources/source-definition.ts";
 import { estimateSeverity } from "./estimate-severity.ts";
 
-function estimate(title: string, summary = "", sourceType = "industry") {
+function estimate(title: string, summary = "", sourceType: SourceType = "industry") {
   return estimateSeverity({ title, summary, sourceType });
 }
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { readDataFile } from "../../lib/data-file.ts";
-import type { Severity } from "../../lib/severity.ts";
+import { type Severity, severitySchema } from "../../lib/severity.ts";
 import {
   findTerms,
   indexTermGroups,
@@ -9,11 +9,12 @@ import {
   termGroupsSchema,
   termRuleSchema,
 } from "../../lib/term-rules.ts";
+import { type SourceType, sourceTypeSchema } from "../sources/source-definition.ts";
 
 const levelSchema = z.strictObject({
-  severity: z.enum(["critical", "high", "medium", "low", "unknown"]),
+  severity: severitySchema,
   description: z.string(),
-  sourceTypes: z.array(z.string()).optional(),
+  sourceTypes: z.array(sourceTypeSchema).optional(),
   rules: z.array(termRuleSchema).min(1),
 });
 
@@ -27,7 +28,7 @@ const termIndex = indexTermGroups(
   levels.flatMap((level) => level.rules),
 );
 
-type SeverityInput = { title: string; summary: string; sourceType: string };
+type SeverityInput = { title: string; summary: string; sourceType: SourceType };
 
 /** For items with no CVSS score and no stated severity. The first level that applies decides. */
 export function estimateSeverity({ title, summary, sourceType }: SeverityInput): Severity {

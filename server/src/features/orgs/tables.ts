@@ -1,9 +1,25 @@
-import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { isNotNull, sql } from "drizzle-orm";
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { timestampColumn } from "../../db/columns.ts";
 import { users } from "../auth/tables.ts";
+import { items } from "../items/tables.ts";
 
 export const ORG_ROLES = ["admin", "member"] as const;
+export const WEBHOOK_CHANNELS = ["slack", "teams"] as const;
+export const SEND_STATUSES = ["pending", "sent", "failed"] as const;
+
+export type WebhookChannel = (typeof WEBHOOK_CHANNELS)[number];
 
 export const organisations = pgTable("organisations", {
   id: uuid().primaryKey().defaultRandom(),
@@ -39,7 +55,7 @@ export const teams = pgTable(
       .references(() => organisations.id, { onDelete: "cascade" }),
     name: text().notNull(),
   },
-  (table) => [index().on(table.orgId)],
+  (table) => [uniqueIndex("teams_org_id_name_index").on(table.orgId, sql`lower(${table.name})`)],
 );
 
 export const teamMembers = pgTable(
@@ -53,4 +69,75 @@ export const teamMembers = pgTable(
       .references(() => orgMembers.userId, { onDelete: "cascade" }),
   },
   (table) => [primaryKey({ columns: [table.teamId, table.userId] }), index().on(table.userId)],
+);
+
+/** An invite reserves a seat until it expires. Accepting or revoking it deletes the row. */
+export const orgInvites = pgTable(
+  "org_invites",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    orgId: uuid()
+      .notNull()
+      .references(() => organisations.id, { onDelete: "cascade" }),
+    email: text().notNull(),
+    role: text({ enum: ORG_ROLES }).notNull(),
+    codeHash: text().notNull(),
+    mailStatus: text({ enum: SEND_STATUSES }).notNull(),
+    sentAt: timestampColumn().notNull(),
+    expiresAt: timestampColumn().notNull(),
+  },
+  (table) => [unique().on(table.orgId, table.email), index().on(table.email)],
+);
+
+export const teamWebhooks = pgTable(
+  "team_webhooks",
+  {
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id, { onDelete: "cascade" }),
+    channel: text({ enum: WEBHOOK_CHANNELS }).notNull(),
+    encryptedUrl: text().notNull(),
+    /** Set when the service rejects the URL itself. A new URL or a successful test clears it. */
+    isDisabled: boolean().notNull().default(false),
+    /** No server posts before this time. It is the rate limit, and the lease of a running post. */
+    nextPostAt: timestampColumn().notNull(),
+    lastAttemptAt: timestampColumn(),
+    /** Null if the last attempt succeeded. */
+    lastError: text(),
+  },
+  (table) => [primaryKey({ columns: [table.teamId, table.channel] })],
+);
+
+export type TeamWebhookRow = typeof teamWebhooks.$inferSelect;
+
+export const webhookDeliveries = pgTable(
+  "webhook_deliveries",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id, { onDelete: "cascade" }),
+    itemId: uuid()
+      .notNull()
+      .references(() => items.id, { onDelete: "cascade" }),
+    channel: text({ enum: WEBHOOK_CHANNELS }).notNull(),
+    /** The first rule that matched. */
+    ruleName: text().notNull(),
+    matchReason: text().notNull(),
+    /** A delivery that awaits a retry is `failed` and has a `nextAttemptAt`. */
+    status: text({ enum: SEND_STATUSES }).notNull().default("pending"),
+    error: text(),
+    attemptCount: integer().notNull().default(0),
+    /** Null once the delivery is sent or has failed permanently. */
+    nextAttemptAt: timestampColumn(),
+    createdAt: timestampColumn().notNull(),
+  },
+  (table) => [
+    unique().on(table.teamId, table.itemId, table.channel),
+    index().on(table.teamId, table.createdAt),
+    index().on(table.itemId),
+    index()
+      .on(table.teamId, table.channel, table.nextAttemptAt)
+      .where(isNotNull(table.nextAttemptAt)),
+  ],
 );

@@ -1,3 +1,10 @@
-import type { Worker } from "../../jobs/worker.ts";
+import { defineWorker, type Worker } from "../../jobs/worker.ts";
+import { routeToWebhooksJob } from "./jobs.ts";
+import { routeToWebhooks } from "./route-to-webhooks.ts";
 
-export const orgWorkers: Worker[] = [];
+export const orgWorkers: Worker[] = [
+  defineWorker({
+    job: routeToWebhooksJob,
+    handle: (context, { posts }) => routeToWebhooks(context, posts),
+  }),
+];

@@ -1,3 +1,31 @@
+CREATE TABLE "alert_deliveries" (
+	"alert_id" uuid NOT NULL,
+	"channel" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"reason_code" text,
+	"delivered_at" timestamp (3) with time zone,
+	CONSTRAINT "alert_deliveries_alert_id_channel_pk" PRIMARY KEY("alert_id","channel")
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"rule_id" uuid,
+	"item_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"org_team_id" uuid,
+	"rule_name" text NOT NULL,
+	"match_reason" text NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "alerts_itemId_userId_ruleId_unique" UNIQUE("item_id","user_id","rule_id")
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"token" text PRIMARY KEY NOT NULL,
+	"platform" text NOT NULL,
+	"session_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -142,6 +170,31 @@ CREATE TABLE "webhook_deliveries" (
 	CONSTRAINT "webhook_deliveries_teamId_itemId_channel_unique" UNIQUE("team_id","item_id","channel")
 );
 --> statement-breakpoint
+CREATE TABLE "alert_rules" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"org_team_id" uuid,
+	"name" text NOT NULL,
+	"keywords" text[] DEFAULT '{}' NOT NULL,
+	"exclude_keywords" text[] DEFAULT '{}' NOT NULL,
+	"products_only" boolean DEFAULT false NOT NULL,
+	"source_ids" text[] DEFAULT '{}' NOT NULL,
+	"severities" text[] DEFAULT '{}' NOT NULL,
+	"min_epss" double precision,
+	"kev_only" boolean DEFAULT false NOT NULL,
+	"frameworks" text[] DEFAULT '{}' NOT NULL,
+	"channels" text[] DEFAULT '{"push"}' NOT NULL,
+	"enabled" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "alert_rules_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1)
+);
+--> statement-breakpoint
+CREATE TABLE "keyword_suggestions" (
+	"term" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"cve_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sources" (
 	"id" text PRIMARY KEY NOT NULL,
 	"definition" jsonb NOT NULL,
@@ -156,6 +209,12 @@ CREATE TABLE "sources" (
 	"sync_cursor" text
 );
 --> statement-breakpoint
+ALTER TABLE "alert_deliveries" ADD CONSTRAINT "alert_deliveries_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_rule_id_alert_rules_id_fk" FOREIGN KEY ("rule_id") REFERENCES "public"."alert_rules"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_org_team_id_teams_id_fk" FOREIGN KEY ("org_team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -169,6 +228,12 @@ ALTER TABLE "team_webhooks" ADD CONSTRAINT "team_webhooks_team_id_teams_id_fk" F
 ALTER TABLE "teams" ADD CONSTRAINT "teams_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhook_deliveries" ADD CONSTRAINT "webhook_deliveries_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhook_deliveries" ADD CONSTRAINT "webhook_deliveries_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_rules" ADD CONSTRAINT "alert_rules_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_rules" ADD CONSTRAINT "alert_rules_org_team_id_teams_id_fk" FOREIGN KEY ("org_team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alerts_user_id_created_at_id_index" ON "alerts" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "alerts_rule_id_created_at_index" ON "alerts" USING btree ("rule_id","created_at");--> statement-breakpoint
+CREATE INDEX "alerts_org_team_id_index" ON "alerts" USING btree ("org_team_id") WHERE "alerts"."org_team_id" is not null;--> statement-breakpoint
+CREATE INDEX "devices_session_id_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "items_published_at_id_index" ON "items" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "org_invites_email_index" ON "org_invites" USING btree ("email");--> statement-breakpoint
@@ -177,4 +242,7 @@ CREATE INDEX "team_members_user_id_index" ON "team_members" USING btree ("user_i
 CREATE UNIQUE INDEX "teams_org_id_name_index" ON "teams" USING btree ("org_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_team_id_created_at_index" ON "webhook_deliveries" USING btree ("team_id","created_at");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_item_id_index" ON "webhook_deliveries" USING btree ("item_id");--> statement-breakpoint
-CREATE INDEX "webhook_deliveries_team_id_channel_next_attempt_at_index" ON "webhook_deliveries" USING btree ("team_id","channel","next_attempt_at") WHERE "webhook_deliveries"."next_attempt_at" is not null;
+CREATE INDEX "webhook_deliveries_team_id_channel_next_attempt_at_index" ON "webhook_deliveries" USING btree ("team_id","channel","next_attempt_at") WHERE "webhook_deliveries"."next_attempt_at" is not null;--> statement-breakpoint
+CREATE INDEX "alert_rules_owner_id_index" ON "alert_rules" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "alert_rules_org_team_id_index" ON "alert_rules" USING btree ("org_team_id");--> statement-breakpoint
+CREATE INDEX "keyword_suggestions_term_index" ON "keyword_suggestions" USING btree ("term" text_pattern_ops);

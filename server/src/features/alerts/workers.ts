@@ -1,3 +1,4 @@
-import type { Worker } from "../../jobs/worker.ts";
+import { defineWorker, type Worker } from "../../jobs/worker.ts";
+import { matchItemsJob } from "./jobs.ts";
 
-export const alertWorkers: Worker[] = [];
+export const alertWorkers: Worker[] = [defineWorker({ job: matchItemsJob, async handle() {} })];

@@ -1,0 +1,81 @@
+import { sql } from "drizzle-orm";
+import { boolean, index, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
+
+import { timestampColumn } from "../../db/columns.ts";
+import { sessions, users } from "../auth/tables.ts";
+import { items } from "../items/tables.ts";
+import { teams } from "../orgs/tables.ts";
+import { alertRules, CHANNELS } from "../rules/tables.ts";
+
+export const DELIVERY_STATUSES = ["pending", "sent", "failed", "skipped"] as const;
+export const DEVICE_PLATFORMS = ["ios", "android"] as const;
+
+const DELIVERY_REASON_CODES = [
+  "not_configured",
+  "push_disabled",
+  "no_device",
+  "gateway_error",
+  "item_already_pushed",
+  "cves_already_pushed",
+  "summarised",
+] as const;
+
+export type DeliveryReasonCode = (typeof DELIVERY_REASON_CODES)[number];
+
+export const alerts = pgTable(
+  "alerts",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** Null once the rule is deleted. */
+    ruleId: uuid().references(() => alertRules.id, { onDelete: "set null" }),
+    itemId: uuid()
+      .notNull()
+      .references(() => items.id, { onDelete: "cascade" }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    /** The team that the rule was routed to when it fired. */
+    orgTeamId: uuid().references(() => teams.id, { onDelete: "set null" }),
+    /** The rule's name when it fired. */
+    ruleName: text().notNull(),
+    matchReason: text().notNull(),
+    read: boolean().notNull().default(false),
+    createdAt: timestampColumn().notNull(),
+  },
+  (table) => [
+    unique().on(table.itemId, table.userId, table.ruleId),
+    index().on(table.userId, table.createdAt, table.id),
+    index().on(table.ruleId, table.createdAt),
+    index()
+      .on(table.orgTeamId)
+      .where(sql`${table.orgTeamId} is not null`),
+  ],
+);
+
+export const alertDeliveries = pgTable(
+  "alert_deliveries",
+  {
+    alertId: uuid()
+      .notNull()
+      .references(() => alerts.id, { onDelete: "cascade" }),
+    channel: text({ enum: CHANNELS }).notNull(),
+    status: text({ enum: DELIVERY_STATUSES }).notNull().default("pending"),
+    reasonCode: text({ enum: DELIVERY_REASON_CODES }),
+    /** Set when `status` is `sent`. */
+    deliveredAt: timestampColumn(),
+  },
+  (table) => [primaryKey({ columns: [table.alertId, table.channel] })],
+);
+
+/** A push token belongs to the session that registered it last, and ends with that session. */
+export const devices = pgTable(
+  "devices",
+  {
+    token: text().primaryKey(),
+    platform: text({ enum: DEVICE_PLATFORMS }).notNull(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: "cascade" }),
+  },
+  (table) => [index().on(table.sessionId)],
+);

@@ -1,0 +1,40 @@
+import type { Context } from "../../context.ts";
+import type { Validators } from "../../gateways/http-client.ts";
+import type { SourceDefinition } from "../sources/source-definition.ts";
+import type { SourceRow } from "../sources/tables.ts";
+
+/** What became of a document's entries. The counts add up to the number of entries. */
+export interface ImportCounts {
+  stored: number;
+  updated: number;
+  merged: number;
+  unchanged: number;
+  filtered: number;
+  rejected: number;
+}
+
+export const ZERO_COUNTS: ImportCounts = {
+  stored: 0,
+  updated: 0,
+  merged: 0,
+  unchanged: 0,
+  filtered: 0,
+  rejected: 0,
+};
+
+/** The poll saves `validators` and `syncCursor`. One that is omitted keeps its stored value. */
+export interface ImportResult {
+  counts: ImportCounts;
+  validators?: Validators;
+  syncCursor?: string | null;
+}
+
+/**
+ * Fetches and stores what is new in `source`, or throws an error whose message is the cause.
+ * `state.lastSuccessAt === null` marks a first import, which must alert no one.
+ */
+export type Importer = (
+  context: Context,
+  source: SourceDefinition,
+  state: SourceRow,
+) => Promise<ImportResult>;

@@ -1,0 +1,20 @@
+const SUMMARY_MAX_LENGTH = 600;
+const MAX_WORD_LENGTH = 80;
+
+/** Collapses white space and removes what PostgreSQL rejects or a screen cannot show. */
+export function cleanText(text: string): string {
+  return text
+    .replace(/[^\P{Cc}\s]|[\p{Surrogate}\p{Bidi_Control}\u200b\ufeff]/gu, "")
+    .replace(/\s+/g, " ")
+    .trim()
+    .normalize();
+}
+
+/** Cuts `text` at a word boundary to at most `maxLength` characters, ellipsis included. */
+export function truncateText(text: string, maxLength: number = SUMMARY_MAX_LENGTH): string {
+  if (text.length <= maxLength) return text;
+  const spaceIndex = text.lastIndexOf(" ", maxLength - 1);
+  const isWordBoundary = spaceIndex > Math.max(maxLength - MAX_WORD_LENGTH, 0);
+  const start = text.slice(0, isWordBoundary ? spaceIndex : maxLength - 1);
+  return `${start.replace(/[\p{Surrogate}\s.,;:]+$/u, "")}…`;
+}

@@ -81,6 +81,20 @@ CREATE TABLE "epss_scores" (
 	"score_date" date NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "framework_pins" (
+	"user_id" uuid NOT NULL,
+	"framework_id" text NOT NULL,
+	CONSTRAINT "framework_pins_user_id_framework_id_pk" PRIMARY KEY("user_id","framework_id")
+);
+--> statement-breakpoint
+CREATE TABLE "item_frameworks" (
+	"item_id" uuid NOT NULL,
+	"framework_id" text NOT NULL,
+	"match_type" text NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "item_frameworks_item_id_framework_id_pk" PRIMARY KEY("item_id","framework_id")
+);
+--> statement-breakpoint
 CREATE TABLE "items" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"kind" text NOT NULL,
@@ -195,6 +209,15 @@ CREATE TABLE "keyword_suggestions" (
 	"cve_count" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "search_documents" (
+	"item_id" uuid PRIMARY KEY NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL,
+	"epss_rank" double precision NOT NULL,
+	"severity_rank" smallint NOT NULL,
+	"search_vector" "tsvector" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sources" (
 	"id" text PRIMARY KEY NOT NULL,
 	"definition" jsonb NOT NULL,
@@ -217,6 +240,8 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_org_team_id_teams_id_fk" FOREIGN KEY
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "framework_pins" ADD CONSTRAINT "framework_pins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_frameworks" ADD CONSTRAINT "item_frameworks_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "org_invites" ADD CONSTRAINT "org_invites_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "org_members" ADD CONSTRAINT "org_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -230,11 +255,13 @@ ALTER TABLE "webhook_deliveries" ADD CONSTRAINT "webhook_deliveries_team_id_team
 ALTER TABLE "webhook_deliveries" ADD CONSTRAINT "webhook_deliveries_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_rules" ADD CONSTRAINT "alert_rules_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_rules" ADD CONSTRAINT "alert_rules_org_team_id_teams_id_fk" FOREIGN KEY ("org_team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_user_id_created_at_id_index" ON "alerts" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "alerts_rule_id_created_at_index" ON "alerts" USING btree ("rule_id","created_at");--> statement-breakpoint
 CREATE INDEX "alerts_org_team_id_index" ON "alerts" USING btree ("org_team_id") WHERE "alerts"."org_team_id" is not null;--> statement-breakpoint
 CREATE INDEX "devices_session_id_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "item_frameworks_list_index" ON "item_frameworks" USING btree ("framework_id","published_at","item_id","match_type");--> statement-breakpoint
 CREATE INDEX "items_published_at_id_index" ON "items" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "org_invites_email_index" ON "org_invites" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "org_members_org_id_index" ON "org_members" USING btree ("org_id");--> statement-breakpoint
@@ -245,4 +272,9 @@ CREATE INDEX "webhook_deliveries_item_id_index" ON "webhook_deliveries" USING bt
 CREATE INDEX "webhook_deliveries_team_id_channel_next_attempt_at_index" ON "webhook_deliveries" USING btree ("team_id","channel","next_attempt_at") WHERE "webhook_deliveries"."next_attempt_at" is not null;--> statement-breakpoint
 CREATE INDEX "alert_rules_owner_id_index" ON "alert_rules" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "alert_rules_org_team_id_index" ON "alert_rules" USING btree ("org_team_id");--> statement-breakpoint
-CREATE INDEX "keyword_suggestions_term_index" ON "keyword_suggestions" USING btree ("term" text_pattern_ops);
+CREATE INDEX "keyword_suggestions_term_index" ON "keyword_suggestions" USING btree ("term" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "search_documents_search_vector_index" ON "search_documents" USING gin ("search_vector");--> statement-breakpoint
+CREATE INDEX "search_documents_published_at_item_id_index" ON "search_documents" USING btree ("published_at","item_id");--> statement-breakpoint
+CREATE INDEX "search_documents_severity_rank_published_at_item_id_index" ON "search_documents" USING btree ("severity_rank","published_at","item_id");--> statement-breakpoint
+CREATE INDEX "search_documents_epss_rank_published_at_item_id_index" ON "search_documents" USING btree ("epss_rank","published_at","item_id");--> statement-breakpoint
+CREATE INDEX "search_documents_fetched_at_index" ON "search_documents" USING btree ("fetched_at");

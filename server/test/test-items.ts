@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { getOnlyRow } from "../src/db/database.ts";
+import { indexItems } from "../src/features/items/index-items.ts";
 import { items } from "../src/features/items/tables.ts";
 import type { TestServer } from "./test-server.ts";
 
@@ -28,5 +29,6 @@ export async function insertItem(
       ...fields,
     })
     .returning();
+  await indexItems(context.db, rows, context.clock.now());
   return getOnlyRow(rows);
 }

@@ -1,0 +1,31 @@
+import { customType, doublePrecision, index, pgTable, smallint, uuid } from "drizzle-orm/pg-core";
+
+import { timestampColumn } from "../../db/columns.ts";
+import { items } from "../items/tables.ts";
+
+const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" });
+
+/** One row for each visible item within the longest search window. */
+export const searchDocuments = pgTable(
+  "search_documents",
+  {
+    itemId: uuid()
+      .primaryKey()
+      .references(() => items.id, { onDelete: "cascade" }),
+    publishedAt: timestampColumn().notNull(),
+    fetchedAt: timestampColumn().notNull(),
+    /** The item's EPSS probability, or -1 without one, so that keyset comparisons see no null. */
+    epssRank: doublePrecision().notNull(),
+    /** Higher is more severe. */
+    severityRank: smallint().notNull(),
+    /** The item's words and filter values, so that one index scan applies both. */
+    searchVector: tsvector().notNull(),
+  },
+  (table) => [
+    index().using("gin", table.searchVector),
+    index().on(table.publishedAt, table.itemId),
+    index().on(table.severityRank, table.publishedAt, table.itemId),
+    index().on(table.epssRank, table.publishedAt, table.itemId),
+    index().on(table.fetchedAt),
+  ],
+);

@@ -74,6 +74,26 @@ CREATE TABLE "entitlements" (
 	CONSTRAINT "entitlements_user_id_product_pk" PRIMARY KEY("user_id","product")
 );
 --> statement-breakpoint
+CREATE TABLE "epss_days" (
+	"score_date" date PRIMARY KEY NOT NULL,
+	"model_version" text NOT NULL,
+	"row_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "epss_history" (
+	"cve_id" text NOT NULL,
+	"score_date" date NOT NULL,
+	"score" double precision,
+	CONSTRAINT "epss_history_cve_id_score_date_pk" PRIMARY KEY("cve_id","score_date")
+);
+--> statement-breakpoint
+CREATE TABLE "epss_increases" (
+	"window_days" integer NOT NULL,
+	"cve_id" text NOT NULL,
+	"increase" double precision NOT NULL,
+	CONSTRAINT "epss_increases_window_days_cve_id_pk" PRIMARY KEY("window_days","cve_id")
+);
+--> statement-breakpoint
 CREATE TABLE "epss_scores" (
 	"cve_id" text PRIMARY KEY NOT NULL,
 	"score" double precision NOT NULL,
@@ -261,6 +281,7 @@ CREATE INDEX "alerts_rule_id_created_at_index" ON "alerts" USING btree ("rule_id
 CREATE INDEX "alerts_org_team_id_index" ON "alerts" USING btree ("org_team_id") WHERE "alerts"."org_team_id" is not null;--> statement-breakpoint
 CREATE INDEX "devices_session_id_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "epss_history_score_date_index" ON "epss_history" USING btree ("score_date");--> statement-breakpoint
 CREATE INDEX "item_frameworks_list_index" ON "item_frameworks" USING btree ("framework_id","published_at","item_id","match_type");--> statement-breakpoint
 CREATE INDEX "items_published_at_id_index" ON "items" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "org_invites_email_index" ON "org_invites" USING btree ("email");--> statement-breakpoint

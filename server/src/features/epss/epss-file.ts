@@ -1,0 +1,82 @@
+import { createGunzip } from "node:zlib";
+
+import { z } from "zod";
+
+/** The real file is about 10 MB after decompression, and its longest line about 65 characters. */
+const MAX_DECOMPRESSED_BYTES = 50_000_000;
+const MAX_LINE_LENGTH = 500;
+
+const COLUMN_NAMES = "cve,epss,percentile";
+const ROW_PATTERN = /^CVE-\d{4}-\d{4,19},([\d.eE+-]{1,24}),([\d.eE+-]{1,24})$/;
+
+export interface EpssFile {
+  modelVersion: string;
+  scoreDate: string;
+  /** Validated CSV rows, in chunks. Iteration throws at the first defect. */
+  rowChunks: AsyncIterable<string>;
+}
+
+async function* decompress(gzipBytes: Buffer): AsyncGenerator<string> {
+  try {
+    yield* createGunzip({ chunkSize: 65_536 }).end(gzipBytes).setEncoding("utf8");
+  } catch (error) {
+    throw new Error(`EPSS file is not valid gzip: ${(error as Error).message}`, { cause: error });
+  }
+}
+
+/** Yields the non-empty lines in batches: awaiting each of 300,000 lines would dominate the cost. */
+async function* readLineBatches(gzipBytes: Buffer): AsyncGenerator<string[], undefined> {
+  let partialLine = "";
+  let byteCount = 0;
+  for await (const chunk of decompress(gzipBytes)) {
+    byteCount += Buffer.byteLength(chunk);
+    if (byteCount > MAX_DECOMPRESSED_BYTES) {
+      throw new Error(`EPSS file exceeds ${MAX_DECOMPRESSED_BYTES / 1e6} MB after decompression`);
+    }
+    const lines = (partialLine + chunk).split("\n");
+    partialLine = lines.pop() ?? "";
+    if (partialLine.length > MAX_LINE_LENGTH) {
+      throw new Error(`EPSS file has a line of more than ${MAX_LINE_LENGTH} characters`);
+    }
+    yield lines.map((line) => line.trim()).filter((line) => line !== "");
+  }
+  if (partialLine.trim() !== "") yield [partialLine.trim()];
+}
+
+function isProbability(text: string | undefined): boolean {
+  return Number(text) >= 0 && Number(text) <= 1;
+}
+
+function validateRows(rows: string[]): string {
+  for (const row of rows) {
+    const [, score, percentile] = ROW_PATTERN.exec(row) ?? [];
+    if (!isProbability(score) || !isProbability(percentile)) {
+      throw new Error(`EPSS file has a malformed row: ${JSON.stringify(row.slice(0, 80))}`);
+    }
+  }
+  return rows.map((row) => `${row}\n`).join("");
+}
+
+async function* readRowChunks(
+  firstRows: string[],
+  batches: AsyncIterable<string[]>,
+): AsyncGenerator<string> {
+  yield validateRows(firstRows);
+  for await (const rows of batches) yield validateRows(rows);
+}
+
+/** Reads the two header lines of a gzipped EPSS file. The rows are decompressed on demand. */
+export async function openEpssFile(gzipBytes: Buffer): Promise<EpssFile> {
+  if (gzipBytes.length === 0) throw new Error("EPSS file is empty");
+  const batches = readLineBatches(gzipBytes);
+  const [comment, columnNames, ...firstRows] = (await batches.next()).value ?? [];
+  if (comment === undefined) throw new Error("EPSS file is empty");
+
+  const modelVersion = /^#.*\bmodel_version:([\w.-]+)/.exec(comment)?.[1];
+  const scoreDate = z.iso.date().safeParse(/\bscore_date:([\d-]+)/.exec(comment)?.[1]).data;
+  if (modelVersion === undefined || scoreDate === undefined) {
+    throw new Error("EPSS file does not start with a model_version and a score_date");
+  }
+  if (columnNames !== COLUMN_NAMES) throw new Error(`EPSS file lacks the columns ${COLUMN_NAMES}`);
+  return { modelVersion, scoreDate, rowChunks: readRowChunks(firstRows, batches) };
+}

@@ -10,6 +10,8 @@ const lightColors = {
   high: "#A34700",
   medium: "#7A5C00",
   low: "#2F5FA8",
+  separator: "#E4E1D9",
+  scrim: "#00000066",
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -26,7 +28,30 @@ const darkColors: Record<ColorName, string> = {
   high: "#FFA65C",
   medium: "#E3C34F",
   low: "#8DB8FF",
+  separator: "#323734",
+  scrim: "#00000099",
 };
+
+/** The colours that carry a meaning in badges, tiles, banners and bars. */
+export type Tone = "neutral" | "accent" | "critical" | "high" | "medium" | "low";
+
+export function getToneColorName(tone: Tone): ColorName {
+  return tone === "neutral" ? "secondaryText" : tone;
+}
+
+/** Hex alpha for 12% opacity, at which each tone keeps a 4.5:1 contrast on its own tint. */
+const TINT_ALPHA = "1F";
+
+function createTints(colors: Record<ColorName, string>): Record<Tone, string> {
+  return {
+    neutral: colors.mutedFill,
+    accent: colors.accent + TINT_ALPHA,
+    critical: colors.critical + TINT_ALPHA,
+    high: colors.high + TINT_ALPHA,
+    medium: colors.medium + TINT_ALPHA,
+    low: colors.low + TINT_ALPHA,
+  };
+}
 
 const sharedTokens = {
   radius: { card: 24, list: 20, control: 14, tile: 9, pill: 999 },
@@ -35,6 +60,8 @@ const sharedTokens = {
 };
 
 export const themes = {
-  light: { ...sharedTokens, colors: lightColors },
-  dark: { ...sharedTokens, colors: darkColors },
+  light: { ...sharedTokens, colors: lightColors, tints: createTints(lightColors) },
+  dark: { ...sharedTokens, colors: darkColors, tints: createTints(darkColors) },
 };
+
+export type Theme = typeof themes.light;

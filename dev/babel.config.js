@@ -1,0 +1,9 @@
+module.exports = {
+  presets: ["babel-preset-expo"],
+  plugins: [
+    [
+      "react-native-unistyles/plugin",
+      { root: "../src", autoProcessImports: ["react-native-unistyles"] },
+    ],
+  ],
+};

@@ -1,0 +1,14 @@
+import { ViewToolbar } from "@/components/navigation/view-toolbar";
+import type { NavigationChrome } from "@/services/navigation-chrome";
+
+import { FloatingTabs } from "./floating-tabs";
+import { PreviewSearchBar } from "./search-bar";
+import { StackHeader } from "./stack-header";
+
+/** Bars drawn with views, for the browser preview and screen tests, where native bars draw nothing. */
+export const previewChrome: NavigationChrome = {
+  Tabs: FloatingTabs,
+  Toolbar: ViewToolbar,
+  SearchBar: PreviewSearchBar,
+  renderHeader: (headerProps) => <StackHeader {...headerProps} />,
+};

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { TextInput, View } from "react-native";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
+
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+import { FONT_FAMILIES, TEXT_VARIANTS } from "@/constants/typography";
+import type { SearchBarProps } from "@/services/navigation-chrome";
+
+export function PreviewSearchBar({ onSubmit, ...inputProps }: SearchBarProps): ReactElement {
+  const { theme } = useUnistyles();
+  return (
+    <View style={styles.bar}>
+      <Icon name="search" color="secondaryText" />
+      <TextInput
+        {...inputProps}
+        role="searchbox"
+        aria-label={inputProps.placeholder}
+        autoCapitalize="none"
+        placeholderTextColor={theme.colors.secondaryText}
+        onSubmitEditing={onSubmit}
+        style={styles.input}
+      />
+      {inputProps.value !== "" && (
+        <IconButton
+          icon="close"
+          label="Clear search"
+          iconSize={18}
+          color="secondaryText"
+          onPress={() => inputProps.onChangeText("")}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    marginHorizontal: theme.spacing.gutter,
+    marginVertical: 6,
+    paddingLeft: 14,
+    borderRadius: theme.radius.pill,
+    backgroundColor: theme.colors.card,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    height: theme.minTouchSize,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+    color: theme.colors.text,
+  },
+}));

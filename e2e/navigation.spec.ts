@@ -1,0 +1,24 @@
+import { expect, test } from "./support/fixtures";
+
+test("a visitor without a session does not reach the tabs", async ({ page }) => {
+  await page.goto("/settings");
+
+  await expect(page.getByRole("heading").first()).toBeVisible();
+  await expect(page.getByRole("tablist")).toBeHidden();
+});
+
+test("a new account opens on the feed", async ({ page, signUp }) => {
+  await signUp("/");
+
+  await expect(page.getByRole("tab", { name: "Feed", selected: true })).toBeVisible();
+});
+
+test("the session survives a reload", async ({ page, signInAs }) => {
+  await signInAs("Free");
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await expect(page).toHaveURL("/settings");
+
+  await page.reload();
+
+  await expect(page.getByRole("heading", { name: "Settings", exact: true })).toBeVisible();
+});

@@ -1,0 +1,21 @@
+import type { Page } from "@playwright/test";
+
+const VARIANTS = [
+  { suffix: "dark", colorScheme: "dark", width: 390 },
+  { suffix: "narrow", colorScheme: "light", width: 320 },
+  { suffix: "light", colorScheme: "light", width: 390 },
+] as const;
+
+/** Long enough for lists to measure again and for sheets to finish moving. */
+const SETTLE_DURATION_MS = 400;
+
+/** Writes `screenshots/<name>-{light,dark,narrow}.png`. Raise `height` to see a long screen whole. */
+export async function captureScreen(page: Page, name: string, height = 844): Promise<void> {
+  for (const { suffix, colorScheme, width } of VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height });
+    await page.evaluate(() => document.fonts.ready);
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+    await page.screenshot({ path: `screenshots/${name}-${suffix}.png` });
+  }
+}

@@ -1,0 +1,8 @@
+import "@/unistyles";
+import { registerApp } from "@/register-app";
+import { createDeviceServices } from "@/services/device/device-services";
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set to the server's URL at build time.");
+
+registerApp(createDeviceServices(apiUrl));

@@ -1,0 +1,23 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { useIsSignedIn } from "@/hooks/session/use-session";
+
+export default function NotFoundScreen(): ReactElement {
+  const isSignedIn = useIsSignedIn();
+  return (
+    <ScrollScreen>
+      <EmptyState
+        icon="link"
+        title="Nothing at this link"
+        message="It may be mistyped or out of date."
+        action={{
+          label: "Go to Sevline",
+          onPress: () => router.dismissTo(isSignedIn ? "/feed" : "/welcome"),
+        }}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import { Stack, useSitemap } from "expo-router";
+import type { ReactElement } from "react";
+
+import { useHeaderOptions } from "@/components/navigation/use-header-options";
+import { useIsSignedIn } from "@/hooks/session/use-session";
+
+const EXPLICIT_ROUTE_NAMES = new Set(["(tabs)", "index", "welcome", "+not-found"]);
+
+/** Converts "./items/[id].tsx" to "items/[id]" and "./(tabs)/_layout.tsx" to "(tabs)". */
+function getRouteName(contextKey: string): string {
+  return contextKey.replace(/^\.\//, "").replace(/(\/_layout)?(\.tsx)?$/, "");
+}
+
+function isAuthRoute(name: string): boolean {
+  return name.startsWith("(auth)");
+}
+
+/**
+ * Declares every route by its directory, so that a new route needs a session by default:
+ * `(auth)/` is reachable only while signed out, `(modals)/` is presented modally, and any other
+ * route is pushed over the tabs.
+ */
+export function RootStack(): ReactElement {
+  const isSignedIn = useIsSignedIn();
+  const headerOptions = useHeaderOptions();
+  const routeNames = (useSitemap()?.children ?? [])
+    .filter((route) => !route.isInternal)
+    .map((route) => getRouteName(route.contextKey))
+    .filter((name) => !EXPLICIT_ROUTE_NAMES.has(name));
+
+  function renderScreen(name: string): ReactElement {
+    const options = name.startsWith("(modals)") ? headerOptions.modal : headerOptions.pushed;
+    return <Stack.Screen key={name} name={name} options={options} />;
+  }
+
+  return (
+    <Stack screenOptions={headerOptions.pushed}>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        <Stack.Screen name="index" options={{ headerShown: false, animation: "none" }} />
+        {routeNames.filter((name) => !isAuthRoute(name)).map(renderScreen)}
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="welcome" options={{ headerShown: false }} />
+        {routeNames.filter(isAuthRoute).map(renderScreen)}
+      </Stack.Protected>
+    </Stack>
+  );
+}

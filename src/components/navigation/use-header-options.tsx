@@ -1,0 +1,57 @@
+import { router, type NativeStackNavigationOptions } from "expo-router";
+import { Platform } from "react-native";
+import { useUnistyles } from "react-native-unistyles";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { ICONS } from "@/constants/icons";
+import { FONT_FAMILIES } from "@/constants/typography";
+import { useServices } from "@/services/services";
+
+type HeaderOptions = Record<"tab" | "pushed" | "modal", NativeStackNavigationOptions>;
+
+/** Returns the stack options for a tab's root screen, a pushed screen and a modal. */
+export function useHeaderOptions(): HeaderOptions {
+  const { theme } = useUnistyles();
+  const { renderHeader } = useServices().chrome;
+  const isIos = Platform.OS === "ios";
+
+  const pushed: NativeStackNavigationOptions = {
+    title: "",
+    header: renderHeader,
+    headerShadowVisible: false,
+    headerTintColor: theme.colors.text,
+    headerTitleStyle: { fontFamily: FONT_FAMILIES.semibold, color: theme.colors.text },
+    headerBackButtonDisplayMode: "minimal",
+    // VoiceOver would otherwise read the previous route's name, "(tabs)".
+    headerBackTitle: "Back",
+    // iOS scrolls content under its own translucent bar; Android needs an opaque one.
+    headerTransparent: isIos && !renderHeader,
+    headerStyle: { backgroundColor: isIos ? "transparent" : theme.colors.page },
+    contentStyle: { backgroundColor: theme.colors.page },
+  };
+
+  return {
+    pushed,
+    tab: {
+      ...pushed,
+      headerLargeTitleEnabled: true,
+      headerLargeTitleShadowVisible: false,
+      headerLargeTitleStyle: { fontFamily: FONT_FAMILIES.bold, color: theme.colors.text },
+    },
+    modal: {
+      ...pushed,
+      presentation: "modal",
+      headerTitleAlign: "center",
+      headerLeft: () => <IconButton icon="close" label="Close" isFilled onPress={router.back} />,
+      // iOS prefers these items to `headerLeft`.
+      unstable_headerLeftItems: () => [
+        {
+          type: "button",
+          label: "Close",
+          icon: { type: "sfSymbol", name: ICONS.close.ios },
+          onPress: router.back,
+        },
+      ],
+    },
+  };
+}

@@ -1,0 +1,116 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Icon } from "@/components/ui/icon";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Text } from "@/components/ui/text";
+import { Touchable, type TouchableProps } from "@/components/ui/touchable";
+import type { IconName } from "@/constants/icons";
+import type { Tone } from "@/constants/theme";
+
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  "accessibilityActions" | "onAccessibilityAction" | "onLongPress"
+> {
+  title: string;
+  subtitle?: string;
+  subtitleLineCount?: number;
+  value?: string;
+  /** Drawn in a tile of `iconTone`. */
+  icon?: IconName;
+  iconTone?: Tone;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a pressable row that is not locked, destructive or checkable. */
+  hasChevron?: boolean;
+  /** When defined, the row is a checkbox that shows a checkmark. */
+  isChecked?: boolean;
+  /** Shows a lock. The row stays pressable so that `onPress` can offer the upgrade. */
+  isLocked?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  /** Defaults to the title, subtitle and value. Set it when `trailing` carries information. */
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  subtitleLineCount,
+  value,
+  icon,
+  iconTone,
+  leading,
+  trailing,
+  onPress,
+  hasChevron,
+  isChecked,
+  isLocked = false,
+  isDestructive = false,
+  isDisabled = false,
+  accessibilityLabel,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const isCheckable = isChecked !== undefined;
+  const isNavigation = onPress !== undefined && !isLocked && !isDestructive && !isCheckable;
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={isDestructive ? "critical" : iconTone} />}
+      {leading}
+      <View style={styles.titles}>
+        <Text color={isDestructive ? "critical" : "text"}>{title}</Text>
+        {subtitle ? (
+          <Text variant="caption" color="secondaryText" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text
+          variant="callout"
+          color="secondaryText"
+          align="right"
+          numberOfLines={2}
+          style={styles.value}
+        >
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {isLocked && <Icon name="lock" size={18} color="secondaryText" />}
+      {isChecked && <Icon name="check" color="accent" />}
+      {(hasChevron ?? isNavigation) && <Icon name="chevronRight" size={18} color="secondaryText" />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+
+  const defaultLabel = [title, subtitle, value, isLocked && "locked"].filter(Boolean).join(", ");
+  return (
+    <Touchable
+      role={isCheckable ? "checkbox" : "button"}
+      aria-checked={isChecked}
+      aria-label={accessibilityLabel ?? defaultLabel}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.row}
+      {...touchableProps}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    minHeight: 52,
+    paddingHorizontal: theme.spacing.gutter,
+    paddingVertical: 9,
+  },
+  titles: { flex: 1 },
+  value: { maxWidth: "45%" },
+}));

@@ -1,0 +1,71 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { screen } from "@testing-library/react-native";
+
+import { ListScreen } from "@/components/ui/list-screen";
+import { Skeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { NetworkError } from "@/lib/api/errors";
+import { cursorPagination, flattenPages } from "@/lib/api/pagination";
+
+import { renderScreen } from "../../../test/support/render-app";
+
+function renderList(
+  fetchPage: (cursor?: string) => Promise<{ items: string[]; nextCursor: string | null }>,
+) {
+  return renderScreen(function List() {
+    const query = useInfiniteQuery({
+      ...cursorPagination,
+      queryKey: ["rows"],
+      queryFn: ({ pageParam }) => fetchPage(pageParam),
+    });
+    return (
+      <ListScreen
+        query={query}
+        items={flattenPages(query.data)}
+        getItemKey={(item) => item}
+        renderItem={(item) => <Text>{item}</Text>}
+        skeleton={<Skeleton />}
+        emptyState={<Text>No rows</Text>}
+      />
+    );
+  });
+}
+
+test("skeletons show during the first load", async () => {
+  await renderList(() => new Promise(() => {}));
+
+  expect(screen.getByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
+});
+
+test("a list without items shows its empty state", async () => {
+  await renderList(async () => ({ items: [], nextCursor: null }));
+
+  expect(await screen.findByText("No rows")).toBeOnTheScreen();
+});
+
+test("a failed first load names the cause and can be retried", async () => {
+  const fetchPage = jest
+    .fn()
+    .mockRejectedValueOnce(new NetworkError("unreachable"))
+    .mockResolvedValue({ items: ["First"], nextCursor: null });
+  const { user } = await renderList(fetchPage);
+  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+
+  await user.press(screen.getByRole("button", { name: "Try again" }));
+
+  expect(await screen.findByText("First")).toBeOnTheScreen();
+});
+
+test("a failed next page keeps the loaded items and can be retried", async () => {
+  const fetchPage = jest
+    .fn()
+    .mockResolvedValueOnce({ items: ["First"], nextCursor: "1" })
+    .mockRejectedValueOnce(new NetworkError("timeout"))
+    .mockResolvedValue({ items: ["Second"], nextCursor: null });
+  const { user } = await renderList(fetchPage);
+
+  await user.press(await screen.findByRole("button", { name: "Try again" }));
+
+  expect(await screen.findByText("Second")).toBeOnTheScreen();
+  expect(screen.getByText("First")).toBeOnTheScreen();
+});

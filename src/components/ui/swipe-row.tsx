@@ -1,0 +1,89 @@
+import type { ReactElement } from "react";
+import { View, type AccessibilityActionEvent, type AccessibilityActionInfo } from "react-native";
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from "react-native-gesture-handler/ReanimatedSwipeable";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import type { IconName } from "@/constants/icons";
+import { useServices } from "@/services/services";
+
+interface SwipeAction {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  isDestructive?: boolean;
+}
+
+/** The props that make the actions reachable without swiping. */
+export interface SwipeRowChildProps {
+  accessibilityActions: AccessibilityActionInfo[];
+  onAccessibilityAction: (event: AccessibilityActionEvent) => void;
+  onLongPress: () => void;
+}
+
+interface SwipeRowProps {
+  actions: SwipeAction[];
+  /** Renders the row. Spread the argument on its `PressableCard`, `ListRow` or `Touchable`. */
+  children: (childProps: SwipeRowChildProps) => ReactElement;
+}
+
+/** Offers `actions` by a swipe to the left, by a long press, and as screen-reader actions. */
+export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
+  const { dialogs } = useServices();
+
+  function renderActions(swipeable: SwipeableMethods): ReactElement {
+    return (
+      <View aria-hidden style={styles.actions}>
+        {actions.map(({ label, icon, onPress, isDestructive = false }) => (
+          <Touchable
+            key={label}
+            tabIndex={-1}
+            style={styles.action(isDestructive)}
+            onPress={() => {
+              swipeable.close();
+              onPress();
+            }}
+          >
+            <Icon name={icon} color="textOnAccent" />
+            <Text variant="footnote" weight="semibold" color="textOnAccent">
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <ReanimatedSwipeable
+      friction={2}
+      overshootRight={false}
+      renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
+    >
+      {children({
+        accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
+        onAccessibilityAction: ({ nativeEvent }) =>
+          actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
+        onLongPress: () => dialogs.showActionMenu({ items: actions }),
+      })}
+    </ReanimatedSwipeable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  actions: { flexDirection: "row", gap: 6, paddingLeft: 6 },
+  action: (isDestructive: boolean) => ({
+    minWidth: 76,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    paddingHorizontal: 10,
+    borderRadius: theme.radius.card,
+    borderCurve: "continuous",
+    backgroundColor: isDestructive ? theme.colors.critical : theme.colors.accent,
+  }),
+}));

@@ -1,0 +1,52 @@
+import type { FeatureId, Problem } from "@/lib/api/types";
+
+const UNEXPECTED_ERROR_MESSAGE = "Something went wrong. Please try again.";
+
+const NETWORK_ERROR_MESSAGES = {
+  timeout: "Sevline is taking too long to answer. Try again in a moment.",
+  unreachable: "Sevline can't be reached. Check your connection.",
+};
+
+type NetworkErrorReason = keyof typeof NETWORK_ERROR_MESSAGES;
+
+/** A response outside 2xx. Its body is RFC 9457 problem details unless a proxy answered. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly code: string;
+  /** A sentence for the user. */
+  readonly detail: string;
+  readonly featureId: FeatureId | undefined;
+  /** An ISO timestamp. */
+  readonly retryAt: string | undefined;
+  readonly fieldErrors: Record<string, string>;
+
+  constructor(status: number, body: unknown) {
+    const problem: Partial<Problem> = typeof body === "object" && body !== null ? body : {};
+    super(`The request failed with status ${status} and code ${problem.code}.`);
+    this.name = "ApiError";
+    this.status = status;
+    this.code = problem.code ?? "unknown";
+    this.detail = problem.detail ?? UNEXPECTED_ERROR_MESSAGE;
+    this.featureId = problem.featureId;
+    this.retryAt = problem.retryAt;
+    this.fieldErrors = problem.fieldErrors ?? {};
+  }
+}
+
+/** A request that received no complete response. */
+export class NetworkError extends Error {
+  readonly reason: NetworkErrorReason;
+
+  constructor(reason: NetworkErrorReason, options?: ErrorOptions) {
+    super(`The request received no response: ${reason}.`, options);
+    this.name = "NetworkError";
+    this.reason = reason;
+  }
+}
+
+/** Returns the cause of any caught error in the user's words. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof ApiError) return error.detail;
+  if (error instanceof NetworkError) return NETWORK_ERROR_MESSAGES[error.reason];
+  return UNEXPECTED_ERROR_MESSAGE;
+}

@@ -1,0 +1,17 @@
+import type { InfiniteData } from "@tanstack/react-query";
+
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** Spread into `useInfiniteQuery` for a list route; pass `pageParam` as the route's `cursor`. */
+export const cursorPagination = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (lastPage: { nextCursor: string | null }): string | null => lastPage.nextCursor,
+};
+
+/** Returns the items of all loaded pages, or undefined before the first page has loaded. */
+export function flattenPages<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] | undefined {
+  return data?.pages.flatMap((page) => page.items);
+}

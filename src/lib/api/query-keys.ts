@@ -1,0 +1,4 @@
+/** Every query key. A key starts with its resource, so that a prefix invalidates related queries. */
+export const queryKeys = {
+  me: ["me"],
+} as const;

@@ -1,0 +1,39 @@
+import { NetworkError } from "@/lib/api/errors";
+
+export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
+
+export interface OutgoingRequest {
+  url: string;
+  method: string;
+  headers: Record<string, string>;
+  body?: string;
+  signal?: AbortSignal;
+}
+
+const REQUEST_TIMEOUT_MS = 8000;
+
+/**
+ * Sends `request` and buffers the response as text, so that the timeout also covers a stalled
+ * body. Throws `NetworkError` when no complete response arrives, unless the caller aborted.
+ */
+export async function sendRequest(
+  fetch: Fetch,
+  { url, signal, ...init }: OutgoingRequest,
+): Promise<Response> {
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  if (signal?.aborted) abortRequest();
+  signal?.addEventListener("abort", abortRequest);
+  try {
+    const response = await fetch(url, { ...init, signal: controller.signal });
+    const text = await response.text();
+    return new Response(text || null, { status: response.status, headers: [...response.headers] });
+  } catch (error) {
+    if (signal?.aborted) throw error;
+    throw new NetworkError(controller.signal.aborted ? "timeout" : "unreachable", { cause: error });
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener("abort", abortRequest);
+  }
+}

@@ -1,0 +1,48 @@
+import { openURL } from "expo-linking";
+import { openBrowserAsync } from "expo-web-browser";
+import { Appearance, Platform, Switch } from "react-native";
+
+import { NativeSearchBar } from "@/components/navigation/native-search-bar";
+import { NativeTabBar } from "@/components/navigation/native-tab-bar";
+import { NativeToolbar } from "@/components/navigation/native-toolbar";
+import { ViewToolbar } from "@/components/navigation/view-toolbar";
+import { NativeDateField } from "@/components/ui/native-date-field";
+import type { BillingService } from "@/services/billing-service";
+import { deviceDialogs } from "@/services/device/device-dialogs";
+import { deviceSharing } from "@/services/device/device-sharing";
+import { secureTokenStore } from "@/services/device/secure-token-store";
+import type { Services } from "@/services/services";
+
+/** The billing service of a build that has no store adapter: it offers no plans. */
+const unavailableBilling: BillingService = {
+  getPlans: async () => [],
+  purchase: (productId) =>
+    Promise.reject(new Error(`No billing adapter can purchase ${productId}.`)),
+  restore: () => Promise.reject(new Error("No billing adapter can restore purchases.")),
+  getEntitlement: async () => null,
+};
+
+async function openLink(url: string): Promise<void> {
+  await (/^https?:/i.test(url) ? openBrowserAsync(url) : openURL(url));
+}
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    fetch: (url, init) => fetch(url, init),
+    tokenStore: secureTokenStore,
+    dialogs: deviceDialogs,
+    sharing: deviceSharing,
+    openLink,
+    setNativeColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
+    billing: unavailableBilling,
+    controls: { DateField: NativeDateField, Switch },
+    chrome: {
+      Tabs: NativeTabBar,
+      // The native toolbar draws SF Symbols, which Android lacks.
+      Toolbar: Platform.OS === "ios" ? NativeToolbar : ViewToolbar,
+      SearchBar: NativeSearchBar,
+    },
+    testLogins: [],
+  };
+}

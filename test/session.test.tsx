@@ -1,0 +1,122 @@
+import { useMutation } from "@tanstack/react-query";
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { Button } from "@/components/ui/button";
+import { useFeatureGate } from "@/hooks/session/use-feature-gate";
+import { useSignOut, useStartSession } from "@/hooks/session/use-session";
+import { useApi } from "@/hooks/use-api";
+import { useAppearance } from "@/hooks/use-appearance";
+import { unwrapData } from "@/lib/api/client";
+
+import { SAMPLE_TOKENS } from "../dev/in-memory-api/features/session";
+import { renderApp, renderScreen } from "./support/render-app";
+
+const UNAUTHORIZED = { status: 401, code: "unauthorized", detail: "Sign in again." };
+
+function SignInScreen() {
+  const startSession = useStartSession();
+  return <Button label="Sign in" onPress={() => void startSession(SAMPLE_TOKENS)} />;
+}
+
+function SignOutScreen() {
+  const signOut = useSignOut();
+  return <Button label="Sign out" onPress={() => signOut.mutate()} />;
+}
+
+function SaveScreen() {
+  const api = useApi();
+  const save = useMutation({ mutationFn: () => unwrapData(api.PATCH("/me", { body: {} })) });
+  return <Button label="Save" onPress={() => save.mutate()} />;
+}
+
+function ExportScreen() {
+  const { isLocked, guardAction } = useFeatureGate("csv_export");
+  return <Button label={isLocked ? "Locked" : "Unlocked"} onPress={guardAction(() => {})} />;
+}
+
+function AppearanceScreen() {
+  const { appearance, setAppearance } = useAppearance();
+  return <Button label={appearance} onPress={() => setAppearance("dark")} />;
+}
+
+test("starting a session opens the feed", async () => {
+  const { user, getPathname } = await renderApp({
+    route: "/code",
+    isSignedIn: false,
+    extraRoutes: { "(auth)/code": SignInScreen },
+  });
+
+  await user.press(screen.getByRole("button", { name: "Sign in" }));
+
+  await waitFor(() => expect(getPathname()).toBe("/feed"));
+});
+
+test("signing out revokes the refresh token", async () => {
+  const { api, user, getPathname } = await renderScreen(SignOutScreen);
+
+  await user.press(screen.getByRole("button", { name: "Sign out" }));
+
+  await waitFor(() => expect(getPathname()).toBe("/welcome"));
+  expect(api.getRequests("POST /auth/signout")[0]?.body).toEqual({
+    refreshToken: SAMPLE_TOKENS.refreshToken,
+  });
+});
+
+test("signing out while offline removes the tokens", async () => {
+  const { api, services, user, getPathname } = await renderScreen(SignOutScreen);
+  api.setOffline(true);
+
+  await user.press(screen.getByRole("button", { name: "Sign out" }));
+
+  await waitFor(() => expect(getPathname()).toBe("/welcome"));
+  expect(await services.tokenStore.loadTokens()).toBeNull();
+});
+
+test("a session that cannot be refreshed returns to the welcome screen", async () => {
+  const { api, user, getPathname } = await renderScreen(SaveScreen);
+  api.failNext("PATCH /me", UNAUTHORIZED);
+  api.failNext("POST /auth/refresh", UNAUTHORIZED);
+
+  await user.press(screen.getByRole("button", { name: "Save" }));
+
+  await waitFor(() => expect(getPathname()).toBe("/welcome"));
+});
+
+test("a mutation refused by a tier limit opens the paywall for that feature", async () => {
+  const { api, user, getPathname, getSearchParams } = await renderScreen(SaveScreen);
+  api.failNext("PATCH /me", {
+    status: 403,
+    code: "tier_limit",
+    detail: "Pro only.",
+    featureId: "digests",
+  });
+
+  await user.press(screen.getByRole("button", { name: "Save" }));
+
+  await waitFor(() => expect(getPathname()).toBe("/paywall"));
+  expect(getSearchParams()).toEqual({ featureId: "digests" });
+});
+
+test("a locked action opens the paywall", async () => {
+  const { user, getSearchParams } = await renderScreen(ExportScreen);
+
+  await user.press(await screen.findByRole("button", { name: "Locked" }));
+
+  expect(getSearchParams()).toEqual({ featureId: "csv_export" });
+});
+
+test("a feature of the user's tier is unlocked", async () => {
+  await renderScreen(ExportScreen, { tier: "pro" });
+
+  expect(screen.getByRole("button", { name: "Unlocked" })).toBeOnTheScreen();
+});
+
+test("the chosen appearance is restored at the next launch", async () => {
+  const { user } = await renderScreen(AppearanceScreen);
+  await user.press(screen.getByRole("button", { name: "system" }));
+  screen.unmount();
+
+  const { services } = await renderScreen(AppearanceScreen);
+
+  expect(services.setNativeColorScheme).toHaveBeenCalledWith("dark");
+});

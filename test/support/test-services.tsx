@@ -1,0 +1,37 @@
+import { Switch, View } from "react-native";
+
+import type { DateFieldProps } from "@/services/controls";
+import { inAppDialogs } from "@/services/in-app-dialogs";
+import type { Services } from "@/services/services";
+import type { Tokens } from "@/services/token-store";
+
+import type { InMemoryApi } from "../../dev/in-memory-api/in-memory-api";
+import { previewChrome } from "../../dev/preview/preview-chrome";
+import { createMemoryTokenStore } from "./memory-token-store";
+
+/** Choose a date with `fireEvent(screen.getByLabelText(label), "change", date)`. */
+function TestDateField({ label, ...dateProps }: DateFieldProps) {
+  return <View accessible aria-label={label} {...dateProps} />;
+}
+
+/** Services whose side effects are Jest mocks and whose bars and dialogs can be queried by role. */
+export function createTestServices(api: InMemoryApi, tokens: Tokens | null): Services {
+  return {
+    apiUrl: "http://api.test",
+    fetch: api.fetch,
+    tokenStore: createMemoryTokenStore(tokens),
+    dialogs: inAppDialogs,
+    sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    openLink: jest.fn(async () => {}),
+    setNativeColorScheme: jest.fn(),
+    billing: {
+      getPlans: jest.fn(async () => []),
+      purchase: jest.fn(async () => "cancelled" as const),
+      restore: jest.fn(async () => {}),
+      getEntitlement: jest.fn(async () => null),
+    },
+    controls: { DateField: TestDateField, Switch },
+    chrome: previewChrome,
+    testLogins: [],
+  };
+}

@@ -56,12 +56,18 @@ CREATE TABLE "cves" (
 	"cvss_score" double precision,
 	"cvss_vector" text,
 	"cvss_version" text,
+	"cvss_scorer" text,
+	"weakness_id" text,
 	"affected_products" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"nvd_checked_at" timestamp (3) with time zone,
 	"kev" boolean DEFAULT false NOT NULL,
 	"kev_date_added" date,
 	"kev_due_date" date,
 	"kev_required_action" text,
-	"kev_ransomware" text
+	"kev_ransomware" text,
+	"kev_description" text,
+	"kev_product" jsonb
 );
 --> statement-breakpoint
 CREATE TABLE "entitlements" (
@@ -115,6 +121,26 @@ CREATE TABLE "item_frameworks" (
 	CONSTRAINT "item_frameworks_item_id_framework_id_pk" PRIMARY KEY("item_id","framework_id")
 );
 --> statement-breakpoint
+CREATE TABLE "item_cves" (
+	"cve_id" text NOT NULL,
+	"item_id" uuid NOT NULL,
+	CONSTRAINT "item_cves_cve_id_item_id_pk" PRIMARY KEY("cve_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "item_entries" (
+	"source_id" text NOT NULL,
+	"external_id_hash" text NOT NULL,
+	"item_id" uuid NOT NULL,
+	"is_primary" boolean NOT NULL,
+	"fingerprint" text NOT NULL,
+	"content_hash" text NOT NULL,
+	"url_hash" text NOT NULL,
+	"url" text NOT NULL,
+	"cve_ids" text[] NOT NULL,
+	"stated_severity" text,
+	CONSTRAINT "item_entries_external_id_hash_source_id_pk" PRIMARY KEY("external_id_hash","source_id")
+);
+--> statement-breakpoint
 CREATE TABLE "items" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"kind" text NOT NULL,
@@ -127,7 +153,10 @@ CREATE TABLE "items" (
 	"published_at" timestamp (3) with time zone NOT NULL,
 	"fetched_at" timestamp (3) with time zone NOT NULL,
 	"cve_ids" text[] DEFAULT '{}' NOT NULL,
+	"stated_severity" text,
+	"stating_source_id" text,
 	"severity" text NOT NULL,
+	"severity_basis" text DEFAULT '' NOT NULL,
 	"cvss_score" double precision,
 	"epss" double precision,
 	"kev" boolean DEFAULT false NOT NULL,
@@ -136,7 +165,14 @@ CREATE TABLE "items" (
 	"tags" text[] DEFAULT '{}' NOT NULL,
 	"frameworks" text[] DEFAULT '{}' NOT NULL,
 	"framework_matches" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"feed_views" text[] DEFAULT '{}' NOT NULL,
 	"is_hidden" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reclassifications" (
+	"version" text PRIMARY KEY NOT NULL,
+	"last_item_id" uuid,
+	"is_complete" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "org_invites" (
@@ -262,6 +298,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "framework_pins" ADD CONSTRAINT "framework_pins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_frameworks" ADD CONSTRAINT "item_frameworks_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_cves" ADD CONSTRAINT "item_cves_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_entries" ADD CONSTRAINT "item_entries_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_entries" ADD CONSTRAINT "item_entries_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "org_invites" ADD CONSTRAINT "org_invites_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "org_members" ADD CONSTRAINT "org_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -283,7 +322,15 @@ CREATE INDEX "devices_session_id_index" ON "devices" USING btree ("session_id");
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "epss_history_score_date_index" ON "epss_history" USING btree ("score_date");--> statement-breakpoint
 CREATE INDEX "item_frameworks_list_index" ON "item_frameworks" USING btree ("framework_id","published_at","item_id","match_type");--> statement-breakpoint
+CREATE INDEX "item_entries_item_id_index" ON "item_entries" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "item_entries_content_hash_index" ON "item_entries" USING btree ("content_hash");--> statement-breakpoint
+CREATE INDEX "item_entries_url_hash_index" ON "item_entries" USING btree ("url_hash");--> statement-breakpoint
 CREATE INDEX "items_published_at_id_index" ON "items" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "items_latest_index" ON "items" USING btree ("severity","published_at","id") WHERE 'latest' = any(feed_views);--> statement-breakpoint
+CREATE INDEX "items_all_cves_index" ON "items" USING btree ("severity","published_at","id") WHERE 'all_cves' = any(feed_views);--> statement-breakpoint
+CREATE INDEX "items_exploited_index" ON "items" USING btree ("severity","published_at","id") WHERE 'exploited' = any(feed_views);--> statement-breakpoint
+CREATE INDEX "items_rising_epss_index" ON "items" USING btree ("severity","published_at","id") WHERE 'rising_epss' = any(feed_views);--> statement-breakpoint
+CREATE INDEX "items_regulatory_index" ON "items" USING btree ("severity","published_at","id") WHERE 'regulatory' = any(feed_views);--> statement-breakpoint
 CREATE INDEX "org_invites_email_index" ON "org_invites" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "org_members_org_id_index" ON "org_members" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "team_members_user_id_index" ON "team_members" USING btree ("user_id");--> statement-breakpoint

@@ -1,8 +1,11 @@
 import { randomUUID } from "node:crypto";
 
+import { upsertRows } from "../src/db/bulk-rows.ts";
 import { getOnlyRow } from "../src/db/database.ts";
+import type { Entry } from "../src/features/items/entry.ts";
 import { indexItems } from "../src/features/items/index-items.ts";
-import { items } from "../src/features/items/tables.ts";
+import { storeEntries } from "../src/features/items/store-entries.ts";
+import { itemCves, items } from "../src/features/items/tables.ts";
 import type { TestServer } from "./test-server.ts";
 
 /** Inserts an item row as given, without the pipeline's merging, classification or matching. */
@@ -26,9 +29,45 @@ export async function insertItem(
       publishedAt: context.clock.now(),
       fetchedAt: context.clock.now(),
       severity: "unknown",
+      feedViews: fields.isHidden ? [] : ["latest"],
       ...fields,
     })
     .returning();
   await indexItems(context.db, rows, context.clock.now());
-  return getOnlyRow(rows);
+  const item = getOnlyRow(rows);
+  const links = item.cveIds.map((cveId) => ({ cveId, itemId: item.id }));
+  await upsertRows(context.db, itemCves, ["cveId", "itemId"], links);
+  return item;
+}
+
+/** By default every entry is a different story, dated at its fetch time. */
+export function buildEntry(fields: Partial<Entry> = {}): Entry {
+  const externalId = fields.externalId ?? randomUUID();
+  return {
+    externalId,
+    kind: "article",
+    title: "Gateway firmware update released",
+    summary: `Story ${externalId}.`,
+    url: `https://news.example/${externalId}`,
+    publishedAt: null,
+    cveIds: [],
+    statedSeverity: null,
+    ...fields,
+  };
+}
+
+/** Stores entries through the real pipeline. Call `server.runJobs()` to match them to rules. */
+export function storeTestEntries(
+  { context }: TestServer,
+  entries: Partial<Entry>[],
+  { sourceId = "news", shouldAlert = true } = {},
+) {
+  return storeEntries(context, context.sources.get(sourceId)!, entries.map(buildEntry), {
+    shouldAlert,
+  });
+}
+
+/** Every stored item, hidden ones included, by title. */
+export function listStoredItems({ context }: TestServer) {
+  return context.db.select().from(items).orderBy(items.title);
 }

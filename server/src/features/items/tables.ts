@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import {
   boolean,
   date,
@@ -5,6 +6,7 @@ import {
   index,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   uuid,
 } from "drizzle-orm/pg-core";
@@ -14,6 +16,7 @@ import { SEVERITIES } from "../../lib/severity.ts";
 import type { FrameworkMatch } from "../frameworks/schemas.ts";
 import { sources } from "../sources/tables.ts";
 import { ITEM_KINDS } from "./entry.ts";
+import { FEED_VIEWS } from "./feed-views.ts";
 
 export const items = pgTable(
   "items",
@@ -33,9 +36,13 @@ export const items = pgTable(
     publishedAt: timestampColumn().notNull(),
     fetchedAt: timestampColumn().notNull(),
     cveIds: text().array().notNull().default([]),
+    /** The worst severity that one of the item's sources states, and that source. */
+    statedSeverity: text({ enum: SEVERITIES }),
+    statingSourceId: text(),
 
     // The remaining columns are derived from the ones above and from the item's CVEs.
     severity: text({ enum: SEVERITIES }).notNull(),
+    severityBasis: text().notNull().default(""),
     cvssScore: doublePrecision(),
     epss: doublePrecision(),
     kev: boolean().notNull().default(false),
@@ -44,10 +51,70 @@ export const items = pgTable(
     tags: text().array().notNull().default([]),
     frameworks: text().array().notNull().default([]),
     frameworkMatches: jsonb().$type<FrameworkMatch[]>().notNull().default([]),
+    /** Empty for a hidden item. */
+    feedViews: text({ enum: FEED_VIEWS }).array().notNull().default([]),
     /** True for the item of a rejected CVE or of a withdrawn KEV listing. */
     isHidden: boolean().notNull().default(false),
   },
-  (table) => [index().on(table.publishedAt, table.id)],
+  (table) => [
+    index().on(table.publishedAt, table.id),
+    ...FEED_VIEWS.map((feedView) =>
+      index(`items_${feedView}_index`)
+        .on(table.severity, table.publishedAt, table.id)
+        .where(sql.raw(`'${feedView}' = any(feed_views)`)),
+    ),
+  ],
 );
 
 export type ItemRow = typeof items.$inferSelect;
+
+/** Each source's version of an item. Keys are digests, because a B-tree limits their length. */
+export const itemEntries = pgTable(
+  "item_entries",
+  {
+    sourceId: text()
+      .notNull()
+      .references(() => sources.id),
+    externalIdHash: text().notNull(),
+    itemId: uuid()
+      .notNull()
+      .references(() => items.id, { onDelete: "cascade" }),
+    /** True for the entry that created the item; only its edits change the item's text. */
+    isPrimary: boolean().notNull(),
+    /** Changes when the source edits the entry. */
+    fingerprint: text().notNull(),
+    contentHash: text().notNull(),
+    urlHash: text().notNull(),
+    url: text().notNull(),
+    cveIds: text().array().notNull(),
+    statedSeverity: text({ enum: SEVERITIES }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.externalIdHash, table.sourceId] }),
+    index().on(table.itemId),
+    index().on(table.contentHash),
+    index().on(table.urlHash),
+  ],
+);
+
+export type ItemEntryRow = typeof itemEntries.$inferSelect;
+
+/** `items.cveIds` inverted, so that any number of changed CVEs can be joined to their items. */
+export const itemCves = pgTable(
+  "item_cves",
+  {
+    cveId: text().notNull(),
+    itemId: uuid()
+      .notNull()
+      .references(() => items.id, { onDelete: "cascade" }),
+  },
+  (table) => [primaryKey({ columns: [table.cveId, table.itemId] })],
+);
+
+/** Progress of reclassification. It holds one row, for the version that is being applied. */
+export const reclassifications = pgTable("reclassifications", {
+  version: text().primaryKey(),
+  /** Items are reclassified in id order. */
+  lastItemId: uuid(),
+  isComplete: boolean().notNull().default(false),
+});

@@ -1,0 +1,156 @@
+import { uniq, uniqBy } from "es-toolkit";
+
+import { compareSeverities, getCvssSeverity, type Severity } from "../../lib/severity.ts";
+import { matchFrameworks } from "../frameworks/match-frameworks.ts";
+import type { SourceDefinition } from "../sources/source-definition.ts";
+import type { CveFacts } from "./cve-facts.ts";
+import { estimateSeverity } from "./estimate-severity.ts";
+import { FEED_VIEWS, type FeedView } from "./feed-views.ts";
+import type { ItemRow } from "./tables.ts";
+import { findTags } from "./tags.ts";
+
+/** Increase it with every change to `deriveItem`'s results, so that stored items are updated. */
+export const DERIVATION_REVISION = 1;
+
+export type DerivedFields = Pick<
+  ItemRow,
+  | "severity"
+  | "severityBasis"
+  | "cvssScore"
+  | "epss"
+  | "kev"
+  | "kevDueDate"
+  | "productNames"
+  | "tags"
+  | "frameworks"
+  | "frameworkMatches"
+  | "feedViews"
+  | "isHidden"
+>;
+
+type ItemContent = Pick<ItemRow, "kind" | "title" | "summary" | "statedSeverity"> &
+  Partial<Pick<ItemRow, "statingSourceId">>;
+
+type Rating = Pick<DerivedFields, "severity" | "severityBasis">;
+
+function findHighest(values: (number | null)[]): number | null {
+  const numbers = values.filter((value) => value !== null);
+  return numbers.length === 0 ? null : Math.max(...numbers);
+}
+
+function getDisplayName(source: SourceDefinition): string {
+  return source.shortName ?? source.name;
+}
+
+function rateItem(item: ItemContent, sources: SourceDefinition[], cvss: number | null): Rating {
+  if (cvss !== null && cvss > 0) {
+    return { severity: getCvssSeverity(cvss), severityBasis: `Highest CVSS ${cvss.toFixed(1)}` };
+  }
+  const source = sources.find(({ id }) => id === item.statingSourceId) ?? sources[0];
+  if (source && item.statedSeverity !== null && item.statedSeverity !== "unknown") {
+    const publisher = source.vendor ?? getDisplayName(source);
+    return { severity: item.statedSeverity, severityBasis: `Stated by ${publisher}` };
+  }
+  // The text of an EPSS increase describes its probability, and EPSS never changes severity.
+  const severity: Severity =
+    source && item.kind !== "epss_increase"
+      ? estimateSeverity({ title: item.title, summary: item.summary, sourceType: source.type })
+      : "unknown";
+  const severityBasis =
+    severity === "unknown" ? "No score or stated severity" : "Estimated from the text";
+  return { severity, severityBasis };
+}
+
+function raiseToHigh(rating: Rating): Rating {
+  if (compareSeverities(rating.severity, "high") <= 0) return rating;
+  return { severity: "high", severityBasis: "Raised to High: known exploited" };
+}
+
+function isItemHidden({ kind }: ItemContent, cves: CveFacts[]): boolean {
+  if (cves.length === 0) return false;
+  if (kind === "kev_listing") return cves.every((cve) => cve.hasRecord && !cve.kev);
+  return kind !== "article" && cves.every((cve) => cve.isRejected);
+}
+
+function listTags(item: ItemContent, sources: SourceDefinition[], cves: CveFacts[]): string[] {
+  const isRansomwareListing =
+    item.kind === "kev_listing" && cves.some((cve) => cve.kevRansomware === "known");
+  return uniq([
+    ...findTags(item),
+    ...sources.flatMap((source) => source.tags),
+    ...(item.kind === "kev_listing" || cves.some((cve) => cve.kev) ? ["exploited"] : []),
+    ...(isRansomwareListing ? ["ransomware"] : []),
+  ]);
+}
+
+function findRegulator(
+  sources: SourceDefinition[],
+): { sourceName: string; frameworkIds: string[] } | null {
+  const source = sources.find(({ frameworks }) => frameworks.length > 0);
+  return source ? { sourceName: getDisplayName(source), frameworkIds: source.frameworks } : null;
+}
+
+function listFeedViews(
+  { kind }: ItemContent,
+  sources: SourceDefinition[],
+  { severity, tags }: Pick<DerivedFields, "severity" | "tags">,
+): FeedView[] {
+  const isPerCveOnly = sources.every((source) => source.isPerCveFeed);
+  const isInView: Record<FeedView, boolean> = {
+    latest: !isPerCveOnly || severity === "critical",
+    all_cves: kind === "cve_record" || sources.some((source) => source.isPerCveFeed),
+    exploited: kind === "kev_listing",
+    rising_epss: kind === "epss_increase",
+    regulatory:
+      sources.some((source) => source.type === "compliance") ||
+      (kind === "article" && !isPerCveOnly && tags.includes("regulation")),
+  };
+  return FEED_VIEWS.filter((feedView) => isInView[feedView]);
+}
+
+/**
+ * Computes everything that follows from an item's content, its sources and its CVEs. It is the
+ * only place that does, whichever of the three changed. `sources` starts with the first publisher.
+ */
+export function deriveItem(
+  item: ItemContent,
+  sources: SourceDefinition[],
+  cves: CveFacts[],
+): DerivedFields {
+  const isHidden = isItemHidden(item, cves);
+  const isKevListing = item.kind === "kev_listing" && !isHidden;
+  const kev = isKevListing || cves.some((cve) => cve.kev);
+  const cvssScore = findHighest(cves.map((cve) => cve.cvssScore));
+  const baseRating = rateItem(item, sources, cvssScore);
+  const { severity, severityBasis } = kev ? raiseToHigh(baseRating) : baseRating;
+
+  const productNames = uniqBy(
+    [...cves.flatMap((cve) => cve.productNames), ...sources.flatMap(({ vendor }) => vendor ?? [])],
+    (name) => name.toLowerCase(),
+  );
+  const tags = listTags(item, sources, cves);
+  const frameworkMatches = matchFrameworks({
+    title: item.title,
+    summary: item.summary,
+    productNames,
+    regulator: findRegulator(sources),
+    isKevListing,
+  });
+  const dueDates = cves.flatMap((cve) => cve.kevDueDate ?? []);
+
+  return {
+    severity,
+    severityBasis,
+    cvssScore,
+    epss: findHighest(cves.map((cve) => cve.epss)),
+    kev,
+    // An item that names old and new listings is about the new one.
+    kevDueDate: dueDates.toSorted().at(-1) ?? null,
+    productNames,
+    tags,
+    frameworks: frameworkMatches.map((match) => match.id),
+    frameworkMatches,
+    feedViews: isHidden ? [] : listFeedViews(item, sources, { severity, tags }),
+    isHidden,
+  };
+}

@@ -1,0 +1,48 @@
+import { hash } from "node:crypto";
+
+import { toStorableText } from "../../lib/storable-text.ts";
+import type { Entry } from "./entry.ts";
+import { normaliseUrl, removeTrackingParameters } from "./item-url.ts";
+
+/** An entry in the form that is stored, with the digests that identify it and detect edits. */
+export interface HashedEntry extends Entry {
+  externalIdHash: string;
+  fingerprint: string;
+}
+
+function hashValues(...values: unknown[]): string {
+  return hash("sha256", JSON.stringify(values)).slice(0, 32);
+}
+
+function normaliseText(text: string): string {
+  return text.normalize("NFKC").toLowerCase().replace(/\s+/g, " ").trim();
+}
+
+export function hashExternalId(externalId: string): string {
+  return hashValues(externalId);
+}
+
+export function hashUrl(url: string): string {
+  return hashValues(normaliseUrl(url));
+}
+
+/** Text alone repeats between different stories, so the CVE ids and the UTC date count too. */
+export function hashContent({ title, summary, cveIds }: Entry, publishedAt: Date): string {
+  const utcDate = publishedAt.toISOString().slice(0, 10);
+  return hashValues(normaliseText(title), normaliseText(summary), cveIds.toSorted(), utcDate);
+}
+
+/** The fingerprint omits the date, because an item keeps the date that it was stored with. */
+export function hashEntry(entry: Entry): HashedEntry {
+  const title = toStorableText(entry.title);
+  const summary = toStorableText(entry.summary);
+  const url = removeTrackingParameters(entry.url);
+  return {
+    ...entry,
+    title,
+    summary,
+    url,
+    externalIdHash: hashExternalId(entry.externalId),
+    fingerprint: hashValues(title, summary, url, entry.cveIds.toSorted(), entry.statedSeverity),
+  };
+}

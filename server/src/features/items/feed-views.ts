@@ -1,0 +1,3 @@
+export const FEED_VIEWS = ["latest", "all_cves", "exploited", "rising_epss", "regulatory"] as const;
+
+export type FeedView = (typeof FEED_VIEWS)[number];

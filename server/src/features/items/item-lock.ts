@@ -1,0 +1,20 @@
+import { sql } from "drizzle-orm";
+
+import type { Context } from "../../context.ts";
+import { ADVISORY_LOCK_KEYS } from "../../db/advisory-locks.ts";
+import type { Transaction } from "../../db/database.ts";
+
+/**
+ * Runs `write` in a transaction that excludes every other write to items, CVEs and EPSS scores.
+ * Without it two sources could duplicate a URL, or an item could miss a score that commits beside
+ * it. Keep `write` short, and fetch before calling.
+ */
+export function withItemWriteLock<Result>(
+  context: Context,
+  write: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return context.db.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(${ADVISORY_LOCK_KEYS.itemWrites})`);
+    return write(tx);
+  });
+}

@@ -1,0 +1,147 @@
+import { randomUUID } from "node:crypto";
+
+import { uniq } from "es-toolkit";
+
+import { compareSeverities } from "../../lib/severity.ts";
+import { hashContent, type HashedEntry, hashUrl } from "./entry-hashes.ts";
+import type { ItemDraft } from "./save-items.ts";
+import type { ItemEntryRow } from "./tables.ts";
+
+export type EntryOutcome = "stored" | "updated" | "merged" | "unchanged";
+
+/** An entry with the digests by which it can merge. */
+export interface IncomingEntry extends HashedEntry {
+  contentHash: string;
+  urlHash: string;
+}
+
+/** An item with every source's entry for it. */
+export interface MergeTarget extends ItemDraft {
+  entryRows: ItemEntryRow[];
+}
+
+export interface MergeResult {
+  outcomes: EntryOutcome[];
+  drafts: ItemDraft[];
+  entryRows: ItemEntryRow[];
+}
+
+export function addMergeHashes(entry: HashedEntry, fetchedAt: Date): IncomingEntry {
+  const contentHash = hashContent(entry, entry.publishedAt ?? fetchedAt);
+  return { ...entry, contentHash, urlHash: hashUrl(entry.url) };
+}
+
+/** Different stories of one source can share a URL, so a URL merges only across sources. */
+function findDuplicate(
+  targets: MergeTarget[],
+  sourceId: string,
+  { contentHash, urlHash }: IncomingEntry,
+): MergeTarget | undefined {
+  return (
+    targets.find(({ entryRows }) => entryRows.some((row) => row.contentHash === contentHash)) ??
+    targets.find(
+      ({ entryRows, content }) =>
+        entryRows.some((row) => row.urlHash === urlHash) && !content.sourceIds.includes(sourceId),
+    )
+  );
+}
+
+function createTarget(sourceId: string, entry: IncomingEntry, fetchedAt: Date): MergeTarget {
+  const { kind, title, summary, url, contentHash } = entry;
+  return {
+    previous: null,
+    entryRows: [],
+    content: {
+      id: randomUUID(),
+      kind,
+      sourceId,
+      sourceIds: [],
+      title,
+      summary,
+      url,
+      contentHash,
+      publishedAt: entry.publishedAt ?? fetchedAt,
+      fetchedAt,
+      cveIds: [],
+      statedSeverity: null,
+      statingSourceId: null,
+    },
+  };
+}
+
+/** Adds or replaces the source's entry in `target`, and returns the entry's new row. */
+function applyEntry(
+  target: MergeTarget,
+  sourceId: string,
+  entry: IncomingEntry,
+  storedRow: ItemEntryRow | undefined,
+): ItemEntryRow {
+  const { content } = target;
+  const { externalIdHash, fingerprint, contentHash, urlHash, url, cveIds, statedSeverity } = entry;
+  const isPrimary = storedRow?.isPrimary ?? target.entryRows.length === 0;
+  const row = {
+    sourceId,
+    externalIdHash,
+    itemId: content.id,
+    isPrimary,
+    fingerprint,
+    contentHash,
+    urlHash,
+    url,
+    cveIds,
+    statedSeverity,
+  };
+  target.entryRows = [...target.entryRows.filter((other) => other !== storedRow), row];
+
+  const primaryFirstRows = target.entryRows.toSorted(
+    (first, second) => Number(second.isPrimary) - Number(first.isPrimary),
+  );
+  const [statingRow] = primaryFirstRows
+    .filter((other) => other.statedSeverity !== null)
+    .toSorted((first, second) =>
+      compareSeverities(first.statedSeverity ?? "unknown", second.statedSeverity ?? "unknown"),
+    );
+  const summary = entry.isChangeNote ? content.summary : entry.summary;
+  target.content = {
+    ...content,
+    ...(isPrimary && { title: entry.title, summary, url, contentHash }),
+    sourceIds: uniq([...content.sourceIds, sourceId]),
+    cveIds: uniq(primaryFirstRows.flatMap((other) => other.cveIds)),
+    statedSeverity: statingRow?.statedSeverity ?? null,
+    statingSourceId: statingRow?.sourceId ?? null,
+  };
+  return row;
+}
+
+/**
+ * Decides for each entry whether it edits an item, merges into one or creates one. `storedTargets`
+ * are the stored items that share an id, a content hash or a URL with an entry; they are modified.
+ */
+export function mergeEntries(
+  sourceId: string,
+  entries: IncomingEntry[],
+  storedTargets: MergeTarget[],
+  fetchedAt: Date,
+): MergeResult {
+  const targets = [...storedTargets];
+  const changedTargets = new Set<MergeTarget>();
+  const entryRows: ItemEntryRow[] = [];
+
+  const outcomes = entries.map((entry): EntryOutcome => {
+    const isOwnRow = (row: ItemEntryRow) =>
+      row.externalIdHash === entry.externalIdHash && row.sourceId === sourceId;
+    const ownTarget = storedTargets.find((target) => target.entryRows.some(isOwnRow));
+    const storedRow = ownTarget?.entryRows.find(isOwnRow);
+    if (storedRow?.fingerprint === entry.fingerprint) return "unchanged";
+
+    const existingTarget = ownTarget ?? findDuplicate(targets, sourceId, entry);
+    const target = existingTarget ?? createTarget(sourceId, entry, fetchedAt);
+    entryRows.push(applyEntry(target, sourceId, entry, storedRow));
+    changedTargets.add(target);
+    if (existingTarget) return ownTarget ? "updated" : "merged";
+    targets.push(target);
+    return "stored";
+  });
+
+  return { outcomes, drafts: [...changedTargets], entryRows };
+}

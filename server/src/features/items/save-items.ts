@@ -1,0 +1,104 @@
+import { subHours } from "date-fns";
+import { and, eq } from "drizzle-orm";
+import { difference, isEqual, pick, uniq } from "es-toolkit";
+
+import type { Context } from "../../context.ts";
+import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
+import type { Transaction } from "../../db/database.ts";
+import { enqueueJobs } from "../../jobs/job-queue.ts";
+import { matchItemsJob } from "../alerts/jobs.ts";
+import { loadCveFacts } from "./cve-facts.ts";
+import { type DerivedFields, deriveItem } from "./derive-item.ts";
+import { type ItemChange, MATCH_FIELD_NAMES } from "./item-change.ts";
+import { itemCves, type ItemRow, items } from "./tables.ts";
+
+/** A change to an item that was fetched longer ago than this alerts no one. */
+const CHANGE_ALERT_WINDOW_HOURS = 30 * 24;
+
+export interface AlertOptions {
+  /** False for a source's first import and for reclassification. */
+  shouldAlert: boolean;
+}
+
+/** An item as it should be stored, without the fields that `deriveItem` computes. */
+export interface ItemDraft {
+  previous: ItemRow | null;
+  content: Omit<ItemRow, keyof DerivedFields>;
+}
+
+interface ItemWrite {
+  previous: ItemRow | null;
+  current: ItemRow;
+}
+
+function toItemChange({ previous, current }: ItemWrite): ItemChange {
+  return {
+    itemId: current.id,
+    kind: current.kind,
+    publishedAt: current.publishedAt.toISOString(),
+    fetchedAt: current.fetchedAt.toISOString(),
+    // No rule has seen the values of a hidden item.
+    previous: previous && !previous.isHidden ? pick(previous, MATCH_FIELD_NAMES) : null,
+    current: pick(current, MATCH_FIELD_NAMES),
+  };
+}
+
+async function enqueueMatching(
+  context: Context,
+  tx: Transaction,
+  writes: ItemWrite[],
+): Promise<void> {
+  const windowStart = subHours(context.clock.now(), CHANGE_ALERT_WINDOW_HOURS);
+  const changes = writes
+    .filter(({ current }) => !current.isHidden && current.fetchedAt >= windowStart)
+    .map(toItemChange)
+    .filter(({ previous, current }) => !isEqual(previous, current));
+  if (changes.length === 0) return;
+  await enqueueJobs(context.jobQueue, tx, matchItemsJob, [{ data: { changes } }]);
+}
+
+async function updateCveLinks(tx: Transaction, writes: ItemWrite[]): Promise<void> {
+  const addedLinks = writes.flatMap(({ previous, current }) =>
+    difference(current.cveIds, previous?.cveIds ?? []).map((cveId) => ({
+      cveId,
+      itemId: current.id,
+    })),
+  );
+  await upsertRows(tx, itemCves, ["cveId", "itemId"], addedLinks);
+
+  for (const { previous, current } of writes) {
+    const removedIds = difference(previous?.cveIds ?? [], current.cveIds);
+    if (removedIds.length === 0) continue;
+    await tx
+      .delete(itemCves)
+      .where(and(eq(itemCves.itemId, current.id), equalsAny(itemCves.cveId, removedIds)));
+  }
+}
+
+/**
+ * Derives each draft, writes the items that differ from their stored row, and enqueues them for
+ * rule matching. Call it inside `withItemWriteLock`.
+ */
+export async function saveItems(
+  context: Context,
+  tx: Transaction,
+  drafts: ItemDraft[],
+  { shouldAlert }: AlertOptions,
+): Promise<void> {
+  const factsByCveId = await loadCveFacts(
+    tx,
+    uniq(drafts.flatMap(({ content }) => content.cveIds)),
+  );
+  const writes = drafts
+    .map(({ previous, content }) => {
+      const sources = content.sourceIds.flatMap((id) => context.sources.get(id) ?? []);
+      const cves = content.cveIds.flatMap((id) => factsByCveId.get(id) ?? []);
+      return { previous, current: { ...content, ...deriveItem(content, sources, cves) } };
+    })
+    .filter(({ previous, current }) => !isEqual(previous, current));
+
+  const rows = writes.map((write) => write.current);
+  await upsertRows(tx, items, ["id"], rows);
+  await updateCveLinks(tx, writes);
+  if (shouldAlert) await enqueueMatching(context, tx, writes);
+}

@@ -1,0 +1,173 @@
+import { sql } from "drizzle-orm";
+import { describe, expect, it } from "vitest";
+
+import { buildEntry, listStoredItems, storeTestEntries } from "../../../test/test-items.ts";
+import { setUpTestServer } from "../../../test/test-server.ts";
+import { cves } from "../cves/tables.ts";
+import { epssScores } from "../epss/tables.ts";
+import { itemCves } from "./tables.ts";
+
+const server = setUpTestServer();
+
+const STORY = buildEntry({ externalId: "story", publishedAt: new Date("2027-01-09T08:00:00Z") });
+
+async function listRowVersions() {
+  const query = sql`select xmin::text from items union all select xmin::text from item_entries`;
+  return (await server.context.db.execute(query)).rows;
+}
+
+describe("identity within a source", () => {
+  it("stores a new entry as an item", async () => {
+    const counts = await storeTestEntries(server, [STORY]);
+
+    expect(counts).toEqual({ stored: 1, updated: 0, merged: 0, unchanged: 0 });
+    expect(await listStoredItems(server)).toMatchObject([
+      { url: STORY.url, sourceIds: ["news"], publishedAt: STORY.publishedAt },
+    ]);
+  });
+
+  it("writes nothing on a second poll", async () => {
+    const entries = [STORY, buildEntry({ publishedAt: null })];
+    await storeTestEntries(server, entries);
+    const rowVersions = await listRowVersions();
+    server.clock.advance({ days: 2 });
+
+    expect(await storeTestEntries(server, entries)).toMatchObject({ unchanged: 2 });
+    expect(await listRowVersions()).toEqual(rowVersions);
+  });
+
+  it("updates the item of an edited entry", async () => {
+    await storeTestEntries(server, [STORY]);
+    const counts = await storeTestEntries(server, [{ ...STORY, title: "Update 1" }]);
+
+    expect(counts).toMatchObject({ updated: 1 });
+    expect(await listStoredItems(server)).toMatchObject([{ title: "Update 1" }]);
+  });
+
+  it("keeps the first fetch time as the date of an undated entry that is edited", async () => {
+    const firstFetchTime = server.clock.now();
+    await storeTestEntries(server, [{ ...STORY, publishedAt: null }]);
+    server.clock.advance({ days: 1 });
+    await storeTestEntries(server, [{ ...STORY, publishedAt: null, title: "Update 1" }]);
+
+    expect(await listStoredItems(server)).toMatchObject([{ publishedAt: firstFetchTime }]);
+  });
+
+  it("keeps the summary when a revision carries a change note", async () => {
+    await storeTestEntries(server, [STORY]);
+    await storeTestEntries(server, [{ ...STORY, summary: "Fixed a typo.", isChangeNote: true }]);
+
+    expect(await listStoredItems(server)).toMatchObject([{ summary: STORY.summary }]);
+  });
+
+  it("unlinks a CVE that an edit removes", async () => {
+    await storeTestEntries(server, [{ ...STORY, cveIds: ["CVE-2027-0001"] }]);
+    await storeTestEntries(server, [{ ...STORY, cveIds: ["CVE-2027-0002"] }]);
+
+    const links = await server.context.db.select().from(itemCves);
+    expect(links).toMatchObject([{ cveId: "CVE-2027-0002" }]);
+  });
+
+  it("keeps apart two sources' entries that share an id", async () => {
+    await storeTestEntries(server, [STORY]);
+    const other = { ...STORY, title: "Other", url: "https://cert.example/1" };
+
+    const counts = await storeTestEntries(server, [other], { sourceId: "cert" });
+
+    expect(counts).toMatchObject({ stored: 1 });
+  });
+
+  it("counts every entry of a document that spans batches and repeats an id", async () => {
+    const entries = [...Array.from({ length: 300 }, () => buildEntry()), STORY, STORY];
+
+    const counts = await storeTestEntries(server, entries);
+
+    expect(counts).toEqual({ stored: 301, updated: 0, merged: 0, unchanged: 1 });
+  });
+
+  it("removes characters that PostgreSQL cannot store", async () => {
+    await storeTestEntries(server, [{ title: "Nul\0 and half \ud83d" }]);
+
+    expect(await listStoredItems(server)).toMatchObject([{ title: "Nul and half " }]);
+  });
+
+  it("takes the scores of a CVE that is already stored", async () => {
+    const cveId = "CVE-2027-0001";
+    await server.context.db.insert(cves).values({ id: cveId, cvssScore: 9.8 });
+    await server.context.db
+      .insert(epssScores)
+      .values({ cveId, score: 0.4, percentile: 0.9, scoreDate: "2027-01-10" });
+
+    await storeTestEntries(server, [{ cveIds: [cveId, "CVE-2027-0002"] }]);
+
+    expect(await listStoredItems(server)).toMatchObject([{ severity: "critical", epss: 0.4 }]);
+  });
+});
+
+describe("merging", () => {
+  it("merges another source's entry with the same normalised URL", async () => {
+    await storeTestEntries(server, [{ ...STORY, cveIds: ["CVE-2027-0001"] }]);
+    const duplicate = { url: `${STORY.url}/?utm_source=rss`, cveIds: ["CVE-2027-0002"] };
+
+    const counts = await storeTestEntries(server, [duplicate], { sourceId: "cert" });
+
+    expect(counts).toMatchObject({ merged: 1 });
+    expect(await listStoredItems(server)).toMatchObject([
+      { sourceIds: ["news", "cert"], cveIds: ["CVE-2027-0001", "CVE-2027-0002"] },
+    ]);
+  });
+
+  it("merges equal content within one document, ignoring case and white space", async () => {
+    const title = ` ${STORY.title.toUpperCase()}`;
+    const duplicate = { ...STORY, externalId: "copy", url: "https://news.example/copy", title };
+
+    const counts = await storeTestEntries(server, [STORY, duplicate]);
+
+    expect(counts).toMatchObject({ stored: 1, merged: 1 });
+  });
+
+  it.each([
+    ["CVE ids", { cveIds: ["CVE-2027-0001"] }],
+    ["dates", { publishedAt: new Date("2027-01-08T08:00:00Z") }],
+  ])("keeps apart equal text with different %s", async (_name, fields) => {
+    const other = { ...STORY, externalId: "other", ...fields };
+
+    expect(await storeTestEntries(server, [STORY, other])).toMatchObject({ stored: 2 });
+  });
+
+  it("merges only one of a source's stories that share another source's URL", async () => {
+    await storeTestEntries(server, [STORY]);
+    const entries = [{ url: STORY.url }, { url: STORY.url }];
+
+    const counts = await storeTestEntries(server, entries, { sourceId: "cert" });
+
+    expect(counts).toMatchObject({ merged: 1, stored: 1 });
+  });
+
+  it("keeps the first source's text when a later source edits its entry", async () => {
+    await storeTestEntries(server, [STORY]);
+    await storeTestEntries(server, [STORY], { sourceId: "cert" });
+    await storeTestEntries(server, [{ ...STORY, title: "Edited" }], { sourceId: "cert" });
+
+    expect(await listStoredItems(server)).toMatchObject([{ title: STORY.title }]);
+  });
+
+  it("takes the worst severity that a source states", async () => {
+    await storeTestEntries(server, [{ ...STORY, statedSeverity: "low" }]);
+    await storeTestEntries(server, [{ ...STORY, statedSeverity: "high" }], { sourceId: "vendor" });
+
+    expect(await listStoredItems(server)).toMatchObject([
+      { severity: "high", severityBasis: "Stated by Acme" },
+    ]);
+  });
+
+  it("makes one item when sources store the same URL concurrently", async () => {
+    await Promise.all(
+      ["news", "cert", "vendor"].map((sourceId) =>
+        storeTestEntries(server, [{ url: STORY.url }], { sourceId }),
+      ),
+    );
+
+    expect(await listStoredItems(server)).toHaveLength(1);
+  });
+});

@@ -1,0 +1,115 @@
+import { and, eq, inArray, or } from "drizzle-orm";
+import { chunk, groupBy, uniqBy } from "es-toolkit";
+
+import type { Context } from "../../context.ts";
+import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
+import type { Executor, Transaction } from "../../db/database.ts";
+import type { SourceDefinition } from "../sources/source-definition.ts";
+import { hashEntry, hashExternalId } from "./entry-hashes.ts";
+import type { Entry } from "./entry.ts";
+import { withItemWriteLock } from "./item-lock.ts";
+import {
+  addMergeHashes,
+  type EntryOutcome,
+  type IncomingEntry,
+  mergeEntries,
+  type MergeTarget,
+} from "./merge-entries.ts";
+import { type AlertOptions, saveItems } from "./save-items.ts";
+import { itemEntries, items } from "./tables.ts";
+
+/** Entries per transaction. It bounds how long other sources wait for the write lock. */
+const BATCH_SIZE = 250;
+
+/** The four counts add up to the number of entries. */
+export type StoreCounts = Record<EntryOutcome, number>;
+
+async function loadFingerprints(
+  executor: Executor,
+  sourceId: string,
+  externalIdHashes: string[],
+): Promise<Map<string, string>> {
+  const rows = await executor
+    .select({ externalIdHash: itemEntries.externalIdHash, fingerprint: itemEntries.fingerprint })
+    .from(itemEntries)
+    .where(
+      and(
+        eq(itemEntries.sourceId, sourceId),
+        equalsAny(itemEntries.externalIdHash, externalIdHashes),
+      ),
+    );
+  return new Map(rows.map((row) => [row.externalIdHash, row.fingerprint]));
+}
+
+async function loadMergeTargets(tx: Transaction, entries: IncomingEntry[]): Promise<MergeTarget[]> {
+  const hashMatches = (["externalIdHash", "contentHash", "urlHash"] as const).map((key) =>
+    equalsAny(
+      itemEntries[key],
+      entries.map((entry) => entry[key]),
+    ),
+  );
+  const matchingItemIds = tx
+    .select({ itemId: itemEntries.itemId })
+    .from(itemEntries)
+    .where(or(...hashMatches));
+  const entryRows = await tx
+    .select()
+    .from(itemEntries)
+    .where(inArray(itemEntries.itemId, matchingItemIds))
+    .orderBy(itemEntries.sourceId, itemEntries.externalIdHash);
+  if (entryRows.length === 0) return [];
+
+  const entryRowsByItemId = groupBy(entryRows, (row) => row.itemId);
+  const itemRows = await tx
+    .select()
+    .from(items)
+    .where(equalsAny(items.id, Object.keys(entryRowsByItemId)))
+    .orderBy(items.publishedAt, items.id);
+  return itemRows.toReversed().map((row) => ({
+    previous: row,
+    content: row,
+    entryRows: entryRowsByItemId[row.id] ?? [],
+  }));
+}
+
+/** Returns the ids among `externalIds` for which the source already has an entry. */
+export async function findStoredExternalIds(
+  executor: Executor,
+  sourceId: string,
+  externalIds: string[],
+): Promise<Set<string>> {
+  const fingerprints = await loadFingerprints(executor, sourceId, externalIds.map(hashExternalId));
+  return new Set(externalIds.filter((id) => fingerprints.has(hashExternalId(id))));
+}
+
+/**
+ * Stores new entries as items, merges duplicates and applies edits. Storing the same entries again
+ * takes no lock and writes nothing. Of entries that share an `externalId`, the first counts.
+ */
+export async function storeEntries(
+  context: Context,
+  source: SourceDefinition,
+  entries: Entry[],
+  options: AlertOptions,
+): Promise<StoreCounts> {
+  const hashedEntries = uniqBy(entries, (entry) => entry.externalId).map(hashEntry);
+  const externalIdHashes = hashedEntries.map((entry) => entry.externalIdHash);
+  const fingerprints = await loadFingerprints(context.db, source.id, externalIdHashes);
+  const fetchedAt = context.clock.now();
+  const changedEntries = hashedEntries
+    .filter((entry) => fingerprints.get(entry.externalIdHash) !== entry.fingerprint)
+    .map((entry) => addMergeHashes(entry, fetchedAt));
+
+  const unchanged = entries.length - changedEntries.length;
+  const counts = { stored: 0, updated: 0, merged: 0, unchanged };
+  for (const batch of chunk(changedEntries, BATCH_SIZE)) {
+    const outcomes = await withItemWriteLock(context, async (tx) => {
+      const result = mergeEntries(source.id, batch, await loadMergeTargets(tx, batch), fetchedAt);
+      await saveItems(context, tx, result.drafts, options);
+      await upsertRows(tx, itemEntries, ["externalIdHash", "sourceId"], result.entryRows);
+      return result.outcomes;
+    });
+    for (const outcome of outcomes) counts[outcome] += 1;
+  }
+  return counts;
+}

@@ -17,6 +17,7 @@ const configSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
   PUSH_RELAY_URL: httpUrlSchema.optional(),
+  PUSH_IOS_TOPIC: z.string().default("app.sevline"),
   BILLING_WEBHOOK_SECRET: z.string().optional(),
   NVD_API_KEY: z.string().optional(),
   SOURCES_FILE: z.string().optional(),

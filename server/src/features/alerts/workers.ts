@@ -1,4 +1,16 @@
 import { defineWorker, type Worker } from "../../jobs/worker.ts";
-import { matchItemsJob } from "./jobs.ts";
+import { createAlerts } from "./create-alerts.ts";
+import { deliverPushes } from "./deliver-pushes.ts";
+import { deliverPushesJob, matchItemsJob } from "./jobs.ts";
 
-export const alertWorkers: Worker[] = [defineWorker({ job: matchItemsJob, async handle() {} })];
+export const alertWorkers: Worker[] = [
+  defineWorker({
+    job: matchItemsJob,
+    handle: (context, { changes }) => createAlerts(context, changes),
+  }),
+  defineWorker({
+    job: deliverPushesJob,
+    concurrency: 4,
+    handle: (context, { alertIds }, { retryCount }) => deliverPushes(context, alertIds, retryCount),
+  }),
+];

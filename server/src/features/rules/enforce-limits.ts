@@ -6,9 +6,9 @@ import { selectTier } from "../entitlements/tier.ts";
 import { alertRules } from "./tables.ts";
 
 /** A rule's 1-based rank among its owner's selected rules, oldest first. */
-export const ageRank = sql<number>`(row_number() over (
+const ageRank = sql<number>`row_number() over (
   partition by ${alertRules.ownerId} order by ${alertRules.createdAt}, ${alertRules.sequenceNumber}
-))::int`;
+)`;
 
 /** Disables all but the oldest enabled rules of `ownerId`, or of every owner, on the Free tier. */
 export async function disableExcessRules(

@@ -1,3 +1,107 @@
-import type { Route } from "../../http/route.ts";
+import { z } from "zod";
 
-export const ruleRoutes: Route[] = [];
+import { createPageSchema } from "../../http/pagination.ts";
+import { idParamsSchema } from "../../http/request-schemas.ts";
+import { defineRoute, type Route } from "../../http/route.ts";
+import { previewRule, rulePreviewSchema } from "./preview.ts";
+import { getRule, listRules } from "./read-rules.ts";
+import { ruleChangesSchema, ruleConditionsSchema, ruleInputSchema, ruleSchema } from "./schemas.ts";
+import { findSuggestions } from "./suggestions.ts";
+import { createRule, deleteRule, requireKnownSources, updateRule } from "./write-rules.ts";
+
+const suggestionSchema = z
+  .object({ name: z.string(), cveCount: z.int() })
+  .meta({ id: "KeywordSuggestion" });
+
+const listRulesRoute = defineRoute({
+  method: "get",
+  path: "/rules",
+  operationId: "listRules",
+  summary: "List all of the user's alert rules, oldest first",
+  response: createPageSchema(ruleSchema),
+  handle: async ({ context, user }) => ({
+    items: await listRules(context, user),
+    nextCursor: null,
+  }),
+});
+
+const createRuleRoute = defineRoute({
+  method: "post",
+  path: "/rules",
+  operationId: "createRule",
+  summary: "Create an alert rule",
+  body: ruleInputSchema,
+  response: ruleSchema,
+  status: 201,
+  handle: async ({ context, user, body }) =>
+    getRule(context, user, await createRule(context, user, body)),
+});
+
+const previewRuleRoute = defineRoute({
+  method: "post",
+  path: "/rules/preview",
+  operationId: "previewRule",
+  summary: "Count the items of the last 30 days that a rule would match",
+  body: ruleConditionsSchema,
+  response: rulePreviewSchema,
+  handle({ context, user, body }) {
+    requireKnownSources(context, body.sourceIds);
+    return previewRule(context, user, body);
+  },
+});
+
+const listSuggestionsRoute = defineRoute({
+  method: "get",
+  path: "/rules/suggestions",
+  operationId: "listKeywordSuggestions",
+  summary: "Suggest vendor and product names that start with the typed text",
+  query: z.object({ q: z.string().max(200).default("") }),
+  response: createPageSchema(suggestionSchema),
+  async handle({ context, query }) {
+    return { items: await findSuggestions(context.db, query.q), nextCursor: null };
+  },
+});
+
+const getRuleRoute = defineRoute({
+  method: "get",
+  path: "/rules/{id}",
+  operationId: "getRule",
+  summary: "Get an alert rule",
+  params: idParamsSchema,
+  response: ruleSchema,
+  handle: ({ context, user, params }) => getRule(context, user, params.id),
+});
+
+const updateRuleRoute = defineRoute({
+  method: "patch",
+  path: "/rules/{id}",
+  operationId: "updateRule",
+  summary: "Change the given fields of an alert rule",
+  params: idParamsSchema,
+  body: ruleChangesSchema,
+  response: ruleSchema,
+  async handle({ context, user, params, body }) {
+    await updateRule(context, user, params.id, body);
+    return getRule(context, user, params.id);
+  },
+});
+
+const deleteRuleRoute = defineRoute({
+  method: "delete",
+  path: "/rules/{id}",
+  operationId: "deleteRule",
+  summary: "Delete an alert rule. Its alerts stay in the inbox",
+  params: idParamsSchema,
+  handle: ({ context, user, params }) => deleteRule(context, user, params.id),
+});
+
+export const ruleRoutes: Route[] = [
+  listRulesRoute,
+  createRuleRoute,
+  previewRuleRoute,
+  listSuggestionsRoute,
+  getRuleRoute,
+  updateRuleRoute,
+  { ...updateRuleRoute, method: "put", operationId: "putRule" },
+  deleteRuleRoute,
+];

@@ -1,0 +1,103 @@
+import type { Context } from "../../context.ts";
+import type { Transaction } from "../../db/database.ts";
+import {
+  addToHistory,
+  type DueItem,
+  getSkipCode,
+  planPushes,
+  type PushHistory,
+} from "./plan-pushes.ts";
+import { buildPushPayload } from "./push-payload.ts";
+import {
+  type DeliveryState,
+  loadPushHistories,
+  lockDueItems,
+  saveDeliveryStates,
+} from "./push-queries.ts";
+import { type Push, sendPushes } from "./send-pushes.ts";
+import type { DeliveryReasonCode } from "./tables.ts";
+
+const MAX_RETRY_COUNT = 3;
+
+interface UserPlan {
+  dueItems: DueItem[];
+  pushes: (Push & { group: DueItem[] })[];
+  history: PushHistory;
+}
+
+/** The state of each of one user's alerts, by alert id, after `pushes` were attempted. */
+function getDeliveryStates(
+  { dueItems, pushes, history }: UserPlan,
+  failureCodes: Map<Push, DeliveryReasonCode>,
+): [string, DeliveryState][] {
+  const sentStates = new Map<DueItem, DeliveryState>();
+  for (const { group } of pushes.filter((push) => !failureCodes.has(push))) {
+    for (const dueItem of group) {
+      addToHistory(history, dueItem.item);
+      sentStates.set(dueItem, {
+        status: "sent",
+        reasonCode: group.length > 1 ? "summarised" : null,
+      });
+    }
+  }
+
+  // An item that the plan left out as a duplicate of a push that then failed shares its failure.
+  const pushFailureCodes = pushes.flatMap((push) => failureCodes.get(push) ?? []);
+  const failureCode = pushFailureCodes[0] ?? "gateway_error";
+  function getUnsentState({ item }: DueItem): DeliveryState {
+    const skipCode = getSkipCode(history, item);
+    if (skipCode !== null) return { status: "skipped", reasonCode: skipCode };
+    if (failureCode === "gateway_error") return { status: "pending", reasonCode: null };
+    return { status: "failed", reasonCode: failureCode };
+  }
+
+  return dueItems.flatMap((dueItem) => {
+    const state = sentStates.get(dueItem) ?? getUnsentState(dueItem);
+    return dueItem.alertIds.map((alertId): [string, DeliveryState] => [alertId, state]);
+  });
+}
+
+async function attemptPushes(
+  context: Context,
+  tx: Transaction,
+  alertIds: string[],
+): Promise<Map<string, DeliveryState>> {
+  const dueItemsByUserId = await lockDueItems(tx, alertIds);
+  const getHistory = await loadPushHistories(tx, dueItemsByUserId, context.clock.now());
+  const plans = Object.entries(dueItemsByUserId).map(([userId, dueItems]): UserPlan => {
+    const history = getHistory(userId);
+    const pushes = planPushes(dueItems, history).map((group) => ({
+      userId,
+      group,
+      payload: buildPushPayload(group),
+    }));
+    return { dueItems, pushes, history };
+  });
+
+  const allPushes = plans.flatMap(({ pushes }) => pushes);
+  const failureCodes = await sendPushes(context, tx, allPushes);
+  return new Map(plans.flatMap((plan) => getDeliveryStates(plan, failureCodes)));
+}
+
+/**
+ * Sends everything that is pending for the users of `alertIds`. While one of `alertIds` is still
+ * pending, it throws after committing, so that the job is retried for only those.
+ */
+export async function deliverPushes(
+  context: Context,
+  alertIds: string[],
+  retryCount: number,
+): Promise<void> {
+  const pendingCount = await context.db.transaction(async (tx) => {
+    const states = await attemptPushes(context, tx, alertIds);
+    const pendingIds = alertIds.filter((alertId) => states.get(alertId)?.status === "pending");
+    const isLastAttempt = retryCount >= MAX_RETRY_COUNT;
+    if (isLastAttempt) {
+      for (const id of pendingIds)
+        states.set(id, { status: "failed", reasonCode: "gateway_error" });
+    }
+    await saveDeliveryStates(tx, states, context.clock.now());
+    return isLastAttempt ? 0 : pendingIds.length;
+  });
+  if (pendingCount > 0) throw new Error(`The push gateway failed for ${pendingCount} alerts`);
+}

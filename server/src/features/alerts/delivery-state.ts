@@ -1,0 +1,61 @@
+import { and, eq, inArray } from "drizzle-orm";
+import { z } from "zod";
+
+import type { Executor } from "../../db/database.ts";
+import { webhookDeliveries } from "../orgs/tables.ts";
+import { channelSchema } from "../rules/schemas.ts";
+import { alertDeliveries, alerts, DELIVERY_STATUSES, type DeliveryReasonCode } from "./tables.ts";
+
+export const DELIVERY_REASONS: Record<DeliveryReasonCode, string> = {
+  not_configured: "Push notifications are not set up on this server.",
+  push_disabled: "Push notifications are switched off in Settings.",
+  no_device: "None of your devices allows notifications from Sevline.",
+  gateway_error: "The notification service did not accept the push.",
+  item_already_pushed: "You were already notified about this item.",
+  cves_already_pushed: "You were notified about the same CVEs in the last 24 hours.",
+  summarised: "Sent in one summary with other alerts.",
+};
+
+export const deliverySchema = z
+  .object({
+    channel: channelSchema,
+    status: z.enum(DELIVERY_STATUSES).describe("`skipped` means that it would be a duplicate."),
+    reason: z.string().nullable().describe("A sentence that can be shown to the user."),
+    deliveredAt: z.date().nullable().describe("Set for a sent push."),
+  })
+  .meta({ id: "AlertDelivery" });
+
+type Delivery = z.infer<typeof deliverySchema> & { alertId: string };
+
+/** The alerts' own deliveries, then the Slack and Teams posts of the teams they were routed to. */
+export async function listDeliveries(executor: Executor, alertIds: string[]): Promise<Delivery[]> {
+  const ownRows = await executor
+    .select()
+    .from(alertDeliveries)
+    .where(inArray(alertDeliveries.alertId, alertIds));
+  const webhookRows = await executor
+    .select({
+      alertId: alerts.id,
+      channel: webhookDeliveries.channel,
+      status: webhookDeliveries.status,
+      reason: webhookDeliveries.error,
+    })
+    .from(alerts)
+    .innerJoin(
+      webhookDeliveries,
+      and(
+        eq(webhookDeliveries.teamId, alerts.orgTeamId),
+        eq(webhookDeliveries.itemId, alerts.itemId),
+      ),
+    )
+    .where(inArray(alerts.id, alertIds))
+    .orderBy(webhookDeliveries.channel);
+
+  return [
+    ...ownRows.map((row) => ({
+      ...row,
+      reason: row.reasonCode === null ? null : DELIVERY_REASONS[row.reasonCode],
+    })),
+    ...webhookRows.map((row) => ({ ...row, deliveredAt: null })),
+  ];
+}

@@ -1,0 +1,41 @@
+import { milliseconds } from "date-fns";
+
+import type { Context } from "../../context.ts";
+import type { ItemChange } from "../items/item-change.ts";
+import type { ActiveRule } from "../rules/active-rules.ts";
+import type { RuleMatcher } from "../rules/rule-matcher.ts";
+import { describeMatch } from "./match-reason.ts";
+
+const MAX_PUBLICATION_DELAY_MS = milliseconds({ days: 7 });
+const MAX_CHANGED_ITEM_AGE_MS = milliseconds({ days: 30 });
+/** Publishers' times are often placeholders, such as midnight. */
+const PUBLICATION_TOLERANCE_MS = milliseconds({ hours: 24 });
+
+export interface FiredRule {
+  rule: ActiveRule;
+  itemId: string;
+  matchReason: string;
+}
+
+/** The rules that the item matches now, did not match before, and is not older than. */
+export function findFiredRules(
+  { clock, sources }: Pick<Context, "clock" | "sources">,
+  matchRules: RuleMatcher<ActiveRule>,
+  change: ItemChange,
+): FiredRule[] {
+  const { itemId, previous, current } = change;
+  const fetchedTime = Date.parse(change.fetchedAt);
+  const publishedTime = Date.parse(change.publishedAt);
+  if (fetchedTime - publishedTime > MAX_PUBLICATION_DELAY_MS) return [];
+  if (previous !== null && clock.now().getTime() - fetchedTime > MAX_CHANGED_ITEM_AGE_MS) return [];
+
+  const latestRuleTime = Math.min(fetchedTime, publishedTime + PUBLICATION_TOLERANCE_MS);
+  const previousMatches = previous && matchRules(previous);
+  return [...matchRules(current)]
+    .filter(([rule]) => rule.createdAt.getTime() <= latestRuleTime && !previousMatches?.has(rule))
+    .map(([rule, keywordMatch]) => ({
+      rule,
+      itemId,
+      matchReason: describeMatch(sources, rule, keywordMatch, change),
+    }));
+}

@@ -1,0 +1,86 @@
+import type { Context } from "../../context.ts";
+import { formatEpss } from "../../lib/format-epss.ts";
+import { getCvssSeverity, SEVERITY_LABELS } from "../../lib/severity.ts";
+import { FRAMEWORKS } from "../frameworks/frameworks.ts";
+import type { ItemChange, MatchFields } from "../items/item-change.ts";
+import type { KeywordField } from "../rules/keyword-index.ts";
+import { FIELD_CONDITIONS, type KeywordMatch, type RuleConditions } from "../rules/rule-matcher.ts";
+
+type Sources = Context["sources"];
+
+const FIELD_PHRASES: Record<KeywordField, string> = {
+  title: "in the title",
+  summary: "in the summary",
+  products: "in the affected products",
+  cveIds: "among the CVEs",
+};
+
+function describeSeverity({ severity, cvssScore }: MatchFields): string {
+  const label = SEVERITY_LABELS[severity];
+  // A KEV listing can raise the severity above the score's own.
+  const isFromScore = cvssScore !== null && getCvssSeverity(cvssScore) === severity;
+  return isFromScore ? `${label}: CVSS ${cvssScore.toFixed(1)}` : label;
+}
+
+function formatThreshold(minEpss: number): string {
+  return `${Number((minEpss * 100).toFixed(2))}%`;
+}
+
+function getFrameworkName(rule: RuleConditions, item: MatchFields): string | undefined {
+  return FRAMEWORKS.find(({ id }) => rule.frameworks.includes(id) && item.frameworks.includes(id))
+    ?.shortName;
+}
+
+function getSourceName(sources: Sources, rule: RuleConditions, item: MatchFields): string {
+  const sourceId = item.sourceIds.find((id) => rule.sourceIds.includes(id)) ?? "";
+  const source = sources.get(sourceId);
+  return source?.shortName ?? source?.name ?? sourceId;
+}
+
+/** Names the most specific condition of a rule without keywords. */
+function describeConditions(sources: Sources, rule: RuleConditions, item: MatchFields): string {
+  if (item.kev && (rule.kevOnly || rule.minEpss !== null)) return "Known exploited";
+  if (rule.minEpss !== null && item.epss !== null) {
+    return `EPSS ${formatEpss(item.epss)}, at or above your ${formatThreshold(rule.minEpss)}`;
+  }
+  if (rule.frameworks.length > 0) return `Relevant to ${getFrameworkName(rule, item)}`;
+  if (rule.sourceIds.length > 0) return `From ${getSourceName(sources, rule, item)}`;
+  return rule.severities.length > 0 ? describeSeverity(item) : "New item";
+}
+
+/** Names the condition that `previous` failed. Returns null if only the text changed the result. */
+function describeFieldChange(
+  sources: Sources,
+  rule: RuleConditions,
+  previous: MatchFields,
+  current: MatchFields,
+): string | null {
+  if (!FIELD_CONDITIONS.kev(rule, previous)) return "Now known exploited";
+  if (rule.minEpss !== null && !FIELD_CONDITIONS.epss(rule, previous)) {
+    return current.kev ? "Now known exploited" : `EPSS passed ${formatThreshold(rule.minEpss)}`;
+  }
+  if (!FIELD_CONDITIONS.severity(rule, previous)) return `Now ${describeSeverity(current)}`;
+  if (!FIELD_CONDITIONS.framework(rule, previous)) {
+    return `Now relevant to ${getFrameworkName(rule, current)}`;
+  }
+  if (!FIELD_CONDITIONS.source(rule, previous)) {
+    return `Now also from ${getSourceName(sources, rule, current)}`;
+  }
+  return null;
+}
+
+/** Says, in the reader's words, why `change` made `rule` fire. */
+export function describeMatch(
+  sources: Sources,
+  rule: RuleConditions,
+  keywordMatch: KeywordMatch | null,
+  { previous, current }: ItemChange,
+): string {
+  const keywordReason =
+    keywordMatch && `“${keywordMatch.label}” ${FIELD_PHRASES[keywordMatch.field]}`;
+  if (previous === null) return keywordReason ?? describeConditions(sources, rule, current);
+  return (
+    describeFieldChange(sources, rule, previous, current) ??
+    `Updated: ${keywordReason ?? "no longer mentions an excluded keyword"}`
+  );
+}

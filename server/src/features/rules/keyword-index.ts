@@ -1,0 +1,54 @@
+import { AhoCorasick } from "@monyone/aho-corasick";
+import { uniq } from "es-toolkit";
+
+import type { MatchFields } from "../items/item-change.ts";
+import { foldCase, type Keyword, normaliseText } from "./keyword.ts";
+
+export type KeywordField = "title" | "summary" | "products" | "cveIds";
+
+export type KeywordFields = Pick<MatchFields, "title" | "summary" | "productNames" | "cveIds">;
+
+/** The fields in which each keyword occurs, title first, by `Keyword.key`. */
+export type KeywordHits = Map<string, KeywordField[]>;
+
+const WORD_CHARACTER = /[\p{L}\p{N}]/u;
+
+/** True if the range of `text` is a whole word, or the capitals that end a name like OpenSSH. */
+function isWholeWord(text: string, begin: number, end: number): boolean {
+  if (WORD_CHARACTER.test(text.charAt(end))) return false;
+  const previousCharacter = text.charAt(begin - 1);
+  if (!WORD_CHARACTER.test(previousCharacter)) return true;
+  return /\p{Ll}/u.test(previousCharacter) && /^\p{Lu}\P{Ll}*$/u.test(text.slice(begin, end));
+}
+
+/** Returns a function that finds all of `keywords` in one pass over each field of an item. */
+export function createKeywordIndex(keywords: Keyword[]): (item: KeywordFields) => KeywordHits {
+  const textKeywords = keywords.filter(({ mode }) => mode !== "cveId");
+  const automaton = new AhoCorasick(uniq(textKeywords.map(({ term }) => term)));
+
+  function findKeysInText(text: string): Set<string> {
+    const normalisedText = normaliseText(text);
+    const keys = new Set<string>();
+    for (const { begin, end, keyword } of automaton.matchInText(foldCase(normalisedText))) {
+      keys.add(`substring:${keyword}`);
+      if (isWholeWord(normalisedText, begin, end)) keys.add(`wholeWord:${keyword}`);
+    }
+    return keys;
+  }
+
+  return (item) => {
+    const hits: KeywordHits = new Map();
+    function addHits(field: KeywordField, keys: Iterable<string>): void {
+      for (const key of keys) hits.set(key, [...(hits.get(key) ?? []), field]);
+    }
+    addHits("title", findKeysInText(item.title));
+    addHits("summary", findKeysInText(item.summary));
+    // No keyword contains a comma, so none can span two product names.
+    addHits("products", findKeysInText(item.productNames.join(",")));
+    addHits(
+      "cveIds",
+      item.cveIds.map((cveId) => `cveId:${cveId.toLowerCase()}`),
+    );
+    return hits;
+  };
+}

@@ -265,6 +265,16 @@ CREATE TABLE "keyword_suggestions" (
 	"cve_count" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "saved_searches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"query" text NOT NULL,
+	"filters" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_run_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "search_documents" (
 	"item_id" uuid PRIMARY KEY NOT NULL,
 	"published_at" timestamp (3) with time zone NOT NULL,
@@ -314,6 +324,7 @@ ALTER TABLE "webhook_deliveries" ADD CONSTRAINT "webhook_deliveries_team_id_team
 ALTER TABLE "webhook_deliveries" ADD CONSTRAINT "webhook_deliveries_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_rules" ADD CONSTRAINT "alert_rules_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_rules" ADD CONSTRAINT "alert_rules_org_team_id_teams_id_fk" FOREIGN KEY ("org_team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_user_id_created_at_id_index" ON "alerts" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "alerts_rule_id_created_at_index" ON "alerts" USING btree ("rule_id","created_at");--> statement-breakpoint
@@ -341,6 +352,7 @@ CREATE INDEX "webhook_deliveries_team_id_channel_next_attempt_at_index" ON "webh
 CREATE INDEX "alert_rules_owner_id_index" ON "alert_rules" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "alert_rules_org_team_id_index" ON "alert_rules" USING btree ("org_team_id");--> statement-breakpoint
 CREATE INDEX "keyword_suggestions_term_index" ON "keyword_suggestions" USING btree ("term" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "saved_searches_user_id_index" ON "saved_searches" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "search_documents_search_vector_index" ON "search_documents" USING gin ("search_vector");--> statement-breakpoint
 CREATE INDEX "search_documents_published_at_item_id_index" ON "search_documents" USING btree ("published_at","item_id");--> statement-breakpoint
 CREATE INDEX "search_documents_severity_rank_published_at_item_id_index" ON "search_documents" USING btree ("severity_rank","published_at","item_id");--> statement-breakpoint

@@ -5,11 +5,13 @@ import { ingestionWorkers } from "./features/ingestion/workers.ts";
 import { itemWorkers } from "./features/items/workers.ts";
 import { orgWorkers } from "./features/orgs/workers.ts";
 import { ruleWorkers } from "./features/rules/workers.ts";
+import { searchWorkers } from "./features/search/workers.ts";
 import type { Worker } from "./jobs/worker.ts";
 
 export const workers: Worker[] = [
   ...authWorkers,
   ...itemWorkers,
+  ...searchWorkers,
   ...ruleWorkers,
   ...alertWorkers,
   ...digestWorkers,

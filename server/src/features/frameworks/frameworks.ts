@@ -7,3 +7,5 @@ export const FRAMEWORKS = FRAMEWORK_DATA.frameworks.map((framework) => ({
   ...omit(framework, ["matchesKevListings", "direct", "scope"]),
   controls: framework.controls.map(({ id, title, topics }) => ({ id, title, topic: topics[0] })),
 }));
+
+export const FRAMEWORK_IDS = FRAMEWORKS.map((framework) => framework.id);

@@ -1,3 +1,37 @@
-import type { Route } from "../../http/route.ts";
+import { z } from "zod";
 
-export const searchRoutes: Route[] = [];
+import { pageQuerySchema } from "../../http/pagination.ts";
+import { defineRoute, type Route } from "../../http/route.ts";
+import { exportItems } from "./export-items.ts";
+import { savedSearchRoutes } from "./saved-search-routes.ts";
+import { searchCriteriaSchema } from "./schemas.ts";
+import { searchItems, searchPageSchema } from "./search-items.ts";
+
+const searchItemsRoute = defineRoute({
+  method: "get",
+  path: "/items/search",
+  operationId: "searchItems",
+  summary: "Search the items within the tier's window",
+  query: searchCriteriaSchema.extend(pageQuerySchema.shape),
+  response: searchPageSchema,
+  handle: ({ context, user, query }) => searchItems(context, user.tier, query),
+});
+
+const exportItemsRoute = defineRoute({
+  method: "get",
+  path: "/items/export",
+  operationId: "exportItems",
+  summary: "Export up to 5,000 results; the X-Row-Count and X-Truncated headers describe the file",
+  query: searchCriteriaSchema,
+  response: z.string(),
+  contentType: "text/csv",
+  async handle({ context, user, query, response }) {
+    const { csvText, rowCount, isTruncated } = await exportItems(context, user.tier, query);
+    response
+      .attachment(`sevline-${context.clock.now().toISOString().slice(0, 10)}.csv`)
+      .set({ "X-Row-Count": String(rowCount), "X-Truncated": String(isTruncated) });
+    return csvText;
+  },
+});
+
+export const searchRoutes: Route[] = [searchItemsRoute, exportItemsRoute, ...savedSearchRoutes];

@@ -1,7 +1,18 @@
-import { customType, doublePrecision, index, pgTable, smallint, uuid } from "drizzle-orm/pg-core";
+import {
+  customType,
+  doublePrecision,
+  index,
+  jsonb,
+  pgTable,
+  smallint,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { timestampColumn } from "../../db/columns.ts";
+import { users } from "../auth/tables.ts";
 import { items } from "../items/tables.ts";
+import type { SearchFilters } from "./schemas.ts";
 
 const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" });
 
@@ -29,3 +40,21 @@ export const searchDocuments = pgTable(
     index().on(table.fetchedAt),
   ],
 );
+
+export const savedSearches = pgTable(
+  "saved_searches",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    name: text().notNull(),
+    query: text().notNull(),
+    filters: jsonb().$type<SearchFilters>().notNull(),
+    createdAt: timestampColumn().notNull(),
+    lastRunAt: timestampColumn().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export type SavedSearchRow = typeof savedSearches.$inferSelect;

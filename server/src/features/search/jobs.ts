@@ -1,0 +1,6 @@
+import { defineJob } from "../../jobs/job.ts";
+
+export const pruneSearchDocumentsJob = defineJob({
+  name: "prune-search-documents",
+  policy: "stately",
+});

@@ -1,0 +1,136 @@
+import { and, desc, eq, type SQL } from "drizzle-orm";
+import { z } from "zod";
+
+import { createPageSchema } from "../../http/pagination.ts";
+import { idParamsSchema } from "../../http/request-schemas.ts";
+import { defineRoute, type Route } from "../../http/route.ts";
+import { requireFeature } from "../entitlements/require-feature.ts";
+import { checkFilters } from "./check-filters.ts";
+import {
+  createSavedSearch,
+  requireSavedSearchRow,
+  savedSearchSchema,
+  toSavedSearch,
+} from "./saved-searches.ts";
+import { queryTextSchema, searchFiltersSchema } from "./schemas.ts";
+import { savedSearches } from "./tables.ts";
+
+const nameSchema = z
+  .string("Give this search a name.")
+  .trim()
+  .min(1, "Give this search a name.")
+  .max(60, "Keep the name to 60 characters or fewer.");
+
+function isOwnedSearch(userId: string, searchId: string): SQL | undefined {
+  return and(eq(savedSearches.userId, userId), eq(savedSearches.id, searchId));
+}
+
+const listSavedSearchesRoute = defineRoute({
+  method: "get",
+  path: "/searches",
+  operationId: "listSavedSearches",
+  summary: "List all of the user's saved searches, newest first",
+  response: createPageSchema(savedSearchSchema),
+  async handle({ context, user }) {
+    const rows = await context.db
+      .select()
+      .from(savedSearches)
+      .where(eq(savedSearches.userId, user.id))
+      .orderBy(desc(savedSearches.createdAt), savedSearches.id);
+    const items = await Promise.all(rows.map((row) => toSavedSearch(context, user.tier, row)));
+    return { items, nextCursor: null };
+  },
+});
+
+const createSavedSearchRoute = defineRoute({
+  method: "post",
+  path: "/searches",
+  operationId: "createSavedSearch",
+  summary: "Save a search; the limit gives a 409 with the code saved_search_limit",
+  body: z.object({
+    name: nameSchema,
+    query: queryTextSchema.default(""),
+    filters: z.strictObject(searchFiltersSchema.shape).default(searchFiltersSchema.parse({})),
+  }),
+  response: savedSearchSchema,
+  status: 201,
+  async handle({ context, user, body }) {
+    requireFeature(user.tier, "saved_searches");
+    checkFilters(body.filters, user.tier);
+    return toSavedSearch(context, user.tier, await createSavedSearch(context, user, body));
+  },
+});
+
+const getSavedSearchRoute = defineRoute({
+  method: "get",
+  path: "/searches/{id}",
+  operationId: "getSavedSearch",
+  summary: "Get a saved search",
+  params: idParamsSchema,
+  response: savedSearchSchema,
+  async handle({ context, user, params }) {
+    const rows = await context.db
+      .select()
+      .from(savedSearches)
+      .where(isOwnedSearch(user.id, params.id));
+    return toSavedSearch(context, user.tier, requireSavedSearchRow(rows));
+  },
+});
+
+const renameSavedSearchRoute = defineRoute({
+  method: "patch",
+  path: "/searches/{id}",
+  operationId: "renameSavedSearch",
+  summary: "Rename a saved search",
+  params: idParamsSchema,
+  body: z.object({ name: nameSchema }),
+  response: savedSearchSchema,
+  async handle({ context, user, params, body }) {
+    requireFeature(user.tier, "saved_searches");
+    const rows = await context.db
+      .update(savedSearches)
+      .set(body)
+      .where(isOwnedSearch(user.id, params.id))
+      .returning();
+    return toSavedSearch(context, user.tier, requireSavedSearchRow(rows));
+  },
+});
+
+const markSavedSearchRunRoute = defineRoute({
+  method: "post",
+  path: "/searches/{id}/run",
+  operationId: "markSavedSearchRun",
+  summary: "Reset the new-match count; the results come from /items/search",
+  params: idParamsSchema,
+  response: savedSearchSchema,
+  async handle({ context, user, params }) {
+    const rows = await context.db
+      .update(savedSearches)
+      .set({ lastRunAt: context.clock.now() })
+      .where(isOwnedSearch(user.id, params.id))
+      .returning();
+    return toSavedSearch(context, user.tier, requireSavedSearchRow(rows));
+  },
+});
+
+const deleteSavedSearchRoute = defineRoute({
+  method: "delete",
+  path: "/searches/{id}",
+  operationId: "deleteSavedSearch",
+  summary: "Delete a saved search",
+  params: idParamsSchema,
+  async handle({ context, user, params }) {
+    requireSavedSearchRow(
+      await context.db.delete(savedSearches).where(isOwnedSearch(user.id, params.id)).returning(),
+    );
+  },
+});
+
+export const savedSearchRoutes: Route[] = [
+  listSavedSearchesRoute,
+  createSavedSearchRoute,
+  getSavedSearchRoute,
+  renameSavedSearchRoute,
+  markSavedSearchRunRoute,
+  deleteSavedSearchRoute,
+];

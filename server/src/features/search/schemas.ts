@@ -1,0 +1,50 @@
+import { z } from "zod";
+
+import { createRepeatedParamSchema } from "../../http/request-schemas.ts";
+import { severitySchema } from "../../lib/severity.ts";
+import { matchTypeSchema } from "../frameworks/schemas.ts";
+import { sourceTypeSchema } from "../sources/source-definition.ts";
+
+const MAX_QUERY_LENGTH = 300;
+const MAX_KEYWORD_LENGTH = 80;
+
+const searchSortSchema = z.enum(["date", "severity", "epss"]).meta({ id: "SearchSort" });
+
+export type SearchSort = z.infer<typeof searchSortSchema>;
+
+export const queryTextSchema = z
+  .string()
+  .trim()
+  .max(MAX_QUERY_LENGTH, `Keep your search to ${MAX_QUERY_LENGTH} characters or fewer.`);
+
+const keywordSchema = z
+  .string()
+  .trim()
+  .max(MAX_KEYWORD_LENGTH, `Keep each exclusion to ${MAX_KEYWORD_LENGTH} characters or fewer.`)
+  // `jsonb` rejects an unpaired surrogate, which cutting an emoji in half leaves behind.
+  .overwrite((keyword) => keyword.replaceAll(/\p{Cs}/gu, ""));
+
+const dateBoundSchema = z
+  .union([z.iso.date(), z.iso.datetime({ offset: true })], "Use a date such as 2027-01-31.")
+  .describe("An inclusive bound: a timestamp with an offset, or a date, which is a whole UTC day.");
+
+/** Values of one filter are alternatives; all filters apply together. */
+export const searchFiltersSchema = z.object({
+  severity: createRepeatedParamSchema(severitySchema),
+  sourceType: createRepeatedParamSchema(sourceTypeSchema),
+  tag: createRepeatedParamSchema(z.string()),
+  framework: createRepeatedParamSchema(z.string()),
+  matchType: createRepeatedParamSchema(matchTypeSchema),
+  excludeKeyword: createRepeatedParamSchema(keywordSchema),
+  minEpss: z.coerce.number().min(0).max(1).optional().describe("A probability, 0 to 1."),
+  days: z.coerce.number().int().min(1).max(3650).optional().describe("The last N times 24 hours."),
+  from: dateBoundSchema.optional(),
+  to: dateBoundSchema.optional(),
+  sort: searchSortSchema.default("date"),
+});
+
+export type SearchFilters = z.output<typeof searchFiltersSchema>;
+
+export const searchCriteriaSchema = searchFiltersSchema.extend({ q: queryTextSchema.default("") });
+
+export type SearchCriteria = z.output<typeof searchCriteriaSchema>;

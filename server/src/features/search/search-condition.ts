@@ -1,0 +1,58 @@
+import { and, between, gte, not, type SQL, sql } from "drizzle-orm";
+
+import type { Context } from "../../context.ts";
+import { FRAMEWORK_IDS } from "../frameworks/frameworks.ts";
+import { matchTypeSchema } from "../frameworks/schemas.ts";
+import { type FacetName, formatFacetLexeme } from "../items/search-text.ts";
+import type { SearchCriteria } from "./schemas.ts";
+import type { SearchRange } from "./search-range.ts";
+import { formatTermQuery, parseExcludedTerms, parseSearchTerms } from "./search-terms.ts";
+import { searchDocuments } from "./tables.ts";
+
+function matchesQuery(queryText: string): SQL {
+  return sql`(${searchDocuments.searchVector} @@ ${queryText}::tsquery)`;
+}
+
+function formatFacetQueries(name: FacetName, values: string[]): string[] {
+  if (values.length === 0) return [];
+  return [`(${values.map((value) => formatFacetLexeme(name, value)).join(" | ")})`];
+}
+
+/** Pairs are indexed, so that `matchType` narrows the chosen framework and not another one. */
+function listFrameworkValues({ framework, matchType }: SearchCriteria): string[] {
+  if (framework.length === 0 && matchType.length === 0) return [];
+  const frameworkIds = framework.length > 0 ? framework : FRAMEWORK_IDS;
+  const matchTypes = matchType.length > 0 ? matchType : matchTypeSchema.options;
+  return frameworkIds.flatMap((id) => matchTypes.map((type) => `${id}/${type}`));
+}
+
+/** The condition on `search_documents` that `criteria` and `range` describe. It checks no tier. */
+export function buildSearchCondition(
+  context: Context,
+  criteria: SearchCriteria,
+  range: SearchRange,
+): SQL | undefined {
+  const terms = parseSearchTerms(criteria.q);
+  const sourceIds = [...context.sources.values()]
+    .filter((source) => criteria.sourceType.includes(source.type))
+    .map((source) => source.id);
+  const isUnsatisfiable =
+    (criteria.q !== "" && terms.length === 0) ||
+    (criteria.sourceType.length > 0 && sourceIds.length === 0);
+  if (isUnsatisfiable) return sql`false`;
+
+  const requiredQueries = [
+    ...terms.map(formatTermQuery),
+    ...formatFacetQueries("severity", criteria.severity),
+    ...formatFacetQueries("source", sourceIds),
+    ...formatFacetQueries("tag", criteria.tag),
+    ...formatFacetQueries("framework", listFrameworkValues(criteria)),
+  ];
+  const excludedQueries = parseExcludedTerms(criteria.excludeKeyword).map(formatTermQuery);
+  return and(
+    between(searchDocuments.publishedAt, range.from, range.to),
+    requiredQueries.length > 0 ? matchesQuery(requiredQueries.join(" & ")) : undefined,
+    excludedQueries.length > 0 ? not(matchesQuery(excludedQueries.join(" | "))) : undefined,
+    criteria.minEpss ? gte(searchDocuments.epssRank, criteria.minEpss) : undefined,
+  );
+}

@@ -1,0 +1,91 @@
+import { and, eq } from "drizzle-orm";
+import { z } from "zod";
+
+import type { Context } from "../../context.ts";
+import { buildPage, createPageSchema, type PageQuery } from "../../http/pagination.ts";
+import type { Tier } from "../entitlements/tier-limits.ts";
+import { type FrameworkMatch, frameworkMatchSchema } from "../frameworks/schemas.ts";
+import { itemSummaryColumns, itemSummarySchema, toItemSummary } from "../items/item-summary.ts";
+import { items } from "../items/tables.ts";
+import { checkFilters } from "./check-filters.ts";
+import type { SearchCriteria, SearchFilters } from "./schemas.ts";
+import { buildSearchCondition } from "./search-condition.ts";
+import {
+  buildCursorCondition,
+  countDocuments,
+  getSortKey,
+  getSortOrder,
+  sortKeyColumns,
+} from "./search-queries.ts";
+import { resolveSearchRange } from "./search-range.ts";
+import { parseSearchTerms, searchTermSchema } from "./search-terms.ts";
+import { searchDocuments } from "./tables.ts";
+
+const MAX_TOTAL_COUNT = 1000;
+
+const searchResultSchema = z
+  .object({
+    ...itemSummarySchema.shape,
+    frameworkMatches: z
+      .array(frameworkMatchSchema)
+      .describe("The matches that satisfy `framework` and `matchType`; empty without them."),
+  })
+  .meta({ id: "SearchResult" });
+
+export const searchPageSchema = createPageSchema(searchResultSchema)
+  .extend({
+    range: z.object({ from: z.date(), to: z.date() }).describe("The range that was searched."),
+    isClamped: z.boolean().describe("Whether the requested range began before the tier's window."),
+    terms: z.array(searchTermSchema).describe("The parsed query, for highlighting."),
+    totalCount: z.int().nullable().describe("At most 1,000. Null after the first page."),
+    isTotalCountCapped: z.boolean().describe("Whether more than `totalCount` items match."),
+  })
+  .meta({ id: "SearchPage" });
+
+function filterFrameworkMatches(
+  matches: FrameworkMatch[],
+  { framework, matchType }: SearchFilters,
+): FrameworkMatch[] {
+  if (framework.length === 0 && matchType.length === 0) return [];
+  return matches
+    .filter((match) => framework.length === 0 || framework.includes(match.id))
+    .filter((match) => matchType.length === 0 || matchType.includes(match.matchType));
+}
+
+export async function searchItems(
+  context: Context,
+  tier: Tier,
+  { cursor, limit, ...criteria }: SearchCriteria & PageQuery,
+): Promise<z.infer<typeof searchPageSchema>> {
+  checkFilters(criteria, tier);
+  const { range, isClamped } = resolveSearchRange(criteria, tier, context.clock.now());
+  const condition = buildSearchCondition(context, criteria, range);
+
+  const rows = await context.db
+    .select({ key: sortKeyColumns, item: itemSummaryColumns, matches: items.frameworkMatches })
+    .from(searchDocuments)
+    .innerJoin(items, eq(items.id, searchDocuments.itemId))
+    .where(and(condition, buildCursorCondition(criteria.sort, cursor)))
+    .orderBy(...getSortOrder(criteria.sort))
+    .limit(limit + 1);
+  const page = buildPage(rows, limit, (row) => getSortKey(criteria.sort, row.key));
+
+  const isFirstPage = cursor === undefined;
+  const matchCount =
+    isFirstPage && page.nextCursor !== null
+      ? await countDocuments(context.db, condition, MAX_TOTAL_COUNT + 1)
+      : page.items.length;
+
+  return {
+    items: page.items.map(({ item, matches }) => ({
+      ...toItemSummary(context, item),
+      frameworkMatches: filterFrameworkMatches(matches, criteria),
+    })),
+    nextCursor: page.nextCursor,
+    range,
+    isClamped,
+    terms: parseSearchTerms(criteria.q),
+    totalCount: isFirstPage ? Math.min(matchCount, MAX_TOTAL_COUNT) : null,
+    isTotalCountCapped: matchCount > MAX_TOTAL_COUNT,
+  };
+}

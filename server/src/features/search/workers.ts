@@ -1,0 +1,19 @@
+import { lt } from "drizzle-orm";
+
+import { defineWorker, type Worker } from "../../jobs/worker.ts";
+import { getSearchIndexStart } from "../items/index-items.ts";
+import { pruneSearchDocumentsJob } from "./jobs.ts";
+import { searchDocuments } from "./tables.ts";
+
+/** Keeps the index's size, and so the time of a search, independent of the installation's age. */
+const pruneSearchDocumentsWorker = defineWorker({
+  job: pruneSearchDocumentsJob,
+  cron: "17 * * * *",
+  async handle({ db, clock }) {
+    await db
+      .delete(searchDocuments)
+      .where(lt(searchDocuments.publishedAt, getSearchIndexStart(clock.now())));
+  },
+});
+
+export const searchWorkers: Worker[] = [pruneSearchDocumentsWorker];

@@ -9,6 +9,7 @@ import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { matchItemsJob } from "../alerts/jobs.ts";
 import { loadCveFacts } from "./cve-facts.ts";
 import { type DerivedFields, deriveItem } from "./derive-item.ts";
+import { indexItems } from "./index-items.ts";
 import { type ItemChange, MATCH_FIELD_NAMES } from "./item-change.ts";
 import { itemCves, type ItemRow, items } from "./tables.ts";
 
@@ -99,6 +100,7 @@ export async function saveItems(
 
   const rows = writes.map((write) => write.current);
   await upsertRows(tx, items, ["id"], rows);
+  await indexItems(tx, rows, context.clock.now());
   await updateCveLinks(tx, writes);
   if (shouldAlert) await enqueueMatching(context, tx, writes);
 }

@@ -27,7 +27,7 @@ test("25 results give a header and 25 rows", async () => {
   expect(rows).toHaveLength(25);
   expect(headers).toMatchObject({
     "content-type": "text/csv; charset=utf-8",
-    "content-disposition": 'attachment; filename="sevline-2027-01-10.csv"',
+    "content-disposition": "attachment; filename=sevline-2027-01-10.csv",
     "x-row-count": "25",
     "x-truncated": "false",
   });

@@ -29,5 +29,5 @@ function createProject(platform) {
 module.exports = {
   projects: ["ios", "android"].map(createProject),
   // A file's first test loads every route, which is slow with a cold transform cache.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };

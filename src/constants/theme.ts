@@ -63,5 +63,3 @@ export const themes = {
   light: { ...sharedTokens, colors: lightColors, tints: createTints(lightColors) },
   dark: { ...sharedTokens, colors: darkColors, tints: createTints(darkColors) },
 };
-
-export type Theme = typeof themes.light;

@@ -3,7 +3,11 @@ import type { Worker } from "./worker.ts";
 
 async function startWorker(context: Context, worker: Worker): Promise<void> {
   const { name } = worker.job;
-  const options = { localConcurrency: worker.concurrency ?? 1, burstWhenBatchFull: true };
+  const options = {
+    localConcurrency: worker.concurrency ?? 1,
+    notifyPollingIntervalSeconds: worker.pollingIntervalSeconds ?? 30,
+    burstWhenBatchFull: true,
+  };
 
   await context.jobQueue.work<object>(name, options, async (jobs) => {
     for (const { data, retryCount, signal } of jobs) {

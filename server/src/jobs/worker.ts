@@ -14,6 +14,8 @@ export interface Worker<Data extends object = object> {
   concurrency?: number;
   /** A cron expression in UTC. A scheduled job is also enqueued when a worker process starts. */
   cron?: string;
+  /** How often to look for delayed jobs, which send no notification. The default is 30. */
+  pollingIntervalSeconds?: number;
   /** Throws to have the job retried. */
   handle(context: Context, data: Data, attempt: JobAttempt): Promise<void>;
 }

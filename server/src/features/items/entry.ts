@@ -18,4 +18,9 @@ export interface Entry {
   publishedAt: Date | null;
   cveIds: string[];
   statedSeverity: Severity | null;
+  /**
+   * The document listed only later revisions, so `summary` describes a change and not the story.
+   * An entry that is already stored keeps its summary and its publication date.
+   */
+  isChangeNote?: boolean;
 }

@@ -1,7 +1,6 @@
 import { subHours } from "date-fns";
-import { inArray, sql } from "drizzle-orm";
-import { chunk } from "es-toolkit";
 
+import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
 import type { Executor } from "../../db/database.ts";
 import { SEVERITIES } from "../../lib/severity.ts";
 import { TIER_LIMITS } from "../entitlements/tier-limits.ts";
@@ -10,39 +9,20 @@ import { searchDocuments } from "../search/tables.ts";
 import { buildSearchVector } from "./search-text.ts";
 import type { ItemRow } from "./tables.ts";
 
-const BATCH_SIZE = 2000;
-
-export type IndexedItem = Pick<
-  ItemRow,
-  | "id"
-  | "sourceIds"
-  | "title"
-  | "summary"
-  | "publishedAt"
-  | "fetchedAt"
-  | "cveIds"
-  | "severity"
-  | "epss"
-  | "productNames"
-  | "tags"
-  | "frameworkMatches"
-  | "isHidden"
->;
-
 /** The earliest publication time that any tier can search. */
 export function getSearchIndexStart(now: Date): Date {
   const windowDays = Object.values(TIER_LIMITS).map((limits) => limits.searchWindowDays);
   return subHours(now, 24 * Math.max(...windowDays));
 }
 
-function toSearchDocumentRecord(item: IndexedItem): object {
+function toSearchDocument(item: ItemRow): typeof searchDocuments.$inferInsert {
   return {
-    item_id: item.id,
-    published_at: item.publishedAt,
-    fetched_at: item.fetchedAt,
-    epss_rank: item.epss ?? -1,
-    severity_rank: SEVERITIES.length - SEVERITIES.indexOf(item.severity),
-    search_vector: buildSearchVector(
+    itemId: item.id,
+    publishedAt: item.publishedAt,
+    fetchedAt: item.fetchedAt,
+    epssRank: item.epss ?? -1,
+    severityRank: SEVERITIES.length - SEVERITIES.indexOf(item.severity),
+    searchVector: buildSearchVector(
       [item.title, item.summary, ...item.productNames, ...item.cveIds],
       {
         cve: item.cveIds,
@@ -55,45 +35,28 @@ function toSearchDocumentRecord(item: IndexedItem): object {
   };
 }
 
-function toItemFrameworkRecords(item: IndexedItem): object[] {
+function toFrameworkRows(item: ItemRow): (typeof itemFrameworks.$inferInsert)[] {
   return item.frameworkMatches.map((match) => ({
-    item_id: item.id,
-    framework_id: match.id,
-    match_type: match.matchType,
-    published_at: item.publishedAt,
+    itemId: item.id,
+    frameworkId: match.id,
+    matchType: match.matchType,
+    publishedAt: item.publishedAt,
   }));
 }
 
-/** Records are keyed by column name and sent as one parameter, which is faster than `VALUES`. */
-async function replaceRecords(
-  executor: Executor,
-  table: typeof searchDocuments | typeof itemFrameworks,
-  itemIds: string[],
-  records: object[],
-): Promise<void> {
-  await executor.delete(table).where(inArray(table.itemId, itemIds));
-  if (records.length === 0) return;
-  await executor.execute(sql`
-    insert into ${table}
-    select * from json_populate_recordset(null::${table}, ${JSON.stringify(records)})
-  `);
-}
-
 /** Rewrites the search documents and framework rows of items, in the transaction that wrote them. */
-export async function indexItems(
-  executor: Executor,
-  writtenItems: IndexedItem[],
-  now: Date,
-): Promise<void> {
+export async function indexItems(executor: Executor, rows: ItemRow[], now: Date): Promise<void> {
+  if (rows.length === 0) return;
+  const itemIds = rows.map((row) => row.id);
+  await executor.delete(searchDocuments).where(equalsAny(searchDocuments.itemId, itemIds));
+  await executor.delete(itemFrameworks).where(equalsAny(itemFrameworks.itemId, itemIds));
+
   const indexStart = getSearchIndexStart(now);
-  for (const batch of chunk(writtenItems, BATCH_SIZE)) {
-    const itemIds = batch.map((item) => item.id);
-    const visibleItems = batch.filter((item) => !item.isHidden);
-    const documents = visibleItems
-      .filter((item) => item.publishedAt >= indexStart)
-      .map(toSearchDocumentRecord);
-    const matches = visibleItems.flatMap(toItemFrameworkRecords);
-    await replaceRecords(executor, searchDocuments, itemIds, documents);
-    await replaceRecords(executor, itemFrameworks, itemIds, matches);
-  }
+  const visibleRows = rows.filter((row) => !row.isHidden);
+  const documents = visibleRows
+    .filter((row) => row.publishedAt >= indexStart)
+    .map(toSearchDocument);
+  await upsertRows(executor, searchDocuments, ["itemId"], documents);
+  const frameworkRows = visibleRows.flatMap(toFrameworkRows);
+  await upsertRows(executor, itemFrameworks, ["itemId", "frameworkId"], frameworkRows);
 }

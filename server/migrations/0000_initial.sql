@@ -26,6 +26,20 @@ CREATE TABLE "devices" (
 	"session_id" uuid NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "backup_codes" (
+	"user_id" uuid NOT NULL,
+	"code_hash" text NOT NULL,
+	"used_at" timestamp (3) with time zone,
+	CONSTRAINT "backup_codes_user_id_code_hash_pk" PRIMARY KEY("user_id","code_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "password_reset_codes" (
+	"user_id" uuid NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "password_reset_codes_user_id_code_hash_pk" PRIMARY KEY("user_id","code_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -39,6 +53,15 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "totp_credentials" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"encrypted_secret" text NOT NULL,
+	"is_confirmed" boolean DEFAULT false NOT NULL,
+	"last_accepted_step" integer DEFAULT 0 NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -47,6 +70,17 @@ CREATE TABLE "users" (
 	"push_enabled" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "billing_events" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "store_trials" (
+	"store_account_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"ends_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "cves" (
@@ -68,6 +102,16 @@ CREATE TABLE "cves" (
 	"kev_ransomware" text,
 	"kev_description" text,
 	"kev_product" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "digest_settings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"frequency" text NOT NULL,
+	"hour" integer NOT NULL,
+	"weekday" integer NOT NULL,
+	"next_send_at" timestamp (3) with time zone,
+	"last_scheduled_at" timestamp (3) with time zone,
+	"covered_until" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "entitlements" (
@@ -304,7 +348,13 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_item_id_items_id_fk" FOREIGN KEY ("i
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_org_team_id_teams_id_fk" FOREIGN KEY ("org_team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "backup_codes" ADD CONSTRAINT "backup_codes_user_id_totp_credentials_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."totp_credentials"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_reset_codes" ADD CONSTRAINT "password_reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "totp_credentials" ADD CONSTRAINT "totp_credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "billing_events" ADD CONSTRAINT "billing_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_trials" ADD CONSTRAINT "store_trials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "digest_settings" ADD CONSTRAINT "digest_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "framework_pins" ADD CONSTRAINT "framework_pins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_frameworks" ADD CONSTRAINT "item_frameworks_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -331,6 +381,8 @@ CREATE INDEX "alerts_rule_id_created_at_index" ON "alerts" USING btree ("rule_id
 CREATE INDEX "alerts_org_team_id_index" ON "alerts" USING btree ("org_team_id") WHERE "alerts"."org_team_id" is not null;--> statement-breakpoint
 CREATE INDEX "devices_session_id_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "billing_events_user_id_index" ON "billing_events" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "digest_settings_next_send_at_index" ON "digest_settings" USING btree ("next_send_at");--> statement-breakpoint
 CREATE INDEX "epss_history_score_date_index" ON "epss_history" USING btree ("score_date");--> statement-breakpoint
 CREATE INDEX "item_frameworks_list_index" ON "item_frameworks" USING btree ("framework_id","published_at","item_id","match_type");--> statement-breakpoint
 CREATE INDEX "item_entries_item_id_index" ON "item_entries" USING btree ("item_id");--> statement-breakpoint

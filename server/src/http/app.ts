@@ -29,7 +29,7 @@ export function createApp(
   if (CORS_ORIGINS.length > 0) {
     app.use(cors({ origin: CORS_ORIGINS.includes("*") ? "*" : CORS_ORIGINS, exposedHeaders: "*" }));
   }
-  app.use(express.json({ limit: MAX_BODY_SIZE }));
+  app.use(express.json({ limit: MAX_BODY_SIZE }), express.urlencoded({ limit: MAX_BODY_SIZE }));
 
   for (const route of routes) {
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ":$1");

@@ -61,6 +61,7 @@ async function runHandler<Params, Query, Body, Result, Extra>(
   input: { context: Context; request: Request; response: Response } & Extra,
 ): Promise<void> {
   const { request, response } = input;
+  response.status(route.status ?? 200);
   const result = await route.handle({
     ...input,
     params: parseInput(route.params, request.params),
@@ -72,9 +73,7 @@ async function runHandler<Params, Query, Body, Result, Extra>(
     response.status(204).end();
     return;
   }
-  response
-    .status(route.status ?? 200)
-    .type(route.contentType ?? "json")
+  response.type(route.contentType ?? "json")
     .send(route.response.parse(result));
 }
 
@@ -92,12 +91,18 @@ export function defineRoute<Params, Query, Body, Result = void>(
   };
 }
 
+/** Defines a route that needs no user. `authorize` checks any other credential, before the input. */
 export function definePublicRoute<Params, Query, Body, Result = void>(
-  route: RouteDefinition<Params, Query, Body, Result, object>,
+  route: RouteDefinition<Params, Query, Body, Result, object> & {
+    authorize?(context: Context, request: Request): void;
+  },
 ): Route {
   return {
     ...route,
-    isPublic: true,
-    respond: (context, request, response) => runHandler(route, { context, request, response }),
+    isPublic: route.authorize === undefined,
+    async respond(context, request, response) {
+      route.authorize?.(context, request);
+      await runHandler<Params, Query, Body, Result, object>(route, { context, request, response });
+    },
   };
 }

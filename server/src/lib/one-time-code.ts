@@ -1,5 +1,7 @@
 import { randomInt } from "node:crypto";
 
+import { hashSecret, type Keys } from "./secrets.ts";
+
 /** Omits 0, O, 1, I and L, which are easy to misread. */
 const CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 const GROUP_LENGTH = 5;
@@ -22,4 +24,9 @@ export function normalizeOneTimeCode(code: string): string {
     .normalize("NFKC")
     .toUpperCase()
     .replace(/[^A-Z0-9]/g, "");
+}
+
+/** The form in which a code is stored and looked up. */
+export function hashOneTimeCode(keys: Keys, code: string): string {
+  return hashSecret(keys, normalizeOneTimeCode(code));
 }

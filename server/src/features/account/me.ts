@@ -5,6 +5,7 @@ import type { Context } from "../../context.ts";
 import { getOnlyRow } from "../../db/database.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
 import { users } from "../auth/tables.ts";
+import { getTwoFactorStatus } from "../auth/two-factor-setup.ts";
 import { ENTITLEMENT_STATES, entitlements, PRODUCTS } from "../entitlements/tables.ts";
 import { TIER_LIMITS, tierLimitsSchema, tierSchema } from "../entitlements/tier-limits.ts";
 import { isEntitlementInForce } from "../entitlements/tier.ts";
@@ -56,8 +57,7 @@ export async function getMe(
 
   return {
     ...account,
-    totpEnabled: false,
-    backupCodesLeft: 0,
+    ...(await getTwoFactorStatus(context, user.id)),
     orgId: membership?.orgId ?? null,
     orgRole: membership?.role ?? null,
     tier: user.tier,

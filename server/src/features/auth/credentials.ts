@@ -1,9 +1,10 @@
 import { eq } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
-import { ApiError } from "../../http/api-error.ts";
+import { getOnlyRow } from "../../db/database.ts";
+import { ApiError, createFieldError } from "../../http/api-error.ts";
 import { hashPassword, verifyPassword } from "./password-hash.ts";
-import { consumeRateLimit, refundRateLimit } from "./rate-limit.ts";
+import { clearRateLimit, consumeRateLimit, refundRateLimit } from "./rate-limit.ts";
 import { type UserRow, users } from "./tables.ts";
 
 const WRONG_PASSWORDS_PER_EMAIL = { name: "password", maxAttempts: 10, windowSeconds: 15 * 60 };
@@ -42,4 +43,20 @@ export async function findUserByCredentials(
 
   await refundRateLimit(context, WRONG_PASSWORDS_PER_EMAIL, email);
   return user;
+}
+
+export async function getUser(context: Context, userId: string): Promise<UserRow> {
+  return getOnlyRow(await context.db.select().from(users).where(eq(users.id, userId)));
+}
+
+/** Confirms a sensitive action. A wrong password is a 400, because the session itself is valid. */
+export async function requirePassword(context: Context, userId: string, password: string): Promise<void> {
+  const { email } = await getUser(context, userId);
+  const user = await findUserByCredentials(context, { email, password });
+  if (user === null) throw createFieldError("password", "This password is not right.");
+}
+
+/** Lifts the limit on wrong passwords, once the owner has proved control of the address. */
+export function clearWrongPasswords(context: Context, email: string): Promise<void> {
+  return clearRateLimit(context, WRONG_PASSWORDS_PER_EMAIL, email);
 }

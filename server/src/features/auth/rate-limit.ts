@@ -50,3 +50,7 @@ export async function refundRateLimit(
 ): Promise<void> {
   await createLimiter(context, limit).reward(hashSecret(context.keys, subject));
 }
+
+export async function clearRateLimit(context: Context, limit: RateLimit, subject: string): Promise<void> {
+  await createLimiter(context, limit).delete(hashSecret(context.keys, subject));
+}

@@ -35,3 +35,13 @@ export const tokensSchema = z
   .meta({ id: "Tokens" });
 
 export type Tokens = z.infer<typeof tokensSchema>;
+
+export const codeSchema = z.string().trim().min(1, "Enter the code.").max(64, "This code is too long.");
+
+const totpChallengeSchema = z
+  .object({ challengeToken: z.string().describe("For `/auth/totp` or `/auth/backup`.") })
+  .meta({ id: "TotpChallenge" });
+
+export const signInResultSchema = z.union([tokensSchema, totpChallengeSchema]);
+
+export type SignInResult = z.infer<typeof signInResultSchema>;

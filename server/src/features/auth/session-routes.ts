@@ -3,21 +3,19 @@ import { z } from "zod";
 import { ApiError } from "../../http/api-error.ts";
 import { definePublicRoute, type Route } from "../../http/route.ts";
 import { limitRequestsByAddress } from "./address-limit.ts";
+import { continueSignIn } from "./challenge.ts";
 import { createUser, findUserByCredentials } from "./credentials.ts";
 import {
   emailSchema,
   newPasswordSchema,
   passwordSchema,
+  signInResultSchema,
   timezoneSchema,
   tokensSchema,
 } from "./schemas.ts";
 import { endSession, refreshSession, startSession } from "./sessions.ts";
 
 const refreshTokenBodySchema = z.object({ refreshToken: z.string() });
-
-const totpChallengeSchema = z
-  .object({ challengeToken: z.string().describe("For `/auth/totp` or `/auth/backup`.") })
-  .meta({ id: "TotpChallenge" });
 
 const signUpRoute = definePublicRoute({
   method: "post",
@@ -40,14 +38,14 @@ const signInRoute = definePublicRoute({
   operationId: "signIn",
   summary: "Start a session, or a challenge when two-factor sign-in is on",
   body: z.object({ email: emailSchema, password: passwordSchema }),
-  response: z.union([tokensSchema, totpChallengeSchema]),
+  response: signInResultSchema,
   async handle({ context, request, body }) {
     await limitRequestsByAddress(context, request);
     const user = await findUserByCredentials(context, body);
     if (user === null) {
       throw new ApiError(401, "invalid_credentials", "The email address or password is not right.");
     }
-    return startSession(context, user.id);
+    return continueSignIn(context, user);
   },
 });
 

@@ -1,4 +1,4 @@
-import { bigint, boolean, index, integer, pgTable, text, uuid, varchar } from "drizzle-orm/pg-core";
+import { bigint, boolean, index, integer, pgTable, primaryKey, text, uuid, varchar } from "drizzle-orm/pg-core";
 
 import { timestampColumn } from "../../db/columns.ts";
 
@@ -28,6 +28,45 @@ export const sessions = pgTable(
     expiresAt: timestampColumn().notNull(),
   },
   (table) => [index().on(table.userId)],
+);
+
+export const totpCredentials = pgTable("totp_credentials", {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: "cascade" }),
+  encryptedSecret: text().notNull(),
+  /** False between setup and the first correct code. */
+  isConfirmed: boolean().notNull().default(false),
+  /** The newest accepted time step. RFC 6238 forbids accepting it, or an earlier one, again. */
+  lastAcceptedStep: integer().notNull().default(0),
+  failureCount: integer().notNull().default(0),
+  lockedUntil: timestampColumn(),
+});
+
+export type TotpCredentialRow = typeof totpCredentials.$inferSelect;
+
+export const backupCodes = pgTable(
+  "backup_codes",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => totpCredentials.userId, { onDelete: "cascade" }),
+    codeHash: text().notNull(),
+    usedAt: timestampColumn(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.codeHash] })],
+);
+
+export const passwordResetCodes = pgTable(
+  "password_reset_codes",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    codeHash: text().notNull(),
+    expiresAt: timestampColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.codeHash] })],
 );
 
 /** The layout that rate-limiter-flexible's PostgreSQL store expects. */

@@ -1,3 +1,19 @@
-import type { Worker } from "../../jobs/worker.ts";
+import { lt } from "drizzle-orm";
 
-export const authWorkers: Worker[] = [];
+import type { Context } from "../../context.ts";
+import { defineWorker, type Worker } from "../../jobs/worker.ts";
+import { deleteExpiredAuthRowsJob, sendResetCodeJob } from "./jobs.ts";
+import { sendResetCode } from "./password-reset.ts";
+import { passwordResetCodes, rateLimits, sessions } from "./tables.ts";
+
+async function deleteExpiredAuthRows({ db, clock }: Context): Promise<void> {
+  const now = clock.now();
+  await db.delete(sessions).where(lt(sessions.expiresAt, now));
+  await db.delete(passwordResetCodes).where(lt(passwordResetCodes.expiresAt, now));
+  await db.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
+}
+
+export const authWorkers: Worker[] = [
+  defineWorker({ job: sendResetCodeJob, concurrency: 2, handle: sendResetCode }),
+  defineWorker({ job: deleteExpiredAuthRowsJob, cron: "17 * * * *", handle: deleteExpiredAuthRows }),
+];

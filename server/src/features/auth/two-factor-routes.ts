@@ -1,0 +1,86 @@
+import { z } from "zod";
+
+import { definePublicRoute, defineRoute, type Route } from "../../http/route.ts";
+import { answerChallenge } from "./challenge.ts";
+import { requirePassword } from "./credentials.ts";
+import { codeSchema, passwordSchema, tokensSchema } from "./schemas.ts";
+import { beginTotpSetup, confirmTotpSetup, disableTotp, regenerateBackupCodes } from "./two-factor-setup.ts";
+
+const challengeAnswerSchema = z.object({ challengeToken: z.string(), code: codeSchema });
+const backupCodesSchema = z.object({ backupCodes: z.array(z.string()) });
+const passwordBodySchema = z.object({ password: passwordSchema });
+
+const answerWithTotpRoute = definePublicRoute({
+  method: "post",
+  path: "/auth/totp",
+  operationId: "answerChallengeWithTotp",
+  summary: "Answer a challenge with an authenticator code; the fifth failure is a 423",
+  body: challengeAnswerSchema,
+  response: tokensSchema,
+  handle: ({ context, body }) => answerChallenge(context, body.challengeToken, { type: "totp", code: body.code }),
+});
+
+const answerWithBackupCodeRoute = definePublicRoute({
+  method: "post",
+  path: "/auth/backup",
+  operationId: "answerChallengeWithBackupCode",
+  summary: "Answer a challenge with a backup code; failures count toward the same lock",
+  body: challengeAnswerSchema,
+  response: tokensSchema,
+  handle: ({ context, body }) => answerChallenge(context, body.challengeToken, { type: "backup", code: body.code }),
+});
+
+const beginSetupRoute = defineRoute({
+  method: "post",
+  path: "/me/totp/setup",
+  operationId: "beginTotpSetup",
+  summary: "Create a TOTP secret to confirm",
+  response: z.object({ secret: z.string(), uri: z.string() }),
+  handle: ({ context, user }) => beginTotpSetup(context, user.id),
+});
+
+const confirmSetupRoute = defineRoute({
+  method: "post",
+  path: "/me/totp/confirm",
+  operationId: "confirmTotpSetup",
+  summary: "Turn two-factor sign-in on and get the backup codes",
+  body: z.object({ code: codeSchema }),
+  response: backupCodesSchema,
+  async handle({ context, user, body }) {
+    return { backupCodes: await confirmTotpSetup(context, user.id, body.code) };
+  },
+});
+
+const disableRoute = defineRoute({
+  method: "post",
+  path: "/me/totp/disable",
+  operationId: "disableTotp",
+  summary: "Turn two-factor sign-in off",
+  body: passwordBodySchema,
+  async handle({ context, user, body }) {
+    await requirePassword(context, user.id, body.password);
+    await disableTotp(context, user.id);
+  },
+});
+
+const regenerateBackupCodesRoute = defineRoute({
+  method: "post",
+  path: "/me/backup-codes",
+  operationId: "regenerateBackupCodes",
+  summary: "Replace the backup codes",
+  body: passwordBodySchema,
+  response: backupCodesSchema,
+  async handle({ context, user, body }) {
+    await requirePassword(context, user.id, body.password);
+    return { backupCodes: await regenerateBackupCodes(context, user.id) };
+  },
+});
+
+export const twoFactorRoutes: Route[] = [
+  answerWithTotpRoute,
+  answerWithBackupCodeRoute,
+  beginSetupRoute,
+  confirmSetupRoute,
+  disableRoute,
+  regenerateBackupCodesRoute,
+];

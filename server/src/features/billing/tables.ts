@@ -1,0 +1,23 @@
+import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+import { timestampColumn } from "../../db/columns.ts";
+import { users } from "../auth/tables.ts";
+
+/** The ids of the events that have been received. */
+export const billingEvents = pgTable(
+  "billing_events",
+  {
+    id: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** The one trial of each store account. It outlives the user, so deleting an account earns none. */
+export const storeTrials = pgTable("store_trials", {
+  storeAccountHash: text().primaryKey(),
+  userId: uuid().references(() => users.id, { onDelete: "set null" }),
+  endsAt: timestampColumn().notNull(),
+});

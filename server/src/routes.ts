@@ -8,6 +8,7 @@ import { digestRoutes } from "./features/digests/routes.ts";
 import { epssRoutes } from "./features/epss/routes.ts";
 import { frameworkRoutes } from "./features/frameworks/routes.ts";
 import { itemRoutes } from "./features/items/routes.ts";
+import { legalRoutes } from "./features/legal/routes.ts";
 import { orgRoutes } from "./features/orgs/routes.ts";
 import { ruleRoutes } from "./features/rules/routes.ts";
 import { searchRoutes } from "./features/search/routes.ts";
@@ -32,4 +33,5 @@ export const routes: Route[] = [
   ...orgRoutes,
   ...complianceRoutes,
   ...billingRoutes,
+  ...legalRoutes,
 ];

@@ -73,8 +73,7 @@ async function runHandler<Params, Query, Body, Result, Extra>(
     response.status(204).end();
     return;
   }
-  response.type(route.contentType ?? "json")
-    .send(route.response.parse(result));
+  response.type(route.contentType ?? "json").send(route.response.parse(result));
 }
 
 /** Defines a route that needs a bearer token. Its handler also receives the `user`. */

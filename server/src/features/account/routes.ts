@@ -4,6 +4,7 @@ import { z } from "zod";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { timezoneSchema } from "../auth/schemas.ts";
 import { users } from "../auth/tables.ts";
+import { updateDigest } from "../digests/settings.ts";
 import { getMe, meSchema } from "./me.ts";
 
 const getMeRoute = defineRoute({
@@ -26,6 +27,7 @@ const updateMeRoute = defineRoute({
   response: meSchema,
   async handle({ context, user, body }) {
     await context.db.update(users).set(body).where(eq(users.id, user.id));
+    if (body.timezone !== undefined) await updateDigest(context, user.id, {});
     return getMe(context, user);
   },
 });

@@ -5,7 +5,12 @@ import type { Context } from "../../context.ts";
 import { ApiError } from "../../http/api-error.ts";
 import { hashSecret } from "../../lib/secrets.ts";
 import type { SignInResult, Tokens } from "./schemas.ts";
-import { findTotpCredential, requireSecondFactor, requireUnlocked, type SecondFactor } from "./second-factor.ts";
+import {
+  findTotpCredential,
+  requireSecondFactor,
+  requireUnlocked,
+  type SecondFactor,
+} from "./second-factor.ts";
 import { startSession } from "./sessions.ts";
 import { signToken, verifyToken } from "./signed-token.ts";
 import { type UserRow, users } from "./tables.ts";
@@ -23,11 +28,17 @@ export async function continueSignIn(context: Context, user: UserRow): Promise<S
   if (credential === undefined) return startSession(context, user.id);
 
   requireUnlocked(context, credential);
-  const claims = { userId: user.id, passwordFingerprint: hashSecret(context.keys, user.passwordHash) };
+  const claims = {
+    userId: user.id,
+    passwordFingerprint: hashSecret(context.keys, user.passwordHash),
+  };
   return { challengeToken: await signToken(context, CHALLENGE_TOKEN, claims) };
 }
 
-async function findChallengedUser(context: Context, challengeToken: string): Promise<UserRow | null> {
+async function findChallengedUser(
+  context: Context,
+  challengeToken: string,
+): Promise<UserRow | null> {
   const claims = await verifyToken(context, CHALLENGE_TOKEN, challengeToken);
   if (claims === null) return null;
   const [user] = await context.db.select().from(users).where(eq(users.id, claims.userId));
@@ -35,9 +46,14 @@ async function findChallengedUser(context: Context, challengeToken: string): Pro
   return hashSecret(context.keys, user.passwordHash) === claims.passwordFingerprint ? user : null;
 }
 
-export async function answerChallenge(context: Context, challengeToken: string, secondFactor: SecondFactor): Promise<Tokens> {
+export async function answerChallenge(
+  context: Context,
+  challengeToken: string,
+  secondFactor: SecondFactor,
+): Promise<Tokens> {
   const user = await findChallengedUser(context, challengeToken);
-  if (user === null) throw new ApiError(401, "challenge_expired", "That took too long. Sign in again.");
+  if (user === null)
+    throw new ApiError(401, "challenge_expired", "That took too long. Sign in again.");
   await requireSecondFactor(context, user.id, secondFactor);
   return startSession(context, user.id);
 }

@@ -50,7 +50,11 @@ export async function getUser(context: Context, userId: string): Promise<UserRow
 }
 
 /** Confirms a sensitive action. A wrong password is a 400, because the session itself is valid. */
-export async function requirePassword(context: Context, userId: string, password: string): Promise<void> {
+export async function requirePassword(
+  context: Context,
+  userId: string,
+  password: string,
+): Promise<void> {
   const { email } = await getUser(context, userId);
   const user = await findUserByCredentials(context, { email, password });
   if (user === null) throw createFieldError("password", "This password is not right.");

@@ -48,11 +48,18 @@ export async function sendResetCode(context: Context, { email }: { email: string
 }
 
 /** Stores the hash, and ends the user's reset codes and every session but `keptSessionId`. */
-async function replacePassword(tx: Transaction, userId: string, passwordHash: string, keptSessionId?: string): Promise<UserRow> {
+async function replacePassword(
+  tx: Transaction,
+  userId: string,
+  passwordHash: string,
+  keptSessionId?: string,
+): Promise<UserRow> {
   const isOtherSession = keptSessionId === undefined ? undefined : ne(sessions.id, keptSessionId);
   await tx.delete(sessions).where(and(eq(sessions.userId, userId), isOtherSession));
   await tx.delete(passwordResetCodes).where(eq(passwordResetCodes.userId, userId));
-  return getOnlyRow(await tx.update(users).set({ passwordHash }).where(eq(users.id, userId)).returning());
+  return getOnlyRow(
+    await tx.update(users).set({ passwordHash }).where(eq(users.id, userId)).returning(),
+  );
 }
 
 export async function resetPassword(
@@ -67,20 +74,28 @@ export async function resetPassword(
       .delete(passwordResetCodes)
       .where(
         and(
-          inArray(passwordResetCodes.userId, tx.select({ id: users.id }).from(users).where(eq(users.email, email))),
+          inArray(
+            passwordResetCodes.userId,
+            tx.select({ id: users.id }).from(users).where(eq(users.email, email)),
+          ),
           eq(passwordResetCodes.codeHash, hashOneTimeCode(context.keys, code)),
           gt(passwordResetCodes.expiresAt, context.clock.now()),
         ),
       )
       .returning();
-    if (resetCode === undefined) throw createFieldError("code", "This code is not right, or it has expired.");
+    if (resetCode === undefined)
+      throw createFieldError("code", "This code is not right, or it has expired.");
     return replacePassword(tx, resetCode.userId, passwordHash);
   });
   await clearWrongPasswords(context, email);
   return user;
 }
 
-export async function changePassword(context: Context, user: CurrentUser, newPassword: string): Promise<void> {
+export async function changePassword(
+  context: Context,
+  user: CurrentUser,
+  newPassword: string,
+): Promise<void> {
   const passwordHash = await hashPassword(newPassword);
   await context.db.transaction((tx) => replacePassword(tx, user.id, passwordHash, user.sessionId));
 }

@@ -8,7 +8,8 @@ const server = setUpTestServer();
 
 const NEW_PASSWORD = "a different password";
 
-const signIn = (email: string, password: string) => server.api.post("/auth/signin").send({ email, password });
+const signIn = (email: string, password: string) =>
+  server.api.post("/auth/signin").send({ email, password });
 const requestReset = (email: string) => server.api.post("/auth/reset/request").send({ email });
 const confirmReset = (email: string, code: string) =>
   server.api.post("/auth/reset/confirm").send({ email, code, password: NEW_PASSWORD });
@@ -103,7 +104,9 @@ describe("change", () => {
   test("needs the current password", async () => {
     const user = await createTestUser(server);
 
-    await user.api.post("/me/password").send({ password: "wrong password", newPassword: NEW_PASSWORD });
+    await user.api
+      .post("/me/password")
+      .send({ password: "wrong password", newPassword: NEW_PASSWORD });
 
     expect((await signIn(user.email, NEW_PASSWORD)).status).toBe(401);
   });
@@ -112,7 +115,9 @@ describe("change", () => {
     const user = await createTestUser(server);
     const { accessToken } = (await signIn(user.email, TEST_PASSWORD)).body;
 
-    await user.api.post("/me/password").send({ password: TEST_PASSWORD, newPassword: NEW_PASSWORD });
+    await user.api
+      .post("/me/password")
+      .send({ password: TEST_PASSWORD, newPassword: NEW_PASSWORD });
 
     expect((await user.api.get("/me")).status).toBe(200);
     expect((await server.api.get("/me").auth(accessToken, { type: "bearer" })).status).toBe(401);

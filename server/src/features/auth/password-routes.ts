@@ -5,7 +5,13 @@ import { limitRequestsByAddress } from "./address-limit.ts";
 import { continueSignIn } from "./challenge.ts";
 import { requirePassword } from "./credentials.ts";
 import { changePassword, requestPasswordReset, resetPassword } from "./password-reset.ts";
-import { codeSchema, emailSchema, newPasswordSchema, passwordSchema, signInResultSchema } from "./schemas.ts";
+import {
+  codeSchema,
+  emailSchema,
+  newPasswordSchema,
+  passwordSchema,
+  signInResultSchema,
+} from "./schemas.ts";
 
 const requestResetRoute = definePublicRoute({
   method: "post",

@@ -51,6 +51,10 @@ export async function refundRateLimit(
   await createLimiter(context, limit).reward(hashSecret(context.keys, subject));
 }
 
-export async function clearRateLimit(context: Context, limit: RateLimit, subject: string): Promise<void> {
+export async function clearRateLimit(
+  context: Context,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
   await createLimiter(context, limit).delete(hashSecret(context.keys, subject));
 }

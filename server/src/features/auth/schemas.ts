@@ -36,7 +36,11 @@ export const tokensSchema = z
 
 export type Tokens = z.infer<typeof tokensSchema>;
 
-export const codeSchema = z.string().trim().min(1, "Enter the code.").max(64, "This code is too long.");
+export const codeSchema = z
+  .string()
+  .trim()
+  .min(1, "Enter the code.")
+  .max(64, "This code is too long.");
 
 const totpChallengeSchema = z
   .object({ challengeToken: z.string().describe("For `/auth/totp` or `/auth/backup`.") })

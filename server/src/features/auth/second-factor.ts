@@ -18,7 +18,10 @@ export interface SecondFactor {
 }
 
 /** Returns the credential only when two-factor sign-in is on. */
-export async function findTotpCredential(context: Context, userId: string): Promise<TotpCredentialRow | undefined> {
+export async function findTotpCredential(
+  context: Context,
+  userId: string,
+): Promise<TotpCredentialRow | undefined> {
   const [credential] = await context.db
     .select()
     .from(totpCredentials)
@@ -26,28 +29,51 @@ export async function findTotpCredential(context: Context, userId: string): Prom
   return credential;
 }
 
-export async function lockTotpCredential(tx: Transaction, userId: string): Promise<TotpCredentialRow | undefined> {
-  const [credential] = await tx.select().from(totpCredentials).where(eq(totpCredentials.userId, userId)).for("update");
+export async function lockTotpCredential(
+  tx: Transaction,
+  userId: string,
+): Promise<TotpCredentialRow | undefined> {
+  const [credential] = await tx
+    .select()
+    .from(totpCredentials)
+    .where(eq(totpCredentials.userId, userId))
+    .for("update");
   return credential;
 }
 
 function createLockedError(retryAt: Date): ApiError {
-  return new ApiError(423, "account_locked", "Too many wrong codes. Sign-in is locked for now.", { retryAt });
+  return new ApiError(423, "account_locked", "Too many wrong codes. Sign-in is locked for now.", {
+    retryAt,
+  });
 }
 
 export function requireUnlocked(context: Context, { lockedUntil }: TotpCredentialRow): void {
-  if (lockedUntil !== null && lockedUntil > context.clock.now()) throw createLockedError(lockedUntil);
+  if (lockedUntil !== null && lockedUntil > context.clock.now())
+    throw createLockedError(lockedUntil);
 }
 
-async function consumeTotpCode(context: Context, tx: Transaction, credential: TotpCredentialRow, code: string): Promise<boolean> {
+async function consumeTotpCode(
+  context: Context,
+  tx: Transaction,
+  credential: TotpCredentialRow,
+  code: string,
+): Promise<boolean> {
   const secret = decryptSecret(context.keys, credential.encryptedSecret);
   const step = findTotpStep(secret, code, context.clock.now());
   if (step === null || step <= credential.lastAcceptedStep) return false;
-  await tx.update(totpCredentials).set({ lastAcceptedStep: step }).where(eq(totpCredentials.userId, credential.userId));
+  await tx
+    .update(totpCredentials)
+    .set({ lastAcceptedStep: step })
+    .where(eq(totpCredentials.userId, credential.userId));
   return true;
 }
 
-async function consumeBackupCode(context: Context, tx: Transaction, credential: TotpCredentialRow, code: string): Promise<boolean> {
+async function consumeBackupCode(
+  context: Context,
+  tx: Transaction,
+  credential: TotpCredentialRow,
+  code: string,
+): Promise<boolean> {
   const consumedCodes = await tx
     .update(backupCodes)
     .set({ usedAt: context.clock.now() })
@@ -63,7 +89,11 @@ async function consumeBackupCode(context: Context, tx: Transaction, credential: 
 }
 
 /** Counts a wrong code, locks the account at the limit, and returns the error to send. */
-async function recordFailure(context: Context, tx: Transaction, credential: TotpCredentialRow): Promise<ApiError> {
+async function recordFailure(
+  context: Context,
+  tx: Transaction,
+  credential: TotpCredentialRow,
+): Promise<ApiError> {
   const isCredential = eq(totpCredentials.userId, credential.userId);
   const failureCount = credential.failureCount + 1;
   if (failureCount >= MAX_FAILURE_COUNT) {
@@ -78,7 +108,11 @@ async function recordFailure(context: Context, tx: Transaction, credential: Totp
 }
 
 /** Consumes a code or throws. The row lock makes concurrent attempts count one at a time. */
-export async function requireSecondFactor(context: Context, userId: string, { type, code }: SecondFactor): Promise<void> {
+export async function requireSecondFactor(
+  context: Context,
+  userId: string,
+  { type, code }: SecondFactor,
+): Promise<void> {
   // The error is returned from the transaction, because throwing would roll back the count.
   const error = await context.db.transaction(async (tx) => {
     const credential = await lockTotpCredential(tx, userId);
@@ -86,9 +120,13 @@ export async function requireSecondFactor(context: Context, userId: string, { ty
     requireUnlocked(context, credential);
 
     const consumeCode = type === "totp" ? consumeTotpCode : consumeBackupCode;
-    if (!(await consumeCode(context, tx, credential, code))) return recordFailure(context, tx, credential);
+    if (!(await consumeCode(context, tx, credential, code)))
+      return recordFailure(context, tx, credential);
 
-    await tx.update(totpCredentials).set({ failureCount: 0 }).where(eq(totpCredentials.userId, userId));
+    await tx
+      .update(totpCredentials)
+      .set({ failureCount: 0 })
+      .where(eq(totpCredentials.userId, userId));
     return null;
   });
   if (error !== null) throw error;

@@ -9,7 +9,8 @@ const server = setUpTestServer();
 
 const WRONG_CODE = "12345";
 
-const signIn = (email: string) => server.api.post("/auth/signin").send({ email, password: TEST_PASSWORD });
+const signIn = (email: string) =>
+  server.api.post("/auth/signin").send({ email, password: TEST_PASSWORD });
 
 async function startChallenge() {
   const user = await createTestUser(server);
@@ -18,7 +19,8 @@ async function startChallenge() {
   const sendTotp = (code: string) => server.api.post("/auth/totp").send({ challengeToken, code });
   const sendBackupCode = (code = twoFactor.backupCodes[0]) =>
     server.api.post("/auth/backup").send({ challengeToken, code });
-  const sendWrongCodes = (count: number) => Promise.all(Array.from({ length: count }, () => sendTotp(WRONG_CODE)));
+  const sendWrongCodes = (count: number) =>
+    Promise.all(Array.from({ length: count }, () => sendTotp(WRONG_CODE)));
   return { ...twoFactor, user, challengeToken, sendTotp, sendBackupCode, sendWrongCodes };
 }
 
@@ -55,7 +57,10 @@ describe("setup", () => {
     const challenge = await startChallenge();
     const { db } = server.context;
 
-    const storedText = JSON.stringify([await db.select().from(totpCredentials), await db.select().from(backupCodes)]);
+    const storedText = JSON.stringify([
+      await db.select().from(totpCredentials),
+      await db.select().from(backupCodes),
+    ]);
 
     expect(storedText).not.toContain(challenge.secret);
     expect(storedText).not.toContain(challenge.backupCodes[0]!.slice(0, 5));
@@ -66,7 +71,10 @@ describe("setup", () => {
 
     const response = await user.api.post(path).send({ password: "wrong password" });
 
-    expect(response.body).toMatchObject({ status: 400, fieldErrors: { password: expect.any(String) } });
+    expect(response.body).toMatchObject({
+      status: 400,
+      fieldErrors: { password: expect.any(String) },
+    });
   });
 
   test("turning it off removes the challenge from sign-in", async () => {
@@ -109,7 +117,9 @@ describe("challenge", () => {
   test("a backup code works in lower case with a space for its hyphen", async () => {
     const challenge = await startChallenge();
 
-    const response = await challenge.sendBackupCode(challenge.backupCodes[0]!.toLowerCase().replace("-", " "));
+    const response = await challenge.sendBackupCode(
+      challenge.backupCodes[0]!.toLowerCase().replace("-", " "),
+    );
 
     expect(response.status).toBe(200);
   });
@@ -125,7 +135,9 @@ describe("challenge", () => {
   test("a password change ends an open challenge", async () => {
     const { user, sendTotp, generateCode } = await startChallenge();
 
-    await user.api.post("/me/password").send({ password: TEST_PASSWORD, newPassword: "another password" });
+    await user.api
+      .post("/me/password")
+      .send({ password: TEST_PASSWORD, newPassword: "another password" });
 
     expect((await sendTotp(generateCode())).body.code).toBe("challenge_expired");
   });

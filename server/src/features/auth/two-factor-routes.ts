@@ -4,7 +4,12 @@ import { definePublicRoute, defineRoute, type Route } from "../../http/route.ts"
 import { answerChallenge } from "./challenge.ts";
 import { requirePassword } from "./credentials.ts";
 import { codeSchema, passwordSchema, tokensSchema } from "./schemas.ts";
-import { beginTotpSetup, confirmTotpSetup, disableTotp, regenerateBackupCodes } from "./two-factor-setup.ts";
+import {
+  beginTotpSetup,
+  confirmTotpSetup,
+  disableTotp,
+  regenerateBackupCodes,
+} from "./two-factor-setup.ts";
 
 const challengeAnswerSchema = z.object({ challengeToken: z.string(), code: codeSchema });
 const backupCodesSchema = z.object({ backupCodes: z.array(z.string()) });
@@ -17,7 +22,8 @@ const answerWithTotpRoute = definePublicRoute({
   summary: "Answer a challenge with an authenticator code; the fifth failure is a 423",
   body: challengeAnswerSchema,
   response: tokensSchema,
-  handle: ({ context, body }) => answerChallenge(context, body.challengeToken, { type: "totp", code: body.code }),
+  handle: ({ context, body }) =>
+    answerChallenge(context, body.challengeToken, { type: "totp", code: body.code }),
 });
 
 const answerWithBackupCodeRoute = definePublicRoute({
@@ -27,7 +33,8 @@ const answerWithBackupCodeRoute = definePublicRoute({
   summary: "Answer a challenge with a backup code; failures count toward the same lock",
   body: challengeAnswerSchema,
   response: tokensSchema,
-  handle: ({ context, body }) => answerChallenge(context, body.challengeToken, { type: "backup", code: body.code }),
+  handle: ({ context, body }) =>
+    answerChallenge(context, body.challengeToken, { type: "backup", code: body.code }),
 });
 
 const beginSetupRoute = defineRoute({

@@ -24,7 +24,10 @@ export async function getTwoFactorStatus(
 }
 
 /** Stores a new secret, which has no effect on sign-in until it is confirmed. */
-export async function beginTotpSetup(context: Context, userId: string): Promise<{ secret: string; uri: string }> {
+export async function beginTotpSetup(
+  context: Context,
+  userId: string,
+): Promise<{ secret: string; uri: string }> {
   const secret = generateTotpSecret();
   const encryptedSecret = encryptSecret(context.keys, secret);
   const [credential] = await context.db
@@ -43,15 +46,25 @@ export async function beginTotpSetup(context: Context, userId: string): Promise<
   return { secret, uri: buildTotpUri(secret, email) };
 }
 
-async function replaceBackupCodes(context: Context, tx: Transaction, userId: string): Promise<string[]> {
+async function replaceBackupCodes(
+  context: Context,
+  tx: Transaction,
+  userId: string,
+): Promise<string[]> {
   const codes = Array.from({ length: BACKUP_CODE_COUNT }, generateOneTimeCode);
   await tx.delete(backupCodes).where(eq(backupCodes.userId, userId));
-  await tx.insert(backupCodes).values(codes.map((code) => ({ userId, codeHash: hashOneTimeCode(context.keys, code) })));
+  await tx
+    .insert(backupCodes)
+    .values(codes.map((code) => ({ userId, codeHash: hashOneTimeCode(context.keys, code) })));
   return codes;
 }
 
 /** Turns two-factor sign-in on and returns the backup codes, which cannot be read again. */
-export function confirmTotpSetup(context: Context, userId: string, code: string): Promise<string[]> {
+export function confirmTotpSetup(
+  context: Context,
+  userId: string,
+  code: string,
+): Promise<string[]> {
   return context.db.transaction(async (tx) => {
     const credential = await lockTotpCredential(tx, userId);
     if (credential === undefined || credential.isConfirmed) {

@@ -15,5 +15,9 @@ async function deleteExpiredAuthRows({ db, clock }: Context): Promise<void> {
 
 export const authWorkers: Worker[] = [
   defineWorker({ job: sendResetCodeJob, concurrency: 2, handle: sendResetCode }),
-  defineWorker({ job: deleteExpiredAuthRowsJob, cron: "17 * * * *", handle: deleteExpiredAuthRows }),
+  defineWorker({
+    job: deleteExpiredAuthRowsJob,
+    cron: "17 * * * *",
+    handle: deleteExpiredAuthRows,
+  }),
 ];

@@ -15,12 +15,21 @@ import { billingEvents, storeTrials } from "./tables.ts";
 const TRIAL_HOURS = 7 * 24;
 
 /** Returns the end of the event's trial, or null when its store account has had another one. */
-async function claimTrial(context: Context, tx: Transaction, event: BillingEvent): Promise<Date | null> {
+async function claimTrial(
+  context: Context,
+  tx: Transaction,
+  event: BillingEvent,
+): Promise<Date | null> {
   const storeAccountHash = hashSecret(context.keys, event.storeAccountId);
   const endsAt = min([event.expiresAt, addHours(event.occurredAt, TRIAL_HOURS)]);
-  await tx.insert(storeTrials).values({ storeAccountHash, userId: event.userId, endsAt }).onConflictDoNothing();
+  await tx
+    .insert(storeTrials)
+    .values({ storeAccountHash, userId: event.userId, endsAt })
+    .onConflictDoNothing();
 
-  const trial = getOnlyRow(await tx.select().from(storeTrials).where(eq(storeTrials.storeAccountHash, storeAccountHash)));
+  const trial = getOnlyRow(
+    await tx.select().from(storeTrials).where(eq(storeTrials.storeAccountHash, storeAccountHash)),
+  );
   const isSameTrial = trial.userId === event.userId && event.occurredAt < trial.endsAt;
   return isSameTrial ? trial.endsAt : null;
 }
@@ -33,7 +42,12 @@ async function storeEntitlement(tx: Transaction, event: BillingEvent): Promise<b
     .values({ userId, product, state, expiresAt, occurredAt, seats })
     .onConflictDoUpdate({
       target: [entitlements.userId, entitlements.product],
-      set: { state, expiresAt, occurredAt, seats: sql`coalesce(excluded.seats, ${entitlements.seats})` },
+      set: {
+        state,
+        expiresAt,
+        occurredAt,
+        seats: sql`coalesce(excluded.seats, ${entitlements.seats})`,
+      },
       setWhere: lte(entitlements.occurredAt, occurredAt),
     })
     .returning();
@@ -43,7 +57,8 @@ async function storeEntitlement(tx: Transaction, event: BillingEvent): Promise<b
 /** The only writer of entitlements. Events may repeat and may arrive in any order. */
 export function applyBillingEvent(context: Context, event: BillingEvent): Promise<BillingOutcome> {
   return context.db.transaction(async (tx) => {
-    if ((await tx.$count(users, eq(users.id, event.userId))) === 0) throw createNotFoundError("user");
+    if ((await tx.$count(users, eq(users.id, event.userId))) === 0)
+      throw createNotFoundError("user");
 
     const newEvents = await tx
       .insert(billingEvents)
@@ -52,7 +67,8 @@ export function applyBillingEvent(context: Context, event: BillingEvent): Promis
       .returning();
     if (newEvents.length === 0) return "duplicate";
 
-    const expiresAt = event.state === "trial" ? await claimTrial(context, tx, event) : event.expiresAt;
+    const expiresAt =
+      event.state === "trial" ? await claimTrial(context, tx, event) : event.expiresAt;
     if (expiresAt === null) return "trial_refused";
     if (!(await storeEntitlement(tx, { ...event, expiresAt }))) return "superseded";
 

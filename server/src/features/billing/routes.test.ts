@@ -68,7 +68,10 @@ test("an older event that arrives late is superseded", async () => {
   const user = await createTestUser(server);
   await postEvent(user.id);
 
-  const response = await postEvent(user.id, { state: "expired", occurredAt: "2027-01-09T00:00:00Z" });
+  const response = await postEvent(user.id, {
+    state: "expired",
+    occurredAt: "2027-01-09T00:00:00Z",
+  });
 
   expect(response.body.outcome).toBe("superseded");
   expect((await getMe(user)).tier).toBe("pro");

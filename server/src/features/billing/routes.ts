@@ -12,7 +12,10 @@ import { billingEventSchema, billingOutcomeSchema } from "./schemas.ts";
 /** Compares keyed hashes, so the time taken says nothing about the secret. */
 function requireWebhookSecret({ config, keys }: Context, request: Request): void {
   const secret = config.BILLING_WEBHOOK_SECRET;
-  if (secret === undefined || hashSecret(keys, secret) !== hashSecret(keys, getBearerToken(request))) {
+  if (
+    secret === undefined ||
+    hashSecret(keys, secret) !== hashSecret(keys, getBearerToken(request))
+  ) {
     throw new ApiError(401, "unauthenticated", "The bearer token must be BILLING_WEBHOOK_SECRET.");
   }
 }
@@ -21,7 +24,8 @@ const receiveEventRoute = definePublicRoute({
   method: "post",
   path: "/billing/events",
   operationId: "receiveBillingEvent",
-  summary: "Apply an event of the subscription service, whose bearer token is BILLING_WEBHOOK_SECRET",
+  summary:
+    "Apply an event of the subscription service, whose bearer token is BILLING_WEBHOOK_SECRET",
   authorize: requireWebhookSecret,
   body: billingEventSchema,
   response: z.object({ outcome: billingOutcomeSchema }),

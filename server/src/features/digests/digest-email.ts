@@ -1,0 +1,120 @@
+import { countBy } from "es-toolkit";
+
+import { BRAND_COLORS as colors } from "../../lib/brand-colors.ts";
+import { type EmailBody, renderEmailLayout } from "../../lib/email-layout.ts";
+import { formatEpss } from "../../lib/format-epss.ts";
+import { type Html, html } from "../../lib/html.ts";
+import { SEVERITIES, type Severity, SEVERITY_LABELS } from "../../lib/severity.ts";
+import type { DigestEntry } from "./digest-entries.ts";
+
+/** Gmail clips a message past 102 kB, so entries after these get one line each, up to a limit. */
+const MAX_CARD_COUNT = 30;
+const MAX_ENTRY_COUNT = 150;
+
+const BADGE_COLORS: Record<Severity, { text: string; fill: string }> = {
+  critical: { text: colors.critical, fill: "#F6E5E4" },
+  high: { text: colors.high, fill: "#F4E9E0" },
+  medium: { text: colors.medium, fill: "#EFEBE0" },
+  low: { text: colors.low, fill: "#E6ECF5" },
+  unknown: { text: colors.secondaryText, fill: colors.mutedFill },
+};
+
+export interface DigestContent {
+  frequency: "daily" | "weekly";
+  entries: DigestEntry[];
+  unsubscribeUrl: string;
+}
+
+function describeScores({ item }: DigestEntry): string {
+  const scores = [
+    item.cvssScore !== null && `CVSS ${item.cvssScore.toFixed(1)}`,
+    item.epss !== null && `EPSS ${formatEpss(item.epss)}`,
+    item.kevDueDate !== null && `Known exploited, due ${item.kevDueDate}`,
+  ];
+  return scores.filter(Boolean).join(" · ");
+}
+
+function describeOrigin({ item, ruleNames }: DigestEntry): string {
+  return `${item.sources.map((source) => source.name).join(", ")} · Matched ${ruleNames.join(", ")}`;
+}
+
+function describeCounts(entries: DigestEntry[]): string {
+  const counts = countBy(entries, ({ item }) => item.severity);
+  return SEVERITIES.filter((severity) => severity in counts)
+    .map((severity) => `${counts[severity]} ${SEVERITY_LABELS[severity].toLowerCase()}`)
+    .join(", ");
+}
+
+function renderBadge(label: string, { text, fill }: { text: string; fill: string }): Html {
+  const style = `display:inline-block;padding:3px 10px;border-radius:99px;background:${fill};color:${text};font-size:13px;font-weight:600`;
+  return html`<span style="${style}">${label}</span>`;
+}
+
+function renderCard(entry: DigestEntry): Html {
+  const { severity, kev, url, title, summary } = entry.item;
+  return html`<div
+    style="margin-bottom:8px;padding:16px;border-radius:24px;background:${colors.card}"
+  >
+    ${renderBadge(SEVERITY_LABELS[severity], BADGE_COLORS[severity])}
+    ${kev ? renderBadge("KEV", { text: colors.card, fill: colors.text }) : null}
+    <a
+      href="${url}"
+      style="display:block;margin:10px 0 4px;color:${colors.text};font-size:18px;font-weight:600;line-height:1.3;text-decoration:none"
+      >${title}</a
+    >
+    <div style="font-size:14px;font-weight:600">${describeScores(entry)}</div>
+    <div style="margin:6px 0;color:${colors.secondaryText};font-size:15px">${summary}</div>
+    <div style="color:${colors.accent};font-size:13px">${describeOrigin(entry)}</div>
+  </div>`;
+}
+
+function renderLine({ item }: DigestEntry): Html {
+  return html`<p>${SEVERITY_LABELS[item.severity]}: <a href="${item.url}">${item.title}</a></p>`;
+}
+
+function formatEntryText(entry: DigestEntry): string {
+  const { severity, title, url } = entry.item;
+  const lines = [
+    `[${SEVERITY_LABELS[severity]}] ${title}`,
+    describeScores(entry),
+    describeOrigin(entry),
+    url,
+  ];
+  return lines.filter(Boolean).join("\n");
+}
+
+export function renderDigestEmail({
+  frequency,
+  entries,
+  unsubscribeUrl,
+}: DigestContent): EmailBody & { subject: string } {
+  const heading = `Your ${frequency} digest`;
+  const counts = describeCounts(entries);
+  const introduction = `${entries.length} ${entries.length === 1 ? "item" : "items"} matched your rules: ${counts}.`;
+  const listedEntries = entries.slice(0, MAX_ENTRY_COUNT);
+  const unlistedCount = entries.length - listedEntries.length;
+  const unlistedNote = unlistedCount > 0 ? `${unlistedCount} more are in your Sevline inbox.` : "";
+
+  const cards = listedEntries.slice(0, MAX_CARD_COUNT).map(renderCard);
+  const lines = listedEntries.slice(MAX_CARD_COUNT).map(renderLine);
+  const footer = html`You can change this digest in Sevline, under Alerts, or
+    <a href="${unsubscribeUrl}" style="color:${colors.accent}">unsubscribe</a>.`;
+  const paragraphs = [
+    heading,
+    introduction,
+    ...listedEntries.map(formatEntryText),
+    unlistedNote,
+    `Unsubscribe: ${unsubscribeUrl}`,
+  ];
+
+  return {
+    subject: `Sevline ${frequency} digest: ${counts}`,
+    html: renderEmailLayout({
+      heading,
+      introduction,
+      body: html`${cards}${lines}${unlistedNote}`,
+      footer,
+    }),
+    text: paragraphs.filter(Boolean).join("\n\n"),
+  };
+}

@@ -1,0 +1,53 @@
+import { and, arrayContains, eq, gt, lte, sql } from "drizzle-orm";
+
+import type { Context } from "../../context.ts";
+import { compareSeverities } from "../../lib/severity.ts";
+import { alerts } from "../alerts/tables.ts";
+import { type ItemSummary, itemSummaryColumns, toItemSummary } from "../items/item-summary.ts";
+import { items } from "../items/tables.ts";
+import { alertRules } from "../rules/tables.ts";
+import { getCoveredRules } from "./covered-rules.ts";
+
+export interface DigestEntry {
+  item: ItemSummary;
+  ruleNames: string[];
+}
+
+function compareWorstFirst({ item: first }: DigestEntry, { item: second }: DigestEntry): number {
+  return (
+    compareSeverities(first.severity, second.severity) ||
+    Number(second.kev) - Number(first.kev) ||
+    (second.epss ?? 0) - (first.epss ?? 0) ||
+    (second.cvssScore ?? 0) - (first.cvssScore ?? 0)
+  );
+}
+
+/** Lists each item that alerted the user in the period once, worst first. */
+export async function listDigestEntries(
+  context: Context,
+  userId: string,
+  period: { start: Date; end: Date },
+): Promise<DigestEntry[]> {
+  const { coversAllRules } = await getCoveredRules(context, userId);
+  const rows = await context.db
+    .select({
+      item: itemSummaryColumns,
+      ruleNames: sql<string[]>`array_agg(distinct ${alerts.ruleName})`,
+    })
+    .from(alerts)
+    .innerJoin(items, eq(items.id, alerts.itemId))
+    .leftJoin(alertRules, eq(alertRules.id, alerts.ruleId))
+    .where(
+      and(
+        eq(alerts.userId, userId),
+        gt(alerts.createdAt, period.start),
+        lte(alerts.createdAt, period.end),
+        eq(items.isHidden, false),
+        coversAllRules ? undefined : arrayContains(alertRules.channels, ["email"]),
+      ),
+    )
+    .groupBy(items.id);
+  return rows
+    .map((row) => ({ ...row, item: toItemSummary(context, row.item) }))
+    .sort(compareWorstFirst);
+}

@@ -1,0 +1,23 @@
+import { z } from "zod";
+
+import { DIGEST_FREQUENCIES } from "./tables.ts";
+
+export const digestInputSchema = z.object({
+  frequency: z.enum(DIGEST_FREQUENCIES),
+  hour: z.int().min(0).max(23).optional(),
+  weekday: z.int().min(1).max(7).optional().describe("1 is Monday."),
+});
+
+export type DigestInput = z.infer<typeof digestInputSchema>;
+
+export const digestSchema = digestInputSchema
+  .required()
+  .extend({
+    timezone: z.string(),
+    nextSendAt: z.date().nullable().describe("Null while the digest is off or the tier lacks it."),
+    coversAllRules: z.boolean().describe("True when no enabled rule has the email channel."),
+    coveredRules: z.array(z.object({ id: z.string(), name: z.string() })),
+  })
+  .meta({ id: "Digest" });
+
+export type Digest = z.infer<typeof digestSchema>;

@@ -1,0 +1,46 @@
+import { renderPage } from "../../http/html-page.ts";
+import { html } from "../../lib/html.ts";
+
+export function renderPrivacyPage(contactEmail: string): string {
+  return renderPage(
+    "Privacy",
+    html`<p>
+        Sevline does not track you, shows no advertising and does not sell data. The app has no
+        analytics and talks only to this server, until you open a link or buy a plan.
+      </p>
+      <h2>What we keep</h2>
+      <ul>
+        <li>Your email address, time zone and a hash of your password.</li>
+        <li>With two-factor sign-in, its secret (encrypted) and hashes of your backup codes.</li>
+        <li>Your rules, alerts, saved searches, pinned frameworks and digest settings.</li>
+        <li>A push token for each device on which you allow notifications.</li>
+        <li>The state of your subscription. Your payment details stay with the app store.</li>
+        <li>
+          In an organisation, your role, teams and acknowledgements. Its members see these and your
+          address.
+        </li>
+      </ul>
+      <p>
+        Recent searches stay on your device. Our logs hold no email addresses, IP addresses or
+        search text. To limit sign-in attempts, we count them for up to two hours under a keyed hash
+        of the email or IP address.
+      </p>
+      <h2>Who else handles it</h2>
+      <p>
+        Notifications pass through Apple's or Google's push service, and email through our mail
+        provider. Alerts that your organisation routes to Slack or Microsoft Teams go to those
+        services.
+      </p>
+      <h2>Deleting it</h2>
+      <p>
+        Delete your account in Settings or <a href="account/delete">on the web</a>. That takes
+        effect at once. Two things remain, neither with your address: the acknowledgements you made
+        for an organisation, and a hash that records that a store account has used its free trial.
+      </p>
+      <h2>Questions</h2>
+      <p>
+        For a copy or a correction of your data, write to
+        <a href="mailto:${contactEmail}">${contactEmail}</a>.
+      </p>`,
+  );
+}

@@ -2,8 +2,9 @@ import { sql } from "drizzle-orm";
 import { minBy } from "es-toolkit";
 
 import { ADVISORY_LOCK_KEYS } from "../../db/advisory-locks.ts";
-import type { Transaction } from "../../db/database.ts";
+import { getOnlyRow, type Transaction } from "../../db/database.ts";
 import { rebuildIncreases } from "./increases.ts";
+import type { LargeIncrease } from "./jobs.ts";
 import { shiftScoreDate } from "./score-date.ts";
 import { selectScoreDifference } from "./score-difference.ts";
 import { type EpssDay, epssDays } from "./tables.ts";
@@ -12,14 +13,13 @@ import { type EpssDay, epssDays } from "./tables.ts";
 const MIN_ROW_COUNT_RATIO = 0.9;
 const MIN_LARGE_INCREASE = 0.2;
 
-export type LargeIncrease = { cveId: string; previousScore: number; score: number };
-
 export interface StoredDay {
   /** False for a day that only extended the history. */
   isNewest: boolean;
   /** An earlier day exists and has the same model. */
   isComparable: boolean;
-  changedCount: number;
+  /** The file's rows: newly scored, with another score, and with the same score. */
+  counts: { stored: number; updated: number; unchanged: number };
   /** Increases of 20 points or more since the day before, under one model. Newest day only. */
   largeIncreases: LargeIncrease[];
 }
@@ -45,8 +45,8 @@ async function validateStagedRows(tx: Transaction, day: EpssDay, days: EpssDay[]
  * Fills the temporary table `epss_changes` with the CVEs whose score in the file differs from the
  * one that the stored data implies for `scoreDate`: the next imported day's, or else the current.
  */
-async function stageChanges(tx: Transaction, scoreDate: string): Promise<number> {
-  const { rowCount } = await tx.execute(sql`
+async function stageChanges(tx: Transaction, scoreDate: string): Promise<void> {
+  await tx.execute(sql`
     create temporary table epss_changes on commit drop as
     with deltas as (
       select distinct on (cve_id) cve_id, score
@@ -63,7 +63,16 @@ async function stageChanges(tx: Transaction, scoreDate: string): Promise<number>
     from epss_file full join stored using (cve_id)
     where epss_file.score is distinct from stored.score
   `);
-  return rowCount ?? 0;
+}
+
+async function countChanges(tx: Transaction, rowCount: number): Promise<StoredDay["counts"]> {
+  const { rows } = await tx.execute<{ stored: number; updated: number }>(sql`
+    select count(*) filter (where stored_score is null)::int as stored,
+      count(stored_score)::int as updated
+    from epss_changes where score is not null
+  `);
+  const { stored, updated } = getOnlyRow(rows);
+  return { stored, updated, unchanged: rowCount - stored - updated };
 }
 
 /** Rewrites the deltas of `previousDate` so that they are relative to the staged day. */
@@ -125,7 +134,7 @@ export async function storeStagedDay(tx: Transaction, day: EpssDay): Promise<Sto
 
   const previousDay = days.findLast(({ scoreDate }) => scoreDate < day.scoreDate);
   const isNewest = previousDay === days.at(-1);
-  const changedCount = await stageChanges(tx, day.scoreDate);
+  await stageChanges(tx, day.scoreDate);
   if (previousDay) await rebasePreviousDay(tx, previousDay.scoreDate);
   if (isNewest) await replaceCurrentScores(tx, day.scoreDate);
   else await insertDeltas(tx, day.scoreDate);
@@ -136,5 +145,5 @@ export async function storeStagedDay(tx: Transaction, day: EpssDay): Promise<Sto
   const isConsecutive = previousDay?.scoreDate === shiftScoreDate(day.scoreDate, -1);
   const largeIncreases =
     isNewest && isComparable && isConsecutive ? await listLargeIncreases(tx) : [];
-  return { isNewest, isComparable, changedCount, largeIncreases };
+  return { isNewest, isComparable, largeIncreases, counts: await countChanges(tx, day.rowCount) };
 }

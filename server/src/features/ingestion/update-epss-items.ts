@@ -1,0 +1,79 @@
+import { inArray, sql } from "drizzle-orm";
+import { chunk } from "es-toolkit";
+
+import type { Context } from "../../context.ts";
+import { defineWorker } from "../../jobs/worker.ts";
+import { formatEpss } from "../../lib/format-epss.ts";
+import { cves } from "../cves/tables.ts";
+import { type EpssItemUpdate, type LargeIncrease, updateEpssItemsJob } from "../epss/jobs.ts";
+import { getProductLabel } from "../epss/product-label.ts";
+import type { Entry } from "../items/entry.ts";
+import { withItemWriteLock } from "../items/item-lock.ts";
+import { refreshItemsForCves } from "../items/refresh-items.ts";
+import { storeEntries } from "../items/store-entries.ts";
+
+const BATCH_SIZE = 200;
+
+function buildIncreaseEntry(
+  { cveId, previousScore, score }: LargeIncrease,
+  scoreDate: string,
+  productLabel: string | null,
+): Entry {
+  const change = `from ${formatEpss(previousScore)} to ${formatEpss(score)}`;
+  return {
+    externalId: `${cveId}@${scoreDate}`,
+    kind: "epss_increase",
+    title: productLabel
+      ? `${productLabel}: EPSS rose ${change} (${cveId})`
+      : `${cveId}: EPSS rose ${change}`,
+    summary: `The estimated chance that ${cveId} is used in an attack within 30 days rose ${change} in one day. Scored on ${scoreDate}.`,
+    url: `https://www.first.org/epss/?cve=${cveId}&date=${scoreDate}`,
+    publishedAt: null,
+    cveIds: [cveId],
+    statedSeverity: null,
+  };
+}
+
+async function storeIncreaseItems(context: Context, update: EpssItemUpdate): Promise<void> {
+  const source = context.sources.get(update.sourceId);
+  if (source === undefined) throw new Error(`Unknown source "${update.sourceId}"`);
+
+  for (const increases of chunk(update.largeIncreases, BATCH_SIZE)) {
+    const cveIds = increases.map(({ cveId }) => cveId);
+    const records = await context.db.select().from(cves).where(inArray(cves.id, cveIds));
+    const entries = increases.map((increase) => {
+      const products = records.find(({ id }) => id === increase.cveId)?.affectedProducts ?? null;
+      return buildIncreaseEntry(increase, update.scoreDate, getProductLabel(products));
+    });
+    await storeEntries(context, source, entries, { shouldAlert: update.shouldAlert });
+  }
+}
+
+/**
+ * Refreshes the items whose stored score differs from the highest current score of their CVEs.
+ * Comparing state, not a list of changes, lets a retry resume and repairs a missed day.
+ */
+async function refreshOutdatedItems(context: Context, shouldAlert: boolean): Promise<void> {
+  // Waits for a writer that read the previous scores, so that the query below sees its items.
+  await withItemWriteLock(context, async () => {});
+  const { rows } = await context.db.execute<{ cveId: string }>(sql`
+    select distinct cve_ids[1] as "cveId"
+    from items
+    where cardinality(cve_ids) > 0
+      and epss is distinct from (select max(score) from epss_scores where cve_id = any(cve_ids))
+  `);
+  const outdatedCveIds = rows.map(({ cveId }) => cveId);
+  for (const cveIds of chunk(outdatedCveIds, BATCH_SIZE)) {
+    await withItemWriteLock(context, (tx) =>
+      refreshItemsForCves(context, tx, cveIds, { shouldAlert }),
+    );
+  }
+}
+
+export const updateEpssItemsWorker = defineWorker({
+  job: updateEpssItemsJob,
+  async handle(context, update) {
+    await storeIncreaseItems(context, update);
+    await refreshOutdatedItems(context, update.shouldAlert);
+  },
+});

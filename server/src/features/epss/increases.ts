@@ -63,8 +63,7 @@ export async function listIncreases(
       cveId,
       increase,
       score: epssScores.score,
-      kev: cves.kev,
-      affectedProducts: cves.affectedProducts,
+      cve: { kev: cves.kev, affectedProducts: cves.affectedProducts, kevProduct: cves.kevProduct },
     })
     .from(epssIncreases)
     .innerJoin(epssScores, eq(epssScores.cveId, cveId))
@@ -86,10 +85,10 @@ export async function listIncreases(
   const scoreDate = days.at(-1)?.scoreDate ?? null;
 
   return {
-    items: page.items.map(({ affectedProducts, ...row }) => ({
+    items: page.items.map(({ cve, ...row }) => ({
       ...row,
-      productLabel: getProductLabel(affectedProducts),
-      kev: row.kev ?? false,
+      productLabel: getProductLabel(cve),
+      kev: cve?.kev ?? false,
       previousScore: subtractScores(row.score, row.increase),
       sparkline: series.get(row.cveId)?.map((point) => point.score) ?? [],
     })),

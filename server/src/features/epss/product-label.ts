@@ -1,9 +1,10 @@
-import type { AffectedProduct } from "../cves/tables.ts";
+import { formatProductName, getAffectedProducts } from "../cves/products.ts";
+import type { CveRow } from "../cves/tables.ts";
 
-/** Names the first affected product, with its vendor unless the product's name starts with it. */
-export function getProductLabel(affectedProducts: AffectedProduct[] | null): string | null {
-  const firstProduct = affectedProducts?.[0];
-  if (firstProduct === undefined) return null;
-  const { vendor, product } = firstProduct;
-  return product.toLowerCase().startsWith(vendor.toLowerCase()) ? product : `${vendor} ${product}`;
+/** Names the first affected product. `cve` is missing while only EPSS knows the id. */
+export function getProductLabel(
+  cve: Pick<CveRow, "affectedProducts" | "kevProduct"> | null | undefined,
+): string | null {
+  const [firstProduct] = cve ? getAffectedProducts(cve) : [];
+  return firstProduct ? formatProductName(firstProduct) : null;
 }

@@ -1,4 +1,7 @@
 import type { SourceDefinition } from "../sources/source-definition.ts";
+import { importEpss } from "./import-epss.ts";
 import type { Importer } from "./importer.ts";
 
-export const IMPORTERS: Partial<Record<SourceDefinition["parserId"], Importer>> = {};
+export const IMPORTERS: Partial<Record<SourceDefinition["parserId"], Importer>> = {
+  epss: importEpss,
+};

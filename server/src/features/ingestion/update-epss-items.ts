@@ -9,7 +9,7 @@ import { type EpssItemUpdate, type LargeIncrease, updateEpssItemsJob } from "../
 import { getProductLabel } from "../epss/product-label.ts";
 import type { Entry } from "../items/entry.ts";
 import { withItemWriteLock } from "../items/item-lock.ts";
-import { refreshItemsForCves } from "../items/refresh-items.ts";
+import { refreshItems } from "../items/refresh-items.ts";
 import { storeEntries } from "../items/store-entries.ts";
 
 const BATCH_SIZE = 200;
@@ -42,8 +42,8 @@ async function storeIncreaseItems(context: Context, update: EpssItemUpdate): Pro
     const cveIds = increases.map(({ cveId }) => cveId);
     const records = await context.db.select().from(cves).where(inArray(cves.id, cveIds));
     const entries = increases.map((increase) => {
-      const products = records.find(({ id }) => id === increase.cveId)?.affectedProducts ?? null;
-      return buildIncreaseEntry(increase, update.scoreDate, getProductLabel(products));
+      const record = records.find(({ id }) => id === increase.cveId);
+      return buildIncreaseEntry(increase, update.scoreDate, getProductLabel(record));
     });
     await storeEntries(context, source, entries, { shouldAlert: update.shouldAlert });
   }
@@ -56,17 +56,14 @@ async function storeIncreaseItems(context: Context, update: EpssItemUpdate): Pro
 async function refreshOutdatedItems(context: Context, shouldAlert: boolean): Promise<void> {
   // Waits for a writer that read the previous scores, so that the query below sees its items.
   await withItemWriteLock(context, async () => {});
-  const { rows } = await context.db.execute<{ cveId: string }>(sql`
-    select distinct cve_ids[1] as "cveId"
-    from items
+  const { rows } = await context.db.execute<{ id: string }>(sql`
+    select id from items
     where cardinality(cve_ids) > 0
       and epss is distinct from (select max(score) from epss_scores where cve_id = any(cve_ids))
   `);
-  const outdatedCveIds = rows.map(({ cveId }) => cveId);
-  for (const cveIds of chunk(outdatedCveIds, BATCH_SIZE)) {
-    await withItemWriteLock(context, (tx) =>
-      refreshItemsForCves(context, tx, cveIds, { shouldAlert }),
-    );
+  const outdatedIds = rows.map(({ id }) => id);
+  for (const itemIds of chunk(outdatedIds, BATCH_SIZE)) {
+    await withItemWriteLock(context, (tx) => refreshItems(context, tx, itemIds, { shouldAlert }));
   }
 }
 

@@ -23,6 +23,10 @@ export function createPageSchema<Item>(
 /** The sort key of a list that is ordered by a timestamp and then by id. */
 export const timeKeySchema = z.tuple([z.iso.datetime().pipe(z.coerce.date()), z.uuid()]);
 
+export function encodeCursor(key: unknown[]): string {
+  return Buffer.from(JSON.stringify(key)).toString("base64url");
+}
+
 /** Returns the sort key of the previous page's last row, or null on the first page. */
 export function decodeCursor<Key>(
   cursor: string | undefined,
@@ -45,5 +49,5 @@ export function buildPage<Row>(
   const items = rows.slice(0, limit);
   const lastRow = items.at(-1);
   if (rows.length <= limit || lastRow === undefined) return { items, nextCursor: null };
-  return { items, nextCursor: Buffer.from(JSON.stringify(getKey(lastRow))).toString("base64url") };
+  return { items, nextCursor: encodeCursor(getKey(lastRow)) };
 }

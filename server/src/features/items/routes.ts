@@ -1,3 +1,79 @@
-import type { Route } from "../../http/route.ts";
+import { z } from "zod";
 
-export const itemRoutes: Route[] = [];
+import { createPageSchema, pageQuerySchema } from "../../http/pagination.ts";
+import { createRepeatedParamSchema, idParamsSchema } from "../../http/request-schemas.ts";
+import { defineRoute, type Route } from "../../http/route.ts";
+import { severitySchema } from "../../lib/severity.ts";
+import { cveParamsSchema, cveSchema } from "../cves/schemas.ts";
+import { requireFeature } from "../entitlements/require-feature.ts";
+import { FEED_VIEWS } from "./feed-views.ts";
+import { getItem, getItemDetail, itemDetailSchema, listItemCves } from "./item-detail.ts";
+import { itemSummarySchema } from "./item-summary.ts";
+import { listFeedItems, listItemsForCves } from "./list-items.ts";
+import { TAGS } from "./tags.ts";
+
+const listItemsRoute = defineRoute({
+  method: "get",
+  path: "/items",
+  operationId: "listItems",
+  summary: "List a view of the feed, newest first",
+  query: pageQuerySchema.extend({
+    feedView: z.enum(FEED_VIEWS).meta({ id: "FeedView" }).default("latest"),
+    severity: createRepeatedParamSchema(severitySchema),
+  }),
+  response: createPageSchema(itemSummarySchema),
+  handle({ context, user, query }) {
+    if (new Set(query.severity).size > 1) requireFeature(user.tier, "multiple_severities");
+    return listFeedItems(context, query);
+  },
+});
+
+const getItemRoute = defineRoute({
+  method: "get",
+  path: "/items/{id}",
+  operationId: "getItem",
+  summary: "Get an item with its worst CVEs and related items",
+  params: idParamsSchema,
+  response: itemDetailSchema,
+  handle: ({ context, params }) => getItemDetail(context, params.id),
+});
+
+const listItemCvesRoute = defineRoute({
+  method: "get",
+  path: "/items/{id}/cves",
+  operationId: "listItemCves",
+  summary: "List an item's CVEs, worst first",
+  params: idParamsSchema,
+  query: pageQuerySchema,
+  response: createPageSchema(cveSchema),
+  handle: async ({ context, params, query }) =>
+    listItemCves(context, await getItem(context, params.id), query),
+});
+
+const listCveItemsRoute = defineRoute({
+  method: "get",
+  path: "/cves/{id}/items",
+  operationId: "listCveItems",
+  summary: "List the items that name a CVE, newest first",
+  params: cveParamsSchema,
+  query: pageQuerySchema,
+  response: createPageSchema(itemSummarySchema),
+  handle: ({ context, params, query }) => listItemsForCves(context, [params.id], query),
+});
+
+const listTagsRoute = defineRoute({
+  method: "get",
+  path: "/tags",
+  operationId: "listTags",
+  summary: "List the tag vocabulary",
+  response: createPageSchema(z.object({ id: z.string(), name: z.string() }).meta({ id: "Tag" })),
+  handle: async () => ({ items: TAGS, nextCursor: null }),
+});
+
+export const itemRoutes: Route[] = [
+  listItemsRoute,
+  getItemRoute,
+  listItemCvesRoute,
+  listCveItemsRoute,
+  listTagsRoute,
+];

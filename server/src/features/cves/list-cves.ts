@@ -1,0 +1,72 @@
+import { eq, sql } from "drizzle-orm";
+import { upperFirst } from "es-toolkit";
+
+import type { Executor } from "../../db/database.ts";
+import { getCvssSeverity } from "../../lib/severity.ts";
+import { epssScores } from "../epss/tables.ts";
+import { getAffectedProducts } from "./products.ts";
+import type { Cve } from "./schemas.ts";
+import { type CveRow, cves } from "./tables.ts";
+import { getWeaknessName } from "./weaknesses.ts";
+
+interface JoinedCveRow {
+  id: string;
+  record: CveRow | null;
+  epss: typeof epssScores.$inferSelect | null;
+}
+
+function toWeakness(id: string): Cve["weakness"] {
+  const name = getWeaknessName(id);
+  return { id, name: name && upperFirst(name) };
+}
+
+function toCve({ id, record, epss }: JoinedCveRow): Cve {
+  return {
+    id,
+    description: record?.description || (record?.kevDescription ?? ""),
+    publishedAt: record?.publishedAt ?? null,
+    isRejected: record?.isRejected ?? false,
+    cvssScore: record?.cvssScore ?? null,
+    cvssSeverity: getCvssSeverity(record?.cvssScore ?? 0),
+    cvssVector: record?.cvssVector ?? null,
+    cvssVersion: record?.cvssVersion ?? null,
+    cvssScorer: record?.cvssScorer ?? null,
+    weakness: record?.weaknessId ? toWeakness(record.weaknessId) : null,
+    epss: epss?.score ?? null,
+    epssPercentile: epss?.percentile ?? null,
+    epssDate: epss?.scoreDate ?? null,
+    affectedProducts: record ? getAffectedProducts(record) : [],
+    kev: record?.kev ?? false,
+    kevDateAdded: record?.kevDateAdded ?? null,
+    kevDueDate: record?.kevDueDate ?? null,
+    kevRequiredAction: record?.kevRequiredAction ?? null,
+    kevRansomware: record?.kevRansomware ?? null,
+  };
+}
+
+/**
+ * Returns a range of `cveIds`, worst first: known exploited, then by CVSS, then by EPSS. An id
+ * that nothing is stored for is returned with empty fields.
+ */
+export async function listCves(
+  executor: Executor,
+  cveIds: string[],
+  { offset = 0, limit }: { offset?: number; limit: number },
+): Promise<Cve[]> {
+  if (cveIds.length === 0) return [];
+  const requestedId = sql<string>`requested.id`;
+  const rows = await executor
+    .select({ id: requestedId, record: cves, epss: epssScores })
+    .from(sql`unnest(${sql.param(cveIds)}::text[]) as requested(id)`)
+    .leftJoin(cves, eq(cves.id, requestedId))
+    .leftJoin(epssScores, eq(epssScores.cveId, requestedId))
+    .orderBy(
+      sql`${cves.kev} is true desc`,
+      sql`${cves.cvssScore} desc nulls last`,
+      sql`${epssScores.score} desc nulls last`,
+      requestedId,
+    )
+    .offset(offset)
+    .limit(limit);
+  return rows.map(toCve);
+}

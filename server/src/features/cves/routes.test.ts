@@ -1,0 +1,63 @@
+import { describe, expect, it } from "vitest";
+
+import { insertItem } from "../../../test/test-items.ts";
+import { setUpTestServer } from "../../../test/test-server.ts";
+import { createTestUser } from "../../../test/test-users.ts";
+import { epssScores } from "../epss/tables.ts";
+import { cves } from "./tables.ts";
+
+const server = setUpTestServer();
+const CVE_ID = "CVE-2027-0001";
+
+async function requestCve(id: string) {
+  const { api } = await createTestUser(server);
+  return api.get(`/cves/${id}`);
+}
+
+describe("GET /cves/{id}", () => {
+  it("returns a stored record, whatever the id's case", async () => {
+    const record = { id: CVE_ID, cvssScore: 7.5, cvssScorer: "NVD", weaknessId: "CWE-787" };
+    await server.context.db.insert(cves).values(record);
+
+    const { body } = await requestCve(CVE_ID.toLowerCase());
+
+    expect(body).toMatchObject({
+      id: CVE_ID,
+      cvssScore: 7.5,
+      cvssSeverity: "high",
+      cvssScorer: "NVD",
+      weakness: { id: "CWE-787", name: "Out-of-bounds write" },
+      epss: null,
+    });
+  });
+
+  it("answers for a CVE that only EPSS knows", async () => {
+    const score = { cveId: CVE_ID, score: 0.842, percentile: 0.994, scoreDate: "2027-01-09" };
+    await server.context.db.insert(epssScores).values(score);
+
+    const { body } = await requestCve(CVE_ID);
+
+    expect(body).toMatchObject({ epss: 0.842, epssPercentile: 0.994, epssDate: "2027-01-09" });
+  });
+
+  it("answers for a CVE that only an item knows", async () => {
+    await insertItem(server, { cveIds: [CVE_ID] });
+
+    const { body } = await requestCve(CVE_ID);
+
+    expect(body).toMatchObject({
+      id: CVE_ID,
+      cvssScore: null,
+      cvssSeverity: "unknown",
+      kev: false,
+    });
+  });
+
+  it("answers 404 for an id that nothing knows", async () => {
+    expect((await requestCve(CVE_ID)).status).toBe(404);
+  });
+
+  it("answers 400 for text that is not a CVE id", async () => {
+    expect((await requestCve("log4j")).status).toBe(400);
+  });
+});

@@ -1,0 +1,45 @@
+import { z } from "zod";
+
+import { severitySchema } from "../../lib/severity.ts";
+
+export const cveIdSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^CVE-\d{4}-\d{4,19}$/i, "This is not a CVE id.");
+
+export const cveParamsSchema = z.object({ id: cveIdSchema });
+
+const affectedProductSchema = z
+  .object({
+    vendor: z.string().describe("Empty when the record names none."),
+    product: z.string(),
+    versions: z.array(z.string()).describe("Versions and ranges, such as `>= 2.0, < 2.15.0`."),
+  })
+  .meta({ id: "AffectedProduct" });
+
+export const cveSchema = z
+  .object({
+    id: z.string(),
+    description: z.string().describe("Empty while only an item or EPSS knows the id."),
+    publishedAt: z.date().nullable().describe("Null until NVD's record has arrived."),
+    isRejected: z.boolean(),
+    cvssScore: z.number().nullable(),
+    cvssSeverity: severitySchema.describe("The band of `cvssScore`; KEV does not raise it."),
+    cvssVector: z.string().nullable(),
+    cvssVersion: z.string().nullable(),
+    cvssScorer: z.string().nullable().describe("Who gave the score, such as `NVD`."),
+    weakness: z.object({ id: z.string(), name: z.string().nullable() }).nullable(),
+    epss: z.number().nullable(),
+    epssPercentile: z.number().nullable(),
+    epssDate: z.string().nullable(),
+    affectedProducts: z.array(affectedProductSchema),
+    kev: z.boolean(),
+    kevDateAdded: z.string().nullable(),
+    kevDueDate: z.string().nullable(),
+    kevRequiredAction: z.string().nullable(),
+    kevRansomware: z.enum(["known", "unknown"]).nullable(),
+  })
+  .meta({ id: "Cve" });
+
+export type Cve = z.infer<typeof cveSchema>;

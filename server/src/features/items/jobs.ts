@@ -1,0 +1,4 @@
+import { defineJob } from "../../jobs/job.ts";
+
+/** Applies changed classifier data or source settings to the stored items. */
+export const reclassifyItemsJob = defineJob({ name: "reclassify-items", policy: "stately" });

@@ -28,10 +28,22 @@ const configSchema = z.object({
 
 export type Config = z.output<typeof configSchema>;
 
-/** Validates the environment. A variable that is set to the empty string counts as unset. */
-export function parseConfig(environment: Record<string, string | undefined>): Config {
+/** The settings of a command that only reads a source. None is required. */
+const fetchConfigSchema = configSchema
+  .pick({ CONTACT_EMAIL: true, SOURCES_FILE: true, OUTBOUND_ALLOWED_HOSTS: true })
+  .partial({ CONTACT_EMAIL: true });
+
+export type FetchConfig = z.output<typeof fetchConfigSchema>;
+
+type Environment = Record<string, string | undefined>;
+
+/** A variable that is set to the empty string counts as unset. */
+function parseEnvironment<Settings>(
+  schema: z.ZodType<Settings>,
+  environment: Environment,
+): Settings {
   const variables = Object.entries(environment).filter(([, value]) => value !== "");
-  const result = configSchema.safeParse(Object.fromEntries(variables), {
+  const result = schema.safeParse(Object.fromEntries(variables), {
     error: (issue) => (issue.input === undefined ? "required" : undefined),
   });
   if (!result.success) {
@@ -41,4 +53,12 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
     throw new Error(`Invalid environment. ${problems.join("; ")}`);
   }
   return result.data;
+}
+
+export function parseConfig(environment: Environment): Config {
+  return parseEnvironment(configSchema, environment);
+}
+
+export function parseFetchConfig(environment: Environment): FetchConfig {
+  return parseEnvironment(fetchConfigSchema, environment);
 }

@@ -5,11 +5,11 @@ import { buffer } from "node:stream/consumers";
 import got, { type Request, type Response } from "got";
 import { globalHttpAgent, globalHttpsAgent } from "request-filtering-agent";
 
-import type { Config } from "../config.ts";
+import type { Config, FetchConfig } from "../config.ts";
 import { HttpError, toHttpError } from "./http-error.ts";
 
 const DEFAULT_TIMEOUT_MS = 20_000;
-export const DEFAULT_MAX_BYTES = 20_000_000;
+const DEFAULT_MAX_BYTES = 20_000_000;
 const FILTERING_AGENTS = { http: globalHttpAgent, https: globalHttpsAgent };
 
 /** The `ETag` and `Last-Modified` of a response. A `SourceRow` has this shape. */
@@ -87,7 +87,8 @@ export function createHttpClient({
   CONTACT_EMAIL,
   OUTBOUND_ALLOWED_HOSTS,
   PUSH_RELAY_URL,
-}: Pick<Config, "CONTACT_EMAIL" | "OUTBOUND_ALLOWED_HOSTS" | "PUSH_RELAY_URL">): HttpClient {
+}: FetchConfig & Pick<Config, "PUSH_RELAY_URL">): HttpClient {
+  const userAgent = CONTACT_EMAIL ? `Sevline/1.0 (${CONTACT_EMAIL})` : "Sevline/1.0";
   const allowedHosts = new Set(OUTBOUND_ALLOWED_HOSTS.map((host) => host.toLowerCase()));
 
   async function sendRequest(
@@ -101,7 +102,7 @@ export function createHttpClient({
       const request = got.stream(url, {
         method: isPost ? "POST" : "GET",
         json,
-        headers: { "user-agent": `Sevline/1.0 (${CONTACT_EMAIL})`, ...headers },
+        headers: { "user-agent": userAgent, ...headers },
         followRedirect: !isPost,
         throwHttpErrors: false,
         signal: AbortSignal.timeout(timeoutMs),

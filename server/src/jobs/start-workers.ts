@@ -5,6 +5,7 @@ async function startWorker(context: Context, worker: Worker): Promise<void> {
   const { name } = worker.job;
   const options = {
     localConcurrency: worker.concurrency ?? 1,
+    pollingIntervalSeconds: worker.pollingIntervalSeconds ?? 2,
     notifyPollingIntervalSeconds: worker.pollingIntervalSeconds ?? 30,
     burstWhenBatchFull: true,
   };

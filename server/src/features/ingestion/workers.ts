@@ -1,5 +1,11 @@
 import type { Worker } from "../../jobs/worker.ts";
 import { backfillEpssDayWorker } from "./import-epss.ts";
+import { enqueueDuePollsWorker, pollSourceWorker } from "./poll-workers.ts";
 import { updateEpssItemsWorker } from "./update-epss-items.ts";
 
-export const ingestionWorkers: Worker[] = [updateEpssItemsWorker, backfillEpssDayWorker];
+export const ingestionWorkers: Worker[] = [
+  pollSourceWorker,
+  enqueueDuePollsWorker,
+  updateEpssItemsWorker,
+  backfillEpssDayWorker,
+];

@@ -1,8 +1,13 @@
-import { notInArray, sql } from "drizzle-orm";
+import { type Column, notInArray, type SQL, sql } from "drizzle-orm";
 
 import type { Database } from "../../db/database.ts";
 import { type SourceDefinition, sourceDefinitionSchema } from "./source-definition.ts";
 import { sources } from "./tables.ts";
+
+/** Clears `column` when the definition changes, so that the source is read again at once. */
+function keepWhileUnchanged(column: Column): SQL {
+  return sql`case when ${sources.definition} = excluded.definition then ${column} end`;
+}
 
 /** Stores the catalogue, deactivates the sources it no longer lists, and returns all by id. */
 export async function syncCatalogue(
@@ -21,7 +26,13 @@ export async function syncCatalogue(
       )
       .onConflictDoUpdate({
         target: sources.id,
-        set: { definition: sql`excluded.definition`, active: sql`excluded.active` },
+        set: {
+          definition: sql`excluded.definition`,
+          active: sql`excluded.active`,
+          nextPollAt: keepWhileUnchanged(sources.nextPollAt),
+          etag: keepWhileUnchanged(sources.etag),
+          lastModified: keepWhileUnchanged(sources.lastModified),
+        },
       });
   }
   const catalogueIds = catalogue.map((definition) => definition.id);

@@ -1,0 +1,31 @@
+import { parseArgs } from "node:util";
+
+import { checkSource } from "./cli/check-source.ts";
+import { listSources } from "./cli/list-sources.ts";
+import { getErrorMessage } from "./lib/error-message.ts";
+
+const USAGE = "Usage: cli sources check <sourceId> [--file <path>] | cli sources list";
+
+/** Returns the values to print, one a line. */
+async function runCommand(): Promise<object[]> {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { file: { type: "string" } },
+  });
+  const [group, command, sourceId] = positionals;
+  if (group === "sources" && command === "list") return listSources(process.env);
+  if (group === "sources" && command === "check" && sourceId !== undefined) {
+    const { entries, counts } = await checkSource(process.env, sourceId, values.file);
+    const skipped = Object.entries(counts).map(([name, count]) => `${count} ${name}`);
+    console.error(`${sourceId}: ${[`${entries.length} printed`, ...skipped].join(", ")}`);
+    return entries;
+  }
+  throw new Error(USAGE);
+}
+
+try {
+  for (const value of await runCommand()) console.log(JSON.stringify(value));
+} catch (error) {
+  console.error(getErrorMessage(error));
+  process.exitCode = 1;
+}

@@ -1,0 +1,75 @@
+import { sortBy, uniq } from "es-toolkit";
+
+import type { Entry } from "../../items/entry.ts";
+import { normaliseUrl } from "../../items/item-url.ts";
+import type { Revision } from "./build-entry.ts";
+
+const REVISION_SUFFIX_PATTERN = /\W{1,4}(?:updated?|revised|revision|rev)\b\W{0,2}\w{0,2}\W?$/i;
+
+export interface MergedRevisions {
+  entries: Entry[];
+  /** The listed ids that name, or have named, more than one story. */
+  ambiguousIds: string[];
+}
+
+function groupRevisions(
+  revisions: Revision[],
+  getKey: (revision: Revision) => string,
+): Map<string, Revision[]> {
+  // A Map, because keys are the publisher's text and one can be "__proto__".
+  const groups = new Map<string, Revision[]>();
+  for (const revision of revisions) {
+    const key = getKey(revision);
+    const group = groups.get(key) ?? [];
+    group.push(revision);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
+/** Tells apart the stories that share an id. Numbered revisions are always one story. */
+function getStoryKey({ url, title, revision }: Revision): string {
+  return revision === undefined
+    ? `${normaliseUrl(url)} ${title.replace(REVISION_SUFFIX_PATTERN, "")}`
+    : "";
+}
+
+/** The first revision gives the summary and the date, and the last gives the rest. */
+function mergeStory(revisions: Revision[]): Entry {
+  // Feeds list the newest first, which decides between equal dates.
+  const { revision = 1, ...entry } = sortBy(revisions.toReversed(), [
+    "revision",
+    "publishedAt",
+  ]).reduce((earlier, later) => ({
+    ...earlier,
+    title: later.title,
+    url: later.url,
+    summary: earlier.summary || later.summary,
+    cveIds: uniq([...earlier.cveIds, ...later.cveIds]),
+    statedSeverity: later.statedSeverity ?? earlier.statedSeverity,
+  }));
+  return { ...entry, isChangeNote: revision > 1 };
+}
+
+/**
+ * Returns one entry for each story, with an id that is unique within its source. An id in
+ * `knownAmbiguousIds` is qualified even when one story has it now, so that this story does not
+ * overwrite another that has left the feed.
+ */
+export function mergeRevisions(
+  revisions: Revision[],
+  knownAmbiguousIds: string[],
+): MergedRevisions {
+  const result: MergedRevisions = { entries: [], ambiguousIds: [] };
+  for (const [id, group] of groupRevisions(revisions, ({ externalId }) => externalId)) {
+    const stories = groupRevisions(group, getStoryKey);
+    const isAmbiguous = stories.size > 1 || knownAmbiguousIds.includes(id);
+    if (isAmbiguous) result.ambiguousIds.push(id);
+
+    for (const [storyKey, story] of stories) {
+      const externalId = isAmbiguous ? `${id} ${storyKey}` : id;
+      result.entries.push({ ...mergeStory(story), externalId });
+    }
+  }
+  return result;
+}

@@ -1,0 +1,15 @@
+/** An entry's fields as published, in one shape for every feed format. Text can hold HTML. */
+export interface RawEntry {
+  guid?: string;
+  link?: string;
+  /** What a relative `link` is resolved against, itself relative to the document's URL. */
+  baseUrl?: string;
+  title?: string;
+  summary?: string;
+  content?: string;
+  /** Candidates for the publication date, best first. */
+  dates?: (string | undefined)[];
+  categories?: (string | undefined)[];
+  /** Set by publishers that list each revision as an entry. The original is 1. */
+  revision?: number;
+}

@@ -1,0 +1,29 @@
+import { limitAsync } from "es-toolkit";
+
+import { storeEntries } from "../items/store-entries.ts";
+import { parseFeedDocument } from "./feeds/parse-feed-document.ts";
+import { type Importer, ZERO_COUNTS } from "./importer.ts";
+
+/** A store holds a pooled connection while it waits for the write lock, and the API needs some. */
+const storeEntriesInTurn = limitAsync(storeEntries, 4);
+
+/** The sync cursor of a feed holds its ambiguous entry ids, one a line. */
+export const importFeed: Importer = async (context, source, state) => {
+  const document = await context.gateways.http.fetchDocument(source.url, { validators: state });
+  if (document === null) return { counts: ZERO_COUNTS };
+
+  const feed = parseFeedDocument(
+    document,
+    source,
+    context.clock.now(),
+    state.syncCursor?.split("\n"),
+  );
+  const storeCounts = await storeEntriesInTurn(context, source, feed.entries, {
+    shouldAlert: state.lastSuccessAt !== null,
+  });
+  return {
+    counts: { ...storeCounts, ...feed.counts, merged: storeCounts.merged + feed.counts.merged },
+    validators: document.validators,
+    syncCursor: feed.ambiguousIds.join("\n") || null,
+  };
+};

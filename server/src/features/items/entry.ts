@@ -11,8 +11,6 @@ export interface Entry {
   title: string;
   /** Plain text, cut to about 600 characters. */
   summary: string;
-  /** The summary describes a revision, so it never replaces a stored summary. */
-  isChangeNote?: boolean;
   url: string;
   /** Null when the date is missing, unreadable or in the future; the item gets its fetch time. */
   publishedAt: Date | null;

@@ -1,0 +1,40 @@
+import { subDays } from "date-fns";
+import { and, desc, eq, getTableColumns, gt, sql } from "drizzle-orm";
+
+import type { Context } from "../../context.ts";
+import { buildPage, decodeCursor, type Page, type PageQuery, timeKeySchema } from "../../http/pagination.ts";
+import { items } from "../items/tables.ts";
+import { requireAdmin } from "./membership.ts";
+import type { FailedDelivery } from "./schemas.ts";
+import { webhookDeliveries } from "./tables.ts";
+import { requireTeam } from "./teams.ts";
+
+const RECENT_DAYS = 30;
+
+export async function listFailedDeliveries(
+  context: Context,
+  adminId: string,
+  teamId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<FailedDelivery>> {
+  const { orgId } = await requireAdmin(context.db, adminId);
+  await requireTeam(context.db, orgId, teamId);
+  const key = decodeCursor(cursor, timeKeySchema);
+  const { createdAt, id } = webhookDeliveries;
+
+  const rows = await context.db
+    .select({ ...getTableColumns(webhookDeliveries), itemTitle: items.title })
+    .from(webhookDeliveries)
+    .innerJoin(items, eq(items.id, webhookDeliveries.itemId))
+    .where(
+      and(
+        eq(webhookDeliveries.teamId, teamId),
+        eq(webhookDeliveries.status, "failed"),
+        gt(createdAt, subDays(context.clock.now(), RECENT_DAYS)),
+        key === null ? undefined : sql`(${createdAt}, ${id}) < (${key[0]}, ${key[1]})`,
+      ),
+    )
+    .orderBy(desc(createdAt), desc(id))
+    .limit(limit + 1);
+  return buildPage(rows, limit, (row) => [row.createdAt, row.id]);
+}

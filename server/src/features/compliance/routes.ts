@@ -1,3 +1,133 @@
-import type { Route } from "../../http/route.ts";
+import { z } from "zod";
 
-export const complianceRoutes: Route[] = [];
+import type { Context } from "../../context.ts";
+import { buildPage, createPageSchema, decodeCursor, pageQuerySchema, timeKeySchema } from "../../http/pagination.ts";
+import { idParamsSchema } from "../../http/request-schemas.ts";
+import { defineRoute, type Route } from "../../http/route.ts";
+import type { CurrentUser } from "../auth/current-user.ts";
+import { requireFeature } from "../entitlements/require-feature.ts";
+import { type Membership, requireMembership } from "../orgs/membership.ts";
+import { acknowledgeOpenItems, findAcknowledgement, reopenItem, setAcknowledgement } from "./acknowledgements.ts";
+import { listComplianceItems } from "./compliance-items.ts";
+import { getDashboard } from "./dashboard.ts";
+import { exportEvidence } from "./evidence-csv.ts";
+import { acknowledgementSchema, complianceFilterSchema, complianceItemSchema, dashboardSchema, periodQuerySchema, resolutionSchema } from "./schemas.ts";
+
+const decisionSchema = z.object({
+  resolution: resolutionSchema,
+  note: z.string().trim().max(1000, "Use at most 1,000 characters.").optional(),
+});
+
+const itemIdsSchema = z.array(z.uuid()).min(1, "Select at least one item.").max(500, "Select at most 500 items at a time.");
+
+function requireDashboardAccess(context: Context, user: CurrentUser): Promise<Membership> {
+  requireFeature(user.tier, "compliance_dashboard");
+  return requireMembership(context.db, user.id);
+}
+
+const getDashboardRoute = defineRoute({
+  method: "get",
+  path: "/compliance/dashboard",
+  operationId: "getComplianceDashboard",
+  summary: "Count the organisation's open and acknowledged items; 404 `no_organisation` without one",
+  query: periodQuerySchema,
+  response: dashboardSchema,
+  async handle({ context, user, query }) {
+    return getDashboard(context, await requireDashboardAccess(context, user), query.days);
+  },
+});
+
+const listItemsRoute = defineRoute({
+  method: "get",
+  path: "/compliance/items",
+  operationId: "listComplianceItems",
+  summary: "List the items behind a dashboard count, newest first",
+  query: complianceFilterSchema.extend(pageQuerySchema.shape),
+  response: createPageSchema(complianceItemSchema),
+  async handle({ context, user, query }) {
+    const { orgId } = await requireDashboardAccess(context, user);
+    const after = decodeCursor(query.cursor, timeKeySchema);
+    const rows = await listComplianceItems(context, orgId, query, { limit: query.limit + 1, after });
+    return buildPage(rows, query.limit, ({ item }) => [item.publishedAt, item.id]);
+  },
+});
+
+const exportEvidenceRoute = defineRoute({
+  method: "get",
+  path: "/compliance/export",
+  operationId: "exportComplianceEvidence",
+  summary: "Export up to 5,000 items; the X-Row-Count and X-Truncated headers describe the file",
+  query: complianceFilterSchema,
+  response: z.string(),
+  contentType: "text/csv",
+  async handle({ context, user, query, response }) {
+    const { orgId } = await requireDashboardAccess(context, user);
+    const { csvText, rowCount, isTruncated } = await exportEvidence(context, orgId, query);
+    response
+      .attachment(`sevline-evidence-${context.clock.now().toISOString().slice(0, 10)}.csv`)
+      .set({ "X-Row-Count": String(rowCount), "X-Truncated": String(isTruncated) });
+    return csvText;
+  },
+});
+
+const getAcknowledgementRoute = defineRoute({
+  method: "get",
+  path: "/compliance/items/{id}/acknowledgement",
+  operationId: "getAcknowledgement",
+  summary: "Get the organisation's acknowledgement of an item, which is null while it is open",
+  params: idParamsSchema,
+  response: z.object({ acknowledgement: acknowledgementSchema.nullable() }),
+  async handle({ context, user, params }) {
+    const { orgId } = await requireDashboardAccess(context, user);
+    return { acknowledgement: await findAcknowledgement(context, orgId, params.id) };
+  },
+});
+
+const setAcknowledgementRoute = defineRoute({
+  method: "put",
+  path: "/compliance/items/{id}/acknowledgement",
+  operationId: "acknowledgeItem",
+  summary: "Acknowledge an item for all frameworks, or replace its acknowledgement",
+  params: idParamsSchema,
+  body: decisionSchema,
+  response: acknowledgementSchema,
+  async handle({ context, user, params, body }) {
+    const membership = await requireDashboardAccess(context, user);
+    return setAcknowledgement(context, membership, params.id, body);
+  },
+});
+
+const reopenItemRoute = defineRoute({
+  method: "delete",
+  path: "/compliance/items/{id}/acknowledgement",
+  operationId: "reopenItem",
+  summary: "Reopen an item",
+  params: idParamsSchema,
+  async handle({ context, user, params }) {
+    const { orgId } = await requireDashboardAccess(context, user);
+    await reopenItem(context, orgId, params.id);
+  },
+});
+
+const acknowledgeItemsRoute = defineRoute({
+  method: "post",
+  path: "/compliance/acknowledgements",
+  operationId: "acknowledgeItems",
+  summary: "Acknowledge the open items among `itemIds`; existing acknowledgements are kept",
+  body: decisionSchema.extend({ itemIds: itemIdsSchema }),
+  response: z.object({ acknowledgedCount: z.int() }),
+  async handle({ context, user, body }) {
+    const membership = await requireDashboardAccess(context, user);
+    return { acknowledgedCount: await acknowledgeOpenItems(context, membership, body.itemIds, body) };
+  },
+});
+
+export const complianceRoutes: Route[] = [
+  getDashboardRoute,
+  listItemsRoute,
+  exportEvidenceRoute,
+  getAcknowledgementRoute,
+  setAcknowledgementRoute,
+  reopenItemRoute,
+  acknowledgeItemsRoute,
+];

@@ -1,0 +1,42 @@
+import type { Context } from "../../context.ts";
+import { formatCsv } from "../../lib/csv.ts";
+import { FRAMEWORKS } from "../frameworks/frameworks.ts";
+import type { FrameworkMatch } from "../frameworks/schemas.ts";
+import { listComplianceItems } from "./compliance-items.ts";
+import type { ComplianceFilter, ComplianceItem } from "./schemas.ts";
+
+const MAX_ROW_COUNT = 5000;
+
+const CSV_COLUMNS = ["publishedAt", "severity", "title", "source", "cveIds", "kevDueDate", "url", "frameworks", "status", "resolution", "note", "acknowledgedBy", "acknowledgedAt"] as const;
+
+/** For example: `PCI DSS 4.0.1, control 6.3.3 (scope: cardholder data)`. */
+function formatMatch({ id, control, matchType, evidence }: FrameworkMatch): string {
+  const name = FRAMEWORKS.find((framework) => framework.id === id)?.name ?? id;
+  const reference = control === null ? name : `${name}, control ${control.id}`;
+  return `${reference} (${matchType}: ${evidence})`;
+}
+
+function toRecord({ item, matches, acknowledgement }: ComplianceItem): Record<(typeof CSV_COLUMNS)[number], string | Date | null> {
+  return {
+    ...item,
+    source: item.sources.map((source) => source.name).join(", "),
+    cveIds: item.cveIds.join(" "),
+    frameworks: matches.map(formatMatch).join("; "),
+    status: acknowledgement === null ? "open" : "acknowledged",
+    resolution: acknowledgement?.resolution ?? null,
+    note: acknowledgement?.note ?? null,
+    acknowledgedBy: acknowledgement && (acknowledgement.userEmail ?? "Deleted account"),
+    acknowledgedAt: acknowledgement?.at ?? null,
+  };
+}
+
+/** Returns one row for each of the first 5,000 items of the drill-down. */
+export async function exportEvidence(
+  context: Context,
+  orgId: string,
+  filter: ComplianceFilter,
+): Promise<{ csvText: string; rowCount: number; isTruncated: boolean }> {
+  const rows = await listComplianceItems(context, orgId, filter, { limit: MAX_ROW_COUNT + 1, after: null });
+  const records = rows.slice(0, MAX_ROW_COUNT).map(toRecord);
+  return { csvText: formatCsv(CSV_COLUMNS, records), rowCount: records.length, isTruncated: rows.length > MAX_ROW_COUNT };
+}

@@ -1,0 +1,85 @@
+import { z } from "zod";
+
+import { FRAMEWORKS } from "../frameworks/frameworks.ts";
+import { frameworkMatchSchema, matchTypeSchema } from "../frameworks/schemas.ts";
+import { itemSummarySchema } from "../items/item-summary.ts";
+import { RESOLUTIONS } from "./tables.ts";
+
+export const resolutionSchema = z.enum(RESOLUTIONS).meta({ id: "Resolution" });
+
+export type Resolution = z.infer<typeof resolutionSchema>;
+
+export const periodQuerySchema = z.object({
+  days: z.coerce
+    .number()
+    .refine((days) => days === 30 || days === 90, "Choose 30 or 90 days.")
+    .default(30)
+    .describe("30 or 90."),
+});
+
+export const complianceFilterSchema = periodQuerySchema.extend({
+  framework: z
+    .string()
+    .refine((id) => FRAMEWORKS.some((framework) => framework.id === id), "Choose a known framework.")
+    .optional()
+    .describe("Without it, the items of every framework, each once."),
+  status: z
+    .enum(["all", "open", "acknowledged", "overdue"])
+    .default("all")
+    .describe("`overdue` is open and past CISA's due date."),
+  matchType: matchTypeSchema.optional(),
+});
+
+export type ComplianceFilter = z.output<typeof complianceFilterSchema>;
+
+export const acknowledgementSchema = z
+  .object({
+    itemId: z.string(),
+    resolution: resolutionSchema,
+    note: z.string(),
+    at: z.date(),
+    userId: z.string().nullable().describe("Null once the author's account is deleted."),
+    userEmail: z.string().nullable(),
+  })
+  .meta({ id: "Acknowledgement" });
+
+export type Acknowledgement = z.infer<typeof acknowledgementSchema>;
+
+export const complianceItemSchema = z
+  .object({
+    item: itemSummarySchema,
+    matches: z.array(frameworkMatchSchema).describe("The matches that pass the filter; exactly one with `framework`."),
+    acknowledgement: acknowledgementSchema.nullable(),
+  })
+  .meta({ id: "ComplianceItem" });
+
+export type ComplianceItem = z.infer<typeof complianceItemSchema>;
+
+const countsSchema = z
+  .object({ total: z.int(), acknowledged: z.int(), open: z.int() })
+  .meta({ id: "ComplianceCounts" });
+
+export type ComplianceCounts = z.infer<typeof countsSchema>;
+
+const frameworkCountsSchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    shortName: z.string(),
+    subject: z.string(),
+    isPinned: z.boolean(),
+    last30Days: countsSchema,
+    last90Days: countsSchema,
+  })
+  .meta({ id: "ComplianceFramework" });
+
+export const dashboardSchema = z
+  .object({
+    days: z.int(),
+    totals: countsSchema.describe("Distinct items of the last `days` days."),
+    overdueCount: z.int().describe("The open items among them that are past CISA's due date."),
+    frameworks: z.array(frameworkCountsSchema).describe("The caller's pinned frameworks come first."),
+  })
+  .meta({ id: "ComplianceDashboard" });
+
+export type Dashboard = z.infer<typeof dashboardSchema>;

@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
+import { sendMailFromJob } from "../../gateways/send-mail-from-job.ts";
 import { renderCodeEmail } from "../../lib/email-layout.ts";
 import { decryptSecret } from "../../lib/secrets.ts";
 import { INVITE_LIFETIME_DAYS } from "./invites.ts";
@@ -20,7 +21,7 @@ export async function sendInviteMail(
   if (invite === undefined) return;
 
   const heading = `Join ${invite.orgName} on Sevline`;
-  const result = await context.gateways.mailer.sendMail({
+  const mail = {
     to: invite.email,
     subject: heading,
     ...renderCodeEmail({
@@ -30,10 +31,12 @@ export async function sendInviteMail(
       code: decryptSecret(context.keys, encryptedCode),
       footnote: `The code works for ${INVITE_LIFETIME_DAYS} days. If you weren’t expecting this invite, you can ignore it.`,
     }),
-  });
-  await context.db.update(orgInvites).set({ mailStatus: result.status }).where(eq(orgInvites.id, inviteId));
+  };
 
-  if (result.status === "sent") return;
-  if (result.isRetryable) throw new Error(`Mail for invite ${inviteId} failed: ${result.reason}`);
-  context.logger.error({ inviteId, reason: result.reason }, "Invite mail failed permanently");
+  let isSent = false;
+  try {
+    isSent = await sendMailFromJob(context, mail);
+  } finally {
+    await context.db.update(orgInvites).set({ mailStatus: isSent ? "sent" : "failed" }).where(eq(orgInvites.id, inviteId));
+  }
 }

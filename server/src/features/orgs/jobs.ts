@@ -1,11 +1,31 @@
 import { defineJob } from "../../jobs/job.ts";
+import type { WebhookChannel } from "./tables.ts";
 
 export interface TeamPost {
   teamId: string;
   itemId: string;
   ruleName: string;
   matchReason: string;
-  channels: ("slack" | "teams")[];
+  channels: WebhookChannel[];
 }
 
 export const routeToWebhooksJob = defineJob<{ posts: TeamPost[] }>({ name: "route-to-webhooks" });
+
+export interface WebhookKey {
+  teamId: string;
+  channel: WebhookChannel;
+}
+
+/** Most of these jobs are deferred, and only polling notices that a deferred job is due. */
+export const deliverToWebhookJob = defineJob<WebhookKey>({ name: "deliver-to-webhook", notify: false });
+
+export const resumeWebhookDeliveriesJob = defineJob({ name: "resume-webhook-deliveries", policy: "stately" });
+
+export interface InviteMailRequest {
+  inviteId: string;
+  encryptedCode: string;
+}
+
+export const sendInviteMailJob = defineJob<InviteMailRequest>({ name: "send-invite-mail", retryLimit: 20, retryDelayMax: 1800 });
+
+export const maintainOrganisationsJob = defineJob({ name: "maintain-organisations", policy: "stately" });

@@ -4,7 +4,7 @@ import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
 import { ApiError, createNotFoundError } from "../../http/api-error.ts";
 import { users } from "../auth/tables.ts";
-import { rules } from "../rules/tables.ts";
+import { alertRules } from "../rules/tables.ts";
 import { changeAsAdmin, enqueueRuleLimitCheck, findMembership, lockOrganisationOfUser, type Membership, requireMembership } from "./membership.ts";
 import { getOrgEntitlement, reassignEntitlementHolders } from "./org-entitlement.ts";
 import type { OrgRole } from "./schemas.ts";
@@ -47,7 +47,7 @@ async function isActiveHolder(context: Context, tx: Transaction, member: Members
 async function deleteMember(context: Context, tx: Transaction, member: Membership): Promise<void> {
   const { orgId, userId } = member;
   await tx.delete(orgMembers).where(eq(orgMembers.userId, userId));
-  await tx.update(rules).set({ orgTeamId: null }).where(eq(rules.ownerId, userId));
+  await tx.update(alertRules).set({ orgTeamId: null }).where(eq(alertRules.ownerId, userId));
   await enqueueRuleLimitCheck(context, tx);
 
   const remainingMembers = await listMembers(tx, orgId);

@@ -1,9 +1,10 @@
 import { inArray } from "drizzle-orm";
-import { chunk, uniq } from "es-toolkit";
+import { chunk, uniq, uniqBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import type { TeamPost } from "./jobs.ts";
 import { teams, webhookDeliveries } from "./tables.ts";
+import { enqueueDeliveries } from "./webhook-posts.ts";
 
 const INSERT_BATCH_SIZE = 1000;
 
@@ -26,5 +27,7 @@ export async function routeToWebhooks(context: Context, posts: TeamPost[]): Prom
     for (const batch of chunk(deliveries, INSERT_BATCH_SIZE)) {
       await tx.insert(webhookDeliveries).values(batch).onConflictDoNothing();
     }
+    const webhookKeys = uniqBy(deliveries, ({ teamId, channel }) => `${teamId} ${channel}`);
+    await enqueueDeliveries(context, tx, webhookKeys);
   });
 }

@@ -5,7 +5,7 @@ import type { Context } from "../../context.ts";
 import type { Executor, Transaction } from "../../db/database.ts";
 import { getOnlyRow } from "../../db/database.ts";
 import { ApiError, createFieldError, createNotFoundError } from "../../http/api-error.ts";
-import { rules } from "../rules/tables.ts";
+import { alertRules } from "../rules/tables.ts";
 import { changeAsAdmin } from "./membership.ts";
 import { requireOrgEntitlement } from "./org-entitlement.ts";
 import type { Team, Webhook } from "./schemas.ts";
@@ -27,7 +27,7 @@ async function addTeamDetails(db: Executor, teamRows: { id: string; name: string
   const teamIds = teamRows.map((team) => team.id);
   const members = await db.select().from(teamMembers).where(inArray(teamMembers.teamId, teamIds));
   const webhooks = await db.select().from(teamWebhooks).where(inArray(teamWebhooks.teamId, teamIds));
-  const routedRules = await db.select().from(rules).where(inArray(rules.orgTeamId, teamIds)).orderBy(rules.name);
+  const routedRules = await db.select().from(alertRules).where(inArray(alertRules.orgTeamId, teamIds)).orderBy(alertRules.name);
 
   return teamRows.map(({ id, name }) => ({
     id,

@@ -1,0 +1,71 @@
+import { z } from "zod";
+
+function createSlackTextSchema(maxLength: number): z.ZodType {
+  const text = z.string().min(1).max(maxLength);
+  return z.union([
+    z.strictObject({ type: z.literal("plain_text"), text, emoji: z.boolean().optional() }),
+    z.strictObject({ type: z.literal("mrkdwn"), text, verbatim: z.boolean().optional() }),
+  ]);
+}
+
+const slackBlockSchema = z.discriminatedUnion("type", [
+  z.object({ type: z.literal("divider") }),
+  z.object({
+    type: z.literal("header"),
+    text: z.object({ type: z.literal("plain_text"), text: z.string().min(1).max(150) }),
+  }),
+  z.object({ type: z.literal("section"), text: createSlackTextSchema(3000) }),
+  z.object({ type: z.literal("context"), elements: z.array(createSlackTextSchema(3000)).min(1).max(10) }),
+]);
+
+const slackPayloadSchema = z.object({
+  text: z.string().min(1).max(40_000),
+  blocks: z.array(slackBlockSchema).max(50).optional(),
+});
+
+const cardElementSchema: z.ZodType = z.lazy(() =>
+  z.discriminatedUnion("type", [
+    z.object({ type: z.literal("Container"), items: z.array(cardElementSchema) }),
+    z.object({
+      type: z.literal("RichTextBlock"),
+      inlines: z.array(z.object({ type: z.literal("TextRun"), text: z.string() })),
+    }),
+    z.object({
+      type: z.literal("ActionSet"),
+      actions: z.array(z.object({ type: z.literal("Action.OpenUrl"), url: z.url() })),
+    }),
+  ]),
+);
+
+const teamsAttachmentSchema = z.object({
+  contentType: z.literal("application/vnd.microsoft.card.adaptive"),
+  contentUrl: z.null(),
+  content: z.object({
+    type: z.literal("AdaptiveCard"),
+    version: z.string().regex(/^1\.[0-5]$/),
+    body: z.array(cardElementSchema).min(1),
+  }),
+});
+
+const teamsPayloadSchema = z.object({
+  type: z.literal("message"),
+  attachments: z.array(teamsAttachmentSchema).min(1),
+});
+
+/** Checks Slack's documented limits, for the block types that Sevline sends. */
+export function isSlackPayload(payload: unknown): boolean {
+  return slackPayloadSchema.safeParse(payload).success;
+}
+
+/** Checks the Workflows envelope, and the card elements that Sevline sends. */
+export function isTeamsPayload(payload: unknown): boolean {
+  return teamsPayloadSchema.safeParse(payload).success;
+}
+
+/** Every `text` and `url` string at any depth of `payload`. */
+export function listPayloadTexts(payload: unknown): string[] {
+  if (typeof payload !== "object" || payload === null) return [];
+  return Object.entries(payload).flatMap(([key, value]) =>
+    typeof value === "string" && ["text", "url"].includes(key) ? [value] : listPayloadTexts(value),
+  );
+}

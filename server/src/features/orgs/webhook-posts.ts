@@ -1,0 +1,76 @@
+import { addSeconds } from "date-fns";
+import { and, eq, type SQL } from "drizzle-orm";
+
+import type { Context } from "../../context.ts";
+import type { Executor, Transaction } from "../../db/database.ts";
+import { CHAT_SERVICES, type ChatPostResult, postChatMessage } from "../../gateways/chat-services.ts";
+import { enqueueJobs } from "../../jobs/job-queue.ts";
+import { decryptSecret } from "../../lib/secrets.ts";
+import { deliverToWebhookJob, type WebhookKey } from "./jobs.ts";
+import { type TeamWebhookRow, teamWebhooks } from "./tables.ts";
+
+/** Longer than a post can take. If its server dies, another one posts after this. */
+const LEASE_SECONDS = 30;
+const MAX_RETRY_AFTER_SECONDS = 24 * 3600;
+
+export function isWebhook({ teamId, channel }: WebhookKey): SQL | undefined {
+  return and(eq(teamWebhooks.teamId, teamId), eq(teamWebhooks.channel, channel));
+}
+
+export async function enqueueDeliveries(
+  context: Context,
+  db: Executor,
+  webhookKeys: WebhookKey[],
+  delaySeconds = 0,
+): Promise<void> {
+  const requests = webhookKeys.map(({ teamId, channel }) => ({
+    data: { teamId, channel },
+    startAfter: delaySeconds,
+  }));
+  await enqueueJobs(context.jobQueue, db, deliverToWebhookJob, requests);
+}
+
+export async function lockWebhook(tx: Transaction, key: WebhookKey): Promise<TeamWebhookRow | null> {
+  const [webhook] = await tx.select().from(teamWebhooks).where(isWebhook(key)).for("update");
+  return webhook ?? null;
+}
+
+/** Reserves a locked webhook for one post, so that no transaction stays open during the request. */
+export async function leaseWebhook(tx: Transaction, key: WebhookKey, now: Date): Promise<void> {
+  await tx.update(teamWebhooks).set({ nextPostAt: addSeconds(now, LEASE_SECONDS) }).where(isWebhook(key));
+}
+
+export function postToWebhook(context: Context, webhook: TeamWebhookRow, payload: object): Promise<ChatPostResult> {
+  const url = decryptSecret(context.keys, webhook.encryptedUrl);
+  return postChatMessage(context.gateways.http, CHAT_SERVICES[webhook.channel], url, payload);
+}
+
+/** How long the service must be left alone after `result`. */
+export function getPauseSeconds({ channel }: WebhookKey, result: ChatPostResult): number {
+  const retryAfterSeconds = Math.min(result.retryAfterSeconds ?? 0, MAX_RETRY_AFTER_SECONDS);
+  return Math.max(CHAT_SERVICES[channel].postIntervalSeconds, retryAfterSeconds);
+}
+
+/**
+ * Ends the lease and stores `result`, unless the URL was replaced during the post. It also enqueues
+ * the job that delivers whatever accumulates until the next post is allowed.
+ */
+export async function releaseWebhook(
+  context: Context,
+  tx: Transaction,
+  webhook: TeamWebhookRow,
+  result: ChatPostResult,
+): Promise<void> {
+  const now = context.clock.now();
+  const pauseSeconds = getPauseSeconds(webhook, result);
+  await tx
+    .update(teamWebhooks)
+    .set({
+      nextPostAt: addSeconds(now, pauseSeconds),
+      lastAttemptAt: now,
+      lastError: result.error,
+      isDisabled: result.outcome === "webhook_rejected" || (webhook.isDisabled && result.outcome !== "sent"),
+    })
+    .where(and(isWebhook(webhook), eq(teamWebhooks.encryptedUrl, webhook.encryptedUrl)));
+  await enqueueDeliveries(context, tx, [webhook], pauseSeconds);
+}

@@ -1,0 +1,59 @@
+import { compact } from "es-toolkit";
+
+import { formatEpss } from "../lib/format-epss.ts";
+import { truncateText } from "../lib/plain-text.ts";
+import type { Severity } from "../lib/severity.ts";
+
+const MAX_TEXT_LENGTH = 300;
+const MAX_URL_LENGTH = 2000;
+const MAX_LISTED_CVES = 3;
+
+export interface ChatAlert {
+  title: string;
+  url: string;
+  sourceName: string;
+  severity: Severity;
+  cvssScore: number | null;
+  epss: number | null;
+  kev: boolean;
+  cveIds: string[];
+  ruleName: string;
+  matchReason: string;
+}
+
+export interface ChatMessage {
+  payload: object;
+  /** How many of the given alerts, from the first, fit into `payload`. */
+  alertCount: number;
+}
+
+export function formatTitle(alert: ChatAlert): string {
+  return truncateText(alert.title, MAX_TEXT_LENGTH);
+}
+
+export function formatReason({ ruleName, matchReason }: ChatAlert): string {
+  return truncateText(`${ruleName}: ${matchReason}`, MAX_TEXT_LENGTH);
+}
+
+/** The scores and CVE ids that the item has. */
+export function listFacts({ cvssScore, epss, kev, cveIds }: ChatAlert): string[] {
+  const unlistedCount = cveIds.length - MAX_LISTED_CVES;
+  const cveList = cveIds.slice(0, MAX_LISTED_CVES).join(", ");
+  return compact([
+    cvssScore !== null && `CVSS ${cvssScore.toFixed(1)}`,
+    epss !== null && `EPSS ${formatEpss(epss)}`,
+    kev && "Known exploited (CISA KEV)",
+    unlistedCount > 0 ? `${cveList} and ${unlistedCount} more` : cveList,
+  ]);
+}
+
+/** Returns null for a URL that would not fit into a message. */
+export function getLink({ url, sourceName }: ChatAlert): { url: string; label: string } | null {
+  const encodedUrl = url.replace(/[<>|\s]/g, encodeURIComponent);
+  if (encodedUrl.length > MAX_URL_LENGTH) return null;
+  return { url: encodedUrl, label: `Read at ${sourceName}` };
+}
+
+export function formatGroupHeading(alertCount: number): string {
+  return `${alertCount} new Sevline alerts`;
+}

@@ -1,0 +1,65 @@
+import { SEVERITY_LABELS, type Severity } from "../lib/severity.ts";
+import { type ChatAlert, type ChatMessage, formatGroupHeading, formatReason, formatTitle, getLink, listFacts } from "./chat-message.ts";
+
+/** Slack accepts 50 blocks, and an alert takes 4 with its divider. */
+const MAX_ALERTS_PER_MESSAGE = 12;
+const MAX_BLOCK_TEXT_LENGTH = 3000;
+
+const SEVERITY_EMOJI: Record<Severity, string> = {
+  critical: ":red_circle:",
+  high: ":large_orange_circle:",
+  medium: ":large_yellow_circle:",
+  low: ":large_blue_circle:",
+  unknown: ":white_circle:",
+};
+
+/** Slack decodes only these three entities. Unescaped, `<!channel>` notifies the channel. */
+function escapeText(text: string): string {
+  return text.replaceAll("&", "&amp;").replaceAll("<", "&lt;").replaceAll(">", "&gt;");
+}
+
+/** For outside text: mrkdwn has no escape for `*`, `_`, `~` or backticks. */
+function buildPlainText(text: string): object {
+  return { type: "plain_text", text: escapeText(text), emoji: false };
+}
+
+function buildMrkdwn(text: string): object {
+  return { type: "mrkdwn", text, verbatim: true };
+}
+
+function buildLinkElements(alert: ChatAlert): object[] {
+  const link = getLink(alert);
+  if (link === null) return [];
+  const text = `<${escapeText(link.url)}|${escapeText(link.label)}>`;
+  return text.length > MAX_BLOCK_TEXT_LENGTH ? [] : [buildMrkdwn(text)];
+}
+
+function buildAlertBlocks(alert: ChatAlert): object[] {
+  const severity = `${SEVERITY_EMOJI[alert.severity]} *${SEVERITY_LABELS[alert.severity]}*`;
+  return [
+    { type: "section", text: buildMrkdwn(escapeText([severity, ...listFacts(alert)].join(" · "))) },
+    { type: "section", text: buildPlainText(formatTitle(alert)) },
+    { type: "context", elements: [buildPlainText(formatReason(alert)), ...buildLinkElements(alert)] },
+  ];
+}
+
+/** `text` is what a notification shows. */
+export function buildSlackNotice(text: string): object {
+  return { text: escapeText(text), mrkdwn: false, unfurl_links: false, unfurl_media: false };
+}
+
+export function buildSlackMessage(allAlerts: ChatAlert[]): ChatMessage {
+  const alerts = allAlerts.slice(0, MAX_ALERTS_PER_MESSAGE);
+  const [firstAlert] = alerts;
+  if (firstAlert !== undefined && alerts.length === 1) {
+    const summary = `${SEVERITY_LABELS[firstAlert.severity]}: ${formatTitle(firstAlert)}`;
+    return { payload: { ...buildSlackNotice(summary), blocks: buildAlertBlocks(firstAlert) }, alertCount: 1 };
+  }
+
+  const heading = formatGroupHeading(alerts.length);
+  const blocks = [
+    { type: "header", text: buildPlainText(heading) },
+    ...alerts.flatMap((alert) => [{ type: "divider" }, ...buildAlertBlocks(alert)]),
+  ];
+  return { payload: { ...buildSlackNotice(heading), blocks }, alertCount: alerts.length };
+}

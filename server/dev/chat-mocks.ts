@@ -54,18 +54,31 @@ function findTeamsRejection({ body, headers, query }: Request): ChatResponse | n
 }
 
 /** Slack's incoming webhooks and Teams' Workflows on loopback, written from their documentation. */
-export async function startChatMocks({ port = 0, clock = systemClock }: { port?: number; clock?: Clock } = {}): Promise<ChatMocks> {
-  function findRateLimitRejection(channel: WebhookChannel, webhookName: string): ChatResponse | null {
+export async function startChatMocks({
+  port = 0,
+  clock = systemClock,
+}: { port?: number; clock?: Clock } = {}): Promise<ChatMocks> {
+  function findRateLimitRejection(
+    channel: WebhookChannel,
+    webhookName: string,
+  ): ChatResponse | null {
     const { maxPosts, windowSeconds } = RATE_LIMITS[channel];
     const windowStart = subSeconds(clock.now(), windowSeconds);
     const recentPosts = mocks.posts.filter(
-      (post) => post.channel === channel && post.webhookName === webhookName && post.receivedAt > windowStart,
+      (post) =>
+        post.channel === channel &&
+        post.webhookName === webhookName &&
+        post.receivedAt > windowStart,
     );
     if (recentPosts.length < maxPosts) return null;
     return { status: 429, body: "rate_limited", headers: { "Retry-After": String(windowSeconds) } };
   }
 
-  function answerPost(channel: WebhookChannel, webhookName: string, request: Request): ChatResponse {
+  function answerPost(
+    channel: WebhookChannel,
+    webhookName: string,
+    request: Request,
+  ): ChatResponse {
     const rejection =
       mocks.scriptedResponses[channel].shift() ??
       (channel === "slack" ? findSlackRejection(request) : findTeamsRejection(request)) ??

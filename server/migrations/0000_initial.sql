@@ -83,6 +83,16 @@ CREATE TABLE "store_trials" (
 	"ends_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "acknowledgements" (
+	"org_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"user_id" uuid,
+	"resolution" text NOT NULL,
+	"note" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "acknowledgements_org_id_item_id_pk" PRIMARY KEY("org_id","item_id")
+);
+--> statement-breakpoint
 CREATE TABLE "cves" (
 	"id" text PRIMARY KEY NOT NULL,
 	"description" text DEFAULT '' NOT NULL,
@@ -354,6 +364,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "totp_credentials" ADD CONSTRAINT "totp_credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "billing_events" ADD CONSTRAINT "billing_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_trials" ADD CONSTRAINT "store_trials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "acknowledgements" ADD CONSTRAINT "acknowledgements_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "acknowledgements" ADD CONSTRAINT "acknowledgements_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "acknowledgements" ADD CONSTRAINT "acknowledgements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "digest_settings" ADD CONSTRAINT "digest_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "framework_pins" ADD CONSTRAINT "framework_pins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -382,6 +395,8 @@ CREATE INDEX "alerts_org_team_id_index" ON "alerts" USING btree ("org_team_id") 
 CREATE INDEX "devices_session_id_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "billing_events_user_id_index" ON "billing_events" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "acknowledgements_item_id_index" ON "acknowledgements" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "acknowledgements_user_id_index" ON "acknowledgements" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "digest_settings_next_send_at_index" ON "digest_settings" USING btree ("next_send_at");--> statement-breakpoint
 CREATE INDEX "epss_history_score_date_index" ON "epss_history" USING btree ("score_date");--> statement-breakpoint
 CREATE INDEX "item_frameworks_list_index" ON "item_frameworks" USING btree ("framework_id","published_at","item_id","match_type");--> statement-breakpoint

@@ -25,9 +25,19 @@ export interface ChatService {
 }
 
 export const CHAT_SERVICES = {
-  slack: { name: "Slack", postIntervalSeconds: 1, buildMessage: buildSlackMessage, buildNotice: buildSlackNotice },
+  slack: {
+    name: "Slack",
+    postIntervalSeconds: 1,
+    buildMessage: buildSlackMessage,
+    buildNotice: buildSlackNotice,
+  },
   // The Flow bot allows 25 posts in 300 seconds.
-  teams: { name: "Teams", postIntervalSeconds: 12, buildMessage: buildTeamsMessage, buildNotice: buildTeamsNotice },
+  teams: {
+    name: "Teams",
+    postIntervalSeconds: 12,
+    buildMessage: buildTeamsMessage,
+    buildNotice: buildTeamsNotice,
+  },
 } satisfies Record<string, ChatService>;
 
 export interface ChatPostResult {
@@ -37,19 +47,33 @@ export interface ChatPostResult {
   retryAfterSeconds?: number | null;
 }
 
-function classifyResponse(serviceName: string, { status, body, retryAfterSeconds }: PostResult): ChatPostResult {
+function classifyResponse(
+  serviceName: string,
+  { status, body, retryAfterSeconds }: PostResult,
+): ChatPostResult {
   if (status >= 200 && status < 300) return { outcome: "sent", error: null };
   if (status === 429) {
-    return { outcome: "transient_failure", error: `${serviceName} is limiting how fast Sevline can post.`, retryAfterSeconds };
+    return {
+      outcome: "transient_failure",
+      error: `${serviceName} is limiting how fast Sevline can post.`,
+      retryAfterSeconds,
+    };
   }
   if (status === 408 || status >= 500) {
-    return { outcome: "transient_failure", error: `${serviceName} is unavailable (HTTP ${status}).`, retryAfterSeconds };
+    return {
+      outcome: "transient_failure",
+      error: `${serviceName} is unavailable (HTTP ${status}).`,
+      retryAfterSeconds,
+    };
   }
   if (INVALID_WEBHOOK_STATUSES.includes(status)) {
     const fallback = `${serviceName} no longer accepts this webhook (HTTP ${status}).`;
     return { outcome: "webhook_rejected", error: EXPLANATIONS_BY_BODY.get(body) ?? fallback };
   }
-  return { outcome: "message_rejected", error: `${serviceName} rejected the message (HTTP ${status}).` };
+  return {
+    outcome: "message_rejected",
+    error: `${serviceName} rejected the message (HTTP ${status}).`,
+  };
 }
 
 export async function postChatMessage(
@@ -62,6 +86,9 @@ export async function postChatMessage(
     return classifyResponse(service.name, await http.postJson(url, payload, POST_LIMITS));
   } catch (error) {
     if (!(error instanceof HttpError)) throw error;
-    return { outcome: "transient_failure", error: `${service.name} could not be reached. ${error.message}.` };
+    return {
+      outcome: "transient_failure",
+      error: `${service.name} could not be reached. ${error.message}.`,
+    };
   }
 }

@@ -1,5 +1,13 @@
 import { SEVERITY_LABELS, type Severity } from "../lib/severity.ts";
-import { type ChatAlert, type ChatMessage, formatGroupHeading, formatReason, formatTitle, getLink, listFacts } from "./chat-message.ts";
+import {
+  type ChatAlert,
+  type ChatMessage,
+  formatGroupHeading,
+  formatReason,
+  formatTitle,
+  getLink,
+  listFacts,
+} from "./chat-message.ts";
 
 /** Slack accepts 50 blocks, and an alert takes 4 with its divider. */
 const MAX_ALERTS_PER_MESSAGE = 12;
@@ -39,7 +47,10 @@ function buildAlertBlocks(alert: ChatAlert): object[] {
   return [
     { type: "section", text: buildMrkdwn(escapeText([severity, ...listFacts(alert)].join(" · "))) },
     { type: "section", text: buildPlainText(formatTitle(alert)) },
-    { type: "context", elements: [buildPlainText(formatReason(alert)), ...buildLinkElements(alert)] },
+    {
+      type: "context",
+      elements: [buildPlainText(formatReason(alert)), ...buildLinkElements(alert)],
+    },
   ];
 }
 
@@ -53,7 +64,10 @@ export function buildSlackMessage(allAlerts: ChatAlert[]): ChatMessage {
   const [firstAlert] = alerts;
   if (firstAlert !== undefined && alerts.length === 1) {
     const summary = `${SEVERITY_LABELS[firstAlert.severity]}: ${formatTitle(firstAlert)}`;
-    return { payload: { ...buildSlackNotice(summary), blocks: buildAlertBlocks(firstAlert) }, alertCount: 1 };
+    return {
+      payload: { ...buildSlackNotice(summary), blocks: buildAlertBlocks(firstAlert) },
+      alertCount: 1,
+    };
   }
 
   const heading = formatGroupHeading(alerts.length);

@@ -1,7 +1,15 @@
 import { takeWhile } from "es-toolkit";
 
 import { SEVERITY_LABELS, type Severity } from "../lib/severity.ts";
-import { type ChatAlert, type ChatMessage, formatGroupHeading, formatReason, formatTitle, getLink, listFacts } from "./chat-message.ts";
+import {
+  type ChatAlert,
+  type ChatMessage,
+  formatGroupHeading,
+  formatReason,
+  formatTitle,
+  getLink,
+  listFacts,
+} from "./chat-message.ts";
 
 /** Teams accepts 28 KB; the rest is left for the envelope and the heading. */
 const MAX_ALERT_BYTES = 26_000;
@@ -27,14 +35,20 @@ function buildAlertContainer(alert: ChatAlert): object {
   const link = getLink(alert);
   const paragraphs = [
     buildParagraph(
-      buildTextRun(SEVERITY_LABELS[alert.severity], { weight: "Bolder", color: SEVERITY_COLORS[alert.severity] }),
+      buildTextRun(SEVERITY_LABELS[alert.severity], {
+        weight: "Bolder",
+        color: SEVERITY_COLORS[alert.severity],
+      }),
       ...listFacts(alert).map((fact) => buildTextRun(` · ${fact}`)),
     ),
     buildParagraph(buildTextRun(formatTitle(alert), { weight: "Bolder", size: "Medium" })),
     buildParagraph(buildTextRun(formatReason(alert), { isSubtle: true })),
   ];
   if (link !== null) {
-    paragraphs.push({ type: "ActionSet", actions: [{ type: "Action.OpenUrl", title: link.label, url: link.url }] });
+    paragraphs.push({
+      type: "ActionSet",
+      actions: [{ type: "Action.OpenUrl", title: link.label, url: link.url }],
+    });
   }
   return { type: "Container", separator: true, spacing: "Medium", items: paragraphs };
 }
@@ -49,7 +63,9 @@ function buildEnvelope(body: object[]): object {
   };
   return {
     type: "message",
-    attachments: [{ contentType: "application/vnd.microsoft.card.adaptive", contentUrl: null, content }],
+    attachments: [
+      { contentType: "application/vnd.microsoft.card.adaptive", contentUrl: null, content },
+    ],
   };
 }
 
@@ -64,6 +80,11 @@ export function buildTeamsMessage(alerts: ChatAlert[]): ChatMessage {
     return byteCount <= MAX_ALERT_BYTES;
   });
   const alertCount = containers.length;
-  const heading = buildParagraph(buildTextRun(formatGroupHeading(alertCount), { weight: "Bolder", size: "Large" }));
-  return { payload: buildEnvelope(alertCount === 1 ? containers : [heading, ...containers]), alertCount };
+  const heading = buildParagraph(
+    buildTextRun(formatGroupHeading(alertCount), { weight: "Bolder", size: "Large" }),
+  );
+  return {
+    payload: buildEnvelope(alertCount === 1 ? containers : [heading, ...containers]),
+    alertCount,
+  };
 }

@@ -19,7 +19,11 @@ function isForItem(orgId: string, itemId: string): SQL | undefined {
   return and(eq(acknowledgements.orgId, orgId), eq(acknowledgements.itemId, itemId));
 }
 
-export async function findAcknowledgement(context: Context, orgId: string, itemId: string): Promise<Acknowledgement | null> {
+export async function findAcknowledgement(
+  context: Context,
+  orgId: string,
+  itemId: string,
+): Promise<Acknowledgement | null> {
   const [acknowledgement] = await context.db
     .select({ ...getTableColumns(acknowledgements), userEmail: users.email })
     .from(acknowledgements)
@@ -46,7 +50,9 @@ export async function setAcknowledgement(
     .insert(acknowledgements)
     .values({ orgId, itemId, ...fields })
     .onConflictDoUpdate({ target: [acknowledgements.orgId, acknowledgements.itemId], set: fields });
-  const author = getOnlyRow(await context.db.select({ email: users.email }).from(users).where(eq(users.id, userId)));
+  const author = getOnlyRow(
+    await context.db.select({ email: users.email }).from(users).where(eq(users.id, userId)),
+  );
   return { itemId, ...fields, userEmail: author.email };
 }
 
@@ -60,7 +66,9 @@ export async function acknowledgeOpenItems(
   await requireItems(context, itemIds);
   const at = context.clock.now();
   // Concurrent inserts of overlapping keys cannot deadlock if both are sorted.
-  const rows = itemIds.toSorted().map((itemId) => ({ orgId, itemId, userId, resolution, note, at }));
+  const rows = itemIds
+    .toSorted()
+    .map((itemId) => ({ orgId, itemId, userId, resolution, note, at }));
   const { rowCount } = await context.db.insert(acknowledgements).values(rows).onConflictDoNothing();
   return rowCount ?? 0;
 }

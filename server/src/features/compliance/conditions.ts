@@ -1,5 +1,15 @@
 import { subHours } from "date-fns";
-import { and, between, type Column, eq, inArray, isNotNull, isNull, lt, type SQL } from "drizzle-orm";
+import {
+  and,
+  between,
+  type Column,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  type SQL,
+} from "drizzle-orm";
 
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
 import { itemFrameworks } from "../frameworks/tables.ts";
@@ -13,12 +23,15 @@ export function getPeriodStart(now: Date, days: number): Date {
 
 /** The condition on `item_frameworks` that the dashboard, the drill-down and the CSV share. */
 export function buildMatchCondition(
-  { days, framework, matchType }: Omit<ComplianceFilter, "status">,
+  { days, framework, matchType }: Omit<ComplianceFilter, "status" | "days"> & { days: number },
   now: Date,
 ): SQL | undefined {
   return and(
     framework === undefined
-      ? inArray(itemFrameworks.frameworkId, FRAMEWORKS.map(({ id }) => id))
+      ? inArray(
+          itemFrameworks.frameworkId,
+          FRAMEWORKS.map(({ id }) => id),
+        )
       : eq(itemFrameworks.frameworkId, framework),
     between(itemFrameworks.publishedAt, getPeriodStart(now, days), now),
     matchType === undefined ? undefined : eq(itemFrameworks.matchType, matchType),
@@ -26,7 +39,10 @@ export function buildMatchCondition(
 }
 
 /** The condition on `items`, left-joined with the organisation's `acknowledgements`. */
-export function buildStatusCondition(status: ComplianceFilter["status"], now: Date): SQL | undefined {
+export function buildStatusCondition(
+  status: ComplianceFilter["status"],
+  now: Date,
+): SQL | undefined {
   const isOpen = isNull(acknowledgements.itemId);
   const conditions = {
     all: undefined,

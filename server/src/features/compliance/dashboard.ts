@@ -7,7 +7,12 @@ import { FRAMEWORKS } from "../frameworks/frameworks.ts";
 import { frameworkPins, itemFrameworks } from "../frameworks/tables.ts";
 import { items } from "../items/tables.ts";
 import type { Membership } from "../orgs/membership.ts";
-import { buildMatchCondition, buildStatusCondition, getPeriodStart, isAcknowledgementOf } from "./conditions.ts";
+import {
+  buildMatchCondition,
+  buildStatusCondition,
+  getPeriodStart,
+  isAcknowledgementOf,
+} from "./conditions.ts";
 import type { ComplianceCounts, Dashboard } from "./schemas.ts";
 import { acknowledgements } from "./tables.ts";
 
@@ -41,7 +46,12 @@ function countByFramework(db: Database, orgId: string, now: Date): Promise<Frame
     .groupBy(itemFrameworks.frameworkId);
 }
 
-async function countDistinctItems(db: Database, orgId: string, days: number, now: Date): Promise<ComplianceCounts> {
+async function countDistinctItems(
+  db: Database,
+  orgId: string,
+  days: number,
+  now: Date,
+): Promise<ComplianceCounts> {
   const matchedItems = db
     .selectDistinct({ itemId: itemFrameworks.itemId })
     .from(itemFrameworks)
@@ -55,17 +65,35 @@ async function countDistinctItems(db: Database, orgId: string, days: number, now
   return toCounts(total, acknowledged);
 }
 
-async function countOverdueItems(db: Database, orgId: string, days: number, now: Date): Promise<number> {
-  const matchedItemIds = db.select({ itemId: itemFrameworks.itemId }).from(itemFrameworks).where(buildMatchCondition({ days }, now));
+async function countOverdueItems(
+  db: Database,
+  orgId: string,
+  days: number,
+  now: Date,
+): Promise<number> {
+  const matchedItemIds = db
+    .select({ itemId: itemFrameworks.itemId })
+    .from(itemFrameworks)
+    .where(buildMatchCondition({ days }, now));
   const rows = await db
     .select({ itemCount: count() })
     .from(items)
     .leftJoin(acknowledgements, isAcknowledgementOf(orgId, items.id))
-    .where(and(gte(items.publishedAt, getPeriodStart(now, days)), inArray(items.id, matchedItemIds), buildStatusCondition("overdue", now)));
+    .where(
+      and(
+        gte(items.publishedAt, getPeriodStart(now, days)),
+        inArray(items.id, matchedItemIds),
+        buildStatusCondition("overdue", now),
+      ),
+    );
   return getOnlyRow(rows).itemCount;
 }
 
-export async function getDashboard(context: Context, { orgId, userId }: Membership, days: number): Promise<Dashboard> {
+export async function getDashboard(
+  context: Context,
+  { orgId, userId }: Membership,
+  days: number,
+): Promise<Dashboard> {
   const { db } = context;
   const now = context.clock.now();
   const [countRows, totals, overdueCount, pins] = await Promise.all([

@@ -7,7 +7,21 @@ import type { ComplianceFilter, ComplianceItem } from "./schemas.ts";
 
 const MAX_ROW_COUNT = 5000;
 
-const CSV_COLUMNS = ["publishedAt", "severity", "title", "source", "cveIds", "kevDueDate", "url", "frameworks", "status", "resolution", "note", "acknowledgedBy", "acknowledgedAt"] as const;
+const CSV_COLUMNS = [
+  "publishedAt",
+  "severity",
+  "title",
+  "source",
+  "cveIds",
+  "kevDueDate",
+  "url",
+  "frameworks",
+  "status",
+  "resolution",
+  "note",
+  "acknowledgedBy",
+  "acknowledgedAt",
+] as const;
 
 /** For example: `PCI DSS 4.0.1, control 6.3.3 (scope: cardholder data)`. */
 function formatMatch({ id, control, matchType, evidence }: FrameworkMatch): string {
@@ -16,7 +30,11 @@ function formatMatch({ id, control, matchType, evidence }: FrameworkMatch): stri
   return `${reference} (${matchType}: ${evidence})`;
 }
 
-function toRecord({ item, matches, acknowledgement }: ComplianceItem): Record<(typeof CSV_COLUMNS)[number], string | Date | null> {
+function toRecord({
+  item,
+  matches,
+  acknowledgement,
+}: ComplianceItem): Record<(typeof CSV_COLUMNS)[number], string | Date | null> {
   return {
     ...item,
     source: item.sources.map((source) => source.name).join(", "),
@@ -36,7 +54,14 @@ export async function exportEvidence(
   orgId: string,
   filter: ComplianceFilter,
 ): Promise<{ csvText: string; rowCount: number; isTruncated: boolean }> {
-  const rows = await listComplianceItems(context, orgId, filter, { limit: MAX_ROW_COUNT + 1, after: null });
+  const rows = await listComplianceItems(context, orgId, filter, {
+    limit: MAX_ROW_COUNT + 1,
+    after: null,
+  });
   const records = rows.slice(0, MAX_ROW_COUNT).map(toRecord);
-  return { csvText: formatCsv(CSV_COLUMNS, records), rowCount: records.length, isTruncated: rows.length > MAX_ROW_COUNT };
+  return {
+    csvText: formatCsv(CSV_COLUMNS, records),
+    rowCount: records.length,
+    isTruncated: rows.length > MAX_ROW_COUNT,
+  };
 }

@@ -1,24 +1,45 @@
 import { z } from "zod";
 
 import type { Context } from "../../context.ts";
-import { buildPage, createPageSchema, decodeCursor, pageQuerySchema, timeKeySchema } from "../../http/pagination.ts";
+import {
+  buildPage,
+  createPageSchema,
+  decodeCursor,
+  pageQuerySchema,
+  timeKeySchema,
+} from "../../http/pagination.ts";
 import { idParamsSchema } from "../../http/request-schemas.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
 import { type Membership, requireMembership } from "../orgs/membership.ts";
-import { acknowledgeOpenItems, findAcknowledgement, reopenItem, setAcknowledgement } from "./acknowledgements.ts";
+import {
+  acknowledgeOpenItems,
+  findAcknowledgement,
+  reopenItem,
+  setAcknowledgement,
+} from "./acknowledgements.ts";
 import { listComplianceItems } from "./compliance-items.ts";
 import { getDashboard } from "./dashboard.ts";
 import { exportEvidence } from "./evidence-csv.ts";
-import { acknowledgementSchema, complianceFilterSchema, complianceItemSchema, dashboardSchema, periodQuerySchema, resolutionSchema } from "./schemas.ts";
+import {
+  acknowledgementSchema,
+  complianceFilterSchema,
+  complianceItemSchema,
+  dashboardSchema,
+  periodQuerySchema,
+  resolutionSchema,
+} from "./schemas.ts";
 
 const decisionSchema = z.object({
   resolution: resolutionSchema,
   note: z.string().trim().max(1000, "Use at most 1,000 characters.").optional(),
 });
 
-const itemIdsSchema = z.array(z.uuid()).min(1, "Select at least one item.").max(500, "Select at most 500 items at a time.");
+const itemIdsSchema = z
+  .array(z.uuid())
+  .min(1, "Select at least one item.")
+  .max(500, "Select at most 500 items at a time.");
 
 function requireDashboardAccess(context: Context, user: CurrentUser): Promise<Membership> {
   requireFeature(user.tier, "compliance_dashboard");
@@ -29,7 +50,8 @@ const getDashboardRoute = defineRoute({
   method: "get",
   path: "/compliance/dashboard",
   operationId: "getComplianceDashboard",
-  summary: "Count the organisation's open and acknowledged items; 404 `no_organisation` without one",
+  summary:
+    "Count the organisation's open and acknowledged items; 404 `no_organisation` without one",
   query: periodQuerySchema,
   response: dashboardSchema,
   async handle({ context, user, query }) {
@@ -47,7 +69,10 @@ const listItemsRoute = defineRoute({
   async handle({ context, user, query }) {
     const { orgId } = await requireDashboardAccess(context, user);
     const after = decodeCursor(query.cursor, timeKeySchema);
-    const rows = await listComplianceItems(context, orgId, query, { limit: query.limit + 1, after });
+    const rows = await listComplianceItems(context, orgId, query, {
+      limit: query.limit + 1,
+      after,
+    });
     return buildPage(rows, query.limit, ({ item }) => [item.publishedAt, item.id]);
   },
 });
@@ -118,7 +143,9 @@ const acknowledgeItemsRoute = defineRoute({
   response: z.object({ acknowledgedCount: z.int() }),
   async handle({ context, user, body }) {
     const membership = await requireDashboardAccess(context, user);
-    return { acknowledgedCount: await acknowledgeOpenItems(context, membership, body.itemIds, body) };
+    return {
+      acknowledgedCount: await acknowledgeOpenItems(context, membership, body.itemIds, body),
+    };
   },
 });
 

@@ -20,7 +20,10 @@ export const periodQuerySchema = z.object({
 export const complianceFilterSchema = periodQuerySchema.extend({
   framework: z
     .string()
-    .refine((id) => FRAMEWORKS.some((framework) => framework.id === id), "Choose a known framework.")
+    .refine(
+      (id) => FRAMEWORKS.some((framework) => framework.id === id),
+      "Choose a known framework.",
+    )
     .optional()
     .describe("Without it, the items of every framework, each once."),
   status: z
@@ -48,7 +51,9 @@ export type Acknowledgement = z.infer<typeof acknowledgementSchema>;
 export const complianceItemSchema = z
   .object({
     item: itemSummarySchema,
-    matches: z.array(frameworkMatchSchema).describe("The matches that pass the filter; exactly one with `framework`."),
+    matches: z
+      .array(frameworkMatchSchema)
+      .describe("The matches that pass the filter; exactly one with `framework`."),
     acknowledgement: acknowledgementSchema.nullable(),
   })
   .meta({ id: "ComplianceItem" });
@@ -78,7 +83,9 @@ export const dashboardSchema = z
     days: z.int(),
     totals: countsSchema.describe("Distinct items of the last `days` days."),
     overdueCount: z.int().describe("The open items among them that are past CISA's due date."),
-    frameworks: z.array(frameworkCountsSchema).describe("The caller's pinned frameworks come first."),
+    frameworks: z
+      .array(frameworkCountsSchema)
+      .describe("The caller's pinned frameworks come first."),
   })
   .meta({ id: "ComplianceDashboard" });
 

@@ -9,7 +9,14 @@ import { itemSummaryColumns, toItemSummary } from "../items/item-summary.ts";
 import { items } from "../items/tables.ts";
 import type { WebhookKey } from "./jobs.ts";
 import { type TeamWebhookRow, webhookDeliveries } from "./tables.ts";
-import { enqueueDeliveries, getPauseSeconds, leaseWebhook, lockWebhook, postToWebhook, releaseWebhook } from "./webhook-posts.ts";
+import {
+  enqueueDeliveries,
+  getPauseSeconds,
+  leaseWebhook,
+  lockWebhook,
+  postToWebhook,
+  releaseWebhook,
+} from "./webhook-posts.ts";
 
 /** More than any one message holds. */
 const BATCH_SIZE = 40;
@@ -31,7 +38,11 @@ function isOutstanding({ teamId, channel }: WebhookKey): SQL | undefined {
   );
 }
 
-async function listDueDeliveries(context: Context, tx: Transaction, key: WebhookKey): Promise<DueDelivery[]> {
+async function listDueDeliveries(
+  context: Context,
+  tx: Transaction,
+  key: WebhookKey,
+): Promise<DueDelivery[]> {
   const rows = await tx
     .select({ delivery: webhookDeliveries, item: itemSummaryColumns })
     .from(webhookDeliveries)
@@ -55,8 +66,14 @@ function claimDeliveries(
     const now = context.clock.now();
     if (webhook === null || webhook.isDisabled) {
       const { name } = CHAT_SERVICES[key.channel];
-      const error = webhook === null ? `This team has no ${name} webhook.` : `The ${name} webhook is turned off.`;
-      await tx.update(webhookDeliveries).set({ status: "failed", error, nextAttemptAt: null }).where(isOutstanding(key));
+      const error =
+        webhook === null
+          ? `This team has no ${name} webhook.`
+          : `The ${name} webhook is turned off.`;
+      await tx
+        .update(webhookDeliveries)
+        .set({ status: "failed", error, nextAttemptAt: null })
+        .where(isOutstanding(key));
       return null;
     }
     if (webhook.nextPostAt > now) return null;
@@ -69,7 +86,11 @@ function claimDeliveries(
 }
 
 /** Returns null if the delivery is finished. */
-function getRetryDelaySeconds(key: WebhookKey, result: ChatPostResult, attemptCount: number): number | null {
+function getRetryDelaySeconds(
+  key: WebhookKey,
+  result: ChatPostResult,
+  attemptCount: number,
+): number | null {
   if (result.outcome !== "transient_failure" || attemptCount >= MAX_ATTEMPTS) return null;
   return Math.max(FIRST_RETRY_SECONDS * 2 ** (attemptCount - 1), getPauseSeconds(key, result));
 }
@@ -105,9 +126,12 @@ export async function deliverToWebhook(context: Context, key: WebhookKey): Promi
   if (claim === null) return;
   const { webhook, deliveries } = claim;
 
-  const { payload, alertCount } = CHAT_SERVICES[key.channel].buildMessage(deliveries.map(({ alert }) => alert));
+  const { payload, alertCount } = CHAT_SERVICES[key.channel].buildMessage(
+    deliveries.map(({ alert }) => alert),
+  );
   const result = await postToWebhook(context, webhook, payload);
-  if (result.outcome !== "sent") context.logger.warn({ ...key, reason: result.error }, "Webhook post failed");
+  if (result.outcome !== "sent")
+    context.logger.warn({ ...key, reason: result.error }, "Webhook post failed");
 
   await context.db.transaction(async (tx) => {
     await releaseWebhook(context, tx, webhook, result);

@@ -2,7 +2,13 @@ import { subDays } from "date-fns";
 import { and, desc, eq, getTableColumns, gt, sql } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
-import { buildPage, decodeCursor, type Page, type PageQuery, timeKeySchema } from "../../http/pagination.ts";
+import {
+  buildPage,
+  decodeCursor,
+  type Page,
+  type PageQuery,
+  timeKeySchema,
+} from "../../http/pagination.ts";
 import { items } from "../items/tables.ts";
 import { requireAdmin } from "./membership.ts";
 import type { FailedDelivery } from "./schemas.ts";

@@ -37,6 +37,9 @@ export async function sendInviteMail(
   try {
     isSent = await sendMailFromJob(context, mail);
   } finally {
-    await context.db.update(orgInvites).set({ mailStatus: isSent ? "sent" : "failed" }).where(eq(orgInvites.id, inviteId));
+    await context.db
+      .update(orgInvites)
+      .set({ mailStatus: isSent ? "sent" : "failed" })
+      .where(eq(orgInvites.id, inviteId));
   }
 }

@@ -44,7 +44,11 @@ const acceptInviteRoute = defineRoute({
   operationId: "acceptInvite",
   summary: "Join an organisation with a code that was sent to the caller's address",
   body: z.object({
-    code: z.string().trim().min(1, "Enter the code from your invite.").max(64, "This code is too long."),
+    code: z
+      .string()
+      .trim()
+      .min(1, "Enter the code from your invite.")
+      .max(64, "This code is too long."),
   }),
   response: organisationSchema,
   async handle({ context, user, body }) {
@@ -53,4 +57,9 @@ const acceptInviteRoute = defineRoute({
   },
 });
 
-export const inviteRoutes: Route[] = [sendInviteRoute, resendInviteRoute, revokeInviteRoute, acceptInviteRoute];
+export const inviteRoutes: Route[] = [
+  sendInviteRoute,
+  resendInviteRoute,
+  revokeInviteRoute,
+  acceptInviteRoute,
+];

@@ -10,7 +10,13 @@ import { encryptSecret, hashSecret } from "../../lib/secrets.ts";
 import { consumeRateLimit } from "../auth/rate-limit.ts";
 import { users } from "../auth/tables.ts";
 import { sendInviteMailJob } from "./jobs.ts";
-import { addMember, changeAsAdmin, createAlreadyMemberError, findMembership, requireAdmin } from "./membership.ts";
+import {
+  addMember,
+  changeAsAdmin,
+  createAlreadyMemberError,
+  findMembership,
+  requireAdmin,
+} from "./membership.ts";
 import { getOrgEntitlement, requireOrgEntitlement } from "./org-entitlement.ts";
 import type { Invite, OrgRole } from "./schemas.ts";
 import { orgInvites, orgMembers, organisations } from "./tables.ts";
@@ -46,13 +52,19 @@ export async function sendInvite(
   const code = generateOneTimeCode();
 
   return changeAsAdmin(context, adminId, async (tx, orgId) => {
-    await tx.delete(orgInvites).where(and(eq(orgInvites.orgId, orgId), eq(orgInvites.email, email)));
+    await tx
+      .delete(orgInvites)
+      .where(and(eq(orgInvites.orgId, orgId), eq(orgInvites.email, email)));
     const { seats } = await requireOrgEntitlement(tx, orgId, now);
     if (await isMemberAddress(tx, orgId, email)) {
       throw createFieldError("email", "This person is already a member.");
     }
     if (seats.available === 0) {
-      throw new ApiError(409, "no_seats", "Every seat is taken. Remove a member, revoke an invite or contact sales for more seats.");
+      throw new ApiError(
+        409,
+        "no_seats",
+        "Every seat is taken. Remove a member, revoke an invite or contact sales for more seats.",
+      );
     }
 
     const rows = await tx
@@ -75,7 +87,11 @@ export async function sendInvite(
   });
 }
 
-export async function resendInvite(context: Context, adminId: string, inviteId: string): Promise<Invite> {
+export async function resendInvite(
+  context: Context,
+  adminId: string,
+  inviteId: string,
+): Promise<Invite> {
   const { orgId } = await requireAdmin(context.db, adminId);
   const [invite] = await context.db
     .select()
@@ -85,7 +101,11 @@ export async function resendInvite(context: Context, adminId: string, inviteId: 
   return sendInvite(context, adminId, invite);
 }
 
-export async function revokeInvite(context: Context, adminId: string, inviteId: string): Promise<void> {
+export async function revokeInvite(
+  context: Context,
+  adminId: string,
+  inviteId: string,
+): Promise<void> {
   await changeAsAdmin(context, adminId, async (tx, orgId) => {
     const { rowCount } = await tx
       .delete(orgInvites)
@@ -95,7 +115,10 @@ export async function revokeInvite(context: Context, adminId: string, inviteId: 
 }
 
 function createInvalidCodeError(): ApiError {
-  return createFieldError("code", "This code is wrong, has expired or was sent to another email address.");
+  return createFieldError(
+    "code",
+    "This code is wrong, has expired or was sent to another email address.",
+  );
 }
 
 export async function acceptInvite(context: Context, userId: string, code: string): Promise<void> {
@@ -124,7 +147,11 @@ export async function acceptInvite(context: Context, userId: string, code: strin
 
     const { isInForce, seats } = await getOrgEntitlement(tx, invite.orgId, now);
     if (!isInForce || seats.used >= seats.total) {
-      throw new ApiError(409, "no_seats", "This organisation has no free seat right now. Ask its admin, then try the code again.");
+      throw new ApiError(
+        409,
+        "no_seats",
+        "This organisation has no free seat right now. Ask its admin, then try the code again.",
+      );
     }
     await addMember(context, tx, { orgId: invite.orgId, userId, role: invite.role });
   });

@@ -17,15 +17,28 @@ export interface WebhookKey {
 }
 
 /** Most of these jobs are deferred, and only polling notices that a deferred job is due. */
-export const deliverToWebhookJob = defineJob<WebhookKey>({ name: "deliver-to-webhook", notify: false });
+export const deliverToWebhookJob = defineJob<WebhookKey>({
+  name: "deliver-to-webhook",
+  notify: false,
+});
 
-export const resumeWebhookDeliveriesJob = defineJob({ name: "resume-webhook-deliveries", policy: "stately" });
+export const resumeWebhookDeliveriesJob = defineJob({
+  name: "resume-webhook-deliveries",
+  policy: "stately",
+});
 
 export interface InviteMailRequest {
   inviteId: string;
   encryptedCode: string;
 }
 
-export const sendInviteMailJob = defineJob<InviteMailRequest>({ name: "send-invite-mail", retryLimit: 20, retryDelayMax: 1800 });
+export const sendInviteMailJob = defineJob<InviteMailRequest>({
+  name: "send-invite-mail",
+  retryLimit: 20,
+  retryDelayMax: 1800,
+});
 
-export const maintainOrganisationsJob = defineJob({ name: "maintain-organisations", policy: "stately" });
+export const maintainOrganisationsJob = defineJob({
+  name: "maintain-organisations",
+  policy: "stately",
+});

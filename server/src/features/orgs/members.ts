@@ -5,7 +5,14 @@ import type { Transaction } from "../../db/database.ts";
 import { ApiError, createNotFoundError } from "../../http/api-error.ts";
 import { users } from "../auth/tables.ts";
 import { alertRules } from "../rules/tables.ts";
-import { changeAsAdmin, enqueueRuleLimitCheck, findMembership, lockOrganisationOfUser, type Membership, requireMembership } from "./membership.ts";
+import {
+  changeAsAdmin,
+  enqueueRuleLimitCheck,
+  findMembership,
+  lockOrganisationOfUser,
+  type Membership,
+  requireMembership,
+} from "./membership.ts";
 import { getOrgEntitlement, reassignEntitlementHolders } from "./org-entitlement.ts";
 import type { OrgRole } from "./schemas.ts";
 import { orgInvites, orgMembers, organisations } from "./tables.ts";
@@ -35,10 +42,18 @@ async function listOtherMembers(tx: Transaction, member: Membership): Promise<Me
 }
 
 function createLastAdminError(): ApiError {
-  return new ApiError(409, "last_admin", "An organisation needs an admin. Make someone else an admin first.");
+  return new ApiError(
+    409,
+    "last_admin",
+    "An organisation needs an admin. Make someone else an admin first.",
+  );
 }
 
-async function isActiveHolder(context: Context, tx: Transaction, member: Membership): Promise<boolean> {
+async function isActiveHolder(
+  context: Context,
+  tx: Transaction,
+  member: Membership,
+): Promise<boolean> {
   const { holderId, isInForce } = await getOrgEntitlement(tx, member.orgId, context.clock.now());
   return isInForce && holderId === member.userId;
 }
@@ -57,7 +72,10 @@ async function deleteMember(context: Context, tx: Transaction, member: Membershi
     return;
   }
   if (!hasAdmin(remainingMembers)) {
-    await tx.update(orgMembers).set({ role: "admin" }).where(eq(orgMembers.userId, longestStanding.userId));
+    await tx
+      .update(orgMembers)
+      .set({ role: "admin" })
+      .where(eq(orgMembers.userId, longestStanding.userId));
   }
   await tx
     .update(organisations)
@@ -67,7 +85,11 @@ async function deleteMember(context: Context, tx: Transaction, member: Membershi
 }
 
 /** Refuses a removal that would leave the other members without an admin or without their tier. */
-async function deleteMemberIfAllowed(context: Context, tx: Transaction, member: Membership): Promise<void> {
+async function deleteMemberIfAllowed(
+  context: Context,
+  tx: Transaction,
+  member: Membership,
+): Promise<void> {
   const otherMembers = await listOtherMembers(tx, member);
   if (otherMembers.length === 0) return deleteMember(context, tx, member);
   if (!hasAdmin(otherMembers)) throw createLastAdminError();
@@ -94,14 +116,22 @@ export async function changeRole(
     if (role === "member") {
       if (!hasAdmin(await listOtherMembers(tx, member))) throw createLastAdminError();
       if (await isActiveHolder(context, tx, member)) {
-        throw new ApiError(409, "entitlement_holder", "This account’s plan provides everyone’s seats, so it stays an admin.");
+        throw new ApiError(
+          409,
+          "entitlement_holder",
+          "This account’s plan provides everyone’s seats, so it stays an admin.",
+        );
       }
     }
     await tx.update(orgMembers).set({ role }).where(eq(orgMembers.userId, userId));
   });
 }
 
-export async function removeMember(context: Context, adminId: string, userId: string): Promise<void> {
+export async function removeMember(
+  context: Context,
+  adminId: string,
+  userId: string,
+): Promise<void> {
   await changeAsAdmin(context, adminId, async (tx, orgId) => {
     await deleteMemberIfAllowed(context, tx, await getMember(tx, orgId, userId));
   });
@@ -118,7 +148,11 @@ export async function leaveOrganisation(context: Context, userId: string): Promi
  * Ends the user's membership and deletes the invites to their address. It never refuses. Call it in
  * the transaction that deletes the account, before the `users` row is deleted.
  */
-export async function releaseMembership(context: Context, tx: Transaction, userId: string): Promise<void> {
+export async function releaseMembership(
+  context: Context,
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
   await lockOrganisationOfUser(tx, userId);
   const member = await findMembership(tx, userId);
   if (member !== null) await deleteMember(context, tx, member);

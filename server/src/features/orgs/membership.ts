@@ -37,7 +37,11 @@ export async function lockOrganisationOfUser(tx: Transaction, userId: string): P
     .select({ id: orgMembers.orgId })
     .from(orgMembers)
     .where(eq(orgMembers.userId, userId));
-  await tx.select().from(organisations).where(inArray(organisations.id, orgId)).for("no key update");
+  await tx
+    .select()
+    .from(organisations)
+    .where(inArray(organisations.id, orgId))
+    .for("no key update");
 }
 
 /** Runs `change` under the organisation's lock. The role is read after the lock is granted. */

@@ -3,7 +3,12 @@ import { z } from "zod";
 import { idParamsSchema } from "../../http/request-schemas.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { changeRole, leaveOrganisation, removeMember } from "./members.ts";
-import { createOrganisation, deleteOrganisation, getOrganisation, renameOrganisation } from "./organisation.ts";
+import {
+  createOrganisation,
+  deleteOrganisation,
+  getOrganisation,
+  renameOrganisation,
+} from "./organisation.ts";
 import { nameSchema, organisationSchema, orgRoleSchema } from "./schemas.ts";
 
 const createOrganisationRoute = defineRoute({

@@ -3,9 +3,16 @@ import { and, eq, gt } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { getOnlyRow } from "../../db/database.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
-import { requireFeature } from "../entitlements/require-feature.ts";
 import { users } from "../auth/tables.ts";
-import { addMember, changeAsAdmin, createAlreadyMemberError, enqueueRuleLimitCheck, findMembership, requireMembership } from "./membership.ts";
+import { requireFeature } from "../entitlements/require-feature.ts";
+import {
+  addMember,
+  changeAsAdmin,
+  createAlreadyMemberError,
+  enqueueRuleLimitCheck,
+  findMembership,
+  requireMembership,
+} from "./membership.ts";
 import { getOrgEntitlement } from "./org-entitlement.ts";
 import type { Organisation } from "./schemas.ts";
 import { orgInvites, orgMembers, organisations } from "./tables.ts";
@@ -19,7 +26,12 @@ export async function getOrganisation(context: Context, userId: string): Promise
     db.select().from(organisations).where(eq(organisations.id, orgId)),
     getOrgEntitlement(db, orgId, now),
     db
-      .select({ id: users.id, email: users.email, role: orgMembers.role, joinedAt: orgMembers.joinedAt })
+      .select({
+        id: users.id,
+        email: users.email,
+        role: orgMembers.role,
+        joinedAt: orgMembers.joinedAt,
+      })
       .from(orgMembers)
       .innerJoin(users, eq(users.id, orgMembers.userId))
       .where(eq(orgMembers.orgId, orgId))

@@ -96,7 +96,9 @@ export const organisationSchema = z
     isEntitlementInForce: z.boolean(),
     seats: seatsSchema,
     members: z.array(memberSchema),
-    invites: z.array(inviteSchema).describe("Pending invites. Empty unless the caller is an admin."),
+    invites: z
+      .array(inviteSchema)
+      .describe("Pending invites. Empty unless the caller is an admin."),
     teams: z.array(teamSchema),
   })
   .meta({ id: "Organisation" });

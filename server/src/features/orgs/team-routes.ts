@@ -87,7 +87,8 @@ const listFailedDeliveriesRoute = defineRoute({
   params: idParamsSchema,
   query: pageQuerySchema,
   response: createPageSchema(failedDeliverySchema),
-  handle: ({ context, user, params, query }) => listFailedDeliveries(context, user.id, params.id, query),
+  handle: ({ context, user, params, query }) =>
+    listFailedDeliveries(context, user.id, params.id, query),
 });
 
 export const teamRoutes: Route[] = [

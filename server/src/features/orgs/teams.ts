@@ -9,7 +9,15 @@ import { alertRules } from "../rules/tables.ts";
 import { changeAsAdmin } from "./membership.ts";
 import { requireOrgEntitlement } from "./org-entitlement.ts";
 import type { Team, Webhook } from "./schemas.ts";
-import { orgMembers, teamMembers, teams, type TeamWebhookRow, teamWebhooks, WEBHOOK_CHANNELS, type WebhookChannel } from "./tables.ts";
+import {
+  orgMembers,
+  teamMembers,
+  teams,
+  type TeamWebhookRow,
+  teamWebhooks,
+  WEBHOOK_CHANNELS,
+  type WebhookChannel,
+} from "./tables.ts";
 
 const MAX_TEAMS = 100;
 
@@ -23,25 +31,42 @@ function toWebhook(channel: WebhookChannel, row: TeamWebhookRow | undefined): We
   };
 }
 
-async function addTeamDetails(db: Executor, teamRows: { id: string; name: string }[]): Promise<Team[]> {
+async function addTeamDetails(
+  db: Executor,
+  teamRows: { id: string; name: string }[],
+): Promise<Team[]> {
   const teamIds = teamRows.map((team) => team.id);
   const members = await db.select().from(teamMembers).where(inArray(teamMembers.teamId, teamIds));
-  const webhooks = await db.select().from(teamWebhooks).where(inArray(teamWebhooks.teamId, teamIds));
-  const routedRules = await db.select().from(alertRules).where(inArray(alertRules.orgTeamId, teamIds)).orderBy(alertRules.name);
+  const webhooks = await db
+    .select()
+    .from(teamWebhooks)
+    .where(inArray(teamWebhooks.teamId, teamIds));
+  const routedRules = await db
+    .select()
+    .from(alertRules)
+    .where(inArray(alertRules.orgTeamId, teamIds))
+    .orderBy(alertRules.name);
 
   return teamRows.map(({ id, name }) => ({
     id,
     name,
     memberIds: members.filter(({ teamId }) => teamId === id).map(({ userId }) => userId),
     webhooks: WEBHOOK_CHANNELS.map((channel) =>
-      toWebhook(channel, webhooks.find((row) => row.teamId === id && row.channel === channel)),
+      toWebhook(
+        channel,
+        webhooks.find((row) => row.teamId === id && row.channel === channel),
+      ),
     ),
     rules: routedRules.filter(({ orgTeamId }) => orgTeamId === id),
   }));
 }
 
 export async function listTeams(db: Executor, orgId: string): Promise<Team[]> {
-  const rows = await db.select().from(teams).where(eq(teams.orgId, orgId)).orderBy(sql`lower(${teams.name})`);
+  const rows = await db
+    .select()
+    .from(teams)
+    .where(eq(teams.orgId, orgId))
+    .orderBy(sql`lower(${teams.name})`);
   return addTeamDetails(db, rows);
 }
 
@@ -56,7 +81,12 @@ export async function getTeam(db: Executor, teamId: string): Promise<Team> {
   return getOnlyRow(await addTeamDetails(db, rows));
 }
 
-async function requireUnusedName(tx: Transaction, orgId: string, name: string, teamId?: string): Promise<void> {
+async function requireUnusedName(
+  tx: Transaction,
+  orgId: string,
+  name: string,
+  teamId?: string,
+): Promise<void> {
   const teamCount = await tx.$count(
     teams,
     and(
@@ -68,7 +98,12 @@ async function requireUnusedName(tx: Transaction, orgId: string, name: string, t
   if (teamCount > 0) throw createFieldError("name", "Another team already has this name.");
 }
 
-async function replaceTeamMembers(tx: Transaction, orgId: string, teamId: string, memberIds: string[]): Promise<void> {
+async function replaceTeamMembers(
+  tx: Transaction,
+  orgId: string,
+  teamId: string,
+  memberIds: string[],
+): Promise<void> {
   const members = await tx
     .select({ userId: orgMembers.userId })
     .from(orgMembers)

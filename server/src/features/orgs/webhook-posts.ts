@@ -3,7 +3,11 @@ import { and, eq, type SQL } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import type { Executor, Transaction } from "../../db/database.ts";
-import { CHAT_SERVICES, type ChatPostResult, postChatMessage } from "../../gateways/chat-services.ts";
+import {
+  CHAT_SERVICES,
+  type ChatPostResult,
+  postChatMessage,
+} from "../../gateways/chat-services.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { decryptSecret } from "../../lib/secrets.ts";
 import { deliverToWebhookJob, type WebhookKey } from "./jobs.ts";
@@ -30,17 +34,27 @@ export async function enqueueDeliveries(
   await enqueueJobs(context.jobQueue, db, deliverToWebhookJob, requests);
 }
 
-export async function lockWebhook(tx: Transaction, key: WebhookKey): Promise<TeamWebhookRow | null> {
+export async function lockWebhook(
+  tx: Transaction,
+  key: WebhookKey,
+): Promise<TeamWebhookRow | null> {
   const [webhook] = await tx.select().from(teamWebhooks).where(isWebhook(key)).for("update");
   return webhook ?? null;
 }
 
 /** Reserves a locked webhook for one post, so that no transaction stays open during the request. */
 export async function leaseWebhook(tx: Transaction, key: WebhookKey, now: Date): Promise<void> {
-  await tx.update(teamWebhooks).set({ nextPostAt: addSeconds(now, LEASE_SECONDS) }).where(isWebhook(key));
+  await tx
+    .update(teamWebhooks)
+    .set({ nextPostAt: addSeconds(now, LEASE_SECONDS) })
+    .where(isWebhook(key));
 }
 
-export function postToWebhook(context: Context, webhook: TeamWebhookRow, payload: object): Promise<ChatPostResult> {
+export function postToWebhook(
+  context: Context,
+  webhook: TeamWebhookRow,
+  payload: object,
+): Promise<ChatPostResult> {
   const url = decryptSecret(context.keys, webhook.encryptedUrl);
   return postChatMessage(context.gateways.http, CHAT_SERVICES[webhook.channel], url, payload);
 }
@@ -69,7 +83,8 @@ export async function releaseWebhook(
       nextPostAt: addSeconds(now, pauseSeconds),
       lastAttemptAt: now,
       lastError: result.error,
-      isDisabled: result.outcome === "webhook_rejected" || (webhook.isDisabled && result.outcome !== "sent"),
+      isDisabled:
+        result.outcome === "webhook_rejected" || (webhook.isDisabled && result.outcome !== "sent"),
     })
     .where(and(isWebhook(webhook), eq(teamWebhooks.encryptedUrl, webhook.encryptedUrl)));
   await enqueueDeliveries(context, tx, [webhook], pauseSeconds);

@@ -21,7 +21,8 @@ function findTeamsUrlProblem({ host, searchParams }: URL): string | null {
   if (host.endsWith(EXPIRED_WORKFLOW_HOST_SUFFIX)) {
     return "Microsoft has retired this kind of workflow URL. Open the workflow in Teams and copy its current URL.";
   }
-  if (!host.endsWith(TEAMS_HOST_SUFFIX)) return "Paste the URL of a Teams workflow, on powerplatform.com.";
+  if (!host.endsWith(TEAMS_HOST_SUFFIX))
+    return "Paste the URL of a Teams workflow, on powerplatform.com.";
   if (!searchParams.get("sig")) {
     return "This URL has no signature. Let “Anyone” trigger the workflow, then copy its whole URL.";
   }
@@ -29,16 +30,24 @@ function findTeamsUrlProblem({ host, searchParams }: URL): string | null {
 }
 
 function findUrlProblem(channel: WebhookChannel, url: URL, allowedHosts: string[]): string | null {
-  const isAllowedHost = allowedHosts.some((host) => [url.hostname, url.host].includes(host.toLowerCase()));
+  const isAllowedHost = allowedHosts.some((host) =>
+    [url.hostname, url.host].includes(host.toLowerCase()),
+  );
   if (isAllowedHost && ["http:", "https:"].includes(url.protocol)) return null;
   if (url.protocol !== "https:") return "A webhook URL starts with https://.";
-  if (url.username !== "" || url.password !== "") return "A webhook URL has no user name or password.";
+  if (url.username !== "" || url.password !== "")
+    return "A webhook URL has no user name or password.";
   return channel === "slack" ? findSlackUrlProblem(url) : findTeamsUrlProblem(url);
 }
 
 /** Returns the normalised URL, or throws a field error that does not quote it. */
-export function parseWebhookUrl(channel: WebhookChannel, text: string, allowedHosts: string[]): string {
-  if (!URL.canParse(text)) throw createFieldError("url", "Paste the whole URL, starting with https://.");
+export function parseWebhookUrl(
+  channel: WebhookChannel,
+  text: string,
+  allowedHosts: string[],
+): string {
+  if (!URL.canParse(text))
+    throw createFieldError("url", "Paste the whole URL, starting with https://.");
   const url = new URL(text);
   const problem = findUrlProblem(channel, url, allowedHosts);
   if (problem !== null) throw createFieldError("url", problem);

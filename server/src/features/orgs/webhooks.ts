@@ -8,10 +8,21 @@ import { requireOrgEntitlement } from "./org-entitlement.ts";
 import type { Team } from "./schemas.ts";
 import { teamWebhooks } from "./tables.ts";
 import { getTeam, requireTeam } from "./teams.ts";
-import { isWebhook, leaseWebhook, lockWebhook, postToWebhook, releaseWebhook } from "./webhook-posts.ts";
+import {
+  isWebhook,
+  leaseWebhook,
+  lockWebhook,
+  postToWebhook,
+  releaseWebhook,
+} from "./webhook-posts.ts";
 import { parseWebhookUrl } from "./webhook-url.ts";
 
-export function setWebhook(context: Context, adminId: string, key: WebhookKey, urlText: string): Promise<Team> {
+export function setWebhook(
+  context: Context,
+  adminId: string,
+  key: WebhookKey,
+  urlText: string,
+): Promise<Team> {
   const now = context.clock.now();
   return changeAsAdmin(context, adminId, async (tx, orgId) => {
     await requireTeam(tx, orgId, key.teamId);
@@ -32,7 +43,11 @@ export function setWebhook(context: Context, adminId: string, key: WebhookKey, u
   });
 }
 
-export async function deleteWebhook(context: Context, adminId: string, key: WebhookKey): Promise<void> {
+export async function deleteWebhook(
+  context: Context,
+  adminId: string,
+  key: WebhookKey,
+): Promise<void> {
   await changeAsAdmin(context, adminId, async (tx, orgId) => {
     await requireTeam(tx, orgId, key.teamId);
     await tx.delete(teamWebhooks).where(isWebhook(key));
@@ -40,7 +55,11 @@ export async function deleteWebhook(context: Context, adminId: string, key: Webh
 }
 
 /** A test counts toward the service's rate limit. If it succeeds, a disabled webhook is enabled. */
-export async function testWebhook(context: Context, adminId: string, key: WebhookKey): Promise<Team> {
+export async function testWebhook(
+  context: Context,
+  adminId: string,
+  key: WebhookKey,
+): Promise<Team> {
   const now = context.clock.now();
   const service = CHAT_SERVICES[key.channel];
   const webhook = await changeAsAdmin(context, adminId, async (tx, orgId) => {
@@ -57,7 +76,9 @@ export async function testWebhook(context: Context, adminId: string, key: Webhoo
   });
 
   const { name } = await getTeam(context.db, key.teamId);
-  const notice = service.buildNotice(`This is a test from Sevline. Alerts for ${name} will appear here.`);
+  const notice = service.buildNotice(
+    `This is a test from Sevline. Alerts for ${name} will appear here.`,
+  );
   const result = await postToWebhook(context, webhook, notice);
   await context.db.transaction((tx) => releaseWebhook(context, tx, webhook, result));
   return getTeam(context.db, key.teamId);

@@ -3,7 +3,13 @@ import { lte } from "drizzle-orm";
 import { defineWorker, type Worker } from "../../jobs/worker.ts";
 import { deliverToWebhook, resumeWebhookDeliveries } from "./deliver-to-webhook.ts";
 import { sendInviteMail } from "./invite-mail.ts";
-import { deliverToWebhookJob, maintainOrganisationsJob, resumeWebhookDeliveriesJob, routeToWebhooksJob, sendInviteMailJob } from "./jobs.ts";
+import {
+  deliverToWebhookJob,
+  maintainOrganisationsJob,
+  resumeWebhookDeliveriesJob,
+  routeToWebhooksJob,
+  sendInviteMailJob,
+} from "./jobs.ts";
 import { reassignEntitlementHolders } from "./org-entitlement.ts";
 import { routeToWebhooks } from "./route-to-webhooks.ts";
 import { orgInvites } from "./tables.ts";
@@ -14,7 +20,11 @@ export const orgWorkers: Worker[] = [
     handle: (context, { posts }) => routeToWebhooks(context, posts),
   }),
   defineWorker({ job: deliverToWebhookJob, concurrency: 8, handle: deliverToWebhook }),
-  defineWorker({ job: resumeWebhookDeliveriesJob, cron: "* * * * *", handle: resumeWebhookDeliveries }),
+  defineWorker({
+    job: resumeWebhookDeliveriesJob,
+    cron: "* * * * *",
+    handle: resumeWebhookDeliveries,
+  }),
   defineWorker({ job: sendInviteMailJob, handle: sendInviteMail }),
   defineWorker({
     job: maintainOrganisationsJob,

@@ -46,6 +46,13 @@ function toNotification(message: PushMessage, index: number, iosTopic: string): 
   };
 }
 
+function findMessageIndex(
+  messages: PushMessage[],
+  { notif_id, token }: { notif_id?: string; token?: string },
+): number {
+  return notif_id ? Number(notif_id) : messages.findIndex((message) => message.token === token);
+}
+
 /** Gorush answers 200 even when a push fails, and reports each failure in `logs`. */
 function parseResults(messages: PushMessage[], responseBody: string): PushResult[] {
   const { counts = messages.length, logs } = relayResponseSchema.parse(JSON.parse(responseBody));
@@ -54,10 +61,13 @@ function parseResults(messages: PushMessage[], responseBody: string): PushResult
     throw new Error(`The relay accepted ${counts} of ${messages.length} notifications`);
   }
 
+  const failuresByIndex = new Map(
+    failures.map((failure) => [findMessageIndex(messages, failure), failure]),
+  );
+  if (failuresByIndex.has(-1)) throw new Error("The relay reported a failure without its notif_id");
+
   return messages.map((message, index) => {
-    const failure = failures.find(({ notif_id, token }) =>
-      notif_id ? notif_id === String(index) : token === message.token,
-    );
+    const failure = failuresByIndex.get(index);
     if (failure === undefined) return { message, status: "sent" };
     if (UNREGISTERED_PATTERN.test(failure.error)) return { message, status: "unregistered" };
     return { message, status: "failed", error: failure.error.replaceAll(message.token, "[token]") };

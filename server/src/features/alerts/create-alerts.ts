@@ -87,7 +87,9 @@ function buildTeamPosts(newAlerts: NewAlert[]): TeamPost[] {
 /** Commits the alerts that `changes` fire together with their deliveries. It is idempotent. */
 export async function createAlerts(context: Context, changes: ItemChange[]): Promise<void> {
   const matchRules = await getActiveRuleMatcher(context);
-  const firedRules = changes.flatMap((change) => findFiredRules(context, matchRules, change));
+  const firedRules = changes.flatMap((change) =>
+    findFiredRules(context.sources, matchRules, change),
+  );
   if (firedRules.length === 0) return;
 
   await context.db.transaction(async (tx) => {

@@ -7,7 +7,6 @@ import type { RuleMatcher } from "../rules/rule-matcher.ts";
 import { describeMatch } from "./match-reason.ts";
 
 const MAX_PUBLICATION_DELAY_MS = milliseconds({ days: 7 });
-const MAX_CHANGED_ITEM_AGE_MS = milliseconds({ days: 30 });
 /** Publishers' times are often placeholders, such as midnight. */
 const PUBLICATION_TOLERANCE_MS = milliseconds({ hours: 24 });
 
@@ -19,7 +18,7 @@ export interface FiredRule {
 
 /** The rules that the item matches now, did not match before, and is not older than. */
 export function findFiredRules(
-  { clock, sources }: Pick<Context, "clock" | "sources">,
+  sources: Context["sources"],
   matchRules: RuleMatcher<ActiveRule>,
   change: ItemChange,
 ): FiredRule[] {
@@ -27,7 +26,6 @@ export function findFiredRules(
   const fetchedTime = Date.parse(change.fetchedAt);
   const publishedTime = Date.parse(change.publishedAt);
   if (fetchedTime - publishedTime > MAX_PUBLICATION_DELAY_MS) return [];
-  if (previous !== null && clock.now().getTime() - fetchedTime > MAX_CHANGED_ITEM_AGE_MS) return [];
 
   const latestRuleTime = Math.min(fetchedTime, publishedTime + PUBLICATION_TOLERANCE_MS);
   const previousMatches = previous && matchRules(previous);

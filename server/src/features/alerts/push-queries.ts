@@ -1,7 +1,8 @@
 import { subHours } from "date-fns";
-import { and, type Column, eq, gt, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, type SQL, sql } from "drizzle-orm";
 import { groupBy, mapValues, uniq } from "es-toolkit";
 
+import { equalsAny } from "../../db/bulk-rows.ts";
 import type { Transaction } from "../../db/database.ts";
 import { items } from "../items/tables.ts";
 import type { DueItem, PushHistory, PushItem } from "./plan-pushes.ts";
@@ -12,11 +13,6 @@ const CVE_SUPPRESSION_HOURS = 24;
 export type DeliveryState = Required<
   Pick<typeof alertDeliveries.$inferInsert, "status" | "reasonCode">
 >;
-
-/** Unlike `inArray`, it binds one parameter, so `ids` can be of any length. */
-function isAnyOf(column: Column, ids: string[]): SQL {
-  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
-}
 
 function joinPushDelivery(status: DeliveryState["status"]): SQL | undefined {
   return and(
@@ -31,7 +27,7 @@ async function loadPushItems(tx: Transaction, itemIds: string[]): Promise<Map<st
   const rows = await tx
     .select({ id, kind, title, severity, cveIds })
     .from(items)
-    .where(isAnyOf(id, uniq(itemIds)));
+    .where(equalsAny(id, uniq(itemIds)));
   return new Map(rows.map((item) => [item.id, item]));
 }
 
@@ -47,7 +43,7 @@ export async function lockDueItems(
     .selectDistinct({ id: alerts.userId })
     .from(alerts)
     .innerJoin(alertDeliveries, joinPushDelivery("pending"))
-    .where(isAnyOf(alerts.id, alertIds));
+    .where(equalsAny(alerts.id, alertIds));
   const userIds = users.map(({ id }) => id);
   const { id, userId, itemId, ruleName, matchReason } = alerts;
   const rows = await tx
@@ -97,7 +93,7 @@ export async function loadPushHistories(
     .where(
       and(
         inArray(alerts.userId, Object.keys(dueItemsByUserId)),
-        sql`(${isAnyOf(items.id, dueItemIds)} or ${sharesCve})`,
+        sql`(${equalsAny(items.id, dueItemIds)} or ${sharesCve})`,
       ),
     );
 

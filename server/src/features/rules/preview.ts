@@ -13,24 +13,13 @@ import { users } from "../auth/tables.ts";
 import { itemSummaryColumns, itemSummarySchema, toItemSummary } from "../items/item-summary.ts";
 import { items } from "../items/tables.ts";
 import { loadPreviewCandidates, type PreviewCandidate } from "./preview-candidates.ts";
-import { createRuleMatcher, type RuleConditions } from "./rule-matcher.ts";
+import { createRuleMatcher, EMPTY_CONDITIONS, type RuleConditions } from "./rule-matcher.ts";
 import { restrictSeverities } from "./tier-restrictions.ts";
 
 const PREVIEW_DAY_COUNT = 30;
 const LATEST_ITEM_COUNT = 3;
 const NOISY_MATCHES_PER_DAY = 10;
 const MATCH_BATCH_SIZE = 500;
-
-export const EMPTY_CONDITIONS: RuleConditions = {
-  keywords: [],
-  excludeKeywords: [],
-  productsOnly: false,
-  sourceIds: [],
-  severities: [],
-  minEpss: null,
-  kevOnly: false,
-  frameworks: [],
-};
 
 export const rulePreviewSchema = z
   .object({

@@ -17,6 +17,17 @@ export type RuleConditions = Pick<
   | "frameworks"
 >;
 
+export const EMPTY_CONDITIONS: RuleConditions = {
+  keywords: [],
+  excludeKeywords: [],
+  productsOnly: false,
+  sourceIds: [],
+  severities: [],
+  minEpss: null,
+  kevOnly: false,
+  frameworks: [],
+};
+
 export interface KeywordMatch {
   label: string;
   field: KeywordField;

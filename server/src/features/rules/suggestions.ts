@@ -15,7 +15,8 @@ export async function refreshSuggestions(db: Database): Promise<void> {
     select name, count(*)::int as "cveCount"
     from ${cves}, lateral (
       select distinct btrim(replace(name, '_', ' ')) as name
-      from jsonb_to_recordset(${cves.affectedProducts}) as products(vendor text, product text),
+      from jsonb_to_recordset(${cves.affectedProducts} || coalesce(${cves.kevProduct}, '[]'))
+          as products(vendor text, product text),
         unnest(array[vendor, product]) as name
     ) as names
     where not ${cves.isRejected} and length(name) <= ${MAX_KEYWORD_LENGTH} and name !~ '[,"]'

@@ -27,6 +27,6 @@ export async function requireTeamAdmin(
     .where(and(eq(teams.id, teamId), eq(orgMembers.userId, userId)));
   if (membership === undefined) throw createNotFoundError("team");
   if (membership.role !== "admin") {
-    throw new ApiError(403, "admin_required", "Only an admin can send alerts to a team.");
+    throw new ApiError(403, "admin_only", "Only an admin can send alerts to a team.");
   }
 }

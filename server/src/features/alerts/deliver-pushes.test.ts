@@ -1,0 +1,221 @@
+import { range } from "es-toolkit";
+import { describe, expect, it } from "vitest";
+
+import {
+  changeCve,
+  createSubscriber,
+  createTestRule,
+  listInbox,
+  publishEntries,
+  setUpAlertServer,
+} from "../../../test/test-alerts.ts";
+import { storeTestEntries } from "../../../test/test-items.ts";
+import { createTestUser } from "../../../test/test-users.ts";
+import { startSession } from "../auth/sessions.ts";
+import type { Entry } from "../items/entry.ts";
+import type { ItemChange } from "../items/item-change.ts";
+import { createAlerts } from "./create-alerts.ts";
+import { deliverPushes } from "./deliver-pushes.ts";
+import { deliverPushesJob, matchItemsJob } from "./jobs.ts";
+import { devices } from "./tables.ts";
+
+const { server, pushGateway } = setUpAlertServer();
+
+const CVE_ID = "CVE-2027-1001";
+const CVE_STORY = { cveIds: [CVE_ID] };
+
+const buildEntries = (count: number, fields: Partial<Entry> = {}) => range(count).map(() => fields);
+const listPushTitles = () => pushGateway.sends.map(({ payload }) => payload.title);
+
+/** Stores and matches an entry, and returns the alert ids of its push job without running it. */
+async function preparePushJob(entry: Partial<Entry>) {
+  const { jobQueue } = server.context;
+  await storeTestEntries(server, [entry]);
+  const [matchJob] = await jobQueue.fetch<{ changes: ItemChange[] }>(matchItemsJob.name);
+  await createAlerts(server.context, matchJob!.data.changes);
+  const [pushJob] = await jobQueue.fetch<{ alertIds: string[] }>(deliverPushesJob.name);
+  return pushJob!.data.alertIds;
+}
+
+describe("grouping", () => {
+  it("sends one push for an item that matches two rules", async () => {
+    const user = await createSubscriber(server);
+    await createTestRule(user);
+    await publishEntries(server, [{}]);
+
+    expect(pushGateway.sends).toHaveLength(1);
+    expect(await listInbox(user)).toMatchObject(
+      range(2).map(() => ({ deliveries: [{ status: "sent" }] })),
+    );
+  });
+
+  it("sends no second push when another rule matches the item days later", async () => {
+    const user = await createSubscriber(server);
+    await createTestRule(user, { severities: ["critical"] });
+    await publishEntries(server, [CVE_STORY]);
+    server.clock.advance({ days: 3 });
+    await changeCve(server, { id: CVE_ID, cvssScore: 9.8 });
+
+    expect(pushGateway.sends).toHaveLength(1);
+    expect((await listInbox(user))[0].deliveries).toMatchObject([
+      { status: "skipped", reason: "You were already notified about this item." },
+    ]);
+  });
+
+  it.each<[string, number, Partial<Entry>, number]>([
+    ["skips the same CVE within 24 hours", 23, CVE_STORY, 1],
+    ["pushes the same CVE after 24 hours", 25, CVE_STORY, 2],
+    ["pushes an item that adds a CVE", 1, { cveIds: [CVE_ID, "CVE-2027-1002"] }, 2],
+    ["pushes an item without CVEs", 1, {}, 2],
+    ["pushes a KEV listing of the same CVE", 1, { ...CVE_STORY, kind: "kev_listing" }, 2],
+    ["pushes an EPSS increase of the same CVE", 1, { ...CVE_STORY, kind: "epss_increase" }, 2],
+  ])("%s", async (_, hours, entry, expectedPushCount) => {
+    const user = await createSubscriber(server);
+    await changeCve(server, { id: CVE_ID, kev: true });
+    await publishEntries(server, [CVE_STORY]);
+    server.clock.advance({ hours });
+    await publishEntries(server, [entry]);
+
+    expect(pushGateway.sends).toHaveLength(expectedPushCount);
+    expect(await listInbox(user)).toHaveLength(2);
+  });
+
+  it("sends 5 pushes separately", async () => {
+    await createSubscriber(server);
+    await publishEntries(server, buildEntries(5));
+
+    expect(pushGateway.sends).toHaveLength(5);
+  });
+
+  it("sends 6 pushes as one summary and keeps all in the inbox", async () => {
+    const user = await createSubscriber(server);
+    await publishEntries(server, [
+      ...buildEntries(5),
+      { title: "Worst", statedSeverity: "critical" },
+    ]);
+
+    expect(pushGateway.sends).toMatchObject([
+      { payload: { title: "6 new alerts, 1 Critical", body: "Worst\nand 5 more", badge: 6 } },
+    ]);
+    expect(await listInbox(user)).toHaveLength(6);
+  });
+
+  it("never folds a KEV listing into the summary", async () => {
+    await createSubscriber(server, { name: "All" });
+    await changeCve(server, { id: CVE_ID, kev: true });
+    await publishEntries(server, [...buildEntries(6), { ...CVE_STORY, kind: "kev_listing" }]);
+
+    expect(listPushTitles()).toEqual(["Known exploited · All", "6 new alerts"]);
+  });
+
+  it("pushes a CVE once when two workers race on two items that name it", async () => {
+    await createSubscriber(server);
+    const jobs = [await preparePushJob(CVE_STORY), await preparePushJob(CVE_STORY)];
+    await Promise.all([...jobs, ...jobs].map((ids) => deliverPushes(server.context, ids, 0)));
+
+    expect(pushGateway.sends).toHaveLength(1);
+  });
+
+  it("keeps a payload under 4 KB", async () => {
+    const keyword = "漢".repeat(80);
+    await createSubscriber(server, { name: "漢".repeat(60), keywords: [keyword] });
+    await publishEntries(server, [{ title: keyword + "🔥".repeat(2000) }]);
+
+    expect(Buffer.byteLength(JSON.stringify(pushGateway.sends[0]!.payload))).toBeLessThan(2048);
+  });
+
+  it("sends nothing for a rule without the push channel", async () => {
+    const user = await createSubscriber(server, { channels: ["email"] });
+    await publishEntries(server, [{}]);
+
+    expect(pushGateway.attemptCount).toBe(0);
+    expect(await listInbox(user)).toMatchObject([{ deliveries: [] }]);
+  });
+});
+
+describe("failures", () => {
+  it("retries 3 times, then records the failure in the inbox", async () => {
+    const user = await createSubscriber(server);
+    pushGateway.isFailing = true;
+    await storeTestEntries(server, [{}]);
+    await server.runJobs({ withRetries: true });
+
+    expect(pushGateway.attemptCount).toBe(4);
+    expect(await listInbox(user)).toMatchObject([
+      {
+        deliveries: [
+          { status: "failed", reason: "The notification service did not accept the push." },
+        ],
+      },
+    ]);
+  });
+
+  it("waits before a retry, and sends once the gateway recovers", async () => {
+    const user = await createSubscriber(server);
+    pushGateway.isFailing = true;
+    await expect(publishEntries(server, [{}])).rejects.toThrow("The push gateway failed");
+    pushGateway.isFailing = false;
+    await server.runJobs();
+    expect(await listInbox(user)).toMatchObject([{ deliveries: [{ status: "pending" }] }]);
+
+    await server.runJobs({ withRetries: true });
+    expect(await listInbox(user)).toMatchObject([{ deliveries: [{ status: "sent" }] }]);
+  });
+
+  it("does not repeat the pushes that succeeded", async () => {
+    const reachableUser = await createSubscriber(server);
+    pushGateway.failingTokens.add((await createSubscriber(server)).token);
+    await storeTestEntries(server, [{}]);
+    await server.runJobs({ withRetries: true });
+
+    expect(pushGateway.sends).toMatchObject([{ userId: reachableUser.id }]);
+  });
+
+  it("does not call an item a duplicate of a push that failed", async () => {
+    const user = await createSubscriber(server);
+    pushGateway.isFailing = true;
+    await storeTestEntries(server, buildEntries(2, CVE_STORY));
+    await server.runJobs({ withRetries: true });
+
+    expect(await listInbox(user)).toMatchObject(
+      range(2).map(() => ({ deliveries: [{ status: "failed" }] })),
+    );
+  });
+
+  it("removes an unregistered token and still reaches the user's other device", async () => {
+    const user = await createSubscriber(server);
+    const { accessToken } = await startSession(server.context, user.id);
+    await server.api
+      .post("/devices")
+      .auth(accessToken, { type: "bearer" })
+      .send({ token: "tablet", platform: "android" });
+    pushGateway.unregisteredTokens.add(user.token);
+    await publishEntries(server, [{}]);
+
+    expect(pushGateway.sends).toMatchObject([{ token: "tablet" }]);
+    expect(await server.context.db.select().from(devices)).toMatchObject([{ token: "tablet" }]);
+  });
+
+  it("fills the inbox of a user who denied the permission", async () => {
+    const user = await createTestUser(server, { tier: "pro" });
+    await createTestRule(user);
+    await publishEntries(server, [{}]);
+
+    expect(await listInbox(user)).toMatchObject([
+      {
+        deliveries: [{ status: "failed", reason: expect.stringContaining("None of your devices") }],
+      },
+    ]);
+  });
+
+  it("fills the inbox of a user who switched push off", async () => {
+    const user = await createSubscriber(server);
+    await user.api.patch("/me").send({ pushEnabled: false });
+    await publishEntries(server, [{}]);
+
+    expect(pushGateway.attemptCount).toBe(0);
+    expect(await listInbox(user)).toMatchObject([
+      { deliveries: [{ status: "failed", reason: expect.stringContaining("switched off") }] },
+    ]);
+  });
+});

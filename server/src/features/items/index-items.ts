@@ -2,7 +2,7 @@ import { subHours } from "date-fns";
 
 import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
 import type { Executor } from "../../db/database.ts";
-import { SEVERITIES } from "../../lib/severity.ts";
+import { SEVERITIES, type Severity } from "../../lib/severity.ts";
 import { TIER_LIMITS } from "../entitlements/tier-limits.ts";
 import { itemFrameworks } from "../frameworks/tables.ts";
 import { searchDocuments } from "../search/tables.ts";
@@ -15,13 +15,17 @@ export function getSearchIndexStart(now: Date): Date {
   return subHours(now, 24 * Math.max(...windowDays));
 }
 
+export function getSeverityRank(severity: Severity): number {
+  return SEVERITIES.length - SEVERITIES.indexOf(severity);
+}
+
 function toSearchDocument(item: ItemRow): typeof searchDocuments.$inferInsert {
   return {
     itemId: item.id,
     publishedAt: item.publishedAt,
     fetchedAt: item.fetchedAt,
     epssRank: item.epss ?? -1,
-    severityRank: SEVERITIES.length - SEVERITIES.indexOf(item.severity),
+    severityRank: getSeverityRank(item.severity),
     searchVector: buildSearchVector(
       [item.title, item.summary, ...item.productNames, ...item.cveIds],
       {

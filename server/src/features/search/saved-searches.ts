@@ -15,7 +15,7 @@ import {
 import { findLockedFeatureId } from "./check-filters.ts";
 import { searchFiltersSchema } from "./schemas.ts";
 import { buildSearchCondition } from "./search-condition.ts";
-import { countDocuments } from "./search-queries.ts";
+import { findMatchingIds } from "./search-queries.ts";
 import { resolveSearchRange } from "./search-range.ts";
 import { type SavedSearchRow, savedSearches, searchDocuments } from "./tables.ts";
 
@@ -43,13 +43,13 @@ export const savedSearchSchema = z
 
 type SavedSearch = z.infer<typeof savedSearchSchema>;
 
-function countNewMatches(context: Context, tier: Tier, row: SavedSearchRow): Promise<number> {
+async function countNewMatches(context: Context, tier: Tier, row: SavedSearchRow): Promise<number> {
   const { range } = resolveSearchRange(row.filters, tier, context.clock.now());
   const condition = and(
     buildSearchCondition(context, { ...row.filters, q: row.query }, range),
     gt(searchDocuments.fetchedAt, row.lastRunAt),
   );
-  return countDocuments(context.db, condition, MAX_NEW_MATCH_COUNT);
+  return (await findMatchingIds(context.db, condition, MAX_NEW_MATCH_COUNT)).length;
 }
 
 export async function toSavedSearch(

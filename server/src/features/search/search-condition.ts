@@ -1,8 +1,9 @@
-import { and, between, gte, not, type SQL, sql } from "drizzle-orm";
+import { and, between, gte, lte, not, type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import { FRAMEWORK_IDS } from "../frameworks/frameworks.ts";
 import { matchTypeSchema } from "../frameworks/schemas.ts";
+import { getSeverityRank } from "../items/index-items.ts";
 import { type FacetName, formatFacetLexeme } from "../items/search-text.ts";
 import type { SearchCriteria } from "./schemas.ts";
 import type { SearchRange } from "./search-range.ts";
@@ -24,6 +25,12 @@ function listFrameworkValues({ framework, matchType }: SearchCriteria): string[]
   const frameworkIds = framework.length > 0 ? framework : FRAMEWORK_IDS;
   const matchTypes = matchType.length > 0 ? matchType : matchTypeSchema.options;
   return frameworkIds.flatMap((id) => matchTypes.map((type) => `${id}/${type}`));
+}
+
+/** Implied by the severity filter; it lets a scan in severity order skip the higher severities. */
+function buildSeverityBound({ severity, sort }: SearchCriteria): SQL | undefined {
+  if (sort !== "severity" || severity.length === 0) return undefined;
+  return lte(searchDocuments.severityRank, Math.max(...severity.map(getSeverityRank)));
 }
 
 /** The condition on `search_documents` that `criteria` and `range` describe. It checks no tier. */
@@ -54,5 +61,6 @@ export function buildSearchCondition(
     requiredQueries.length > 0 ? matchesQuery(requiredQueries.join(" & ")) : undefined,
     excludedQueries.length > 0 ? not(matchesQuery(excludedQueries.join(" | "))) : undefined,
     criteria.minEpss ? gte(searchDocuments.epssRank, criteria.minEpss) : undefined,
+    buildSeverityBound(criteria),
   );
 }

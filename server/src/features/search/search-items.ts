@@ -2,6 +2,7 @@ import { and, eq } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Context } from "../../context.ts";
+import { equalsAny } from "../../db/bulk-rows.ts";
 import { buildPage, createPageSchema, type PageQuery } from "../../http/pagination.ts";
 import type { Tier } from "../entitlements/tier-limits.ts";
 import { type FrameworkMatch, frameworkMatchSchema } from "../frameworks/schemas.ts";
@@ -12,7 +13,7 @@ import type { SearchCriteria, SearchFilters } from "./schemas.ts";
 import { buildSearchCondition } from "./search-condition.ts";
 import {
   buildCursorCondition,
-  countDocuments,
+  findMatchingIds,
   getSortKey,
   getSortOrder,
   sortKeyColumns,
@@ -59,22 +60,23 @@ export async function searchItems(
 ): Promise<z.infer<typeof searchPageSchema>> {
   checkFilters(criteria, tier);
   const { range, isClamped } = resolveSearchRange(criteria, tier, context.clock.now());
-  const condition = buildSearchCondition(context, criteria, range);
+  const condition = and(
+    buildSearchCondition(context, criteria, range),
+    buildCursorCondition(criteria.sort, cursor),
+  );
 
+  // Few matches are sorted directly. Many are dense enough for a scan in sort order to end early.
+  const matchingIds = await findMatchingIds(context.db, condition, MAX_TOTAL_COUNT + 1);
+  const hasManyMatches = matchingIds.length > MAX_TOTAL_COUNT;
   const rows = await context.db
     .select({ key: sortKeyColumns, item: itemSummaryColumns, matches: items.frameworkMatches })
     .from(searchDocuments)
     .innerJoin(items, eq(items.id, searchDocuments.itemId))
-    .where(and(condition, buildCursorCondition(criteria.sort, cursor)))
+    .where(hasManyMatches ? condition : equalsAny(searchDocuments.itemId, matchingIds))
     .orderBy(...getSortOrder(criteria.sort))
     .limit(limit + 1);
   const page = buildPage(rows, limit, (row) => getSortKey(criteria.sort, row.key));
-
   const isFirstPage = cursor === undefined;
-  const matchCount =
-    isFirstPage && page.nextCursor !== null
-      ? await countDocuments(context.db, condition, MAX_TOTAL_COUNT + 1)
-      : page.items.length;
 
   return {
     items: page.items.map(({ item, matches }) => ({
@@ -85,7 +87,7 @@ export async function searchItems(
     range,
     isClamped,
     terms: parseSearchTerms(criteria.q),
-    totalCount: isFirstPage ? Math.min(matchCount, MAX_TOTAL_COUNT) : null,
-    isTotalCountCapped: matchCount > MAX_TOTAL_COUNT,
+    totalCount: isFirstPage ? Math.min(matchingIds.length, MAX_TOTAL_COUNT) : null,
+    isTotalCountCapped: isFirstPage && hasManyMatches,
   };
 }

@@ -1,8 +1,8 @@
-import { count, desc, type SQL, sql } from "drizzle-orm";
+import { desc, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { z } from "zod";
 
-import { type Database, getOnlyRow } from "../../db/database.ts";
+import type { Database } from "../../db/database.ts";
 import { decodeCursor, timeKeySchema } from "../../http/pagination.ts";
 import type { SearchSort } from "./schemas.ts";
 import { searchDocuments } from "./tables.ts";
@@ -46,12 +46,19 @@ export function buildCursorCondition(
   return key === null ? undefined : sql`${columns} < ${key}`;
 }
 
-/** Stops counting at `maxCount`. */
-export async function countDocuments(
+/**
+ * Returns the ids of up to `maxCount` matches, in no order. PostgreSQL plans a materialised CTE for
+ * all of its rows, so it uses the GIN index, and still stops at the limit. With a plain `LIMIT` it
+ * overestimates how common a prefix is and reads the whole table for a rare one.
+ */
+export async function findMatchingIds(
   db: Database,
   condition: SQL | undefined,
   maxCount: number,
-): Promise<number> {
-  const matches = db.select({ itemId }).from(searchDocuments).where(condition).limit(maxCount);
-  return getOnlyRow(await db.select({ value: count() }).from(matches.as("matches"))).value;
+): Promise<string[]> {
+  const matches = db.select({ itemId }).from(searchDocuments).where(condition);
+  const { rows } = await db.execute<{ item_id: string }>(
+    sql`with matches as materialized ${matches} select item_id from matches limit ${maxCount}`,
+  );
+  return rows.map((row) => row.item_id);
 }

@@ -14,6 +14,7 @@ function describeSuccess(route: Route): RouteConfig["responses"] {
 
 function describeRoute(route: Route): RouteConfig {
   const { method, path, operationId, summary, params, query, body } = route;
+  const bodyType = route.contentType === "text/html" ? "application/x-www-form-urlencoded" : "application/json";
   return {
     method,
     path,
@@ -23,7 +24,7 @@ function describeRoute(route: Route): RouteConfig {
     request: {
       params,
       query,
-      body: body && { required: true, content: { "application/json": { schema: body } } },
+      body: body && { required: true, content: { [bodyType]: { schema: body } } },
     },
     responses: {
       ...describeSuccess(route),

@@ -1,5 +1,5 @@
 import cors from "cors";
-import express, { type Express, type RequestHandler } from "express";
+import express, { type Express } from "express";
 import helmet from "helmet";
 
 import type { Context } from "../context.ts";
@@ -15,12 +15,7 @@ function parseTrustProxy(setting: string | undefined): number | string | boolean
   return /^\d+$/.test(setting) ? Number(setting) : setting;
 }
 
-/** `extraHandlers` run after the routes, for an entry point that serves more than the API. */
-export function createApp(
-  context: Context,
-  routes: Route[],
-  extraHandlers: RequestHandler[] = [],
-): Express {
+export function createApp(context: Context, routes: Route[]): Express {
   const { CORS_ORIGINS, TRUST_PROXY } = context.config;
   const app = express();
   app.set("etag", false);
@@ -39,7 +34,7 @@ export function createApp(
     });
   }
 
-  app.use(...extraHandlers, () => {
+  app.use(() => {
     throw createNotFoundError("address");
   });
   app.use(createErrorHandler(context.logger));

@@ -61,7 +61,7 @@ async function runHandler<Params, Query, Body, Result, Extra>(
   input: { context: Context; request: Request; response: Response } & Extra,
 ): Promise<void> {
   const { request, response } = input;
-  response.status(route.status ?? 200);
+  response.status(route.response === undefined ? 204 : (route.status ?? 200));
   const result = await route.handle({
     ...input,
     params: parseInput(route.params, request.params),
@@ -70,7 +70,7 @@ async function runHandler<Params, Query, Body, Result, Extra>(
   });
 
   if (route.response === undefined) {
-    response.status(204).end();
+    response.end();
     return;
   }
   response.type(route.contentType ?? "json").send(route.response.parse(result));

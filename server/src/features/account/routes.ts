@@ -2,9 +2,12 @@ import { eq } from "drizzle-orm";
 import { z } from "zod";
 
 import { defineRoute, type Route } from "../../http/route.ts";
-import { timezoneSchema } from "../auth/schemas.ts";
+import { requirePassword } from "../auth/credentials.ts";
+import { passwordSchema, timezoneSchema } from "../auth/schemas.ts";
 import { users } from "../auth/tables.ts";
 import { updateDigest } from "../digests/settings.ts";
+import { deleteAccount } from "./delete-account.ts";
+import { deletionPageRoutes } from "./deletion-page.ts";
 import { getMe, meSchema } from "./me.ts";
 
 const getMeRoute = defineRoute({
@@ -32,4 +35,16 @@ const updateMeRoute = defineRoute({
   },
 });
 
-export const accountRoutes: Route[] = [getMeRoute, updateMeRoute];
+const deleteMeRoute = defineRoute({
+  method: "post",
+  path: "/me/delete",
+  operationId: "deleteMe",
+  summary: "Delete the account and everything that belongs to it",
+  body: z.object({ password: passwordSchema }),
+  async handle({ context, user, body }) {
+    await requirePassword(context, user.id, body.password);
+    await deleteAccount(context, user.id);
+  },
+});
+
+export const accountRoutes: Route[] = [getMeRoute, updateMeRoute, deleteMeRoute, ...deletionPageRoutes];

@@ -31,7 +31,7 @@ export async function createUser(
 }
 
 /** Returns null alike for an unknown address and for a wrong password. */
-export async function findUserByCredentials(
+async function findUserByCredentials(
   context: Context,
   { email, password }: Credentials,
 ): Promise<UserRow | null> {
@@ -43,6 +43,12 @@ export async function findUserByCredentials(
 
   await refundRateLimit(context, WRONG_PASSWORDS_PER_EMAIL, email);
   return user;
+}
+
+export async function requireCredentials(context: Context, credentials: Credentials): Promise<UserRow> {
+  const user = await findUserByCredentials(context, credentials);
+  if (user !== null) return user;
+  throw new ApiError(401, "invalid_credentials", "The email address or password is not right.");
 }
 
 export async function getUser(context: Context, userId: string): Promise<UserRow> {

@@ -1,10 +1,9 @@
 import { z } from "zod";
 
-import { ApiError } from "../../http/api-error.ts";
 import { definePublicRoute, type Route } from "../../http/route.ts";
 import { limitRequestsByAddress } from "./address-limit.ts";
 import { continueSignIn } from "./challenge.ts";
-import { createUser, findUserByCredentials } from "./credentials.ts";
+import { createUser, requireCredentials } from "./credentials.ts";
 import {
   emailSchema,
   newPasswordSchema,
@@ -41,11 +40,7 @@ const signInRoute = definePublicRoute({
   response: signInResultSchema,
   async handle({ context, request, body }) {
     await limitRequestsByAddress(context, request);
-    const user = await findUserByCredentials(context, body);
-    if (user === null) {
-      throw new ApiError(401, "invalid_credentials", "The email address or password is not right.");
-    }
-    return continueSignIn(context, user);
+    return continueSignIn(context, await requireCredentials(context, body));
   },
 });
 

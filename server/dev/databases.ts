@@ -15,8 +15,11 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runAdminQuery(text: string, values: string[] = []): Promise<unknown[]> {
-  const client = new Client({ connectionString: getDatabaseUrl("postgres") });
+export async function runAdminQuery(text: string, values: string[] = []): Promise<unknown[]> {
+  const client = new Client({
+    connectionString: getDatabaseUrl("postgres"),
+    connectionTimeoutMillis: 10_000,
+  });
   await client.connect();
   try {
     return (await client.query(text, values)).rows;

@@ -14,7 +14,8 @@ function describeSuccess(route: Route): RouteConfig["responses"] {
 
 function describeRoute(route: Route): RouteConfig {
   const { method, path, operationId, summary, params, query, body } = route;
-  const bodyType = route.contentType === "text/html" ? "application/x-www-form-urlencoded" : "application/json";
+  const bodyType =
+    route.contentType === "text/html" ? "application/x-www-form-urlencoded" : "application/json";
   return {
     method,
     path,

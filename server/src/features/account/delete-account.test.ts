@@ -13,7 +13,9 @@ async function listTablesContaining(text: string) {
   const tables = await pool.query("select tablename from pg_tables where schemaname = 'public'");
   const tableNames = [];
   for (const { tablename } of tables.rows) {
-    const matches = await pool.query(`select from ${tablename} t where strpos(t::text, $1) > 0`, [text]);
+    const matches = await pool.query(`select from ${tablename} t where strpos(t::text, $1) > 0`, [
+      text,
+    ]);
     if (matches.rowCount) tableNames.push(tablename);
   }
   return tableNames;
@@ -55,7 +57,10 @@ describe("in the app", () => {
 
 describe("on the web", () => {
   const submitForm = (fields: object) =>
-    server.api.post("/account/delete").type("form").send({ password: TEST_PASSWORD, ...fields });
+    server.api
+      .post("/account/delete")
+      .type("form")
+      .send({ password: TEST_PASSWORD, ...fields });
 
   test("the address and password delete the account", async () => {
     const user = await createTestUser(server);

@@ -22,19 +22,32 @@ const formSchema = z.object({
 function renderForm(email: string, errorMessage: string | null): string {
   return renderPage(
     "Delete your account",
-    html`<p>This removes your account, rules, alerts and saved searches at once, and cannot be undone. It does not cancel a subscription: do that in your app store.</p>
+    html`<p>
+        This removes your account, rules, alerts and saved searches at once, and cannot be undone.
+        It does not cancel a subscription: do that in your app store.
+      </p>
       <form method="post">
         ${errorMessage === null ? null : html`<p role="alert">${errorMessage}</p>`}
-        <label>Email <input name="email" type="email" autocomplete="username" value="${email}" required /></label>
-        <label>Password <input name="password" type="password" autocomplete="current-password" required /></label>
-        <label>Two-factor or backup code, if you use one <input name="code" autocomplete="one-time-code" /></label>
+        <label
+          >Email <input name="email" type="email" autocomplete="username" value="${email}" required
+        /></label>
+        <label
+          >Password <input name="password" type="password" autocomplete="current-password" required
+        /></label>
+        <label
+          >Two-factor or backup code, if you use one
+          <input name="code" autocomplete="one-time-code"
+        /></label>
         <button class="destructive">Delete my account</button>
       </form>`,
   );
 }
 
 /** The same checks as a sign-in, under the same limits. */
-async function authenticateForm(context: Context, form: z.output<typeof formSchema>): Promise<string> {
+async function authenticateForm(
+  context: Context,
+  form: z.output<typeof formSchema>,
+): Promise<string> {
   const { id } = await requireCredentials(context, form);
   if ((await findTotpCredential(context, id)) === undefined) return id;
   if (form.code === "") throw createFieldError("code", "Enter your two-factor or backup code too.");

@@ -47,4 +47,9 @@ const deleteMeRoute = defineRoute({
   },
 });
 
-export const accountRoutes: Route[] = [getMeRoute, updateMeRoute, deleteMeRoute, ...deletionPageRoutes];
+export const accountRoutes: Route[] = [
+  getMeRoute,
+  updateMeRoute,
+  deleteMeRoute,
+  ...deletionPageRoutes,
+];

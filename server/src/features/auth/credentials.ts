@@ -45,7 +45,10 @@ async function findUserByCredentials(
   return user;
 }
 
-export async function requireCredentials(context: Context, credentials: Credentials): Promise<UserRow> {
+export async function requireCredentials(
+  context: Context,
+  credentials: Credentials,
+): Promise<UserRow> {
   const user = await findUserByCredentials(context, credentials);
   if (user !== null) return user;
   throw new ApiError(401, "invalid_credentials", "The email address or password is not right.");

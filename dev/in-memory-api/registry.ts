@@ -1,9 +1,13 @@
+import { createDigestState, digestHandlers } from "./features/digest";
 import { createSessionState, sessionHandlers } from "./features/session";
+import { createSourcesState, sourcesHandlers } from "./features/sources";
 import type { Handlers } from "./handler";
 
 export function createApiState() {
   return {
     ...createSessionState(),
+    ...createDigestState(),
+    ...createSourcesState(),
   };
 }
 
@@ -11,4 +15,6 @@ export type ApiState = ReturnType<typeof createApiState>;
 
 export const apiHandlers: Handlers<ApiState> = {
   ...sessionHandlers,
+  ...digestHandlers,
+  ...sourcesHandlers,
 };

@@ -1,0 +1,26 @@
+import type { Schemas } from "@/lib/api/types";
+
+import type { Handlers } from "../handler";
+
+interface DigestState {
+  digest: Schemas["Digest"];
+}
+
+export function createDigestState(): DigestState {
+  return {
+    digest: {
+      frequency: "off",
+      hour: 8,
+      weekday: 1,
+      timezone: "UTC",
+      nextSendAt: null,
+      coversAllRules: true,
+      coveredRules: [],
+    },
+  };
+}
+
+export const digestHandlers: Handlers<DigestState> = {
+  "GET /digest": ({ state }) => state.digest,
+  "PUT /digest": ({ state, body }) => Object.assign(state.digest, body),
+};

@@ -6,10 +6,12 @@ import { deliverPushesJob, matchItemsJob } from "./jobs.ts";
 export const alertWorkers: Worker[] = [
   defineWorker({
     job: matchItemsJob,
+    pollingIntervalSeconds: 5,
     handle: (context, { changes }) => createAlerts(context, changes),
   }),
   defineWorker({
     job: deliverPushesJob,
+    pollingIntervalSeconds: 5,
     concurrency: 4,
     handle: (context, { alertIds }, { retryCount }) => deliverPushes(context, alertIds, retryCount),
   }),

@@ -1,9 +1,9 @@
-import { type Column, eq, type SQL, sql } from "drizzle-orm";
-import type { PgTable } from "drizzle-orm/pg-core";
+import { eq, sql } from "drizzle-orm";
 import { groupBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
-import { type Database, type Executor, getOnlyRow } from "../../db/database.ts";
+import type { Database, Executor } from "../../db/database.ts";
+import { getTableChecksum } from "../../db/table-checksum.ts";
 import { users } from "../auth/tables.ts";
 import { entitlements } from "../entitlements/tables.ts";
 import { hasFeature, TIER_LIMITS } from "../entitlements/tier-limits.ts";
@@ -22,22 +22,14 @@ const matcherCache = new WeakMap<
   { checksum: string; matcher: RuleMatcher<ActiveRule> }
 >();
 
-/** Changes with every insert, update and delete: `xmin` is the transaction that wrote the row. */
-function selectTableChecksum(table: PgTable, idColumn: Column, condition = sql`true`): SQL {
-  return sql`(select coalesce(sum(uuid_hash_extended(${idColumn}, xmin::text::bigint)), 0)
-    from ${table} where ${condition})`;
-}
-
 /** Covers everything that `loadActiveRules` reads, including entitlements that lapse unwritten. */
 async function getChecksum(executor: Executor, now: Date): Promise<string> {
-  const { rows } = await executor.execute<{ checksum: string }>(sql`
-    select concat_ws(':',
-      ${selectTableChecksum(alertRules, alertRules.id, eq(alertRules.enabled, true))},
-      ${selectTableChecksum(entitlements, entitlements.userId, isEntitlementInForce(now))},
-      ${selectTableChecksum(organisations, organisations.id)},
-      ${selectTableChecksum(orgMembers, orgMembers.userId)}
-    ) as checksum`);
-  return getOnlyRow(rows).checksum;
+  return [
+    await getTableChecksum(executor, alertRules, eq(alertRules.enabled, true)),
+    await getTableChecksum(executor, entitlements, isEntitlementInForce(now)),
+    await getTableChecksum(executor, organisations),
+    await getTableChecksum(executor, orgMembers),
+  ].join();
 }
 
 async function loadActiveRules(executor: Executor, now: Date): Promise<ActiveRule[]> {

@@ -48,7 +48,7 @@ async function filterMatches(
 
 export async function previewRule(
   context: Context,
-  user: CurrentUser,
+  user: Pick<CurrentUser, "id" | "tier">,
   conditions: Partial<RuleConditions>,
 ): Promise<z.infer<typeof rulePreviewSchema>> {
   const { db, clock } = context;

@@ -1,6 +1,7 @@
 import { desc, like, sql } from "drizzle-orm";
 
 import type { Database } from "../../db/database.ts";
+import { getTableChecksum } from "../../db/table-checksum.ts";
 import { cves } from "../cves/tables.ts";
 import { foldText } from "./keyword.ts";
 import { MAX_KEYWORD_LENGTH } from "./schemas.ts";
@@ -9,8 +10,10 @@ import { keywordSuggestions } from "./tables.ts";
 const MAX_SUGGESTION_COUNT = 8;
 const PLACEHOLDER_TERMS = new Set(["", "-", "*", "n/a", "unknown", "multiple products"]);
 
+const cveChecksums = new WeakMap<Database, string>();
+
 /** Rebuilds `keyword_suggestions`. Spellings that fold to one term share the most common one. */
-export async function refreshSuggestions(db: Database): Promise<void> {
+async function rebuildSuggestions(db: Database): Promise<void> {
   const { rows } = await db.execute<{ name: string; cveCount: number }>(sql`
     select name, count(*)::int as "cveCount"
     from ${cves}, lateral (
@@ -41,6 +44,14 @@ export async function refreshSuggestions(db: Database): Promise<void> {
     )
     insert into ${keywordSuggestions} select * from latest except select * from ${keywordSuggestions}
     on conflict (term) do update set name = excluded.name, cve_count = excluded.cve_count`);
+}
+
+/** Does nothing if `cves` is unchanged since this process last rebuilt the suggestions. */
+export async function refreshSuggestions(db: Database): Promise<void> {
+  const checksum = await getTableChecksum(db, cves);
+  if (cveChecksums.get(db) === checksum) return;
+  await rebuildSuggestions(db);
+  cveChecksums.set(db, checksum);
 }
 
 /** The vendor and product names that start with `prefix`, those with the most CVEs first. */

@@ -11,7 +11,7 @@ export const ruleWorkers: Worker[] = [
   }),
   defineWorker({
     job: refreshSuggestionsJob,
-    cron: "*/15 * * * *",
+    cron: "* * * * *",
     handle: (context) => refreshSuggestions(context.db),
   }),
 ];

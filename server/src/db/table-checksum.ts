@@ -1,0 +1,19 @@
+import { type SQL, sql } from "drizzle-orm";
+import type { PgTable } from "drizzle-orm/pg-core";
+
+import { type Executor, getOnlyRow } from "./database.ts";
+
+/**
+ * A value that changes with every insert, update and delete among the selected rows, whoever makes
+ * it. It sums a hash of each row's `xmin`, the id of the transaction that wrote the row.
+ */
+export async function getTableChecksum(
+  executor: Executor,
+  table: PgTable,
+  condition: SQL = sql`true`,
+): Promise<string> {
+  const { rows } = await executor.execute<{ checksum: string }>(sql`
+    select coalesce(sum(hashtextextended(xmin::text, 0)), 0) as checksum
+    from ${table} where ${condition}`);
+  return getOnlyRow(rows).checksum;
+}

@@ -46,7 +46,7 @@ async function enqueueBackfill(
 }
 
 /** Commits the file's scores together with the jobs that follow from them, or nothing. */
-async function importFile(
+export async function importEpssFile(
   context: Context,
   sourceId: string,
   file: EpssFile,
@@ -77,12 +77,12 @@ export const importEpss: Importer = async (context, source, state) => {
     timeoutMs: DOWNLOAD_TIMEOUT_MS,
   });
   if (document === null) return { counts: ZERO_COUNTS };
-  const counts = await importFile(context, source.id, await openEpssFile(document.body));
+  const counts = await importEpssFile(context, source.id, await openEpssFile(document.body));
   return { counts, validators: document.validators };
 };
 
 /** Returns null when the publisher has no file for `scoreDate`. */
-async function fetchDatedFile(
+export async function fetchDatedFile(
   { gateways }: Context,
   sourceUrl: string,
   scoreDate: string,
@@ -104,7 +104,7 @@ export const backfillEpssDayWorker = defineWorker({
     if (!source?.active || (await isDayImported(context, scoreDate))) return;
 
     const file = await fetchDatedFile(context, source.url, scoreDate);
-    if (file?.scoreDate === scoreDate) await importFile(context, sourceId, file);
+    if (file?.scoreDate === scoreDate) await importEpssFile(context, sourceId, file);
     else context.logger.info({ sourceId, scoreDate }, "No EPSS file for this day");
   },
 });

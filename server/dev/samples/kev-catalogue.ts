@@ -1,0 +1,50 @@
+import { formatProductName } from "../../src/features/cves/products.ts";
+import { ACCESS_MANAGER_CVE, type SampleCve } from "./data/featured-cves.ts";
+import { describeCve, SAMPLE_CVES } from "./sample-cves.ts";
+import { getSampleDate } from "./sample-time.ts";
+
+const REQUIRED_ACTION = "Apply the vendor's update, or disconnect the product until you can.";
+
+const ACCESS_MANAGER_LISTING = {
+  cveID: ACCESS_MANAGER_CVE.id,
+  vendorProject: "Micro Focus",
+  product: "Micro Focus Access Manager",
+  vulnerabilityName: "Micro Focus Access Manager Information Leakage Vulnerability",
+  dateAdded: ACCESS_MANAGER_CVE.dateAdded,
+  dueDate: ACCESS_MANAGER_CVE.dueDate,
+  shortDescription: `${ACCESS_MANAGER_CVE.description} Sample data.`,
+  requiredAction: REQUIRED_ACTION,
+  knownRansomwareCampaignUse: "Unknown",
+  cwes: [],
+};
+
+function buildListing(cve: SampleCve, kev: NonNullable<SampleCve["kev"]>, now: Date): object {
+  const weaknessName = cve.weakness.name.replace(/(?<=^| )[a-z]/g, (letter) => letter.toUpperCase());
+  return {
+    cveID: cve.id,
+    vendorProject: cve.product.vendor,
+    product: cve.product.product,
+    vulnerabilityName: `${formatProductName(cve.product)} ${weaknessName} Vulnerability`,
+    dateAdded: getSampleDate(now, kev.ageDays),
+    dueDate: getSampleDate(now, kev.ageDays - kev.allowedDays),
+    shortDescription: `${describeCve(cve)} Sample data.`,
+    requiredAction: REQUIRED_ACTION,
+    knownRansomwareCampaignUse: kev.isRansomware ? "Known" : "Unknown",
+    cwes: [cve.weakness.cweId],
+  };
+}
+
+/** Builds CISA's Known Exploited Vulnerabilities file. */
+export function buildKevCatalogue(now: Date): object {
+  const vulnerabilities = [
+    ...SAMPLE_CVES.flatMap((cve) => (cve.kev ? [buildListing(cve, cve.kev, now)] : [])),
+    ACCESS_MANAGER_LISTING,
+  ];
+  return {
+    title: "Sample Catalog of Known Exploited Vulnerabilities",
+    catalogVersion: getSampleDate(now, 0).replaceAll("-", "."),
+    dateReleased: now.toISOString(),
+    count: vulnerabilities.length,
+    vulnerabilities,
+  };
+}

@@ -1,0 +1,122 @@
+import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import type { AddressInfo } from "node:net";
+
+import { kebabCase, range, sortBy } from "es-toolkit";
+import express, { type Express } from "express";
+
+import { loadCatalogue } from "../../src/features/sources/catalogue.ts";
+import type { SourceDefinition } from "../../src/features/sources/source-definition.ts";
+import type { Severity } from "../../src/lib/severity.ts";
+import type { SampleStory } from "./data/featured-stories.ts";
+import { buildSampleEpssFile, EPSS_HISTORY_DAY_COUNT } from "./epss-files.ts";
+import { buildFeedDocument, type FeedEntry } from "./feed-documents.ts";
+import { buildKevCatalogue } from "./kev-catalogue.ts";
+import { queryNvd } from "./nvd-api.ts";
+import { SAMPLE_STORIES } from "./sample-stories.ts";
+import { getSampleDate, getSampleTime } from "./sample-time.ts";
+
+/** Always answers 500, so that the Sources screen has a delayed source. */
+export const FAILING_SOURCE_ID = "hkcert";
+
+const DEFAULT_SOURCE_ID = "bleepingcomputer";
+const PATHS_BY_PARSER_ID = {
+  nvd: "/nvd/rest/json/cves/2.0",
+  kev: "/kev/known_exploited_vulnerabilities.json",
+  epss: "/epss/epss_scores-current.csv.gz",
+};
+
+interface PublishedItem {
+  title: string;
+  summary?: string;
+  severity?: Severity;
+  sourceId?: string;
+}
+
+export interface SampleHost {
+  /** The built-in catalogue, with every URL on this host. */
+  catalogue: SourceDefinition[];
+  /** Adds an entry to a feed, which that source's next poll ingests. */
+  publishItem(item: PublishedItem): { sourceId: string; url: string };
+  close(): Promise<void>;
+}
+
+type SourcedEntry = FeedEntry & { sourceIds: string[] };
+
+function buildEntry(story: SampleStory, slug: string, now: Date): SourcedEntry {
+  const { sourceIds, title, cveIds = [], severity } = story;
+  const summary = `${story.summary} Sample data.`.trim();
+  return {
+    sourceIds,
+    title,
+    summary,
+    url: `https://samples.example/${slug}`,
+    content: [summary, ...cveIds, severity ? `Stated severity: ${severity}` : ""].join(" "),
+    publishedAt: getSampleTime(now, story.ageDays),
+  };
+}
+
+function toSampleSource(source: SourceDefinition, origin: string): SourceDefinition {
+  if (source.parserId !== "feed") {
+    return { ...source, url: origin + PATHS_BY_PARSER_ID[source.parserId] };
+  }
+  return {
+    ...source,
+    url: `${origin}/feeds/${source.id}`,
+    severityPattern: String.raw`Stated severity: (\w+)\s*$`,
+    boilerplatePattern: undefined,
+    isGeneralFeed: false,
+  };
+}
+
+function createApp(sources: SourceDefinition[], entries: SourcedEntry[], now: Date): Express {
+  const app = express();
+  app.get(`/feeds/${FAILING_SOURCE_ID}`, (_request, response) => response.sendStatus(500));
+  for (const source of sources) {
+    app.get(`/feeds/${source.id}`, (_request, response) => {
+      const ownEntries = entries.filter((entry) => entry.sourceIds.includes(source.id));
+      const newestFirst = sortBy(ownEntries, ["publishedAt"]).toReversed();
+      const { contentType, body } = buildFeedDocument(source, newestFirst);
+      response.type(contentType).send(body);
+    });
+  }
+
+  app.get(PATHS_BY_PARSER_ID.nvd, (request, response) => response.json(queryNvd(request.query, now)));
+  app.get(PATHS_BY_PARSER_ID.kev, (_request, response) => response.json(buildKevCatalogue(now)));
+  app.get(PATHS_BY_PARSER_ID.epss, (_request, response) =>
+    response.redirect(`epss_scores-${getSampleDate(now, 0)}.csv.gz`),
+  );
+  for (const ageDays of range(EPSS_HISTORY_DAY_COUNT + 1)) {
+    app.get(`/epss/epss_scores-${getSampleDate(now, ageDays)}.csv.gz`, (_request, response) =>
+      response.type("application/gzip").send(buildSampleEpssFile(now, ageDays)),
+    );
+  }
+  return app;
+}
+
+/** Serves every source of the catalogue on 127.0.0.1, with samples dated relative to `now`. */
+export async function startSampleHost({ port = 0, now = new Date() } = {}): Promise<SampleHost> {
+  const sources = loadCatalogue(undefined);
+  const entries = SAMPLE_STORIES.map((story) => buildEntry(story, kebabCase(story.title), now));
+  const server = createApp(sources, entries, now).listen(port, "127.0.0.1");
+  await once(server, "listening");
+  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+
+  return {
+    catalogue: sources.map((source) => toSampleSource(source, origin)),
+    publishItem({ title, summary = "", severity, sourceId = DEFAULT_SOURCE_ID }) {
+      const isFeed = sources.some(({ id, parserId }) => id === sourceId && parserId === "feed");
+      if (!isFeed || sourceId === FAILING_SOURCE_ID) {
+        throw new Error(`sourceId "${sourceId}" is not a working feed`);
+      }
+      const story = { sourceIds: [sourceId], title, summary, severity, ageDays: 0 };
+      const entry = buildEntry(story, randomUUID(), new Date());
+      entries.push(entry);
+      return { sourceId, url: entry.url };
+    },
+    async close() {
+      server.closeAllConnections();
+      await once(server.close(), "close");
+    },
+  };
+}

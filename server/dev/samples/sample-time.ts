@@ -1,0 +1,12 @@
+import { millisecondsInDay } from "date-fns/constants";
+
+import { toScoreDate } from "../../src/features/epss/score-date.ts";
+
+export function getSampleTime(now: Date, ageDays: number): Date {
+  return new Date(now.getTime() - ageDays * millisecondsInDay);
+}
+
+/** The UTC date `ageDays` before `now`, as `YYYY-MM-DD`. */
+export function getSampleDate(now: Date, ageDays: number): string {
+  return toScoreDate(getSampleTime(now, ageDays));
+}

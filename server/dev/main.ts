@@ -6,6 +6,8 @@ import { createLogger } from "../src/lib/logger.ts";
 import { openContext } from "../src/open-context.ts";
 import { startServer } from "../src/start-server.ts";
 import { DATABASE_URL, ensureDatabase, getDatabaseName } from "./databases.ts";
+import { loadSamples } from "./samples/load-samples.ts";
+import { startSampleHost } from "./samples/sample-host.ts";
 import testLogins from "./test-logins.json" with { type: "json" };
 
 const port = process.env.PORT ?? "4000";
@@ -15,15 +17,18 @@ const config = parseConfig({
   PUBLIC_URL: `http://localhost:${port}`,
   CONTACT_EMAIL: "support@example.com",
   CORS_ORIGINS: "*",
+  OUTBOUND_ALLOWED_HOSTS: "127.0.0.1",
   PORT: port,
 });
+const sampleHost = await startSampleHost();
 const context = await openContext({
   config,
   clock: systemClock,
   logger: createLogger("warn"),
   gateways: createGateways(config),
-  catalogue: [],
+  catalogue: sampleHost.catalogue,
 });
+await loadSamples(context);
 for (const login of testLogins)
   await createUser(context, { ...login, timezone: "UTC" }).catch(() => {});
 await startServer(context);

@@ -19,7 +19,9 @@ const ACCESS_MANAGER_LISTING = {
 };
 
 function buildListing(cve: SampleCve, kev: NonNullable<SampleCve["kev"]>, now: Date): object {
-  const weaknessName = cve.weakness.name.replace(/(?<=^| )[a-z]/g, (letter) => letter.toUpperCase());
+  const weaknessName = cve.weakness.name.replace(/(?<=^| )[a-z]/g, (letter) =>
+    letter.toUpperCase(),
+  );
   return {
     cveID: cve.id,
     vendorProject: cve.product.vendor,

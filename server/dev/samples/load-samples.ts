@@ -3,16 +3,17 @@ import { rangeRight } from "es-toolkit";
 
 import type { Context } from "../../src/context.ts";
 import { cves } from "../../src/features/cves/tables.ts";
+import type { EpssFile } from "../../src/features/epss/epss-file.ts";
 import { type EpssItemUpdate, updateEpssItemsJob } from "../../src/features/epss/jobs.ts";
 import { withStagedFile } from "../../src/features/epss/stage-file.ts";
 import { storeStagedDay } from "../../src/features/epss/store-day.ts";
 import { epssDays, epssHistory, epssScores } from "../../src/features/epss/tables.ts";
 import { fetchDatedFile, importEpssFile } from "../../src/features/ingestion/import-epss.ts";
+import { IMPORTERS } from "../../src/features/ingestion/importers.ts";
 import { pollSource } from "../../src/features/ingestion/poll-source.ts";
 import { updateEpssItemsWorker } from "../../src/features/ingestion/update-epss-items.ts";
 import { items } from "../../src/features/items/tables.ts";
 import { sources } from "../../src/features/sources/tables.ts";
-import type { EpssFile } from "../../src/features/epss/epss-file.ts";
 import { EPSS_HISTORY_DAY_COUNT, SAMPLE_MODEL_PREFIX } from "./epss-files.ts";
 import { FAILING_SOURCE_ID } from "./sample-host.ts";
 import { getSampleDate, getSampleTime } from "./sample-time.ts";
@@ -27,7 +28,9 @@ const DELAYED_FAILURE_COUNT = 3;
 async function deleteSamples({ db }: Context): Promise<void> {
   await db.transaction(async (tx) => {
     for (const table of [items, cves, epssScores, epssHistory, epssDays]) await tx.delete(table);
-    await tx.update(sources).set({ lastSuccessAt: null, etag: null, lastModified: null, syncCursor: null });
+    await tx
+      .update(sources)
+      .set({ lastSuccessAt: null, etag: null, lastModified: null, syncCursor: null });
   });
 }
 
@@ -78,14 +81,23 @@ async function importLiveEpssDays(context: Context, now: Date): Promise<void> {
  */
 export async function loadSamples(context: Context): Promise<boolean> {
   const now = context.clock.now();
-  const [newestDay] = await context.db.select().from(epssDays).orderBy(desc(epssDays.scoreDate)).limit(1);
+  const [newestDay] = await context.db
+    .select()
+    .from(epssDays)
+    .orderBy(desc(epssDays.scoreDate))
+    .limit(1);
   if (newestDay && !newestDay.modelVersion.startsWith(SAMPLE_MODEL_PREFIX)) {
     throw new Error("DATABASE_URL names a database with real data, which samples would replace");
   }
   if (newestDay?.scoreDate === getSampleDate(now, 0)) return false;
 
-  const feedIds = [...context.sources.values()]
-    .filter(({ active, parserId }) => active && parserId === "feed")
+  const sourceIds = ["feed", "kev", "nvd"]
+    .filter((parserId) => parserId in IMPORTERS)
+    .flatMap((parserId) =>
+      [...context.sources.values()].filter(
+        (source) => source.active && source.parserId === parserId,
+      ),
+    )
     .map(({ id }) => id);
   const failingIds = Array<string>(DELAYED_FAILURE_COUNT - 1).fill(FAILING_SOURCE_ID);
 
@@ -93,7 +105,7 @@ export async function loadSamples(context: Context): Promise<boolean> {
   // NVD comes last, so that it also looks up the older CVEs that the other sources name.
   await Promise.all([
     loadEpssHistory(context, now),
-    pollSources(context, [...feedIds, ...failingIds, "cisa-kev", "nvd"]),
+    pollSources(context, [...failingIds, ...sourceIds]),
   ]);
   await importLiveEpssDays(context, now);
   await pollSources(context, [EPSS_SOURCE_ID]);

@@ -1,4 +1,3 @@
-
 import { z } from "zod";
 
 import { getCvssSeverity } from "../../src/lib/severity.ts";
@@ -40,7 +39,15 @@ function buildMetrics({ score, vector }: { score: number; vector: string }): obj
 function buildRecord(cve: SampleCve, now: Date): NvdRecord {
   const published = formatTimestamp(getSampleTime(now, cve.ageDays));
   const { id, status = "Analyzed", weakness } = cve;
-  const envelope = { id, sourceIdentifier: VENDOR_SOURCE, published, lastModified: published, vulnStatus: status, metrics: {}, references: [] };
+  const envelope = {
+    id,
+    sourceIdentifier: VENDOR_SOURCE,
+    published,
+    lastModified: published,
+    vulnStatus: status,
+    metrics: {},
+    references: [],
+  };
   if (status === "Rejected") {
     const value = "Rejected reason: the report could not be reproduced. Sample data.";
     return { ...envelope, descriptions: [{ lang: "en", value }] };
@@ -53,8 +60,16 @@ function buildRecord(cve: SampleCve, now: Date): NvdRecord {
     descriptions: [{ lang: "en", value: `${describeCve(cve)} Sample data.` }],
     affected: [{ source: VENDOR_SOURCE, affectedData: [{ vendor, product, versions }] }],
     metrics: status === "Analyzed" ? buildMetrics(weakness) : {},
-    weaknesses: [{ source: VENDOR_SOURCE, type: "Primary", description: [{ lang: "en", value: weakness.cweId }] }],
-    references: [{ url: `https://${vendor.toLowerCase()}.example/security/${id}`, source: VENDOR_SOURCE }],
+    weaknesses: [
+      {
+        source: VENDOR_SOURCE,
+        type: "Primary",
+        description: [{ lang: "en", value: weakness.cweId }],
+      },
+    ],
+    references: [
+      { url: `https://${vendor.toLowerCase()}.example/security/${id}`, source: VENDOR_SOURCE },
+    ],
   };
 }
 
@@ -67,7 +82,21 @@ const ACCESS_MANAGER_RECORD: NvdRecord = {
   descriptions: [{ lang: "en", value: ACCESS_MANAGER_CVE.description }],
   metrics: buildMetrics(ACCESS_MANAGER_CVE),
   configurations: [
-    { nodes: [{ operator: "OR", negate: false, cpeMatch: [{ vulnerable: true, criteria: "cpe:2.3:a:microfocus:access_manager:*:*:*:*:*:*:*:*", versionEndExcluding: "5.0" }] }] },
+    {
+      nodes: [
+        {
+          operator: "OR",
+          negate: false,
+          cpeMatch: [
+            {
+              vulnerable: true,
+              criteria: "cpe:2.3:a:microfocus:access_manager:*:*:*:*:*:*:*:*",
+              versionEndExcluding: "5.0",
+            },
+          ],
+        },
+      ],
+    },
   ],
   references: [],
 };
@@ -83,7 +112,9 @@ export function queryNvd(queryParameters: unknown, now: Date): object {
   const records = [ACCESS_MANAGER_RECORD, ...SAMPLE_CVES.map((cve) => buildRecord(cve, now))]
     .filter((record) => query.cveIds?.split(",").includes(record.id) ?? true)
     .filter((record) => isWithinRange(record.published, query.pubStartDate, query.pubEndDate))
-    .filter((record) => isWithinRange(record.lastModified, query.lastModStartDate, query.lastModEndDate))
+    .filter((record) =>
+      isWithinRange(record.lastModified, query.lastModStartDate, query.lastModEndDate),
+    )
     .toSorted((first, second) => first.published.localeCompare(second.published));
   const page = records.slice(query.startIndex, query.startIndex + query.resultsPerPage);
   return {

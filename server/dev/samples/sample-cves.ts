@@ -19,8 +19,9 @@ function generateEpssSteps(index: number, ageDays: number): SampleCve["epssSteps
   const firstStep: [number, number] = [Math.floor(ageDays) - 1, baseScore];
   if (index < FIRST_RISING_INDEX) return [firstStep];
 
-  const increase = pickElement(INCREASES, index);
   const increaseAge = pickElement(INCREASE_AGES, index);
+  // Today's stay below 20 points, so that increase items do not crowd the top of the feed.
+  const increase = pickElement(INCREASES, index) * (increaseAge === 0 ? 0.6 : 1);
   return [
     firstStep,
     [increaseAge + 4, baseScore + increase * 0.1],
@@ -34,7 +35,11 @@ function generateCve(index: number): SampleCve {
   const weakness = pickElement(Object.values(WEAKNESSES), index + 1);
   const ageDays = 1.4 + index * 0.995;
   const isListed = weakness === WEAKNESSES.commandInjection;
-  const kev = { ageDays: Math.floor(ageDays * 0.8), allowedDays: 14, isRansomware: index % 3 === 0 };
+  const kev = {
+    ageDays: Math.floor(ageDays * 0.8),
+    allowedDays: 14,
+    isRansomware: index % 3 === 0,
+  };
   const epssSteps = generateEpssSteps(index, ageDays);
   return {
     id: `CVE-2026-${909_000 - index * 37}`,

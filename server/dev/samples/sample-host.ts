@@ -81,7 +81,9 @@ function createApp(sources: SourceDefinition[], entries: SourcedEntry[], now: Da
     });
   }
 
-  app.get(PATHS_BY_PARSER_ID.nvd, (request, response) => response.json(queryNvd(request.query, now)));
+  app.get(PATHS_BY_PARSER_ID.nvd, (request, response) =>
+    response.json(queryNvd(request.query, now)),
+  );
   app.get(PATHS_BY_PARSER_ID.kev, (_request, response) => response.json(buildKevCatalogue(now)));
   app.get(PATHS_BY_PARSER_ID.epss, (_request, response) =>
     response.redirect(`epss_scores-${getSampleDate(now, 0)}.csv.gz`),

@@ -9,8 +9,14 @@ import { REGULATORY_STORIES } from "./data/regulatory-stories.ts";
 import { pickElement } from "./pick-element.ts";
 import { BULLETIN_CVES, describeCve, GENERATED_CVES, getFixedVersion } from "./sample-cves.ts";
 
-const ADVISORY_SOURCE_IDS = "cisa-advisories cert-cc ms-isac-advisories ncsc-uk auscert cccs cert-eu jpcert jvn ncsc-ireland ccb-belgium zero-day-initiative tenable".split(" ");
-const NEWS_SOURCE_IDS = "bleepingcomputer the-record securityweek dark-reading the-hacker-news cyberscoop the-register krebs-on-security infosecurity-magazine security-affairs ars-technica-security sc-media".split(" ");
+const ADVISORY_SOURCE_IDS =
+  "cisa-advisories cert-cc ms-isac-advisories ncsc-uk auscert cccs cert-eu jpcert jvn ncsc-ireland ccb-belgium zero-day-initiative tenable".split(
+    " ",
+  );
+const NEWS_SOURCE_IDS =
+  "bleepingcomputer the-record securityweek dark-reading the-hacker-news cyberscoop the-register krebs-on-security infosecurity-magazine security-affairs ars-technica-security sc-media".split(
+    " ",
+  );
 
 const GOLDEN_RATIO_FRACTION = 0.618_034;
 
@@ -42,7 +48,8 @@ const bulletin: SampleStory = {
   sourceIds: ["ms-isac-advisories"],
   ageDays: 0.55,
   title: `Quarterly roll-up fixes ${BULLETIN_CVES.length} flaws in Harrowen Hypervisor and Nimbrel Container Registry`,
-  summary: "The bundle collects last quarter's fixes. Update hosts whose management network is shared first.",
+  summary:
+    "The bundle collects last quarter's fixes. Update hosts whose management network is shared first.",
   cveIds: BULLETIN_CVES.map(({ id }) => id),
 };
 
@@ -51,7 +58,11 @@ const regulatoryStories = Object.entries(REGULATORY_STORIES).flatMap(([sourceId,
 );
 
 const newsStories = Object.entries({ ...SECTOR_STORIES, ...GENERAL_STORIES }).map(
-  ([title, summary], index) => ({ sourceIds: [pickElement(NEWS_SOURCE_IDS, index)], title, summary }),
+  ([title, summary], index) => ({
+    sourceIds: [pickElement(NEWS_SOURCE_IDS, index)],
+    title,
+    summary,
+  }),
 );
 
 export const SAMPLE_STORIES: SampleStory[] = [

@@ -7,7 +7,10 @@ export const CAMPAIGN_WORD = "Glassmoth";
 const SOURCE_IDS = ["cisco-talos", "palo-alto-unit42", "eset", "sentinelone", "proofpoint"];
 const TARGETS = ["law firms", "universities", "shipping agents", "game studios", "hotel chains"];
 const TECHNIQUES: [headline: string, summary: string][] = [
-  ["loader reaches", "The malware arrives as a signed installer and waits a day before it connects."],
+  [
+    "loader reaches",
+    "The malware arrives as a signed installer and waits a day before it connects.",
+  ],
   ["phishing wave hits", "The messages continue real email threads and link to a shared document."],
   ["backdoor found at", "It hides in a scheduled task and takes commands over DNS."],
   ["operators steal tokens from", "Stolen session cookies let them skip the second factor."],

@@ -23,7 +23,17 @@ export const FEATURED_CVES = {
     weakness: WEAKNESSES.commandInjection,
     ageDays: 104,
     kev: { ageDays: 0, allowedDays: 3 },
-    epssSteps: [[103, 0.012], [41, 0.03], [22, 0.07], [13, 0.14], [8, 0.21], [5, 0.33], [3, 0.41], [1, 0.72], [0, 0.84]],
+    epssSteps: [
+      [103, 0.012],
+      [41, 0.03],
+      [22, 0.07],
+      [13, 0.14],
+      [8, 0.21],
+      [5, 0.33],
+      [3, 0.41],
+      [1, 0.72],
+      [0, 0.84],
+    ],
   },
   spikeThenKev: {
     id: "CVE-2026-900102",
@@ -32,7 +42,15 @@ export const FEATURED_CVES = {
     weakness: WEAKNESSES.bypass,
     ageDays: 96,
     kev: { ageDays: 12, allowedDays: 14, isRansomware: true },
-    epssSteps: [[95, 0.006], [30, 0.02], [19, 0.09], [16, 0.48], [14, 0.66], [11, 0.81], [6, 0.88]],
+    epssSteps: [
+      [95, 0.006],
+      [30, 0.02],
+      [19, 0.09],
+      [16, 0.48],
+      [14, 0.66],
+      [11, 0.81],
+      [6, 0.88],
+    ],
   },
   rising: {
     id: "CVE-2026-900103",
@@ -40,7 +58,14 @@ export const FEATURED_CVES = {
     component: "attachment scanner",
     weakness: WEAKNESSES.overflow,
     ageDays: 74,
-    epssSteps: [[73, 0.02], [34, 0.08], [18, 0.19], [9, 0.31], [4, 0.4], [0, 0.74]],
+    epssSteps: [
+      [73, 0.02],
+      [34, 0.08],
+      [18, 0.19],
+      [9, 0.31],
+      [4, 0.4],
+      [0, 0.74],
+    ],
   },
   merged: {
     id: "CVE-2026-900104",
@@ -49,7 +74,12 @@ export const FEATURED_CVES = {
     weakness: WEAKNESSES.traversal,
     ageDays: 38,
     kev: { ageDays: 4, allowedDays: 14 },
-    epssSteps: [[37, 0.004], [20, 0.011], [7, 0.05], [3, 0.105]],
+    epssSteps: [
+      [37, 0.004],
+      [20, 0.011],
+      [7, 0.05],
+      [3, 0.105],
+    ],
   },
   lowEpss: {
     id: "CVE-2026-900105",
@@ -100,7 +130,11 @@ export const FEATURED_CVES = {
     weakness: WEAKNESSES.commandInjection,
     ageDays: 140,
     kev: { ageDays: 47, allowedDays: 14 },
-    epssSteps: [[139, 0.31], [52, 0.78], [46, 0.9995]],
+    epssSteps: [
+      [139, 0.31],
+      [52, 0.78],
+      [46, 0.9995],
+    ],
   },
 } satisfies Record<string, SampleCve>;
 
@@ -113,5 +147,6 @@ export const ACCESS_MANAGER_CVE = {
   epss: 0.10545,
   score: 7.5,
   vector: "CVSS:3.1/AV:N/AC:L/PR:N/UI:N/S:U/C:H/I:N/A:N",
-  description: "An advanced configuration of Micro Focus Access Manager before 5.0 can leak information.",
+  description:
+    "An advanced configuration of Micro Focus Access Manager before 5.0 can leak information.",
 };

@@ -7,7 +7,12 @@ export interface SampleProduct {
   components: string[];
 }
 
-function defineProduct(vendor: string, product: string, branch: string, components: string): SampleProduct {
+function defineProduct(
+  vendor: string,
+  product: string,
+  branch: string,
+  components: string,
+): SampleProduct {
   return { vendor, product, branch, components: components.split(", ") };
 }
 
@@ -25,7 +30,12 @@ export const PRODUCTS = {
   forms: defineProduct("Ardelle", "Forms for WordPress", "5.9", "form builder, export tool"),
   portal: defineProduct("Merivane", "Patient Portal", "2.7", "lab results view, booking API"),
   erp: defineProduct("Ledgerwyn", "ERP", "24.2", "invoice importer, report server"),
-  terminal: defineProduct("Tillbrook", "Point-of-Sale Terminal", "3.3", "update agent, receipt service"),
+  terminal: defineProduct(
+    "Tillbrook",
+    "Point-of-Sale Terminal",
+    "3.3",
+    "update agent, receipt service",
+  ),
   substation: defineProduct("Voltrane", "Substation Gateway", "2.1", "web interface, DNP3 service"),
   controller: defineProduct("Axbrid", "PLC Runtime", "5.4", "project loader, Modbus service"),
   registry: defineProduct("Nimbrel", "Container Registry", "2.11", "token service, image scanner"),

@@ -3,7 +3,6 @@ import { minBy } from "es-toolkit";
 
 import { ADVISORY_LOCK_KEYS } from "../../db/advisory-locks.ts";
 import { getOnlyRow, type Transaction } from "../../db/database.ts";
-import { rebuildIncreases } from "./increases.ts";
 import type { LargeIncrease } from "./jobs.ts";
 import { shiftScoreDate } from "./score-date.ts";
 import { selectScoreDifference } from "./score-difference.ts";
@@ -139,7 +138,6 @@ export async function storeStagedDay(tx: Transaction, day: EpssDay): Promise<Sto
   if (isNewest) await replaceCurrentScores(tx, day.scoreDate);
   else await insertDeltas(tx, day.scoreDate);
   await tx.insert(epssDays).values(day);
-  await rebuildIncreases(tx);
 
   const isComparable = previousDay?.modelVersion === day.modelVersion;
   const isConsecutive = previousDay?.scoreDate === shiftScoreDate(day.scoreDate, -1);

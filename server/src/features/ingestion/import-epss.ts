@@ -7,6 +7,7 @@ import { HttpError } from "../../gateways/http-error.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { defineWorker } from "../../jobs/worker.ts";
 import { type EpssFile, openEpssFile } from "../epss/epss-file.ts";
+import { rebuildIncreases } from "../epss/increases.ts";
 import { backfillEpssDayJob, updateEpssItemsJob } from "../epss/jobs.ts";
 import { shiftScoreDate, toScoreDate } from "../epss/score-date.ts";
 import { withStagedFile } from "../epss/stage-file.ts";
@@ -60,6 +61,7 @@ export async function importEpssFile(
 
   return withStagedFile(context.db, file, async (tx, rowCount) => {
     const day = await storeStagedDay(tx, { scoreDate, modelVersion, rowCount });
+    await rebuildIncreases(tx);
     if (!day?.isNewest) return { ...ZERO_COUNTS, unchanged: rowCount };
 
     const { largeIncreases, isComparable } = day;

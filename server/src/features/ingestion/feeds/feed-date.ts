@@ -37,6 +37,7 @@ function parseInTimeZone(text: string, timeZone: string): Date {
 export function parseFeedDate(published: string, timeZone: string): Date | null {
   const text = published
     .replace(/\||\s-\s|\bat\b/g, " ")
+    .replace(/^(\d\d)\.(\d\d)\.(\d{4})/, "$3-$2-$1")
     .replace(/(?<=\d)(?:st|nd|rd|th)\b/, "")
     .replace(/(?<=\d)(?=[ap]m\b)/i, " ")
     .replace(/\s+/g, " ")

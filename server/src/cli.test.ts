@@ -1,0 +1,83 @@
+import { execFile } from "node:child_process";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { promisify } from "node:util";
+
+import { afterAll, expect, it } from "vitest";
+
+import { setUpLoopbackHost } from "../test/loopback-host.ts";
+import { buildRss, buildRssItem } from "../test/test-feeds.ts";
+import { setUpTestServer } from "../test/test-server.ts";
+import { buildSource } from "../test/test-sources.ts";
+import { pollSource } from "./features/ingestion/poll-source.ts";
+
+const server = setUpTestServer();
+const host = setUpLoopbackHost();
+const callerDirectory = mkdtempSync(path.join(tmpdir(), "sevline-"));
+
+afterAll(() => rmSync(callerDirectory, { recursive: true }));
+
+function writeCallerFile(fileName: string, content: string) {
+  writeFileSync(path.join(callerDirectory, fileName), content);
+}
+
+async function runCli(commandLine: string, environment = {}) {
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    ["--import", "tsx", "src/cli.ts", ...commandLine.split(" ")],
+    { cwd: path.dirname(import.meta.dirname), env: { INIT_CWD: callerDirectory, ...environment } },
+  );
+  return stdout
+    .trim()
+    .split("\n")
+    .map((line) => JSON.parse(line));
+}
+
+it("prints a line for each entry of a file in the caller's directory", async () => {
+  const description = "Ransomware exploits CVE-2027-1001. Severity: High";
+  writeCallerFile(
+    "feed.xml",
+    buildRss(buildRssItem({ description, pubDate: "2025-03-04T10:00:00Z" })),
+  );
+
+  expect(await runCli("sources check pci-ssc-blog --file feed.xml")).toEqual([
+    {
+      title: "Gateway firmware update released",
+      url: "https://news.example/gateway",
+      publishedAt: "2025-03-04T10:00:00.000Z",
+      summary: description,
+      cveIds: ["CVE-2027-1001"],
+      severity: "high",
+      tags: expect.arrayContaining(["ransomware"]),
+      frameworks: [{ id: "pci-dss", matchType: "direct" }],
+    },
+  ]);
+});
+
+it("fetches a source from SOURCES_FILE", async () => {
+  const url = host.serve("/feed", { body: buildRss(buildRssItem()) });
+  writeCallerFile("sources.json", JSON.stringify([buildSource({ id: "local", url })]));
+  const environment = { SOURCES_FILE: "sources.json", OUTBOUND_ALLOWED_HOSTS: "127.0.0.1" };
+
+  expect(await runCli("sources check local", environment)).toHaveLength(1);
+});
+
+it("exits 1 and names the cause for an unreadable feed", async () => {
+  writeCallerFile("page.html", "<html></html>");
+
+  await expect(runCli("sources check msrc --file page.html")).rejects.toMatchObject({
+    code: 1,
+    stdout: "",
+    stderr: expect.stringContaining("HTML"),
+  });
+});
+
+it("lists each source's last success and error", async () => {
+  await server.setSources([buildSource({ id: "news", url: host.serve("/feed", { status: 500 }) })]);
+  await pollSource(server.context, "news");
+
+  expect(
+    await runCli("sources list", { DATABASE_URL: server.context.config.DATABASE_URL }),
+  ).toMatchObject([{ id: "news", lastSuccessAt: null, lastError: "HTTP 500" }]);
+});

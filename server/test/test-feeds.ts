@@ -1,0 +1,20 @@
+const DEFAULT_FIELDS = {
+  title: "Gateway firmware update released",
+  link: "https://news.example/gateway",
+  pubDate: "Sat, 09 Jan 2027 10:00:00 GMT",
+};
+
+/** Builds an RSS item. Values are XML, and a field that is set to undefined is left out. */
+export function buildRssItem(fields: Record<string, string | undefined> = {}, attributes = "") {
+  const elements = Object.entries({ ...DEFAULT_FIELDS, ...fields })
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => `<${name}>${value}</${name}>`);
+  return `<item${attributes}>${elements.join("")}</item>`;
+}
+
+export function buildRss(...items: string[]) {
+  return `<?xml version="1.0"?>
+    <rss version="2.0" xmlns:content="http://purl.org/rss/1.0/modules/content/">
+      <channel><title>Example News</title>${items.join("\n")}</channel>
+    </rss>`;
+}

@@ -11,7 +11,7 @@ import {
   type SQL,
 } from "drizzle-orm";
 
-import { FRAMEWORKS } from "../frameworks/frameworks.ts";
+import { FRAMEWORK_IDS } from "../frameworks/frameworks.ts";
 import { itemFrameworks } from "../frameworks/tables.ts";
 import { items } from "../items/tables.ts";
 import type { ComplianceFilter } from "./schemas.ts";
@@ -28,10 +28,7 @@ export function buildMatchCondition(
 ): SQL | undefined {
   return and(
     framework === undefined
-      ? inArray(
-          itemFrameworks.frameworkId,
-          FRAMEWORKS.map(({ id }) => id),
-        )
+      ? inArray(itemFrameworks.frameworkId, FRAMEWORK_IDS)
       : eq(itemFrameworks.frameworkId, framework),
     between(itemFrameworks.publishedAt, getPeriodStart(now, days), now),
     matchType === undefined ? undefined : eq(itemFrameworks.matchType, matchType),

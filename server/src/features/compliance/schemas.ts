@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { FRAMEWORKS } from "../frameworks/frameworks.ts";
+import { FRAMEWORK_IDS } from "../frameworks/frameworks.ts";
 import { frameworkMatchSchema, matchTypeSchema } from "../frameworks/schemas.ts";
 import { itemSummarySchema } from "../items/item-summary.ts";
 import { RESOLUTIONS } from "./tables.ts";
@@ -20,10 +20,7 @@ export const periodQuerySchema = z.object({
 export const complianceFilterSchema = periodQuerySchema.extend({
   framework: z
     .string()
-    .refine(
-      (id) => FRAMEWORKS.some((framework) => framework.id === id),
-      "Choose a known framework.",
-    )
+    .refine((id) => FRAMEWORK_IDS.includes(id), "Choose a known framework.")
     .optional()
     .describe("Without it, the items of every framework, each once."),
   status: z

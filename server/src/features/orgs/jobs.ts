@@ -16,10 +16,8 @@ export interface WebhookKey {
   channel: WebhookChannel;
 }
 
-/** Most of these jobs are deferred, and only polling notices that a deferred job is due. */
 export const deliverToWebhookJob = defineJob<WebhookKey>({
   name: "deliver-to-webhook",
-  notify: false,
 });
 
 export const resumeWebhookDeliveriesJob = defineJob({

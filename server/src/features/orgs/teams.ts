@@ -2,10 +2,10 @@ import { and, eq, inArray, ne, sql } from "drizzle-orm";
 import { uniq } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
-import type { Executor, Transaction } from "../../db/database.ts";
-import { getOnlyRow } from "../../db/database.ts";
+import { type Executor, getOnlyRow, type Transaction } from "../../db/database.ts";
 import { ApiError, createFieldError, createNotFoundError } from "../../http/api-error.ts";
 import { alertRules } from "../rules/tables.ts";
+import { selectIsTeamAdmin } from "../rules/team-routing.ts";
 import { changeAsAdmin } from "./membership.ts";
 import { requireOrgEntitlement } from "./org-entitlement.ts";
 import type { Team, Webhook } from "./schemas.ts";
@@ -44,7 +44,12 @@ async function addTeamDetails(
   const routedRules = await db
     .select()
     .from(alertRules)
-    .where(inArray(alertRules.orgTeamId, teamIds))
+    .where(
+      and(
+        inArray(alertRules.orgTeamId, teamIds),
+        selectIsTeamAdmin(alertRules.ownerId, alertRules.orgTeamId),
+      ),
+    )
     .orderBy(alertRules.name);
 
   return teamRows.map(({ id, name }) => ({

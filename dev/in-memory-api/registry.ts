@@ -1,10 +1,12 @@
 import { createDigestState, digestHandlers } from "./features/digest";
+import { createItemsState, itemHandlers } from "./features/items";
 import { createSessionState, sessionHandlers } from "./features/session";
 import { createSourcesState, sourcesHandlers } from "./features/sources";
 import type { Handlers } from "./handler";
 
 export function createApiState() {
   return {
+    ...createItemsState(),
     ...createSessionState(),
     ...createDigestState(),
     ...createSourcesState(),
@@ -14,6 +16,7 @@ export function createApiState() {
 export type ApiState = ReturnType<typeof createApiState>;
 
 export const apiHandlers: Handlers<ApiState> = {
+  ...itemHandlers,
   ...sessionHandlers,
   ...digestHandlers,
   ...sourcesHandlers,

@@ -1,6 +1,23 @@
+import type { FeedView, Severity } from "@/lib/api/types";
+
 /** Every query key. A key starts with its resource, so that a prefix invalidates related queries. */
 export const queryKeys = {
   me: ["me"],
   digest: ["digest"],
   sources: ["sources"],
+  items: {
+    feed: (view: FeedView, severities: Severity[]) => ["items", "feed", view, severities],
+    summary: (itemId: string) => ["items", "summary", itemId],
+    detail: (itemId: string) => ["items", "detail", itemId],
+    cves: (itemId: string) => ["items", "cves", itemId],
+  },
+  cves: {
+    detail: (cveId: string) => ["cves", "detail", cveId],
+    items: (cveId: string) => ["cves", "items", cveId],
+  },
+  epss: {
+    trend: (cveId: string) => ["epss", "trend", cveId],
+    increases: (dayCount: number) => ["epss", "increases", dayCount],
+  },
+  tags: ["tags"],
 } as const;

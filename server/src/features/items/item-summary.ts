@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { Context } from "../../context.ts";
 import { severitySchema } from "../../lib/severity.ts";
+import { FRAMEWORKS } from "../frameworks/frameworks.ts";
 import { ITEM_KINDS } from "./entry.ts";
 import { type ItemRow, items } from "./tables.ts";
 
@@ -21,6 +22,7 @@ export const itemSummarySchema = z
     tags: z.array(z.string()),
     cveIds: z.array(z.string()),
     frameworks: z.array(z.string()),
+    frameworkNames: z.array(z.string()).describe("The short name of each of `frameworks`."),
     kev: z.boolean(),
     kevDueDate: z.string().nullable(),
     cvssScore: z.number().nullable().describe("The highest base score among the item's CVEs."),
@@ -57,5 +59,8 @@ export function toItemSummary(context: Context, row: ItemSummaryRow): ItemSummar
     const source = context.sources.get(id);
     return { id, name: source?.shortName ?? source?.name ?? id };
   });
-  return { ...row, sources };
+  const frameworkNames = row.frameworks.map(
+    (id) => FRAMEWORKS.find((framework) => framework.id === id)?.shortName ?? id,
+  );
+  return { ...row, sources, frameworkNames };
 }

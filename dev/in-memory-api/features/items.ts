@@ -1,0 +1,69 @@
+import type { ItemDetail, ItemSummary, Schemas } from "@/lib/api/types";
+
+import { findById, getPage, type Handlers } from "../handler";
+
+/** Returns an unscored article. It also serves wherever an `ItemSummary` is expected. */
+export function buildItem(overrides: Partial<ItemDetail> = {}): ItemDetail {
+  const url = "https://advisories.example.com/gateway";
+  const publishedAt = new Date(Date.now() - 12 * 60_000).toISOString();
+  return {
+    id: "item-1",
+    kind: "article",
+    sourceId: "cert-eu",
+    sources: [{ id: "cert-eu", name: "CERT-EU", url }],
+    title: "Command injection in a VPN gateway",
+    summary: "An unauthenticated request runs commands as root.",
+    url,
+    publishedAt,
+    fetchedAt: publishedAt,
+    severity: "critical",
+    tags: [],
+    cveIds: [],
+    frameworks: [],
+    frameworkNames: [],
+    kev: false,
+    kevDueDate: null,
+    cvssScore: null,
+    epss: null,
+    severityBasis: "Stated by CERT-EU",
+    isHidden: false,
+    frameworkMatches: [],
+    cves: [],
+    cveCount: 0,
+    cvesNextCursor: null,
+    relatedItems: [],
+    ...overrides,
+  };
+}
+
+export interface ItemsState {
+  items: ItemDetail[];
+  tags: Schemas["Tag"][];
+}
+
+export function createItemsState(): ItemsState {
+  return {
+    items: [],
+    tags: [
+      { id: "ransomware", name: "Ransomware" },
+      { id: "zero-day", name: "Zero-day" },
+      { id: "supply-chain", name: "Supply chain" },
+    ],
+  };
+}
+
+function filterBySeverity(items: ItemSummary[], severities: string[]): ItemSummary[] {
+  return items.filter((item) => severities.length === 0 || severities.includes(item.severity));
+}
+
+export const itemHandlers: Handlers<ItemsState> = {
+  "GET /items": ({ state, query }) =>
+    getPage(filterBySeverity(state.items, query.getAll("severity")), query),
+  "GET /items/{id}": ({ state, params }) => findById(state.items, params.id),
+  "GET /cves/{id}/items": ({ state, params, query }) =>
+    getPage(
+      state.items.filter((item) => item.cveIds.includes(params.id)),
+      query,
+    ),
+  "GET /tags": ({ state }) => ({ items: state.tags, nextCursor: null }),
+};

@@ -1,0 +1,118 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { HighlightedText } from "@/components/items/highlighted-text";
+import { KevBadge } from "@/components/items/kev-badge";
+import { ScorePanel } from "@/components/items/score-panel";
+import { SeverityBadge } from "@/components/items/severity-badge";
+import { SourceMonogram } from "@/components/items/source-monogram";
+import { Badge } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import type { SwipeRowChildProps } from "@/components/ui/swipe-row";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useOpenItem } from "@/hooks/items/use-open-item";
+import { useNow } from "@/hooks/use-now";
+import type { ItemSummary } from "@/lib/api/types";
+import { formatAge } from "@/lib/format/dates";
+import { describeItem, formatFrameworkLabel, formatSourceLabel } from "@/lib/items/item-labels";
+import { getKevDeadline } from "@/lib/items/kev-deadline";
+
+interface ItemCardProps extends Partial<SwipeRowChildProps> {
+  item: ItemSummary;
+  /** Search words or whole queries to mark in the title. */
+  highlightTerms?: readonly string[];
+  /** Drawn below a separator. It may hold controls; a press beside them acts as one on the card. */
+  footer?: ReactNode;
+  /** Shows a dot and starts the accessible name with "Unread". */
+  isUnread?: boolean;
+  /** Replaces opening the item. Call `useOpenItem` from it to do both. */
+  onPress?: () => void;
+}
+
+/** An item as every list shows it. Inside a `SwipeRow`, spread the child props on it. */
+export function ItemCard({
+  item,
+  highlightTerms = [],
+  footer,
+  isUnread = false,
+  onPress,
+  ...swipeProps
+}: ItemCardProps): ReactElement {
+  const now = useNow();
+  const openItem = useOpenItem();
+  const handlePress = onPress ?? (() => openItem(item));
+  const sourceLabel = formatSourceLabel(item);
+  const frameworkLabel = formatFrameworkLabel(item);
+  const deadline = getKevDeadline(item.kevDueDate, now);
+  const description = describeItem(item, now);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={isUnread ? `Unread, ${description}` : description}
+        onPress={handlePress}
+        style={styles.body}
+        {...swipeProps}
+      >
+        <View style={styles.texts}>
+          <View style={styles.byline}>
+            {isUnread && <View style={styles.unreadDot} />}
+            <SourceMonogram name={sourceLabel} size="small" />
+            <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.source}>
+              {sourceLabel}
+            </Text>
+            <Text variant="caption" color="secondaryText" isTabular style={styles.age}>
+              · {formatAge(item.publishedAt, now)}
+            </Text>
+          </View>
+          <Text variant="subtitle" numberOfLines={3}>
+            <HighlightedText text={item.title} terms={highlightTerms} />
+          </Text>
+          <View style={styles.badges}>
+            <SeverityBadge severity={item.severity} />
+            {item.kev && <KevBadge />}
+            {deadline && (
+              <Text variant="footnote" color={deadline.isUrgent ? "critical" : "secondaryText"}>
+                {deadline.label}
+              </Text>
+            )}
+            {frameworkLabel && <Badge label={frameworkLabel} tone="accent" />}
+          </View>
+        </View>
+        <ScorePanel item={item} />
+      </Touchable>
+      {footer ? (
+        <Touchable
+          accessible={false}
+          role="none"
+          tabIndex={-1}
+          onPress={handlePress}
+          onLongPress={swipeProps.onLongPress}
+          style={styles.footer}
+        >
+          {footer}
+        </Touchable>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: { padding: 0 },
+  body: { flexDirection: "row", gap: 12, padding: 14 },
+  texts: { flex: 1, justifyContent: "space-between", gap: 7 },
+  byline: { flexDirection: "row", alignItems: "center", gap: 6 },
+  unreadDot: { width: 9, height: 9, borderRadius: 5, backgroundColor: theme.colors.accent },
+  source: { flexShrink: 1 },
+  age: { flexShrink: 0, marginLeft: -2 },
+  badges: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
+  footer: {
+    marginHorizontal: 14,
+    paddingTop: 10,
+    paddingBottom: 12,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: theme.colors.separator,
+  },
+}));

@@ -1,0 +1,32 @@
+import { formatCvss, formatEpss, formatPercentile, formatPoints } from "@/lib/format/scores";
+
+test("a CVSS score always has one decimal", () => {
+  expect(formatCvss(10)).toBe("10.0");
+});
+
+test.each([
+  [0, "<0.1%"],
+  [0.00099, "<0.1%"],
+  [0.001, "0.1%"],
+  [0.0015, "0.2%"],
+  [0.842, "84.2%"],
+  [0.999, "99.9%"],
+  [0.99901, ">99.9%"],
+])("the probability %d reads %s", (probability, expected) => {
+  expect(formatEpss(probability)).toBe(expected);
+});
+
+test("a decrease is given in unsigned percentage points", () => {
+  expect(formatPoints(-0.592)).toBe("59.2");
+});
+
+test.each([
+  [0.0001, "1st"],
+  [0.12, "12th"],
+  [0.29, "29th"],
+  [0.53, "53rd"],
+  [0.928, "92nd"],
+  [1, "99th"],
+])("the percentile %d reads %s", (percentile, expected) => {
+  expect(formatPercentile(percentile)).toBe(`${expected} percentile`);
+});

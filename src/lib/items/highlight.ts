@@ -1,0 +1,24 @@
+interface TextSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+/** A word as the server's search defines it. The group makes `split` keep the words. */
+const WORD_PATTERN = /([\p{L}\p{M}\p{N}]+(?:\+\+|#(?![\p{L}\p{N}]))?)/gu;
+
+function normalizeWord(word: string): string {
+  return word.normalize("NFKD").replaceAll(/\p{M}/gu, "").toLowerCase();
+}
+
+/**
+ * Splits `text` so that each word that starts with a word of `terms` is a matching segment,
+ * ignoring case and accents. A term may be a whole query.
+ */
+export function splitByMatches(text: string, terms: readonly string[]): TextSegment[] {
+  const prefixes = terms.flatMap((term) => term.match(WORD_PATTERN) ?? []).map(normalizeWord);
+  if (prefixes.length === 0) return [{ text, isMatch: false }];
+  return text.split(WORD_PATTERN).map((part) => ({
+    text: part,
+    isMatch: prefixes.some((prefix) => normalizeWord(part).startsWith(prefix)),
+  }));
+}

@@ -26,7 +26,7 @@ export async function requireMembership(db: Executor, userId: string): Promise<M
 export async function requireAdmin(db: Executor, userId: string): Promise<Membership> {
   const membership = await requireMembership(db, userId);
   if (membership.role !== "admin") {
-    throw new ApiError(403, "admin_required", "Only an admin of your organisation can do this.");
+    throw new ApiError(403, "admin_only", "Only an admin of your organisation can do this.");
   }
   return membership;
 }

@@ -16,6 +16,8 @@ import { type TeamWebhookRow, teamWebhooks } from "./tables.ts";
 /** Longer than a post can take. If its server dies, another one posts after this. */
 const LEASE_SECONDS = 30;
 const MAX_RETRY_AFTER_SECONDS = 24 * 3600;
+/** The database's clock starts a deferred job, which does nothing if it runs before `nextPostAt`. */
+const CLOCK_SKEW_SECONDS = 0.25;
 
 export function isWebhook({ teamId, channel }: WebhookKey): SQL | undefined {
   return and(eq(teamWebhooks.teamId, teamId), eq(teamWebhooks.channel, channel));
@@ -29,7 +31,7 @@ export async function enqueueDeliveries(
 ): Promise<void> {
   const requests = webhookKeys.map(({ teamId, channel }) => ({
     data: { teamId, channel },
-    startAfter: delaySeconds,
+    startAfter: delaySeconds > 0 ? delaySeconds + CLOCK_SKEW_SECONDS : 0,
   }));
   await enqueueJobs(context.jobQueue, db, deliverToWebhookJob, requests);
 }

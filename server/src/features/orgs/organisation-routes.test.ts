@@ -1,0 +1,251 @@
+import { eq } from "drizzle-orm";
+import { describe, expect, test } from "vitest";
+
+import {
+  addTestMember,
+  createTestOrg,
+  createTestTeam,
+  expireEntitlement,
+  getOrg,
+  getTier,
+  inviteUser,
+} from "../../../test/test-orgs.ts";
+import { setUpTestServer } from "../../../test/test-server.ts";
+import { createTestUser, setTier, type TestUser } from "../../../test/test-users.ts";
+import { alertRules } from "../rules/tables.ts";
+import { maintainOrganisationsJob } from "./jobs.ts";
+import { releaseMembership } from "./members.ts";
+import { organisations } from "./tables.ts";
+
+const server = setUpTestServer();
+
+function setRole(admin: TestUser, member: TestUser, role: string) {
+  return admin.api.patch(`/orgs/current/members/${member.id}`).send({ role });
+}
+
+function releaseUser({ id }: TestUser) {
+  return server.context.db.transaction((tx) => releaseMembership(server.context, tx, id));
+}
+
+describe("creating", () => {
+  test("the holder becomes the admin and takes one seat", async () => {
+    const { admin } = await createTestOrg(server, { name: "  Example \n Bank " });
+
+    expect(await getOrg(admin)).toMatchObject({
+      name: "Example Bank",
+      role: "admin",
+      isEntitlementInForce: true,
+      seats: { total: 5, used: 1, invited: 0, available: 4 },
+      members: [{ email: admin.email, role: "admin", isEntitlementHolder: true }],
+    });
+  });
+
+  test("a Pro user gets the tier limit error", async () => {
+    const user = await createTestUser(server, { tier: "pro" });
+
+    const response = await user.api.post("/orgs").send({ name: "Example Bank" });
+
+    expect(response.body).toMatchObject({ code: "tier_limit", featureId: "organisation" });
+  });
+
+  test("a member cannot create a second organisation", async () => {
+    const { orgId } = await createTestOrg(server);
+    const member = await addTestMember(server, orgId);
+
+    const response = await member.api.post("/orgs").send({ name: "Second" });
+
+    expect(response.body.code).toBe("already_member");
+  });
+
+  test("concurrent requests create one organisation", async () => {
+    const user = await createTestUser(server, { tier: "enterprise" });
+
+    const responses = await Promise.all(
+      ["A", "B"].map((name) => user.api.post("/orgs").send({ name })),
+    );
+
+    expect(responses.map(({ status }) => status).toSorted()).toEqual([201, 409]);
+  });
+});
+
+test("an admin renames the organisation", async () => {
+  const { admin } = await createTestOrg(server);
+
+  const response = await admin.api.patch("/orgs/current").send({ name: "Example Trust" });
+
+  expect(response.body.name).toBe("Example Trust");
+});
+
+test("a member sees the members but no invites", async () => {
+  const { orgId, admin } = await createTestOrg(server);
+  const member = await addTestMember(server, orgId);
+  await inviteUser(server, admin, "analyst@example.com");
+
+  expect(await getOrg(member)).toMatchObject({
+    members: [{ id: admin.id }, { id: member.id }],
+    invites: [],
+  });
+});
+
+describe("downgrading", () => {
+  test("members lose the tier when the entitlement lapses", async () => {
+    const { orgId, admin } = await createTestOrg(server);
+    const member = await addTestMember(server, orgId);
+
+    await expireEntitlement(server, admin);
+
+    expect(await getTier(member)).toBe("free");
+    expect((await getOrg(member)).isEntitlementInForce).toBe(false);
+  });
+
+  test("members lose the tier when the organisation is deleted", async () => {
+    const { orgId, admin } = await createTestOrg(server);
+    const member = await addTestMember(server, orgId);
+
+    await admin.api.delete("/orgs/current").expect(204);
+
+    expect(await getTier(member)).toBe("free");
+  });
+
+  test("a removed member keeps two enabled rules", async () => {
+    const { orgId, admin } = await createTestOrg(server);
+    const member = await addTestMember(server, orgId);
+    for (const name of ["A", "B", "C"]) await member.api.post("/rules").send({ name }).expect(201);
+    await server.runJobs();
+
+    await admin.api.delete(`/orgs/current/members/${member.id}`).expect(204);
+    await server.runJobs();
+
+    expect(await server.context.db.$count(alertRules, eq(alertRules.enabled, true))).toBe(2);
+  });
+});
+
+describe("leaving", () => {
+  test("a member can leave after the entitlement lapses", async () => {
+    const { orgId, admin } = await createTestOrg(server);
+    const member = await addTestMember(server, orgId);
+    await expireEntitlement(server, admin);
+
+    await member.api.post("/orgs/current/leave").expect(204);
+
+    expect((await member.api.get("/orgs/current")).body.code).toBe("no_organisation");
+  });
+
+  test("leaving ends team membership and the routing of the leaver's rules", async () => {
+    const { orgId, admin } = await createTestOrg(server);
+    const leaver = await addTestMember(server, orgId, "admin");
+    const { teamId } = await createTestTeam(admin, [leaver]);
+    await leaver.api.post("/rules").send({ name: "Edge", orgTeamId: teamId }).expect(201);
+
+    await leaver.api.post("/orgs/current/leave").expect(204);
+
+    expect((await getOrg(admin)).teams).toMatchObject([{ memberIds: [], rules: [] }]);
+    expect((await leaver.api.get("/rules")).body.items).toMatchObject([{ orgTeamId: null }]);
+  });
+
+  test("the last member's leaving deletes the organisation", async () => {
+    const { admin } = await createTestOrg(server);
+
+    await admin.api.post("/orgs/current/leave").expect(204);
+
+    expect(await server.context.db.$count(organisations)).toBe(0);
+  });
+
+  test("the last admin cannot leave members behind", async () => {
+    const { orgId, admin } = await createTestOrg(server);
+    await addTestMember(server, orgId);
+
+    expect((await admin.api.post("/orgs/current/leave")).body.code).toBe("last_admin");
+  });
+
+  test("the holder cannot be removed while members depend on the entitlement", async () => {
+    const { orgId, admin } = await createTestOrg(server);
+    const otherAdmin = await addTestMember(server, orgId, "admin");
+
+    const response = await otherAdmin.api.delete(`/orgs/current/members/${admin.id}`);
+
+    expect(response.body.code).toBe("entitlement_holder");
+    expect((await getOrg(admin)).isEntitlementInForce).toBe(true);
+  });
+
+  test("the holder can leave once another admin has an entitlement", async () => {
+    const { orgId, admin } = await createTestOrg(server);
+    const successor = await addTestMember(server, orgId, "admin");
+    await setTier(server, successor.id, "enterprise", 9);
+
+    await admin.api.post("/orgs/current/leave").expect(204);
+
+    expect(await getOrg(successor)).toMatchObject({
+      isEntitlementInForce: true,
+      seats: { total: 9 },
+    });
+  });
+});
+
+test("an admin's new entitlement restores a lapsed organisation", async () => {
+  const { orgId, admin } = await createTestOrg(server);
+  const successor = await addTestMember(server, orgId, "admin");
+  await expireEntitlement(server, admin);
+  await setTier(server, successor.id, "enterprise");
+
+  await server.context.jobQueue.send(maintainOrganisationsJob.name, {});
+  await server.runJobs();
+
+  expect(await getTier(admin)).toBe("enterprise");
+});
+
+describe("roles", () => {
+  test("an admin promotes a member", async () => {
+    const { orgId, admin } = await createTestOrg(server);
+    const member = await addTestMember(server, orgId);
+
+    await setRole(admin, member, "admin").expect(200);
+
+    expect((await getOrg(member)).role).toBe("admin");
+  });
+
+  test("the holder cannot be demoted", async () => {
+    const { orgId, admin } = await createTestOrg(server);
+    const otherAdmin = await addTestMember(server, orgId, "admin");
+
+    expect((await setRole(otherAdmin, admin, "member")).body.code).toBe("entitlement_holder");
+  });
+
+  test("two admins who step down concurrently leave one admin", async () => {
+    const { orgId, admin } = await createTestOrg(server);
+    const otherAdmin = await addTestMember(server, orgId, "admin");
+    await expireEntitlement(server, admin);
+
+    const responses = await Promise.all(
+      [admin, otherAdmin].map((user) => setRole(user, user, "member")),
+    );
+
+    expect(responses.map(({ status }) => status).toSorted()).toEqual([200, 409]);
+  });
+});
+
+describe("releaseMembership", () => {
+  test("promotes the longest-standing member when the last admin goes", async () => {
+    const { orgId, admin } = await createTestOrg(server);
+    const earlierMember = await addTestMember(server, orgId);
+    server.clock.advance({ days: 1 });
+    const laterMember = await addTestMember(server, orgId);
+
+    await releaseUser(admin);
+
+    expect((await getOrg(laterMember)).members).toMatchObject([
+      { id: earlierMember.id, role: "admin" },
+      { id: laterMember.id, role: "member" },
+    ]);
+  });
+
+  test("deletes the invites to the user's address", async () => {
+    const { admin } = await createTestOrg(server);
+    const invitee = await createTestUser(server);
+    await inviteUser(server, admin, invitee.email);
+
+    await releaseUser(invitee);
+
+    expect((await getOrg(admin)).invites).toEqual([]);
+  });
+});

@@ -36,6 +36,7 @@ const TWICE_ESCAPED_BREAK_PATTERN = /&lt;(?:br|\/?p)\s*\/?&gt;/gi;
 
 /** Converts a feed's field, which holds either HTML or text with entities, to one line of text. */
 export function toPlainText(field: string = ""): string {
+  if (!/[<&]/.test(field)) return cleanText(field);
   const html = MARKUP_PATTERN.test(field) ? field : field.replaceAll("<", "&lt;");
   return cleanText(convertHtml(html.replace(TWICE_ESCAPED_BREAK_PATTERN, "<br>")));
 }

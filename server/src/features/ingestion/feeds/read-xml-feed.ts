@@ -1,4 +1,4 @@
-import { attempt } from "es-toolkit";
+import { attempt, chunk } from "es-toolkit";
 import { type AnyFeed, type AtomFeed, parseFeed } from "feedsmith";
 
 import { cleanText, truncateText } from "../../../lib/plain-text.ts";
@@ -24,10 +24,9 @@ function findAlternateLink(links: AtomFeed.Link<string>[] = []): string | undefi
   return links.find(({ rel = "alternate" }) => rel === "alternate")?.href;
 }
 
-function readOnlyEntry({ format, feed }: AnyFeed): RawEntry {
+function listEntries({ format, feed }: AnyFeed): RawEntry[] {
   if (format === "atom") {
-    const entry = feed.entries?.[0] ?? {};
-    return {
+    return (feed.entries ?? []).map((entry) => ({
       guid: entry.id,
       link: findAlternateLink(entry.links),
       baseUrl: entry.xml?.base ?? feed.xml?.base,
@@ -36,22 +35,20 @@ function readOnlyEntry({ format, feed }: AnyFeed): RawEntry {
       content: entry.content?.value,
       dates: [entry.published, entry.updated],
       categories: entry.categories?.map(({ term }) => term),
-    };
+    }));
   }
   if (format === "rdf") {
-    const item = feed.items?.[0] ?? {};
-    return {
+    return (feed.items ?? []).map((item) => ({
       guid: item.rdf?.about,
       link: item.link,
       title: item.title,
       summary: item.description,
       content: item.content?.encoded,
       dates: [item.dcterms?.issued?.[0], item.dc?.dates?.[0]],
-    };
+    }));
   }
-  if (format !== "rss") return {};
-  const item = feed.items?.[0] ?? {};
-  return {
+  if (format !== "rss") return [];
+  return (feed.items ?? []).map((item) => ({
     guid: item.guid?.value,
     link: item.link ?? findAlternateLink(item.atom?.links),
     baseUrl: item.xml?.base ?? feed.xml?.base,
@@ -60,7 +57,25 @@ function readOnlyEntry({ format, feed }: AnyFeed): RawEntry {
     content: item.content?.encoded,
     dates: [item.pubDate, item.dc?.dates?.[0], item.atom?.published, item.atom?.updated],
     categories: item.categories?.map(({ name }) => name),
-  };
+  }));
+}
+
+/**
+ * Returns one `RawEntry` for each of `entryXmls`, empty where the XML is malformed. Such an entry
+ * fails the parse or absorbs its successor, so a list with one is bisected until it stands alone.
+ */
+function parseEntries(entryXmls: string[], buildDocument: (body: string) => string): RawEntry[] {
+  const [, entries] = attempt(() => listEntries(parseFeed(buildDocument(entryXmls.join("")))));
+  if (entries?.length === entryXmls.length) return entries;
+  if (entryXmls.length === 1) return [{}];
+  const halves = chunk(entryXmls, Math.ceil(entryXmls.length / 2));
+  return halves.flatMap((half) => parseEntries(half, buildDocument));
+}
+
+/** MSRC numbers its revisions in an attribute that feedsmith drops. */
+function findRevision(entryXml: string = ""): number | undefined {
+  const revision = /^<item[^>]*\srevision=["']([\d.]+)/i.exec(entryXml)?.[1];
+  return revision === undefined ? undefined : Number(revision);
 }
 
 /** A feed can be empty, but some publishers answer a wrong URL with an empty "Not Found" feed. */
@@ -71,10 +86,7 @@ function assertNotErrorNotice({ feed }: AnyFeed): void {
   }
 }
 
-/**
- * Reads RSS, Atom or RDF. Each entry is parsed as a document of its own, so malformed XML in one
- * entry yields one empty `RawEntry` and leaves the others intact.
- */
+/** Reads RSS, Atom or RDF. */
 export function readXmlFeed(xml: string): RawEntry[] {
   const [rootTag, rootName, prefix = "", localName] = ROOT_TAG_PATTERN.exec(xml) ?? [];
   if (rootTag === undefined) throw new Error("Document is not RSS, Atom, RDF or JSON Feed");
@@ -82,24 +94,19 @@ export function readXmlFeed(xml: string): RawEntry[] {
     throw new Error(`Document is truncated: </${rootName}> is missing`);
   }
 
-  const [header = "", ...entries] = splitEntries(
-    xml,
-    localName === "feed" ? `${prefix}entry` : "item",
-  );
-  if (entries.length === 0) assertNotErrorNotice(parseFeed(xml));
-  const siteUrl = /<link>\s*(http[^<\s]+)/.exec(header)?.[1];
+  const isAtom = localName === "feed";
+  const [header = "", ...entryXmls] = splitEntries(xml, isAtom ? `${prefix}entry` : "item");
+  if (entryXmls.length === 0) {
+    assertNotErrorNotice(parseFeed(xml));
+    return [];
+  }
 
-  return entries.map((entryXml) => {
-    const body = localName === "feed" ? entryXml : `<channel>${entryXml}</channel>`;
-    const [, feed] = attempt(() => parseFeed(`${rootTag}${body}</${rootName}>`));
-    if (feed === null) return {};
-    const entry = readOnlyEntry(feed);
-    // feedsmith drops this attribute, which MSRC sets.
-    const revision = /^<item[^>]*\srevision=["']([\d.]+)/i.exec(entryXml)?.[1];
-    return {
-      ...entry,
-      baseUrl: entry.baseUrl ?? siteUrl,
-      revision: revision === undefined ? undefined : Number(revision),
-    };
-  });
+  const siteUrl = /<link>\s*(http[^<\s]+)/.exec(header)?.[1];
+  const buildDocument = (body: string): string =>
+    `${rootTag}${isAtom ? body : `<channel>${body}</channel>`}</${rootName}>`;
+  return parseEntries(entryXmls, buildDocument).map((entry, index) => ({
+    ...entry,
+    baseUrl: entry.baseUrl ?? siteUrl,
+    revision: findRevision(entryXmls[index]),
+  }));
 }

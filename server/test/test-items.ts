@@ -2,8 +2,10 @@ import { randomUUID } from "node:crypto";
 
 import { upsertRows } from "../src/db/bulk-rows.ts";
 import { getOnlyRow } from "../src/db/database.ts";
+import { matchItemsJob } from "../src/features/alerts/jobs.ts";
 import type { Entry } from "../src/features/items/entry.ts";
 import { indexItems } from "../src/features/items/index-items.ts";
+import type { ItemChange } from "../src/features/items/item-change.ts";
 import { storeEntries } from "../src/features/items/store-entries.ts";
 import { itemCves, items } from "../src/features/items/tables.ts";
 import type { TestServer } from "./test-server.ts";
@@ -70,4 +72,12 @@ export function storeTestEntries(
 /** Every stored item, hidden ones included, by title. */
 export function listStoredItems({ context }: TestServer) {
   return context.db.select().from(items).orderBy(items.title);
+}
+
+/** Removes the queued match jobs and returns the changes that they carry. */
+export async function takeItemChanges({ context }: TestServer) {
+  const jobs = await context.jobQueue.fetch<{ changes: ItemChange[] }>(matchItemsJob.name, {
+    batchSize: 100,
+  });
+  return jobs.flatMap((job) => job.data.changes);
 }

@@ -2,9 +2,12 @@ import type { SourceDefinition } from "../sources/source-definition.ts";
 import { importEpss } from "./import-epss.ts";
 import { importFeed } from "./import-feed.ts";
 import type { Importer } from "./importer.ts";
+import { importKev } from "./kev/import-kev.ts";
+import { importNvd } from "./nvd/import-nvd.ts";
 
-export const IMPORTERS: Partial<Record<SourceDefinition["parserId"], Importer>> = {
+export const IMPORTERS: Record<SourceDefinition["parserId"], Importer> = {
   feed: importFeed,
-
+  nvd: importNvd,
+  kev: importKev,
   epss: importEpss,
 };

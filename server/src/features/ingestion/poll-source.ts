@@ -88,7 +88,6 @@ export async function pollSource(context: Context, sourceId: string): Promise<Po
     throw new Error(`Unknown sourceId "${sourceId}"`);
 
   const importSource = IMPORTERS[source.parserId];
-  if (importSource === undefined) throw new Error(`No importer for parserId "${source.parserId}"`);
   return importSource(context, source, state).then(
     (result) => recordSuccess(context, source, result),
     (error: unknown) => recordFailure(context, source, state.consecutiveFailureCount + 1, error),

@@ -59,6 +59,8 @@ export const sourceDefinitionSchema = z
     active: z.boolean().default(true),
     parserId: parserIdSchema.default("feed"),
     pollIntervalSeconds: z.int().min(1).max(604_800).optional(),
+    /** The pause between the requests of one NVD poll; a tenth of it with `NVD_API_KEY`. */
+    requestIntervalSeconds: z.number().min(0).default(0),
     /** The zone of dates that state none. */
     timeZone: timeZoneSchema.default("UTC"),
     /** Captures a severity word or a CVSS score from an entry's title and text. */

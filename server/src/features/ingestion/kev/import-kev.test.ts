@@ -1,0 +1,162 @@
+import { range } from "es-toolkit";
+import { beforeEach, describe, expect, it } from "vitest";
+
+import { buildKevCatalogue } from "../../../../dev/kev-catalogue.ts";
+import { answerNvdQuery } from "../../../../dev/nvd-api.ts";
+import { setUpLoopbackHost } from "../../../../test/loopback-host.ts";
+import { listStoredItems, storeTestEntries, takeItemChanges } from "../../../../test/test-items.ts";
+import { setUpTestServer } from "../../../../test/test-server.ts";
+import { buildSource } from "../../../../test/test-sources.ts";
+import { pollSource } from "../poll-source.ts";
+
+const server = setUpTestServer();
+const host = setUpLoopbackHost();
+
+const FIRST = { cveID: "CVE-2024-0001" };
+const SECOND = { cveID: "CVE-2024-0002" };
+
+beforeEach(async () => {
+  await server.setSources([
+    buildSource({ id: "cisa-kev", parserId: "kev", url: host.getUrl("/kev") }),
+    buildSource({ id: "nvd", parserId: "nvd", url: host.getUrl("/nvd") }),
+    buildSource({ id: "news" }),
+  ]);
+});
+
+function importDocument(body: object | string) {
+  host.serve("/kev", { body });
+  return pollSource(server.context, "cisa-kev");
+}
+
+function importListings(...listings: Parameters<typeof buildKevCatalogue>[0]) {
+  return importDocument(buildKevCatalogue(listings));
+}
+
+function serveNvdScore(id: string, baseScore: number) {
+  const records = [{ id, published: new Date("2024-02-01"), scores: [{ baseScore }] }];
+  host.serve("/nvd", ({ url }) => ({ body: answerNvdQuery(records, url.searchParams) }));
+}
+
+describe("the first KEV import", () => {
+  it("makes a distinct item of each listing, although their text is equal", async () => {
+    expect(await importListings(FIRST, SECOND)).toMatchObject({ counts: { stored: 2 } });
+  });
+
+  it("dates an item by its listing and links it to the catalogue", async () => {
+    await importListings({ ...FIRST, dateAdded: "2024-03-05" });
+
+    expect(await listStoredItems(server)).toMatchObject([
+      {
+        publishedAt: new Date("2024-03-05T00:00:00Z"),
+        url: expect.stringContaining("field_cve=CVE-2024-0001"),
+        productNames: ["Acme Gateway"],
+      },
+    ]);
+  });
+
+  it("alerts no one", async () => {
+    await importListings(FIRST);
+
+    expect(await takeItemChanges(server)).toEqual([]);
+  });
+
+  it("has its CVEs looked up at once", async () => {
+    serveNvdScore(FIRST.cveID, 7.5);
+    await pollSource(server.context, "nvd");
+    await importListings({ ...FIRST, dueDate: "2024-03-26" });
+
+    await server.runJobs();
+
+    expect(await listStoredItems(server)).toMatchObject([
+      { cvssScore: 7.5, severity: "high", kev: true, kevDueDate: "2024-03-26" },
+    ]);
+  });
+});
+
+describe("a later KEV import", () => {
+  beforeEach(async () => {
+    await importListings(FIRST);
+    server.clock.advance({ days: 1 });
+  });
+
+  it("changes nothing when the catalogue is the same", async () => {
+    expect(await importListings(FIRST)).toMatchObject({ counts: { unchanged: 1, updated: 0 } });
+  });
+
+  it("matches a new listing at its fetch time, with its CVE's score", async () => {
+    serveNvdScore(SECOND.cveID, 9.8);
+
+    await importListings(FIRST, SECOND);
+
+    expect(await takeItemChanges(server)).toMatchObject([
+      {
+        publishedAt: server.clock.now().toISOString(),
+        previous: null,
+        current: { cvssScore: 9.8, kev: true, productNames: ["Acme Gateway"] },
+      },
+    ]);
+  });
+
+  it("stores a new listing while NVD is down", async () => {
+    host.serve("/nvd", { status: 503 });
+
+    expect(await importListings(FIRST, SECOND)).toMatchObject({ counts: { stored: 1 } });
+  });
+
+  it("raises an article that names the newly listed CVE", async () => {
+    await storeTestEntries(server, [{ title: "Story", cveIds: [SECOND.cveID] }]);
+
+    await importListings(FIRST, SECOND);
+
+    expect((await listStoredItems(server)).at(-1)).toMatchObject({
+      title: "Story",
+      severity: "high",
+    });
+  });
+
+  it("applies an edited due date and ransomware use", async () => {
+    await importListings({ ...FIRST, dueDate: "2027-02-01", knownRansomwareCampaignUse: "Known" });
+
+    expect(await listStoredItems(server)).toMatchObject([
+      { kevDueDate: "2027-02-01", tags: expect.arrayContaining(["ransomware"]) },
+    ]);
+  });
+
+  it("hides the item of a withdrawn listing", async () => {
+    await importListings(SECOND);
+
+    expect(await listStoredItems(server)).toMatchObject([
+      { cveIds: [FIRST.cveID], isHidden: true, kev: false, kevDueDate: null },
+      { cveIds: [SECOND.cveID], isHidden: false },
+    ]);
+  });
+
+  it("rejects a malformed listing without withdrawing it", async () => {
+    const result = await importListings({ ...FIRST, dueDate: "soon" }, SECOND);
+
+    expect(result).toMatchObject({ counts: { rejected: 1, stored: 1 } });
+    expect(await listStoredItems(server)).toMatchObject([{ kev: true }, { kev: true }]);
+  });
+
+  it.each([
+    ["no valid entry", buildKevCatalogue([])],
+    ["a count of 2", { ...buildKevCatalogue([SECOND]), count: 2 }],
+    ["cut off", JSON.stringify(buildKevCatalogue([SECOND])).slice(0, -20)],
+  ])("changes nothing and records the cause: %s", async (cause, body) => {
+    const itemsBefore = await listStoredItems(server);
+
+    expect(await importDocument(body)).toEqual({
+      status: "failed",
+      cause: expect.stringContaining(cause),
+    });
+    expect(await listStoredItems(server)).toEqual(itemsBefore);
+  });
+
+  it("refuses a catalogue that lacks many stored listings", async () => {
+    await importListings(FIRST, ...range(1000, 1030).map((id) => ({ cveID: `CVE-2023-${id}` })));
+
+    expect(await importListings(FIRST)).toMatchObject({
+      cause: expect.stringContaining("30 of 31"),
+    });
+  });
+});

@@ -1,0 +1,84 @@
+import { uniqBy } from "es-toolkit";
+import { z } from "zod";
+
+import { truncateText } from "../../../lib/plain-text.ts";
+import { cveIdSchema } from "../../cves/schemas.ts";
+import type { CveRow } from "../../cves/tables.ts";
+import type { Entry } from "../../items/entry.ts";
+import { parseJsonDocument, parseValidElements, publishedTextSchema } from "../json-document.ts";
+
+const CATALOGUE_URL = "https://www.cisa.gov/known-exploited-vulnerabilities-catalog";
+
+const catalogueSchema = z.object({ count: z.int(), vulnerabilities: z.array(z.unknown()) });
+
+const listingSchema = z.object({
+  cveID: cveIdSchema,
+  vendorProject: publishedTextSchema,
+  product: publishedTextSchema,
+  vulnerabilityName: publishedTextSchema,
+  dateAdded: z.iso.date(),
+  shortDescription: publishedTextSchema,
+  requiredAction: publishedTextSchema,
+  dueDate: z.iso.date(),
+  knownRansomwareCampaignUse: z.string().nullish(),
+});
+
+/** The columns of a CVE that KEV owns. */
+export type KevFields = Pick<CveRow, "id" | Extract<keyof CveRow, `kev${string}`>>;
+
+interface KevCatalogue {
+  /** Each entry is dated by its `dateAdded`. */
+  listings: { cve: KevFields; entry: Entry }[];
+  /** Includes the ids of malformed listings, which have not been withdrawn. */
+  listedIds: Set<string>;
+  rejectedCount: number;
+}
+
+function convertListing(
+  listing: z.output<typeof listingSchema>,
+  now: Date,
+): KevCatalogue["listings"][number] {
+  const id = listing.cveID;
+  const addedAt = new Date(`${listing.dateAdded}T00:00:00Z`);
+  const isRansomwareKnown = listing.knownRansomwareCampaignUse?.toLowerCase() === "known";
+  return {
+    cve: {
+      id,
+      kev: true,
+      kevDateAdded: listing.dateAdded,
+      kevDueDate: listing.dueDate,
+      kevRequiredAction: listing.requiredAction,
+      kevRansomware: isRansomwareKnown ? "known" : "unknown",
+      kevDescription: listing.shortDescription,
+      kevProduct: { vendor: listing.vendorProject, product: listing.product, versions: [] },
+    },
+    entry: {
+      externalId: id,
+      kind: "kev_listing",
+      // Many listings share their name with another.
+      title: `${listing.vulnerabilityName} (${id})`,
+      summary: truncateText(listing.shortDescription),
+      url: `${CATALOGUE_URL}?field_cve=${id}`,
+      publishedAt: addedAt > now ? null : addedAt,
+      cveIds: [id],
+      statedSeverity: null,
+    },
+  };
+}
+
+/** Throws unless `body` is a complete catalogue. A malformed listing is left out. */
+export function parseKevCatalogue(body: Buffer, now: Date): KevCatalogue {
+  const { count, vulnerabilities } = parseJsonDocument(body, catalogueSchema, "KEV catalogue");
+  if (count !== vulnerabilities.length) {
+    throw new Error(`KEV catalogue has ${vulnerabilities.length} entries but a count of ${count}`);
+  }
+  const listings = uniqBy(parseValidElements(vulnerabilities, listingSchema), ({ cveID }) => cveID);
+  if (listings.length === 0) throw new Error("KEV catalogue has no valid entry");
+
+  const idElements = parseValidElements(vulnerabilities, listingSchema.pick({ cveID: true }));
+  return {
+    listings: listings.map((listing) => convertListing(listing, now)),
+    listedIds: new Set(idElements.map(({ cveID }) => cveID)),
+    rejectedCount: count - listings.length,
+  };
+}

@@ -1,0 +1,59 @@
+import { cleanText, truncateText } from "../../../lib/plain-text.ts";
+import type { AffectedProduct } from "../../cves/tables.ts";
+import { getWeaknessName } from "../../cves/weaknesses.ts";
+
+const PRODUCT_MAX_LENGTH = 60;
+const DESCRIPTION_MAX_LENGTH = 110;
+
+const LEGAL_SUFFIX = /(,? (inc|ltd|llc|co|corp|corporation|gmbh|ag|spa|s\.r\.l|limited)\.?)+$/i;
+
+/** Every kernel record starts with this sentence; the commit's subject follows it. */
+const KERNEL_PREAMBLE = /^In the Linux kernel, the following vulnerability has been resolved:\s*/;
+
+interface TitleParts {
+  id: string;
+  /** With its line breaks. */
+  rawDescription: string;
+  weaknessId: string | null;
+  products: AffectedProduct[];
+  isWordPressExtension: boolean;
+}
+
+function toComparable(name: string): string {
+  return name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
+}
+
+/** One of several editions is named by its product line: "Windows" for "Windows 10 Version 1607". */
+function findProductLine({ vendor, product }: AffectedProduct, productCount: number): string {
+  const line = product.replace(/ \d.*/, "");
+  return productCount === 1 || line === vendor ? product : line;
+}
+
+/** Leaves out a vendor that repeats the product: "Apache Software Foundation Apache Tomcat". */
+function formatProduct(first: AffectedProduct, productCount: number): string {
+  const product = findProductLine(first, productCount);
+  const vendor = first.vendor.replace(LEGAL_SUFFIX, "");
+  const [vendorStart = ""] = vendor.split(" ");
+  const isVendorRedundant =
+    toComparable(product).startsWith(toComparable(vendorStart)) ||
+    toComparable(vendor).includes(toComparable(product));
+  return truncateText(isVendorRedundant ? product : `${vendor} ${product}`, PRODUCT_MAX_LENGTH);
+}
+
+/** NVD's records have no title. Builds "OpenSSL: out-of-bounds write (CVE-…)" where it can. */
+export function buildTitle(parts: TitleParts): string {
+  const { id, rawDescription, weaknessId, products } = parts;
+  const [firstProduct] = products;
+  const weaknessName = weaknessId && getWeaknessName(weaknessId);
+  if (firstProduct && weaknessName) {
+    const product = formatProduct(firstProduct, products.length);
+    const needsPlatform = parts.isWordPressExtension && !/wordpress|woocommerce/i.test(product);
+    return `${product}${needsPlatform ? " for WordPress" : ""}: ${weaknessName} (${id})`;
+  }
+  const [paragraph = ""] = rawDescription
+    .trim()
+    .replace(KERNEL_PREAMBLE, "Linux kernel: ")
+    .split("\n\n");
+  const start = truncateText(cleanText(paragraph), DESCRIPTION_MAX_LENGTH).replace(/\.$/, "");
+  return start === "" ? id : `${start} (${id})`;
+}

@@ -1,0 +1,143 @@
+import { describe, expect, it } from "vitest";
+
+import { buildNvdPage, buildNvdRecord, type NvdRecordFields } from "../../../../dev/nvd-api.ts";
+import { parseNvdPage } from "./parse-nvd-page.ts";
+
+const NOW = new Date("2027-01-10T12:00:00Z");
+const RECORD = { id: "CVE-2027-0001", published: new Date("2027-01-09T21:17:07.103Z") };
+const CNA = "cna@vendor.example";
+
+function parsePage(vulnerabilities: unknown[]) {
+  return parseNvdPage(Buffer.from(JSON.stringify(buildNvdPage(vulnerabilities))), NOW);
+}
+
+function parseRecord(fields: Partial<NvdRecordFields>) {
+  return parsePage([buildNvdRecord({ ...RECORD, ...fields })]).records[0]!;
+}
+
+describe("parseNvdPage", () => {
+  it("reads a timestamp without a zone as UTC", () => {
+    expect(parseRecord({}).entry.publishedAt).toEqual(RECORD.published);
+  });
+
+  it("leaves out a malformed record and keeps the rest of its page", () => {
+    const page = parsePage([{ cve: { id: "CVE-2027-0002" } }, null, buildNvdRecord(RECORD)]);
+
+    expect(page).toMatchObject({ recordCount: 3, records: [{ cve: { id: RECORD.id } }] });
+  });
+
+  it.each([
+    ["<html></html>", "is not JSON"],
+    ['{"totalResults":1,"vulnerabilities":[{', "cut off"],
+    ['{"message":"Try later"}', "totalResults"],
+  ])("names the cause for %s", (body, cause) => {
+    expect(() => parseNvdPage(Buffer.from(body), NOW)).toThrow(cause);
+  });
+});
+
+describe("a record's score", () => {
+  it("is NVD's own, even when another is higher", () => {
+    const { cve } = parseRecord({ scores: [{ baseScore: 8.7, source: CNA }, { baseScore: 6.8 }] });
+
+    expect(cve).toMatchObject({ cvssScore: 6.8, cvssVersion: "3.1", cvssScorer: "NVD" });
+  });
+
+  it("is the highest v3 or v4 score when NVD gives only v2", () => {
+    const { cve } = parseRecord({
+      scores: [
+        { baseScore: 10, version: "2.0" },
+        { baseScore: 6.9, version: "4.0", source: CNA },
+        { baseScore: 9.8, source: CNA },
+      ],
+    });
+
+    expect(cve).toMatchObject({ cvssScore: 9.8, cvssScorer: "vendor.example" });
+  });
+
+  it("is the v2 score when the others are zero", () => {
+    const { cve } = parseRecord({
+      scores: [
+        { baseScore: 0, source: CNA },
+        { baseScore: 5, version: "2.0" },
+      ],
+    });
+
+    expect(cve).toMatchObject({ cvssScore: 5, cvssVersion: "2.0" });
+  });
+
+  it("is absent from a rejected record", () => {
+    const { cve } = parseRecord({ vulnStatus: "Rejected", scores: [{ baseScore: 9.8 }] });
+
+    expect(cve).toMatchObject({ isRejected: true, cvssScore: null, cvssVector: null });
+  });
+});
+
+describe("a record's products", () => {
+  it("are the vulnerable CPEs, spelled as the description spells them", () => {
+    const criteria = "cpe:2.3:a:acme:edgeos_6\\:a:*:*:*:*:*:*:*:*";
+    const { cve } = parseRecord({
+      description: "A flaw in EdgeOS 6:A allows code execution.",
+      affectedData: [{ vendor: "Acme Inc.", product: "Other" }],
+      cpeMatches: [
+        { vulnerable: true, criteria, versionStartIncluding: "2.0", versionEndExcluding: "2.4" },
+        { vulnerable: true, criteria: criteria.replace("*:*", "3.0:beta") },
+        { vulnerable: false, criteria: "cpe:2.3:h:acme:router:-:*:*:*:*:*:*:*" },
+      ],
+    });
+
+    expect(cve.affectedProducts).toEqual([
+      { vendor: "Acme", product: "EdgeOS 6:A", versions: [">= 2.0, < 2.4", "3.0 beta"] },
+    ]);
+  });
+
+  it("come from `affected` without placeholders and unaffected versions", () => {
+    const fixed = { version: "2.0", status: "unaffected" };
+    const flawed = { version: "0", lessThan: "2.0", status: "affected" };
+    const { cve } = parseRecord({
+      affectedData: [
+        { vendor: "n/a", product: "n/a" },
+        { vendor: "n/a", product: "libzip", versions: [flawed, fixed] },
+        { vendor: "Acme", product: "Cloud", versions: [fixed] },
+      ],
+    });
+
+    expect(cve.affectedProducts).toEqual([{ vendor: "", product: "libzip", versions: ["< 2.0"] }]);
+  });
+
+  it("include WordPress for a plugin from wordpress.org", () => {
+    const collectionURL = "https://wordpress.org/plugins";
+    const { cve } = parseRecord({ affectedData: [{ product: "Gallery", collectionURL }] });
+
+    expect(cve.affectedProducts.map(({ product }) => product)).toEqual(["Gallery", "WordPress"]);
+  });
+});
+
+describe("a record's title", () => {
+  it.each([
+    ["OpenSSL", ["OpenSSL"], "OpenSSL"],
+    ["Apache Software Foundation", ["Apache Tomcat"], "Apache Tomcat"],
+    ["D-Link Corporation", ["DWR-100"], "D-Link DWR-100"],
+    ["Microsoft", ["Windows 10 Version 1607", "Windows Server 2022"], "Microsoft Windows"],
+  ])("names the product of %s once, with the weakness", (vendor, products, expectedName) => {
+    const affectedData = products.map((product) => ({ vendor, product }));
+
+    const { entry } = parseRecord({ affectedData, weaknessId: "CWE-787" });
+
+    expect(entry.title).toBe(`${expectedName}: out-of-bounds write (CVE-2027-0001)`);
+  });
+
+  it("falls back to the start of the description", () => {
+    const { entry } = parseRecord({ description: "A long sentence. ".repeat(20) });
+
+    expect(entry.title).toMatch(/^A long sentence\..{60,100}… \(CVE-2027-0001\)$/);
+  });
+
+  it("is the commit subject for a kernel record", () => {
+    const description =
+      "In the Linux kernel, the following vulnerability has been resolved:\n\nnet: fix leak\n\nDetails.";
+
+    expect(parseRecord({ description }).entry.title).toBe(
+      "Linux kernel: net: fix leak (CVE-2027-0001)",
+    );
+  });
+});

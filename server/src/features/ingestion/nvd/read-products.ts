@@ -1,0 +1,122 @@
+import { compact, memoize } from "es-toolkit";
+
+import type { AffectedProduct } from "../../cves/tables.ts";
+import type { AffectedData, AffectedVersion, CpeMatch, NvdRecord } from "./nvd-record.ts";
+
+const WORDPRESS: AffectedProduct = { vendor: "WordPress", product: "WordPress", versions: [] };
+const WORDPRESS_COLLECTION_URL = /^https?:\/\/(www\.)?wordpress\.org(\/|$)/i;
+
+/** What records put where they have no value. */
+const PLACEHOLDER = /^(n\/a|unknown|unspecified|[*-]|)$/i;
+
+function dropPlaceholder(text: string | undefined): string | undefined {
+  return text === undefined || PLACEHOLDER.test(text) ? undefined : text;
+}
+
+function formatBound(operator: string, version: string | undefined): string | undefined {
+  const bound = dropPlaceholder(version);
+  return bound === undefined || bound === "0" ? undefined : `${operator} ${bound}`;
+}
+
+/** Makes one element of each vendor and product, in order of first appearance. */
+function groupVersions(products: AffectedProduct[]): AffectedProduct[] {
+  const groups = new Map<string, { first: AffectedProduct; versions: Set<string> }>();
+  for (const product of products) {
+    const key = `${product.vendor}\n${product.product}`.toLowerCase();
+    const group = groups.get(key) ?? { first: product, versions: new Set() };
+    for (const version of compact(product.versions)) group.versions.add(version);
+    groups.set(key, group);
+  }
+  return [...groups.values()].map(({ first, versions }) => ({ ...first, versions: [...versions] }));
+}
+
+function listAffectedData({ affected }: NvdRecord): AffectedData[] {
+  return affected.flatMap(({ affectedData }) => affectedData);
+}
+
+function formatAffectedVersion({ version, lessThan, lessThanOrEqual }: AffectedVersion): string {
+  if (lessThan === undefined && lessThanOrEqual === undefined) {
+    return dropPlaceholder(version) ?? "";
+  }
+  // Microsoft puts a link where a release has no number.
+  const end = lessThan?.startsWith("http") ? undefined : lessThan;
+  const start = version === (lessThan ?? lessThanOrEqual) ? undefined : version;
+  const bounds = [
+    formatBound(">=", start),
+    formatBound("<", end),
+    formatBound("<=", lessThanOrEqual),
+  ];
+  return compact(bounds).join(", ");
+}
+
+function isUnaffected({ defaultStatus, versions }: AffectedData): boolean {
+  if (versions.length === 0) return defaultStatus === "unaffected";
+  return defaultStatus !== "affected" && versions.every(({ status }) => status === "unaffected");
+}
+
+/** The products that the record's author lists in `affected`. */
+export function readStatedProducts(record: NvdRecord): AffectedProduct[] {
+  const products = listAffectedData(record).flatMap((data) => {
+    const product = dropPlaceholder(data.product) ?? dropPlaceholder(data.packageName);
+    if (product === undefined || isUnaffected(data)) return [];
+    const versions = data.versions
+      .filter(({ status, versionType }) => status === "affected" && versionType !== "git")
+      .map(formatAffectedVersion);
+    return { vendor: dropPlaceholder(data.vendor) ?? "", product, versions };
+  });
+  return groupVersions(products);
+}
+
+function readCpeProduct(match: CpeMatch): AffectedProduct[] {
+  const fields = match.criteria.match(/(?:\\.|[^:])+/g) ?? [];
+  const [vendor = "", product, version, update] = fields
+    .slice(3, 7)
+    .map((field) => dropPlaceholder(field.replace(/\\(.)/g, "$1").replaceAll("_", " ")));
+  if (product === undefined) return [];
+  const range = compact([
+    formatBound(">=", match.versionStartIncluding),
+    formatBound(">", match.versionStartExcluding),
+    formatBound("<=", match.versionEndIncluding),
+    formatBound("<", match.versionEndExcluding),
+  ]).join(", ");
+  return [{ vendor, product, versions: [range || compact([version, update]).join(" ")] }];
+}
+
+/** CPE names are lower case. The record's prose usually has the product's own spelling. */
+function restoreCase(name: string, prose: string): string {
+  const index = prose.toLowerCase().indexOf(` ${name} `);
+  const spelling = prose.slice(index + 1, index + 1 + name.length);
+  if (spelling !== name && spelling.toLowerCase() === name) return spelling;
+  return name.replace(/(?<=^| )[a-z]/g, (letter) => letter.toUpperCase());
+}
+
+function readCpeProducts(record: NvdRecord, prose: string): AffectedProduct[] {
+  const products = record.configurations
+    .flatMap(({ nodes }) => nodes.flatMap(({ cpeMatch }) => cpeMatch))
+    .filter(({ vulnerable }) => vulnerable)
+    .flatMap(readCpeProduct);
+  const spellName = memoize((name: string) => name && restoreCase(name, prose));
+  return groupVersions(products).map(({ vendor, product, versions }) => ({
+    vendor: spellName(vendor),
+    product: spellName(product),
+    versions,
+  }));
+}
+
+export function isWordPressExtension(record: NvdRecord): boolean {
+  return listAffectedData(record).some(({ collectionURL = "" }) =>
+    WORDPRESS_COLLECTION_URL.test(collectionURL),
+  );
+}
+
+/** The vulnerable CPEs, else `statedProducts`, and WordPress for one of its extensions. */
+export function readProducts(
+  record: NvdRecord,
+  statedProducts: AffectedProduct[],
+  description: string,
+): AffectedProduct[] {
+  const statedNames = statedProducts.flatMap(({ vendor, product }) => [vendor, product]);
+  const cpeProducts = readCpeProducts(record, ` ${[...statedNames, description].join(" ")} `);
+  const products = cpeProducts.length > 0 ? cpeProducts : statedProducts;
+  return isWordPressExtension(record) ? groupVersions([...products, WORDPRESS]) : products;
+}

@@ -1,5 +1,6 @@
 import { createDigestState, digestHandlers } from "./features/digest";
 import { createItemsState, itemHandlers } from "./features/items";
+import { createRulesState, ruleHandlers } from "./features/rules";
 import { createSessionState, sessionHandlers } from "./features/session";
 import { createSourcesState, sourcesHandlers } from "./features/sources";
 import type { Handlers } from "./handler";
@@ -8,6 +9,7 @@ export function createApiState() {
   return {
     ...createItemsState(),
     ...createSessionState(),
+    ...createRulesState(),
     ...createDigestState(),
     ...createSourcesState(),
   };
@@ -18,6 +20,7 @@ export type ApiState = ReturnType<typeof createApiState>;
 export const apiHandlers: Handlers<ApiState> = {
   ...itemHandlers,
   ...sessionHandlers,
+  ...ruleHandlers,
   ...digestHandlers,
   ...sourcesHandlers,
 };

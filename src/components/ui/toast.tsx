@@ -25,6 +25,8 @@ interface Toast {
 
 interface ToastControls {
   showToast: (message: string) => void;
+  /** Says why an action was not carried out. */
+  showWarningToast: (message: string) => void;
   /** Shows the reader's wording of a caught error. */
   showErrorToast: (error: unknown) => void;
 }
@@ -53,6 +55,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   const controls: ToastControls = {
     showToast: (message) => setToast({ message, isError: false }),
+    showWarningToast: (message) => setToast({ message, isError: true }),
     showErrorToast: (error) => setToast({ message: getErrorMessage(error), isError: true }),
   };
 

@@ -4,6 +4,12 @@ import type { FeedView, Severity } from "@/lib/api/types";
 export const queryKeys = {
   me: ["me"],
   digest: ["digest"],
+  rules: {
+    list: ["rules", "list"],
+    detail: (ruleId: string) => ["rules", "detail", ruleId],
+    preview: (conditions: object) => ["rules", "preview", conditions],
+    suggestions: (prefix: string) => ["rules", "suggestions", prefix],
+  },
   sources: ["sources"],
   items: {
     feed: (view: FeedView, severities: Severity[]) => ["items", "feed", view, severities],

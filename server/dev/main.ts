@@ -1,34 +1,69 @@
+import { parseArgs } from "node:util";
+
 import { parseConfig } from "../src/config.ts";
-import { createUser } from "../src/features/auth/credentials.ts";
+import { loadCatalogue } from "../src/features/sources/catalogue.ts";
 import { createGateways } from "../src/gateways/gateways.ts";
 import { systemClock } from "../src/lib/clock.ts";
 import { createLogger } from "../src/lib/logger.ts";
 import { openContext } from "../src/open-context.ts";
 import { startServer } from "../src/start-server.ts";
+import { startChatMocks } from "./chat-mocks.ts";
+import { createControlRoutes } from "./control-routes.ts";
 import { DATABASE_URL, ensureDatabase, getDatabaseName } from "./databases.ts";
+import { createDeviceRoutes } from "./device-routes.ts";
+import { createFakePushGateway } from "./fake-push-gateway.ts";
+import { createFakeStore } from "./fake-store.ts";
 import { loadSamples } from "./samples/load-samples.ts";
 import { startSampleHost } from "./samples/sample-host.ts";
+import { seedAccounts } from "./seed-accounts.ts";
+import { seedAlerts } from "./seed-alerts.ts";
+import { seedAcknowledgements } from "./seed-organisation.ts";
+import { startSmtpSink } from "./smtp-sink.ts";
 import testLogins from "./test-logins.json" with { type: "json" };
 
-const port = process.env.PORT ?? "4000";
+const { live: isLive } = parseArgs({ options: { live: { type: "boolean" } } }).values;
+const port = Number(process.env.PORT ?? 4000);
+
+const smtpSink = await startSmtpSink();
+// Stored webhook URLs contain this port, so it must be the same after a restart.
+const chatMocks = await startChatMocks({ port: port + 1 });
+const sampleHost = isLive ? null : await startSampleHost();
+const pushGateway = createFakePushGateway(systemClock);
+
 const config = parseConfig({
-  DATABASE_URL: await ensureDatabase(getDatabaseName(DATABASE_URL)),
+  DATABASE_URL: await ensureDatabase(getDatabaseName(DATABASE_URL) + (isLive ? "_live" : "")),
   APP_SECRET: "development-secret-development-secret",
+  BILLING_WEBHOOK_SECRET: "development-billing-secret",
   PUBLIC_URL: `http://localhost:${port}`,
-  CONTACT_EMAIL: "support@example.com",
+  CONTACT_EMAIL: process.env.CONTACT_EMAIL ?? "support@example.com",
+  NVD_API_KEY: process.env.NVD_API_KEY,
+  SMTP_URL: smtpSink.url,
   CORS_ORIGINS: "*",
   OUTBOUND_ALLOWED_HOSTS: "127.0.0.1",
-  PORT: port,
+  PORT: String(port),
 });
-const sampleHost = await startSampleHost();
 const context = await openContext({
   config,
   clock: systemClock,
-  logger: createLogger("warn"),
-  gateways: createGateways(config),
-  catalogue: sampleHost.catalogue,
+  logger: createLogger(isLive ? "info" : "error"),
+  gateways: { ...createGateways(config), push: pushGateway },
+  catalogue: sampleHost?.catalogue ?? loadCatalogue(process.env.SOURCES_FILE),
 });
-await loadSamples(context);
-for (const login of testLogins)
-  await createUser(context, { ...login, timezone: "UTC" }).catch(() => {});
-await startServer(context);
+const standIns = { chatMocks, pushGateway, sampleHost, smtpSink, store: createFakeStore(context) };
+
+const hasNewSamples = sampleHost !== null && (await loadSamples(context));
+await seedAccounts(context, chatMocks);
+if (hasNewSamples) {
+  await seedAlerts(context);
+  await seedAcknowledgements(context);
+}
+await startServer(context, [...createControlRoutes(standIns), ...createDeviceRoutes(standIns)]);
+
+console.log(`
+Sevline is running on ${isLive ? "the real sources" : "sample data"}.
+  Browser preview  http://localhost:8081
+  Dev controls     ${config.PUBLIC_URL}/dev
+Test logins:`);
+for (const { label, email, password } of testLogins) {
+  console.log(`  ${label.padEnd(19)}${email.padEnd(20)}${password}`);
+}

@@ -32,7 +32,7 @@ interface ItemWrite {
   current: ItemRow;
 }
 
-function toItemChange({ previous, current }: ItemWrite): ItemChange {
+export function toItemChange({ previous, current }: ItemWrite): ItemChange {
   return {
     itemId: current.id,
     kind: current.kind,

@@ -1,0 +1,97 @@
+import { eq } from "drizzle-orm";
+import { z } from "zod";
+
+import type { Context } from "../src/context.ts";
+import { emailSchema } from "../src/features/auth/schemas.ts";
+import { users } from "../src/features/auth/tables.ts";
+import { enqueueDueDigests } from "../src/features/digests/enqueue-due-digests.ts";
+import { ENTITLEMENT_STATES, PRODUCTS } from "../src/features/entitlements/tables.ts";
+import { pollSource } from "../src/features/ingestion/poll-source.ts";
+import { ApiError, createNotFoundError } from "../src/http/api-error.ts";
+import { definePublicRoute, type Route } from "../src/http/route.ts";
+import { severitySchema } from "../src/lib/severity.ts";
+import { renderDevPage } from "./dev-page.ts";
+import { getDevState } from "./dev-state.ts";
+import { PURCHASE_OUTCOMES } from "./fake-store.ts";
+import type { StandIns } from "./stand-ins.ts";
+
+/** A control takes JSON from a test, or a form from the dev page, to which it then returns. */
+function defineControl<Body>(
+  path: string,
+  body: z.ZodType<Body>,
+  apply: (context: Context, body: Body) => Promise<unknown> | unknown,
+): Route {
+  return definePublicRoute({
+    method: "post",
+    path,
+    operationId: path,
+    summary: path,
+    body,
+    async handle(input) {
+      await apply(input.context, input.body);
+      if (input.request.is("urlencoded")) input.response.status(303).location("/dev");
+    },
+  });
+}
+
+/** The routes behind the `/dev` page and the end-to-end tests. */
+export function createControlRoutes(standIns: StandIns): Route[] {
+  const { sampleHost, store, pushGateway } = standIns;
+  return [
+    definePublicRoute({
+      method: "get",
+      path: "/dev",
+      operationId: "getDevPage",
+      summary: "The dev page",
+      contentType: "text/html",
+      response: z.string(),
+      handle: async () => renderDevPage(standIns),
+    }),
+    definePublicRoute({
+      method: "get",
+      path: "/dev/state",
+      operationId: "getDevState",
+      summary: "What was pushed, mailed and posted",
+      response: z.unknown(),
+      handle: async () => getDevState(standIns),
+    }),
+    defineControl(
+      "/dev/items",
+      z.object({ title: z.string(), summary: z.string().optional(), severity: severitySchema }),
+      (context, item) => {
+        if (sampleHost === null) throw new ApiError(409, "live_sources", "The sources are live.");
+        return pollSource(context, sampleHost.publishItem(item).sourceId);
+      },
+    ),
+    defineControl(
+      "/dev/subscriptions",
+      z.object({
+        email: emailSchema,
+        product: z.enum(PRODUCTS),
+        state: z.enum(ENTITLEMENT_STATES),
+      }),
+      async ({ db }, { email, product, state }) => {
+        const [user] = await db.select().from(users).where(eq(users.email, email));
+        if (user === undefined) throw createNotFoundError("account");
+        await store.setSubscription(user.id, product, state);
+      },
+    ),
+    defineControl(
+      "/dev/purchase-outcome",
+      z.object({ outcome: z.enum(PURCHASE_OUTCOMES) }),
+      (_, { outcome }) => {
+        store.outcome = outcome;
+      },
+    ),
+    defineControl(
+      "/dev/push-status",
+      z.object({ status: z.enum(["working", "failing"]) }),
+      (_, { status }) => {
+        pushGateway.isFailing = status === "failing";
+      },
+    ),
+    defineControl("/dev/digests", z.object({ time: z.coerce.date() }), (context, { time }) =>
+      enqueueDueDigests({ ...context, clock: { now: () => time } }),
+    ),
+  ];
+}

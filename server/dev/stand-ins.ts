@@ -1,0 +1,15 @@
+import type { ChatMocks } from "./chat-mocks.ts";
+import type { FakePushGateway } from "./fake-push-gateway.ts";
+import type { FakeStore } from "./fake-store.ts";
+import type { SampleHost } from "./samples/sample-host.ts";
+import type { SmtpSink } from "./smtp-sink.ts";
+
+/** What takes the place of each outside system in development. */
+export interface StandIns {
+  chatMocks: ChatMocks;
+  pushGateway: FakePushGateway;
+  /** Null when the server polls the real sources. */
+  sampleHost: SampleHost | null;
+  smtpSink: SmtpSink;
+  store: FakeStore;
+}

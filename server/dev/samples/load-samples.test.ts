@@ -23,28 +23,39 @@ afterAll(() => host.close());
 
 function countCampaignItems() {
   const pattern = `%${CAMPAIGN_WORD}%`;
-  return server.context.db.$count(items, or(ilike(items.title, pattern), ilike(items.summary, pattern)));
+  return server.context.db.$count(
+    items,
+    or(ilike(items.title, pattern), ilike(items.summary, pattern)),
+  );
 }
 
-test("a later day replaces the samples instead of adding to them", { timeout: LOAD_TIMEOUT_MS }, async () => {
-  await server.setSources(host.catalogue);
-  await loadSamples(server.context);
-  server.clock.advance({ days: 3 });
-  const laterHost = await startSampleHost({ now: server.clock.now() });
-  await server.setSources(laterHost.catalogue);
-  await loadSamples(server.context).finally(() => laterHost.close());
+test(
+  "a later day replaces the samples instead of adding to them",
+  { timeout: LOAD_TIMEOUT_MS },
+  async () => {
+    await server.setSources(host.catalogue);
+    await loadSamples(server.context);
+    server.clock.advance({ days: 3 });
+    const laterHost = await startSampleHost({ now: server.clock.now() });
+    await server.setSources(laterHost.catalogue);
+    await loadSamples(server.context).finally(() => laterHost.close());
 
-  expect(await countCampaignItems()).toBe(CAMPAIGN_STORY_COUNT);
-  expect(await server.context.db.$count(epssDays)).toBe(91);
-});
+    expect(await countCampaignItems()).toBe(CAMPAIGN_STORY_COUNT);
+    expect(await server.context.db.$count(epssDays)).toBe(91);
+  },
+);
 
 test("a second start on the same day loads nothing", async () => {
-  await server.context.db.insert(epssDays).values({ scoreDate: "2027-01-10", modelVersion: "sample-2", rowCount: 1 });
+  await server.context.db
+    .insert(epssDays)
+    .values({ scoreDate: "2027-01-10", modelVersion: "sample-2", rowCount: 1 });
   expect(await loadSamples(server.context)).toBe(false);
 });
 
 test("a database with real scores is never replaced", async () => {
-  await server.context.db.insert(epssDays).values({ scoreDate: "2027-01-09", modelVersion: "v2026.06.15", rowCount: 1 });
+  await server.context.db
+    .insert(epssDays)
+    .values({ scoreDate: "2027-01-09", modelVersion: "v2026.06.15", rowCount: 1 });
   await expect(loadSamples(server.context)).rejects.toThrow("real data");
 });
 
@@ -52,7 +63,11 @@ test.each(["bleepingcomputer", "cccs", "jvn", "nist-csrc-drafts"])(
   "an item published on %s is ingested with its stated severity",
   async (sourceId) => {
     await server.setSources(host.catalogue);
-    const { url } = host.publishItem({ title: "Maps & <charts> update", severity: "low", sourceId });
+    const { url } = host.publishItem({
+      title: "Maps & <charts> update",
+      severity: "low",
+      sourceId,
+    });
     await pollSource(server.context, sourceId);
     expect(await server.context.db.select().from(items).where(eq(items.url, url))).toMatchObject([
       { title: "Maps & <charts> update", severity: "low", sourceId },

@@ -9,7 +9,6 @@ import { withStagedFile } from "../../src/features/epss/stage-file.ts";
 import { storeStagedDay } from "../../src/features/epss/store-day.ts";
 import { epssDays, epssHistory, epssScores } from "../../src/features/epss/tables.ts";
 import { fetchDatedFile, importEpssFile } from "../../src/features/ingestion/import-epss.ts";
-import { IMPORTERS } from "../../src/features/ingestion/importers.ts";
 import { pollSource } from "../../src/features/ingestion/poll-source.ts";
 import { updateEpssItemsWorker } from "../../src/features/ingestion/update-epss-items.ts";
 import { items } from "../../src/features/items/tables.ts";
@@ -91,13 +90,8 @@ export async function loadSamples(context: Context): Promise<boolean> {
   }
   if (newestDay?.scoreDate === getSampleDate(now, 0)) return false;
 
-  const sourceIds = ["feed", "kev", "nvd"]
-    .filter((parserId) => parserId in IMPORTERS)
-    .flatMap((parserId) =>
-      [...context.sources.values()].filter(
-        (source) => source.active && source.parserId === parserId,
-      ),
-    )
+  const feedIds = [...context.sources.values()]
+    .filter(({ active, parserId }) => active && parserId === "feed")
     .map(({ id }) => id);
   const failingIds = Array<string>(DELAYED_FAILURE_COUNT - 1).fill(FAILING_SOURCE_ID);
 
@@ -105,7 +99,7 @@ export async function loadSamples(context: Context): Promise<boolean> {
   // NVD comes last, so that it also looks up the older CVEs that the other sources name.
   await Promise.all([
     loadEpssHistory(context, now),
-    pollSources(context, [...failingIds, ...sourceIds]),
+    pollSources(context, [...failingIds, ...feedIds, "cisa-kev", "nvd"]),
   ]);
   await importLiveEpssDays(context, now);
   await pollSources(context, [EPSS_SOURCE_ID]);

@@ -58,7 +58,11 @@ function buildEntry(story: SampleStory, slug: string, now: Date): SourcedEntry {
 
 function toSampleSource(source: SourceDefinition, origin: string): SourceDefinition {
   if (source.parserId !== "feed") {
-    return { ...source, url: origin + PATHS_BY_PARSER_ID[source.parserId] };
+    return {
+      ...source,
+      url: origin + PATHS_BY_PARSER_ID[source.parserId],
+      requestIntervalSeconds: 0,
+    };
   }
   return {
     ...source,

@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from "drizzle-orm";
+import { and, desc, eq, isNull, max, sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Executor, Transaction } from "../../db/database.ts";
@@ -97,4 +97,20 @@ export async function listIncreases(
     baselineDate: findBaselineDate(days, windowDays),
     isStale: scoreDate !== null && isStaleScoreDate(scoreDate, now),
   };
+}
+
+/** Ranked CVEs that NVD was never asked about and that so lack a product, largest increase first. */
+export async function listUnresolvedIncreaseIds(
+  executor: Executor,
+  limit: number,
+): Promise<string[]> {
+  const rows = await executor
+    .select({ cveId: epssIncreases.cveId })
+    .from(epssIncreases)
+    .leftJoin(cves, eq(cves.id, epssIncreases.cveId))
+    .where(and(isNull(cves.publishedAt), isNull(cves.nvdCheckedAt)))
+    .groupBy(epssIncreases.cveId)
+    .orderBy(desc(max(epssIncreases.increase)))
+    .limit(limit);
+  return rows.map(({ cveId }) => cveId);
 }

@@ -9,6 +9,7 @@ import { setUpTestServer } from "../../../test/test-server.ts";
 import { epssDays, epssHistory, epssIncreases, epssScores } from "../epss/tables.ts";
 import { getEpssTrend } from "../epss/trend.ts";
 import { items } from "../items/tables.ts";
+import { listUnresolvedCveIds } from "./nvd/look-up-cves.ts";
 
 const CVE = "CVE-2026-1001";
 const HEADER = "#model_version:v4,score_date:2027-01-10T12:55:00+0000\ncve,epss,percentile\n";
@@ -44,6 +45,12 @@ test("an older file changes no current score", async () => {
   await importDay("2027-01-10", { [CVE]: 0.2 });
   await importDay("2027-01-09", { [CVE]: 0.9 });
   expect(await getTrend()).toMatchObject({ score: 0.2, scoreDate: "2027-01-10" });
+});
+
+test("a rising CVE without a record is due for an NVD lookup", async () => {
+  await importDay("2027-01-09", { [CVE]: 0.1 });
+  await importDay("2027-01-10", { [CVE]: 0.15 });
+  expect(await listUnresolvedCveIds(server.context)).toEqual([CVE]);
 });
 
 test("history is exact and minimal in whatever order the days arrive", async () => {

@@ -4,6 +4,7 @@ import { and, desc, eq, isNull, lt, max, or, sql } from "drizzle-orm";
 import type { Context } from "../../../context.ts";
 import { upsertRows } from "../../../db/bulk-rows.ts";
 import { cves } from "../../cves/tables.ts";
+import { listUnresolvedIncreaseIds } from "../../epss/increases.ts";
 import { withItemWriteLock } from "../../items/item-lock.ts";
 import type { AlertOptions } from "../../items/save-items.ts";
 import { itemCves, items } from "../../items/tables.ts";
@@ -18,6 +19,7 @@ const RETRY_INTERVAL_HOURS = 24;
 /**
  * Returns a batch of ids that items name and that have no NVD record, the newest item's first. An
  * id that NVD did not know is returned daily for a week; if it is published later, the sync gets it.
+ * When items need none, it returns the ids that Rising EPSS lists without a product.
  */
 export async function listUnresolvedCveIds({ db, clock }: Context): Promise<string[]> {
   const isRetryDue = and(
@@ -33,6 +35,7 @@ export async function listUnresolvedCveIds({ db, clock }: Context): Promise<stri
     .groupBy(itemCves.cveId)
     .orderBy(desc(max(items.publishedAt)))
     .limit(LOOKUP_BATCH_SIZE);
+  if (rows.length === 0) return listUnresolvedIncreaseIds(db, LOOKUP_BATCH_SIZE);
   return rows.map(({ cveId }) => cveId);
 }
 

@@ -1,5 +1,7 @@
 CREATE TABLE "alert_deliveries" (
 	"alert_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
 	"channel" text NOT NULL,
 	"status" text DEFAULT 'pending' NOT NULL,
 	"reason_code" text,
@@ -389,6 +391,8 @@ ALTER TABLE "alert_rules" ADD CONSTRAINT "alert_rules_owner_id_users_id_fk" FORE
 ALTER TABLE "alert_rules" ADD CONSTRAINT "alert_rules_org_team_id_teams_id_fk" FOREIGN KEY ("org_team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_searches" ADD CONSTRAINT "saved_searches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_documents" ADD CONSTRAINT "search_documents_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alert_deliveries_user_id_status_delivered_at_index" ON "alert_deliveries" USING btree ("user_id","status","delivered_at");--> statement-breakpoint
+CREATE INDEX "alert_deliveries_item_id_user_id_index" ON "alert_deliveries" USING btree ("item_id","user_id") WHERE "alert_deliveries"."status" = 'sent';--> statement-breakpoint
 CREATE INDEX "alerts_user_id_created_at_id_index" ON "alerts" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "alerts_rule_id_created_at_index" ON "alerts" USING btree ("rule_id","created_at");--> statement-breakpoint
 CREATE INDEX "alerts_org_team_id_index" ON "alerts" USING btree ("org_team_id") WHERE "alerts"."org_team_id" is not null;--> statement-breakpoint

@@ -64,8 +64,12 @@ async function schedulePushes(
 ): Promise<void> {
   const pushAlerts = newAlerts.filter(({ rule }) => rule.channels.includes("push"));
   await tx.execute(sql`
-    insert into ${alertDeliveries} (alert_id, channel)
-    select unnest(${sql.param(pushAlerts.map(({ id }) => id))}::uuid[]), 'push'`);
+    insert into ${alertDeliveries} (alert_id, user_id, item_id, channel)
+    select *, 'push' from unnest(
+      ${sql.param(pushAlerts.map(({ id }) => id))}::uuid[],
+      ${sql.param(pushAlerts.map(({ userId }) => userId))}::uuid[],
+      ${sql.param(pushAlerts.map(({ itemId }) => itemId))}::uuid[]
+    )`);
 
   const alertsOfEachUser = Object.values(groupBy(pushAlerts, ({ userId }) => userId));
   const requests = chunk(alertsOfEachUser, USERS_PER_PUSH_JOB).map((batch) => ({

@@ -11,7 +11,8 @@ import { buildPushPayload } from "./push-payload.ts";
 import {
   type DeliveryState,
   loadPushHistories,
-  lockDueItems,
+  loadDueItems,
+  lockPendingPushes,
   saveDeliveryStates,
 } from "./push-queries.ts";
 import { type Push, sendPushes } from "./send-pushes.ts";
@@ -62,7 +63,7 @@ async function attemptPushes(
   tx: Transaction,
   alertIds: string[],
 ): Promise<Map<string, DeliveryState>> {
-  const dueItemsByUserId = await lockDueItems(tx, alertIds);
+  const dueItemsByUserId = await loadDueItems(tx, await lockPendingPushes(tx, alertIds));
   const getHistory = await loadPushHistories(tx, dueItemsByUserId, context.clock.now());
   const plans = Object.entries(dueItemsByUserId).map(([userId, dueItems]): UserPlan => {
     const history = getHistory(userId);

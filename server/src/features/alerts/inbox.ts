@@ -1,7 +1,8 @@
-import { and, count, desc, eq, getTableColumns, inArray, type SQL, sql } from "drizzle-orm";
+import { and, count, desc, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Context } from "../../context.ts";
+import { equalsAny } from "../../db/bulk-rows.ts";
 import type { Executor } from "../../db/database.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import {
@@ -102,7 +103,7 @@ export async function countUnreadAlerts(
   const rows = await executor
     .select({ userId: alerts.userId, unreadCount: count() })
     .from(alerts)
-    .where(and(inArray(alerts.userId, userIds), eq(alerts.read, false)))
+    .where(and(equalsAny(alerts.userId, userIds), eq(alerts.read, false)))
     .groupBy(alerts.userId);
   return new Map(rows.map(({ userId, unreadCount }) => [userId, unreadCount]));
 }

@@ -1,5 +1,7 @@
+// Each query here reads one table. A burst of alerts outdates the planner's statistics, and a join
+// then becomes a nested loop that is quadratic in the size of the burst.
 import { subHours } from "date-fns";
-import { and, eq, gt, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, gt, type SQL } from "drizzle-orm";
 import { groupBy, mapValues, uniq } from "es-toolkit";
 
 import { equalsAny } from "../../db/bulk-rows.ts";
@@ -10,51 +12,55 @@ import { alertDeliveries, alerts } from "./tables.ts";
 
 const CVE_SUPPRESSION_HOURS = 24;
 
-export type DeliveryState = Required<
-  Pick<typeof alertDeliveries.$inferInsert, "status" | "reasonCode">
->;
+export type DeliveryState = Pick<typeof alertDeliveries.$inferSelect, "status" | "reasonCode">;
 
-function joinPushDelivery(status: DeliveryState["status"]): SQL | undefined {
-  return and(
-    eq(alertDeliveries.alertId, alerts.id),
-    eq(alertDeliveries.channel, "push"),
-    eq(alertDeliveries.status, status),
-  );
+function selectPushes(tx: Transaction, status: DeliveryState["status"], ...conditions: SQL[]) {
+  const { alertId, userId, itemId } = alertDeliveries;
+  return tx
+    .select({ alertId, userId, itemId })
+    .from(alertDeliveries)
+    .where(
+      and(eq(alertDeliveries.channel, "push"), eq(alertDeliveries.status, status), ...conditions),
+    );
 }
 
-async function loadPushItems(tx: Transaction, itemIds: string[]): Promise<Map<string, PushItem>> {
+async function loadPushItems(
+  tx: Transaction,
+  rows: { itemId: string }[],
+): Promise<Map<string, PushItem>> {
   const { id, kind, title, severity, cveIds } = items;
-  const rows = await tx
+  const pushItems = await tx
     .select({ id, kind, title, severity, cveIds })
     .from(items)
-    .where(equalsAny(id, uniq(itemIds)));
-  return new Map(rows.map((item) => [item.id, item]));
+    .where(equalsAny(id, uniq(rows.map(({ itemId }) => itemId))));
+  return new Map(pushItems.map((item) => [item.id, item]));
 }
 
 /**
- * Locks every pending push of the users who still await one of `alertIds`, and returns them by
- * user id. Two workers with a user in common therefore lock a common row and run in turn.
+ * Locks every pending push of the users who still await one of `alertIds`, and returns their alert
+ * ids. Two workers with a user in common therefore lock a common row and run in turn.
  */
-export async function lockDueItems(
+export async function lockPendingPushes(tx: Transaction, alertIds: string[]): Promise<string[]> {
+  const ownRows = await selectPushes(tx, "pending", equalsAny(alertDeliveries.alertId, alertIds));
+  const userIds = uniq(ownRows.map(({ userId }) => userId));
+  const rows = await selectPushes(tx, "pending", equalsAny(alertDeliveries.userId, userIds))
+    .orderBy(alertDeliveries.alertId)
+    .for("update");
+  return rows.map(({ alertId }) => alertId);
+}
+
+/** Groups the alerts by user id, then by item. */
+export async function loadDueItems(
   tx: Transaction,
   alertIds: string[],
 ): Promise<Record<string, DueItem[]>> {
-  const users = await tx
-    .selectDistinct({ id: alerts.userId })
-    .from(alerts)
-    .innerJoin(alertDeliveries, joinPushDelivery("pending"))
-    .where(equalsAny(alerts.id, alertIds));
-  const userIds = users.map(({ id }) => id);
   const { id, userId, itemId, ruleName, matchReason } = alerts;
   const rows = await tx
     .select({ id, userId, itemId, ruleName, matchReason })
     .from(alerts)
-    .innerJoin(alertDeliveries, joinPushDelivery("pending"))
-    .where(inArray(userId, userIds))
-    .orderBy(alerts.createdAt, id)
-    .for("update", { of: alertDeliveries });
-  const itemIds = rows.map((row) => row.itemId);
-  const itemsById = await loadPushItems(tx, itemIds);
+    .where(equalsAny(id, alertIds))
+    .orderBy(alerts.createdAt, ruleName);
+  const itemsById = await loadPushItems(tx, rows);
 
   return mapValues(
     groupBy(rows, (row) => row.userId),
@@ -73,34 +79,24 @@ export async function loadPushHistories(
   dueItemsByUserId: Record<string, DueItem[]>,
   now: Date,
 ): Promise<(userId: string) => PushHistory> {
-  const dueItems = uniq(
-    Object.values(dueItemsByUserId).flatMap((due) => due.map(({ item }) => item)),
-  );
-  const dueItemIds = dueItems.map(({ id }) => id);
-  const dueCveIds = uniq(dueItems.flatMap(({ cveIds }) => cveIds));
+  const dueItems = Object.values(dueItemsByUserId).flat();
+  const isDueUser = equalsAny(alertDeliveries.userId, Object.keys(dueItemsByUserId));
+  const isDueItem = equalsAny(alertDeliveries.itemId, uniq(dueItems.map(({ item }) => item.id)));
   const isRecent = gt(alertDeliveries.deliveredAt, subHours(now, CVE_SUPPRESSION_HOURS));
-  const sharesCve = sql`${items.cveIds} && ${sql.param(dueCveIds)}::text[]`;
 
-  const rows = await tx
-    .select({
-      userId: alerts.userId,
-      itemId: alerts.itemId,
-      recentCveIds: sql<string[]>`case when ${isRecent} then ${items.cveIds} else '{}' end`,
-    })
-    .from(alerts)
-    .innerJoin(alertDeliveries, joinPushDelivery("sent"))
-    .innerJoin(items, eq(items.id, alerts.itemId))
-    .where(
-      and(
-        inArray(alerts.userId, Object.keys(dueItemsByUserId)),
-        sql`(${equalsAny(items.id, dueItemIds)} or ${sharesCve})`,
-      ),
-    );
+  const sameItemRows = await selectPushes(tx, "sent", isDueUser, isDueItem);
+  const recentRows = await selectPushes(tx, "sent", isDueUser, isRecent);
+  const recentItemsById = await loadPushItems(tx, recentRows);
 
-  const rowsByUserId = groupBy(rows, ({ userId }) => userId);
+  const sameItemRowsByUserId = groupBy(sameItemRows, ({ userId }) => userId);
+  const recentRowsByUserId = groupBy(recentRows, ({ userId }) => userId);
   return (userId) => ({
-    itemIds: new Set(rowsByUserId[userId]?.map(({ itemId }) => itemId)),
-    cveIds: new Set(rowsByUserId[userId]?.flatMap(({ recentCveIds }) => recentCveIds)),
+    itemIds: new Set(sameItemRowsByUserId[userId]?.map(({ itemId }) => itemId)),
+    cveIds: new Set(
+      recentRowsByUserId[userId]?.flatMap(
+        ({ itemId }) => recentItemsById.get(itemId)?.cveIds ?? [],
+      ),
+    ),
   });
 }
 
@@ -109,15 +105,19 @@ export async function saveDeliveryStates(
   statesByAlertId: Map<string, DeliveryState>,
   now: Date,
 ): Promise<void> {
-  const states = [...statesByAlertId.values()];
-  await tx.execute(sql`
-    update ${alertDeliveries}
-    set status = state.status, reason_code = state.reason_code,
-      delivered_at = case when state.status = 'sent' then ${now}::timestamptz end
-    from unnest(
-      ${sql.param([...statesByAlertId.keys()])}::uuid[],
-      ${sql.param(states.map(({ status }) => status))}::text[],
-      ${sql.param(states.map(({ reasonCode }) => reasonCode))}::text[]
-    ) as state(alert_id, status, reason_code)
-    where ${alertDeliveries.alertId} = state.alert_id and ${alertDeliveries.channel} = 'push'`);
+  const groups = groupBy(
+    [...statesByAlertId],
+    ([, state]) => `${state.status}:${state.reasonCode}`,
+  );
+  for (const entries of Object.values(groups)) {
+    const state = entries[0]?.[1];
+    if (state === undefined || state.status === "pending") continue;
+    const alertIds = entries.map(([alertId]) => alertId);
+    await tx
+      .update(alertDeliveries)
+      .set({ ...state, deliveredAt: state.status === "sent" ? now : null })
+      .where(
+        and(equalsAny(alertDeliveries.alertId, alertIds), eq(alertDeliveries.channel, "push")),
+      );
+  }
 }

@@ -1,7 +1,8 @@
-import { and, eq, gt, inArray } from "drizzle-orm";
+import { and, eq, gt } from "drizzle-orm";
 import { groupBy, uniq } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
+import { equalsAny } from "../../db/bulk-rows.ts";
 import type { Executor } from "../../db/database.ts";
 import type { PushMessage, PushPayload, PushResult } from "../../gateways/push-gateway.ts";
 import { sessions, users } from "../auth/tables.ts";
@@ -32,7 +33,7 @@ async function handleFailures(
     .filter(({ status }) => status === "unregistered")
     .map(({ message }) => message.token);
   if (unregisteredTokens.length > 0) {
-    await executor.delete(devices).where(inArray(devices.token, unregisteredTokens));
+    await executor.delete(devices).where(equalsAny(devices.token, unregisteredTokens));
   }
 }
 
@@ -59,7 +60,7 @@ export async function sendPushes(
       and(eq(sessions.userId, users.id), gt(sessions.expiresAt, context.clock.now())),
     )
     .leftJoin(devices, eq(devices.sessionId, sessions.id))
-    .where(inArray(users.id, userIds));
+    .where(equalsAny(users.id, userIds));
   const enabledRowsByUserId = groupBy(
     rows.filter(({ pushEnabled }) => pushEnabled),
     ({ userId }) => userId,

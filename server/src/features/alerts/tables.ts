@@ -58,13 +58,22 @@ export const alertDeliveries = pgTable(
     alertId: uuid()
       .notNull()
       .references(() => alerts.id, { onDelete: "cascade" }),
+    /** `userId` and `itemId` repeat the alert's, so that the push worker needs no join. */
+    userId: uuid().notNull(),
+    itemId: uuid().notNull(),
     channel: text({ enum: CHANNELS }).notNull(),
     status: text({ enum: DELIVERY_STATUSES }).notNull().default("pending"),
     reasonCode: text({ enum: DELIVERY_REASON_CODES }),
     /** Set when `status` is `sent`. */
     deliveredAt: timestampColumn(),
   },
-  (table) => [primaryKey({ columns: [table.alertId, table.channel] })],
+  (table) => [
+    primaryKey({ columns: [table.alertId, table.channel] }),
+    index().on(table.userId, table.status, table.deliveredAt),
+    index()
+      .on(table.itemId, table.userId)
+      .where(sql`${table.status} = 'sent'`),
+  ],
 );
 
 /** A push token belongs to the session that registered it last, and ends with that session. */

@@ -1,8 +1,9 @@
-import { eq, sql } from "drizzle-orm";
-import { groupBy } from "es-toolkit";
+import { eq, getTableColumns, sql } from "drizzle-orm";
+import { groupBy, omit } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import type { Database, Executor } from "../../db/database.ts";
+import { selectJsonObject } from "../../db/json-object.ts";
 import { getTableChecksum } from "../../db/table-checksum.ts";
 import { users } from "../auth/tables.ts";
 import { entitlements } from "../entitlements/tables.ts";
@@ -15,7 +16,13 @@ import { selectIsTeamAdmin } from "./team-routing.ts";
 import { restrictRule } from "./tier-restrictions.ts";
 
 /** An enabled rule as its owner's tier and role leave it. */
-export type ActiveRule = RuleRow;
+export type ActiveRule = Omit<RuleRow, "enabled" | "sequenceNumber">;
+
+const ACTIVE_RULE_COLUMNS = omit(getTableColumns(alertRules), [
+  "enabled",
+  "sequenceNumber",
+  "createdAt",
+]);
 
 const matcherCache = new WeakMap<
   Database,
@@ -42,7 +49,8 @@ async function loadActiveRules(executor: Executor, now: Date): Promise<ActiveRul
     );
   const rows = await executor
     .select({
-      rule: alertRules,
+      rule: selectJsonObject(ACTIVE_RULE_COLUMNS),
+      createdAt: alertRules.createdAt,
       isTeamAdmin: selectIsTeamAdmin(alertRules.ownerId, alertRules.orgTeamId),
     })
     .from(alertRules)
@@ -50,13 +58,13 @@ async function loadActiveRules(executor: Executor, now: Date): Promise<ActiveRul
     .orderBy(alertRules.createdAt, alertRules.sequenceNumber);
 
   const rowsByOwnerId = groupBy(rows, ({ rule }) => rule.ownerId);
-  return owners.flatMap(({ id, tier }) =>
-    (rowsByOwnerId[id] ?? []).slice(0, TIER_LIMITS[tier].maxRules).map(({ rule, isTeamAdmin }) => ({
-      ...rule,
-      ...restrictRule(tier, rule),
-      orgTeamId: isTeamAdmin && hasFeature(tier, "team_routing") ? rule.orgTeamId : null,
-    })),
-  );
+  return owners.flatMap(({ id, tier }) => {
+    const allowedRows = (rowsByOwnerId[id] ?? []).slice(0, TIER_LIMITS[tier].maxRules);
+    return allowedRows.map(({ rule, createdAt, isTeamAdmin }) => {
+      const orgTeamId = isTeamAdmin && hasFeature(tier, "team_routing") ? rule.orgTeamId : null;
+      return Object.assign(rule, restrictRule(tier, rule), { createdAt, orgTeamId });
+    });
+  });
 }
 
 /**

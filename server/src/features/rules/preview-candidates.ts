@@ -2,6 +2,7 @@ import { and, arrayOverlaps, desc, eq, gte, inArray, or, type SQL, sql } from "d
 import { maxBy, partition, uniq } from "es-toolkit";
 
 import type { Executor } from "../../db/database.ts";
+import { selectJsonObject } from "../../db/json-object.ts";
 import type { MatchFields } from "../items/item-change.ts";
 import { items } from "../items/tables.ts";
 import type { KeywordFields } from "./keyword-index.ts";
@@ -9,6 +10,13 @@ import { parseKeyword } from "./keyword.ts";
 import type { RuleConditions } from "./rule-matcher.ts";
 
 export type PreviewCandidate = MatchFields & { id: string; publishedAt: Date };
+
+const EMPTY_KEYWORD_FIELDS: KeywordFields = {
+  title: "",
+  summary: "",
+  productNames: [],
+  cveIds: [],
+};
 
 const itemText = sql`(concat_ws(' ', ${items.title}, ${items.summary},
   array_to_string(${items.productNames}, ' ')) collate "C")`;
@@ -35,7 +43,7 @@ function mayContainKeyword(storedKeywords: string[]): SQL {
   return (
     or(
       cveIds.length > 0 ? arrayOverlaps(items.cveIds, cveIds) : undefined,
-      patterns.length > 0 ? mayContainText : undefined,
+      textKeywords.length > 0 ? mayContainText : undefined,
     ) ?? sql`false`
   );
 }
@@ -61,25 +69,19 @@ export async function loadPreviewCandidates(
   from: Date,
 ): Promise<PreviewCandidate[]> {
   const needsText = rule.keywords.length > 0 ? sql`true` : mayContainKeyword(rule.excludeKeywords);
-  const keywordFields = sql`
-    json_build_object('title', ${items.title}, 'summary', ${items.summary},
-      'productNames', ${items.productNames}, 'cveIds', ${items.cveIds})`;
+  const { id, sourceIds, severity, cvssScore, epss, kev, frameworks } = items;
+  const { title, summary, productNames, cveIds } = items;
+  const keywordFields = selectJsonObject({ title, summary, productNames, cveIds });
   const rows = await executor
     .select({
-      id: items.id,
       publishedAt: items.publishedAt,
-      sourceIds: items.sourceIds,
-      severity: items.severity,
-      cvssScore: items.cvssScore,
-      epss: items.epss,
-      kev: items.kev,
-      frameworks: items.frameworks,
+      fields: selectJsonObject({ id, sourceIds, severity, cvssScore, epss, kev, frameworks }),
       text: sql<KeywordFields | null>`case when ${needsText} then ${keywordFields} end`,
     })
     .from(items)
     .where(and(gte(items.publishedAt, from), eq(items.isHidden, false), buildPrefilter(rule)))
     .orderBy(desc(items.publishedAt), desc(items.id));
-  return rows.map((row) =>
-    Object.assign(row, row.text ?? { title: "", summary: "", productNames: [], cveIds: [] }),
+  return rows.map(({ publishedAt, fields, text }) =>
+    Object.assign(fields, text ?? EMPTY_KEYWORD_FIELDS, { publishedAt }),
   );
 }

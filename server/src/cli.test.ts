@@ -6,6 +6,8 @@ import { promisify } from "node:util";
 
 import { afterAll, expect, it } from "vitest";
 
+import { buildKevCatalogue } from "../dev/kev-catalogue.ts";
+import { buildNvdPage, buildNvdRecord } from "../dev/nvd-api.ts";
 import { setUpLoopbackHost } from "../test/loopback-host.ts";
 import { buildRss, buildRssItem } from "../test/test-feeds.ts";
 import { setUpTestServer } from "../test/test-server.ts";
@@ -61,6 +63,27 @@ it("fetches a source from SOURCES_FILE", async () => {
   const environment = { SOURCES_FILE: "sources.json", OUTBOUND_ALLOWED_HOSTS: "127.0.0.1" };
 
   expect(await runCli("sources check local", environment)).toHaveLength(1);
+});
+
+it("rates a KEV listing as known exploited", async () => {
+  writeCallerFile("kev.json", JSON.stringify(buildKevCatalogue([{ cveID: "CVE-2024-0001" }])));
+
+  expect(await runCli("sources check cisa-kev --file kev.json")).toMatchObject([
+    { cveIds: ["CVE-2024-0001"], severity: "high", tags: expect.arrayContaining(["exploited"]) },
+  ]);
+});
+
+it("rates an NVD record by its score", async () => {
+  const record = {
+    id: "CVE-2024-0001",
+    published: new Date("2024-02-01"),
+    scores: [{ baseScore: 9.8 }],
+  };
+  writeCallerFile("nvd.json", JSON.stringify(buildNvdPage([buildNvdRecord(record)])));
+
+  expect(await runCli("sources check nvd --file nvd.json")).toMatchObject([
+    { severity: "critical" },
+  ]);
 });
 
 it("exits 1 and names the cause for an unreadable feed", async () => {

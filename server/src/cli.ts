@@ -1,3 +1,4 @@
+/* oxlint-disable no-console -- the console is this program's output */
 import { parseArgs } from "node:util";
 
 import { checkSource } from "./cli/check-source.ts";

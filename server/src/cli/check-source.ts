@@ -1,27 +1,27 @@
 import { readFile } from "node:fs/promises";
 
+import { subHours } from "date-fns";
+
 import { type FetchConfig, parseFetchConfig } from "../config.ts";
-import {
-  type FeedDocument,
-  parseFeedDocument,
-} from "../features/ingestion/feeds/parse-feed-document.ts";
-import type { ImportCounts } from "../features/ingestion/importer.ts";
+import type { FeedDocument } from "../features/ingestion/feeds/parse-feed-document.ts";
 import { deriveItem } from "../features/items/derive-item.ts";
-import type { Entry } from "../features/items/entry.ts";
 import { removeTrackingParameters } from "../features/items/item-url.ts";
 import { loadCatalogue, resolveUserPath } from "../features/sources/catalogue.ts";
 import type { SourceDefinition } from "../features/sources/source-definition.ts";
 import { createHttpClient } from "../gateways/http-client.ts";
 import { systemClock } from "../lib/clock.ts";
+import { type ParsedDocument, parseSourceDocument } from "./parse-source-document.ts";
 
-interface CheckResult {
+interface CheckResult extends Pick<ParsedDocument, "counts"> {
   entries: object[];
-  /** The document's entries that are not in `entries`. */
-  counts: Partial<ImportCounts>;
 }
 
-function describeEntry(entry: Entry, source: SourceDefinition, now: Date): object {
-  const { severity, tags, frameworkMatches } = deriveItem(entry, [source], []);
+function describeEntry(
+  { entry, cves }: ParsedDocument["entries"][number],
+  source: SourceDefinition,
+  now: Date,
+): object {
+  const { severity, tags, frameworkMatches } = deriveItem(entry, [source], cves);
   return {
     title: entry.title,
     url: removeTrackingParameters(entry.url),
@@ -34,9 +34,18 @@ function describeEntry(entry: Entry, source: SourceDefinition, now: Date): objec
   };
 }
 
+/** NVD is asked for the last day, because without a date range it starts at the oldest CVE. */
+function getRequestUrl(source: SourceDefinition, now: Date): string {
+  if (source.parserId !== "nvd") return source.url;
+  const url = new URL(source.url);
+  url.searchParams.set("pubStartDate", subHours(now, 24).toISOString());
+  url.searchParams.set("pubEndDate", now.toISOString());
+  return url.href;
+}
+
 async function loadDocument(
   config: FetchConfig,
-  { url }: SourceDefinition,
+  url: string,
   filePath: string | undefined,
 ): Promise<FeedDocument> {
   if (filePath !== undefined) {
@@ -56,15 +65,9 @@ export async function checkSource(
   const config = parseFetchConfig(environment);
   const source = loadCatalogue(config.SOURCES_FILE).find(({ id }) => id === sourceId);
   if (source === undefined) throw new Error(`Unknown sourceId "${sourceId}"`);
-  if (source.parserId !== "feed") {
-    throw new Error(`sources check does not read parserId "${source.parserId}"`);
-  }
 
   const now = systemClock.now();
-  const { entries, counts } = parseFeedDocument(
-    await loadDocument(config, source, filePath),
-    source,
-    now,
-  );
+  const document = await loadDocument(config, getRequestUrl(source, now), filePath);
+  const { entries, counts } = parseSourceDocument(document, source, now);
   return { entries: entries.map((entry) => describeEntry(entry, source, now)), counts };
 }

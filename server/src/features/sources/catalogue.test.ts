@@ -45,6 +45,14 @@ it("treats a minimal NVD entry as a per-CVE feed that is polled every 5 minutes"
   ]);
 });
 
+it("keeps a minimal entry for NVD's own host within its rate limit", () => {
+  const url = "https://services.nvd.nist.gov/rest/json/cves/2.0";
+
+  expect(loadSources({ ...source, parserId: "nvd", url })).toMatchObject([
+    { requestIntervalSeconds: 6.5 },
+  ]);
+});
+
 it("rejects a duplicate id", () => {
   expect(() => loadSources(source, source)).toThrow('Duplicate source id "news"');
 });

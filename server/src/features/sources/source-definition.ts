@@ -17,6 +17,11 @@ const DEFAULT_POLL_INTERVAL_SECONDS: Record<z.infer<typeof parserIdSchema>, numb
   epss: 900,
 };
 
+/** NVD allows 5 requests in 30 seconds. A mirror of it has no such limit. */
+function getDefaultRequestInterval(url: string): number {
+  return new URL(url).hostname === "services.nvd.nist.gov" ? 6.5 : 0;
+}
+
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
 function isAcceptedBy(construct: (value: string) => unknown): (value: string) => boolean {
@@ -60,7 +65,7 @@ export const sourceDefinitionSchema = z
     parserId: parserIdSchema.default("feed"),
     pollIntervalSeconds: z.int().min(1).max(604_800).optional(),
     /** The pause between the requests of one NVD poll; a tenth of it with `NVD_API_KEY`. */
-    requestIntervalSeconds: z.number().min(0).default(0),
+    requestIntervalSeconds: z.number().min(0).optional(),
     /** The zone of dates that state none. */
     timeZone: timeZoneSchema.default("UTC"),
     /** Captures a severity word or a CVSS score from an entry's title and text. */
@@ -84,6 +89,7 @@ export const sourceDefinitionSchema = z
     ...source,
     pollIntervalSeconds:
       source.pollIntervalSeconds ?? DEFAULT_POLL_INTERVAL_SECONDS[source.parserId],
+    requestIntervalSeconds: source.requestIntervalSeconds ?? getDefaultRequestInterval(source.url),
     isPerCveFeed: source.isPerCveFeed ?? source.parserId === "nvd",
   }));
 

@@ -15,7 +15,7 @@ const FAILURE_DESCRIPTIONS: [RegExp, string][] = [
     /^(DNS lookup|Connection refused|Request failed).*/s,
     "The publisher's site could not be reached.",
   ],
-  [/^(Connection closed|Document is truncated).*/s, "The feed was cut off before its end."],
+  [/.*(Connection closed|is truncated|is cut off).*/s, "The feed was cut off before its end."],
   [/^Private address.*/s, "The feed is at a private address that this server may not contact."],
   [/^Response exceeds (.+)/s, "The feed is larger than the $1 limit."],
   [/^Document is HTML.*/s, "The publisher sent a web page (HTML) instead of a feed."],

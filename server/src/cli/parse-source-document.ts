@@ -1,0 +1,54 @@
+import {
+  type FeedDocument,
+  parseFeedDocument,
+} from "../features/ingestion/feeds/parse-feed-document.ts";
+import type { ImportCounts } from "../features/ingestion/importer.ts";
+import { parseKevCatalogue } from "../features/ingestion/kev/parse-kev-catalogue.ts";
+import { parseNvdPage } from "../features/ingestion/nvd/parse-nvd-page.ts";
+import { buildCveFacts, type CveFacts } from "../features/items/cve-facts.ts";
+import type { Entry } from "../features/items/entry.ts";
+import type { SourceDefinition } from "../features/sources/source-definition.ts";
+
+export interface ParsedDocument {
+  /** Each entry with what the document itself says about its CVEs. */
+  entries: { entry: Entry; cves: CveFacts[] }[];
+  /** The document's entries that are not in `entries`. */
+  counts: Partial<ImportCounts>;
+}
+
+/** Runs the parser that a poll of `source` runs. */
+export function parseSourceDocument(
+  document: FeedDocument,
+  source: SourceDefinition,
+  now: Date,
+): ParsedDocument {
+  switch (source.parserId) {
+    case "feed": {
+      const { entries, counts } = parseFeedDocument(document, source, now);
+      return { entries: entries.map((entry) => ({ entry, cves: [] })), counts };
+    }
+    case "kev": {
+      const { listings, rejectedCount } = parseKevCatalogue(document.body, now);
+      return {
+        entries: listings.map(({ entry, cve }) => ({ entry, cves: [buildCveFacts(cve, null)] })),
+        counts: { rejected: rejectedCount },
+      };
+    }
+    case "nvd": {
+      const { records, recordCount } = parseNvdPage(document.body, now);
+      const visibleRecords = records.filter(({ cve }) => !cve.isRejected);
+      return {
+        entries: visibleRecords.map(({ entry, cve }) => ({
+          entry,
+          cves: [buildCveFacts(cve, null)],
+        })),
+        counts: {
+          rejected: recordCount - records.length,
+          filtered: records.length - visibleRecords.length,
+        },
+      };
+    }
+    case "epss":
+      throw new Error(`Source "${source.id}" publishes scores, not entries`);
+  }
+}

@@ -1,3 +1,4 @@
+import { truncateText } from "../../lib/plain-text.ts";
 import { SEVERITY_LABELS } from "../../lib/severity.ts";
 import type { DueItem, PushItem } from "./plan-pushes.ts";
 import type { Push } from "./send-pushes.ts";
@@ -12,11 +13,6 @@ export const TEST_PAYLOAD: Push["payload"] = {
   data: { type: "test" },
 };
 
-function shortenText(text: string, maxLength: number): string {
-  const codePoints = Array.from(text);
-  return codePoints.length > maxLength ? `${codePoints.slice(0, maxLength - 1).join("")}…` : text;
-}
-
 function getHeadline({ item }: DueItem): string {
   if (item.kind === "kev_listing") return "Known exploited";
   return item.kind === "epss_increase" ? "Rising EPSS" : SEVERITY_LABELS[item.severity];
@@ -26,14 +22,14 @@ function buildItemPayload(dueItem: DueItem): Push["payload"] {
   const { item, ruleName, matchReason } = dueItem;
   return {
     title: `${getHeadline(dueItem)} · ${ruleName}`,
-    body: `${shortenText(item.title, MAX_ITEM_TITLE_LENGTH)}\n${shortenText(matchReason, MAX_REASON_LENGTH)}`,
+    body: `${truncateText(item.title, MAX_ITEM_TITLE_LENGTH)}\n${truncateText(matchReason, MAX_REASON_LENGTH)}`,
     data: { type: "item", itemId: item.id },
   };
 }
 
 function buildSummaryPayload(worstItem: PushItem, dueItems: DueItem[]): Push["payload"] {
   const criticalCount = dueItems.filter(({ item }) => item.severity === "critical").length;
-  const worstTitle = shortenText(worstItem.title, MAX_ITEM_TITLE_LENGTH);
+  const worstTitle = truncateText(worstItem.title, MAX_ITEM_TITLE_LENGTH);
   return {
     title: `${dueItems.length} new alerts${criticalCount > 0 ? `, ${criticalCount} Critical` : ""}`,
     body: `${worstTitle}\nand ${dueItems.length - 1} more`,

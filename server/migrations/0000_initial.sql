@@ -139,7 +139,8 @@ CREATE TABLE "entitlements" (
 CREATE TABLE "epss_days" (
 	"score_date" date PRIMARY KEY NOT NULL,
 	"model_version" text NOT NULL,
-	"row_count" integer NOT NULL
+	"row_count" integer NOT NULL,
+	"is_rescoring_items" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "epss_history" (

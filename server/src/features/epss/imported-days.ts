@@ -1,4 +1,4 @@
-import { desc } from "drizzle-orm";
+import { desc, eq } from "drizzle-orm";
 import { takeRightWhile } from "es-toolkit";
 
 import type { Executor } from "../../db/database.ts";
@@ -16,6 +16,11 @@ export async function listRecentDays(executor: Executor): Promise<EpssDay[]> {
     .orderBy(desc(epssDays.scoreDate))
     .limit(RECENT_DAY_COUNT);
   return days.toReversed();
+}
+
+/** While true, an item's stored score can be from another model than its CVEs' current scores. */
+export async function isRescoringItems(executor: Executor): Promise<boolean> {
+  return (await executor.$count(epssDays, eq(epssDays.isRescoringItems, true))) > 0;
 }
 
 /** The elements of `days` that are at most `dayCount` days older than the last. */

@@ -137,9 +137,10 @@ export async function storeStagedDay(tx: Transaction, day: EpssDay): Promise<Sto
   if (previousDay) await rebasePreviousDay(tx, previousDay.scoreDate);
   if (isNewest) await replaceCurrentScores(tx, day.scoreDate);
   else await insertDeltas(tx, day.scoreDate);
-  await tx.insert(epssDays).values(day);
 
   const isComparable = previousDay?.modelVersion === day.modelVersion;
+  await tx.insert(epssDays).values({ ...day, isRescoringItems: isNewest && !isComparable });
+
   const isConsecutive = previousDay?.scoreDate === shiftScoreDate(day.scoreDate, -1);
   const largeIncreases =
     isNewest && isComparable && isConsecutive ? await listLargeIncreases(tx) : [];

@@ -1,4 +1,5 @@
 import {
+  boolean,
   date,
   doublePrecision,
   index,
@@ -21,9 +22,11 @@ export const epssDays = pgTable("epss_days", {
   scoreDate: date().primaryKey(),
   modelVersion: text().notNull(),
   rowCount: integer().notNull(),
+  /** True from a first import or a model change until every item has the new scores. */
+  isRescoringItems: boolean().notNull().default(false),
 });
 
-export type EpssDay = typeof epssDays.$inferSelect;
+export type EpssDay = Omit<typeof epssDays.$inferSelect, "isRescoringItems">;
 
 /**
  * Reverse deltas: a row exists only where a CVE's score on `scoreDate` differs from its score on

@@ -6,6 +6,8 @@ import { setUpTestServer } from "../../../test/test-server.ts";
 import { matchItemsJob } from "../alerts/jobs.ts";
 import { cves } from "../cves/tables.ts";
 import { type EpssItemUpdate, updateEpssItemsJob } from "../epss/jobs.ts";
+import { withItemWriteLock } from "../items/item-lock.ts";
+import { refreshItems } from "../items/refresh-items.ts";
 import { items } from "../items/tables.ts";
 import { updateEpssItemsWorker } from "./update-epss-items.ts";
 
@@ -82,6 +84,17 @@ test("the first import and a model change update items without matching rules", 
   await insertItem(server, { cveIds: [CVE] });
   await importDay(["2027-01-09", { [CVE]: 0.05 }, "v4"]);
   await importDay(["2027-01-10", { [CVE]: 0.9 }, "v5"]);
+  expect(await listItems()).toMatchObject([{ epss: 0.9 }]);
+  expect(await fetchMatchJobs()).toEqual([]);
+});
+
+test("a write that applies a new model's score before the job does matches no rule", async () => {
+  const item = await insertItem(server, { cveIds: [CVE] });
+  await importDay(["2027-01-09", { [CVE]: 0.05 }, "v4"]);
+  await host.importDay("2027-01-10", { [CVE]: 0.9 }, "v5");
+  await withItemWriteLock(server.context, (tx) =>
+    refreshItems(server.context, tx, [item.id], { shouldAlert: true }),
+  );
   expect(await listItems()).toMatchObject([{ epss: 0.9 }]);
   expect(await fetchMatchJobs()).toEqual([]);
 });

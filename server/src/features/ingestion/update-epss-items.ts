@@ -1,4 +1,4 @@
-import { inArray, sql } from "drizzle-orm";
+import { and, eq, inArray, lte, sql } from "drizzle-orm";
 import { chunk } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
@@ -7,6 +7,7 @@ import { formatEpss } from "../../lib/format-epss.ts";
 import { cves } from "../cves/tables.ts";
 import { type EpssItemUpdate, type LargeIncrease, updateEpssItemsJob } from "../epss/jobs.ts";
 import { getProductLabel } from "../epss/product-label.ts";
+import { epssDays } from "../epss/tables.ts";
 import type { Entry } from "../items/entry.ts";
 import { withItemWriteLock } from "../items/item-lock.ts";
 import { refreshItems } from "../items/refresh-items.ts";
@@ -72,5 +73,9 @@ export const updateEpssItemsWorker = defineWorker({
   async handle(context, update) {
     await storeIncreaseItems(context, update);
     await refreshOutdatedItems(context, update.shouldAlert);
+    await context.db
+      .update(epssDays)
+      .set({ isRescoringItems: false })
+      .where(and(eq(epssDays.isRescoringItems, true), lte(epssDays.scoreDate, update.scoreDate)));
   },
 });

@@ -7,6 +7,7 @@ import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
 import type { Transaction } from "../../db/database.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { matchItemsJob } from "../alerts/jobs.ts";
+import { isRescoringItems } from "../epss/imported-days.ts";
 import { loadCveFacts } from "./cve-facts.ts";
 import { type DerivedFields, deriveItem } from "./derive-item.ts";
 import { indexItems } from "./index-items.ts";
@@ -44,13 +45,19 @@ export function toItemChange({ previous, current }: ItemWrite): ItemChange {
   };
 }
 
+function ignoreEpssChange({ previous, current }: ItemWrite): ItemWrite {
+  return { previous: previous && { ...previous, epss: current.epss }, current };
+}
+
 async function enqueueMatching(
   context: Context,
   tx: Transaction,
   writes: ItemWrite[],
 ): Promise<void> {
   const windowStart = subHours(context.clock.now(), CHANGE_ALERT_WINDOW_HOURS);
-  const changes = writes
+  // A new EPSS model alerts no one, even where another write is the first to apply its scores.
+  const comparableWrites = (await isRescoringItems(tx)) ? writes.map(ignoreEpssChange) : writes;
+  const changes = comparableWrites
     .filter(({ current }) => !current.isHidden && current.fetchedAt >= windowStart)
     .map(toItemChange)
     .filter(({ previous, current }) => !isEqual(previous, current));

@@ -409,7 +409,7 @@ CREATE INDEX "item_entries_item_id_index" ON "item_entries" USING btree ("item_i
 CREATE INDEX "item_entries_content_hash_index" ON "item_entries" USING btree ("content_hash");--> statement-breakpoint
 CREATE INDEX "item_entries_url_hash_index" ON "item_entries" USING btree ("url_hash");--> statement-breakpoint
 CREATE INDEX "items_published_at_id_index" ON "items" USING btree ("published_at","id");--> statement-breakpoint
-CREATE INDEX "items_kev_due_date_index" ON "items" USING btree ("published_at","kev_due_date","id") WHERE "items"."kev_due_date" is not null;--> statement-breakpoint
+CREATE INDEX "items_compliance_index" ON "items" USING btree ("published_at","id","frameworks","kev_due_date") WHERE "items"."frameworks" <> '{}' and not "items"."is_hidden";--> statement-breakpoint
 CREATE INDEX "items_latest_index" ON "items" USING btree ("severity","published_at","id") WHERE 'latest' = any(feed_views);--> statement-breakpoint
 CREATE INDEX "items_all_cves_index" ON "items" USING btree ("severity","published_at","id") WHERE 'all_cves' = any(feed_views);--> statement-breakpoint
 CREATE INDEX "items_exploited_index" ON "items" USING btree ("severity","published_at","id") WHERE 'exploited' = any(feed_views);--> statement-breakpoint

@@ -131,6 +131,7 @@ describe("another organisation's acknowledgement", () => {
 
   beforeEach(async () => {
     const item = await insertItem(server, {
+      frameworks: ["gdpr"],
       frameworkMatches: [{ id: "gdpr", matchType: "direct", evidence: "GDPR", control: null }],
     });
     path = `/compliance/items/${item.id}/acknowledgement`;

@@ -1,13 +1,36 @@
-import { and, desc, eq, sql } from "drizzle-orm";
+import { and, between, desc, eq, inArray, isNotNull, isNull, type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import { users } from "../auth/tables.ts";
+import { FRAMEWORK_IDS } from "../frameworks/frameworks.ts";
 import { itemFrameworks } from "../frameworks/tables.ts";
 import { itemSummaryColumns, toItemSummary } from "../items/item-summary.ts";
 import { items } from "../items/tables.ts";
-import { buildMatchCondition, buildStatusCondition, isAcknowledgementOf } from "./conditions.ts";
+import { getPeriodStart, isAcknowledgementOf, isOverdue } from "./conditions.ts";
 import type { ComplianceFilter, ComplianceItem } from "./schemas.ts";
 import { acknowledgements } from "./tables.ts";
+
+function buildMatchCondition(
+  { days, framework, matchType }: ComplianceFilter,
+  now: Date,
+): SQL | undefined {
+  const { frameworkId } = itemFrameworks;
+  return and(
+    framework === undefined ? inArray(frameworkId, FRAMEWORK_IDS) : eq(frameworkId, framework),
+    between(itemFrameworks.publishedAt, getPeriodStart(now, days), now),
+    matchType === undefined ? undefined : eq(itemFrameworks.matchType, matchType),
+  );
+}
+
+function buildStatusCondition(status: ComplianceFilter["status"], now: Date): SQL | undefined {
+  const conditions = {
+    all: undefined,
+    open: isNull(acknowledgements.itemId),
+    acknowledged: isNotNull(acknowledgements.itemId),
+    overdue: isOverdue(now),
+  };
+  return conditions[status];
+}
 
 /** Lists matched items, newest first. `after` is the sort key of the previous page's last item. */
 export async function listComplianceItems(

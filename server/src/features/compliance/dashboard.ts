@@ -1,117 +1,83 @@
-import { and, count, eq, gte, inArray, type SQL, sql } from "drizzle-orm";
-import { partition } from "es-toolkit";
+import { and, between, count, eq, gte, sql } from "drizzle-orm";
+import { partition, sumBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
-import { type Database, getOnlyRow } from "../../db/database.ts";
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
-import { frameworkPins, itemFrameworks } from "../frameworks/tables.ts";
+import { frameworkPins } from "../frameworks/tables.ts";
 import { items } from "../items/tables.ts";
 import type { Membership } from "../orgs/membership.ts";
-import {
-  buildMatchCondition,
-  buildStatusCondition,
-  getPeriodStart,
-  isAcknowledgementOf,
-} from "./conditions.ts";
+import { getPeriodStart, isAcknowledgementOf, isOverdue } from "./conditions.ts";
 import type { ComplianceCounts, Dashboard } from "./schemas.ts";
 import { acknowledgements } from "./tables.ts";
 
-interface FrameworkCountRow {
-  frameworkId: string;
-  total30: number;
-  acknowledged30: number;
-  total90: number;
-  acknowledged90: number;
+/** The items of the last 90 days that have the same frameworks and are in the same period. */
+interface ItemGroup {
+  frameworks: string[];
+  isWithin30Days: boolean;
+  itemCount: number;
+  acknowledgedCount: number;
+  overdueCount: number;
 }
 
-function toCounts(total = 0, acknowledged = 0): ComplianceCounts {
-  return { total, acknowledged, open: total - acknowledged };
-}
-
-function countByFramework(db: Database, orgId: string, now: Date): Promise<FrameworkCountRow[]> {
-  const isWithin30Days = gte(itemFrameworks.publishedAt, getPeriodStart(now, 30));
-  const countWithin30Days = (aggregate: SQL): SQL<number> =>
-    sql`${aggregate} filter (where ${isWithin30Days})`.mapWith(Number);
-  return db
+/** One scan of `items_compliance_index`, whose predicate the `where` clause must repeat. */
+function listItemGroups(context: Context, orgId: string): Promise<ItemGroup[]> {
+  const now = context.clock.now();
+  return context.db
     .select({
-      frameworkId: itemFrameworks.frameworkId,
-      total30: countWithin30Days(count()),
-      acknowledged30: countWithin30Days(count(acknowledgements.itemId)),
-      total90: count(),
-      acknowledged90: count(acknowledgements.itemId),
+      frameworks: items.frameworks,
+      isWithin30Days: sql<boolean>`${gte(items.publishedAt, getPeriodStart(now, 30))}`.as(
+        "is_within_30_days",
+      ),
+      itemCount: count(),
+      acknowledgedCount: count(acknowledgements.itemId),
+      overdueCount: sql`count(*) filter (where ${isOverdue(now)})`.mapWith(Number),
     })
-    .from(itemFrameworks)
-    .leftJoin(acknowledgements, isAcknowledgementOf(orgId, itemFrameworks.itemId))
-    .where(buildMatchCondition({ days: 90 }, now))
-    .groupBy(itemFrameworks.frameworkId);
-}
-
-async function countDistinctItems(
-  db: Database,
-  orgId: string,
-  days: number,
-  now: Date,
-): Promise<ComplianceCounts> {
-  const matchedItems = db
-    .selectDistinct({ itemId: itemFrameworks.itemId })
-    .from(itemFrameworks)
-    .where(buildMatchCondition({ days }, now))
-    .as("matched_items");
-  const rows = await db
-    .select({ total: count(), acknowledged: count(acknowledgements.itemId) })
-    .from(matchedItems)
-    .leftJoin(acknowledgements, isAcknowledgementOf(orgId, matchedItems.itemId));
-  const { total, acknowledged } = getOnlyRow(rows);
-  return toCounts(total, acknowledged);
-}
-
-async function countOverdueItems(
-  db: Database,
-  orgId: string,
-  days: number,
-  now: Date,
-): Promise<number> {
-  const matchedItemIds = db
-    .select({ itemId: itemFrameworks.itemId })
-    .from(itemFrameworks)
-    .where(buildMatchCondition({ days }, now));
-  const rows = await db
-    .select({ itemCount: count() })
     .from(items)
     .leftJoin(acknowledgements, isAcknowledgementOf(orgId, items.id))
     .where(
       and(
-        gte(items.publishedAt, getPeriodStart(now, days)),
-        inArray(items.id, matchedItemIds),
-        buildStatusCondition("overdue", now),
+        sql`${items.frameworks} <> '{}' and not ${items.isHidden}`,
+        between(items.publishedAt, getPeriodStart(now, 90), now),
       ),
-    );
-  return getOnlyRow(rows).itemCount;
+    )
+    .groupBy(({ frameworks, isWithin30Days }) => [frameworks, isWithin30Days]);
+}
+
+function filterByPeriod(groups: ItemGroup[], days: 30 | 90): ItemGroup[] {
+  return days === 30 ? groups.filter((group) => group.isWithin30Days) : groups;
+}
+
+function sumCounts(groups: ItemGroup[]): ComplianceCounts {
+  const total = sumBy(groups, (group) => group.itemCount);
+  const acknowledged = sumBy(groups, (group) => group.acknowledgedCount);
+  return { total, acknowledged, open: total - acknowledged };
 }
 
 export async function getDashboard(
   context: Context,
   { orgId, userId }: Membership,
-  days: number,
+  days: 30 | 90,
 ): Promise<Dashboard> {
-  const { db } = context;
-  const now = context.clock.now();
-  const [countRows, totals, overdueCount, pins] = await Promise.all([
-    countByFramework(db, orgId, now),
-    countDistinctItems(db, orgId, days, now),
-    countOverdueItems(db, orgId, days, now),
-    db.select().from(frameworkPins).where(eq(frameworkPins.userId, userId)),
+  const [groups, pins] = await Promise.all([
+    listItemGroups(context, orgId),
+    context.db.select().from(frameworkPins).where(eq(frameworkPins.userId, userId)),
   ]);
 
   const frameworks = FRAMEWORKS.map((framework) => {
-    const row = countRows.find(({ frameworkId }) => frameworkId === framework.id);
+    const frameworkGroups = groups.filter((group) => group.frameworks.includes(framework.id));
     return {
       ...framework,
       isPinned: pins.some(({ frameworkId }) => frameworkId === framework.id),
-      last30Days: toCounts(row?.total30, row?.acknowledged30),
-      last90Days: toCounts(row?.total90, row?.acknowledged90),
+      last30Days: sumCounts(filterByPeriod(frameworkGroups, 30)),
+      last90Days: sumCounts(frameworkGroups),
     };
   });
   const [pinned, unpinned] = partition(frameworks, (framework) => framework.isPinned);
-  return { days, totals, overdueCount, frameworks: [...pinned, ...unpinned] };
+  const periodGroups = filterByPeriod(groups, days);
+  return {
+    days,
+    totals: sumCounts(periodGroups),
+    overdueCount: sumBy(periodGroups, (group) => group.overdueCount),
+    frameworks: [...pinned, ...unpinned],
+  };
 }

@@ -58,9 +58,9 @@ export const items = pgTable(
   },
   (table) => [
     index().on(table.publishedAt, table.id),
-    index("items_kev_due_date_index")
-      .on(table.publishedAt, table.kevDueDate, table.id)
-      .where(sql`${table.kevDueDate} is not null`),
+    index("items_compliance_index")
+      .on(table.publishedAt, table.id, table.frameworks, table.kevDueDate)
+      .where(sql`${table.frameworks} <> '{}' and not ${table.isHidden}`),
     ...FEED_VIEWS.map((feedView) =>
       index(`items_${feedView}_index`)
         .on(table.severity, table.publishedAt, table.id)

@@ -1,6 +1,5 @@
 import { hash } from "node:crypto";
 
-import { toStorableText } from "../../lib/storable-text.ts";
 import type { Entry } from "./entry.ts";
 import { normaliseUrl, removeTrackingParameters } from "./item-url.ts";
 
@@ -34,15 +33,12 @@ export function hashContent({ title, summary, cveIds }: Entry, publishedAt: Date
 
 /** The fingerprint omits the date, because an item keeps the date that it was stored with. */
 export function hashEntry(entry: Entry): HashedEntry {
-  const title = toStorableText(entry.title);
-  const summary = toStorableText(entry.summary);
+  const { title, summary, cveIds, statedSeverity } = entry;
   const url = removeTrackingParameters(entry.url);
   return {
     ...entry,
-    title,
-    summary,
     url,
     externalIdHash: hashExternalId(entry.externalId),
-    fingerprint: hashValues(title, summary, url, entry.cveIds.toSorted(), entry.statedSeverity),
+    fingerprint: hashValues(title, summary, url, cveIds.toSorted(), statedSeverity),
   };
 }

@@ -48,13 +48,15 @@ function toFrameworkRows(item: ItemRow): (typeof itemFrameworks.$inferInsert)[] 
   }));
 }
 
-/** Rewrites the search documents and framework rows of items, in the transaction that wrote them. */
-export async function indexItems(executor: Executor, rows: ItemRow[], now: Date): Promise<void> {
-  if (rows.length === 0) return;
-  const itemIds = rows.map((row) => row.id);
+/** Deletes the search documents and framework rows of items, before they are indexed again. */
+export async function unindexItems(executor: Executor, itemIds: string[]): Promise<void> {
+  if (itemIds.length === 0) return;
   await executor.delete(searchDocuments).where(equalsAny(searchDocuments.itemId, itemIds));
   await executor.delete(itemFrameworks).where(equalsAny(itemFrameworks.itemId, itemIds));
+}
 
+/** Writes the search documents and framework rows of items, in the transaction that wrote them. */
+export async function indexItems(executor: Executor, rows: ItemRow[], now: Date): Promise<void> {
   const indexStart = getSearchIndexStart(now);
   const visibleRows = rows.filter((row) => !row.isHidden);
   const documents = visibleRows

@@ -10,7 +10,7 @@ import { matchItemsJob } from "../alerts/jobs.ts";
 import { isRescoringItems } from "../epss/imported-days.ts";
 import { loadCveFacts } from "./cve-facts.ts";
 import { type DerivedFields, deriveItem } from "./derive-item.ts";
-import { indexItems } from "./index-items.ts";
+import { indexItems, unindexItems } from "./index-items.ts";
 import { type ItemChange, MATCH_FIELD_NAMES } from "./item-change.ts";
 import { itemCves, type ItemRow, items } from "./tables.ts";
 
@@ -107,6 +107,8 @@ export async function saveItems(
 
   const rows = writes.map((write) => write.current);
   await upsertRows(tx, items, ["id"], rows);
+  const updatedIds = writes.flatMap(({ previous }) => previous?.id ?? []);
+  await unindexItems(tx, updatedIds);
   await indexItems(tx, rows, context.clock.now());
   await updateCveLinks(tx, writes);
   if (shouldAlert) await enqueueMatching(context, tx, writes);

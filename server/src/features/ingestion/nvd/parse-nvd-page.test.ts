@@ -20,6 +20,12 @@ describe("parseNvdPage", () => {
     expect(parseRecord({}).entry.publishedAt).toEqual(RECORD.published);
   });
 
+  it("removes characters that PostgreSQL cannot store", () => {
+    expect(parseRecord({ description: "Nul\0 and half \ud83d" }).cve.description).toBe(
+      "Nul and half",
+    );
+  });
+
   it("leaves out a malformed record and keeps the rest of its page", () => {
     const page = parsePage([{ cve: { id: "CVE-2027-0002" } }, null, buildNvdRecord(RECORD)]);
 

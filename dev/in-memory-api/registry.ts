@@ -1,4 +1,5 @@
 import { createDigestState, digestHandlers } from "./features/digest";
+import { createFrameworksState, frameworkHandlers } from "./features/frameworks";
 import { createItemsState, itemHandlers } from "./features/items";
 import { createRulesState, ruleHandlers } from "./features/rules";
 import { createSessionState, sessionHandlers } from "./features/session";
@@ -9,6 +10,7 @@ export function createApiState() {
   return {
     ...createItemsState(),
     ...createSessionState(),
+    ...createFrameworksState(),
     ...createRulesState(),
     ...createDigestState(),
     ...createSourcesState(),
@@ -20,6 +22,7 @@ export type ApiState = ReturnType<typeof createApiState>;
 export const apiHandlers: Handlers<ApiState> = {
   ...itemHandlers,
   ...sessionHandlers,
+  ...frameworkHandlers,
   ...ruleHandlers,
   ...digestHandlers,
   ...sourcesHandlers,

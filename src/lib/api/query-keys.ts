@@ -4,6 +4,7 @@ import type { FeedView, Severity } from "@/lib/api/types";
 export const queryKeys = {
   me: ["me"],
   digest: ["digest"],
+  frameworks: ["frameworks"],
   rules: {
     list: ["rules", "list"],
     detail: (ruleId: string) => ["rules", "detail", ruleId],

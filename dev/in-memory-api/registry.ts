@@ -1,3 +1,4 @@
+import { alertHandlers, createAlertsState } from "./features/alerts";
 import { createDigestState, digestHandlers } from "./features/digest";
 import { createFrameworksState, frameworkHandlers } from "./features/frameworks";
 import { createItemsState, itemHandlers } from "./features/items";
@@ -12,6 +13,7 @@ export function createApiState() {
     ...createSessionState(),
     ...createFrameworksState(),
     ...createRulesState(),
+    ...createAlertsState(),
     ...createDigestState(),
     ...createSourcesState(),
   };
@@ -24,6 +26,7 @@ export const apiHandlers: Handlers<ApiState> = {
   ...sessionHandlers,
   ...frameworkHandlers,
   ...ruleHandlers,
+  ...alertHandlers,
   ...digestHandlers,
   ...sourcesHandlers,
 };

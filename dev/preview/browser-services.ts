@@ -2,6 +2,7 @@ import { inAppDialogs } from "@/services/in-app-dialogs";
 import type { Services } from "@/services/services";
 import type { SharedFile } from "@/services/sharing";
 
+import { browserNotifications } from "./browser-notifications";
 import { PreviewDateField } from "./date-field";
 import { previewChrome } from "./preview-chrome";
 import { PreviewSwitch } from "./switch";
@@ -40,6 +41,7 @@ export const browserServices = {
     document.documentElement.style.colorScheme =
       colorScheme === "unspecified" ? "light dark" : colorScheme;
   },
+  notifications: browserNotifications,
   controls: { DateField: PreviewDateField, Switch: PreviewSwitch },
   chrome: previewChrome,
 } satisfies Partial<Services>;

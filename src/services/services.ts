@@ -1,10 +1,13 @@
 import { createContext, use } from "react";
 
+import type { ApiClient } from "@/lib/api/client";
 import type { Fetch } from "@/lib/api/send-request";
 import type { BillingService } from "@/services/billing-service";
 import type { Controls } from "@/services/controls";
 import type { Dialogs } from "@/services/dialogs";
 import type { NavigationChrome } from "@/services/navigation-chrome";
+import type { NotificationService } from "@/services/notification-service";
+import type { PushRegistry } from "@/services/push-gateway";
 import type { Sharing } from "@/services/sharing";
 import type { TokenStore } from "@/services/token-store";
 
@@ -26,6 +29,8 @@ export interface Services {
   /** Sets the colour scheme of system-drawn UI: bars, keyboard and alerts. */
   setNativeColorScheme(colorScheme: "light" | "dark" | "unspecified"): void;
   billing: BillingService;
+  notifications: NotificationService;
+  createPushRegistry(api: ApiClient): PushRegistry;
   controls: Controls;
   chrome: NavigationChrome;
   /** Empty in production. */

@@ -2,11 +2,13 @@ import { Switch, View } from "react-native";
 
 import type { DateFieldProps } from "@/services/controls";
 import { inAppDialogs } from "@/services/in-app-dialogs";
+import { createServerPushRegistry } from "@/services/push-gateway";
 import type { Services } from "@/services/services";
 import type { Tokens } from "@/services/token-store";
 
 import type { InMemoryApi } from "../../dev/in-memory-api/in-memory-api";
 import { previewChrome } from "../../dev/preview/preview-chrome";
+import { createMemoryNotifications } from "../../dev/stand-ins/memory-notifications";
 import { createMemoryTokenStore } from "./memory-token-store";
 
 /** Choose a date with `fireEvent(screen.getByLabelText(label), "change", date)`. */
@@ -30,6 +32,8 @@ export function createTestServices(api: InMemoryApi, tokens: Tokens | null): Ser
       restore: jest.fn(async () => {}),
       getEntitlement: jest.fn(async () => null),
     },
+    notifications: createMemoryNotifications(),
+    createPushRegistry: createServerPushRegistry,
     controls: { DateField: TestDateField, Switch },
     chrome: previewChrome,
     testLogins: [],

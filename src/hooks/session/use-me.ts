@@ -11,5 +11,7 @@ export function useMe(): UseQueryResult<Me> {
   return useQuery({
     queryKey: queryKeys.me,
     queryFn: ({ signal }) => unwrapData(api.GET("/me", { signal })),
+    // A subscription can start or end in the store while the app is in the background.
+    refetchOnWindowFocus: "always",
   });
 }

@@ -1,4 +1,4 @@
-import { focusManager, MutationCache, QueryClient } from "@tanstack/react-query";
+import { focusManager, MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
 import { ApiError } from "@/lib/api/errors";
@@ -12,8 +12,17 @@ interface QueryClientOptions {
 
 const STALE_TIME_MS = 30_000;
 
+function isTierLimitError(error: Error): error is ApiError {
+  return error instanceof ApiError && error.code === "tier_limit";
+}
+
 export function createQueryClient({ onTierLimit }: QueryClientOptions): QueryClient {
-  const queryClient = new QueryClient({
+  /** A `tier_limit` refusal can mean that the cached tier is out of date. */
+  function refreshTier(): void {
+    void queryClient.invalidateQueries({ queryKey: queryKeys.me });
+  }
+
+  const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
       // A request fails within its timeout instead of pausing or retrying, so that the screen can
       // show cached data or the cause.
@@ -25,11 +34,15 @@ export function createQueryClient({ onTierLimit }: QueryClientOptions): QueryCli
       },
       mutations: { networkMode: "always" },
     },
+    queryCache: new QueryCache({
+      onError: (error) => {
+        if (isTierLimitError(error)) refreshTier();
+      },
+    }),
     mutationCache: new MutationCache({
       onError: (error) => {
-        if (!(error instanceof ApiError) || error.code !== "tier_limit") return;
-        // The refusal can mean that the cached tier is out of date.
-        void queryClient.invalidateQueries({ queryKey: queryKeys.me });
+        if (!isTierLimitError(error)) return;
+        refreshTier();
         onTierLimit(error.featureId);
       },
     }),

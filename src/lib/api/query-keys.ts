@@ -3,6 +3,14 @@ import type { FeedView, Severity } from "@/lib/api/types";
 /** Every query key. A key starts with its resource, so that a prefix invalidates related queries. */
 export const queryKeys = {
   me: ["me"],
+  alerts: {
+    all: ["alerts"],
+    lists: ["alerts", "list"],
+    list: (filter: string) => ["alerts", "list", filter],
+    unreadCount: ["alerts", "unreadCount"],
+  },
+  notificationPermission: ["notificationPermission"],
+  plans: ["plans"],
   digest: ["digest"],
   frameworks: ["frameworks"],
   rules: {

@@ -6,6 +6,7 @@ export type Schemas = components["schemas"];
 export type Me = Schemas["Me"];
 export type Tier = Schemas["Tier"];
 export type FeatureId = Schemas["FeatureId"];
+export type Alert = Schemas["Alert"];
 export type Problem = Schemas["Problem"];
 export type Severity = Schemas["Severity"];
 export type ItemSummary = Schemas["ItemSummary"];

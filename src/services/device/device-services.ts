@@ -9,8 +9,10 @@ import { ViewToolbar } from "@/components/navigation/view-toolbar";
 import { NativeDateField } from "@/components/ui/native-date-field";
 import type { BillingService } from "@/services/billing-service";
 import { deviceDialogs } from "@/services/device/device-dialogs";
+import { deviceNotifications } from "@/services/device/device-notifications";
 import { deviceSharing } from "@/services/device/device-sharing";
 import { secureTokenStore } from "@/services/device/secure-token-store";
+import { createServerPushRegistry } from "@/services/push-gateway";
 import type { Services } from "@/services/services";
 
 /** The billing service of a build that has no store adapter: it offers no plans. */
@@ -36,6 +38,8 @@ export function createDeviceServices(apiUrl: string): Services {
     openLink,
     setNativeColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
     billing: unavailableBilling,
+    notifications: deviceNotifications,
+    createPushRegistry: createServerPushRegistry,
     controls: { DateField: NativeDateField, Switch },
     chrome: {
       Tabs: NativeTabBar,

@@ -1,0 +1,29 @@
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
+
+import { useApi } from "@/hooks/use-api";
+import { unwrapData } from "@/lib/api/client";
+import { cursorPagination } from "@/lib/api/pagination";
+import { queryKeys } from "@/lib/api/query-keys";
+import type { Alert } from "@/lib/api/types";
+
+export type AlertFilter = "all" | "unread";
+
+export type AlertPages = InfiniteData<{ items: Alert[]; nextCursor: string | null }>;
+
+/** The user's alerts, newest first. */
+export function useAlerts(filter: AlertFilter = "all"): UseInfiniteQueryResult<AlertPages> {
+  const api = useApi();
+  const unread = filter === "unread" ? "true" : undefined;
+  return useInfiniteQuery({
+    ...cursorPagination,
+    queryKey: queryKeys.alerts.list(filter),
+    queryFn: ({ pageParam, signal }) =>
+      unwrapData(api.GET("/alerts", { params: { query: { cursor: pageParam, unread } }, signal })),
+    // An alert can arrive at any time, and without a push nothing else invalidates the list.
+    staleTime: 0,
+  });
+}

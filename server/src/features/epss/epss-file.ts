@@ -18,7 +18,7 @@ export interface EpssFile {
 
 async function* decompress(gzipBytes: Buffer): AsyncGenerator<string> {
   try {
-    yield* createGunzip({ chunkSize: 65_536 }).end(gzipBytes).setEncoding("utf8");
+    yield* createGunzip().end(gzipBytes).setEncoding("utf8");
   } catch (error) {
     throw new Error(`EPSS file is not valid gzip: ${(error as Error).message}`, { cause: error });
   }
@@ -54,7 +54,7 @@ function validateRows(rows: string[]): string {
       throw new Error(`EPSS file has a malformed row: ${JSON.stringify(row.slice(0, 80))}`);
     }
   }
-  return rows.map((row) => `${row}\n`).join("");
+  return [...rows, ""].join("\n");
 }
 
 async function* readRowChunks(

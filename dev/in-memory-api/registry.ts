@@ -1,4 +1,5 @@
 import { alertHandlers, createAlertsState } from "./features/alerts";
+import { createCvesState, cveHandlers } from "./features/cves";
 import { createDigestState, digestHandlers } from "./features/digest";
 import { createFrameworksState, frameworkHandlers } from "./features/frameworks";
 import { createItemsState, itemHandlers } from "./features/items";
@@ -10,6 +11,7 @@ import type { Handlers } from "./handler";
 export function createApiState() {
   return {
     ...createItemsState(),
+    ...createCvesState(),
     ...createSessionState(),
     ...createFrameworksState(),
     ...createRulesState(),
@@ -23,6 +25,7 @@ export type ApiState = ReturnType<typeof createApiState>;
 
 export const apiHandlers: Handlers<ApiState> = {
   ...itemHandlers,
+  ...cveHandlers,
   ...sessionHandlers,
   ...frameworkHandlers,
   ...ruleHandlers,

@@ -10,10 +10,11 @@ import {
 import { useDispatch, useSelector } from "react-redux";
 
 import { appearanceSlice } from "@/store/appearance-slice";
+import { filtersSlice } from "@/store/filters-slice";
 import { sessionSlice } from "@/store/session-slice";
 import type { ThunkDependencies } from "@/store/thunk";
 
-const rootReducer = combineSlices(sessionSlice, appearanceSlice);
+const rootReducer = combineSlices(sessionSlice, appearanceSlice, filtersSlice);
 
 type AppState = ReturnType<typeof rootReducer>;
 type AppDispatch = ThunkDispatch<AppState, ThunkDependencies, UnknownAction>;

@@ -44,6 +44,11 @@ export class NetworkError extends Error {
   }
 }
 
+/** Whether a request for one resource failed because its id is malformed or matches nothing. */
+export function isUnknownIdError(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 400 || error.status === 404);
+}
+
 /** Returns the cause of any caught error in the user's words. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return error.detail;

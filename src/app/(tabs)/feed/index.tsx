@@ -1,6 +1,46 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
+import { RisingEpssList } from "@/components/epss/rising-epss-list";
+import { FeedList } from "@/components/feed/feed-list";
+import { HeaderActions } from "@/components/navigation/header-actions";
+import { FEED_VIEW_IDS, FEED_VIEWS } from "@/constants/feed-views";
+import { filtersSlice } from "@/store/filters-slice";
+import { useAppDispatch, useAppSelector } from "@/store/store";
+
+const { feedViewSelected } = filtersSlice.actions;
+
 export default function FeedScreen(): ReactElement {
-  return <Stack.Screen options={{ title: "Latest" }} />;
+  const dispatch = useAppDispatch();
+  const feedView = useAppSelector((state) => state.filters.feedView);
+  const { title, icon } = FEED_VIEWS[feedView];
+  const menuItems = FEED_VIEW_IDS.map((id) => ({
+    label: FEED_VIEWS[id].title,
+    icon: FEED_VIEWS[id].icon,
+    isChecked: id === feedView,
+    onPress: () => dispatch(feedViewSelected(id)),
+  }));
+
+  return (
+    <>
+      <Stack.Screen options={{ title }} />
+      <HeaderActions
+        left={[{ kind: "brand" }]}
+        right={[
+          {
+            kind: "menu",
+            label: "Feed view",
+            icon: feedView === "latest" ? "filter" : icon,
+            items: menuItems,
+          },
+        ]}
+      />
+      {feedView === "rising_epss" ? (
+        <RisingEpssList />
+      ) : (
+        // The key starts each view at the top of its list.
+        <FeedList key={feedView} feedView={feedView} />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,77 @@
+import { format, subDays } from "date-fns";
+
+import type { Cve, EpssTrend, Schemas } from "@/lib/api/types";
+
+import { findById, getPage, type Handlers } from "../handler";
+
+/** Returns the ISO date `dayCount` days before today; a negative count lies in the future. */
+export function getDateDaysAgo(dayCount: number): string {
+  return format(subDays(new Date(), dayCount), "yyyy-MM-dd");
+}
+
+export function buildCve(overrides: Partial<Cve> = {}): Cve {
+  return {
+    id: "CVE-2027-10001",
+    description: "A crafted request to the login page runs commands as root.",
+    publishedAt: "2027-01-04T12:00:00.000Z",
+    isRejected: false,
+    cvssScore: 9.8,
+    cvssSeverity: "critical",
+    cvssVector: "CVSS:3.1/AV:N/AC:L/PR:N/UI:N/S:U/C:H/I:H/A:H",
+    cvssVersion: "3.1",
+    cvssScorer: "NVD",
+    weakness: { id: "CWE-78", name: "OS command injection" },
+    epss: 0.842,
+    epssPercentile: 0.994,
+    epssDate: getDateDaysAgo(0),
+    affectedProducts: [{ vendor: "Example", product: "Gateway", versions: [">= 10.2, < 10.2.9"] }],
+    kev: false,
+    kevDateAdded: null,
+    kevDueDate: null,
+    kevRequiredAction: null,
+    kevRansomware: null,
+    ...overrides,
+  };
+}
+
+/** Returns a trend with one point a day for `scores`, the last of them today. */
+export function buildEpssTrend(scores: number[], overrides: Partial<EpssTrend> = {}): EpssTrend {
+  return {
+    cveId: "CVE-2027-10001",
+    score: scores.at(-1) ?? null,
+    percentile: 0.994,
+    scoreDate: getDateDaysAgo(0),
+    isStale: false,
+    sevenDayChange: null,
+    points: scores.map((score, index) => ({
+      date: getDateDaysAgo(scores.length - 1 - index),
+      score,
+    })),
+    markers: [],
+    ...overrides,
+  };
+}
+
+export interface CvesState {
+  cves: Cve[];
+  epssTrends: EpssTrend[];
+  epssIncreases: Schemas["EpssIncrease"][];
+}
+
+export function createCvesState(): CvesState {
+  return { cves: [], epssTrends: [], epssIncreases: [] };
+}
+
+export const cveHandlers: Handlers<CvesState> = {
+  "GET /cves/{id}": ({ state, params }) => findById(state.cves, params.id),
+  "GET /items/{id}/cves": ({ state, query }) => getPage(state.cves, query),
+  "GET /cves/{id}/epss": ({ state, params }) =>
+    state.epssTrends.find((trend) => trend.cveId === params.id) ??
+    buildEpssTrend([], { cveId: params.id }),
+  "GET /epss/increases": ({ state, query }) => ({
+    ...getPage(state.epssIncreases, query),
+    scoreDate: getDateDaysAgo(0),
+    baselineDate: getDateDaysAgo(Number(query.get("days"))),
+    isStale: false,
+  }),
+};

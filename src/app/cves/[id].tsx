@@ -1,0 +1,50 @@
+import { router, Stack, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { CveDetails } from "@/components/cves/cve-details";
+import { LinkHeaderActions } from "@/components/items/link-header-actions";
+import { OverviewSkeleton } from "@/components/items/overview-skeleton";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorState } from "@/components/ui/error-state";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { useCve } from "@/hooks/cves/use-cve";
+import { isUnknownIdError } from "@/lib/api/errors";
+
+const NVD_RECORD_URL = "https://nvd.nist.gov/vuln/detail/";
+
+export default function CveScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data: cve, error, refetch } = useCve(id);
+
+  function renderPlaceholder(): ReactElement {
+    if (isUnknownIdError(error)) {
+      return (
+        <EmptyState
+          icon="vulnerability"
+          tone="neutral"
+          title="No record of this CVE"
+          message="NVD, KEV and EPSS don't list this id yet, and no item names it."
+          action={{ label: "Go to the feed", onPress: () => router.dismissTo("/feed") }}
+        />
+      );
+    }
+    return error ? (
+      <ErrorState error={error} onRetry={() => void refetch()} />
+    ) : (
+      <OverviewSkeleton />
+    );
+  }
+
+  return (
+    <>
+      {/* A drag across the EPSS chart scrubs it; only a swipe from the edge goes back. */}
+      <Stack.Screen options={{ title: cve?.id ?? id, fullScreenGestureEnabled: false }} />
+      {cve && <LinkHeaderActions title={cve.id} url={NVD_RECORD_URL + cve.id} />}
+      {cve ? (
+        <CveDetails cve={cve} onRefresh={refetch} />
+      ) : (
+        <ScrollScreen onRefresh={refetch}>{renderPlaceholder()}</ScrollScreen>
+      )}
+    </>
+  );
+}

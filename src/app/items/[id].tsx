@@ -1,0 +1,76 @@
+import { router, Stack, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { CveCardSkeleton } from "@/components/cves/cve-card-skeleton";
+import { ItemOverview } from "@/components/items/item-overview";
+import { ItemSections } from "@/components/items/item-sections";
+import { LinkHeaderActions } from "@/components/items/link-header-actions";
+import { OverviewSkeleton } from "@/components/items/overview-skeleton";
+import { Banner } from "@/components/ui/banner";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorState } from "@/components/ui/error-state";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { SkeletonGroup } from "@/components/ui/skeleton";
+import { useRefreshEpssTrends } from "@/hooks/epss/use-epss";
+import { useCachedItemSummary, useItem } from "@/hooks/items/use-item";
+import { getErrorMessage, isUnknownIdError } from "@/lib/api/errors";
+
+export default function ItemScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data: detail, error, refetch } = useItem(id);
+  const cachedSummary = useCachedItemSummary(id);
+  const refreshEpssTrends = useRefreshEpssTrends();
+  const isMissing = isUnknownIdError(error);
+  const summary = isMissing ? undefined : (detail ?? cachedSummary);
+
+  function renderPlaceholder(): ReactElement {
+    if (isMissing) {
+      return (
+        <EmptyState
+          icon="document"
+          tone="neutral"
+          title="This item isn't available"
+          message="It may have been merged into another item, or the link is incomplete."
+          action={{ label: "Go to the feed", onPress: () => router.dismissTo("/feed") }}
+        />
+      );
+    }
+    return error ? (
+      <ErrorState error={error} onRetry={() => void refetch()} />
+    ) : (
+      <OverviewSkeleton />
+    );
+  }
+
+  function renderSections(): ReactElement | null {
+    if (detail) return <ItemSections item={detail} />;
+    if (error) {
+      return (
+        <Banner
+          tone="high"
+          title="The rest didn't load"
+          message={getErrorMessage(error)}
+          action={{ label: "Try again", onPress: () => void refetch() }}
+        />
+      );
+    }
+    if (!summary?.cveIds.length) return null;
+    return (
+      <SkeletonGroup>
+        <CveCardSkeleton />
+      </SkeletonGroup>
+    );
+  }
+
+  return (
+    <>
+      {/* A drag across the EPSS chart scrubs it; only a swipe from the edge goes back. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
+      {summary && <LinkHeaderActions title={summary.title} url={summary.url} />}
+      <ScrollScreen onRefresh={() => Promise.all([refetch(), refreshEpssTrends()])}>
+        {summary && <ItemOverview item={summary} severityBasis={detail?.severityBasis} />}
+        {summary ? renderSections() : renderPlaceholder()}
+      </ScrollScreen>
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { DisclosureButton } from "@/components/ui/disclosure-button";
+import { ListRow } from "@/components/ui/list-row";
+import { ListSection } from "@/components/ui/list-section";
+import { useFeatureGate } from "@/hooks/session/use-feature-gate";
+import type { Schemas } from "@/lib/api/types";
+
+interface ItemFrameworksProps {
+  matches: Schemas["NamedFrameworkMatch"][];
+}
+
+const COLLAPSED_MATCH_COUNT = 3;
+
+const MATCH_TYPE_LABELS = { direct: "Direct", scope: "In scope", control: "Control" };
+
+export function ItemFrameworks({ matches }: ItemFrameworksProps): ReactElement {
+  const { isLocked, guardAction } = useFeatureGate("frameworks");
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleMatches = isExpanded ? matches : matches.slice(0, COLLAPSED_MATCH_COUNT);
+  return (
+    <ListSection title="Frameworks" badge={isLocked ? "Pro" : undefined}>
+      {visibleMatches.map(({ id, name, control, matchType, evidence }) => (
+        <ListRow
+          key={id}
+          icon="compliance"
+          title={control ? `${name} · ${control.id}` : name}
+          subtitle={[control?.title, `${MATCH_TYPE_LABELS[matchType]}: ${evidence}`]
+            .filter(Boolean)
+            .join("\n")}
+          isLocked={isLocked}
+          onPress={guardAction(() => router.push({ pathname: "/frameworks/[id]", params: { id } }))}
+        />
+      ))}
+      {matches.length > COLLAPSED_MATCH_COUNT && (
+        <View style={styles.disclosure}>
+          <DisclosureButton
+            label={`Show all ${matches.length} frameworks`}
+            isExpanded={isExpanded}
+            onChange={setIsExpanded}
+          />
+        </View>
+      )}
+    </ListSection>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  disclosure: { paddingHorizontal: theme.spacing.gutter },
+}));

@@ -1,0 +1,98 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { KevBadge } from "@/components/items/kev-badge";
+import { SeverityBadge } from "@/components/items/severity-badge";
+import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { getSeverityTone } from "@/constants/severities";
+import { getToneColorName } from "@/constants/theme";
+import { useTags } from "@/hooks/items/use-tags";
+import { useNow } from "@/hooks/use-now";
+import type { ItemSummary } from "@/lib/api/types";
+import { formatRelativeTime } from "@/lib/format/dates";
+import { formatSourceLabel } from "@/lib/items/item-labels";
+import { useServices } from "@/services/services";
+
+interface ItemOverviewProps {
+  item: ItemSummary;
+  /** Undefined until the item's detail has loaded. */
+  severityBasis: string | undefined;
+}
+
+/** A longer title is set one size smaller. */
+const MAX_HEADLINE_LENGTH = 110;
+
+/** The top of the detail screen, drawn from a summary so that it shows before the detail loads. */
+export function ItemOverview({ item, severityBasis }: ItemOverviewProps): ReactElement {
+  const now = useNow();
+  const { openLink } = useServices();
+  const { data: tags } = useTags();
+  const tagNames = item.tags.map((id) => tags?.find((tag) => tag.id === id)?.name ?? id);
+  return (
+    <View style={styles.overview}>
+      <View style={styles.badges}>
+        <SeverityBadge severity={item.severity} />
+        {item.kev && <KevBadge />}
+        <Text variant="caption" color="secondaryText" style={styles.text}>
+          {formatSourceLabel(item)} · {formatRelativeTime(item.publishedAt, now)}
+        </Text>
+      </View>
+      <Text
+        role="heading"
+        variant={item.title.length > MAX_HEADLINE_LENGTH ? "title" : "headline"}
+        typeface="serif"
+        selectable
+      >
+        {item.title}
+      </Text>
+      {item.summary !== "" && (
+        <Text color="secondaryText" selectable>
+          {item.summary}
+        </Text>
+      )}
+      <View style={styles.facts}>
+        {severityBasis !== undefined && (
+          <View accessible style={styles.fact}>
+            <Icon
+              name="severity"
+              size={17}
+              color={getToneColorName(getSeverityTone(item.severity))}
+            />
+            <Text variant="caption" weight="medium" style={styles.text}>
+              {severityBasis}
+            </Text>
+          </View>
+        )}
+        {tagNames.length > 0 && (
+          <View accessible aria-label={`Tags: ${tagNames.join(", ")}`} style={styles.fact}>
+            <Icon name="tag" size={17} color="secondaryText" />
+            <Text variant="caption" weight="medium" style={styles.text}>
+              {tagNames.join(" · ")}
+            </Text>
+          </View>
+        )}
+      </View>
+      <View style={styles.action}>
+        <Button
+          variant="secondary"
+          size="small"
+          icon="openLink"
+          label="Read the original"
+          onPress={() => void openLink(item.url)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: 10 },
+  badges: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
+  facts: { flexDirection: "row", flexWrap: "wrap", columnGap: 14, rowGap: 6, minHeight: 18 },
+  fact: { flexDirection: "row", alignItems: "center", gap: 6, maxWidth: "100%" },
+  text: { flexShrink: 1 },
+  action: { alignItems: "flex-start", paddingTop: 2 },
+});

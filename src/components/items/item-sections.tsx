@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { ItemCard } from "@/components/items/item-card";
+import { ItemCves } from "@/components/items/item-cves";
+import { ItemFrameworks } from "@/components/items/item-frameworks";
+import { SourceMonogram } from "@/components/items/source-monogram";
+import { Banner } from "@/components/ui/banner";
+import { Icon } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list-row";
+import { ListSection } from "@/components/ui/list-section";
+import { SectionHeading } from "@/components/ui/section-heading";
+import type { ItemDetail } from "@/lib/api/types";
+import { formatDateTime } from "@/lib/format/dates";
+import { useServices } from "@/services/services";
+
+interface ItemSectionsProps {
+  item: ItemDetail;
+}
+
+const URL_SCHEME_PATTERN = /^https?:\/\/(www\.)?/;
+
+/** Everything on the detail screen that a list's summary does not hold. */
+export function ItemSections({ item }: ItemSectionsProps): ReactElement {
+  const { openLink } = useServices();
+  return (
+    <>
+      {item.isHidden && (
+        <Banner
+          tone="medium"
+          title="Withdrawn"
+          message="Its CVE was rejected or its KEV listing removed, so this item has left the feed."
+        />
+      )}
+      {item.cveCount > 0 && <ItemCves item={item} />}
+      {item.frameworkMatches.length > 0 && <ItemFrameworks matches={item.frameworkMatches} />}
+      <ListSection
+        title={item.sources.length === 1 ? "Source" : "Sources"}
+        footer={`Published ${formatDateTime(item.publishedAt)}`}
+      >
+        {item.sources.map(({ id, name, url }) => (
+          <ListRow
+            key={id}
+            leading={<SourceMonogram name={name} />}
+            title={name}
+            subtitle={url.replace(URL_SCHEME_PATTERN, "")}
+            subtitleLineCount={1}
+            trailing={<Icon name="openLink" size={18} color="secondaryText" />}
+            hasChevron={false}
+            accessibilityLabel={`Read at ${name}`}
+            onPress={() => void openLink(url)}
+          />
+        ))}
+      </ListSection>
+      {item.relatedItems.length > 0 && (
+        <View style={styles.related}>
+          <SectionHeading title="Related" accessory="Same CVE" />
+          {item.relatedItems.map((relatedItem) => (
+            <ItemCard key={relatedItem.id} item={relatedItem} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({ related: { gap: theme.spacing.cardGap } }));

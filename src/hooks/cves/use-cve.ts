@@ -1,0 +1,37 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import { useApi } from "@/hooks/use-api";
+import { unwrapData } from "@/lib/api/client";
+import { cursorPagination, type Page } from "@/lib/api/pagination";
+import { queryKeys } from "@/lib/api/query-keys";
+import type { Cve, ItemSummary } from "@/lib/api/types";
+
+export function useCve(cveId: string): UseQueryResult<Cve> {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.cves.detail(cveId),
+    queryFn: ({ signal }) =>
+      unwrapData(api.GET("/cves/{id}", { params: { path: { id: cveId } }, signal })),
+  });
+}
+
+/** The items that name the CVE, newest first. */
+export function useCveItems(
+  cveId: string,
+): UseInfiniteQueryResult<InfiniteData<Page<ItemSummary>>> {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...cursorPagination,
+    queryKey: queryKeys.cves.items(cveId),
+    queryFn: ({ pageParam, signal }) => {
+      const params = { path: { id: cveId }, query: { cursor: pageParam } };
+      return unwrapData(api.GET("/cves/{id}/items", { params, signal }));
+    },
+  });
+}

@@ -1,0 +1,50 @@
+import {
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import { useApi } from "@/hooks/use-api";
+import { unwrapData } from "@/lib/api/client";
+import { cursorPagination, type Page } from "@/lib/api/pagination";
+import { queryKeys } from "@/lib/api/query-keys";
+import type { Cve, ItemDetail, ItemSummary } from "@/lib/api/types";
+
+const CVE_PAGE_SIZE = 10;
+
+export function useItem(itemId: string): UseQueryResult<ItemDetail> {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.items.detail(itemId),
+    queryFn: ({ signal }) =>
+      unwrapData(api.GET("/items/{id}", { params: { path: { id: itemId } }, signal })),
+  });
+}
+
+/** Returns the summary that `useOpenItem` cached, or undefined when a link opened the item. */
+export function useCachedItemSummary(itemId: string): ItemSummary | undefined {
+  return useQuery<ItemSummary>({ queryKey: queryKeys.items.summary(itemId), queryFn: skipToken })
+    .data;
+}
+
+/** The CVEs after those in `item.cves`. Only `fetchNextPage` loads them. */
+export function useRemainingCves(
+  item: ItemDetail,
+): UseInfiniteQueryResult<InfiniteData<Page<Cve>>> {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...cursorPagination,
+    initialPageParam: item.cvesNextCursor ?? undefined,
+    enabled: false,
+    // These pages never refresh, so they must not outlive the screen that ordered them.
+    gcTime: 0,
+    queryKey: queryKeys.items.cves(item.id),
+    queryFn: ({ pageParam, signal }) => {
+      const params = { path: { id: item.id }, query: { cursor: pageParam, limit: CVE_PAGE_SIZE } };
+      return unwrapData(api.GET("/items/{id}/cves", { params, signal }));
+    },
+  });
+}

@@ -1,0 +1,39 @@
+import { RATED_SEVERITIES } from "@/constants/severities";
+import { useFeatureGate } from "@/hooks/session/use-feature-gate";
+import type { Severity } from "@/lib/api/types";
+import { filtersSlice } from "@/store/filters-slice";
+import { useAppDispatch, useAppSelector } from "@/store/store";
+
+interface SeverityFilter {
+  /** Worst first; empty means all. */
+  severities: Severity[];
+  isMultipleLocked: boolean;
+  /** Deselects a selected severity. Otherwise adds it, or switches to it while locked. */
+  toggleSeverity: (severity: Severity) => void;
+  clearSeverities: () => void;
+}
+
+const { severitiesSelected } = filtersSlice.actions;
+
+export function useSeverityFilter(): SeverityFilter {
+  const dispatch = useAppDispatch();
+  const { isLocked } = useFeatureGate("multiple_severities");
+  const storedSeverities = useAppSelector((state) => state.filters.severities);
+  // A selection made before a downgrade can hold several severities, which the server refuses.
+  const severities = isLocked ? storedSeverities.slice(0, 1) : storedSeverities;
+
+  function toggleSeverity(toggled: Severity): void {
+    const selection = RATED_SEVERITIES.filter((severity) => {
+      const isSelected = severities.includes(severity);
+      return severity === toggled ? !isSelected : isSelected && !isLocked;
+    });
+    dispatch(severitiesSelected(selection));
+  }
+
+  return {
+    severities,
+    isMultipleLocked: isLocked,
+    toggleSeverity,
+    clearSeverities: () => dispatch(severitiesSelected([])),
+  };
+}

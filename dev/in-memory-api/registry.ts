@@ -3,6 +3,7 @@ import { createCvesState, cveHandlers } from "./features/cves";
 import { createDigestState, digestHandlers } from "./features/digest";
 import { createFrameworksState, frameworkHandlers } from "./features/frameworks";
 import { createItemsState, itemHandlers } from "./features/items";
+import { createOrgsState, orgHandlers } from "./features/orgs";
 import { createRulesState, ruleHandlers } from "./features/rules";
 import { createSessionState, sessionHandlers } from "./features/session";
 import { createSourcesState, sourcesHandlers } from "./features/sources";
@@ -13,6 +14,7 @@ export function createApiState() {
     ...createItemsState(),
     ...createCvesState(),
     ...createSessionState(),
+    ...createOrgsState(),
     ...createFrameworksState(),
     ...createRulesState(),
     ...createAlertsState(),
@@ -27,6 +29,7 @@ export const apiHandlers: Handlers<ApiState> = {
   ...itemHandlers,
   ...cveHandlers,
   ...sessionHandlers,
+  ...orgHandlers,
   ...frameworkHandlers,
   ...ruleHandlers,
   ...alertHandlers,

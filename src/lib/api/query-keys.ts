@@ -11,6 +11,10 @@ export const queryKeys = {
   },
   notificationPermission: ["notificationPermission"],
   plans: ["plans"],
+  organisation: {
+    current: ["organisation", "current"],
+    failedDeliveries: (teamId: string) => ["organisation", "failedDeliveries", teamId],
+  },
   digest: ["digest"],
   frameworks: ["frameworks"],
   rules: {

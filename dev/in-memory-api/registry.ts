@@ -1,5 +1,6 @@
 import { alertHandlers, createAlertsState } from "./features/alerts";
 import { createCvesState, cveHandlers } from "./features/cves";
+import { accountHandlers } from "./features/account";
 import { createDigestState, digestHandlers } from "./features/digest";
 import { createFrameworksState, frameworkHandlers } from "./features/frameworks";
 import { createItemsState, itemHandlers } from "./features/items";
@@ -33,6 +34,7 @@ export const apiHandlers: Handlers<ApiState> = {
   ...frameworkHandlers,
   ...ruleHandlers,
   ...alertHandlers,
+  ...accountHandlers,
   ...digestHandlers,
   ...sourcesHandlers,
 };

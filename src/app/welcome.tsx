@@ -1,14 +1,59 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { Platform, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
 
+import { LegalLinks } from "@/components/auth/legal-links";
+import { TestLogins } from "@/components/auth/test-logins";
+import { WelcomeIllustration } from "@/components/auth/welcome-illustration";
+import { BrandMark } from "@/components/ui/brand-mark";
+import { Button } from "@/components/ui/button";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { Text } from "@/components/ui/text";
 
 export default function WelcomeScreen(): ReactElement {
+  const insets = useSafeAreaInsets();
+  // iOS adds the safe area to a scroll view itself.
+  const topInset = Platform.OS === "ios" ? 0 : insets.top;
   return (
     <ScrollScreen>
-      <Text role="heading" variant="headline" typeface="serif">
-        Sevline
-      </Text>
+      <View style={styles.brand(topInset)}>
+        <BrandMark size={36} />
+        <Text aria-hidden variant="title">
+          Sevline
+        </Text>
+      </View>
+      <View style={styles.hero}>
+        <WelcomeIllustration />
+        <View style={styles.texts}>
+          <Text role="heading" variant="display" typeface="serif">
+            Hear about what affects you
+          </Text>
+          <Text color="secondaryText">
+            Within minutes, once, with the reason. Sevline reads more than 60 security sources so
+            that you don't have to.
+          </Text>
+        </View>
+      </View>
+      <View style={styles.actions}>
+        <Button label="Create account" onPress={() => router.push("/sign-up")} />
+        <Button label="Sign in" variant="secondary" onPress={() => router.push("/sign-in")} />
+        <LegalLinks />
+        <TestLogins />
+      </View>
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  brand: (topInset: number) => ({
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingTop: topInset + 16,
+  }),
+  hero: { flexGrow: 1, justifyContent: "center", gap: 24 },
+  texts: { gap: 8 },
+  actions: { gap: 8 },
+});

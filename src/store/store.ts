@@ -10,11 +10,12 @@ import {
 import { useDispatch, useSelector } from "react-redux";
 
 import { appearanceSlice } from "@/store/appearance-slice";
+import { challengeSlice } from "@/store/challenge-slice";
 import { filtersSlice } from "@/store/filters-slice";
 import { sessionSlice } from "@/store/session-slice";
 import type { ThunkDependencies } from "@/store/thunk";
 
-const rootReducer = combineSlices(sessionSlice, appearanceSlice, filtersSlice);
+const rootReducer = combineSlices(sessionSlice, challengeSlice, appearanceSlice, filtersSlice);
 
 type AppState = ReturnType<typeof rootReducer>;
 type AppDispatch = ThunkDispatch<AppState, ThunkDependencies, UnknownAction>;

@@ -14,6 +14,7 @@ export function createDigestState(): DigestState {
       weekday: 1,
       timezone: "UTC",
       nextSendAt: null,
+      nextSendDate: null,
       coversAllRules: true,
       coveredRules: [],
     },

@@ -24,8 +24,12 @@ const unavailableBilling: BillingService = {
   getEntitlement: async () => null,
 };
 
+/** These pages belong in the store's own app, which the in-app browser would bypass. */
+const STORE_URL_PATTERN = /^https:\/\/(apps\.apple\.com|play\.google\.com)\//;
+
 async function openLink(url: string): Promise<void> {
-  await (/^https?:/i.test(url) ? openBrowserAsync(url) : openURL(url));
+  const isWebPage = /^https?:/i.test(url) && !STORE_URL_PATTERN.test(url);
+  await (isWebPage ? openBrowserAsync(url) : openURL(url));
 }
 
 export function createDeviceServices(apiUrl: string): Services {

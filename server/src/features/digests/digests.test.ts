@@ -68,6 +68,17 @@ describe("settings", () => {
     expect((await user.api.get("/digest")).body.nextSendAt).toBe("2027-01-11T02:30:00.000Z");
   });
 
+  test("the next send date is the day in the user's time zone", async () => {
+    const user = await createSubscriber();
+
+    await user.api.patch("/me").send({ timezone: "Pacific/Auckland" });
+
+    expect((await user.api.get("/digest")).body).toMatchObject({
+      nextSendAt: "2027-01-10T19:00:00.000Z",
+      nextSendDate: "2027-01-11",
+    });
+  });
+
   test("only the rules with the email channel are listed as covered", async () => {
     const user = await createSubscriber();
     const { id, name } = await insertRule(user, ["email"]);

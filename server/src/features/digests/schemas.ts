@@ -15,6 +15,7 @@ export const digestSchema = digestInputSchema
   .extend({
     timezone: z.string(),
     nextSendAt: z.date().nullable().describe("Null while the digest is off or the tier lacks it."),
+    nextSendDate: z.iso.date().nullable().describe("The day of `nextSendAt` in `timezone`."),
     coversAllRules: z.boolean().describe("True when no enabled rule has the email channel."),
     coveredRules: z.array(z.object({ id: z.string(), name: z.string() })),
   })

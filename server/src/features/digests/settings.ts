@@ -1,3 +1,5 @@
+import { TZDate } from "@date-fns/tz";
+import { format } from "date-fns";
 import { eq } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
@@ -18,11 +20,13 @@ export async function getDigest(context: Context, user: CurrentUser): Promise<Di
     .from(digestSettings)
     .where(eq(digestSettings.userId, user.id));
   const { timezone } = await getUser(context, user.id);
+  const nextSendAt = hasFeature(user.tier, "digests") ? setting.nextSendAt : null;
   return {
     ...setting,
     ...(await getCoveredRules(context, user.id)),
     timezone,
-    nextSendAt: hasFeature(user.tier, "digests") ? setting.nextSendAt : null,
+    nextSendAt,
+    nextSendDate: nextSendAt && format(new TZDate(nextSendAt, timezone), "yyyy-MM-dd"),
   };
 }
 

@@ -1,0 +1,73 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+
+import { OneTimeCodeField } from "@/components/forms/credential-fields";
+import { Form } from "@/components/forms/form";
+import { ScreenIntro } from "@/components/forms/screen-intro";
+import { TotpField } from "@/components/two-factor/totp-field";
+import { Button } from "@/components/ui/button";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { useAnswerChallenge } from "@/hooks/auth/use-sign-in";
+import { hasErrorCode } from "@/lib/auth/errors";
+import { backupCodeSchema } from "@/lib/auth/form-schemas";
+import { useAppSelector } from "@/store/store";
+
+export default function ChallengeScreen(): ReactElement {
+  const challengeToken = useAppSelector((state) => state.challenge.challengeToken);
+  const { mutateAsync: answerChallenge, error } = useAnswerChallenge();
+  const [isUsingBackupCode, setIsUsingBackupCode] = useState(false);
+
+  if (challengeToken === null || hasErrorCode(error, "challenge_expired")) {
+    return (
+      <ScrollScreen>
+        <ScreenIntro
+          icon="clock"
+          tone="high"
+          title="That took too long"
+          message="For your safety, this sign-in has expired. Enter your password again."
+        />
+        <Button label="Back to sign in" onPress={() => router.dismissTo("/sign-in")} />
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <ScrollScreen>
+      {isUsingBackupCode ? (
+        <>
+          <ScreenIntro
+            icon="key"
+            title="Enter a backup code"
+            message="Use one of the codes you saved when you turned on two-factor sign-in. Each works once."
+          />
+          <Form
+            initialValues={{ code: "" }}
+            schema={backupCodeSchema}
+            onSubmit={({ code }) => answerChallenge({ path: "/auth/backup", challengeToken, code })}
+            submitLabel="Continue"
+          >
+            <OneTimeCodeField label="Backup code" autoFocus />
+          </Form>
+        </>
+      ) : (
+        <>
+          <ScreenIntro
+            icon="phone"
+            title="Enter your code"
+            message="Open your authenticator app and enter the 6 digits it shows for Sevline."
+          />
+          <TotpField
+            autoFocus
+            onSubmit={(code) => answerChallenge({ path: "/auth/totp", challengeToken, code })}
+          />
+        </>
+      )}
+      <Button
+        label={isUsingBackupCode ? "Use your authenticator app" : "Use a backup code"}
+        variant="plain"
+        size="small"
+        onPress={() => setIsUsingBackupCode(!isUsingBackupCode)}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native-unistyles";
+
+import { ScreenIntro } from "@/components/forms/screen-intro";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { Text } from "@/components/ui/text";
+import { useCountdown } from "@/hooks/auth/use-countdown";
+
+const LOCK_DURATION_SECONDS = 15 * 60;
+
+/** Returns "14:05". */
+function formatCountdown(secondCount: number): string {
+  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, "0")}`;
+}
+
+function openSignIn(): void {
+  router.dismissTo("/sign-in");
+}
+
+export default function LockedScreen(): ReactElement {
+  const { retryAt = "" } = useLocalSearchParams<{ retryAt?: string }>();
+  const secondsLeft = useCountdown(retryAt);
+
+  if (secondsLeft === 0) {
+    return (
+      <ScrollScreen>
+        <ScreenIntro
+          icon="checkCircle"
+          title="You can try again"
+          message="The lock has ended. Have your authenticator app or a backup code ready."
+        />
+        <Button label="Back to sign in" onPress={openSignIn} />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ScrollScreen>
+      <ScreenIntro
+        icon="lock"
+        tone="critical"
+        title="Sign-in is locked"
+        message="Five wrong codes were entered, so this account is locked for 15 minutes."
+      />
+      <Card style={styles.countdown}>
+        <Text variant="label" color="secondaryText" align="center">
+          Try again in
+        </Text>
+        <Text role="timer" variant="display" typeface="mono" align="center">
+          {formatCountdown(secondsLeft)}
+        </Text>
+        <ProgressBar fraction={secondsLeft / LOCK_DURATION_SECONDS} label="Time left" color="critical" />
+      </Card>
+      <Text variant="caption" color="secondaryText" align="center">
+        If those codes weren't yours, someone knows your password. Reset it from the sign-in screen.
+      </Text>
+      <Button label="Back to sign in" variant="secondary" onPress={openSignIn} />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ countdown: { gap: 10, padding: 24 } });

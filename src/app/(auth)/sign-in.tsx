@@ -1,0 +1,57 @@
+import { router } from "expo-router";
+import { useFormikContext } from "formik";
+import { useRef, type ReactElement } from "react";
+import { View, type TextInput } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { EmailField, PasswordField } from "@/components/forms/credential-fields";
+import { Form } from "@/components/forms/form";
+import { ScreenIntro } from "@/components/forms/screen-intro";
+import { Button } from "@/components/ui/button";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { useSignIn } from "@/hooks/auth/use-sign-in";
+import { signInSchema } from "@/lib/auth/form-schemas";
+
+function ForgotPasswordButton(): ReactElement {
+  const { email } = useFormikContext<{ email: string }>().values;
+  return (
+    <View style={styles.forgotPassword}>
+      <Button
+        label="Forgot password?"
+        variant="plain"
+        size="small"
+        onPress={() => router.push({ pathname: "/reset-password", params: { email } })}
+      />
+    </View>
+  );
+}
+
+export default function SignInScreen(): ReactElement {
+  const signIn = useSignIn();
+  const passwordRef = useRef<TextInput>(null);
+  return (
+    <ScrollScreen>
+      <ScreenIntro title="Welcome back" message="Sign in to your feed, rules and alerts." />
+      <Form
+        initialValues={{ email: "", password: "" }}
+        schema={signInSchema}
+        onSubmit={signIn.mutateAsync}
+        submitLabel="Sign in"
+      >
+        <EmailField autoFocus nextFieldRef={passwordRef} />
+        <PasswordField ref={passwordRef} />
+        <ForgotPasswordButton />
+      </Form>
+      <Button
+        label="New here? Create an account"
+        variant="plain"
+        size="small"
+        onPress={() => router.replace("/sign-up")}
+      />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  forgotPassword: { alignItems: "flex-end", marginVertical: -10 },
+});

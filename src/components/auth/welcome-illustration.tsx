@@ -1,0 +1,112 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
+
+import { Badge } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+
+const PULSE_WIDTH = 358;
+const PULSE_HEIGHT = 84;
+const PULSE_LINE_PATH =
+  "M0 52H44L52 45L60 57L66 52H112L119 47L126 52H150L168 8L190 78L204 38L212 52H254L262 44L271 58L277 52H358";
+
+function Score({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View style={styles.score}>
+      <Text variant="subtitle" weight="bold" color="critical" isTabular>
+        {value}
+      </Text>
+      <Text variant="label" color="secondaryText">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** The pulse line above an example alert. Screen readers announce it as one image. */
+export function WelcomeIllustration(): ReactElement {
+  const { theme } = useUnistyles();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label="An example alert: a critical, known exploited flaw, with the reason that it matched your rule."
+      style={styles.panel}
+    >
+      <Svg
+        width="100%"
+        height={PULSE_HEIGHT}
+        viewBox={`0 0 ${PULSE_WIDTH} ${PULSE_HEIGHT}`}
+        preserveAspectRatio="none"
+      >
+        <Path
+          d={PULSE_LINE_PATH}
+          fill="none"
+          stroke={theme.colors.accent}
+          strokeWidth={3.5}
+          strokeLinejoin="round"
+        />
+      </Svg>
+      <View style={styles.stack}>
+        <Card style={styles.alert}>
+          <View style={styles.summary}>
+            <View style={styles.texts}>
+              <View style={styles.row}>
+                <Badge label="Critical" tone="critical" />
+                <Badge label="KEV" isSolid icon="exploited" />
+              </View>
+              <Text variant="subtitle">A VPN gateway you run is under active attack</Text>
+            </View>
+            <View style={styles.scores}>
+              <Score label="CVSS" value="9.8" />
+              <Score label="EPSS" value="84.2%" />
+            </View>
+          </View>
+          <View style={styles.row}>
+            <Icon name="alerts" size={16} color="accent" />
+            <Text variant="caption" weight="medium" color="accent" style={styles.reason}>
+              Edge devices: “vpn” in the title
+            </Text>
+          </View>
+        </Card>
+        <View style={styles.olderAlert} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  panel: {
+    gap: 8,
+    paddingVertical: 18,
+    overflow: "hidden",
+    borderRadius: 32,
+    borderCurve: "continuous",
+    backgroundColor: theme.tints.accent,
+  },
+  stack: { paddingHorizontal: 14 },
+  alert: { gap: 8 },
+  olderAlert: {
+    height: 10,
+    marginHorizontal: 22,
+    opacity: 0.55,
+    borderBottomLeftRadius: theme.radius.card,
+    borderBottomRightRadius: theme.radius.card,
+    backgroundColor: theme.colors.card,
+  },
+  summary: { flexDirection: "row", gap: 12 },
+  texts: { flex: 1, gap: 8 },
+  row: { flexDirection: "row", alignItems: "center", gap: 6 },
+  reason: { flex: 1 },
+  scores: {
+    gap: 4,
+    padding: 10,
+    borderRadius: theme.radius.control,
+    borderCurve: "continuous",
+    backgroundColor: theme.tints.critical,
+  },
+  score: { alignItems: "center" },
+}));

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { BrandMark } from "@/components/ui/brand-mark";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Text } from "@/components/ui/text";
+import type { IconName } from "@/constants/icons";
+import type { Tone } from "@/constants/theme";
+
+interface ScreenIntroProps {
+  title: string;
+  message: string;
+  /** Without it, the brand mark is shown. */
+  icon?: IconName;
+  tone?: Tone;
+}
+
+const TILE_SIZE = 56;
+
+/** The tile, serif headline and sentence that open a single-purpose screen. */
+export function ScreenIntro({ title, message, icon, tone }: ScreenIntroProps): ReactElement {
+  return (
+    <View style={styles.intro}>
+      {icon ? <IconTile icon={icon} tone={tone} size={TILE_SIZE} /> : <BrandMark size={TILE_SIZE} />}
+      <View style={styles.texts}>
+        <Text role="heading" variant="headline" typeface="serif" align="center">
+          {title}
+        </Text>
+        <Text color="secondaryText" align="center">
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { alignItems: "center", gap: 14, paddingHorizontal: 8, paddingBottom: 4 },
+  texts: { alignSelf: "stretch", gap: 6 },
+});

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
+import { ScorePanel } from "@/components/items/score-panel";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
@@ -12,19 +13,6 @@ const PULSE_WIDTH = 358;
 const PULSE_HEIGHT = 84;
 const PULSE_LINE_PATH =
   "M0 52H44L52 45L60 57L66 52H112L119 47L126 52H150L168 8L190 78L204 38L212 52H254L262 44L271 58L277 52H358";
-
-function Score({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <View style={styles.score}>
-      <Text variant="subtitle" weight="bold" color="critical" isTabular>
-        {value}
-      </Text>
-      <Text variant="label" color="secondaryText">
-        {label}
-      </Text>
-    </View>
-  );
-}
 
 /** The pulse line above an example alert. Screen readers announce it as one image. */
 export function WelcomeIllustration(): ReactElement {
@@ -60,10 +48,7 @@ export function WelcomeIllustration(): ReactElement {
               </View>
               <Text variant="subtitle">A VPN gateway you run is under active attack</Text>
             </View>
-            <View style={styles.scores}>
-              <Score label="CVSS" value="9.8" />
-              <Score label="EPSS" value="84.2%" />
-            </View>
+            <ScorePanel item={{ severity: "critical", cvssScore: 9.8, epss: 0.842 }} />
           </View>
           <View style={styles.row}>
             <Icon name="alerts" size={16} color="accent" />
@@ -101,12 +86,4 @@ const styles = StyleSheet.create((theme) => ({
   texts: { flex: 1, gap: 8 },
   row: { flexDirection: "row", alignItems: "center", gap: 6 },
   reason: { flex: 1 },
-  scores: {
-    gap: 4,
-    padding: 10,
-    borderRadius: theme.radius.control,
-    borderCurve: "continuous",
-    backgroundColor: theme.tints.critical,
-  },
-  score: { alignItems: "center" },
 }));

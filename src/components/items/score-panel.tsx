@@ -9,7 +9,7 @@ import type { ItemSummary } from "@/lib/api/types";
 import { formatCvss, formatEpss } from "@/lib/format/scores";
 
 interface ScorePanelProps {
-  item: ItemSummary;
+  item: Pick<ItemSummary, "severity" | "cvssScore" | "epss">;
 }
 
 const NO_SCORE = "–";

@@ -1,6 +1,36 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
+import { AccountHeader } from "@/components/settings/account-header";
+import { GeneralSection } from "@/components/settings/general-section";
+import { NotificationsSection } from "@/components/settings/notifications-section";
+import { PlanSection } from "@/components/settings/plan-section";
+import { QueryPlaceholder } from "@/components/settings/query-placeholder";
+import { SecuritySection } from "@/components/settings/security-section";
+import { SessionSection } from "@/components/settings/session-section";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { useMe } from "@/hooks/session/use-me";
+
 export default function SettingsScreen(): ReactElement {
-  return <Stack.Screen options={{ title: "Settings" }} />;
+  const meQuery = useMe();
+  const me = meQuery.data;
+  return (
+    <>
+      <Stack.Screen options={{ title: "Settings" }} />
+      <ScrollScreen onRefresh={meQuery.refetch}>
+        {me ? (
+          <>
+            <AccountHeader me={me} />
+            <PlanSection me={me} />
+            <NotificationsSection me={me} />
+            <SecuritySection me={me} />
+          </>
+        ) : (
+          <QueryPlaceholder query={meQuery} />
+        )}
+        <GeneralSection me={me} />
+        <SessionSection />
+      </ScrollScreen>
+    </>
+  );
 }

@@ -1,0 +1,65 @@
+import Constants from "expo-constants";
+import type { ReactElement } from "react";
+
+import { ScreenIntro } from "@/components/forms/screen-intro";
+import { LinkRow } from "@/components/settings/link-row";
+import { ListRow } from "@/components/ui/list-row";
+import { ListSection } from "@/components/ui/list-section";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { useRateApp } from "@/hooks/account/use-rate-app";
+import { useMe } from "@/hooks/session/use-me";
+import { buildSupportUrl, hasPrioritySupport } from "@/lib/contact";
+import { useServices } from "@/services/services";
+
+/** NVD's terms of use require this exact sentence. */
+const NVD_NOTICE = "This product uses the NVD API but is not endorsed or certified by the NVD.";
+
+export default function AboutScreen(): ReactElement {
+  const { apiUrl } = useServices();
+  const { data: me } = useMe();
+  const rateApp = useRateApp();
+  return (
+    <ScrollScreen>
+      <ScreenIntro title="Sevline" message={`Version ${Constants.expoConfig?.version}`} />
+      <ListSection>
+        <ListRow title="Rate Sevline" icon="star" iconTone="medium" onPress={rateApp} />
+        {me && (
+          <LinkRow
+            title={hasPrioritySupport(me) ? "Contact priority support" : "Contact support"}
+            subtitle={me.contactEmail}
+            icon="mail"
+            iconTone="low"
+            url={buildSupportUrl(me)}
+            failureMessage={`No mail app is set up. Write to ${me.contactEmail}.`}
+          />
+        )}
+      </ListSection>
+      <ListSection title="Data">
+        <LinkRow
+          title="NVD"
+          subtitle={NVD_NOTICE}
+          icon="vulnerability"
+          iconTone="high"
+          url="https://nvd.nist.gov/"
+        />
+        <LinkRow
+          title="EPSS"
+          subtitle="Exploit prediction scores come from FIRST."
+          icon="trendUp"
+          url="https://www.first.org/epss"
+        />
+        <LinkRow
+          title="KEV"
+          subtitle="The Known Exploited Vulnerabilities catalogue comes from CISA."
+          icon="exploited"
+          iconTone="critical"
+          url="https://www.cisa.gov/known-exploited-vulnerabilities-catalog"
+        />
+      </ListSection>
+      <ListSection title="Legal" footer="Sevline has no tracking, and your data is never sold.">
+        <LinkRow title="Privacy policy" icon="privacy" iconTone="neutral" url={`${apiUrl}/privacy`} />
+        <LinkRow title="Terms of use" icon="document" iconTone="neutral" url={`${apiUrl}/terms`} />
+      </ListSection>
+    </ScrollScreen>
+  );
+}

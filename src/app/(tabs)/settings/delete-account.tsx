@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+
+import { PasswordForm } from "@/components/forms/password-form";
+import { ScreenIntro } from "@/components/forms/screen-intro";
+import { ManageSubscriptionRow } from "@/components/settings/manage-subscription-row";
+import { ListRow } from "@/components/ui/list-row";
+import { ListSection } from "@/components/ui/list-section";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { useToast } from "@/components/ui/toast";
+import { useDeleteAccount } from "@/hooks/account/use-account";
+import { useServices } from "@/services/services";
+
+export default function DeleteAccountScreen(): ReactElement {
+  const { dialogs } = useServices();
+  const { showToast } = useToast();
+  const deleteAccount = useDeleteAccount();
+
+  async function confirmDeletion(values: { password: string }): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: "Delete your account for good?",
+      message: "This can't be undone.",
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteAccount.mutateAsync(values);
+    showToast("Your account has been deleted");
+  }
+
+  return (
+    <ScrollScreen>
+      <ScreenIntro
+        icon="delete"
+        tone="critical"
+        title="Delete account"
+        message="Your account, rules, alerts, saved searches and digest are removed at once and can't be recovered."
+      />
+      <ListSection>
+        <ListRow
+          title="Store billing continues"
+          subtitle="Deleting your account doesn't cancel a subscription. If you have one, cancel it first."
+          icon="warning"
+          iconTone="high"
+        />
+        <ManageSubscriptionRow />
+      </ListSection>
+      <PasswordForm onSubmit={confirmDeletion} submitLabel="Delete my account" isDestructive />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,29 @@
+import { Stack, useFocusEffect } from "expo-router";
+import { useCallback, type ReactElement } from "react";
+
+import { DigestOffer } from "@/components/digest/digest-offer";
+import { DigestSettings } from "@/components/digest/digest-settings";
+import { QueryPlaceholder } from "@/components/settings/query-placeholder";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { useDigest } from "@/hooks/digest/use-digest";
+import { useFeatureGate } from "@/hooks/session/use-feature-gate";
+
+export default function DigestScreen(): ReactElement {
+  const { isLocked } = useFeatureGate("digests");
+  const digestQuery = useDigest();
+  const { data: digest, refetch } = digestQuery;
+  // The rule editor and the paywall open on top of this screen and change what it shows.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  function renderContent(): ReactElement {
+    if (isLocked) return <DigestOffer />;
+    return digest ? <DigestSettings digest={digest} /> : <QueryPlaceholder query={digestQuery} />;
+  }
+
+  return (
+    <>
+      <Stack.Screen options={{ title: "Email digest" }} />
+      <ScrollScreen onRefresh={refetch}>{renderContent()}</ScrollScreen>
+    </>
+  );
+}

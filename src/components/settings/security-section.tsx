@@ -1,0 +1,25 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { ListRow } from "@/components/ui/list-row";
+import { ListSection } from "@/components/ui/list-section";
+import type { Me } from "@/lib/api/types";
+
+export function SecuritySection({ me }: { me: Me }): ReactElement {
+  return (
+    <ListSection title="Security">
+      <ListRow
+        title="Two-factor sign-in"
+        value={me.totpEnabled ? "On" : "Off"}
+        icon="compliance"
+        onPress={() => router.push("/settings/two-factor")}
+      />
+      <ListRow
+        title="Change password"
+        icon="key"
+        iconTone="medium"
+        onPress={() => router.push("/settings/password")}
+      />
+    </ListSection>
+  );
+}

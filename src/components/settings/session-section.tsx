@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { ListRow } from "@/components/ui/list-row";
+import { ListSection } from "@/components/ui/list-section";
+import { Spinner } from "@/components/ui/spinner";
+import { useSignOut } from "@/hooks/session/use-session";
+import { useServices } from "@/services/services";
+
+export function SessionSection(): ReactElement {
+  const { dialogs } = useServices();
+  const signOut = useSignOut();
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: "Sign out?",
+      message: "This phone stops getting alerts and forgets the items saved for offline reading.",
+      confirmLabel: "Sign out",
+      isDestructive: true,
+    });
+    if (isConfirmed) signOut.mutate();
+  }
+
+  return (
+    <ListSection>
+      <ListRow
+        title="Sign out"
+        icon="signOut"
+        iconTone="neutral"
+        hasChevron={false}
+        trailing={signOut.isPending && <Spinner />}
+        isDisabled={signOut.isPending}
+        onPress={() => void confirmSignOut()}
+      />
+      <ListRow
+        title="Delete account"
+        icon="delete"
+        isDestructive
+        hasChevron
+        onPress={() => router.push("/settings/delete-account")}
+      />
+    </ListSection>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+
+import { SourceMonogram } from "@/components/items/source-monogram";
+import { LinkRow } from "@/components/settings/link-row";
+import { IconTile } from "@/components/ui/icon-tile";
+import { ListRow } from "@/components/ui/list-row";
+import type { Schemas } from "@/lib/api/types";
+import { formatRelativeTime } from "@/lib/format/dates";
+
+type Source = Schemas["Source"];
+
+function describeStatus({ status, lastSuccessAt, lastError }: Source, now: Date): string {
+  const updateText = lastSuccessAt
+    ? `Updated ${formatRelativeTime(lastSuccessAt, now)}`
+    : "Waiting for its first update";
+  return status === "delayed" && lastError ? `${lastError}\n${updateText}` : updateText;
+}
+
+export function SourceRow({ source, now }: { source: Source; now: Date }): ReactElement {
+  const rowProps = {
+    title: source.name,
+    subtitle: describeStatus(source, now),
+    leading:
+      source.status === "delayed" ? (
+        <IconTile icon="warning" tone="high" />
+      ) : (
+        <SourceMonogram name={source.shortName} />
+      ),
+  };
+  return source.homepage ? <LinkRow {...rowProps} url={source.homepage} /> : <ListRow {...rowProps} />;
+}

@@ -1,0 +1,42 @@
+import { unwrapData } from "@/lib/api/client";
+
+import { waitForMail } from "../support/account-steps";
+import { captureScreen } from "../support/capture-screen";
+import { runDigests, setSubscription } from "../support/dev-controls";
+import { expect, test } from "../support/fixtures";
+
+test("digest", async ({ page, signUp }) => {
+  const { email, api } = await signUp("/digest");
+  await expect(page.getByText("Your alerts in one email")).toBeVisible();
+  await captureScreen(page, "digest-locked");
+
+  await setSubscription(email, "pro_monthly", "active");
+  await page.reload();
+  await expect(page.getByText("Not scheduled")).toBeVisible();
+  await captureScreen(page, "digest-off");
+
+  for (const name of ["Edge devices", "OpenSSL"]) {
+    await unwrapData(api.POST("/rules", { body: { name, keywords: [name] } }));
+  }
+  await page.getByRole("radio", { name: "Weekly" }).click();
+  await expect(page.getByText(/^Mon \d+/)).toBeVisible();
+  await captureScreen(page, "digest");
+
+  await page.getByRole("button", { name: "Time, 08:00" }).click();
+  await captureScreen(page, "digest-hour");
+
+  await page.getByRole("radio", { name: "09:00" }).click();
+  await page.getByRole("button", { name: "Day, Monday" }).click();
+  await captureScreen(page, "digest-day");
+});
+
+test("digest email", async ({ page, signInAs }) => {
+  const { email, api } = await signInAs("Pro");
+  const { nextSendAt } = await unwrapData(api.GET("/digest"));
+  await runDigests(nextSendAt!);
+
+  const { html } = await waitForMail(email, "digest");
+  await page.goto("about:blank");
+  await page.setContent(html);
+  await captureScreen(page, "email-digest", 1300);
+});

@@ -1,0 +1,58 @@
+import { expect, type Page } from "@playwright/test";
+import { TOTP } from "otpauth";
+
+import { unwrapData, type ApiClient } from "@/lib/api/client";
+
+import { getDevState } from "./dev-controls";
+
+type Mail = Awaited<ReturnType<typeof getDevState>>["mails"][number];
+
+/** Returns the code that an authenticator app shows now for `secret`, which may hold spaces. */
+export function generateTotpCode(secret: string): string {
+  return new TOTP({ secret: secret.replaceAll(" ", "") }).generate();
+}
+
+/** Turns two-factor sign-in on through the API and returns the backup codes. */
+export async function enableTwoFactor(api: ApiClient): Promise<string[]> {
+  const { secret } = await unwrapData(api.POST("/me/totp/setup"));
+  const body = { code: generateTotpCode(secret) };
+  return (await unwrapData(api.POST("/me/totp/confirm", { body }))).backupCodes;
+}
+
+/** Drops the device's session and opens the sign-in form. */
+export async function openSignIn(page: Page): Promise<void> {
+  await page.goto("/metadata.json");
+  await page.evaluate(() => localStorage.removeItem("sevline.tokens"));
+  await page.goto("/sign-in");
+}
+
+export async function submitSignIn(
+  page: Page,
+  { email, password }: { email: string; password: string },
+): Promise<void> {
+  await page.getByRole("textbox", { name: "Email" }).fill(email);
+  await page.getByRole("textbox", { name: "Password" }).fill(password);
+  await page.getByRole("button", { name: "Sign in", exact: true }).click();
+}
+
+/** Enters a wrong code and waits for the server's refusal. */
+export async function enterWrongTotpCode(page: Page): Promise<void> {
+  const field = page.getByLabel("6-digit code");
+  await expect(field).toHaveValue("");
+  await Promise.all([
+    page.waitForResponse((response) => response.url().endsWith("/auth/totp") && !response.ok()),
+    field.fill("000000"),
+  ]);
+}
+
+export async function getMails(email: string): Promise<Mail[]> {
+  return (await getDevState()).mails.filter((mail) => mail.to.includes(email));
+}
+
+/** Waits until `email` has a message whose subject holds `subjectText`, and returns it. */
+export async function waitForMail(email: string, subjectText: string): Promise<Mail> {
+  const findMail = async () =>
+    (await getMails(email)).findLast((mail) => mail.subject.includes(subjectText));
+  await expect.poll(findMail, { timeout: 45_000 }).toBeDefined();
+  return (await findMail())!;
+}

@@ -1,6 +1,6 @@
+import { accountHandlers } from "./features/account";
 import { alertHandlers, createAlertsState } from "./features/alerts";
 import { createCvesState, cveHandlers } from "./features/cves";
-import { accountHandlers } from "./features/account";
 import { createDigestState, digestHandlers } from "./features/digest";
 import { createFrameworksState, frameworkHandlers } from "./features/frameworks";
 import { createItemsState, itemHandlers } from "./features/items";

@@ -77,7 +77,11 @@ test("sources", async ({ page, signInAs }) => {
   await captureScreen(page, "sources-empty");
 });
 
-for (const [name, path] of Object.entries({ settings: "/me", sources: "/sources", digest: "/digest" })) {
+for (const [name, path] of Object.entries({
+  settings: "/me",
+  sources: "/sources",
+  digest: "/digest",
+})) {
   test(`${name} while loading and after an error`, async ({ page, signInAs }) => {
     const { promise: failure, resolve: failRequests } = Promise.withResolvers<void>();
     await page.route(`${API_URL}${path}`, async (route) => {

@@ -57,7 +57,8 @@ test("challenge", async ({ page, signUp }) => {
   await enterWrongTotpCode(page);
   await captureScreen(page, "challenge-error");
 
-  for (let attemptNumber = 2; attemptNumber <= 5; attemptNumber += 1) await enterWrongTotpCode(page);
+  for (let attemptNumber = 2; attemptNumber <= 5; attemptNumber += 1)
+    await enterWrongTotpCode(page);
   await expect(page.getByRole("timer")).toBeVisible();
   await captureScreen(page, "challenge-locked");
 

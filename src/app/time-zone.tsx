@@ -53,7 +53,9 @@ export default function TimeZoneScreen(): ReactElement {
         query={meQuery}
         items={meQuery.data && searchTimeZones(searchText)}
         getItemKey={(option) => option.name}
-        renderItem={({ name, description }) => <ListSection>{renderRow(name, description)}</ListSection>}
+        renderItem={({ name, description }) => (
+          <ListSection>{renderRow(name, description)}</ListSection>
+        )}
         header={searchText === "" && suggestions}
         skeleton={<ListSkeleton rowCount={1} />}
         emptyState={

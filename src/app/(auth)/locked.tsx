@@ -52,7 +52,11 @@ export default function LockedScreen(): ReactElement {
         <Text role="timer" variant="display" typeface="mono" align="center">
           {formatCountdown(secondsLeft)}
         </Text>
-        <ProgressBar fraction={secondsLeft / LOCK_DURATION_SECONDS} label="Time left" color="critical" />
+        <ProgressBar
+          fraction={secondsLeft / LOCK_DURATION_SECONDS}
+          label="Time left"
+          color="critical"
+        />
       </Card>
       <Text variant="caption" color="secondaryText" align="center">
         If those codes weren't yours, someone knows your password. Reset it from the sign-in screen.

@@ -32,7 +32,12 @@ export function ChoiceRow({
   return (
     <>
       <ListRow {...rowProps} value={labels[selectedIndex]} onPress={() => setIsOpen(true)} />
-      <BottomSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={rowProps.title} height="58%">
+      <BottomSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={rowProps.title}
+        height="58%"
+      >
         <View role="radiogroup" aria-label={rowProps.title} style={styles.grid}>
           {labels.map((label, index) => (
             <View key={label} style={styles.cell(columnCount)}>
@@ -42,7 +47,11 @@ export function ChoiceRow({
                 onPress={() => selectIndex(index)}
                 style={[styles.option, index === selectedIndex && styles.selectedOption]}
               >
-                <Text weight="medium" isTabular color={index === selectedIndex ? "textOnAccent" : "text"}>
+                <Text
+                  weight="medium"
+                  isTabular
+                  color={index === selectedIndex ? "textOnAccent" : "text"}
+                >
                   {label}
                 </Text>
               </Touchable>

@@ -22,7 +22,11 @@ const TILE_SIZE = 56;
 export function ScreenIntro({ title, message, icon, tone }: ScreenIntroProps): ReactElement {
   return (
     <View style={styles.intro}>
-      {icon ? <IconTile icon={icon} tone={tone} size={TILE_SIZE} /> : <BrandMark size={TILE_SIZE} />}
+      {icon ? (
+        <IconTile icon={icon} tone={tone} size={TILE_SIZE} />
+      ) : (
+        <BrandMark size={TILE_SIZE} />
+      )}
       <View style={styles.texts}>
         <Text role="heading" variant="headline" typeface="serif" align="center">
           {title}

@@ -42,7 +42,12 @@ export function GeneralSection({ me }: { me: Me | undefined }): ReactElement {
         onPress={chooseAppearance}
       />
       {me && <TimeZoneRow timezone={me.timezone} />}
-      <ListRow title="Sources" icon="source" iconTone="high" onPress={() => router.push("/sources")} />
+      <ListRow
+        title="Sources"
+        icon="source"
+        iconTone="high"
+        onPress={() => router.push("/sources")}
+      />
       <ListRow title="About" icon="info" onPress={() => router.push("/settings/about")} />
     </ListSection>
   );

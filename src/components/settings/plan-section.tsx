@@ -24,7 +24,9 @@ export function PlanSection({ me }: { me: Me }): ReactElement {
         icon={tone === "critical" ? "warning" : "upgrade"}
         iconTone={tone}
         trailing={
-          me.tier === "free" && <Button label="Upgrade" size="small" onPress={() => openPaywall()} />
+          me.tier === "free" && (
+            <Button label="Upgrade" size="small" onPress={() => openPaywall()} />
+          )
         }
       />
       {hasStoreSubscription(me) && <ManageSubscriptionRow />}

@@ -27,5 +27,9 @@ export function SourceRow({ source, now }: { source: Source; now: Date }): React
         <SourceMonogram name={source.shortName} />
       ),
   };
-  return source.homepage ? <LinkRow {...rowProps} url={source.homepage} /> : <ListRow {...rowProps} />;
+  return source.homepage ? (
+    <LinkRow {...rowProps} url={source.homepage} />
+  ) : (
+    <ListRow {...rowProps} />
+  );
 }

@@ -27,11 +27,22 @@ export function AuthenticatorCard({ secret, uri }: TotpSetup): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <View accessible role="img" aria-label="QR code for your authenticator app" style={styles.tile}>
+      <View
+        accessible
+        role="img"
+        aria-label="QR code for your authenticator app"
+        style={styles.tile}
+      >
         <QRCode value={uri} size={168} color={QR_COLORS.text} backgroundColor={QR_COLORS.card} />
       </View>
       <View style={styles.secret}>
-        <Text testID="totp-secret" selectable variant="callout" typeface="mono" style={styles.secretText}>
+        <Text
+          testID="totp-secret"
+          selectable
+          variant="callout"
+          typeface="mono"
+          style={styles.secretText}
+        >
           {secret.replace(/(.{4})(?=.)/g, "$1 ")}
         </Text>
         <IconButton icon="copy" label="Copy key" color="accent" onPress={copySecret} />
@@ -41,7 +52,9 @@ export function AuthenticatorCard({ secret, uri }: TotpSetup): ReactElement {
         variant="secondary"
         size="small"
         icon="openLink"
-        onPress={() => openLink(uri, "No authenticator app was found. Install one, or copy the key.")}
+        onPress={() =>
+          openLink(uri, "No authenticator app was found. Install one, or copy the key.")
+        }
       />
     </Card>
   );

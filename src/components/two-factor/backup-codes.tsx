@@ -48,7 +48,14 @@ export function BackupCodes({ codes }: { codes: string[] }): ReactElement {
       />
       <Card style={styles.codes}>
         {codes.map((code) => (
-          <Text key={code} testID="backup-code" selectable typeface="mono" align="center" style={styles.code}>
+          <Text
+            key={code}
+            testID="backup-code"
+            selectable
+            typeface="mono"
+            align="center"
+            style={styles.code}
+          >
             {code}
           </Text>
         ))}

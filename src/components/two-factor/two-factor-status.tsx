@@ -24,7 +24,12 @@ export function TwoFactorStatus({ backupCodesLeft }: { backupCodesLeft: number }
         />
       )}
       <ListSection title="Backup codes" footer="Each code signs you in once, without your phone.">
-        <ListRow title="Codes left" value={`${backupCodesLeft} of 10`} icon="key" iconTone="medium" />
+        <ListRow
+          title="Codes left"
+          value={`${backupCodesLeft} of 10`}
+          icon="key"
+          iconTone="medium"
+        />
         <ListRow
           title="Get new backup codes"
           icon="refresh"

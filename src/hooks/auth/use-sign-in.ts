@@ -3,10 +3,10 @@ import { router, type Href } from "expo-router";
 
 import { useStartSession } from "@/hooks/session/use-session";
 import { useApi } from "@/hooks/use-api";
+import { getDeviceTimeZone } from "@/lib/account/time-zones";
 import { unwrapData } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
 import { hasErrorCode } from "@/lib/auth/errors";
-import { getDeviceTimeZone } from "@/lib/account/time-zones";
 import { challengeSlice } from "@/store/challenge-slice";
 import { useAppDispatch } from "@/store/store";
 

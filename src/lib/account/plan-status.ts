@@ -41,7 +41,8 @@ export function getPlanStatus({ tier, entitlement, limits }: Me, now: Date): Pla
   }
   if (state === "trial") {
     const dayCount = differenceInCalendarDays(expiresAt, now);
-    const detail = dayCount > 0 ? `${formatCount(dayCount, "day")} left, until ${endDate}` : "Ends today";
+    const detail =
+      dayCount > 0 ? `${formatCount(dayCount, "day")} left, until ${endDate}` : "Ends today";
     return { title: "Free trial", detail, tone: "accent" };
   }
   const detail = seats

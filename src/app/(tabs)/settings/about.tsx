@@ -57,7 +57,12 @@ export default function AboutScreen(): ReactElement {
         />
       </ListSection>
       <ListSection title="Legal" footer="Sevline has no tracking, and your data is never sold.">
-        <LinkRow title="Privacy policy" icon="privacy" iconTone="neutral" url={`${apiUrl}/privacy`} />
+        <LinkRow
+          title="Privacy policy"
+          icon="privacy"
+          iconTone="neutral"
+          url={`${apiUrl}/privacy`}
+        />
         <LinkRow title="Terms of use" icon="document" iconTone="neutral" url={`${apiUrl}/terms`} />
       </ListSection>
     </ScrollScreen>

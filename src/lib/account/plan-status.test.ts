@@ -1,0 +1,38 @@
+import { getPlanStatus } from "@/lib/account/plan-status";
+import type { Me } from "@/lib/api/types";
+
+const NOW = new Date(2027, 0, 10, 9);
+
+function getDetail(fields: Partial<NonNullable<Me["entitlement"]>> | null): string {
+  const expiresAt = new Date(2027, 0, 15, 18).toISOString();
+  const entitlement = fields && {
+    product: "pro_yearly",
+    state: "active",
+    expiresAt,
+    seats: null,
+    ...fields,
+  };
+  return getPlanStatus({ tier: "pro", entitlement } as Me, NOW).detail;
+}
+
+test("a trial counts its remaining days", () => {
+  expect(getDetail({ state: "trial" })).toBe("5 days left, until 15 Jan 2027");
+});
+
+test("a trial on its last day ends today", () => {
+  const expiresAt = new Date(2027, 0, 10, 18).toISOString();
+
+  expect(getDetail({ state: "trial", expiresAt })).toBe("Ends today");
+});
+
+test("a grace period names the payment deadline", () => {
+  expect(getDetail({ state: "grace" })).toContain("Update it by 15 Jan 2027");
+});
+
+test("an active subscription names its renewal date", () => {
+  expect(getDetail({})).toBe("Renews 15 Jan 2027 unless cancelled");
+});
+
+test("a paid tier without an entitlement comes from the organisation", () => {
+  expect(getDetail(null)).toBe("Through your organisation");
+});

@@ -1,0 +1,182 @@
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { requestReview, storeUrl } from "expo-store-review";
+import { Platform } from "react-native";
+
+import { renderApp } from "./support/render-app";
+
+jest.mock("expo-localization", () => ({ getCalendars: () => [{ timeZone: "UTC" }] }));
+jest.mock("expo-store-review", () => ({
+  storeUrl: jest.fn(),
+  isAvailableAsync: async () => true,
+  requestReview: jest.fn(),
+}));
+
+type App = Awaited<ReturnType<typeof renderApp>>;
+
+async function pressButton({ user }: App, name: string | RegExp) {
+  await user.press(await screen.findByRole("button", { name }));
+}
+
+async function pressDialogButton({ user }: App, name: string) {
+  await user.press(within(await screen.findByTestId("dialog")).getByText(name));
+}
+
+function getPushSwitch() {
+  return screen.getByLabelText("Push notifications");
+}
+
+describe("settings", () => {
+  test("Upgrade opens the paywall", async () => {
+    const app = await renderApp({ route: "/settings" });
+
+    await pressButton(app, "Upgrade");
+
+    expect(app.getPathname()).toBe("/paywall");
+  });
+
+  test("the push switch changes before the server answers", async () => {
+    const { api } = await renderApp({ route: "/settings" });
+    api.setHandler("PATCH /me", () => new Promise(() => {}));
+
+    await act(async () => fireEvent(getPushSwitch(), "valueChange", false));
+
+    await waitFor(() => expect(getPushSwitch()).not.toBeChecked());
+  });
+
+  test("the push switch rolls back when the save fails", async () => {
+    const { api } = await renderApp({ route: "/settings" });
+    api.failNext("PATCH /me");
+
+    await act(async () => fireEvent(getPushSwitch(), "valueChange", false));
+
+    expect(await screen.findByText("Something went wrong on our side.")).toBeOnTheScreen();
+    await waitFor(() => expect(getPushSwitch()).toBeChecked());
+  });
+
+  test("a time zone found by one of its cities is saved", async () => {
+    const app = await renderApp({ route: "/settings" });
+
+    await pressButton(app, "Time zone, UTC");
+    await app.user.paste(screen.getByPlaceholderText("City or country"), "mumbai");
+    await app.user.press(await screen.findByRole("checkbox", { name: /^Kolkata/ }));
+
+    await waitFor(() => expect(app.api.state.me.timezone).toBe("Asia/Kolkata"));
+  });
+
+  test("the chosen appearance is applied", async () => {
+    const app = await renderApp({ route: "/settings" });
+
+    await pressButton(app, /^Appearance/);
+    await pressDialogButton(app, "Dark");
+
+    await waitFor(() => expect(app.services.setNativeColorScheme).toHaveBeenCalledWith("dark"));
+  });
+
+  test("signing out works when the account did not load", async () => {
+    const app = await renderApp({ route: "/settings", seed: (api) => api.setOffline(true) });
+
+    await pressButton(app, "Sign out");
+    await pressDialogButton(app, "Sign out");
+
+    await waitFor(() => expect(app.getPathname()).toBe("/welcome"));
+  });
+});
+
+test("changing the password sends the current and the new one", async () => {
+  const app = await renderApp({ route: "/settings" });
+  await pressButton(app, "Change password");
+
+  await app.user.paste(screen.getByLabelText("Current password"), "old password");
+  await app.user.paste(screen.getByLabelText("New password"), "new password");
+  await pressButton(app, "Save new password");
+
+  expect(await screen.findByText("Password changed")).toBeOnTheScreen();
+  expect(app.api.getRequests("POST /me/password")[0]?.body).toEqual({
+    password: "old password",
+    newPassword: "new password",
+  });
+});
+
+describe("account deletion", () => {
+  async function renderConfirmation() {
+    const app = await renderApp({ route: "/settings/delete-account" });
+    await app.user.paste(screen.getByLabelText("Your password"), "correct horse");
+    await pressButton(app, "Delete my account");
+    return app;
+  }
+
+  test("a confirmed deletion ends the session", async () => {
+    const app = await renderConfirmation();
+
+    await pressDialogButton(app, "Delete");
+
+    await waitFor(() => expect(app.getPathname()).toBe("/welcome"));
+    expect(app.api.getRequests("POST /me/delete")).toHaveLength(1);
+  });
+
+  test("a cancelled deletion sends nothing", async () => {
+    const app = await renderConfirmation();
+
+    await pressDialogButton(app, "Cancel");
+
+    expect(app.api.getRequests("POST /me/delete")).toEqual([]);
+  });
+
+  test("a wrong password is shown on its field", async () => {
+    const app = await renderConfirmation();
+    const fieldErrors = { password: "Not right." };
+    app.api.failNext("POST /me/delete", {
+      status: 400,
+      code: "invalid_request",
+      detail: "",
+      fieldErrors,
+    });
+
+    await pressDialogButton(app, "Delete");
+
+    expect(await screen.findByHintText("Not right.")).toBeOnTheScreen();
+  });
+});
+
+describe("about", () => {
+  test("NVD's notice is shown verbatim", async () => {
+    await renderApp({ route: "/settings/about" });
+
+    expect(
+      screen.getByText(
+        "This product uses the NVD API but is not endorsed or certified by the NVD.",
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  test("rating opens the review page of the store listing", async () => {
+    jest.mocked(storeUrl).mockReturnValue("https://store.example.com/app?id=1");
+    const app = await renderApp({ route: "/settings/about" });
+
+    await pressButton(app, "Rate Sevline");
+
+    const parameter = Platform.OS === "ios" ? "action=write-review" : "showAllReviews=true";
+    expect(app.services.openLink).toHaveBeenCalledWith(
+      `https://store.example.com/app?id=1&${parameter}`,
+    );
+  });
+
+  test("rating uses the system prompt in a build without a listing", async () => {
+    jest.mocked(storeUrl).mockReturnValue(null);
+    const app = await renderApp({ route: "/settings/about" });
+
+    await pressButton(app, "Rate Sevline");
+
+    expect(requestReview).toHaveBeenCalledTimes(1);
+  });
+
+  test("a Pro user's support mail is marked as priority", async () => {
+    const app = await renderApp({ route: "/settings/about", tier: "pro" });
+
+    await pressButton(app, /^Contact priority support/);
+
+    expect(app.services.openLink).toHaveBeenCalledWith(
+      "mailto:support@example.com?subject=%5BPriority%5D%20Sevline%20support",
+    );
+  });
+});

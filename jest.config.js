@@ -1,13 +1,15 @@
 /** Packages that ship untranspiled code, in addition to those that jest-expo lists. */
 const UNTRANSPILED_PACKAGES = "immer|react-redux|@reduxjs|@shopify/flash-list|@gorhom";
 
+const COMPILED_TEST_PATTERN = "**/*.compiled.test.tsx";
+
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["src", "dev", "test"],
-    testMatch: ["**/*.test.ts?(x)"],
+    testMatch: ["**/*.test.ts?(x)", `!${COMPILED_TEST_PATTERN}`],
     setupFiles: [
       "react-native-gesture-handler/jestSetup",
       "react-native-unistyles/mocks",
@@ -26,8 +28,19 @@ function createProject(platform) {
   };
 }
 
+/** Runs the React Compiler, as Metro does, for tests that count renders. */
+function createCompiledProject() {
+  const caller = { name: "metro", bundler: "metro", platform: "ios", supportsReactCompiler: true };
+  return {
+    ...createProject("ios"),
+    displayName: "compiled",
+    testMatch: [COMPILED_TEST_PATTERN],
+    transform: { "/(src|test)/.+\\.tsx?$": ["babel-jest", { caller }] },
+  };
+}
+
 module.exports = {
-  projects: ["ios", "android"].map(createProject),
+  projects: [createProject("ios"), createProject("android"), createCompiledProject()],
   // A file's first test loads every route, which is slow with a cold transform cache.
   testTimeout: 300_000,
 };

@@ -40,6 +40,14 @@ describe("GET /items", () => {
     expect(lastPage.nextCursor).toBeNull();
   });
 
+  it("gives the short name of each framework", async () => {
+    await insertItem(server, { frameworks: ["pci-dss", "hipaa"] });
+
+    const { body } = await user.api.get("/items").expect(200);
+
+    expect(body.items[0].frameworkNames).toEqual(["PCI DSS", "HIPAA"]);
+  });
+
   it("lists only the requested view", async () => {
     await storeTestEntries(server, [{ title: "Story" }]);
     await storeTestEntries(server, [{ title: "Record", kind: "cve_record" }], { sourceId: "nvd" });

@@ -1,0 +1,40 @@
+import { expect, test } from "./support/fixtures";
+
+test("Acceptance check 5: An item carries a CVE with CVSS 7.5 that is in KEV. Opening the feed shows a High chip and a KEV badge, and the detail shows the due date.", async ({
+  page,
+  signInAs,
+}) => {
+  const { api } = await signInAs("Free");
+  const { data: feed } = await api.GET("/items", { params: { query: { limit: 100 } } });
+  const item = feed?.items.find(({ cveIds }) => cveIds.includes("CVE-2021-22506"));
+  if (!item) throw new Error("No item on the first pages of the feed names CVE-2021-22506.");
+  const card = page.getByRole("button", { name: item.title });
+
+  await expect(async () => {
+    await page.mouse.move(200, 400);
+    if (!(await card.isVisible())) await page.mouse.wheel(0, 500);
+    await expect(card).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+  for (const text of ["7.5", "High", "KEV"]) {
+    await expect(card.getByText(text, { exact: true })).toBeVisible();
+  }
+  await card.click();
+
+  await expect(page.getByRole("button", { name: "Open CVE-2021-22506" })).toBeVisible();
+  await expect(page.getByRole("group", { name: "Due: 17 Nov 2021" })).toBeVisible();
+});
+
+test("a rising CVE opens on a chart that a drag scrubs", async ({ page, signInAs }) => {
+  await signInAs("Free");
+  await page.getByRole("button", { name: "Feed view" }).click();
+  await page.getByTestId("dialog").getByText("Rising EPSS").click();
+  await page.getByRole("button", { name: /^CVE-2026-900101/ }).click();
+  const chart = page.getByRole("slider");
+  await expect(chart).toHaveAttribute("aria-valuetext", /^8\d\.\d% on/);
+
+  await chart.hover({ position: { x: 120, y: 50 } });
+  await page.mouse.down();
+  for (const x of [80, 20]) await chart.hover({ position: { x, y: 50 } });
+
+  await expect(chart).toHaveAttribute("aria-valuetext", /^\d\.\d% on/);
+});

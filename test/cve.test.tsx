@@ -1,0 +1,115 @@
+import { screen } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+
+import type { Cve } from "@/lib/api/types";
+
+import { buildCve, getDateDaysAgo } from "../dev/in-memory-api/features/cves";
+import { buildItem } from "../dev/in-memory-api/features/items";
+import { renderApp } from "./support/render-app";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+
+const CVE_ID = "CVE-2027-10001";
+
+function renderCve(overrides: Partial<Cve> = {}) {
+  return renderApp({
+    route: `/cves/${CVE_ID}`,
+    seed: (api) => {
+      api.state.cves = [buildCve(overrides)];
+      api.state.items = [buildItem({ title: "Gateway advisory", cveIds: [CVE_ID] })];
+    },
+  });
+}
+
+test("the CVSS score comes with its version, scorer, reading and vector", async () => {
+  await renderCve();
+
+  for (const text of ["9.8", "CVSS 3.1", "Scored by NVD", "Network · No login", /^CVSS:3.1\/AV/]) {
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+});
+
+test("the id can be copied", async () => {
+  const { user } = await renderCve();
+
+  await user.press(await screen.findByRole("button", { name: `Copy ${CVE_ID}` }));
+
+  expect(setStringAsync).toHaveBeenCalledWith(CVE_ID);
+  expect(await screen.findByText(`Copied ${CVE_ID}`)).toBeOnTheScreen();
+});
+
+test.each([
+  [3, /^EPSS 84.2%, 99th percentile, Scored/],
+  [4, /^EPSS 84.2%, 99th percentile, Stale/],
+])("a score that is %d days old reads %s", async (dayCount, name) => {
+  await renderCve({ epssDate: getDateDaysAgo(dayCount) });
+
+  expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
+});
+
+test("a CVE without an EPSS score says so and requests no trend", async () => {
+  const { api } = await renderCve({ epss: null, epssPercentile: null, epssDate: null });
+
+  expect(await screen.findByText("Not scored yet")).toBeOnTheScreen();
+  expect(api.getRequests("GET /cves/{id}/epss")).toHaveLength(0);
+});
+
+test("a KEV listing shows the days left, the required action and ransomware use", async () => {
+  await renderCve({
+    kev: true,
+    kevDueDate: getDateDaysAgo(-3),
+    kevRequiredAction: "Apply the update.",
+    kevRansomware: "known",
+  });
+
+  expect(await screen.findByText("Due in 3 days")).toBeOnTheScreen();
+  expect(screen.getByText("Apply the update.")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Ransomware: Known use")).toBeOnTheScreen();
+});
+
+test("a due date years past is stated without an overdue count", async () => {
+  await renderCve({ kev: true, kevDueDate: "2021-11-17" });
+
+  expect(await screen.findByLabelText("Due: 17 Nov 2021")).toBeOnTheScreen();
+  expect(screen.queryByText(/overdue/)).toBeNull();
+});
+
+test("a long product list expands on request", async () => {
+  const affectedProducts = ["A", "B", "C", "D"].map((model) => ({
+    vendor: "Example",
+    product: `Router ${model}`,
+    versions: [],
+  }));
+  const { user } = await renderCve({ affectedProducts });
+  const button = await screen.findByRole("button", { name: "Show all 4 products" });
+  expect(screen.queryByText("Example Router D")).toBeNull();
+
+  await user.press(button);
+
+  expect(screen.getByText("Example Router D")).toBeOnTheScreen();
+});
+
+test("a rejected CVE shows no scores", async () => {
+  await renderCve({ isRejected: true, cvssScore: null, cvssVector: null });
+
+  expect(await screen.findByText("Rejected")).toBeOnTheScreen();
+  expect(screen.queryByText("84.2%")).toBeNull();
+});
+
+test("a CVE that NVD has not published says that its record is pending", async () => {
+  await renderCve({ publishedAt: null });
+
+  expect(await screen.findByText(/record for this CVE hasn't arrived/)).toBeOnTheScreen();
+});
+
+test("the items that name the CVE are listed", async () => {
+  await renderCve();
+
+  expect(await screen.findByRole("button", { name: /^Gateway advisory/ })).toBeOnTheScreen();
+});
+
+test("an unknown id has no record", async () => {
+  await renderApp({ route: "/cves/CVE-1999-0000" });
+
+  expect(await screen.findByText("No record of this CVE")).toBeOnTheScreen();
+});

@@ -1,0 +1,76 @@
+import { act, screen } from "@testing-library/react-native";
+import type { ComponentProps } from "react";
+
+import { ItemCard } from "@/components/items/item-card";
+import { Text } from "@/components/ui/text";
+import type { ItemDetail } from "@/lib/api/types";
+
+import { getDateDaysAgo } from "../dev/in-memory-api/features/cves";
+import { buildItem } from "../dev/in-memory-api/features/items";
+import { renderScreen } from "./support/render-app";
+
+function renderCard(
+  overrides: Partial<ItemDetail>,
+  props?: Partial<ComponentProps<typeof ItemCard>>,
+) {
+  const item = buildItem(overrides);
+  return renderScreen(() => <ItemCard item={item} {...props} />);
+}
+
+test("a card speaks its title, severity, deadline, scores, source and age", async () => {
+  const kevDueDate = getDateDaysAgo(-3);
+  await renderCard({ title: "Flaw", kev: true, kevDueDate, cvssScore: 9.8, epss: 0.842 });
+
+  const name =
+    "Flaw, Critical, known exploited, Due in 3 days, CVSS 9.8, EPSS 84.2%, CERT-EU, 12m ago";
+  expect(screen.getByRole("button", { name })).toBeOnTheScreen();
+});
+
+test("a merged item counts its other sources", async () => {
+  const sources = ["NCSC", "Cisco", "CCCS"].map((name) => ({ id: name, name, url: "" }));
+  await renderCard({ sources });
+
+  expect(screen.getByText("NCSC +2")).toBeOnTheScreen();
+});
+
+test("a missing EPSS score is not shown as a percentage", async () => {
+  await renderCard({ cvssScore: 7.5, epss: null });
+
+  expect(screen.getByText("7.5")).toBeOnTheScreen();
+  expect(screen.queryByText(/%/)).toBeNull();
+});
+
+test("a due date years past leaves only the KEV badge", async () => {
+  await renderCard({ kev: true, kevDueDate: "2021-11-17" });
+
+  expect(screen.getByText("KEV")).toBeOnTheScreen();
+  expect(screen.queryByText(/due/i)).toBeNull();
+});
+
+test("a card names its first framework and counts the others", async () => {
+  await renderCard({ frameworkNames: ["HIPAA", "GDPR"] });
+
+  expect(screen.getByText("HIPAA +1")).toBeOnTheScreen();
+});
+
+test("the age advances while the card is shown", async () => {
+  await renderCard({});
+
+  await act(() => jest.advanceTimersByTimeAsync(2 * 60_000));
+
+  expect(screen.getByText("· 14m")).toBeOnTheScreen();
+});
+
+test("an unread card says so first", async () => {
+  await renderCard({ title: "Flaw" }, { isUnread: true });
+
+  expect(screen.getByRole("button", { name: /^Unread, Flaw/ })).toBeOnTheScreen();
+});
+
+test("pressing the footer opens the item", async () => {
+  const { user, getPathname } = await renderCard({}, { footer: <Text>Match reason</Text> });
+
+  await user.press(screen.getByText("Match reason"));
+
+  expect(getPathname()).toBe("/items/item-1");
+});

@@ -43,7 +43,9 @@ function takeRenderedIds(): string[] {
 
 async function scrollToRow(rowIndex: number) {
   const scrollView = screen.UNSAFE_getByType(FlashList).findByType("RCTScrollView" as never);
-  fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { x: 0, y: rowIndex * ROW_HEIGHT } } });
+  fireEvent.scroll(scrollView, {
+    nativeEvent: { contentOffset: { x: 0, y: rowIndex * ROW_HEIGHT } },
+  });
   await advanceTimers();
 }
 

@@ -68,7 +68,10 @@ test("item with many CVEs", async ({ page, signInAs }) => {
 test("item that matches frameworks", async ({ page, signInAs }) => {
   await signInAs("Free");
   await selectView(page, "Regulatory");
-  await page.getByRole("button", { name: /Unrated/ }).first().click();
+  await page
+    .getByRole("button", { name: /Unrated/ })
+    .first()
+    .click();
   await captureLoadedScreen(page, "item-regulatory");
 });
 

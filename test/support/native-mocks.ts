@@ -1,4 +1,9 @@
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
+// Expo Router's test library replaces Reanimated with this mock, which lacks the hook.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => true,
+}));
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );

@@ -1,5 +1,5 @@
 import { and, eq } from "drizzle-orm";
-import { isEqual, pickBy } from "es-toolkit";
+import { difference, isEqual, pickBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import { getOnlyRow, type Transaction } from "../../db/database.ts";
@@ -91,8 +91,10 @@ export function updateRule(
     const enabledRuleCount = rules.filter(({ enabled }) => enabled).length;
     if (changes.enabled) requireRuleCapacity(user.tier, enabledRuleCount);
     requireKnownSources(context, changes.sourceIds);
-    requireRuleFeatures(user.tier, changes);
-    await requireValidRouting(tx, user.id, changes, { ...rule, ...changes }.orgTeamId);
+    // A stored paid channel must not stop a downgraded user from switching push on or off.
+    const additions = { ...changes, channels: difference(changes.channels ?? [], rule.channels) };
+    requireRuleFeatures(user.tier, additions);
+    await requireValidRouting(tx, user.id, additions, { ...rule, ...changes }.orgTeamId);
     await tx.update(alertRules).set(changes).where(eq(alertRules.id, ruleId));
   });
 }

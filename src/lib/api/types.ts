@@ -11,6 +11,7 @@ export type Problem = Schemas["Problem"];
 export type Organisation = Schemas["Organisation"];
 export type Team = Schemas["Team"];
 export type TeamWebhook = Schemas["TeamWebhook"];
+export type AlertRule = Schemas["AlertRule"];
 export type Severity = Schemas["Severity"];
 export type ItemSummary = Schemas["ItemSummary"];
 export type ItemDetail = Schemas["ItemDetail"];

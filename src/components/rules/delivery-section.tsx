@@ -1,0 +1,55 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { Badge } from "@/components/ui/badge";
+import { ListRow } from "@/components/ui/list-row";
+import { ListSection } from "@/components/ui/list-section";
+import { useAlerts } from "@/hooks/alerts/use-alerts";
+import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
+import { useDigest } from "@/hooks/digest/use-digest";
+import { useFeatureGate } from "@/hooks/session/use-feature-gate";
+import { formatBadgeCount } from "@/lib/format/counts";
+import { formatDigestSchedule } from "@/lib/format/digest";
+
+function InboxRow(): ReactElement {
+  const { data: unreadCount = 0 } = useUnreadCount();
+  const { data: alertPages } = useAlerts();
+  const subtitle = alertPages && (alertPages.pages[0]?.items[0]?.item.title ?? "No alerts yet");
+  const unreadLabel = unreadCount > 0 ? `${formatBadgeCount(unreadCount)} new` : undefined;
+  return (
+    <ListRow
+      title="Inbox"
+      subtitle={subtitle}
+      subtitleLineCount={1}
+      icon="inbox"
+      trailing={unreadLabel && <Badge label={unreadLabel} tone="accent" isSolid />}
+      accessibilityLabel={["Inbox", unreadLabel, subtitle].filter(Boolean).join(", ")}
+      onPress={() => router.push("/inbox")}
+    />
+  );
+}
+
+function DigestRow(): ReactElement {
+  const { data: digest } = useDigest();
+  const { isLocked, guardAction } = useFeatureGate("digests");
+  return (
+    <ListRow
+      title="Email digest"
+      value={digest && !isLocked ? formatDigestSchedule(digest) : undefined}
+      icon="mail"
+      iconTone="low"
+      isLocked={isLocked}
+      onPress={guardAction(() => router.push("/digest"))}
+    />
+  );
+}
+
+/** Links to the two destinations of alerts that have a screen. */
+export function DeliverySection(): ReactElement {
+  return (
+    <ListSection>
+      <InboxRow />
+      <DigestRow />
+    </ListSection>
+  );
+}

@@ -1,0 +1,42 @@
+import { useToast } from "@/components/ui/toast";
+import { useDeleteRule } from "@/hooks/rules/use-rule-mutations";
+import { useIsOnline } from "@/hooks/use-is-online";
+import type { AlertRule } from "@/lib/api/types";
+import { useServices } from "@/services/services";
+
+/** Returns a function that is true while online, and otherwise tells the user that edits are blocked. */
+export function useCheckOnline(): () => boolean {
+  const isOnline = useIsOnline();
+  const { showWarningToast } = useToast();
+  return () => {
+    if (!isOnline) showWarningToast("You're offline. Reconnect to change your rules.");
+    return isOnline;
+  };
+}
+
+/** Returns a function that asks before it deletes a rule, and resolves to whether it did. */
+export function useConfirmDeleteRule(): (rule: AlertRule) => Promise<boolean> {
+  const { dialogs } = useServices();
+  const { showToast, showErrorToast } = useToast();
+  const checkOnline = useCheckOnline();
+  const { mutateAsync: deleteRule } = useDeleteRule();
+
+  return async (rule) => {
+    if (!checkOnline()) return false;
+    const isConfirmed = await dialogs.confirm({
+      title: `Delete “${rule.name}”?`,
+      message: "It will stop alerting. The alerts it has sent stay in your inbox.",
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return false;
+    try {
+      await deleteRule(rule.id);
+      showToast("Rule deleted");
+      return true;
+    } catch (error) {
+      showErrorToast(error);
+      return false;
+    }
+  };
+}

@@ -1,0 +1,97 @@
+import { router, useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useFormik, type FormikHelpers, type FormikProps } from "formik";
+import { useEffect, useState } from "react";
+import { Keyboard } from "react-native";
+
+import { useToast } from "@/components/ui/toast";
+import { useNotificationPermission } from "@/hooks/notifications/use-notification-permission";
+import { useCheckOnline, useConfirmDeleteRule } from "@/hooks/rules/use-rule-actions";
+import { useSaveRule } from "@/hooks/rules/use-rule-mutations";
+import { ApiError } from "@/lib/api/errors";
+import type { AlertRule } from "@/lib/api/types";
+import {
+  ruleFormSchema,
+  toFormValues,
+  toRuleFields,
+  type RuleFields,
+  type RuleFormValues,
+} from "@/lib/rules/rule-form";
+import { useServices } from "@/services/services";
+
+interface RuleEditor {
+  form: FormikProps<RuleFormValues>;
+  saveRule: () => Promise<void>;
+  deleteRule: () => Promise<void>;
+}
+
+/** Asks before Close, a swipe down or Android's Back removes the screen. */
+function useDiscardGuard(hasUnsavedChanges: boolean): void {
+  const navigation = useNavigation();
+  const { dialogs } = useServices();
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    const shouldDiscard = await dialogs.confirm({
+      title: "Discard your changes?",
+      message: "This rule has changes that aren't saved.",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep editing",
+      isDestructive: true,
+    });
+    if (shouldDiscard) navigation.dispatch(data.action);
+  });
+}
+
+/** Edits `rule`, or a new rule that starts from `templateFields`. Closes the screen when done. */
+export function useRuleEditor(rule?: AlertRule, templateFields?: Partial<RuleFields>): RuleEditor {
+  const { showToast, showWarningToast, showErrorToast } = useToast();
+  const { status: permissionStatus, requestPermission } = useNotificationPermission();
+  const { mutateAsync: sendRule } = useSaveRule(rule?.id);
+  const checkOnline = useCheckOnline();
+  const confirmDeleteRule = useConfirmDeleteRule();
+  const [isFinished, setIsFinished] = useState(false);
+
+  async function submitValues(
+    values: RuleFormValues,
+    { setErrors }: FormikHelpers<RuleFormValues>,
+  ): Promise<void> {
+    try {
+      await sendRule(toRuleFields(values));
+    } catch (error) {
+      // The query client answers `tier_limit` with the paywall.
+      if (error instanceof ApiError && error.code === "tier_limit") return;
+      if (error instanceof ApiError) setErrors(error.fieldErrors);
+      showErrorToast(error);
+      return;
+    }
+    setIsFinished(true);
+    showToast("Rule saved");
+    const usesPush = values.channels.includes("push");
+    if (usesPush && permissionStatus === "undetermined") void requestPermission();
+  }
+
+  const form = useFormik({
+    initialValues: toFormValues(rule ?? templateFields),
+    validationSchema: ruleFormSchema,
+    onSubmit: submitValues,
+  });
+
+  useDiscardGuard(form.dirty && !isFinished);
+  // An effect, because the guard must be off before the screen is removed.
+  useEffect(() => {
+    if (isFinished) router.back();
+  }, [isFinished]);
+
+  return {
+    form,
+    async saveRule() {
+      Keyboard.dismiss();
+      if (!checkOnline()) return;
+      const errors = await form.validateForm();
+      if (Object.keys(errors).length > 0) showWarningToast("Check the fields marked in red.");
+      await form.submitForm();
+    },
+    async deleteRule() {
+      if (rule && (await confirmDeleteRule(rule))) setIsFinished(true);
+    },
+  };
+}

@@ -1,0 +1,52 @@
+// Keywords are handled in the server's stored form, where double quotes mean a whole word.
+
+export const KEYWORD_SEPARATOR_PATTERN = /[,，\n\r]/;
+
+const CVE_ID_PATTERN = /^cve-\d{4}-\d{4,}$/i;
+const MAX_SHORT_KEYWORD_LENGTH = 4;
+
+export function isWholeWord(keyword: string): boolean {
+  return /^".*"$/.test(keyword);
+}
+
+/** Returns the keyword without its quotes. */
+export function getKeywordText(keyword: string): string {
+  return isWholeWord(keyword) ? keyword.slice(1, -1).trim() : keyword;
+}
+
+/** Returns `openssl`, or `“ssh”` for a whole word. */
+export function formatKeyword(keyword: string): string {
+  return isWholeWord(keyword) ? `“${getKeywordText(keyword)}”` : keyword;
+}
+
+/** A CVE id always matches exactly, so whole-word matching does not apply to it. */
+export function isCveId(keyword: string): boolean {
+  return CVE_ID_PATTERN.test(getKeywordText(keyword));
+}
+
+function removeDuplicates(keywords: string[]): string[] {
+  const keys = keywords.map((keyword) => keyword.toLowerCase());
+  return keywords.filter((keyword, index) => keys.indexOf(keyword.toLowerCase()) === index);
+}
+
+/** Appends the keywords in typed or pasted `text`, without blanks or duplicates. */
+export function addKeywords(keywords: string[], text: string): string[] {
+  const addedKeywords = text
+    .replaceAll(/[“”„«»]/g, '"')
+    .split(KEYWORD_SEPARATOR_PATTERN)
+    .map((part) => part.replaceAll(/\s+/g, " ").trim())
+    .filter((part) => /[^" ]/.test(part));
+  return removeDuplicates([...keywords, ...addedKeywords]);
+}
+
+export function toggleWholeWord(keywords: string[], keyword: string): string[] {
+  const toggledKeyword = isWholeWord(keyword) ? getKeywordText(keyword) : `"${keyword}"`;
+  return removeDuplicates(keywords.map((other) => (other === keyword ? toggledKeyword : other)));
+}
+
+/** Returns the last keyword that is short enough to match inside unrelated words. */
+export function findShortKeyword(keywords: string[]): string | undefined {
+  return keywords.findLast(
+    (keyword) => !isWholeWord(keyword) && keyword.length <= MAX_SHORT_KEYWORD_LENGTH,
+  );
+}

@@ -1,0 +1,4 @@
+/** Returns `values` without `value` if it is present, and otherwise with it appended. */
+export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}

@@ -11,7 +11,12 @@ import { ListScreen } from "@/components/ui/list-screen";
 import { useRules } from "@/hooks/rules/use-rules";
 import { queryKeys } from "@/lib/api/query-keys";
 
-const SCREEN_QUERY_KEYS = [queryKeys.rules.list, queryKeys.me, queryKeys.digest, queryKeys.alerts.all];
+const SCREEN_QUERY_KEYS = [
+  queryKeys.rules.list,
+  queryKeys.me,
+  queryKeys.digest,
+  queryKeys.alerts.all,
+];
 
 /** Subscribes to the ids only; each row subscribes to its own rule. */
 export function RuleList(): ReactElement {

@@ -42,11 +42,15 @@ export function RuleNotice({ rule, isOverLimit }: RuleNoticeProps): ReactElement
     return <NoticeLine icon="lock" color="secondaryText" message="Over the Free plan's limit" />;
   }
   if (rule.isLimited) {
-    return <NoticeLine icon="info" color="medium" message="On Free: Critical items and push only" />;
+    return (
+      <NoticeLine icon="info" color="medium" message="On Free: Critical items and push only" />
+    );
   }
   if (rule.orgTeamId === null) return null;
   if (rule.isRouted) return <RoutingLine teamId={rule.orgTeamId} />;
-  return <NoticeLine icon="team" color="medium" message="No longer sent to its team, only to you" />;
+  return (
+    <NoticeLine icon="team" color="medium" message="No longer sent to its team, only to you" />
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({

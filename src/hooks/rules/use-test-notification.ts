@@ -6,7 +6,11 @@ import { unwrapData } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
 
 /** Sends a test push to the user's devices and reports the result in a toast. */
-export function useSendTestNotification(): UseMutationResult<Schemas["TestPushResult"], Error, void> {
+export function useSendTestNotification(): UseMutationResult<
+  Schemas["TestPushResult"],
+  unknown,
+  void
+> {
   const api = useApi();
   const { showToast, showWarningToast, showErrorToast } = useToast();
   return useMutation({

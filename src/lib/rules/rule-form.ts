@@ -52,7 +52,9 @@ function createKeywordDraftSchema(pluralName: string) {
       name: "max-keyword-length",
       message: `A keyword can have up to ${MAX_KEYWORD_LENGTH} characters.`,
       test: (draft) =>
-        getDraftKeywords(draft).every((keyword) => getKeywordText(keyword).length <= MAX_KEYWORD_LENGTH),
+        getDraftKeywords(draft).every(
+          (keyword) => getKeywordText(keyword).length <= MAX_KEYWORD_LENGTH,
+        ),
     });
 }
 

@@ -7,7 +7,9 @@ import { useFeatureGate, useOpenPaywall } from "@/hooks/session/use-feature-gate
 import type { FeatureId } from "@/lib/api/types";
 
 interface PaidSwitchRowProps
-  extends Pick<ListRowProps, "title" | "subtitle" | "icon" | "iconTone">, Omit<ToggleProps, "label"> {
+  extends
+    Pick<ListRowProps, "title" | "subtitle" | "icon" | "iconTone">,
+    Omit<ToggleProps, "label"> {
   featureId: FeatureId;
 }
 

@@ -50,7 +50,9 @@ export function PickerRow({
         onClose={() => setIsOpen(false)}
         title={rowProps.title}
         height={sheetHeight}
-        accessory={onClear && <Button variant="plain" size="small" label="Clear" onPress={onClear} />}
+        accessory={
+          onClear && <Button variant="plain" size="small" label="Clear" onPress={onClear} />
+        }
         footer={
           <>
             <FieldError message={error} isFlush />

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-
 import { requestReview, storeUrl } from "expo-store-review";
 import { Platform } from "react-native";
 
+import { createMemoryNotifications } from "../dev/stand-ins/memory-notifications";
 import { renderApp } from "./support/render-app";
 
 jest.mock("expo-localization", () => ({ getCalendars: () => [{ timeZone: "UTC" }] }));
@@ -51,6 +52,32 @@ describe("settings", () => {
 
     expect(await screen.findByText("Something went wrong on our side.")).toBeOnTheScreen();
     await waitFor(() => expect(getPushSwitch()).toBeChecked());
+  });
+
+  test("the permission row asks the system when it has not been asked yet", async () => {
+    const notifications = createMemoryNotifications("undetermined");
+    const app = await renderApp({ route: "/settings", services: { notifications } });
+
+    await pressButton(app, /^Permission.*Allow$/);
+
+    expect(await screen.findByText("Allowed")).toBeOnTheScreen();
+  });
+
+  test("a denied permission leads to the system's settings", async () => {
+    const notifications = { ...createMemoryNotifications("denied"), openSettings: jest.fn() };
+    const app = await renderApp({ route: "/settings", services: { notifications } });
+
+    await pressButton(app, /^Permission.*Blocked$/);
+
+    expect(notifications.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test("a test notification can be sent", async () => {
+    const app = await renderApp({ route: "/settings" });
+
+    await pressButton(app, "Send a test notification");
+
+    expect(await screen.findByText("Test notification sent")).toBeOnTheScreen();
   });
 
   test("a time zone found by one of its cities is saved", async () => {

@@ -83,16 +83,13 @@ for (const [name, path] of Object.entries({
   digest: "/digest",
 })) {
   test(`${name} while loading and after an error`, async ({ page, signInAs }) => {
-    const { promise: failure, resolve: failRequests } = Promise.withResolvers<void>();
-    await page.route(`${API_URL}${path}`, async (route) => {
-      await failure;
-      await route.fulfill({ status: 500, json: {} });
-    });
+    await page.route(`${API_URL}${path}`, () => {});
     await signInAs("Pro", `/${name}`);
     await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
     await captureScreen(page, `${name}-loading`);
 
-    failRequests();
+    await page.route(`${API_URL}${path}`, (route) => route.fulfill({ status: 500, json: {} }));
+    await page.reload();
     await expect(page.getByText("This didn't load")).toBeVisible();
     await captureScreen(page, `${name}-error`);
   });

@@ -1,13 +1,21 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { StyleSheet } from "react-native-unistyles";
 
+import { KevBadge } from "@/components/items/kev-badge";
 import { ScorePanel } from "@/components/items/score-panel";
-import { Badge } from "@/components/ui/badge";
+import { SeverityBadge } from "@/components/items/severity-badge";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { themes } from "@/constants/theme";
+
+/** The panel keeps the app icon's colours in both themes. */
+const PANEL_COLORS = themes.light.colors;
+
+/** In a shorter window, the pulse line would push the buttons out of view. */
+const MIN_WINDOW_HEIGHT = 720;
 
 const PULSE_WIDTH = 358;
 const PULSE_HEIGHT = 84;
@@ -16,7 +24,7 @@ const PULSE_LINE_PATH =
 
 /** The pulse line above an example alert. Screen readers announce it as one image. */
 export function WelcomeIllustration(): ReactElement {
-  const { theme } = useUnistyles();
+  const { height: windowHeight } = useWindowDimensions();
   return (
     <View
       accessible
@@ -24,7 +32,7 @@ export function WelcomeIllustration(): ReactElement {
       aria-label="An example alert: a critical, known exploited flaw, with the reason that it matched your rule."
       style={styles.panel}
     >
-      <Svg
+      {windowHeight >= MIN_WINDOW_HEIGHT && (<Svg
         width="100%"
         height={PULSE_HEIGHT}
         viewBox={`0 0 ${PULSE_WIDTH} ${PULSE_HEIGHT}`}
@@ -33,18 +41,18 @@ export function WelcomeIllustration(): ReactElement {
         <Path
           d={PULSE_LINE_PATH}
           fill="none"
-          stroke={theme.colors.accent}
+          stroke={PANEL_COLORS.textOnAccent}
           strokeWidth={3.5}
           strokeLinejoin="round"
         />
-      </Svg>
+      </Svg>)}
       <View style={styles.stack}>
         <Card style={styles.alert}>
           <View style={styles.summary}>
             <View style={styles.texts}>
               <View style={styles.row}>
-                <Badge label="Critical" tone="critical" />
-                <Badge label="KEV" isSolid icon="exploited" />
+                <SeverityBadge severity="critical" />
+                <KevBadge />
               </View>
               <Text variant="subtitle">A VPN gateway you run is under active attack</Text>
             </View>
@@ -70,7 +78,7 @@ const styles = StyleSheet.create((theme) => ({
     overflow: "hidden",
     borderRadius: 32,
     borderCurve: "continuous",
-    backgroundColor: theme.tints.accent,
+    backgroundColor: PANEL_COLORS.accent,
   },
   stack: { paddingHorizontal: 14 },
   alert: { gap: 8 },

@@ -45,8 +45,8 @@ export function TotpField({ onSubmit, autoFocus }: TotpFieldProps): ReactElement
         <View aria-hidden style={styles.cells}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
             <View key={index} style={styles.cell(getBorderColor(index))}>
-              <Text variant="headline" typeface="mono" maxFontSizeMultiplier={1.4}>
-                {code[index]}
+              <Text variant="headline" typeface="mono" color={index < code.length ? "text" : "secondaryText"} maxFontSizeMultiplier={1.4}>
+                {code[index] ?? "·"}
               </Text>
             </View>
           ))}

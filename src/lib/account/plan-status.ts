@@ -25,7 +25,7 @@ interface PlanStatus {
 
 export function getPlanStatus({ tier, entitlement, limits }: Me, now: Date): PlanStatus {
   if (tier === "free") {
-    const detail = `${formatCount(limits.maxRules, "critical rule")}, ${limits.searchWindowDays} days of search`;
+    const detail = formatCount(limits.maxRules, "critical alert rule");
     return { title: "Free plan", detail, tone: "neutral" };
   }
   if (!entitlement) {

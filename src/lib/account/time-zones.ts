@@ -52,6 +52,8 @@ export function searchTimeZones(query: string): TimeZoneOption[] {
   );
 }
 
+/** Returns UTC when the device reports no IANA name, because the server would refuse the sign-up. */
 export function getDeviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? UTC_OPTION.name;
+  const name = getCalendars()[0].timeZone ?? "";
+  return rawTimeZones.some(({ group }) => group.includes(name)) ? name : UTC_OPTION.name;
 }

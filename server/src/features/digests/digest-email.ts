@@ -1,3 +1,4 @@
+import { format, parseISO } from "date-fns";
 import { countBy } from "es-toolkit";
 
 import { BRAND_COLORS as colors } from "../../lib/brand-colors.ts";
@@ -25,17 +26,18 @@ export interface DigestContent {
   unsubscribeUrl: string;
 }
 
-function describeScores({ item }: DigestEntry): string {
+function listScores({ item }: DigestEntry): { label: string; value: string }[] {
   const scores = [
-    item.cvssScore !== null && `CVSS ${item.cvssScore.toFixed(1)}`,
-    item.epss !== null && `EPSS ${formatEpss(item.epss)}`,
-    item.kevDueDate !== null && `Known exploited, due ${item.kevDueDate}`,
+    item.cvssScore !== null && { label: "CVSS", value: item.cvssScore.toFixed(1) },
+    item.epss !== null && { label: "EPSS", value: formatEpss(item.epss) },
+    item.kevDueDate !== null && { label: "KEV due", value: format(parseISO(item.kevDueDate), "d MMM yyyy") },
   ];
-  return scores.filter(Boolean).join(" · ");
+  return scores.filter((score) => score !== false);
 }
 
 function describeOrigin({ item, ruleNames }: DigestEntry): string {
-  return `${item.sources.map((source) => source.name).join(", ")} · Matched ${ruleNames.join(", ")}`;
+  const quotedNames = ruleNames.map((name) => `“${name}”`);
+  return `${item.sources.map((source) => source.name).join(", ")} · Matched ${quotedNames.join(", ")}`;
 }
 
 function describeCounts(entries: DigestEntry[]): string {
@@ -50,6 +52,17 @@ function renderBadge(label: string, { text, fill }: { text: string; fill: string
   return html`<span style="${style}">${label}</span>`;
 }
 
+function renderScores(entry: DigestEntry): Html | null {
+  const cells = listScores(entry).map(
+    ({ label, value }) =>
+      html`<td style="padding:8px 12px;white-space:nowrap"><small>${label}</small><br /><b>${value}</b></td>`,
+  );
+  if (cells.length === 0) return null;
+  const { text, fill } = BADGE_COLORS[entry.item.severity];
+  const style = `margin:10px 0;border-radius:14px;background:${fill};color:${text};font-size:15px`;
+  return html`<table role="presentation" width="100%" style="${style}"><tr>${cells}</tr></table>`;
+}
+
 function renderCard(entry: DigestEntry): Html {
   const { severity, kev, url, title, summary } = entry.item;
   return html`<div
@@ -62,8 +75,8 @@ function renderCard(entry: DigestEntry): Html {
       style="display:block;margin:10px 0 4px;color:${colors.text};font-size:18px;font-weight:600;line-height:1.3;text-decoration:none"
       >${title}</a
     >
-    <div style="font-size:14px;font-weight:600">${describeScores(entry)}</div>
     <div style="margin:6px 0;color:${colors.secondaryText};font-size:15px">${summary}</div>
+    ${renderScores(entry)}
     <div style="color:${colors.accent};font-size:13px">${describeOrigin(entry)}</div>
   </div>`;
 }
@@ -76,7 +89,7 @@ function formatEntryText(entry: DigestEntry): string {
   const { severity, title, url } = entry.item;
   const lines = [
     `[${SEVERITY_LABELS[severity]}] ${title}`,
-    describeScores(entry),
+    listScores(entry).map(({ label, value }) => `${label} ${value}`).join(" · "),
     describeOrigin(entry),
     url,
   ];

@@ -74,6 +74,7 @@ describe("settings", () => {
 
   test("a test notification can be sent", async () => {
     const app = await renderApp({ route: "/settings" });
+    app.api.setHandler("POST /devices/test", () => ({ status: "sent", reason: null }));
 
     await pressButton(app, "Send a test notification");
 

@@ -30,7 +30,14 @@ const STYLE_SHEET: Html = {
 
 const BRAND_MARK = html`<svg width="34" height="34" viewBox="0 0 100 100" aria-hidden="true">
   <rect width="100" height="100" rx="27" fill="var(--accent)" />
-  <path d="M17 54H31L41 29L54 73L63 47L68 54H71M82.9 54H83" fill="none" stroke="var(--on-accent)" stroke-width="8" stroke-linecap="round" stroke-linejoin="round" />
+  <path
+    d="M17 54H31L41 29L54 73L63 47L68 54H71M82.9 54H83"
+    fill="none"
+    stroke="var(--on-accent)"
+    stroke-width="8"
+    stroke-linecap="round"
+    stroke-linejoin="round"
+  />
 </svg>`;
 
 /** A public page. It has no script and loads nothing. */

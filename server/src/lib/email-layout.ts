@@ -26,7 +26,9 @@ export function renderEmailLayout({ heading, introduction, body, footer }: Email
         style="margin:0;background:${colors.page};color:${colors.text};font:16px/1.4 -apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif"
       >
         <div style="max-width:560px;margin:0 auto;padding:16px;overflow-wrap:anywhere">
-          <div style="margin-bottom:8px;padding:20px 16px;border-radius:24px;background:${colors.accent};color:${colors.card}">
+          <div
+            style="margin-bottom:8px;padding:20px 16px;border-radius:24px;background:${colors.accent};color:${colors.card}"
+          >
             <div style="font-size:16px;font-weight:700">Sevline</div>
             <h1 style="margin:20px 0 6px;font:700 28px/1.2 Georgia,serif">${heading}</h1>
             <p style="margin:0">${introduction}</p>

@@ -32,20 +32,22 @@ export function WelcomeIllustration(): ReactElement {
       aria-label="An example alert: a critical, known exploited flaw, with the reason that it matched your rule."
       style={styles.panel}
     >
-      {windowHeight >= MIN_WINDOW_HEIGHT && (<Svg
-        width="100%"
-        height={PULSE_HEIGHT}
-        viewBox={`0 0 ${PULSE_WIDTH} ${PULSE_HEIGHT}`}
-        preserveAspectRatio="none"
-      >
-        <Path
-          d={PULSE_LINE_PATH}
-          fill="none"
-          stroke={PANEL_COLORS.textOnAccent}
-          strokeWidth={3.5}
-          strokeLinejoin="round"
-        />
-      </Svg>)}
+      {windowHeight >= MIN_WINDOW_HEIGHT && (
+        <Svg
+          width="100%"
+          height={PULSE_HEIGHT}
+          viewBox={`0 0 ${PULSE_WIDTH} ${PULSE_HEIGHT}`}
+          preserveAspectRatio="none"
+        >
+          <Path
+            d={PULSE_LINE_PATH}
+            fill="none"
+            stroke={PANEL_COLORS.textOnAccent}
+            strokeWidth={3.5}
+            strokeLinejoin="round"
+          />
+        </Svg>
+      )}
       <View style={styles.stack}>
         <Card style={styles.alert}>
           <View style={styles.summary}>

@@ -45,7 +45,12 @@ export function TotpField({ onSubmit, autoFocus }: TotpFieldProps): ReactElement
         <View aria-hidden style={styles.cells}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
             <View key={index} style={styles.cell(getBorderColor(index))}>
-              <Text variant="headline" typeface="mono" color={index < code.length ? "text" : "secondaryText"} maxFontSizeMultiplier={1.4}>
+              <Text
+                variant="headline"
+                typeface="mono"
+                color={index < code.length ? "text" : "secondaryText"}
+                maxFontSizeMultiplier={1.4}
+              >
                 {code[index] ?? "·"}
               </Text>
             </View>
@@ -91,6 +96,13 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.card,
   }),
   // iOS delivers no touch, and so no paste menu, to a view whose opacity is 0.01 or less.
-  input: { position: "absolute", inset: 0, opacity: 0.02, color: "transparent" },
+  input: {
+    position: "absolute",
+    inset: 0,
+    opacity: 0.02,
+    color: "transparent",
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
   status: { minHeight: 22, justifyContent: "center" },
 }));

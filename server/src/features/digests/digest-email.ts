@@ -9,7 +9,7 @@ import { SEVERITIES, type Severity, SEVERITY_LABELS } from "../../lib/severity.t
 import type { DigestEntry } from "./digest-entries.ts";
 
 /** Gmail clips a message past 102 kB, so entries after these get one line each, up to a limit. */
-const MAX_CARD_COUNT = 30;
+const MAX_CARD_COUNT = 20;
 const MAX_ENTRY_COUNT = 150;
 
 const BADGE_COLORS: Record<Severity, { text: string; fill: string }> = {
@@ -30,7 +30,10 @@ function listScores({ item }: DigestEntry): { label: string; value: string }[] {
   const scores = [
     item.cvssScore !== null && { label: "CVSS", value: item.cvssScore.toFixed(1) },
     item.epss !== null && { label: "EPSS", value: formatEpss(item.epss) },
-    item.kevDueDate !== null && { label: "KEV due", value: format(parseISO(item.kevDueDate), "d MMM yyyy") },
+    item.kevDueDate !== null && {
+      label: "KEV due",
+      value: format(parseISO(item.kevDueDate), "d MMM yyyy"),
+    },
   ];
   return scores.filter((score) => score !== false);
 }
@@ -55,12 +58,18 @@ function renderBadge(label: string, { text, fill }: { text: string; fill: string
 function renderScores(entry: DigestEntry): Html | null {
   const cells = listScores(entry).map(
     ({ label, value }) =>
-      html`<td style="padding:8px 12px;white-space:nowrap"><small>${label}</small><br /><b>${value}</b></td>`,
+      html`<td style="padding:8px 12px;white-space:nowrap">
+        <small>${label}</small><br /><b>${value}</b>
+      </td>`,
   );
   if (cells.length === 0) return null;
   const { text, fill } = BADGE_COLORS[entry.item.severity];
   const style = `margin:10px 0;border-radius:14px;background:${fill};color:${text};font-size:15px`;
-  return html`<table role="presentation" width="100%" style="${style}"><tr>${cells}</tr></table>`;
+  return html`<table role="presentation" width="100%" style="${style}">
+    <tr>
+      ${cells}
+    </tr>
+  </table>`;
 }
 
 function renderCard(entry: DigestEntry): Html {
@@ -89,7 +98,9 @@ function formatEntryText(entry: DigestEntry): string {
   const { severity, title, url } = entry.item;
   const lines = [
     `[${SEVERITY_LABELS[severity]}] ${title}`,
-    listScores(entry).map(({ label, value }) => `${label} ${value}`).join(" · "),
+    listScores(entry)
+      .map(({ label, value }) => `${label} ${value}`)
+      .join(" · "),
     describeOrigin(entry),
     url,
   ];

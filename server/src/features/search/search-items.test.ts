@@ -93,3 +93,11 @@ test("later pages have no total count", async () => {
 
   expect((await getSearchPage(user, { cursor: nextCursor })).totalCount).toBeNull();
 });
+
+test("a result lists only the products that contain a term", async () => {
+  await insertItem(server, { productNames: ["Apache Log4j2", "QOS slf4j"] });
+
+  const page = await getSearchPage(user, { q: "log4j" });
+
+  expect(page.items[0]?.matchedProducts).toEqual(["Apache Log4j2"]);
+});

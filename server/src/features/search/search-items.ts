@@ -9,6 +9,7 @@ import { type FrameworkMatch, frameworkMatchSchema } from "../frameworks/schemas
 import { itemSummaryColumns, itemSummarySchema, toItemSummary } from "../items/item-summary.ts";
 import { items } from "../items/tables.ts";
 import { checkFilters } from "./check-filters.ts";
+import { findMatchedProducts } from "./matched-products.ts";
 import type { SearchCriteria, SearchFilters } from "./schemas.ts";
 import { buildSearchCondition } from "./search-condition.ts";
 import {
@@ -30,6 +31,7 @@ const searchResultSchema = z
     frameworkMatches: z
       .array(frameworkMatchSchema)
       .describe("The matches that satisfy `framework` and `matchType`; empty without them."),
+    matchedProducts: z.array(z.string()).describe("Up to 3 products that hold a term of `q`."),
   })
   .meta({ id: "SearchResult" });
 
@@ -69,7 +71,12 @@ export async function searchItems(
   const matchingIds = await findMatchingIds(context.db, condition, MAX_TOTAL_COUNT + 1);
   const hasManyMatches = matchingIds.length > MAX_TOTAL_COUNT;
   const rows = await context.db
-    .select({ key: sortKeyColumns, item: itemSummaryColumns, matches: items.frameworkMatches })
+    .select({
+      key: sortKeyColumns,
+      item: itemSummaryColumns,
+      matches: items.frameworkMatches,
+      productNames: items.productNames,
+    })
     .from(searchDocuments)
     .innerJoin(items, eq(items.id, searchDocuments.itemId))
     .where(hasManyMatches ? condition : equalsAny(searchDocuments.itemId, matchingIds))
@@ -77,16 +84,18 @@ export async function searchItems(
     .limit(limit + 1);
   const page = buildPage(rows, limit, (row) => getSortKey(criteria.sort, row.key));
   const isFirstPage = cursor === undefined;
+  const terms = parseSearchTerms(criteria.q);
 
   return {
-    items: page.items.map(({ item, matches }) => ({
+    items: page.items.map(({ item, matches, productNames }) => ({
       ...toItemSummary(context, item),
       frameworkMatches: filterFrameworkMatches(matches, criteria),
+      matchedProducts: findMatchedProducts(productNames, terms),
     })),
     nextCursor: page.nextCursor,
     range,
     isClamped,
-    terms: parseSearchTerms(criteria.q),
+    terms,
     totalCount: isFirstPage ? Math.min(matchingIds.length, MAX_TOTAL_COUNT) : null,
     isTotalCountCapped: isFirstPage && hasManyMatches,
   };

@@ -12,7 +12,7 @@ export const searchTermSchema = z
   })
   .meta({ id: "SearchTerm" });
 
-type SearchTerm = z.infer<typeof searchTermSchema>;
+export type SearchTerm = z.infer<typeof searchTermSchema>;
 
 const CURLY_QUOTE_PATTERN = /[“”„‟«»]/g;
 

@@ -1,10 +1,11 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 
 import { useApi } from "@/hooks/use-api";
 import { unwrapData, type ApiClient } from "@/lib/api/client";
 import { ApiError } from "@/lib/api/errors";
 import { queryKeys } from "@/lib/api/query-keys";
-import type { Organisation } from "@/lib/api/types";
+import type { Me, Organisation } from "@/lib/api/types";
+import { isMembershipStale } from "@/lib/orgs/membership";
 
 async function fetchOrganisation(
   api: ApiClient,
@@ -24,9 +25,18 @@ async function fetchOrganisation(
  */
 export function useOrganisation(): UseQueryResult<Organisation | null> {
   const api = useApi();
+  const queryClient = useQueryClient();
   return useQuery({
     queryKey: queryKeys.organisation.current,
-    queryFn: ({ signal }) => fetchOrganisation(api, signal),
+    queryFn: async ({ signal }) => {
+      const organisation = await fetchOrganisation(api, signal);
+      const me = queryClient.getQueryData<Me>(queryKeys.me);
+      // Awaited, so that no screen pairs the new membership with the old tier.
+      if (me && isMembershipStale(me, organisation)) {
+        await queryClient.invalidateQueries({ queryKey: queryKeys.me });
+      }
+      return organisation;
+    },
     staleTime: 0,
   });
 }

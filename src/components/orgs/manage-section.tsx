@@ -1,0 +1,73 @@
+import type { ReactElement } from "react";
+
+import { NameForm } from "@/components/orgs/name-form";
+import { SheetRow } from "@/components/orgs/sheet-row";
+import { ListRow } from "@/components/ui/list-row";
+import { ListSection } from "@/components/ui/list-section";
+import {
+  useDeleteOrganisation,
+  useLeaveOrganisation,
+  useRenameOrganisation,
+} from "@/hooks/orgs/use-organisation-requests";
+import { useRunAction } from "@/hooks/use-run-action";
+import type { Organisation } from "@/lib/api/types";
+
+const DELETION_WARNING = "Its teams, webhooks, invites and compliance acknowledgements are deleted for good.";
+
+export function ManageSection({ organisation }: { organisation: Organisation }): ReactElement {
+  const { name, role, members } = organisation;
+  const isAdmin = role === "admin";
+  const runAction = useRunAction();
+  const renameOrganisation = useRenameOrganisation();
+  const leaveOrganisation = useLeaveOrganisation();
+  const deleteOrganisation = useDeleteOrganisation();
+
+  function confirmLeave(): void {
+    void runAction({
+      confirmation: {
+        title: `Leave ${name}?`,
+        message:
+          members.length === 1
+            ? `You're its only member, so leaving deletes it. ${DELETION_WARNING}`
+            : "You go back to your own plan and its limits, and need a new invite to return.",
+        confirmLabel: "Leave",
+        isDestructive: true,
+      },
+      sendRequest: leaveOrganisation,
+      successMessage: `You left ${name}`,
+    });
+  }
+
+  function confirmDelete(): void {
+    void runAction({
+      confirmation: {
+        title: `Delete ${name}?`,
+        message: `${DELETION_WARNING} Every member goes back to their own plan.`,
+        confirmLabel: "Delete",
+        isDestructive: true,
+      },
+      sendRequest: deleteOrganisation,
+      successMessage: "Organisation deleted",
+    });
+  }
+
+  return (
+    <ListSection footer={isAdmin ? undefined : "Only admins can change members, teams and routing."}>
+      {isAdmin && (
+        <SheetRow title="Rename organisation" icon="edit" iconTone="neutral" sheetHeight="60%">
+          {(closeSheet) => (
+            <NameForm
+              label="Organisation name"
+              initialName={name}
+              submitLabel="Save"
+              autoFocus
+              onSubmit={(values) => renameOrganisation(values).then(closeSheet)}
+            />
+          )}
+        </SheetRow>
+      )}
+      <ListRow title="Leave organisation" icon="signOut" isDestructive onPress={confirmLeave} />
+      {isAdmin && <ListRow title="Delete organisation" icon="delete" isDestructive onPress={confirmDelete} />}
+    </ListSection>
+  );
+}

@@ -33,6 +33,23 @@ export function buildInvite(overrides: Partial<Schemas["OrgInvite"]> = {}): Sche
   };
 }
 
+export function buildFailedDelivery(
+  overrides: Partial<Schemas["FailedDelivery"]> = {},
+): Schemas["FailedDelivery"] {
+  return {
+    id: "delivery-1",
+    channel: "slack",
+    itemId: "item-1",
+    itemTitle: "Command injection in a VPN gateway is exploited in the wild",
+    ruleName: "Edge devices",
+    error: "The Slack channel is archived.",
+    attemptCount: 1,
+    nextAttemptAt: null,
+    createdAt: new Date().toISOString(),
+    ...overrides,
+  };
+}
+
 /** The signed-in user has `overrides.role`; the other member has the opposite role. */
 export function buildOrganisation(overrides: Partial<Organisation> = {}): Organisation {
   const { role = "admin" } = overrides;

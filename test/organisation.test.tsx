@@ -1,7 +1,17 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { buildInvite, buildOrganisation, buildTeam, setOrganisation } from "../dev/in-memory-api/features/orgs";
-import { fillField, pressButton, pressDialogButton, renderOrganisation } from "./support/organisation-steps";
+import {
+  buildInvite,
+  buildOrganisation,
+  buildTeam,
+  setOrganisation,
+} from "../dev/in-memory-api/features/orgs";
+import {
+  fillField,
+  pressButton,
+  pressDialogButton,
+  renderOrganisation,
+} from "./support/organisation-steps";
 import { renderApp } from "./support/render-app";
 
 const OTHER_MEMBER = /^responder@example.com/;
@@ -92,7 +102,9 @@ describe("members", () => {
     await pressDialogButton(app, "Make admin");
     await pressDialogButton(app, "Make admin");
 
-    expect(await screen.findByRole("button", { name: "responder@example.com, Admin" })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("button", { name: "responder@example.com, Admin" }),
+    ).toBeOnTheScreen();
   });
 
   test("an admin removes a member after confirming", async () => {
@@ -137,7 +149,9 @@ describe("members", () => {
 
     await pressDialogButton(app, "Resend with a new code");
 
-    expect(await screen.findByRole("button", { name: "Create an organisation, locked" })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("button", { name: "Create an organisation, locked" }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -150,12 +164,18 @@ describe("invites", () => {
     await app.user.press(screen.getByRole("radio", { name: "Admin" }));
     await pressButton(app, "Send invite");
 
-    expect(await screen.findByRole("button", { name: "auditor@example.com, Admin · Expires in 7 days" })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("button", { name: "auditor@example.com, Admin · Expires in 7 days" }),
+    ).toBeOnTheScreen();
   });
 
   test("a refusal for lack of seats appears in the form", async () => {
     const app = await renderOrganisation();
-    app.api.failNext("POST /orgs/current/invites", { status: 409, code: "no_seats", detail: "Every seat is taken." });
+    app.api.failNext("POST /orgs/current/invites", {
+      status: 409,
+      code: "no_seats",
+      detail: "Every seat is taken.",
+    });
 
     await pressButton(app, "Invite someone");
     await fillField(app, "Email", "auditor@example.com");
@@ -165,7 +185,9 @@ describe("invites", () => {
   });
 
   test("without a free seat, the row contacts sales", async () => {
-    const app = await renderOrganisation({ seats: { total: 2, used: 2, invited: 0, available: 0 } });
+    const app = await renderOrganisation({
+      seats: { total: 2, used: 2, invited: 0, available: 0 },
+    });
 
     await pressButton(app, /^No seats left/);
 
@@ -201,11 +223,16 @@ describe("teams and routing", () => {
     await pressButton(app, "Create team");
 
     await waitFor(() => expect(app.getPathname()).toBe("/organisation/teams/created-team-1"));
-    expect(app.api.getRequests("POST /orgs/current/teams")[0]?.body).toEqual({ name: "Incident response", memberIds: ["user-1"] });
+    expect(app.api.getRequests("POST /orgs/current/teams")[0]?.body).toEqual({
+      name: "Incident response",
+      memberIds: ["user-1"],
+    });
   });
 
   test("a new routed rule opens the editor on the chosen team", async () => {
-    const app = await renderOrganisation({ teams: [buildTeam(), buildTeam({ id: "team-2", name: "Audit" })] });
+    const app = await renderOrganisation({
+      teams: [buildTeam(), buildTeam({ id: "team-2", name: "Audit" })],
+    });
 
     await pressButton(app, "New routed rule");
     await pressDialogButton(app, "Audit");
@@ -231,12 +258,18 @@ describe("managing the organisation", () => {
     await pressButton(app, "Leave organisation");
     await pressDialogButton(app, "Leave");
 
-    expect(await screen.findByRole("button", { name: "Create an organisation, locked" })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("button", { name: "Create an organisation, locked" }),
+    ).toBeOnTheScreen();
   });
 
   test("the last admin is told why they cannot leave", async () => {
     const app = await renderOrganisation();
-    app.api.failNext("POST /orgs/current/leave", { status: 409, code: "last_admin", detail: "Make someone else an admin first." });
+    app.api.failNext("POST /orgs/current/leave", {
+      status: 409,
+      code: "last_admin",
+      detail: "Make someone else an admin first.",
+    });
 
     await pressButton(app, "Leave organisation");
     await pressDialogButton(app, "Leave");

@@ -4,11 +4,22 @@ import type { Team, TeamWebhook } from "@/lib/api/types";
 
 import { buildFailedDelivery, buildTeam, buildWebhook } from "../dev/in-memory-api/features/orgs";
 import { buildRule } from "../dev/in-memory-api/features/rules";
-import { fillField, pressButton, pressDialogButton, renderOrganisation } from "./support/organisation-steps";
+import {
+  fillField,
+  pressButton,
+  pressDialogButton,
+  renderOrganisation,
+} from "./support/organisation-steps";
 
 const TEAM_ROUTE = "/organisation/teams/team-1";
 const WEBHOOK_URL = "https://chat.example.com/webhook";
-const ROUTED_RULE = { id: "rule-1", name: "OpenSSL", ownerId: "user-1", enabled: true, channels: ["email", "slack"] };
+const ROUTED_RULE = {
+  id: "rule-1",
+  name: "OpenSSL",
+  ownerId: "user-1",
+  enabled: true,
+  channels: ["email", "slack"],
+};
 
 function buildWebhooks(slack: Partial<TeamWebhook>) {
   return [buildWebhook({ state: "active", ...slack }), buildWebhook({ channel: "teams" })];
@@ -20,7 +31,11 @@ function renderTeam(overrides: Partial<Team> = {}, role: "admin" | "member" = "a
 
 const DISABLED_WEBHOOKS = buildWebhooks({
   state: "disabled",
-  lastResult: { status: "failed", at: "2026-01-05T09:00:00.000Z", error: "The Slack channel is archived." },
+  lastResult: {
+    status: "failed",
+    at: "2026-01-05T09:00:00.000Z",
+    error: "The Slack channel is archived.",
+  },
 });
 
 describe("webhooks", () => {
@@ -63,7 +78,9 @@ describe("webhooks", () => {
 
   test("a test that the service refuses is reported as a failure", async () => {
     const app = await renderTeam({ webhooks: buildWebhooks({}) });
-    app.api.setHandler("POST /orgs/current/teams/{id}/webhooks/{channel}/test", () => buildTeam({ webhooks: DISABLED_WEBHOOKS }));
+    app.api.setHandler("POST /orgs/current/teams/{id}/webhooks/{channel}/test", () =>
+      buildTeam({ webhooks: DISABLED_WEBHOOKS }),
+    );
 
     await pressButton(app, "Send test to Slack");
 
@@ -73,7 +90,9 @@ describe("webhooks", () => {
   test("a disabled webhook shows its cause and the remedy", async () => {
     await renderTeam({ webhooks: DISABLED_WEBHOOKS });
 
-    expect(await screen.findByText(/The Slack channel is archived.*replace the URL/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/The Slack channel is archived.*replace the URL/),
+    ).toBeOnTheScreen();
   });
 
   test("a disconnected webhook can be connected again", async () => {
@@ -105,7 +124,12 @@ describe("routing", () => {
     await app.user.press(await screen.findByRole("checkbox", { name: /^OpenSSL/ }));
     await pressButton(app, "Route rule");
 
-    await waitFor(() => expect(app.api.state.rules[0]).toMatchObject({ orgTeamId: "team-1", channels: ["push", "slack"] }));
+    await waitFor(() =>
+      expect(app.api.state.rules[0]).toMatchObject({
+        orgTeamId: "team-1",
+        channels: ["push", "slack"],
+      }),
+    );
   });
 
   test("stopping a rule's routing keeps its personal channels", async () => {
@@ -116,7 +140,9 @@ describe("routing", () => {
     await pressDialogButton(app, "Stop routing");
     await pressDialogButton(app, "Stop routing");
 
-    await waitFor(() => expect(app.api.state.rules[0]).toMatchObject({ orgTeamId: null, channels: ["email"] }));
+    await waitFor(() =>
+      expect(app.api.state.rules[0]).toMatchObject({ orgTeamId: null, channels: ["email"] }),
+    );
   });
 
   test("another admin's rule names its owner and has no actions", async () => {
@@ -132,7 +158,9 @@ describe("the team", () => {
     await renderTeam({ webhooks: buildWebhooks({}) }, "member");
 
     expect(await screen.findByText("Connected")).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: /Slack|Connect|Failed|members|rule|team/ })).toBeNull();
+    expect(
+      screen.queryByRole("button", { name: /Slack|Connect|Failed|members|rule|team/ }),
+    ).toBeNull();
   });
 
   test("an admin adds a member", async () => {

@@ -3,7 +3,13 @@ import { addMinutes, subHours } from "date-fns";
 
 import type { Organisation } from "@/lib/api/types";
 
-import { buildFailedDelivery, buildInvite, buildOrganisation, buildTeam, buildWebhook } from "../../dev/in-memory-api/features/orgs";
+import {
+  buildFailedDelivery,
+  buildInvite,
+  buildOrganisation,
+  buildTeam,
+  buildWebhook,
+} from "../../dev/in-memory-api/features/orgs";
 import { captureScreen } from "../support/capture-screen";
 import { setSubscription } from "../support/dev-controls";
 import { expect, test } from "../support/fixtures";
@@ -15,25 +21,40 @@ const FAILING_TEAM = buildTeam({
   webhooks: [
     buildWebhook({
       state: "disabled",
-      lastResult: { status: "failed", at: subHours(new Date(), 3).toISOString(), error: "The Slack channel is archived." },
+      lastResult: {
+        status: "failed",
+        at: subHours(new Date(), 3).toISOString(),
+        error: "The Slack channel is archived.",
+      },
     }),
     buildWebhook({
       channel: "teams",
       state: "active",
-      lastResult: { status: "failed", at: new Date().toISOString(), error: "Teams is limiting how fast Sevline can post." },
+      lastResult: {
+        status: "failed",
+        at: new Date().toISOString(),
+        error: "Teams is limiting how fast Sevline can post.",
+      },
     }),
   ],
 });
 
 async function stubOrganisation(page: Page, overrides: Partial<Organisation>): Promise<void> {
-  await page.route(ORGANISATION_URL, (route) => route.fulfill({ json: buildOrganisation(overrides) }));
+  await page.route(ORGANISATION_URL, (route) =>
+    route.fulfill({ json: buildOrganisation(overrides) }),
+  );
 }
 
 async function clickButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole("button", { name }).click();
 }
 
-async function captureWhenVisible(page: Page, text: string, name: string, height?: number): Promise<void> {
+async function captureWhenVisible(
+  page: Page,
+  text: string,
+  name: string,
+  height?: number,
+): Promise<void> {
   await expect(page.getByText(text).last()).toBeVisible();
   await captureScreen(page, name, height);
 }
@@ -113,7 +134,9 @@ test("failing webhooks", async ({ page, signInAs }) => {
     buildFailedDelivery({ createdAt: subHours(new Date(), 3).toISOString() }),
   ];
   await stubOrganisation(page, { teams: [FAILING_TEAM] });
-  await page.route("**/orgs/current/teams/*/failed-deliveries*", (route) => route.fulfill({ json: { items, nextCursor: null } }));
+  await page.route("**/orgs/current/teams/*/failed-deliveries*", (route) =>
+    route.fulfill({ json: { items, nextCursor: null } }),
+  );
   await signInAs("Enterprise admin", TEAM_ROUTE);
   await captureWhenVisible(page, "Stopped", "team-failing", 1150);
   await clickButton(page, "Failed deliveries");

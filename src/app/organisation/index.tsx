@@ -30,7 +30,13 @@ export default function OrganisationScreen(): ReactElement {
     <>
       <Stack.Screen options={{ title: "Organisation" }} />
       <OrganisationLoader>
-        {(organisation) => (organisation ? <OrganisationSections organisation={organisation} /> : <OrganisationSetup />)}
+        {(organisation) =>
+          organisation ? (
+            <OrganisationSections organisation={organisation} />
+          ) : (
+            <OrganisationSetup />
+          )
+        }
       </OrganisationLoader>
     </>
   );

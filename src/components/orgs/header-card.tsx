@@ -16,7 +16,13 @@ interface HeaderCardProps {
   children?: ReactNode;
 }
 
-export function HeaderCard({ icon, tone, title, subtitle, children }: HeaderCardProps): ReactElement {
+export function HeaderCard({
+  icon,
+  tone,
+  title,
+  subtitle,
+  children,
+}: HeaderCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.identity}>

@@ -18,13 +18,21 @@ interface InviteValues {
 
 const INITIAL_VALUES: InviteValues = { email: "", role: "member" };
 
-const ROLE_OPTIONS = (["member", "admin"] as const).map((value) => ({ value, label: ROLE_LABELS[value] }));
+const ROLE_OPTIONS = (["member", "admin"] as const).map((value) => ({
+  value,
+  label: ROLE_LABELS[value],
+}));
 
 function RoleField(): ReactElement {
   const [{ value: role }, , { setValue }] = useField<OrgRole>("role");
   return (
     <>
-      <SegmentedControl label="Role" options={ROLE_OPTIONS} value={role} onChange={(value) => void setValue(value)} />
+      <SegmentedControl
+        label="Role"
+        options={ROLE_OPTIONS}
+        value={role}
+        onChange={(value) => void setValue(value)}
+      />
       <Text variant="caption" color="secondaryText">
         {ROLE_DESCRIPTIONS[role]}
       </Text>
@@ -43,7 +51,12 @@ export function InviteForm({ onSent }: { onSent: () => void }): ReactElement {
   }
 
   return (
-    <Form initialValues={INITIAL_VALUES} schema={inviteFormSchema} submitLabel="Send invite" onSubmit={submitInvite}>
+    <Form
+      initialValues={INITIAL_VALUES}
+      schema={inviteFormSchema}
+      submitLabel="Send invite"
+      onSubmit={submitInvite}
+    >
       <FormTextField
         name="email"
         label="Email"

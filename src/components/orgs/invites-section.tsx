@@ -78,7 +78,10 @@ function NoSeatsRow(): ReactElement {
 export function InvitesSection({ organisation }: { organisation: Organisation }): ReactElement {
   const { invites, seats, isEntitlementInForce } = organisation;
   return (
-    <ListSection title="Invites" accessory={invites.length > 0 ? `${invites.length} pending` : undefined}>
+    <ListSection
+      title="Invites"
+      accessory={invites.length > 0 ? `${invites.length} pending` : undefined}
+    >
       {invites.map((invite) => (
         <InviteRow key={invite.id} invite={invite} />
       ))}

@@ -12,7 +12,8 @@ import {
 import { useRunAction } from "@/hooks/use-run-action";
 import type { Organisation } from "@/lib/api/types";
 
-const DELETION_WARNING = "Its teams, webhooks, invites and compliance acknowledgements are deleted for good.";
+const DELETION_WARNING =
+  "Its teams, webhooks, invites and compliance acknowledgements are deleted for good.";
 
 export function ManageSection({ organisation }: { organisation: Organisation }): ReactElement {
   const { name, role, members } = organisation;
@@ -52,7 +53,9 @@ export function ManageSection({ organisation }: { organisation: Organisation }):
   }
 
   return (
-    <ListSection footer={isAdmin ? undefined : "Only admins can change members, teams and routing."}>
+    <ListSection
+      footer={isAdmin ? undefined : "Only admins can change members, teams and routing."}
+    >
       {isAdmin && (
         <SheetRow title="Rename organisation" icon="edit" iconTone="neutral" sheetHeight="60%">
           {(closeSheet) => (
@@ -67,7 +70,9 @@ export function ManageSection({ organisation }: { organisation: Organisation }):
         </SheetRow>
       )}
       <ListRow title="Leave organisation" icon="signOut" isDestructive onPress={confirmLeave} />
-      {isAdmin && <ListRow title="Delete organisation" icon="delete" isDestructive onPress={confirmDelete} />}
+      {isAdmin && (
+        <ListRow title="Delete organisation" icon="delete" isDestructive onPress={confirmDelete} />
+      )}
     </ListSection>
   );
 }

@@ -11,7 +11,12 @@ export function MemberMonogram({ member }: { member: OrgMember }): ReactElement 
   const tone = member.role === "admin" ? "accent" : "low";
   return (
     <View aria-hidden style={styles.circle(tone)}>
-      <Text variant="footnote" weight="bold" color={getToneColorName(tone)} allowFontScaling={false}>
+      <Text
+        variant="footnote"
+        weight="bold"
+        color={getToneColorName(tone)}
+        allowFontScaling={false}
+      >
         {getInitials(member.email)}
       </Text>
     </View>

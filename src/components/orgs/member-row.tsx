@@ -6,7 +6,10 @@ import { useMe } from "@/hooks/session/use-me";
 import type { OrgMember } from "@/lib/api/types";
 import { ROLE_LABELS } from "@/lib/orgs/org-labels";
 
-interface MemberRowProps extends Pick<ListRowProps, "onPress" | "isChecked" | "hasChevron" | "trailing"> {
+interface MemberRowProps extends Pick<
+  ListRowProps,
+  "onPress" | "isChecked" | "hasChevron" | "trailing"
+> {
   member: OrgMember;
 }
 

@@ -74,6 +74,9 @@ function ManagedMemberRow({ member }: { member: OrgMember }): ReactElement {
 export function MembersSection({ organisation }: { organisation: Organisation }): ReactElement {
   const Row = organisation.role === "admin" ? ManagedMemberRow : MemberRow;
   return (
-    <MemberList members={organisation.members} renderMember={(member) => <Row key={member.id} member={member} />} />
+    <MemberList
+      members={organisation.members}
+      renderMember={(member) => <Row key={member.id} member={member} />}
+    />
   );
 }

@@ -33,7 +33,11 @@ function SeatUsage({ seats }: Pick<Organisation, "seats">): ReactElement {
 export function OrganisationHeader({ organisation }: { organisation: Organisation }): ReactElement {
   const { name, role, seats, isEntitlementInForce } = organisation;
   return (
-    <HeaderCard icon="organisation" title={name} subtitle={role === "admin" ? "You're an admin" : "You're a member"}>
+    <HeaderCard
+      icon="organisation"
+      title={name}
+      subtitle={role === "admin" ? "You're an admin" : "You're a member"}
+    >
       {isEntitlementInForce && <SeatUsage seats={seats} />}
       <PlanNotice organisation={organisation} />
     </HeaderCard>

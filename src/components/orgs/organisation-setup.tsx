@@ -18,9 +18,24 @@ import { joinFormSchema } from "@/lib/orgs/form-schemas";
 
 const ENTERPRISE_BENEFITS: ListRowProps[] = [
   { title: "Shared account", subtitle: "Every Pro feature, on every seat", icon: "team" },
-  { title: "Team routing", subtitle: "One rule alerts a whole team", icon: "route", iconTone: "medium" },
-  { title: "Slack and Microsoft Teams", subtitle: "Alerts in your channels", icon: "chat", iconTone: "high" },
-  { title: "Compliance dashboard", subtitle: "What's open across 15 frameworks", icon: "compliance", iconTone: "low" },
+  {
+    title: "Team routing",
+    subtitle: "One rule alerts a whole team",
+    icon: "route",
+    iconTone: "medium",
+  },
+  {
+    title: "Slack and Microsoft Teams",
+    subtitle: "Alerts in your channels",
+    icon: "chat",
+    iconTone: "high",
+  },
+  {
+    title: "Compliance dashboard",
+    subtitle: "What's open across 15 frameworks",
+    icon: "compliance",
+    iconTone: "low",
+  },
 ];
 
 function CardHeading({ title, message }: { title: string; message: string }): ReactElement {
@@ -44,7 +59,11 @@ function CreateCard(): ReactElement {
         title="Start an organisation"
         message="Your Enterprise plan provides its seats, and you'll be its first admin."
       />
-      <NameForm label="Organisation name" submitLabel="Create organisation" onSubmit={createOrganisation} />
+      <NameForm
+        label="Organisation name"
+        submitLabel="Create organisation"
+        onSubmit={createOrganisation}
+      />
     </Card>
   );
 }
@@ -65,7 +84,12 @@ function JoinCard(): ReactElement {
         title="Have an invite?"
         message={`Enter the code that was emailed to ${me?.email ?? "you"}.`}
       />
-      <Form initialValues={{ code: "" }} schema={joinFormSchema} submitLabel="Join organisation" onSubmit={submitCode}>
+      <Form
+        initialValues={{ code: "" }}
+        schema={joinFormSchema}
+        submitLabel="Join organisation"
+        onSubmit={submitCode}
+      >
         <OneTimeCodeField label="Invite code" />
       </Form>
     </Card>
@@ -78,7 +102,12 @@ function EnterpriseOffer(): ReactElement {
       {ENTERPRISE_BENEFITS.map((benefit) => (
         <ListRow key={benefit.title} {...benefit} />
       ))}
-      <ListRow title="Create an organisation" icon="add" isLocked onPress={() => openPaywall("organisation")} />
+      <ListRow
+        title="Create an organisation"
+        icon="add"
+        isLocked
+        onPress={() => openPaywall("organisation")}
+      />
     </ListSection>
   );
 }

@@ -17,7 +17,9 @@ export function PlanNotice({ organisation }: { organisation: Organisation }): Re
         icon="warning"
         title="The Enterprise plan has ended"
         message="Team alerts and the compliance dashboard are paused until an admin renews it. Nothing is deleted."
-        action={isAdmin ? { label: "Renew", onPress: () => openPaywall("organisation") } : undefined}
+        action={
+          isAdmin ? { label: "Renew", onPress: () => openPaywall("organisation") } : undefined
+        }
       />
     );
   }

@@ -6,7 +6,6 @@ import { ListSection } from "@/components/ui/list-section";
 import { useOpenNewRule } from "@/hooks/rules/use-new-rule";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
 import type { Organisation, Team } from "@/lib/api/types";
-import { getActiveChannels } from "@/lib/orgs/routing";
 import { useServices } from "@/services/services";
 
 function NewRoutedRuleRow({ teams }: { teams: Team[] }): ReactElement {
@@ -14,21 +13,27 @@ function NewRoutedRuleRow({ teams }: { teams: Team[] }): ReactElement {
   const { isLocked, guardAction } = useFeatureGate("team_routing");
   const openNewRule = useOpenNewRule();
 
-  function openEditor(team: Team): void {
-    openNewRule({ teamId: team.id, webhookChannels: getActiveChannels(team).join(",") });
-  }
-
   function chooseTeam(): void {
     const [firstTeam] = teams;
-    if (firstTeam && teams.length === 1) return openEditor(firstTeam);
+    if (firstTeam && teams.length === 1) return openNewRule(firstTeam.id);
     dialogs.showActionMenu({
       title: "Which team should it alert?",
-      items: teams.map((team) => ({ label: team.name, icon: "team", onPress: () => openEditor(team) })),
+      items: teams.map((team) => ({
+        label: team.name,
+        icon: "team",
+        onPress: () => openNewRule(team.id),
+      })),
     });
   }
 
   return (
-    <ListRow title="New routed rule" icon="add" hasChevron={false} isLocked={isLocked} onPress={guardAction(chooseTeam)} />
+    <ListRow
+      title="New routed rule"
+      icon="add"
+      hasChevron={false}
+      isLocked={isLocked}
+      onPress={guardAction(chooseTeam)}
+    />
   );
 }
 
@@ -40,10 +45,16 @@ interface RoutingSectionProps {
   children?: ReactNode;
 }
 
-export function RoutingSection({ organisation, teams, children }: RoutingSectionProps): ReactElement {
+export function RoutingSection({
+  organisation,
+  teams,
+  children,
+}: RoutingSectionProps): ReactElement {
   const isAdmin = organisation.role === "admin";
   const rows = teams.flatMap((team) =>
-    team.rules.map((rule) => <RoutedRuleRow key={rule.id} rule={rule} team={team} organisation={organisation} />),
+    team.rules.map((rule) => (
+      <RoutedRuleRow key={rule.id} rule={rule} team={team} organisation={organisation} />
+    )),
   );
   return (
     <ListSection title="Routing">

@@ -44,7 +44,9 @@ export function useDeleteTeam(id: string, onDeleted: () => void): () => Promise<
 }
 
 export function useSetWebhook(path: WebhookKey): (body: { url: string }) => Promise<Team> {
-  return useOrgRequest((api, body) => unwrapData(api.PUT(WEBHOOK_PATH, { params: { path }, body })));
+  return useOrgRequest((api, body) =>
+    unwrapData(api.PUT(WEBHOOK_PATH, { params: { path }, body })),
+  );
 }
 
 export function useDeleteWebhook(path: WebhookKey): () => Promise<unknown> {

@@ -16,7 +16,10 @@ export const joinFormSchema = object({
 });
 
 export const inviteFormSchema = object({
-  email: string().trim().required("Enter their email address.").email("Enter a valid email address."),
+  email: string()
+    .trim()
+    .required("Enter their email address.")
+    .email("Enter a valid email address."),
   role: string<OrgRole>().required(),
 });
 

@@ -11,7 +11,10 @@ import type { Team } from "@/lib/api/types";
 
 export function ChannelsSection({ team, isAdmin }: { team: Team; isAdmin: boolean }): ReactElement {
   function openFailedDeliveries(): void {
-    router.navigate({ pathname: "/organisation/teams/[id]/failed-deliveries", params: { id: team.id } });
+    router.navigate({
+      pathname: "/organisation/teams/[id]/failed-deliveries",
+      params: { id: team.id },
+    });
   }
 
   return (
@@ -22,7 +25,12 @@ export function ChannelsSection({ team, isAdmin }: { team: Team; isAdmin: boolea
       ))}
       {isAdmin && (
         <ListSection>
-          <ListRow title="Failed deliveries" icon="history" iconTone="neutral" onPress={openFailedDeliveries} />
+          <ListRow
+            title="Failed deliveries"
+            icon="history"
+            iconTone="neutral"
+            onPress={openFailedDeliveries}
+          />
         </ListSection>
       )}
     </View>

@@ -58,5 +58,11 @@ export function FailedDeliveryCardSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: 6 },
   skeleton: { gap: 12 },
-  status: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", gap: 8 },
+  status: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: 8,
+  },
 });

@@ -18,7 +18,8 @@ export function ManageTeamSection({ team }: { team: Team }): ReactElement {
     void runAction({
       confirmation: {
         title: `Delete ${team.name}?`,
-        message: "Its webhooks are disconnected. Its rules stay with their owners and alert only them.",
+        message:
+          "Its webhooks are disconnected. Its rules stay with their owners and alert only them.",
         confirmLabel: "Delete",
         isDestructive: true,
       },
@@ -29,7 +30,13 @@ export function ManageTeamSection({ team }: { team: Team }): ReactElement {
 
   return (
     <ListSection>
-      <SheetRow title="Rename team" icon="edit" iconTone="neutral" requiresEnterprise sheetHeight="60%">
+      <SheetRow
+        title="Rename team"
+        icon="edit"
+        iconTone="neutral"
+        requiresEnterprise
+        sheetHeight="60%"
+      >
         {(closeSheet) => (
           <NameForm
             label="Team name"

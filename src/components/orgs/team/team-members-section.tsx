@@ -37,9 +37,17 @@ export function TeamMembersSection({ organisation, team }: TeamMembersSectionPro
   const updateTeam = useUpdateTeam(team.id);
   const members = organisation.members.filter(({ id }) => team.memberIds.includes(id));
   return (
-    <MemberList members={members} renderMember={(member) => <MemberRow key={member.id} member={member} />}>
+    <MemberList
+      members={members}
+      renderMember={(member) => <MemberRow key={member.id} member={member} />}
+    >
       {members.length === 0 && (
-        <ListRow title="No members yet" subtitle="Each member gets the alerts routed to this team." icon="person" iconTone="neutral" />
+        <ListRow
+          title="No members yet"
+          subtitle="Each member gets the alerts routed to this team."
+          icon="person"
+          iconTone="neutral"
+        />
       )}
       {organisation.role === "admin" && (
         <SheetRow title="Choose members" icon="personAdd" requiresEnterprise>

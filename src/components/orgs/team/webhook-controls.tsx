@@ -75,7 +75,8 @@ export function WebhookControls({ teamId, webhook }: WebhookControlsProps): Reac
         void runAction({
           confirmation: {
             title: `Disconnect ${name}?`,
-            message: "This team's alerts stop appearing there. To reconnect, you'll need the URL again.",
+            message:
+              "This team's alerts stop appearing there. To reconnect, you'll need the URL again.",
             confirmLabel: "Disconnect",
             isDestructive: true,
           },
@@ -108,7 +109,11 @@ export function WebhookControls({ teamId, webhook }: WebhookControlsProps): Reac
           onPress={() => dialogs.showActionMenu({ title: name, items })}
         />
       )}
-      <BottomSheet title={isConfigured ? `Replace ${name} URL` : `Connect ${name}`} isOpen={isSheetOpen} onClose={closeSheet}>
+      <BottomSheet
+        title={isConfigured ? `Replace ${name} URL` : `Connect ${name}`}
+        isOpen={isSheetOpen}
+        onClose={closeSheet}
+      >
         <WebhookForm teamId={teamId} channel={channel} onSaved={closeSheet} />
       </BottomSheet>
     </View>

@@ -7,20 +7,17 @@ import { PickerRow } from "@/components/rules/editor/picker-row";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { SwitchRow } from "@/components/ui/switch-row";
+import { WEBHOOK_SERVICES } from "@/constants/webhook-services";
 import { useDigest } from "@/hooks/digest/use-digest";
 import { useOrganisation } from "@/hooks/orgs/use-organisation";
 import { useRuleField } from "@/hooks/rules/use-rule-field";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
 import { useMe } from "@/hooks/session/use-me";
-import type { Schemas } from "@/lib/api/types";
+import type { Schemas, WebhookChannel } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/counts";
 import { formatDigestSchedule } from "@/lib/format/digest";
 import type { RuleFormValues } from "@/lib/rules/rule-form";
 import { toggleValue } from "@/lib/toggle-value";
-
-type WebhookChannel = Schemas["WebhookChannel"];
-
-const WEBHOOK_NAMES: Record<WebhookChannel, string> = { slack: "Slack", teams: "Microsoft Teams" };
 
 function useSelectedTeam(): Schemas["Team"] | undefined {
   const { value: teamId } = useRuleField("orgTeamId");
@@ -36,7 +33,7 @@ function TeamRow(): ReactElement {
   const isLoaded = query.data !== undefined;
 
   function clearTeam(): void {
-    const channels = values.channels.filter((channel) => !(channel in WEBHOOK_NAMES));
+    const channels = values.channels.filter((channel) => !(channel in WEBHOOK_SERVICES));
     void setValues({ ...values, orgTeamId: null, channels });
   }
 
@@ -79,7 +76,7 @@ function describeWebhook(team: Schemas["Team"], channel: WebhookChannel): string
   const state = team.webhooks.find((webhook) => webhook.channel === channel)?.state;
   if (state === "active") return `Posts to ${team.name}`;
   if (state === "disabled") return `The webhook of ${team.name} has stopped working`;
-  return `${team.name} has no ${WEBHOOK_NAMES[channel]} webhook yet`;
+  return `${team.name} has no ${WEBHOOK_SERVICES[channel].name} webhook yet`;
 }
 
 function WebhookRow({ channel }: { channel: WebhookChannel }): ReactElement {
@@ -91,10 +88,10 @@ function WebhookRow({ channel }: { channel: WebhookChannel }): ReactElement {
   return (
     <PaidSwitchRow
       featureId="team_routing"
-      title={WEBHOOK_NAMES[channel]}
+      title={WEBHOOK_SERVICES[channel].name}
       subtitle={isLocked ? undefined : subtitle}
       icon="chat"
-      iconTone={channel === "slack" ? "high" : "low"}
+      iconTone={WEBHOOK_SERVICES[channel].tone}
       isOn={isOn}
       isDisabled={!team && !isOn}
       onChange={() => setValue(toggleValue(channels, channel))}

@@ -1,7 +1,10 @@
 import { Stack, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { FailedDeliveryCard, FailedDeliveryCardSkeleton } from "@/components/orgs/team/failed-delivery-card";
+import {
+  FailedDeliveryCard,
+  FailedDeliveryCardSkeleton,
+} from "@/components/orgs/team/failed-delivery-card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
 import { useFailedDeliveries } from "@/hooks/orgs/use-failed-deliveries";

@@ -43,7 +43,9 @@ function TeamSections({ organisation, teamId }: TeamSectionsProps): ReactElement
       <ChannelsSection team={team} isAdmin={isAdmin} />
       <RoutingSection organisation={organisation} teams={[team]}>
         <SheetRow title="Route one of your rules" icon="alerts" requiresEnterprise>
-          {(closeSheet) => <RoutingForm team={team} teams={organisation.teams} onDone={closeSheet} />}
+          {(closeSheet) => (
+            <RoutingForm team={team} teams={organisation.teams} onDone={closeSheet} />
+          )}
         </SheetRow>
       </RoutingSection>
       {isAdmin && <ManageTeamSection team={team} />}

@@ -43,7 +43,7 @@ describe("requests", () => {
         title: "Title",
         message: "Body",
         badge: 3,
-        data: { body: { itemId: "item-1" } },
+        data: { body: { itemId: "item-1", badge: 3 } },
       },
     ]);
   });

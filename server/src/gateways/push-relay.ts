@@ -38,7 +38,7 @@ function toNotification(message: PushMessage, index: number, iosTopic: string): 
     message: payload.body,
     priority: "high",
     // expo-notifications reads a notification's data from `body` on both platforms.
-    data: { body: payload.data },
+    data: { body: { ...payload.data, badge: payload.badge } },
     // On Android, `topic` would broadcast to an FCM topic.
     ...(platform === "ios"
       ? { topic: iosTopic, badge: payload.badge, sound: "default" }

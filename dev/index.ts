@@ -4,20 +4,40 @@ import { Platform } from "react-native";
 
 import { registerApp } from "@/register-app";
 import { createDeviceServices } from "@/services/device/device-services";
+import { registerNotificationHandlers } from "@/services/device/notification-handlers";
 import type { Services } from "@/services/services";
 
 import testLogins from "../server/dev/test-logins.json";
 import { getApiUrl } from "./api-url";
+import { presentBrowserNotification } from "./preview/browser-notifications";
 import { browserServices } from "./preview/browser-services";
 import { loadPreviewFonts } from "./preview/fonts";
+import { createDevServerClient } from "./stand-ins/dev-server";
+import { createFakeBilling } from "./stand-ins/fake-billing";
+import { createFakePush } from "./stand-ins/fake-push";
+import type { PresentPush } from "./stand-ins/fake-push-gateway";
+import { presentLocalNotification } from "./stand-ins/local-notification";
 
-const services: Services = {
-  ...createDeviceServices(getApiUrl()),
-  testLogins,
-};
+/** Adds the fake billing, the fake push and the test logins to `services`. */
+function addStandIns(services: Services, presentPush: PresentPush): Services {
+  const callDevServer = createDevServerClient(services);
+  return {
+    ...services,
+    ...createFakePush(services, callDevServer, presentPush),
+    billing: createFakeBilling(callDevServer),
+    testLogins,
+  };
+}
+
+const deviceServices = createDeviceServices(getApiUrl());
 
 if (Platform.OS === "web") {
-  void loadPreviewFonts().then(() => registerApp({ ...services, ...browserServices }));
+  const services = addStandIns(
+    { ...deviceServices, ...browserServices },
+    presentBrowserNotification,
+  );
+  void loadPreviewFonts().then(() => registerApp(services));
 } else {
-  registerApp(services);
+  registerNotificationHandlers();
+  registerApp(addStandIns(deviceServices, presentLocalNotification));
 }

@@ -36,5 +36,6 @@ export function endSession(): AppThunk {
     await services.tokenStore.clearTokens();
     dispatch(sessionEnded());
     queryClient.clear();
+    await services.notifications.clearNotifications();
   };
 }

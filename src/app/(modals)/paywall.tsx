@@ -29,8 +29,17 @@ export default function PaywallScreen(): ReactElement {
   }, [hasUpgraded]);
 
   function renderActions(): ReactElement {
-    if (!me) return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <PlansSkeleton />;
-    return offer.tier === "enterprise" ? <ContactSales me={me} /> : <ProCheckout checkout={checkout} />;
+    if (!me)
+      return error ? (
+        <ErrorState error={error} onRetry={() => void refetch()} />
+      ) : (
+        <PlansSkeleton />
+      );
+    return offer.tier === "enterprise" ? (
+      <ContactSales me={me} />
+    ) : (
+      <ProCheckout checkout={checkout} />
+    );
   }
 
   if (isUnlocked && !hasUpgraded) return <CurrentPlan me={me} />;

@@ -1,18 +1,24 @@
 import type { ReactElement } from "react";
 
+import { SessionEffects } from "@/components/session-effects";
+import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
 import { useServices } from "@/services/services";
 
 export default function TabsLayout(): ReactElement {
   const { Tabs } = useServices().chrome;
+  const { data: unreadCount } = useUnreadCount();
   return (
-    <Tabs
-      tabs={[
-        { name: "feed", label: "Feed", icon: "feed" },
-        { name: "alerts", label: "Alerts", icon: "alerts" },
-        { name: "compliance", label: "Compliance", icon: "compliance" },
-        { name: "settings", label: "Settings", icon: "settings" },
-        { name: "search", label: "Search", icon: "search", role: "search" },
-      ]}
-    />
+    <>
+      <SessionEffects />
+      <Tabs
+        tabs={[
+          { name: "feed", label: "Feed", icon: "feed" },
+          { name: "alerts", label: "Alerts", icon: "alerts", badgeCount: unreadCount },
+          { name: "compliance", label: "Compliance", icon: "compliance" },
+          { name: "settings", label: "Settings", icon: "settings" },
+          { name: "search", label: "Search", icon: "search", role: "search" },
+        ]}
+      />
+    </>
   );
 }

@@ -7,7 +7,8 @@ const NOTICES: Partial<Record<CheckoutStatus, ComponentProps<typeof Banner>>> = 
   delayed: {
     icon: "clock",
     title: "Sevline Pro is on its way",
-    message: "The store has your purchase. Pro unlocks as soon as it reaches us, so there's no need to buy again.",
+    message:
+      "The store has your purchase. Pro unlocks as soon as it reaches us, so there's no need to buy again.",
   },
   pending: {
     tone: "medium",

@@ -81,7 +81,13 @@ export function PaywallLayout({ offer, children }: PaywallLayoutProps): ReactEle
     <ScrollScreen contentStyle={styles.content}>
       <View style={styles.hero}>
         <BrandMark size={56} />
-        <Text role="heading" variant="headline" typeface="serif" align="center" style={styles.headline}>
+        <Text
+          role="heading"
+          variant="headline"
+          typeface="serif"
+          align="center"
+          style={styles.headline}
+        >
           {offer.headline}
         </Text>
         <Text variant="callout" color="secondaryText" align="center">

@@ -20,6 +20,7 @@ export function formatPurchaseLabel({ trialDays }: Plan): string {
 
 export function formatRenewalTerms({ id, displayPrice, trialDays }: Plan): string {
   const price = `${displayPrice} ${PLAN_LABELS[id].period}`;
-  const charge = trialDays > 0 ? `Free for ${trialDays} days, then ${price}` : `${price}, billed today`;
+  const charge =
+    trialDays > 0 ? `Free for ${trialDays} days, then ${price}` : `${price}, billed today`;
   return `${charge}. Renews until you cancel in your store account.`;
 }

@@ -1,0 +1,38 @@
+import { captureScreen } from "../support/capture-screen";
+import { API_URL } from "../support/environment";
+import { expect, test } from "../support/fixtures";
+import { setNotificationPermission } from "../support/notification-permission";
+
+test("inbox", async ({ page, signInAs }) => {
+  await signInAs("Pro", "/inbox");
+  await expect(page.getByRole("button", { name: /^Unread, / }).first()).toBeVisible();
+  await captureScreen(page, "inbox");
+});
+
+test("inbox with team alerts and a denied permission", async ({ page, signInAs }) => {
+  await setNotificationPermission(page, "denied");
+  await signInAs("Enterprise member", "/inbox");
+  await expect(page.getByRole("button", { name: "Open Settings" })).toBeVisible();
+  await captureScreen(page, "inbox-denied");
+});
+
+test("inbox, empty", async ({ page, signUp }) => {
+  await signUp("/inbox");
+  await expect(page.getByText("No alerts yet")).toBeVisible();
+  await captureScreen(page, "inbox-empty");
+  await page.getByRole("radio", { name: "Unread" }).click();
+  await captureScreen(page, "inbox-caught-up");
+});
+
+test("inbox, loading", async ({ page, signUp }) => {
+  await page.route(`${API_URL}/alerts`, () => {});
+  await signUp("/inbox");
+  await captureScreen(page, "inbox-loading");
+});
+
+test("inbox, error", async ({ page, signUp }) => {
+  await page.route(`${API_URL}/alerts`, (route) => route.abort());
+  await signUp("/inbox");
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+  await captureScreen(page, "inbox-error");
+});

@@ -1,0 +1,17 @@
+import {
+  useAppIconBadge,
+  useNotificationReceipts,
+  useNotificationTaps,
+} from "@/hooks/notifications/use-notification-events";
+import { usePushRegistration } from "@/hooks/notifications/use-push-registration";
+import { useTierRefresh } from "@/hooks/session/use-tier-refresh";
+
+/** The effects of a signed-in session, in a component so that their updates render nothing else. */
+export function SessionEffects(): null {
+  usePushRegistration();
+  useNotificationTaps();
+  useNotificationReceipts();
+  useAppIconBadge();
+  useTierRefresh();
+  return null;
+}

@@ -1,0 +1,57 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { router, usePathname } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+
+import { useChangeReadState } from "@/hooks/alerts/use-change-read-state";
+import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
+import { getPushItemId } from "@/lib/alerts/push-data";
+import { queryKeys } from "@/lib/api/query-keys";
+import { useServices } from "@/services/services";
+
+/** Opens a tapped notification's item and marks its alerts read; any other tap opens the inbox. */
+export function useNotificationTaps(): void {
+  const { notifications } = useServices();
+  const queryClient = useQueryClient();
+  const changeReadState = useChangeReadState();
+  // "/" forwards to the feed by dismissing every screen above it, which would include the item.
+  const isLaunching = usePathname() === "/";
+
+  const handleTap = useEffectEvent((data: unknown) => {
+    const itemId = getPushItemId(data);
+    if (itemId === null) {
+      void queryClient.invalidateQueries({ queryKey: queryKeys.alerts.all });
+      router.navigate("/inbox");
+      return;
+    }
+    changeReadState({ scope: "item", itemId, read: true });
+    router.push({ pathname: "/items/[id]", params: { id: itemId } });
+  });
+
+  useEffect(() => {
+    if (isLaunching) return undefined;
+    return notifications.addTapListener((data) => handleTap(data));
+  }, [isLaunching, notifications]);
+}
+
+/** Refreshes the inbox and the rules' last matches when a push arrives in the foreground. */
+export function useNotificationReceipts(): void {
+  const { notifications } = useServices();
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      notifications.addReceiptListener(() => {
+        void queryClient.invalidateQueries({ queryKey: queryKeys.alerts.all });
+        void queryClient.invalidateQueries({ queryKey: queryKeys.rules.list });
+      }),
+    [notifications, queryClient],
+  );
+}
+
+export function useAppIconBadge(): void {
+  const { notifications } = useServices();
+  const { data: unreadCount, dataUpdatedAt } = useUnreadCount();
+  // A push sets the badge too, so an unchanged count is still written after each fetch.
+  useEffect(() => {
+    if (unreadCount !== undefined) void notifications.setBadgeCount(unreadCount);
+  }, [unreadCount, dataUpdatedAt, notifications]);
+}

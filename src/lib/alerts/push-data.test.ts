@@ -1,0 +1,26 @@
+import { getPushBadgeCount, getPushItemId } from "@/lib/alerts/push-data";
+
+const ITEM_ID = "0b9d6f0e-5a53-4c55-9d0c-6f5b1f6f2a10";
+
+test("an item push names its item", () => {
+  expect(getPushItemId({ type: "item", itemId: ITEM_ID, badge: 2 })).toBe(ITEM_ID);
+});
+
+test.each([
+  ["a summary", { type: "summary" }],
+  ["an id that is a path", { type: "item", itemId: "../settings" }],
+  ["an id that is not a string", { type: "item", itemId: 7 }],
+  ["null", null],
+  ["undefined", undefined],
+  ["a string", ITEM_ID],
+])("%s names no item", (_description, data) => {
+  expect(getPushItemId(data)).toBeNull();
+});
+
+test("the badge count is read from the push's JSON", () => {
+  expect(getPushBadgeCount('{"type":"summary","badge":7}')).toBe(7);
+});
+
+test.each([undefined, "{", "{}", '{"badge":-1}'])("%s has no badge count", (dataString) => {
+  expect(getPushBadgeCount(dataString)).toBeNull();
+});

@@ -34,6 +34,7 @@ export function RuleList(): ReactElement {
       query={{ isPending, error, refetch }}
       items={ruleIds}
       getItemKey={(ruleId) => ruleId}
+      // The key keeps a recycled row from inheriting another rule's open swipe actions.
       renderItem={(ruleId) => <RuleRow key={ruleId} ruleId={ruleId} />}
       skeleton={<RuleCardSkeleton />}
       emptyState={<RulesEmptyState />}

@@ -8,6 +8,10 @@ import { useRules } from "@/hooks/rules/use-rules";
 import { useOpenPaywall } from "@/hooks/session/use-feature-gate";
 import { useMe } from "@/hooks/session/use-me";
 
+function formatCounter(ruleCount: number, maxRules: number): string {
+  return ruleCount > maxRules ? `${ruleCount} saved` : `${ruleCount}/${maxRules} used`;
+}
+
 /** The counter and, when a downgrade has left more rules than the tier runs, the reason. */
 export function RulesHeading(): ReactElement {
   const { data: ruleCount } = useRules((rules) => rules.length);
@@ -16,13 +20,12 @@ export function RulesHeading(): ReactElement {
   const isLoaded = ruleCount !== undefined && maxRules !== undefined;
   return (
     <View style={styles.heading}>
-      <SectionHeading title="Rules" accessory={isLoaded && `${ruleCount}/${maxRules} used`} />
+      <SectionHeading title="Rules" accessory={isLoaded && formatCounter(ruleCount, maxRules)} />
       {isLoaded && ruleCount > maxRules && (
         <Banner
-          tone="medium"
           icon="pause"
           title={`Free runs ${maxRules} rules at a time`}
-          message="The others are paused, with all their settings kept."
+          message="The others are paused, not lost."
           action={{ label: "Upgrade", onPress: () => openPaywall("more_rules") }}
         />
       )}

@@ -127,7 +127,7 @@ export function ConditionsSection(): ReactElement {
       <PaidSwitchRow
         featureId="product_keywords"
         title="Affected products only"
-        subtitle="Ignores keywords in titles and summaries"
+        subtitle="Skips titles and summaries"
         icon="product"
         iconTone="medium"
         isOn={productsOnly.value}

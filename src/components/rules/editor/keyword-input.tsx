@@ -17,6 +17,9 @@ interface KeywordInputProps {
   idleBorderColor: ColorName;
 }
 
+const IDLE_INPUT_MIN_WIDTH = 52;
+const TYPING_INPUT_MIN_WIDTH = 150;
+
 /** A box of keyword chips that ends in a text input. */
 export function KeywordInput({
   name,
@@ -68,7 +71,7 @@ export function KeywordInput({
         onSubmitEditing={() => commitText(pendingText)}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={styles.input(pendingText === "" ? 56 : 150)}
+        style={styles.input(pendingText === "" ? IDLE_INPUT_MIN_WIDTH : TYPING_INPUT_MIN_WIDTH)}
       />
     </View>
   );

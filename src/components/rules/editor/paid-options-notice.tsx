@@ -12,7 +12,6 @@ export function PaidOptionsNotice(): ReactElement | null {
   if (tier !== "free" || !hasPaidOptions(values)) return null;
   return (
     <Banner
-      tone="medium"
       title="This rule has Pro options"
       message="They are kept when you save. On Free it alerts on Critical items by push only."
       action={{ label: "Remove", onPress: () => void setValues(removePaidOptions(values)) }}

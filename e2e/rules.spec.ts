@@ -1,0 +1,89 @@
+import { unwrapData } from "@/lib/api/client";
+
+import { setSubscription } from "./support/dev-controls";
+import { expect, test } from "./support/fixtures";
+import { buildRuleInputs, createRules } from "./support/rule-steps";
+
+test("Acceptance check 1: A new Free user with 0 rules creates a critical keyword rule. The rule saves and the counter reads 1/2.", async ({
+  page,
+  signUp,
+}) => {
+  const { api } = await signUp("/alerts");
+  await expect(page.getByText("0/2 used")).toBeVisible();
+
+  await page.getByRole("button", { name: "New rule" }).click();
+  await page.getByRole("textbox", { name: "Rule name" }).fill("OpenSSL");
+  await page.getByRole("textbox", { name: "Add a keyword" }).fill("openssl");
+  await expect(page.getByRole("checkbox", { name: "Critical" })).toBeChecked();
+  await page.getByRole("button", { name: "Save" }).click();
+
+  await expect(page.getByText("1/2 used")).toBeVisible();
+  expect((await unwrapData(api.GET("/rules"))).items).toMatchObject([
+    { name: "OpenSSL", keywords: ["openssl"], severities: ["critical"], enabled: true },
+  ]);
+});
+
+test("Acceptance check 2: A Free user with 2 rules taps New rule. The Paywall opens.", async ({
+  page,
+  signUp,
+}) => {
+  const { api } = await signUp();
+  await createRules(api, buildRuleInputs(2));
+  await page.goto("/alerts");
+  await expect(page.getByText("2/2 used")).toBeVisible();
+
+  await page.getByRole("button", { name: "New rule" }).click();
+
+  await expect(page).toHaveURL("/paywall?featureId=more_rules");
+});
+
+test("Acceptance check 3: A Free user selects the High severity in the rule editor. The option is locked and the Paywall is offered.", async ({
+  page,
+  signUp,
+}) => {
+  await signUp("/alerts");
+  await page.getByRole("button", { name: "New rule" }).click();
+  const highOption = page.getByRole("checkbox", { name: "High, locked" });
+
+  await highOption.click();
+
+  await expect(page).toHaveURL("/paywall?featureId=rule_severities");
+  await page.getByRole("button", { name: "Close" }).click();
+  await expect(highOption).not.toBeChecked();
+});
+
+test("Acceptance check 12: A Pro subscription expires while the user has 6 rules. After refresh, 2 rules are enabled and 4 are disabled.", async ({
+  page,
+  signUp,
+}) => {
+  const { api, email } = await signUp();
+  await setSubscription(email, "pro_monthly", "active");
+  await createRules(api, buildRuleInputs(6));
+  await page.goto("/alerts");
+  await expect(page.getByRole("switch", { checked: true })).toHaveCount(6);
+
+  await setSubscription(email, "pro_monthly", "expired");
+  await page.reload();
+
+  await expect(page.getByRole("switch", { name: /^Rule [12]$/, checked: true })).toHaveCount(2);
+  await expect(page.getByRole("switch", { checked: false })).toHaveCount(4);
+  await expect(page.getByText("Free runs 2 rules at a time")).toBeVisible();
+});
+
+test("typed keywords become chips and the preview lists their matches", async ({
+  page,
+  signUp,
+}) => {
+  await signUp("/rule");
+  const keywordInput = page.getByRole("textbox", { name: "Add a keyword" });
+
+  await keywordInput.pressSequentially("no such product,");
+  await expect(page.getByText("No matches", { exact: true })).toBeVisible();
+  await keywordInput.pressSequentially("gateway");
+  await keywordInput.press("Enter");
+
+  await expect(page.getByRole("button", { name: /^Remove / })).toHaveCount(2);
+  await expect(
+    page.getByRole("img", { name: /^Matches on \d+ of the last 30 days/ }),
+  ).toBeVisible();
+});

@@ -1,0 +1,39 @@
+import { addKeywords, findShortKeyword, toggleWholeWord } from "./keywords";
+
+describe("addKeywords", () => {
+  it("splits on commas and new lines and drops blanks", () => {
+    expect(addKeywords([], " C++ ,\r\n.NET,, \npan-os")).toEqual(["C++", ".NET", "pan-os"]);
+  });
+
+  it("keeps the first spelling of a keyword that differs only in case", () => {
+    expect(addKeywords(["OpenSSL"], "openssl")).toEqual(["OpenSSL"]);
+  });
+
+  it("reads a phone's curly quotes as a whole word", () => {
+    expect(addKeywords([], "“ssh”")).toEqual(['"ssh"']);
+  });
+
+  it("ignores quotes without text", () => {
+    expect(addKeywords([], '"", "')).toEqual([]);
+  });
+});
+
+describe("toggleWholeWord", () => {
+  it("quotes a keyword in its position", () => {
+    expect(toggleWholeWord(["rce", "php"], "rce")).toEqual(['"rce"', "php"]);
+  });
+
+  it("merges a keyword with an equal one", () => {
+    expect(toggleWholeWord(["ssh", '"ssh"'], '"ssh"')).toEqual(["ssh"]);
+  });
+});
+
+describe("findShortKeyword", () => {
+  it("finds a keyword of 4 characters", () => {
+    expect(findShortKeyword(["java", "nginx"])).toBe("java");
+  });
+
+  it("skips whole words", () => {
+    expect(findShortKeyword(['"go"'])).toBeUndefined();
+  });
+});

@@ -1,0 +1,116 @@
+import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import type { AlertRule, Organisation } from "@/lib/api/types";
+
+import { buildOrganisation, setOrganisation } from "../dev/in-memory-api/features/orgs";
+import { buildRule } from "../dev/in-memory-api/features/rules";
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressCheckbox,
+  renderEditor,
+  setSwitch,
+} from "./support/rule-steps";
+
+const PAID_OPTIONS: Partial<AlertRule> = {
+  severities: ["high", "low"],
+  excludeKeywords: ["webinar"],
+  minEpss: 0.33,
+  kevOnly: true,
+  productsOnly: true,
+  frameworks: ["pci-dss"],
+  channels: ["push", "email"],
+};
+
+function renderEnterpriseEditor(role: Organisation["role"], fields?: Partial<AlertRule>) {
+  return renderEditor({
+    rule: buildRule(fields),
+    seed: (api) => setOrganisation(api.state, buildOrganisation({ role })),
+  });
+}
+
+describe("on the Free tier", () => {
+  it.each([
+    ["Excluded keywords", "exclusions"],
+    ["EPSS at least", "min_epss"],
+    ["Frameworks", "frameworks"],
+    ["Known exploited only", "kev_only"],
+    ["Affected products only", "product_keywords"],
+    ["Email digest", "digests"],
+    ["Team", "team_routing"],
+    ["Slack", "team_routing"],
+    ["Microsoft Teams", "team_routing"],
+  ])("%s is locked and opens the paywall for %s", async (title, featureId) => {
+    const { getSearchParams } = await renderEditor();
+    await pressButton(new RegExp(`^${title},.*locked$`));
+
+    expect(getSearchParams()).toEqual({ featureId });
+  });
+
+  it("the draft is kept on return from the paywall", async () => {
+    await renderEditor();
+    await enterText("Rule name", "Web servers");
+    await pressCheckbox("High, locked");
+    act(() => router.back());
+    await advanceTime();
+
+    expect(screen.getByLabelText("Rule name")).toHaveDisplayValue("Web servers");
+  });
+
+  it("renaming a downgraded rule keeps all its stored options", async () => {
+    const { api } = await renderEditor({ rule: buildRule(PAID_OPTIONS) });
+    await enterText("Rule name", "Renamed");
+    await pressButton("Save");
+
+    expect(api.state.rules[0]).toMatchObject({ ...PAID_OPTIONS, name: "Renamed" });
+  });
+
+  it("a downgraded rule's paid options can be removed", async () => {
+    const { api } = await renderEditor({ rule: buildRule(PAID_OPTIONS) });
+    await pressButton("Remove");
+    await pressButton("Save");
+
+    expect(api.state.rules).toEqual([buildRule()]);
+  });
+});
+
+describe("on the Enterprise tier", () => {
+  it("an admin sends a rule to a team's Slack", async () => {
+    const { api } = await renderEnterpriseEditor("admin");
+    await pressButton("Team, Only me");
+    await pressCheckbox(/^Security operations/);
+    await pressButton("Done");
+    await setSwitch("Slack", true);
+    await pressButton("Save");
+
+    expect(api.state.rules[0]).toMatchObject({ orgTeamId: "team-1", channels: ["push", "slack"] });
+  });
+
+  it("a channel says when the team has no webhook for it", async () => {
+    await renderEnterpriseEditor("admin", { orgTeamId: "team-1" });
+
+    expect(screen.getByText("Security operations has no Slack webhook yet")).toBeOnTheScreen();
+  });
+
+  it("removing the team removes its channels", async () => {
+    const { api } = await renderEnterpriseEditor("admin", {
+      orgTeamId: "team-1",
+      channels: ["push", "teams"],
+    });
+    await pressButton("Team, Security operations");
+    await pressCheckbox("Only me");
+    await pressButton("Done");
+    await pressButton("Save");
+
+    expect(api.state.rules[0]).toMatchObject({ orgTeamId: null, channels: ["push"] });
+  });
+
+  it("a member is told that only admins send to teams", async () => {
+    await renderEnterpriseEditor("member");
+
+    expect(screen.getByText(/Only an admin can send alerts to a team/)).toBeOnTheScreen();
+    expect(screen.queryByText("Slack")).toBeNull();
+  });
+});

@@ -33,6 +33,13 @@ test("a merged item counts its other sources", async () => {
   expect(screen.getByText("NCSC +2")).toBeOnTheScreen();
 });
 
+test("a CVE id that closes the title gets its own line", async () => {
+  await renderCard({ title: "OpenSSL: out-of-bounds write (CVE-2027-1000)" });
+
+  expect(screen.getByText("OpenSSL: out-of-bounds write")).toBeOnTheScreen();
+  expect(screen.getByText("CVE-2027-1000")).toBeOnTheScreen();
+});
+
 test("a missing EPSS score is not shown as a percentage", async () => {
   await renderCard({ cvssScore: 7.5, epss: null });
 

@@ -30,7 +30,7 @@ test("feed views", async ({ page, signInAs }) => {
   await selectView(page, "Rising EPSS");
   await captureLoadedScreen(page, "rising-epss");
   await page.getByRole("button", { name: "About EPSS" }).click();
-  await page.waitForTimeout(600);
+  await expect(page.getByRole("button", { name: "Read more at first.org" })).toBeInViewport();
   await captureScreen(page, "epss-info");
 });
 

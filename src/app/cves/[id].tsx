@@ -38,7 +38,7 @@ export default function CveScreen(): ReactElement {
   return (
     <>
       {/* A drag across the EPSS chart scrubs it; only a swipe from the edge goes back. */}
-      <Stack.Screen options={{ title: cve?.id ?? id, fullScreenGestureEnabled: false }} />
+      <Stack.Screen options={{ title: cve ? "" : id, fullScreenGestureEnabled: false }} />
       {cve && <LinkHeaderActions title={cve.id} url={NVD_RECORD_URL + cve.id} />}
       {cve ? (
         <CveDetails cve={cve} onRefresh={refetch} />

@@ -36,7 +36,7 @@ export function AffectedProducts({ products }: AffectedProductsProps): ReactElem
         <View key={index} accessible style={styles.product}>
           <Text style={styles.text}>{formatProductName(product)}</Text>
           {product.versions.length > 0 && (
-            <Text variant="footnote" typeface="mono" color="secondaryText" style={styles.text}>
+            <Text variant="footnote" typeface="mono" color="secondaryText" style={styles.versions}>
               {formatVersions(product.versions, isExpanded)}
             </Text>
           )}
@@ -65,5 +65,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   text: { flexShrink: 1 },
+  // Without this, the font draws ">=" as a ligature with a gap on each side.
+  versions: { flexShrink: 1, fontVariant: ["no-contextual"] },
   disclosure: { marginVertical: -8 },
 });

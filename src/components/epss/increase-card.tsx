@@ -36,7 +36,7 @@ export function IncreaseCard({ increase }: IncreaseCardProps): ReactElement {
           </Text>
           {kev && <KevBadge />}
         </View>
-        <Text variant="subtitle" color={productLabel ? "text" : "secondaryText"} numberOfLines={2}>
+        <Text variant="subtitle" color={productLabel ? "text" : "secondaryText"} numberOfLines={3}>
           {productLabel ?? "Product not named yet"}
         </Text>
       </View>

@@ -27,8 +27,8 @@ export function RisingEpssList(): ReactElement {
   const query = useEpssIncreases(dayCount);
   const [isInfoOpen, setIsInfoOpen] = useState(false);
   const { scoreDate, baselineDate, isStale } = query.data?.pages[0] ?? {};
-  const baselineText = baselineDate ? ` since ${formatShortDate(baselineDate)}` : "";
-  const scoreDateText = scoreDate ? ` Scored ${formatShortDate(scoreDate)}.` : "";
+  const baselineText = baselineDate ? `, compared with ${formatShortDate(baselineDate)}` : "";
+  const scoreDateText = scoreDate ? `\nScored ${formatShortDate(scoreDate)}${baselineText}.` : "";
 
   const header = (
     <View>
@@ -40,7 +40,7 @@ export function RisingEpssList(): ReactElement {
       />
       <View style={styles.explanation}>
         <Text variant="caption" color="secondaryText" style={styles.explanationText}>
-          Largest rises in the chance of exploitation{baselineText}, in points.{scoreDateText}
+          Rise in the chance of exploitation, in points.{scoreDateText}
         </Text>
         <IconButton
           icon="info"

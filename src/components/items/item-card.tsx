@@ -16,7 +16,7 @@ import { useOpenItem } from "@/hooks/items/use-open-item";
 import { useNow } from "@/hooks/use-now";
 import type { ItemSummary } from "@/lib/api/types";
 import { formatAge } from "@/lib/format/dates";
-import { describeItem, formatFrameworkLabel, formatSourceLabel } from "@/lib/items/item-labels";
+import { describeItem, formatFrameworkLabel, formatSourceLabel, splitTitle } from "@/lib/items/item-labels";
 import { getKevDeadline } from "@/lib/items/kev-deadline";
 
 interface ItemCardProps extends Partial<SwipeRowChildProps> {
@@ -43,6 +43,7 @@ export function ItemCard({
   const now = useNow();
   const openItem = useOpenItem();
   const handlePress = onPress ?? (() => openItem(item));
+  const { headline, cveId } = splitTitle(item.title);
   const sourceLabel = formatSourceLabel(item);
   const frameworkLabel = formatFrameworkLabel(item);
   const deadline = getKevDeadline(item.kevDueDate, now);
@@ -67,9 +68,16 @@ export function ItemCard({
               · {formatAge(item.publishedAt, now)}
             </Text>
           </View>
-          <Text variant="subtitle" numberOfLines={3}>
-            <HighlightedText text={item.title} terms={highlightTerms} />
-          </Text>
+          <View style={styles.title}>
+            <Text variant="subtitle" numberOfLines={4}>
+              <HighlightedText text={headline} terms={highlightTerms} />
+            </Text>
+            {cveId && (
+              <Text variant="footnote" typeface="mono" color="secondaryText">
+                <HighlightedText text={cveId} terms={highlightTerms} />
+              </Text>
+            )}
+          </View>
           <View style={styles.badges}>
             <SeverityBadge severity={item.severity} />
             {item.kev && <KevBadge />}
@@ -107,6 +115,7 @@ const styles = StyleSheet.create((theme) => ({
   unreadDot: { width: 9, height: 9, borderRadius: 5, backgroundColor: theme.colors.accent },
   source: { flexShrink: 1 },
   age: { flexShrink: 0, marginLeft: -2 },
+  title: { gap: 2 },
   badges: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
   footer: {
     marginHorizontal: 14,

@@ -21,14 +21,19 @@ export function ItemFrameworks({ matches }: ItemFrameworksProps): ReactElement {
   const { isLocked, guardAction } = useFeatureGate("frameworks");
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleMatches = isExpanded ? matches : matches.slice(0, COLLAPSED_MATCH_COUNT);
+  const reasons = matches.map(
+    ({ matchType, evidence }) => `${MATCH_TYPE_LABELS[matchType]}: ${evidence}`,
+  );
+  // A KEV listing matches ten frameworks for one reason, which is then stated once.
+  const sharedReason = reasons.length > 1 && new Set(reasons).size === 1 ? reasons[0] : undefined;
   return (
-    <ListSection title="Frameworks" badge={isLocked ? "Pro" : undefined}>
-      {visibleMatches.map(({ id, name, control, matchType, evidence }) => (
+    <ListSection title="Frameworks" badge={isLocked ? "Pro" : undefined} footer={sharedReason}>
+      {visibleMatches.map(({ id, name, control }, index) => (
         <ListRow
           key={id}
           icon="compliance"
           title={control ? `${name} · ${control.id}` : name}
-          subtitle={[control?.title, `${MATCH_TYPE_LABELS[matchType]}: ${evidence}`]
+          subtitle={[control?.title, !sharedReason && reasons[index]]
             .filter(Boolean)
             .join("\n")}
           isLocked={isLocked}

@@ -13,7 +13,7 @@ import { useTags } from "@/hooks/items/use-tags";
 import { useNow } from "@/hooks/use-now";
 import type { ItemSummary } from "@/lib/api/types";
 import { formatRelativeTime } from "@/lib/format/dates";
-import { formatSourceLabel } from "@/lib/items/item-labels";
+import { formatSourceLabel, splitTitle } from "@/lib/items/item-labels";
 import { useServices } from "@/services/services";
 
 interface ItemOverviewProps {
@@ -30,6 +30,7 @@ export function ItemOverview({ item, severityBasis }: ItemOverviewProps): ReactE
   const now = useNow();
   const { openLink } = useServices();
   const { data: tags } = useTags();
+  const { headline } = splitTitle(item.title);
   const tagNames = item.tags.map((id) => tags?.find((tag) => tag.id === id)?.name ?? id);
   return (
     <View style={styles.overview}>
@@ -42,11 +43,11 @@ export function ItemOverview({ item, severityBasis }: ItemOverviewProps): ReactE
       </View>
       <Text
         role="heading"
-        variant={item.title.length > MAX_HEADLINE_LENGTH ? "title" : "headline"}
+        variant={headline.length > MAX_HEADLINE_LENGTH ? "title" : "headline"}
         typeface="serif"
         selectable
       >
-        {item.title}
+        {headline}
       </Text>
       {item.summary !== "" && (
         <Text color="secondaryText" selectable>
@@ -70,7 +71,7 @@ export function ItemOverview({ item, severityBasis }: ItemOverviewProps): ReactE
           <View accessible aria-label={`Tags: ${tagNames.join(", ")}`} style={styles.fact}>
             <Icon name="tag" size={17} color="secondaryText" />
             <Text variant="caption" weight="medium" style={styles.text}>
-              {tagNames.join(" · ")}
+              {tagNames.join(", ")}
             </Text>
           </View>
         )}

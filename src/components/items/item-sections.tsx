@@ -12,7 +12,6 @@ import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { SectionHeading } from "@/components/ui/section-heading";
 import type { ItemDetail } from "@/lib/api/types";
-import { formatDateTime } from "@/lib/format/dates";
 import { useServices } from "@/services/services";
 
 interface ItemSectionsProps {
@@ -37,7 +36,6 @@ export function ItemSections({ item }: ItemSectionsProps): ReactElement {
       {item.frameworkMatches.length > 0 && <ItemFrameworks matches={item.frameworkMatches} />}
       <ListSection
         title={item.sources.length === 1 ? "Source" : "Sources"}
-        footer={`Published ${formatDateTime(item.publishedAt)}`}
       >
         {item.sources.map(({ id, name, url }) => (
           <ListRow

@@ -55,7 +55,7 @@ export function ScorePanel({ item }: ScorePanelProps): ReactElement | null {
 const styles = StyleSheet.create((theme) => ({
   panel: (tone: Tone) => ({
     minWidth: 76,
-    alignSelf: "flex-start",
+    justifyContent: "space-evenly",
     gap: 4,
     paddingHorizontal: 8,
     paddingVertical: 7,

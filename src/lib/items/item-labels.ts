@@ -4,6 +4,14 @@ import { formatRelativeTime } from "@/lib/format/dates";
 import { formatCvss, formatEpss } from "@/lib/format/scores";
 import { getKevDeadline } from "@/lib/items/kev-deadline";
 
+const CVE_SUFFIX_PATTERN = /^(.+) \((CVE-\d{4}-\d+)\)$/;
+
+/** Separates a closing "(CVE-…)" from a title, because it would wrap at its hyphens or be cut. */
+export function splitTitle(title: string): { headline: string; cveId: string | undefined } {
+  const [, headline = title, cveId] = CVE_SUFFIX_PATTERN.exec(title) ?? [];
+  return { headline, cveId };
+}
+
 function formatFirstAndCount([firstName = "", ...otherNames]: string[]): string {
   return otherNames.length === 0 ? firstName : `${firstName} +${otherNames.length}`;
 }

@@ -38,3 +38,25 @@ test("a rising CVE opens on a chart that a drag scrubs", async ({ page, signInAs
 
   await expect(chart).toHaveAttribute("aria-valuetext", /^\d\.\d% on/);
 });
+
+test.describe("on a touch screen", () => {
+  test.use({ hasTouch: true });
+
+  test("a vertical swipe that starts on the chart scrolls the page", async ({ page, signInAs }) => {
+    await signInAs("Free", "/cves/CVE-2026-900101");
+    const headline = page.getByRole("heading", { name: /^Norvane VPN Gateway/ });
+    const chart = page.getByRole("slider");
+    await expect(headline).toBeInViewport();
+    const { x, y } = (await chart.boundingBox())!;
+    const session = await page.context().newCDPSession(page);
+
+    for (let distance = 0; distance <= 300; distance += 30) {
+      await session.send("Input.dispatchTouchEvent", {
+        type: distance === 0 ? "touchStart" : "touchMove",
+        touchPoints: [{ x: x + 40, y: y + 50 - distance }],
+      });
+    }
+
+    await expect(headline).not.toBeInViewport();
+  });
+});

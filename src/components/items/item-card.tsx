@@ -16,7 +16,12 @@ import { useOpenItem } from "@/hooks/items/use-open-item";
 import { useNow } from "@/hooks/use-now";
 import type { ItemSummary } from "@/lib/api/types";
 import { formatAge } from "@/lib/format/dates";
-import { describeItem, formatFrameworkLabel, formatSourceLabel, splitTitle } from "@/lib/items/item-labels";
+import {
+  describeItem,
+  formatFrameworkLabel,
+  formatSourceLabel,
+  splitTitle,
+} from "@/lib/items/item-labels";
 import { getKevDeadline } from "@/lib/items/kev-deadline";
 
 interface ItemCardProps extends Partial<SwipeRowChildProps> {

@@ -25,7 +25,10 @@ export function ItemCves({ item }: ItemCvesProps): ReactElement {
   return (
     <View style={styles.section}>
       {item.cveCount > 1 && (
-        <SectionHeading title="Vulnerabilities" accessory={`${formatCount(item.cveCount, "CVE")}, worst first`} />
+        <SectionHeading
+          title="Vulnerabilities"
+          accessory={`${formatCount(item.cveCount, "CVE")}, worst first`}
+        />
       )}
       {cves.map((cve, index) => (
         <CveCard key={cve.id} cve={cve} isLinked isTrendDeferred={index > 0} />

@@ -33,9 +33,7 @@ export function ItemFrameworks({ matches }: ItemFrameworksProps): ReactElement {
           key={id}
           icon="compliance"
           title={control ? `${name} · ${control.id}` : name}
-          subtitle={[control?.title, !sharedReason && reasons[index]]
-            .filter(Boolean)
-            .join("\n")}
+          subtitle={[control?.title, !sharedReason && reasons[index]].filter(Boolean).join("\n")}
           isLocked={isLocked}
           onPress={guardAction(() => router.push({ pathname: "/frameworks/[id]", params: { id } }))}
         />

@@ -34,9 +34,7 @@ export function ItemSections({ item }: ItemSectionsProps): ReactElement {
       )}
       {item.cveCount > 0 && <ItemCves item={item} />}
       {item.frameworkMatches.length > 0 && <ItemFrameworks matches={item.frameworkMatches} />}
-      <ListSection
-        title={item.sources.length === 1 ? "Source" : "Sources"}
-      >
+      <ListSection title={item.sources.length === 1 ? "Source" : "Sources"}>
         {item.sources.map(({ id, name, url }) => (
           <ListRow
             key={id}

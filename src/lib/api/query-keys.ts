@@ -17,6 +17,15 @@ export const queryKeys = {
   },
   digest: ["digest"],
   frameworks: ["frameworks"],
+  frameworkItems: (filter: object) => ["frameworkItems", filter],
+  compliance: {
+    all: ["compliance"],
+    dashboards: ["compliance", "dashboard"],
+    dashboard: (days: number) => ["compliance", "dashboard", days],
+    lists: ["compliance", "list"],
+    list: (filter: object) => ["compliance", "list", filter],
+    acknowledgement: (itemId: string) => ["compliance", "acknowledgement", itemId],
+  },
   rules: {
     list: ["rules", "list"],
     detail: (ruleId: string) => ["rules", "detail", ruleId],

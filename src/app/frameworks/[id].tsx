@@ -1,0 +1,57 @@
+import { router, Stack, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { LoadingScreen } from "@/components/compliance/loading-screen";
+import { FrameworkItems } from "@/components/frameworks/framework-items";
+import { FrameworkOverview } from "@/components/frameworks/framework-overview";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { useFrameworks } from "@/hooks/frameworks/use-frameworks";
+import { useFeatureGate, useOpenPaywall } from "@/hooks/session/use-feature-gate";
+import { useMe } from "@/hooks/session/use-me";
+
+export default function FrameworkScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const meQuery = useMe();
+  const query = useFrameworks();
+  const { isLocked } = useFeatureGate("frameworks");
+  const openPaywall = useOpenPaywall();
+  const framework = query.data?.find((candidate) => candidate.id === id);
+
+  function renderContent(): ReactElement {
+    if (!meQuery.data) return <LoadingScreen query={meQuery} />;
+    if (!query.data) return <LoadingScreen query={query} />;
+    if (!framework) {
+      return (
+        <ScrollScreen>
+          <EmptyState
+            icon="compliance"
+            tone="neutral"
+            title="Framework not found"
+            message="Sevline doesn't track this framework, or the link is incomplete."
+            action={{ label: "See all frameworks", onPress: () => router.dismissTo("/compliance") }}
+          />
+        </ScrollScreen>
+      );
+    }
+    if (!isLocked) return <FrameworkItems framework={framework} onRefresh={query.refetch} />;
+    return (
+      <ScrollScreen>
+        <FrameworkOverview framework={framework} />
+        <EmptyState
+          icon="lock"
+          title="Its items come with Pro"
+          message={`See every item that touches ${framework.shortName}, and why it does.`}
+          action={{ label: "Unlock with Pro", onPress: () => openPaywall("frameworks") }}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  return (
+    <>
+      <Stack.Screen options={{ title: framework?.shortName ?? "Framework" }} />
+      {renderContent()}
+    </>
+  );
+}

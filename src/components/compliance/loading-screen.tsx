@@ -1,0 +1,28 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+
+import { FrameworkCardSkeleton } from "@/components/frameworks/framework-card-skeleton";
+import { ErrorState } from "@/components/ui/error-state";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { SkeletonGroup } from "@/components/ui/skeleton";
+
+interface LoadingScreenProps {
+  query: UseQueryResult;
+}
+
+/** Stands in for a compliance screen until `query` has data: a skeleton, or the query's error. */
+export function LoadingScreen({ query }: LoadingScreenProps): ReactElement {
+  return (
+    <ScrollScreen>
+      {query.error ? (
+        <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+      ) : (
+        <SkeletonGroup>
+          <FrameworkCardSkeleton />
+          <FrameworkCardSkeleton />
+          <FrameworkCardSkeleton />
+        </SkeletonGroup>
+      )}
+    </ScrollScreen>
+  );
+}

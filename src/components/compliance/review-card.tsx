@@ -1,0 +1,125 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { AcknowledgementDetails } from "@/components/compliance/acknowledgement-details";
+import { MatchReason } from "@/components/frameworks/match-reason";
+import { ItemCard } from "@/components/items/item-card";
+import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { SwipeRow } from "@/components/ui/swipe-row";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import type { ItemSelection } from "@/hooks/compliance/use-item-selection";
+import type { ReviewActions } from "@/hooks/compliance/use-review-actions";
+import type { ComplianceItem } from "@/lib/api/types";
+
+interface ReviewCardProps {
+  entry: ComplianceItem;
+  actions: ReviewActions;
+  selection: ItemSelection;
+}
+
+/** An item of the drill-down, with the reason for its first match and its acknowledgement. */
+export function ReviewCard({ entry, actions, selection }: ReviewCardProps): ReactElement {
+  const { item, acknowledgement, matches } = entry;
+  const reason = matches[0] && <MatchReason match={matches[0]} />;
+  const openSheet = (): void => actions.openItemSheet(entry);
+
+  if (acknowledgement) {
+    const reopenItem = (): void => actions.reopenItem(item, acknowledgement);
+    return (
+      <SwipeRow
+        actions={[
+          { label: "Edit", icon: "edit", onPress: openSheet },
+          { label: "Reopen", icon: "undo", onPress: reopenItem, isDestructive: true },
+        ]}
+      >
+        {(childProps) => (
+          <ItemCard
+            {...childProps}
+            item={item}
+            footer={
+              <View style={styles.footer}>
+                {reason}
+                <AcknowledgementDetails acknowledgement={acknowledgement} noteLineCount={3} />
+                <View style={styles.buttons}>
+                  <Button label="Edit" icon="edit" variant="plain" size="small" onPress={openSheet} />
+                  <Button label="Reopen" icon="undo" variant="plain" size="small" onPress={reopenItem} />
+                </View>
+              </View>
+            }
+          />
+        )}
+      </SwipeRow>
+    );
+  }
+
+  if (selection.isActive) {
+    const isSelected = selection.selectedItems.some(({ id }) => id === item.id);
+    const toggleItem = (): void => selection.toggleItem(item.id);
+    return (
+      <View>
+        <ItemCard
+          item={item}
+          onPress={toggleItem}
+          footer={
+            <View style={styles.footer}>
+              {reason}
+              <Touchable role="checkbox" aria-checked={isSelected} aria-label={`Select ${item.title}`} onPress={toggleItem} style={styles.buttons}>
+                <View style={styles.checkbox}>
+                  <Icon name={isSelected ? "checkCircle" : "circle"} color={isSelected ? "accent" : "secondaryText"} />
+                  <Text variant="callout" weight="semibold" color={isSelected ? "accent" : "secondaryText"}>
+                    {isSelected ? "Selected" : "Select"}
+                  </Text>
+                </View>
+              </Touchable>
+            </View>
+          }
+        />
+        {isSelected && <View style={styles.selectedOutline} />}
+      </View>
+    );
+  }
+
+  const markReviewed = (): void => actions.markReviewed(item);
+  return (
+    <SwipeRow
+      actions={[
+        { label: "Mark reviewed", icon: "check", onPress: markReviewed },
+        { label: "Acknowledge", icon: "edit", onPress: openSheet },
+      ]}
+    >
+      {(childProps) => (
+        <ItemCard
+          {...childProps}
+          item={item}
+          footer={
+            <View style={styles.footer}>
+              {reason}
+              <View style={styles.buttons}>
+                <Button label="Acknowledge" icon="checkCircle" variant="plain" size="small" onPress={openSheet} />
+              </View>
+            </View>
+          }
+        />
+      )}
+    </SwipeRow>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  footer: { gap: 10 },
+  // The buttons' 44-point targets already hold the space above and below their labels.
+  buttons: { flexDirection: "row", flexWrap: "wrap", columnGap: 16, marginTop: -8, marginBottom: -10 },
+  checkbox: { flexDirection: "row", alignItems: "center", gap: 8, minHeight: theme.minTouchSize, paddingHorizontal: 3 },
+  selectedOutline: {
+    position: "absolute",
+    inset: 0,
+    pointerEvents: "none",
+    borderWidth: 2,
+    borderRadius: theme.radius.card,
+    borderCurve: "continuous",
+    borderColor: theme.colors.accent,
+  },
+}));

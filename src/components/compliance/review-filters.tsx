@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+
+import { FrameworkProgress } from "@/components/compliance/framework-progress";
+import { PeriodControl } from "@/components/frameworks/period-control";
+import { Card } from "@/components/ui/card";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import type { ComplianceDashboard } from "@/lib/api/types";
+import { findCounts } from "@/lib/compliance/dashboard-counts";
+import type { ReviewFilter, ReviewStatus } from "@/lib/compliance/review-filter";
+
+interface ReviewFiltersProps {
+  filter: ReviewFilter;
+  dashboard: ComplianceDashboard | undefined;
+  onChange: (change: Partial<ReviewFilter>) => void;
+}
+
+/** The drill-down's period, progress and statuses. Each status shows the length of its list. */
+export function ReviewFilters({ filter, dashboard, onChange }: ReviewFiltersProps): ReactElement {
+  const framework = dashboard?.frameworks.find(({ id }) => id === filter.framework);
+  const counts = dashboard && findCounts(dashboard, filter.framework);
+  // The server counts overdue items only across all frameworks.
+  const overdueCount = filter.framework ? undefined : dashboard?.overdueCount;
+
+  function renderChip(status: ReviewStatus, label: string, count: number | undefined): ReactElement {
+    return (
+      <Chip
+        label={count === undefined ? label : `${label} ${count.toLocaleString("en")}`}
+        dotColor={status === "overdue" ? "critical" : undefined}
+        isSelected={filter.status === status}
+        onPress={() => onChange({ status })}
+      />
+    );
+  }
+
+  return (
+    <>
+      <PeriodControl days={filter.days} onChange={(days) => onChange({ days })} />
+      {counts && (
+        <Card>
+          <FrameworkProgress
+            name={framework?.name ?? "All frameworks"}
+            subject={framework?.subject ?? "Each item counts once"}
+            counts={counts}
+            isPinned={framework?.isPinned}
+          />
+        </Card>
+      )}
+      <ChipGroup isScrollable>
+        {renderChip("open", "Open", counts?.open)}
+        {(Boolean(overdueCount) || filter.status === "overdue") && renderChip("overdue", "Past due", overdueCount)}
+        {renderChip("acknowledged", "Acknowledged", counts?.acknowledged)}
+        {renderChip("all", "All", counts?.total)}
+      </ChipGroup>
+    </>
+  );
+}

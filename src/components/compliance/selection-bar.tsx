@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Button } from "@/components/ui/button";
+import type { ItemSelection } from "@/hooks/compliance/use-item-selection";
+
+interface SelectionBarProps {
+  selection: ItemSelection;
+  onAcknowledge: () => void;
+}
+
+export function SelectionBar({ selection, onAcknowledge }: SelectionBarProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const selectedCount = selection.selectedItems.length;
+  return (
+    <View style={styles.bar(insets.bottom)}>
+      <Button
+        label={selection.isAllSelected ? "Select none" : "Select all"}
+        variant="plain"
+        isLoading={selection.isLoadingAll}
+        onPress={selection.toggleAll}
+      />
+      <View style={styles.mainAction}>
+        <Button
+          label={selectedCount > 0 ? `Acknowledge ${selectedCount}` : "Acknowledge"}
+          isDisabled={selectedCount === 0}
+          onPress={onAcknowledge}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  bar: (bottomInset: number) => ({
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: theme.spacing.gutter,
+    paddingTop: 12,
+    paddingBottom: Math.max(bottomInset, 12),
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: theme.colors.separator,
+    backgroundColor: theme.colors.card,
+  }),
+  mainAction: { flex: 1 },
+}));

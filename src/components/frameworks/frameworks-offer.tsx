@@ -1,0 +1,76 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { FrameworkCardSkeleton } from "@/components/frameworks/framework-card-skeleton";
+import { RelevanceNotice } from "@/components/frameworks/relevance-notice";
+import { SampleMatchCard } from "@/components/frameworks/sample-match-card";
+import { Button } from "@/components/ui/button";
+import { ErrorState } from "@/components/ui/error-state";
+import { ListRow } from "@/components/ui/list-row";
+import { ListSection } from "@/components/ui/list-section";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { SkeletonGroup } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { getFrameworkIcon } from "@/constants/framework-icons";
+import { useFrameworks } from "@/hooks/frameworks/use-frameworks";
+import { useOpenPaywall } from "@/hooks/session/use-feature-gate";
+
+/** The Compliance tab for the Free tier. */
+export function FrameworksOffer(): ReactElement {
+  const { data: frameworks, error, refetch } = useFrameworks();
+  const openPaywall = useOpenPaywall();
+
+  function renderFrameworks(): ReactElement {
+    if (frameworks) {
+      return (
+        <ListSection title={`${frameworks.length} frameworks`} badge="Pro">
+          {frameworks.map(({ id, name, subject, region }) => (
+            <ListRow
+              key={id}
+              icon={getFrameworkIcon(id)}
+              title={name}
+              subtitle={`${subject} · ${region}`}
+              isLocked
+              onPress={() => openPaywall("frameworks")}
+            />
+          ))}
+        </ListSection>
+      );
+    }
+    if (error) {
+      return <ErrorState title="The frameworks didn't load" error={error} onRetry={() => void refetch()} />;
+    }
+    return (
+      <SkeletonGroup>
+        <FrameworkCardSkeleton />
+        <FrameworkCardSkeleton />
+      </SkeletonGroup>
+    );
+  }
+
+  return (
+    <ScrollScreen onRefresh={refetch}>
+      <View style={styles.offer}>
+        <View style={styles.texts}>
+          <Text role="heading" variant="headline" typeface="serif">
+            See what touches your frameworks, and why
+          </Text>
+          <Text variant="callout" color="secondaryText">
+            Each match shows the words that caused it and the control it bears on. Filter, get
+            alerts and export by framework.
+          </Text>
+        </View>
+        <SampleMatchCard />
+        <Button label="Unlock with Pro" icon="upgrade" onPress={() => openPaywall("frameworks")} />
+      </View>
+      {renderFrameworks()}
+      <RelevanceNotice />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { gap: 12 },
+  texts: { gap: 6, marginBottom: 2 },
+});

@@ -1,0 +1,29 @@
+import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from "@tanstack/react-query";
+
+import { useApi } from "@/hooks/use-api";
+import { unwrapData } from "@/lib/api/client";
+import { cursorPagination } from "@/lib/api/pagination";
+import { queryKeys } from "@/lib/api/query-keys";
+import type { MatchType, Schemas } from "@/lib/api/types";
+import type { PeriodDays } from "@/lib/compliance/periods";
+
+interface FrameworkItemFilter {
+  framework: string[];
+  matchType: MatchType[];
+  days: PeriodDays;
+}
+
+/** The items that match a framework, newest first, each with the reason for its match. */
+export function useFrameworkItems(
+  filter: FrameworkItemFilter,
+): UseInfiniteQueryResult<InfiniteData<Schemas["SearchPage"]>> {
+  const api = useApi();
+  return useInfiniteQuery({
+    ...cursorPagination,
+    queryKey: queryKeys.frameworkItems(filter),
+    queryFn: ({ pageParam, signal }) =>
+      unwrapData(
+        api.GET("/items/search", { params: { query: { ...filter, cursor: pageParam } }, signal }),
+      ),
+  });
+}

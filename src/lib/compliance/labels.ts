@@ -1,0 +1,25 @@
+import type { Acknowledgement, ComplianceCounts } from "@/lib/api/types";
+import { formatCount } from "@/lib/format/counts";
+import { formatDateTime } from "@/lib/format/dates";
+
+export function formatOpenCount({ open, total }: ComplianceCounts): string {
+  if (total === 0) return "No items";
+  return open === 0 ? "None open" : formatCount(open, "open", "open");
+}
+
+/** Returns "35 of 47 acknowledged". */
+export function formatProgress({ acknowledged, total }: ComplianceCounts): string {
+  return `${acknowledged.toLocaleString("en")} of ${total.toLocaleString("en")} acknowledged`;
+}
+
+export function formatAuthorship({ userEmail, at }: Acknowledgement): string {
+  return `By ${userEmail ?? "a former member"} · ${formatDateTime(at)}`;
+}
+
+/** `savedCount` is below `requestedCount` when another member acknowledged some items first. */
+export function formatAcknowledgedMessage(savedCount: number, requestedCount: number): string {
+  if (savedCount === 0) return "Already acknowledged by a colleague, whose record was kept";
+  const message = `${formatCount(savedCount, "item")} acknowledged`;
+  if (savedCount === requestedCount) return message;
+  return `${message}. A colleague had already done ${requestedCount - savedCount}.`;
+}

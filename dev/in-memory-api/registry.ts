@@ -1,5 +1,6 @@
 import { accountHandlers } from "./features/account";
 import { alertHandlers, createAlertsState } from "./features/alerts";
+import { complianceHandlers, createComplianceState } from "./features/compliance";
 import { createCvesState, cveHandlers } from "./features/cves";
 import { createDigestState, digestHandlers } from "./features/digest";
 import { createFrameworksState, frameworkHandlers } from "./features/frameworks";
@@ -17,6 +18,7 @@ export function createApiState() {
     ...createSessionState(),
     ...createOrgsState(),
     ...createFrameworksState(),
+    ...createComplianceState(),
     ...createRulesState(),
     ...createAlertsState(),
     ...createDigestState(),
@@ -32,6 +34,7 @@ export const apiHandlers: Handlers<ApiState> = {
   ...sessionHandlers,
   ...orgHandlers,
   ...frameworkHandlers,
+  ...complianceHandlers,
   ...ruleHandlers,
   ...alertHandlers,
   ...accountHandlers,

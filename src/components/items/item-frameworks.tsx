@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { DisclosureButton } from "@/components/ui/disclosure-button";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
+import { MATCH_TYPE_DETAILS } from "@/constants/match-types";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
 import type { Schemas } from "@/lib/api/types";
 
@@ -15,14 +16,13 @@ interface ItemFrameworksProps {
 
 const COLLAPSED_MATCH_COUNT = 3;
 
-const MATCH_TYPE_LABELS = { direct: "Direct", scope: "In scope", control: "Control" };
 
 export function ItemFrameworks({ matches }: ItemFrameworksProps): ReactElement {
   const { isLocked, guardAction } = useFeatureGate("frameworks");
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleMatches = isExpanded ? matches : matches.slice(0, COLLAPSED_MATCH_COUNT);
   const reasons = matches.map(
-    ({ matchType, evidence }) => `${MATCH_TYPE_LABELS[matchType]}: ${evidence}`,
+    ({ matchType, evidence }) => `${MATCH_TYPE_DETAILS[matchType].label}: ${evidence}`,
   );
   // A KEV listing matches ten frameworks for one reason, which is then stated once.
   const sharedReason = reasons.length > 1 && new Set(reasons).size === 1 ? reasons[0] : undefined;

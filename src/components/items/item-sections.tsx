@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { ItemAcknowledgement } from "@/components/compliance/item-acknowledgement";
 import { ItemCard } from "@/components/items/item-card";
 import { ItemCves } from "@/components/items/item-cves";
 import { ItemFrameworks } from "@/components/items/item-frameworks";
@@ -11,6 +12,7 @@ import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { SectionHeading } from "@/components/ui/section-heading";
+import { useHasDashboard } from "@/hooks/compliance/use-compliance";
 import type { ItemDetail } from "@/lib/api/types";
 import { useServices } from "@/services/services";
 
@@ -23,6 +25,7 @@ const URL_SCHEME_PATTERN = /^https?:\/\/(www\.)?/;
 /** Everything on the detail screen that a list's summary does not hold. */
 export function ItemSections({ item }: ItemSectionsProps): ReactElement {
   const { openLink } = useServices();
+  const hasDashboard = useHasDashboard();
   return (
     <>
       {item.isHidden && (
@@ -34,6 +37,7 @@ export function ItemSections({ item }: ItemSectionsProps): ReactElement {
       )}
       {item.cveCount > 0 && <ItemCves item={item} />}
       {item.frameworkMatches.length > 0 && <ItemFrameworks matches={item.frameworkMatches} />}
+      {hasDashboard && item.frameworkMatches.length > 0 && <ItemAcknowledgement item={item} />}
       <ListSection title={item.sources.length === 1 ? "Source" : "Sources"}>
         {item.sources.map(({ id, name, url }) => (
           <ListRow

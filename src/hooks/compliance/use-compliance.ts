@@ -10,16 +10,13 @@ import {
 import { useMe } from "@/hooks/session/use-me";
 import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
-import { cursorPagination } from "@/lib/api/pagination";
+import { cursorPagination, type Page } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { Acknowledgement, ComplianceDashboard, ComplianceItem } from "@/lib/api/types";
 import type { PeriodDays } from "@/lib/compliance/periods";
 import type { ReviewFilter } from "@/lib/compliance/review-filter";
 
-export type ComplianceItemPages = InfiniteData<{
-  items: ComplianceItem[];
-  nextCursor: string | null;
-}>;
+export type ComplianceItemPages = InfiniteData<Page<ComplianceItem>>;
 
 const PAGE_SIZE = 50;
 

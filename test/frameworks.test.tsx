@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { buildSearchResult } from "../dev/in-memory-api/features/search";
 import { buildMatchedItem } from "./support/compliance-samples";
 import { renderApp } from "./support/render-app";
 
@@ -14,7 +15,7 @@ async function renderFramework() {
     route: "/frameworks/pci-dss",
     tier: "pro",
     seed: (api) => {
-      api.state.items = [buildMatchedItem("a")];
+      api.state.searchResults = [buildSearchResult(buildMatchedItem("a"))];
     },
   });
   await screen.findByText("Skimmer a");

@@ -13,7 +13,7 @@ import { HeaderActions } from "@/components/navigation/header-actions";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
 import { SectionHeading } from "@/components/ui/section-heading";
-import { useFrameworkItems } from "@/hooks/frameworks/use-framework-items";
+import { useExportFrameworkItems, useFrameworkItems } from "@/hooks/frameworks/use-framework-items";
 import { useTogglePin } from "@/hooks/frameworks/use-toggle-pin";
 import { flattenPages } from "@/lib/api/pagination";
 import type { Framework, MatchType } from "@/lib/api/types";
@@ -32,7 +32,7 @@ export function FrameworkItems({ framework, onRefresh }: FrameworkItemsProps): R
   const query = useFrameworkItems(filter);
   const items = flattenPages(query.data);
   const togglePin = useTogglePin();
-  const exportItems = useExportItems();
+  const exportItems = useExportFrameworkItems(framework.id);
 
   function widenFilter(): void {
     setDays(90);

@@ -1,6 +1,7 @@
-import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from "@tanstack/react-query";
+import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult, type UseMutationResult } from "@tanstack/react-query";
 
 import { useApi } from "@/hooks/use-api";
+import { useCsvExport } from "@/hooks/use-csv-export";
 import { unwrapData } from "@/lib/api/client";
 import { cursorPagination } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
@@ -26,4 +27,11 @@ export function useFrameworkItems(
         api.GET("/items/search", { params: { query: { ...filter, cursor: pageParam } }, signal }),
       ),
   });
+}
+
+export function useExportFrameworkItems(frameworkId: string): UseMutationResult<void, Error, FrameworkItemFilter> {
+  const api = useApi();
+  return useCsvExport(frameworkId, (query: FrameworkItemFilter) =>
+    api.GET("/items/export", { params: { query }, parseAs: "text" }),
+  );
 }

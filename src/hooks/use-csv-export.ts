@@ -1,0 +1,49 @@
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { format } from "date-fns";
+
+import { useToast } from "@/components/ui/toast";
+import { unwrapData } from "@/lib/api/client";
+import { ApiError } from "@/lib/api/errors";
+import { formatCount } from "@/lib/format/counts";
+import { useServices } from "@/services/services";
+
+/**
+ * Downloads a CSV with `requestCsv` and opens the share sheet with it, as
+ * `sevline-<name>-<date>.csv`. Asks first when the server's row limit truncated the file.
+ */
+export function useCsvExport<Filter>(
+  name: string,
+  requestCsv: (filter: Filter) => Promise<{ data?: string; error?: unknown; response: Response }>,
+): UseMutationResult<void, Error, Filter> {
+  const { dialogs, sharing } = useServices();
+  const { showErrorToast } = useToast();
+
+  function confirmTruncatedFile(rowCount: number): Promise<boolean> {
+    return dialogs.confirm({
+      title: `The file stops at ${formatCount(rowCount, "row")}`,
+      message: "More results matched than one export holds. Narrow the filters to export the rest.",
+      confirmLabel: "Share file",
+    });
+  }
+
+  return useMutation({
+    mutationFn: async (filter) => {
+      const call = requestCsv(filter);
+      const csvText = await unwrapData(call);
+      const { headers } = (await call).response;
+      const isTruncated = headers.get("X-Truncated") === "true";
+      if (isTruncated && !(await confirmTruncatedFile(Number(headers.get("X-Row-Count"))))) return;
+
+      await sharing.shareFile({
+        fileName: `sevline-${name}-${format(new Date(), "yyyy-MM-dd")}.csv`,
+        mimeType: "text/csv",
+        // Excel needs the byte order mark, which some text decoders drop and others keep.
+        content: csvText.replace(/^\uFEFF*/, "\uFEFF"),
+      });
+    },
+    onError: (error) => {
+      const hasOpenedPaywall = error instanceof ApiError && error.code === "tier_limit";
+      if (!hasOpenedPaywall) showErrorToast(error);
+    },
+  });
+}

@@ -22,14 +22,19 @@ test("a Pro user pins a framework and sees why an item matches it", async ({ pag
   await pinResponse;
   await page.reload();
 
-  await expect(page.getByRole("button", { name: /^(Pin|Unpin) / }).first()).toHaveAccessibleName("Unpin PCI DSS");
+  await expect(page.getByRole("button", { name: /^(Pin|Unpin) / }).first()).toHaveAccessibleName(
+    "Unpin PCI DSS",
+  );
   await page.getByRole("button", { name: /^PCI DSS 4\.0\.1/ }).click();
   const card = page.getByRole("button", { name: title }).locator("..");
   await expect(card).toContainText(/In scope: .*skimmer/);
   await expect(card).toContainText("6.4.3 · Control payment-page scripts");
 });
 
-test("acknowledging an item moves the dashboard's counts, which equal the drill-down's lengths", async ({ page, signUp }) => {
+test("acknowledging an item moves the dashboard's counts, which equal the drill-down's lengths", async ({
+  page,
+  signUp,
+}) => {
   const title = await publishSkimmerItem();
   const { email, api } = await signUp();
   await setSubscription(email, "enterprise", "active");
@@ -59,5 +64,7 @@ test("acknowledging an item moves the dashboard's counts, which equal the drill-
   await expect(card).toContainText("Script removed");
 
   await page.goBack();
-  await expect(frameworkCard).toHaveAccessibleName(`PCI DSS 4.0.1, ${total - 1} open, 1 of ${total} acknowledged`);
+  await expect(frameworkCard).toHaveAccessibleName(
+    `PCI DSS 4.0.1, ${total - 1} open, 1 of ${total} acknowledged`,
+  );
 });

@@ -32,7 +32,9 @@ function findCard(itemId: string) {
 }
 
 async function markReviewed(itemId: string) {
-  await fireEvent(await findCard(itemId), "accessibilityAction", { nativeEvent: { actionName: "Mark reviewed" } });
+  await fireEvent(await findCard(itemId), "accessibilityAction", {
+    nativeEvent: { actionName: "Mark reviewed" },
+  });
 }
 
 function getDialogButton(name: string) {
@@ -144,16 +146,21 @@ describe("the drill-down", () => {
   it.each([
     { openCount: 120, expectedCount: 120 },
     { openCount: 520, expectedCount: 500 },
-  ])("selects $expectedCount of $openCount open items across pages", async ({ openCount, expectedCount }) => {
-    const items = Array.from({ length: openCount }, (_, index) => buildMatchedItem(String(index)));
-    const { user } = await renderAsMember("/review", { items });
-    await screen.findByText("Skimmer 0");
+  ])(
+    "selects $expectedCount of $openCount open items across pages",
+    async ({ openCount, expectedCount }) => {
+      const items = Array.from({ length: openCount }, (_, index) =>
+        buildMatchedItem(String(index)),
+      );
+      const { user } = await renderAsMember("/review", { items });
+      await screen.findByText("Skimmer 0");
 
-    await user.press(screen.getByLabelText("Select items"));
-    await user.press(screen.getByText("Select all"));
+      await user.press(screen.getByLabelText("Select items"));
+      await user.press(screen.getByText("Select all"));
 
-    expect(await screen.findByText(`Acknowledge ${expectedCount}`)).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(`Acknowledge ${expectedCount}`)).toBeOnTheScreen();
+    },
+  );
 
   it("names a deleted author as a former member", async () => {
     const acknowledgements = [buildAcknowledgement("c", { userId: null, userEmail: null })];
@@ -225,7 +232,9 @@ describe("the acknowledgement on Item detail", () => {
     await user.press(screen.getByRole("button", { name: "Save" }));
 
     expect(await screen.findByText("Acknowledgement updated")).toBeOnTheScreen();
-    expect(api.state.acknowledgements).toMatchObject([{ resolution: "not_applicable", note: "Patched on Monday" }]);
+    expect(api.state.acknowledgements).toMatchObject([
+      { resolution: "not_applicable", note: "Patched on Monday" },
+    ]);
   });
 
   it("is absent without an organisation", async () => {

@@ -53,7 +53,9 @@ describe("the Compliance tab on Pro", () => {
 
     await user.press(await screen.findByRole("button", { name: "Pin GDPR" }));
 
-    await waitFor(() => expect(listPinLabels()).toEqual(["Unpin GDPR", "Pin PCI DSS", "Pin HIPAA"]));
+    await waitFor(() =>
+      expect(listPinLabels()).toEqual(["Unpin GDPR", "Pin PCI DSS", "Pin HIPAA"]),
+    );
   });
 
   it("restores a pin that could not be saved", async () => {
@@ -67,7 +69,11 @@ describe("the Compliance tab on Pro", () => {
   });
 
   it("offers a retry when the frameworks do not load", async () => {
-    const { user } = await renderApp({ route: "/compliance", tier: "pro", seed: (api) => api.failNext("GET /frameworks") });
+    const { user } = await renderApp({
+      route: "/compliance",
+      tier: "pro",
+      seed: (api) => api.failNext("GET /frameworks"),
+    });
 
     await user.press(await screen.findByRole("button", { name: "Try again" }));
 
@@ -116,7 +122,11 @@ describe("the framework screen", () => {
     await user.press(await screen.findByRole("button", { name: "Save" }));
 
     await waitFor(() =>
-      expect(api.getRequests("POST /rules")[0]?.body).toMatchObject({ name: "PCI DSS", frameworks: ["pci-dss"], severities: [] }),
+      expect(api.getRequests("POST /rules")[0]?.body).toMatchObject({
+        name: "PCI DSS",
+        frameworks: ["pci-dss"],
+        severities: [],
+      }),
     );
   });
 

@@ -37,10 +37,15 @@ test("compliance dashboard and drill-down", async ({ page, signInAs }) => {
   await captureScreen(page, "compliance-dashboard");
 
   await page.getByRole("button", { name: /^PCI DSS 4\.0\.1/ }).click();
-  await expect(page.getByRole("button", { name: "Acknowledge", exact: true }).first()).toBeVisible();
+  await expect(
+    page.getByRole("button", { name: "Acknowledge", exact: true }).first(),
+  ).toBeVisible();
   await captureScreen(page, "review-open");
   await page.getByRole("button", { name: "Select items" }).click();
-  await page.getByRole("checkbox", { name: /^Select / }).first().click();
+  await page
+    .getByRole("checkbox", { name: /^Select / })
+    .first()
+    .click();
   await captureScreen(page, "review-selection");
   await page.getByRole("button", { name: "Acknowledge 1" }).click();
   await captureScreen(page, "review-sheet");
@@ -52,12 +57,16 @@ test("acknowledged items", async ({ page, signInAs }) => {
   await captureScreen(page, "review-acknowledged");
 
   await page.getByText(/^By /).first().click();
-  await page.getByRole("heading", { name: "Acknowledgement" }).evaluate((heading) => heading.scrollIntoView());
+  await page
+    .getByRole("heading", { name: "Acknowledgement" })
+    .evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, "item-acknowledgement");
 });
 
 test("compliance while empty, failing and loading", async ({ page, signInAs }) => {
-  await page.route(`${API_URL}/compliance/items?*`, (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
+  await page.route(`${API_URL}/compliance/items?*`, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
   await signInAs("Enterprise admin", "/review?framework=sox");
   await expect(page.getByText("Nothing open")).toBeVisible();
   await captureScreen(page, "review-empty");

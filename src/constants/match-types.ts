@@ -20,6 +20,7 @@ export const MATCH_TYPE_DETAILS: Record<
   control: {
     label: "Control",
     icon: "exploited",
-    explanation: "A flaw that CISA lists as exploited, which bears on the framework's patching control.",
+    explanation:
+      "A flaw that CISA lists as exploited, which bears on the framework's patching control.",
   },
 };

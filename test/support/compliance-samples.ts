@@ -22,7 +22,10 @@ export function buildMatchedItem(id: string, overrides: Partial<ItemDetail> = {}
   });
 }
 
-export function buildAcknowledgement(itemId: string, overrides: Partial<Acknowledgement> = {}): Acknowledgement {
+export function buildAcknowledgement(
+  itemId: string,
+  overrides: Partial<Acknowledgement> = {},
+): Acknowledgement {
   return {
     itemId,
     resolution: "remediated",

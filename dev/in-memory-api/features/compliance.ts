@@ -1,4 +1,9 @@
-import type { Acknowledgement, ComplianceCounts, ComplianceItem, Resolution } from "@/lib/api/types";
+import type {
+  Acknowledgement,
+  ComplianceCounts,
+  ComplianceItem,
+  Resolution,
+} from "@/lib/api/types";
 
 import { findById, getPage, type Handlers } from "../handler";
 import type { FrameworksState } from "./frameworks";
@@ -36,7 +41,11 @@ function saveAcknowledgement(
 }
 
 /** Periods are ignored, and every open item with a KEV due date is overdue. */
-function listEntries(state: State, frameworkId: string | null, status: string | null): ComplianceItem[] {
+function listEntries(
+  state: State,
+  frameworkId: string | null,
+  status: string | null,
+): ComplianceItem[] {
   return state.items
     .map((item) => ({
       item,
@@ -45,7 +54,10 @@ function listEntries(state: State, frameworkId: string | null, status: string | 
     }))
     .filter(({ matches }) => matches.length > 0)
     .filter(({ item }) => status !== "overdue" || item.kevDueDate !== null)
-    .filter(({ acknowledgement }) => status === "all" || (status === "acknowledged") === (acknowledgement !== null));
+    .filter(
+      ({ acknowledgement }) =>
+        status === "all" || (status === "acknowledged") === (acknowledgement !== null),
+    );
 }
 
 function countEntries(state: State, frameworkId: string | null): ComplianceCounts {

@@ -14,7 +14,10 @@ interface AcknowledgementDetailsProps {
 }
 
 /** The resolution, who recorded it and when, and the note. */
-export function AcknowledgementDetails({ acknowledgement, noteLineCount }: AcknowledgementDetailsProps): ReactElement {
+export function AcknowledgementDetails({
+  acknowledgement,
+  noteLineCount,
+}: AcknowledgementDetailsProps): ReactElement {
   const { label, icon, tone } = RESOLUTION_DETAILS[acknowledgement.resolution];
   return (
     <View style={styles.details}>

@@ -11,7 +11,12 @@ import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { RESOLUTION_DETAILS, RESOLUTIONS } from "@/constants/resolutions";
 import { getErrorMessage } from "@/lib/api/errors";
-import { decisionSchema, DEFAULT_DECISION, MAX_NOTE_LENGTH, type Decision } from "@/lib/compliance/decision-form";
+import {
+  decisionSchema,
+  DEFAULT_DECISION,
+  MAX_NOTE_LENGTH,
+  type Decision,
+} from "@/lib/compliance/decision-form";
 
 export interface AcknowledgementSheetProps {
   isOpen: boolean;
@@ -26,14 +31,31 @@ export interface AcknowledgementSheetProps {
   onClose: () => void;
 }
 
-export function AcknowledgementSheet({ isOpen, draftKey, subject, previous, onSubmit, onClose }: AcknowledgementSheetProps): ReactElement {
-  async function submitForm({ resolution, note }: Decision, { setStatus }: FormikHelpers<Decision>): Promise<void> {
+export function AcknowledgementSheet({
+  isOpen,
+  draftKey,
+  subject,
+  previous,
+  onSubmit,
+  onClose,
+}: AcknowledgementSheetProps): ReactElement {
+  async function submitForm(
+    { resolution, note }: Decision,
+    { setStatus }: FormikHelpers<Decision>,
+  ): Promise<void> {
     setStatus(undefined);
-    await onSubmit({ resolution, note: note.trim() }).catch((error: unknown) => setStatus(getErrorMessage(error)));
+    await onSubmit({ resolution, note: note.trim() }).catch((error: unknown) =>
+      setStatus(getErrorMessage(error)),
+    );
   }
 
   return (
-    <Formik key={draftKey} initialValues={previous ?? DEFAULT_DECISION} validationSchema={decisionSchema} onSubmit={submitForm}>
+    <Formik
+      key={draftKey}
+      initialValues={previous ?? DEFAULT_DECISION}
+      validationSchema={decisionSchema}
+      onSubmit={submitForm}
+    >
       {(form) => (
         <BottomSheet
           isOpen={isOpen}
@@ -43,7 +65,11 @@ export function AcknowledgementSheet({ isOpen, draftKey, subject, previous, onSu
           footer={
             <>
               {form.status && <Banner tone="critical" title="Not saved" message={form.status} />}
-              <Button label="Save" isLoading={form.isSubmitting} onPress={() => void form.submitForm()} />
+              <Button
+                label="Save"
+                isLoading={form.isSubmitting}
+                onPress={() => void form.submitForm()}
+              />
             </>
           }
         >

@@ -14,15 +14,27 @@ interface DashboardFrameworkCardProps {
   days: PeriodDays;
 }
 
-export function DashboardFrameworkCard({ framework, days }: DashboardFrameworkCardProps): ReactElement {
+export function DashboardFrameworkCard({
+  framework,
+  days,
+}: DashboardFrameworkCardProps): ReactElement {
   const { id, name, subject, isPinned } = framework;
   const togglePin = useTogglePin();
   const counts = selectPeriod(framework, days);
-  const labelParts = [name, isPinned && "pinned", formatOpenCount(counts), counts.total > 0 && formatProgress(counts)];
+  const labelParts = [
+    name,
+    isPinned && "pinned",
+    formatOpenCount(counts),
+    counts.total > 0 && formatProgress(counts),
+  ];
   return (
     <SwipeRow
       actions={[
-        { label: isPinned ? "Unpin" : "Pin", icon: isPinned ? "unpin" : "pin", onPress: () => togglePin(framework) },
+        {
+          label: isPinned ? "Unpin" : "Pin",
+          icon: isPinned ? "unpin" : "pin",
+          onPress: () => togglePin(framework),
+        },
       ]}
     >
       {(childProps) => (

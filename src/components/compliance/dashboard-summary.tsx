@@ -20,7 +20,8 @@ interface DashboardSummaryProps {
 export function DashboardSummary({ dashboard, onOpenItems }: DashboardSummaryProps): ReactElement {
   const { totals, overdueCount, days } = dashboard;
   const openLabel = formatOpenCount(totals);
-  const progressLabel = totals.total > 0 ? formatProgress(totals) : `Nothing matched in ${days} days`;
+  const progressLabel =
+    totals.total > 0 ? formatProgress(totals) : `Nothing matched in ${days} days`;
   return (
     <Card style={styles.card}>
       <Touchable
@@ -54,7 +55,13 @@ export function DashboardSummary({ dashboard, onOpenItems }: DashboardSummaryPro
 
 const styles = StyleSheet.create((theme) => ({
   card: { padding: 0 },
-  totals: { flexDirection: "row", alignItems: "center", gap: 16, padding: theme.spacing.gutter, paddingRight: 18 },
+  totals: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 16,
+    padding: theme.spacing.gutter,
+    paddingRight: 18,
+  },
   texts: { flex: 1 },
   overdue: {
     flexDirection: "row",

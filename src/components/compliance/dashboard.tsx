@@ -59,7 +59,9 @@ export function Dashboard(): ReactElement {
               <>
                 <DashboardSummary
                   dashboard={dashboard}
-                  onOpenItems={(status) => router.push({ pathname: "/review", params: { status, days } })}
+                  onOpenItems={(status) =>
+                    router.push({ pathname: "/review", params: { status, days } })
+                  }
                 />
                 <View style={styles.heading}>
                   <SectionHeading title="Frameworks" accessory="Swipe to pin" />

@@ -16,7 +16,12 @@ interface FrameworkProgressProps {
 }
 
 /** The content of a card: a framework's open count and its bar of acknowledged items. */
-export function FrameworkProgress({ name, subject, counts, isPinned = false }: FrameworkProgressProps): ReactElement {
+export function FrameworkProgress({
+  name,
+  subject,
+  counts,
+  isPinned = false,
+}: FrameworkProgressProps): ReactElement {
   return (
     <View>
       <View style={styles.row}>

@@ -30,8 +30,20 @@ export function ItemAcknowledgement({ item }: ItemAcknowledgementProps): ReactEl
         <>
           <AcknowledgementDetails acknowledgement={acknowledgement} />
           <View style={styles.actions}>
-            <Button label="Edit" icon="edit" variant="secondary" size="small" onPress={() => openItemSheet({ item, acknowledgement })} />
-            <Button label="Reopen" icon="undo" variant="secondary" size="small" onPress={() => reopenItem(item, acknowledgement)} />
+            <Button
+              label="Edit"
+              icon="edit"
+              variant="secondary"
+              size="small"
+              onPress={() => openItemSheet({ item, acknowledgement })}
+            />
+            <Button
+              label="Reopen"
+              icon="undo"
+              variant="secondary"
+              size="small"
+              onPress={() => reopenItem(item, acknowledgement)}
+            />
           </View>
         </>
       );
@@ -45,12 +57,23 @@ export function ItemAcknowledgement({ item }: ItemAcknowledgementProps): ReactEl
               No one in your organisation has acknowledged this yet.
             </Text>
           </View>
-          <Button label="Acknowledge" icon="check" size="small" onPress={() => openItemSheet({ item, acknowledgement })} />
+          <Button
+            label="Acknowledge"
+            icon="check"
+            size="small"
+            onPress={() => openItemSheet({ item, acknowledgement })}
+          />
         </>
       );
     }
     if (error) {
-      return <Banner tone="high" message={getErrorMessage(error)} action={{ label: "Try again", onPress: () => void refetch() }} />;
+      return (
+        <Banner
+          tone="high"
+          message={getErrorMessage(error)}
+          action={{ label: "Try again", onPress: () => void refetch() }}
+        />
+      );
     }
     return (
       <SkeletonGroup>

@@ -44,8 +44,20 @@ export function ReviewCard({ entry, actions, selection }: ReviewCardProps): Reac
                 {reason}
                 <AcknowledgementDetails acknowledgement={acknowledgement} noteLineCount={3} />
                 <View style={styles.buttons}>
-                  <Button label="Edit" icon="edit" variant="plain" size="small" onPress={openSheet} />
-                  <Button label="Reopen" icon="undo" variant="plain" size="small" onPress={reopenItem} />
+                  <Button
+                    label="Edit"
+                    icon="edit"
+                    variant="plain"
+                    size="small"
+                    onPress={openSheet}
+                  />
+                  <Button
+                    label="Reopen"
+                    icon="undo"
+                    variant="plain"
+                    size="small"
+                    onPress={reopenItem}
+                  />
                 </View>
               </View>
             }
@@ -66,10 +78,23 @@ export function ReviewCard({ entry, actions, selection }: ReviewCardProps): Reac
           footer={
             <View style={styles.footer}>
               {reason}
-              <Touchable role="checkbox" aria-checked={isSelected} aria-label={`Select ${item.title}`} onPress={toggleItem} style={styles.buttons}>
+              <Touchable
+                role="checkbox"
+                aria-checked={isSelected}
+                aria-label={`Select ${item.title}`}
+                onPress={toggleItem}
+                style={styles.buttons}
+              >
                 <View style={styles.checkbox}>
-                  <Icon name={isSelected ? "checkCircle" : "circle"} color={isSelected ? "accent" : "secondaryText"} />
-                  <Text variant="callout" weight="semibold" color={isSelected ? "accent" : "secondaryText"}>
+                  <Icon
+                    name={isSelected ? "checkCircle" : "circle"}
+                    color={isSelected ? "accent" : "secondaryText"}
+                  />
+                  <Text
+                    variant="callout"
+                    weight="semibold"
+                    color={isSelected ? "accent" : "secondaryText"}
+                  >
                     {isSelected ? "Selected" : "Select"}
                   </Text>
                 </View>
@@ -98,7 +123,13 @@ export function ReviewCard({ entry, actions, selection }: ReviewCardProps): Reac
             <View style={styles.footer}>
               {reason}
               <View style={styles.buttons}>
-                <Button label="Acknowledge" icon="checkCircle" variant="plain" size="small" onPress={openSheet} />
+                <Button
+                  label="Acknowledge"
+                  icon="checkCircle"
+                  variant="plain"
+                  size="small"
+                  onPress={openSheet}
+                />
               </View>
             </View>
           }
@@ -111,8 +142,20 @@ export function ReviewCard({ entry, actions, selection }: ReviewCardProps): Reac
 const styles = StyleSheet.create((theme) => ({
   footer: { gap: 10 },
   // The buttons' 44-point targets already hold the space above and below their labels.
-  buttons: { flexDirection: "row", flexWrap: "wrap", columnGap: 16, marginTop: -8, marginBottom: -10 },
-  checkbox: { flexDirection: "row", alignItems: "center", gap: 8, minHeight: theme.minTouchSize, paddingHorizontal: 3 },
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: 16,
+    marginTop: -8,
+    marginBottom: -10,
+  },
+  checkbox: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    minHeight: theme.minTouchSize,
+    paddingHorizontal: 3,
+  },
   selectedOutline: {
     position: "absolute",
     inset: 0,

@@ -15,7 +15,10 @@ const EMPTY_TEXTS: Record<ReviewStatus, { title: string; message: string }> = {
   all: { title: "No matching items", message: "matched." },
 };
 
-export function ReviewEmptyState({ filter: { days, status }, onChange }: ReviewEmptyStateProps): ReactElement {
+export function ReviewEmptyState({
+  filter: { days, status },
+  onChange,
+}: ReviewEmptyStateProps): ReactElement {
   const { title, message } = EMPTY_TEXTS[status];
   const isDone = status === "open" || status === "overdue";
 

@@ -21,7 +21,11 @@ export function ReviewFilters({ filter, dashboard, onChange }: ReviewFiltersProp
   // The server counts overdue items only across all frameworks.
   const overdueCount = filter.framework ? undefined : dashboard?.overdueCount;
 
-  function renderChip(status: ReviewStatus, label: string, count: number | undefined): ReactElement {
+  function renderChip(
+    status: ReviewStatus,
+    label: string,
+    count: number | undefined,
+  ): ReactElement {
     return (
       <Chip
         label={count === undefined ? label : `${label} ${count.toLocaleString("en")}`}
@@ -47,7 +51,8 @@ export function ReviewFilters({ filter, dashboard, onChange }: ReviewFiltersProp
       )}
       <ChipGroup isScrollable>
         {renderChip("open", "Open", counts?.open)}
-        {(Boolean(overdueCount) || filter.status === "overdue") && renderChip("overdue", "Past due", overdueCount)}
+        {(Boolean(overdueCount) || filter.status === "overdue") &&
+          renderChip("overdue", "Past due", overdueCount)}
         {renderChip("acknowledged", "Acknowledged", counts?.acknowledged)}
         {renderChip("all", "All", counts?.total)}
       </ChipGroup>

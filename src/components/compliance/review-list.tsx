@@ -41,12 +41,24 @@ export function ReviewList({ initialFilter }: ReviewListProps): ReactElement {
   }
 
   function listMenuItems(): MenuItem[] {
-    const exportItem: MenuItem = { label: "Export this list", icon: "share", onPress: () => exportEvidence.mutate(filter) };
+    const exportItem: MenuItem = {
+      label: "Export this list",
+      icon: "share",
+      onPress: () => exportEvidence.mutate(filter),
+    };
     if (!framework) return [exportItem];
     const { id, shortName, isPinned } = framework;
     return [
-      { label: `About ${shortName}`, icon: "info", onPress: () => router.push({ pathname: "/frameworks/[id]", params: { id } }) },
-      { label: isPinned ? "Unpin" : "Pin", icon: isPinned ? "unpin" : "pin", onPress: () => togglePin(framework) },
+      {
+        label: `About ${shortName}`,
+        icon: "info",
+        onPress: () => router.push({ pathname: "/frameworks/[id]", params: { id } }),
+      },
+      {
+        label: isPinned ? "Unpin" : "Pin",
+        icon: isPinned ? "unpin" : "pin",
+        onPress: () => togglePin(framework),
+      },
       exportItem,
     ];
   }
@@ -82,12 +94,16 @@ export function ReviewList({ initialFilter }: ReviewListProps): ReactElement {
         renderItem={(entry) => <ReviewCard entry={entry} actions={actions} selection={selection} />}
         skeleton={<ItemCardSkeleton />}
         emptyState={<ReviewEmptyState filter={filter} onChange={changeFilter} />}
-        header={<ReviewFilters filter={filter} dashboard={dashboardQuery.data} onChange={changeFilter} />}
+        header={
+          <ReviewFilters filter={filter} dashboard={dashboardQuery.data} onChange={changeFilter} />
+        }
       />
       {selection.isActive && (
         <SelectionBar
           selection={selection}
-          onAcknowledge={() => actions.openBulkSheet(selection.selectedItems, selection.endSelection)}
+          onAcknowledge={() =>
+            actions.openBulkSheet(selection.selectedItems, selection.endSelection)
+          }
         />
       )}
       {actions.sheetProps && <AcknowledgementSheet {...actions.sheetProps} />}

@@ -37,7 +37,11 @@ export function FrameworkCard({ framework, onTogglePin }: FrameworkCardProps): R
           </Text>
           {counts && (
             <Text variant="caption" color="secondaryText" style={styles.counts}>
-              <Text variant="caption" weight="semibold" color={counts.last30Days > 0 ? "accent" : "secondaryText"}>
+              <Text
+                variant="caption"
+                weight="semibold"
+                color={counts.last30Days > 0 ? "accent" : "secondaryText"}
+              >
                 {recentLabel}
               </Text>{" "}
               · {totalLabel}
@@ -60,7 +64,14 @@ export function FrameworkCard({ framework, onTogglePin }: FrameworkCardProps): R
 
 const styles = StyleSheet.create((theme) => ({
   card: { flexDirection: "row", padding: 0 },
-  body: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 14, paddingLeft: 14 },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingVertical: 14,
+    paddingLeft: 14,
+  },
   texts: { flex: 1 },
   counts: { marginTop: 3 },
   pinTarget: { justifyContent: "center", paddingLeft: 6, paddingRight: 12 },

@@ -76,7 +76,11 @@ export function FrameworkItems({ framework, onRefresh }: FrameworkItemsProps): R
             icon="compliance"
             title="No matching items"
             message={`Nothing matched ${framework.shortName} ${matchType ? "this way " : ""}in the last ${days} days.`}
-            action={days === 30 || matchType ? { label: "Show all of 90 days", onPress: widenFilter } : undefined}
+            action={
+              days === 30 || matchType
+                ? { label: "Show all of 90 days", onPress: widenFilter }
+                : undefined
+            }
           />
         }
         header={
@@ -86,7 +90,12 @@ export function FrameworkItems({ framework, onRefresh }: FrameworkItemsProps): R
             <View style={styles.filters}>
               <SectionHeading title="Matching items" />
               <PeriodControl days={days} onChange={setDays} />
-              <MatchTypeFilter itemCounts={framework.itemCounts} days={days} value={matchType} onChange={setMatchType} />
+              <MatchTypeFilter
+                itemCounts={framework.itemCounts}
+                days={days}
+                value={matchType}
+                onChange={setMatchType}
+              />
             </View>
           </>
         }

@@ -39,7 +39,13 @@ export function FrameworksOffer(): ReactElement {
       );
     }
     if (error) {
-      return <ErrorState title="The frameworks didn't load" error={error} onRetry={() => void refetch()} />;
+      return (
+        <ErrorState
+          title="The frameworks didn't load"
+          error={error}
+          onRetry={() => void refetch()}
+        />
+      );
     }
     return (
       <SkeletonGroup>

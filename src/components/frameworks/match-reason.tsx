@@ -12,7 +12,9 @@ interface MatchReasonProps {
 }
 
 /** Why an item matches a framework: the kind of match, the words that caused it and the control. */
-export function MatchReason({ match: { matchType, evidence, control } }: MatchReasonProps): ReactElement {
+export function MatchReason({
+  match: { matchType, evidence, control },
+}: MatchReasonProps): ReactElement {
   const { label, icon } = MATCH_TYPE_DETAILS[matchType];
   return (
     <View style={styles.reason}>

@@ -21,7 +21,12 @@ interface MatchTypeFilterProps {
   onChange: (matchType: MatchType | null) => void;
 }
 
-export function MatchTypeFilter({ itemCounts, days, value, onChange }: MatchTypeFilterProps): ReactElement {
+export function MatchTypeFilter({
+  itemCounts,
+  days,
+  value,
+  onChange,
+}: MatchTypeFilterProps): ReactElement {
   const [isHelpOpen, setIsHelpOpen] = useState(false);
 
   function formatLabel(label: string, countKey: MatchType | "total"): string {
@@ -32,7 +37,11 @@ export function MatchTypeFilter({ itemCounts, days, value, onChange }: MatchType
   return (
     <View>
       <ChipGroup isScrollable>
-        <Chip label={formatLabel("All", "total")} isSelected={value === null} onPress={() => onChange(null)} />
+        <Chip
+          label={formatLabel("All", "total")}
+          isSelected={value === null}
+          onPress={() => onChange(null)}
+        />
         {MATCH_TYPES.map((matchType) => (
           <Chip
             key={matchType}
@@ -48,7 +57,12 @@ export function MatchTypeFilter({ itemCounts, days, value, onChange }: MatchType
           {value ? MATCH_TYPE_DETAILS[value].explanation : "How items are matched"}
         </Text>
       </Touchable>
-      <BottomSheet isOpen={isHelpOpen} onClose={() => setIsHelpOpen(false)} title="Three kinds of match" height="55%">
+      <BottomSheet
+        isOpen={isHelpOpen}
+        onClose={() => setIsHelpOpen(false)}
+        title="Three kinds of match"
+        height="55%"
+      >
         <View style={styles.explanations}>
           {MATCH_TYPES.map((matchType) => {
             const { icon, label, explanation } = MATCH_TYPE_DETAILS[matchType];

@@ -14,5 +14,7 @@ const PERIOD_OPTIONS = [
 ] as const;
 
 export function PeriodControl({ days, onChange }: PeriodControlProps): ReactElement {
-  return <SegmentedControl label="Period" options={PERIOD_OPTIONS} value={days} onChange={onChange} />;
+  return (
+    <SegmentedControl label="Period" options={PERIOD_OPTIONS} value={days} onChange={onChange} />
+  );
 }

@@ -16,7 +16,6 @@ interface ItemFrameworksProps {
 
 const COLLAPSED_MATCH_COUNT = 3;
 
-
 export function ItemFrameworks({ matches }: ItemFrameworksProps): ReactElement {
   const { isLocked, guardAction } = useFeatureGate("frameworks");
   const [isExpanded, setIsExpanded] = useState(false);

@@ -40,7 +40,10 @@ function getPreviousRecord(change: AcknowledgementChange): AcknowledgementRecord
   return change.kind === "acknowledge" ? null : change.previous;
 }
 
-function buildNextRecord(change: AcknowledgementChange, me: Me | undefined): AcknowledgementRecord | null {
+function buildNextRecord(
+  change: AcknowledgementChange,
+  me: Me | undefined,
+): AcknowledgementRecord | null {
   if (change.kind === "reopen") return null;
   const author = { userId: me?.id ?? null, userEmail: me?.email ?? null };
   return { ...change.decision, ...author, at: new Date().toISOString() };
@@ -85,7 +88,11 @@ function cacheRecord(
 }
 
 /** Updates lists and counts at once, and restores them if the server refuses. */
-export function useChangeAcknowledgements(): UseMutationResult<number, Error, AcknowledgementChange> {
+export function useChangeAcknowledgements(): UseMutationResult<
+  number,
+  Error,
+  AcknowledgementChange
+> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
@@ -94,7 +101,11 @@ export function useChangeAcknowledgements(): UseMutationResult<number, Error, Ac
     mutationFn: (change: AcknowledgementChange) => sendChange(api, change),
     onMutate: async (change) => {
       await queryClient.cancelQueries(COMPLIANCE_QUERIES);
-      cacheRecord(queryClient, change, buildNextRecord(change, queryClient.getQueryData<Me>(queryKeys.me)));
+      cacheRecord(
+        queryClient,
+        change,
+        buildNextRecord(change, queryClient.getQueryData<Me>(queryKeys.me)),
+      );
     },
     // Unlike restoring a snapshot, this keeps the other changes that are in flight.
     onError: (_error, change) => cacheRecord(queryClient, change, getPreviousRecord(change)),

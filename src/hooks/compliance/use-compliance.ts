@@ -23,7 +23,9 @@ const PAGE_SIZE = 50;
 /** The routes under `/compliance` need both the feature and an organisation. */
 export function useHasDashboard(): boolean {
   const { data: me } = useMe();
-  return me !== undefined && me.orgId !== null && me.limits.featureIds.includes("compliance_dashboard");
+  return (
+    me !== undefined && me.orgId !== null && me.limits.featureIds.includes("compliance_dashboard")
+  );
 }
 
 /** Keeps the previous period's data while `days` loads; `data.days` says which it is. */

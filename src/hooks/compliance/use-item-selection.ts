@@ -23,10 +23,14 @@ const MAX_SELECTION_SIZE = 500;
 const LIMIT_MESSAGE = `You can acknowledge ${MAX_SELECTION_SIZE} items at a time.`;
 
 function listOpenItems(data: ComplianceItemPages | undefined): ItemSummary[] {
-  return (flattenPages(data) ?? []).filter((entry) => !entry.acknowledgement).map(({ item }) => item);
+  return (flattenPages(data) ?? [])
+    .filter((entry) => !entry.acknowledgement)
+    .map(({ item }) => item);
 }
 
-export function useItemSelection(query: UseInfiniteQueryResult<ComplianceItemPages>): ItemSelection {
+export function useItemSelection(
+  query: UseInfiniteQueryResult<ComplianceItemPages>,
+): ItemSelection {
   const { showWarningToast, showErrorToast } = useToast();
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const [isLoadingAll, setIsLoadingAll] = useState(false);
@@ -34,7 +38,8 @@ export function useItemSelection(query: UseInfiniteQueryResult<ComplianceItemPag
   const selectedItems = openItems.filter(({ id }) => selectedIds?.includes(id));
   const isFull = selectedItems.length === MAX_SELECTION_SIZE;
   const isAllSelected =
-    isFull || (!query.hasNextPage && openItems.length > 0 && selectedItems.length === openItems.length);
+    isFull ||
+    (!query.hasNextPage && openItems.length > 0 && selectedItems.length === openItems.length);
 
   async function selectAll(): Promise<void> {
     let result = query;

@@ -35,7 +35,10 @@ export function useReviewActions(): ReviewActions {
     showToast(formatAcknowledgedMessage(savedCount, items.length));
   }
 
-  async function saveDecision({ item, acknowledgement }: ReviewEntry, decision: Decision): Promise<void> {
+  async function saveDecision(
+    { item, acknowledgement }: ReviewEntry,
+    decision: Decision,
+  ): Promise<void> {
     if (!acknowledgement) return acknowledgeItems([item], decision);
     await sendChange({ kind: "edit", items: [item], decision, previous: acknowledgement });
     showToast("Acknowledgement updated");

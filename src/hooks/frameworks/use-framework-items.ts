@@ -1,4 +1,9 @@
-import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult, type UseMutationResult } from "@tanstack/react-query";
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from "@tanstack/react-query";
 
 import { useApi } from "@/hooks/use-api";
 import { useCsvExport } from "@/hooks/use-csv-export";
@@ -29,7 +34,9 @@ export function useFrameworkItems(
   });
 }
 
-export function useExportFrameworkItems(frameworkId: string): UseMutationResult<void, Error, FrameworkItemFilter> {
+export function useExportFrameworkItems(
+  frameworkId: string,
+): UseMutationResult<void, Error, FrameworkItemFilter> {
   const api = useApi();
   return useCsvExport(frameworkId, (query: FrameworkItemFilter) =>
     api.GET("/items/export", { params: { query }, parseAs: "text" }),

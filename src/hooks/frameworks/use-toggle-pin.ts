@@ -36,7 +36,11 @@ export function useTogglePin(): (framework: Pin) => void {
     scope: { id: "pinFramework" },
     mutationFn: ({ id, isPinned }: Pin) => {
       const options = { params: { path: { id } } };
-      return unwrapData(isPinned ? api.PUT("/frameworks/{id}/pin", options) : api.DELETE("/frameworks/{id}/pin", options));
+      return unwrapData(
+        isPinned
+          ? api.PUT("/frameworks/{id}/pin", options)
+          : api.DELETE("/frameworks/{id}/pin", options),
+      );
     },
     onMutate: async (pin) => {
       await queryClient.cancelQueries(FRAMEWORK_QUERIES);

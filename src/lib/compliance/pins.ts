@@ -11,7 +11,10 @@ export function sortPinnedFirst<Row extends Pinnable>(frameworks: Row[]): Row[] 
   ];
 }
 
-export function applyPin<Row extends Pinnable>(frameworks: Row[], { id, isPinned }: Pinnable): Row[] {
+export function applyPin<Row extends Pinnable>(
+  frameworks: Row[],
+  { id, isPinned }: Pinnable,
+): Row[] {
   return frameworks.map((framework) =>
     framework.id === id ? { ...framework, isPinned } : framework,
   );

@@ -7,6 +7,7 @@ import { createFrameworksState, frameworkHandlers } from "./features/frameworks"
 import { createItemsState, itemHandlers } from "./features/items";
 import { createOrgsState, orgHandlers } from "./features/orgs";
 import { createRulesState, ruleHandlers } from "./features/rules";
+import { createSearchState, searchHandlers } from "./features/search";
 import { createSessionState, sessionHandlers } from "./features/session";
 import { createSourcesState, sourcesHandlers } from "./features/sources";
 import type { Handlers } from "./handler";
@@ -20,6 +21,7 @@ export function createApiState() {
     ...createFrameworksState(),
     ...createComplianceState(),
     ...createRulesState(),
+    ...createSearchState(),
     ...createAlertsState(),
     ...createDigestState(),
     ...createSourcesState(),
@@ -36,6 +38,7 @@ export const apiHandlers: Handlers<ApiState> = {
   ...frameworkHandlers,
   ...complianceHandlers,
   ...ruleHandlers,
+  ...searchHandlers,
   ...alertHandlers,
   ...accountHandlers,
   ...digestHandlers,

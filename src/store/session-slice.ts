@@ -1,5 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 
+import { clearRecentQueries } from "@/lib/search/recent-queries";
 import type { Tokens } from "@/services/token-store";
 import type { AppThunk } from "@/store/thunk";
 
@@ -37,5 +38,6 @@ export function endSession(): AppThunk {
     dispatch(sessionEnded());
     queryClient.clear();
     await services.notifications.clearNotifications();
+    await clearRecentQueries();
   };
 }

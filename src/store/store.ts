@@ -12,10 +12,11 @@ import { useDispatch, useSelector } from "react-redux";
 import { appearanceSlice } from "@/store/appearance-slice";
 import { challengeSlice } from "@/store/challenge-slice";
 import { filtersSlice } from "@/store/filters-slice";
+import { searchSlice } from "@/store/search-slice";
 import { sessionSlice } from "@/store/session-slice";
 import type { ThunkDependencies } from "@/store/thunk";
 
-const rootReducer = combineSlices(sessionSlice, challengeSlice, appearanceSlice, filtersSlice);
+const rootReducer = combineSlices(sessionSlice, challengeSlice, appearanceSlice, filtersSlice, searchSlice);
 
 type AppState = ReturnType<typeof rootReducer>;
 type AppDispatch = ThunkDispatch<AppState, ThunkDependencies, UnknownAction>;

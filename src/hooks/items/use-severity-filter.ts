@@ -1,6 +1,6 @@
-import { RATED_SEVERITIES } from "@/constants/severities";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
 import type { Severity } from "@/lib/api/types";
+import { toggleSeverityIn } from "@/lib/items/severity-selection";
 import { filtersSlice } from "@/store/filters-slice";
 import { useAppDispatch, useAppSelector } from "@/store/store";
 
@@ -23,11 +23,7 @@ export function useSeverityFilter(): SeverityFilter {
   const severities = isLocked ? storedSeverities.slice(0, 1) : storedSeverities;
 
   function toggleSeverity(toggled: Severity): void {
-    const selection = RATED_SEVERITIES.filter((severity) => {
-      const isSelected = severities.includes(severity);
-      return severity === toggled ? !isSelected : isSelected && !isLocked;
-    });
-    dispatch(severitiesSelected(selection));
+    dispatch(severitiesSelected(toggleSeverityIn(severities, toggled, isLocked)));
   }
 
   return {

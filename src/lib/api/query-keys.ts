@@ -32,6 +32,12 @@ export const queryKeys = {
     preview: (conditions: object) => ["rules", "preview", conditions],
     suggestions: (prefix: string) => ["rules", "suggestions", prefix],
   },
+  search: {
+    allResults: ["search", "results"],
+    results: (params: object, tier?: string) => ["search", "results", params, tier],
+    saved: ["search", "saved"],
+    recentQueries: (userId?: string) => ["search", "recentQueries", userId],
+  },
   sources: ["sources"],
   items: {
     feed: (view: FeedView, severities: Severity[]) => ["items", "feed", view, severities],

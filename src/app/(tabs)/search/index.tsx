@@ -1,6 +1,39 @@
-import { Stack } from "expo-router";
-import type { ReactElement } from "react";
+import { router, Stack } from "expo-router";
+import { useState, type ReactElement } from "react";
+
+import { HeaderActions } from "@/components/navigation/header-actions";
+import { SearchBar } from "@/components/navigation/search-bar";
+import { FilterSheet } from "@/components/search/filters/filter-sheet";
+import { SearchResults } from "@/components/search/search-results";
+import { SearchStart } from "@/components/search/search-start";
+import { useSearch } from "@/hooks/search/use-search";
+import { useSearchBar } from "@/hooks/search/use-search-bar";
+import { useSearchLink } from "@/hooks/search/use-search-link";
+import { hasCriteria } from "@/lib/search/filters";
 
 export default function SearchScreen(): ReactElement {
-  return <Stack.Screen options={{ title: "Search" }} />;
+  useSearchLink();
+  const searchBarProps = useSearchBar();
+  const { criteria, requestedFilters } = useSearch();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasSearch = hasCriteria({ query: criteria.query, filters: requestedFilters });
+  return (
+    <>
+      <Stack.Screen options={{ title: "Search" }} />
+      <HeaderActions
+        right={[
+          {
+            kind: "icon",
+            icon: "bookmark",
+            label: "Saved searches",
+            onPress: () => router.push("/search/saved"),
+          },
+          { kind: "icon", icon: "filter", label: "Filters", onPress: () => setIsSheetOpen(true) },
+        ]}
+      />
+      <SearchBar {...searchBarProps} placeholder="CVE, product or keyword" />
+      {hasSearch ? <SearchResults /> : <SearchStart />}
+      {isSheetOpen && <FilterSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
 }

@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+
+import { FilterSection, type FilterProps } from "@/components/search/filters/filter-section";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { TextField } from "@/components/ui/text-field";
+import { openPaywall, useFeatureGate } from "@/hooks/session/use-feature-gate";
+import { addExclusions } from "@/lib/search/filters";
+import { toggleValue } from "@/lib/toggle-value";
+
+interface ExclusionFilterProps extends FilterProps {
+  /** Typed text that is not a chip yet. */
+  pendingText: string;
+  onChangePendingText: (text: string) => void;
+  error: string | undefined;
+}
+
+export function ExclusionFilter({
+  filters,
+  onChange,
+  pendingText,
+  onChangePendingText,
+  error,
+}: ExclusionFilterProps): ReactElement {
+  const { isLocked } = useFeatureGate("exclusions");
+
+  function commitText(text: string): void {
+    onChange(addExclusions(filters, text));
+    onChangePendingText("");
+  }
+
+  function removeKeyword(keyword: string): void {
+    onChange({ ...filters, excludeKeyword: toggleValue(filters.excludeKeyword, keyword) });
+  }
+
+  if (isLocked) {
+    return (
+      <FilterSection title="Exclusions" isLocked>
+        <ChipGroup>
+          <Chip label="Exclude words" isLocked onPress={() => openPaywall("exclusions")} />
+        </ChipGroup>
+      </FilterSection>
+    );
+  }
+  return (
+    <FilterSection title="Exclusions">
+      <ChipGroup>
+        {filters.excludeKeyword.map((keyword) => (
+          <Chip key={keyword} label={keyword} isRemovable onPress={() => removeKeyword(keyword)} />
+        ))}
+      </ChipGroup>
+      <TextField
+        label="Exclude words"
+        isLabelHidden
+        placeholder="Add a word or phrase to leave out"
+        error={error}
+        value={pendingText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        onChangeText={(text) => (text.includes(",") ? commitText(text) : onChangePendingText(text))}
+        onSubmitEditing={() => commitText(pendingText)}
+      />
+    </FilterSection>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+
+import { FilterSection, type FilterProps } from "@/components/search/filters/filter-section";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { RATED_SEVERITIES, SEVERITY_LABELS } from "@/constants/severities";
+import { openPaywall, useFeatureGate } from "@/hooks/session/use-feature-gate";
+import { toggleSeverityIn } from "@/lib/items/severity-selection";
+
+export function SeverityFilter({ filters, onChange }: FilterProps): ReactElement {
+  const { isLocked } = useFeatureGate("multiple_severities");
+  return (
+    <FilterSection title="Severity">
+      <ChipGroup>
+        {RATED_SEVERITIES.map((severity) => (
+          <Chip
+            key={severity}
+            label={SEVERITY_LABELS[severity]}
+            dotColor={severity}
+            isSelected={filters.severity.includes(severity)}
+            onPress={() =>
+              onChange({ ...filters, severity: toggleSeverityIn(filters.severity, severity, isLocked) })
+            }
+          />
+        ))}
+        {isLocked && (
+          <Chip label="Pick several" isLocked onPress={() => openPaywall("multiple_severities")} />
+        )}
+      </ChipGroup>
+    </FilterSection>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { useSearch } from "@/hooks/search/use-search";
+import { useSearchWindowDays } from "@/hooks/search/use-search-window-days";
+import { openPaywall, useFeatureGate } from "@/hooks/session/use-feature-gate";
+import { hasFilters, resetFilters } from "@/lib/search/filters";
+
+/** Offers the next wider search: without the filters, then over a longer window. */
+export function NoResults(): ReactElement {
+  const { criteria, setFilters, replaceSearch } = useSearch();
+  const windowDays = useSearchWindowDays();
+  const { isLocked: isHistoryLocked } = useFeatureGate("search_history");
+
+  function getAction(): { label: string; onPress: () => void } {
+    if (hasFilters(criteria.filters)) {
+      return { label: "Clear filters", onPress: () => setFilters(resetFilters(criteria.filters)) };
+    }
+    if (isHistoryLocked) {
+      return { label: "Search 90 days with Pro", onPress: () => openPaywall("search_history") };
+    }
+    return { label: "Clear search", onPress: () => replaceSearch({}) };
+  }
+
+  return (
+    <EmptyState
+      icon="search"
+      title="Widen dates or severities"
+      message={
+        hasFilters(criteria.filters)
+          ? "Nothing matches all of these filters."
+          : `Nothing in the last ${windowDays} days matches every word. Check the spelling or use fewer words.`
+      }
+      action={getAction()}
+    />
+  );
+}

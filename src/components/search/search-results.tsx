@@ -1,0 +1,81 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { hashKey } from "@tanstack/react-query";
+import { useEffect, useRef, type ReactElement } from "react";
+
+import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
+import { ActiveFilterChips } from "@/components/search/active-filter-chips";
+import { NoResults } from "@/components/search/no-results";
+import { ResultActions } from "@/components/search/result-actions";
+import { ResultCard } from "@/components/search/result-card";
+import { ResultSummary } from "@/components/search/result-summary";
+import { SearchWindowBanner } from "@/components/search/search-window-banner";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListScreen } from "@/components/ui/list-screen";
+import { useOpenItem } from "@/hooks/items/use-open-item";
+import { useRecentQueries } from "@/hooks/search/use-recent-queries";
+import { useSearch } from "@/hooks/search/use-search";
+import { useSearchResults } from "@/hooks/search/use-search-results";
+import { ApiError, getErrorMessage } from "@/lib/api/errors";
+import type { Schemas } from "@/lib/api/types";
+
+type SearchResult = Schemas["SearchResult"];
+
+export function SearchResults(): ReactElement {
+  const { criteria, replaceSearch } = useSearch();
+  const { request, items, summary } = useSearchResults(criteria);
+  const { addQuery } = useRecentQueries();
+  const openItem = useOpenItem();
+  const listRef = useRef<FlashListRef<SearchResult>>(null);
+  const criteriaKey = hashKey([criteria]);
+  const words = summary?.terms.flatMap((term) => term.words) ?? [];
+  // Retrying cannot fix a 400, so it replaces the list's error state.
+  const isInvalid = request.error instanceof ApiError && request.error.status === 400;
+
+  useEffect(() => {
+    const list = listRef.current;
+    if (list && list.getAbsoluteLastScrollOffset() > 0) list.scrollToTop({ animated: false });
+  }, [criteriaKey]);
+
+  function openResult(result: SearchResult): void {
+    addQuery(criteria.query);
+    openItem(result);
+  }
+
+  return (
+    <ListScreen
+      ref={listRef}
+      query={isInvalid ? { ...request, error: null } : request}
+      items={items}
+      getItemKey={(result) => result.id}
+      renderItem={(result) => (
+        <ResultCard result={result} words={words} onPress={() => openResult(result)} />
+      )}
+      skeleton={<ItemCardSkeleton />}
+      emptyState={
+        isInvalid ? (
+          <EmptyState
+            icon="warning"
+            tone="high"
+            title="Change your search"
+            message={getErrorMessage(request.error)}
+            action={{ label: "Start over", onPress: () => replaceSearch({}) }}
+          />
+        ) : (
+          <NoResults />
+        )
+      }
+      header={
+        <>
+          <ActiveFilterChips />
+          {summary?.isClamped && <SearchWindowBanner start={summary.range.from} />}
+          {summary && (
+            <>
+              <ResultSummary summary={summary} isUpdating={request.isPlaceholderData} />
+              <ResultActions criteria={criteria} hasResults={summary.totalCount !== 0} />
+            </>
+          )}
+        </>
+      }
+    />
+  );
+}

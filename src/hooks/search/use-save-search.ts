@@ -1,0 +1,61 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
+
+import { useToast } from "@/components/ui/toast";
+import { useFilterNames } from "@/hooks/search/use-filter-names";
+import { useNamePrompt } from "@/hooks/search/use-name-prompt";
+import { useApi } from "@/hooks/use-api";
+import { unwrapData } from "@/lib/api/client";
+import { ApiError } from "@/lib/api/errors";
+import { queryKeys } from "@/lib/api/query-keys";
+import { listActiveFilters } from "@/lib/search/active-filters";
+import type { SearchCriteria } from "@/lib/search/filters";
+import { useServices } from "@/services/services";
+
+const SUGGESTED_NAME_FILTER_COUNT = 2;
+
+/** `saveSearch` asks for a name and saves `criteria` under it. */
+export function useSaveSearch(criteria: SearchCriteria): {
+  saveSearch: () => void;
+  isSaving: boolean;
+} {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { dialogs } = useServices();
+  const { showToast } = useToast();
+  const promptForName = useNamePrompt();
+  const filterLabels = listActiveFilters(criteria.filters, useFilterNames())
+    .slice(0, SUGGESTED_NAME_FILTER_COUNT)
+    .map(({ label }) => label);
+
+  async function showLimitError({ detail }: ApiError): Promise<void> {
+    const shouldOpenList = await dialogs.confirm({
+      title: "Search not saved",
+      message: detail,
+      confirmLabel: "Manage",
+      cancelLabel: "Not now",
+    });
+    if (shouldOpenList) router.push("/search/saved");
+  }
+
+  const { mutateAsync, isPending } = useMutation({
+    mutationFn: (name: string) =>
+      unwrapData(api.POST("/searches", { body: { name, ...criteria } })),
+    onSuccess: async () => {
+      await queryClient.invalidateQueries({ queryKey: queryKeys.search.saved });
+      showToast("Search saved");
+    },
+    onError: (error) => {
+      if (error instanceof ApiError && error.code === "saved_search_limit") {
+        void showLimitError(error);
+      }
+    },
+  });
+
+  const promptOptions = {
+    title: "Save search",
+    message: "Sevline counts its new matches for you.",
+    initialValue: criteria.query || filterLabels.join(", "),
+  };
+  return { saveSearch: () => void promptForName(promptOptions, mutateAsync), isSaving: isPending };
+}

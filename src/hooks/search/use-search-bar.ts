@@ -1,0 +1,31 @@
+import { useEffect } from "react";
+
+import { useRecentQueries } from "@/hooks/search/use-recent-queries";
+import type { SearchBarProps } from "@/services/navigation-chrome";
+import { searchSlice } from "@/store/search-slice";
+import { useAppDispatch, useAppSelector } from "@/store/store";
+
+export const TYPING_DEBOUNCE_MS = 300;
+
+const { textChanged, textCommitted } = searchSlice.actions;
+
+/** Binds the search bar to the store. Typing is debounced; submitting searches at once. */
+export function useSearchBar(): Omit<SearchBarProps, "placeholder"> {
+  const dispatch = useAppDispatch();
+  const text = useAppSelector((state) => state.search.text);
+  const { addQuery } = useRecentQueries();
+
+  useEffect(() => {
+    const timer = setTimeout(() => dispatch(textCommitted()), TYPING_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, text]);
+
+  return {
+    value: text,
+    onChangeText: (nextText) => dispatch(textChanged(nextText)),
+    onSubmit: () => {
+      dispatch(textCommitted());
+      addQuery(text.trim());
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import { useMe } from "@/hooks/session/use-me";
+import {
+  removeLockedFilters,
+  type SearchCriteria,
+  type SearchFilters,
+} from "@/lib/search/filters";
+import { searchSlice } from "@/store/search-slice";
+import { useAppDispatch, useAppSelector } from "@/store/store";
+
+interface Search {
+  /** What is sent to the server: the search without the filters that the tier lacks. */
+  criteria: SearchCriteria;
+  /** Includes locked filters, which apply again after an upgrade. */
+  requestedFilters: SearchFilters;
+  setFilters: (filters: SearchFilters) => void;
+  /** Clears whatever `criteria` omits. */
+  replaceSearch: (criteria: Partial<SearchCriteria>) => void;
+}
+
+const { filtersChanged, searchReplaced } = searchSlice.actions;
+
+/** The Search tab's current search. */
+export function useSearch(): Search {
+  const dispatch = useAppDispatch();
+  const query = useAppSelector((state) => state.search.query);
+  const requestedFilters = useAppSelector((state) => state.search.filters);
+  const { data: me } = useMe();
+  return {
+    criteria: {
+      query,
+      filters: me ? removeLockedFilters(requestedFilters, me.limits.featureIds) : requestedFilters,
+    },
+    requestedFilters,
+    setFilters: (filters) => dispatch(filtersChanged(filters)),
+    replaceSearch: (criteria) => dispatch(searchReplaced(criteria)),
+  };
+}

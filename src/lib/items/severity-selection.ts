@@ -1,0 +1,14 @@
+import { RATED_SEVERITIES } from "@/constants/severities";
+import type { Severity } from "@/lib/api/types";
+
+/** Returns `selection`, worst first, with `toggled` removed or added. If `isSingle`, it replaces the rest. */
+export function toggleSeverityIn(
+  selection: readonly Severity[],
+  toggled: Severity,
+  isSingle: boolean,
+): Severity[] {
+  return RATED_SEVERITIES.filter((severity) => {
+    const isSelected = selection.includes(severity);
+    return severity === toggled ? !isSelected : isSelected && !isSingle;
+  });
+}

@@ -1,0 +1,75 @@
+import { hashKey } from "@tanstack/react-query";
+
+import type { FeatureId, Schemas } from "@/lib/api/types";
+
+/** The server's filter parameters, which a saved search stores unchanged. */
+export type SearchFilters = Schemas["SearchFilters"];
+
+export interface SearchCriteria {
+  query: string;
+  filters: SearchFilters;
+}
+
+export const EMPTY_FILTERS: SearchFilters = {
+  severity: [],
+  sourceType: [],
+  tag: [],
+  framework: [],
+  matchType: [],
+  excludeKeyword: [],
+  sort: "date",
+};
+
+/** Removes every filter and keeps the sort order. */
+export function resetFilters({ sort }: SearchFilters): SearchFilters {
+  return { ...EMPTY_FILTERS, sort };
+}
+
+export function hasFilters(filters: SearchFilters): boolean {
+  return hashKey([filters]) !== hashKey([resetFilters(filters)]);
+}
+
+export function hasCriteria({ query, filters }: SearchCriteria): boolean {
+  return query !== "" || hasFilters(filters);
+}
+
+export function toSearchParams({ query, filters }: SearchCriteria): SearchFilters & { q: string } {
+  return { ...filters, q: query };
+}
+
+export function isSameSearch(first: SearchCriteria, second: SearchCriteria): boolean {
+  return hashKey([toSearchParams(first)]) === hashKey([toSearchParams(second)]);
+}
+
+/** Removes the filters that need a feature outside `featureIds`, which the server would refuse. */
+export function removeLockedFilters(
+  filters: SearchFilters,
+  featureIds: readonly FeatureId[],
+): SearchFilters {
+  const isLocked = (featureId: FeatureId): boolean => !featureIds.includes(featureId);
+  return {
+    ...filters,
+    ...(isLocked("multiple_severities") && { severity: filters.severity.slice(0, 1) }),
+    ...(isLocked("frameworks") && { framework: [], matchType: [] }),
+    ...(isLocked("exclusions") && { excludeKeyword: [] }),
+    ...(isLocked("min_epss") && { minEpss: undefined }),
+  };
+}
+
+/** Returns `filters` with `framework`. A kind of match is removed with the last framework. */
+export function setFrameworks(filters: SearchFilters, framework: string[]): SearchFilters {
+  return { ...filters, framework, matchType: framework.length > 0 ? filters.matchType : [] };
+}
+
+/** Adds the comma-separated keywords of `text`, skipping blanks and repeats in any case. */
+export function addExclusions(filters: SearchFilters, text: string): SearchFilters {
+  const keywords = [...filters.excludeKeyword, ...text.split(",").map((part) => part.trim())];
+  const lowerCaseKeywords = keywords.map((keyword) => keyword.toLowerCase());
+  return {
+    ...filters,
+    excludeKeyword: keywords.filter(
+      (keyword, index) =>
+        keyword !== "" && lowerCaseKeywords.indexOf(keyword.toLowerCase()) === index,
+    ),
+  };
+}

@@ -5,9 +5,11 @@ import { subDays } from "date-fns";
 
 import { unwrapData } from "@/lib/api/client";
 
-import { CAMPAIGN_WORD } from "../server/dev/samples/data/campaign-stories";
 import { publishItem, setSubscription } from "./support/dev-controls";
 import { expect, test } from "./support/fixtures";
+
+/** Exactly 25 sample items contain this word, all from the last 30 days. */
+const CAMPAIGN_WORD = "Glassmoth";
 
 test.use({ timezoneId: "UTC" });
 

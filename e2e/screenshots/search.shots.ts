@@ -1,6 +1,5 @@
 import type { Page } from "@playwright/test";
 
-import { CAMPAIGN_WORD } from "../../server/dev/samples/data/campaign-stories";
 import { captureScreen } from "../support/capture-screen";
 import { setSubscription } from "../support/dev-controls";
 import { API_URL } from "../support/environment";
@@ -17,7 +16,7 @@ async function pressControl(page: Page, role: "button" | "checkbox", name: strin
 
 test("start state and results", async ({ page, signInAs }) => {
   await signInAs("Pro", "/search");
-  await submitQuery(page, CAMPAIGN_WORD);
+  await submitQuery(page, "CVE-2021-22506");
   await submitQuery(page, "remote code");
   await expect(page.getByText(/\d results/)).toBeVisible();
   await captureScreen(page, "search-results");

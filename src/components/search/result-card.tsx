@@ -2,11 +2,10 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { MatchReason } from "@/components/frameworks/match-reason";
 import { HighlightedText } from "@/components/items/highlighted-text";
 import { ItemCard } from "@/components/items/item-card";
-import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { MATCH_TYPE_DETAILS } from "@/constants/match-types";
 import { useFilterNames } from "@/hooks/search/use-filter-names";
 import type { Schemas } from "@/lib/api/types";
 import { getMatchSnippet } from "@/lib/search/match-snippet";
@@ -15,16 +14,8 @@ function FrameworkReason({ match }: { match: Schemas["FrameworkMatch"] }): React
   const { getFrameworkName } = useFilterNames();
   return (
     <View style={styles.reason}>
-      <Icon name="compliance" size={17} color="accent" />
-      <View style={styles.reasonTexts}>
-        <Text variant="caption" weight="semibold">
-          {getFrameworkName(match.id)}
-          {match.control && ` · ${match.control.id} ${match.control.title}`}
-        </Text>
-        <Text variant="caption" color="secondaryText">
-          {MATCH_TYPE_DETAILS[match.matchType].label}: {match.evidence}
-        </Text>
-      </View>
+      <Text variant="label" color="secondaryText">{getFrameworkName(match.id)}</Text>
+      <MatchReason match={match} />
     </View>
   );
 }
@@ -65,6 +56,5 @@ export function ResultCard({ result, words, onPress }: ResultCardProps): ReactEl
 
 const styles = StyleSheet.create({
   footer: { gap: 8 },
-  reason: { flexDirection: "row", gap: 8 },
-  reasonTexts: { flex: 1 },
+  reason: { gap: 4 },
 });

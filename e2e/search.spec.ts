@@ -36,7 +36,9 @@ test("Acceptance check 6: A Free user searches from 60 days ago. The date clamps
   await expect(fromField).toHaveValue(getIsoDateDaysAgo(30));
   await getButton(page, "Show 25 results").click();
   await expect(fromField).toBeHidden();
-  await expect(page.getByText("Your plan searches the last 30 days, so results start")).toBeVisible();
+  await expect(
+    page.getByText("Your plan searches the last 30 days, so results start"),
+  ).toBeVisible();
 });
 
 test("Acceptance check 7: A Pro user with 10 saved searches tries to save another. An error says the limit is reached.", async ({

@@ -82,7 +82,9 @@ describe("the list", () => {
   });
 
   test("pressing a search runs it in the Search tab", async () => {
-    const { api, user } = await renderSavedSearch("pro", { filters: { ...EMPTY_FILTERS, days: 7 } });
+    const { api, user } = await renderSavedSearch("pro", {
+      filters: { ...EMPTY_FILTERS, days: 7 },
+    });
 
     await user.press(await findButton(/^Gateways/));
 

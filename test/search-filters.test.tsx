@@ -134,7 +134,7 @@ test("a framework can be narrowed by kind of match", async () => {
   const { api, user } = await renderFilterSheet("pro");
 
   await user.press(await findChip("HIPAA"));
-  await user.press(await findChip("In scope"));
+  await user.press(await findChip(/^In scope/));
 
   await waitFor(() => expect(getLastSearch(api)?.get("matchType")).toBe("scope"));
   expect(getLastSearch(api)?.get("framework")).toBe("hipaa");

@@ -29,7 +29,9 @@ describe("results", () => {
     await waitForDebounce();
 
     expect(await findButton(RESULT_NAME)).toBeOnTheScreen();
-    expect(api.getRequests("GET /items/search").map(({ query }) => query.get("q"))).toEqual(["vpn"]);
+    expect(api.getRequests("GET /items/search").map(({ query }) => query.get("q"))).toEqual([
+      "vpn",
+    ]);
   });
 
   test("the header has the count and the range that the server searched", async () => {

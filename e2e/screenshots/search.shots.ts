@@ -31,8 +31,9 @@ test("Pro filters", async ({ page, signInAs }) => {
   await signInAs("Pro", "/search?framework=hipaa&framework=pci-dss");
   await pressControl(page, "button", "Filters");
   await pressControl(page, "checkbox", "Custom");
+  await page.getByRole("checkbox", { name: /^In scope/ }).click();
   await page.getByLabel("Exclude words").fill("webinar,");
-  await captureScreen(page, "search-filters-pro", 1400);
+  await captureScreen(page, "search-filters-pro", 1600);
   await page.getByRole("button", { name: /^Show \d/ }).click();
   await captureScreen(page, "search-frameworks");
 });

@@ -16,7 +16,13 @@ import { searchSlice } from "@/store/search-slice";
 import { sessionSlice } from "@/store/session-slice";
 import type { ThunkDependencies } from "@/store/thunk";
 
-const rootReducer = combineSlices(sessionSlice, challengeSlice, appearanceSlice, filtersSlice, searchSlice);
+const rootReducer = combineSlices(
+  sessionSlice,
+  challengeSlice,
+  appearanceSlice,
+  filtersSlice,
+  searchSlice,
+);
 
 type AppState = ReturnType<typeof rootReducer>;
 type AppDispatch = ThunkDispatch<AppState, ThunkDependencies, UnknownAction>;

@@ -12,7 +12,7 @@ export function findButton(name: string | RegExp) {
   return screen.findByRole("button", { name });
 }
 
-export function findChip(name: string) {
+export function findChip(name: string | RegExp) {
   return screen.findByRole("checkbox", { name });
 }
 

@@ -24,7 +24,7 @@ export function ActiveFilterChips(): ReactElement | null {
   const lockedFeatureId = activeFilters.find(isLocked)?.featureId;
   return (
     <>
-      <ChipGroup isScrollable>
+      <ChipGroup>
         {activeFilters.map((filter) => (
           <Chip
             key={filter.label}

@@ -14,7 +14,9 @@ function FrameworkReason({ match }: { match: Schemas["FrameworkMatch"] }): React
   const { getFrameworkName } = useFilterNames();
   return (
     <View style={styles.reason}>
-      <Text variant="label" color="secondaryText">{getFrameworkName(match.id)}</Text>
+      <Text variant="label" color="secondaryText">
+        {getFrameworkName(match.id)}
+      </Text>
       <MatchReason match={match} />
     </View>
   );

@@ -22,14 +22,15 @@ const SORTS = ["date", "severity", "epss"] as const;
 export function ResultSummary({ summary, isUpdating }: ResultSummaryProps): ReactElement {
   const { dialogs } = useServices();
   const { requestedFilters, setFilters } = useSearch();
-  const sortLabel = SORT_LABELS[requestedFilters.sort];
+  const { sort: selectedSort = "date" } = requestedFilters;
+  const sortLabel = SORT_LABELS[selectedSort];
 
   function showSortMenu(): void {
     dialogs.showActionMenu({
       title: "Sort by",
       items: SORTS.map((sort) => ({
         label: SORT_LABELS[sort],
-        isChecked: sort === requestedFilters.sort,
+        isChecked: sort === selectedSort,
         onPress: () => setFilters({ ...requestedFilters, sort }),
       })),
     });

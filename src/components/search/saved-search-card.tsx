@@ -54,7 +54,10 @@ export function SavedSearchCard({ savedSearch, onRun }: SavedSearchCardProps): R
             onPress={handlePress}
             style={styles.body}
           >
-            <IconTile icon={isLocked ? "lock" : "bookmark"} tone={isLocked ? "neutral" : "accent"} />
+            <IconTile
+              icon={isLocked ? "lock" : "bookmark"}
+              tone={isLocked ? "neutral" : "accent"}
+            />
             <View style={styles.texts}>
               <Text variant="subtitle" numberOfLines={2}>
                 {name}

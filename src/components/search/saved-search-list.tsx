@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { SavedSearchCard } from "@/components/search/saved-search-card";
@@ -69,7 +70,11 @@ export function SavedSearchList(): ReactElement {
         // The key stops a recycled row from keeping another search's swipe position and mutations.
         <SavedSearchCard key={savedSearch.id} savedSearch={savedSearch} onRun={returnToSearch} />
       )}
-      header={savedCount > 0 && <ListHeader savedCount={savedCount} />}
+      header={
+        <View style={styles.header}>
+          {savedCount > 0 && <ListHeader savedCount={savedCount} />}
+        </View>
+      }
       emptyState={<NoSavedSearches />}
       skeleton={
         <Card style={styles.skeleton}>
@@ -82,4 +87,4 @@ export function SavedSearchList(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { gap: 10 } });
+const styles = StyleSheet.create({ header: { gap: 8, paddingTop: 12 }, skeleton: { gap: 10 } });

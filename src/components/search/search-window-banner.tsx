@@ -14,7 +14,9 @@ export function SearchWindowBanner({ start }: { start: Date | string }): ReactEl
       icon="calendar"
       message={`Your plan searches the last ${windowDays} days, so results start on ${formatShortDate(start)}.`}
       action={
-        isLocked ? { label: "Get 90 days", onPress: () => openPaywall("search_history") } : undefined
+        isLocked
+          ? { label: "Get 90 days", onPress: () => openPaywall("search_history") }
+          : undefined
       }
     />
   );

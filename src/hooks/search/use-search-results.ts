@@ -5,12 +5,12 @@ import {
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 
+import { useMe } from "@/hooks/session/use-me";
 import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
 import { cursorPagination, flattenPages } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { Schemas } from "@/lib/api/types";
-import { useMe } from "@/hooks/session/use-me";
 import { toSearchParams, type SearchCriteria } from "@/lib/search/filters";
 
 export type SearchSummary = Omit<Schemas["SearchPage"], "items" | "nextCursor">;

@@ -1,9 +1,5 @@
 import { useMe } from "@/hooks/session/use-me";
-import {
-  removeLockedFilters,
-  type SearchCriteria,
-  type SearchFilters,
-} from "@/lib/search/filters";
+import { removeLockedFilters, type SearchCriteria, type SearchFilters } from "@/lib/search/filters";
 import { searchSlice } from "@/store/search-slice";
 import { useAppDispatch, useAppSelector } from "@/store/store";
 

@@ -2,7 +2,8 @@ import { getMatchSnippet } from "@/lib/search/match-snippet";
 
 const RESULT = {
   title: "Gateway flaw",
-  summary: "The vendor published fixed releases for every supported branch after hospitals were hit.",
+  summary:
+    "The vendor published fixed releases for every supported branch after hospitals were hit.",
   cveIds: ["CVE-2024-1111", "CVE-2024-3094"],
   matchedProducts: ["Apache Log4j2"],
 };

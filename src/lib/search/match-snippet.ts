@@ -17,7 +17,10 @@ function containsWord(text: string, word: string): boolean {
 function trimBeforeMatch(text: string, words: string[]): string {
   const segments = splitByMatches(text, words);
   const matchOffset = segments
-    .slice(0, segments.findIndex((segment) => segment.isMatch))
+    .slice(
+      0,
+      segments.findIndex((segment) => segment.isMatch),
+    )
     .reduce((length, segment) => length + segment.text.length, 0);
   if (matchOffset <= MAX_LEADING_LENGTH) return text;
   const leadingText = text.slice(matchOffset - MAX_LEADING_LENGTH, matchOffset);

@@ -36,7 +36,9 @@ export function DateFilter({ filters, onChange }: FilterProps): ReactElement {
               isSelected={!isCustom && dayCount === selectedDayCount}
               isLocked={isLocked}
               onPress={() =>
-                isLocked ? openPaywall("search_history") : onChange(setRecentDays(filters, dayCount))
+                isLocked
+                  ? openPaywall("search_history")
+                  : onChange(setRecentDays(filters, dayCount))
               }
             />
           );

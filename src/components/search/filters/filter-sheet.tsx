@@ -58,7 +58,6 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
       isOpen
       onClose={onClose}
       title="Filters"
-      height="90%"
       accessory={<Button variant="plain" size="small" label="Reset" onPress={resetDraft} />}
       footer={<Button label={formatApplyLabel(summary)} onPress={applyDraft} />}
     >

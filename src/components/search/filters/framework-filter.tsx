@@ -1,20 +1,16 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 
 import { FilterSection, type FilterProps } from "@/components/search/filters/filter-section";
 import { OptionChips } from "@/components/search/filters/option-chips";
-import { Chip, ChipGroup } from "@/components/ui/chip";
+import { Icon } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list-row";
 import { MATCH_TYPE_DETAILS, MATCH_TYPES } from "@/constants/match-types";
 import { useFrameworks } from "@/hooks/frameworks/use-frameworks";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
-import { setFrameworks, type SearchFilters } from "@/lib/search/filters";
+import { setFrameworks } from "@/lib/search/filters";
 import { toggleValue } from "@/lib/toggle-value";
-
-function explainMatchTypes(matchTypes: SearchFilters["matchType"]): string {
-  return MATCH_TYPES.filter((matchType) => matchTypes.length === 0 || matchTypes.includes(matchType))
-    .map((matchType) => MATCH_TYPE_DETAILS[matchType])
-    .map(({ label, explanation }) => `${label}: ${explanation}`)
-    .join("\n");
-}
 
 export function FrameworkFilter({ filters, onChange }: FilterProps): ReactElement {
   const { isLocked, guardAction } = useFeatureGate("frameworks");
@@ -40,22 +36,33 @@ export function FrameworkFilter({ filters, onChange }: FilterProps): ReactElemen
         />
       </FilterSection>
       {filters.framework.length > 0 && (
-        <FilterSection title="Kind of match" hint={explainMatchTypes(filters.matchType)}>
-          <ChipGroup>
-            {MATCH_TYPES.map((matchType) => (
-              <Chip
-                key={matchType}
-                label={MATCH_TYPE_DETAILS[matchType].label}
-icon={MATCH_TYPE_DETAILS[matchType].icon}
-                isSelected={filters.matchType.includes(matchType)}
-                onPress={() =>
-                  onChange({ ...filters, matchType: toggleValue(filters.matchType, matchType) })
-                }
-              />
-            ))}
-          </ChipGroup>
+        <FilterSection title="Kind of match">
+          <View style={styles.rows}>
+            {MATCH_TYPES.map((matchType) => {
+              const { label, icon, explanation } = MATCH_TYPE_DETAILS[matchType];
+              const isChecked = filters.matchType.includes(matchType);
+              return (
+                <ListRow
+                  key={matchType}
+                  title={label}
+                  subtitle={explanation}
+                  icon={icon}
+                  isChecked={isChecked}
+                  trailing={!isChecked && <Icon name="circle" color="secondaryText" />}
+                  onPress={() =>
+                    onChange({ ...filters, matchType: toggleValue(filters.matchType, matchType) })
+                  }
+                />
+              );
+            })}
+          </View>
         </FilterSection>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  // A row has its own gutters.
+  rows: { marginHorizontal: -theme.spacing.gutter },
+}));

@@ -18,7 +18,10 @@ export function SeverityFilter({ filters, onChange }: FilterProps): ReactElement
             dotColor={severity}
             isSelected={filters.severity.includes(severity)}
             onPress={() =>
-              onChange({ ...filters, severity: toggleSeverityIn(filters.severity, severity, isLocked) })
+              onChange({
+                ...filters,
+                severity: toggleSeverityIn(filters.severity, severity, isLocked),
+              })
             }
           />
         ))}

@@ -1,9 +1,9 @@
 import { subDays } from "date-fns";
-import { and, eq, gt, lt } from "drizzle-orm";
+import { and, eq, gt, lt, sql } from "drizzle-orm";
 
 import type { Context } from "../src/context.ts";
 import { createAlerts } from "../src/features/alerts/create-alerts.ts";
-import { alerts } from "../src/features/alerts/tables.ts";
+import { alertDeliveries, alerts } from "../src/features/alerts/tables.ts";
 import { toItemChange } from "../src/features/items/save-items.ts";
 import { items } from "../src/features/items/tables.ts";
 
@@ -34,4 +34,10 @@ export async function seedAlerts(context: Context): Promise<void> {
     .update(alerts)
     .set({ read: true })
     .where(lt(alerts.createdAt, subDays(now, UNREAD_DAYS)));
+  // No device is registered yet, so every replayed push would otherwise be shown as failed.
+  await context.db
+    .update(alertDeliveries)
+    .set({ status: "sent", reasonCode: null, deliveredAt: sql`${alerts.createdAt}` })
+    .from(alerts)
+    .where(and(eq(alerts.id, alertDeliveries.alertId), eq(alertDeliveries.channel, "push")));
 }

@@ -52,7 +52,12 @@ export function DeliveryStatus({ delivery }: { delivery: Delivery }): ReactEleme
         <Icon name={icon} size={14} color={color} />
       </View>
       <Text variant="footnote" color={color} style={styles.label}>
-        {delivery.reason ? `${label}. ${delivery.reason}` : label}
+        {label}
+        {delivery.reason && (
+          <Text variant="footnote" color="secondaryText">
+            . {delivery.reason}
+          </Text>
+        )}
       </Text>
     </View>
   );

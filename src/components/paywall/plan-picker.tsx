@@ -26,7 +26,6 @@ export function PlanPicker({ plans, defaultPlan, checkout }: PlanPickerProps): R
   const [selectedId, setSelectedId] = useState(defaultPlan.id);
   const selectedPlan = plans.find(({ id }) => id === selectedId) ?? defaultPlan;
   const progressLabel = PROGRESS_LABELS[checkout.status];
-  const isBusy = progressLabel !== undefined;
 
   return (
     <>
@@ -37,7 +36,7 @@ export function PlanPicker({ plans, defaultPlan, checkout }: PlanPickerProps): R
             plan={plan}
             savingPercent={getSavingPercent(plan, plans)}
             isSelected={plan === selectedPlan}
-            isDisabled={isBusy}
+            isDisabled={checkout.isBusy}
             onSelect={() => setSelectedId(plan.id)}
           />
         ))}
@@ -45,7 +44,7 @@ export function PlanPicker({ plans, defaultPlan, checkout }: PlanPickerProps): R
       <CheckoutNotice status={checkout.status} />
       <Button
         label={progressLabel ?? formatPurchaseLabel(selectedPlan)}
-        isLoading={isBusy}
+        isLoading={checkout.isBusy}
         onPress={() => checkout.purchasePlan(selectedPlan.id)}
       />
       <Text variant="caption" color="secondaryText" align="center">

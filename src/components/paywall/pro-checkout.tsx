@@ -77,7 +77,7 @@ export function ProCheckout({ checkout }: { checkout: Checkout }): ReactElement 
           label="Restore purchases"
           variant="plain"
           size="small"
-          isDisabled={["purchasing", "restoring", "confirming"].includes(status)}
+          isDisabled={checkout.isBusy}
           onPress={checkout.restorePurchases}
         />
       </PaywallLinks>

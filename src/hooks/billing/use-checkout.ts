@@ -21,6 +21,8 @@ export type CheckoutStatus =
 
 export interface Checkout {
   status: CheckoutStatus;
+  /** True while a flow runs and another must not start. */
+  isBusy: boolean;
   purchasePlan: (planId: PlanId) => void;
   restorePurchases: () => void;
 }
@@ -66,6 +68,7 @@ export function useCheckout(): Checkout {
 
   return {
     status,
+    isBusy: status === "purchasing" || status === "restoring" || status === "confirming",
     purchasePlan(planId) {
       setStatus("purchasing");
       runPurchase(planId).then(setStatus, () => setStatus("purchaseFailed"));

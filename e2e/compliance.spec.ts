@@ -68,3 +68,22 @@ test("acknowledging an item moves the dashboard's counts, which equal the drill-
     `PCI DSS 4.0.1, ${total - 1} open, 1 of ${total} acknowledged`,
   );
 });
+
+test("swiping an open item marks it as reviewed", async ({ page, signUp }) => {
+  const title = await publishSkimmerItem();
+  const { email, api } = await signUp();
+  await setSubscription(email, "enterprise", "active");
+  await unwrapData(api.POST("/orgs", { body: { name: "Example Payments" } }));
+  await page.goto("/review?framework=pci-dss");
+  const card = page.getByRole("button", { name: title });
+  await expect(page.getByRole("checkbox", { name: "Acknowledged 0" })).toBeVisible();
+
+  await card.hover({ position: { x: 340, y: 40 } });
+  await page.mouse.down();
+  await page.mouse.move(0, (await card.boundingBox())?.y ?? 0, { steps: 15 });
+  await page.mouse.up();
+  await page.getByText("Mark reviewed").first().click();
+
+  await expect(page.getByRole("checkbox", { name: "Acknowledged 1" })).toBeVisible();
+  await expect(card).toBeHidden();
+});

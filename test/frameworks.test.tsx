@@ -43,7 +43,7 @@ describe("the Compliance tab on Pro", () => {
   it("shows each framework's subject, region and counts", async () => {
     await renderApp({ route: "/compliance", tier: "pro" });
 
-    const name = "HIPAA, Health data, US, 6 items in 30 days, 15 in 90";
+    const name = "HIPAA, Health data, US, 6 items in 30 days, 15 in 90 days";
     expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
   });
 

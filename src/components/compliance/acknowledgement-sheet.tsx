@@ -11,12 +11,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { RESOLUTION_DETAILS, RESOLUTIONS } from "@/constants/resolutions";
 import { getErrorMessage } from "@/lib/api/errors";
-import {
-  decisionSchema,
-  DEFAULT_DECISION,
-  MAX_NOTE_LENGTH,
-  type Decision,
-} from "@/lib/compliance/decision-form";
+import { decisionSchema, DEFAULT_DECISION, type Decision } from "@/lib/compliance/decision-form";
 
 export interface AcknowledgementSheetProps {
   isOpen: boolean;
@@ -96,8 +91,7 @@ export function AcknowledgementSheet({
             name="note"
             label="Note"
             placeholder="Optional: what was done"
-            hint="Recorded with your address and the time, for every framework that matches."
-            characterLimit={MAX_NOTE_LENGTH}
+            hint="Recorded with your email address and the time, for every framework that matches."
             multiline
           />
         </BottomSheet>

@@ -29,6 +29,7 @@ export function DashboardFrameworkCard({
   ];
   return (
     <SwipeRow
+      key={id}
       actions={[
         {
           label: isPinned ? "Unpin" : "Pin",

@@ -30,6 +30,7 @@ export function ReviewCard({ entry, actions, selection }: ReviewCardProps): Reac
     const reopenItem = (): void => actions.reopenItem(item, acknowledgement);
     return (
       <SwipeRow
+        key={item.id}
         actions={[
           { label: "Edit", icon: "edit", onPress: openSheet },
           { label: "Reopen", icon: "undo", onPress: reopenItem, isDestructive: true },
@@ -110,6 +111,7 @@ export function ReviewCard({ entry, actions, selection }: ReviewCardProps): Reac
   const markReviewed = (): void => actions.markReviewed(item);
   return (
     <SwipeRow
+      key={item.id}
       actions={[
         { label: "Mark reviewed", icon: "check", onPress: markReviewed },
         { label: "Acknowledge", icon: "edit", onPress: openSheet },
@@ -125,7 +127,7 @@ export function ReviewCard({ entry, actions, selection }: ReviewCardProps): Reac
               <View style={styles.buttons}>
                 <Button
                   label="Acknowledge"
-                  icon="checkCircle"
+                  icon="check"
                   variant="plain"
                   size="small"
                   onPress={openSheet}

@@ -21,7 +21,7 @@ export function FrameworkCard({ framework, onTogglePin }: FrameworkCardProps): R
   const { id, name, shortName, subject, region, isPinned } = framework;
   const counts = framework.itemCounts?.total;
   const recentLabel = counts && `${formatCount(counts.last30Days, "item")} in 30 days`;
-  const totalLabel = counts && `${counts.last90Days.toLocaleString("en")} in 90`;
+  const totalLabel = counts && `${counts.last90Days.toLocaleString("en")} in 90 days`;
   return (
     <Card style={styles.card}>
       <Touchable
@@ -36,16 +36,18 @@ export function FrameworkCard({ framework, onTogglePin }: FrameworkCardProps): R
             {subject} · {region}
           </Text>
           {counts && (
-            <Text variant="caption" color="secondaryText" style={styles.counts}>
+            <View style={styles.counts}>
               <Text
                 variant="caption"
                 weight="semibold"
                 color={counts.last30Days > 0 ? "accent" : "secondaryText"}
               >
                 {recentLabel}
-              </Text>{" "}
-              · {totalLabel}
-            </Text>
+              </Text>
+              <Text variant="caption" color="secondaryText">
+                {totalLabel}
+              </Text>
+            </View>
           )}
         </View>
       </Touchable>
@@ -73,7 +75,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingLeft: 14,
   },
   texts: { flex: 1 },
-  counts: { marginTop: 3 },
+  counts: { flexDirection: "row", flexWrap: "wrap", columnGap: 10, marginTop: 3 },
   pinTarget: { justifyContent: "center", paddingLeft: 6, paddingRight: 12 },
   pin: { width: 34, height: 34, alignItems: "center", justifyContent: "center", borderRadius: 17 },
   activePin: { backgroundColor: theme.colors.accent },

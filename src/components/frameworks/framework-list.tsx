@@ -1,5 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 
 import { FrameworkCard } from "@/components/frameworks/framework-card";
 import { FrameworkCardSkeleton } from "@/components/frameworks/framework-card-skeleton";
@@ -44,10 +46,12 @@ export function FrameworkList(): ReactElement {
             </ListSection>
           )}
           {query.data && (
-            <SectionHeading
-              title="Frameworks"
-              accessory={pinnedCount ? `${pinnedCount} pinned` : "Pin yours to the top"}
-            />
+            <View style={styles.heading}>
+              <SectionHeading
+                title="Frameworks"
+                accessory={pinnedCount ? `${pinnedCount} pinned` : "Pin yours to the top"}
+              />
+            </View>
           )}
         </>
       }
@@ -73,3 +77,5 @@ export function FrameworkList(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ heading: { marginTop: 6 } });

@@ -43,11 +43,11 @@ export function FrameworkOverview({ framework }: FrameworkOverviewProps): ReactE
         {isExpanded &&
           controls.map((control) => (
             <View key={`${control.id} ${control.topic}`} style={styles.control}>
-              <Text variant="caption" typeface="mono" color="accent" style={styles.controlId}>
-                {control.id}
-              </Text>
-              <Text variant="callout" style={styles.fill}>
+              <Text variant="callout" weight="medium">
                 {control.title}
+              </Text>
+              <Text variant="caption" typeface="mono" color="accent">
+                {control.id}
               </Text>
             </View>
           ))}
@@ -70,17 +70,18 @@ export function FrameworkOverview({ framework }: FrameworkOverviewProps): ReactE
 
 const styles = StyleSheet.create((theme) => ({
   overview: { gap: theme.spacing.cardGap },
-  heading: { flexDirection: "row", alignItems: "center", gap: 12, marginBottom: 6 },
+  heading: { flexDirection: "row", alignItems: "center", gap: 12, marginTop: 8, marginBottom: 6 },
   fill: { flex: 1 },
   card: { paddingBottom: 4 },
   bodies: { marginTop: 8, marginBottom: 4 },
   control: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "baseline",
-    gap: 10,
+    justifyContent: "space-between",
+    columnGap: 10,
     paddingVertical: 9,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: theme.colors.separator,
   },
-  controlId: { width: "40%" },
 }));

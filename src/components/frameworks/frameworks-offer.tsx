@@ -59,7 +59,7 @@ export function FrameworksOffer(): ReactElement {
     <ScrollScreen onRefresh={refetch}>
       <View style={styles.offer}>
         <View style={styles.texts}>
-          <Text role="heading" variant="headline" typeface="serif">
+          <Text role="heading" variant="title" typeface="serif">
             See what touches your frameworks, and why
           </Text>
           <Text variant="callout" color="secondaryText">

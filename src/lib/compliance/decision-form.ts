@@ -6,7 +6,7 @@ export type Decision = Pick<Acknowledgement, "resolution" | "note">;
 
 export const DEFAULT_DECISION: Decision = { resolution: "reviewed", note: "" };
 
-export const MAX_NOTE_LENGTH = 1000;
+const MAX_NOTE_LENGTH = 1000;
 
 export const decisionSchema = object({
   note: string().trim().max(MAX_NOTE_LENGTH, "Use at most 1,000 characters."),

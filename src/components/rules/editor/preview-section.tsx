@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { SeverityBadge } from "@/components/items/severity-badge";
 import { DailyBars } from "@/components/rules/editor/daily-bars";
 import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
 import { ListSection } from "@/components/ui/list-section";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
@@ -75,13 +76,18 @@ export function PreviewSection(): ReactElement {
     if (preview) return <PreviewSummary preview={preview} />;
     if (error) {
       return (
-        <Banner
-          tone="neutral"
-          icon="warning"
-          title="The preview didn't load"
-          message={getErrorMessage(error)}
-          action={{ label: "Try again", onPress: () => void query.refetch() }}
-        />
+        <>
+          <Text variant="subtitle">The preview didn't load</Text>
+          <Text variant="caption" color="secondaryText">
+            {getErrorMessage(error)}
+          </Text>
+          <Button
+            variant="secondary"
+            size="small"
+            label="Try again"
+            onPress={() => void query.refetch()}
+          />
+        </>
       );
     }
     return (

@@ -26,7 +26,7 @@ export function SeveritiesSection(): ReactElement {
             <Chip
               key={severity}
               label={SEVERITY_LABELS[severity]}
-              icon={isSelected ? "check" : undefined}
+              icon={isSelected && !isLocked ? "check" : undefined}
               isSelected={isSelected}
               isLocked={isLocked && !isSelected}
               onPress={guardAction(() => setValue(toggleValue(severities, severity)))}

@@ -22,6 +22,9 @@ async function pressDialogButton({ user }: App, name: string) {
   await user.press(within(await screen.findByTestId("dialog")).getByText(name));
 }
 
+/** `toBeChecked` does not recognise Android's host switch, which names its state `on`. */
+const SWITCH_VALUE_PROP = Platform.OS === "android" ? "on" : "value";
+
 function getPushSwitch() {
   return screen.getByLabelText("Push notifications");
 }
@@ -41,7 +44,7 @@ describe("settings", () => {
 
     await act(async () => fireEvent(getPushSwitch(), "valueChange", false));
 
-    await waitFor(() => expect(getPushSwitch()).not.toBeChecked());
+    await waitFor(() => expect(getPushSwitch()).toHaveProp(SWITCH_VALUE_PROP, false));
   });
 
   test("the push switch rolls back when the save fails", async () => {
@@ -51,7 +54,7 @@ describe("settings", () => {
     await act(async () => fireEvent(getPushSwitch(), "valueChange", false));
 
     expect(await screen.findByText("Something went wrong on our side.")).toBeOnTheScreen();
-    await waitFor(() => expect(getPushSwitch()).toBeChecked());
+    await waitFor(() => expect(getPushSwitch()).toHaveProp(SWITCH_VALUE_PROP, true));
   });
 
   test("the permission row asks the system when it has not been asked yet", async () => {

@@ -6,12 +6,8 @@ import {
   buildTeam,
   setOrganisation,
 } from "../dev/in-memory-api/features/orgs";
-import {
-  fillField,
-  pressButton,
-  pressDialogButton,
-  renderOrganisation,
-} from "./support/organisation-steps";
+import { renderOrganisation } from "./support/render-organisation";
+import { enterText, pressButton, pressDialogButton } from "./support/rule-steps";
 import { renderApp } from "./support/render-app";
 
 const OTHER_MEMBER = /^responder@example.com/;
@@ -20,17 +16,17 @@ describe("without an organisation", () => {
   test("creating one is locked below Enterprise and opens the paywall", async () => {
     const app = await renderApp({ route: "/organisation", tier: "pro" });
 
-    await pressButton(app, "Create an organisation, locked");
+    await pressButton("Create an organisation, locked");
 
     expect(app.getPathname()).toBe("/paywall");
     expect(app.getSearchParams()).toEqual({ featureId: "organisation" });
   });
 
   test("an Enterprise holder creates one and becomes its admin", async () => {
-    const app = await renderApp({ route: "/organisation", tier: "enterprise" });
+    await renderApp({ route: "/organisation", tier: "enterprise" });
 
-    await fillField(app, "Organisation name", "Example Bank");
-    await pressButton(app, "Create organisation");
+    await enterText("Organisation name", "Example Bank");
+    await pressButton("Create organisation");
 
     expect(await screen.findByRole("heading", { name: "Example Bank" })).toBeOnTheScreen();
     expect(screen.getByText("You're an admin")).toBeOnTheScreen();
@@ -40,8 +36,8 @@ describe("without an organisation", () => {
     const app = await renderApp({ route: "/organisation" });
     const requestCount = app.api.getRequests("GET /me").length;
 
-    await fillField(app, "Invite code", "7KQ2M-X9TPD");
-    await pressButton(app, "Join organisation");
+    await enterText("Invite code", "7KQ2M-X9TPD");
+    await pressButton("Join organisation");
 
     expect(await screen.findByText("You're a member")).toBeOnTheScreen();
     expect(app.api.getRequests("GET /me").length).toBeGreaterThan(requestCount);
@@ -56,8 +52,8 @@ describe("without an organisation", () => {
       fieldErrors: { code: "This code has expired." },
     });
 
-    await fillField(app, "Invite code", "7KQ2M-X9TPD");
-    await pressButton(app, "Join organisation");
+    await enterText("Invite code", "7KQ2M-X9TPD");
+    await pressButton("Join organisation");
 
     expect(await screen.findByText("This code has expired.")).toBeOnTheScreen();
     expect(screen.getByLabelText("Invite code")).toHaveDisplayValue("7KQ2M-X9TPD");
@@ -66,9 +62,9 @@ describe("without an organisation", () => {
 
 describe("the header", () => {
   test("a failed load can be retried", async () => {
-    const app = await renderOrganisation({}, { seed: (api) => api.failNext("GET /orgs/current") });
+    await renderOrganisation({}, { seed: (api) => api.failNext("GET /orgs/current") });
 
-    await pressButton(app, "Try again");
+    await pressButton("Try again");
 
     expect(await screen.findByText("2 of 10 seats used")).toBeOnTheScreen();
   });
@@ -96,11 +92,11 @@ describe("members", () => {
   });
 
   test("an admin promotes a member after confirming", async () => {
-    const app = await renderOrganisation();
+    await renderOrganisation();
 
-    await pressButton(app, OTHER_MEMBER);
-    await pressDialogButton(app, "Make admin");
-    await pressDialogButton(app, "Make admin");
+    await pressButton(OTHER_MEMBER);
+    await pressDialogButton("Make admin");
+    await pressDialogButton("Make admin");
 
     expect(
       await screen.findByRole("button", { name: "responder@example.com, Admin" }),
@@ -108,11 +104,11 @@ describe("members", () => {
   });
 
   test("an admin removes a member after confirming", async () => {
-    const app = await renderOrganisation();
+    await renderOrganisation();
 
-    await pressButton(app, OTHER_MEMBER);
-    await pressDialogButton(app, "Remove from organisation");
-    await pressDialogButton(app, "Remove");
+    await pressButton(OTHER_MEMBER);
+    await pressDialogButton("Remove from organisation");
+    await pressDialogButton("Remove");
 
     expect(await screen.findByText("Member removed")).toBeOnTheScreen();
     expect(screen.queryByText("responder@example.com")).toBeNull();
@@ -121,9 +117,9 @@ describe("members", () => {
   test("cancelling a removal sends no request", async () => {
     const app = await renderOrganisation();
 
-    await pressButton(app, OTHER_MEMBER);
-    await pressDialogButton(app, "Remove from organisation");
-    await pressDialogButton(app, "Cancel");
+    await pressButton(OTHER_MEMBER);
+    await pressDialogButton("Remove from organisation");
+    await pressDialogButton("Cancel");
 
     expect(app.api.getRequests("DELETE /orgs/current/members/{id}")).toEqual([]);
   });
@@ -134,20 +130,20 @@ describe("members", () => {
       id: `member-${index}`,
       email: `member-${index}@example.com`,
     }));
-    const app = await renderOrganisation({ members });
+    await renderOrganisation({ members });
     expect(screen.queryByText("member-11@example.com")).toBeNull();
 
-    await pressButton(app, "Show all 12 members");
+    await pressButton("Show all 12 members");
 
     expect(screen.getByText("member-11@example.com")).toBeOnTheScreen();
   });
 
   test("an admin who was removed elsewhere loses the tier at their next action", async () => {
     const app = await renderOrganisation({ invites: [buildInvite()] });
-    await pressButton(app, /^auditor@example.com/);
+    await pressButton(/^auditor@example.com/);
     setOrganisation(app.api.state, null);
 
-    await pressDialogButton(app, "Resend with a new code");
+    await pressDialogButton("Resend with a new code");
 
     expect(
       await screen.findByRole("button", { name: "Create an organisation, locked" }),
@@ -159,10 +155,10 @@ describe("invites", () => {
   test("an invite is listed with its role and expiry", async () => {
     const app = await renderOrganisation();
 
-    await pressButton(app, "Invite someone");
-    await fillField(app, "Email", "auditor@example.com");
+    await pressButton("Invite someone");
+    await enterText("Email", "auditor@example.com");
     await app.user.press(screen.getByRole("radio", { name: "Admin" }));
-    await pressButton(app, "Send invite");
+    await pressButton("Send invite");
 
     expect(
       await screen.findByRole("button", { name: "auditor@example.com, Admin · Expires in 7 days" }),
@@ -177,9 +173,9 @@ describe("invites", () => {
       detail: "Every seat is taken.",
     });
 
-    await pressButton(app, "Invite someone");
-    await fillField(app, "Email", "auditor@example.com");
-    await pressButton(app, "Send invite");
+    await pressButton("Invite someone");
+    await enterText("Email", "auditor@example.com");
+    await pressButton("Send invite");
 
     expect(await screen.findByText("Every seat is taken.")).toBeOnTheScreen();
   });
@@ -189,26 +185,26 @@ describe("invites", () => {
       seats: { total: 2, used: 2, invited: 0, available: 0 },
     });
 
-    await pressButton(app, /^No seats left/);
+    await pressButton(/^No seats left/);
 
     expect(app.services.openLink).toHaveBeenCalledWith(expect.stringMatching(/^mailto:/));
   });
 
   test("an undelivered invite can be resent", async () => {
-    const app = await renderOrganisation({ invites: [buildInvite({ mailStatus: "failed" })] });
+    await renderOrganisation({ invites: [buildInvite({ mailStatus: "failed" })] });
 
-    await pressButton(app, /The email wasn't delivered/);
-    await pressDialogButton(app, "Resend with a new code");
+    await pressButton(/The email wasn't delivered/);
+    await pressDialogButton("Resend with a new code");
 
     expect(await screen.findByText("New code sent")).toBeOnTheScreen();
   });
 
   test("a revoked invite leaves the list", async () => {
-    const app = await renderOrganisation({ invites: [buildInvite()] });
+    await renderOrganisation({ invites: [buildInvite()] });
 
-    await pressButton(app, /^auditor@example.com/);
-    await pressDialogButton(app, "Revoke invite");
-    await pressDialogButton(app, "Revoke");
+    await pressButton(/^auditor@example.com/);
+    await pressDialogButton("Revoke invite");
+    await pressDialogButton("Revoke");
 
     await waitFor(() => expect(screen.queryByText("auditor@example.com")).toBeNull());
   });
@@ -218,9 +214,9 @@ describe("teams and routing", () => {
   test("a new team has its creator as a member and opens", async () => {
     const app = await renderOrganisation({ teams: [] });
 
-    await pressButton(app, "New team");
-    await fillField(app, "Team name", "Incident response");
-    await pressButton(app, "Create team");
+    await pressButton("New team");
+    await enterText("Team name", "Incident response");
+    await pressButton("Create team");
 
     await waitFor(() => expect(app.getPathname()).toBe("/organisation/teams/created-team-1"));
     expect(app.api.getRequests("POST /orgs/current/teams")[0]?.body).toEqual({
@@ -230,12 +226,12 @@ describe("teams and routing", () => {
   });
 
   test("a new routed rule opens the editor on the chosen team", async () => {
-    const app = await renderOrganisation({
+    await renderOrganisation({
       teams: [buildTeam(), buildTeam({ id: "team-2", name: "Audit" })],
     });
 
-    await pressButton(app, "New routed rule");
-    await pressDialogButton(app, "Audit");
+    await pressButton("New routed rule");
+    await pressDialogButton("Audit");
 
     expect(await screen.findByRole("button", { name: "Team, Audit" })).toBeOnTheScreen();
   });
@@ -243,20 +239,20 @@ describe("teams and routing", () => {
 
 describe("managing the organisation", () => {
   test("renaming updates the header", async () => {
-    const app = await renderOrganisation();
+    await renderOrganisation();
 
-    await pressButton(app, "Rename organisation");
-    await fillField(app, "Organisation name", "Example Group");
-    await pressButton(app, "Save");
+    await pressButton("Rename organisation");
+    await enterText("Organisation name", "Example Group");
+    await pressButton("Save");
 
     expect(await screen.findByRole("heading", { name: "Example Group" })).toBeOnTheScreen();
   });
 
   test("leaving locks the Enterprise features", async () => {
-    const app = await renderOrganisation({ role: "member" });
+    await renderOrganisation({ role: "member" });
 
-    await pressButton(app, "Leave organisation");
-    await pressDialogButton(app, "Leave");
+    await pressButton("Leave organisation");
+    await pressDialogButton("Leave");
 
     expect(
       await screen.findByRole("button", { name: "Create an organisation, locked" }),
@@ -271,17 +267,17 @@ describe("managing the organisation", () => {
       detail: "Make someone else an admin first.",
     });
 
-    await pressButton(app, "Leave organisation");
-    await pressDialogButton(app, "Leave");
+    await pressButton("Leave organisation");
+    await pressDialogButton("Leave");
 
     expect(await screen.findByText("Make someone else an admin first.")).toBeOnTheScreen();
   });
 
   test("deleting returns to the join form", async () => {
-    const app = await renderOrganisation();
+    await renderOrganisation();
 
-    await pressButton(app, "Delete organisation");
-    await pressDialogButton(app, "Delete");
+    await pressButton("Delete organisation");
+    await pressDialogButton("Delete");
 
     expect(await screen.findByText("Have an invite?")).toBeOnTheScreen();
   });

@@ -4,12 +4,8 @@ import type { Team, TeamWebhook } from "@/lib/api/types";
 
 import { buildFailedDelivery, buildTeam, buildWebhook } from "../dev/in-memory-api/features/orgs";
 import { buildRule } from "../dev/in-memory-api/features/rules";
-import {
-  fillField,
-  pressButton,
-  pressDialogButton,
-  renderOrganisation,
-} from "./support/organisation-steps";
+import { renderOrganisation } from "./support/render-organisation";
+import { enterText, pressButton, pressCheckbox, pressDialogButton } from "./support/rule-steps";
 
 const TEAM_ROUTE = "/organisation/teams/team-1";
 const WEBHOOK_URL = "https://chat.example.com/webhook";
@@ -40,13 +36,13 @@ const DISABLED_WEBHOOKS = buildWebhooks({
 
 describe("webhooks", () => {
   test("a saved URL connects the service and is not shown again", async () => {
-    const app = await renderTeam();
+    await renderTeam();
 
-    await pressButton(app, "Connect Slack");
-    await fillField(app, "Webhook URL", WEBHOOK_URL);
-    await pressButton(app, "Save webhook");
-    await pressButton(app, "Slack options");
-    await pressDialogButton(app, "Replace URL");
+    await pressButton("Connect Slack");
+    await enterText("Webhook URL", WEBHOOK_URL);
+    await pressButton("Save webhook");
+    await pressButton("Slack options");
+    await pressDialogButton("Replace URL");
 
     expect(screen.getByText("Connected")).toBeOnTheScreen();
     expect(await screen.findByLabelText("Webhook URL")).toHaveDisplayValue("");
@@ -61,17 +57,17 @@ describe("webhooks", () => {
       fieldErrors: { url: "This URL has no signature." },
     });
 
-    await pressButton(app, "Connect Microsoft Teams");
-    await fillField(app, "Webhook URL", WEBHOOK_URL);
-    await pressButton(app, "Save webhook");
+    await pressButton("Connect Microsoft Teams");
+    await enterText("Webhook URL", WEBHOOK_URL);
+    await pressButton("Save webhook");
 
     expect(await screen.findByText("This URL has no signature.")).toBeOnTheScreen();
   });
 
   test("a successful test becomes the last result", async () => {
-    const app = await renderTeam({ webhooks: buildWebhooks({}) });
+    await renderTeam({ webhooks: buildWebhooks({}) });
 
-    await pressButton(app, "Send test to Slack");
+    await pressButton("Send test to Slack");
 
     expect(await screen.findByText("Last posted just now")).toBeOnTheScreen();
   });
@@ -82,7 +78,7 @@ describe("webhooks", () => {
       buildTeam({ webhooks: DISABLED_WEBHOOKS }),
     );
 
-    await pressButton(app, "Send test to Slack");
+    await pressButton("Send test to Slack");
 
     expect(await screen.findByText("The test didn't reach Slack.")).toBeOnTheScreen();
   });
@@ -96,11 +92,11 @@ describe("webhooks", () => {
   });
 
   test("a disconnected webhook can be connected again", async () => {
-    const app = await renderTeam({ webhooks: buildWebhooks({}) });
+    await renderTeam({ webhooks: buildWebhooks({}) });
 
-    await pressButton(app, "Slack options");
-    await pressDialogButton(app, "Disconnect");
-    await pressDialogButton(app, "Disconnect");
+    await pressButton("Slack options");
+    await pressDialogButton("Disconnect");
+    await pressDialogButton("Disconnect");
 
     expect(await screen.findByRole("button", { name: "Connect Slack" })).toBeOnTheScreen();
   });
@@ -109,7 +105,7 @@ describe("webhooks", () => {
     const app = await renderTeam();
     app.api.state.failedDeliveries = [buildFailedDelivery({ error: "Slack is unavailable." })];
 
-    await pressButton(app, "Failed deliveries");
+    await pressButton("Failed deliveries");
 
     expect(await screen.findByText("Slack is unavailable.")).toBeOnTheScreen();
   });
@@ -117,12 +113,11 @@ describe("webhooks", () => {
 
 describe("routing", () => {
   test("routing a rule adds the connected channels to its own", async () => {
-    const app = await renderTeam({ webhooks: buildWebhooks({}) });
-    app.api.state.rules.push(buildRule());
+    const app = await renderOrganisation({ teams: [buildTeam({ webhooks: buildWebhooks({}) })] }, { route: TEAM_ROUTE, seed: (api) => api.state.rules.push(buildRule()) });
 
-    await pressButton(app, "Route one of your rules");
-    await app.user.press(await screen.findByRole("checkbox", { name: /^OpenSSL/ }));
-    await pressButton(app, "Route rule");
+    await pressButton("Route one of your rules");
+    await pressCheckbox(/^OpenSSL/);
+    await pressButton("Route rule");
 
     await waitFor(() =>
       expect(app.api.state.rules[0]).toMatchObject({
@@ -136,9 +131,9 @@ describe("routing", () => {
     const app = await renderTeam({ rules: [ROUTED_RULE] });
     app.api.state.rules.push(buildRule({ orgTeamId: "team-1", channels: ["email", "slack"] }));
 
-    await pressButton(app, /^OpenSSL/);
-    await pressDialogButton(app, "Stop routing");
-    await pressDialogButton(app, "Stop routing");
+    await pressButton(/^OpenSSL/);
+    await pressDialogButton("Stop routing");
+    await pressDialogButton("Stop routing");
 
     await waitFor(() =>
       expect(app.api.state.rules[0]).toMatchObject({ orgTeamId: null, channels: ["email"] }),
@@ -164,21 +159,21 @@ describe("the team", () => {
   });
 
   test("an admin adds a member", async () => {
-    const app = await renderTeam();
+    await renderTeam();
 
-    await pressButton(app, "Choose members");
-    await app.user.press(await screen.findByRole("checkbox", { name: /^responder@example.com/ }));
-    await pressButton(app, "Save members");
+    await pressButton("Choose members");
+    await pressCheckbox(/^responder@example.com/);
+    await pressButton("Save members");
 
     expect(await screen.findByText("2 members · 0 rules")).toBeOnTheScreen();
   });
 
   test("renaming updates the header", async () => {
-    const app = await renderTeam();
+    await renderTeam();
 
-    await pressButton(app, "Rename team");
-    await fillField(app, "Team name", "Night shift");
-    await pressButton(app, "Save");
+    await pressButton("Rename team");
+    await enterText("Team name", "Night shift");
+    await pressButton("Save");
 
     expect(await screen.findByRole("heading", { name: "Night shift" })).toBeOnTheScreen();
   });
@@ -186,8 +181,8 @@ describe("the team", () => {
   test("deleting returns to the organisation", async () => {
     const app = await renderTeam();
 
-    await pressButton(app, "Delete team");
-    await pressDialogButton(app, "Delete");
+    await pressButton("Delete team");
+    await pressDialogButton("Delete");
 
     expect(await screen.findByText("No teams yet")).toBeOnTheScreen();
     expect(app.getPathname()).toBe("/organisation");

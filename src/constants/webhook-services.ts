@@ -3,6 +3,7 @@ import type { WebhookChannel } from "@/lib/api/types";
 
 interface WebhookService {
   name: string;
+  shortName: string;
   tone: Tone;
   urlPlaceholder: string;
   setupSteps: string[];
@@ -13,6 +14,7 @@ export const WEBHOOK_CHANNELS: WebhookChannel[] = ["slack", "teams"];
 export const WEBHOOK_SERVICES: Record<WebhookChannel, WebhookService> = {
   slack: {
     name: "Slack",
+    shortName: "Slack",
     tone: "high",
     urlPlaceholder: "https://hooks.slack.com/services/…",
     setupSteps: [
@@ -23,6 +25,7 @@ export const WEBHOOK_SERVICES: Record<WebhookChannel, WebhookService> = {
   },
   teams: {
     name: "Microsoft Teams",
+    shortName: "Teams",
     tone: "low",
     urlPlaceholder: "https://….api.powerplatform.com/…",
     setupSteps: [

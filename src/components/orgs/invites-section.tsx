@@ -51,6 +51,7 @@ function InviteRow({ invite }: { invite: OrgInvite }): ReactElement {
   return (
     <ListRow
       title={invite.email}
+      titleLineCount={1}
       subtitle={describeInvite(invite, now)}
       icon={isUndelivered ? "error" : "mail"}
       iconTone={isUndelivered ? "critical" : "neutral"}

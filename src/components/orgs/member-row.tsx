@@ -23,6 +23,7 @@ export function MemberRow({ member, ...rowProps }: MemberRowProps): ReactElement
   return (
     <ListRow
       title={member.email}
+      titleLineCount={1}
       subtitle={details.filter(Boolean).join(" · ")}
       leading={<MemberMonogram member={member} />}
       {...rowProps}

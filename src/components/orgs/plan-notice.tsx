@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
 import { openPaywall } from "@/hooks/session/use-feature-gate";
 import type { Organisation } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/counts";
@@ -12,15 +13,10 @@ export function PlanNotice({ organisation }: { organisation: Organisation }): Re
 
   if (!isEntitlementInForce) {
     return (
-      <Banner
-        tone="high"
-        icon="warning"
-        title="The Enterprise plan has ended"
-        message="Team alerts and the compliance dashboard are paused until an admin renews it. Nothing is deleted."
-        action={
-          isAdmin ? { label: "Renew", onPress: () => openPaywall("organisation") } : undefined
-        }
-      />
+      <>
+<Banner tone="high" icon="warning" title="The Enterprise plan has ended" message="Team alerts and the compliance dashboard are paused until an admin renews it. Nothing is deleted." />
+{isAdmin && <Button label="Renew Enterprise" size="small" onPress={() => openPaywall("organisation")} />}
+</>
     );
   }
   if (!isAdmin || seats.used <= seats.total) return null;

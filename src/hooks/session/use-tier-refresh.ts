@@ -3,16 +3,20 @@ import { useEffect, useRef } from "react";
 
 import { useMe } from "@/hooks/session/use-me";
 
-/** Refetches every query when the tier changes, because limits and locks affect most responses. */
+/**
+ * Refetches every query when the tier or the organisation membership changes, because limits, locks
+ * and roles affect most responses.
+ */
 export function useTierRefresh(): void {
   const queryClient = useQueryClient();
-  const tier = useMe().data?.tier;
-  const previousTier = useRef(tier);
+  const { data: me } = useMe();
+  const accessKey = me && [me.tier, me.orgId, me.orgRole].join();
+  const previousAccessKey = useRef(accessKey);
 
   useEffect(() => {
-    if (tier && previousTier.current && tier !== previousTier.current) {
+    if (accessKey && previousAccessKey.current && accessKey !== previousAccessKey.current) {
       void queryClient.invalidateQueries();
     }
-    previousTier.current = tier;
-  }, [tier, queryClient]);
+    previousAccessKey.current = accessKey;
+  }, [accessKey, queryClient]);
 }

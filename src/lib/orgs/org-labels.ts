@@ -52,8 +52,8 @@ export function describeWebhook({ state, lastResult }: TeamWebhook, now: Date): 
 }
 
 export function describeDelivery(delivery: Schemas["FailedDelivery"], now: Date): string {
-  const { name } = WEBHOOK_SERVICES[delivery.channel];
-  return `${name} · ${formatRelativeTime(delivery.createdAt, now)}`;
+  const { shortName } = WEBHOOK_SERVICES[delivery.channel];
+  return `${shortName} · ${formatRelativeTime(delivery.createdAt, now)}`;
 }
 
 export function describeAttempts(delivery: Schemas["FailedDelivery"], now: Date): string {

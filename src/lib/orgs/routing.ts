@@ -20,6 +20,6 @@ export function buildRouting(
 /** Returns the names of the chat services among `channels`. */
 export function getServiceNames(channels: string[]): string[] {
   return WEBHOOK_CHANNELS.filter((channel) => channels.includes(channel)).map(
-    (channel) => WEBHOOK_SERVICES[channel].name,
+    (channel) => WEBHOOK_SERVICES[channel].shortName,
   );
 }

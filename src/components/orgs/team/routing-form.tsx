@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { Form } from "@/components/forms/form";
 import { OptionList, OptionListPlaceholder } from "@/components/rules/editor/option-list";
 import { EmptyState } from "@/components/ui/empty-state";
+import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { SwitchRow } from "@/components/ui/switch-row";
@@ -31,6 +32,7 @@ function RuleField({ rules, teams }: { rules: AlertRule[]; teams: Team[] }): Rea
               value={enabled ? undefined : "Paused"}
               icon="alerts"
               isChecked={id === ruleId}
+ trailing={id !== ruleId && <Icon name="circle" color="secondaryText" />}
               onPress={() => void setValue(id)}
             />
           );
@@ -96,6 +98,7 @@ export function RoutingForm({ team, teams, onDone }: RoutingFormProps): ReactEle
       submitLabel="Route rule"
       onSubmit={(values) => changeRouting({ ...values, teamId: team.id }).then(onDone)}
     >
+      <SectionHeading title="Choose a rule" isFlush />
       <RuleField rules={rules} teams={teams} />
       <SectionHeading title="Also post to" isFlush />
       <WebhookChannelsField team={team} />

@@ -1,0 +1,133 @@
+import { randomUUID } from "node:crypto";
+
+import type { Page } from "@playwright/test";
+
+import { waitForMail } from "./support/account-steps";
+import { getDevState, publishItem, setSubscription } from "./support/dev-controls";
+import { expect, test } from "./support/fixtures";
+
+const ORGANISATION_NAME = "Example Payments";
+const SERVICE_NAMES = { slack: "Slack", teams: "Microsoft Teams" } as const;
+const CHANNELS = ["slack", "teams"] as const;
+const DELIVERY_TIMEOUT_MS = 60_000;
+const TEST_TIMEOUT_MS = 300_000;
+/** Lists are virtualised: this viewport renders every row, so that the rows can be counted. */
+const TALL_VIEWPORT = { width: 390, height: 16_000 };
+
+async function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole("button", { name, exact: true }).click();
+}
+
+async function fillField(page: Page, name: string, text: string): Promise<void> {
+  await page.getByRole("textbox", { name }).fill(text);
+}
+
+async function signUpAndJoin(page: Page, email: string): Promise<void> {
+  const mail = await waitForMail(email, ORGANISATION_NAME);
+  const [code] = mail.text.match(/\b[A-Z\d]{5}-[A-Z\d]{5}\b/)!;
+  await page.goto("/sign-up");
+  await fillField(page, "Email", email);
+  await fillField(page, "Password", randomUUID());
+  await clickButton(page, "Create account");
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await clickButton(page, /^Organisation/);
+  await fillField(page, "Invite code", code.toLowerCase());
+  await clickButton(page, "Join organisation");
+  await expect(page.getByText("You're a member")).toBeVisible();
+}
+
+async function createTeam(page: Page, memberEmail: string, webhookName: string): Promise<void> {
+  const { webhookUrls } = await getDevState();
+  await clickButton(page, "New team");
+  await fillField(page, "Team name", "Fraud response");
+  await clickButton(page, "Create team");
+  await clickButton(page, "Choose members");
+  await page.getByRole("checkbox", { name: memberEmail }).click();
+  await clickButton(page, "Save members");
+  for (const channel of CHANNELS) {
+    await clickButton(page, `Connect ${SERVICE_NAMES[channel]}`);
+    await fillField(page, "Webhook URL", webhookUrls[channel].replace("alerts", webhookName));
+    await clickButton(page, "Save webhook");
+  }
+  await expect(page.getByText("Connected", { exact: true })).toHaveCount(CHANNELS.length);
+}
+
+async function createRoutedRule(page: Page, keyword: string): Promise<void> {
+  await clickButton(page, "New routed rule");
+  await fillField(page, "Rule name", "Skimmers");
+  await fillField(page, "Add a keyword", keyword);
+  await clickButton(page, "Save");
+  await expect(page.getByRole("button", { name: "Skimmers, To Fraud response · Slack · Teams" })).toBeVisible();
+}
+
+async function listPostChannels(webhookName: string, title: string): Promise<string[]> {
+  const { posts } = await getDevState();
+  return posts
+    .filter((post) => post.webhookName === webhookName && post.text.includes(title))
+    .map((post) => post.channel)
+    .toSorted();
+}
+
+/** Opens PCI DSS from the dashboard, and returns its counts once they equal the lists' lengths. */
+async function openVerifiedDrillDown(page: Page): Promise<{ open: number; acknowledged: number }> {
+  await page.setViewportSize(TALL_VIEWPORT);
+  await page.goto("/compliance");
+  const card = page.getByRole("button", { name: /^PCI DSS 4\.0\.1, \d+ open/ });
+  const label = (await card.getAttribute("aria-label"))!;
+  const [, open, acknowledged] = label.match(/(\d+) open, (\d+) of/)!.map(Number);
+  await card.click();
+  await page.getByRole("checkbox", { name: `Acknowledged ${acknowledged}` }).click();
+  await expect(page.getByRole("button", { name: "Reopen" })).toHaveCount(acknowledged!);
+  await page.getByRole("checkbox", { name: `Open ${open}` }).click();
+  await expect(page.getByRole("button", { name: "Acknowledge", exact: true })).toHaveCount(open!);
+  return { open: open!, acknowledged: acknowledged! };
+}
+
+test("a routed rule gives each member one alert and each webhook one post, and acknowledging its item moves the dashboard's counts", async ({ page: adminPage, browser, signUp }) => {
+  test.setTimeout(TEST_TIMEOUT_MS);
+  const runId = randomUUID().slice(0, 8);
+  const memberEmail = `member-${runId}@example.com`;
+  const title = `Card skimmer ${runId} found on checkout pages`;
+  await using memberContext = await browser.newContext();
+  const memberPage = await memberContext.newPage();
+
+  await test.step("the admin creates an organisation and invites a member", async () => {
+    const { email } = await signUp();
+    await setSubscription(email, "enterprise", "active");
+    await adminPage.goto("/organisation");
+    await fillField(adminPage, "Organisation name", ORGANISATION_NAME);
+    await clickButton(adminPage, "Create organisation");
+    await clickButton(adminPage, "Invite someone");
+    await fillField(adminPage, "Email", memberEmail);
+    await clickButton(adminPage, "Send invite");
+    await expect(adminPage.getByText("1 invited · 8 free")).toBeVisible();
+  });
+
+  await test.step("the member joins with the emailed code", () => signUpAndJoin(memberPage, memberEmail));
+
+  await test.step("the admin routes a rule to a team with both webhooks", async () => {
+    await createTeam(adminPage, memberEmail, runId);
+    await createRoutedRule(adminPage, runId);
+  });
+
+  await test.step("one new item alerts each member and each webhook", async () => {
+    await publishItem({ title, severity: "critical" });
+    await expect.poll(() => listPostChannels(runId, title), { timeout: DELIVERY_TIMEOUT_MS }).toEqual(CHANNELS);
+    for (const page of [adminPage, memberPage]) {
+      await page.goto("/inbox");
+      await expect(page.getByRole("button", { name: title })).toHaveCount(1);
+    }
+  });
+
+  await test.step("the member's acknowledgement moves the admin's counts", async () => {
+    const countsBefore = await openVerifiedDrillDown(memberPage);
+    const card = memberPage.getByRole("button", { name: title }).locator("..");
+    await card.getByRole("button", { name: "Acknowledge", exact: true }).click();
+    await clickButton(memberPage, "Save");
+    await expect(memberPage.getByText("1 item acknowledged")).toBeVisible();
+
+    expect(await openVerifiedDrillDown(adminPage)).toEqual({ open: countsBefore.open - 1, acknowledged: countsBefore.acknowledged + 1 });
+  });
+
+  expect(await listPostChannels(runId, title)).toEqual(CHANNELS);
+});

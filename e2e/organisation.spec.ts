@@ -57,7 +57,9 @@ async function createRoutedRule(page: Page, keyword: string): Promise<void> {
   await fillField(page, "Rule name", "Skimmers");
   await fillField(page, "Add a keyword", keyword);
   await clickButton(page, "Save");
-  await expect(page.getByRole("button", { name: "Skimmers, To Fraud response · Slack · Teams" })).toBeVisible();
+  await expect(
+    page.getByRole("button", { name: "Skimmers, To Fraud response · Slack · Teams" }),
+  ).toBeVisible();
 }
 
 async function listPostChannels(webhookName: string, title: string): Promise<string[]> {
@@ -83,7 +85,11 @@ async function openVerifiedDrillDown(page: Page): Promise<{ open: number; acknow
   return { open: open!, acknowledged: acknowledged! };
 }
 
-test("a routed rule gives each member one alert and each webhook one post, and acknowledging its item moves the dashboard's counts", async ({ page: adminPage, browser, signUp }) => {
+test("a routed rule gives each member one alert and each webhook one post, and acknowledging its item moves the dashboard's counts", async ({
+  page: adminPage,
+  browser,
+  signUp,
+}) => {
   test.setTimeout(TEST_TIMEOUT_MS);
   const runId = randomUUID().slice(0, 8);
   const memberEmail = `member-${runId}@example.com`;
@@ -103,7 +109,8 @@ test("a routed rule gives each member one alert and each webhook one post, and a
     await expect(adminPage.getByText("1 invited · 8 free")).toBeVisible();
   });
 
-  await test.step("the member joins with the emailed code", () => signUpAndJoin(memberPage, memberEmail));
+  await test.step("the member joins with the emailed code", () =>
+    signUpAndJoin(memberPage, memberEmail));
 
   await test.step("the admin routes a rule to a team with both webhooks", async () => {
     await createTeam(adminPage, memberEmail, runId);
@@ -112,7 +119,9 @@ test("a routed rule gives each member one alert and each webhook one post, and a
 
   await test.step("one new item alerts each member and each webhook", async () => {
     await publishItem({ title, severity: "critical" });
-    await expect.poll(() => listPostChannels(runId, title), { timeout: DELIVERY_TIMEOUT_MS }).toEqual(CHANNELS);
+    await expect
+      .poll(() => listPostChannels(runId, title), { timeout: DELIVERY_TIMEOUT_MS })
+      .toEqual(CHANNELS);
     for (const page of [adminPage, memberPage]) {
       await page.goto("/inbox");
       await expect(page.getByRole("button", { name: title })).toHaveCount(1);
@@ -126,7 +135,10 @@ test("a routed rule gives each member one alert and each webhook one post, and a
     await clickButton(memberPage, "Save");
     await expect(memberPage.getByText("1 item acknowledged")).toBeVisible();
 
-    expect(await openVerifiedDrillDown(adminPage)).toEqual({ open: countsBefore.open - 1, acknowledged: countsBefore.acknowledged + 1 });
+    expect(await openVerifiedDrillDown(adminPage)).toEqual({
+      open: countsBefore.open - 1,
+      acknowledged: countsBefore.acknowledged + 1,
+    });
   });
 
   expect(await listPostChannels(runId, title)).toEqual(CHANNELS);

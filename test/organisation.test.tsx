@@ -6,9 +6,9 @@ import {
   buildTeam,
   setOrganisation,
 } from "../dev/in-memory-api/features/orgs";
+import { renderApp } from "./support/render-app";
 import { renderOrganisation } from "./support/render-organisation";
 import { enterText, pressButton, pressDialogButton } from "./support/rule-steps";
-import { renderApp } from "./support/render-app";
 
 const OTHER_MEMBER = /^responder@example.com/;
 

@@ -113,7 +113,10 @@ describe("webhooks", () => {
 
 describe("routing", () => {
   test("routing a rule adds the connected channels to its own", async () => {
-    const app = await renderOrganisation({ teams: [buildTeam({ webhooks: buildWebhooks({}) })] }, { route: TEAM_ROUTE, seed: (api) => api.state.rules.push(buildRule()) });
+    const app = await renderOrganisation(
+      { teams: [buildTeam({ webhooks: buildWebhooks({}) })] },
+      { route: TEAM_ROUTE, seed: (api) => api.state.rules.push(buildRule()) },
+    );
 
     await pressButton("Route one of your rules");
     await pressCheckbox(/^OpenSSL/);

@@ -25,4 +25,3 @@ export async function renderOrganisation(
   await advanceTime();
   return app;
 }
-

@@ -53,9 +53,7 @@ export function ManageSection({ organisation }: { organisation: Organisation }):
   }
 
   return (
-    <ListSection
-      footer={isAdmin ? undefined : "Only admins can make changes here."}
-    >
+    <ListSection footer={isAdmin ? undefined : "Only admins can make changes here."}>
       {isAdmin && (
         <SheetRow title="Rename organisation" icon="edit" iconTone="neutral" sheetHeight="60%">
           {(closeSheet) => (

@@ -14,9 +14,20 @@ export function PlanNotice({ organisation }: { organisation: Organisation }): Re
   if (!isEntitlementInForce) {
     return (
       <>
-<Banner tone="high" icon="warning" title="The Enterprise plan has ended" message="Team alerts and the compliance dashboard are paused until an admin renews it. Nothing is deleted." />
-{isAdmin && <Button label="Renew Enterprise" size="small" onPress={() => openPaywall("organisation")} />}
-</>
+        <Banner
+          tone="high"
+          icon="warning"
+          title="The Enterprise plan has ended"
+          message="Team alerts and the compliance dashboard are paused until an admin renews it. Nothing is deleted."
+        />
+        {isAdmin && (
+          <Button
+            label="Renew Enterprise"
+            size="small"
+            onPress={() => openPaywall("organisation")}
+          />
+        )}
+      </>
     );
   }
   if (!isAdmin || seats.used <= seats.total) return null;

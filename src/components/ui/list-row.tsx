@@ -14,6 +14,7 @@ export interface ListRowProps extends Pick<
   "accessibilityActions" | "onAccessibilityAction" | "onLongPress"
 > {
   title: string;
+  titleLineCount?: number;
   subtitle?: string;
   subtitleLineCount?: number;
   value?: string;
@@ -37,6 +38,7 @@ export interface ListRowProps extends Pick<
 
 export function ListRow({
   title,
+  titleLineCount,
   subtitle,
   subtitleLineCount,
   value,
@@ -60,7 +62,9 @@ export function ListRow({
       {icon && <IconTile icon={icon} tone={isDestructive ? "critical" : iconTone} />}
       {leading}
       <View style={styles.titles}>
-        <Text color={isDestructive ? "critical" : "text"}>{title}</Text>
+        <Text color={isDestructive ? "critical" : "text"} numberOfLines={titleLineCount}>
+          {title}
+        </Text>
         {subtitle ? (
           <Text variant="caption" color="secondaryText" numberOfLines={subtitleLineCount}>
             {subtitle}

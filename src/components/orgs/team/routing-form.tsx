@@ -32,7 +32,7 @@ function RuleField({ rules, teams }: { rules: AlertRule[]; teams: Team[] }): Rea
               value={enabled ? undefined : "Paused"}
               icon="alerts"
               isChecked={id === ruleId}
- trailing={id !== ruleId && <Icon name="circle" color="secondaryText" />}
+              trailing={id !== ruleId && <Icon name="circle" color="secondaryText" />}
               onPress={() => void setValue(id)}
             />
           );

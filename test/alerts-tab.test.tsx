@@ -1,4 +1,3 @@
-import { onlineManager } from "@tanstack/react-query";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { RefreshControl, Switch, View, type SwitchProps } from "react-native";
 
@@ -18,8 +17,6 @@ import {
 } from "./support/rule-steps";
 
 const OFFLINE_MESSAGE = "You're offline. Reconnect to change your rules.";
-
-afterEach(() => onlineManager.setOnline(true));
 
 describe("the links above the rules", () => {
   it("show the latest alert and the unread count", async () => {

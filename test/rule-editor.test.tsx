@@ -1,4 +1,3 @@
-import { onlineManager } from "@tanstack/react-query";
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
@@ -13,8 +12,6 @@ import {
   renderEditor,
   setOnline,
 } from "./support/rule-steps";
-
-afterEach(() => onlineManager.setOnline(true));
 
 describe("saving", () => {
   it("closes the editor and lists the new rule", async () => {

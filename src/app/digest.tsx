@@ -23,7 +23,9 @@ export default function DigestScreen(): ReactElement {
   return (
     <>
       <Stack.Screen options={{ title: "Email digest" }} />
-      <ScrollScreen onRefresh={refetch}>{renderContent()}</ScrollScreen>
+      <ScrollScreen hasServerData={digest !== undefined} onRefresh={refetch}>
+        {renderContent()}
+      </ScrollScreen>
     </>
   );
 }

@@ -8,6 +8,8 @@ import { openPaywall } from "@/hooks/session/use-feature-gate";
 import { ApiContext } from "@/hooks/use-api";
 import { createApiClient } from "@/lib/api/client";
 import { createQueryClient, syncQueryFocus } from "@/lib/api/query-client";
+import { persistQueries, retainOfflineQueries } from "@/lib/offline/offline-cache";
+import { watchOnlineState } from "@/lib/offline/online-state";
 import { ServicesContext, type Services } from "@/services/services";
 import { restoreAppearance } from "@/store/appearance-slice";
 import { endSession, restoreSession } from "@/store/session-slice";
@@ -20,6 +22,7 @@ interface AppProvidersProps {
 
 function createRuntime(services: Services) {
   const queryClient = createQueryClient({ onTierLimit: openPaywall });
+  retainOfflineQueries(queryClient);
   const store = createStore({ services, queryClient });
   const api = createApiClient({
     baseUrl: services.apiUrl,
@@ -36,6 +39,11 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => syncQueryFocus(), []);
+  useEffect(() => watchOnlineState(api, services.watchNetwork), [api, services]);
+  useEffect(
+    () => (isRestored ? persistQueries(queryClient) : undefined),
+    [isRestored, queryClient],
+  );
   useEffect(() => {
     // An unreadable value leaves its slice at the default: signed out, system appearance.
     void Promise.allSettled([

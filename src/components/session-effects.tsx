@@ -1,3 +1,4 @@
+import { useOfflineItems } from "@/hooks/items/use-offline-items";
 import {
   useAppIconBadge,
   useNotificationReceipts,
@@ -13,5 +14,6 @@ export function SessionEffects(): null {
   useNotificationReceipts();
   useAppIconBadge();
   useTierRefresh();
+  useOfflineItems();
   return null;
 }

@@ -21,6 +21,8 @@ export interface TestLogin {
 export interface Services {
   apiUrl: string;
   fetch: Fetch;
+  /** Calls `listener` when the phone gains or loses a network. Returns the unsubscriber. */
+  watchNetwork(listener: (isConnected: boolean) => void): () => void;
   tokenStore: TokenStore;
   dialogs: Dialogs;
   sharing: Sharing;

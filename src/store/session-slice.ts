@@ -1,5 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 
+import { clearOfflineCache, restoreOfflineCache } from "@/lib/offline/offline-cache";
 import { clearRecentQueries } from "@/lib/search/recent-queries";
 import type { Tokens } from "@/services/token-store";
 import type { AppThunk } from "@/store/thunk";
@@ -17,13 +18,16 @@ export const sessionSlice = createSlice({
 const { sessionStarted, sessionEnded } = sessionSlice.actions;
 
 export function restoreSession(): AppThunk {
-  return async (dispatch, _getState, { services }) => {
-    if (await services.tokenStore.loadTokens()) dispatch(sessionStarted());
+  return async (dispatch, _getState, { services, queryClient }) => {
+    if (!(await services.tokenStore.loadTokens())) return;
+    await restoreOfflineCache(queryClient);
+    dispatch(sessionStarted());
   };
 }
 
 export function startSession({ accessToken, refreshToken }: Tokens): AppThunk {
   return async (dispatch, _getState, { services, queryClient }) => {
+    await clearOfflineCache();
     await services.tokenStore.saveTokens({ accessToken, refreshToken });
     // Screens that were still mounted at the previous sign-out may have cached a 401.
     queryClient.removeQueries();
@@ -37,6 +41,7 @@ export function endSession(): AppThunk {
     await services.tokenStore.clearTokens();
     dispatch(sessionEnded());
     queryClient.clear();
+    await clearOfflineCache();
     await services.notifications.clearNotifications();
     await clearRecentQueries();
   };

@@ -21,6 +21,7 @@ export function createTestServices(api: InMemoryApi, tokens: Tokens | null): Ser
   return {
     apiUrl: "http://api.test",
     fetch: api.fetch,
+    watchNetwork: () => () => {},
     tokenStore: createMemoryTokenStore(tokens),
     dialogs: inAppDialogs,
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },

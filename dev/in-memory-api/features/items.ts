@@ -1,4 +1,4 @@
-import type { ItemDetail, ItemSummary, Schemas } from "@/lib/api/types";
+import type { ItemDetail, ItemSummary, OfflineItem, Schemas } from "@/lib/api/types";
 
 import { findById, getPage, type Handlers } from "../handler";
 
@@ -36,14 +36,28 @@ export function buildItem(overrides: Partial<ItemDetail> = {}): ItemDetail {
   };
 }
 
+export function buildOfflineItem(overrides: Partial<OfflineItem> = {}): OfflineItem {
+  const item = buildItem(overrides);
+  return {
+    ...item,
+    version: item.id,
+    feedViews: ["latest"],
+    sourceTypes: ["international"],
+    productNames: [],
+    ...overrides,
+  };
+}
+
 export interface ItemsState {
   items: ItemDetail[];
+  offlineItems: OfflineItem[];
   tags: Schemas["Tag"][];
 }
 
 export function createItemsState(): ItemsState {
   return {
     items: [],
+    offlineItems: [],
     tags: [
       { id: "ransomware", name: "Ransomware" },
       { id: "zero-day", name: "Zero-day" },
@@ -59,6 +73,10 @@ function filterBySeverity(items: ItemSummary[], severities: string[]): ItemSumma
 export const itemHandlers: Handlers<ItemsState> = {
   "GET /items": ({ state, query }) =>
     getPage(filterBySeverity(state.items, query.getAll("severity")), query),
+  "POST /items/offline": ({ state, body }) => ({
+    versions: state.offlineItems.map((item) => item.version),
+    items: state.offlineItems.filter((item) => !body.storedVersions.includes(item.version)),
+  }),
   "GET /items/{id}": ({ state, params }) => findById(state.items, params.id),
   "GET /cves/{id}/items": ({ state, params, query }) =>
     getPage(

@@ -69,6 +69,7 @@ export const sessionHandlers: Handlers<SessionState> = {
   "POST /auth/signin": () => SAMPLE_TOKENS,
   "POST /auth/refresh": () => SAMPLE_TOKENS,
   "POST /auth/signout": () => {},
+  "GET /health": () => ({ status: "ok" }),
   "GET /me": ({ state }) => state.me,
   "PATCH /me": ({ state, body }) => Object.assign(state.me, body),
 };

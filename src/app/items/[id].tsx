@@ -67,7 +67,10 @@ export default function ItemScreen(): ReactElement {
       {/* A drag across the EPSS chart scrubs it; only a swipe from the edge goes back. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       {summary && <LinkHeaderActions title={summary.title} url={summary.url} />}
-      <ScrollScreen onRefresh={() => Promise.all([refetch(), refreshEpssTrends()])}>
+      <ScrollScreen
+        hasServerData={detail !== undefined}
+        onRefresh={() => Promise.all([refetch(), refreshEpssTrends()])}
+      >
         {summary && <ItemOverview item={summary} severityBasis={detail?.severityBasis} />}
         {summary ? renderSections() : renderPlaceholder()}
       </ScrollScreen>

@@ -8,7 +8,6 @@ import { ListScreen } from "@/components/ui/list-screen";
 import { FEED_VIEWS } from "@/constants/feed-views";
 import { useFeed } from "@/hooks/items/use-feed";
 import { useSeverityFilter } from "@/hooks/items/use-severity-filter";
-import { flattenPages } from "@/lib/api/pagination";
 import type { FeedView } from "@/lib/api/types";
 
 interface FeedListProps {
@@ -17,7 +16,7 @@ interface FeedListProps {
 
 export function FeedList({ feedView }: FeedListProps): ReactElement {
   const { severities, clearSeverities } = useSeverityFilter();
-  const query = useFeed(feedView, severities);
+  const { query, items } = useFeed(feedView, severities);
   const { title, icon, contentLabel } = FEED_VIEWS[feedView];
 
   const emptyState =
@@ -40,7 +39,7 @@ export function FeedList({ feedView }: FeedListProps): ReactElement {
   return (
     <ListScreen
       query={query}
-      items={flattenPages(query.data)}
+      items={items}
       renderItem={(item) => <ItemCard item={item} />}
       getItemKey={(item) => item.id}
       header={<SeverityChips />}

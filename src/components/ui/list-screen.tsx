@@ -5,14 +5,16 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { Banner } from "@/components/ui/banner";
 import { ErrorState } from "@/components/ui/error-state";
+import { OfflineBanner } from "@/components/ui/offline-banner";
 import { useBottomPadding } from "@/components/ui/screen-insets";
 import { SkeletonGroup } from "@/components/ui/skeleton";
 import { Spinner } from "@/components/ui/spinner";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { getErrorMessage } from "@/lib/api/errors";
 
 /** The part of a `useQuery` or `useInfiniteQuery` result that drives a list's states. */
-interface ListQuery {
+export interface ListQuery {
   isPending: boolean;
   error: unknown;
   refetch: () => Promise<unknown>;
@@ -53,6 +55,7 @@ export function ListScreen<Item>({
   const { theme } = useUnistyles();
   const bottomPadding = useBottomPadding();
   const refreshControl = useRefreshControl(query.refetch);
+  const isShowingSavedItems = !useIsOnline() && items !== undefined;
 
   function fetchNextPage(): void {
     void query.fetchNextPage?.();
@@ -83,7 +86,12 @@ export function ListScreen<Item>({
       data={items}
       keyExtractor={getItemKey}
       renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
-      ListHeaderComponent={<View style={header ? styles.header : undefined}>{header}</View>}
+      ListHeaderComponent={
+        <View style={header || isShowingSavedItems ? styles.header : undefined}>
+          {isShowingSavedItems && <OfflineBanner />}
+          {header}
+        </View>
+      }
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={
         <View style={styles.footer}>

@@ -3,11 +3,15 @@ import { View, type StyleProp, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
 
+import { OfflineBanner } from "@/components/ui/offline-banner";
 import { useBottomPadding } from "@/components/ui/screen-insets";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
+import { useIsOnline } from "@/hooks/use-is-online";
 
 interface ScrollScreenProps {
   children: ReactNode;
+  /** The page shows server data, which is marked as a saved copy while offline. */
+  hasServerData?: boolean;
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
   /** Overrides the content's layout, for example its `gap` or `justifyContent`. */
@@ -20,11 +24,13 @@ const KEYBOARD_OFFSET = 56;
 /** A scrolling page with gutters that stays clear of the bars and the keyboard. */
 export function ScrollScreen({
   children,
+  hasServerData = false,
   onRefresh,
   contentStyle,
 }: ScrollScreenProps): ReactElement {
   const bottomPadding = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
+  const isOnline = useIsOnline();
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}
@@ -33,7 +39,10 @@ export function ScrollScreen({
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
     >
-      <View style={[styles.content(bottomPadding), contentStyle]}>{children}</View>
+      <View style={[styles.content(bottomPadding), contentStyle]}>
+        {hasServerData && !isOnline && <OfflineBanner />}
+        {children}
+      </View>
     </KeyboardAwareScrollView>
   );
 }

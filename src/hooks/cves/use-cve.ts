@@ -6,15 +6,20 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
+import { useOfflineItems } from "@/hooks/items/use-offline-items";
 import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
 import { cursorPagination, type Page } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { Cve, ItemSummary } from "@/lib/api/types";
 
+/** Starts from the copy in a stored item, which also stays when the request fails. */
 export function useCve(cveId: string): UseQueryResult<Cve> {
   const api = useApi();
+  const storedCves = useOfflineItems()?.flatMap((item) => item.cves);
   return useQuery({
+    initialData: storedCves?.find((cve) => cve.id === cveId),
+    initialDataUpdatedAt: 0,
     queryKey: queryKeys.cves.detail(cveId),
     queryFn: ({ signal }) =>
       unwrapData(api.GET("/cves/{id}", { params: { path: { id: cveId } }, signal })),

@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
+import { useOfflineItems } from "@/hooks/items/use-offline-items";
 import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
 import { cursorPagination, type Page } from "@/lib/api/pagination";
@@ -15,9 +16,13 @@ import type { Cve, ItemDetail, ItemSummary } from "@/lib/api/types";
 
 const CVE_PAGE_SIZE = 10;
 
+/** Starts from the stored copy, if there is one, which also stays when the request fails. */
 export function useItem(itemId: string): UseQueryResult<ItemDetail> {
   const api = useApi();
-  return useQuery({
+  const storedItem = useOfflineItems()?.find((item) => item.id === itemId);
+  return useQuery<ItemDetail>({
+    initialData: storedItem,
+    initialDataUpdatedAt: 0,
     queryKey: queryKeys.items.detail(itemId),
     queryFn: ({ signal }) =>
       unwrapData(api.GET("/items/{id}", { params: { path: { id: itemId } }, signal })),

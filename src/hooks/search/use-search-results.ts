@@ -1,35 +1,40 @@
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useQueryClient,
-  type UseInfiniteQueryResult,
-} from "@tanstack/react-query";
+import { keepPreviousData, useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
 
+import type { ListQuery } from "@/components/ui/list-screen";
+import { useOfflineItems } from "@/hooks/items/use-offline-items";
+import { useSearchWindowDays } from "@/hooks/search/use-search-window-days";
 import { useMe } from "@/hooks/session/use-me";
 import { useApi } from "@/hooks/use-api";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { useNow } from "@/hooks/use-now";
 import { unwrapData } from "@/lib/api/client";
 import { cursorPagination, flattenPages } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { Schemas } from "@/lib/api/types";
+import { searchStoredItems } from "@/lib/offline/search-stored-items";
 import { toSearchParams, type SearchCriteria } from "@/lib/search/filters";
 
 export type SearchSummary = Omit<Schemas["SearchPage"], "items" | "nextCursor">;
 
 interface SearchResults {
   /** The loading, error and paging state. */
-  request: UseInfiniteQueryResult;
+  request: ListQuery & { isPlaceholderData: boolean };
   items: Schemas["SearchResult"][] | undefined;
   summary: SearchSummary | undefined;
 }
 
 /**
  * The only source of search results, for the list and for the filter sheet's count. The previous
- * results stay until those of `criteria` arrive.
+ * results stay until those of `criteria` arrive. Offline, they come from the stored items.
  */
 export function useSearchResults(criteria: SearchCriteria): SearchResults {
   const api = useApi();
   const queryClient = useQueryClient();
   const me = useMe();
+  const isOnline = useIsOnline();
+  const storedItems = useOfflineItems();
+  const windowDays = useSearchWindowDays();
+  const now = useNow();
   const params = toSearchParams(criteria);
   const request = useInfiniteQuery({
     ...cursorPagination,
@@ -47,5 +52,15 @@ export function useSearchResults(criteria: SearchCriteria): SearchResults {
     enabled: !me.isPending,
     placeholderData: keepPreviousData,
   });
+
+  if (!isOnline && storedItems?.length) {
+    const page = searchStoredItems(storedItems, criteria, windowDays, now);
+    const { refetch } = request;
+    return {
+      request: { isPending: false, isPlaceholderData: false, error: null, refetch },
+      items: page.items,
+      summary: page,
+    };
+  }
   return { request, items: flattenPages(request.data), summary: request.data?.pages[0] };
 }

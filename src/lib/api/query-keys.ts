@@ -41,6 +41,7 @@ export const queryKeys = {
   sources: ["sources"],
   items: {
     feed: (view: FeedView, severities: Severity[]) => ["items", "feed", view, severities],
+    offline: ["items", "offline"],
     summary: (itemId: string) => ["items", "summary", itemId],
     detail: (itemId: string) => ["items", "detail", itemId],
     cves: (itemId: string) => ["items", "cves", itemId],

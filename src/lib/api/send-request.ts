@@ -1,3 +1,5 @@
+import { onlineManager } from "@tanstack/react-query";
+
 import { NetworkError } from "@/lib/api/errors";
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
@@ -12,9 +14,13 @@ export interface OutgoingRequest {
 
 const REQUEST_TIMEOUT_MS = 8000;
 
+/** What a proxy answers while the server behind it is down. */
+const UNAVAILABLE_STATUSES = [502, 503, 504];
+
 /**
  * Sends `request` and buffers the response as text, so that the timeout also covers a stalled
  * body. Throws `NetworkError` when no complete response arrives, unless the caller aborted.
+ * The outcome sets the online state, since a connected phone may still not reach the server.
  */
 export async function sendRequest(
   fetch: Fetch,
@@ -28,9 +34,11 @@ export async function sendRequest(
   try {
     const response = await fetch(url, { ...init, signal: controller.signal });
     const text = await response.text();
+    onlineManager.setOnline(!UNAVAILABLE_STATUSES.includes(response.status));
     return new Response(text || null, { status: response.status, headers: [...response.headers] });
   } catch (error) {
     if (signal?.aborted) throw error;
+    onlineManager.setOnline(false);
     throw new NetworkError(controller.signal.aborted ? "timeout" : "unreachable", { cause: error });
   } finally {
     clearTimeout(timer);

@@ -29,3 +29,4 @@ export type ItemDetail = Schemas["ItemDetail"];
 export type FeedView = Schemas["FeedView"];
 export type Cve = Schemas["Cve"];
 export type EpssTrend = Schemas["EpssTrend"];
+export type OfflineItem = Schemas["OfflineItem"];

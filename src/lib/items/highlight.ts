@@ -10,12 +10,17 @@ function normalizeWord(word: string): string {
   return word.normalize("NFKD").replaceAll(/\p{M}/gu, "").toLowerCase();
 }
 
+/** Returns the words of `text` in lower case and without accents. */
+export function listWords(text: string): string[] {
+  return (text.match(WORD_PATTERN) ?? []).map(normalizeWord);
+}
+
 /**
  * Splits `text` so that each word that starts with a word of `terms` is a matching segment,
  * ignoring case and accents. A term may be a whole query.
  */
 export function splitByMatches(text: string, terms: readonly string[]): TextSegment[] {
-  const prefixes = terms.flatMap((term) => term.match(WORD_PATTERN) ?? []).map(normalizeWord);
+  const prefixes = terms.flatMap(listWords);
   if (prefixes.length === 0) return [{ text, isMatch: false }];
   return text.split(WORD_PATTERN).map((part) => ({
     text: part,

@@ -1,4 +1,5 @@
 import { openURL } from "expo-linking";
+import { addNetworkStateListener } from "expo-network";
 import { openBrowserAsync } from "expo-web-browser";
 import { Appearance, Platform, Switch } from "react-native";
 
@@ -32,10 +33,18 @@ async function openLink(url: string): Promise<void> {
   await (isWebPage ? openBrowserAsync(url) : openURL(url));
 }
 
+function watchNetwork(listener: (isConnected: boolean) => void): () => void {
+  const subscription = addNetworkStateListener(({ isConnected }) =>
+    listener(isConnected !== false),
+  );
+  return () => subscription.remove();
+}
+
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
     fetch: (url, init) => fetch(url, init),
+    watchNetwork,
     tokenStore: secureTokenStore,
     dialogs: deviceDialogs,
     sharing: deviceSharing,

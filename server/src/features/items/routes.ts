@@ -6,10 +6,11 @@ import { defineRoute, type Route } from "../../http/route.ts";
 import { severitySchema } from "../../lib/severity.ts";
 import { cveParamsSchema, cveSchema } from "../cves/schemas.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
-import { FEED_VIEWS } from "./feed-views.ts";
+import { feedViewSchema } from "./feed-views.ts";
 import { getItem, getItemDetail, itemDetailSchema, listItemCves } from "./item-detail.ts";
 import { itemSummarySchema } from "./item-summary.ts";
 import { listFeedItems, listItemsForCves } from "./list-items.ts";
+import { getOfflineItems, OFFLINE_ITEM_COUNT, offlineItemsSchema } from "./offline-items.ts";
 import { TAGS } from "./tags.ts";
 
 const listItemsRoute = defineRoute({
@@ -18,7 +19,7 @@ const listItemsRoute = defineRoute({
   operationId: "listItems",
   summary: "List a view of the feed, newest first",
   query: pageQuerySchema.extend({
-    feedView: z.enum(FEED_VIEWS).meta({ id: "FeedView" }).default("latest"),
+    feedView: feedViewSchema.default("latest"),
     severity: createRepeatedParamSchema(severitySchema),
   }),
   response: createPageSchema(itemSummarySchema),
@@ -61,6 +62,16 @@ const listCveItemsRoute = defineRoute({
   handle: ({ context, params, query }) => listItemsForCves(context, [params.id], query),
 });
 
+const syncOfflineItemsRoute = defineRoute({
+  method: "post",
+  path: "/items/offline",
+  operationId: "syncOfflineItems",
+  summary: `Get the details that a device lacks of the ${OFFLINE_ITEM_COUNT} newest items`,
+  body: z.object({ storedVersions: z.array(z.string()).max(OFFLINE_ITEM_COUNT) }),
+  response: offlineItemsSchema,
+  handle: ({ context, body }) => getOfflineItems(context, body.storedVersions),
+});
+
 const listTagsRoute = defineRoute({
   method: "get",
   path: "/tags",
@@ -75,5 +86,6 @@ export const itemRoutes: Route[] = [
   getItemRoute,
   listItemCvesRoute,
   listCveItemsRoute,
+  syncOfflineItemsRoute,
   listTagsRoute,
 ];

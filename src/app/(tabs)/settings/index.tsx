@@ -17,7 +17,7 @@ export default function SettingsScreen(): ReactElement {
   return (
     <>
       <Stack.Screen options={{ title: "Settings" }} />
-      <ScrollScreen onRefresh={meQuery.refetch}>
+      <ScrollScreen hasServerData={meQuery.data !== undefined} onRefresh={meQuery.refetch}>
         {me ? (
           <>
             <AccountHeader me={me} />

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { RefreshControl, Switch, View, type SwitchProps } from "react-native";
+import { RefreshControl, View } from "react-native";
 
 import { buildAlert } from "../dev/in-memory-api/features/alerts";
 import { buildOrganisation, setOrganisation } from "../dev/in-memory-api/features/orgs";
@@ -15,6 +15,7 @@ import {
   setOnline,
   setSwitch,
 } from "./support/rule-steps";
+import { TestSwitch } from "./support/test-switch";
 
 const OFFLINE_MESSAGE = "You're offline. Reconnect to change your rules.";
 
@@ -110,7 +111,7 @@ describe("a rule's toggle", () => {
   });
 
   it("re-renders only its own row", async () => {
-    const RecordedSwitch = jest.fn((switchProps: SwitchProps) => <Switch {...switchProps} />);
+    const RecordedSwitch = jest.fn(TestSwitch);
     const { api } = await renderAlertsTab(buildRules(5), {
       tier: "pro",
       services: { controls: { Switch: RecordedSwitch, DateField: () => <View /> } },

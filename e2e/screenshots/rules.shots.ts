@@ -71,6 +71,7 @@ test("noisy rule", async ({ page, signInAs }) => {
   });
   await signInAs("Pro", "/rule");
   await expect(page.getByText("More than 10 alerts a day")).toBeVisible();
+  await page.waitForLoadState("networkidle");
   await captureScreen(page, "rule-editor-noisy", 1200);
 });
 

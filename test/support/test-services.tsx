@@ -1,4 +1,4 @@
-import { Switch, View } from "react-native";
+import { View } from "react-native";
 
 import type { DateFieldProps } from "@/services/controls";
 import { inAppDialogs } from "@/services/in-app-dialogs";
@@ -10,6 +10,7 @@ import type { InMemoryApi } from "../../dev/in-memory-api/in-memory-api";
 import { previewChrome } from "../../dev/preview/preview-chrome";
 import { createMemoryNotifications } from "../../dev/stand-ins/memory-notifications";
 import { createMemoryTokenStore } from "./memory-token-store";
+import { TestSwitch } from "./test-switch";
 
 /** Choose a date with `fireEvent(screen.getByLabelText(label), "change", date)`. */
 function TestDateField({ label, ...dateProps }: DateFieldProps) {
@@ -35,7 +36,7 @@ export function createTestServices(api: InMemoryApi, tokens: Tokens | null): Ser
     },
     notifications: createMemoryNotifications(),
     createPushRegistry: createServerPushRegistry,
-    controls: { DateField: TestDateField, Switch },
+    controls: { DateField: TestDateField, Switch: TestSwitch },
     chrome: previewChrome,
     testLogins: [],
   };

@@ -41,8 +41,8 @@ const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAs
 describe("the offer", () => {
   test.each([
     ["rule_severities", "Alert on every severity"],
-    [undefined, "Hear about what affects you"],
-    ["constructor", "Hear about what affects you"],
+    [undefined, "Know what affects you"],
+    ["constructor", "Know what affects you"],
   ])("for the feature %s is headed “%s”", async (featureId, headline) => {
     await renderPaywall({ featureId });
 

@@ -11,7 +11,7 @@ export interface Offer {
 
 const GENERAL_OFFER: Offer = {
   tier: "pro",
-  headline: "Hear about what affects you",
+  headline: "Know what affects you",
   message: "Sharper alerts and deeper search with Sevline Pro.",
 };
 
@@ -39,7 +39,7 @@ const FEATURE_OFFERS: Record<FeatureId, Offer> = {
   min_epss: {
     tier: "pro",
     headline: "Filter by EPSS",
-    message: "Keep only what is likely to be exploited with Sevline Pro.",
+    message: "See only likely exploits with Sevline Pro.",
   },
   kev_only: {
     tier: "pro",

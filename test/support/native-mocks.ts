@@ -49,3 +49,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ ...viewport, height: 100 }),
   };
 });
+
+// On Android the import needs a native module. Screen tests hand in their own notification service.
+jest.mock("expo-notifications", () => ({}));

@@ -48,8 +48,8 @@ it("lists a source as ok after a successful poll", async () => {
 });
 
 it.each([
-  [{ status: 500 }, "The publisher's site returned an error (HTTP 500)."],
-  [{ status: 403 }, "The publisher refused the request (HTTP 403)."],
+  [{ status: 500 }, "The publisher's site returned an error."],
+  [{ status: 403 }, "The publisher refused the request."],
   [{ body: "<html></html>" }, "The publisher sent a web page (HTML) instead of a feed."],
   [{ body: "<rss><channel>" }, "The feed was cut off before its end."],
   [{ body: "Maintenance" }, "The latest update could not be read."],

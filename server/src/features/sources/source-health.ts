@@ -6,10 +6,10 @@ export const sourceStatusSchema = z.enum(["ok", "delayed", "pending"]).meta({ id
 
 /** The first pattern that matches a stored cause gives the sentence that users read. */
 const FAILURE_DESCRIPTIONS: [RegExp, string][] = [
-  [/^HTTP (401|403).*/s, "The publisher refused the request (HTTP $1)."],
-  [/^HTTP (404|410).*/s, "The feed has moved or was removed (HTTP $1)."],
-  [/^HTTP 429.*/s, "The publisher asked for fewer requests (HTTP 429)."],
-  [/^HTTP (\d+).*/s, "The publisher's site returned an error (HTTP $1)."],
+  [/^HTTP (401|403).*/s, "The publisher refused the request."],
+  [/^HTTP (404|410).*/s, "The feed has moved or was removed."],
+  [/^HTTP 429.*/s, "The publisher asked for fewer requests."],
+  [/^HTTP .*/s, "The publisher's site returned an error."],
   [/^Timed out.*/s, "The publisher's site timed out."],
   [
     /^(DNS lookup|Connection refused|Request failed).*/s,

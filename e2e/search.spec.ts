@@ -97,3 +97,14 @@ test("a saved search counts a new match until it is run", async ({ page, signUp 
   await getButton(page, "Saved searches").click();
   await expect(getButton(page, `${word}, “${word}”`)).toBeVisible();
 });
+
+test("a tag on an item replaces the current search", async ({ page, signInAs }) => {
+  await signInAs("Free", "/search?q=ransomware&tag=ransomware");
+  await page.getByRole("button", { name: /ransomware.*ago$/i }).first().click();
+
+  await getButton(page, "Ransomware").click();
+
+  await expect(page.getByRole("searchbox")).toHaveValue("");
+  await expect(getButton(page, "Remove Ransomware")).toBeVisible();
+  await expect(page).toHaveURL("/search");
+});

@@ -24,6 +24,10 @@ test("start state and results", async ({ page, signInAs }) => {
   await captureScreen(page, "search-start", 1100);
   await pressControl(page, "button", "Saved searches");
   await expect(page.getByText("3/10 used")).toBeVisible();
+  await page.mouse.move(300, 240);
+  await page.mouse.down();
+  await page.mouse.move(20, 240, { steps: 10 });
+  await page.mouse.up();
   await captureScreen(page, "search-saved");
 });
 

@@ -59,10 +59,12 @@ test("the summary stays when the detail fails, and a retry completes it", async 
   expect(await screen.findByText("Stated by CERT-EU")).toBeOnTheScreen();
 });
 
-test("tags are shown by name", async () => {
-  await renderItem({ tags: ["zero-day", "supply-chain"] });
+test("a tag is shown by name and opens its search", async () => {
+  const { user } = await renderItem({ tags: ["zero-day", "supply-chain"] });
 
-  expect(await screen.findByText("Zero-day, Supply chain")).toBeOnTheScreen();
+  await user.press(await screen.findByRole("button", { name: "Supply chain" }));
+
+  expect(await screen.findByRole("button", { name: "Remove Supply chain" })).toBeOnTheScreen();
 });
 
 test.each(["Read the original", "Open in browser"])("%s opens the item's link", async (name) => {

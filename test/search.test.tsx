@@ -3,6 +3,7 @@ import { router } from "expo-router";
 
 import { loadRecentQueries, saveRecentQueries } from "@/lib/search/recent-queries";
 
+import { buildItem } from "../dev/in-memory-api/features/items";
 import { buildSearchResult } from "../dev/in-memory-api/features/search";
 import { createMe } from "../dev/in-memory-api/features/session";
 import type { InMemoryApi } from "../dev/in-memory-api/in-memory-api";
@@ -124,6 +125,16 @@ describe("links", () => {
     act(() => router.navigate("/search?tag=zero-day"));
 
     expect(await findButton("Remove Zero-day")).toBeOnTheScreen();
+  });
+
+  test("a tag on an opened result replaces the search", async () => {
+    const { api, user } = await renderApp({ route: "/search?q=vpn", seed: seedResult });
+    api.state.items = [buildItem({ tags: ["zero-day"] })];
+    await user.press(await findButton(RESULT_NAME));
+
+    await user.press(await findButton("Zero-day"));
+
+    await waitFor(() => expect(String(getLastSearch(api))).toBe("tag=zero-day&sort=date&q="));
   });
 
   test("a locked filter is shown but not sent", async () => {

@@ -4,6 +4,7 @@ import { captureScreen } from "../support/capture-screen";
 import { setSubscription } from "../support/dev-controls";
 import { API_URL } from "../support/environment";
 import { expect, test } from "../support/fixtures";
+import { swipeLeft } from "../support/swipe";
 
 async function submitQuery(page: Page, query: string): Promise<void> {
   await page.getByRole("searchbox").fill(query);
@@ -24,10 +25,7 @@ test("start state and results", async ({ page, signInAs }) => {
   await captureScreen(page, "search-start", 1100);
   await pressControl(page, "button", "Saved searches");
   await expect(page.getByText("3/10 used")).toBeVisible();
-  await page.mouse.move(300, 240);
-  await page.mouse.down();
-  await page.mouse.move(20, 240, { steps: 10 });
-  await page.mouse.up();
+  await swipeLeft(page.getByRole("button", { name: /^Health data/ }));
   await captureScreen(page, "search-saved");
 });
 

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { ItemTags } from "@/components/items/item-tags";
 import { KevBadge } from "@/components/items/kev-badge";
 import { SeverityBadge } from "@/components/items/severity-badge";
 import { Button } from "@/components/ui/button";
@@ -9,7 +10,6 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { getSeverityTone } from "@/constants/severities";
 import { getToneColorName } from "@/constants/theme";
-import { useTags } from "@/hooks/items/use-tags";
 import { useNow } from "@/hooks/use-now";
 import type { ItemSummary } from "@/lib/api/types";
 import { formatRelativeTime } from "@/lib/format/dates";
@@ -29,9 +29,7 @@ const MAX_HEADLINE_LENGTH = 110;
 export function ItemOverview({ item, severityBasis }: ItemOverviewProps): ReactElement {
   const now = useNow();
   const { openLink } = useServices();
-  const { data: tags } = useTags();
   const { headline } = splitTitle(item.title);
-  const tagNames = item.tags.map((id) => tags?.find((tag) => tag.id === id)?.name ?? id);
   return (
     <View style={styles.overview}>
       <View style={styles.badges}>
@@ -67,15 +65,8 @@ export function ItemOverview({ item, severityBasis }: ItemOverviewProps): ReactE
             </Text>
           </View>
         )}
-        {tagNames.length > 0 && (
-          <View accessible aria-label={`Tags: ${tagNames.join(", ")}`} style={styles.fact}>
-            <Icon name="tag" size={17} color="secondaryText" />
-            <Text variant="caption" weight="medium" style={styles.text}>
-              {tagNames.join(", ")}
-            </Text>
-          </View>
-        )}
       </View>
+      {item.tags.length > 0 && <ItemTags tagIds={item.tags} />}
       <View style={styles.action}>
         <Button
           variant="secondary"

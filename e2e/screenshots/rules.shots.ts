@@ -69,9 +69,9 @@ test("noisy rule", async ({ page, signInAs }) => {
       json: { ...(await response.json()), count: 412, isNoisy: true },
     });
   });
-  await signInAs("Pro", "/rule");
+  await signInAs("Pro", "/alerts");
+  await page.getByRole("button", { name: "New rule" }).click();
   await expect(page.getByText("More than 10 alerts a day")).toBeVisible();
-  await page.waitForLoadState("networkidle");
   await captureScreen(page, "rule-editor-noisy", 1200);
 });
 

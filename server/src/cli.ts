@@ -1,4 +1,3 @@
-/* oxlint-disable no-console -- the console is this program's output */
 import { parseArgs } from "node:util";
 
 import { checkSource } from "./cli/check-source.ts";
@@ -18,15 +17,18 @@ async function runCommand(): Promise<object[]> {
   if (group === "sources" && command === "check" && sourceId !== undefined) {
     const { entries, counts } = await checkSource(process.env, sourceId, values.file);
     const skipped = Object.entries(counts).map(([name, count]) => `${count} ${name}`);
-    console.error(`${sourceId}: ${[`${entries.length} printed`, ...skipped].join(", ")}`);
+    process.stderr.write(`${sourceId}: ${[`${entries.length} printed`, ...skipped].join(", ")}\n`);
     return entries;
   }
   throw new Error(USAGE);
 }
 
+// A reader such as `head` closes the pipe early.
+process.stdout.on("error", () => process.exit());
+
 try {
-  for (const value of await runCommand()) console.log(JSON.stringify(value));
+  for (const value of await runCommand()) process.stdout.write(`${JSON.stringify(value)}\n`);
 } catch (error) {
-  console.error(getErrorMessage(error));
+  process.stderr.write(`${getErrorMessage(error)}\n`);
   process.exitCode = 1;
 }

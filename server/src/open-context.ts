@@ -7,7 +7,7 @@ import { startJobQueue } from "./jobs/job-queue.ts";
 import { deriveKeys } from "./lib/secrets.ts";
 import { workers } from "./workers.ts";
 
-const JOB_DRAIN_TIMEOUT_MS = 25_000;
+const JOB_DRAIN_TIMEOUT_MS = 20_000;
 
 /** What an entry point chooses; the rest of the context is built from it. */
 export interface ContextOptions extends Pick<Context, "config" | "clock" | "logger" | "gateways"> {

@@ -1,9 +1,10 @@
-import { once } from "node:events";
-import { createServer } from "node:http";
+
 
 import type { Context } from "./context.ts";
+import { connectDatabase } from "./db/database.ts";
 import { createApp } from "./http/app.ts";
 import { healthRoute } from "./http/health-route.ts";
+import { startHttpServer } from "./http/http-server.ts";
 import type { Route } from "./http/route.ts";
 import { startWorkers } from "./jobs/start-workers.ts";
 import { closeContext } from "./open-context.ts";
@@ -20,18 +21,21 @@ export async function startServer(
   context: Context,
   extraRoutes: Route[] = [],
 ): Promise<RunningServer> {
-  const { PORT, SERVER_ROLE } = context.config;
-  if (SERVER_ROLE !== "api") await startWorkers(context, workers);
+  const { DATABASE_URL, PORT, SERVER_ROLE } = context.config;
+  // Jobs hold connections while they wait for locks and the relay, so requests do not share them.
+  const jobDatabase = connectDatabase(DATABASE_URL, context.logger, "jobs");
+  if (SERVER_ROLE !== "api") await startWorkers({ ...context, db: jobDatabase }, workers);
 
   const servedRoutes = SERVER_ROLE === "worker" ? [healthRoute] : [...routes, ...extraRoutes];
-  const httpServer = createServer(createApp(context, servedRoutes)).listen(PORT);
-  await once(httpServer, "listening");
-  context.logger.info({ port: PORT, role: SERVER_ROLE }, "Server started");
+  const httpServer = await startHttpServer(createApp(context, servedRoutes), PORT);
+  context.logger.info({ port: httpServer.port, role: SERVER_ROLE }, "Server started");
 
   return {
     async stop() {
-      await once(httpServer.close(), "close");
+      context.gateways.http.cancelDownloads();
+      await httpServer.drain();
       await closeContext(context);
+      await jobDatabase.$client.end();
     },
   };
 }

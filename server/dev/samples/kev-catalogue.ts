@@ -1,11 +1,12 @@
 import { formatProductName } from "../../src/features/cves/products.ts";
+import { buildKevCatalogue, type KevListing } from "../kev-catalogue.ts";
 import { ACCESS_MANAGER_CVE, type SampleCve } from "./data/featured-cves.ts";
 import { describeCve, SAMPLE_CVES } from "./sample-cves.ts";
 import { getSampleDate } from "./sample-time.ts";
 
 const REQUIRED_ACTION = "Apply the vendor's update, or disconnect the product until you can.";
 
-const ACCESS_MANAGER_LISTING = {
+const ACCESS_MANAGER_LISTING: KevListing = {
   cveID: ACCESS_MANAGER_CVE.id,
   vendorProject: "Micro Focus",
   product: "Micro Focus Access Manager",
@@ -15,11 +16,11 @@ const ACCESS_MANAGER_LISTING = {
   shortDescription: `${ACCESS_MANAGER_CVE.description} Sample data.`,
   requiredAction: REQUIRED_ACTION,
   knownRansomwareCampaignUse: "Unknown",
-  cwes: [],
+  
 };
 
-function buildListing(cve: SampleCve, kev: NonNullable<SampleCve["kev"]>, now: Date): object {
-  const weaknessName = cve.weakness.name.replace(/(?<=^| )[a-z]/g, (letter) =>
+function buildListing(cve: SampleCve, kev: NonNullable<SampleCve["kev"]>, now: Date): KevListing {
+ const weaknessName = cve.weakness.name.replace(/(?<=^| )[a-z]/g, (letter) =>
     letter.toUpperCase(),
   );
   return {
@@ -32,21 +33,14 @@ function buildListing(cve: SampleCve, kev: NonNullable<SampleCve["kev"]>, now: D
     shortDescription: `${describeCve(cve)} Sample data.`,
     requiredAction: REQUIRED_ACTION,
     knownRansomwareCampaignUse: kev.isRansomware ? "Known" : "Unknown",
-    cwes: [cve.weakness.cweId],
+    
   };
 }
 
 /** Builds CISA's Known Exploited Vulnerabilities file. */
-export function buildKevCatalogue(now: Date): object {
-  const vulnerabilities = [
+export function buildSampleKevCatalogue(now: Date): object {
+ return buildKevCatalogue([
     ...SAMPLE_CVES.flatMap((cve) => (cve.kev ? [buildListing(cve, cve.kev, now)] : [])),
     ACCESS_MANAGER_LISTING,
-  ];
-  return {
-    title: "Sample Catalog of Known Exploited Vulnerabilities",
-    catalogVersion: getSampleDate(now, 0).replaceAll("-", "."),
-    dateReleased: now.toISOString(),
-    count: vulnerabilities.length,
-    vulnerabilities,
-  };
+  ]);
 }

@@ -8,11 +8,12 @@ import express, { type Express } from "express";
 import { loadCatalogue } from "../../src/features/sources/catalogue.ts";
 import type { SourceDefinition } from "../../src/features/sources/source-definition.ts";
 import type { Severity } from "../../src/lib/severity.ts";
+import { answerNvdQuery } from "../nvd-api.ts";
 import type { SampleStory } from "./data/featured-stories.ts";
 import { buildSampleEpssFile, EPSS_HISTORY_DAY_COUNT } from "./epss-files.ts";
 import { buildFeedDocument, type FeedEntry } from "./feed-documents.ts";
-import { buildKevCatalogue } from "./kev-catalogue.ts";
-import { queryNvd } from "./nvd-api.ts";
+import { buildSampleKevCatalogue } from "./kev-catalogue.ts";
+import { listSampleNvdRecords } from "./nvd-records.ts";
 import { SAMPLE_STORIES } from "./sample-stories.ts";
 import { getSampleDate, getSampleTime } from "./sample-time.ts";
 
@@ -86,9 +87,9 @@ function createApp(sources: SourceDefinition[], entries: SourcedEntry[], now: Da
   }
 
   app.get(PATHS_BY_PARSER_ID.nvd, (request, response) =>
-    response.json(queryNvd(request.query, now)),
+    response.json(answerNvdQuery(listSampleNvdRecords(now), new URLSearchParams(request.url.split("?")[1]))),
   );
-  app.get(PATHS_BY_PARSER_ID.kev, (_request, response) => response.json(buildKevCatalogue(now)));
+  app.get(PATHS_BY_PARSER_ID.kev, (_request, response) => response.json(buildSampleKevCatalogue(now)));
   app.get(PATHS_BY_PARSER_ID.epss, (_request, response) =>
     response.redirect(`epss_scores-${getSampleDate(now, 0)}.csv.gz`),
   );

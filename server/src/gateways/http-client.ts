@@ -1,12 +1,13 @@
-import { once } from "node:events";
+import { once, setMaxListeners } from "node:events";
 import type { IncomingHttpHeaders } from "node:http";
+import { addAbortSignal } from "node:stream";
 import { buffer } from "node:stream/consumers";
 
 import got, { type Request, type Response } from "got";
 import { globalHttpAgent, globalHttpsAgent } from "request-filtering-agent";
 
 import type { Config, FetchConfig } from "../config.ts";
-import { HttpError, toHttpError } from "./http-error.ts";
+import { DownloadCancelledError, HttpError, toHttpError } from "./http-error.ts";
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 const DEFAULT_MAX_BYTES = 20_000_000;
@@ -56,6 +57,8 @@ export interface HttpClient {
   ): Promise<HttpDocument<AsyncIterable<Buffer>> | null>;
   /** Follows no redirect and returns every status. */
   postJson(url: string, json: unknown, options?: RequestOptions): Promise<PostResult>;
+  /** Makes every current and later download throw a `DownloadCancelledError`. Posts continue. */
+  cancelDownloads(): void;
 }
 
 function parseRetryAfter({ "retry-after": retryAfter, date }: IncomingHttpHeaders): number | null {
@@ -67,10 +70,7 @@ function parseRetryAfter({ "retry-after": retryAfter, date }: IncomingHttpHeader
 }
 
 async function* readBody(
-  request: Request,
-  timeoutMs: number,
-  maxBytes: number,
-): AsyncGenerator<Buffer> {
+  request: Request, maxBytes: number, convertError: (error: unknown) => Error): AsyncGenerator<Buffer> {
   let byteCount = 0;
   try {
     for await (const chunk of request as AsyncIterable<Buffer>) {
@@ -79,7 +79,7 @@ async function* readBody(
       yield chunk;
     }
   } catch (error) {
-    throw toHttpError(error, timeoutMs);
+    throw convertError(error);
   }
 }
 
@@ -91,6 +91,10 @@ export function createHttpClient({
   const userAgent = CONTACT_EMAIL ? `Sevline/1.0 (${CONTACT_EMAIL})` : "Sevline/1.0";
   const allowedHosts = new Set(OUTBOUND_ALLOWED_HOSTS.map((host) => host.toLowerCase()));
 
+  const cancellation = new AbortController();
+  // Each download adds a listener while it runs.
+  setMaxListeners(Infinity, cancellation.signal);
+
   async function sendRequest(
     url: string,
     { headers, timeoutMs = DEFAULT_TIMEOUT_MS, maxBytes = DEFAULT_MAX_BYTES }: RequestOptions,
@@ -98,6 +102,8 @@ export function createHttpClient({
   ): Promise<{ request: Request; response: Response; body: AsyncIterable<Buffer> }> {
     const isPost = json !== undefined;
     const isRelayPost = isPost && url === PUSH_RELAY_URL;
+    const convertError = (error: unknown): Error =>
+      !isPost && cancellation.signal.aborted ? new DownloadCancelledError() : toHttpError(error, timeoutMs);
     try {
       const request = got.stream(url, {
         method: isPost ? "POST" : "GET",
@@ -119,10 +125,11 @@ export function createHttpClient({
       });
       // Without a listener, an error before the body is read would end the process.
       request.on("error", () => {});
+ if (!isPost) addAbortSignal(cancellation.signal, request);
       const [response] = (await once(request, "response")) as [Response];
-      return { request, response, body: readBody(request, timeoutMs, maxBytes) };
+      return { request, response, body: readBody(request, maxBytes, convertError) };
     } catch (error) {
-      throw toHttpError(error, timeoutMs);
+      throw convertError(error);
     }
   }
 
@@ -150,7 +157,8 @@ export function createHttpClient({
   };
 
   return {
-    streamDocument,
+ streamDocument,
+ cancelDownloads: () => cancellation.abort(),
     async fetchDocument(url, options) {
       const document = await streamDocument(url, options);
       return document && { ...document, body: await buffer(document.body) };

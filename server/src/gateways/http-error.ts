@@ -16,6 +16,14 @@ export class HttpError extends Error {
   }
 }
 
+/** A download ended because the server is stopping. It is not a failure of the remote host. */
+export class DownloadCancelledError extends Error {
+  constructor() {
+    super("Download cancelled because the server is stopping");
+    this.name = "DownloadCancelledError";
+  }
+}
+
 const MESSAGES_BY_CODE: Record<string, string> = {
   EAI_AGAIN: "DNS lookup failed",
   ENOTFOUND: "DNS lookup failed",

@@ -39,6 +39,14 @@ export function createNotFoundError(resourceName: string): ApiError {
   return new ApiError(404, "not_found", `This ${resourceName} could not be found.`);
 }
 
+export function createDatabaseUnavailableError(): ApiError {
+  return new ApiError(503, "database_unavailable", "Sevline is unavailable. Try again in a moment.");
+}
+
+export function createBodyTooLargeError(): ApiError {
+  return new ApiError(413, "body_too_large", "The request is too large.");
+}
+
 export function createFieldError(field: string, detail: string): ApiError {
   return new ApiError(400, "invalid_request", detail, { fieldErrors: { [field]: detail } });
 }

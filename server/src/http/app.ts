@@ -1,13 +1,19 @@
 import cors from "cors";
-import express, { type Express } from "express";
+import express, { type Express, type RequestHandler } from "express";
 import helmet from "helmet";
 
 import type { Context } from "../context.ts";
-import { createNotFoundError } from "./api-error.ts";
+import { createBodyTooLargeError, createNotFoundError } from "./api-error.ts";
 import { createErrorHandler } from "./error-handler.ts";
 import type { Route } from "./route.ts";
 
-const MAX_BODY_SIZE = "100kb";
+const MAX_BODY_BYTES = 100 * 1024;
+
+/** The body parsers enforce the limit too, but answer only after the whole upload. */
+const refuseOversizedBody: RequestHandler = (request, _response, next) => {
+  if (Number(request.get("content-length")) > MAX_BODY_BYTES) throw createBodyTooLargeError();
+  next();
+};
 
 /** Express reads a number as a count of proxies and a string as their addresses. */
 function parseTrustProxy(setting: string | undefined): number | string | boolean {
@@ -24,7 +30,8 @@ export function createApp(context: Context, routes: Route[]): Express {
   if (CORS_ORIGINS.length > 0) {
     app.use(cors({ origin: CORS_ORIGINS.includes("*") ? "*" : CORS_ORIGINS, exposedHeaders: "*" }));
   }
-  app.use(express.json({ limit: MAX_BODY_SIZE }), express.urlencoded({ limit: MAX_BODY_SIZE }));
+  app.use(refuseOversizedBody);
+ app.use(express.json({ limit: MAX_BODY_BYTES }), express.urlencoded({ limit: MAX_BODY_BYTES }));
 
   for (const route of routes) {
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ":$1");

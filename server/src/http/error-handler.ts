@@ -5,7 +5,8 @@ import type { ErrorRequestHandler } from "express";
 import { DatabaseError } from "pg";
 import type { Logger } from "pino";
 
-import { ApiError } from "./api-error.ts";
+import { isDatabaseUnavailableError } from "../db/unavailable-error.ts";
+import { ApiError, createBodyTooLargeError, createDatabaseUnavailableError } from "./api-error.ts";
 
 /** PostgreSQL's answers to a NUL character in a `text` and in a `jsonb` value. */
 const INVALID_CHARACTER_SQLSTATES = ["22021", "22P05"];
@@ -23,10 +24,15 @@ function toClientError(error: unknown): ApiError | null {
   }
   // Express and its body parser put a 4xx `status` on the errors that a request causes.
   const status = error instanceof Error && "status" in error ? Number(error.status) : 500;
-  if (status === 413) return new ApiError(413, "body_too_large", "The request is too large.");
+  if (status === 413) return createBodyTooLargeError();
   if (status < 500)
     return new ApiError(status, "malformed_request", "The request could not be read.");
   return null;
+}
+
+function toServerError(error: unknown): ApiError {
+  if (isDatabaseUnavailableError(error)) return createDatabaseUnavailableError();
+  return new ApiError(500, "internal_error", "Something went wrong on our side.");
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
@@ -36,7 +42,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       logger.error({ error, method: request.method, route: request.route?.path }, "Request failed");
     }
     const { status, code, message, extensions } =
-      clientError ?? new ApiError(500, "internal_error", "Something went wrong on our side.");
+      clientError ?? toServerError(error);
     if (extensions.retryAt) response.set("Retry-After", extensions.retryAt.toUTCString());
     response
       .status(status)

@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 import { z } from "zod";
 
-import { ApiError } from "./api-error.ts";
+import { createDatabaseUnavailableError } from "./api-error.ts";
 import { definePublicRoute } from "./route.ts";
 
 export const healthRoute = definePublicRoute({
@@ -12,7 +12,7 @@ export const healthRoute = definePublicRoute({
   response: z.object({ status: z.string() }),
   async handle({ context }) {
     await context.db.execute(sql`select 1`).catch(() => {
-      throw new ApiError(503, "database_unavailable", "The database does not answer.");
+      throw createDatabaseUnavailableError();
     });
     return { status: "ok" };
   },

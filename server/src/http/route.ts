@@ -3,6 +3,7 @@ import type { z } from "zod";
 
 import type { Context } from "../context.ts";
 import { authenticateRequest, type CurrentUser } from "../features/auth/current-user.ts";
+import { parseWithNullAsOmitted } from "../lib/null-as-omitted.ts";
 import { ApiError } from "./api-error.ts";
 
 interface RouteContract<Params, Query, Body, Result> {
@@ -46,7 +47,7 @@ export interface Route extends RouteContract<unknown, unknown, unknown, unknown>
 
 function parseInput<Value>(schema: z.ZodType<Value> | undefined, input: unknown): Value {
   if (schema === undefined) return undefined as Value;
-  const result = schema.safeParse(input ?? {});
+  const result = parseWithNullAsOmitted(schema, input ?? {});
   if (result.success) return result.data;
 
   const fieldErrors = Object.fromEntries(

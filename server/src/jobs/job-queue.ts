@@ -5,7 +5,11 @@ import type { Logger } from "pino";
 import type { Executor } from "../db/database.ts";
 import type { Job } from "./job.ts";
 
-const MONITOR_INTERVAL_SECONDS = 15;
+/** How often jobs are checked for a missed heartbeat. */
+const SUPERVISE_INTERVAL_SECONDS = 10;
+
+/** How often finished jobs are deleted. */
+const MAINTENANCE_INTERVAL_SECONDS = 600;
 
 export type JobQueue = PgBoss;
 
@@ -18,12 +22,18 @@ export async function startJobQueue(
     connectionString: databaseUrl,
     max: 6,
     useListenNotify: true,
-    superviseIntervalSeconds: MONITOR_INTERVAL_SECONDS,
-    monitorIntervalSeconds: MONITOR_INTERVAL_SECONDS,
+    superviseIntervalSeconds: SUPERVISE_INTERVAL_SECONDS,
+// An equal interval would skip each pass that starts a few milliseconds early.
+monitorIntervalSeconds: SUPERVISE_INTERVAL_SECONDS - 1,
+maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
   });
   jobQueue.on("error", (error) => logger.error({ error }, "Job queue error"));
   await jobQueue.start();
-  for (const { name, ...options } of jobs) await jobQueue.createQueue(name, options);
+  for (const { name, policy, ...options } of jobs) {
+    await jobQueue.createQueue(name, { policy, ...options });
+    // An existing queue would keep the options of the release that created it.
+    await jobQueue.updateQueue(name, options);
+  }
   return jobQueue;
 }
 

@@ -7,14 +7,14 @@ export interface Job<Data extends object> extends Queue {
 }
 
 /**
- * Handlers must be idempotent: a job runs again after a failure, and within about a minute of its
+ * Handlers must be idempotent: a job runs again after a failure, and within about 35 seconds of its
  * worker's last heartbeat.
  */
 export function defineJob<Data extends object = Record<string, never>>(queue: Queue): Job<Data> {
   return {
     notify: true,
-    heartbeatSeconds: 30,
-    retryLimit: 10,
+    heartbeatSeconds: 20,
+    retryLimit: 60,
     retryDelay: 2,
     retryBackoff: true,
     retryDelayMax: 60,

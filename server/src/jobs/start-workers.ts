@@ -1,6 +1,9 @@
 import type { Context } from "../context.ts";
 import type { Worker } from "./worker.ts";
 
+/** A live job can miss three heartbeats before it counts as abandoned. */
+const HEARTBEAT_REFRESH_SECONDS = 5;
+
 async function startWorker(context: Context, worker: Worker): Promise<void> {
   const { name } = worker.job;
   const options = {
@@ -8,6 +11,7 @@ async function startWorker(context: Context, worker: Worker): Promise<void> {
     pollingIntervalSeconds: worker.pollingIntervalSeconds ?? 2,
     notifyPollingIntervalSeconds: worker.pollingIntervalSeconds ?? 30,
     burstWhenBatchFull: true,
+heartbeatRefreshSeconds: HEARTBEAT_REFRESH_SECONDS,
   };
 
   await context.jobQueue.work<object>(name, options, async (jobs) => {

@@ -3,7 +3,19 @@ import path from "node:path";
 
 import { z } from "zod";
 
+import { getErrorMessage } from "./error-message.ts";
+import { parseWithNullAsOmitted } from "./null-as-omitted.ts";
+
 const DATA_DIRECTORY = path.join(import.meta.dirname, "../../data");
+
+function readJson(absolutePath: string): unknown {
+  const text = new TextDecoder().decode(readFileSync(absolutePath));
+  try {
+    return JSON.parse(text);
+  } catch (cause) {
+    throw new Error(`${absolutePath} is not valid JSON: ${getErrorMessage(cause)}`, { cause });
+  }
+}
 
 /** Reads and validates a JSON file. A relative `filePath` is resolved against `server/data`. */
 export function readDataFile<Schema extends z.ZodType>(
@@ -11,7 +23,7 @@ export function readDataFile<Schema extends z.ZodType>(
   schema: Schema,
 ): z.output<Schema> {
   const absolutePath = path.resolve(DATA_DIRECTORY, filePath);
-  const result = schema.safeParse(JSON.parse(new TextDecoder().decode(readFileSync(absolutePath))));
+  const result = parseWithNullAsOmitted(schema, readJson(absolutePath));
   if (!result.success) {
     throw new Error(`${absolutePath} is invalid:\n${z.prettifyError(result.error)}`);
   }

@@ -2,13 +2,14 @@ import { DrizzleQueryError } from "drizzle-orm";
 import { type DestinationStream, type Logger, pino } from "pino";
 
 /**
- * Keeps only the name, message and stack. Other properties of driver and HTTP errors hold row
+ * Keeps only the name, code, message and stack. Other properties of driver and HTTP errors hold row
  * values, addresses and secret URLs, and a `DrizzleQueryError` has its parameters in its message.
  */
 function serializeError(error: unknown): object {
   if (error instanceof DrizzleQueryError) return serializeError(error.cause);
   if (!(error instanceof Error)) return { message: String(error) };
-  return { name: error.name, message: error.message, stack: error.stack };
+  const { name, code, message, stack } = error as NodeJS.ErrnoException;
+ return { name, code, message, stack };
 }
 
 /** Log an exception under the `error` key, which is the one that is sanitised. */

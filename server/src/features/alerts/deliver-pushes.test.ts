@@ -1,5 +1,5 @@
 import { range } from "es-toolkit";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 
 import {
   changeCve,
@@ -111,7 +111,7 @@ describe("grouping", () => {
   it("pushes a CVE once when two workers race on two items that name it", async () => {
     await createSubscriber(server);
     const jobs = [await preparePushJob(CVE_STORY), await preparePushJob(CVE_STORY)];
-    await Promise.all([...jobs, ...jobs].map((ids) => deliverPushes(server.context, ids, 0)));
+    await Promise.all([...jobs, ...jobs].map((alertIds) => deliverPushes(server.context, { alertIds })));
 
     expect(pushGateway.sends).toHaveLength(1);
   });
@@ -150,10 +150,22 @@ describe("failures", () => {
     ]);
   });
 
+  it("spreads the retries over 2 minutes, starting within seconds", async () => {
+    await createSubscriber(server);
+    pushGateway.isFailing = true;
+    const insertJobs = vi.spyOn(server.context.jobQueue, "insert");
+    await storeTestEntries(server, [{}]);
+    await server.runJobs({ withRetries: true });
+
+    const delays = insertJobs.mock.calls.flatMap(([, [job]]) => job!.startAfter ?? []);
+    insertJobs.mockRestore();
+    expect(delays).toEqual([5, 35, 80]);
+  });
+
   it("waits before a retry, and sends once the gateway recovers", async () => {
     const user = await createSubscriber(server);
     pushGateway.isFailing = true;
-    await expect(publishEntries(server, [{}])).rejects.toThrow("The push gateway failed");
+    await publishEntries(server, [{}]);
     pushGateway.isFailing = false;
     await server.runJobs();
     expect(await listInbox(user)).toMatchObject([{ deliveries: [{ status: "pending" }] }]);

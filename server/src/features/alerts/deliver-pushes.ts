@@ -1,5 +1,7 @@
 import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
+import { enqueueJobs } from "../../jobs/job-queue.ts";
+import { deliverPushesJob, type PushRequest } from "./jobs.ts";
 import {
   addToHistory,
   type DueItem,
@@ -18,7 +20,8 @@ import {
 import { type Push, sendPushes } from "./send-pushes.ts";
 import type { DeliveryReasonCode } from "./tables.ts";
 
-const MAX_RETRY_COUNT = 3;
+/** A brief failure costs seconds, and the last retry outlasts a 2-minute outage of the relay. */
+const RETRY_DELAYS_SECONDS = [5, 35, 80];
 
 interface UserPlan {
   dueItems: DueItem[];
@@ -80,25 +83,21 @@ async function attemptPushes(
   return new Map(plans.flatMap((plan) => getDeliveryStates(plan, failureCodes)));
 }
 
-/**
- * Sends everything that is pending for the users of `alertIds`. While one of `alertIds` is still
- * pending, it throws after committing, so that the job is retried for only those.
- */
+/** Sends everything that is pending for the users of `alertIds`, and schedules a retry of the rest. */
 export async function deliverPushes(
   context: Context,
-  alertIds: string[],
-  retryCount: number,
+  { alertIds, failureCount = 0 }: PushRequest,
 ): Promise<void> {
-  const pendingCount = await context.db.transaction(async (tx) => {
+  await context.db.transaction(async (tx) => {
     const states = await attemptPushes(context, tx, alertIds);
     const pendingIds = alertIds.filter((alertId) => states.get(alertId)?.status === "pending");
-    const isLastAttempt = retryCount >= MAX_RETRY_COUNT;
-    if (isLastAttempt) {
-      for (const id of pendingIds)
-        states.set(id, { status: "failed", reasonCode: "gateway_error" });
+    const startAfter = RETRY_DELAYS_SECONDS[failureCount];
+    if (startAfter === undefined) {
+      for (const id of pendingIds) states.set(id, { status: "failed", reasonCode: "gateway_error" });
+    } else if (pendingIds.length > 0) {
+      const data = { alertIds: pendingIds, failureCount: failureCount + 1 };
+      await enqueueJobs(context.jobQueue, tx, deliverPushesJob, [{ data, startAfter }]);
     }
     await saveDeliveryStates(tx, states, context.clock.now());
-    return isLastAttempt ? 0 : pendingIds.length;
   });
-  if (pendingCount > 0) throw new Error(`The push gateway failed for ${pendingCount} alerts`);
 }

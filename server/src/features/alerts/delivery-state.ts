@@ -1,4 +1,4 @@
-import { and, eq, inArray } from "drizzle-orm";
+import { and, desc, eq, inArray } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Executor } from "../../db/database.ts";
@@ -14,6 +14,8 @@ export const DELIVERY_REASONS: Record<DeliveryReasonCode, string> = {
   item_already_pushed: "You were already notified about this item.",
   cves_already_pushed: "You were notified about the same CVEs in the last 24 hours.",
   summarised: "Sent in one summary with other alerts.",
+mail_not_configured: "Email is not set up on this server.",
+mail_refused: "The mail server did not accept the digest.",
 };
 
 export const deliverySchema = z
@@ -21,7 +23,7 @@ export const deliverySchema = z
     channel: channelSchema,
     status: z.enum(DELIVERY_STATUSES).describe("`skipped` means that it would be a duplicate."),
     reason: z.string().nullable().describe("A sentence that can be shown to the user."),
-    deliveredAt: z.date().nullable().describe("Set for a sent push."),
+    deliveredAt: z.date().nullable().describe("Set for a sent push or digest."),
   })
   .meta({ id: "AlertDelivery" });
 
@@ -32,7 +34,8 @@ export async function listDeliveries(executor: Executor, alertIds: string[]): Pr
   const ownRows = await executor
     .select()
     .from(alertDeliveries)
-    .where(inArray(alertDeliveries.alertId, alertIds));
+    .where(inArray(alertDeliveries.alertId, alertIds))
+.orderBy(desc(alertDeliveries.channel));
   const webhookRows = await executor
     .select({
       alertId: alerts.id,

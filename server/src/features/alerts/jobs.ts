@@ -3,8 +3,11 @@ import type { ItemChange } from "../items/item-change.ts";
 
 export const matchItemsJob = defineJob<{ changes: ItemChange[] }>({ name: "match-items" });
 
-/** The handler gives up on a push after 3 retries; the queue's other retries cover its own faults. */
-export const deliverPushesJob = defineJob<{ alertIds: string[] }>({
-  name: "deliver-pushes",
-  retryDelay: 5,
-});
+export interface PushRequest {
+  alertIds: string[];
+  /** How many earlier attempts the gateway failed. The default is 0. */
+  failureCount?: number;
+}
+
+/** The handler schedules the gateway's retries, so a crash or a database fault uses none of them. */
+export const deliverPushesJob = defineJob<PushRequest>({ name: "deliver-pushes" });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 
+import { answerNvdQuery, type NvdRecordFields } from "../../../dev/nvd-api.ts";
 import { setUpLoopbackHost } from "../../../test/loopback-host.ts";
 import { createSubscriber, listInbox, setUpAlertServer } from "../../../test/test-alerts.ts";
 import { buildSource } from "../../../test/test-sources.ts";
@@ -35,6 +36,31 @@ describe("polling a feed", () => {
     await pollFeed("OpenSSL advisory", "OpenSSL backlog");
 
     expect(await listInbox(user)).toMatchObject([{ item: { title: "OpenSSL advisory" } }]);
+    expect(pushGateway.sends).toHaveLength(1);
+  });
+});
+
+describe("polling NVD", () => {
+  /** Serves `records` five minutes later, polls them and runs the jobs that follow. */
+  async function pollNvd(...records: NvdRecordFields[]) {
+    server.clock.advance({ minutes: 5 });
+    const url = host.serve("/nvd", ({ url }) => ({ body: answerNvdQuery(records, url.searchParams) }));
+    await server.setSources([buildSource({ id: "nvd", parserId: "nvd", url })]);
+    expect(await pollSource(server.context, "nvd")).toMatchObject({ status: "ok" });
+    await server.runJobs();
+  }
+
+  it("fires a critical rule once when an unscored CVE later scores 9.8", async () => {
+    const user = await createSubscriber(server, {}, "free");
+    await pollNvd();
+    const record = { id: "CVE-2027-1001", published: server.clock.now() };
+    await pollNvd(record);
+
+    const scoredRecord = { ...record, lastModified: server.clock.now(), scores: [{ baseScore: 9.8 }] };
+    await pollNvd(scoredRecord);
+    await pollNvd({ ...scoredRecord, description: "A revised description." });
+
+    expect(await listInbox(user)).toMatchObject([{ matchReason: "Now Critical: CVSS 9.8" }]);
     expect(pushGateway.sends).toHaveLength(1);
   });
 });

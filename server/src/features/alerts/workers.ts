@@ -13,6 +13,6 @@ export const alertWorkers: Worker[] = [
     job: deliverPushesJob,
     pollingIntervalSeconds: 5,
     concurrency: 4,
-    handle: (context, { alertIds }, { retryCount }) => deliverPushes(context, alertIds, retryCount),
+    handle: deliverPushes,
   }),
 ];

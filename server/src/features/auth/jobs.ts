@@ -1,6 +1,11 @@
 import { defineJob } from "../../jobs/job.ts";
 
-export const sendResetCodeJob = defineJob<{ email: string }>({ name: "send-reset-code" });
+export interface ResetCodeRequest {
+  /** Encrypted, because job rows are visible in queue tools and outlive a deleted account. */
+  encryptedEmail: string;
+}
+
+export const sendResetCodeJob = defineJob<ResetCodeRequest>({ name: "send-reset-code" });
 
 export const deleteExpiredAuthRowsJob = defineJob({
   name: "delete-expired-auth-rows",

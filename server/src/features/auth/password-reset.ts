@@ -8,9 +8,10 @@ import { createFieldError } from "../../http/api-error.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { renderCodeEmail } from "../../lib/email-layout.ts";
 import { generateOneTimeCode, hashOneTimeCode } from "../../lib/one-time-code.ts";
+import { decryptSecret, encryptSecret } from "../../lib/secrets.ts";
 import { clearWrongPasswords } from "./credentials.ts";
 import type { CurrentUser } from "./current-user.ts";
-import { sendResetCodeJob } from "./jobs.ts";
+import { type ResetCodeRequest, sendResetCodeJob } from "./jobs.ts";
 import { hashPassword } from "./password-hash.ts";
 import { consumeRateLimit } from "./rate-limit.ts";
 import { passwordResetCodes, sessions, type UserRow, users } from "./tables.ts";
@@ -22,10 +23,12 @@ const CODE_ATTEMPTS_PER_EMAIL = { name: "reset-code", maxAttempts: 10, windowSec
 /** The job looks the address up, so neither the answer nor its timing reveals an account. */
 export async function requestPasswordReset(context: Context, email: string): Promise<void> {
   await consumeRateLimit(context, REQUESTS_PER_EMAIL, email);
-  await enqueueJobs(context.jobQueue, context.db, sendResetCodeJob, [{ data: { email } }]);
+  const data = { encryptedEmail: encryptSecret(context.keys, email) };
+await enqueueJobs(context.jobQueue, context.db, sendResetCodeJob, [{ data }]);
 }
 
-export async function sendResetCode(context: Context, { email }: { email: string }): Promise<void> {
+export async function sendResetCode(context: Context, request: ResetCodeRequest): Promise<void> {
+const email = decryptSecret(context.keys, request.encryptedEmail);
   const [user] = await context.db.select().from(users).where(eq(users.email, email));
   if (user === undefined) return;
 

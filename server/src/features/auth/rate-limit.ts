@@ -1,5 +1,5 @@
 import { addMilliseconds } from "date-fns";
-import { getTableName } from "drizzle-orm";
+import { DrizzleQueryError, getTableName } from "drizzle-orm";
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 
 import type { Context } from "../../context.ts";
@@ -35,7 +35,10 @@ export async function consumeRateLimit(
   try {
     await createLimiter(context, limit).consume(hashSecret(context.keys, subject));
   } catch (rejection) {
-    if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    // The limiter queries the pool directly, so its errors lack the wrapper that others have.
+    if (!(rejection instanceof RateLimiterRes)) {
+      throw new DrizzleQueryError("consume rate limit", [], rejection as Error);
+    }
     throw new ApiError(429, "rate_limited", "Too many attempts. Try again later.", {
       retryAt: addMilliseconds(context.clock.now(), rejection.msBeforeNext),
     });

@@ -5,11 +5,27 @@ export function getAffectedProducts({
   affectedProducts,
   kevProduct,
 }: Pick<CveRow, "affectedProducts" | "kevProduct">): AffectedProduct[] {
-  return affectedProducts.length === 0 && kevProduct ? [kevProduct] : affectedProducts;
+  if (kevProduct === null) return affectedProducts;
+  if (affectedProducts.length === 0) return [kevProduct];
+  return respellVendors(affectedProducts, [kevProduct.vendor]);
 }
 
 /** Joins vendor and product, without repeating a vendor that the product's name starts with. */
 export function formatProductName({ vendor, product }: Omit<AffectedProduct, "versions">): string {
   const startsWithVendor = `${product} `.toLowerCase().startsWith(`${vendor.toLowerCase()} `);
   return startsWithVendor ? product : `${vendor} ${product}`.trim();
+}
+
+export function toComparableName(name: string): string {
+  return name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
+}
+
+/** CPE runs a vendor's words together: `vendors` can restore "Microfocus" to "Micro Focus". */
+export function respellVendors(products: AffectedProduct[], vendors: string[]): AffectedProduct[] {
+  const spellings = vendors.filter((vendor) => vendor !== vendor.toLowerCase());
+  const spellingsByName = new Map(spellings.map((vendor) => [toComparableName(vendor), vendor]));
+  return products.map((product) => ({
+    ...product,
+    vendor: spellingsByName.get(toComparableName(product.vendor)) ?? product.vendor,
+  }));
 }

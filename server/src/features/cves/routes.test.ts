@@ -15,6 +15,20 @@ async function requestCve(id: string) {
 }
 
 describe("GET /cves/{id}", () => {
+  it("spells a CPE's vendor as KEV does", async () => {
+    await server.context.db.insert(cves).values({
+      id: CVE_ID,
+      affectedProducts: [{ vendor: "Microfocus", product: "Access Manager", versions: ["< 5.0"] }],
+      kevProduct: { vendor: "Micro Focus", product: "Micro Focus Access Manager", versions: [] },
+    });
+
+    const { body } = await requestCve(CVE_ID);
+
+    expect(body.affectedProducts).toEqual([
+      { vendor: "Micro Focus", product: "Access Manager", versions: ["< 5.0"] },
+    ]);
+  });
+
   it("returns a stored record, whatever the id's case", async () => {
     const record = { id: CVE_ID, cvssScore: 7.5, cvssScorer: "NVD", weaknessId: "CWE-787" };
     await server.context.db.insert(cves).values(record);

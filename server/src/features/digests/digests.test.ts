@@ -89,6 +89,22 @@ describe("settings", () => {
   });
 });
 
+describe("the inbox", () => {
+  test.each([
+    ["sent", null, { status: "sent", deliveredAt: FIRST_SEND_TIME }],
+    ["refused", 550, { status: "failed", reason: "The mail server did not accept the digest." }],
+  ])("shows that an alert's digest was %s", async (_name, failureCode, expected) => {
+    const user = await createSubscriber();
+    await user.insertAlert();
+    server.smtpSink.failureCode = failureCode;
+
+    await runScheduleAt(FIRST_SEND_TIME);
+
+    const { body } = await user.api.get("/alerts");
+    expect(body.items).toMatchObject([{ deliveries: [{ channel: "email", ...expected }] }]);
+  });
+});
+
 describe("content", () => {
   test("A Pro user sets the digest to daily at hour 8. At the next 08:00 local time, one email lists the matched items from the last 24 hours.", async () => {
     const user = await createSubscriber();

@@ -9,6 +9,7 @@ import { selectTier } from "../entitlements/tier.ts";
 import { type DigestContent, renderDigestEmail } from "./digest-email.ts";
 import { listDigestEntries } from "./digest-entries.ts";
 import type { DigestRequest } from "./jobs.ts";
+import { recordDigestDeliveries } from "./record-deliveries.ts";
 import { digestSettings } from "./tables.ts";
 import { buildUnsubscribeUrl } from "./unsubscribe.ts";
 
@@ -58,8 +59,8 @@ export async function sendDigest(context: Context, request: DigestRequest): Prom
     : [];
   const isCovered =
     entries.length === 0 || (await mailDigest(context, request, email, { frequency, entries }));
-  await context.db
-    .update(digestSettings)
-    .set({ coveredUntil: isCovered ? end : start })
-    .where(isUser);
+  await context.db.transaction(async (tx) => {
+    await tx.update(digestSettings).set({ coveredUntil: isCovered ? end : start }).where(isUser);
+    await recordDigestDeliveries(context, tx, { userId: request.userId, entries, isSent: isCovered });
+  });
 }

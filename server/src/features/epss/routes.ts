@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { pageQuerySchema } from "../../http/pagination.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
+import { cveParamsSchema } from "../cves/schemas.ts";
 import { INCREASE_WINDOWS, listIncreases } from "./increases.ts";
 import { epssIncreasePageSchema, epssTrendSchema } from "./schemas.ts";
 import { getEpssTrend } from "./trend.ts";
@@ -23,12 +24,7 @@ const getEpssTrendRoute = defineRoute({
   path: "/cves/{id}/epss",
   operationId: "getEpssTrend",
   summary: "Get a CVE's current EPSS score and its daily history",
-  params: z.object({
-    id: z
-      .string()
-      .toUpperCase()
-      .regex(/^CVE-\d{4}-\d{4,19}$/i, "This is not a CVE id."),
-  }),
+  params: cveParamsSchema,
   query: z.object({ days: createDaysSchema([30, 90], 30) }),
   response: epssTrendSchema,
   handle: ({ context, params, query }) =>

@@ -2,7 +2,8 @@ import { addSeconds } from "date-fns";
 import { eq } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
-import { HttpError } from "../../gateways/http-error.ts";
+import { isDatabaseUnavailableError } from "../../db/unavailable-error.ts";
+import { DownloadCancelledError, HttpError } from "../../gateways/http-error.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { getErrorMessage } from "../../lib/error-message.ts";
 import { cleanText, truncateText } from "../../lib/plain-text.ts";
@@ -90,6 +91,10 @@ export async function pollSource(context: Context, sourceId: string): Promise<Po
   const importSource = IMPORTERS[source.parserId];
   return importSource(context, source, state).then(
     (result) => recordSuccess(context, source, result),
-    (error: unknown) => recordFailure(context, source, state.consecutiveFailureCount + 1, error),
+    (error: unknown) => {
+      // The source is not at fault, so it gets no backoff: the job is retried within seconds.
+      if (error instanceof DownloadCancelledError || isDatabaseUnavailableError(error)) throw error;
+      return recordFailure(context, source, state.consecutiveFailureCount + 1, error);
+    },
   );
 }

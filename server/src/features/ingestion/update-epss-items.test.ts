@@ -9,6 +9,7 @@ import { type EpssItemUpdate, updateEpssItemsJob } from "../epss/jobs.ts";
 import { withItemWriteLock } from "../items/item-lock.ts";
 import { refreshItems } from "../items/refresh-items.ts";
 import { items } from "../items/tables.ts";
+import { saveCves } from "./save-cves.ts";
 import { updateEpssItemsWorker } from "./update-epss-items.ts";
 
 const CVE = "CVE-2026-1001";
@@ -45,6 +46,20 @@ test("an increase item names the product when it is known", async () => {
   await importDay(["2027-01-10", { [CVE]: 0.5 }]);
   expect(await listItems()).toMatchObject([
     { title: `Acme Gateway: EPSS rose from 10.0% to 50.0% (${CVE})` },
+  ]);
+});
+
+test("an increase item gains the product when its CVE's record arrives", async () => {
+  await importDay(["2027-01-09", { [CVE]: 0.1 }]);
+  await importDay(["2027-01-10", { [CVE]: 0.5 }]);
+  const affectedProducts = [{ vendor: "Acme", product: "Gateway", versions: [] }];
+  await saveCves(server.context, [{ id: CVE, affectedProducts }], { shouldAlert: true });
+  await saveCves(server.context, [{ id: CVE, cvssScore: 7.5 }], { shouldAlert: true });
+  expect(await listItems()).toMatchObject([
+    {
+      title: `Acme Gateway: EPSS rose from 10.0% to 50.0% (${CVE})`,
+      summary: expect.stringContaining(`that ${CVE} in Acme Gateway is used`),
+    },
   ]);
 });
 

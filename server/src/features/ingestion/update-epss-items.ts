@@ -3,7 +3,6 @@ import { chunk } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import { defineWorker } from "../../jobs/worker.ts";
-import { formatEpss } from "../../lib/format-epss.ts";
 import { cves } from "../cves/tables.ts";
 import { type EpssItemUpdate, type LargeIncrease, updateEpssItemsJob } from "../epss/jobs.ts";
 import { getProductLabel } from "../epss/product-label.ts";
@@ -12,22 +11,20 @@ import type { Entry } from "../items/entry.ts";
 import { withItemWriteLock } from "../items/item-lock.ts";
 import { refreshItems } from "../items/refresh-items.ts";
 import { storeEntries } from "../items/store-entries.ts";
+import { buildIncreaseText } from "./increase-text.ts";
 
 const BATCH_SIZE = 200;
 
 function buildIncreaseEntry(
-  { cveId, previousScore, score }: LargeIncrease,
+  increase: LargeIncrease,
   scoreDate: string,
   productLabel: string | null,
 ): Entry {
-  const change = `from ${formatEpss(previousScore)} to ${formatEpss(score)}`;
+  const { cveId } = increase;
   return {
     externalId: `${cveId}@${scoreDate}`,
     kind: "epss_increase",
-    title: productLabel
-      ? `${productLabel}: EPSS rose ${change} (${cveId})`
-      : `${cveId}: EPSS rose ${change}`,
-    summary: `The estimated chance that ${cveId} is used in an attack within 30 days rose ${change} in one day. Scored on ${scoreDate}.`,
+    ...buildIncreaseText(increase, scoreDate, productLabel),
     url: `https://www.first.org/epss/?cve=${cveId}&date=${scoreDate}`,
     publishedAt: null,
     cveIds: [cveId],

@@ -10,7 +10,7 @@ import type { ItemRow } from "./tables.ts";
 import { findTags } from "./tags.ts";
 
 /** Increase it with every change to `deriveItem`'s results, so that stored items are updated. */
-export const DERIVATION_REVISION = 1;
+export const DERIVATION_REVISION = 2;
 
 export type DerivedFields = Pick<
   ItemRow,

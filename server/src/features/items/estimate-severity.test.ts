@@ -17,6 +17,15 @@ describe("estimateSeverity", () => {
     expect(estimate(title)).toBe("critical");
   });
 
+  it.each([
+    ["Critical Runtime Vulnerability Requires Immediate Patching", "government", "critical"],
+    ["Critical vulnerabilities in a mail server", "international", "high"],
+    ["Router flaws need urgent action in critical infrastructure", "government", "medium"],
+    ["Critical Runtime Vulnerability Requires Immediate Patching", "vendor", "medium"],
+  ] as const)("trusts only an agency's own rating: %s (%s)", (title, sourceType, expected) => {
+    expect(estimate(title, "", sourceType)).toBe(expected);
+  });
+
   it("rates a flaw as critical when only the summary reports exploitation", () => {
     expect(estimate("Vendor fixes VPN flaw", "It is exploited in the wild.")).toBe("critical");
   });

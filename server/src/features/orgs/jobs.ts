@@ -30,10 +30,10 @@ export interface InviteMailRequest {
   encryptedCode: string;
 }
 
+/** Retried each minute for half a day, so that mail resumes promptly after an SMTP outage. */
 export const sendInviteMailJob = defineJob<InviteMailRequest>({
   name: "send-invite-mail",
-  retryLimit: 20,
-  retryDelayMax: 1800,
+  retryLimit: 720,
 });
 
 export const maintainOrganisationsJob = defineJob({

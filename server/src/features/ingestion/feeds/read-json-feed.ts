@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { assertEntryCount } from "./entry-limit.ts";
 import type { RawEntry } from "./raw-entry.ts";
 
 const textSchema = z
@@ -67,5 +68,6 @@ function parseJson(json: string): unknown {
 export function readJsonFeed(json: string): RawEntry[] {
   const result = documentSchema.safeParse(parseJson(json));
   if (!result.success) throw new Error('Document is JSON with no "items" or "entries" array');
-  return result.data;
+  assertEntryCount(result.data.length);
+return result.data;
 }

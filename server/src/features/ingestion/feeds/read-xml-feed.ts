@@ -2,6 +2,7 @@ import { attempt, chunk } from "es-toolkit";
 import { type AnyFeed, type AtomFeed, parseFeed } from "feedsmith";
 
 import { cleanText, truncateText } from "../../../lib/plain-text.ts";
+import { assertEntryCount } from "./entry-limit.ts";
 import type { RawEntry } from "./raw-entry.ts";
 
 const ROOT_TAG_PATTERN = /<((\w+:)?(rss|feed|rdf))(?:\s[^<>]*)?>/i;
@@ -96,7 +97,8 @@ export function readXmlFeed(xml: string): RawEntry[] {
 
   const isAtom = localName === "feed";
   const [header = "", ...entryXmls] = splitEntries(xml, isAtom ? `${prefix}entry` : "item");
-  if (entryXmls.length === 0) {
+  assertEntryCount(entryXmls.length);
+if (entryXmls.length === 0) {
     assertNotErrorNotice(parseFeed(xml));
     return [];
   }

@@ -1,4 +1,5 @@
 import { cleanText, truncateText } from "../../../lib/plain-text.ts";
+import { toComparableName } from "../../cves/products.ts";
 import type { AffectedProduct } from "../../cves/tables.ts";
 import { getWeaknessName } from "../../cves/weaknesses.ts";
 
@@ -19,10 +20,6 @@ interface TitleParts {
   isWordPressExtension: boolean;
 }
 
-function toComparable(name: string): string {
-  return name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
-}
-
 /** One of several editions is named by its product line: "Windows" for "Windows 10 Version 1607". */
 function findProductLine({ vendor, product }: AffectedProduct, productCount: number): string {
   const line = product.replace(/ \d.*/, "");
@@ -35,8 +32,8 @@ function formatProduct(first: AffectedProduct, productCount: number): string {
   const vendor = first.vendor.replace(LEGAL_SUFFIX, "");
   const [vendorStart = ""] = vendor.split(" ");
   const isVendorRedundant =
-    toComparable(product).startsWith(toComparable(vendorStart)) ||
-    toComparable(vendor).includes(toComparable(product));
+    toComparableName(product).startsWith(toComparableName(vendorStart)) ||
+    toComparableName(vendor).includes(toComparableName(product));
   return truncateText(isVendorRedundant ? product : `${vendor} ${product}`, PRODUCT_MAX_LENGTH);
 }
 

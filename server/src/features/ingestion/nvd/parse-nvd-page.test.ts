@@ -26,6 +26,15 @@ describe("parseNvdPage", () => {
     );
   });
 
+  it("spells a CPE's vendor as the record's author does", () => {
+    const { cve } = parseRecord({
+      cpeMatches: [{ vulnerable: true, criteria: "cpe:2.3:a:acmelabs:gateway:1.0:*:*:*:*:*:*:*" }],
+      affectedData: [{ vendor: "Acme Labs", product: "Gateway" }],
+    });
+
+    expect(cve.affectedProducts).toMatchObject([{ vendor: "Acme Labs" }]);
+  });
+
   it("leaves out a malformed record and keeps the rest of its page", () => {
     const page = parsePage([{ cve: { id: "CVE-2027-0002" } }, null, buildNvdRecord(RECORD)]);
 

@@ -1,5 +1,6 @@
 import { compact, memoize } from "es-toolkit";
 
+import { respellVendors } from "../../cves/products.ts";
 import type { AffectedProduct } from "../../cves/tables.ts";
 import type { AffectedData, AffectedVersion, CpeMatch, NvdRecord } from "./nvd-record.ts";
 
@@ -117,6 +118,7 @@ export function readProducts(
 ): AffectedProduct[] {
   const statedNames = statedProducts.flatMap(({ vendor, product }) => [vendor, product]);
   const cpeProducts = readCpeProducts(record, ` ${[...statedNames, description].join(" ")} `);
-  const products = cpeProducts.length > 0 ? cpeProducts : statedProducts;
+  const statedVendors = statedProducts.map(({ vendor }) => vendor);
+const products = cpeProducts.length > 0 ? respellVendors(cpeProducts, statedVendors) : statedProducts;
   return isWordPressExtension(record) ? groupVersions([...products, WORDPRESS]) : products;
 }

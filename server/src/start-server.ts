@@ -1,5 +1,3 @@
-
-
 import type { Context } from "./context.ts";
 import { connectDatabase } from "./db/database.ts";
 import { createApp } from "./http/app.ts";

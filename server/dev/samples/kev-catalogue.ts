@@ -16,11 +16,10 @@ const ACCESS_MANAGER_LISTING: KevListing = {
   shortDescription: `${ACCESS_MANAGER_CVE.description} Sample data.`,
   requiredAction: REQUIRED_ACTION,
   knownRansomwareCampaignUse: "Unknown",
-  
 };
 
 function buildListing(cve: SampleCve, kev: NonNullable<SampleCve["kev"]>, now: Date): KevListing {
- const weaknessName = cve.weakness.name.replace(/(?<=^| )[a-z]/g, (letter) =>
+  const weaknessName = cve.weakness.name.replace(/(?<=^| )[a-z]/g, (letter) =>
     letter.toUpperCase(),
   );
   return {
@@ -33,13 +32,12 @@ function buildListing(cve: SampleCve, kev: NonNullable<SampleCve["kev"]>, now: D
     shortDescription: `${describeCve(cve)} Sample data.`,
     requiredAction: REQUIRED_ACTION,
     knownRansomwareCampaignUse: kev.isRansomware ? "Known" : "Unknown",
-    
   };
 }
 
 /** Builds CISA's Known Exploited Vulnerabilities file. */
 export function buildSampleKevCatalogue(now: Date): object {
- return buildKevCatalogue([
+  return buildKevCatalogue([
     ...SAMPLE_CVES.flatMap((cve) => (cve.kev ? [buildListing(cve, cve.kev, now)] : [])),
     ACCESS_MANAGER_LISTING,
   ]);

@@ -87,9 +87,13 @@ function createApp(sources: SourceDefinition[], entries: SourcedEntry[], now: Da
   }
 
   app.get(PATHS_BY_PARSER_ID.nvd, (request, response) =>
-    response.json(answerNvdQuery(listSampleNvdRecords(now), new URLSearchParams(request.url.split("?")[1]))),
+    response.json(
+      answerNvdQuery(listSampleNvdRecords(now), new URLSearchParams(request.url.split("?")[1])),
+    ),
   );
-  app.get(PATHS_BY_PARSER_ID.kev, (_request, response) => response.json(buildSampleKevCatalogue(now)));
+  app.get(PATHS_BY_PARSER_ID.kev, (_request, response) =>
+    response.json(buildSampleKevCatalogue(now)),
+  );
   app.get(PATHS_BY_PARSER_ID.epss, (_request, response) =>
     response.redirect(`epss_scores-${getSampleDate(now, 0)}.csv.gz`),
   );

@@ -1,6 +1,5 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
-
 import { Pool, type PoolClient } from "pg";
 import type { Logger } from "pino";
 

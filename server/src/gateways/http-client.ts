@@ -70,7 +70,10 @@ function parseRetryAfter({ "retry-after": retryAfter, date }: IncomingHttpHeader
 }
 
 async function* readBody(
-  request: Request, maxBytes: number, convertError: (error: unknown) => Error): AsyncGenerator<Buffer> {
+  request: Request,
+  maxBytes: number,
+  convertError: (error: unknown) => Error,
+): AsyncGenerator<Buffer> {
   let byteCount = 0;
   try {
     for await (const chunk of request as AsyncIterable<Buffer>) {
@@ -103,7 +106,9 @@ export function createHttpClient({
     const isPost = json !== undefined;
     const isRelayPost = isPost && url === PUSH_RELAY_URL;
     const convertError = (error: unknown): Error =>
-      !isPost && cancellation.signal.aborted ? new DownloadCancelledError() : toHttpError(error, timeoutMs);
+      !isPost && cancellation.signal.aborted
+        ? new DownloadCancelledError()
+        : toHttpError(error, timeoutMs);
     try {
       const request = got.stream(url, {
         method: isPost ? "POST" : "GET",
@@ -125,7 +130,7 @@ export function createHttpClient({
       });
       // Without a listener, an error before the body is read would end the process.
       request.on("error", () => {});
- if (!isPost) addAbortSignal(cancellation.signal, request);
+      if (!isPost) addAbortSignal(cancellation.signal, request);
       const [response] = (await once(request, "response")) as [Response];
       return { request, response, body: readBody(request, maxBytes, convertError) };
     } catch (error) {
@@ -157,8 +162,8 @@ export function createHttpClient({
   };
 
   return {
- streamDocument,
- cancelDownloads: () => cancellation.abort(),
+    streamDocument,
+    cancelDownloads: () => cancellation.abort(),
     async fetchDocument(url, options) {
       const document = await streamDocument(url, options);
       return document && { ...document, body: await buffer(document.body) };

@@ -40,7 +40,11 @@ export function createNotFoundError(resourceName: string): ApiError {
 }
 
 export function createDatabaseUnavailableError(): ApiError {
-  return new ApiError(503, "database_unavailable", "Sevline is unavailable. Try again in a moment.");
+  return new ApiError(
+    503,
+    "database_unavailable",
+    "Sevline is unavailable. Try again in a moment.",
+  );
 }
 
 export function createBodyTooLargeError(): ApiError {

@@ -31,7 +31,7 @@ export function createApp(context: Context, routes: Route[]): Express {
     app.use(cors({ origin: CORS_ORIGINS.includes("*") ? "*" : CORS_ORIGINS, exposedHeaders: "*" }));
   }
   app.use(refuseOversizedBody);
- app.use(express.json({ limit: MAX_BODY_BYTES }), express.urlencoded({ limit: MAX_BODY_BYTES }));
+  app.use(express.json({ limit: MAX_BODY_BYTES }), express.urlencoded({ limit: MAX_BODY_BYTES }));
 
   for (const route of routes) {
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ":$1");

@@ -41,8 +41,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (clientError === null) {
       logger.error({ error, method: request.method, route: request.route?.path }, "Request failed");
     }
-    const { status, code, message, extensions } =
-      clientError ?? toServerError(error);
+    const { status, code, message, extensions } = clientError ?? toServerError(error);
     if (extensions.retryAt) response.set("Retry-After", extensions.retryAt.toUTCString());
     response
       .status(status)

@@ -23,9 +23,9 @@ export async function startJobQueue(
     max: 6,
     useListenNotify: true,
     superviseIntervalSeconds: SUPERVISE_INTERVAL_SECONDS,
-// An equal interval would skip each pass that starts a few milliseconds early.
-monitorIntervalSeconds: SUPERVISE_INTERVAL_SECONDS - 1,
-maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
+    // An equal interval would skip each pass that starts a few milliseconds early.
+    monitorIntervalSeconds: SUPERVISE_INTERVAL_SECONDS - 1,
+    maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
   });
   jobQueue.on("error", (error) => logger.error({ error }, "Job queue error"));
   await jobQueue.start();

@@ -11,7 +11,7 @@ async function startWorker(context: Context, worker: Worker): Promise<void> {
     pollingIntervalSeconds: worker.pollingIntervalSeconds ?? 2,
     notifyPollingIntervalSeconds: worker.pollingIntervalSeconds ?? 30,
     burstWhenBatchFull: true,
-heartbeatRefreshSeconds: HEARTBEAT_REFRESH_SECONDS,
+    heartbeatRefreshSeconds: HEARTBEAT_REFRESH_SECONDS,
   };
 
   await context.jobQueue.work<object>(name, options, async (jobs) => {

@@ -4,6 +4,6 @@ import { DrizzleQueryError } from "drizzle-orm";
 export function getErrorMessage(error: unknown): string {
   if (error instanceof DrizzleQueryError) return `Database error: ${getErrorMessage(error.cause)}`;
   // A refused connection to a host with several addresses has no message of its own.
-if (error instanceof AggregateError) return error.errors.map(getErrorMessage).join("; ");
-return error instanceof Error ? error.message : String(error);
+  if (error instanceof AggregateError) return error.errors.map(getErrorMessage).join("; ");
+  return error instanceof Error ? error.message : String(error);
 }

@@ -9,7 +9,7 @@ function serializeError(error: unknown): object {
   if (error instanceof DrizzleQueryError) return serializeError(error.cause);
   if (!(error instanceof Error)) return { message: String(error) };
   const { name, code, message, stack } = error as NodeJS.ErrnoException;
- return { name, code, message, stack };
+  return { name, code, message, stack };
 }
 
 /** Log an exception under the `error` key, which is the one that is sanitised. */

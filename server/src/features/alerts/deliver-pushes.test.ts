@@ -111,7 +111,9 @@ describe("grouping", () => {
   it("pushes a CVE once when two workers race on two items that name it", async () => {
     await createSubscriber(server);
     const jobs = [await preparePushJob(CVE_STORY), await preparePushJob(CVE_STORY)];
-    await Promise.all([...jobs, ...jobs].map((alertIds) => deliverPushes(server.context, { alertIds })));
+    await Promise.all(
+      [...jobs, ...jobs].map((alertIds) => deliverPushes(server.context, { alertIds })),
+    );
 
     expect(pushGateway.sends).toHaveLength(1);
   });

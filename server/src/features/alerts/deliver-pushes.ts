@@ -93,7 +93,8 @@ export async function deliverPushes(
     const pendingIds = alertIds.filter((alertId) => states.get(alertId)?.status === "pending");
     const startAfter = RETRY_DELAYS_SECONDS[failureCount];
     if (startAfter === undefined) {
-      for (const id of pendingIds) states.set(id, { status: "failed", reasonCode: "gateway_error" });
+      for (const id of pendingIds)
+        states.set(id, { status: "failed", reasonCode: "gateway_error" });
     } else if (pendingIds.length > 0) {
       const data = { alertIds: pendingIds, failureCount: failureCount + 1 };
       await enqueueJobs(context.jobQueue, tx, deliverPushesJob, [{ data, startAfter }]);

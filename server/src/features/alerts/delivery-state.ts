@@ -14,8 +14,8 @@ export const DELIVERY_REASONS: Record<DeliveryReasonCode, string> = {
   item_already_pushed: "You were already notified about this item.",
   cves_already_pushed: "You were notified about the same CVEs in the last 24 hours.",
   summarised: "Sent in one summary with other alerts.",
-mail_not_configured: "Email is not set up on this server.",
-mail_refused: "The mail server did not accept the digest.",
+  mail_not_configured: "Email is not set up on this server.",
+  mail_refused: "The mail server did not accept the digest.",
 };
 
 export const deliverySchema = z
@@ -35,7 +35,7 @@ export async function listDeliveries(executor: Executor, alertIds: string[]): Pr
     .select()
     .from(alertDeliveries)
     .where(inArray(alertDeliveries.alertId, alertIds))
-.orderBy(desc(alertDeliveries.channel));
+    .orderBy(desc(alertDeliveries.channel));
   const webhookRows = await executor
     .select({
       alertId: alerts.id,

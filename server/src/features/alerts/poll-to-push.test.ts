@@ -44,7 +44,9 @@ describe("polling NVD", () => {
   /** Serves `records` five minutes later, polls them and runs the jobs that follow. */
   async function pollNvd(...records: NvdRecordFields[]) {
     server.clock.advance({ minutes: 5 });
-    const url = host.serve("/nvd", ({ url }) => ({ body: answerNvdQuery(records, url.searchParams) }));
+    const url = host.serve("/nvd", ({ url }) => ({
+      body: answerNvdQuery(records, url.searchParams),
+    }));
     await server.setSources([buildSource({ id: "nvd", parserId: "nvd", url })]);
     expect(await pollSource(server.context, "nvd")).toMatchObject({ status: "ok" });
     await server.runJobs();
@@ -56,7 +58,11 @@ describe("polling NVD", () => {
     const record = { id: "CVE-2027-1001", published: server.clock.now() };
     await pollNvd(record);
 
-    const scoredRecord = { ...record, lastModified: server.clock.now(), scores: [{ baseScore: 9.8 }] };
+    const scoredRecord = {
+      ...record,
+      lastModified: server.clock.now(),
+      scores: [{ baseScore: 9.8 }],
+    };
     await pollNvd(scoredRecord);
     await pollNvd({ ...scoredRecord, description: "A revised description." });
 

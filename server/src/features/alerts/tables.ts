@@ -18,8 +18,8 @@ const DELIVERY_REASON_CODES = [
   "item_already_pushed",
   "cves_already_pushed",
   "summarised",
-"mail_not_configured",
-"mail_refused",
+  "mail_not_configured",
+  "mail_refused",
 ] as const;
 
 export type DeliveryReasonCode = (typeof DELIVERY_REASON_CODES)[number];

@@ -24,11 +24,11 @@ const CODE_ATTEMPTS_PER_EMAIL = { name: "reset-code", maxAttempts: 10, windowSec
 export async function requestPasswordReset(context: Context, email: string): Promise<void> {
   await consumeRateLimit(context, REQUESTS_PER_EMAIL, email);
   const data = { encryptedEmail: encryptSecret(context.keys, email) };
-await enqueueJobs(context.jobQueue, context.db, sendResetCodeJob, [{ data }]);
+  await enqueueJobs(context.jobQueue, context.db, sendResetCodeJob, [{ data }]);
 }
 
 export async function sendResetCode(context: Context, request: ResetCodeRequest): Promise<void> {
-const email = decryptSecret(context.keys, request.encryptedEmail);
+  const email = decryptSecret(context.keys, request.encryptedEmail);
   const [user] = await context.db.select().from(users).where(eq(users.email, email));
   if (user === undefined) return;
 

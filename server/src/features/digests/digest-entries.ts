@@ -11,7 +11,7 @@ import { getCoveredRules } from "./covered-rules.ts";
 export interface DigestEntry {
   item: ItemSummary;
   ruleNames: string[];
-alertIds: string[];
+  alertIds: string[];
 }
 
 function compareWorstFirst({ item: first }: DigestEntry, { item: second }: DigestEntry): number {
@@ -34,7 +34,7 @@ export async function listDigestEntries(
     .select({
       item: itemSummaryColumns,
       ruleNames: sql<string[]>`array_agg(distinct ${alerts.ruleName})`,
-alertIds: sql<string[]>`array_agg(${alerts.id})`,
+      alertIds: sql<string[]>`array_agg(${alerts.id})`,
     })
     .from(alerts)
     .innerJoin(items, eq(items.id, alerts.itemId))

@@ -15,7 +15,13 @@ export async function recordDigestDeliveries(
     ? ({ status: "sent", reasonCode: null, deliveredAt: clock.now() } as const)
     : ({ status: "failed", reasonCode: failureCode, deliveredAt: null } as const);
   const rows = entries.flatMap(({ item, alertIds }) =>
-    alertIds.map((alertId) => ({ ...state, alertId, userId, itemId: item.id, channel: "email" as const })),
+    alertIds.map((alertId) => ({
+      ...state,
+      alertId,
+      userId,
+      itemId: item.id,
+      channel: "email" as const,
+    })),
   );
   await upsertRows(tx, alertDeliveries, ["alertId", "channel"], rows);
 }

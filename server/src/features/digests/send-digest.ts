@@ -60,7 +60,14 @@ export async function sendDigest(context: Context, request: DigestRequest): Prom
   const isCovered =
     entries.length === 0 || (await mailDigest(context, request, email, { frequency, entries }));
   await context.db.transaction(async (tx) => {
-    await tx.update(digestSettings).set({ coveredUntil: isCovered ? end : start }).where(isUser);
-    await recordDigestDeliveries(context, tx, { userId: request.userId, entries, isSent: isCovered });
+    await tx
+      .update(digestSettings)
+      .set({ coveredUntil: isCovered ? end : start })
+      .where(isUser);
+    await recordDigestDeliveries(context, tx, {
+      userId: request.userId,
+      entries,
+      isSent: isCovered,
+    });
   });
 }

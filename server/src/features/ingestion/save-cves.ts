@@ -31,7 +31,7 @@ export async function saveCves(
       await upsertRows(tx, cves, ["id"], changes);
       const changedIds = changes.map(({ id }) => id);
       await labelIncreaseItems(context, tx, changedIds, options);
-await refreshItemsForCves(context, tx, changedIds, options);
+      await refreshItemsForCves(context, tx, changedIds, options);
     });
   }
 }

@@ -69,5 +69,5 @@ export function readJsonFeed(json: string): RawEntry[] {
   const result = documentSchema.safeParse(parseJson(json));
   if (!result.success) throw new Error('Document is JSON with no "items" or "entries" array');
   assertEntryCount(result.data.length);
-return result.data;
+  return result.data;
 }

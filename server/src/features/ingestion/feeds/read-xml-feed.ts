@@ -98,7 +98,7 @@ export function readXmlFeed(xml: string): RawEntry[] {
   const isAtom = localName === "feed";
   const [header = "", ...entryXmls] = splitEntries(xml, isAtom ? `${prefix}entry` : "item");
   assertEntryCount(entryXmls.length);
-if (entryXmls.length === 0) {
+  if (entryXmls.length === 0) {
     assertNotErrorNotice(parseFeed(xml));
     return [];
   }

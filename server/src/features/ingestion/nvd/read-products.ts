@@ -119,6 +119,7 @@ export function readProducts(
   const statedNames = statedProducts.flatMap(({ vendor, product }) => [vendor, product]);
   const cpeProducts = readCpeProducts(record, ` ${[...statedNames, description].join(" ")} `);
   const statedVendors = statedProducts.map(({ vendor }) => vendor);
-const products = cpeProducts.length > 0 ? respellVendors(cpeProducts, statedVendors) : statedProducts;
+  const products =
+    cpeProducts.length > 0 ? respellVendors(cpeProducts, statedVendors) : statedProducts;
   return isWordPressExtension(record) ? groupVersions([...products, WORDPRESS]) : products;
 }

@@ -1,0 +1,22 @@
+import { expect, test } from "vitest";
+
+import { setUpLoopbackHost } from "../loopback-host.ts";
+import { createInstallation, DELIVERED_ONCE } from "./installation.ts";
+
+const host = setUpLoopbackHost();
+
+test("a worker killed while it creates alerts loses and repeats nothing", async () => {
+  const installation = await createInstallation(host);
+  const server = await installation.startServer();
+  await installation.subscribe(server);
+  // The alerts are written before this table, in the same transaction.
+  const lock = await installation.database.lockTable("alert_deliveries");
+  installation.publishStories();
+  await lock.waitForWriters();
+
+  await server.stop("SIGKILL");
+  await lock.release();
+  await installation.startServer({ SERVER_ROLE: "worker" });
+
+  expect(await installation.settle()).toEqual(DELIVERED_ONCE);
+});

@@ -80,7 +80,7 @@ test("swiping an open item marks it as reviewed", async ({ page, signUp }) => {
 
   await card.hover({ position: { x: 340, y: 40 } });
   await page.mouse.down();
-  await page.mouse.move(0, (await card.boundingBox())?.y ?? 0, { steps: 15 });
+  await page.mouse.move(20, 300, { steps: 8 });
   await page.mouse.up();
   await page.getByText("Mark reviewed").first().click();
 

@@ -29,7 +29,6 @@ export function DashboardFrameworkCard({
   ];
   return (
     <SwipeRow
-      key={id}
       actions={[
         {
           label: isPinned ? "Unpin" : "Pin",

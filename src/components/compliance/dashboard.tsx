@@ -10,10 +10,10 @@ import { PeriodControl } from "@/components/frameworks/period-control";
 import { RelevanceNotice } from "@/components/frameworks/relevance-notice";
 import { HeaderActions } from "@/components/navigation/header-actions";
 import { Card } from "@/components/ui/card";
-import { EmptyState } from "@/components/ui/empty-state";
-import { ListScreen } from "@/components/ui/list-screen";
+import { ErrorState } from "@/components/ui/error-state";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SectionHeading } from "@/components/ui/section-heading";
-import { Skeleton } from "@/components/ui/skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useDashboard } from "@/hooks/compliance/use-compliance";
 import { useExportEvidence } from "@/hooks/compliance/use-export-evidence";
 import type { PeriodDays } from "@/lib/compliance/periods";
@@ -25,6 +25,39 @@ export function Dashboard(): ReactElement {
   const query = useDashboard(days);
   const exportEvidence = useExportEvidence();
   const dashboard = query.data;
+
+  function renderContent(): ReactElement {
+    if (dashboard) {
+      return (
+        <>
+          <DashboardSummary
+            dashboard={dashboard}
+            onOpenItems={(status) => router.push({ pathname: "/review", params: { status, days } })}
+          />
+          <View style={styles.frameworks}>
+            <SectionHeading title="Frameworks" accessory="Swipe to pin" />
+            {sortPinnedFirst(dashboard.frameworks).map((framework) => (
+              <DashboardFrameworkCard key={framework.id} framework={framework} days={days} />
+            ))}
+          </View>
+          <RelevanceNotice />
+        </>
+      );
+    }
+    if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+    return (
+      <SkeletonGroup>
+        <Card style={styles.summarySkeleton}>
+          <Skeleton width={92} height={92} radius={46} />
+          <Skeleton width="40%" height={26} />
+        </Card>
+        <FrameworkCardSkeleton />
+        <FrameworkCardSkeleton />
+        <FrameworkCardSkeleton />
+      </SkeletonGroup>
+    );
+  }
+
   return (
     <>
       <HeaderActions
@@ -38,45 +71,16 @@ export function Dashboard(): ReactElement {
           },
         ]}
       />
-      <ListScreen
-        query={query}
-        items={dashboard && sortPinnedFirst(dashboard.frameworks)}
-        extraData={days}
-        getItemKey={({ id }) => id}
-        renderItem={(framework) => <DashboardFrameworkCard framework={framework} days={days} />}
-        skeleton={<FrameworkCardSkeleton />}
-        emptyState={<EmptyState icon="compliance" title="No frameworks yet" />}
-        header={
-          <>
-            <PeriodControl days={days} onChange={setDays} />
-            {query.isPending && (
-              <Card style={styles.summarySkeleton}>
-                <Skeleton width={92} height={92} radius={46} />
-                <Skeleton width="40%" height={26} />
-              </Card>
-            )}
-            {dashboard && (
-              <>
-                <DashboardSummary
-                  dashboard={dashboard}
-                  onOpenItems={(status) =>
-                    router.push({ pathname: "/review", params: { status, days } })
-                  }
-                />
-                <View style={styles.heading}>
-                  <SectionHeading title="Frameworks" accessory="Swipe to pin" />
-                </View>
-              </>
-            )}
-          </>
-        }
-        footer={dashboard && <RelevanceNotice />}
-      />
+      <ScrollScreen hasServerData={dashboard !== undefined} onRefresh={query.refetch} contentStyle={styles.content}>
+        <PeriodControl days={days} onChange={setDays} />
+        {renderContent()}
+      </ScrollScreen>
     </>
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
+  content: { gap: theme.spacing.cardGap },
   summarySkeleton: { flexDirection: "row", alignItems: "center", gap: 16 },
-  heading: { marginTop: 6 },
-});
+  frameworks: { gap: theme.spacing.cardGap, marginVertical: 6 },
+}));

@@ -3,13 +3,12 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { LoadingScreen } from "@/components/compliance/loading-screen";
 import { FrameworkCard } from "@/components/frameworks/framework-card";
-import { FrameworkCardSkeleton } from "@/components/frameworks/framework-card-skeleton";
 import { RelevanceNotice } from "@/components/frameworks/relevance-notice";
-import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
-import { ListScreen } from "@/components/ui/list-screen";
 import { ListSection } from "@/components/ui/list-section";
+import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { useFrameworks } from "@/hooks/frameworks/use-frameworks";
 import { useTogglePin } from "@/hooks/frameworks/use-toggle-pin";
@@ -22,60 +21,42 @@ export function FrameworkList(): ReactElement {
   const togglePin = useTogglePin();
   const openPaywall = useOpenPaywall();
   const { isLocked: isDashboardLocked } = useFeatureGate("compliance_dashboard");
-  const pinnedCount = query.data?.filter(({ isPinned }) => isPinned).length;
+  if (!query.data) return <LoadingScreen query={query} />;
+
+  const pinnedCount = query.data.filter(({ isPinned }) => isPinned).length;
   return (
-    <ListScreen
-      query={query}
-      items={query.data && sortPinnedFirst(query.data)}
-      getItemKey={({ id }) => id}
-      renderItem={(framework) => (
-        <FrameworkCard framework={framework} onTogglePin={() => togglePin(framework)} />
+    <ScrollScreen hasServerData onRefresh={query.refetch}>
+      {!isDashboardLocked && (
+        <ListSection>
+          <ListRow
+            icon="organisation"
+            title="Create your organisation"
+            subtitle="It turns on the dashboard, where your team acknowledges items."
+            onPress={() => router.push("/organisation")}
+          />
+        </ListSection>
       )}
-      skeleton={<FrameworkCardSkeleton />}
-      emptyState={<EmptyState icon="compliance" title="No frameworks yet" />}
-      header={
-        <>
-          {!isDashboardLocked && (
-            <ListSection>
-              <ListRow
-                icon="organisation"
-                title="Create your organisation"
-                subtitle="It turns on the dashboard, where your team acknowledges items."
-                onPress={() => router.push("/organisation")}
-              />
-            </ListSection>
-          )}
-          {query.data && (
-            <View style={styles.heading}>
-              <SectionHeading
-                title="Frameworks"
-                accessory={pinnedCount ? `${pinnedCount} pinned` : "Pin yours to the top"}
-              />
-            </View>
-          )}
-        </>
-      }
-      footer={
-        query.data && (
-          <>
-            {isDashboardLocked && (
-              <ListSection title="For teams" badge="Enterprise">
-                <ListRow
-                  icon="chart"
-                  iconTone="neutral"
-                  title="Compliance dashboard"
-                  subtitle="Acknowledge items together and export the evidence."
-                  isLocked
-                  onPress={() => openPaywall("compliance_dashboard")}
-                />
-              </ListSection>
-            )}
-            <RelevanceNotice />
-          </>
-        )
-      }
-    />
+      <View style={styles.frameworks}>
+        <SectionHeading title="Frameworks" accessory={pinnedCount > 0 ? `${pinnedCount} pinned` : "Pin yours to the top"} />
+        {sortPinnedFirst(query.data).map((framework) => (
+          <FrameworkCard key={framework.id} framework={framework} onTogglePin={() => togglePin(framework)} />
+        ))}
+      </View>
+      {isDashboardLocked && (
+        <ListSection title="For teams" badge="Enterprise">
+          <ListRow
+            icon="chart"
+            iconTone="neutral"
+            title="Compliance dashboard"
+            subtitle="Acknowledge items together and export the evidence."
+            isLocked
+            onPress={() => openPaywall("compliance_dashboard")}
+          />
+        </ListSection>
+      )}
+      <RelevanceNotice />
+    </ScrollScreen>
   );
 }
 
-const styles = StyleSheet.create({ heading: { marginTop: 6 } });
+const styles = StyleSheet.create((theme) => ({ frameworks: { gap: theme.spacing.cardGap } }));

@@ -78,10 +78,16 @@ test("swiping an open item marks it as reviewed", async ({ page, signUp }) => {
   const card = page.getByRole("button", { name: title });
   await expect(page.getByRole("checkbox", { name: "Acknowledged 0" })).toBeVisible();
 
-  await card.hover({ position: { x: 340, y: 40 } });
-  await page.mouse.down();
-  await page.mouse.move(20, 300, { steps: 8 });
-  await page.mouse.up();
+  await card.hover();
+  const { x, y, width } = (await card.boundingBox())!;
+  // A touch, because a browser reports a mouse drag that ends on the card as a click.
+  const session = await page.context().newCDPSession(page);
+  await session.send("Input.synthesizeScrollGesture", {
+    x: x + width - 20,
+    y: y + 40,
+    xDistance: -300,
+    gestureSourceType: "touch",
+  });
   await page.getByText("Mark reviewed").first().click();
 
   await expect(page.getByRole("checkbox", { name: "Acknowledged 1" })).toBeVisible();

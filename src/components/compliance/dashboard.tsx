@@ -71,7 +71,11 @@ export function Dashboard(): ReactElement {
           },
         ]}
       />
-      <ScrollScreen hasServerData={dashboard !== undefined} onRefresh={query.refetch} contentStyle={styles.content}>
+      <ScrollScreen
+        hasServerData={dashboard !== undefined}
+        onRefresh={query.refetch}
+        contentStyle={styles.content}
+      >
         <PeriodControl days={days} onChange={setDays} />
         {renderContent()}
       </ScrollScreen>

@@ -37,9 +37,16 @@ export function FrameworkList(): ReactElement {
         </ListSection>
       )}
       <View style={styles.frameworks}>
-        <SectionHeading title="Frameworks" accessory={pinnedCount > 0 ? `${pinnedCount} pinned` : "Pin yours to the top"} />
+        <SectionHeading
+          title="Frameworks"
+          accessory={pinnedCount > 0 ? `${pinnedCount} pinned` : "Pin yours to the top"}
+        />
         {sortPinnedFirst(query.data).map((framework) => (
-          <FrameworkCard key={framework.id} framework={framework} onTogglePin={() => togglePin(framework)} />
+          <FrameworkCard
+            key={framework.id}
+            framework={framework}
+            onTogglePin={() => togglePin(framework)}
+          />
         ))}
       </View>
       {isDashboardLocked && (

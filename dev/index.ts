@@ -12,6 +12,7 @@ import { getApiUrl } from "./api-url";
 import { presentBrowserNotification } from "./preview/browser-notifications";
 import { browserServices } from "./preview/browser-services";
 import { loadPreviewFonts } from "./preview/fonts";
+import { watchColorScheme } from "./preview/theme-sync";
 import { createDevServerClient } from "./stand-ins/dev-server";
 import { createFakeBilling } from "./stand-ins/fake-billing";
 import { createFakePush } from "./stand-ins/fake-push";
@@ -36,6 +37,7 @@ if (Platform.OS === "web") {
     { ...deviceServices, ...browserServices },
     presentBrowserNotification,
   );
+  watchColorScheme();
   void loadPreviewFonts().then(() => registerApp(services));
 } else {
   registerNotificationHandlers();

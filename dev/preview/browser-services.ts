@@ -6,6 +6,7 @@ import { browserNotifications } from "./browser-notifications";
 import { PreviewDateField } from "./date-field";
 import { previewChrome } from "./preview-chrome";
 import { PreviewSwitch } from "./switch";
+import { syncPreviewTheme } from "./theme-sync";
 
 const TOKENS_KEY = "sevline.tokens";
 
@@ -40,6 +41,8 @@ export const browserServices = {
   setNativeColorScheme(colorScheme) {
     document.documentElement.style.colorScheme =
       colorScheme === "unspecified" ? "light dark" : colorScheme;
+    // The caller changes the Unistyles theme next.
+    queueMicrotask(syncPreviewTheme);
   },
   notifications: browserNotifications,
   controls: { DateField: PreviewDateField, Switch: PreviewSwitch },

@@ -7,7 +7,7 @@ import { unwrapData, type ApiClient } from "@/lib/api/client";
 import { publishItem, setPushFailing, setSubscription } from "./support/dev-controls";
 import { expect, test } from "./support/fixtures";
 import { setNotificationPermission } from "./support/notification-permission";
-import { swipeLeft } from "./support/swipe-left";
+import { swipeLeft } from "./support/swipe";
 
 const PUSH_TIMEOUT_MS = 120_000;
 const STEP_TIMEOUT_MS = 45_000;

@@ -1,3 +1,4 @@
+import type { Page } from "@/lib/api/pagination";
 import type { paths } from "@/lib/api/schema";
 import type { Problem } from "@/lib/api/types";
 
@@ -66,10 +67,7 @@ export function findById<Row extends { id: string }>(rows: Row[], id: string): R
 const DEFAULT_PAGE_SIZE = 20;
 
 /** Returns the page of `rows` that the query's `cursor` and `limit` select. */
-export function getPage<Row>(
-  rows: Row[],
-  query: URLSearchParams,
-): { items: Row[]; nextCursor: string | null } {
+export function getPage<Row>(rows: Row[], query: URLSearchParams): Page<Row> {
   const startIndex = Number(query.get("cursor") ?? 0);
   const endIndex = startIndex + Number(query.get("limit") ?? DEFAULT_PAGE_SIZE);
   return {

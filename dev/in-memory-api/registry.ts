@@ -1,18 +1,38 @@
 import { accountHandlers } from "./features/account";
-import { alertHandlers, createAlertsState } from "./features/alerts";
-import { complianceHandlers, createComplianceState } from "./features/compliance";
-import { createCvesState, cveHandlers } from "./features/cves";
-import { createDigestState, digestHandlers } from "./features/digest";
-import { createFrameworksState, frameworkHandlers } from "./features/frameworks";
-import { createItemsState, itemHandlers } from "./features/items";
-import { createOrgsState, orgHandlers } from "./features/orgs";
-import { createRulesState, ruleHandlers } from "./features/rules";
-import { createSearchState, searchHandlers } from "./features/search";
-import { createSessionState, sessionHandlers } from "./features/session";
-import { createSourcesState, sourcesHandlers } from "./features/sources";
+import { alertHandlers, createAlertsState, type AlertsState } from "./features/alerts";
+import {
+  complianceHandlers,
+  createComplianceState,
+  type ComplianceState,
+} from "./features/compliance";
+import { createCvesState, cveHandlers, type CvesState } from "./features/cves";
+import { createDigestState, digestHandlers, type DigestState } from "./features/digest";
+import {
+  createFrameworksState,
+  frameworkHandlers,
+  type FrameworksState,
+} from "./features/frameworks";
+import { createItemsState, itemHandlers, type ItemsState } from "./features/items";
+import { createOrgsState, orgHandlers, type OrgsState } from "./features/orgs";
+import { createRulesState, ruleHandlers, type RulesState } from "./features/rules";
+import { createSearchState, searchHandlers, type SearchState } from "./features/search";
+import { createSessionState, sessionHandlers, type SessionState } from "./features/session";
+import { createSourcesState, sourceHandlers, type SourcesState } from "./features/sources";
 import type { Handlers } from "./handler";
 
-export function createApiState() {
+export type ApiState = ItemsState &
+  CvesState &
+  SessionState &
+  OrgsState &
+  FrameworksState &
+  ComplianceState &
+  RulesState &
+  SearchState &
+  AlertsState &
+  DigestState &
+  SourcesState;
+
+export function createApiState(): ApiState {
   return {
     ...createItemsState(),
     ...createCvesState(),
@@ -28,8 +48,6 @@ export function createApiState() {
   };
 }
 
-export type ApiState = ReturnType<typeof createApiState>;
-
 export const apiHandlers: Handlers<ApiState> = {
   ...itemHandlers,
   ...cveHandlers,
@@ -42,5 +60,5 @@ export const apiHandlers: Handlers<ApiState> = {
   ...alertHandlers,
   ...accountHandlers,
   ...digestHandlers,
-  ...sourcesHandlers,
+  ...sourceHandlers,
 };

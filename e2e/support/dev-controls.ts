@@ -42,12 +42,6 @@ export function setSubscription(
   return postControl("subscriptions", { email, product, state });
 }
 
-export function setPurchaseOutcome(
-  outcome: "purchased" | "pending" | "cancelled" | "failed" | "unavailable",
-): Promise<void> {
-  return postControl("purchase-outcome", { outcome });
-}
-
 export function setPushFailing(isFailing: boolean): Promise<void> {
   return postControl("push-status", { status: isFailing ? "failing" : "working" });
 }

@@ -9,7 +9,7 @@ export function getDatabaseName(databaseUrl: string): string {
 }
 
 /** The URL of another database on the PostgreSQL server of `DATABASE_URL`. */
-export function getDatabaseUrl(databaseName: string): string {
+function getDatabaseUrl(databaseName: string): string {
   const url = new URL(DATABASE_URL);
   url.pathname = databaseName;
   return url.href;

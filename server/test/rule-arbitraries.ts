@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { normaliseKeywords } from "../src/features/rules/keyword.ts";
+import { normalizeKeywords } from "../src/features/rules/keyword.ts";
 import { SEVERITIES } from "../src/lib/severity.ts";
 
 // A small alphabet of overlapping fragments, so that matches and near misses are both common.
@@ -31,7 +31,7 @@ const keywordsArbitrary = fc
       .map(([text, isQuoted]) => (isQuoted ? `"${text}"` : text)),
     { maxLength: 4 },
   )
-  .map(normaliseKeywords);
+  .map(normalizeKeywords);
 
 export const conditionsArbitrary = fc.record({
   keywords: keywordsArbitrary,

@@ -3,7 +3,7 @@ import { format } from "date-fns";
 
 import { useToast } from "@/components/ui/toast";
 import { unwrapData } from "@/lib/api/client";
-import { ApiError } from "@/lib/api/errors";
+import { hasErrorCode } from "@/lib/api/errors";
 import { formatCount } from "@/lib/format/counts";
 import { useServices } from "@/services/services";
 
@@ -42,7 +42,7 @@ export function useCsvExport<Filter>(
       });
     },
     onError: (error) => {
-      const hasOpenedPaywall = error instanceof ApiError && error.code === "tier_limit";
+      const hasOpenedPaywall = hasErrorCode(error, "tier_limit");
       if (!hasOpenedPaywall) showErrorToast(error);
     },
   });

@@ -10,7 +10,7 @@ import type { FrameworksState } from "./frameworks";
 import type { ItemsState } from "./items";
 import type { SessionState } from "./session";
 
-interface ComplianceState {
+export interface ComplianceState {
   acknowledgements: Acknowledgement[];
 }
 

@@ -2,7 +2,7 @@ import type { Schemas } from "@/lib/api/types";
 
 import type { Handlers } from "../handler";
 
-interface DigestState {
+export interface DigestState {
   digest: Schemas["Digest"];
 }
 

@@ -1,8 +1,6 @@
-import type { Schemas } from "@/lib/api/types";
+import type { Framework } from "@/lib/api/types";
 
 import { findById, type Handlers } from "../handler";
-
-type Framework = Schemas["Framework"];
 
 function buildFramework(overrides: Partial<Framework> = {}): Framework {
   return {

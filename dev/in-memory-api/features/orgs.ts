@@ -78,7 +78,7 @@ export function buildOrganisation(overrides: Partial<Organisation> = {}): Organi
   };
 }
 
-interface OrgsState {
+export interface OrgsState {
   organisation: Organisation | null;
   failedDeliveries: Schemas["FailedDelivery"][];
 }

@@ -1,10 +1,8 @@
 import { formatISO, subDays } from "date-fns";
 
-import type { Schemas } from "@/lib/api/types";
+import type { AlertRule, Schemas } from "@/lib/api/types";
 
 import { findById, type Handlers } from "../handler";
-
-type AlertRule = Schemas["AlertRule"];
 
 const PREVIEW_DAY_COUNT = 30;
 
@@ -46,7 +44,7 @@ export function buildRulePreview(recentCounts: number[] = []): Schemas["RulePrev
   };
 }
 
-interface RulesState {
+export interface RulesState {
   rules: AlertRule[];
   rulePreview: Schemas["RulePreview"];
   keywordSuggestions: Schemas["KeywordSuggestion"][];

@@ -19,7 +19,7 @@ export function buildSource(fields: Pick<Source, "id" | "name"> & Partial<Source
   };
 }
 
-interface SourcesState {
+export interface SourcesState {
   sources: Source[];
 }
 
@@ -35,6 +35,6 @@ export function createSourcesState(): SourcesState {
   };
 }
 
-export const sourcesHandlers: Handlers<SourcesState> = {
+export const sourceHandlers: Handlers<SourcesState> = {
   "GET /sources": ({ state }) => ({ items: state.sources, nextCursor: null }),
 };

@@ -21,7 +21,7 @@ const NEWS_SOURCE_IDS =
 const GOLDEN_RATIO_FRACTION = 0.618_034;
 
 /** Spreads consecutive indexes over 1 to 85 days, with more than half in the last 30. */
-function spreadAge(index: number): number {
+function getAgeDays(index: number): number {
   return 1 + 84 * (((index + 1) * GOLDEN_RATIO_FRACTION) % 1) ** 2;
 }
 
@@ -72,6 +72,6 @@ export const SAMPLE_STORIES: SampleStory[] = [
   ...GENERATED_CVES.filter((_, index) => index % 3 !== 2).map(generateAdvisory),
   ...[...regulatoryStories, ...newsStories].map((story, index) => ({
     ...story,
-    ageDays: spreadAge(index),
+    ageDays: getAgeDays(index),
   })),
 ];

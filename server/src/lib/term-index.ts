@@ -88,7 +88,7 @@ export function findTermMatches(index: TermIndex, text: string): TermMatch[] {
   const words = splitWordsCached(text);
   const matches: TermMatch[] = [];
 
-  function followWord(node: TermIndex, firstIndex: number, wordIndex: number): void {
+  function visitChildNodes(node: TermIndex, firstIndex: number, wordIndex: number): void {
     const word = words[wordIndex];
     if (!word) return;
     const wordNode = node.wordNodes.get(word.key);
@@ -112,11 +112,11 @@ export function findTermMatches(index: TermIndex, text: string): TermMatch[] {
       const end = lastWord.start + lastWord.text.length;
       if (hasExpectedCase) matches.push({ groupName, start: firstWord.start, end });
     }
-    followWord(node, firstIndex, lastIndex + 1);
+    visitChildNodes(node, firstIndex, lastIndex + 1);
   }
 
   for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
-    followWord(index, wordIndex, wordIndex);
+    visitChildNodes(index, wordIndex, wordIndex);
   }
   return matches;
 }

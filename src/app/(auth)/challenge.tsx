@@ -8,7 +8,7 @@ import { TotpField } from "@/components/two-factor/totp-field";
 import { Button } from "@/components/ui/button";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { useAnswerChallenge } from "@/hooks/auth/use-sign-in";
-import { hasErrorCode } from "@/lib/auth/errors";
+import { hasErrorCode } from "@/lib/api/errors";
 import { backupCodeSchema } from "@/lib/auth/form-schemas";
 import { useAppSelector } from "@/store/store";
 

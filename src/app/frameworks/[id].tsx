@@ -7,7 +7,7 @@ import { FrameworkOverview } from "@/components/frameworks/framework-overview";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { useFrameworks } from "@/hooks/frameworks/use-frameworks";
-import { useFeatureGate, useOpenPaywall } from "@/hooks/session/use-feature-gate";
+import { useFeatureGate, openPaywall } from "@/hooks/session/use-feature-gate";
 import { useMe } from "@/hooks/session/use-me";
 
 export default function FrameworkScreen(): ReactElement {
@@ -15,7 +15,6 @@ export default function FrameworkScreen(): ReactElement {
   const meQuery = useMe();
   const query = useFrameworks();
   const { isLocked } = useFeatureGate("frameworks");
-  const openPaywall = useOpenPaywall();
   const framework = query.data?.find((candidate) => candidate.id === id);
 
   function renderContent(): ReactElement {

@@ -10,21 +10,9 @@ import { FormTextField } from "@/components/ui/form-text-field";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { RESOLUTION_DETAILS, RESOLUTIONS } from "@/constants/resolutions";
+import type { AcknowledgementSheetProps } from "@/hooks/compliance/use-review-actions";
 import { getErrorMessage } from "@/lib/api/errors";
 import { decisionSchema, DEFAULT_DECISION, type Decision } from "@/lib/compliance/decision-form";
-
-export interface AcknowledgementSheetProps {
-  isOpen: boolean;
-  /** The form resets when this changes, and otherwise keeps its values while closed. */
-  draftKey: string;
-  /** The item's title, or the size of the selection. */
-  subject: string;
-  /** The decision to edit, or null for open items. */
-  previous: Decision | null;
-  /** A rejection is shown in the sheet, which keeps its values. */
-  onSubmit: (decision: Decision) => Promise<void>;
-  onClose: () => void;
-}
 
 export function AcknowledgementSheet({
   isOpen,

@@ -4,11 +4,10 @@ import { ScreenIntro } from "@/components/forms/screen-intro";
 import { Button } from "@/components/ui/button";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { useOpenPaywall } from "@/hooks/session/use-feature-gate";
+import { openPaywall } from "@/hooks/session/use-feature-gate";
 
 /** The digest screen of a tier without digests. */
 export function DigestOffer(): ReactElement {
-  const openPaywall = useOpenPaywall();
   return (
     <>
       <ScreenIntro

@@ -7,7 +7,7 @@ import type { ObjectSchema } from "yup";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ApiError } from "@/lib/api/errors";
-import { getSubmitErrorMessage } from "@/lib/auth/errors";
+import { getSubmitErrorMessage } from "@/lib/auth/submit-error-message";
 
 interface FormProps<Values extends object> {
   initialValues: Values;

@@ -12,14 +12,13 @@ import { ScrollScreen } from "@/components/ui/scroll-screen";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { useFrameworks } from "@/hooks/frameworks/use-frameworks";
 import { useTogglePin } from "@/hooks/frameworks/use-toggle-pin";
-import { useFeatureGate, useOpenPaywall } from "@/hooks/session/use-feature-gate";
+import { useFeatureGate, openPaywall } from "@/hooks/session/use-feature-gate";
 import { sortPinnedFirst } from "@/lib/compliance/pins";
 
 /** The Compliance tab for Pro, and for Enterprise until there is an organisation. */
 export function FrameworkList(): ReactElement {
   const query = useFrameworks();
   const togglePin = useTogglePin();
-  const openPaywall = useOpenPaywall();
   const { isLocked: isDashboardLocked } = useFeatureGate("compliance_dashboard");
   if (!query.data) return <LoadingScreen query={query} />;
 

@@ -14,12 +14,11 @@ import { SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { getFrameworkIcon } from "@/constants/framework-icons";
 import { useFrameworks } from "@/hooks/frameworks/use-frameworks";
-import { useOpenPaywall } from "@/hooks/session/use-feature-gate";
+import { openPaywall } from "@/hooks/session/use-feature-gate";
 
 /** The Compliance tab for the Free tier. */
 export function FrameworksOffer(): ReactElement {
   const { data: frameworks, error, refetch } = useFrameworks();
-  const openPaywall = useOpenPaywall();
 
   function renderFrameworks(): ReactElement {
     if (frameworks) {

@@ -1,7 +1,7 @@
 import { Stack, useSitemap } from "expo-router";
 import type { ReactElement } from "react";
 
-import { useHeaderOptions } from "@/components/navigation/use-header-options";
+import { useStackOptions } from "@/components/navigation/use-stack-options";
 import { useIsSignedIn } from "@/hooks/session/use-session";
 
 const EXPLICIT_ROUTE_NAMES = new Set(["(tabs)", "index", "welcome", "+not-found"]);
@@ -22,7 +22,7 @@ function isAuthRoute(name: string): boolean {
  */
 export function RootStack(): ReactElement {
   const isSignedIn = useIsSignedIn();
-  const headerOptions = useHeaderOptions();
+  const headerOptions = useStackOptions();
   const routeNames = (useSitemap()?.children ?? [])
     .filter((route) => !route.isInternal)
     .map((route) => getRouteName(route.contextKey))

@@ -1,11 +1,11 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
-import { useHeaderOptions } from "@/components/navigation/use-header-options";
+import { useStackOptions } from "@/components/navigation/use-stack-options";
 
 /** The layout of one tab: a large title on its index route and a small one on the others. */
 export function TabStack(): ReactElement {
-  const headerOptions = useHeaderOptions();
+  const headerOptions = useStackOptions();
   return (
     <Stack
       screenOptions={({ route }) =>

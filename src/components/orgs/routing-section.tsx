@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { RoutedRuleRow } from "@/components/orgs/routed-rule-row";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { useOpenNewRule } from "@/hooks/rules/use-new-rule";
+import { useOpenNewRule } from "@/hooks/rules/use-open-new-rule";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
 import type { Organisation, Team } from "@/lib/api/types";
 import { useServices } from "@/services/services";

@@ -1,15 +1,13 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { DigestRow } from "@/components/digest/digest-row";
 import { Badge } from "@/components/ui/badge";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { useAlerts } from "@/hooks/alerts/use-alerts";
 import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
-import { useDigest } from "@/hooks/digest/use-digest";
-import { useFeatureGate } from "@/hooks/session/use-feature-gate";
 import { formatBadgeCount } from "@/lib/format/counts";
-import { formatDigestSchedule } from "@/lib/format/digest";
 
 function InboxRow(): ReactElement {
   const { data: unreadCount = 0 } = useUnreadCount();
@@ -25,21 +23,6 @@ function InboxRow(): ReactElement {
       trailing={unreadLabel && <Badge label={unreadLabel} tone="accent" isSolid />}
       accessibilityLabel={["Inbox", unreadLabel, subtitle].filter(Boolean).join(", ")}
       onPress={() => router.push("/inbox")}
-    />
-  );
-}
-
-function DigestRow(): ReactElement {
-  const { data: digest } = useDigest();
-  const { isLocked, guardAction } = useFeatureGate("digests");
-  return (
-    <ListRow
-      title="Email digest"
-      value={digest && !isLocked ? formatDigestSchedule(digest) : undefined}
-      icon="mail"
-      iconTone="low"
-      isLocked={isLocked}
-      onPress={guardAction(() => router.push("/digest"))}
     />
   );
 }

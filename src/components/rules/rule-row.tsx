@@ -7,7 +7,7 @@ import { useToast } from "@/components/ui/toast";
 import { useCheckOnline, useConfirmDeleteRule } from "@/hooks/rules/use-rule-actions";
 import { useToggleRule } from "@/hooks/rules/use-rule-mutations";
 import { useRules } from "@/hooks/rules/use-rules";
-import { useOpenPaywall } from "@/hooks/session/use-feature-gate";
+import { openPaywall } from "@/hooks/session/use-feature-gate";
 import { useMe } from "@/hooks/session/use-me";
 import type { AlertRule } from "@/lib/api/types";
 
@@ -29,7 +29,6 @@ export function RuleRow({ ruleId }: RuleRowProps): ReactElement | null {
   const { mutate: toggleRule } = useToggleRule(showErrorToast);
   const confirmDeleteRule = useConfirmDeleteRule();
   const checkOnline = useCheckOnline();
-  const openPaywall = useOpenPaywall();
   if (!row) return null;
   const { rule, isOverLimit } = row;
 

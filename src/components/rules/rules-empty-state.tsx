@@ -10,13 +10,12 @@ import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { Text } from "@/components/ui/text";
 import { RULE_TEMPLATES, type RuleTemplate } from "@/constants/rule-templates";
-import { useOpenPaywall } from "@/hooks/session/use-feature-gate";
+import { openPaywall } from "@/hooks/session/use-feature-gate";
 import { useMe } from "@/hooks/session/use-me";
 
 function TemplateRow({ template }: { template: RuleTemplate }): ReactElement {
   const { id, fields, description, icon, iconTone, featureId } = template;
   const { data: me } = useMe();
-  const openPaywall = useOpenPaywall();
   const isLocked = featureId !== undefined && me?.limits.featureIds.includes(featureId) === false;
   return (
     <ListRow

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Banner } from "@/components/ui/banner";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { useRules } from "@/hooks/rules/use-rules";
-import { useOpenPaywall } from "@/hooks/session/use-feature-gate";
+import { openPaywall } from "@/hooks/session/use-feature-gate";
 import { useMe } from "@/hooks/session/use-me";
 
 function formatCounter(ruleCount: number, maxRules: number): string {
@@ -16,7 +16,6 @@ function formatCounter(ruleCount: number, maxRules: number): string {
 export function RulesHeading(): ReactElement {
   const { data: ruleCount } = useRules((rules) => rules.length);
   const maxRules = useMe().data?.limits.maxRules;
-  const openPaywall = useOpenPaywall();
   const isLoaded = ruleCount !== undefined && maxRules !== undefined;
   return (
     <View style={styles.heading}>

@@ -5,7 +5,7 @@ import { ManageSubscriptionRow } from "@/components/settings/manage-subscription
 import { Button } from "@/components/ui/button";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { useOpenPaywall } from "@/hooks/session/use-feature-gate";
+import { openPaywall } from "@/hooks/session/use-feature-gate";
 import { useNow } from "@/hooks/use-now";
 import { getPlanStatus, hasStoreSubscription } from "@/lib/account/plan-status";
 import type { Me } from "@/lib/api/types";
@@ -13,7 +13,6 @@ import type { Me } from "@/lib/api/types";
 const ROLE_LABELS = { admin: "Admin", member: "Member" };
 
 export function PlanSection({ me }: { me: Me }): ReactElement {
-  const openPaywall = useOpenPaywall();
   const { title, detail, tone } = getPlanStatus(me, useNow());
   const setupLabel = me.tier === "enterprise" ? "Set up" : "Join";
   return (

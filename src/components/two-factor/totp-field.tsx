@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import type { ColorName } from "@/constants/theme";
-import { getSubmitErrorMessage } from "@/lib/auth/errors";
+import { getSubmitErrorMessage } from "@/lib/auth/submit-error-message";
 
 interface TotpFieldProps {
   /** Called once the last digit is in. A rejection clears the field and appears below it. */

@@ -12,17 +12,7 @@ import { Spinner } from "@/components/ui/spinner";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { getErrorMessage } from "@/lib/api/errors";
-
-/** The part of a `useQuery` or `useInfiniteQuery` result that drives a list's states. */
-export interface ListQuery {
-  isPending: boolean;
-  error: unknown;
-  refetch: () => Promise<unknown>;
-  hasNextPage?: boolean;
-  isFetchingNextPage?: boolean;
-  isFetchNextPageError?: boolean;
-  fetchNextPage?: () => Promise<unknown>;
-}
+import type { ListQuery } from "@/lib/api/list-query";
 
 interface ListScreenProps<Item> extends Pick<FlashListProps<Item>, "getItemType" | "extraData"> {
   query: ListQuery;

@@ -6,13 +6,13 @@ import {
 
 import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
-import { cursorPagination } from "@/lib/api/pagination";
+import { cursorPagination, type Page } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { Alert } from "@/lib/api/types";
 
 export type AlertFilter = "all" | "unread";
 
-export type AlertPages = InfiniteData<{ items: Alert[]; nextCursor: string | null }>;
+export type AlertPages = InfiniteData<Page<Alert>>;
 
 /** The user's alerts, newest first. */
 export function useAlerts(filter: AlertFilter = "all"): UseInfiniteQueryResult<AlertPages> {

@@ -5,8 +5,8 @@ import { useStartSession } from "@/hooks/session/use-session";
 import { useApi } from "@/hooks/use-api";
 import { getDeviceTimeZone } from "@/lib/account/time-zones";
 import { unwrapData } from "@/lib/api/client";
+import { hasErrorCode } from "@/lib/api/errors";
 import type { Schemas } from "@/lib/api/types";
-import { hasErrorCode } from "@/lib/auth/errors";
 import { challengeSlice } from "@/store/challenge-slice";
 import { useAppDispatch } from "@/store/store";
 

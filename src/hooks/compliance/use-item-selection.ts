@@ -44,7 +44,6 @@ export function useItemSelection(
   async function selectAll(): Promise<void> {
     let result = query;
     while (result.hasNextPage && listOpenItems(result.data).length < MAX_SELECTION_SIZE) {
-      // oxlint-disable-next-line no-await-in-loop -- each page needs the previous page's cursor
       result = await query.fetchNextPage({ throwOnError: true });
     }
     const itemIds = listOpenItems(result.data).map(({ id }) => id);

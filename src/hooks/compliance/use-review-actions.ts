@@ -1,6 +1,5 @@
 import { useState } from "react";
 
-import type { AcknowledgementSheetProps } from "@/components/compliance/acknowledgement-sheet";
 import { useToast } from "@/components/ui/toast";
 import { useChangeAcknowledgements } from "@/hooks/compliance/use-change-acknowledgements";
 import type { Acknowledgement, ItemSummary } from "@/lib/api/types";
@@ -9,6 +8,19 @@ import { formatAcknowledgedMessage } from "@/lib/compliance/labels";
 import type { ReviewEntry } from "@/lib/compliance/review-filter";
 import { formatCount } from "@/lib/format/counts";
 import { useServices } from "@/services/services";
+
+export interface AcknowledgementSheetProps {
+  isOpen: boolean;
+  /** The form resets when this changes, and otherwise keeps its values while closed. */
+  draftKey: string;
+  /** The item's title, or the size of the selection. */
+  subject: string;
+  /** The decision to edit, or null for open items. */
+  previous: Decision | null;
+  /** A rejection is shown in the sheet, which keeps its values. */
+  onSubmit: (decision: Decision) => Promise<void>;
+  onClose: () => void;
+}
 
 export interface ReviewActions {
   markReviewed: (item: ItemSummary) => void;

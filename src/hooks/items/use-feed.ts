@@ -1,10 +1,10 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 
-import type { ListQuery } from "@/components/ui/list-screen";
 import { useOfflineItems } from "@/hooks/items/use-offline-items";
 import { useApi } from "@/hooks/use-api";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { unwrapData } from "@/lib/api/client";
+import type { ListQuery } from "@/lib/api/list-query";
 import { cursorPagination, flattenPages } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { FeedView, ItemSummary, Severity } from "@/lib/api/types";

@@ -6,18 +6,13 @@ import {
 
 import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
-import { cursorPagination } from "@/lib/api/pagination";
+import { cursorPagination, type Page } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { Schemas } from "@/lib/api/types";
 
-interface FailedDeliveryPage {
-  items: Schemas["FailedDelivery"][];
-  nextCursor: string | null;
-}
-
 export function useFailedDeliveries(
   teamId: string,
-): UseInfiniteQueryResult<InfiniteData<FailedDeliveryPage>> {
+): UseInfiniteQueryResult<InfiniteData<Page<Schemas["FailedDelivery"]>>> {
   const api = useApi();
   return useInfiniteQuery({
     ...cursorPagination,

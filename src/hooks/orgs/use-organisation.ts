@@ -2,7 +2,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-q
 
 import { useApi } from "@/hooks/use-api";
 import { unwrapData, type ApiClient } from "@/lib/api/client";
-import { ApiError } from "@/lib/api/errors";
+import { hasErrorCode } from "@/lib/api/errors";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { Me, Organisation } from "@/lib/api/types";
 import { isMembershipStale } from "@/lib/orgs/membership";
@@ -14,7 +14,7 @@ async function fetchOrganisation(
   try {
     return await unwrapData(api.GET("/orgs/current", { signal }));
   } catch (error) {
-    if (error instanceof ApiError && error.code === "no_organisation") return null;
+    if (hasErrorCode(error, "no_organisation")) return null;
     throw error;
   }
 }

@@ -8,7 +8,7 @@ import { useToast } from "@/components/ui/toast";
 import { useNotificationPermission } from "@/hooks/notifications/use-notification-permission";
 import { useCheckOnline, useConfirmDeleteRule } from "@/hooks/rules/use-rule-actions";
 import { useSaveRule } from "@/hooks/rules/use-rule-mutations";
-import { ApiError } from "@/lib/api/errors";
+import { ApiError, hasErrorCode } from "@/lib/api/errors";
 import type { AlertRule } from "@/lib/api/types";
 import {
   ruleFormSchema,
@@ -57,10 +57,9 @@ export function useRuleEditor(rule?: AlertRule, templateFields?: Partial<RuleFie
     try {
       await sendRule(toRuleFields(values));
     } catch (error) {
-      // The query client answers `tier_limit` with the paywall.
-      if (error instanceof ApiError && error.code === "tier_limit") return;
       if (error instanceof ApiError) setErrors(error.fieldErrors);
-      showErrorToast(error);
+      // The query client answers `tier_limit` with the paywall.
+      if (!hasErrorCode(error, "tier_limit")) showErrorToast(error);
       return;
     }
     setIsFinished(true);

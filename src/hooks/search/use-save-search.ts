@@ -6,7 +6,7 @@ import { useFilterNames } from "@/hooks/search/use-filter-names";
 import { useNamePrompt } from "@/hooks/search/use-name-prompt";
 import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
-import { ApiError } from "@/lib/api/errors";
+import { hasErrorCode, type ApiError } from "@/lib/api/errors";
 import { queryKeys } from "@/lib/api/query-keys";
 import { listActiveFilters } from "@/lib/search/active-filters";
 import type { SearchCriteria } from "@/lib/search/filters";
@@ -46,7 +46,7 @@ export function useSaveSearch(criteria: SearchCriteria): {
       showToast("Search saved");
     },
     onError: (error) => {
-      if (error instanceof ApiError && error.code === "saved_search_limit") {
+      if (hasErrorCode(error, "saved_search_limit")) {
         void showLimitError(error);
       }
     },

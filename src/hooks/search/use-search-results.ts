@@ -1,6 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
 
-import type { ListQuery } from "@/components/ui/list-screen";
 import { useOfflineItems } from "@/hooks/items/use-offline-items";
 import { useSearchWindowDays } from "@/hooks/search/use-search-window-days";
 import { useMe } from "@/hooks/session/use-me";
@@ -8,6 +7,7 @@ import { useApi } from "@/hooks/use-api";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useNow } from "@/hooks/use-now";
 import { unwrapData } from "@/lib/api/client";
+import type { ListQuery } from "@/lib/api/list-query";
 import { cursorPagination, flattenPages } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { Schemas } from "@/lib/api/types";

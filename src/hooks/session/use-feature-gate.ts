@@ -15,10 +15,6 @@ export function openPaywall(featureId?: FeatureId): void {
   router.navigate({ pathname: "/paywall", params: featureId ? { featureId } : {} });
 }
 
-export function useOpenPaywall(): (featureId?: FeatureId) => void {
-  return openPaywall;
-}
-
 export function useFeatureGate(featureId: FeatureId): FeatureGate {
   const { data: me } = useMe();
   const isLocked = me !== undefined && !me.limits.featureIds.includes(featureId);

@@ -1,6 +1,8 @@
 import { rawTimeZones } from "@vvo/tzdb";
 import { getCalendars } from "expo-localization";
 
+import { foldText } from "@/lib/text";
+
 export interface TimeZoneOption {
   /** The IANA name. */
   name: string;
@@ -10,11 +12,7 @@ export interface TimeZoneOption {
 }
 
 function normalizeText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .replaceAll("_", " ")
-    .toLowerCase();
+  return foldText(text).replaceAll("_", " ");
 }
 
 /** Returns "New York" for "America/New_York". */

@@ -44,6 +44,10 @@ export class NetworkError extends Error {
   }
 }
 
+export function hasErrorCode(error: unknown, code: string): error is ApiError {
+  return error instanceof ApiError && error.code === code;
+}
+
 /** Whether a request for one resource failed because its id is malformed or matches nothing. */
 export function isUnknownIdError(error: unknown): boolean {
   return error instanceof ApiError && (error.status === 400 || error.status === 404);

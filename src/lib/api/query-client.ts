@@ -1,7 +1,7 @@
 import { focusManager, MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
-import { ApiError } from "@/lib/api/errors";
+import { hasErrorCode } from "@/lib/api/errors";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { FeatureId } from "@/lib/api/types";
 
@@ -11,10 +11,6 @@ interface QueryClientOptions {
 }
 
 const STALE_TIME_MS = 30_000;
-
-function isTierLimitError(error: Error): error is ApiError {
-  return error instanceof ApiError && error.code === "tier_limit";
-}
 
 export function createQueryClient({ onTierLimit }: QueryClientOptions): QueryClient {
   /** A `tier_limit` refusal can mean that the cached tier is out of date. */
@@ -36,12 +32,12 @@ export function createQueryClient({ onTierLimit }: QueryClientOptions): QueryCli
     },
     queryCache: new QueryCache({
       onError: (error) => {
-        if (isTierLimitError(error)) refreshTier();
+        if (hasErrorCode(error, "tier_limit")) refreshTier();
       },
     }),
     mutationCache: new MutationCache({
       onError: (error) => {
-        if (!isTierLimitError(error)) return;
+        if (!hasErrorCode(error, "tier_limit")) return;
         refreshTier();
         onTierLimit(error.featureId);
       },

@@ -30,3 +30,8 @@ export function formatPercentile(percentile: number): string {
   const suffix = isTeen ? "th" : (ORDINAL_SUFFIXES[rank % 10] ?? "th");
   return `${rank}${suffix} percentile`;
 }
+
+/** Returns "10%" for 0.1 and "0.5%" for 0.005. */
+export function formatEpssThreshold(probability: number): string {
+  return `${Number((probability * 100).toFixed(1))}%`;
+}

@@ -1,3 +1,5 @@
+import { foldText } from "@/lib/text";
+
 interface TextSegment {
   text: string;
   isMatch: boolean;
@@ -6,13 +8,9 @@ interface TextSegment {
 /** A word as the server's search defines it. The group makes `split` keep the words. */
 const WORD_PATTERN = /([\p{L}\p{M}\p{N}]+(?:\+\+|#(?![\p{L}\p{N}]))?)/gu;
 
-function normalizeWord(word: string): string {
-  return word.normalize("NFKD").replaceAll(/\p{M}/gu, "").toLowerCase();
-}
-
 /** Returns the words of `text` in lower case and without accents. */
 export function listWords(text: string): string[] {
-  return (text.match(WORD_PATTERN) ?? []).map(normalizeWord);
+  return (text.match(WORD_PATTERN) ?? []).map(foldText);
 }
 
 /**
@@ -24,6 +22,6 @@ export function splitByMatches(text: string, terms: readonly string[]): TextSegm
   if (prefixes.length === 0) return [{ text, isMatch: false }];
   return text.split(WORD_PATTERN).map((part) => ({
     text: part,
-    isMatch: prefixes.some((prefix) => normalizeWord(part).startsWith(prefix)),
+    isMatch: prefixes.some((prefix) => foldText(part).startsWith(prefix)),
   }));
 }

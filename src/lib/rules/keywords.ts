@@ -1,3 +1,5 @@
+import { removeDuplicateTexts } from "@/lib/text";
+
 // Keywords are handled in the server's stored form, where double quotes mean a whole word.
 
 export const KEYWORD_SEPARATOR_PATTERN = /[,，\n\r]/;
@@ -24,11 +26,6 @@ export function isCveId(keyword: string): boolean {
   return CVE_ID_PATTERN.test(getKeywordText(keyword));
 }
 
-function removeDuplicates(keywords: string[]): string[] {
-  const keys = keywords.map((keyword) => keyword.toLowerCase());
-  return keywords.filter((keyword, index) => keys.indexOf(keyword.toLowerCase()) === index);
-}
-
 /** Appends the keywords in typed or pasted `text`, without blanks or duplicates. */
 export function addKeywords(keywords: string[], text: string): string[] {
   const addedKeywords = text
@@ -36,12 +33,14 @@ export function addKeywords(keywords: string[], text: string): string[] {
     .split(KEYWORD_SEPARATOR_PATTERN)
     .map((part) => part.replaceAll(/\s+/g, " ").trim())
     .filter((part) => /[^" ]/.test(part));
-  return removeDuplicates([...keywords, ...addedKeywords]);
+  return removeDuplicateTexts([...keywords, ...addedKeywords]);
 }
 
 export function toggleWholeWord(keywords: string[], keyword: string): string[] {
   const toggledKeyword = isWholeWord(keyword) ? getKeywordText(keyword) : `"${keyword}"`;
-  return removeDuplicates(keywords.map((other) => (other === keyword ? toggledKeyword : other)));
+  return removeDuplicateTexts(
+    keywords.map((other) => (other === keyword ? toggledKeyword : other)),
+  );
 }
 
 /** Returns the last keyword that is short enough to match inside unrelated words. */

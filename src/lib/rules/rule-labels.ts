@@ -1,6 +1,7 @@
 import type { AlertRule, Schemas } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/counts";
 import { formatRelativeTime } from "@/lib/format/dates";
+import { formatEpssThreshold } from "@/lib/format/scores";
 import { formatKeyword } from "@/lib/rules/keywords";
 
 const MAX_LISTED_NAME_COUNT = 3;
@@ -27,11 +28,6 @@ export function getShortNames(
   return ids.map((id) => catalogue.find((entry) => entry.id === id)?.shortName ?? id);
 }
 
-/** Returns "10%" or "0.5%". */
-export function formatMinEpss(minEpss: number): string {
-  return `${Number((minEpss * 100).toFixed(1))}%`;
-}
-
 /** Returns a line such as "fortios or “vpn” · EPSS 10% or more". Badges show the severities. */
 export function formatRuleSummary(rule: AlertRule, frameworkNames: string[]): string {
   const keywordList = formatAlternatives(rule.keywords.map(formatKeyword));
@@ -40,7 +36,7 @@ export function formatRuleSummary(rule: AlertRule, frameworkNames: string[]): st
     formatAlternatives(frameworkNames),
   ].filter(Boolean);
   const restrictions = [
-    rule.minEpss !== null && `EPSS ${formatMinEpss(rule.minEpss)} or more`,
+    rule.minEpss !== null && `EPSS ${formatEpssThreshold(rule.minEpss)} or more`,
     rule.sourceIds.length > 0 && formatCount(rule.sourceIds.length, "source"),
     rule.excludeKeywords.length > 0 &&
       `not ${formatAlternatives(rule.excludeKeywords.map(formatKeyword))}`,

@@ -3,9 +3,10 @@ import { SEVERITY_LABELS } from "@/constants/severities";
 import { SOURCE_TYPE_LABELS } from "@/constants/source-types";
 import type { FeatureId } from "@/lib/api/types";
 import { formatShortDate } from "@/lib/format/dates";
+import { formatEpssThreshold } from "@/lib/format/scores";
 import { setRecentDays } from "@/lib/search/date-range";
 import { setFrameworks, type SearchFilters } from "@/lib/search/filters";
-import { formatDateRange, formatDayCount, formatEpssThreshold } from "@/lib/search/search-labels";
+import { formatDateRange, formatDayCount } from "@/lib/search/search-labels";
 import { toggleValue } from "@/lib/toggle-value";
 
 export interface FilterNames {

@@ -1,6 +1,7 @@
 import { hashKey } from "@tanstack/react-query";
 
 import type { FeatureId, Schemas } from "@/lib/api/types";
+import { removeDuplicateTexts } from "@/lib/text";
 
 /** The server's filter parameters, which a saved search stores unchanged. */
 export type SearchFilters = Schemas["SearchFilters"];
@@ -63,13 +64,7 @@ export function setFrameworks(filters: SearchFilters, framework: string[]): Sear
 
 /** Adds the comma-separated keywords of `text`, skipping blanks and repeats in any case. */
 export function addExclusions(filters: SearchFilters, text: string): SearchFilters {
-  const keywords = [...filters.excludeKeyword, ...text.split(",").map((part) => part.trim())];
-  const lowerCaseKeywords = keywords.map((keyword) => keyword.toLowerCase());
-  return {
-    ...filters,
-    excludeKeyword: keywords.filter(
-      (keyword, index) =>
-        keyword !== "" && lowerCaseKeywords.indexOf(keyword.toLowerCase()) === index,
-    ),
-  };
+  const addedKeywords = text.split(",").map((part) => part.trim());
+  const keywords = [...filters.excludeKeyword, ...addedKeywords].filter(Boolean);
+  return { ...filters, excludeKeyword: removeDuplicateTexts(keywords) };
 }

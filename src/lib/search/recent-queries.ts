@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { removeDuplicateTexts } from "@/lib/text";
+
 const KEY_PREFIX = "sevline.recentQueries.";
 const MAX_QUERY_COUNT = 6;
 
@@ -20,6 +22,5 @@ export async function clearRecentQueries(): Promise<void> {
 
 /** Puts `query` first, replacing an earlier spelling of it in another case. */
 export function prependQuery(queries: string[], query: string): string[] {
-  const otherQueries = queries.filter((other) => other.toLowerCase() !== query.toLowerCase());
-  return [query, ...otherQueries].slice(0, MAX_QUERY_COUNT);
+  return removeDuplicateTexts([query, ...queries]).slice(0, MAX_QUERY_COUNT);
 }

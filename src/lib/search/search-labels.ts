@@ -30,8 +30,3 @@ export function formatDateRange(from: string, to: string): string {
   if (isSameDay(from, to)) return formatShortDate(from);
   return `${formatShortDate(from)} – ${formatShortDate(to)}`;
 }
-
-/** Returns "10%" for 0.1. */
-export function formatEpssThreshold(probability: number): string {
-  return `${Number((probability * 100).toFixed(1))}%`;
-}

@@ -12,7 +12,8 @@ const signUp = (fields = {}) =>
     .send({ email: "analyst@example.com", password: TEST_PASSWORD, timezone: "UTC", ...fields });
 const signIn = (email: string, password = TEST_PASSWORD) =>
   server.api.post("/auth/signin").send({ email, password });
-const refresh = (refreshToken: string) => server.api.post("/auth/refresh").send({ refreshToken });
+const refreshSession = (refreshToken: string) =>
+  server.api.post("/auth/refresh").send({ refreshToken });
 const getMe = (token: string) => server.api.get("/me").auth(token, { type: "bearer" });
 
 describe("sign-up", () => {
@@ -110,7 +111,7 @@ describe("tokens", () => {
   test("a refresh rotates the refresh token", async () => {
     const user = await createTestUser(server);
 
-    const response = await refresh(user.refreshToken);
+    const response = await refreshSession(user.refreshToken);
 
     expect(response.status).toBe(200);
     expect(response.body.refreshToken).not.toBe(user.refreshToken);
@@ -118,22 +119,22 @@ describe("tokens", () => {
 
   test("a refresh whose response was lost can be repeated", async () => {
     const user = await createTestUser(server);
-    await refresh(user.refreshToken);
+    await refreshSession(user.refreshToken);
 
-    const { body: tokens } = await refresh(user.refreshToken);
+    const { body: tokens } = await refreshSession(user.refreshToken);
 
     expect((await getMe(tokens.accessToken)).status).toBe(200);
   });
 
   test("reusing a refresh token after its successor revokes the session", async () => {
     const user = await createTestUser(server);
-    const { body: second } = await refresh(user.refreshToken);
-    const { body: third } = await refresh(second.refreshToken);
+    const { body: second } = await refreshSession(user.refreshToken);
+    const { body: third } = await refreshSession(second.refreshToken);
 
-    const reuse = await refresh(user.refreshToken);
+    const reuse = await refreshSession(user.refreshToken);
 
     expect(reuse.status).toBe(401);
-    expect((await refresh(third.refreshToken)).status).toBe(401);
+    expect((await refreshSession(third.refreshToken)).status).toBe(401);
   });
 
   test("signing out invalidates the access token at once", async () => {

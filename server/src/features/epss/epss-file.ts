@@ -16,7 +16,7 @@ export interface EpssFile {
   rowChunks: AsyncIterable<string>;
 }
 
-async function* decompress(gzipBytes: Buffer): AsyncGenerator<string> {
+async function* decompressToText(gzipBytes: Buffer): AsyncGenerator<string> {
   try {
     yield* createGunzip().end(gzipBytes).setEncoding("utf8");
   } catch (error) {
@@ -28,7 +28,7 @@ async function* decompress(gzipBytes: Buffer): AsyncGenerator<string> {
 async function* readLineBatches(gzipBytes: Buffer): AsyncGenerator<string[], undefined> {
   let partialLine = "";
   let byteCount = 0;
-  for await (const chunk of decompress(gzipBytes)) {
+  for await (const chunk of decompressToText(gzipBytes)) {
     byteCount += Buffer.byteLength(chunk);
     if (byteCount > MAX_DECOMPRESSED_BYTES) {
       throw new Error(`EPSS file exceeds ${MAX_DECOMPRESSED_BYTES / 1e6} MB after decompression`);

@@ -17,7 +17,11 @@ const UNSCORED_CVE: CveFacts = {
   productNames: [],
 };
 
-function derive(fields: Partial<Entry>, cves: Partial<CveFacts>[] = [], sourceIds = ["news"]) {
+function deriveFromEntry(
+  fields: Partial<Entry>,
+  cves: Partial<CveFacts>[] = [],
+  sourceIds = ["news"],
+) {
   return deriveItem(
     buildEntry({ title: "Annual report", ...fields }),
     TEST_SOURCES.filter(({ id }) => sourceIds.includes(id)),
@@ -35,35 +39,39 @@ describe("an item's severity", () => {
     [8.9, "high"],
     [9, "critical"],
   ])("for CVSS %s is %s", (cvssScore, severity) => {
-    expect(derive({}, [{ cvssScore }]).severity).toBe(severity);
+    expect(deriveFromEntry({}, [{ cvssScore }]).severity).toBe(severity);
   });
 
   it("comes from the highest CVSS score, whatever the source states", () => {
-    const item = derive({ statedSeverity: "critical" }, [{ cvssScore: 5 }, {}, { cvssScore: 7 }]);
+    const item = deriveFromEntry({ statedSeverity: "critical" }, [
+      { cvssScore: 5 },
+      {},
+      { cvssScore: 7 },
+    ]);
 
     expect(item).toMatchObject({ severity: "high", severityBasis: "Highest CVSS 7.0" });
   });
 
   it("is raised to High by a KEV listing", () => {
-    expect(derive({}, [{ cvssScore: 6.5, kev: true }])).toMatchObject({
+    expect(deriveFromEntry({}, [{ cvssScore: 6.5, kev: true }])).toMatchObject({
       severity: "high",
       severityBasis: "Raised to High: known exploited",
     });
   });
 
   it("is not lowered by a KEV listing", () => {
-    expect(derive({}, [{ cvssScore: 9.8, kev: true }]).severity).toBe("critical");
+    expect(deriveFromEntry({}, [{ cvssScore: 9.8, kev: true }]).severity).toBe("critical");
   });
 
   it.each([null, 0])("is the stated one while the CVSS score is %s", (cvssScore) => {
-    expect(derive({ statedSeverity: "medium" }, [{ cvssScore }], ["cert"])).toMatchObject({
+    expect(deriveFromEntry({ statedSeverity: "medium" }, [{ cvssScore }], ["cert"])).toMatchObject({
       severity: "medium",
       severityBasis: "Stated by Example CERT",
     });
   });
 
   it("is estimated from the text when nothing else rates the item", () => {
-    expect(derive({ title: "Retailer discloses data breach" })).toMatchObject({
+    expect(deriveFromEntry({ title: "Retailer discloses data breach" })).toMatchObject({
       severity: "high",
       severityBasis: "Estimated from the text",
     });
@@ -72,7 +80,7 @@ describe("an item's severity", () => {
   it("is not changed by EPSS", () => {
     const fields = { kind: "epss_increase", title: "Flaw is actively exploited" } as const;
 
-    expect(derive(fields, [{ epss: 0.99 }]).severity).toBe("unknown");
+    expect(deriveFromEntry(fields, [{ epss: 0.99 }]).severity).toBe("unknown");
   });
 });
 
@@ -83,17 +91,17 @@ describe("an item's other fields", () => {
       { epss: 0.1, kev: true, kevDueDate: "2027-01-18" },
     ];
 
-    expect(derive({}, cves)).toMatchObject({ epss: 0.7, kevDueDate: "2027-01-18" });
+    expect(deriveFromEntry({}, cves)).toMatchObject({ epss: 0.7, kevDueDate: "2027-01-18" });
   });
 
   it("count the source's vendor as a product", () => {
-    const item = derive({}, [{ productNames: ["OpenSSL"] }], ["vendor"]);
+    const item = deriveFromEntry({}, [{ productNames: ["OpenSSL"] }], ["vendor"]);
 
     expect(item.productNames).toEqual(["OpenSSL", "Acme"]);
   });
 
   it("keep an article visible when its CVE is rejected", () => {
-    expect(derive({}, [{ isRejected: true }]).isHidden).toBe(false);
+    expect(deriveFromEntry({}, [{ isRejected: true }]).isHidden).toBe(false);
   });
 });
 
@@ -109,6 +117,6 @@ describe("an item's feed views", () => {
   ] as const)("for a %s with CVSS %s from %j are %j", (kind, cvssScore, sourceIds, feedViews) => {
     const cve = { cvssScore, kev: kind === "kev_listing" };
 
-    expect(derive({ kind }, [cve], [...sourceIds]).feedViews).toEqual(feedViews);
+    expect(deriveFromEntry({ kind }, [cve], [...sourceIds]).feedViews).toEqual(feedViews);
   });
 });

@@ -42,7 +42,7 @@ function getDisplayName(source: SourceDefinition): string {
   return source.shortName ?? source.name;
 }
 
-function rateItem(item: ItemContent, sources: SourceDefinition[], cvss: number | null): Rating {
+function deriveRating(item: ItemContent, sources: SourceDefinition[], cvss: number | null): Rating {
   if (cvss !== null && cvss > 0) {
     return { severity: getCvssSeverity(cvss), severityBasis: `Highest CVSS ${cvss.toFixed(1)}` };
   }
@@ -61,7 +61,7 @@ function rateItem(item: ItemContent, sources: SourceDefinition[], cvss: number |
   return { severity, severityBasis };
 }
 
-function raiseToHigh(rating: Rating): Rating {
+function raiseRatingToHigh(rating: Rating): Rating {
   if (compareSeverities(rating.severity, "high") <= 0) return rating;
   return { severity: "high", severityBasis: "Raised to High: known exploited" };
 }
@@ -121,8 +121,8 @@ export function deriveItem(
   const isKevListing = item.kind === "kev_listing" && !isHidden;
   const kev = isKevListing || cves.some((cve) => cve.kev);
   const cvssScore = findHighest(cves.map((cve) => cve.cvssScore));
-  const baseRating = rateItem(item, sources, cvssScore);
-  const { severity, severityBasis } = kev ? raiseToHigh(baseRating) : baseRating;
+  const baseRating = deriveRating(item, sources, cvssScore);
+  const { severity, severityBasis } = kev ? raiseRatingToHigh(baseRating) : baseRating;
 
   const productNames = uniqBy(
     [...cves.flatMap((cve) => cve.productNames), ...sources.flatMap(({ vendor }) => vendor ?? [])],

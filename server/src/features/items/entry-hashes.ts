@@ -1,7 +1,7 @@
 import { hash } from "node:crypto";
 
 import type { Entry } from "./entry.ts";
-import { normaliseUrl, removeTrackingParameters } from "./item-url.ts";
+import { normalizeUrl, removeTrackingParameters } from "./item-url.ts";
 
 /** An entry in the form that is stored, with the digests that identify it and detect edits. */
 export interface HashedEntry extends Entry {
@@ -13,7 +13,7 @@ function hashValues(...values: unknown[]): string {
   return hash("sha256", JSON.stringify(values)).slice(0, 32);
 }
 
-function normaliseText(text: string): string {
+function normalizeText(text: string): string {
   return text.normalize("NFKC").toLowerCase().replace(/\s+/g, " ").trim();
 }
 
@@ -22,13 +22,13 @@ export function hashExternalId(externalId: string): string {
 }
 
 export function hashUrl(url: string): string {
-  return hashValues(normaliseUrl(url));
+  return hashValues(normalizeUrl(url));
 }
 
 /** Text alone repeats between different stories, so the CVE ids and the UTC date count too. */
 export function hashContent({ title, summary, cveIds }: Entry, publishedAt: Date): string {
   const utcDate = publishedAt.toISOString().slice(0, 10);
-  return hashValues(normaliseText(title), normaliseText(summary), cveIds.toSorted(), utcDate);
+  return hashValues(normalizeText(title), normalizeText(summary), cveIds.toSorted(), utcDate);
 }
 
 /** The fingerprint omits the date, because an item keeps the date that it was stored with. */

@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 import type { SourceType } from "../sources/source-definition.ts";
 import { estimateSeverity } from "./estimate-severity.ts";
 
-function estimate(title: string, summary = "", sourceType: SourceType = "industry") {
+function estimateFromText(title: string, summary = "", sourceType: SourceType = "industry") {
   return estimateSeverity({ title, summary, sourceType });
 }
 
@@ -14,7 +14,7 @@ describe("estimateSeverity", () => {
     "Phone maker patches two zero-days used in targeted attacks",
     "Agency adds three entries to Known Exploited Vulnerabilities list",
   ])("rates current exploitation as critical: %s", (title) => {
-    expect(estimate(title)).toBe("critical");
+    expect(estimateFromText(title)).toBe("critical");
   });
 
   it.each([
@@ -23,11 +23,13 @@ describe("estimateSeverity", () => {
     ["Router flaws need urgent action in critical infrastructure", "government", "medium"],
     ["Critical Runtime Vulnerability Requires Immediate Patching", "vendor", "medium"],
   ] as const)("trusts only an agency's own rating: %s (%s)", (title, sourceType, expected) => {
-    expect(estimate(title, "", sourceType)).toBe(expected);
+    expect(estimateFromText(title, "", sourceType)).toBe(expected);
   });
 
   it("rates a flaw as critical when only the summary reports exploitation", () => {
-    expect(estimate("Vendor fixes VPN flaw", "It is exploited in the wild.")).toBe("critical");
+    expect(estimateFromText("Vendor fixes VPN flaw", "It is exploited in the wild.")).toBe(
+      "critical",
+    );
   });
 
   it.each([
@@ -36,7 +38,7 @@ describe("estimateSeverity", () => {
     "It has not been exploited in the wild.",
     "The vendor did not say if it has been exploited in attacks.",
   ])("rates a flaw as medium when exploitation is possible or denied: %s", (summary) => {
-    expect(estimate("Vendor fixes critical VPN flaw", summary)).toBe("medium");
+    expect(estimateFromText("Vendor fixes critical VPN flaw", summary)).toBe("medium");
   });
 
   it.each([
@@ -45,7 +47,7 @@ describe("estimateSeverity", () => {
     "Espionage campaign targets shipping firms",
     "Open server exposes two million customers",
   ])("rates a breach or campaign as high: %s", (title) => {
-    expect(estimate(title)).toBe("high");
+    expect(estimateFromText(title)).toBe("high");
   });
 
   it.each([
@@ -54,13 +56,13 @@ describe("estimateSeverity", () => {
     "Researchers demonstrate attack on smart locks",
     "Gallery module - Moderately critical - Cross-site scripting",
   ])("rates a threat with no victim as medium: %s", (title) => {
-    expect(estimate(title)).toBe("medium");
+    expect(estimateFromText(title)).toBe("medium");
   });
 
   it.each(["Editor fixes low-severity flaw", "Monthly update causes boot failures"])(
     "rates a minor problem as low: %s",
     (title) => {
-      expect(estimate(title)).toBe("low");
+      expect(estimateFromText(title)).toBe("low");
     },
   );
 
@@ -75,14 +77,16 @@ describe("estimateSeverity", () => {
     "Startup raises $20 million to fight phishing",
     "",
   ])("leaves marketing, advice and other news unrated: %j", (title) => {
-    expect(estimate(title)).toBe("unknown");
+    expect(estimateFromText(title)).toBe("unknown");
   });
 
   it("does not rate a vendor's post as critical for the words zero-day attack alone", () => {
-    expect(estimate("Zero-day attacks meet their match", "", "vendor")).not.toBe("critical");
+    expect(estimateFromText("Zero-day attacks meet their match", "", "vendor")).not.toBe(
+      "critical",
+    );
   });
 
   it("leaves a regulator's publication about a threat unrated", () => {
-    expect(estimate("Statement on ransomware payments", "", "compliance")).toBe("unknown");
+    expect(estimateFromText("Statement on ransomware payments", "", "compliance")).toBe("unknown");
   });
 });

@@ -1,16 +1,16 @@
 import { describe, expect, it } from "vitest";
 
-import { normaliseUrl, removeTrackingParameters } from "./item-url.ts";
+import { normalizeUrl, removeTrackingParameters } from "./item-url.ts";
 
 const URL_TEXT = "https://news.example/story?id=7&page=2";
 
-describe("normaliseUrl", () => {
+describe("normalizeUrl", () => {
   it.each([
     "http://www.NEWS.example/story/?id=7&page=2",
     "https://news.example/story?page=2&id=7#comments",
     "https://news.example/story?utm_source=rss&id=7&pk_campaign=feed&page=2",
   ])("treats %s as the same page", (url) => {
-    expect(normaliseUrl(url)).toBe(normaliseUrl(URL_TEXT));
+    expect(normalizeUrl(url)).toBe(normalizeUrl(URL_TEXT));
   });
 
   it.each([
@@ -18,7 +18,7 @@ describe("normaliseUrl", () => {
     "https://news.example/Story?id=7&page=2",
     "https://news.example/story?id=7&page=2#/advisory/9",
   ])("treats %s as another page", (url) => {
-    expect(normaliseUrl(url)).not.toBe(normaliseUrl(URL_TEXT));
+    expect(normalizeUrl(url)).not.toBe(normalizeUrl(URL_TEXT));
   });
 });
 

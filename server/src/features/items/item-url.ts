@@ -17,7 +17,7 @@ export function removeTrackingParameters(link: string): string {
 }
 
 /** Returns equal text for links to one page. The result is a comparison key, not a URL. */
-export function normaliseUrl(link: string): string {
+export function normalizeUrl(link: string): string {
   const url = new URL(link);
   const host = url.host.replace(/^www\./, "");
   const path = url.pathname.replace(/\/$/, "");

@@ -13,7 +13,7 @@ import { reclassifyItems } from "./reclassify-items.ts";
 
 const server = setUpTestServer();
 
-const reclassify = () => reclassifyItems(server.context, new AbortController().signal);
+const runReclassification = () => reclassifyItems(server.context, new AbortController().signal);
 
 describe("reclassifyItems", () => {
   it("applies a source's new vendor to every stored item", async () => {
@@ -21,10 +21,10 @@ describe("reclassifyItems", () => {
       server,
       range(300).map(() => ({})),
     );
-    await reclassify();
+    await runReclassification();
     await server.setSources([buildSource({ id: "news", vendor: "Acme" })]);
 
-    await reclassify();
+    await runReclassification();
 
     const productNames = (await listStoredItems(server)).flatMap((item) => item.productNames);
     expect(productNames).toEqual(range(300).map(() => "Acme"));
@@ -33,17 +33,17 @@ describe("reclassifyItems", () => {
   it("alerts no one", async () => {
     await insertItem(server, { title: "Ransomware closes county offices", severity: "unknown" });
 
-    await reclassify();
+    await runReclassification();
 
     expect(await listStoredItems(server)).toMatchObject([{ severity: "high" }]);
     expect(await takeItemChanges(server)).toEqual([]);
   });
 
   it("does not run again while the classifiers and sources are unchanged", async () => {
-    await reclassify();
+    await runReclassification();
     await insertItem(server, { title: "Ransomware closes county offices", severity: "unknown" });
 
-    await reclassify();
+    await runReclassification();
 
     expect(await listStoredItems(server)).toMatchObject([{ severity: "unknown" }]);
   });

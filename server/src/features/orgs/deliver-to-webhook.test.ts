@@ -58,7 +58,7 @@ async function runJobsAfter(duration: Duration) {
 }
 
 /** Like `runJobsAfter`, for a test that has already consumed the deferred jobs. */
-async function resumeAfter(duration: Duration) {
+async function resumeDeliveriesAfter(duration: Duration) {
   server.clock.advance(duration);
   await resumeWebhookDeliveries(server.context);
   await server.runJobs();
@@ -101,7 +101,7 @@ test("a delivery resumes after the lease of a crashed server expires", async () 
   await server.runJobs();
   expect(chat.posts).toEqual([]);
 
-  await resumeAfter({ minutes: 1 });
+  await resumeDeliveriesAfter({ minutes: 1 });
 
   expect(chat.posts).toHaveLength(1);
 });
@@ -126,7 +126,7 @@ describe("rate limits", () => {
     await server.runJobs();
     await routeItems();
 
-    await resumeAfter({ seconds: 11 });
+    await resumeDeliveriesAfter({ seconds: 11 });
     expect(chat.posts).toHaveLength(1);
     await runJobsAfter({ seconds: 1 });
 
@@ -140,7 +140,7 @@ describe("rate limits", () => {
     await server.runJobs();
     await routeItems();
 
-    await resumeAfter({ seconds: 119 });
+    await resumeDeliveriesAfter({ seconds: 119 });
     expect(chat.posts).toEqual([]);
     await runJobsAfter({ seconds: 1 });
 
@@ -173,7 +173,8 @@ describe("failures", () => {
     chat.scriptedResponses.slack.push(...range(13).map(() => ({ status: 500 })));
     await routeItems();
 
-    for (let hourCount = 0; hourCount < 26; hourCount += 2) await resumeAfter({ hours: 2 });
+    for (let hourCount = 0; hourCount < 26; hourCount += 2)
+      await resumeDeliveriesAfter({ hours: 2 });
 
     expect(await listFailures()).toMatchObject([{ attemptCount: 12, nextAttemptAt: null }]);
   });

@@ -20,7 +20,7 @@ function isEnterpriseEntitlementOf(userIdColumn: Column): SQL | undefined {
   return and(eq(entitlements.userId, userIdColumn), eq(entitlements.product, "enterprise"));
 }
 
-function holdsEnterpriseEntitlement(db: Executor, userIdColumn: Column, now: Date): SQL {
+function hasEnterpriseEntitlement(db: Executor, userIdColumn: Column, now: Date): SQL {
   return exists(
     db
       .select({ userId: entitlements.userId })
@@ -89,8 +89,8 @@ export async function reassignEntitlementHolders(
         orgId === undefined ? undefined : eq(organisations.id, orgId),
         eq(orgMembers.orgId, organisations.id),
         eq(orgMembers.role, "admin"),
-        holdsEnterpriseEntitlement(db, orgMembers.userId, now),
-        not(holdsEnterpriseEntitlement(db, organisations.entitlementHolderId, now)),
+        hasEnterpriseEntitlement(db, orgMembers.userId, now),
+        not(hasEnterpriseEntitlement(db, organisations.entitlementHolderId, now)),
       ),
     );
 }

@@ -2,7 +2,7 @@ import { AhoCorasick } from "@monyone/aho-corasick";
 import { uniq } from "es-toolkit";
 
 import type { MatchFields } from "../items/item-change.ts";
-import { foldCase, type Keyword, normaliseText } from "./keyword.ts";
+import { foldCase, type Keyword, normalizeText } from "./keyword.ts";
 
 export type KeywordField = "title" | "summary" | "products" | "cveIds";
 
@@ -27,11 +27,11 @@ export function createKeywordIndex(keywords: Keyword[]): (item: KeywordFields) =
   const automaton = new AhoCorasick(uniq(textKeywords.map(({ term }) => term)));
 
   function findKeysInText(text: string): Set<string> {
-    const normalisedText = normaliseText(text);
+    const normalizedText = normalizeText(text);
     const keys = new Set<string>();
-    for (const { begin, end, keyword } of automaton.matchInText(foldCase(normalisedText))) {
+    for (const { begin, end, keyword } of automaton.matchInText(foldCase(normalizedText))) {
       keys.add(`substring:${keyword}`);
-      if (isWholeWord(normalisedText, begin, end)) keys.add(`wholeWord:${keyword}`);
+      if (isWholeWord(normalizedText, begin, end)) keys.add(`wholeWord:${keyword}`);
     }
     return keys;
   }

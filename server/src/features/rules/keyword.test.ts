@@ -1,8 +1,8 @@
 import { describe, expect, it } from "vitest";
 
-import { normaliseKeywords } from "./keyword.ts";
+import { normalizeKeywords } from "./keyword.ts";
 
-describe("normaliseKeywords", () => {
+describe("normalizeKeywords", () => {
   it.each([
     ["splits on commas and new lines", ["nginx, apache\r\ntomcat"], ["nginx", "apache", "tomcat"]],
     ["trims and collapses white space", ["  palo \t alto "], ["palo alto"]],
@@ -13,6 +13,6 @@ describe("normaliseKeywords", () => {
     ["drops an unpaired quote", ['"ssh', 'vpn"'], ["ssh", "vpn"]],
     ["keeps quotes inside a keyword", ['operation "dawn"'], ['operation "dawn"']],
   ])("%s", (_, inputs, expected) => {
-    expect(normaliseKeywords(inputs)).toEqual(expected);
+    expect(normalizeKeywords(inputs)).toEqual(expected);
   });
 });

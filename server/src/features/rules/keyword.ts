@@ -13,7 +13,7 @@ export interface Keyword {
 }
 
 /** Removes accents and unifies hyphens, quotation marks and white space, but keeps the case. */
-export function normaliseText(text: string): string {
+export function normalizeText(text: string): string {
   return text
     .normalize("NFKD")
     .replaceAll(/[\p{M}\p{Cf}]/gu, "")
@@ -23,13 +23,13 @@ export function normaliseText(text: string): string {
     .replaceAll(/[\s_]{2,}|[^\S ]|_/g, " ");
 }
 
-/** Keeps the offsets of `normalisedText`. Sigma is the one letter whose lower case has two forms. */
-export function foldCase(normalisedText: string): string {
-  return normalisedText.toLowerCase().replaceAll("ς", "σ");
+/** Keeps the offsets of `normalizedText`. Sigma is the one letter whose lower case has two forms. */
+export function foldCase(normalizedText: string): string {
+  return normalizedText.toLowerCase().replaceAll("ς", "σ");
 }
 
 export function foldText(text: string): string {
-  return foldCase(normaliseText(text)).trim();
+  return foldCase(normalizeText(text)).trim();
 }
 
 /** Parses a keyword in its stored form, where straight double quotes mean a whole word. */
@@ -54,7 +54,7 @@ function toStoredKeyword(input: string): string {
 }
 
 /** Turns typed or pasted text into stored keywords, without blanks or duplicates. */
-export function normaliseKeywords(inputs: string[]): string[] {
+export function normalizeKeywords(inputs: string[]): string[] {
   const storedKeywords = inputs
     .flatMap((input) => input.split(/[,，\n\r]/))
     .map(toStoredKeyword)

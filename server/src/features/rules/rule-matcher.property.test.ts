@@ -17,7 +17,7 @@ const EQUIVALENTS: Record<string, string> = {
   "\n": " ",
 };
 
-function simplifyText(text: string) {
+function normalizeText(text: string) {
   const characters = Array.from(text, (character) => EQUIVALENTS[character] ?? character);
   return characters.join("").split(" ").filter(Boolean).join(" ");
 }
@@ -33,16 +33,16 @@ function containsWord(text: string, word: string) {
 }
 
 function containsKeyword(keyword: string, texts: string[], cveIds: string[]) {
-  const word = simplifyText(keyword.replaceAll('"', "")).toLowerCase();
+  const word = normalizeText(keyword.replaceAll('"', "")).toLowerCase();
   if (/^cve-\d{4}-\d{4,}$/.test(word)) return cveIds.includes(word.toUpperCase());
   return texts
-    .map(simplifyText)
+    .map(normalizeText)
     .some((text) =>
       keyword.startsWith('"') ? containsWord(text, word) : text.toLowerCase().includes(word),
     );
 }
 
-function matchesPlainly(rule: RuleConditions, item: MatchFields) {
+function isReferenceMatch(rule: RuleConditions, item: MatchFields) {
   const allTexts = [item.title, item.summary, ...item.productNames];
   const keywordTexts = rule.productsOnly ? item.productNames : allTexts;
   const isEmptyOr = <Value>(values: Value[], test: (value: Value) => boolean) =>
@@ -65,7 +65,7 @@ it("matches exactly the rules that a plain reading matches", () => {
   fc.assert(
     fc.property(rulesArbitrary, itemArbitrary, (rules, item) => {
       const matches = createRuleMatcher(rules)(item);
-      const expectedRules = rules.filter((rule) => matchesPlainly(rule, item));
+      const expectedRules = rules.filter((rule) => isReferenceMatch(rule, item));
       keywordMatchCount += expectedRules.filter((rule) => rule.keywords.length > 0).length;
       expect(rules.filter((rule) => matches.has(rule))).toEqual(expectedRules);
     }),

@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { severitySchema } from "../../lib/severity.ts";
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
-import { normaliseKeywords, parseKeyword } from "./keyword.ts";
+import { normalizeKeywords, parseKeyword } from "./keyword.ts";
 import { CHANNELS } from "./tables.ts";
 
 const MAX_NAME_LENGTH = 60;
@@ -17,7 +17,7 @@ export const channelSchema = z.enum(CHANNELS).meta({ id: "Channel" });
 function createKeywordsSchema(pluralName: string): z.ZodType<string[]> {
   return z
     .array(z.string())
-    .overwrite(normaliseKeywords)
+    .overwrite(normalizeKeywords)
     .max(MAX_KEYWORD_COUNT, `A rule can have up to ${MAX_KEYWORD_COUNT} ${pluralName}.`)
     .refine(
       (keywords) => keywords.every((text) => parseKeyword(text).label.length <= MAX_KEYWORD_LENGTH),

@@ -5,7 +5,7 @@ import { type SourceDefinition, sourceDefinitionSchema } from "./source-definiti
 import { sources } from "./tables.ts";
 
 /** Clears `column` when the definition changes, so that the source is read again at once. */
-function keepWhileUnchanged(column: Column): SQL {
+function clearOnDefinitionChange(column: Column): SQL {
   return sql`case when ${sources.definition} = excluded.definition then ${column} end`;
 }
 
@@ -29,9 +29,9 @@ export async function syncCatalogue(
         set: {
           definition: sql`excluded.definition`,
           active: sql`excluded.active`,
-          nextPollAt: keepWhileUnchanged(sources.nextPollAt),
-          etag: keepWhileUnchanged(sources.etag),
-          lastModified: keepWhileUnchanged(sources.lastModified),
+          nextPollAt: clearOnDefinitionChange(sources.nextPollAt),
+          etag: clearOnDefinitionChange(sources.etag),
+          lastModified: clearOnDefinitionChange(sources.lastModified),
         },
       });
   }

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { HeaderActions } from "@/components/navigation/header-actions";
 import { RuleList } from "@/components/rules/rule-list";
-import { useOpenNewRule } from "@/hooks/rules/use-new-rule";
+import { useOpenNewRule } from "@/hooks/rules/use-open-new-rule";
 
 export default function AlertsScreen(): ReactElement {
   const openNewRule = useOpenNewRule();

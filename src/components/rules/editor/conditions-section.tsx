@@ -11,15 +11,16 @@ import { ListSection } from "@/components/ui/list-section";
 import { useFrameworks } from "@/hooks/frameworks/use-frameworks";
 import { useRuleField } from "@/hooks/rules/use-rule-field";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
+import { formatEpssThreshold } from "@/lib/format/scores";
 import { formatKeyword } from "@/lib/rules/keywords";
 import { getDraftKeywords } from "@/lib/rules/rule-form";
-import { formatMinEpss, formatSelection, getShortNames } from "@/lib/rules/rule-labels";
+import { formatSelection, getShortNames } from "@/lib/rules/rule-labels";
 import { toggleValue } from "@/lib/toggle-value";
 
 const MIN_EPSS_OPTIONS = [null, 0.01, 0.05, 0.1, 0.25, 0.5, 0.75, 0.9];
 
 function formatEpssOption(minEpss: number | null): string {
-  return minEpss === null ? "Any" : formatMinEpss(minEpss);
+  return minEpss === null ? "Any" : formatEpssThreshold(minEpss);
 }
 
 function ExcludedKeywordsRow(): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ListRow, type ListRowProps } from "@/components/ui/list-row";
 import { SwitchRow } from "@/components/ui/switch-row";
 import type { ToggleProps } from "@/components/ui/toggle";
-import { useFeatureGate, useOpenPaywall } from "@/hooks/session/use-feature-gate";
+import { useFeatureGate, openPaywall } from "@/hooks/session/use-feature-gate";
 import type { FeatureId } from "@/lib/api/types";
 
 interface PaidSwitchRowProps
@@ -22,7 +22,6 @@ export function PaidSwitchRow({
   ...rowProps
 }: PaidSwitchRowProps): ReactElement {
   const { isLocked } = useFeatureGate(featureId);
-  const openPaywall = useOpenPaywall();
   if (!isLocked) {
     return <SwitchRow {...rowProps} isOn={isOn} onChange={onChange} isDisabled={isDisabled} />;
   }

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { FilterSection, type FilterProps } from "@/components/search/filters/filter-section";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
-import { formatEpssThreshold } from "@/lib/search/search-labels";
+import { formatEpssThreshold } from "@/lib/format/scores";
 
 const EPSS_THRESHOLDS = [0.01, 0.1, 0.5, 0.9];
 

@@ -1,7 +1,7 @@
 import { sortBy, uniq } from "es-toolkit";
 
 import type { Entry } from "../../items/entry.ts";
-import { normaliseUrl } from "../../items/item-url.ts";
+import { normalizeUrl } from "../../items/item-url.ts";
 import type { Revision } from "./build-entry.ts";
 
 const REVISION_SUFFIX_PATTERN = /\W{1,4}(?:updated?|revised|revision|rev)\b\W{0,2}\w{0,2}\W?$/i;
@@ -30,12 +30,12 @@ function groupRevisions(
 /** Tells apart the stories that share an id. Numbered revisions are always one story. */
 function getStoryKey({ url, title, revision }: Revision): string {
   return revision === undefined
-    ? `${normaliseUrl(url)} ${title.replace(REVISION_SUFFIX_PATTERN, "")}`
+    ? `${normalizeUrl(url)} ${title.replace(REVISION_SUFFIX_PATTERN, "")}`
     : "";
 }
 
 /** The first revision gives the summary and the date, and the last gives the rest. */
-function mergeStory(revisions: Revision[]): Entry {
+function mergeRevisionGroup(revisions: Revision[]): Entry {
   // Feeds list the newest first, which decides between equal dates.
   const { revision = 1, ...entry } = sortBy(revisions.toReversed(), [
     "revision",
@@ -68,7 +68,7 @@ export function mergeRevisions(
 
     for (const [storyKey, story] of stories) {
       const externalId = isAmbiguous ? `${id} ${storyKey}` : id;
-      result.entries.push({ ...mergeStory(story), externalId });
+      result.entries.push({ ...mergeRevisionGroup(story), externalId });
     }
   }
   return result;

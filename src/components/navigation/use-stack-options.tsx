@@ -10,7 +10,7 @@ import { useServices } from "@/services/services";
 type HeaderOptions = Record<"tab" | "pushed" | "modal", NativeStackNavigationOptions>;
 
 /** Returns the stack options for a tab's root screen, a pushed screen and a modal. */
-export function useHeaderOptions(): HeaderOptions {
+export function useStackOptions(): HeaderOptions {
   const { theme } = useUnistyles();
   const { renderHeader } = useServices().chrome;
   const isIos = Platform.OS === "ios";

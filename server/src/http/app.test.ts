@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
 import { setUpTestServer } from "../../test/test-server.ts";
+import { createApp } from "./app.ts";
 
 const server = setUpTestServer();
 
@@ -27,4 +28,18 @@ test("a body over the size limit is refused", async () => {
   const response = await server.api.post("/auth/signin").send({ email: "a".repeat(200_000) });
 
   expect(response.body).toMatchObject({ status: 413, code: "body_too_large" });
+});
+
+test.each([
+  ["true", 1],
+  ["false", false],
+  ["2", 2],
+  ["10.0.0.0/8", "10.0.0.0/8"],
+])("TRUST_PROXY=%s trusts %s", (TRUST_PROXY, expected) => {
+  const app = createApp(
+    { ...server.context, config: { ...server.context.config, TRUST_PROXY } },
+    [],
+  );
+
+  expect(app.get("trust proxy")).toBe(expected);
 });

@@ -15,9 +15,13 @@ const refuseOversizedBody: RequestHandler = (request, _response, next) => {
   next();
 };
 
-/** Express reads a number as a count of proxies and a string as their addresses. */
+/**
+ * Express reads a number as a count of proxies and a string as their addresses. "true" means one
+ * proxy, because trusting all of them would let a client choose its own address.
+ */
 function parseTrustProxy(setting: string | undefined): number | string | boolean {
-  if (setting === undefined) return false;
+  if (setting === undefined || setting === "false") return false;
+  if (setting === "true") return 1;
   return /^\d+$/.test(setting) ? Number(setting) : setting;
 }
 

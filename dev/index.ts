@@ -11,6 +11,7 @@ import testLogins from "../server/dev/test-logins.json";
 import { getApiUrl } from "./api-url";
 import { presentBrowserNotification } from "./preview/browser-notifications";
 import { browserServices } from "./preview/browser-services";
+import { suppressClickAfterDrag } from "./preview/drag-click";
 import { loadPreviewFonts } from "./preview/fonts";
 import { watchColorScheme } from "./preview/theme-sync";
 import { createDevServerClient } from "./stand-ins/dev-server";
@@ -38,6 +39,7 @@ if (Platform.OS === "web") {
     presentBrowserNotification,
   );
   watchColorScheme();
+  suppressClickAfterDrag();
   void loadPreviewFonts().then(() => registerApp(services));
 } else {
   registerNotificationHandlers();

@@ -50,6 +50,7 @@ function FloatingTabBar({ tabs, state, navigation }: TabsProps & BottomTabBarPro
 
   return (
     <View role="tablist" style={styles.bar}>
+      <View style={styles.edgeFade} />
       <View style={[styles.pill, styles.mainPill]}>
         {tabs.filter((tab) => !tab.role).map(renderTab)}
       </View>
@@ -86,12 +87,20 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: "row",
     gap: 8,
   },
+  // Fades the content that scrolls under the bar, as iOS does.
+  edgeFade: {
+    position: "absolute",
+    top: BAR_HEIGHT + BAR_MARGIN,
+    left: -theme.spacing.gutter,
+    right: -theme.spacing.gutter,
+    boxShadow: `0 0 32px 64px ${theme.colors.page}`,
+  },
   pill: {
     flexDirection: "row",
     padding: 4,
     borderRadius: theme.radius.pill,
     backgroundColor: theme.colors.card,
-    boxShadow: "0 4px 20px rgba(0, 0, 0, 0.2)",
+    boxShadow: `0 0 0 1px ${theme.colors.separator}, 0 4px 20px rgba(0, 0, 0, 0.16)`,
   },
   mainPill: { flex: 1 },
   searchPill: { width: BAR_HEIGHT },

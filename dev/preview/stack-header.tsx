@@ -45,7 +45,7 @@ const styles = StyleSheet.create((theme) => ({
     gap: 4,
     paddingHorizontal: theme.spacing.gutter,
     paddingTop: 12,
-    paddingBottom: 4,
+    paddingBottom: 8,
     backgroundColor: theme.colors.page,
   },
   bar: { flexDirection: "row", alignItems: "center", gap: 8, minHeight: theme.minTouchSize },

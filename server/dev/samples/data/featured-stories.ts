@@ -32,7 +32,7 @@ export const FEATURED_STORIES: SampleStory[] = [
   {
     sourceIds: ["sec-statements"],
     ageDays: 0.06,
-    title: "When a supplier's cyber incident must be disclosed under Item 1.05",
+    title: "Staff clarify when a supplier's outage is material under Item 1.05",
     summary:
       "A question-and-answer guide to judging materiality when the affected systems belong to a service provider.",
   },

@@ -165,6 +165,17 @@ describe("invites", () => {
     ).toBeOnTheScreen();
   });
 
+  test("closing a half-written invite asks first", async () => {
+    await renderOrganisation();
+
+    await pressButton("Invite someone");
+    await enterText("Email", "auditor@");
+    await pressButton("Close");
+    await pressDialogButton("Keep editing");
+
+    expect(screen.getByDisplayValue("auditor@")).toBeOnTheScreen();
+  });
+
   test("a refusal for lack of seats appears in the form", async () => {
     const app = await renderOrganisation();
     app.api.failNext("POST /orgs/current/invites", {

@@ -91,6 +91,8 @@ test("a team without webhooks", async ({ page, signInAs }) => {
   await clickButton(page, "Save webhook");
   await captureWhenVisible(page, "Paste the whole URL", "team-connect");
   await clickButton(page, "Close");
+  await captureWhenVisible(page, "Discard your changes?", "team-connect-discard");
+  await clickButton(page, "Discard");
   await clickButton(page, "Failed deliveries");
   await captureWhenVisible(page, "Nothing has failed", "failed-deliveries-empty");
 });

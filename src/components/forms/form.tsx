@@ -1,9 +1,10 @@
 import { FormikProvider, useFormik, type FormikErrors, type FormikHelpers } from "formik";
-import type { ReactElement, ReactNode } from "react";
+import { use, useEffect, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { ObjectSchema } from "yup";
 
+import { ReportUnsavedChangesContext } from "@/components/forms/unsaved-changes";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ApiError } from "@/lib/api/errors";
@@ -47,6 +48,12 @@ export function Form<Values extends object>({
     validateOnBlur: false,
     onSubmit: submitValues,
   });
+
+  const reportUnsavedChanges = use(ReportUnsavedChangesContext);
+  useEffect(() => {
+    reportUnsavedChanges?.(form.dirty);
+    return () => reportUnsavedChanges?.(false);
+  }, [form.dirty, reportUnsavedChanges]);
 
   return (
     <FormikProvider value={form}>

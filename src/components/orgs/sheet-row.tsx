@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 
-import { BottomSheet } from "@/components/ui/bottom-sheet";
+import { FormSheet } from "@/components/forms/form-sheet";
 import { ListRow, type ListRowProps } from "@/components/ui/list-row";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
 
@@ -30,9 +30,9 @@ export function SheetRow({
         isLocked={requiresEnterprise && isLocked}
         onPress={requiresEnterprise ? guardAction(openSheet) : openSheet}
       />
-      <BottomSheet title={rowProps.title} height={sheetHeight} isOpen={isOpen} onClose={closeSheet}>
+      <FormSheet title={rowProps.title} height={sheetHeight} isOpen={isOpen} onClose={closeSheet}>
         {children(closeSheet)}
-      </BottomSheet>
+      </FormSheet>
     </>
   );
 }

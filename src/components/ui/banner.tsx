@@ -36,7 +36,7 @@ export function Banner({
         style={styles.texts}
       >
         {title && (
-          <Text variant="callout" weight="semibold" color={color}>
+          <Text variant="callout" weight="semibold" color={tone === "neutral" ? "text" : color}>
             {title}
           </Text>
         )}

@@ -4,7 +4,7 @@ import GorhomBottomSheet, {
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
 import { useIsFocused } from "expo-router";
-import type { ReactElement, ReactNode } from "react";
+import type { ComponentProps, ReactElement, ReactNode } from "react";
 import { Modal, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -26,11 +26,13 @@ interface BottomSheetProps {
   footer?: ReactNode;
   /** The share of the screen that the sheet covers. */
   height?: `${number}%`;
+  /** When false, a swipe down or a press on the backdrop leaves the sheet open. */
+  canDismissByGesture?: boolean;
 }
 
 const FILL_PARENT = { flex: 1 };
 
-function renderBackdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
+function renderBackdrop(backdropProps: ComponentProps<typeof BottomSheetBackdrop>): ReactElement {
   return (
     <BottomSheetBackdrop
       {...backdropProps}
@@ -39,6 +41,10 @@ function renderBackdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
       disappearsOnIndex={-1}
     />
   );
+}
+
+function renderInertBackdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
+  return renderBackdrop({ ...backdropProps, pressBehavior: "none" });
 }
 
 /**
@@ -53,6 +59,7 @@ export function BottomSheet({
   accessory,
   footer,
   height = "85%",
+  canDismissByGesture = true,
 }: BottomSheetProps): ReactElement {
   const { theme } = useUnistyles();
   const insets = useSafeAreaInsets();
@@ -74,9 +81,9 @@ export function BottomSheet({
               snapPoints={[height]}
               topInset={insets.top}
               enableDynamicSizing={false}
-              enablePanDownToClose
+              enablePanDownToClose={canDismissByGesture}
               onClose={onClose}
-              backdropComponent={renderBackdrop}
+              backdropComponent={canDismissByGesture ? renderBackdrop : renderInertBackdrop}
               backgroundStyle={{
                 backgroundColor: theme.colors.card,
                 borderRadius: theme.radius.card,

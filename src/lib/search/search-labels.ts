@@ -1,8 +1,8 @@
-import { isSameDay } from "date-fns";
+import { isSameDay, isSameYear } from "date-fns";
 
 import type { Schemas } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/counts";
-import { formatShortDate } from "@/lib/format/dates";
+import { formatDate, formatShortDate } from "@/lib/format/dates";
 
 type ResultCount = Pick<Schemas["SearchPage"], "totalCount" | "isTotalCountCapped">;
 
@@ -25,8 +25,9 @@ export function formatDayCount(dayCount: number): string {
   return dayCount === 1 ? "24 hours" : `${dayCount} days`;
 }
 
-/** Returns "3 Jan – 10 Jan", or "10 Jan" for a single day. */
+/** Returns "3 Jan – 10 Jan", with years if they differ, or "10 Jan" for a single day. */
 export function formatDateRange(from: string, to: string): string {
   if (isSameDay(from, to)) return formatShortDate(from);
-  return `${formatShortDate(from)} – ${formatShortDate(to)}`;
+  const formatBound = isSameYear(from, to) ? formatShortDate : formatDate;
+  return `${formatBound(from)} – ${formatBound(to)}`;
 }

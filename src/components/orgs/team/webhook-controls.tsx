@@ -2,8 +2,8 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { FormSheet } from "@/components/forms/form-sheet";
 import { WebhookForm } from "@/components/orgs/team/webhook-form";
-import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { useToast } from "@/components/ui/toast";
@@ -109,13 +109,13 @@ export function WebhookControls({ teamId, webhook }: WebhookControlsProps): Reac
           onPress={() => dialogs.showActionMenu({ title: name, items })}
         />
       )}
-      <BottomSheet
+      <FormSheet
         title={isConfigured ? `Replace ${name} URL` : `Connect ${name}`}
         isOpen={isSheetOpen}
         onClose={closeSheet}
       >
         <WebhookForm teamId={teamId} channel={channel} onSaved={closeSheet} />
-      </BottomSheet>
+      </FormSheet>
     </View>
   );
 }

@@ -11,6 +11,7 @@ import testLogins from "../server/dev/test-logins.json";
 import { getApiUrl } from "./api-url";
 import { presentBrowserNotification } from "./preview/browser-notifications";
 import { browserServices } from "./preview/browser-services";
+import { preventClippedScroll } from "./preview/clipped-scroll";
 import { suppressClickAfterDrag } from "./preview/drag-click";
 import { loadPreviewFonts } from "./preview/fonts";
 import { watchColorScheme } from "./preview/theme-sync";
@@ -39,6 +40,7 @@ if (Platform.OS === "web") {
     presentBrowserNotification,
   );
   watchColorScheme();
+  preventClippedScroll();
   suppressClickAfterDrag();
   void loadPreviewFonts().then(() => registerApp(services));
 } else {

@@ -5,6 +5,7 @@ import { EpssHistoryView } from "@/components/epss/epss-history-view";
 import { Banner } from "@/components/ui/banner";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useEpssTrend } from "@/hooks/epss/use-epss";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { getErrorMessage } from "@/lib/api/errors";
 import { formatPoint } from "@/lib/epss/trend";
 
@@ -15,7 +16,11 @@ interface EpssTrendSectionProps {
 /** Loads a scored CVE's history and shows its chart, or why there is none. */
 export function EpssTrendSection({ cveId }: EpssTrendSectionProps): ReactElement {
   const { data: trend, error, refetch } = useEpssTrend(cveId);
+  const isOnline = useIsOnline();
 
+  if (trend === undefined && error && !isOnline) {
+    return <Banner tone="neutral" icon="chart" message="The trend appears when you reconnect." />;
+  }
   if (trend === undefined && error) {
     return (
       <Banner

@@ -67,7 +67,7 @@ export function FrameworksOffer(): ReactElement {
           </Text>
         </View>
         <SampleMatchCard />
-        <Button label="Unlock with Pro" icon="upgrade" onPress={() => openPaywall("frameworks")} />
+        <Button label="Unlock with Pro" icon="lock" onPress={() => openPaywall("frameworks")} />
       </View>
       {renderFrameworks()}
       <RelevanceNotice />

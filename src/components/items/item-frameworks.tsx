@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { DisclosureButton } from "@/components/ui/disclosure-button";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
+import { getFrameworkIcon } from "@/constants/framework-icons";
 import { MATCH_TYPE_DETAILS } from "@/constants/match-types";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
 import type { Schemas } from "@/lib/api/types";
@@ -30,7 +31,7 @@ export function ItemFrameworks({ matches }: ItemFrameworksProps): ReactElement {
       {visibleMatches.map(({ id, name, control }, index) => (
         <ListRow
           key={id}
-          icon="compliance"
+          icon={getFrameworkIcon(id)}
           title={control ? `${name} · ${control.id}` : name}
           subtitle={[control?.title, !sharedReason && reasons[index]].filter(Boolean).join("\n")}
           isLocked={isLocked}

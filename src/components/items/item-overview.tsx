@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { ItemTags } from "@/components/items/item-tags";
 import { KevBadge } from "@/components/items/kev-badge";
 import { SeverityBadge } from "@/components/items/severity-badge";
 import { Button } from "@/components/ui/button";
@@ -65,11 +64,8 @@ export function ItemOverview({ item, severityBasis }: ItemOverviewProps): ReactE
             </Text>
           </View>
         )}
-      </View>
-      {item.tags.length > 0 && <ItemTags tagIds={item.tags} />}
-      <View style={styles.action}>
         <Button
-          variant="secondary"
+          variant="plain"
           size="small"
           icon="openLink"
           label="Read the original"
@@ -83,8 +79,21 @@ export function ItemOverview({ item, severityBasis }: ItemOverviewProps): ReactE
 const styles = StyleSheet.create({
   overview: { gap: 10 },
   badges: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
-  facts: { flexDirection: "row", flexWrap: "wrap", columnGap: 14, rowGap: 6, minHeight: 18 },
-  fact: { flexDirection: "row", alignItems: "center", gap: 6, maxWidth: "100%" },
+  // The margin cancels the button's touch padding.
+  facts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 14,
+    marginVertical: -8,
+  },
+  fact: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    maxWidth: "100%",
+    paddingVertical: 8,
+  },
   text: { flexShrink: 1 },
-  action: { alignItems: "flex-start", paddingTop: 2 },
 });

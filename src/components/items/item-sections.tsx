@@ -6,6 +6,7 @@ import { ItemAcknowledgement } from "@/components/compliance/item-acknowledgemen
 import { ItemCard } from "@/components/items/item-card";
 import { ItemCves } from "@/components/items/item-cves";
 import { ItemFrameworks } from "@/components/items/item-frameworks";
+import { ItemTags } from "@/components/items/item-tags";
 import { SourceMonogram } from "@/components/items/source-monogram";
 import { Banner } from "@/components/ui/banner";
 import { Icon } from "@/components/ui/icon";
@@ -38,6 +39,7 @@ export function ItemSections({ item }: ItemSectionsProps): ReactElement {
       {item.cveCount > 0 && <ItemCves item={item} />}
       {item.frameworkMatches.length > 0 && <ItemFrameworks matches={item.frameworkMatches} />}
       {hasDashboard && item.frameworkMatches.length > 0 && <ItemAcknowledgement item={item} />}
+      <ItemTags tagIds={item.tags} />
       <ListSection title={item.sources.length === 1 ? "Source" : "Sources"}>
         {item.sources.map(({ id, name, url }) => (
           <ListRow

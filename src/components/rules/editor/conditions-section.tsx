@@ -8,6 +8,7 @@ import { SourcesRow } from "@/components/rules/editor/sources-row";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
+import { getFrameworkIcon } from "@/constants/framework-icons";
 import { useFrameworks } from "@/hooks/frameworks/use-frameworks";
 import { useRuleField } from "@/hooks/rules/use-rule-field";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
@@ -94,6 +95,7 @@ function FrameworksRow(): ReactElement {
           {query.data.map(({ id, shortName, subject }) => (
             <ListRow
               key={id}
+              icon={getFrameworkIcon(id)}
               title={shortName}
               subtitle={subject}
               isChecked={frameworkIds.includes(id)}

@@ -1,0 +1,15 @@
+/**
+ * A browser scrolls even `overflow: hidden` views to reveal a focused field, which would leave a
+ * sheet that is still sliding in too high.
+ */
+export function preventClippedScroll(): void {
+  addEventListener(
+    "scroll",
+    ({ target }) => {
+      if (target instanceof HTMLElement && getComputedStyle(target).overflowY === "hidden") {
+        target.scrollTop = 0;
+      }
+    },
+    { capture: true },
+  );
+}

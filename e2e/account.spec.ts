@@ -14,17 +14,18 @@ import {
 } from "./support/account-steps";
 import { publishItem, runDigests, setSubscription } from "./support/dev-controls";
 import { expect, test } from "./support/fixtures";
+import { clickButton, fillField } from "./support/page-steps";
 
 async function signOut(page: Page): Promise<void> {
   await page.goto("/settings");
   await page.getByRole("button", { name: "Sign out" }).click();
   await page.getByTestId("dialog").getByRole("button", { name: "Sign out" }).click();
-  await page.getByRole("button", { name: "Sign in", exact: true }).click();
+  await clickButton(page, "Sign in");
 }
 
 async function submitBackupCode(page: Page, code: string): Promise<void> {
   await page.getByRole("button", { name: "Use a backup code" }).click();
-  await page.getByRole("textbox", { name: "Backup code" }).fill(code);
+  await fillField(page, "Backup code", code);
   await page.getByRole("button", { name: "Continue" }).click();
 }
 
@@ -111,8 +112,8 @@ test.describe("in New York", () => {
   test("creating an account opens the feed and stores the device's time zone", async ({ page }) => {
     await page.goto("/");
     await page.getByRole("button", { name: "Create account" }).click();
-    await page.getByRole("textbox", { name: "Email" }).fill(` New-${randomUUID()}@Example.com `);
-    await page.getByRole("textbox", { name: "Password" }).fill(randomUUID());
+    await fillField(page, "Email", ` New-${randomUUID()}@Example.com `);
+    await fillField(page, "Password", randomUUID());
     await page.keyboard.press("Enter");
 
     await expect(page).toHaveURL("/feed");
@@ -125,13 +126,13 @@ test("the emailed code sets a new password that signs in", async ({ page, signUp
   const { email } = await signUp();
   const password = randomUUID();
   await openSignIn(page);
-  await page.getByRole("textbox", { name: "Email" }).fill(email);
+  await fillField(page, "Email", email);
   await page.getByRole("button", { name: "Forgot password?" }).click();
   await page.getByRole("button", { name: "Send code" }).click();
 
   const { text } = await waitForMail(email, "reset code");
-  await page.getByRole("textbox", { name: "Code" }).fill(/^\w{5}-\w{5}$/m.exec(text)![0]);
-  await page.getByRole("textbox", { name: "New password" }).fill(password);
+  await fillField(page, "Code", /^\w{5}-\w{5}$/m.exec(text)![0]);
+  await fillField(page, "New password", password);
   await page.getByRole("button", { name: "Set new password" }).click();
   await expect(page).toHaveURL("/feed");
 

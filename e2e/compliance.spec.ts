@@ -4,6 +4,7 @@ import { unwrapData } from "@/lib/api/client";
 
 import { publishItem, setSubscription } from "./support/dev-controls";
 import { expect, test } from "./support/fixtures";
+import { getButton } from "./support/page-steps";
 
 async function publishSkimmerItem(): Promise<string> {
   const title = `Card skimmer found on checkout pages (${randomUUID().slice(0, 8)})`;
@@ -45,7 +46,7 @@ test("acknowledging an item moves the dashboard's counts, which equal the drill-
 
   const frameworkCard = page.getByRole("button", { name: /^PCI DSS 4\.0\.1/ });
   const total = Number((await frameworkCard.getAttribute("aria-label"))?.match(/(\d+) open/)?.[1]);
-  const openRows = page.getByRole("button", { name: "Acknowledge", exact: true });
+  const openRows = getButton(page, "Acknowledge");
   await frameworkCard.click();
   await expect(openRows).toHaveCount(total);
 

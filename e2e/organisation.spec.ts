@@ -5,6 +5,7 @@ import type { Page } from "@playwright/test";
 import { waitForMail } from "./support/account-steps";
 import { getDevState, publishItem, setSubscription } from "./support/dev-controls";
 import { expect, test } from "./support/fixtures";
+import { clickButton, fillField, getButton } from "./support/page-steps";
 
 const ORGANISATION_NAME = "Example Payments";
 const SERVICE_NAMES = { slack: "Slack", teams: "Microsoft Teams" } as const;
@@ -13,14 +14,6 @@ const DELIVERY_TIMEOUT_MS = 60_000;
 const TEST_TIMEOUT_MS = 300_000;
 /** Lists are virtualised: this viewport renders every row, so that the rows can be counted. */
 const TALL_VIEWPORT = { width: 390, height: 16_000 };
-
-async function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole("button", { name, exact: true }).click();
-}
-
-async function fillField(page: Page, name: string, text: string): Promise<void> {
-  await page.getByRole("textbox", { name }).fill(text);
-}
 
 async function signUpAndJoin(page: Page, email: string): Promise<void> {
   const mail = await waitForMail(email, ORGANISATION_NAME);
@@ -81,7 +74,7 @@ async function openVerifiedDrillDown(page: Page): Promise<{ open: number; acknow
   await page.getByRole("checkbox", { name: `Acknowledged ${acknowledged}` }).click();
   await expect(page.getByRole("button", { name: "Reopen" })).toHaveCount(acknowledged!);
   await page.getByRole("checkbox", { name: `Open ${open}` }).click();
-  await expect(page.getByRole("button", { name: "Acknowledge", exact: true })).toHaveCount(open!);
+  await expect(getButton(page, "Acknowledge")).toHaveCount(open!);
   return { open: open!, acknowledged: acknowledged! };
 }
 

@@ -2,6 +2,7 @@ import { unwrapData } from "@/lib/api/client";
 
 import { setSubscription } from "./support/dev-controls";
 import { expect, test } from "./support/fixtures";
+import { fillField } from "./support/page-steps";
 import { buildRuleInputs, createRules } from "./support/rule-steps";
 import { swipeLeft } from "./support/swipe";
 
@@ -13,8 +14,8 @@ test("Acceptance check 1: A new Free user with 0 rules creates a critical keywor
   await expect(page.getByText("0/2 used")).toBeVisible();
 
   await page.getByRole("button", { name: "New rule" }).click();
-  await page.getByRole("textbox", { name: "Rule name" }).fill("OpenSSL");
-  await page.getByRole("textbox", { name: "Add a keyword" }).fill("openssl");
+  await fillField(page, "Rule name", "OpenSSL");
+  await fillField(page, "Add a keyword", "openssl");
   await expect(page.getByRole("checkbox", { name: "Critical" })).toBeChecked();
   await page.getByRole("button", { name: "Save" }).click();
 

@@ -1,12 +1,12 @@
 import { readFile } from "node:fs/promises";
 
-import type { Page } from "@playwright/test";
 import { subDays } from "date-fns";
 
 import { unwrapData } from "@/lib/api/client";
 
 import { publishItem, setSubscription } from "./support/dev-controls";
 import { expect, test } from "./support/fixtures";
+import { clickButton, getButton } from "./support/page-steps";
 
 /** Exactly 25 sample items contain this word, all from the last 30 days. */
 const CAMPAIGN_WORD = "Glassmoth";
@@ -17,16 +17,12 @@ function getIsoDateDaysAgo(dayCount: number): string {
   return subDays(new Date(), dayCount).toISOString().slice(0, 10);
 }
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
-
 test("Acceptance check 6: A Free user searches from 60 days ago. The date clamps to 30 days ago.", async ({
   page,
   signInAs,
 }) => {
   await signInAs("Free", `/search?q=${CAMPAIGN_WORD}`);
-  await getButton(page, "Filters").click();
+  await clickButton(page, "Filters");
   await page.getByRole("checkbox", { name: "Custom" }).click();
   const fromField = page.getByLabel("From", { exact: true });
   await fromField.fill(getIsoDateDaysAgo(5));
@@ -34,7 +30,7 @@ test("Acceptance check 6: A Free user searches from 60 days ago. The date clamps
   await fromField.fill(getIsoDateDaysAgo(60));
 
   await expect(fromField).toHaveValue(getIsoDateDaysAgo(30));
-  await getButton(page, "Show 25 results").click();
+  await clickButton(page, "Show 25 results");
   await expect(fromField).toBeHidden();
   await expect(
     page.getByText("Your plan searches the last 30 days, so results start"),
@@ -53,11 +49,11 @@ test("Acceptance check 7: A Pro user with 10 saved searches tries to save anothe
   }
   await page.goto(`/search?q=${CAMPAIGN_WORD}`);
 
-  await getButton(page, "Save search").click();
-  await getButton(page, "Save").click();
+  await clickButton(page, "Save search");
+  await clickButton(page, "Save");
 
   await expect(page.getByText("Limit reached: you can keep 10 saved searches.")).toBeVisible();
-  await getButton(page, "Manage").click();
+  await clickButton(page, "Manage");
   await expect(page.getByText("10/10 used")).toBeVisible();
 });
 
@@ -71,7 +67,7 @@ test("Acceptance check 8: A Pro user taps Export CSV on 25 results. A file with 
   // The preview's share sheet is a download.
   const downloadEvent = page.waitForEvent("download");
 
-  await getButton(page, "Export CSV").click();
+  await clickButton(page, "Export CSV");
 
   const download = await downloadEvent;
   const [header, ...rows] = (await readFile(await download.path(), "utf8")).trimEnd().split("\r\n");
@@ -85,16 +81,16 @@ test("a saved search counts a new match until it is run", async ({ page, signUp 
   await setSubscription(email, "pro_monthly", "active");
   const word = `w${Date.now()}`;
   await page.goto(`/search?q=${word}`);
-  await getButton(page, "Save search").click();
-  await getButton(page, "Save").click();
+  await clickButton(page, "Save search");
+  await clickButton(page, "Save");
   await expect(getButton(page, "Saved")).toBeVisible();
   await publishItem({ title: `Flaw in ${word}`, severity: "low" });
   await page.goto("/search/saved");
 
-  await getButton(page, /, 1 new$/).click();
+  await clickButton(page, /, 1 new$/);
 
   await expect(getButton(page, new RegExp(`^Flaw in ${word}`))).toBeVisible();
-  await getButton(page, "Saved searches").click();
+  await clickButton(page, "Saved searches");
   await expect(getButton(page, `${word}, “${word}”`)).toBeVisible();
 });
 
@@ -103,9 +99,9 @@ test("a tag on an item in the feed replaces the current search", async ({ page, 
   await publishItem({ title, severity: "low" });
   await signInAs("Free", "/search?q=openssl");
   await page.getByRole("tab", { name: "Feed" }).click();
-  await getButton(page, new RegExp(`^${title}`)).click();
+  await clickButton(page, new RegExp(`^${title}`));
 
-  await getButton(page, "Ransomware").click();
+  await clickButton(page, "Ransomware");
 
   await expect(getButton(page, "Remove Ransomware")).toBeVisible();
   await expect(page.getByRole("searchbox")).toHaveValue("");

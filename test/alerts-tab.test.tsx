@@ -6,16 +6,15 @@ import { buildOrganisation, setOrganisation } from "../dev/in-memory-api/feature
 import { buildRule } from "../dev/in-memory-api/features/rules";
 import { createMe } from "../dev/in-memory-api/features/session";
 import { createMemoryNotifications } from "../dev/stand-ins/memory-notifications";
+import { buildRules, renderAlertsTab } from "./support/render-rules";
+import { TestSwitch } from "./support/test-switch";
 import {
   advanceTime,
-  buildRules,
   pressButton,
   pressDialogButton,
-  renderAlertsTab,
   setOnline,
   setSwitch,
-} from "./support/rule-steps";
-import { TestSwitch } from "./support/test-switch";
+} from "./support/user-steps";
 
 const OFFLINE_MESSAGE = "You're offline. Reconnect to change your rules.";
 

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { Acknowledgement, ItemDetail } from "@/lib/api/types";
 
 import { buildAcknowledgement, buildMatchedItem } from "./support/compliance-samples";
 import { renderApp } from "./support/render-app";
+import { getDialog } from "./support/screen-queries";
 
 interface SampleData {
   items?: ItemDetail[];
@@ -37,10 +38,6 @@ async function markReviewed(itemId: string) {
   });
 }
 
-function getDialogButton(name: string) {
-  return within(screen.getByTestId("dialog")).getByRole("button", { name });
-}
-
 describe("the dashboard", () => {
   it("states the ring's figures in words", async () => {
     await renderAsMember("/compliance");
@@ -71,7 +68,7 @@ describe("the dashboard", () => {
     const { user } = await renderAsMember("/compliance");
 
     await user.longPress(await screen.findByRole("button", { name: "GDPR, No items" }));
-    await user.press(within(screen.getByTestId("dialog")).getByText("Pin"));
+    await user.press(getDialog().getByText("Pin"));
 
     expect(await screen.findByRole("button", { name: /^GDPR, pinned/ })).toBeOnTheScreen();
   });
@@ -173,7 +170,7 @@ describe("the drill-down", () => {
     const { api, user } = await renderAsMember("/review?status=acknowledged");
 
     await user.press(await screen.findByRole("button", { name: "Reopen" }));
-    await user.press(getDialogButton("Reopen"));
+    await user.press(getDialog().getByRole("button", { name: "Reopen" }));
 
     expect(await screen.findByText("Nothing acknowledged")).toBeOnTheScreen();
     expect(api.state.acknowledgements).toEqual([]);

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { EpssTrend, Schemas } from "@/lib/api/types";
 import { formatShortDate } from "@/lib/format/dates";
@@ -6,6 +6,7 @@ import { formatShortDate } from "@/lib/format/dates";
 import { buildCve, buildEpssTrend, getDateDaysAgo } from "../dev/in-memory-api/features/cves";
 import type { InMemoryApi } from "../dev/in-memory-api/in-memory-api";
 import { renderApp } from "./support/render-app";
+import { getDialog } from "./support/screen-queries";
 
 /** 1% sixty days ago, one point higher each day, and 61% today. */
 const RISING_SCORES = Array.from({ length: 61 }, (_, index) => (index + 1) / 100);
@@ -39,7 +40,7 @@ async function renderRisingEpss(seed?: (api: InMemoryApi) => void) {
     },
   });
   await app.user.press(screen.getByRole("button", { name: "Feed view" }));
-  await app.user.press(within(screen.getByTestId("dialog")).getByText("Rising EPSS"));
+  await app.user.press(getDialog().getByText("Rising EPSS"));
   return app;
 }
 

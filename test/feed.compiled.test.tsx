@@ -1,9 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
 import { buildItem } from "../dev/in-memory-api/features/items";
 import { renderApp } from "./support/render-app";
+import { advanceTime } from "./support/user-steps";
 
 const mockRecordRender = jest.fn();
 
@@ -26,12 +27,8 @@ async function renderFeed() {
       api.state.items = Array.from({ length: 60 }, (_, index) => buildItem({ id: `${index}` }));
     },
   });
-  await advanceTimers();
+  await advanceTime();
   return app;
-}
-
-function advanceTimers() {
-  return act(() => jest.advanceTimersByTimeAsync(500));
 }
 
 /** Returns the id of every card render since the previous call, repeats included. */
@@ -46,7 +43,7 @@ async function scrollToRow(rowIndex: number) {
   fireEvent.scroll(scrollView, {
     nativeEvent: { contentOffset: { x: 0, y: rowIndex * ROW_HEIGHT } },
   });
-  await advanceTimers();
+  await advanceTime();
 }
 
 beforeEach(() => mockRecordRender.mockClear());
@@ -70,7 +67,7 @@ test("a refresh renders only the row whose item changed", async () => {
   api.state.items[2]!.epss = 0.5;
 
   fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
-  await advanceTimers();
+  await advanceTime();
 
   expect(takeRenderedIds()).toEqual(["2"]);
 });

@@ -1,11 +1,13 @@
 import { focusManager } from "@tanstack/react-query";
-import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
 import type { ItemDetail, Tier } from "@/lib/api/types";
 
 import { buildItem } from "../dev/in-memory-api/features/items";
 import { renderApp } from "./support/render-app";
+import { getChip, getDialog } from "./support/screen-queries";
+import { advanceTime } from "./support/user-steps";
 
 const ITEMS = [
   buildItem({ id: "critical", title: "Gateway flaw", severity: "critical" }),
@@ -15,10 +17,6 @@ const ITEMS = [
 
 function renderFeed(items: ItemDetail[] = ITEMS, tier: Tier = "free") {
   return renderApp({ tier, seed: (api) => (api.state.items = items) });
-}
-
-function getChip(name: string) {
-  return screen.getByRole("checkbox", { name });
 }
 
 function listTitles() {
@@ -37,7 +35,7 @@ test("the header menu switches the view", async () => {
   const { api, user } = await renderFeed();
 
   await user.press(screen.getByRole("button", { name: "Feed view" }));
-  await user.press(within(screen.getByTestId("dialog")).getByText("Exploited"));
+  await user.press(getDialog().getByText("Exploited"));
 
   expect(await screen.findByRole("heading", { name: "Exploited" })).toBeOnTheScreen();
   expect(api.getRequests("GET /items").at(-1)?.query.get("feedView")).toBe("exploited");
@@ -117,7 +115,7 @@ test("returning to the foreground shows new items", async () => {
   const { api } = await renderFeed();
   act(() => focusManager.setFocused(false));
   api.state.items = [buildItem({ id: "new", title: "New flaw" })];
-  await act(() => jest.advanceTimersByTimeAsync(31_000));
+  await advanceTime(31_000);
 
   act(() => focusManager.setFocused(true));
 

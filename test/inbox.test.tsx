@@ -1,4 +1,4 @@
-import { screen, within } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { Alert } from "@/lib/api/types";
 
@@ -6,6 +6,7 @@ import { buildAlert } from "../dev/in-memory-api/features/alerts";
 import { buildItem } from "../dev/in-memory-api/features/items";
 import type { InMemoryApi } from "../dev/in-memory-api/in-memory-api";
 import { renderApp } from "./support/render-app";
+import { getDialog } from "./support/screen-queries";
 
 const UNREAD_CARD = { name: /^Unread, / };
 const READ_CARD = { name: /^(?!Unread, ).*Command injection/ };
@@ -24,10 +25,6 @@ function renderInbox(alerts: Alert[], scriptApi?: (api: InMemoryApi) => void) {
 function buildSecondAlert(overrides: Partial<Alert> = {}): Alert {
   const item = buildItem({ id: "item-2", title: "Path traversal in a mail server" });
   return buildAlert({ id: "alert-2", item, ...overrides });
-}
-
-function getMenuItem(label: string) {
-  return within(screen.getByTestId("dialog")).getByText(label);
 }
 
 test("an alert shows its day, rule and reason", async () => {
@@ -71,7 +68,7 @@ test("a read alert can be marked unread", async () => {
   const { api, user } = await renderInbox([buildAlert({ read: true })]);
 
   await user.longPress(await screen.findByRole("button", READ_CARD));
-  await user.press(getMenuItem("Mark unread"));
+  await user.press(getDialog().getByText("Mark unread"));
 
   expect(await screen.findByRole("button", UNREAD_CARD)).toBeOnTheScreen();
   expect(api.state.alerts[0]?.read).toBe(false);
@@ -83,7 +80,7 @@ test("the card and the count change before the server answers", async () => {
   );
 
   await user.longPress(await screen.findByRole("button", { name: /Command injection/ }));
-  await user.press(getMenuItem("Mark read"));
+  await user.press(getDialog().getByText("Mark read"));
 
   expect(await screen.findByRole("button", READ_CARD)).toBeOnTheScreen();
   expect(screen.getByRole("radio", { name: "Unread (1)" })).toBeOnTheScreen();

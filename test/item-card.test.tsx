@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import type { ComponentProps } from "react";
 
 import { ItemCard } from "@/components/items/item-card";
@@ -8,6 +8,7 @@ import type { ItemDetail } from "@/lib/api/types";
 import { getDateDaysAgo } from "../dev/in-memory-api/features/cves";
 import { buildItem } from "../dev/in-memory-api/features/items";
 import { renderScreen } from "./support/render-app";
+import { advanceTime } from "./support/user-steps";
 
 function renderCard(
   overrides: Partial<ItemDetail>,
@@ -63,7 +64,7 @@ test("a card names its first framework and counts the others", async () => {
 test("the age advances while the card is shown", async () => {
   await renderCard({});
 
-  await act(() => jest.advanceTimersByTimeAsync(2 * 60_000));
+  await advanceTime(2 * 60_000);
 
   expect(screen.getByText("· 14m")).toBeOnTheScreen();
 });

@@ -1,8 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-import { Button } from "@/components/ui/button";
-import { useSignOut } from "@/hooks/session/use-session";
 import type { PermissionStatus } from "@/services/notification-service";
 
 import { buildAlert } from "../dev/in-memory-api/features/alerts";
@@ -11,7 +9,8 @@ import { buildRule } from "../dev/in-memory-api/features/rules";
 import { createFakePushGateway } from "../dev/stand-ins/fake-push-gateway";
 import { createMemoryNotifications } from "../dev/stand-ins/memory-notifications";
 import { renderApp } from "./support/render-app";
-import { returnToForeground } from "./support/return-to-foreground";
+import { SignOutScreen } from "./support/sign-out-screen";
+import { returnToForeground } from "./support/user-steps";
 
 const ITEM_ID = "0b9d6f0e-5a53-4c55-9d0c-6f5b1f6f2a10";
 const ITEM_DATA = { type: "item", itemId: ITEM_ID };
@@ -21,11 +20,6 @@ interface Options {
   status?: PermissionStatus;
   launchTap?: object;
   hasPushRule?: boolean;
-}
-
-function SignOutScreen() {
-  const signOut = useSignOut();
-  return <Button label="Sign out" onPress={() => signOut.mutate()} />;
 }
 
 /** Starts the app with one unread alert. */

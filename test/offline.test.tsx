@@ -1,9 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
+
+import type { Fetch } from "@/lib/api/send-request";
 
 import { buildCve } from "../dev/in-memory-api/features/cves";
 import { buildItem, buildOfflineItem } from "../dev/in-memory-api/features/items";
 import { renderApp } from "./support/render-app";
+import { advanceTime } from "./support/user-steps";
 
 const BANNER_TITLE = "You're offline";
 
@@ -19,10 +22,8 @@ const STORED_ITEMS = [
   buildOfflineItem({ id: "printer", title: "Printer flaw", severity: "low" }),
 ];
 
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-
 /** Runs the app online until its cache is written, then closes it. */
-async function fillCache() {
+async function populateCache() {
   await renderApp({ tier: "pro", seed: (api) => void (api.state.offlineItems = STORED_ITEMS) });
   await advanceTime(2000);
   screen.unmount();
@@ -30,7 +31,7 @@ async function fillCache() {
 
 const startOffline = (route = "/feed") => renderApp({ route, seed: (api) => api.setOffline(true) });
 
-beforeEach(fillCache);
+beforeEach(populateCache);
 
 test("a cold start with no network shows the stored items under the banner", async () => {
   await startOffline();
@@ -67,9 +68,9 @@ test("search runs on the stored items", async () => {
   expect(screen.queryByText("Gateway flaw")).toBeNull();
 });
 
-test("a slow server gives way to the stored items after 8 seconds", async () => {
-  const fetch = (_url, { signal }) =>
-    new Promise<Response>((_resolve, reject) => signal.addEventListener("abort", reject));
+test("the stored items are shown when a request times out after 8 seconds", async () => {
+  const fetch: Fetch = (_url, { signal }) =>
+    new Promise<Response>((_resolve, reject) => signal?.addEventListener("abort", reject));
   await renderApp({ services: { fetch } });
   await advanceTime(7000);
   expect(screen.queryByText("Gateway flaw")).toBeNull();

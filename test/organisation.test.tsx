@@ -8,7 +8,7 @@ import {
 } from "../dev/in-memory-api/features/orgs";
 import { renderApp } from "./support/render-app";
 import { renderOrganisation } from "./support/render-organisation";
-import { enterText, pressButton, pressDialogButton } from "./support/rule-steps";
+import { enterText, pressButton, pressDialogButton } from "./support/user-steps";
 
 const OTHER_MEMBER = /^responder@example.com/;
 

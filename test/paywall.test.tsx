@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import type { Tier } from "@/lib/api/types";
 import type { BillingService, StoreEntitlement } from "@/services/billing-service";
@@ -6,7 +6,8 @@ import type { BillingService, StoreEntitlement } from "@/services/billing-servic
 import { createMe } from "../dev/in-memory-api/features/session";
 import { buildPlans } from "../dev/stand-ins/fake-billing";
 import { renderApp } from "./support/render-app";
-import { returnToForeground } from "./support/return-to-foreground";
+import { findButton } from "./support/screen-queries";
+import { advanceTime, returnToForeground } from "./support/user-steps";
 
 const TRIAL_BUTTON = { name: "Start 7-day free trial" };
 
@@ -31,12 +32,8 @@ async function renderPaywall({ featureId, tier, ...billingOverrides }: Options =
   };
   const route = featureId ? `/paywall?featureId=${featureId}` : "/paywall";
   const app = await renderApp({ route, tier, services: { billing } });
-  const pressButton = async (query: { name: string }) =>
-    app.user.press(await screen.findByRole("button", query));
-  return { ...app, billing, pressButton };
+  return { ...app, billing };
 }
-
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 describe("the offer", () => {
   test.each([
@@ -65,18 +62,18 @@ describe("the offer", () => {
   });
 
   test.each(["Terms", "Privacy"])("links to the server's %s page", async (name) => {
-    const { services, pressButton } = await renderPaywall();
+    const { services, user } = await renderPaywall();
 
-    await pressButton({ name });
+    await user.press(await findButton(name));
 
     expect(services.openLink).toHaveBeenCalledWith(`http://api.test/${name.toLowerCase()}`);
   });
 
   test("can be loaded again after the store fails", async () => {
     const getPlans = jest.fn().mockRejectedValueOnce(new Error()).mockResolvedValue(buildPlans());
-    const { pressButton } = await renderPaywall({ getPlans });
+    const { user } = await renderPaywall({ getPlans });
 
-    await pressButton({ name: "Try again" });
+    await user.press(await findButton("Try again"));
 
     expect(await screen.findByRole("button", TRIAL_BUTTON)).toBeOnTheScreen();
   });
@@ -95,12 +92,12 @@ describe("the offer", () => {
   });
 
   test("for an Enterprise feature leads to sales", async () => {
-    const { services, pressButton } = await renderPaywall({
+    const { services, user } = await renderPaywall({
       featureId: "team_routing",
       tier: "pro",
     });
 
-    await pressButton({ name: "Contact sales" });
+    await user.press(await findButton("Contact sales"));
 
     expect(services.openLink).toHaveBeenCalledWith(
       "mailto:support@example.com?subject=Sevline%20Enterprise",
@@ -110,17 +107,17 @@ describe("the offer", () => {
 
 describe("a purchase", () => {
   test("is of the selected plan", async () => {
-    const { user, billing, pressButton } = await renderPaywall();
+    const { user, billing } = await renderPaywall();
 
     await user.press(await screen.findByRole("radio", { name: /^Monthly/ }));
-    await pressButton(TRIAL_BUTTON);
+    await user.press(await screen.findByRole("button", TRIAL_BUTTON));
 
     expect(billing.purchase).toHaveBeenCalledWith("pro_monthly");
   });
 
   test("closes the paywall only when the server confirms it", async () => {
-    const { api, getPathname, pressButton } = await renderPaywall();
-    await pressButton(TRIAL_BUTTON);
+    const { api, getPathname, user } = await renderPaywall();
+    await user.press(await screen.findByRole("button", TRIAL_BUTTON));
     await advanceTime(3000);
     expect(screen.getByRole("button", { name: "Confirming your purchase…" })).toBeDisabled();
 
@@ -132,10 +129,10 @@ describe("a purchase", () => {
   });
 
   test("that cannot be confirmed yet is on its way and cannot be repeated", async () => {
-    const { api, pressButton } = await renderPaywall();
+    const { api, user } = await renderPaywall();
     api.setOffline(true);
 
-    await pressButton(TRIAL_BUTTON);
+    await user.press(await screen.findByRole("button", TRIAL_BUTTON));
     await advanceTime(9000);
 
     expect(screen.getByText("Sevline Pro is on its way")).toBeOnTheScreen();
@@ -143,8 +140,8 @@ describe("a purchase", () => {
   });
 
   test("that is pending completes when it is approved", async () => {
-    const { api, pressButton } = await renderPaywall({ purchase: async () => "pending" });
-    await pressButton(TRIAL_BUTTON);
+    const { api, user } = await renderPaywall({ purchase: async () => "pending" });
+    await user.press(await screen.findByRole("button", TRIAL_BUTTON));
     await screen.findByText("Waiting for approval");
 
     api.state.me = createMe("pro");
@@ -157,9 +154,9 @@ describe("a purchase", () => {
     ["is cancelled", async () => "cancelled", "Purchase cancelled. You weren't charged."],
     ["fails", () => Promise.reject(new Error()), "The purchase didn't go through"],
   ])("that %s says so and can be repeated", async (_outcome, purchase, message) => {
-    const { pressButton } = await renderPaywall({ purchase });
+    const { user } = await renderPaywall({ purchase });
 
-    await pressButton(TRIAL_BUTTON);
+    await user.press(await screen.findByRole("button", TRIAL_BUTTON));
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(screen.getByRole("button", TRIAL_BUTTON)).toBeEnabled();
@@ -168,28 +165,28 @@ describe("a purchase", () => {
 
 describe("restoring", () => {
   test("an active subscription unlocks Pro", async () => {
-    const { api, pressButton } = await renderPaywall({ getEntitlement: async () => ENTITLEMENT });
+    const { api, user } = await renderPaywall({ getEntitlement: async () => ENTITLEMENT });
     api.state.me = createMe("pro");
 
-    await pressButton({ name: "Restore purchases" });
+    await user.press(await findButton("Restore purchases"));
 
     expect(await screen.findByText("Welcome to Sevline Pro")).toBeOnTheScreen();
   });
 
   test("an expired subscription finds nothing", async () => {
-    const { pressButton } = await renderPaywall({
+    const { user } = await renderPaywall({
       getEntitlement: async () => ({ ...ENTITLEMENT, state: "expired" }),
     });
 
-    await pressButton({ name: "Restore purchases" });
+    await user.press(await findButton("Restore purchases"));
 
     expect(await screen.findByText(/no active Sevline subscription/)).toBeOnTheScreen();
   });
 
   test("says when the store fails", async () => {
-    const { pressButton } = await renderPaywall({ restore: () => Promise.reject(new Error()) });
+    const { user } = await renderPaywall({ restore: () => Promise.reject(new Error()) });
 
-    await pressButton({ name: "Restore purchases" });
+    await user.press(await findButton("Restore purchases"));
 
     expect(await screen.findByText("Purchases couldn't be restored")).toBeOnTheScreen();
   });

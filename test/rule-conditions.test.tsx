@@ -3,14 +3,14 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { buildItem } from "../dev/in-memory-api/features/items";
 import { buildRule, buildRulePreview } from "../dev/in-memory-api/features/rules";
 import { buildSource } from "../dev/in-memory-api/features/sources";
+import { renderEditor } from "./support/render-rules";
 import {
   advanceTime,
   enterText,
   pressButton,
   pressCheckbox,
-  renderEditor,
   setSwitch,
-} from "./support/rule-steps";
+} from "./support/user-steps";
 
 function renderProEditor(keywords: string[] = []) {
   return renderEditor({ tier: "pro", rule: buildRule({ keywords }) });

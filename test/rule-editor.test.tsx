@@ -3,15 +3,14 @@ import { router } from "expo-router";
 
 import { buildRule } from "../dev/in-memory-api/features/rules";
 import { createMemoryNotifications } from "../dev/stand-ins/memory-notifications";
+import { renderAlertsTab, renderEditor } from "./support/render-rules";
 import {
   advanceTime,
   enterText,
   pressButton,
   pressDialogButton,
-  renderAlertsTab,
-  renderEditor,
   setOnline,
-} from "./support/rule-steps";
+} from "./support/user-steps";
 
 describe("saving", () => {
   it("closes the editor and lists the new rule", async () => {

@@ -5,14 +5,14 @@ import type { AlertRule, Organisation } from "@/lib/api/types";
 
 import { buildOrganisation, setOrganisation } from "../dev/in-memory-api/features/orgs";
 import { buildRule } from "../dev/in-memory-api/features/rules";
+import { renderEditor } from "./support/render-rules";
 import {
   advanceTime,
   enterText,
   pressButton,
   pressCheckbox,
-  renderEditor,
   setSwitch,
-} from "./support/rule-steps";
+} from "./support/user-steps";
 
 const PAID_OPTIONS: Partial<AlertRule> = {
   severities: ["high", "low"],

@@ -5,7 +5,8 @@ import { EMPTY_FILTERS } from "@/lib/search/filters";
 
 import { buildSavedSearch } from "../dev/in-memory-api/features/search";
 import { renderApp } from "./support/render-app";
-import { findButton, findDialog, getLastSearch, getSearchBox } from "./support/search-screen";
+import { findButton, findDialog } from "./support/screen-queries";
+import { getLastSearch, getSearchBox } from "./support/search-screen";
 
 function renderSavedSearch(tier: Tier, overrides?: Partial<Schemas["SavedSearch"]>) {
   return renderApp({

@@ -6,7 +6,7 @@ import type { Tier } from "@/lib/api/types";
 import { buildSearchResult } from "../dev/in-memory-api/features/search";
 import type { InMemoryApi } from "../dev/in-memory-api/in-memory-api";
 import { renderApp } from "./support/render-app";
-import { findButton } from "./support/search-screen";
+import { findButton } from "./support/screen-queries";
 
 const CSV_TEXT = "title\r\nGateway flaw\r\n";
 

@@ -6,7 +6,8 @@ import type { Tier } from "@/lib/api/types";
 
 import { buildSearchResult } from "../dev/in-memory-api/features/search";
 import { renderApp } from "./support/render-app";
-import { findButton, findChip, getLastSearch } from "./support/search-screen";
+import { findButton, findChip } from "./support/screen-queries";
+import { getLastSearch } from "./support/search-screen";
 
 const APPLY_BUTTON_NAME = /^Show .*results?$/;
 

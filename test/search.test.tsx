@@ -8,13 +8,8 @@ import { buildSearchResult } from "../dev/in-memory-api/features/search";
 import { createMe } from "../dev/in-memory-api/features/session";
 import type { InMemoryApi } from "../dev/in-memory-api/in-memory-api";
 import { renderApp } from "./support/render-app";
-import {
-  findButton,
-  findChip,
-  getLastSearch,
-  getSearchBox,
-  waitForDebounce,
-} from "./support/search-screen";
+import { findButton, findChip } from "./support/screen-queries";
+import { getLastSearch, getSearchBox, waitForDebounce } from "./support/search-screen";
 
 const RESULT_NAME = /^Command injection in a VPN gateway/;
 

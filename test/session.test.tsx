@@ -3,24 +3,20 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { Button } from "@/components/ui/button";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
-import { useSignOut, useStartSession } from "@/hooks/session/use-session";
+import { useStartSession } from "@/hooks/session/use-session";
 import { useApi } from "@/hooks/use-api";
 import { useAppearance } from "@/hooks/use-appearance";
 import { unwrapData } from "@/lib/api/client";
 
 import { SAMPLE_TOKENS } from "../dev/in-memory-api/features/session";
 import { renderApp, renderScreen } from "./support/render-app";
+import { SignOutScreen } from "./support/sign-out-screen";
 
 const UNAUTHORIZED = { status: 401, code: "unauthorized", detail: "Sign in again." };
 
 function SignInScreen() {
   const startSession = useStartSession();
   return <Button label="Sign in" onPress={() => void startSession(SAMPLE_TOKENS)} />;
-}
-
-function SignOutScreen() {
-  const signOut = useSignOut();
-  return <Button label="Sign out" onPress={() => signOut.mutate()} />;
 }
 
 function SaveScreen() {

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { requestReview, storeUrl } from "expo-store-review";
 import { Platform } from "react-native";
 
 import { createMemoryNotifications } from "../dev/stand-ins/memory-notifications";
 import { renderApp } from "./support/render-app";
+import { findButton, findDialog } from "./support/screen-queries";
 
 jest.mock("expo-localization", () => ({ getCalendars: () => [{ timeZone: "UTC" }] }));
 jest.mock("expo-store-review", () => ({
@@ -11,16 +12,6 @@ jest.mock("expo-store-review", () => ({
   isAvailableAsync: async () => true,
   requestReview: jest.fn(),
 }));
-
-type App = Awaited<ReturnType<typeof renderApp>>;
-
-async function pressButton({ user }: App, name: string | RegExp) {
-  await user.press(await screen.findByRole("button", { name }));
-}
-
-async function pressDialogButton({ user }: App, name: string) {
-  await user.press(within(await screen.findByTestId("dialog")).getByText(name));
-}
 
 /** `toBeChecked` does not recognise Android's host switch, which names its state `on`. */
 const SWITCH_VALUE_PROP = Platform.OS === "android" ? "on" : "value";
@@ -33,7 +24,7 @@ describe("settings", () => {
   test("Upgrade opens the paywall", async () => {
     const app = await renderApp({ route: "/settings" });
 
-    await pressButton(app, "Upgrade");
+    await app.user.press(await findButton("Upgrade"));
 
     expect(app.getPathname()).toBe("/paywall");
   });
@@ -61,7 +52,7 @@ describe("settings", () => {
     const notifications = createMemoryNotifications("undetermined");
     const app = await renderApp({ route: "/settings", services: { notifications } });
 
-    await pressButton(app, /^Permission.*Allow$/);
+    await app.user.press(await findButton(/^Permission.*Allow$/));
 
     expect(await screen.findByText("Allowed")).toBeOnTheScreen();
   });
@@ -70,7 +61,7 @@ describe("settings", () => {
     const notifications = { ...createMemoryNotifications("denied"), openSettings: jest.fn() };
     const app = await renderApp({ route: "/settings", services: { notifications } });
 
-    await pressButton(app, /^Permission.*Blocked$/);
+    await app.user.press(await findButton(/^Permission.*Blocked$/));
 
     expect(notifications.openSettings).toHaveBeenCalledTimes(1);
   });
@@ -79,7 +70,7 @@ describe("settings", () => {
     const app = await renderApp({ route: "/settings" });
     app.api.setHandler("POST /devices/test", () => ({ status: "sent", reason: null }));
 
-    await pressButton(app, "Send a test notification");
+    await app.user.press(await findButton("Send a test notification"));
 
     expect(await screen.findByText("Test notification sent")).toBeOnTheScreen();
   });
@@ -87,7 +78,7 @@ describe("settings", () => {
   test("a time zone found by one of its cities is saved", async () => {
     const app = await renderApp({ route: "/settings" });
 
-    await pressButton(app, "Time zone, UTC");
+    await app.user.press(await findButton("Time zone, UTC"));
     await app.user.paste(screen.getByPlaceholderText("City or country"), "mumbai");
     await app.user.press(await screen.findByRole("checkbox", { name: /^Kolkata/ }));
 
@@ -97,8 +88,8 @@ describe("settings", () => {
   test("the chosen appearance is applied", async () => {
     const app = await renderApp({ route: "/settings" });
 
-    await pressButton(app, /^Appearance/);
-    await pressDialogButton(app, "Dark");
+    await app.user.press(await findButton(/^Appearance/));
+    await app.user.press((await findDialog()).getByText("Dark"));
 
     await waitFor(() => expect(app.services.setNativeColorScheme).toHaveBeenCalledWith("dark"));
   });
@@ -106,8 +97,8 @@ describe("settings", () => {
   test("signing out works when the account did not load", async () => {
     const app = await renderApp({ route: "/settings", seed: (api) => api.setOffline(true) });
 
-    await pressButton(app, "Sign out");
-    await pressDialogButton(app, "Sign out");
+    await app.user.press(await findButton("Sign out"));
+    await app.user.press((await findDialog()).getByText("Sign out"));
 
     await waitFor(() => expect(app.getPathname()).toBe("/welcome"));
   });
@@ -115,11 +106,11 @@ describe("settings", () => {
 
 test("changing the password sends the current and the new one", async () => {
   const app = await renderApp({ route: "/settings" });
-  await pressButton(app, "Change password");
+  await app.user.press(await findButton("Change password"));
 
   await app.user.paste(screen.getByLabelText("Current password"), "old password");
   await app.user.paste(screen.getByLabelText("New password"), "new password");
-  await pressButton(app, "Save new password");
+  await app.user.press(await findButton("Save new password"));
 
   expect(await screen.findByText("Password changed")).toBeOnTheScreen();
   expect(app.api.getRequests("POST /me/password")[0]?.body).toEqual({
@@ -132,14 +123,14 @@ describe("account deletion", () => {
   async function renderConfirmation() {
     const app = await renderApp({ route: "/settings/delete-account" });
     await app.user.paste(screen.getByLabelText("Your password"), "correct horse");
-    await pressButton(app, "Delete my account");
+    await app.user.press(await findButton("Delete my account"));
     return app;
   }
 
   test("a confirmed deletion ends the session", async () => {
     const app = await renderConfirmation();
 
-    await pressDialogButton(app, "Delete");
+    await app.user.press((await findDialog()).getByText("Delete"));
 
     await waitFor(() => expect(app.getPathname()).toBe("/welcome"));
     expect(app.api.getRequests("POST /me/delete")).toHaveLength(1);
@@ -148,7 +139,7 @@ describe("account deletion", () => {
   test("a cancelled deletion sends nothing", async () => {
     const app = await renderConfirmation();
 
-    await pressDialogButton(app, "Cancel");
+    await app.user.press((await findDialog()).getByText("Cancel"));
 
     expect(app.api.getRequests("POST /me/delete")).toEqual([]);
   });
@@ -163,7 +154,7 @@ describe("account deletion", () => {
       fieldErrors,
     });
 
-    await pressDialogButton(app, "Delete");
+    await app.user.press((await findDialog()).getByText("Delete"));
 
     expect(await screen.findByHintText("Not right.")).toBeOnTheScreen();
   });
@@ -184,7 +175,7 @@ describe("about", () => {
     jest.mocked(storeUrl).mockReturnValue("https://store.example.com/app?id=1");
     const app = await renderApp({ route: "/settings/about" });
 
-    await pressButton(app, "Rate Sevline");
+    await app.user.press(await findButton("Rate Sevline"));
 
     const parameter = Platform.OS === "ios" ? "action=write-review" : "showAllReviews=true";
     expect(app.services.openLink).toHaveBeenCalledWith(
@@ -196,7 +187,7 @@ describe("about", () => {
     jest.mocked(storeUrl).mockReturnValue(null);
     const app = await renderApp({ route: "/settings/about" });
 
-    await pressButton(app, "Rate Sevline");
+    await app.user.press(await findButton("Rate Sevline"));
 
     expect(requestReview).toHaveBeenCalledTimes(1);
   });
@@ -204,7 +195,7 @@ describe("about", () => {
   test("a Pro user's support mail is marked as priority", async () => {
     const app = await renderApp({ route: "/settings/about", tier: "pro" });
 
-    await pressButton(app, /^Contact priority support/);
+    await app.user.press(await findButton(/^Contact priority support/));
 
     expect(app.services.openLink).toHaveBeenCalledWith(
       "mailto:support@example.com?subject=%5BPriority%5D%20Sevline%20support",

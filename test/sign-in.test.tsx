@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { addMinutes } from "date-fns";
 
 import { renderApp } from "./support/render-app";
+import { advanceTime } from "./support/user-steps";
 
 jest.mock("expo-localization", () => ({ getCalendars: () => [{ timeZone: "Asia/Kolkata" }] }));
 
@@ -189,10 +190,10 @@ describe("challenge", () => {
     await enterCode("000000");
     await screen.findByText("Sign-in is locked");
 
-    await act(() => jest.advanceTimersByTimeAsync(90_000));
+    await advanceTime(90_000);
     expect(screen.getByRole("timer")).toHaveTextContent(/^13:(29|30)$/);
 
-    await act(() => jest.advanceTimersByTimeAsync(14 * 60_000));
+    await advanceTime(14 * 60_000);
     expect(screen.getByText("You can try again")).toBeOnTheScreen();
   });
 });

@@ -5,7 +5,7 @@ import type { Team, TeamWebhook } from "@/lib/api/types";
 import { buildFailedDelivery, buildTeam, buildWebhook } from "../dev/in-memory-api/features/orgs";
 import { buildRule } from "../dev/in-memory-api/features/rules";
 import { renderOrganisation } from "./support/render-organisation";
-import { enterText, pressButton, pressCheckbox, pressDialogButton } from "./support/rule-steps";
+import { enterText, pressButton, pressCheckbox, pressDialogButton } from "./support/user-steps";
 
 const TEAM_ROUTE = "/organisation/teams/team-1";
 const WEBHOOK_URL = "https://chat.example.com/webhook";

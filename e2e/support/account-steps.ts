@@ -4,6 +4,7 @@ import { TOTP } from "otpauth";
 import { unwrapData, type ApiClient } from "@/lib/api/client";
 
 import { getDevState } from "./dev-controls";
+import { clickButton, fillField } from "./page-steps";
 
 type Mail = Awaited<ReturnType<typeof getDevState>>["mails"][number];
 
@@ -30,9 +31,9 @@ export async function submitSignIn(
   page: Page,
   { email, password }: { email: string; password: string },
 ): Promise<void> {
-  await page.getByRole("textbox", { name: "Email" }).fill(email);
-  await page.getByRole("textbox", { name: "Password" }).fill(password);
-  await page.getByRole("button", { name: "Sign in", exact: true }).click();
+  await fillField(page, "Email", email);
+  await fillField(page, "Password", password);
+  await clickButton(page, "Sign in");
 }
 
 /** Enters a wrong code and waits for the server's refusal. */

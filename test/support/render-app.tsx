@@ -1,4 +1,4 @@
-import { act, userEvent } from "@testing-library/react-native";
+import { userEvent } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import type { ComponentType } from "react";
 
@@ -9,8 +9,9 @@ import type { Services } from "@/services/services";
 import { createMe, SAMPLE_TOKENS } from "../../dev/in-memory-api/features/session";
 import { createInMemoryApi, type InMemoryApi } from "../../dev/in-memory-api/in-memory-api";
 import { createTestServices } from "./test-services";
+import { advanceTime } from "./user-steps";
 
-interface RenderAppOptions {
+export interface RenderAppOptions {
   route?: string;
   tier?: Tier;
   isSignedIn?: boolean;
@@ -49,8 +50,8 @@ export async function renderApp({
     },
   );
   // The first pass restores the session and mounts the route; the second settles its queries.
-  await act(() => jest.advanceTimersByTimeAsync(0));
-  await act(() => jest.advanceTimersByTimeAsync(50));
+  await advanceTime(0);
+  await advanceTime(50);
 
   const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
   return { api, services, user, getPathname, getSearchParams };

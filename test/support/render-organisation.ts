@@ -3,7 +3,7 @@ import type { Organisation } from "@/lib/api/types";
 import { buildOrganisation, setOrganisation } from "../../dev/in-memory-api/features/orgs";
 import type { InMemoryApi } from "../../dev/in-memory-api/in-memory-api";
 import { renderApp } from "./render-app";
-import { advanceTime } from "./rule-steps";
+import { advanceTime } from "./user-steps";
 
 interface Options {
   route?: string;

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Formik } from "formik";
 import { useState } from "react";
 import { object, string } from "yup";
@@ -16,6 +16,7 @@ import { useToast } from "@/components/ui/toast";
 import { inAppDialogs } from "@/services/in-app-dialogs";
 
 import { renderScreen } from "../../../test/support/render-app";
+import { advanceTime } from "../../../test/support/user-steps";
 
 test("a loading button ignores presses", async () => {
   const onPress = jest.fn();
@@ -128,7 +129,7 @@ test("a toast disappears by itself", async () => {
   await user.press(screen.getByRole("button", { name: "Copy" }));
   expect(screen.getByText("Copied")).toBeOnTheScreen();
 
-  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await advanceTime(5000);
 
   expect(screen.queryByText("Copied")).toBeNull();
 });

@@ -8,12 +8,22 @@ interface Action {
   successMessage: string;
 }
 
-/** Returns a function that asks for any confirmation, sends the request and toasts its outcome. */
-export function useRunAction(): (action: Action) => Promise<void> {
+/**
+ * Returns a function that asks for any confirmation, sends the request and shows its outcome. It
+ * resolves to whether the request was sent and succeeded.
+ */
+export function useRunAction(): (action: Action) => Promise<boolean> {
   const { dialogs } = useServices();
   const { showToast, showErrorToast } = useToast();
   return async ({ confirmation, sendRequest, successMessage }) => {
-    if (confirmation && !(await dialogs.confirm(confirmation))) return;
-    await sendRequest().then(() => showToast(successMessage), showErrorToast);
+    if (confirmation && !(await dialogs.confirm(confirmation))) return false;
+    try {
+      await sendRequest();
+      showToast(successMessage);
+      return true;
+    } catch (error) {
+      showErrorToast(error);
+      return false;
+    }
   };
 }

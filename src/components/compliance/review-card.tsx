@@ -27,7 +27,7 @@ export function ReviewCard({ entry, actions, selection }: ReviewCardProps): Reac
   const openSheet = (): void => actions.openItemSheet(entry);
 
   if (acknowledgement) {
-    const reopenItem = (): void => actions.reopenItem(item, acknowledgement);
+    const reopenItem = (): void => actions.reopenItem(item);
     return (
       <SwipeRow
         key={item.id}

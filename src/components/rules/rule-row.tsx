@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 
 import { RuleCard } from "@/components/rules/rule-card";
 import { SwipeRow } from "@/components/ui/swipe-row";
-import { useToast } from "@/components/ui/toast";
 import { useCheckOnline, useConfirmDeleteRule } from "@/hooks/rules/use-rule-actions";
 import { useToggleRule } from "@/hooks/rules/use-rule-mutations";
 import { useRules } from "@/hooks/rules/use-rules";
@@ -25,8 +24,7 @@ function selectRow(rules: AlertRule[], ruleId: string, maxRules: number) {
 export function RuleRow({ ruleId }: RuleRowProps): ReactElement | null {
   const maxRules = useMe().data?.limits.maxRules ?? Infinity;
   const { data: row } = useRules((rules) => selectRow(rules, ruleId, maxRules));
-  const { showErrorToast } = useToast();
-  const { mutate: toggleRule } = useToggleRule(showErrorToast);
+  const toggleRule = useToggleRule();
   const confirmDeleteRule = useConfirmDeleteRule();
   const checkOnline = useCheckOnline();
   if (!row) return null;

@@ -1,13 +1,10 @@
-import {
-  useMutation,
-  useQueryClient,
-  type QueryClient,
-  type UseMutationResult,
-} from "@tanstack/react-query";
+import { useQueryClient, type QueryClient, type UseMutationResult } from "@tanstack/react-query";
 
 import type { ComplianceItemPages } from "@/hooks/compliance/use-compliance";
 import { useApi } from "@/hooks/use-api";
+import { useOptimisticMutation } from "@/hooks/use-optimistic-mutation";
 import { unwrapData, type ApiClient } from "@/lib/api/client";
+import { updatePageItems } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { Acknowledgement, ComplianceDashboard, ItemSummary, Me } from "@/lib/api/types";
 import { applyStatusChange } from "@/lib/compliance/dashboard-counts";
@@ -15,13 +12,10 @@ import type { Decision } from "@/lib/compliance/decision-form";
 
 type AcknowledgementChange =
   | { kind: "acknowledge"; items: ItemSummary[]; decision: Decision }
-  | { kind: "edit"; items: [ItemSummary]; decision: Decision; previous: Acknowledgement }
-  | { kind: "reopen"; items: [ItemSummary]; previous: Acknowledgement };
+  | { kind: "edit"; items: [ItemSummary]; decision: Decision }
+  | { kind: "reopen"; items: [ItemSummary] };
 
 type AcknowledgementRecord = Omit<Acknowledgement, "itemId">;
-
-const MUTATION_KEY = ["changeAcknowledgements"];
-const COMPLIANCE_QUERIES = { queryKey: queryKeys.compliance.all };
 
 /** Resolves to the number of changed items. "acknowledge" never replaces another member's record. */
 async function sendChange(api: ApiClient, change: AcknowledgementChange): Promise<number> {
@@ -36,10 +30,7 @@ async function sendChange(api: ApiClient, change: AcknowledgementChange): Promis
   return 1;
 }
 
-function getPreviousRecord(change: AcknowledgementChange): AcknowledgementRecord | null {
-  return change.kind === "acknowledge" ? null : change.previous;
-}
-
+/** Returns null when the item becomes open. */
 function buildNextRecord(
   change: AcknowledgementChange,
   me: Me | undefined,
@@ -49,12 +40,8 @@ function buildNextRecord(
   return { ...change.decision, ...author, at: new Date().toISOString() };
 }
 
-/** Sets the record of each changed item in the cache. A null `record` means open. */
-function cacheRecord(
-  queryClient: QueryClient,
-  change: AcknowledgementChange,
-  record: AcknowledgementRecord | null,
-): void {
+function updateCache(queryClient: QueryClient, change: AcknowledgementChange): void {
+  const record = buildNextRecord(change, queryClient.getQueryData<Me>(queryKeys.me));
   const itemIds = new Set(change.items.map(({ id }) => id));
 
   for (const itemId of itemIds) {
@@ -66,17 +53,13 @@ function cacheRecord(
   queryClient.setQueriesData<ComplianceItemPages>(
     { queryKey: queryKeys.compliance.lists },
     (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({
-          ...page,
-          items: page.items.map((entry) =>
-            itemIds.has(entry.item.id)
-              ? { ...entry, acknowledgement: record && { ...record, itemId: entry.item.id } }
-              : entry,
-          ),
-        })),
-      },
+      updatePageItems(data, (entries) =>
+        entries.map((entry) =>
+          itemIds.has(entry.item.id)
+            ? { ...entry, acknowledgement: record && { ...record, itemId: entry.item.id } }
+            : entry,
+        ),
+      ),
   );
   if (change.kind === "edit") return;
 
@@ -95,24 +78,10 @@ export function useChangeAcknowledgements(): UseMutationResult<
 > {
   const api = useApi();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationKey: MUTATION_KEY,
-    scope: { id: "changeAcknowledgements" },
-    mutationFn: (change: AcknowledgementChange) => sendChange(api, change),
-    onMutate: async (change) => {
-      await queryClient.cancelQueries(COMPLIANCE_QUERIES);
-      cacheRecord(
-        queryClient,
-        change,
-        buildNextRecord(change, queryClient.getQueryData<Me>(queryKeys.me)),
-      );
-    },
-    // Unlike restoring a snapshot, this keeps the other changes that are in flight.
-    onError: (_error, change) => cacheRecord(queryClient, change, getPreviousRecord(change)),
-    onSettled: () => {
-      // A refetch would briefly undo the changes that are still waiting to be sent.
-      if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 1) return;
-      void queryClient.invalidateQueries(COMPLIANCE_QUERIES);
-    },
+  return useOptimisticMutation({
+    queueName: "changeAcknowledgements",
+    queryKeys: [queryKeys.compliance.all],
+    sendChange: (change: AcknowledgementChange) => sendChange(api, change),
+    updateCache: (change) => updateCache(queryClient, change),
   });
 }

@@ -2,12 +2,12 @@ import { useState } from "react";
 
 import { useToast } from "@/components/ui/toast";
 import { useChangeAcknowledgements } from "@/hooks/compliance/use-change-acknowledgements";
-import type { Acknowledgement, ItemSummary } from "@/lib/api/types";
+import { useRunAction } from "@/hooks/use-run-action";
+import type { ItemSummary } from "@/lib/api/types";
 import { DEFAULT_DECISION, type Decision } from "@/lib/compliance/decision-form";
 import { formatAcknowledgedMessage } from "@/lib/compliance/labels";
 import type { ReviewEntry } from "@/lib/compliance/review-filter";
 import { formatCount } from "@/lib/format/counts";
-import { useServices } from "@/services/services";
 
 export interface AcknowledgementSheetProps {
   isOpen: boolean;
@@ -24,7 +24,7 @@ export interface AcknowledgementSheetProps {
 
 export interface ReviewActions {
   markReviewed: (item: ItemSummary) => void;
-  reopenItem: (item: ItemSummary, acknowledgement: Acknowledgement) => void;
+  reopenItem: (item: ItemSummary) => void;
   /** Opens the sheet to acknowledge an open item, or to edit its acknowledgement. */
   openItemSheet: (entry: ReviewEntry) => void;
   openBulkSheet: (items: ItemSummary[], onSaved: () => void) => void;
@@ -35,7 +35,7 @@ export interface ReviewActions {
 type SheetTarget = Omit<AcknowledgementSheetProps, "isOpen" | "onClose">;
 
 export function useReviewActions(): ReviewActions {
-  const { dialogs } = useServices();
+  const runAction = useRunAction();
   const { showToast, showErrorToast } = useToast();
   const { mutateAsync: sendChange } = useChangeAcknowledgements();
   // The target outlives a dismissal, so that reopening the sheet restores the draft.
@@ -52,20 +52,21 @@ export function useReviewActions(): ReviewActions {
     decision: Decision,
   ): Promise<void> {
     if (!acknowledgement) return acknowledgeItems([item], decision);
-    await sendChange({ kind: "edit", items: [item], decision, previous: acknowledgement });
+    await sendChange({ kind: "edit", items: [item], decision });
     showToast("Acknowledgement updated");
   }
 
-  async function confirmReopen(item: ItemSummary, previous: Acknowledgement): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
-      title: "Reopen this item?",
-      message: "Its resolution and note are removed for everyone in your organisation.",
-      confirmLabel: "Reopen",
-      isDestructive: true,
+  function reopenItem(item: ItemSummary): void {
+    void runAction({
+      confirmation: {
+        title: "Reopen this item?",
+        message: "Its resolution and note are removed for everyone in your organisation.",
+        confirmLabel: "Reopen",
+        isDestructive: true,
+      },
+      sendRequest: () => sendChange({ kind: "reopen", items: [item] }),
+      successMessage: "Item reopened",
     });
-    if (!isConfirmed) return;
-    await sendChange({ kind: "reopen", items: [item], previous });
-    showToast("Item reopened");
   }
 
   function openSheet(nextTarget: SheetTarget): void {
@@ -81,8 +82,7 @@ export function useReviewActions(): ReviewActions {
 
   return {
     markReviewed: (item) => void acknowledgeItems([item], DEFAULT_DECISION).catch(showErrorToast),
-    reopenItem: (item, acknowledgement) =>
-      void confirmReopen(item, acknowledgement).catch(showErrorToast),
+    reopenItem,
     openItemSheet: (entry) =>
       openSheet({
         draftKey: `${entry.item.id} ${entry.acknowledgement?.at}`,

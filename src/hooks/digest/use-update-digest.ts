@@ -1,7 +1,7 @@
 import type { UseMutationResult } from "@tanstack/react-query";
 
 import { useApi } from "@/hooks/use-api";
-import { useOptimisticUpdate } from "@/hooks/use-optimistic-update";
+import { useOptimisticUpdate } from "@/hooks/use-optimistic-mutation";
 import { unwrapData } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { Schemas } from "@/lib/api/types";

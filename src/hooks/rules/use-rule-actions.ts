@@ -1,8 +1,8 @@
 import { useToast } from "@/components/ui/toast";
 import { useDeleteRule } from "@/hooks/rules/use-rule-mutations";
 import { useIsOnline } from "@/hooks/use-is-online";
+import { useRunAction } from "@/hooks/use-run-action";
 import type { AlertRule } from "@/lib/api/types";
-import { useServices } from "@/services/services";
 
 /** Returns a function that is true while online, and otherwise tells the user that edits are blocked. */
 export function useCheckOnline(): () => boolean {
@@ -16,27 +16,21 @@ export function useCheckOnline(): () => boolean {
 
 /** Returns a function that asks before it deletes a rule, and resolves to whether it did. */
 export function useConfirmDeleteRule(): (rule: AlertRule) => Promise<boolean> {
-  const { dialogs } = useServices();
-  const { showToast, showErrorToast } = useToast();
+  const runAction = useRunAction();
   const checkOnline = useCheckOnline();
   const { mutateAsync: deleteRule } = useDeleteRule();
 
   return async (rule) => {
     if (!checkOnline()) return false;
-    const isConfirmed = await dialogs.confirm({
-      title: `Delete “${rule.name}”?`,
-      message: "It will stop alerting. The alerts it has sent stay in your inbox.",
-      confirmLabel: "Delete",
-      isDestructive: true,
+    return runAction({
+      confirmation: {
+        title: `Delete “${rule.name}”?`,
+        message: "It will stop alerting. The alerts it has sent stay in your inbox.",
+        confirmLabel: "Delete",
+        isDestructive: true,
+      },
+      sendRequest: () => deleteRule(rule.id),
+      successMessage: "Rule deleted",
     });
-    if (!isConfirmed) return false;
-    try {
-      await deleteRule(rule.id);
-      showToast("Rule deleted");
-      return true;
-    } catch (error) {
-      showErrorToast(error);
-      return false;
-    }
   };
 }

@@ -5,13 +5,18 @@ import {
   type UseMutationResult,
 } from "@tanstack/react-query";
 
+import { useToast } from "@/components/ui/toast";
 import { useApi } from "@/hooks/use-api";
+import { useOptimisticMutation } from "@/hooks/use-optimistic-mutation";
 import { unwrapData } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { AlertRule } from "@/lib/api/types";
 import type { RuleFields } from "@/lib/rules/rule-form";
 
-const TOGGLE_MUTATION_KEY = ["rules", "toggle"];
+type RuleToggle = Pick<AlertRule, "id" | "enabled">;
+
+/** The other resources that list rules. */
+const DEPENDENT_QUERY_KEYS = [queryKeys.digest, queryKeys.organisation.current];
 
 function updateCachedRules(
   queryClient: QueryClient,
@@ -20,9 +25,8 @@ function updateCachedRules(
   queryClient.setQueryData<AlertRule[]>(queryKeys.rules.list, (rules) => rules && update(rules));
 }
 
-/** Refetches the rules and the resources that list them. */
 function invalidateRules(queryClient: QueryClient): void {
-  const staleKeys = [queryKeys.rules.list, queryKeys.digest, queryKeys.organisation.current];
+  const staleKeys = [queryKeys.rules.list, ...DEPENDENT_QUERY_KEYS];
   for (const queryKey of staleKeys) void queryClient.invalidateQueries({ queryKey });
 }
 
@@ -58,37 +62,23 @@ export function useDeleteRule(): UseMutationResult<unknown, Error, string> {
   });
 }
 
-/** Switches a rule on or off in the cache at once, and back if the request fails. */
-export function useToggleRule(
-  onError: (error: Error) => void,
-): UseMutationResult<AlertRule, Error, Pick<AlertRule, "id" | "enabled">> {
+/** Returns a function that switches a rule on or off at once, and back if the request fails. */
+export function useToggleRule(): (toggle: RuleToggle) => void {
   const api = useApi();
   const queryClient = useQueryClient();
+  const { showErrorToast } = useToast();
 
-  function setCachedEnabled(ruleId: string, enabled: boolean): void {
-    updateCachedRules(queryClient, (rules) =>
-      rules.map((rule) => (rule.id === ruleId ? { ...rule, enabled } : rule)),
-    );
-  }
-
-  return useMutation({
-    mutationKey: TOGGLE_MUTATION_KEY,
-    // Serial, so that a rule switched off has freed its capacity before the next is switched on.
-    scope: { id: "rule-toggles" },
-    mutationFn: ({ id, enabled }) =>
+  return useOptimisticMutation({
+    // One queue, so that a rule switched off has freed its capacity before the next is switched on.
+    queueName: "toggleRule",
+    queryKeys: [queryKeys.rules.list],
+    dependentQueryKeys: DEPENDENT_QUERY_KEYS,
+    sendChange: ({ id, enabled }: RuleToggle) =>
       unwrapData(api.PATCH("/rules/{id}", { params: { path: { id } }, body: { enabled } })),
-    onMutate: async ({ id, enabled }) => {
-      await queryClient.cancelQueries({ queryKey: queryKeys.rules.list });
-      setCachedEnabled(id, enabled);
-    },
-    onError: (error, { id, enabled }) => {
-      setCachedEnabled(id, !enabled);
-      onError(error);
-    },
-    onSettled: () => {
-      // An earlier refetch would overwrite the optimistic state of the queued toggles.
-      const isLastToggle = queryClient.isMutating({ mutationKey: TOGGLE_MUTATION_KEY }) === 1;
-      if (isLastToggle) invalidateRules(queryClient);
-    },
-  });
+    updateCache: ({ id, enabled }) =>
+      updateCachedRules(queryClient, (rules) =>
+        rules.map((rule) => (rule.id === id ? { ...rule, enabled } : rule)),
+      ),
+    onError: showErrorToast,
+  }).mutate;
 }

@@ -1,13 +1,12 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
-import { useToast } from "@/components/ui/toast";
 import { useNamePrompt } from "@/hooks/search/use-name-prompt";
 import type { SavedSearch } from "@/hooks/search/use-saved-searches";
 import { useSearch } from "@/hooks/search/use-search";
 import { useApi } from "@/hooks/use-api";
+import { useRunAction } from "@/hooks/use-run-action";
 import { unwrapData } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
-import { useServices } from "@/services/services";
 
 interface SavedSearchActions {
   runSearch: () => void;
@@ -18,8 +17,7 @@ interface SavedSearchActions {
 export function useSavedSearchActions(savedSearch: SavedSearch): SavedSearchActions {
   const api = useApi();
   const queryClient = useQueryClient();
-  const { dialogs } = useServices();
-  const { showToast, showErrorToast } = useToast();
+  const runAction = useRunAction();
   const { replaceSearch } = useSearch();
   const promptForName = useNamePrompt();
   const params = { path: { id: savedSearch.id } };
@@ -40,11 +38,7 @@ export function useSavedSearchActions(savedSearch: SavedSearch): SavedSearchActi
   });
   const deleteMutation = useMutation({
     mutationFn: () => unwrapData(api.DELETE("/searches/{id}", { params })),
-    onSuccess: () => {
-      showToast("Saved search deleted");
-      return reloadList();
-    },
-    onError: showErrorToast,
+    onSuccess: () => void reloadList(),
   });
 
   function runSearch(): void {
@@ -54,20 +48,23 @@ export function useSavedSearchActions(savedSearch: SavedSearch): SavedSearchActi
     runMutation.mutate();
   }
 
-  async function confirmAndDelete(): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
-      title: `Delete “${savedSearch.name}”?`,
-      message: "Sevline will stop counting its new matches.",
-      confirmLabel: "Delete",
-      isDestructive: true,
+  function deleteSearch(): void {
+    void runAction({
+      confirmation: {
+        title: `Delete “${savedSearch.name}”?`,
+        message: "Sevline will stop counting its new matches.",
+        confirmLabel: "Delete",
+        isDestructive: true,
+      },
+      sendRequest: deleteMutation.mutateAsync,
+      successMessage: "Saved search deleted",
     });
-    if (isConfirmed) deleteMutation.mutate();
   }
 
   const renameOptions = { title: "Rename search", initialValue: savedSearch.name };
   return {
     runSearch,
     renameSearch: () => void promptForName(renameOptions, renameMutation.mutateAsync),
-    deleteSearch: () => void confirmAndDelete(),
+    deleteSearch,
   };
 }

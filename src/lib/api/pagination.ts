@@ -15,3 +15,16 @@ export const cursorPagination = {
 export function flattenPages<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] | undefined {
   return data?.pages.flatMap((page) => page.items);
 }
+
+/** Returns `data` with `updateItems` applied to the items of each loaded page. */
+export function updatePageItems<Item>(
+  data: InfiniteData<Page<Item>> | undefined,
+  updateItems: (items: Item[]) => Item[],
+): InfiniteData<Page<Item>> | undefined {
+  return (
+    data && {
+      ...data,
+      pages: data.pages.map((page) => ({ ...page, items: updateItems(page.items) })),
+    }
+  );
+}

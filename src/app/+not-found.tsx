@@ -2,13 +2,13 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/ui/empty-state";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { useIsSignedIn } from "@/hooks/session/use-session";
 
 export default function NotFoundScreen(): ReactElement {
   const isSignedIn = useIsSignedIn();
   return (
-    <ScrollScreen>
+    <ScrollPage>
       <EmptyState
         icon="link"
         title="Nothing at this link"
@@ -18,6 +18,6 @@ export default function NotFoundScreen(): ReactElement {
           onPress: () => router.dismissTo(isSignedIn ? "/feed" : "/welcome"),
         }}
       />
-    </ScrollScreen>
+    </ScrollPage>
   );
 }

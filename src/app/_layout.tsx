@@ -2,8 +2,8 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, type ReactElement } from "react";
 
 import { DialogHost } from "@/components/dialogs/dialog-host";
-import { NavigationTheme } from "@/components/navigation/navigation-theme";
 import { RootStack } from "@/components/navigation/root-stack";
+import { SystemTheme } from "@/components/navigation/system-theme";
 import { ToastProvider } from "@/components/ui/toast";
 
 export { CrashScreen as ErrorBoundary } from "@/components/navigation/crash-screen";
@@ -14,11 +14,11 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function RootLayout(): ReactElement {
   useEffect(() => hideSplashScreen(), []);
   return (
-    <NavigationTheme>
+    <SystemTheme>
       <ToastProvider>
         <RootStack />
         <DialogHost />
       </ToastProvider>
-    </NavigationTheme>
+    </SystemTheme>
   );
 }

@@ -4,7 +4,7 @@ import { useCallback, type ReactElement } from "react";
 import { DigestOffer } from "@/components/digest/digest-offer";
 import { DigestSettings } from "@/components/digest/digest-settings";
 import { QueryPlaceholder } from "@/components/settings/query-placeholder";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { useDigest } from "@/hooks/digest/use-digest";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
 
@@ -23,9 +23,9 @@ export default function DigestScreen(): ReactElement {
   return (
     <>
       <Stack.Screen options={{ title: "Email digest" }} />
-      <ScrollScreen hasServerData={digest !== undefined} onRefresh={refetch}>
+      <ScrollPage hasServerData={digest !== undefined} onRefresh={refetch}>
         {renderContent()}
-      </ScrollScreen>
+      </ScrollPage>
     </>
   );
 }

@@ -8,7 +8,7 @@ import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
 import { HeaderActions } from "@/components/navigation/header-actions";
 import { PermissionBanner } from "@/components/notifications/permission-banner";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ListScreen } from "@/components/ui/list-screen";
+import { QueryList } from "@/components/ui/query-list";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useAlerts, type AlertFilter } from "@/hooks/alerts/use-alerts";
@@ -68,7 +68,7 @@ export default function InboxScreen(): ReactElement {
           },
         ]}
       />
-      <ListScreen
+      <QueryList
         query={query}
         items={alerts && buildInboxRows(alerts, now)}
         renderItem={renderRow}

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { LoadingScreen } from "@/components/compliance/loading-screen";
 import { ReviewList } from "@/components/compliance/review-list";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { useHasDashboard } from "@/hooks/compliance/use-compliance";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
 import { useMe } from "@/hooks/session/use-me";
@@ -21,7 +21,7 @@ export default function ReviewScreen(): ReactElement {
     <>
       <Stack.Screen options={{ title: "Review" }} />
       {meQuery.data ? (
-        <ScrollScreen>
+        <ScrollPage>
           <EmptyState
             icon={isLocked ? "lock" : "organisation"}
             title="Review items as a team"
@@ -31,7 +31,7 @@ export default function ReviewScreen(): ReactElement {
               onPress: guardAction(() => router.push("/organisation")),
             }}
           />
-        </ScrollScreen>
+        </ScrollPage>
       ) : (
         <LoadingScreen query={meQuery} />
       )}

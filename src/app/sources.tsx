@@ -8,8 +8,8 @@ import { ListSkeleton } from "@/components/settings/list-skeleton";
 import { SourceRow } from "@/components/sources/source-row";
 import { SourcesSummary } from "@/components/sources/sources-summary";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ListScreen } from "@/components/ui/list-screen";
 import { ListSection } from "@/components/ui/list-section";
+import { QueryList } from "@/components/ui/query-list";
 import { useSources } from "@/hooks/sources/use-sources";
 import { useNow } from "@/hooks/use-now";
 import { groupSources } from "@/lib/sources/group-sources";
@@ -23,7 +23,7 @@ export default function SourcesScreen(): ReactElement {
     <>
       <Stack.Screen options={{ title: "Sources" }} />
       <SearchBar value={filterText} onChangeText={setFilterText} placeholder="Filter sources" />
-      <ListScreen
+      <QueryList
         query={sourcesQuery}
         items={sources && groupSources(sources, filterText)}
         getItemKey={(group) => group.title}

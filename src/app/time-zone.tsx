@@ -5,8 +5,8 @@ import { SearchBar } from "@/components/navigation/search-bar";
 import { ListSkeleton } from "@/components/settings/list-skeleton";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
-import { ListScreen } from "@/components/ui/list-screen";
 import { ListSection } from "@/components/ui/list-section";
+import { QueryList } from "@/components/ui/query-list";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { useUpdateMe } from "@/hooks/account/use-account";
 import { useMe } from "@/hooks/session/use-me";
@@ -49,7 +49,7 @@ export default function TimeZoneScreen(): ReactElement {
     <>
       <Stack.Screen options={{ title: "Time zone" }} />
       <SearchBar value={searchText} onChangeText={setSearchText} placeholder="City or country" />
-      <ListScreen
+      <QueryList
         query={meQuery}
         items={meQuery.data && searchTimeZones(searchText)}
         getItemKey={(option) => option.name}

@@ -9,7 +9,7 @@ import { TestLogins } from "@/components/auth/test-logins";
 import { WelcomeIllustration } from "@/components/auth/welcome-illustration";
 import { BrandMark } from "@/components/ui/brand-mark";
 import { Button } from "@/components/ui/button";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { Text } from "@/components/ui/text";
 
 export default function WelcomeScreen(): ReactElement {
@@ -17,7 +17,7 @@ export default function WelcomeScreen(): ReactElement {
   // iOS adds the safe area to a scroll view itself.
   const topInset = Platform.OS === "ios" ? 0 : insets.top;
   return (
-    <ScrollScreen>
+    <ScrollPage>
       <View style={styles.brand(topInset)}>
         <BrandMark size={36} />
         <Text aria-hidden variant="title">
@@ -42,7 +42,7 @@ export default function WelcomeScreen(): ReactElement {
         <LegalLinks />
         <TestLogins />
       </View>
-    </ScrollScreen>
+    </ScrollPage>
   );
 }
 

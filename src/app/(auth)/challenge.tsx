@@ -6,7 +6,7 @@ import { Form } from "@/components/forms/form";
 import { ScreenIntro } from "@/components/forms/screen-intro";
 import { TotpField } from "@/components/two-factor/totp-field";
 import { Button } from "@/components/ui/button";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { useAnswerChallenge } from "@/hooks/auth/use-sign-in";
 import { hasErrorCode } from "@/lib/api/errors";
 import { backupCodeSchema } from "@/lib/auth/form-schemas";
@@ -19,7 +19,7 @@ export default function ChallengeScreen(): ReactElement {
 
   if (challengeToken === null || hasErrorCode(error, "challenge_expired")) {
     return (
-      <ScrollScreen>
+      <ScrollPage>
         <ScreenIntro
           icon="clock"
           tone="high"
@@ -27,12 +27,12 @@ export default function ChallengeScreen(): ReactElement {
           message="For your safety, this sign-in has expired. Enter your password again."
         />
         <Button label="Back to sign in" onPress={() => router.dismissTo("/sign-in")} />
-      </ScrollScreen>
+      </ScrollPage>
     );
   }
 
   return (
-    <ScrollScreen>
+    <ScrollPage>
       {isUsingBackupCode ? (
         <>
           <ScreenIntro
@@ -68,6 +68,6 @@ export default function ChallengeScreen(): ReactElement {
         size="small"
         onPress={() => setIsUsingBackupCode(!isUsingBackupCode)}
       />
-    </ScrollScreen>
+    </ScrollPage>
   );
 }

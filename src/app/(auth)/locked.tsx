@@ -6,7 +6,7 @@ import { ScreenIntro } from "@/components/forms/screen-intro";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { Text } from "@/components/ui/text";
 import { useCountdown } from "@/hooks/auth/use-countdown";
 
@@ -27,18 +27,18 @@ export default function LockedScreen(): ReactElement {
 
   if (secondsLeft === 0) {
     return (
-      <ScrollScreen>
+      <ScrollPage>
         <ScreenIntro
           icon="checkCircle"
           title="You can try again"
           message="The lock has ended. Have your authenticator app or a backup code ready."
         />
         <Button label="Back to sign in" onPress={openSignIn} />
-      </ScrollScreen>
+      </ScrollPage>
     );
   }
   return (
-    <ScrollScreen>
+    <ScrollPage>
       <ScreenIntro
         icon="lock"
         tone="critical"
@@ -62,7 +62,7 @@ export default function LockedScreen(): ReactElement {
         If those codes weren't yours, someone knows your password. Reset it from the sign-in screen.
       </Text>
       <Button label="Back to sign in" variant="secondary" onPress={openSignIn} />
-    </ScrollScreen>
+    </ScrollPage>
   );
 }
 

@@ -5,7 +5,7 @@ import { NewPasswordForm } from "@/components/auth/new-password-form";
 import { EmailField } from "@/components/forms/credential-fields";
 import { Form } from "@/components/forms/form";
 import { ScreenIntro } from "@/components/forms/screen-intro";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { useRequestPasswordReset } from "@/hooks/auth/use-sign-in";
 import { resetRequestSchema } from "@/lib/auth/form-schemas";
 
@@ -15,13 +15,13 @@ export default function ResetPasswordScreen(): ReactElement {
 
   if (requestReset.isSuccess) {
     return (
-      <ScrollScreen>
+      <ScrollPage>
         <NewPasswordForm email={requestReset.variables} onChangeEmail={requestReset.reset} />
-      </ScrollScreen>
+      </ScrollPage>
     );
   }
   return (
-    <ScrollScreen>
+    <ScrollPage>
       <ScreenIntro
         icon="key"
         title="Reset your password"
@@ -35,6 +35,6 @@ export default function ResetPasswordScreen(): ReactElement {
       >
         <EmailField autoFocus />
       </Form>
-    </ScrollScreen>
+    </ScrollPage>
   );
 }

@@ -8,7 +8,7 @@ import { EmailField, PasswordField } from "@/components/forms/credential-fields"
 import { Form } from "@/components/forms/form";
 import { ScreenIntro } from "@/components/forms/screen-intro";
 import { Button } from "@/components/ui/button";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { useSignIn } from "@/hooks/auth/use-sign-in";
 import { signInSchema } from "@/lib/auth/form-schemas";
 
@@ -30,7 +30,7 @@ export default function SignInScreen(): ReactElement {
   const signIn = useSignIn();
   const passwordRef = useRef<TextInput>(null);
   return (
-    <ScrollScreen>
+    <ScrollPage>
       <ScreenIntro title="Welcome back" message="Sign in to your feed, rules and alerts." />
       <Form
         initialValues={{ email: "", password: "" }}
@@ -48,7 +48,7 @@ export default function SignInScreen(): ReactElement {
         size="small"
         onPress={() => router.replace("/sign-up")}
       />
-    </ScrollScreen>
+    </ScrollPage>
   );
 }
 

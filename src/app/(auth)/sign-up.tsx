@@ -8,7 +8,7 @@ import { EmailField, PasswordField } from "@/components/forms/credential-fields"
 import { Form } from "@/components/forms/form";
 import { ScreenIntro } from "@/components/forms/screen-intro";
 import { Button } from "@/components/ui/button";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { Text } from "@/components/ui/text";
 import { useSignUp } from "@/hooks/auth/use-sign-in";
 import { signUpSchema } from "@/lib/auth/form-schemas";
@@ -17,7 +17,7 @@ export default function SignUpScreen(): ReactElement {
   const signUp = useSignUp();
   const passwordRef = useRef<TextInput>(null);
   return (
-    <ScrollScreen>
+    <ScrollPage>
       <ScreenIntro
         title="Create your account"
         message="Every feed and two critical alert rules, free. No tracking, and your data is never sold."
@@ -43,7 +43,7 @@ export default function SignUpScreen(): ReactElement {
         </Text>
         <LegalLinks />
       </View>
-    </ScrollScreen>
+    </ScrollPage>
   );
 }
 

@@ -3,14 +3,14 @@ import type { ReactElement } from "react";
 import { PasswordForm } from "@/components/forms/password-form";
 import { ScreenIntro } from "@/components/forms/screen-intro";
 import { BackupCodes } from "@/components/two-factor/backup-codes";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { useRegenerateBackupCodes } from "@/hooks/account/use-two-factor";
 
 export default function BackupCodesScreen(): ReactElement {
   const regenerateCodes = useRegenerateBackupCodes();
   if (regenerateCodes.isSuccess) return <BackupCodes codes={regenerateCodes.data.backupCodes} />;
   return (
-    <ScrollScreen>
+    <ScrollPage>
       <ScreenIntro
         icon="refresh"
         tone="low"
@@ -18,6 +18,6 @@ export default function BackupCodesScreen(): ReactElement {
         message="You get 10 new codes, and the ones you have now stop working."
       />
       <PasswordForm onSubmit={regenerateCodes.mutateAsync} submitLabel="Replace my codes" />
-    </ScrollScreen>
+    </ScrollPage>
   );
 }

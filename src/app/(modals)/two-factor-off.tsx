@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { PasswordForm } from "@/components/forms/password-form";
 import { ScreenIntro } from "@/components/forms/screen-intro";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { useToast } from "@/components/ui/toast";
 import { useDisableTotp } from "@/hooks/account/use-two-factor";
 
@@ -17,7 +17,7 @@ export default function TwoFactorOffScreen(): ReactElement {
   }
 
   return (
-    <ScrollScreen>
+    <ScrollPage>
       <ScreenIntro
         icon="exclude"
         tone="critical"
@@ -29,6 +29,6 @@ export default function TwoFactorOffScreen(): ReactElement {
         submitLabel="Turn off"
         isDestructive
       />
-    </ScrollScreen>
+    </ScrollPage>
   );
 }

@@ -7,7 +7,7 @@ import { AuthenticatorCard } from "@/components/two-factor/authenticator-card";
 import { BackupCodes } from "@/components/two-factor/backup-codes";
 import { TotpField } from "@/components/two-factor/totp-field";
 import { ErrorState } from "@/components/ui/error-state";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useBeginTotpSetup, useConfirmTotpSetup } from "@/hooks/account/use-two-factor";
@@ -21,7 +21,7 @@ export default function TwoFactorSetupScreen(): ReactElement {
   return (
     <>
       <Stack.Screen options={{ title: "Set up two-factor" }} />
-      <ScrollScreen>
+      <ScrollPage>
         {error && <ErrorState error={error} onRetry={() => beginSetup()} />}
         {!setup && !error && (
           <SkeletonGroup>
@@ -41,7 +41,7 @@ export default function TwoFactorSetupScreen(): ReactElement {
             </View>
           </>
         )}
-      </ScrollScreen>
+      </ScrollPage>
     </>
   );
 }

@@ -6,7 +6,7 @@ import { LinkHeaderActions } from "@/components/items/link-header-actions";
 import { OverviewSkeleton } from "@/components/items/overview-skeleton";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { useCve } from "@/hooks/cves/use-cve";
 import { isUnknownIdError } from "@/lib/api/errors";
 
@@ -43,7 +43,7 @@ export default function CveScreen(): ReactElement {
       {cve ? (
         <CveDetails cve={cve} onRefresh={refetch} />
       ) : (
-        <ScrollScreen onRefresh={refetch}>{renderPlaceholder()}</ScrollScreen>
+        <ScrollPage onRefresh={refetch}>{renderPlaceholder()}</ScrollPage>
       )}
     </>
   );

@@ -5,7 +5,7 @@ import { LoadingScreen } from "@/components/compliance/loading-screen";
 import { FrameworkItems } from "@/components/frameworks/framework-items";
 import { FrameworkOverview } from "@/components/frameworks/framework-overview";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { useFrameworks } from "@/hooks/frameworks/use-frameworks";
 import { useFeatureGate, openPaywall } from "@/hooks/session/use-feature-gate";
 import { useMe } from "@/hooks/session/use-me";
@@ -22,7 +22,7 @@ export default function FrameworkScreen(): ReactElement {
     if (!query.data) return <LoadingScreen query={query} />;
     if (!framework) {
       return (
-        <ScrollScreen>
+        <ScrollPage>
           <EmptyState
             icon="compliance"
             tone="neutral"
@@ -30,12 +30,12 @@ export default function FrameworkScreen(): ReactElement {
             message="Sevline doesn't track this framework, or the link is incomplete."
             action={{ label: "See all frameworks", onPress: () => router.dismissTo("/compliance") }}
           />
-        </ScrollScreen>
+        </ScrollPage>
       );
     }
     if (!isLocked) return <FrameworkItems framework={framework} onRefresh={query.refetch} />;
     return (
-      <ScrollScreen>
+      <ScrollPage>
         <FrameworkOverview framework={framework} />
         <EmptyState
           icon="lock"
@@ -43,7 +43,7 @@ export default function FrameworkScreen(): ReactElement {
           message={`See every item that touches ${framework.shortName}, and why it does.`}
           action={{ label: "Unlock with Pro", onPress: () => openPaywall("frameworks") }}
         />
-      </ScrollScreen>
+      </ScrollPage>
     );
   }
 

@@ -9,7 +9,7 @@ import { OverviewSkeleton } from "@/components/items/overview-skeleton";
 import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { SkeletonGroup } from "@/components/ui/skeleton";
 import { useRefreshEpssTrends } from "@/hooks/epss/use-epss";
 import { useCachedItemSummary, useItem } from "@/hooks/items/use-item";
@@ -67,13 +67,13 @@ export default function ItemScreen(): ReactElement {
       {/* A drag across the EPSS chart scrubs it; only a swipe from the edge goes back. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       {summary && <LinkHeaderActions title={summary.title} url={summary.url} />}
-      <ScrollScreen
+      <ScrollPage
         hasServerData={detail !== undefined}
         onRefresh={() => Promise.all([refetch(), refreshEpssTrends()])}
       >
         {summary && <ItemOverview item={summary} severityBasis={detail?.severityBasis} />}
         {summary ? renderSections() : renderPlaceholder()}
-      </ScrollScreen>
+      </ScrollPage>
     </>
   );
 }

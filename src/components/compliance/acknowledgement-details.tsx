@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
+import { TintedIcon } from "@/components/ui/tinted-icon";
 import { RESOLUTION_DETAILS } from "@/constants/resolutions";
 import type { Acknowledgement } from "@/lib/api/types";
 import { formatAuthorship } from "@/lib/compliance/labels";
@@ -22,7 +22,7 @@ export function AcknowledgementDetails({
   return (
     <View style={styles.details}>
       <View style={styles.row}>
-        <IconTile icon={icon} tone={tone} size={26} />
+        <TintedIcon icon={icon} tone={tone} size={26} />
         <View style={styles.texts}>
           <Text variant="callout" weight="semibold">
             {label}

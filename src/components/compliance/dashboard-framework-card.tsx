@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { FrameworkProgress } from "@/components/compliance/framework-progress";
-import { PressableCard } from "@/components/ui/card";
+import { TouchableCard } from "@/components/ui/card";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { useTogglePin } from "@/hooks/frameworks/use-toggle-pin";
 import type { Schemas } from "@/lib/api/types";
@@ -38,13 +38,13 @@ export function DashboardFrameworkCard({
       ]}
     >
       {(childProps) => (
-        <PressableCard
+        <TouchableCard
           {...childProps}
           aria-label={labelParts.filter(Boolean).join(", ")}
           onPress={() => router.push({ pathname: "/review", params: { framework: id, days } })}
         >
           <FrameworkProgress name={name} subject={subject} counts={counts} isPinned={isPinned} />
-        </PressableCard>
+        </TouchableCard>
       )}
     </SwipeRow>
   );

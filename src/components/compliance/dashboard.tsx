@@ -11,7 +11,7 @@ import { RelevanceNotice } from "@/components/frameworks/relevance-notice";
 import { HeaderActions } from "@/components/navigation/header-actions";
 import { Card } from "@/components/ui/card";
 import { ErrorState } from "@/components/ui/error-state";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useDashboard } from "@/hooks/compliance/use-compliance";
@@ -71,14 +71,14 @@ export function Dashboard(): ReactElement {
           },
         ]}
       />
-      <ScrollScreen
+      <ScrollPage
         hasServerData={dashboard !== undefined}
         onRefresh={query.refetch}
         contentStyle={styles.content}
       >
         <PeriodControl days={days} onChange={setDays} />
         {renderContent()}
-      </ScrollScreen>
+      </ScrollPage>
     </>
   );
 }

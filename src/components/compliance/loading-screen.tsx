@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { FrameworkCardSkeleton } from "@/components/frameworks/framework-card-skeleton";
 import { ErrorState } from "@/components/ui/error-state";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { SkeletonGroup } from "@/components/ui/skeleton";
 
 interface LoadingScreenProps {
@@ -13,7 +13,7 @@ interface LoadingScreenProps {
 /** Stands in for a compliance screen until `query` has data: a skeleton, or the query's error. */
 export function LoadingScreen({ query }: LoadingScreenProps): ReactElement {
   return (
-    <ScrollScreen>
+    <ScrollPage>
       {query.error ? (
         <ErrorState error={query.error} onRetry={() => void query.refetch()} />
       ) : (
@@ -23,6 +23,6 @@ export function LoadingScreen({ query }: LoadingScreenProps): ReactElement {
           <FrameworkCardSkeleton />
         </SkeletonGroup>
       )}
-    </ScrollScreen>
+    </ScrollPage>
   );
 }

@@ -8,7 +8,7 @@ import { ReviewFilters } from "@/components/compliance/review-filters";
 import { SelectionBar } from "@/components/compliance/selection-bar";
 import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
 import { HeaderActions } from "@/components/navigation/header-actions";
-import { ListScreen } from "@/components/ui/list-screen";
+import { QueryList } from "@/components/ui/query-list";
 import { useComplianceItems, useDashboard } from "@/hooks/compliance/use-compliance";
 import { useExportEvidence } from "@/hooks/compliance/use-export-evidence";
 import { useItemSelection } from "@/hooks/compliance/use-item-selection";
@@ -80,7 +80,7 @@ export function ReviewList({ initialFilter }: ReviewListProps): ReactElement {
     <>
       <Stack.Screen options={{ title: framework?.shortName ?? "Review" }} />
       <HeaderActions right={headerActions} />
-      <ListScreen
+      <QueryList
         query={{
           ...query,
           // Acknowledging every loaded item empties the list while later pages still hold more.

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Card } from "@/components/ui/card";
-import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
+import { TintedIcon } from "@/components/ui/tinted-icon";
 import type { Schemas } from "@/lib/api/types";
 import { formatHour } from "@/lib/format/digest";
 
@@ -26,7 +26,7 @@ export function NextDigestCard(props: NextDigestCardProps): ReactElement {
   const isOn = props.digest.frequency !== "off";
   return (
     <Card accessible aria-live="polite" style={styles.card}>
-      <IconTile icon="mail" tone={isOn ? "low" : "neutral"} size={52} />
+      <TintedIcon icon="mail" tone={isOn ? "low" : "neutral"} size={52} />
       <View style={styles.texts}>
         <Text variant="label" color="secondaryText">
           Next digest

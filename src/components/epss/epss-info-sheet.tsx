@@ -4,8 +4,8 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { Button } from "@/components/ui/button";
-import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
+import { TintedIcon } from "@/components/ui/tinted-icon";
 import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/constants/theme";
 import { useServices } from "@/services/services";
@@ -63,7 +63,7 @@ export function EpssInfoSheet({ isOpen, onClose }: EpssInfoSheetProps): ReactEle
     >
       {TOPICS.map(({ title, text, icon, tone }) => (
         <View key={title} style={styles.topic}>
-          <IconTile icon={icon} tone={tone} size={36} />
+          <TintedIcon icon={icon} tone={tone} size={36} />
           <View style={styles.texts}>
             <Text role="heading" variant="subtitle">
               {title}

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { Sparkline } from "@/components/epss/sparkline";
 import { KevBadge } from "@/components/items/kev-badge";
-import { Card, PressableCard } from "@/components/ui/card";
+import { Card, TouchableCard } from "@/components/ui/card";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { openCve } from "@/hooks/cves/open-cve";
@@ -24,7 +24,7 @@ export function IncreaseCard({ increase }: IncreaseCardProps): ReactElement {
   const points = formatPoints(increase.increase);
   const label = [cveId, productLabel, kev && "known exploited", `up ${points} points to ${score}`];
   return (
-    <PressableCard
+    <TouchableCard
       aria-label={label.filter(Boolean).join(", ")}
       onPress={() => openCve(cveId)}
       style={styles.card}
@@ -55,7 +55,7 @@ export function IncreaseCard({ increase }: IncreaseCardProps): ReactElement {
           +{points}
         </Text>
       </View>
-    </PressableCard>
+    </TouchableCard>
   );
 }
 

@@ -7,7 +7,7 @@ import { IncreaseCard, IncreaseCardSkeleton } from "@/components/epss/increase-c
 import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
-import { ListScreen } from "@/components/ui/list-screen";
+import { QueryList } from "@/components/ui/query-list";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
 import { useEpssIncreases } from "@/hooks/epss/use-epss";
@@ -62,7 +62,7 @@ export function RisingEpssList(): ReactElement {
   );
 
   return (
-    <ListScreen
+    <QueryList
       query={query}
       items={flattenPages(query.data)}
       renderItem={(increase) => <IncreaseCard increase={increase} />}

@@ -4,7 +4,7 @@ import { SeverityChips } from "@/components/feed/severity-chips";
 import { ItemCard } from "@/components/items/item-card";
 import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ListScreen } from "@/components/ui/list-screen";
+import { QueryList } from "@/components/ui/query-list";
 import { FEED_VIEWS } from "@/constants/feed-views";
 import { useFeed } from "@/hooks/items/use-feed";
 import { useSeverityFilter } from "@/hooks/items/use-severity-filter";
@@ -37,7 +37,7 @@ export function FeedList({ feedView }: FeedListProps): ReactElement {
     );
 
   return (
-    <ListScreen
+    <QueryList
       query={query}
       items={items}
       renderItem={(item) => <ItemCard item={item} />}

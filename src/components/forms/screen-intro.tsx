@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { BrandMark } from "@/components/ui/brand-mark";
-import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
+import { TintedIcon } from "@/components/ui/tinted-icon";
 import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/constants/theme";
 
@@ -23,7 +23,7 @@ export function ScreenIntro({ title, message, icon, tone }: ScreenIntroProps): R
   return (
     <View style={styles.intro}>
       {icon ? (
-        <IconTile icon={icon} tone={tone} size={TILE_SIZE} />
+        <TintedIcon icon={icon} tone={tone} size={TILE_SIZE} />
       ) : (
         <BrandMark size={TILE_SIZE} />
       )}

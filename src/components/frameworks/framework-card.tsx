@@ -5,8 +5,8 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
-import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
+import { TintedIcon } from "@/components/ui/tinted-icon";
 import { Touchable } from "@/components/ui/touchable";
 import { getFrameworkIcon } from "@/constants/framework-icons";
 import type { Framework } from "@/lib/api/types";
@@ -29,7 +29,7 @@ export function FrameworkCard({ framework, onTogglePin }: FrameworkCardProps): R
         onPress={() => router.push({ pathname: "/frameworks/[id]", params: { id } })}
         style={styles.body}
       >
-        <IconTile icon={getFrameworkIcon(id)} size={42} />
+        <TintedIcon icon={getFrameworkIcon(id)} size={42} />
         <View style={styles.texts}>
           <Text variant="subtitle">{name}</Text>
           <Text variant="caption" color="secondaryText">

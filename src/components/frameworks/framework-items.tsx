@@ -11,7 +11,7 @@ import { ItemCard } from "@/components/items/item-card";
 import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
 import { HeaderActions } from "@/components/navigation/header-actions";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ListScreen } from "@/components/ui/list-screen";
+import { QueryList } from "@/components/ui/query-list";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { useExportFrameworkItems, useFrameworkItems } from "@/hooks/frameworks/use-framework-items";
 import { useTogglePin } from "@/hooks/frameworks/use-toggle-pin";
@@ -58,7 +58,7 @@ export function FrameworkItems({ framework, onRefresh }: FrameworkItemsProps): R
           },
         ]}
       />
-      <ListScreen
+      <QueryList
         query={{ ...query, refetch: () => Promise.all([query.refetch(), onRefresh()]) }}
         items={items}
         getItemKey={({ id }) => id}

@@ -8,7 +8,7 @@ import { FrameworkCard } from "@/components/frameworks/framework-card";
 import { RelevanceNotice } from "@/components/frameworks/relevance-notice";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { useFrameworks } from "@/hooks/frameworks/use-frameworks";
 import { useTogglePin } from "@/hooks/frameworks/use-toggle-pin";
@@ -24,7 +24,7 @@ export function FrameworkList(): ReactElement {
 
   const pinnedCount = query.data.filter(({ isPinned }) => isPinned).length;
   return (
-    <ScrollScreen hasServerData onRefresh={query.refetch}>
+    <ScrollPage hasServerData onRefresh={query.refetch}>
       {!isDashboardLocked && (
         <ListSection>
           <ListRow
@@ -61,7 +61,7 @@ export function FrameworkList(): ReactElement {
         </ListSection>
       )}
       <RelevanceNotice />
-    </ScrollScreen>
+    </ScrollPage>
   );
 }
 

@@ -6,8 +6,8 @@ import { StyleSheet } from "react-native-unistyles";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { DisclosureButton } from "@/components/ui/disclosure-button";
-import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
+import { TintedIcon } from "@/components/ui/tinted-icon";
 import { getFrameworkIcon } from "@/constants/framework-icons";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
 import type { Framework } from "@/lib/api/types";
@@ -25,7 +25,7 @@ export function FrameworkOverview({ framework }: FrameworkOverviewProps): ReactE
   return (
     <View style={styles.overview}>
       <View style={styles.heading}>
-        <IconTile icon={getFrameworkIcon(id)} size={52} />
+        <TintedIcon icon={getFrameworkIcon(id)} size={52} />
         <View style={styles.fill}>
           <Text role="heading" variant="headline" typeface="serif">
             {name}

@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/button";
 import { ErrorState } from "@/components/ui/error-state";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { getFrameworkIcon } from "@/constants/framework-icons";
@@ -55,7 +55,7 @@ export function FrameworksOffer(): ReactElement {
   }
 
   return (
-    <ScrollScreen onRefresh={refetch}>
+    <ScrollPage onRefresh={refetch}>
       <View style={styles.offer}>
         <View style={styles.texts}>
           <Text role="heading" variant="title" typeface="serif">
@@ -71,7 +71,7 @@ export function FrameworksOffer(): ReactElement {
       </View>
       {renderFrameworks()}
       <RelevanceNotice />
-    </ScrollScreen>
+    </ScrollPage>
   );
 }
 

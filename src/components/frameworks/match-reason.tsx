@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
+import { TintedIcon } from "@/components/ui/tinted-icon";
 import { MATCH_TYPE_DETAILS } from "@/constants/match-types";
 import type { Schemas } from "@/lib/api/types";
 
@@ -18,7 +18,7 @@ export function MatchReason({
   const { label, icon } = MATCH_TYPE_DETAILS[matchType];
   return (
     <View style={styles.reason}>
-      <IconTile icon={icon} size={26} />
+      <TintedIcon icon={icon} size={26} />
       <View style={styles.texts}>
         <Text variant="caption">
           <Text variant="caption" weight="semibold" color="accent">

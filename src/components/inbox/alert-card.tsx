@@ -5,9 +5,9 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { DeliveryStatus } from "@/components/inbox/delivery-status";
 import { ItemCard } from "@/components/items/item-card";
-import { IconTile } from "@/components/ui/icon-tile";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
+import { TintedIcon } from "@/components/ui/tinted-icon";
 import { useChangeReadState } from "@/hooks/alerts/use-change-read-state";
 import { useOpenItem } from "@/hooks/items/use-open-item";
 import type { Alert } from "@/lib/api/types";
@@ -15,7 +15,7 @@ import type { Alert } from "@/lib/api/types";
 function AlertDetails({ alert }: { alert: Alert }): ReactElement {
   return (
     <View accessible style={styles.details}>
-      <IconTile
+      <TintedIcon
         icon={alert.orgTeamId ? "team" : "alerts"}
         tone={alert.read ? "neutral" : "accent"}
       />

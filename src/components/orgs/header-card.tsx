@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Card } from "@/components/ui/card";
-import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
+import { TintedIcon } from "@/components/ui/tinted-icon";
 import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/constants/theme";
 
@@ -26,7 +26,7 @@ export function HeaderCard({
   return (
     <Card style={styles.card}>
       <View style={styles.identity}>
-        <IconTile icon={icon} tone={tone} size={52} />
+        <TintedIcon icon={icon} tone={tone} size={52} />
         <View style={styles.titles}>
           <Text role="heading" variant="title">
             {title}

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { Card } from "@/components/ui/card";
 import { ErrorState } from "@/components/ui/error-state";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useOrganisation } from "@/hooks/orgs/use-organisation";
 import type { Organisation } from "@/lib/api/types";
@@ -54,7 +54,7 @@ export function OrganisationLoader({ children }: OrganisationLoaderProps): React
     return <OrganisationSkeleton />;
   }
 
-  return <ScrollScreen onRefresh={refetch}>{renderContent()}</ScrollScreen>;
+  return <ScrollPage onRefresh={refetch}>{renderContent()}</ScrollPage>;
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { BrandMark } from "@/components/ui/brand-mark";
 import { ListRow, type ListRowProps } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { Text } from "@/components/ui/text";
 import type { Offer, PaidTier } from "@/lib/billing/offers";
 
@@ -78,7 +78,7 @@ interface PaywallLayoutProps {
 /** The headline and the tier's benefits, above the actions in `children`. */
 export function PaywallLayout({ offer, children }: PaywallLayoutProps): ReactElement {
   return (
-    <ScrollScreen contentStyle={styles.content}>
+    <ScrollPage contentStyle={styles.content}>
       <View style={styles.hero}>
         <BrandMark size={56} />
         <Text
@@ -100,7 +100,7 @@ export function PaywallLayout({ offer, children }: PaywallLayoutProps): ReactEle
         ))}
       </ListSection>
       {children}
-    </ScrollScreen>
+    </ScrollPage>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { PressableCard } from "@/components/ui/card";
+import { TouchableCard } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { PLAN_LABELS } from "@/lib/billing/plans";
@@ -29,7 +29,7 @@ export function PlanOption({
   const hasSaving = savingPercent > 0;
   const note = hasSaving ? `Save ${savingPercent}%` : "Cancel any time";
   return (
-    <PressableCard
+    <TouchableCard
       role="radio"
       aria-checked={isSelected}
       aria-label={`${name}, ${plan.displayPrice} ${period}, ${note}`}
@@ -60,7 +60,7 @@ export function PlanOption({
           {period}
         </Text>
       </View>
-    </PressableCard>
+    </TouchableCard>
   );
 }
 

@@ -6,7 +6,7 @@ import { RuleCardSkeleton } from "@/components/rules/rule-card";
 import { RuleRow } from "@/components/rules/rule-row";
 import { RulesEmptyState } from "@/components/rules/rules-empty-state";
 import { RulesHeading } from "@/components/rules/rules-heading";
-import { ListScreen } from "@/components/ui/list-screen";
+import { QueryList } from "@/components/ui/query-list";
 import { useRefreshAlertsTab } from "@/hooks/rules/use-refresh-alerts-tab";
 import { useRules } from "@/hooks/rules/use-rules";
 
@@ -16,7 +16,7 @@ export function RuleList(): ReactElement {
   const { data: ruleIds, isPending, error } = useRules((rules) => rules.map(({ id }) => id));
 
   return (
-    <ListScreen
+    <QueryList
       query={{ isPending, error, refetch }}
       items={ruleIds}
       getItemKey={(ruleId) => ruleId}

@@ -5,10 +5,10 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { Text } from "@/components/ui/text";
+import { TintedIcon } from "@/components/ui/tinted-icon";
 import { RULE_TEMPLATES, type RuleTemplate } from "@/constants/rule-templates";
 import { openPaywall } from "@/hooks/session/use-feature-gate";
 import { useMe } from "@/hooks/session/use-me";
@@ -38,7 +38,7 @@ export function RulesEmptyState(): ReactElement {
   return (
     <View style={styles.state}>
       <Card style={styles.card}>
-        <IconTile icon="alerts" size={48} />
+        <TintedIcon icon="alerts" size={48} />
         <View style={styles.texts}>
           <Text role="heading" variant="title" align="center">
             Create your first alert

@@ -5,9 +5,9 @@ import { StyleSheet } from "react-native-unistyles";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
-import { IconTile } from "@/components/ui/icon-tile";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
+import { TintedIcon } from "@/components/ui/tinted-icon";
 import { Touchable } from "@/components/ui/touchable";
 import { useFilterNames } from "@/hooks/search/use-filter-names";
 import { useSavedSearchActions } from "@/hooks/search/use-saved-search-actions";
@@ -26,7 +26,7 @@ interface SavedSearchCardProps {
 export function SavedSearchCard({ savedSearch, onRun }: SavedSearchCardProps): ReactElement {
   const { dialogs } = useServices();
   const { isLocked, guardAction } = useFeatureGate("saved_searches");
-  const { runSearch, renameSearch, deleteSearch } = useSavedSearchActions(savedSearch);
+  const { runSavedSearch, renameSearch, deleteSearch } = useSavedSearchActions(savedSearch);
   const description = describeSearch(savedSearch, useFilterNames());
   const countLabel = formatNewMatchCount(savedSearch);
   const { name } = savedSearch;
@@ -40,7 +40,7 @@ export function SavedSearchCard({ savedSearch, onRun }: SavedSearchCardProps): R
   ];
 
   function handlePress(): void {
-    runSearch();
+    runSavedSearch();
     onRun();
   }
 
@@ -54,7 +54,7 @@ export function SavedSearchCard({ savedSearch, onRun }: SavedSearchCardProps): R
             onPress={handlePress}
             style={styles.body}
           >
-            <IconTile
+            <TintedIcon
               icon={isLocked ? "lock" : "bookmark"}
               tone={isLocked ? "neutral" : "accent"}
             />

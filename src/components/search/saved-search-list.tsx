@@ -7,7 +7,7 @@ import { SavedSearchCard } from "@/components/search/saved-search-card";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ListScreen } from "@/components/ui/list-screen";
+import { QueryList } from "@/components/ui/query-list";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useSavedSearches } from "@/hooks/search/use-saved-searches";
@@ -62,7 +62,7 @@ export function SavedSearchList(): ReactElement {
   const savedSearches = useSavedSearches();
   const savedCount = savedSearches.data?.length ?? 0;
   return (
-    <ListScreen
+    <QueryList
       query={savedSearches}
       items={savedSearches.data}
       getItemKey={(savedSearch) => savedSearch.id}

@@ -13,7 +13,7 @@ import { describeSearch, formatNewMatchCount } from "@/lib/search/saved-search-l
 const VISIBLE_SEARCH_COUNT = 3;
 
 function SavedSearchRow({ savedSearch }: { savedSearch: SavedSearch }): ReactElement {
-  const { runSearch } = useSavedSearchActions(savedSearch);
+  const { runSavedSearch } = useSavedSearchActions(savedSearch);
   const description = describeSearch(savedSearch, useFilterNames());
   const countLabel = formatNewMatchCount(savedSearch);
   return (
@@ -24,7 +24,7 @@ function SavedSearchRow({ savedSearch }: { savedSearch: SavedSearch }): ReactEle
       subtitleLineCount={1}
       trailing={countLabel && <Badge label={countLabel} tone="accent" />}
       accessibilityLabel={[savedSearch.name, description, countLabel].filter(Boolean).join(", ")}
-      onPress={runSearch}
+      onPress={runSavedSearch}
     />
   );
 }

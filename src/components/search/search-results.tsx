@@ -10,7 +10,7 @@ import { ResultCard } from "@/components/search/result-card";
 import { ResultSummary } from "@/components/search/result-summary";
 import { SearchWindowBanner } from "@/components/search/search-window-banner";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ListScreen } from "@/components/ui/list-screen";
+import { QueryList } from "@/components/ui/query-list";
 import { useOpenItem } from "@/hooks/items/use-open-item";
 import { useRecentQueries } from "@/hooks/search/use-recent-queries";
 import { useSearch } from "@/hooks/search/use-search";
@@ -42,7 +42,7 @@ export function SearchResults(): ReactElement {
   }
 
   return (
-    <ListScreen
+    <QueryList
       ref={listRef}
       query={isInvalid ? { ...request, error: null } : request}
       items={items}

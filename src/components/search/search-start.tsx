@@ -7,7 +7,7 @@ import { SavedSearchSection } from "@/components/search/saved-search-section";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { SUGGESTED_SEARCHES } from "@/constants/suggested-searches";
 import { useTags } from "@/hooks/items/use-tags";
@@ -25,7 +25,7 @@ export function SearchStart(): ReactElement {
   const { data: tags } = useTags();
   const windowDays = useSearchWindowDays();
   return (
-    <ScrollScreen onRefresh={reloadSavedSearches}>
+    <ScrollPage onRefresh={reloadSavedSearches}>
       <RecentQuerySection />
       <SavedSearchSection />
       <ListSection
@@ -57,7 +57,7 @@ export function SearchStart(): ReactElement {
           </ChipGroup>
         </View>
       )}
-    </ScrollScreen>
+    </ScrollPage>
   );
 }
 

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { SourceMonogram } from "@/components/items/source-monogram";
 import { LinkRow } from "@/components/settings/link-row";
-import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
+import { TintedIcon } from "@/components/ui/tinted-icon";
 import type { Schemas } from "@/lib/api/types";
 import { formatRelativeTime } from "@/lib/format/dates";
 
@@ -22,7 +22,7 @@ export function SourceRow({ source, now }: { source: Source; now: Date }): React
     subtitle: describeStatus(source, now),
     leading:
       source.status === "delayed" ? (
-        <IconTile icon="warning" tone="high" />
+        <TintedIcon icon="warning" tone="high" />
       ) : (
         <SourceMonogram name={source.shortName} />
       ),

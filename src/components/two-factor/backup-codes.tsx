@@ -8,7 +8,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { ScreenIntro } from "@/components/forms/screen-intro";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import { useServices } from "@/services/services";
@@ -39,7 +39,7 @@ export function BackupCodes({ codes }: { codes: string[] }): ReactElement {
   }
 
   return (
-    <ScrollScreen>
+    <ScrollPage>
       <ScreenIntro
         icon="key"
         tone="medium"
@@ -79,7 +79,7 @@ export function BackupCodes({ codes }: { codes: string[] }): ReactElement {
         </View>
       </View>
       <Button label="Done" onPress={router.back} />
-    </ScrollScreen>
+    </ScrollPage>
   );
 }
 

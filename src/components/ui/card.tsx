@@ -15,7 +15,7 @@ export function Card({ style, ...viewProps }: ViewProps): ReactElement {
 }
 
 /** A card that is one control. Screen readers do not reach controls nested inside it. */
-export function PressableCard({ style, ...touchableProps }: TouchableProps): ReactElement {
+export function TouchableCard({ style, ...touchableProps }: TouchableProps): ReactElement {
   return (
     <SurfaceContext value="card">
       <Touchable style={[styles.card, style]} {...touchableProps} />

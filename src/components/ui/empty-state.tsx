@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Button } from "@/components/ui/button";
-import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
+import { TintedIcon } from "@/components/ui/tinted-icon";
 import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/constants/theme";
 
@@ -19,7 +19,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.state}>
-      <IconTile icon={icon} tone={tone} size={60} />
+      <TintedIcon icon={icon} tone={tone} size={60} />
       <View style={styles.texts}>
         <Text role="heading" variant="title" align="center">
           {title}

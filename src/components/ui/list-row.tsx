@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Icon } from "@/components/ui/icon";
-import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
+import { TintedIcon } from "@/components/ui/tinted-icon";
 import { Touchable, type TouchableProps } from "@/components/ui/touchable";
 import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/constants/theme";
@@ -59,7 +59,7 @@ export function ListRow({
   const isNavigation = onPress !== undefined && !isLocked && !isDestructive && !isCheckable;
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={isDestructive ? "critical" : iconTone} />}
+      {icon && <TintedIcon icon={icon} tone={isDestructive ? "critical" : iconTone} />}
       {leading}
       <View style={styles.titles}>
         <Text color={isDestructive ? "critical" : "text"} numberOfLines={titleLineCount}>

@@ -27,7 +27,7 @@ export interface SwipeRowChildProps {
 
 interface SwipeRowProps {
   actions: SwipeAction[];
-  /** Renders the row. Spread the argument on its `PressableCard`, `ListRow` or `Touchable`. */
+  /** Renders the row. Spread the argument on its `TouchableCard`, `ListRow` or `Touchable`. */
   children: (childProps: SwipeRowChildProps) => ReactElement;
 }
 

@@ -9,7 +9,7 @@ import { unwrapData } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
 
 interface SavedSearchActions {
-  runSearch: () => void;
+  runSavedSearch: () => void;
   renameSearch: () => void;
   deleteSearch: () => void;
 }
@@ -41,7 +41,7 @@ export function useSavedSearchActions(savedSearch: SavedSearch): SavedSearchActi
     onSuccess: () => void reloadList(),
   });
 
-  function runSearch(): void {
+  function runSavedSearch(): void {
     // Cached results could lack the matches that the count announced.
     void queryClient.invalidateQueries({ queryKey: queryKeys.search.allResults });
     replaceSearch({ query: savedSearch.query, filters: savedSearch.filters });
@@ -63,7 +63,7 @@ export function useSavedSearchActions(savedSearch: SavedSearch): SavedSearchActi
 
   const renameOptions = { title: "Rename search", initialValue: savedSearch.name };
   return {
-    runSearch,
+    runSavedSearch,
     renameSearch: () => void promptForName(renameOptions, renameMutation.mutateAsync),
     deleteSearch,
   };

@@ -27,7 +27,7 @@ function showConfirmAlert({
   });
 }
 
-function showActionSheet({ title, items }: ActionMenuOptions): void {
+function showNativeMenu({ title, items }: ActionMenuOptions): void {
   ActionSheetIOS.showActionSheetWithOptions(
     {
       title,
@@ -66,5 +66,5 @@ function showPromptAlert({
 /** React Native has no action sheet and no text prompt on Android, so the app draws those two. */
 export const deviceDialogs: Dialogs =
   Platform.OS === "ios"
-    ? { confirm: showConfirmAlert, showActionMenu: showActionSheet, promptText: showPromptAlert }
+    ? { confirm: showConfirmAlert, showActionMenu: showNativeMenu, promptText: showPromptAlert }
     : { ...inAppDialogs, confirm: showConfirmAlert };

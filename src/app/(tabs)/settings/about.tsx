@@ -5,7 +5,7 @@ import { ScreenIntro } from "@/components/forms/screen-intro";
 import { LinkRow } from "@/components/settings/link-row";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { useRateApp } from "@/hooks/account/use-rate-app";
 import { useMe } from "@/hooks/session/use-me";
 import { buildSupportUrl, hasPrioritySupport } from "@/lib/contact";
@@ -19,7 +19,7 @@ export default function AboutScreen(): ReactElement {
   const { data: me } = useMe();
   const rateApp = useRateApp();
   return (
-    <ScrollScreen>
+    <ScrollPage>
       <ScreenIntro title="Sevline" message={`Version ${Constants.expoConfig?.version}`} />
       <ListSection>
         <ListRow title="Rate Sevline" icon="star" iconTone="medium" onPress={rateApp} />
@@ -65,6 +65,6 @@ export default function AboutScreen(): ReactElement {
         />
         <LinkRow title="Terms of use" icon="document" iconTone="neutral" url={`${apiUrl}/terms`} />
       </ListSection>
-    </ScrollScreen>
+    </ScrollPage>
   );
 }

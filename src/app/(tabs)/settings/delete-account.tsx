@@ -5,7 +5,7 @@ import { ScreenIntro } from "@/components/forms/screen-intro";
 import { ManageSubscriptionRow } from "@/components/settings/manage-subscription-row";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { useToast } from "@/components/ui/toast";
 import { useDeleteAccount } from "@/hooks/account/use-account";
 import { useServices } from "@/services/services";
@@ -28,7 +28,7 @@ export default function DeleteAccountScreen(): ReactElement {
   }
 
   return (
-    <ScrollScreen>
+    <ScrollPage>
       <ScreenIntro
         icon="delete"
         tone="critical"
@@ -45,6 +45,6 @@ export default function DeleteAccountScreen(): ReactElement {
         <ManageSubscriptionRow />
       </ListSection>
       <PasswordForm onSubmit={confirmDeletion} submitLabel="Delete my account" isDestructive />
-    </ScrollScreen>
+    </ScrollPage>
   );
 }

@@ -8,7 +8,7 @@ import { PlanSection } from "@/components/settings/plan-section";
 import { QueryPlaceholder } from "@/components/settings/query-placeholder";
 import { SecuritySection } from "@/components/settings/security-section";
 import { SessionSection } from "@/components/settings/session-section";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { useMe } from "@/hooks/session/use-me";
 
 export default function SettingsScreen(): ReactElement {
@@ -17,7 +17,7 @@ export default function SettingsScreen(): ReactElement {
   return (
     <>
       <Stack.Screen options={{ title: "Settings" }} />
-      <ScrollScreen hasServerData={meQuery.data !== undefined} onRefresh={meQuery.refetch}>
+      <ScrollPage hasServerData={meQuery.data !== undefined} onRefresh={meQuery.refetch}>
         {me ? (
           <>
             <AccountHeader me={me} />
@@ -30,7 +30,7 @@ export default function SettingsScreen(): ReactElement {
         )}
         <GeneralSection me={me} />
         <SessionSection />
-      </ScrollScreen>
+      </ScrollPage>
     </>
   );
 }

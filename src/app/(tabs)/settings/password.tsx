@@ -5,7 +5,7 @@ import type { TextInput } from "react-native";
 import { PasswordField } from "@/components/forms/credential-fields";
 import { Form } from "@/components/forms/form";
 import { ScreenIntro } from "@/components/forms/screen-intro";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { useToast } from "@/components/ui/toast";
 import { useChangePassword } from "@/hooks/account/use-account";
 import { passwordChangeSchema } from "@/lib/auth/form-schemas";
@@ -21,7 +21,7 @@ export default function ChangePasswordScreen(): ReactElement {
   }
 
   return (
-    <ScrollScreen>
+    <ScrollPage>
       <ScreenIntro
         icon="key"
         tone="medium"
@@ -37,6 +37,6 @@ export default function ChangePasswordScreen(): ReactElement {
         <PasswordField label="Current password" nextFieldRef={newPasswordRef} />
         <PasswordField ref={newPasswordRef} name="newPassword" label="New password" isNew />
       </Form>
-    </ScrollScreen>
+    </ScrollPage>
   );
 }

@@ -3,17 +3,17 @@ import type { ReactElement } from "react";
 import { QueryPlaceholder } from "@/components/settings/query-placeholder";
 import { TwoFactorOffer } from "@/components/two-factor/two-factor-offer";
 import { TwoFactorStatus } from "@/components/two-factor/two-factor-status";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { useMe } from "@/hooks/session/use-me";
 
 export default function TwoFactorScreen(): ReactElement {
   const meQuery = useMe();
   const me = meQuery.data;
   return (
-    <ScrollScreen>
+    <ScrollPage>
       {!me && <QueryPlaceholder query={meQuery} />}
       {me?.totpEnabled === true && <TwoFactorStatus backupCodesLeft={me.backupCodesLeft} />}
       {me?.totpEnabled === false && <TwoFactorOffer />}
-    </ScrollScreen>
+    </ScrollPage>
   );
 }

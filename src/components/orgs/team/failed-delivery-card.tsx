@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Badge } from "@/components/ui/badge";
-import { Card, PressableCard } from "@/components/ui/card";
+import { Card, TouchableCard } from "@/components/ui/card";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { Schemas } from "@/lib/api/types";
@@ -19,7 +19,7 @@ export function FailedDeliveryCard({ delivery, now }: FailedDeliveryCardProps): 
   const isRetrying = delivery.nextAttemptAt !== null;
   const tone = isRetrying ? "high" : "critical";
   return (
-    <PressableCard
+    <TouchableCard
       style={styles.card}
       onPress={() => router.navigate({ pathname: "/items/[id]", params: { id: delivery.itemId } })}
     >
@@ -40,7 +40,7 @@ export function FailedDeliveryCard({ delivery, now }: FailedDeliveryCardProps): 
       <Text variant="caption" color="secondaryText">
         {`${delivery.ruleName} · ${describeAttempts(delivery, now)}`}
       </Text>
-    </PressableCard>
+    </TouchableCard>
   );
 }
 

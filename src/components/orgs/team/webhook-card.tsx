@@ -6,8 +6,8 @@ import { WebhookControls } from "@/components/orgs/team/webhook-controls";
 import { Badge } from "@/components/ui/badge";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
-import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
+import { TintedIcon } from "@/components/ui/tinted-icon";
 import { WEBHOOK_SERVICES } from "@/constants/webhook-services";
 import { useNow } from "@/hooks/use-now";
 import type { TeamWebhook } from "@/lib/api/types";
@@ -41,7 +41,7 @@ export function WebhookCard({ teamId, webhook, isAdmin }: WebhookCardProps): Rea
   return (
     <Card style={styles.card}>
       <View accessible style={styles.summary}>
-        <IconTile icon="chat" tone={isConfigured ? tone : "neutral"} size={38} />
+        <TintedIcon icon="chat" tone={isConfigured ? tone : "neutral"} size={38} />
         <View style={styles.titles}>
           <Text variant="subtitle">{name}</Text>
           <Text variant="caption" color="secondaryText">

@@ -12,7 +12,7 @@ import { Banner } from "@/components/ui/banner";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { useSendTestNotification } from "@/hooks/notifications/use-send-test-notification";
 import { useRuleEditor } from "@/hooks/rules/use-rule-editor";
 import { useIsOnline } from "@/hooks/use-is-online";
@@ -41,7 +41,7 @@ export function RuleEditor({ rule, templateFields }: RuleEditorProps): ReactElem
           },
         ]}
       />
-      <ScrollScreen>
+      <ScrollPage>
         {!isOnline && (
           <Banner
             tone="neutral"
@@ -81,7 +81,7 @@ export function RuleEditor({ rule, templateFields }: RuleEditorProps): ReactElem
             />
           )}
         </ListSection>
-      </ScrollScreen>
+      </ScrollPage>
     </FormikProvider>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { RuleEditor } from "@/components/rules/editor/rule-editor";
 import { ErrorState } from "@/components/ui/error-state";
-import { ScrollScreen } from "@/components/ui/scroll-screen";
+import { ScrollPage } from "@/components/ui/scroll-page";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useRuleSnapshot } from "@/hooks/rules/use-rules";
 
@@ -13,7 +13,7 @@ export function StoredRuleEditor({ ruleId }: { ruleId: string }): ReactElement {
   const { data: rule, error, refetch } = useRuleSnapshot(ruleId);
   if (rule) return <RuleEditor rule={rule} />;
   return (
-    <ScrollScreen>
+    <ScrollPage>
       {error ? (
         <ErrorState error={error} onRetry={() => void refetch()} />
       ) : (
@@ -23,6 +23,6 @@ export function StoredRuleEditor({ ruleId }: { ruleId: string }): ReactElement {
           ))}
         </SkeletonGroup>
       )}
-    </ScrollScreen>
+    </ScrollPage>
   );
 }

@@ -6,7 +6,7 @@ import {
   FailedDeliveryCardSkeleton,
 } from "@/components/orgs/team/failed-delivery-card";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ListScreen } from "@/components/ui/list-screen";
+import { QueryList } from "@/components/ui/query-list";
 import { useFailedDeliveries } from "@/hooks/orgs/use-failed-deliveries";
 import { useNow } from "@/hooks/use-now";
 import { flattenPages } from "@/lib/api/pagination";
@@ -18,7 +18,7 @@ export default function FailedDeliveriesScreen(): ReactElement {
   return (
     <>
       <Stack.Screen options={{ title: "Failed deliveries" }} />
-      <ListScreen
+      <QueryList
         query={query}
         items={flattenPages(query.data)}
         renderItem={(delivery) => <FailedDeliveryCard delivery={delivery} now={now} />}

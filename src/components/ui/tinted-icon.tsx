@@ -6,13 +6,13 @@ import { Icon } from "@/components/ui/icon";
 import type { IconName } from "@/constants/icons";
 import { getToneColorName, type Tone } from "@/constants/theme";
 
-interface IconTileProps {
+interface TintedIconProps {
   icon: IconName;
   tone?: Tone;
   size?: number;
 }
 
-export function IconTile({ icon, tone = "accent", size = 30 }: IconTileProps): ReactElement {
+export function TintedIcon({ icon, tone = "accent", size = 30 }: TintedIconProps): ReactElement {
   return (
     <View style={styles.tile(tone, size)}>
       <Icon name={icon} size={Math.round(size * 0.58)} color={getToneColorName(tone)} />

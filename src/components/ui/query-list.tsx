@@ -14,7 +14,7 @@ import { useIsOnline } from "@/hooks/use-is-online";
 import { getErrorMessage } from "@/lib/api/errors";
 import type { ListQuery } from "@/lib/api/list-query";
 
-interface ListScreenProps<Item> extends Pick<FlashListProps<Item>, "getItemType" | "extraData"> {
+interface QueryListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" | "extraData"> {
   query: ListQuery;
   /** Undefined until the first load succeeds. Loaded items stay visible when a refresh fails. */
   items: readonly Item[] | undefined;
@@ -31,7 +31,7 @@ interface ListScreenProps<Item> extends Pick<FlashListProps<Item>, "getItemType"
 const SKELETON_ROW_COUNT = 6;
 
 /** A virtualised page of cards with its loading, empty, error, paging and refresh states. */
-export function ListScreen<Item>({
+export function QueryList<Item>({
   query,
   items,
   renderItem,
@@ -41,7 +41,7 @@ export function ListScreen<Item>({
   header,
   footer,
   ...listProps
-}: ListScreenProps<Item>): ReactElement {
+}: QueryListProps<Item>): ReactElement {
   const { theme } = useUnistyles();
   const bottomPadding = useBottomPadding();
   const refreshControl = useRefreshControl(query.refetch);

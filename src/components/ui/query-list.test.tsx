@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { screen } from "@testing-library/react-native";
 
-import { ListScreen } from "@/components/ui/list-screen";
+import { QueryList } from "@/components/ui/query-list";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { NetworkError } from "@/lib/api/errors";
@@ -19,7 +19,7 @@ function renderList(
       queryFn: ({ pageParam }) => fetchPage(pageParam),
     });
     return (
-      <ListScreen
+      <QueryList
         query={query}
         items={flattenPages(query.data)}
         getItemKey={(item) => item}

@@ -5,7 +5,7 @@ import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useUnistyles } from "react-native-unistyles";
 
 /** Applies the app's theme to the navigators, the status bar and the root window. */
-export function NavigationTheme({ children }: { children: ReactNode }): ReactElement {
+export function SystemTheme({ children }: { children: ReactNode }): ReactElement {
   const { theme, rt } = useUnistyles();
   const { page, text, accent, separator, critical } = theme.colors;
   const isDark = rt.themeName === "dark";

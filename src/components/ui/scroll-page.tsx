@@ -8,7 +8,7 @@ import { useBottomPadding } from "@/components/ui/screen-insets";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
 import { useIsOnline } from "@/hooks/use-is-online";
 
-interface ScrollScreenProps {
+interface ScrollPageProps {
   children: ReactNode;
   /** The page shows server data, which is marked as a saved copy while offline. */
   hasServerData?: boolean;
@@ -22,12 +22,12 @@ interface ScrollScreenProps {
 const KEYBOARD_OFFSET = 56;
 
 /** A scrolling page with gutters that stays clear of the bars and the keyboard. */
-export function ScrollScreen({
+export function ScrollPage({
   children,
   hasServerData = false,
   onRefresh,
   contentStyle,
-}: ScrollScreenProps): ReactElement {
+}: ScrollPageProps): ReactElement {
   const bottomPadding = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
   const isOnline = useIsOnline();

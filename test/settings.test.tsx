@@ -14,8 +14,6 @@ jest.mock("expo-store-review", () => ({
 }));
 
 /** `toBeChecked` does not recognise Android's host switch, which names its state `on`. */
-const SWITCH_VALUE_PROP = Platform.OS === "android" ? "on" : "value";
-
 function getPushSwitch() {
   return screen.getByLabelText("Push notifications");
 }
@@ -35,7 +33,7 @@ describe("settings", () => {
 
     await act(async () => fireEvent(getPushSwitch(), "valueChange", false));
 
-    await waitFor(() => expect(getPushSwitch()).toHaveProp(SWITCH_VALUE_PROP, false));
+    await waitFor(() => expect(getPushSwitch()).not.toBeChecked());
   });
 
   test("the push switch rolls back when the save fails", async () => {
@@ -45,7 +43,7 @@ describe("settings", () => {
     await act(async () => fireEvent(getPushSwitch(), "valueChange", false));
 
     expect(await screen.findByText("Something went wrong on our side.")).toBeOnTheScreen();
-    await waitFor(() => expect(getPushSwitch()).toHaveProp(SWITCH_VALUE_PROP, true));
+    await waitFor(() => expect(getPushSwitch()).toBeChecked());
   });
 
   test("the permission row asks the system when it has not been asked yet", async () => {

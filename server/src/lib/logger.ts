@@ -7,7 +7,8 @@ import { type DestinationStream, type Logger, pino } from "pino";
  */
 function serializeError(error: unknown): object {
   if (error instanceof DrizzleQueryError) return serializeError(error.cause);
-  if (!(error instanceof Error)) return { message: String(error) };
+  // pg-boss emits its errors as plain objects.
+  if (typeof error !== "object" || error === null) return { message: String(error) };
   const { name, code, message, stack } = error as NodeJS.ErrnoException;
   return { name, code, message, stack };
 }

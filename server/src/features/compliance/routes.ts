@@ -101,7 +101,7 @@ const getAcknowledgementRoute = defineRoute({
   operationId: "getAcknowledgement",
   summary: "Get the organisation's acknowledgement of an item, which is null while it is open",
   params: idParamsSchema,
-  response: z.object({ acknowledgement: acknowledgementSchema.nullable() }),
+  response: z.object({ acknowledgement: z.union([acknowledgementSchema, z.null()]) }),
   async handle({ context, user, params }) {
     const { orgId } = await requireDashboardAccess(context, user);
     return { acknowledgement: await findAcknowledgement(context, orgId, params.id) };

@@ -51,7 +51,7 @@ export const complianceItemSchema = z
     matches: z
       .array(frameworkMatchSchema)
       .describe("The matches that pass the filter; exactly one with `framework`."),
-    acknowledgement: acknowledgementSchema.nullable(),
+    acknowledgement: z.union([acknowledgementSchema, z.null()]),
   })
   .meta({ id: "ComplianceItem" });
 

@@ -168,15 +168,14 @@ describe("failures", () => {
     expect(await listFailures()).toEqual([]);
   });
 
-  test("retries end after 12 attempts", async () => {
+  test("retries are at most 90 seconds apart and end after 120 attempts", async () => {
     const { routeItems, listFailures } = await setUpTeam();
-    chat.scriptedResponses.slack.push(...range(13).map(() => ({ status: 500 })));
+    chat.scriptedResponses.slack.push(...range(121).map(() => ({ status: 500 })));
     await routeItems();
 
-    for (let hourCount = 0; hourCount < 26; hourCount += 2)
-      await resumeDeliveriesAfter({ hours: 2 });
+    for (const _attempt of range(120)) await resumeDeliveriesAfter({ seconds: 90 });
 
-    expect(await listFailures()).toMatchObject([{ attemptCount: 12, nextAttemptAt: null }]);
+    expect(await listFailures()).toMatchObject([{ attemptCount: 120, nextAttemptAt: null }]);
   });
 
   test("a rejected message is not retried and leaves the webhook active", async () => {

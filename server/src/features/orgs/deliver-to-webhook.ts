@@ -21,8 +21,10 @@ import {
 /** More than any one message holds. */
 const BATCH_SIZE = 40;
 /** With the backoff below, the attempts span about three hours. */
-const MAX_ATTEMPTS = 12;
+const MAX_ATTEMPTS = 120;
 const FIRST_RETRY_SECONDS = 5;
+/** Bounds how long after an outage the deliveries resume. */
+const MAX_RETRY_SECONDS = 90;
 
 interface DueDelivery {
   id: string;
@@ -92,7 +94,8 @@ function getRetryDelaySeconds(
   attemptCount: number,
 ): number | null {
   if (result.outcome !== "transient_failure" || attemptCount >= MAX_ATTEMPTS) return null;
-  return Math.max(FIRST_RETRY_SECONDS * 2 ** (attemptCount - 1), getPauseSeconds(key, result));
+  const backoffSeconds = Math.min(FIRST_RETRY_SECONDS * 2 ** (attemptCount - 1), MAX_RETRY_SECONDS);
+  return Math.max(backoffSeconds, getPauseSeconds(key, result));
 }
 
 async function recordAttempt(

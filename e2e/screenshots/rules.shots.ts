@@ -80,7 +80,7 @@ test("offline editor", async ({ page, signInAs }) => {
   await expect(page.getByText(/^\d+ match/)).toBeVisible();
   await page.context().setOffline(true);
   await page.getByRole("checkbox", { name: "High" }).click();
-  await expect(page.getByText("The preview didn't load")).toBeVisible();
+  await expect(page.getByText("Matches appear when you reconnect.")).toBeVisible();
   await captureScreen(page, "rule-editor-offline", 1200);
 });
 

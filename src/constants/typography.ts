@@ -34,3 +34,6 @@ export const TEXT_VARIANTS = {
 } as const satisfies Record<string, TextMetrics>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** From this system font scale on, rows stack or drop content that would squeeze their text. */
+export const LARGE_FONT_SCALE = 1.4;

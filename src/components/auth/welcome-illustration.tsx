@@ -52,7 +52,7 @@ export function WelcomeIllustration(): ReactElement {
         <Card style={styles.alert}>
           <View style={styles.summary}>
             <View style={styles.texts}>
-              <View style={styles.row}>
+              <View style={[styles.row, styles.badges]}>
                 <SeverityBadge severity="critical" />
                 <KevBadge />
               </View>
@@ -95,5 +95,6 @@ const styles = StyleSheet.create((theme) => ({
   summary: { flexDirection: "row", gap: 12 },
   texts: { flex: 1, gap: 8 },
   row: { flexDirection: "row", alignItems: "center", gap: 6 },
+  badges: { flexWrap: "wrap" },
   reason: { flex: 1 },
 }));

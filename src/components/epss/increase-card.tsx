@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { Sparkline } from "@/components/epss/sparkline";
 import { KevBadge } from "@/components/items/kev-badge";
 import { Card, TouchableCard } from "@/components/ui/card";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { LARGE_FONT_SCALE } from "@/constants/typography";
 import { openCve } from "@/hooks/cves/open-cve";
 import type { Schemas } from "@/lib/api/types";
 import { formatEpss, formatPoints } from "@/lib/format/scores";
@@ -19,6 +20,7 @@ const SPARKLINE_WIDTH_FRACTION = 0.17;
 
 export function IncreaseCard({ increase }: IncreaseCardProps): ReactElement {
   const { width } = useWindowDimensions();
+  const hasLargeText = useUnistyles().rt.fontScale >= LARGE_FONT_SCALE;
   const { cveId, productLabel, kev, sparkline } = increase;
   const score = formatEpss(increase.score);
   const points = formatPoints(increase.increase);
@@ -40,7 +42,7 @@ export function IncreaseCard({ increase }: IncreaseCardProps): ReactElement {
           {productLabel ?? "Product not named yet"}
         </Text>
       </View>
-      <Sparkline scores={sparkline} width={width * SPARKLINE_WIDTH_FRACTION} />
+      {!hasLargeText && <Sparkline scores={sparkline} width={width * SPARKLINE_WIDTH_FRACTION} />}
       <View style={styles.figures}>
         <Text variant="subtitle" weight="bold" isTabular maxFontSizeMultiplier={1.4}>
           {score}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { HighlightedText } from "@/components/items/highlighted-text";
 import { KevBadge } from "@/components/items/kev-badge";
@@ -36,6 +36,9 @@ interface ItemCardProps extends Partial<SwipeRowChildProps> {
   onPress?: () => void;
 }
 
+/** At the default text size. Larger text gets more lines, to show as many words. */
+const TITLE_LINE_COUNT = 4;
+
 /** An item as every list shows it. Inside a `SwipeRow`, spread the child props on it. */
 export function ItemCard({
   item,
@@ -47,6 +50,7 @@ export function ItemCard({
 }: ItemCardProps): ReactElement {
   const now = useNow();
   const openItem = useOpenItem();
+  const titleLineCount = Math.ceil(TITLE_LINE_COUNT * useUnistyles().rt.fontScale);
   const handlePress = onPress ?? (() => openItem(item));
   const { headline, cveId } = splitTitle(item.title);
   const sourceLabel = formatSourceLabel(item);
@@ -74,7 +78,7 @@ export function ItemCard({
             </Text>
           </View>
           <View style={styles.title}>
-            <Text variant="subtitle" numberOfLines={4}>
+            <Text variant="subtitle" numberOfLines={titleLineCount}>
               <HighlightedText text={headline} terms={highlightTerms} />
             </Text>
             {cveId && (

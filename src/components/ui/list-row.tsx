@@ -8,6 +8,7 @@ import { TintedIcon } from "@/components/ui/tinted-icon";
 import { Touchable, type TouchableProps } from "@/components/ui/touchable";
 import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/constants/theme";
+import { LARGE_FONT_SCALE } from "@/constants/typography";
 
 export interface ListRowProps extends Pick<
   TouchableProps,
@@ -61,27 +62,23 @@ export function ListRow({
     <>
       {icon && <TintedIcon icon={icon} tone={isDestructive ? "critical" : iconTone} />}
       {leading}
-      <View style={styles.titles}>
-        <Text color={isDestructive ? "critical" : "text"} numberOfLines={titleLineCount}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="secondaryText" numberOfLines={subtitleLineCount}>
-            {subtitle}
+      <View style={styles.texts}>
+        <View style={styles.titles}>
+          <Text color={isDestructive ? "critical" : "text"} numberOfLines={titleLineCount}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="secondaryText" numberOfLines={subtitleLineCount}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text variant="callout" color="secondaryText" numberOfLines={2} style={styles.value}>
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text
-          variant="callout"
-          color="secondaryText"
-          align="right"
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      ) : null}
       {trailing}
       {isLocked && <Icon name="lock" size={18} color="secondaryText" />}
       {isChecked && <Icon name="check" color="accent" />}
@@ -106,7 +103,7 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   row: {
     flexDirection: "row",
     alignItems: "center",
@@ -115,6 +112,16 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.spacing.gutter,
     paddingVertical: 9,
   },
-  titles: { flex: 1 },
-  value: { maxWidth: "45%" },
+  texts: {
+    flex: 1,
+    flexDirection: runtime.fontScale < LARGE_FONT_SCALE ? "row" : "column",
+    alignItems: runtime.fontScale < LARGE_FONT_SCALE ? "center" : "stretch",
+    columnGap: 10,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  value: {
+    flexShrink: 0,
+    maxWidth: runtime.fontScale < LARGE_FONT_SCALE ? "55%" : "100%",
+    textAlign: runtime.fontScale < LARGE_FONT_SCALE ? "right" : "left",
+  },
 }));

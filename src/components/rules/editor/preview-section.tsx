@@ -11,6 +11,7 @@ import { ListSection } from "@/components/ui/list-section";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useRulePreview } from "@/hooks/rules/use-rule-preview";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { getErrorMessage } from "@/lib/api/errors";
 import type { ItemSummary, Schemas } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/counts";
@@ -71,9 +72,17 @@ export function PreviewSection(): ReactElement {
   const { values } = useFormikContext<RuleFormValues>();
   const query = useRulePreview(toRuleConditions(values));
   const { data: preview, error, isPlaceholderData } = query;
+  const isOnline = useIsOnline();
 
   function renderSummary(): ReactElement {
     if (preview) return <PreviewSummary preview={preview} />;
+    if (error && !isOnline) {
+      return (
+        <Text variant="callout" color="secondaryText">
+          Matches appear when you reconnect.
+        </Text>
+      );
+    }
     if (error) {
       return (
         <>

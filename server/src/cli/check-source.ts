@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { subHours } from "date-fns";
+import { subHours } from "date-fns/subHours";
 
 import { type FetchConfig, parseFetchConfig } from "../config.ts";
 import type { FeedDocument } from "../features/ingestion/feeds/parse-feed-document.ts";

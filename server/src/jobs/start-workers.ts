@@ -14,6 +14,7 @@ async function startWorker(context: Context, worker: Worker): Promise<void> {
     heartbeatRefreshSeconds: HEARTBEAT_REFRESH_SECONDS,
   };
 
+  await worker.prepare?.(context);
   await context.jobQueue.work<object>(name, options, async (jobs) => {
     for (const { data, retryCount, signal } of jobs) {
       try {

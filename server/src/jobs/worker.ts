@@ -16,6 +16,8 @@ export interface Worker<Data extends object = object> {
   cron?: string;
   /** How often to look for delayed jobs, which send no notification. The default is 30. */
   pollingIntervalSeconds?: number;
+  /** Runs once when a worker process starts, before its first job. */
+  prepare?(context: Context): Promise<unknown>;
   /** Throws to have the job retried. */
   handle(context: Context, data: Data, attempt: JobAttempt): Promise<void>;
 }

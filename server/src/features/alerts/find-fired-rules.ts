@@ -1,4 +1,4 @@
-import { milliseconds } from "date-fns";
+import { milliseconds } from "date-fns/milliseconds";
 
 import type { Context } from "../../context.ts";
 import type { ItemChange } from "../items/item-change.ts";

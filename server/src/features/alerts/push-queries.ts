@@ -1,6 +1,6 @@
 // Each query here reads one table. A burst of alerts outdates the planner's statistics, and a join
 // then becomes a nested loop that is quadratic in the size of the burst.
-import { subHours } from "date-fns";
+import { subHours } from "date-fns/subHours";
 import { and, eq, gt, type SQL } from "drizzle-orm";
 import { groupBy, mapValues, uniq } from "es-toolkit";
 

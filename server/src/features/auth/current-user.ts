@@ -1,7 +1,8 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Request } from "express";
 
 import type { Context } from "../../context.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
 import { getBearerToken } from "../../http/bearer-token.ts";
 import type { Tier } from "../entitlements/tier-limits.ts";
 import { selectTier } from "../entitlements/tier.ts";
@@ -16,6 +17,17 @@ export interface CurrentUser {
   tier: Tier;
 }
 
+const getSessionUserQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      id: sessions.userId,
+      sessionId: sessions.id,
+      tier: selectTier(sessions.userId, sql.placeholder("now")),
+    })
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder("sessionId"))),
+);
+
 /** Throws a 401 unless the request has an access token whose session still exists. */
 export async function authenticateRequest(
   context: Context,
@@ -24,14 +36,10 @@ export async function authenticateRequest(
   const claims = await verifyToken(context, ACCESS_TOKEN, getBearerToken(request));
   if (claims === null) throw createSessionEndedError();
 
-  const [user] = await context.db
-    .select({
-      id: sessions.userId,
-      sessionId: sessions.id,
-      tier: selectTier(sessions.userId, context.clock.now()),
-    })
-    .from(sessions)
-    .where(eq(sessions.id, claims.sessionId));
+  const [user] = await getSessionUserQuery(context.db).execute({
+    sessionId: claims.sessionId,
+    now: context.clock.now(),
+  });
   if (user === undefined) throw createSessionEndedError();
   return user;
 }

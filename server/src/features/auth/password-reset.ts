@@ -1,4 +1,4 @@
-import { addMinutes } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
 import { and, eq, gt, inArray, ne } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";

@@ -1,4 +1,4 @@
-import { addSeconds } from "date-fns";
+import { addSeconds } from "date-fns/addSeconds";
 import { and, eq, lte } from "drizzle-orm";
 import { z } from "zod";
 

@@ -1,4 +1,4 @@
-import { addSeconds } from "date-fns";
+import { addSeconds } from "date-fns/addSeconds";
 import { errors, type JWTPayload, jwtVerify, SignJWT } from "jose";
 import type { z } from "zod";
 

@@ -1,4 +1,5 @@
-import { addHours, min } from "date-fns";
+import { addHours } from "date-fns/addHours";
+import { min } from "date-fns/min";
 import { eq, lte, sql } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";

@@ -1,4 +1,4 @@
-import { subHours } from "date-fns";
+import { subHours } from "date-fns/subHours";
 import { and, type Column, eq, isNull, lt, type SQL } from "drizzle-orm";
 
 import { items } from "../items/tables.ts";

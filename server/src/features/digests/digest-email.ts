@@ -1,4 +1,5 @@
-import { format, parseISO } from "date-fns";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { countBy } from "es-toolkit";
 
 import { BRAND_COLORS as colors } from "../../lib/brand-colors.ts";

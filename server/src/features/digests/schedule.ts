@@ -1,5 +1,9 @@
 import { TZDate } from "@date-fns/tz";
-import { addDays, getISODay, isSameDay, set, subHours } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { getISODay } from "date-fns/getISODay";
+import { isSameDay } from "date-fns/isSameDay";
+import { set } from "date-fns/set";
+import { subHours } from "date-fns/subHours";
 
 import type { DigestSettingRow } from "./tables.ts";
 

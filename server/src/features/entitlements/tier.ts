@@ -1,11 +1,11 @@
-import { type Column, type SQL, sql } from "drizzle-orm";
+import { type Column, type Placeholder, type SQL, sql } from "drizzle-orm";
 
 import { orgMembers, organisations } from "../orgs/tables.ts";
 import { entitlements } from "./tables.ts";
 import type { Tier } from "./tier-limits.ts";
 
 /** True for the `entitlements` rows that grant their product at `now`. */
-export function isEntitlementInForce(now: Date): SQL {
+export function isEntitlementInForce(now: Date | Placeholder): SQL {
   return sql`(${entitlements.state} <> 'expired' and ${entitlements.expiresAt} > ${now})`;
 }
 
@@ -13,7 +13,7 @@ export function isEntitlementInForce(now: Date): SQL {
  * The tier at `now` of the user in `userIdColumn`: from the user's own entitlements, or from the
  * Enterprise entitlement of the organisation that the user belongs to.
  */
-export function selectTier(userIdColumn: Column, now: Date): SQL<Tier> {
+export function selectTier(userIdColumn: Column, now: Date | Placeholder): SQL<Tier> {
   const holderId = sql`(
     select ${organisations.entitlementHolderId} from ${organisations}
     join ${orgMembers} on ${orgMembers.orgId} = ${organisations.id}

@@ -1,4 +1,4 @@
-import { subHours } from "date-fns";
+import { subHours } from "date-fns/subHours";
 import { and, between, count, eq, gte, inArray, sql } from "drizzle-orm";
 import { sumBy } from "es-toolkit";
 import { z } from "zod";

@@ -1,4 +1,4 @@
-import { addSeconds } from "date-fns";
+import { addSeconds } from "date-fns/addSeconds";
 import { eq } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";

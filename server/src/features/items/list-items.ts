@@ -1,8 +1,9 @@
-import { and, desc, eq, inArray, not, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, not, type Placeholder, type SQL, sql } from "drizzle-orm";
 import { uniq } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import { equalsAny } from "../../db/bulk-rows.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
 import {
   buildPage,
   decodeCursor,
@@ -22,10 +23,16 @@ import { itemCves, items } from "./tables.ts";
 
 const NEWEST_FIRST = [desc(items.publishedAt), desc(items.id)];
 
-function buildCursorCondition(cursor: string | undefined): SQL | undefined {
+/** It sorts after every item. */
+const FIRST_PAGE_KEY = { publishedAt: "infinity", id: "ffffffff-ffff-ffff-ffff-ffffffffffff" };
+
+function decodeItemCursor(cursor: string | undefined): { publishedAt: string; id: string } {
   const key = decodeCursor(cursor, timeKeySchema);
-  if (key === null) return undefined;
-  return sql`(${items.publishedAt}, ${items.id}) < (${key[0].toISOString()}, ${key[1]})`;
+  return key === null ? FIRST_PAGE_KEY : { publishedAt: key[0].toISOString(), id: key[1] };
+}
+
+function isOlderThan(key: Record<"publishedAt" | "id", string | Placeholder>): SQL {
+  return sql`(${items.publishedAt}, ${items.id}) < (${key.publishedAt}, ${key.id})`;
 }
 
 function buildItemPage(context: Context, rows: ItemSummaryRow[], limit: number): Page<ItemSummary> {
@@ -37,35 +44,44 @@ function buildItemPage(context: Context, rows: ItemSummaryRow[], limit: number):
  * Each view has one index, ordered by severity and then by time. Reading a page of each requested
  * severity and merging them costs the same however rare a severity is in the view.
  */
-export async function listFeedItems(
-  context: Context,
-  { feedView, severity, cursor, limit }: PageQuery & { feedView: FeedView; severity: Severity[] },
-): Promise<Page<ItemSummary>> {
-  const severities = severity.length === 0 ? SEVERITIES : uniq(severity);
-  const severityPage = context.db
+const getFeedPageQuery = definePreparedQuery((db) => {
+  const rowCount = sql.placeholder("rowCount");
+  const severityPage = db
     .select({ id: items.id, publishedAt: items.publishedAt })
     .from(items)
     .where(
       and(
-        sql`${feedView} = any(${items.feedViews})`,
+        sql`${sql.placeholder("feedView")} = any(${items.feedViews})`,
         eq(items.severity, sql`requested.severity`),
-        buildCursorCondition(cursor),
+        isOlderThan({ publishedAt: sql.placeholder("publishedAt"), id: sql.placeholder("id") }),
       ),
     )
     .orderBy(...NEWEST_FIRST)
-    .limit(limit + 1)
+    .limit(rowCount)
     .as("severity_page");
-  const pageIds = context.db
+  const pageIds = db
     .select({ id: severityPage.id })
-    .from(sql`unnest(${sql.param(severities)}::text[]) as requested(severity)`)
+    .from(sql`unnest(${sql.placeholder("severities")}::text[]) as requested(severity)`)
     .crossJoinLateral(severityPage)
     .orderBy(desc(severityPage.publishedAt), desc(severityPage.id))
-    .limit(limit + 1);
-  const rows = await context.db
+    .limit(rowCount);
+  return db
     .select(itemSummaryColumns)
     .from(items)
-    .where(inArray(items.id, pageIds))
+    .where(sql`${items.id} = any(array(${pageIds}))`)
     .orderBy(...NEWEST_FIRST);
+});
+
+export async function listFeedItems(
+  context: Context,
+  { feedView, severity, cursor, limit }: PageQuery & { feedView: FeedView; severity: Severity[] },
+): Promise<Page<ItemSummary>> {
+  const rows = await getFeedPageQuery(context.db).execute({
+    ...decodeItemCursor(cursor),
+    feedView,
+    severities: severity.length === 0 ? SEVERITIES : uniq(severity),
+    rowCount: limit + 1,
+  });
   return buildItemPage(context, rows, limit);
 }
 
@@ -83,7 +99,7 @@ export async function listItemsForCves(
   const rows = await context.db
     .select(itemSummaryColumns)
     .from(items)
-    .where(and(inArray(items.id, itemIds), not(items.isHidden), buildCursorCondition(cursor)))
+    .where(and(inArray(items.id, itemIds), not(items.isHidden), isOlderThan(decodeItemCursor(cursor))))
     .orderBy(...NEWEST_FIRST)
     .limit(limit + 1);
   return buildItemPage(context, rows, limit);

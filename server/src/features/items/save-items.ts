@@ -1,4 +1,4 @@
-import { subHours } from "date-fns";
+import { subHours } from "date-fns/subHours";
 import { and, eq } from "drizzle-orm";
 import { difference, isEqual, pick, uniq } from "es-toolkit";
 

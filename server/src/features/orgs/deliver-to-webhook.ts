@@ -1,4 +1,4 @@
-import { addSeconds } from "date-fns";
+import { addSeconds } from "date-fns/addSeconds";
 import { and, eq, isNotNull, lte, type SQL } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";

@@ -1,4 +1,4 @@
-import { subDays } from "date-fns";
+import { subDays } from "date-fns/subDays";
 import { and, desc, eq, getTableColumns, gt, sql } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";

@@ -1,4 +1,4 @@
-import { addHours } from "date-fns";
+import { addHours } from "date-fns/addHours";
 import { and, eq, gt } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";

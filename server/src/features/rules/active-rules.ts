@@ -1,13 +1,13 @@
-import { eq, getTableColumns, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import { groupBy, omit } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
+import { equalsAny } from "../../db/bulk-rows.ts";
 import type { Database, Executor } from "../../db/database.ts";
 import { selectJsonObject } from "../../db/json-object.ts";
-import { getTableChecksum } from "../../db/table-checksum.ts";
-import { users } from "../auth/tables.ts";
+import { getTableChecksum, ROW_CHECKSUM } from "../../db/table-checksum.ts";
 import { entitlements } from "../entitlements/tables.ts";
-import { hasFeature, TIER_LIMITS } from "../entitlements/tier-limits.ts";
+import { hasFeature, type Tier, TIER_LIMITS } from "../entitlements/tier-limits.ts";
 import { isEntitlementInForce, selectTier } from "../entitlements/tier.ts";
 import { organisations, orgMembers } from "../orgs/tables.ts";
 import { createRuleMatcher, type RuleMatcher } from "./rule-matcher.ts";
@@ -24,47 +24,80 @@ const ACTIVE_RULE_COLUMNS = omit(getTableColumns(alertRules), [
   "createdAt",
 ]);
 
-const matcherCache = new WeakMap<
-  Database,
-  { checksum: string; matcher: RuleMatcher<ActiveRule> }
->();
+interface RuleOwner {
+  id: string;
+  tier: Tier;
+  /** Changes with everything that the owner's active rules depend on. */
+  version: string;
+}
+
+interface RuleCache {
+  checksum: string;
+  owners: Map<string, { version: string; rules: ActiveRule[] }>;
+  matcher: RuleMatcher<ActiveRule>;
+}
+
+const ruleCaches = new WeakMap<Database, RuleCache>();
+
+const isEnabled = eq(alertRules.enabled, true);
+const isTeamAdmin = selectIsTeamAdmin(alertRules.ownerId, alertRules.orgTeamId);
 
 /** Covers everything that `loadActiveRules` reads, including entitlements that lapse unwritten. */
 async function getChecksum(executor: Executor, now: Date): Promise<string> {
   return [
-    await getTableChecksum(executor, alertRules, eq(alertRules.enabled, true)),
+    await getTableChecksum(executor, alertRules, isEnabled),
     await getTableChecksum(executor, entitlements, isEntitlementInForce(now)),
     await getTableChecksum(executor, organisations),
     await getTableChecksum(executor, orgMembers),
   ].join();
 }
 
-async function loadActiveRules(executor: Executor, now: Date): Promise<ActiveRule[]> {
-  const isEnabled = eq(alertRules.enabled, true);
-  const owners = await executor
-    .select({ id: users.id, tier: selectTier(users.id, now) })
-    .from(users)
-    .where(
-      sql`${users.id} in (select ${alertRules.ownerId} from ${alertRules} where ${isEnabled})`,
-    );
+async function listOwners(executor: Executor, now: Date): Promise<RuleOwner[]> {
   const rows = await executor
     .select({
-      rule: selectJsonObject(ACTIVE_RULE_COLUMNS),
-      createdAt: alertRules.createdAt,
-      isTeamAdmin: selectIsTeamAdmin(alertRules.ownerId, alertRules.orgTeamId),
+      id: alertRules.ownerId,
+      tier: selectTier(alertRules.ownerId, now),
+      checksum: ROW_CHECKSUM,
+      routedRuleIds: sql<string | null>`string_agg(${alertRules.id}::text, ',' order by ${alertRules.id})
+        filter (where ${isTeamAdmin})`,
     })
     .from(alertRules)
     .where(isEnabled)
-    .orderBy(alertRules.createdAt, alertRules.sequenceNumber);
+    .groupBy(alertRules.ownerId);
+  return rows.map(({ id, tier, checksum, routedRuleIds }) => ({
+    id,
+    tier,
+    version: [tier, checksum, routedRuleIds].join(),
+  }));
+}
 
+/** Reads only the rules of the owners whose version differs from the one in `cachedOwners`. */
+async function loadActiveRules(
+  executor: Executor,
+  now: Date,
+  cachedOwners: RuleCache["owners"] | undefined,
+): Promise<RuleCache["owners"]> {
+  const owners = await listOwners(executor, now);
+  const changedIds = owners
+    .filter(({ id, version }) => cachedOwners?.get(id)?.version !== version)
+    .map(({ id }) => id);
+  const rows = await executor
+    .select({ rule: selectJsonObject(ACTIVE_RULE_COLUMNS), createdAt: alertRules.createdAt, isTeamAdmin })
+    .from(alertRules)
+    .where(and(isEnabled, equalsAny(alertRules.ownerId, changedIds)))
+    .orderBy(alertRules.createdAt, alertRules.sequenceNumber);
   const rowsByOwnerId = groupBy(rows, ({ rule }) => rule.ownerId);
-  return owners.flatMap(({ id, tier }) => {
-    const allowedRows = (rowsByOwnerId[id] ?? []).slice(0, TIER_LIMITS[tier].maxRules);
-    return allowedRows.map(({ rule, createdAt, isTeamAdmin }) => {
-      const orgTeamId = isTeamAdmin && hasFeature(tier, "team_routing") ? rule.orgTeamId : null;
-      return Object.assign(rule, restrictRule(tier, rule), { createdAt, orgTeamId });
-    });
-  });
+
+  return new Map(
+    owners.map(({ id, tier, version }) => {
+      const allowedRows = rowsByOwnerId[id]?.slice(0, TIER_LIMITS[tier].maxRules);
+      const changedRules = allowedRows?.map(({ rule, createdAt, ...row }) => {
+        const orgTeamId = row.isTeamAdmin && hasFeature(tier, "team_routing") ? rule.orgTeamId : null;
+        return Object.assign(rule, restrictRule(tier, rule), { createdAt, orgTeamId });
+      });
+      return [id, { version, rules: changedRules ?? cachedOwners?.get(id)?.rules ?? [] }];
+    }),
+  );
 }
 
 /**
@@ -76,11 +109,12 @@ export function getActiveRuleMatcher({ db, clock }: Context): Promise<RuleMatche
   return db.transaction(
     async (tx) => {
       const checksum = await getChecksum(tx, now);
-      const cached = matcherCache.get(db);
+      const cached = ruleCaches.get(db);
       if (cached?.checksum === checksum) return cached.matcher;
 
-      const matcher = createRuleMatcher(await loadActiveRules(tx, now));
-      matcherCache.set(db, { checksum, matcher });
+      const owners = await loadActiveRules(tx, now, cached?.owners);
+      const matcher = createRuleMatcher([...owners.values()].flatMap(({ rules }) => rules));
+      ruleCaches.set(db, { checksum, owners, matcher });
       return matcher;
     },
     { isolationLevel: "repeatable read", accessMode: "read only" },

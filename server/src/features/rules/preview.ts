@@ -1,7 +1,10 @@
 import { setImmediate } from "node:timers/promises";
 
 import { TZDate } from "@date-fns/tz";
-import { eachDayOfInterval, format, startOfDay, subDays } from "date-fns";
+import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
+import { format } from "date-fns/format";
+import { startOfDay } from "date-fns/startOfDay";
+import { subDays } from "date-fns/subDays";
 import { desc, eq, inArray } from "drizzle-orm";
 import { chunk, countBy } from "es-toolkit";
 import { z } from "zod";

@@ -1,4 +1,6 @@
-import { clamp, max, subHours } from "date-fns";
+import { clamp } from "date-fns/clamp";
+import { max } from "date-fns/max";
+import { subHours } from "date-fns/subHours";
 
 import { TIER_LIMITS, type Tier } from "../entitlements/tier-limits.ts";
 import type { SearchFilters } from "./schemas.ts";

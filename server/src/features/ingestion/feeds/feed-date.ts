@@ -1,5 +1,6 @@
 import { tzOffset } from "@date-fns/tz";
-import { addMinutes, isValid } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
+import { isValid } from "date-fns/isValid";
 
 /** Abbreviations that `Date` does not know. It knows UTC, GMT and those of North America. */
 const OFFSETS_BY_ABBREVIATION: Record<string, string> = {

@@ -1,4 +1,4 @@
-import { subHours } from "date-fns";
+import { subHours } from "date-fns/subHours";
 import { and, desc, eq, isNull, lt, max, or, sql } from "drizzle-orm";
 
 import type { Context } from "../../../context.ts";

@@ -1,4 +1,7 @@
-import { addHours, min, subHours, subMinutes } from "date-fns";
+import { addHours } from "date-fns/addHours";
+import { min } from "date-fns/min";
+import { subHours } from "date-fns/subHours";
+import { subMinutes } from "date-fns/subMinutes";
 import { z } from "zod";
 
 import type { NvdPage } from "./parse-nvd-page.ts";

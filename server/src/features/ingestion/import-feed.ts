@@ -1,11 +1,6 @@
-import { limitAsync } from "es-toolkit";
-
 import { storeEntries } from "../items/store-entries.ts";
 import { parseFeedDocument } from "./feeds/parse-feed-document.ts";
 import { type Importer, ZERO_COUNTS } from "./importer.ts";
-
-/** A store holds a pooled connection while it waits for the write lock, and the API needs some. */
-const storeEntriesInTurn = limitAsync(storeEntries, 4);
 
 /** The sync cursor of a feed holds its ambiguous entry ids, one a line. */
 export const importFeed: Importer = async (context, source, state) => {
@@ -18,7 +13,7 @@ export const importFeed: Importer = async (context, source, state) => {
     context.clock.now(),
     state.syncCursor?.split("\n"),
   );
-  const storeCounts = await storeEntriesInTurn(context, source, feed.entries, {
+  const storeCounts = await storeEntries(context, source, feed.entries, {
     shouldAlert: state.lastSuccessAt !== null,
   });
   return {

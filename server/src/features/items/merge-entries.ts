@@ -9,8 +9,10 @@ import type { ItemEntryRow } from "./tables.ts";
 
 export type EntryOutcome = "stored" | "updated" | "merged" | "unchanged";
 
-/** An entry with the digests by which it can merge. */
+/** An entry with its origin and the digests by which it can merge. */
 export interface IncomingEntry extends HashedEntry {
+  sourceId: string;
+  fetchedAt: Date;
   contentHash: string;
   urlHash: string;
 }
@@ -26,16 +28,15 @@ export interface MergeResult {
   entryRows: ItemEntryRow[];
 }
 
-export function addMergeHashes(entry: HashedEntry, fetchedAt: Date): IncomingEntry {
+export function toIncomingEntry(entry: HashedEntry, sourceId: string, fetchedAt: Date): IncomingEntry {
   const contentHash = hashContent(entry, entry.publishedAt ?? fetchedAt);
-  return { ...entry, contentHash, urlHash: hashUrl(entry.url) };
+  return { ...entry, sourceId, fetchedAt, contentHash, urlHash: hashUrl(entry.url) };
 }
 
 /** Different stories of one source can share a URL, so a URL merges only across sources. */
 function findDuplicate(
   targets: MergeTarget[],
-  sourceId: string,
-  { contentHash, urlHash }: IncomingEntry,
+  { sourceId, contentHash, urlHash }: IncomingEntry,
 ): MergeTarget | undefined {
   return (
     targets.find(({ entryRows }) => entryRows.some((row) => row.contentHash === contentHash)) ??
@@ -46,8 +47,8 @@ function findDuplicate(
   );
 }
 
-function createTarget(sourceId: string, entry: IncomingEntry, fetchedAt: Date): MergeTarget {
-  const { kind, title, summary, url, contentHash } = entry;
+function createTarget(entry: IncomingEntry): MergeTarget {
+  const { kind, sourceId, fetchedAt, title, summary, url, contentHash } = entry;
   return {
     previous: null,
     entryRows: [],
@@ -72,11 +73,11 @@ function createTarget(sourceId: string, entry: IncomingEntry, fetchedAt: Date): 
 /** Adds or replaces the source's entry in `target`, and returns the entry's new row. */
 function applyEntry(
   target: MergeTarget,
-  sourceId: string,
   entry: IncomingEntry,
   storedRow: ItemEntryRow | undefined,
 ): ItemEntryRow {
   const { content } = target;
+  const { sourceId } = entry;
   const { externalIdHash, fingerprint, contentHash, urlHash, url, cveIds, statedSeverity } = entry;
   const isPrimary = storedRow?.isPrimary ?? target.entryRows.length === 0;
   const row = {
@@ -118,10 +119,8 @@ function applyEntry(
  * are the stored items that share an id, a content hash or a URL with an entry; they are modified.
  */
 export function mergeEntries(
-  sourceId: string,
   entries: IncomingEntry[],
   storedTargets: MergeTarget[],
-  fetchedAt: Date,
 ): MergeResult {
   const targets = [...storedTargets];
   const changedTargets = new Set<MergeTarget>();
@@ -129,14 +128,14 @@ export function mergeEntries(
 
   const outcomes = entries.map((entry): EntryOutcome => {
     const isOwnRow = (row: ItemEntryRow) =>
-      row.externalIdHash === entry.externalIdHash && row.sourceId === sourceId;
-    const ownTarget = storedTargets.find((target) => target.entryRows.some(isOwnRow));
+      row.externalIdHash === entry.externalIdHash && row.sourceId === entry.sourceId;
+    const ownTarget = targets.find((target) => target.entryRows.some(isOwnRow));
     const storedRow = ownTarget?.entryRows.find(isOwnRow);
     if (storedRow?.fingerprint === entry.fingerprint) return "unchanged";
 
-    const existingTarget = ownTarget ?? findDuplicate(targets, sourceId, entry);
-    const target = existingTarget ?? createTarget(sourceId, entry, fetchedAt);
-    entryRows.push(applyEntry(target, sourceId, entry, storedRow));
+    const existingTarget = ownTarget ?? findDuplicate(targets, entry);
+    const target = existingTarget ?? createTarget(entry);
+    entryRows.push(applyEntry(target, entry, storedRow));
     changedTargets.add(target);
     if (existingTarget) return ownTarget ? "updated" : "merged";
     targets.push(target);

@@ -4,25 +4,30 @@ import { chunk, groupBy, uniqBy } from "es-toolkit";
 import type { Context } from "../../context.ts";
 import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
 import type { Executor, Transaction } from "../../db/database.ts";
+import { combineCalls } from "../../lib/combine-calls.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
 import { hashEntry, hashExternalId } from "./entry-hashes.ts";
 import type { Entry } from "./entry.ts";
 import { withItemWriteLock } from "./item-lock.ts";
 import {
-  addMergeHashes,
   type EntryOutcome,
   type IncomingEntry,
   mergeEntries,
   type MergeTarget,
+  toIncomingEntry,
 } from "./merge-entries.ts";
 import { type AlertOptions, saveItems } from "./save-items.ts";
 import { itemEntries, items } from "./tables.ts";
 
 /** Entries per transaction. It bounds how long other sources wait for the write lock. */
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 500;
 
 /** The four counts add up to the number of entries. */
 export type StoreCounts = Record<EntryOutcome, number>;
+
+type EntryWriter = (entries: IncomingEntry[]) => Promise<EntryOutcome[]>;
+
+const entryWriters = new WeakMap<Context, Record<"alerting" | "silent", EntryWriter>>();
 
 async function loadFingerprints(
   executor: Executor,
@@ -72,6 +77,27 @@ async function loadMergeTargets(tx: Transaction, entries: IncomingEntry[]): Prom
   }));
 }
 
+function createEntryWriter(context: Context, options: AlertOptions): EntryWriter {
+  const writeEntries: EntryWriter = (entries) =>
+    withItemWriteLock(context, async (tx) => {
+      const result = mergeEntries(entries, await loadMergeTargets(tx, entries));
+      await saveItems(context, tx, result.drafts, options);
+      await upsertRows(tx, itemEntries, ["externalIdHash", "sourceId"], result.entryRows);
+      return result.outcomes;
+    });
+  return combineCalls(writeEntries, BATCH_SIZE);
+}
+
+/** Sources that are polled together share a transaction, since the lock admits only one. */
+function getEntryWriter(context: Context, { shouldAlert }: AlertOptions): EntryWriter {
+  const writers = entryWriters.get(context) ?? {
+    alerting: createEntryWriter(context, { shouldAlert: true }),
+    silent: createEntryWriter(context, { shouldAlert: false }),
+  };
+  entryWriters.set(context, writers);
+  return shouldAlert ? writers.alerting : writers.silent;
+}
+
 /** Returns the ids among `externalIds` for which the source already has an entry. */
 export async function findStoredExternalIds(
   executor: Executor,
@@ -98,17 +124,12 @@ export async function storeEntries(
   const fetchedAt = context.clock.now();
   const changedEntries = hashedEntries
     .filter((entry) => fingerprints.get(entry.externalIdHash) !== entry.fingerprint)
-    .map((entry) => addMergeHashes(entry, fetchedAt));
+    .map((entry) => toIncomingEntry(entry, source.id, fetchedAt));
 
   const unchanged = entries.length - changedEntries.length;
   const counts = { stored: 0, updated: 0, merged: 0, unchanged };
   for (const batch of chunk(changedEntries, BATCH_SIZE)) {
-    const outcomes = await withItemWriteLock(context, async (tx) => {
-      const result = mergeEntries(source.id, batch, await loadMergeTargets(tx, batch), fetchedAt);
-      await saveItems(context, tx, result.drafts, options);
-      await upsertRows(tx, itemEntries, ["externalIdHash", "sourceId"], result.entryRows);
-      return result.outcomes;
-    });
+    const outcomes = await getEntryWriter(context, options)(batch);
     for (const outcome of outcomes) counts[outcome] += 1;
   }
   return counts;

@@ -25,20 +25,30 @@ function isWholeWord(text: string, begin: number, end: number): boolean {
 export function createKeywordIndex(keywords: Keyword[]): (item: KeywordFields) => KeywordHits {
   const textKeywords = keywords.filter(({ mode }) => mode !== "cveId");
   const automaton = new AhoCorasick(uniq(textKeywords.map(({ term }) => term)));
+  const wholeWordTerms = new Set(
+    keywords.filter(({ mode }) => mode === "wholeWord").map(({ term }) => term),
+  );
 
-  function findKeysInText(text: string): Set<string> {
+  function findKeysInText(text: string): string[] {
+    if (text === "") return [];
     const normalizedText = normalizeText(text);
-    const keys = new Set<string>();
+    const substrings = new Set<string>();
+    const wholeWords = new Set<string>();
     for (const { begin, end, keyword } of automaton.matchInText(foldCase(normalizedText))) {
-      keys.add(`substring:${keyword}`);
-      if (isWholeWord(normalizedText, begin, end)) keys.add(`wholeWord:${keyword}`);
+      substrings.add(keyword);
+      if (wholeWordTerms.has(keyword) && isWholeWord(normalizedText, begin, end)) {
+        wholeWords.add(keyword);
+      }
     }
-    return keys;
+    return [
+      ...[...substrings].map((term) => `substring:${term}`),
+      ...[...wholeWords].map((term) => `wholeWord:${term}`),
+    ];
   }
 
   return (item) => {
     const hits: KeywordHits = new Map();
-    function addHits(field: KeywordField, keys: Iterable<string>): void {
+    function addHits(field: KeywordField, keys: string[]): void {
       for (const key of keys) hits.set(key, [...(hits.get(key) ?? []), field]);
     }
     addHits("title", findKeysInText(item.title));

@@ -2,6 +2,9 @@ import { uniqBy } from "es-toolkit";
 
 const CVE_ID_PATTERN = /^cve-\d{4}-\d{4,}$/;
 
+/** Printable ASCII without an underscore or a double space is already normalized. */
+const NORMALIZABLE_PATTERN = /[^ -~]|_| {2}/;
+
 export interface Keyword {
   /** As the user typed it, without quotes. */
   label: string;
@@ -14,6 +17,7 @@ export interface Keyword {
 
 /** Removes accents and unifies hyphens, quotation marks and white space, but keeps the case. */
 export function normalizeText(text: string): string {
+  if (!NORMALIZABLE_PATTERN.test(text)) return text;
   return text
     .normalize("NFKD")
     .replaceAll(/[\p{M}\p{Cf}]/gu, "")

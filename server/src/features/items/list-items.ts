@@ -99,7 +99,9 @@ export async function listItemsForCves(
   const rows = await context.db
     .select(itemSummaryColumns)
     .from(items)
-    .where(and(inArray(items.id, itemIds), not(items.isHidden), isOlderThan(decodeItemCursor(cursor))))
+    .where(
+      and(inArray(items.id, itemIds), not(items.isHidden), isOlderThan(decodeItemCursor(cursor))),
+    )
     .orderBy(...NEWEST_FIRST)
     .limit(limit + 1);
   return buildItemPage(context, rows, limit);

@@ -28,7 +28,11 @@ export interface MergeResult {
   entryRows: ItemEntryRow[];
 }
 
-export function toIncomingEntry(entry: HashedEntry, sourceId: string, fetchedAt: Date): IncomingEntry {
+export function toIncomingEntry(
+  entry: HashedEntry,
+  sourceId: string,
+  fetchedAt: Date,
+): IncomingEntry {
   const contentHash = hashContent(entry, entry.publishedAt ?? fetchedAt);
   return { ...entry, sourceId, fetchedAt, contentHash, urlHash: hashUrl(entry.url) };
 }
@@ -118,10 +122,7 @@ function applyEntry(
  * Decides for each entry whether it edits an item, merges into one or creates one. `storedTargets`
  * are the stored items that share an id, a content hash or a URL with an entry; they are modified.
  */
-export function mergeEntries(
-  entries: IncomingEntry[],
-  storedTargets: MergeTarget[],
-): MergeResult {
+export function mergeEntries(entries: IncomingEntry[], storedTargets: MergeTarget[]): MergeResult {
   const targets = [...storedTargets];
   const changedTargets = new Set<MergeTarget>();
   const entryRows: ItemEntryRow[] = [];

@@ -20,7 +20,7 @@ import { type AlertOptions, saveItems } from "./save-items.ts";
 import { itemEntries, items } from "./tables.ts";
 
 /** Entries per transaction. It bounds how long other sources wait for the write lock. */
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 250;
 
 /** The four counts add up to the number of entries. */
 export type StoreCounts = Record<EntryOutcome, number>;

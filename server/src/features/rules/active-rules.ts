@@ -58,7 +58,9 @@ async function listOwners(executor: Executor, now: Date): Promise<RuleOwner[]> {
       id: alertRules.ownerId,
       tier: selectTier(alertRules.ownerId, now),
       checksum: ROW_CHECKSUM,
-      routedRuleIds: sql<string | null>`string_agg(${alertRules.id}::text, ',' order by ${alertRules.id})
+      routedRuleIds: sql<
+        string | null
+      >`string_agg(${alertRules.id}::text, ',' order by ${alertRules.id})
         filter (where ${isTeamAdmin})`,
     })
     .from(alertRules)
@@ -82,7 +84,11 @@ async function loadActiveRules(
     .filter(({ id, version }) => cachedOwners?.get(id)?.version !== version)
     .map(({ id }) => id);
   const rows = await executor
-    .select({ rule: selectJsonObject(ACTIVE_RULE_COLUMNS), createdAt: alertRules.createdAt, isTeamAdmin })
+    .select({
+      rule: selectJsonObject(ACTIVE_RULE_COLUMNS),
+      createdAt: alertRules.createdAt,
+      isTeamAdmin,
+    })
     .from(alertRules)
     .where(and(isEnabled, equalsAny(alertRules.ownerId, changedIds)))
     .orderBy(alertRules.createdAt, alertRules.sequenceNumber);
@@ -92,7 +98,8 @@ async function loadActiveRules(
     owners.map(({ id, tier, version }) => {
       const allowedRows = rowsByOwnerId[id]?.slice(0, TIER_LIMITS[tier].maxRules);
       const changedRules = allowedRows?.map(({ rule, createdAt, ...row }) => {
-        const orgTeamId = row.isTeamAdmin && hasFeature(tier, "team_routing") ? rule.orgTeamId : null;
+        const orgTeamId =
+          row.isTeamAdmin && hasFeature(tier, "team_routing") ? rule.orgTeamId : null;
         return Object.assign(rule, restrictRule(tier, rule), { createdAt, orgTeamId });
       });
       return [id, { version, rules: changedRules ?? cachedOwners?.get(id)?.rules ?? [] }];

@@ -7,6 +7,8 @@ module.exports = {
   version: expo.version,
   scheme: expo.scheme,
   userInterfaceStyle: expo.userInterfaceStyle,
+  ios: { bundleIdentifier: expo.ios.bundleIdentifier },
+  android: { package: expo.android.package },
   platforms: [...expo.platforms, "web"],
   web: { output: "single", favicon: "../assets/images/splash.png" },
   extra: { router: { sitemap: false } },

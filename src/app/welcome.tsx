@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { Platform, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { LegalLinks } from "@/components/auth/legal-links";
@@ -13,12 +12,9 @@ import { ScrollPage } from "@/components/ui/scroll-page";
 import { Text } from "@/components/ui/text";
 
 export default function WelcomeScreen(): ReactElement {
-  const insets = useSafeAreaInsets();
-  // iOS adds the safe area to a scroll view itself.
-  const topInset = Platform.OS === "ios" ? 0 : insets.top;
   return (
-    <ScrollPage>
-      <View style={styles.brand(topInset)}>
+    <ScrollPage isFullScreen>
+      <View style={styles.brand}>
         <BrandMark size={36} />
         <Text aria-hidden variant="title">
           Sevline
@@ -47,12 +43,7 @@ export default function WelcomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  brand: (topInset: number) => ({
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 10,
-    paddingTop: topInset + 16,
-  }),
+  brand: { flexDirection: "row", alignItems: "center", gap: 10, paddingTop: 20 },
   hero: { flexGrow: 1, justifyContent: "center", gap: 24 },
   texts: { gap: 8 },
   actions: { gap: 8 },

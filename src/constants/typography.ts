@@ -12,6 +12,8 @@ export const FONT_FAMILIES = {
   monoSemibold: "JetBrainsMono-SemiBold",
 } as const;
 
+export const MAX_FONT_SCALE = 2;
+
 export type FontWeight = "regular" | "medium" | "semibold" | "bold";
 
 interface TextMetrics {

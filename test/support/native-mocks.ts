@@ -25,6 +25,12 @@ jest.mock("expo-symbols", () => ({
   unstable_getMaterialSymbolSourceAsync: async () => null,
 }));
 
+// The preset's mock of the native module lacks the Android method.
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  performAndroidHapticsAsync: async () => {},
+}));
+
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
   default: "DateTimePicker",

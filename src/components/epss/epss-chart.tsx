@@ -1,4 +1,3 @@
-import { selectionAsync } from "expo-haptics";
 import { useState, type ReactElement } from "react";
 import { View, type AccessibilityActionEvent } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -6,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { EpssPlot } from "@/components/epss/epss-plot";
 import { MARKER_STYLES } from "@/components/epss/marker-legend";
+import { playSelectionHaptic } from "@/components/ui/haptics";
 import { Text } from "@/components/ui/text";
 import { createChartScale, findNearestIndex } from "@/lib/epss/chart-geometry";
 import { describeHistory, formatPoint, type EpssHistory } from "@/lib/epss/trend";
@@ -39,7 +39,7 @@ export function EpssChart({ history, selectedIndex, onSelect }: EpssChartProps):
   function selectNearestPoint({ x }: { x: number }): void {
     const index = findNearestIndex(coordinates, x);
     if (index === selectedIndex) return;
-    void selectionAsync();
+    playSelectionHaptic();
     onSelect(index);
   }
 

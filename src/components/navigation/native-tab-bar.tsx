@@ -4,19 +4,32 @@ import { Platform } from "react-native";
 import { useUnistyles } from "react-native-unistyles";
 
 import { ICONS } from "@/constants/icons";
+import { FONT_FAMILIES } from "@/constants/typography";
 import { formatBadgeCount } from "@/lib/format/counts";
 import type { TabsProps } from "@/services/navigation-chrome";
 
 export function NativeTabBar({ tabs }: TabsProps): ReactElement {
   const { theme } = useUnistyles();
+  // Android would otherwise take these colours from the wallpaper.
+  const androidAppearance = {
+    backgroundColor: theme.colors.card,
+    indicatorColor: theme.tints.accent,
+    rippleColor: theme.tints.accent,
+    iconColor: { default: theme.colors.secondaryText, selected: theme.colors.accent },
+    labelStyle: {
+      default: { color: theme.colors.secondaryText, fontFamily: FONT_FAMILIES.medium },
+      selected: { color: theme.colors.accent, fontFamily: FONT_FAMILIES.medium },
+    },
+    labelVisibilityMode: "labeled" as const,
+  };
   return (
     <NativeTabs
       tintColor={theme.colors.accent}
-      indicatorColor={theme.tints.accent}
       badgeBackgroundColor={theme.colors.critical}
       badgeTextColor={theme.colors.card}
-      backgroundColor={Platform.OS === "android" ? theme.colors.card : undefined}
-      labelVisibilityMode="labeled"
+      // Before iOS 26, the bar would stay transparent over a list that it cannot observe.
+      disableTransparentOnScrollEdge
+      {...(Platform.OS === "android" && androidAppearance)}
     >
       {tabs.map(({ name, label, icon, role, badgeCount }) => (
         <NativeTabs.Trigger key={name} name={name} role={role}>

@@ -9,11 +9,13 @@ import { useServices } from "@/services/services";
 
 type HeaderOptions = Record<"tab" | "pushed" | "modal", NativeStackNavigationOptions>;
 
+/** iOS 26 fades content beneath a clear bar. On earlier versions it would show through the title. */
+const HAS_CLEAR_HEADER = Platform.OS === "ios" && Number.parseInt(Platform.Version, 10) >= 26;
+
 /** Returns the stack options for a tab's root screen, a pushed screen and a modal. */
 export function useStackOptions(): HeaderOptions {
   const { theme } = useUnistyles();
   const { renderHeader } = useServices().chrome;
-  const isIos = Platform.OS === "ios";
 
   const pushed: NativeStackNavigationOptions = {
     title: "",
@@ -24,9 +26,9 @@ export function useStackOptions(): HeaderOptions {
     headerBackButtonDisplayMode: "minimal",
     // VoiceOver would otherwise read the previous route's name, "(tabs)".
     headerBackTitle: "Back",
-    // iOS scrolls content under its own translucent bar; Android needs an opaque one.
-    headerTransparent: isIos && !renderHeader,
-    headerStyle: { backgroundColor: isIos ? "transparent" : theme.colors.page },
+    // Only iOS insets a scroll view that extends beneath the bar.
+    headerTransparent: Platform.OS === "ios" && !renderHeader,
+    headerStyle: { backgroundColor: HAS_CLEAR_HEADER ? "transparent" : theme.colors.page },
     contentStyle: { backgroundColor: theme.colors.page },
   };
 

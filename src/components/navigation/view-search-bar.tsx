@@ -1,14 +1,16 @@
 import type { ReactElement } from "react";
 import { TextInput, View } from "react-native";
-import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { StyleSheet } from "react-native-unistyles";
 
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
+import { useInputAppearance } from "@/components/ui/use-input-appearance";
 import { FONT_FAMILIES, TEXT_VARIANTS } from "@/constants/typography";
 import type { SearchBarProps } from "@/services/navigation-chrome";
 
-export function PreviewSearchBar({ onSubmit, ...inputProps }: SearchBarProps): ReactElement {
-  const { theme } = useUnistyles();
+/** A search field below the header. Android's own collapses to an icon, which hides `value`. */
+export function ViewSearchBar({ onSubmit, ...inputProps }: SearchBarProps): ReactElement {
+  const inputAppearance = useInputAppearance();
   return (
     <View style={styles.bar}>
       <Icon name="search" color="secondaryText" />
@@ -17,7 +19,9 @@ export function PreviewSearchBar({ onSubmit, ...inputProps }: SearchBarProps): R
         role="searchbox"
         aria-label={inputProps.placeholder}
         autoCapitalize="none"
-        placeholderTextColor={theme.colors.secondaryText}
+        autoCorrect={false}
+        returnKeyType="search"
+        {...inputAppearance}
         onSubmitEditing={onSubmit}
         style={styles.input}
       />
@@ -48,7 +52,7 @@ const styles = StyleSheet.create((theme) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    height: theme.minTouchSize,
+    minHeight: theme.minTouchSize,
     outlineWidth: 0,
     outlineStyle: "solid",
     fontFamily: FONT_FAMILIES.regular,

@@ -1,19 +1,19 @@
 import GorhomBottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { useIsFocused } from "expo-router";
 import type { ComponentProps, ReactElement, ReactNode } from "react";
-import { Modal, View } from "react-native";
+import { Modal, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { IconButton } from "@/components/ui/icon-button";
+import { SheetScrollView } from "@/components/ui/sheet-scroll-view";
 import { SurfaceContext } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
+import { SheetToast } from "@/components/ui/toast";
+import { useCanPresent } from "@/components/ui/use-can-present";
 
 interface BottomSheetProps {
   isOpen: boolean;
@@ -61,12 +61,17 @@ export function BottomSheet({
   height = "85%",
   canDismissByGesture = true,
 }: BottomSheetProps): ReactElement {
-  const { theme } = useUnistyles();
-  const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
+  const { theme, rt } = useUnistyles();
+  // The window's insets: a tab's safe area includes the tab bar, which the sheet covers.
+  const { insets } = rt;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { height: windowHeight } = useWindowDimensions();
+  const isVisible = useCanPresent() && isOpen;
+  // In points, so that the sheet takes all the room above the keyboard and not a share of it.
+  const snapPoint = ((windowHeight - insets.top) * Number.parseFloat(height)) / 100;
   return (
     <Modal
-      visible={isOpen && isFocused}
+      visible={isVisible}
       aria-label={title}
       transparent
       statusBarTranslucent
@@ -78,7 +83,7 @@ export function BottomSheet({
           <View style={FILL_PARENT}>
             <GorhomBottomSheet
               accessible={false}
-              snapPoints={[height]}
+              snapPoints={[snapPoint]}
               topInset={insets.top}
               enableDynamicSizing={false}
               enablePanDownToClose={canDismissByGesture}
@@ -98,14 +103,13 @@ export function BottomSheet({
                   {accessory}
                   <IconButton icon="close" label="Close" color="secondaryText" onPress={onClose} />
                 </View>
-                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                  <View style={styles.content}>{children}</View>
-                </BottomSheetScrollView>
-                <View style={styles.footer(insets.bottom)}>{footer}</View>
+                <SheetScrollView>{children}</SheetScrollView>
+                <View style={styles.footer(isKeyboardVisible ? 0 : insets.bottom)}>{footer}</View>
               </SurfaceContext>
             </GorhomBottomSheet>
           </View>
         </KeyboardAvoidingView>
+        {isVisible && <SheetToast />}
       </GestureHandlerRootView>
     </Modal>
   );
@@ -120,7 +124,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingRight: 6,
   },
   title: { flex: 1 },
-  content: { gap: 14, paddingHorizontal: theme.spacing.gutter, paddingVertical: 8 },
   footer: (bottomInset: number) => ({
     gap: 8,
     paddingHorizontal: theme.spacing.gutter,

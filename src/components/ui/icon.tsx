@@ -1,7 +1,7 @@
 import { SymbolView } from "expo-symbols";
 import mediumWeight from "expo-symbols/androidWeights/medium";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useUnistyles } from "react-native-unistyles";
 
 import { ICONS, type IconName } from "@/constants/icons";
@@ -15,13 +15,16 @@ interface IconProps {
 
 /** A decorative glyph. The control or text beside it carries the accessible name. */
 export function Icon({ name, size = 20, color = "text" }: IconProps): ReactElement {
-  const { theme } = useUnistyles();
+  const { theme, rt } = useUnistyles();
   const { ios, android } = ICONS[name];
+  // Android draws the glyph as text, which the system's text size would scale past its box.
+  const glyphSize = Platform.OS === "android" ? size / rt.fontScale : size;
   return (
     <View aria-hidden>
       <SymbolView
         name={{ ios, android, web: android }}
-        size={size}
+        size={glyphSize}
+        style={{ width: size, height: size }}
         tintColor={theme.colors[color]}
         weight={{ ios: "medium", android: mediumWeight }}
       />

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { Platform, View, type StyleProp, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { OfflineBanner } from "@/components/ui/offline-banner";
-import { useBottomPadding } from "@/components/ui/screen-insets";
+import { CONTENT_END_PADDING, KEYBOARD_OFFSET, useBottomPadding } from "@/components/ui/screen-insets";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
 import { useIsOnline } from "@/hooks/use-is-online";
 
@@ -12,34 +13,43 @@ interface ScrollPageProps {
   children: ReactNode;
   /** The page shows server data, which is marked as a saved copy while offline. */
   hasServerData?: boolean;
+  /** The page has no header or tab bar, and its content fills the safe area. */
+  isFullScreen?: boolean;
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
   /** Overrides the content's layout, for example its `gap` or `justifyContent`. */
   contentStyle?: StyleProp<ViewStyle>;
 }
 
-/** Leaves room for a field's error message between the field and the keyboard. */
-const KEYBOARD_OFFSET = 56;
+const CONTENT_START_PADDING = 4;
 
 /** A scrolling page with gutters that stays clear of the bars and the keyboard. */
 export function ScrollPage({
   children,
   hasServerData = false,
+  isFullScreen = false,
   onRefresh,
   contentStyle,
 }: ScrollPageProps): ReactElement {
+  const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
   const isOnline = useIsOnline();
+  // iOS adds automatic insets to the content's height, so stretched content would always overflow.
+  const hasAutomaticInsets = Platform.OS === "ios" && !isFullScreen;
+  const paddingStyle = isFullScreen
+    ? styles.padding(insets.top, insets.bottom + CONTENT_END_PADDING)
+    : styles.padding(CONTENT_START_PADDING, bottomPadding);
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}
-      contentContainerStyle={{ flexGrow: 1 }}
-      contentInsetAdjustmentBehavior="automatic"
+      contentContainerStyle={{ flexGrow: hasAutomaticInsets ? 0 : 1 }}
+      contentInsetAdjustmentBehavior={hasAutomaticInsets ? "automatic" : "never"}
+      keyboardDismissMode={Platform.OS === "ios" ? "interactive" : "none"}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
     >
-      <View style={[styles.content(bottomPadding), contentStyle]}>
+      <View style={[styles.content, paddingStyle, contentStyle]}>
         {hasServerData && !isOnline && <OfflineBanner />}
         {children}
       </View>
@@ -48,11 +58,10 @@ export function ScrollPage({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  content: (paddingBottom: number) => ({
+  content: {
     flexGrow: 1,
     gap: theme.spacing.sectionGap,
     paddingHorizontal: theme.spacing.gutter,
-    paddingTop: 4,
-    paddingBottom,
-  }),
+  },
+  padding: (paddingTop: number, paddingBottom: number) => ({ paddingTop, paddingBottom }),
 }));

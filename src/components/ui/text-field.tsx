@@ -1,10 +1,11 @@
 import { use, useState, type ReactElement, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
-import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { StyleSheet } from "react-native-unistyles";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { SurfaceContext, useControlFill } from "@/components/ui/surface";
 import { Text } from "@/components/ui/text";
+import { useInputAppearance } from "@/components/ui/use-input-appearance";
 import type { ColorName } from "@/constants/theme";
 import { FONT_FAMILIES, TEXT_VARIANTS } from "@/constants/typography";
 
@@ -35,7 +36,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { theme } = useUnistyles();
+  const inputAppearance = useInputAppearance();
   const fill = useControlFill();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -55,8 +56,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          placeholderTextColor={theme.colors.secondaryText}
-          selectionColor={theme.colors.accent}
+          {...inputAppearance}
           secureTextEntry={isPassword && !isRevealed}
           {...(isPassword && { autoCapitalize: "none", autoCorrect: false })}
           onFocus={(event) => {

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import type { ColorName } from "@/constants/theme";
 import {
   FONT_FAMILIES,
+  MAX_FONT_SCALE,
   TEXT_VARIANTS,
   type FontWeight,
   type TextVariant,
@@ -22,8 +23,6 @@ interface TextProps extends NativeTextProps {
   isTabular?: boolean;
   align?: "left" | "center" | "right";
 }
-
-const MAX_FONT_SCALE = 2;
 
 function getFontFamily(typeface: Typeface, weight: FontWeight): string {
   if (typeface === "serif") return FONT_FAMILIES.serif;

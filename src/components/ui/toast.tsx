@@ -1,26 +1,21 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import {
   createContext,
-  Fragment,
   use,
   useEffect,
   useState,
   type ReactElement,
   type ReactNode,
 } from "react";
-import { AccessibilityInfo, Platform, View } from "react-native";
-import Animated, { FadeInDown } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AccessibilityInfo, Platform } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
-import { StyleSheet } from "react-native-unistyles";
 
-import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
+import { ToastView, type Toast } from "@/components/ui/toast-view";
 import { getErrorMessage } from "@/lib/api/errors";
 
-interface Toast {
-  message: string;
-  isError: boolean;
+interface SheetToastState {
+  toast: Toast | null;
+  setOpenSheetCount: (update: (count: number) => number) => void;
 }
 
 interface ToastControls {
@@ -32,15 +27,23 @@ interface ToastControls {
 }
 
 const VISIBLE_DURATION_MS = 4000;
-const TAB_BAR_CLEARANCE = 96;
 
 const ToastContext = createContext<ToastControls | null>(null);
+const SheetToastContext = createContext<SheetToastState>({ toast: null, setOpenSheetCount() {} });
 
-// iOS presents modal screens above the root view, so a toast needs its own window there.
-const Overlay = Platform.OS === "ios" ? FullWindowOverlay : Fragment;
+/** iOS presents modal screens above the root view, so the toast needs an overlay there. */
+function RootToast(toast: Toast): ReactElement {
+  if (Platform.OS !== "ios") return <ToastView {...toast} />;
+  return (
+    // By default the overlay hides the rest of the app from VoiceOver.
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      <ToastView {...toast} />
+    </FullWindowOverlay>
+  );
+}
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const insets = useSafeAreaInsets();
+  const [openSheetCount, setOpenSheetCount] = useState(0);
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
@@ -61,23 +64,20 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={controls}>
-      {children}
-      {toast && (
-        <Overlay>
-          <View pointerEvents="none" style={styles.container(insets.bottom + TAB_BAR_CLEARANCE)}>
-            <Animated.View entering={FadeInDown}>
-              <View role="status" style={styles.toast}>
-                <Icon name={toast.isError ? "error" : "checkCircle"} color="page" />
-                <Text variant="callout" weight="medium" color="page" style={styles.message}>
-                  {toast.message}
-                </Text>
-              </View>
-            </Animated.View>
-          </View>
-        </Overlay>
-      )}
+      <SheetToastContext value={{ toast, setOpenSheetCount }}>{children}</SheetToastContext>
+      {toast && openSheetCount === 0 && <RootToast {...toast} />}
     </ToastContext>
   );
+}
+
+/** Draws the toast inside a sheet while it is mounted, since the sheet's window covers the root's. */
+export function SheetToast(): ReactElement | null {
+  const { toast, setOpenSheetCount } = use(SheetToastContext);
+  useEffect(() => {
+    setOpenSheetCount((count) => count + 1);
+    return () => setOpenSheetCount((count) => count - 1);
+  }, [setOpenSheetCount]);
+  return toast && <ToastView {...toast} />;
 }
 
 export function useToast(): ToastControls {
@@ -85,25 +85,3 @@ export function useToast(): ToastControls {
   if (!controls) throw new Error("useToast must be called inside ToastProvider.");
   return controls;
 }
-
-const styles = StyleSheet.create((theme) => ({
-  container: (bottom: number) => ({
-    position: "absolute",
-    bottom,
-    left: theme.spacing.gutter,
-    right: theme.spacing.gutter,
-  }),
-  toast: {
-    alignSelf: "center",
-    maxWidth: "100%",
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 8,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-    borderRadius: theme.radius.list,
-    borderCurve: "continuous",
-    backgroundColor: theme.colors.text,
-  },
-  message: { flexShrink: 1 },
-}));

@@ -1,7 +1,7 @@
-import { selectionAsync } from "expo-haptics";
 import type { ReactElement } from "react";
 import { useUnistyles } from "react-native-unistyles";
 
+import { playSelectionHaptic } from "@/components/ui/haptics";
 import { themes } from "@/constants/theme";
 import { useServices } from "@/services/services";
 
@@ -19,7 +19,7 @@ export function Toggle({ label, isOn, onChange, isDisabled = false }: ToggleProp
   const { theme } = useUnistyles();
 
   function handleChange(nextIsOn: boolean): void {
-    void selectionAsync();
+    playSelectionHaptic();
     onChange(nextIsOn);
   }
 

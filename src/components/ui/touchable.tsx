@@ -1,7 +1,8 @@
-import { selectionAsync } from "expo-haptics";
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+
+import { playSelectionHaptic } from "@/components/ui/haptics";
 
 export interface TouchableProps extends Omit<PressableProps, "children" | "onPress" | "style"> {
   children: ReactNode;
@@ -17,7 +18,7 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   function handlePress(): void {
-    void selectionAsync();
+    playSelectionHaptic();
     onPress();
   }
 

@@ -6,13 +6,14 @@ import { Appearance, Platform, Switch } from "react-native";
 import { NativeSearchBar } from "@/components/navigation/native-search-bar";
 import { NativeTabBar } from "@/components/navigation/native-tab-bar";
 import { NativeToolbar } from "@/components/navigation/native-toolbar";
+import { ViewSearchBar } from "@/components/navigation/view-search-bar";
 import { ViewToolbar } from "@/components/navigation/view-toolbar";
 import { NativeDateField } from "@/components/ui/native-date-field";
 import type { BillingService } from "@/services/billing-service";
 import { deviceDialogs } from "@/services/device/device-dialogs";
 import { deviceNotifications } from "@/services/device/device-notifications";
 import { deviceSharing } from "@/services/device/device-sharing";
-import { secureTokenStore } from "@/services/device/secure-token-store";
+import { createSecureTokenStore } from "@/services/device/secure-token-store";
 import { createServerPushRegistry } from "@/services/push-gateway";
 import type { Services } from "@/services/services";
 
@@ -45,7 +46,7 @@ export function createDeviceServices(apiUrl: string): Services {
     apiUrl,
     fetch: (url, init) => fetch(url, init),
     watchNetwork,
-    tokenStore: secureTokenStore,
+    tokenStore: createSecureTokenStore(),
     dialogs: deviceDialogs,
     sharing: deviceSharing,
     openLink,
@@ -58,7 +59,7 @@ export function createDeviceServices(apiUrl: string): Services {
       Tabs: NativeTabBar,
       // The native toolbar draws SF Symbols, which Android lacks.
       Toolbar: Platform.OS === "ios" ? NativeToolbar : ViewToolbar,
-      SearchBar: NativeSearchBar,
+      SearchBar: Platform.OS === "ios" ? NativeSearchBar : ViewSearchBar,
     },
     testLogins: [],
   };

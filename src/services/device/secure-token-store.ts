@@ -10,15 +10,32 @@ import type { Tokens, TokenStore } from "@/services/token-store";
 /** One entry holds both tokens, so that a rotation is atomic. */
 const TOKENS_KEY = "sevline.tokens";
 
-export const secureTokenStore: TokenStore = {
-  async loadTokens() {
+/** An entry that cannot be decrypted counts as no session, so that the user can sign in again. */
+async function readStoredTokens(): Promise<Tokens | null> {
+  try {
     const json = await getItemAsync(TOKENS_KEY);
     return json ? (JSON.parse(json) as Tokens) : null;
-  },
-  saveTokens: (tokens) =>
-    // A background push can start the app while the phone is locked.
-    setItemAsync(TOKENS_KEY, JSON.stringify(tokens), {
-      keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-    }),
-  clearTokens: () => deleteItemAsync(TOKENS_KEY),
-};
+  } catch {
+    return null;
+  }
+}
+
+/** Keeps the tokens in the keychain or keystore, with a copy in memory for each request to read. */
+export function createSecureTokenStore(): TokenStore {
+  let currentTokens: Promise<Tokens | null> | undefined;
+  return {
+    loadTokens: () => (currentTokens ??= readStoredTokens()),
+    async saveTokens(tokens) {
+      // The server has already revoked the previous refresh token, even if the write fails.
+      currentTokens = Promise.resolve(tokens);
+      await setItemAsync(TOKENS_KEY, JSON.stringify(tokens), {
+        // A background push can start the app while the phone is locked.
+        keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      });
+    },
+    async clearTokens() {
+      currentTokens = Promise.resolve(null);
+      await deleteItemAsync(TOKENS_KEY);
+    },
+  };
+}

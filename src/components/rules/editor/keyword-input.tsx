@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { TextInput, View } from "react-native";
-import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { StyleSheet } from "react-native-unistyles";
 
 import { KeywordChip } from "@/components/rules/editor/keyword-chip";
+import { useInputAppearance } from "@/components/ui/use-input-appearance";
 import type { ColorName } from "@/constants/theme";
 import { FONT_FAMILIES, TEXT_VARIANTS } from "@/constants/typography";
 import { useRuleField } from "@/hooks/rules/use-rule-field";
@@ -27,7 +28,7 @@ export function KeywordInput({
   placeholder,
   idleBorderColor,
 }: KeywordInputProps): ReactElement {
-  const { theme } = useUnistyles();
+  const inputAppearance = useInputAppearance();
   const { value: draft, setValue: setDraft, error } = useRuleField(name);
   const [isFocused, setIsFocused] = useState(false);
   const { chips, pendingText } = draft;
@@ -57,8 +58,7 @@ export function KeywordInput({
         accessibilityHint={error ?? "Commas and new lines separate keywords"}
         value={pendingText}
         placeholder={chips.length > 0 ? "Add…" : placeholder}
-        placeholderTextColor={theme.colors.secondaryText}
-        selectionColor={theme.colors.accent}
+        {...inputAppearance}
         // A single-line input would replace the new lines of a pasted list with spaces.
         multiline
         numberOfLines={1}

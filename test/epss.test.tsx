@@ -47,22 +47,22 @@ async function renderRisingEpss(seed?: (api: InMemoryApi) => void) {
 describe("the chart", () => {
   test("covers 30 days, and 90 on request", async () => {
     const { user } = await renderTrend(buildEpssTrend(RISING_SCORES));
-    expect(await screen.findByRole("slider")).toHaveAccessibleName(/^EPSS went from 31.0%/);
+    expect(await screen.findByRole("adjustable")).toHaveAccessibleName(/^EPSS went from 31.0%/);
 
     await user.press(screen.getByRole("radio", { name: "90 days" }));
 
-    expect(screen.getByRole("slider")).toHaveAccessibleName(/^EPSS went from 1.0%/);
+    expect(screen.getByRole("adjustable")).toHaveAccessibleName(/^EPSS went from 1.0%/);
   });
 
   test("steps back a day with a screen reader's adjust gesture", async () => {
     await renderTrend(buildEpssTrend(RISING_SCORES));
 
-    fireEvent(await screen.findByRole("slider"), "accessibilityAction", {
+    fireEvent(await screen.findByRole("adjustable"), "accessibilityAction", {
       nativeEvent: { actionName: "decrement" },
     });
 
     const text = `60.0% on ${formatShortDate(getDateDaysAgo(1))}`;
-    expect(screen.getByRole("slider")).toHaveAccessibilityValue({ text });
+    expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ text });
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
@@ -95,7 +95,7 @@ describe("the chart", () => {
     await renderTrend(buildEpssTrend(scores));
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
-    expect(screen.queryByRole("slider")).toBeNull();
+    expect(screen.queryByRole("adjustable")).toBeNull();
   });
 
   test("can be retried after a failed load", async () => {
@@ -105,7 +105,7 @@ describe("the chart", () => {
 
     await user.press(await screen.findByRole("button", { name: "Try again" }));
 
-    expect(await screen.findByRole("slider")).toBeOnTheScreen();
+    expect(await screen.findByRole("adjustable")).toBeOnTheScreen();
   });
 });
 

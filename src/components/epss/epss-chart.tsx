@@ -66,7 +66,8 @@ export function EpssChart({ history, selectedIndex, onSelect }: EpssChartProps):
   return (
     <View
       accessible
-      role="slider"
+      // iOS maps no trait to `role="slider"`, so VoiceOver would not offer the adjust gesture.
+      accessibilityRole="adjustable"
       aria-label={describeHistory(history)}
       aria-valuetext={currentPoint && formatPoint(currentPoint)}
       accessibilityActions={ADJUST_ACTIONS}

@@ -159,6 +159,17 @@ describe("the drill-down", () => {
     },
   );
 
+  it("ends the selection on Back and stays on the screen", async () => {
+    const { user, getPathname } = await renderAsMember("/review");
+    await findCard("a");
+    await user.press(screen.getByRole("button", { name: "Select items" }));
+
+    await user.press(screen.getByRole("button", { name: "Back" }));
+
+    expect(await screen.findByRole("button", { name: "Select items" })).toBeOnTheScreen();
+    expect(getPathname()).toBe("/review");
+  });
+
   it("names a deleted author as a former member", async () => {
     const acknowledgements = [buildAcknowledgement("c", { userId: null, userEmail: null })];
     await renderAsMember("/review?status=acknowledged", { acknowledgements });

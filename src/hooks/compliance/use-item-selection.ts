@@ -1,4 +1,5 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { useState } from "react";
 
 import { useToast } from "@/components/ui/toast";
@@ -40,6 +41,9 @@ export function useItemSelection(
   const isAllSelected =
     isFull ||
     (!query.hasNextPage && openItems.length > 0 && selectedItems.length === openItems.length);
+
+  // Back leaves the selection mode before it leaves the screen.
+  usePreventRemove(selectedIds !== null, () => setSelectedIds(null));
 
   async function selectAll(): Promise<void> {
     let result = query;

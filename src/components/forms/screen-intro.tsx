@@ -1,3 +1,4 @@
+import { Image, type ImageSource } from "expo-image";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -11,22 +12,22 @@ import type { Tone } from "@/constants/theme";
 interface ScreenIntroProps {
   title: string;
   message: string;
-  /** Without it, the brand mark is shown. */
+  /** Without it or `image`, the brand mark is shown. */
   icon?: IconName;
+  image?: ImageSource;
   tone?: Tone;
 }
 
 const TILE_SIZE = 56;
+const IMAGE_STYLE = { width: TILE_SIZE, height: TILE_SIZE, borderRadius: 15 };
 
 /** The tile, serif headline and sentence that open a single-purpose screen. */
-export function ScreenIntro({ title, message, icon, tone }: ScreenIntroProps): ReactElement {
+export function ScreenIntro({ title, message, icon, image, tone }: ScreenIntroProps): ReactElement {
   return (
     <View style={styles.intro}>
-      {icon ? (
-        <TintedIcon icon={icon} tone={tone} size={TILE_SIZE} />
-      ) : (
-        <BrandMark size={TILE_SIZE} />
-      )}
+      {icon && <TintedIcon icon={icon} tone={tone} size={TILE_SIZE} />}
+      {image && <Image source={image} accessibilityLabel="" style={IMAGE_STYLE} />}
+      {!icon && !image && <BrandMark size={TILE_SIZE} />}
       <View style={styles.texts}>
         <Text role="heading" variant="headline" typeface="serif" align="center">
           {title}

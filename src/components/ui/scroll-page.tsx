@@ -5,7 +5,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { OfflineBanner } from "@/components/ui/offline-banner";
-import { CONTENT_END_PADDING, KEYBOARD_OFFSET, useBottomPadding } from "@/components/ui/screen-insets";
+import {
+  CONTENT_END_PADDING,
+  KEYBOARD_OFFSET,
+  useBottomPadding,
+} from "@/components/ui/screen-insets";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
 import { useIsOnline } from "@/hooks/use-is-online";
 

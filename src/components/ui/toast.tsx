@@ -1,12 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import {
-  createContext,
-  use,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from "react";
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 

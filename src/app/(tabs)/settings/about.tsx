@@ -11,6 +11,8 @@ import { useMe } from "@/hooks/session/use-me";
 import { buildSupportUrl, hasPrioritySupport } from "@/lib/contact";
 import { useServices } from "@/services/services";
 
+const APP_ICON = require("../../../../assets/images/icon.png");
+
 /** NVD's terms of use require this exact sentence. */
 const NVD_NOTICE = "This product uses the NVD API but is not endorsed or certified by the NVD.";
 
@@ -20,7 +22,11 @@ export default function AboutScreen(): ReactElement {
   const rateApp = useRateApp();
   return (
     <ScrollPage>
-      <ScreenIntro title="Sevline" message={`Version ${Constants.expoConfig?.version}`} />
+      <ScreenIntro
+        image={APP_ICON}
+        title="Sevline"
+        message={`Version ${Constants.expoConfig?.version}`}
+      />
       <ListSection>
         <ListRow title="Rate Sevline" icon="star" iconTone="medium" onPress={rateApp} />
         {me && (

@@ -1,10 +1,10 @@
 import { once } from "node:events";
-import type { AddressInfo } from "node:net";
 
 import { subSeconds } from "date-fns";
 import express, { type Request } from "express";
 
 import type { WebhookChannel } from "../src/features/orgs/tables.ts";
+import { getListeningPort } from "../src/http/listening-port.ts";
 import { type Clock, systemClock } from "../src/lib/clock.ts";
 import { isSlackPayload, isTeamsPayload, listPayloadTexts } from "./chat-payloads.ts";
 
@@ -99,7 +99,7 @@ export async function startChatMocks({
   });
   const server = app.listen(port, "127.0.0.1");
   await once(server, "listening");
-  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const origin = `http://127.0.0.1:${getListeningPort(server)}`;
 
   const mocks: ChatMocks = {
     posts: [],

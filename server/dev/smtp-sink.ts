@@ -1,8 +1,9 @@
 import { once } from "node:events";
-import type { AddressInfo } from "node:net";
 
 import { type ParsedMail, simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
+
+import { getListeningPort } from "../src/http/listening-port.ts";
 
 export interface SmtpSink {
   url: string;
@@ -32,7 +33,7 @@ export async function startSmtpSink(port = 0): Promise<SmtpSink> {
   await once(listener, "listening");
 
   const sink: SmtpSink = {
-    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    url: `smtp://127.0.0.1:${getListeningPort(listener)}`,
     messages: [],
     failureCode: null,
     close: () => new Promise((resolve) => server.close(resolve)),

@@ -1,9 +1,10 @@
 import { once } from "node:events";
 import { createServer, type IncomingHttpHeaders, type ServerResponse } from "node:http";
-import type { AddressInfo } from "node:net";
 import { text } from "node:stream/consumers";
 
 import { afterAll, beforeAll, beforeEach } from "vitest";
+
+import { getListeningPort } from "../src/http/listening-port.ts";
 
 interface RecordedRequest {
   method: string;
@@ -47,7 +48,7 @@ export function setUpLoopbackHost() {
   });
 
   function getUrl(path: string) {
-    return `http://127.0.0.1:${(server.address() as AddressInfo).port}${path}`;
+    return `http://127.0.0.1:${getListeningPort(server)}${path}`;
   }
 
   /** Sets the reply to `path` and returns its URL. */

@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from "vitest";
 
+import { listInbox } from "./test-alerts.ts";
 import { storeTestEntries } from "./test-items.ts";
 import {
   createTestOrg,
@@ -42,21 +43,17 @@ async function publishItem(title = "PCI DSS guidance covers payment page scripts
   await server.runJobs();
 }
 
-async function listAlerts(user: TestUser) {
-  return (await user.api.get("/alerts").expect(200)).body.items;
-}
-
 test("one new item gives each member one alert and each webhook one post", async () => {
   await publishItem();
 
-  expect(await listAlerts(admin)).toHaveLength(1);
-  expect(await listAlerts(member)).toHaveLength(1);
+  expect(await listInbox(admin)).toHaveLength(1);
+  expect(await listInbox(member)).toHaveLength(1);
   expect(chat.posts.map(({ channel }) => channel).toSorted()).toEqual(["slack", "teams"]);
 });
 
 test("a member's acknowledgement of the alerted item moves the admin's counts and lists", async () => {
   await publishItem();
-  const [{ item }] = await listAlerts(member);
+  const [{ item }] = await listInbox(member);
   const getTotals = async () => (await admin.api.get("/compliance/dashboard")).body.totals;
   const listItems = async (status: string) =>
     (await admin.api.get("/compliance/items").query({ framework: "pci-dss", status })).body.items;
@@ -84,7 +81,7 @@ test("a member who has left gets no team alert", async () => {
 
   await publishItem();
 
-  expect(await listAlerts(member)).toEqual([]);
+  expect(await listInbox(member)).toEqual([]);
 });
 
 test("a lapsed organisation gets no team alert and no post", async () => {
@@ -92,6 +89,6 @@ test("a lapsed organisation gets no team alert and no post", async () => {
 
   await publishItem("Critical PCI DSS flaw is actively exploited");
 
-  expect(await listAlerts(member)).toEqual([]);
+  expect(await listInbox(member)).toEqual([]);
   expect(chat.posts).toEqual([]);
 });

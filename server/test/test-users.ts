@@ -46,3 +46,7 @@ export async function createTestUser(
   const api = supertest.agent(server.httpServer).auth(token, { type: "bearer" });
   return { id, email, refreshToken, api };
 }
+
+export function signIn({ api }: TestServer, email: string, password = TEST_PASSWORD) {
+  return api.post("/auth/signin").send({ email, password });
+}

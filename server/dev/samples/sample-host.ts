@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
-import type { AddressInfo } from "node:net";
 
 import { kebabCase, range, sortBy } from "es-toolkit";
 import express, { type Express } from "express";
 
 import { loadCatalogue } from "../../src/features/sources/catalogue.ts";
 import type { SourceDefinition } from "../../src/features/sources/source-definition.ts";
+import { getListeningPort } from "../../src/http/listening-port.ts";
 import type { Severity } from "../../src/lib/severity.ts";
 import { answerNvdQuery } from "../nvd-api.ts";
 import type { SampleStory } from "./data/featured-stories.ts";
@@ -111,7 +111,7 @@ export async function startSampleHost({ port = 0, now = new Date() } = {}): Prom
   const entries = SAMPLE_STORIES.map((story) => buildEntry(story, kebabCase(story.title), now));
   const server = createApp(sources, entries, now).listen(port, "127.0.0.1");
   await once(server, "listening");
-  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const origin = `http://127.0.0.1:${getListeningPort(server)}`;
 
   return {
     catalogue: sources.map((source) => toSampleSource(source, origin)),

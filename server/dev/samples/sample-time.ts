@@ -1,6 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 
-import { toScoreDate } from "../../src/features/epss/score-date.ts";
+import { toUtcDate } from "../../src/lib/utc-date.ts";
 
 export function getSampleTime(now: Date, ageDays: number): Date {
   return new Date(now.getTime() - ageDays * millisecondsInDay);
@@ -8,5 +8,5 @@ export function getSampleTime(now: Date, ageDays: number): Date {
 
 /** The UTC date `ageDays` before `now`, as `YYYY-MM-DD`. */
 export function getSampleDate(now: Date, ageDays: number): string {
-  return toScoreDate(getSampleTime(now, ageDays));
+  return toUtcDate(getSampleTime(now, ageDays));
 }

@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { createServer, type RequestListener, type ServerResponse } from "node:http";
-import type { AddressInfo } from "node:net";
+
+import { getListeningPort } from "./listening-port.ts";
 
 /** Longer than the usual 60 seconds of a load balancer, which must be the one to close. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -32,7 +33,7 @@ export async function startHttpServer(app: RequestListener, port: number): Promi
 
   await once(server.listen(port), "listening");
   return {
-    port: (server.address() as AddressInfo).port,
+    port: getListeningPort(server),
     async drain() {
       const timer = setTimeout(() => server.closeAllConnections(), REQUEST_DRAIN_TIMEOUT_MS);
       server.close();

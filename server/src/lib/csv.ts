@@ -2,6 +2,14 @@ import { stringify } from "csv-stringify/sync";
 
 type CsvValue = string | number | boolean | Date | null;
 
+export interface CsvExport {
+  csvText: string;
+  rowCount: number;
+  isTruncated: boolean;
+}
+
+export const MAX_EXPORT_ROW_COUNT = 5000;
+
 /**
  * Formats `rows` under a header of `columns`, for Excel: UTF-8 with a byte order mark and CRLF.
  * A cell that a spreadsheet would evaluate as a formula is prefixed with an apostrophe.
@@ -25,4 +33,17 @@ export function formatCsv<Column extends string>(
       string: (text) => (text.startsWith("\n") ? `'${text}` : text),
     },
   });
+}
+
+/** Builds an export from the result of a query for `MAX_EXPORT_ROW_COUNT + 1` rows. */
+export function buildCsvExport<Column extends string>(
+  columns: readonly Column[],
+  rows: Record<Column, CsvValue>[],
+): CsvExport {
+  const exportedRows = rows.slice(0, MAX_EXPORT_ROW_COUNT);
+  return {
+    csvText: formatCsv(columns, exportedRows),
+    rowCount: exportedRows.length,
+    isTruncated: rows.length > exportedRows.length,
+  };
 }

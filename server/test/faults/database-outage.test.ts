@@ -14,7 +14,7 @@ async function startBehindProxy() {
   const installation = await createInstallation(host);
   const proxy = await startTcpProxy(installation.database.url, POSTGRESQL_PORT);
   const server = await installation.startServer({ DATABASE_URL: proxy.url });
-  await installation.subscribe(server);
+  await installation.createSubscriber(server);
   return { installation, proxy, server };
 }
 
@@ -32,7 +32,7 @@ test.each([
   await lock.release();
   proxy.reconnect();
 
-  expect(await installation.settle()).toEqual(DELIVERED_ONCE);
+  expect(await installation.waitForOutcome()).toEqual(DELIVERED_ONCE);
 });
 
 test("health answers 503 during an outage and 200 after it", async () => {

@@ -18,7 +18,7 @@ async function startOutage() {
   smtp.disconnect();
   relay.disconnect();
   const server = await installation.startServer({ SMTP_URL: smtp.url, PUSH_RELAY_URL: relay.url });
-  await installation.subscribe(server);
+  await installation.createSubscriber(server);
 
   installation.publishStories();
   await server.waitForLog("Push failed");
@@ -32,7 +32,7 @@ test("pushes resume when the relay is back, while SMTP is still down", async () 
 
   relay.reconnect();
 
-  expect(await installation.settle()).toEqual(DELIVERED_ONCE);
+  expect(await installation.waitForOutcome()).toEqual(DELIVERED_ONCE);
 });
 
 test("mail is sent once when SMTP is back", async () => {

@@ -15,7 +15,7 @@ export const DEVICE_TOKEN = "analyst-device-token";
 
 const TITLES = ["OpenSSL advisory A", "OpenSSL advisory B", "OpenSSL advisory C"];
 
-/** The result of `settle` when each story was stored, alerted and pushed exactly once. */
+/** The result of `waitForOutcome` when each story was stored, alerted and pushed exactly once. */
 export const DELIVERED_ONCE = {
   itemTitles: TITLES,
   alertTitles: TITLES,
@@ -78,7 +78,7 @@ export async function createInstallation(
   };
 
   /** Signs up a user whose rule matches the stories, once first imports no longer mute alerts. */
-  async function subscribe({ api }: ServerProcess) {
+  async function createSubscriber({ api }: ServerProcess) {
     const { body } = await api.post("/auth/signup").send(ACCOUNT).expect(201);
     const post = (route: string) => api.post(route).auth(body.accessToken, { type: "bearer" });
     await post("/devices").send({ token: DEVICE_TOKEN, platform: "ios" }).expect(204);
@@ -91,7 +91,7 @@ export async function createInstallation(
   }
 
   /** Waits until there are alerts and no matching or push job is left, and returns the outcome. */
-  async function settle() {
+  async function waitForOutcome() {
     const { selectValues } = database;
     await waitUntil(() =>
       selectValues(`
@@ -113,8 +113,8 @@ export async function createInstallation(
   return {
     database,
     serveRelay,
-    subscribe,
-    settle,
+    createSubscriber,
+    waitForOutcome,
     countRelayRequests: () => host.requests.filter(({ method }) => method === "POST").length,
     publishStories: () => host.serve("/feed", { body: buildRss(...TITLES.map(buildStory)) }),
     startServer: (overrides: Record<string, string> = {}) =>

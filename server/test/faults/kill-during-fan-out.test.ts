@@ -8,7 +8,7 @@ const host = setUpLoopbackHost();
 test("a worker killed while it creates alerts loses and repeats nothing", async () => {
   const installation = await createInstallation(host);
   const server = await installation.startServer();
-  await installation.subscribe(server);
+  await installation.createSubscriber(server);
   // The alerts are written before this table, in the same transaction.
   const lock = await installation.database.lockTable("alert_deliveries");
   installation.publishStories();
@@ -18,5 +18,5 @@ test("a worker killed while it creates alerts loses and repeats nothing", async 
   await lock.release();
   await installation.startServer({ SERVER_ROLE: "worker" });
 
-  expect(await installation.settle()).toEqual(DELIVERED_ONCE);
+  expect(await installation.waitForOutcome()).toEqual(DELIVERED_ONCE);
 });

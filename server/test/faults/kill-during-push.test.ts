@@ -9,7 +9,7 @@ const host = setUpLoopbackHost();
 test("pushes that a killed worker was sending are sent by the next worker", async () => {
   const installation = await createInstallation(host);
   const server = await installation.startServer();
-  await installation.subscribe(server);
+  await installation.createSubscriber(server);
   installation.serveRelay(new Promise(() => {}));
   installation.publishStories();
   await waitUntil(installation.countRelayRequests).toBe(1);
@@ -18,5 +18,5 @@ test("pushes that a killed worker was sending are sent by the next worker", asyn
   installation.serveRelay();
   await installation.startServer({ SERVER_ROLE: "worker" });
 
-  expect(await installation.settle()).toEqual(DELIVERED_ONCE);
+  expect(await installation.waitForOutcome()).toEqual(DELIVERED_ONCE);
 });

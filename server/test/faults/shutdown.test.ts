@@ -29,7 +29,7 @@ test("SIGTERM lets a request in progress finish", async () => {
 test("SIGTERM lets a push in progress finish", async () => {
   const installation = await createInstallation(host);
   const server = await installation.startServer();
-  await installation.subscribe(server);
+  await installation.createSubscriber(server);
   const relayGate = new EventEmitter();
   installation.serveRelay(once(relayGate, "open"));
   installation.publishStories();
@@ -40,7 +40,7 @@ test("SIGTERM lets a push in progress finish", async () => {
   relayGate.emit("open");
 
   expect(await exitCode).toBe(0);
-  expect(await installation.settle()).toEqual(DELIVERED_ONCE);
+  expect(await installation.waitForOutcome()).toEqual(DELIVERED_ONCE);
 });
 
 test("SIGTERM cancels an NVD sync and leaves it to be retried", async () => {

@@ -1,8 +1,10 @@
 import { once } from "node:events";
-import { type AddressInfo, connect, createServer, type Socket } from "node:net";
+import { connect, createServer, type Socket } from "node:net";
 import { pipeline } from "node:stream";
 
 import { onTestFinished } from "vitest";
+
+import { getListeningPort } from "../../src/http/listening-port.ts";
 
 /** Forwards a loopback port to the host of `targetUrl` until the test ends. */
 export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
@@ -35,6 +37,6 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
   });
 
   const url = new URL(target);
-  url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
+  url.host = `127.0.0.1:${getListeningPort(server)}`;
   return { url: url.href, disconnect, reconnect };
 }

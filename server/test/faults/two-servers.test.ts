@@ -9,11 +9,11 @@ test("two servers that start together on an empty database do everything once", 
   // Both sources publish the same stories, so the servers also race to merge them.
   const installation = await createInstallation(host, [{}, {}]);
   const [server] = await Promise.all([installation.startServer(), installation.startServer()]);
-  await installation.subscribe(server);
+  await installation.createSubscriber(server);
 
   installation.publishStories();
 
-  expect(await installation.settle()).toEqual(DELIVERED_ONCE);
+  expect(await installation.waitForOutcome()).toEqual(DELIVERED_ONCE);
 });
 
 test("an API server and a worker deliver together", async () => {
@@ -22,9 +22,9 @@ test("an API server and a worker deliver together", async () => {
     installation.startServer({ SERVER_ROLE: "api" }),
     installation.startServer({ SERVER_ROLE: "worker" }),
   ]);
-  await installation.subscribe(apiServer);
+  await installation.createSubscriber(apiServer);
 
   installation.publishStories();
 
-  expect(await installation.settle()).toEqual(DELIVERED_ONCE);
+  expect(await installation.waitForOutcome()).toEqual(DELIVERED_ONCE);
 });

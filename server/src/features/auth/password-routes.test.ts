@@ -2,14 +2,12 @@ import { describe, expect, test } from "vitest";
 
 import { setUpTestServer } from "../../../test/test-server.ts";
 import { enableTwoFactor } from "../../../test/test-two-factor.ts";
-import { createTestUser, TEST_PASSWORD } from "../../../test/test-users.ts";
+import { createTestUser, signIn, TEST_PASSWORD } from "../../../test/test-users.ts";
 
 const server = setUpTestServer();
 
 const NEW_PASSWORD = "a different password";
 
-const signIn = (email: string, password: string) =>
-  server.api.post("/auth/signin").send({ email, password });
 const requestReset = (email: string) => server.api.post("/auth/reset/request").send({ email });
 const confirmReset = (email: string, code: string) =>
   server.api.post("/auth/reset/confirm").send({ email, code, password: NEW_PASSWORD });
@@ -26,7 +24,7 @@ describe("reset", () => {
 
     await confirmReset(user.email, await receiveResetCode(user.email));
 
-    expect((await signIn(user.email, NEW_PASSWORD)).status).toBe(200);
+    expect((await signIn(server, user.email, NEW_PASSWORD)).status).toBe(200);
   });
 
   test("a request for an unknown address succeeds and sends nothing", async () => {
@@ -92,11 +90,13 @@ describe("reset", () => {
 
   test("lifts the limit on wrong passwords", async () => {
     const user = await createTestUser(server);
-    await Promise.all(Array.from({ length: 11 }, () => signIn(user.email, "wrong password")));
+    await Promise.all(
+      Array.from({ length: 11 }, () => signIn(server, user.email, "wrong password")),
+    );
 
     await confirmReset(user.email, await receiveResetCode(user.email));
 
-    expect((await signIn(user.email, NEW_PASSWORD)).status).toBe(200);
+    expect((await signIn(server, user.email, NEW_PASSWORD)).status).toBe(200);
   });
 });
 
@@ -108,12 +108,12 @@ describe("change", () => {
       .post("/me/password")
       .send({ password: "wrong password", newPassword: NEW_PASSWORD });
 
-    expect((await signIn(user.email, NEW_PASSWORD)).status).toBe(401);
+    expect((await signIn(server, user.email, NEW_PASSWORD)).status).toBe(401);
   });
 
   test("ends every session but the current one", async () => {
     const user = await createTestUser(server);
-    const { accessToken } = (await signIn(user.email, TEST_PASSWORD)).body;
+    const { accessToken } = (await signIn(server, user.email, TEST_PASSWORD)).body;
 
     await user.api
       .post("/me/password")

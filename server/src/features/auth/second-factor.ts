@@ -102,8 +102,8 @@ async function recordFailure(
     return createLockedError(lockedUntil);
   }
   await tx.update(totpCredentials).set({ failureCount }).where(isCredential);
-  const triesLeft = MAX_FAILURE_COUNT - failureCount;
-  const detail = `This code is not right. ${triesLeft} ${triesLeft === 1 ? "try" : "tries"} left.`;
+  const remainingAttemptCount = MAX_FAILURE_COUNT - failureCount;
+  const detail = `This code is not right. ${remainingAttemptCount} ${remainingAttemptCount === 1 ? "try" : "tries"} left.`;
   return new ApiError(401, "invalid_code", detail, { fieldErrors: { code: detail } });
 }
 

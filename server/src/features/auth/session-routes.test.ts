@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 
 import { setUpTestServer } from "../../../test/test-server.ts";
-import { createTestUser, TEST_PASSWORD } from "../../../test/test-users.ts";
+import { createTestUser, signIn, TEST_PASSWORD } from "../../../test/test-users.ts";
 import { users } from "./tables.ts";
 
 const server = setUpTestServer();
@@ -10,8 +10,6 @@ const signUp = (fields = {}) =>
   server.api
     .post("/auth/signup")
     .send({ email: "analyst@example.com", password: TEST_PASSWORD, timezone: "UTC", ...fields });
-const signIn = (email: string, password = TEST_PASSWORD) =>
-  server.api.post("/auth/signin").send({ email, password });
 const refreshSession = (refreshToken: string) =>
   server.api.post("/auth/refresh").send({ refreshToken });
 const getMe = (token: string) => server.api.get("/me").auth(token, { type: "bearer" });
@@ -56,7 +54,7 @@ describe("sign-in", () => {
   test("ignores the case of the address and spaces around it", async () => {
     await signUp();
 
-    const response = await signIn("  ANALYST@example.com ");
+    const response = await signIn(server, "  ANALYST@example.com ");
 
     expect(response.status).toBe(200);
   });
@@ -64,8 +62,8 @@ describe("sign-in", () => {
   test("answers an unknown address and a wrong password alike", async () => {
     const user = await createTestUser(server);
 
-    const wrongPassword = await signIn(user.email, "wrong password");
-    const unknownAddress = await signIn("unknown@example.com");
+    const wrongPassword = await signIn(server, user.email, "wrong password");
+    const unknownAddress = await signIn(server, "unknown@example.com");
 
     expect(wrongPassword.status).toBe(401);
     expect(unknownAddress.body).toEqual(wrongPassword.body);
@@ -73,18 +71,20 @@ describe("sign-in", () => {
 
   test("is rate-limited after ten wrong passwords", async () => {
     const user = await createTestUser(server);
-    await Promise.all(Array.from({ length: 10 }, () => signIn(user.email, "wrong password")));
+    await Promise.all(
+      Array.from({ length: 10 }, () => signIn(server, user.email, "wrong password")),
+    );
 
-    const response = await signIn(user.email);
+    const response = await signIn(server, user.email);
 
     expect(response.body).toMatchObject({ status: 429, retryAt: expect.any(String) });
   });
 
   test("does not count correct passwords toward the rate limit", async () => {
     const user = await createTestUser(server);
-    for (let attempt = 0; attempt < 10; attempt += 1) await signIn(user.email);
+    for (let attempt = 0; attempt < 10; attempt += 1) await signIn(server, user.email);
 
-    const response = await signIn(user.email);
+    const response = await signIn(server, user.email);
 
     expect(response.status).toBe(200);
   });

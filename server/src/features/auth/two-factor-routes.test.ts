@@ -2,20 +2,17 @@ import { describe, expect, test } from "vitest";
 
 import { setUpTestServer } from "../../../test/test-server.ts";
 import { enableTwoFactor } from "../../../test/test-two-factor.ts";
-import { createTestUser, TEST_PASSWORD } from "../../../test/test-users.ts";
+import { createTestUser, signIn, TEST_PASSWORD } from "../../../test/test-users.ts";
 import { backupCodes, totpCredentials } from "./tables.ts";
 
 const server = setUpTestServer();
 
 const WRONG_CODE = "12345";
 
-const signIn = (email: string) =>
-  server.api.post("/auth/signin").send({ email, password: TEST_PASSWORD });
-
 async function startChallenge() {
   const user = await createTestUser(server);
   const twoFactor = await enableTwoFactor(server, user);
-  const { challengeToken } = (await signIn(user.email)).body;
+  const { challengeToken } = (await signIn(server, user.email)).body;
   const sendTotp = (code: string) => server.api.post("/auth/totp").send({ challengeToken, code });
   const sendBackupCode = (code = twoFactor.backupCodes[0]) =>
     server.api.post("/auth/backup").send({ challengeToken, code });
@@ -35,7 +32,7 @@ describe("setup", () => {
     const user = await createTestUser(server);
     await user.api.post("/me/totp/setup");
 
-    expect((await signIn(user.email)).body).toHaveProperty("accessToken");
+    expect((await signIn(server, user.email)).body).toHaveProperty("accessToken");
   });
 
   test("a wrong code does not confirm the secret", async () => {
@@ -82,7 +79,7 @@ describe("setup", () => {
 
     await user.api.post("/me/totp/disable").send({ password: TEST_PASSWORD });
 
-    expect((await signIn(user.email)).body).toHaveProperty("accessToken");
+    expect((await signIn(server, user.email)).body).toHaveProperty("accessToken");
   });
 
   test("regenerating invalidates the previous backup codes", async () => {
@@ -172,7 +169,7 @@ describe("lock", () => {
     const { user, sendWrongCodes } = await startChallenge();
     await sendWrongCodes(5);
 
-    expect((await signIn(user.email)).status).toBe(423);
+    expect((await signIn(server, user.email)).status).toBe(423);
   });
 
   test("the lock ends after 15 minutes", async () => {

@@ -1,6 +1,7 @@
 import { subHours } from "date-fns/subHours";
 import { and, type Column, eq, isNull, lt, type SQL } from "drizzle-orm";
 
+import { toUtcDate } from "../../lib/utc-date.ts";
 import { items } from "../items/tables.ts";
 import { acknowledgements } from "./tables.ts";
 
@@ -14,5 +15,5 @@ export function isAcknowledgementOf(orgId: string, itemIdColumn: Column): SQL | 
 
 /** For `items` left-joined with `acknowledgements`: open, and due before the current UTC day. */
 export function isOverdue(now: Date): SQL | undefined {
-  return and(isNull(acknowledgements.itemId), lt(items.kevDueDate, now.toISOString().slice(0, 10)));
+  return and(isNull(acknowledgements.itemId), lt(items.kevDueDate, toUtcDate(now)));
 }

@@ -1,11 +1,9 @@
 import type { Context } from "../../context.ts";
-import { formatCsv } from "../../lib/csv.ts";
+import { buildCsvExport, MAX_EXPORT_ROW_COUNT, type CsvExport } from "../../lib/csv.ts";
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
 import type { FrameworkMatch } from "../frameworks/schemas.ts";
 import { listComplianceItems } from "./compliance-items.ts";
 import type { ComplianceFilter, ComplianceItem } from "./schemas.ts";
-
-const MAX_ROW_COUNT = 5000;
 
 const CSV_COLUMNS = [
   "publishedAt",
@@ -53,15 +51,11 @@ export async function exportEvidence(
   context: Context,
   orgId: string,
   filter: ComplianceFilter,
-): Promise<{ csvText: string; rowCount: number; isTruncated: boolean }> {
+): Promise<CsvExport> {
   const rows = await listComplianceItems(context, orgId, filter, {
-    limit: MAX_ROW_COUNT + 1,
+    limit: MAX_EXPORT_ROW_COUNT + 1,
     after: null,
   });
-  const records = rows.slice(0, MAX_ROW_COUNT).map(toRecord);
-  return {
-    csvText: formatCsv(CSV_COLUMNS, records),
-    rowCount: records.length,
-    isTruncated: rows.length > MAX_ROW_COUNT,
-  };
+  const records = rows.map(toRecord);
+  return buildCsvExport(CSV_COLUMNS, records);
 }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { Context } from "../../context.ts";
+import { prepareCsvDownload } from "../../http/csv-download.ts";
 import {
   buildPage,
   createPageSchema,
@@ -87,11 +88,8 @@ const exportEvidenceRoute = defineRoute({
   contentType: "text/csv",
   async handle({ context, user, query, response }) {
     const { orgId } = await requireDashboardAccess(context, user);
-    const { csvText, rowCount, isTruncated } = await exportEvidence(context, orgId, query);
-    response
-      .attachment(`sevline-evidence-${context.clock.now().toISOString().slice(0, 10)}.csv`)
-      .set({ "X-Row-Count": String(rowCount), "X-Truncated": String(isTruncated) });
-    return csvText;
+    const csvExport = await exportEvidence(context, orgId, query);
+    return prepareCsvDownload(response, csvExport, "sevline-evidence", context.clock.now());
   },
 });
 

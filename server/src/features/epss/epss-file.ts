@@ -2,6 +2,8 @@ import { createGunzip } from "node:zlib";
 
 import { z } from "zod";
 
+import { getErrorMessage } from "../../lib/error-message.ts";
+
 /** The real file is about 10 MB after decompression, and its longest line about 65 characters. */
 const MAX_DECOMPRESSED_BYTES = 50_000_000;
 const MAX_LINE_LENGTH = 500;
@@ -20,7 +22,7 @@ async function* decompressToText(gzipBytes: Buffer): AsyncGenerator<string> {
   try {
     yield* createGunzip().end(gzipBytes).setEncoding("utf8");
   } catch (error) {
-    throw new Error(`EPSS file is not valid gzip: ${(error as Error).message}`, { cause: error });
+    throw new Error(`EPSS file is not valid gzip: ${getErrorMessage(error)}`, { cause: error });
   }
 }
 

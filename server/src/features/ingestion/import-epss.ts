@@ -6,10 +6,11 @@ import type { Transaction } from "../../db/database.ts";
 import { HttpError } from "../../gateways/http-error.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { defineWorker } from "../../jobs/worker.ts";
+import { toUtcDate } from "../../lib/utc-date.ts";
 import { type EpssFile, openEpssFile } from "../epss/epss-file.ts";
 import { rebuildIncreases } from "../epss/increases.ts";
 import { backfillEpssDayJob, updateEpssItemsJob } from "../epss/jobs.ts";
-import { shiftScoreDate, toScoreDate } from "../epss/score-date.ts";
+import { shiftScoreDate } from "../epss/score-date.ts";
 import { withStagedFile } from "../epss/stage-file.ts";
 import { storeStagedDay } from "../epss/store-day.ts";
 import { epssDays } from "../epss/tables.ts";
@@ -54,7 +55,7 @@ export async function importEpssFile(
 ): Promise<ImportCounts> {
   const { scoreDate, modelVersion } = file;
   // A future date would make every later file an older one. One day allows for clock skew.
-  if (scoreDate > shiftScoreDate(toScoreDate(context.clock.now()), 1)) {
+  if (scoreDate > shiftScoreDate(toUtcDate(context.clock.now()), 1)) {
     throw new Error(`EPSS file has a score_date in the future: ${scoreDate}`);
   }
   if (await isDayImported(context, scoreDate)) return ZERO_COUNTS;

@@ -1,5 +1,6 @@
 import { hash } from "node:crypto";
 
+import { toUtcDate } from "../../lib/utc-date.ts";
 import type { Entry } from "./entry.ts";
 import { normalizeUrl, removeTrackingParameters } from "./item-url.ts";
 
@@ -27,7 +28,7 @@ export function hashUrl(url: string): string {
 
 /** Text alone repeats between different stories, so the CVE ids and the UTC date count too. */
 export function hashContent({ title, summary, cveIds }: Entry, publishedAt: Date): string {
-  const utcDate = publishedAt.toISOString().slice(0, 10);
+  const utcDate = toUtcDate(publishedAt);
   return hashValues(normalizeText(title), normalizeText(summary), cveIds.toSorted(), utcDate);
 }
 

@@ -4,6 +4,7 @@ import { z } from "zod";
 
 import type { Context } from "../../context.ts";
 import { equalsAny } from "../../db/bulk-rows.ts";
+import { toUtcDate } from "../../lib/utc-date.ts";
 import { sourceTypeSchema } from "../sources/source-definition.ts";
 import { feedViewSchema } from "./feed-views.ts";
 import { getItemDetail, itemDetailSchema } from "./item-detail.ts";
@@ -43,7 +44,7 @@ export async function getOfflineItems(
     limit: OFFLINE_ITEM_COUNT,
   });
   // The date renews each item daily, because its CVE records can change without changing its row.
-  const today = context.clock.now().toISOString().slice(0, 10);
+  const today = toUtcDate(context.clock.now());
   const rows = await context.db
     .select({
       id: items.id,

@@ -131,16 +131,18 @@ describe("leaving", () => {
     expect((await member.api.get("/orgs/current")).body.code).toBe("no_organisation");
   });
 
-  test("leaving ends team membership and the routing of the leaver's rules", async () => {
+  test("leaving ends team membership and the routing of the departingAdmin's rules", async () => {
     const { orgId, admin } = await createTestOrg(server);
-    const leaver = await addTestMember(server, orgId, "admin");
-    const { teamId } = await createTestTeam(admin, [leaver]);
-    await leaver.api.post("/rules").send({ name: "Edge", orgTeamId: teamId }).expect(201);
+    const departingAdmin = await addTestMember(server, orgId, "admin");
+    const { teamId } = await createTestTeam(admin, [departingAdmin]);
+    await departingAdmin.api.post("/rules").send({ name: "Edge", orgTeamId: teamId }).expect(201);
 
-    await leaver.api.post("/orgs/current/leave").expect(204);
+    await departingAdmin.api.post("/orgs/current/leave").expect(204);
 
     expect((await getOrg(admin)).teams).toMatchObject([{ memberIds: [], rules: [] }]);
-    expect((await leaver.api.get("/rules")).body.items).toMatchObject([{ orgTeamId: null }]);
+    expect((await departingAdmin.api.get("/rules")).body.items).toMatchObject([
+      { orgTeamId: null },
+    ]);
   });
 
   test("the last member's leaving deletes the organisation", async () => {

@@ -13,7 +13,7 @@ import { decryptSecret } from "../../lib/secrets.ts";
 import { deliverToWebhookJob, type WebhookKey } from "./jobs.ts";
 import { type TeamWebhookRow, teamWebhooks } from "./tables.ts";
 
-/** Longer than a post can take. If its server dies, another one posts after this. */
+/** Longer than a post can take. If its server crashes, another one posts after this. */
 const LEASE_SECONDS = 30;
 const MAX_RETRY_AFTER_SECONDS = 24 * 3600;
 /** The database's clock starts a deferred job, which does nothing if it runs before `nextPostAt`. */
@@ -61,7 +61,7 @@ export function postToWebhook(
   return postChatMessage(context.gateways.http, CHAT_SERVICES[webhook.channel], url, payload);
 }
 
-/** How long the service must be left alone after `result`. */
+/** The delay before the next post to the service, after `result`. */
 export function getPauseSeconds({ channel }: WebhookKey, result: ChatPostResult): number {
   const retryAfterSeconds = Math.min(result.retryAfterSeconds ?? 0, MAX_RETRY_AFTER_SECONDS);
   return Math.max(CHAT_SERVICES[channel].postIntervalSeconds, retryAfterSeconds);

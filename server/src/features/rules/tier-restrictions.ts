@@ -39,7 +39,7 @@ export function restrictSeverities(tier: Tier, severities: Severity[]): Severity
 
 /**
  * The severities and channels that are in effect on `tier`. The other paid conditions only narrow
- * a rule, so they stay in effect: dropping them would flood a downgraded user.
+ * a rule, so they stay in effect: dropping them would multiply a downgraded user's alerts.
  */
 export function restrictRule(tier: Tier, rule: RestrictedFields): RestrictedFields {
   return {

@@ -1,7 +1,7 @@
 import { eq } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
-import { formatCsv } from "../../lib/csv.ts";
+import { buildCsvExport, MAX_EXPORT_ROW_COUNT, type CsvExport } from "../../lib/csv.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
 import type { Tier } from "../entitlements/tier-limits.ts";
 import { items } from "../items/tables.ts";
@@ -11,8 +11,6 @@ import { buildSearchCondition } from "./search-condition.ts";
 import { getSortOrder } from "./search-queries.ts";
 import { resolveSearchRange } from "./search-range.ts";
 import { searchDocuments } from "./tables.ts";
-
-const MAX_ROW_COUNT = 5000;
 
 const CSV_COLUMNS = [
   "publishedAt",
@@ -31,7 +29,7 @@ export async function exportItems(
   context: Context,
   tier: Tier,
   criteria: SearchCriteria,
-): Promise<{ csvText: string; rowCount: number; isTruncated: boolean }> {
+): Promise<CsvExport> {
   requireFeature(tier, "csv_export");
   checkFilters(criteria, tier);
   const { range } = resolveSearchRange(criteria, tier, context.clock.now());
@@ -52,16 +50,12 @@ export async function exportItems(
     .innerJoin(items, eq(items.id, searchDocuments.itemId))
     .where(buildSearchCondition(context, criteria, range))
     .orderBy(...getSortOrder(criteria.sort))
-    .limit(MAX_ROW_COUNT + 1);
+    .limit(MAX_EXPORT_ROW_COUNT + 1);
 
-  const records = rows.slice(0, MAX_ROW_COUNT).map((row) => ({
+  const records = rows.map((row) => ({
     ...row,
     source: row.sourceIds.map((id) => context.sources.get(id)?.name ?? id).join(", "),
     cveIds: row.cveIds.join(" "),
   }));
-  return {
-    csvText: formatCsv(CSV_COLUMNS, records),
-    rowCount: records.length,
-    isTruncated: rows.length > MAX_ROW_COUNT,
-  };
+  return buildCsvExport(CSV_COLUMNS, records);
 }

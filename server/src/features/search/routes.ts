@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { prepareCsvDownload } from "../../http/csv-download.ts";
 import { pageQuerySchema } from "../../http/pagination.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { exportItems } from "./export-items.ts";
@@ -26,11 +27,8 @@ const exportItemsRoute = defineRoute({
   response: z.string(),
   contentType: "text/csv",
   async handle({ context, user, query, response }) {
-    const { csvText, rowCount, isTruncated } = await exportItems(context, user.tier, query);
-    response
-      .attachment(`sevline-${context.clock.now().toISOString().slice(0, 10)}.csv`)
-      .set({ "X-Row-Count": String(rowCount), "X-Truncated": String(isTruncated) });
-    return csvText;
+    const csvExport = await exportItems(context, user.tier, query);
+    return prepareCsvDownload(response, csvExport, "sevline", context.clock.now());
   },
 });
 

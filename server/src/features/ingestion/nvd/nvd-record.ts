@@ -16,7 +16,7 @@ const timestampSchema = z.iso
   .datetime({ local: true })
   .transform((text) => new Date(text.endsWith("Z") ? text : `${text}Z`));
 
-const localisedTextsSchema = createListSchema(z.object({ lang: z.string(), value: z.string() }));
+const localizedTextsSchema = createListSchema(z.object({ lang: z.string(), value: z.string() }));
 
 const cvssMetricSchema = z.object({
   source: publishedTextSchema,
@@ -59,7 +59,7 @@ export const nvdRecordSchema = z.object({
   sourceIdentifier: z.string().optional(),
   published: timestampSchema,
   vulnStatus: z.string().optional(),
-  descriptions: localisedTextsSchema,
+  descriptions: localizedTextsSchema,
   // The keys are named because `metrics` also holds assessments that are not CVSS.
   metrics: z
     .object({
@@ -69,7 +69,7 @@ export const nvdRecordSchema = z.object({
       cvssMetricV2: createListSchema(cvssMetricSchema),
     })
     .prefault({}),
-  weaknesses: createListSchema(z.object({ description: localisedTextsSchema })),
+  weaknesses: createListSchema(z.object({ description: localizedTextsSchema })),
   configurations: createListSchema(
     z.object({ nodes: createListSchema(z.object({ cpeMatch: createListSchema(cpeMatchSchema) })) }),
   ),

@@ -1,0 +1,17 @@
+import type { Response } from "express";
+
+import type { CsvExport } from "../lib/csv.ts";
+import { toUtcDate } from "../lib/utc-date.ts";
+
+/** Sets the headers of a download named `<fileNamePrefix>-<date>.csv`, and returns its body. */
+export function prepareCsvDownload(
+  response: Response,
+  { csvText, rowCount, isTruncated }: CsvExport,
+  fileNamePrefix: string,
+  now: Date,
+): string {
+  response
+    .attachment(`${fileNamePrefix}-${toUtcDate(now)}.csv`)
+    .set({ "X-Row-Count": String(rowCount), "X-Truncated": String(isTruncated) });
+  return csvText;
+}

@@ -3,7 +3,7 @@ import { useCallback, type ReactElement } from "react";
 
 import { DigestOffer } from "@/components/digest/digest-offer";
 import { DigestSettings } from "@/components/digest/digest-settings";
-import { QueryPlaceholder } from "@/components/settings/query-placeholder";
+import { SettingsPlaceholder } from "@/components/settings/settings-placeholder";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { useDigest } from "@/hooks/digest/use-digest";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
@@ -17,7 +17,11 @@ export default function DigestScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     if (isLocked) return <DigestOffer />;
-    return digest ? <DigestSettings digest={digest} /> : <QueryPlaceholder query={digestQuery} />;
+    return digest ? (
+      <DigestSettings digest={digest} />
+    ) : (
+      <SettingsPlaceholder query={digestQuery} />
+    );
   }
 
   return (

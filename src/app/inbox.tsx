@@ -1,58 +1,14 @@
-import { router, Stack } from "expo-router";
-import { useState, type ReactElement } from "react";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
 
-import { AlertCard } from "@/components/inbox/alert-card";
-import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
+import { InboxList } from "@/components/inbox/inbox-list";
 import { HeaderActions } from "@/components/navigation/header-actions";
-import { PermissionBanner } from "@/components/notifications/permission-banner";
-import { EmptyState } from "@/components/ui/empty-state";
-import { QueryList } from "@/components/ui/query-list";
-import { SectionHeading } from "@/components/ui/section-heading";
-import { SegmentedControl } from "@/components/ui/segmented-control";
-import { useAlerts, type AlertFilter } from "@/hooks/alerts/use-alerts";
 import { useChangeReadState } from "@/hooks/alerts/use-change-read-state";
 import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
-import { useNow } from "@/hooks/use-now";
-import { buildInboxRows, type InboxRow } from "@/lib/alerts/inbox-rows";
-import { flattenPages } from "@/lib/api/pagination";
-import { formatBadgeCount } from "@/lib/format/counts";
-
-function renderRow(row: InboxRow): ReactElement {
-  if (row.type === "alert") return <AlertCard alert={row.alert} />;
-  return (
-    <View style={styles.day}>
-      <SectionHeading title={row.label} />
-    </View>
-  );
-}
 
 export default function InboxScreen(): ReactElement {
-  const [filter, setFilter] = useState<AlertFilter>("all");
-  const now = useNow();
-  const query = useAlerts(filter);
   const { data: unreadCount = 0 } = useUnreadCount();
   const changeReadState = useChangeReadState();
-  const alerts = flattenPages(query.data);
-  const unreadLabel = unreadCount > 0 ? `Unread (${formatBadgeCount(unreadCount)})` : "Unread";
-
-  const emptyState =
-    filter === "unread" ? (
-      <EmptyState
-        icon="checkCircle"
-        title="You're all caught up"
-        message="You have read every alert."
-        action={{ label: "Show all alerts", onPress: () => setFilter("all") }}
-      />
-    ) : (
-      <EmptyState
-        icon="inbox"
-        title="No alerts yet"
-        message="When a new item matches one of your rules, it lands here with the reason."
-        action={{ label: "Review your rules", onPress: () => router.dismissTo("/alerts") }}
-      />
-    );
 
   return (
     <>
@@ -68,31 +24,7 @@ export default function InboxScreen(): ReactElement {
           },
         ]}
       />
-      <QueryList
-        query={query}
-        items={alerts && buildInboxRows(alerts, now)}
-        renderItem={renderRow}
-        getItemKey={(row) => row.key}
-        getItemType={(row) => row.type}
-        skeleton={<ItemCardSkeleton />}
-        emptyState={emptyState}
-        header={
-          <>
-            <SegmentedControl<AlertFilter>
-              label="Alerts to show"
-              options={[
-                { value: "all", label: "All" },
-                { value: "unread", label: unreadLabel },
-              ]}
-              value={filter}
-              onChange={setFilter}
-            />
-            <PermissionBanner />
-          </>
-        }
-      />
+      <InboxList />
     </>
   );
 }
-
-const styles = StyleSheet.create({ day: { paddingTop: 8 } });

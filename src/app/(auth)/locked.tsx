@@ -9,13 +9,9 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { Text } from "@/components/ui/text";
 import { useCountdown } from "@/hooks/auth/use-countdown";
+import { formatCountdown } from "@/lib/format/dates";
 
 const LOCK_DURATION_SECONDS = 15 * 60;
-
-/** Returns "14:05". */
-function formatCountdown(secondCount: number): string {
-  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, "0")}`;
-}
 
 function openSignIn(): void {
   router.dismissTo("/sign-in");

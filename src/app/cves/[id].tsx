@@ -5,7 +5,7 @@ import { CveDetails } from "@/components/cves/cve-details";
 import { LinkHeaderActions } from "@/components/items/link-header-actions";
 import { OverviewSkeleton } from "@/components/items/overview-skeleton";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ErrorState } from "@/components/ui/error-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { useCve } from "@/hooks/cves/use-cve";
 import { isUnknownIdError } from "@/lib/api/errors";
@@ -28,10 +28,10 @@ export default function CveScreen(): ReactElement {
         />
       );
     }
-    return error ? (
-      <ErrorState error={error} onRetry={() => void refetch()} />
-    ) : (
-      <OverviewSkeleton />
+    return (
+      <QueryPlaceholder query={{ error, refetch }}>
+        <OverviewSkeleton />
+      </QueryPlaceholder>
     );
   }
 

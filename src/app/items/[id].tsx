@@ -8,7 +8,7 @@ import { LinkHeaderActions } from "@/components/items/link-header-actions";
 import { OverviewSkeleton } from "@/components/items/overview-skeleton";
 import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ErrorState } from "@/components/ui/error-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { SkeletonGroup } from "@/components/ui/skeleton";
 import { useRefreshEpssTrends } from "@/hooks/epss/use-epss";
@@ -35,10 +35,10 @@ export default function ItemScreen(): ReactElement {
         />
       );
     }
-    return error ? (
-      <ErrorState error={error} onRetry={() => void refetch()} />
-    ) : (
-      <OverviewSkeleton />
+    return (
+      <QueryPlaceholder query={{ error, refetch }}>
+        <OverviewSkeleton />
+      </QueryPlaceholder>
     );
   }
 

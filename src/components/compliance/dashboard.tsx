@@ -10,7 +10,7 @@ import { PeriodControl } from "@/components/frameworks/period-control";
 import { RelevanceNotice } from "@/components/frameworks/relevance-notice";
 import { HeaderActions } from "@/components/navigation/header-actions";
 import { Card } from "@/components/ui/card";
-import { ErrorState } from "@/components/ui/error-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
@@ -44,17 +44,18 @@ export function Dashboard(): ReactElement {
         </>
       );
     }
-    if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
     return (
-      <SkeletonGroup>
-        <Card style={styles.summarySkeleton}>
-          <Skeleton width={92} height={92} radius={46} />
-          <Skeleton width="40%" height={26} />
-        </Card>
-        <FrameworkCardSkeleton />
-        <FrameworkCardSkeleton />
-        <FrameworkCardSkeleton />
-      </SkeletonGroup>
+      <QueryPlaceholder query={query}>
+        <SkeletonGroup>
+          <Card style={styles.summarySkeleton}>
+            <Skeleton width={92} height={92} radius={46} />
+            <Skeleton width="40%" height={26} />
+          </Card>
+          <FrameworkCardSkeleton />
+          <FrameworkCardSkeleton />
+          <FrameworkCardSkeleton />
+        </SkeletonGroup>
+      </QueryPlaceholder>
     );
   }
 

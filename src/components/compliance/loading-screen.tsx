@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
 import { FrameworkCardSkeleton } from "@/components/frameworks/framework-card-skeleton";
-import { ErrorState } from "@/components/ui/error-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { SkeletonGroup } from "@/components/ui/skeleton";
 
@@ -14,15 +14,13 @@ interface LoadingScreenProps {
 export function LoadingScreen({ query }: LoadingScreenProps): ReactElement {
   return (
     <ScrollPage>
-      {query.error ? (
-        <ErrorState error={query.error} onRetry={() => void query.refetch()} />
-      ) : (
+      <QueryPlaceholder query={query}>
         <SkeletonGroup>
           <FrameworkCardSkeleton />
           <FrameworkCardSkeleton />
           <FrameworkCardSkeleton />
         </SkeletonGroup>
-      )}
+      </QueryPlaceholder>
     </ScrollPage>
   );
 }

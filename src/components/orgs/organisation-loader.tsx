@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Card } from "@/components/ui/card";
-import { ErrorState } from "@/components/ui/error-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useOrganisation } from "@/hooks/orgs/use-organisation";
@@ -50,8 +50,11 @@ export function OrganisationLoader({ children }: OrganisationLoaderProps): React
 
   function renderContent(): ReactNode {
     if (organisation !== undefined) return children(organisation);
-    if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
-    return <OrganisationSkeleton />;
+    return (
+      <QueryPlaceholder query={{ error, refetch }}>
+        <OrganisationSkeleton />
+      </QueryPlaceholder>
+    );
   }
 
   return <ScrollPage onRefresh={refetch}>{renderContent()}</ScrollPage>;

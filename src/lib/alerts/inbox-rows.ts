@@ -1,4 +1,5 @@
 import { differenceInCalendarDays, format, isSameDay } from "date-fns";
+import { daysInWeek } from "date-fns/constants";
 
 import type { Alert } from "@/lib/api/types";
 import { formatShortDate } from "@/lib/format/dates";
@@ -7,13 +8,11 @@ export type InboxRow =
   | { type: "day"; key: string; label: string }
   | { type: "alert"; key: string; alert: Alert };
 
-const DAYS_PER_WEEK = 7;
-
 function formatDay(timestamp: string, now: Date): string {
   const dayCount = differenceInCalendarDays(now, timestamp);
   if (dayCount <= 0) return "Today";
   if (dayCount === 1) return "Yesterday";
-  return dayCount < DAYS_PER_WEEK ? format(timestamp, "EEEE") : formatShortDate(timestamp, now);
+  return dayCount < daysInWeek ? format(timestamp, "EEEE") : formatShortDate(timestamp, now);
 }
 
 /** Inserts a heading before the first alert of each local day. `alerts` is ordered newest first. */

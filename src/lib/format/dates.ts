@@ -48,3 +48,8 @@ export function formatRelativeTime(input: DateInput, now: Date = new Date()): st
   const elapsedTime = formatElapsedTime(date, now);
   return elapsedTime ? `${elapsedTime} ago` : formatShortDate(date, now);
 }
+
+/** Returns "14:05" for 845 seconds. */
+export function formatCountdown(secondCount: number): string {
+  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, "0")}`;
+}

@@ -1,15 +1,15 @@
+import { daysInWeek } from "date-fns/constants";
+
 import type { Schemas } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/counts";
 import { formatShortDate } from "@/lib/format/dates";
 
 type RulePreview = Schemas["RulePreview"];
 
-const DAYS_PER_WEEK = 7;
-
 /** Returns "about 12 a day", "about 4 a week" or "less than 1 a week". */
 export function formatMatchRate({ count, dailyCounts }: RulePreview): string {
   const dailyRate = count / dailyCounts.length;
-  const weeklyRate = dailyRate * DAYS_PER_WEEK;
+  const weeklyRate = dailyRate * daysInWeek;
   if (dailyRate >= 1) return `about ${Math.round(dailyRate)} a day`;
   return weeklyRate >= 1 ? `about ${Math.round(weeklyRate)} a week` : "less than 1 a week";
 }

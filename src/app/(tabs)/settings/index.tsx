@@ -5,9 +5,9 @@ import { AccountHeader } from "@/components/settings/account-header";
 import { GeneralSection } from "@/components/settings/general-section";
 import { NotificationsSection } from "@/components/settings/notifications-section";
 import { PlanSection } from "@/components/settings/plan-section";
-import { QueryPlaceholder } from "@/components/settings/query-placeholder";
 import { SecuritySection } from "@/components/settings/security-section";
 import { SessionSection } from "@/components/settings/session-section";
+import { SettingsPlaceholder } from "@/components/settings/settings-placeholder";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { useMe } from "@/hooks/session/use-me";
 
@@ -26,7 +26,7 @@ export default function SettingsScreen(): ReactElement {
             <SecuritySection me={me} />
           </>
         ) : (
-          <QueryPlaceholder query={meQuery} />
+          <SettingsPlaceholder query={meQuery} />
         )}
         <GeneralSection me={me} />
         <SessionSection />

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { QueryPlaceholder } from "@/components/settings/query-placeholder";
+import { SettingsPlaceholder } from "@/components/settings/settings-placeholder";
 import { TwoFactorOffer } from "@/components/two-factor/two-factor-offer";
 import { TwoFactorStatus } from "@/components/two-factor/two-factor-status";
 import { ScrollPage } from "@/components/ui/scroll-page";
@@ -11,7 +11,7 @@ export default function TwoFactorScreen(): ReactElement {
   const me = meQuery.data;
   return (
     <ScrollPage>
-      {!me && <QueryPlaceholder query={meQuery} />}
+      {!me && <SettingsPlaceholder query={meQuery} />}
       {me?.totpEnabled === true && <TwoFactorStatus backupCodesLeft={me.backupCodesLeft} />}
       {me?.totpEnabled === false && <TwoFactorOffer />}
     </ScrollPage>

@@ -72,7 +72,7 @@ function TeamRow(): ReactElement {
   );
 }
 
-function describeWebhook(team: Schemas["Team"], channel: WebhookChannel): string {
+function describeChannelState(team: Schemas["Team"], channel: WebhookChannel): string {
   const state = team.webhooks.find((webhook) => webhook.channel === channel)?.state;
   if (state === "active") return `Posts to ${team.name}`;
   if (state === "disabled") return `The webhook of ${team.name} has stopped working`;
@@ -84,7 +84,7 @@ function WebhookRow({ channel }: { channel: WebhookChannel }): ReactElement {
   const { isLocked } = useFeatureGate("team_routing");
   const team = useSelectedTeam();
   const isOn = channels.includes(channel);
-  const subtitle = team ? describeWebhook(team, channel) : "Choose a team first";
+  const subtitle = team ? describeChannelState(team, channel) : "Choose a team first";
   return (
     <PaidSwitchRow
       featureId="team_routing"

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { ErrorState } from "@/components/ui/error-state";
 import { ListSection } from "@/components/ui/list-section";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 
 const SKELETON_ROW_COUNT = 6;
@@ -29,13 +29,14 @@ interface OptionListPlaceholderProps {
 
 /** The loading or error state of a sheet's options. */
 export function OptionListPlaceholder({ query }: OptionListPlaceholderProps): ReactElement {
-  if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
   return (
-    <SkeletonGroup>
-      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-        <Skeleton key={index} height={44} radius={12} />
-      ))}
-    </SkeletonGroup>
+    <QueryPlaceholder query={query}>
+      <SkeletonGroup>
+        {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+          <Skeleton key={index} height={44} radius={12} />
+        ))}
+      </SkeletonGroup>
+    </QueryPlaceholder>
   );
 }
 

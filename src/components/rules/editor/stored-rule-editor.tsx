@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { RuleEditor } from "@/components/rules/editor/rule-editor";
-import { ErrorState } from "@/components/ui/error-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useRuleSnapshot } from "@/hooks/rules/use-rules";
@@ -14,15 +14,13 @@ export function StoredRuleEditor({ ruleId }: { ruleId: string }): ReactElement {
   if (rule) return <RuleEditor rule={rule} />;
   return (
     <ScrollPage>
-      {error ? (
-        <ErrorState error={error} onRetry={() => void refetch()} />
-      ) : (
+      <QueryPlaceholder query={{ error, refetch }}>
         <SkeletonGroup>
           {SECTION_HEIGHTS.map((height) => (
             <Skeleton key={height} height={height} radius={20} />
           ))}
         </SkeletonGroup>
-      )}
+      </QueryPlaceholder>
     </ScrollPage>
   );
 }

@@ -1,0 +1,81 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { AlertCard } from "@/components/inbox/alert-card";
+import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
+import { PermissionBanner } from "@/components/notifications/permission-banner";
+import { EmptyState } from "@/components/ui/empty-state";
+import { QueryList } from "@/components/ui/query-list";
+import { SectionHeading } from "@/components/ui/section-heading";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { useAlerts, type AlertFilter } from "@/hooks/alerts/use-alerts";
+import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
+import { useNow } from "@/hooks/use-now";
+import { buildInboxRows, type InboxRow } from "@/lib/alerts/inbox-rows";
+import { flattenPages } from "@/lib/api/pagination";
+import { formatBadgeCount } from "@/lib/format/counts";
+
+function renderRow(row: InboxRow): ReactElement {
+  if (row.type === "alert") return <AlertCard alert={row.alert} />;
+  return (
+    <View style={styles.day}>
+      <SectionHeading title={row.label} />
+    </View>
+  );
+}
+
+export function InboxList(): ReactElement {
+  const [filter, setFilter] = useState<AlertFilter>("all");
+  const now = useNow();
+  const query = useAlerts(filter);
+  const { data: unreadCount = 0 } = useUnreadCount();
+  const alerts = flattenPages(query.data);
+  const unreadLabel = unreadCount > 0 ? `Unread (${formatBadgeCount(unreadCount)})` : "Unread";
+
+  const emptyState =
+    filter === "unread" ? (
+      <EmptyState
+        icon="checkCircle"
+        title="You're all caught up"
+        message="You have read every alert."
+        action={{ label: "Show all alerts", onPress: () => setFilter("all") }}
+      />
+    ) : (
+      <EmptyState
+        icon="inbox"
+        title="No alerts yet"
+        message="When a new item matches one of your rules, it lands here with the reason."
+        action={{ label: "Review your rules", onPress: () => router.dismissTo("/alerts") }}
+      />
+    );
+
+  return (
+    <QueryList
+      query={query}
+      items={alerts && buildInboxRows(alerts, now)}
+      renderItem={renderRow}
+      getItemKey={(row) => row.key}
+      getItemType={(row) => row.type}
+      skeleton={<ItemCardSkeleton />}
+      emptyState={emptyState}
+      header={
+        <>
+          <SegmentedControl<AlertFilter>
+            label="Alerts to show"
+            options={[
+              { value: "all", label: "All" },
+              { value: "unread", label: unreadLabel },
+            ]}
+            value={filter}
+            onChange={setFilter}
+          />
+          <PermissionBanner />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ day: { paddingTop: 8 } });

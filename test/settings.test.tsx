@@ -13,7 +13,6 @@ jest.mock("expo-store-review", () => ({
   requestReview: jest.fn(),
 }));
 
-/** `toBeChecked` does not recognise Android's host switch, which names its state `on`. */
 function getPushSwitch() {
   return screen.getByLabelText("Push notifications");
 }

@@ -1,10 +1,10 @@
 import { onlineManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 
-function subscribe(onChange: () => void): () => void {
+function subscribeToOnlineState(onChange: () => void): () => void {
   return onlineManager.subscribe(onChange);
 }
 
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(subscribe, () => onlineManager.isOnline());
+  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
 }

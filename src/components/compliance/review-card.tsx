@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -12,7 +12,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { ItemSelection } from "@/hooks/compliance/use-item-selection";
 import type { ReviewActions } from "@/hooks/compliance/use-review-actions";
-import type { ComplianceItem } from "@/lib/api/types";
+import type { Acknowledgement, ComplianceItem } from "@/lib/api/types";
 
 interface ReviewCardProps {
   entry: ComplianceItem;
@@ -20,94 +20,103 @@ interface ReviewCardProps {
   selection: ItemSelection;
 }
 
-/** An item of the drill-down, with the reason for its first match and its acknowledgement. */
-export function ReviewCard({ entry, actions, selection }: ReviewCardProps): ReactElement {
-  const { item, acknowledgement, matches } = entry;
-  const reason = matches[0] && <MatchReason match={matches[0]} />;
+function CardFooter({
+  entry,
+  children,
+}: PropsWithChildren<Pick<ReviewCardProps, "entry">>): ReactElement {
+  const [firstMatch] = entry.matches;
+  return (
+    <View style={styles.footer}>
+      {firstMatch && <MatchReason match={firstMatch} />}
+      {children}
+    </View>
+  );
+}
+
+function AcknowledgedCard({
+  entry,
+  actions,
+  acknowledgement,
+}: Omit<ReviewCardProps, "selection"> & { acknowledgement: Acknowledgement }): ReactElement {
+  const { item } = entry;
   const openSheet = (): void => actions.openItemSheet(entry);
-
-  if (acknowledgement) {
-    const reopenItem = (): void => actions.reopenItem(item);
-    return (
-      <SwipeRow
-        key={item.id}
-        actions={[
-          { label: "Edit", icon: "edit", onPress: openSheet },
-          { label: "Reopen", icon: "undo", onPress: reopenItem, isDestructive: true },
-        ]}
-      >
-        {(childProps) => (
-          <ItemCard
-            {...childProps}
-            item={item}
-            footer={
-              <View style={styles.footer}>
-                {reason}
-                <AcknowledgementDetails acknowledgement={acknowledgement} noteLineCount={3} />
-                <View style={styles.buttons}>
-                  <Button
-                    label="Edit"
-                    icon="edit"
-                    variant="plain"
-                    size="small"
-                    onPress={openSheet}
-                  />
-                  <Button
-                    label="Reopen"
-                    icon="undo"
-                    variant="plain"
-                    size="small"
-                    onPress={reopenItem}
-                  />
-                </View>
-              </View>
-            }
-          />
-        )}
-      </SwipeRow>
-    );
-  }
-
-  if (selection.isActive) {
-    const isSelected = selection.selectedItems.some(({ id }) => id === item.id);
-    const toggleItem = (): void => selection.toggleItem(item.id);
-    return (
-      <View>
+  const reopenItem = (): void => actions.reopenItem(item);
+  return (
+    <SwipeRow
+      key={item.id}
+      actions={[
+        { label: "Edit", icon: "edit", onPress: openSheet },
+        { label: "Reopen", icon: "undo", onPress: reopenItem, isDestructive: true },
+      ]}
+    >
+      {(childProps) => (
         <ItemCard
+          {...childProps}
           item={item}
-          onPress={toggleItem}
           footer={
-            <View style={styles.footer}>
-              {reason}
-              <Touchable
-                role="checkbox"
-                aria-checked={isSelected}
-                aria-label={`Select ${item.title}`}
-                onPress={toggleItem}
-                style={styles.buttons}
-              >
-                <View style={styles.checkbox}>
-                  <Icon
-                    name={isSelected ? "checkCircle" : "circle"}
-                    color={isSelected ? "accent" : "secondaryText"}
-                  />
-                  <Text
-                    variant="callout"
-                    weight="semibold"
-                    color={isSelected ? "accent" : "secondaryText"}
-                  >
-                    {isSelected ? "Selected" : "Select"}
-                  </Text>
-                </View>
-              </Touchable>
-            </View>
+            <CardFooter entry={entry}>
+              <AcknowledgementDetails acknowledgement={acknowledgement} noteLineCount={3} />
+              <View style={styles.buttons}>
+                <Button label="Edit" icon="edit" variant="plain" size="small" onPress={openSheet} />
+                <Button
+                  label="Reopen"
+                  icon="undo"
+                  variant="plain"
+                  size="small"
+                  onPress={reopenItem}
+                />
+              </View>
+            </CardFooter>
           }
         />
-        {isSelected && <View style={styles.selectedOutline} />}
-      </View>
-    );
-  }
+      )}
+    </SwipeRow>
+  );
+}
 
+function SelectableCard({ entry, selection }: Omit<ReviewCardProps, "actions">): ReactElement {
+  const { item } = entry;
+  const isSelected = selection.selectedItems.some(({ id }) => id === item.id);
+  const toggleItem = (): void => selection.toggleItem(item.id);
+  return (
+    <View>
+      <ItemCard
+        item={item}
+        onPress={toggleItem}
+        footer={
+          <CardFooter entry={entry}>
+            <Touchable
+              role="checkbox"
+              aria-checked={isSelected}
+              aria-label={`Select ${item.title}`}
+              onPress={toggleItem}
+              style={styles.buttons}
+            >
+              <View style={styles.checkbox}>
+                <Icon
+                  name={isSelected ? "checkCircle" : "circle"}
+                  color={isSelected ? "accent" : "secondaryText"}
+                />
+                <Text
+                  variant="callout"
+                  weight="semibold"
+                  color={isSelected ? "accent" : "secondaryText"}
+                >
+                  {isSelected ? "Selected" : "Select"}
+                </Text>
+              </View>
+            </Touchable>
+          </CardFooter>
+        }
+      />
+      {isSelected && <View style={styles.selectedOutline} />}
+    </View>
+  );
+}
+
+function OpenCard({ entry, actions }: Omit<ReviewCardProps, "selection">): ReactElement {
+  const { item } = entry;
+  const openSheet = (): void => actions.openItemSheet(entry);
   const markReviewed = (): void => actions.markReviewed(item);
   return (
     <SwipeRow
@@ -122,8 +131,7 @@ export function ReviewCard({ entry, actions, selection }: ReviewCardProps): Reac
           {...childProps}
           item={item}
           footer={
-            <View style={styles.footer}>
-              {reason}
+            <CardFooter entry={entry}>
               <View style={styles.buttons}>
                 <Button
                   label="Acknowledge"
@@ -133,12 +141,22 @@ export function ReviewCard({ entry, actions, selection }: ReviewCardProps): Reac
                   onPress={openSheet}
                 />
               </View>
-            </View>
+            </CardFooter>
           }
         />
       )}
     </SwipeRow>
   );
+}
+
+/** An item of the drill-down, with the reason for its first match and its acknowledgement. */
+export function ReviewCard({ entry, actions, selection }: ReviewCardProps): ReactElement {
+  const { acknowledgement } = entry;
+  if (acknowledgement) {
+    return <AcknowledgedCard entry={entry} actions={actions} acknowledgement={acknowledgement} />;
+  }
+  if (selection.isActive) return <SelectableCard entry={entry} selection={selection} />;
+  return <OpenCard entry={entry} actions={actions} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

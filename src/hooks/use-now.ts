@@ -1,16 +1,19 @@
-import { isSameMinute } from "date-fns";
-import { useSyncExternalStore } from "react";
+import { useEffect, useState } from "react";
+
+type ClockListener = (now: Date) => void;
 
 const UPDATE_INTERVAL_MS = 60_000;
 
-const listeners = new Set<() => void>();
+const listeners = new Set<ClockListener>();
 let interval: ReturnType<typeof setInterval> | undefined;
-let now = new Date();
 
-function subscribeToClock(listener: () => void): () => void {
-  if (listeners.size === 0) {
-    interval = setInterval(() => listeners.forEach((notify) => notify()), UPDATE_INTERVAL_MS);
-  }
+function notifyListeners(): void {
+  const now = new Date();
+  for (const listener of listeners) listener(now);
+}
+
+function subscribeToClock(listener: ClockListener): () => void {
+  if (listeners.size === 0) interval = setInterval(notifyListeners, UPDATE_INTERVAL_MS);
   listeners.add(listener);
   return () => {
     listeners.delete(listener);
@@ -18,14 +21,9 @@ function subscribeToClock(listener: () => void): () => void {
   };
 }
 
-/** Returns the same `Date` until the minute changes, as `useSyncExternalStore` requires. */
-function getNow(): Date {
-  const currentTime = new Date();
-  if (!isSameMinute(currentTime, now)) now = currentTime;
-  return now;
-}
-
 /** Returns the current time, updated each minute by one shared timer, so that ages advance. */
 export function useNow(): Date {
-  return useSyncExternalStore(subscribeToClock, getNow);
+  const [now, setNow] = useState(() => new Date());
+  useEffect(() => subscribeToClock(setNow), []);
+  return now;
 }

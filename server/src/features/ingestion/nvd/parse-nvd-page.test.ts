@@ -105,6 +105,21 @@ describe("a record's products", () => {
     ]);
   });
 
+  it("start with the product that the description names", () => {
+    const { cve } = parseRecord({
+      description: "Acme Logkit evaluates lookups in log messages.",
+      cpeMatches: [
+        { vulnerable: true, criteria: "cpe:2.3:o:other:meter_firmware:1.0:*:*:*:*:*:*:*" },
+        { vulnerable: true, criteria: "cpe:2.3:a:acme:logkit:2.0:*:*:*:*:*:*:*" },
+      ],
+    });
+
+    expect(cve.affectedProducts.map(({ product }) => product)).toEqual([
+      "Logkit",
+      "Meter Firmware",
+    ]);
+  });
+
   it("come from `affected` without placeholders and unaffected versions", () => {
     const fixed = { version: "2.0", status: "unaffected" };
     const flawed = { version: "0", lessThan: "2.0", status: "affected" };

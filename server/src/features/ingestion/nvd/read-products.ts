@@ -1,4 +1,4 @@
-import { compact, memoize } from "es-toolkit";
+import { compact, memoize, partition } from "es-toolkit";
 
 import { respellVendors } from "../../cves/products.ts";
 import type { AffectedProduct } from "../../cves/tables.ts";
@@ -97,7 +97,12 @@ function readCpeProducts(record: NvdRecord, prose: string): AffectedProduct[] {
     .filter(({ vulnerable }) => vulnerable)
     .flatMap(readCpeProduct);
   const spellName = memoize((name: string) => name && restoreCase(name, prose));
-  return groupVersions(products).map(({ vendor, product, versions }) => ({
+  // NVD often lists the products that embed a library before the library itself.
+  const lowerCaseProse = prose.toLowerCase();
+  const [namedProducts, otherProducts] = partition(groupVersions(products), ({ product }) =>
+    lowerCaseProse.includes(` ${product}`),
+  );
+  return [...namedProducts, ...otherProducts].map(({ vendor, product, versions }) => ({
     vendor: spellName(vendor),
     product: spellName(product),
     versions,

@@ -26,6 +26,7 @@ export async function sendRequest(
   fetch: Fetch,
   { url, signal, ...init }: OutgoingRequest,
 ): Promise<Response> {
+  const wasOffline = !onlineManager.isOnline();
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
@@ -34,7 +35,10 @@ export async function sendRequest(
   try {
     const response = await fetch(url, { ...init, signal: controller.signal });
     const text = await response.text();
-    onlineManager.setOnline(!UNAVAILABLE_STATUSES.includes(response.status));
+    const isAvailable = !UNAVAILABLE_STATUSES.includes(response.status);
+    // Only a request sent after a failure shows a recovery. One sent beside it would trigger the
+    // refetch on reconnect, and a route that keeps failing would then be retried in a tight loop.
+    if (wasOffline || !isAvailable) onlineManager.setOnline(isAvailable);
     return new Response(text || null, { status: response.status, headers: [...response.headers] });
   } catch (error) {
     if (signal?.aborted) throw error;

@@ -31,7 +31,7 @@ test("inbox, loading", async ({ page, signUp }) => {
 });
 
 test("inbox, error", async ({ page, signUp }) => {
-  await page.route(`${API_URL}/alerts`, (route) => route.abort());
+  await page.route(`${API_URL}/alerts`, (route) => route.fulfill({ status: 500, json: {} }));
   await signUp("/inbox");
   await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
   await captureScreen(page, "inbox-error");

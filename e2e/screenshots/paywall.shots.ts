@@ -35,7 +35,7 @@ test("paywall, loading", async ({ page, signInAs }) => {
 });
 
 test("paywall, plans failed to load", async ({ page, signInAs }) => {
-  await page.route("**/dev/store", (route) => route.abort());
+  await page.route("**/dev/store", (route) => route.fulfill({ status: 500 }));
   await signInAs("Free", "/paywall?featureId=min_epss");
   await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
   await captureScreen(page, "paywall-error");

@@ -54,10 +54,17 @@ function TeamRow(): ReactElement {
     >
       {isLoaded ? (
         <OptionList>
-          <ListRow title="Only me" isChecked={values.orgTeamId === null} onPress={clearTeam} />
+          <ListRow
+            icon="person"
+            title="Only me"
+            isChecked={values.orgTeamId === null}
+            onPress={clearTeam}
+          />
           {teams.map(({ id, name, memberIds }) => (
             <ListRow
               key={id}
+              icon="team"
+              iconTone="medium"
               title={name}
               subtitle={formatCount(memberIds.length, "member")}
               isChecked={id === values.orgTeamId}

@@ -1,15 +1,17 @@
 import type { Database } from "./database.ts";
 
 /**
- * Builds a query's SQL once for each database instead of once for each request. The statement is
- * unnamed, so PostgreSQL still plans it with the values of its placeholders.
+ * For queries that run on most requests. Drizzle builds the SQL once for each database, and
+ * PostgreSQL parses it once for each connection. It also reuses a plan that it estimates to be no
+ * worse, so a query whose cost is hard to estimate, such as a search, does not belong here.
  */
 export function definePreparedQuery<Query>(
+  statementName: string,
   buildQuery: (db: Database) => { prepare(name: string): Query },
 ): (db: Database) => Query {
   const queries = new WeakMap<Database, Query>();
   return (db) => {
-    const query = queries.get(db) ?? buildQuery(db).prepare("");
+    const query = queries.get(db) ?? buildQuery(db).prepare(statementName);
     queries.set(db, query);
     return query;
   };

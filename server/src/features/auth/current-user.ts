@@ -17,7 +17,7 @@ export interface CurrentUser {
   tier: Tier;
 }
 
-const getSessionUserQuery = definePreparedQuery((db) =>
+const getSessionUserQuery = definePreparedQuery("session_user", (db) =>
   db
     .select({
       id: sessions.userId,

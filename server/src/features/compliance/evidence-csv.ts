@@ -34,8 +34,8 @@ function toRecord({
   acknowledgement,
 }: ComplianceItem): Record<(typeof CSV_COLUMNS)[number], string | Date | null> {
   return {
-    ...item,
     source: item.sources.map((source) => source.name).join(", "),
+    ...item,
     cveIds: item.cveIds.join(" "),
     frameworks: matches.map(formatMatch).join("; "),
     status: acknowledgement === null ? "open" : "acknowledged",

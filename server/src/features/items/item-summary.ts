@@ -62,5 +62,6 @@ export function toItemSummary(context: Context, row: ItemSummaryRow): ItemSummar
   const frameworkNames = row.frameworks.map(
     (id) => FRAMEWORKS.find((framework) => framework.id === id)?.shortName ?? id,
   );
-  return { ...row, sources, frameworkNames };
+  // V8 is several times slower when new keys follow a leading spread.
+  return { sources, frameworkNames, ...row };
 }

@@ -44,7 +44,7 @@ function buildItemPage(context: Context, rows: ItemSummaryRow[], limit: number):
  * Each view has one index, ordered by severity and then by time. Reading a page of each requested
  * severity and merging them costs the same however rare a severity is in the view.
  */
-const getFeedPageQuery = definePreparedQuery((db) => {
+const getFeedPageQuery = definePreparedQuery("feed_page", (db) => {
   const rowCount = sql.placeholder("rowCount");
   const severityPage = db
     .select({ id: items.id, publishedAt: items.publishedAt })

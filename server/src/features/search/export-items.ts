@@ -53,8 +53,8 @@ export async function exportItems(
     .limit(MAX_EXPORT_ROW_COUNT + 1);
 
   const records = rows.map((row) => ({
-    ...row,
     source: row.sourceIds.map((id) => context.sources.get(id)?.name ?? id).join(", "),
+    ...row,
     cveIds: row.cveIds.join(" "),
   }));
   return buildCsvExport(CSV_COLUMNS, records);

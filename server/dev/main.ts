@@ -60,7 +60,7 @@ if (hasNewSamples) {
 await startServer(context, [...createControlRoutes(standIns), ...createDeviceRoutes(standIns)]);
 
 console.log(`
-Sevline is running on ${isLive ? "the real sources" : "sample data"}.
+Sevline is running on ${isLive ? "the real sources" : "sample data, in which one source fails on purpose"}.
   Browser preview  http://localhost:8081
   Dev controls     ${config.PUBLIC_URL}/dev
 Test logins:`);

@@ -2,7 +2,7 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 
 import { useOfflineItems } from "@/hooks/items/use-offline-items";
 import { useApi } from "@/hooks/use-api";
-import { useIsOnline } from "@/hooks/use-is-online";
+import { useNeedsStoredData } from "@/hooks/use-is-online";
 import { unwrapData } from "@/lib/api/client";
 import type { ListQuery } from "@/lib/api/list-query";
 import { cursorPagination, flattenPages } from "@/lib/api/pagination";
@@ -18,7 +18,6 @@ interface Feed {
 /** A view of the feed from the server, or from the stored items while it cannot be reached. */
 export function useFeed(feedView: FeedView, severities: Severity[]): Feed {
   const api = useApi();
-  const isOnline = useIsOnline();
   const storedItems = useOfflineItems() ?? [];
   const query = useInfiniteQuery({
     ...cursorPagination,
@@ -30,10 +29,10 @@ export function useFeed(feedView: FeedView, severities: Severity[]): Feed {
   });
   const items = flattenPages(query.data);
 
-  // The stored items stay during the retry that follows a reconnection.
-  const isRetrying = query.isPending && query.errorUpdateCount > 0;
-  const offlineItems =
-    !isOnline || isRetrying ? buildOfflineFeed(items ?? [], storedItems, feedView, severities) : [];
+  const needsStoredData = useNeedsStoredData(query);
+  const offlineItems = needsStoredData
+    ? buildOfflineFeed(items ?? [], storedItems, feedView, severities)
+    : [];
   if (offlineItems.length === 0) return { query, items };
   return { query: { isPending: false, error: null, refetch: query.refetch }, items: offlineItems };
 }

@@ -4,7 +4,7 @@ import { useOfflineItems } from "@/hooks/items/use-offline-items";
 import { useSearchWindowDays } from "@/hooks/search/use-search-window-days";
 import { useMe } from "@/hooks/session/use-me";
 import { useApi } from "@/hooks/use-api";
-import { useIsOnline } from "@/hooks/use-is-online";
+import { useNeedsStoredData } from "@/hooks/use-is-online";
 import { useNow } from "@/hooks/use-now";
 import { unwrapData } from "@/lib/api/client";
 import type { ListQuery } from "@/lib/api/list-query";
@@ -31,7 +31,6 @@ export function useSearchResults(criteria: SearchCriteria): SearchResults {
   const api = useApi();
   const queryClient = useQueryClient();
   const me = useMe();
-  const isOnline = useIsOnline();
   const storedItems = useOfflineItems();
   const windowDays = useSearchWindowDays();
   const now = useNow();
@@ -52,8 +51,9 @@ export function useSearchResults(criteria: SearchCriteria): SearchResults {
     enabled: !me.isPending,
     placeholderData: keepPreviousData,
   });
+  const needsStoredData = useNeedsStoredData(request);
 
-  if (!isOnline && storedItems?.length) {
+  if (needsStoredData && storedItems?.length) {
     const page = searchStoredItems(storedItems, criteria, windowDays, now);
     const { refetch } = request;
     return {

@@ -1,5 +1,5 @@
 import { and, desc, eq, inArray, not, type Placeholder, type SQL, sql } from "drizzle-orm";
-import { uniq } from "es-toolkit";
+import { memoize, uniq } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import { equalsAny } from "../../db/bulk-rows.ts";
@@ -12,6 +12,7 @@ import {
   timeKeySchema,
 } from "../../http/pagination.ts";
 import { SEVERITIES, type Severity } from "../../lib/severity.ts";
+import { sharePendingCalls } from "../../lib/share-pending-calls.ts";
 import type { FeedView } from "./feed-views.ts";
 import {
   type ItemSummary,
@@ -20,6 +21,8 @@ import {
   toItemSummary,
 } from "./item-summary.ts";
 import { itemCves, items } from "./tables.ts";
+
+type FeedQuery = PageQuery & { feedView: FeedView; severity: Severity[] };
 
 const NEWEST_FIRST = [desc(items.publishedAt), desc(items.id)];
 
@@ -72,9 +75,9 @@ const getFeedPageQuery = definePreparedQuery("feed_page", (db) => {
     .orderBy(...NEWEST_FIRST);
 });
 
-export async function listFeedItems(
+async function loadFeedPage(
   context: Context,
-  { feedView, severity, cursor, limit }: PageQuery & { feedView: FeedView; severity: Severity[] },
+  { feedView, severity, cursor, limit }: FeedQuery,
 ): Promise<Page<ItemSummary>> {
   const rows = await getFeedPageQuery(context.db).execute({
     ...decodeItemCursor(cursor),
@@ -83,6 +86,15 @@ export async function listFeedItems(
     rowCount: limit + 1,
   });
   return buildItemPage(context, rows, limit);
+}
+
+const getFeedPageLoader = memoize((context: Context) =>
+  sharePendingCalls((query: FeedQuery) => loadFeedPage(context, query)),
+);
+
+/** A page is the same for every user, so requests that overlap in time share one query. */
+export function listFeedItems(context: Context, query: FeedQuery): Promise<Page<ItemSummary>> {
+  return getFeedPageLoader(context)(query);
 }
 
 /** Lists the visible items that name one of `cveIds`, newest first. */

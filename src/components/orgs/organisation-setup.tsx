@@ -60,7 +60,7 @@ function CreateCard(): ReactElement {
         message="Your Enterprise plan provides its seats, and you'll be its first admin."
       />
       <NameForm
-        placeholder="Your company or department"
+        placeholder="Your company"
         label="Organisation name"
         submitLabel="Create organisation"
         onSubmit={createOrganisation}

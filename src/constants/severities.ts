@@ -1,8 +1,8 @@
-import type { Tone } from "@/constants/theme";
+import type { ColorName, Tone } from "@/constants/theme";
 import type { Severity } from "@/lib/api/types";
 
-/** The severities that a user can filter by, worst first. */
-export const RATED_SEVERITIES = ["critical", "high", "medium", "low"] as const satisfies Severity[];
+/** Worst first. */
+export const SEVERITIES: readonly Severity[] = ["critical", "high", "medium", "low", "unknown"];
 
 export const SEVERITY_LABELS: Record<Severity, string> = {
   critical: "Critical",
@@ -14,4 +14,8 @@ export const SEVERITY_LABELS: Record<Severity, string> = {
 
 export function getSeverityTone(severity: Severity): Tone {
   return severity === "unknown" ? "neutral" : severity;
+}
+
+export function getSeverityDotColor(severity: Severity): ColorName {
+  return severity === "unknown" ? "secondaryText" : severity;
 }

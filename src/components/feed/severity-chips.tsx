@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Chip, ChipGroup } from "@/components/ui/chip";
-import { RATED_SEVERITIES, SEVERITY_LABELS } from "@/constants/severities";
+import { getSeverityDotColor, SEVERITIES, SEVERITY_LABELS } from "@/constants/severities";
 import { useSeverityFilter } from "@/hooks/items/use-severity-filter";
 import { openPaywall } from "@/hooks/session/use-feature-gate";
 
@@ -10,11 +10,11 @@ export function SeverityChips(): ReactElement {
   return (
     <ChipGroup isScrollable>
       <Chip label="All" isSelected={severities.length === 0} onPress={clearSeverities} />
-      {RATED_SEVERITIES.map((severity) => (
+      {SEVERITIES.map((severity) => (
         <Chip
           key={severity}
           label={SEVERITY_LABELS[severity]}
-          dotColor={severity}
+          dotColor={getSeverityDotColor(severity)}
           isSelected={severities.includes(severity)}
           onPress={() => toggleSeverity(severity)}
         />

@@ -12,7 +12,7 @@ import type { SwipeRowChildProps } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
 import { Toggle } from "@/components/ui/toggle";
 import { Touchable } from "@/components/ui/touchable";
-import { RATED_SEVERITIES } from "@/constants/severities";
+import { SEVERITIES } from "@/constants/severities";
 import { useFrameworks } from "@/hooks/frameworks/use-frameworks";
 import { useNow } from "@/hooks/use-now";
 import type { AlertRule } from "@/lib/api/types";
@@ -25,8 +25,6 @@ interface RuleCardProps extends SwipeRowChildProps {
   onPress: () => void;
   onToggle: (enabled: boolean) => void;
 }
-
-const BADGE_SEVERITIES = [...RATED_SEVERITIES, "unknown"] as const;
 
 /** The width of the widest platform switch. */
 const TOGGLE_CLEARANCE = 64;
@@ -51,11 +49,9 @@ export function RuleCard({
           </Text>
         </View>
         <View style={styles.footer}>
-          {BADGE_SEVERITIES.filter((severity) => rule.severities.includes(severity)).map(
-            (severity) => (
-              <SeverityBadge key={severity} severity={severity} />
-            ),
-          )}
+          {SEVERITIES.filter((severity) => rule.severities.includes(severity)).map((severity) => (
+            <SeverityBadge key={severity} severity={severity} />
+          ))}
           {rule.kevOnly && <KevBadge />}
           {rule.severities.length === 0 && !rule.kevOnly && <Badge label="Any severity" />}
           <Text variant="caption" color="secondaryText" align="right" style={styles.status}>

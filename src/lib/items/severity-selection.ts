@@ -1,4 +1,4 @@
-import { RATED_SEVERITIES } from "@/constants/severities";
+import { SEVERITIES } from "@/constants/severities";
 import type { Severity } from "@/lib/api/types";
 
 /** Returns `selection`, worst first, with `toggled` removed or added. If `isSingle`, it replaces the rest. */
@@ -7,7 +7,7 @@ export function toggleSeverityIn(
   toggled: Severity,
   isSingle: boolean,
 ): Severity[] {
-  return RATED_SEVERITIES.filter((severity) => {
+  return SEVERITIES.filter((severity) => {
     const isSelected = selection.includes(severity);
     return severity === toggled ? !isSelected : isSelected && !isSingle;
   });

@@ -1,7 +1,7 @@
 import { subHours } from "date-fns";
 
-import { RATED_SEVERITIES } from "@/constants/severities";
-import type { OfflineItem, Schemas, Severity } from "@/lib/api/types";
+import { SEVERITIES } from "@/constants/severities";
+import type { OfflineItem, Schemas } from "@/lib/api/types";
 import { listWords } from "@/lib/items/highlight";
 import { compareNewestFirst } from "@/lib/offline/offline-feed";
 import type { SearchCriteria, SearchFilters } from "@/lib/search/filters";
@@ -12,15 +12,13 @@ type SearchPage = Schemas["SearchPage"];
 /** Text in straight or curly quotes, or else a run without separators. */
 const TERM_PATTERN = /["“][^"”]*["”]|[^\s"“”,;]+/g;
 
-const SEVERITY_ORDER: Severity[] = [...RATED_SEVERITIES, "unknown"];
-
 const COMPARATORS: Record<
   Schemas["SearchSort"],
   (first: OfflineItem, second: OfflineItem) => number
 > = {
   date: compareNewestFirst,
   severity: (first, second) =>
-    SEVERITY_ORDER.indexOf(first.severity) - SEVERITY_ORDER.indexOf(second.severity),
+    SEVERITIES.indexOf(first.severity) - SEVERITIES.indexOf(second.severity),
   epss: (first, second) => (second.epss ?? -1) - (first.epss ?? -1),
 };
 

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { FieldError } from "@/components/rules/editor/field-error";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { SectionHeading } from "@/components/ui/section-heading";
-import { RATED_SEVERITIES, SEVERITY_LABELS } from "@/constants/severities";
+import { SEVERITIES, SEVERITY_LABELS } from "@/constants/severities";
 import { useRuleField } from "@/hooks/rules/use-rule-field";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
 import type { Severity } from "@/lib/api/types";
@@ -20,7 +20,7 @@ export function SeveritiesSection(): ReactElement {
     <View>
       <SectionHeading title="Severity" accessory={severities.length === 0 && "Any severity"} />
       <ChipGroup>
-        {RATED_SEVERITIES.map((severity) => {
+        {SEVERITIES.map((severity) => {
           const isSelected = severities.includes(severity);
           return (
             <Chip

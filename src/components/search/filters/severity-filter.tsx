@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { FilterSection, type FilterProps } from "@/components/search/filters/filter-section";
 import { Chip, ChipGroup } from "@/components/ui/chip";
-import { RATED_SEVERITIES, SEVERITY_LABELS } from "@/constants/severities";
+import { getSeverityDotColor, SEVERITIES, SEVERITY_LABELS } from "@/constants/severities";
 import { openPaywall, useFeatureGate } from "@/hooks/session/use-feature-gate";
 import { toggleSeverityIn } from "@/lib/items/severity-selection";
 
@@ -11,11 +11,11 @@ export function SeverityFilter({ filters, onChange }: FilterProps): ReactElement
   return (
     <FilterSection title="Severity">
       <ChipGroup>
-        {RATED_SEVERITIES.map((severity) => (
+        {SEVERITIES.map((severity) => (
           <Chip
             key={severity}
             label={SEVERITY_LABELS[severity]}
-            dotColor={severity}
+            dotColor={getSeverityDotColor(severity)}
             isSelected={filters.severity.includes(severity)}
             onPress={() =>
               onChange({

@@ -1,40 +1,18 @@
-import { randomUUID } from "node:crypto";
-
-import { inArray, sql } from "drizzle-orm";
-import { chunk, groupBy, uniq } from "es-toolkit";
+import { sql } from "drizzle-orm";
+import { chunk, groupBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import type { ItemChange } from "../items/item-change.ts";
-import { routeToWebhooksJob, type TeamPost } from "../orgs/jobs.ts";
-import { teamMembers, WEBHOOK_CHANNELS } from "../orgs/tables.ts";
 import { getActiveRuleMatcher } from "../rules/active-rules.ts";
-import { findFiredRules, type FiredRule } from "./find-fired-rules.ts";
+import { findFiredRules } from "./find-fired-rules.ts";
 import { deliverPushesJob } from "./jobs.ts";
+import { addRecipients, type NewAlert, scheduleTeamPosts } from "./recipients.ts";
 import { alertDeliveries, alerts } from "./tables.ts";
 
 const INSERT_BATCH_SIZE = 20_000;
 const USERS_PER_PUSH_JOB = 500;
-
-type NewAlert = FiredRule & { id: string; userId: string };
-
-/** A rule alerts its owner and, if it is routed, each member of its team. */
-async function addRecipients(tx: Transaction, firedRules: FiredRule[]): Promise<NewAlert[]> {
-  const teamIds = uniq(firedRules.flatMap(({ rule }) => rule.orgTeamId ?? []));
-  const members = await tx.select().from(teamMembers).where(inArray(teamMembers.teamId, teamIds));
-  const membersByTeamId = groupBy(members, ({ teamId }) => teamId);
-
-  return firedRules.flatMap((firedRule) => {
-    const { ownerId, orgTeamId } = firedRule.rule;
-    const memberIds = (membersByTeamId[orgTeamId ?? ""] ?? []).map(({ userId }) => userId);
-    return uniq([ownerId, ...memberIds]).map((userId) => ({
-      ...firedRule,
-      id: randomUUID(),
-      userId,
-    }));
-  });
-}
 
 /** Returns the alerts that did not exist yet. Array parameters keep the statement small. */
 async function insertAlerts(tx: Transaction, batch: NewAlert[], now: Date): Promise<NewAlert[]> {
@@ -78,16 +56,6 @@ async function schedulePushes(
   await enqueueJobs(context.jobQueue, tx, deliverPushesJob, requests);
 }
 
-function buildTeamPosts(newAlerts: NewAlert[]): TeamPost[] {
-  return newAlerts.flatMap(({ rule, userId, itemId, matchReason }) => {
-    // The owner's alert stands for the rule, which posts once however many members it alerts.
-    if (rule.orgTeamId === null || userId !== rule.ownerId) return [];
-    const channels = WEBHOOK_CHANNELS.filter((channel) => rule.channels.includes(channel));
-    if (channels.length === 0) return [];
-    return [{ teamId: rule.orgTeamId, itemId, ruleName: rule.name, matchReason, channels }];
-  });
-}
-
 /** Commits the alerts that `changes` fire together with their deliveries. It is idempotent. */
 export async function createAlerts(context: Context, changes: ItemChange[]): Promise<void> {
   const matchRules = await getActiveRuleMatcher(context);
@@ -104,9 +72,6 @@ export async function createAlerts(context: Context, changes: ItemChange[]): Pro
     const newAlerts = insertedBatches.flat();
 
     await schedulePushes(context, tx, newAlerts);
-    const posts = buildTeamPosts(newAlerts);
-    if (posts.length > 0) {
-      await enqueueJobs(context.jobQueue, tx, routeToWebhooksJob, [{ data: { posts } }]);
-    }
+    await scheduleTeamPosts(context, tx, newAlerts);
   });
 }

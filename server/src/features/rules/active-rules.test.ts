@@ -57,3 +57,32 @@ describe("a cached rule", () => {
     expect(await listInbox(user)).toEqual([]);
   });
 });
+
+describe("the rule matcher", () => {
+  it("is reused while no input of a rule has changed", async () => {
+    const user = await createCachedSubscriber();
+    const matcher = await getActiveRuleMatcher(server.context);
+    await user.api.patch(`/rules/${user.rule.id}`).send({ name: user.rule.name }).expect(200);
+
+    expect(await getActiveRuleMatcher(server.context)).toBe(matcher);
+  });
+
+  it("is rebuilt when two rules of one owner exchange their keywords", async () => {
+    const user = await createSubscriber(server, { keywords: ["vpn"] });
+    const { body: otherRule } = await user.api
+      .post("/rules")
+      .send({ name: "Routers", keywords: ["router"] })
+      .expect(201);
+    const matcher = await getActiveRuleMatcher(server.context);
+    await user.api
+      .patch(`/rules/${user.rule.id}`)
+      .send({ keywords: ["router"] })
+      .expect(200);
+    await user.api
+      .patch(`/rules/${otherRule.id}`)
+      .send({ keywords: ["vpn"] })
+      .expect(200);
+
+    expect(await getActiveRuleMatcher(server.context)).not.toBe(matcher);
+  });
+});

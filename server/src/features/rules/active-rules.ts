@@ -1,15 +1,12 @@
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
-import { groupBy, omit } from "es-toolkit";
+import { getTableColumns, sql } from "drizzle-orm";
+import { groupBy, omit, sortBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
-import { equalsAny } from "../../db/bulk-rows.ts";
-import type { Database, Executor } from "../../db/database.ts";
-import { selectJsonObject } from "../../db/json-object.ts";
-import { getTableChecksum, ROW_CHECKSUM } from "../../db/table-checksum.ts";
-import { entitlements } from "../entitlements/tables.ts";
+import type { Database } from "../../db/database.ts";
+import type { FieldValues } from "../../db/json-object.ts";
+import { type CachedQuery, type Partitions, refreshPartitions } from "../../db/query-cache.ts";
 import { hasFeature, type Tier, TIER_LIMITS } from "../entitlements/tier-limits.ts";
-import { isEntitlementInForce, selectTier } from "../entitlements/tier.ts";
-import { organisations, orgMembers } from "../orgs/tables.ts";
+import { selectTier } from "../entitlements/tier.ts";
 import { createRuleMatcher, type RuleMatcher } from "./rule-matcher.ts";
 import { alertRules, type RuleRow } from "./tables.ts";
 import { selectIsTeamAdmin } from "./team-routing.ts";
@@ -18,112 +15,67 @@ import { restrictRule } from "./tier-restrictions.ts";
 /** An enabled rule as its owner's tier and role leave it. */
 export type ActiveRule = Omit<RuleRow, "enabled" | "sequenceNumber">;
 
-const ACTIVE_RULE_COLUMNS = omit(getTableColumns(alertRules), [
-  "enabled",
-  "sequenceNumber",
-  "createdAt",
-]);
-
-interface RuleOwner {
-  id: string;
-  tier: Tier;
-  /** Changes with everything that the owner's active rules depend on. */
-  version: string;
-}
-
 interface RuleCache {
-  checksum: string;
-  owners: Map<string, { version: string; rules: ActiveRule[] }>;
+  partitions: Partitions<ActiveRule>;
   matcher: RuleMatcher<ActiveRule>;
 }
 
 const ruleCaches = new WeakMap<Database, RuleCache>();
 
-const isEnabled = eq(alertRules.enabled, true);
-const isTeamAdmin = selectIsTeamAdmin(alertRules.ownerId, alertRules.orgTeamId);
+/** Everything that an active rule depends on. The cache is validated against these values. */
+const RULE_INPUTS = {
+  ...omit(getTableColumns(alertRules), ["enabled", "createdAt"]),
+  createdTime: sql<number>`date_part('epoch', ${alertRules.createdAt}) * 1000`,
+  tier: sql<Tier>`owners.tier`,
+  isTeamAdmin: selectIsTeamAdmin(alertRules.ownerId, alertRules.orgTeamId),
+};
 
-/** Covers everything that `loadActiveRules` reads, including entitlements that lapse unwritten. */
-async function getChecksum(executor: Executor, now: Date): Promise<string> {
-  return [
-    await getTableChecksum(executor, alertRules, isEnabled),
-    await getTableChecksum(executor, entitlements, isEntitlementInForce(now)),
-    await getTableChecksum(executor, organisations),
-    await getTableChecksum(executor, orgMembers),
-  ].join();
+function buildRuleQuery(now: Date): CachedQuery<typeof RULE_INPUTS> {
+  return {
+    fields: RULE_INPUTS,
+    // The subquery computes the tier once for each owner, not once for each rule.
+    source: sql`${alertRules} join (
+        select ${alertRules.ownerId} as id, ${selectTier(alertRules.ownerId, now)} as tier
+        from ${alertRules} group by ${alertRules.ownerId}
+      ) as owners on owners.id = ${alertRules.ownerId}
+      where ${alertRules.enabled}`,
+    partitionKey: sql`owners.id`,
+  };
 }
 
-async function listOwners(executor: Executor, now: Date): Promise<RuleOwner[]> {
-  const rows = await executor
-    .select({
-      id: alertRules.ownerId,
-      tier: selectTier(alertRules.ownerId, now),
-      checksum: ROW_CHECKSUM,
-      routedRuleIds: sql<
-        string | null
-      >`string_agg(${alertRules.id}::text, ',' order by ${alertRules.id})
-        filter (where ${isTeamAdmin})`,
-    })
-    .from(alertRules)
-    .where(isEnabled)
-    .groupBy(alertRules.ownerId);
-  return rows.map(({ id, tier, checksum, routedRuleIds }) => ({
-    id,
-    tier,
-    version: [tier, checksum, routedRuleIds].join(),
-  }));
-}
-
-/** Reads only the rules of the owners whose version differs from the one in `cachedOwners`. */
-async function loadActiveRules(
-  executor: Executor,
-  now: Date,
-  cachedOwners: RuleCache["owners"] | undefined,
-): Promise<RuleCache["owners"]> {
-  const owners = await listOwners(executor, now);
-  const changedIds = owners
-    .filter(({ id, version }) => cachedOwners?.get(id)?.version !== version)
-    .map(({ id }) => id);
-  const rows = await executor
-    .select({
-      rule: selectJsonObject(ACTIVE_RULE_COLUMNS),
-      createdAt: alertRules.createdAt,
-      isTeamAdmin,
-    })
-    .from(alertRules)
-    .where(and(isEnabled, equalsAny(alertRules.ownerId, changedIds)))
-    .orderBy(alertRules.createdAt, alertRules.sequenceNumber);
-  const rowsByOwnerId = groupBy(rows, ({ rule }) => rule.ownerId);
-
-  return new Map(
-    owners.map(({ id, tier, version }) => {
-      const allowedRows = rowsByOwnerId[id]?.slice(0, TIER_LIMITS[tier].maxRules);
-      const changedRules = allowedRows?.map(({ rule, createdAt, ...row }) => {
-        const orgTeamId =
-          row.isTeamAdmin && hasFeature(tier, "team_routing") ? rule.orgTeamId : null;
-        return Object.assign(rule, restrictRule(tier, rule), { createdAt, orgTeamId });
+/** `rows` holds all enabled rules of each owner that it names. */
+function toActiveRules(rows: FieldValues<typeof RULE_INPUTS>[]): ActiveRule[] {
+  const oldestFirst = sortBy(rows, ["createdTime", "sequenceNumber"]);
+  return Object.values(groupBy(oldestFirst, ({ ownerId }) => ownerId))
+    .flatMap((ownRows) => ownRows.filter(({ tier }, index) => index < TIER_LIMITS[tier].maxRules))
+    .map((row) => {
+      const isRouted = row.isTeamAdmin && hasFeature(row.tier, "team_routing");
+      return Object.assign(row, restrictRule(row.tier, row), {
+        createdAt: new Date(Math.round(row.createdTime)),
+        orgTeamId: isRouted ? row.orgTeamId : null,
       });
-      return [id, { version, rules: changedRules ?? cachedOwners?.get(id)?.rules ?? [] }];
-    }),
-  );
+    });
 }
 
 /**
  * The matcher of all active rules. It is cached per process and validated against the database on
  * every call, so a change made through another server applies at once.
  */
-export function getActiveRuleMatcher({ db, clock }: Context): Promise<RuleMatcher<ActiveRule>> {
-  const now = clock.now();
-  return db.transaction(
-    async (tx) => {
-      const checksum = await getChecksum(tx, now);
-      const cached = ruleCaches.get(db);
-      if (cached?.checksum === checksum) return cached.matcher;
-
-      const owners = await loadActiveRules(tx, now, cached?.owners);
-      const matcher = createRuleMatcher([...owners.values()].flatMap(({ rules }) => rules));
-      ruleCaches.set(db, { checksum, owners, matcher });
-      return matcher;
-    },
-    { isolationLevel: "repeatable read", accessMode: "read only" },
+export async function getActiveRuleMatcher({
+  db,
+  clock,
+}: Context): Promise<RuleMatcher<ActiveRule>> {
+  const cached = ruleCaches.get(db);
+  const query = buildRuleQuery(clock.now());
+  const partitions = await refreshPartitions(
+    db,
+    query,
+    toActiveRules,
+    cached?.partitions ?? new Map(),
   );
+  if (partitions === cached?.partitions) return cached.matcher;
+
+  const matcher = createRuleMatcher([...partitions.values()].flatMap(({ values }) => values));
+  ruleCaches.set(db, { partitions, matcher });
+  return matcher;
 }

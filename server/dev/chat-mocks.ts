@@ -34,7 +34,8 @@ export interface ChatMocks {
 }
 
 const TEAMS_SIGNATURE = "sample-signature";
-const TEAMS_MAX_BYTES = 28_000;
+/** Teams allows 28 KB, and can count two bytes for each character. */
+const TEAMS_MAX_BYTES = 14_000;
 
 const RATE_LIMITS = {
   slack: { maxPosts: 1, windowSeconds: 1 },

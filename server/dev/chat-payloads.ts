@@ -1,3 +1,4 @@
+import { AdaptiveCard, SerializationContext, Versions } from "adaptivecards";
 import { z } from "zod";
 
 function createSlackTextSchema(maxLength: number): z.ZodType {
@@ -26,28 +27,19 @@ const slackPayloadSchema = z.object({
   blocks: z.array(slackBlockSchema).max(50).optional(),
 });
 
-const cardElementSchema: z.ZodType = z.lazy(() =>
-  z.discriminatedUnion("type", [
-    z.object({ type: z.literal("Container"), items: z.array(cardElementSchema) }),
-    z.object({
-      type: z.literal("RichTextBlock"),
-      inlines: z.array(z.object({ type: z.literal("TextRun"), text: z.string() })),
-    }),
-    z.object({
-      type: z.literal("ActionSet"),
-      actions: z.array(z.object({ type: z.literal("Action.OpenUrl"), url: z.url() })),
-    }),
-  ]),
-);
+/** Parses `content` with Microsoft's own SDK, at the newest version that Teams renders. */
+function isValidCard(content: object): boolean {
+  const card = new AdaptiveCard();
+  const parseContext = new SerializationContext(Versions.v1_5);
+  card.parse(content, parseContext);
+  const problemCount = parseContext.eventCount + card.validateProperties().validationEvents.length;
+  return problemCount === 0 && card.getItemCount() > 0;
+}
 
 const teamsAttachmentSchema = z.object({
   contentType: z.literal("application/vnd.microsoft.card.adaptive"),
   contentUrl: z.null(),
-  content: z.object({
-    type: z.literal("AdaptiveCard"),
-    version: z.string().regex(/^1\.[0-5]$/),
-    body: z.array(cardElementSchema).min(1),
-  }),
+  content: z.looseObject({ version: z.string().regex(/^1\.[0-5]$/) }).refine(isValidCard),
 });
 
 const teamsPayloadSchema = z.object({
@@ -60,7 +52,7 @@ export function isSlackPayload(payload: unknown): boolean {
   return slackPayloadSchema.safeParse(payload).success;
 }
 
-/** Checks the Workflows envelope, and the card elements that Sevline sends. */
+/** Checks the Workflows envelope and its cards. */
 export function isTeamsPayload(payload: unknown): boolean {
   return teamsPayloadSchema.safeParse(payload).success;
 }

@@ -4,8 +4,10 @@ import { formatEpss } from "../lib/format-epss.ts";
 import { truncateText } from "../lib/plain-text.ts";
 import type { Severity } from "../lib/severity.ts";
 
+/** Every field is bounded, so that any one alert fits into a message of either service. */
 const MAX_TEXT_LENGTH = 300;
-const MAX_URL_LENGTH = 2000;
+const MAX_LABEL_LENGTH = 100;
+const MAX_URL_BYTES = 2000;
 const MAX_LISTED_CVES = 3;
 
 export interface ChatAlert {
@@ -27,6 +29,10 @@ export interface ChatMessage {
   alertCount: number;
 }
 
+export function countJsonBytes(value: unknown): number {
+  return Buffer.byteLength(JSON.stringify(value));
+}
+
 export function formatTitle(alert: ChatAlert): string {
   return truncateText(alert.title, MAX_TEXT_LENGTH);
 }
@@ -38,7 +44,7 @@ export function formatReason({ ruleName, matchReason }: ChatAlert): string {
 /** The scores and CVE ids that the item has. */
 export function listFacts({ cvssScore, epss, kev, cveIds }: ChatAlert): string[] {
   const unlistedCount = cveIds.length - MAX_LISTED_CVES;
-  const cveList = cveIds.slice(0, MAX_LISTED_CVES).join(", ");
+  const cveList = truncateText(cveIds.slice(0, MAX_LISTED_CVES).join(", "), MAX_LABEL_LENGTH);
   return compact([
     cvssScore !== null && `CVSS ${cvssScore.toFixed(1)}`,
     epss !== null && `EPSS ${formatEpss(epss)}`,
@@ -50,8 +56,8 @@ export function listFacts({ cvssScore, epss, kev, cveIds }: ChatAlert): string[]
 /** Returns null for a URL that would not fit into a message. */
 export function getLink({ url, sourceName }: ChatAlert): { url: string; label: string } | null {
   const encodedUrl = url.replace(/[<>|\s]/g, encodeURIComponent);
-  if (encodedUrl.length > MAX_URL_LENGTH) return null;
-  return { url: encodedUrl, label: `Read at ${sourceName}` };
+  if (countJsonBytes(encodedUrl) > MAX_URL_BYTES) return null;
+  return { url: encodedUrl, label: truncateText(`Read at ${sourceName}`, MAX_LABEL_LENGTH) };
 }
 
 export function formatGroupHeading(alertCount: number): string {

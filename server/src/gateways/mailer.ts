@@ -1,4 +1,4 @@
-import { createTransport } from "nodemailer";
+import { createTransport, type SendMailOptions } from "nodemailer";
 
 import type { Config } from "../config.ts";
 
@@ -10,7 +10,8 @@ export interface Mail {
   text: string;
   html: string;
   messageId?: string;
-  headers?: Record<string, string>;
+  /** Offered to mail clients for one-click unsubscribe (RFC 8058). */
+  unsubscribeUrl?: string;
 }
 
 /** `reason` never contains the recipient's address, so it can be stored and logged. */
@@ -29,6 +30,16 @@ function toFailure(error: unknown): MailResult {
     reason: `SMTP error ${responseCode ?? code ?? "without a code"}`,
     isRetryable: responseCode === undefined || responseCode < 500,
   };
+}
+
+function toMessage({ unsubscribeUrl, ...mail }: Mail): SendMailOptions {
+  if (unsubscribeUrl === undefined) return mail;
+  const headers = {
+    // A header that is not `prepared` is folded, which breaks some DKIM signers.
+    "List-Unsubscribe": { prepared: true, value: `<${new URL(unsubscribeUrl).href}>` },
+    "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+  };
+  return { ...mail, headers };
 }
 
 export function createMailer({ SMTP_URL, MAIL_FROM, CONTACT_EMAIL }: Config): Mailer {
@@ -52,6 +63,7 @@ export function createMailer({ SMTP_URL, MAIL_FROM, CONTACT_EMAIL }: Config): Ma
     { from: MAIL_FROM ?? { name: "Sevline", address: CONTACT_EMAIL } },
   );
   return {
-    sendMail: (mail) => transport.sendMail(mail).then(() => ({ status: "sent" }), toFailure),
+    sendMail: (mail) =>
+      transport.sendMail(toMessage(mail)).then(() => ({ status: "sent" }), toFailure),
   };
 }

@@ -1,3 +1,5 @@
+import type { KnownBlock, MrkdwnElement, PlainTextElement } from "@slack/types";
+
 import { SEVERITY_LABELS, type Severity } from "../lib/severity.ts";
 import {
   type ChatAlert,
@@ -27,22 +29,22 @@ function escapeText(text: string): string {
 }
 
 /** For outside text: mrkdwn has no escape for `*`, `_`, `~` or backticks. */
-function buildPlainText(text: string): object {
+function buildPlainText(text: string): PlainTextElement {
   return { type: "plain_text", text: escapeText(text), emoji: false };
 }
 
-function buildMrkdwn(text: string): object {
+function buildMrkdwn(text: string): MrkdwnElement {
   return { type: "mrkdwn", text, verbatim: true };
 }
 
-function buildLinkElements(alert: ChatAlert): object[] {
+function buildLinkElements(alert: ChatAlert): MrkdwnElement[] {
   const link = getLink(alert);
   if (link === null) return [];
   const text = `<${escapeText(link.url)}|${escapeText(link.label)}>`;
   return text.length > MAX_BLOCK_TEXT_LENGTH ? [] : [buildMrkdwn(text)];
 }
 
-function buildAlertBlocks(alert: ChatAlert): object[] {
+function buildAlertBlocks(alert: ChatAlert): KnownBlock[] {
   const severity = `${SEVERITY_EMOJI[alert.severity]} *${SEVERITY_LABELS[alert.severity]}*`;
   return [
     { type: "section", text: buildMrkdwn(escapeText([severity, ...listFacts(alert)].join(" · "))) },
@@ -71,9 +73,9 @@ export function buildSlackMessage(allAlerts: ChatAlert[]): ChatMessage {
   }
 
   const heading = formatGroupHeading(alerts.length);
-  const blocks = [
+  const blocks: KnownBlock[] = [
     { type: "header", text: buildPlainText(heading) },
-    ...alerts.flatMap((alert) => [{ type: "divider" }, ...buildAlertBlocks(alert)]),
+    ...alerts.flatMap((alert): KnownBlock[] => [{ type: "divider" }, ...buildAlertBlocks(alert)]),
   ];
   return { payload: { ...buildSlackNotice(heading), blocks }, alertCount: alerts.length };
 }

@@ -4,6 +4,7 @@ import { SEVERITY_LABELS, type Severity } from "../lib/severity.ts";
 import {
   type ChatAlert,
   type ChatMessage,
+  countJsonBytes,
   formatGroupHeading,
   formatReason,
   formatTitle,
@@ -11,8 +12,11 @@ import {
   listFacts,
 } from "./chat-message.ts";
 
-/** Teams accepts 28 KB; the rest is left for the envelope and the heading. */
-const MAX_ALERT_BYTES = 26_000;
+/**
+ * Teams answers 202 and then drops a card that exceeds 28 KB by its own count, which is larger than
+ * the request. This size stays below that even at two bytes a character.
+ */
+const MAX_PAYLOAD_BYTES = 13_000;
 
 const SEVERITY_COLORS: Record<Severity, string> = {
   critical: "Attention",
@@ -73,18 +77,18 @@ export function buildTeamsNotice(text: string): object {
   return buildEnvelope([buildParagraph(buildTextRun(text))]);
 }
 
-export function buildTeamsMessage(alerts: ChatAlert[]): ChatMessage {
-  let byteCount = 0;
-  const containers = takeWhile(alerts.map(buildAlertContainer), (container) => {
-    byteCount += Buffer.byteLength(JSON.stringify(container));
-    return byteCount <= MAX_ALERT_BYTES;
-  });
-  const alertCount = containers.length;
+function buildAlertsPayload(containers: object[]): object {
   const heading = buildParagraph(
-    buildTextRun(formatGroupHeading(alertCount), { weight: "Bolder", size: "Large" }),
+    buildTextRun(formatGroupHeading(containers.length), { weight: "Bolder", size: "Large" }),
   );
-  return {
-    payload: buildEnvelope(alertCount === 1 ? containers : [heading, ...containers]),
-    alertCount,
-  };
+  return buildEnvelope(containers.length === 1 ? containers : [heading, ...containers]);
+}
+
+export function buildTeamsMessage(alerts: ChatAlert[]): ChatMessage {
+  const containers = takeWhile(
+    alerts.map(buildAlertContainer),
+    (_container, index, allContainers) =>
+      countJsonBytes(buildAlertsPayload(allContainers.slice(0, index + 1))) < MAX_PAYLOAD_BYTES,
+  );
+  return { payload: buildAlertsPayload(containers), alertCount: containers.length };
 }

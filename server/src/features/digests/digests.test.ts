@@ -246,6 +246,17 @@ describe("unsubscribe", () => {
     return { path: /<https:\/\/sevline\.example(.+)>/.exec(header.line)![1]!, getFrequency };
   }
 
+  test("each unsubscribe header is one unfolded line", async () => {
+    await receiveUnsubscribePath();
+
+    expect(server.smtpSink.messages[0]!.headerLines.map(({ line }) => line)).toEqual(
+      expect.arrayContaining([
+        expect.stringMatching(/^List-Unsubscribe: <https:\S+>$/),
+        "List-Unsubscribe-Post: List-Unsubscribe=One-Click",
+      ]),
+    );
+  });
+
   test("a one-click POST turns the digest off", async () => {
     const { path, getFrequency } = await receiveUnsubscribePath();
 

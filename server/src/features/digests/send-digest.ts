@@ -27,10 +27,7 @@ async function mailDigest(
     to: email,
     // The same for each attempt, so that a mailbox can drop a repeat after a crash.
     messageId: `<digest.${userId}.${Date.parse(periodEnd)}@${new URL(context.config.PUBLIC_URL).hostname}>`,
-    headers: {
-      "List-Unsubscribe": `<${unsubscribeUrl}>`,
-      "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
-    },
+    unsubscribeUrl,
   });
 }
 

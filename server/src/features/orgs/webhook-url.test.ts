@@ -8,6 +8,9 @@ test.each([
   ["slack", "https://hooks.slack.com/services/T0/B0/example"],
   ["slack", "https://hooks.slack-gov.com/services/T0/B0/example"],
   ["teams", `${TEAMS_ORIGIN}/workflows/1/invoke?sp=%2Ftriggers%2Fmanual&sig=example`],
+  ["teams", "https://a.2a.environment.api.gov.powerplatform.microsoft.us/invoke?sig=a"],
+  ["teams", "https://a.2a.environment.api.high.powerplatform.microsoft.us/invoke?sig=a"],
+  ["teams", "https://a.2a.environment.api.appsplatform.us/invoke?sig=a"],
 ] as const)("a %s URL is accepted unchanged: %s", (channel, url) => {
   expect(parseWebhookUrl(channel, url, [])).toBe(url);
 });
@@ -34,6 +37,7 @@ test.each([
   ["teams", "https://example.webhook.office.com/webhookb2/a", "Office 365 connectors"],
   ["teams", "https://prod-1.westus.logic.azure.com/workflows/a?sig=a", "current URL"],
   ["teams", "https://hooks.slack.com/services/a", "Teams workflow"],
+  ["teams", "https://a.environment.api.appsplatform.us.example.com/?sig=a", "Teams workflow"],
   ["teams", `${TEAMS_ORIGIN}/invoke`, "signature"],
 ] as const)("a %s URL is refused with an explanation: %s", (channel, url, expected) => {
   expect(() => parseWebhookUrl(channel, url, [])).toThrow(expected);

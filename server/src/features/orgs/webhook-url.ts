@@ -2,7 +2,13 @@ import { createFieldError } from "../../http/api-error.ts";
 import type { WebhookChannel } from "./tables.ts";
 
 const SLACK_HOSTS = ["hooks.slack.com", "hooks.slack-gov.com"];
-const TEAMS_HOST_SUFFIX = ".environment.api.powerplatform.com";
+/** The commercial cloud, then the US government's GCC, GCC High and DoD. */
+const TEAMS_HOST_SUFFIXES = [
+  ".environment.api.powerplatform.com",
+  ".environment.api.gov.powerplatform.microsoft.us",
+  ".environment.api.high.powerplatform.microsoft.us",
+  ".environment.api.appsplatform.us",
+];
 const RETIRED_CONNECTOR_HOST = /(^|\.)(webhook\.office|outlook\.office|outlook\.office365)\.com$/;
 const EXPIRED_WORKFLOW_HOST_SUFFIX = ".logic.azure.com";
 
@@ -21,8 +27,8 @@ function findTeamsUrlProblem({ host, searchParams }: URL): string | null {
   if (host.endsWith(EXPIRED_WORKFLOW_HOST_SUFFIX)) {
     return "Microsoft has retired this kind of workflow URL. Open the workflow in Teams and copy its current URL.";
   }
-  if (!host.endsWith(TEAMS_HOST_SUFFIX))
-    return "Paste the URL of a Teams workflow, on powerplatform.com.";
+  if (!TEAMS_HOST_SUFFIXES.some((suffix) => host.endsWith(suffix)))
+    return "Paste the URL of a Teams workflow, on powerplatform.com or a US government cloud.";
   if (!searchParams.get("sig")) {
     return "This URL has no signature. Let “Anyone” trigger the workflow, then copy its whole URL.";
   }

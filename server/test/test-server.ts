@@ -48,12 +48,7 @@ async function deleteAllRows({ db, jobQueue }: Context) {
   await jobQueue.deleteAllJobs();
 }
 
-/**
- * Gives a test file the real routes on a database of its own, emptied before each test. No worker
- * or schedule runs: a test calls `runJobs`.
- */
-export function setUpTestServer({ environment, gateways }: TestServerOptions = {}): TestServer {
-  const databaseName = `${inject("templateDatabaseName")}_${randomBytes(4).toString("hex")}`;
+export function createTestServer(): TestServer {
   const server = {
     clock: createTestClock(),
     logLines: [] as string[],
@@ -62,28 +57,58 @@ export function setUpTestServer({ environment, gateways }: TestServerOptions = {
       server.context.sources = await syncCatalogue(server.context.db, catalogue);
     },
   } as TestServer;
+  return server;
+}
+
+export function generateDatabaseName() {
+  return `${inject("templateDatabaseName")}_${randomBytes(4).toString("hex")}`;
+}
+
+/** Migrates the database as production does and serves the real routes on it. */
+export async function startTestServer(
+  server: TestServer,
+  databaseUrl: string,
+  { environment, gateways }: TestServerOptions,
+) {
+  server.smtpSink = await startSmtpSink();
+  const config = parseConfig({
+    DATABASE_URL: databaseUrl,
+    APP_SECRET: "test-secret-test-secret-test-secret",
+    PUBLIC_URL: "https://sevline.example",
+    CONTACT_EMAIL: "support@sevline.example",
+    SMTP_URL: server.smtpSink.url,
+    OUTBOUND_ALLOWED_HOSTS: "127.0.0.1",
+    ...environment,
+  });
+  server.context = await openContext({
+    config,
+    clock: server.clock,
+    logger: createLogger("info", { write: (line) => server.logLines.push(line) }),
+    gateways: { ...createGateways(config), ...gateways },
+    catalogue: TEST_SOURCES,
+  });
+  server.httpServer = createApp(server.context, routes).listen(0, "127.0.0.1");
+  await once(server.httpServer, "listening");
+  server.api = supertest.agent(server.httpServer);
+}
+
+export async function stopTestServer(server: TestServer) {
+  server.httpServer.close();
+  await server.smtpSink.close();
+  await closeContext(server.context);
+}
+
+/**
+ * Gives a test file the real routes on a database of its own, emptied before each test. No worker
+ * or schedule runs: a test calls `runJobs`.
+ */
+export function setUpTestServer(options: TestServerOptions = {}): TestServer {
+  const databaseName = generateDatabaseName();
+  const server = createTestServer();
 
   beforeAll(async () => {
-    server.smtpSink = await startSmtpSink();
-    const config = parseConfig({
-      DATABASE_URL: await ensureDatabase(databaseName, inject("templateDatabaseName")),
-      APP_SECRET: "test-secret-test-secret-test-secret",
-      PUBLIC_URL: "https://sevline.example",
-      CONTACT_EMAIL: "support@sevline.example",
-      SMTP_URL: server.smtpSink.url,
-      OUTBOUND_ALLOWED_HOSTS: "127.0.0.1",
-      ...environment,
-    });
-    server.context = await openContext({
-      config,
-      clock: server.clock,
-      logger: createLogger("info", { write: (line) => server.logLines.push(line) }),
-      gateways: { ...createGateways(config), ...gateways },
-      catalogue: [],
-    });
-    server.httpServer = createApp(server.context, routes).listen(0, "127.0.0.1");
-    await once(server.httpServer, "listening");
-    server.api = supertest.agent(server.httpServer);
+    const databaseUrl = await ensureDatabase(databaseName, inject("templateDatabaseName"));
+    await startTestServer(server, databaseUrl, options);
   });
 
   beforeEach(async () => {
@@ -96,9 +121,7 @@ export function setUpTestServer({ environment, gateways }: TestServerOptions = {
   });
 
   afterAll(async () => {
-    server.httpServer.close();
-    await server.smtpSink.close();
-    await closeContext(server.context);
+    await stopTestServer(server);
     await dropDatabase(databaseName);
   });
 

@@ -10,7 +10,7 @@ import { createFakePushGateway } from "../dev/stand-ins/fake-push-gateway";
 import { createMemoryNotifications } from "../dev/stand-ins/memory-notifications";
 import { renderApp } from "./support/render-app";
 import { SignOutScreen } from "./support/sign-out-screen";
-import { returnToForeground } from "./support/user-steps";
+import { enterText, returnToForeground } from "./support/user-steps";
 
 const ITEM_ID = "0b9d6f0e-5a53-4c55-9d0c-6f5b1f6f2a10";
 const ITEM_DATA = { type: "item", itemId: ITEM_ID };
@@ -153,6 +153,17 @@ describe("a tap", () => {
     await user.press(screen.getByRole("button", { name: "Back" }));
 
     expect(getPathname()).toBe("/feed");
+  });
+
+  test("over a modal opens the item with Close, and keeps the modal's text", async () => {
+    const { user, notifications, getPathname } = await renderWithNotifications({ route: "/rule" });
+    await enterText("Rule name", "Mail servers");
+
+    act(() => notifications.emitTap(ITEM_DATA));
+    await waitFor(() => expect(getPathname()).toBe(`/items/${ITEM_ID}`));
+    await user.press(screen.getByRole("button", { name: "Close" }));
+
+    expect(screen.getByLabelText("Rule name")).toHaveDisplayValue("Mail servers");
   });
 
   test.each([{ type: "summary" }, { type: "item", itemId: "../settings" }])(

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Icon } from "@/components/ui/icon";
-import { FloatingBarHeightContext } from "@/components/ui/screen-insets";
+import { TabBarInsetContext } from "@/components/ui/screen-insets";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { formatBadgeCount } from "@/lib/format/counts";
@@ -63,7 +63,7 @@ function FloatingTabBar({ tabs, state, navigation }: TabsProps & BottomTabBarPro
 
 export function FloatingTabs({ tabs }: TabsProps): ReactElement {
   return (
-    <FloatingBarHeightContext value={BAR_HEIGHT + BAR_MARGIN}>
+    <TabBarInsetContext value={BAR_HEIGHT + BAR_MARGIN}>
       <Tabs
         detachInactiveScreens
         screenOptions={{ headerShown: false }}
@@ -73,7 +73,7 @@ export function FloatingTabs({ tabs }: TabsProps): ReactElement {
           <Tabs.Screen key={name} name={name} />
         ))}
       </Tabs>
-    </FloatingBarHeightContext>
+    </TabBarInsetContext>
   );
 }
 

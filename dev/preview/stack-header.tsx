@@ -1,6 +1,7 @@
 import type { NativeStackHeaderProps } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { IconButton } from "@/components/ui/icon-button";
@@ -8,9 +9,10 @@ import { Text } from "@/components/ui/text";
 
 export function StackHeader({ options, back, navigation }: NativeStackHeaderProps): ReactElement {
   const { title, headerLeft, headerRight, headerLargeTitleEnabled: isLarge } = options;
+  const insets = useSafeAreaInsets();
   const canGoBack = back !== undefined && !isLarge;
   return (
-    <View style={styles.header}>
+    <View testID="stack-header" style={styles.header(insets.top)}>
       <View style={styles.bar}>
         <View style={styles.side("flex-start")}>
           {headerLeft?.({ canGoBack })}
@@ -41,13 +43,13 @@ export function StackHeader({ options, back, navigation }: NativeStackHeaderProp
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: {
+  header: (topInset: number) => ({
     gap: 4,
     paddingHorizontal: theme.spacing.gutter,
-    paddingTop: 12,
+    paddingTop: topInset + 12,
     paddingBottom: 8,
     backgroundColor: theme.colors.page,
-  },
+  }),
   bar: { flexDirection: "row", alignItems: "center", gap: 8, minHeight: theme.minTouchSize },
   side: (alignItems: "flex-start" | "flex-end") => ({ flex: 1, alignItems }),
   title: { maxWidth: "46%" },

@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactElement } from "react";
 
-import { ReportUnsavedChangesContext } from "@/components/forms/unsaved-changes";
+import { SheetDraftContext } from "@/components/forms/sheet-draft";
 import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { useServices } from "@/services/services";
 
@@ -11,7 +11,9 @@ export function FormSheet({
   ...sheetProps
 }: ComponentProps<typeof BottomSheet>): ReactElement {
   const { dialogs } = useServices();
-  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const [draft, setDraft] = useState<object | null>(null);
+  const hasUnsavedChanges = draft !== null;
+  if (hasUnsavedChanges && !sheetProps.isOpen) setDraft(null);
 
   async function confirmClose(): Promise<void> {
     const shouldDiscard = await dialogs.confirm({
@@ -30,9 +32,7 @@ export function FormSheet({
       canDismissByGesture={!hasUnsavedChanges}
       onClose={hasUnsavedChanges ? () => void confirmClose() : onClose}
     >
-      <ReportUnsavedChangesContext value={setHasUnsavedChanges}>
-        {children}
-      </ReportUnsavedChangesContext>
+      <SheetDraftContext value={{ draft, setDraft }}>{children}</SheetDraftContext>
     </BottomSheet>
   );
 }

@@ -1,10 +1,10 @@
 import { FormikProvider, useFormik, type FormikErrors, type FormikHelpers } from "formik";
-import { use, useEffect, type ReactElement, type ReactNode } from "react";
+import { use, useEffect, useEffectEvent, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { ObjectSchema } from "yup";
 
-import { ReportUnsavedChangesContext } from "@/components/forms/unsaved-changes";
+import { SheetDraftContext } from "@/components/forms/sheet-draft";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ApiError } from "@/lib/api/errors";
@@ -49,11 +49,12 @@ export function Form<Values extends object>({
     onSubmit: submitValues,
   });
 
-  const reportUnsavedChanges = use(ReportUnsavedChangesContext);
-  useEffect(() => {
-    reportUnsavedChanges?.(form.dirty);
-    return () => reportUnsavedChanges?.(false);
-  }, [form.dirty, reportUnsavedChanges]);
+  const { draft, setDraft } = use(SheetDraftContext) ?? {};
+  const restoreDraft = useEffectEvent(() => {
+    if (draft) void form.setValues(draft as Values, false);
+  });
+  useEffect(() => restoreDraft(), []);
+  useEffect(() => setDraft?.(form.dirty ? form.values : null), [form.dirty, form.values, setDraft]);
 
   return (
     <FormikProvider value={form}>

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { useUnistyles } from "react-native-unistyles";
 
+import { TabBarInsetContext } from "@/components/ui/screen-insets";
 import { ICONS } from "@/constants/icons";
 import { FONT_FAMILIES } from "@/constants/typography";
 import { formatBadgeCount } from "@/lib/format/counts";
@@ -23,23 +24,26 @@ export function NativeTabBar({ tabs }: TabsProps): ReactElement {
     labelVisibilityMode: "labeled" as const,
   };
   return (
-    <NativeTabs
-      tintColor={theme.colors.accent}
-      badgeBackgroundColor={theme.colors.critical}
-      badgeTextColor={theme.colors.card}
-      // Before iOS 26, the bar would stay transparent over a list that it cannot observe.
-      disableTransparentOnScrollEdge
-      {...(Platform.OS === "android" && androidAppearance)}
-    >
-      {tabs.map(({ name, label, icon, role, badgeCount }) => (
-        <NativeTabs.Trigger key={name} name={name} role={role}>
-          <NativeTabs.Trigger.Icon sf={ICONS[icon].ios} md={ICONS[icon].android} />
-          <NativeTabs.Trigger.Label>{label}</NativeTabs.Trigger.Label>
-          <NativeTabs.Trigger.Badge hidden={!badgeCount}>
-            {badgeCount ? formatBadgeCount(badgeCount) : undefined}
-          </NativeTabs.Trigger.Badge>
-        </NativeTabs.Trigger>
-      ))}
-    </NativeTabs>
+    // Android ends the content above the bar, and iOS insets it; both include the safe area.
+    <TabBarInsetContext value={0}>
+      <NativeTabs
+        tintColor={theme.colors.accent}
+        badgeBackgroundColor={theme.colors.critical}
+        badgeTextColor={theme.colors.card}
+        // Before iOS 26, the bar would stay transparent over a list that it cannot observe.
+        disableTransparentOnScrollEdge
+        {...(Platform.OS === "android" && androidAppearance)}
+      >
+        {tabs.map(({ name, label, icon, role, badgeCount }) => (
+          <NativeTabs.Trigger key={name} name={name} role={role}>
+            <NativeTabs.Trigger.Icon sf={ICONS[icon].ios} md={ICONS[icon].android} />
+            <NativeTabs.Trigger.Label>{label}</NativeTabs.Trigger.Label>
+            <NativeTabs.Trigger.Badge hidden={!badgeCount}>
+              {badgeCount ? formatBadgeCount(badgeCount) : undefined}
+            </NativeTabs.Trigger.Badge>
+          </NativeTabs.Trigger>
+        ))}
+      </NativeTabs>
+    </TabBarInsetContext>
   );
 }

@@ -4,6 +4,11 @@ import type { ReactElement } from "react";
 import { useStackOptions } from "@/components/navigation/use-stack-options";
 import { useIsSignedIn } from "@/hooks/session/use-session";
 
+interface StackRoute {
+  key: string;
+  name: string;
+}
+
 const EXPLICIT_ROUTE_NAMES = new Set(["(tabs)", "index", "welcome", "+not-found"]);
 
 /** Converts "./items/[id].tsx" to "items/[id]" and "./(tabs)/_layout.tsx" to "(tabs)". */
@@ -13,6 +18,16 @@ function getRouteName(contextKey: string): string {
 
 function isAuthRoute(name: string): boolean {
   return name.startsWith("(auth)");
+}
+
+/** iOS presents every route above a modal as a modal too, without a back button. */
+function isPresentedModally(route: StackRoute, routes: StackRoute[]): boolean {
+  const lowerRoutes = routes.slice(0, routes.findIndex(({ key }) => key === route.key) + 1);
+  return [route, ...lowerRoutes].some(({ name }) => name.startsWith("(modals)"));
+}
+
+function renderScreen(name: string): ReactElement {
+  return <Stack.Screen key={name} name={name} />;
 }
 
 /**
@@ -28,13 +43,14 @@ export function RootStack(): ReactElement {
     .map((route) => getRouteName(route.contextKey))
     .filter((name) => !EXPLICIT_ROUTE_NAMES.has(name));
 
-  function renderScreen(name: string): ReactElement {
-    const options = name.startsWith("(modals)") ? headerOptions.modal : headerOptions.pushed;
-    return <Stack.Screen key={name} name={name} options={options} />;
-  }
-
   return (
-    <Stack screenOptions={headerOptions.pushed}>
+    <Stack
+      screenOptions={({ route, navigation }) =>
+        isPresentedModally(route, navigation.getState().routes)
+          ? headerOptions.modal
+          : headerOptions.pushed
+      }
+    >
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
         <Stack.Screen name="index" options={{ headerShown: false, animation: "none" }} />

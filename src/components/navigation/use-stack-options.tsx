@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { useUnistyles } from "react-native-unistyles";
 
 import { IconButton } from "@/components/ui/icon-button";
+import { useHasTransparentHeader } from "@/components/ui/screen-insets";
 import { ICONS } from "@/constants/icons";
 import { FONT_FAMILIES } from "@/constants/typography";
 import { useServices } from "@/services/services";
@@ -16,6 +17,7 @@ const HAS_CLEAR_HEADER = Platform.OS === "ios" && Number.parseInt(Platform.Versi
 export function useStackOptions(): HeaderOptions {
   const { theme } = useUnistyles();
   const { renderHeader } = useServices().chrome;
+  const hasTransparentHeader = useHasTransparentHeader();
 
   const pushed: NativeStackNavigationOptions = {
     title: "",
@@ -26,8 +28,7 @@ export function useStackOptions(): HeaderOptions {
     headerBackButtonDisplayMode: "minimal",
     // VoiceOver would otherwise read the previous route's name, "(tabs)".
     headerBackTitle: "Back",
-    // Only iOS insets a scroll view that extends beneath the bar.
-    headerTransparent: Platform.OS === "ios" && !renderHeader,
+    headerTransparent: hasTransparentHeader,
     headerStyle: { backgroundColor: HAS_CLEAR_HEADER ? "transparent" : theme.colors.page },
     contentStyle: { backgroundColor: theme.colors.page },
   };

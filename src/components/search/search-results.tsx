@@ -1,6 +1,6 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { hashKey } from "@tanstack/react-query";
-import { useEffect, useRef, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useRef, type ReactElement } from "react";
 
 import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
 import { ActiveFilterChips } from "@/components/search/active-filter-chips";
@@ -11,6 +11,7 @@ import { ResultSummary } from "@/components/search/result-summary";
 import { SearchWindowBanner } from "@/components/search/search-window-banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
+import { useTopScrollOffset } from "@/components/ui/screen-insets";
 import { useOpenItem } from "@/hooks/items/use-open-item";
 import { useRecentQueries } from "@/hooks/search/use-recent-queries";
 import { useSearch } from "@/hooks/search/use-search";
@@ -26,15 +27,18 @@ export function SearchResults(): ReactElement {
   const { addQuery } = useRecentQueries();
   const openItem = useOpenItem();
   const listRef = useRef<FlashListRef<SearchResult>>(null);
+  const topOffset = useTopScrollOffset();
   const criteriaKey = hashKey([criteria]);
   const words = summary?.terms.flatMap((term) => term.words) ?? [];
   // Retrying cannot fix a 400, so it replaces the list's error state.
   const isInvalid = request.error instanceof ApiError && request.error.status === 400;
 
-  useEffect(() => {
+  const scrollToTop = useEffectEvent(() => {
     const list = listRef.current;
-    if (list && list.getAbsoluteLastScrollOffset() > 0) list.scrollToTop({ animated: false });
-  }, [criteriaKey]);
+    if (list && list.getAbsoluteLastScrollOffset() > 0)
+      list.scrollToOffset({ offset: topOffset, animated: false });
+  });
+  useEffect(() => scrollToTop(), [criteriaKey]);
 
   function openResult(result: SearchResult): void {
     addQuery(criteria.query);

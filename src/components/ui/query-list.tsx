@@ -6,6 +6,7 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { Banner } from "@/components/ui/banner";
 import { ErrorState } from "@/components/ui/error-state";
 import { OfflineBanner } from "@/components/ui/offline-banner";
+import { RowKeyContext } from "@/components/ui/row-key";
 import { useBottomPadding } from "@/components/ui/screen-insets";
 import { SkeletonGroup } from "@/components/ui/skeleton";
 import { Spinner } from "@/components/ui/spinner";
@@ -75,7 +76,11 @@ export function QueryList<Item>({
     <FlashList
       data={items}
       keyExtractor={getItemKey}
-      renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <RowKeyContext value={getItemKey(item)}>
+          <View style={styles.row}>{renderItem(item, index)}</View>
+        </RowKeyContext>
+      )}
       ListHeaderComponent={
         <View style={header || isShowingSavedItems ? styles.header : undefined}>
           {isShowingSavedItems && <OfflineBanner />}
@@ -106,6 +111,8 @@ export function QueryList<Item>({
         paddingBottom: bottomPadding,
       }}
       contentInsetAdjustmentBehavior="automatic"
+      // Permits the negative offset of `useTopScrollOffset`.
+      scrollToOverflowEnabled
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       {...listProps}

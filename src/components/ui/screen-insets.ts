@@ -1,9 +1,12 @@
+import { useHeaderHeight } from "expo-router/react-navigation";
 import { createContext, use } from "react";
 import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-/** The height of a tab bar that floats over the content without adding to the safe area. */
-export const FloatingBarHeightContext = createContext(0);
+import { useServices } from "@/services/services";
+
+/** The padding that a tab's content needs to clear the tab bar, or null outside the tabs. */
+export const TabBarInsetContext = createContext<number | null>(null);
 
 /** Leaves room for a field's error message between the field and the keyboard. */
 export const KEYBOARD_OFFSET = 56;
@@ -15,5 +18,17 @@ export function useBottomPadding(): number {
   const insets = useSafeAreaInsets();
   // iOS adds the safe area itself through `contentInsetAdjustmentBehavior`.
   const safeAreaPadding = Platform.OS === "ios" ? 0 : insets.bottom;
-  return use(FloatingBarHeightContext) + safeAreaPadding + CONTENT_END_PADDING;
+  return (use(TabBarInsetContext) ?? safeAreaPadding) + CONTENT_END_PADDING;
+}
+
+/** Content extends beneath the native iOS header, because only iOS insets a scroll view for it. */
+export function useHasTransparentHeader(): boolean {
+  const { renderHeader } = useServices().chrome;
+  return Platform.OS === "ios" && !renderHeader;
+}
+
+/** Returns the scroll offset of the content's start, which is negative under a transparent header. */
+export function useTopScrollOffset(): number {
+  const headerHeight = useHeaderHeight();
+  return useHasTransparentHeader() ? -headerHeight : 0;
 }

@@ -51,6 +51,10 @@ export function ScrollPage({
       contentInsetAdjustmentBehavior={hasAutomaticInsets ? "automatic" : "never"}
       keyboardDismissMode={Platform.OS === "ios" ? "interactive" : "none"}
       keyboardShouldPersistTaps="handled"
+      // Automatic insets make the resting offset negative, which `scrollTo` would clamp to 0.
+      scrollToOverflowEnabled={hasAutomaticInsets}
+      // The "insets" mode ignores automatic insets when it scrolls back after the keyboard closes.
+      mode={hasAutomaticInsets ? "layout" : "insets"}
       refreshControl={refreshControl}
     >
       <View style={[styles.content, paddingStyle, contentStyle]}>

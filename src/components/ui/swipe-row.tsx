@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { use, useLayoutEffect, useRef, type ReactElement } from "react";
 import { View, type AccessibilityActionEvent, type AccessibilityActionInfo } from "react-native";
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -6,6 +6,7 @@ import ReanimatedSwipeable, {
 import { StyleSheet } from "react-native-unistyles";
 
 import { Icon } from "@/components/ui/icon";
+import { RowKeyContext } from "@/components/ui/row-key";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { IconName } from "@/constants/icons";
@@ -34,6 +35,11 @@ interface SwipeRowProps {
 /** Offers `actions` by a swipe to the left, by a long press, and as screen-reader actions. */
 export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
   const { dialogs } = useServices();
+  const rowKey = use(RowKeyContext);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  // A recycled row would otherwise stay open on an item that the user did not swipe.
+  useLayoutEffect(() => swipeableRef.current?.reset(), [rowKey]);
 
   function renderActions(swipeable: SwipeableMethods): ReactElement {
     return (
@@ -60,6 +66,7 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
 
   return (
     <ReanimatedSwipeable
+      ref={swipeableRef}
       friction={2}
       overshootRight={false}
       renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}

@@ -17,6 +17,14 @@ async function createAlertsChannel(): Promise<void> {
   });
 }
 
+/**
+ * Android derives the badge from the delivered notifications. There, `setBadgeCountAsync(0)` would
+ * cancel all of them.
+ */
+async function setBadgeCount(count: number): Promise<void> {
+  if (Platform.OS === "ios") await Notifications.setBadgeCountAsync(count);
+}
+
 /** Uses `canAskAgain` because Android reports "denied" before the first prompt. */
 function toPermissionStatus({
   granted,
@@ -41,13 +49,11 @@ export const deviceNotifications: NotificationService = {
     return (await Notifications.getDevicePushTokenAsync()).data;
   },
 
-  async setBadgeCount(count) {
-    await Notifications.setBadgeCountAsync(count);
-  },
+  setBadgeCount,
 
   async clearNotifications() {
     await Notifications.dismissAllNotificationsAsync();
-    await Notifications.setBadgeCountAsync(0);
+    await setBadgeCount(0);
   },
 
   addTokenListener(listener) {

@@ -1,13 +1,13 @@
 import {
   BackgroundNotificationTaskResult,
   registerTaskAsync,
-  setBadgeCountAsync,
   setNotificationHandler,
   type NotificationTaskPayload,
 } from "expo-notifications";
 import { defineTask } from "expo-task-manager";
 
 import { getPushBadgeCount } from "@/lib/alerts/push-data";
+import { deviceNotifications } from "@/services/device/device-notifications";
 
 const PUSH_TASK_NAME = "receive-push";
 
@@ -30,7 +30,7 @@ export function registerNotificationHandlers(): void {
     // Android also runs the task for a tap, whose payload has no `data`.
     const badgeCount = "data" in payload ? getPushBadgeCount(payload.data.dataString) : null;
     if (badgeCount === null) return BackgroundNotificationTaskResult.NoData;
-    await setBadgeCountAsync(badgeCount);
+    await deviceNotifications.setBadgeCount(badgeCount);
     return BackgroundNotificationTaskResult.NewData;
   });
   void registerTaskAsync(PUSH_TASK_NAME);

@@ -1,17 +1,52 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getItemAsync, setItemAsync } from "expo-secure-store";
 
 import { createSecureTokenStore } from "@/services/device/secure-token-store";
 
+const mockKeychain = new Map<string, string>();
+
 jest.mock("expo-secure-store", () => ({
-  getItemAsync: jest.fn(),
-  setItemAsync: jest.fn(),
-  deleteItemAsync: jest.fn(),
+  getItemAsync: jest.fn(async (key) => mockKeychain.get(key) ?? null),
+  setItemAsync: jest.fn(async (key, value) => mockKeychain.set(key, value)),
+  deleteItemAsync: jest.fn(async (key) => mockKeychain.delete(key)),
 }));
 
 const tokens = { accessToken: "access", refreshToken: "refresh" };
 
-test("stored tokens are loaded", async () => {
-  jest.mocked(getItemAsync).mockResolvedValueOnce(JSON.stringify(tokens));
+async function launchAndSignIn() {
+  const tokenStore = createSecureTokenStore();
+  await tokenStore.loadTokens();
+  await tokenStore.saveTokens(tokens);
+}
+
+beforeEach(() => mockKeychain.clear());
+
+test("saved tokens are loaded at the next launch", async () => {
+  await launchAndSignIn();
+
+  expect(await createSecureTokenStore().loadTokens()).toEqual(tokens);
+});
+
+test("the tokens of a previous installation are deleted", async () => {
+  await launchAndSignIn();
+  await AsyncStorage.clear();
+
+  expect(await createSecureTokenStore().loadTokens()).toBeNull();
+  expect(mockKeychain.size).toBe(0);
+});
+
+test("an upgrade from 1.0.0, which stored a cache and no marker, stays signed in", async () => {
+  mockKeychain.set("sevline.tokens", JSON.stringify(tokens));
+  await AsyncStorage.setItem("sevline.queries", "{}");
+
+  expect(await createSecureTokenStore().loadTokens()).toEqual(tokens);
+});
+
+test("unreadable app storage does not delete the tokens", async () => {
+  await launchAndSignIn();
+  jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error("The device is locked."));
+
+  await createSecureTokenStore().loadTokens();
 
   expect(await createSecureTokenStore().loadTokens()).toEqual(tokens);
 });

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   deleteItemAsync,
@@ -10,9 +11,21 @@ import type { Tokens, TokenStore } from "@/services/token-store";
 /** One entry holds both tokens, so that a rotation is atomic. */
 const TOKENS_KEY = "sevline.tokens";
 
+/** Keeps AsyncStorage non-empty from the first launch on. */
+const INSTALLATION_KEY = "sevline.installation";
+
+/** Uninstalling deletes AsyncStorage, but leaves the iOS keychain with the previous tokens. */
+async function deleteTokensOfPreviousInstallation(): Promise<void> {
+  const isNewInstallation = (await AsyncStorage.getAllKeys()).length === 0;
+  if (isNewInstallation) await deleteItemAsync(TOKENS_KEY);
+  // A full disk must not end the session.
+  await AsyncStorage.setItem(INSTALLATION_KEY, "1").catch(() => {});
+}
+
 /** An entry that cannot be decrypted counts as no session, so that the user can sign in again. */
 async function readStoredTokens(): Promise<Tokens | null> {
   try {
+    await deleteTokensOfPreviousInstallation();
     const json = await getItemAsync(TOKENS_KEY);
     return json ? (JSON.parse(json) as Tokens) : null;
   } catch {

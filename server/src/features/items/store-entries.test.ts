@@ -5,6 +5,7 @@ import { buildEntry, listStoredItems, storeTestEntries } from "../../../test/tes
 import { setUpTestServer } from "../../../test/test-server.ts";
 import { cves } from "../cves/tables.ts";
 import { epssScores } from "../epss/tables.ts";
+import { withItemWriteLock } from "./item-lock.ts";
 import { itemCves } from "./tables.ts";
 
 const server = setUpTestServer();
@@ -14,6 +15,12 @@ const STORY = buildEntry({ externalId: "story", publishedAt: new Date("2027-01-0
 async function listRowVersions() {
   const query = sql`select xmin::text from items union all select xmin::text from item_entries`;
   return (await server.context.db.execute(query)).rows;
+}
+
+async function countLockWaiters() {
+  const query = sql`select from pg_stat_activity
+    where datname = current_database() and wait_event = 'advisory'`;
+  return (await server.context.db.execute(query)).rowCount;
 }
 
 describe("identity within a source", () => {
@@ -156,11 +163,14 @@ describe("merging", () => {
   });
 
   it("makes one item when sources store the same URL concurrently", async () => {
-    await Promise.all(
-      ["news", "cert", "vendor"].map((sourceId) =>
+    const pendingWrites = await withItemWriteLock(server.context, async () => {
+      const writes = ["news", "cert", "vendor"].map((sourceId) =>
         storeTestEntries(server, [{ url: STORY.url }], { sourceId }),
-      ),
-    );
+      );
+      await expect.poll(countLockWaiters, { timeout: 30_000 }).toBe(3);
+      return writes;
+    });
+    await Promise.all(pendingWrites);
 
     expect(await listStoredItems(server)).toHaveLength(1);
   });

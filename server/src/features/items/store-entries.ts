@@ -4,7 +4,6 @@ import { chunk, groupBy, uniqBy } from "es-toolkit";
 import type { Context } from "../../context.ts";
 import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
 import type { Executor, Transaction } from "../../db/database.ts";
-import { combineCalls } from "../../lib/combine-calls.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
 import { hashEntry, hashExternalId } from "./entry-hashes.ts";
 import type { Entry } from "./entry.ts";
@@ -24,10 +23,6 @@ const BATCH_SIZE = 250;
 
 /** The four counts add up to the number of entries. */
 export type StoreCounts = Record<EntryOutcome, number>;
-
-type EntryWriter = (entries: IncomingEntry[]) => Promise<EntryOutcome[]>;
-
-const entryWriters = new WeakMap<Context, Record<"alerting" | "silent", EntryWriter>>();
 
 async function loadFingerprints(
   executor: Executor,
@@ -77,25 +72,17 @@ async function loadMergeTargets(tx: Transaction, entries: IncomingEntry[]): Prom
   }));
 }
 
-function createEntryWriter(context: Context, options: AlertOptions): EntryWriter {
-  const writeEntries: EntryWriter = (entries) =>
-    withItemWriteLock(context, async (tx) => {
-      const result = mergeEntries(entries, await loadMergeTargets(tx, entries));
-      await saveItems(context, tx, result.drafts, options);
-      await upsertRows(tx, itemEntries, ["externalIdHash", "sourceId"], result.entryRows);
-      return result.outcomes;
-    });
-  return combineCalls(writeEntries, BATCH_SIZE);
-}
-
-/** Sources that are polled together share a transaction, since the lock admits only one. */
-function getEntryWriter(context: Context, { shouldAlert }: AlertOptions): EntryWriter {
-  const writers = entryWriters.get(context) ?? {
-    alerting: createEntryWriter(context, { shouldAlert: true }),
-    silent: createEntryWriter(context, { shouldAlert: false }),
-  };
-  entryWriters.set(context, writers);
-  return shouldAlert ? writers.alerting : writers.silent;
+function writeEntries(
+  context: Context,
+  entries: IncomingEntry[],
+  options: AlertOptions,
+): Promise<EntryOutcome[]> {
+  return withItemWriteLock(context, async (tx) => {
+    const result = mergeEntries(entries, await loadMergeTargets(tx, entries));
+    await saveItems(context, tx, result.drafts, options);
+    await upsertRows(tx, itemEntries, ["externalIdHash", "sourceId"], result.entryRows);
+    return result.outcomes;
+  });
 }
 
 /** Returns the ids among `externalIds` for which the source already has an entry. */
@@ -129,7 +116,7 @@ export async function storeEntries(
   const unchanged = entries.length - changedEntries.length;
   const counts = { stored: 0, updated: 0, merged: 0, unchanged };
   for (const batch of chunk(changedEntries, BATCH_SIZE)) {
-    const outcomes = await getEntryWriter(context, options)(batch);
+    const outcomes = await writeEntries(context, batch, options);
     for (const outcome of outcomes) counts[outcome] += 1;
   }
   return counts;

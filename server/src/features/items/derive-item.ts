@@ -9,7 +9,10 @@ import { FEED_VIEWS, type FeedView } from "./feed-views.ts";
 import type { ItemRow } from "./tables.ts";
 import { findTags } from "./tags.ts";
 
-/** Increase it with every change to `deriveItem`'s results, so that stored items are updated. */
+/**
+ * Increase it with every change to `deriveItem`'s results, the classifiers' data files or the search
+ * tokeniser. Stored items are then updated, and never by a worker of a lower revision.
+ */
 export const DERIVATION_REVISION = 2;
 
 export type DerivedFields = Pick<

@@ -1,4 +1,5 @@
 import { subHours } from "date-fns/subHours";
+import { sql } from "drizzle-orm";
 
 import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
 import type { Executor } from "../../db/database.ts";
@@ -65,4 +66,13 @@ export async function indexItems(executor: Executor, rows: ItemRow[], now: Date)
   await upsertRows(executor, searchDocuments, ["itemId"], documents);
   const frameworkRows = visibleRows.flatMap(toFrameworkRows);
   await upsertRows(executor, itemFrameworks, ["itemId", "frameworkId"], frameworkRows);
+}
+
+/** Rewrites the search vectors that differ from what the current tokeniser builds for `rows`. */
+export async function updateSearchVectors(executor: Executor, rows: ItemRow[]): Promise<void> {
+  await executor.execute(sql`
+    update ${searchDocuments} set search_vector = input."searchVector"
+    from jsonb_to_recordset(${JSON.stringify(rows.map(toSearchDocument))})
+      as input("itemId" uuid, "searchVector" tsvector)
+    where item_id = input."itemId" and search_vector <> input."searchVector"`);
 }

@@ -4,6 +4,7 @@ import {
   date,
   doublePrecision,
   index,
+  integer,
   jsonb,
   pgTable,
   primaryKey,
@@ -117,7 +118,10 @@ export const itemCves = pgTable(
 /** Progress of reclassification. It holds one row, for the version that is being applied. */
 export const reclassifications = pgTable("reclassifications", {
   version: text().primaryKey(),
-  /** Items are reclassified in id order. */
+  /** The `DERIVATION_REVISION` that `version` includes. */
+  revision: integer().notNull(),
+  requestedAt: timestampColumn().notNull(),
+  completedPassCount: integer().notNull(),
+  /** A pass reads the items in id order. */
   lastItemId: uuid(),
-  isComplete: boolean().notNull().default(false),
 });

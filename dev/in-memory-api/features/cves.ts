@@ -15,6 +15,8 @@ export function buildCve(overrides: Partial<Cve> = {}): Cve {
     description: "A crafted request to the login page runs commands as root.",
     publishedAt: "2027-01-04T12:00:00.000Z",
     isRejected: false,
+    severity: "critical",
+    severityBasis: "Highest CVSS 9.8",
     cvssScore: 9.8,
     cvssSeverity: "critical",
     cvssVector: "CVSS:3.1/AV:N/AC:L/PR:N/UI:N/S:U/C:H/I:H/A:H",

@@ -4,7 +4,9 @@ import { upperFirst } from "es-toolkit";
 import type { Executor } from "../../db/database.ts";
 import { getCvssSeverity } from "../../lib/severity.ts";
 import { epssScores } from "../epss/tables.ts";
+import { loadItemRatings } from "./item-ratings.ts";
 import { getAffectedProducts } from "./products.ts";
+import { decideRating, type Rating, UNRATED } from "./rating.ts";
 import type { Cve } from "./schemas.ts";
 import { type CveRow, cves } from "./tables.ts";
 import { getWeaknessName } from "./weaknesses.ts";
@@ -20,14 +22,16 @@ function toWeakness(id: string): Cve["weakness"] {
   return { id, name: name && upperFirst(name) };
 }
 
-function toCve({ id, record, epss }: JoinedCveRow): Cve {
+function toCve({ id, record, epss }: JoinedCveRow, itemRating: Rating = UNRATED): Cve {
+  const { cvssScore = null, kev = false } = record ?? {};
   return {
     id,
     description: record?.description || (record?.kevDescription ?? ""),
     publishedAt: record?.publishedAt ?? null,
     isRejected: record?.isRejected ?? false,
-    cvssScore: record?.cvssScore ?? null,
-    cvssSeverity: getCvssSeverity(record?.cvssScore ?? 0),
+    ...decideRating({ cvssScore, kev }, () => itemRating),
+    cvssScore,
+    cvssSeverity: getCvssSeverity(cvssScore ?? 0),
     cvssVector: record?.cvssVector ?? null,
     cvssVersion: record?.cvssVersion ?? null,
     cvssScorer: record?.cvssScorer ?? null,
@@ -36,7 +40,7 @@ function toCve({ id, record, epss }: JoinedCveRow): Cve {
     epssPercentile: epss?.percentile ?? null,
     epssDate: epss?.scoreDate ?? null,
     affectedProducts: record ? getAffectedProducts(record) : [],
-    kev: record?.kev ?? false,
+    kev,
     kevDateAdded: record?.kevDateAdded ?? null,
     kevDueDate: record?.kevDueDate ?? null,
     kevRequiredAction: record?.kevRequiredAction ?? null,
@@ -68,5 +72,10 @@ export async function listCves(
     )
     .offset(offset)
     .limit(limit);
-  return rows.map(toCve);
+  const unscoredRows = rows.filter(({ record }) => !record?.cvssScore && !record?.isRejected);
+  const itemRatings = await loadItemRatings(
+    executor,
+    unscoredRows.map(({ id }) => id),
+  );
+  return rows.map((row) => toCve(row, itemRatings.get(row.id)));
 }

@@ -24,6 +24,8 @@ export const cveSchema = z
     description: z.string().describe("Empty while only an item or EPSS knows the id."),
     publishedAt: z.date().nullable().describe("Null until NVD's record has arrived."),
     isRejected: z.boolean(),
+    severity: severitySchema.describe("As for an item that names only this CVE."),
+    severityBasis: z.string().describe("One line that says why the CVE has its severity."),
     cvssScore: z.number().nullable(),
     cvssSeverity: severitySchema.describe("The band of `cvssScore`; KEV does not raise it."),
     cvssVector: z.string().nullable(),

@@ -27,6 +27,10 @@ export interface ImportResult {
   counts: ImportCounts;
   validators?: Validators;
   syncCursor?: string | null;
+  /** The import stopped with work left, so the next poll starts at once. */
+  hasBacklog?: boolean;
+  /** The import made progress and then failed. The poll fails, with its backoff reset. */
+  error?: unknown;
 }
 
 /**

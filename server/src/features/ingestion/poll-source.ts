@@ -14,6 +14,8 @@ import { IMPORTERS } from "./importers.ts";
 import { enqueueDuePollsJob } from "./jobs.ts";
 
 const MAX_RETRY_DELAY_SECONDS = 3600;
+/** Lets the running poll's job complete, since a source can have only one. */
+const BACKLOG_DELAY_SECONDS = 1;
 const ERROR_LOG_FAILURE_COUNT = 3;
 const CAUSE_MAX_LENGTH = 300;
 
@@ -41,9 +43,10 @@ async function finishPoll(
 async function recordSuccess(
   context: Context,
   source: SourceDefinition,
-  { counts, validators, syncCursor }: ImportResult,
+  { counts, validators, syncCursor, hasBacklog }: ImportResult,
 ): Promise<PollResult> {
-  await finishPoll(context, source.id, source.pollIntervalSeconds, {
+  const delaySeconds = hasBacklog ? BACKLOG_DELAY_SECONDS : source.pollIntervalSeconds;
+  await finishPoll(context, source.id, delaySeconds, {
     etag: validators?.etag,
     lastModified: validators?.lastModified,
     syncCursor,
@@ -90,7 +93,10 @@ export async function pollSource(context: Context, sourceId: string): Promise<Po
 
   const importSource = IMPORTERS[source.parserId];
   return importSource(context, source, state).then(
-    (result) => recordSuccess(context, source, result),
+    (result) =>
+      result.error === undefined
+        ? recordSuccess(context, source, result)
+        : recordFailure(context, source, 1, result.error),
     (error: unknown) => {
       // The source is not at fault, so it gets no backoff: the job is retried within seconds.
       if (error instanceof DownloadCancelledError || isDatabaseUnavailableError(error)) throw error;

@@ -6,7 +6,6 @@ import { type CveRow, cves } from "../cves/tables.ts";
 import { withItemWriteLock } from "../items/item-lock.ts";
 import { refreshItemsForCves } from "../items/refresh-items.ts";
 import type { AlertOptions } from "../items/save-items.ts";
-import { labelIncreaseItems } from "./increase-text.ts";
 
 const BATCH_SIZE = 250;
 
@@ -30,7 +29,6 @@ export async function saveCves(
       });
       await upsertRows(tx, cves, ["id"], changes);
       const changedIds = changes.map(({ id }) => id);
-      await labelIncreaseItems(context, tx, changedIds, options);
       await refreshItemsForCves(context, tx, changedIds, options);
     });
   }

@@ -1,30 +1,28 @@
-import { and, eq, inArray, lte, sql } from "drizzle-orm";
+import { and, eq, lte, sql } from "drizzle-orm";
 import { chunk } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import { defineWorker } from "../../jobs/worker.ts";
-import { cves } from "../cves/tables.ts";
 import { type EpssItemUpdate, type LargeIncrease, updateEpssItemsJob } from "../epss/jobs.ts";
-import { getProductLabel } from "../epss/product-label.ts";
 import { epssDays } from "../epss/tables.ts";
 import type { Entry } from "../items/entry.ts";
+import { buildIncreaseText } from "../items/increase-text.ts";
 import { withItemWriteLock } from "../items/item-lock.ts";
 import { refreshItems } from "../items/refresh-items.ts";
 import { storeEntries } from "../items/store-entries.ts";
-import { buildIncreaseText } from "./increase-text.ts";
 
 const BATCH_SIZE = 200;
 
 function buildIncreaseEntry(
-  increase: LargeIncrease,
+  { cveId, previousScore, score }: LargeIncrease,
   scoreDate: string,
-  productLabel: string | null,
 ): Entry {
-  const { cveId } = increase;
+  const epssChange = { previousScore, score, scoreDate };
   return {
     externalId: `${cveId}@${scoreDate}`,
     kind: "epss_increase",
-    ...buildIncreaseText(increase, scoreDate, productLabel),
+    ...buildIncreaseText(cveId, epssChange),
+    epssChange,
     url: `https://www.first.org/epss/?cve=${cveId}&date=${scoreDate}`,
     publishedAt: null,
     cveIds: [cveId],
@@ -36,15 +34,10 @@ async function storeIncreaseItems(context: Context, update: EpssItemUpdate): Pro
   const source = context.sources.get(update.sourceId);
   if (source === undefined) throw new Error(`Unknown source "${update.sourceId}"`);
 
-  for (const increases of chunk(update.largeIncreases, BATCH_SIZE)) {
-    const cveIds = increases.map(({ cveId }) => cveId);
-    const records = await context.db.select().from(cves).where(inArray(cves.id, cveIds));
-    const entries = increases.map((increase) => {
-      const record = records.find(({ id }) => id === increase.cveId);
-      return buildIncreaseEntry(increase, update.scoreDate, getProductLabel(record));
-    });
-    await storeEntries(context, source, entries, { shouldAlert: update.shouldAlert });
-  }
+  const entries = update.largeIncreases.map((increase) =>
+    buildIncreaseEntry(increase, update.scoreDate),
+  );
+  await storeEntries(context, source, entries, { shouldAlert: update.shouldAlert });
 }
 
 /**

@@ -1,11 +1,12 @@
 import { uniq, uniqBy } from "es-toolkit";
 
-import { compareSeverities, getCvssSeverity, type Severity } from "../../lib/severity.ts";
+import { decideRating, type Rating, UNRATED } from "../cves/rating.ts";
 import { matchFrameworks } from "../frameworks/match-frameworks.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
 import type { CveFacts } from "./cve-facts.ts";
 import { estimateSeverity } from "./estimate-severity.ts";
 import { FEED_VIEWS, type FeedView } from "./feed-views.ts";
+import { buildIncreaseText, type ItemText } from "./increase-text.ts";
 import type { ItemRow } from "./tables.ts";
 import { findTags } from "./tags.ts";
 
@@ -13,7 +14,7 @@ import { findTags } from "./tags.ts";
  * Increase it with every change to `deriveItem`'s results, the classifiers' data files or the search
  * tokeniser. Stored items are then updated, and never by a worker of a lower revision.
  */
-export const DERIVATION_REVISION = 2;
+export const DERIVATION_REVISION = 3;
 
 export type DerivedFields = Pick<
   ItemRow,
@@ -22,6 +23,7 @@ export type DerivedFields = Pick<
   | "cvssScore"
   | "epss"
   | "kev"
+  | "kevDueDates"
   | "kevDueDate"
   | "productNames"
   | "tags"
@@ -31,10 +33,8 @@ export type DerivedFields = Pick<
   | "isHidden"
 >;
 
-type ItemContent = Pick<ItemRow, "kind" | "title" | "summary" | "statedSeverity"> &
-  Partial<Pick<ItemRow, "statingSourceId">>;
-
-type Rating = Pick<DerivedFields, "severity" | "severityBasis">;
+type ItemContent = Pick<ItemRow, "kind" | "title" | "summary" | "cveIds" | "statedSeverity"> &
+  Partial<Pick<ItemRow, "statingSourceId" | "epssChange">>;
 
 function findHighest(values: (number | null)[]): number | null {
   const numbers = values.filter((value) => value !== null);
@@ -45,28 +45,28 @@ function getDisplayName(source: SourceDefinition): string {
   return source.shortName ?? source.name;
 }
 
-function deriveRating(item: ItemContent, sources: SourceDefinition[], cvss: number | null): Rating {
-  if (cvss !== null && cvss > 0) {
-    return { severity: getCvssSeverity(cvss), severityBasis: `Highest CVSS ${cvss.toFixed(1)}` };
-  }
-  const source = sources.find(({ id }) => id === item.statingSourceId) ?? sources[0];
-  if (source && item.statedSeverity !== null && item.statedSeverity !== "unknown") {
-    const publisher = source.vendor ?? getDisplayName(source);
-    return { severity: item.statedSeverity, severityBasis: `Stated by ${publisher}` };
-  }
-  // The text of an EPSS increase describes its probability, and EPSS never changes severity.
-  const severity: Severity =
-    source && item.kind !== "epss_increase"
-      ? estimateSeverity({ title: item.title, summary: item.summary, sourceType: source.type })
-      : "unknown";
-  const severityBasis =
-    severity === "unknown" ? "No score or stated severity" : "Estimated from the text";
-  return { severity, severityBasis };
+/** Only an EPSS increase has derived text, so that it names the product once its CVE has one. */
+function deriveText(
+  { cveIds: [cveId], epssChange }: ItemContent,
+  cves: CveFacts[],
+): ItemText | null {
+  return cveId && epssChange
+    ? buildIncreaseText(cveId, epssChange, cves[0]?.productNames[0])
+    : null;
 }
 
-function raiseRatingToHigh(rating: Rating): Rating {
-  if (compareSeverities(rating.severity, "high") <= 0) return rating;
-  return { severity: "high", severityBasis: "Raised to High: known exploited" };
+function getUnscoredRating(item: ItemContent, sources: SourceDefinition[]): Rating {
+  const source = sources.find(({ id }) => id === item.statingSourceId) ?? sources[0];
+  // The text of an EPSS increase describes its probability, and EPSS never changes severity.
+  if (source === undefined || item.kind === "epss_increase") return UNRATED;
+
+  const { title, summary, statedSeverity } = item;
+  if (statedSeverity !== null && statedSeverity !== "unknown") {
+    const publisher = source.vendor ?? getDisplayName(source);
+    return { severity: statedSeverity, severityBasis: `Stated by ${publisher}` };
+  }
+  const severity = estimateSeverity({ title, summary, sourceType: source.type });
+  return severity === "unknown" ? UNRATED : { severity, severityBasis: "Estimated from the text" };
 }
 
 function isItemHidden({ kind }: ItemContent, cves: CveFacts[]): boolean {
@@ -116,16 +116,19 @@ function listFeedViews(
  * only place that does, whichever of the three changed. `sources` starts with the first publisher.
  */
 export function deriveItem(
-  item: ItemContent,
+  content: ItemContent,
   sources: SourceDefinition[],
   cves: CveFacts[],
-): DerivedFields {
+): DerivedFields & Partial<ItemText> {
+  const text = deriveText(content, cves);
+  const item = { ...content, ...text };
   const isHidden = isItemHidden(item, cves);
   const isKevListing = item.kind === "kev_listing" && !isHidden;
   const kev = isKevListing || cves.some((cve) => cve.kev);
   const cvssScore = findHighest(cves.map((cve) => cve.cvssScore));
-  const baseRating = deriveRating(item, sources, cvssScore);
-  const { severity, severityBasis } = kev ? raiseRatingToHigh(baseRating) : baseRating;
+  const { severity, severityBasis } = decideRating({ cvssScore, kev }, () =>
+    getUnscoredRating(item, sources),
+  );
 
   const productNames = uniqBy(
     [...cves.flatMap((cve) => cve.productNames), ...sources.flatMap(({ vendor }) => vendor ?? [])],
@@ -139,7 +142,7 @@ export function deriveItem(
     regulator: findRegulator(sources),
     isKevListing,
   });
-  const dueDates = cves.flatMap((cve) => cve.kevDueDate ?? []);
+  const kevDueDates = uniq(cves.flatMap((cve) => cve.kevDueDate ?? [])).toSorted();
 
   return {
     severity,
@@ -147,13 +150,14 @@ export function deriveItem(
     cvssScore,
     epss: findHighest(cves.map((cve) => cve.epss)),
     kev,
-    // An item that names old and new listings is about the new one.
-    kevDueDate: dueDates.toSorted().at(-1) ?? null,
+    kevDueDates,
+    kevDueDate: kevDueDates.at(-1) ?? null,
     productNames,
     tags,
     frameworks: frameworkMatches.map((match) => match.id),
     frameworkMatches,
     feedViews: isHidden ? [] : listFeedViews(item, sources, { severity, tags }),
     isHidden,
+    ...text,
   };
 }

@@ -2,6 +2,13 @@ import type { Severity } from "../../lib/severity.ts";
 
 export const ITEM_KINDS = ["article", "cve_record", "kev_listing", "epss_increase"] as const;
 
+/** A CVE's EPSS score on `scoreDate` and on the day before. */
+export interface EpssChange {
+  previousScore: number;
+  score: number;
+  scoreDate: string;
+}
+
 /** One story as a source published it, cleaned and ready to be stored as or merged into an item. */
 export interface Entry {
   /** Identifies the entry within its source, across polls and edits. */
@@ -9,11 +16,17 @@ export interface Entry {
   kind: (typeof ITEM_KINDS)[number];
   /** Plain text. */
   title: string;
+  /** Set when `title` is this text followed by the first of `cveIds`; see `buildCveTitle`. */
+  headline?: string | null;
   /** Plain text, cut to about 600 characters. */
   summary: string;
   url: string;
   /** Null when the date is missing, unreadable or in the future; the item gets its fetch time. */
   publishedAt: Date | null;
+  /** `YYYY-MM-DD`, when the source gives a date without a time. `publishedAt` is that day's start. */
+  publishedDate?: string;
+  /** Only for the kind `epss_increase`, whose text is derived from it. */
+  epssChange?: EpssChange;
   cveIds: string[];
   statedSeverity: Severity | null;
   /**
@@ -21,4 +34,13 @@ export interface Entry {
    * An entry that is already stored keeps its summary and its publication date.
    */
   isChangeNote?: boolean;
+}
+
+/** Builds the title of an entry about one CVE, and keeps the part before the id for display. */
+export function buildCveTitle(
+  headline: string,
+  cveId: string,
+): { title: string; headline: string | null } {
+  if (headline === "") return { title: cveId, headline: null };
+  return { title: `${headline} (${cveId})`, headline };
 }

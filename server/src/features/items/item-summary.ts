@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { Context } from "../../context.ts";
 import { severitySchema } from "../../lib/severity.ts";
+import { toUtcDate } from "../../lib/utc-date.ts";
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
 import { ITEM_KINDS } from "./entry.ts";
 import { type ItemRow, items } from "./tables.ts";
@@ -14,9 +15,15 @@ export const itemSummarySchema = z
     sourceId: z.string(),
     sources: z.array(z.object({ id: z.string(), name: z.string() })),
     title: z.string(),
+    headline: z.string().nullable().describe("`title` without `titleCveId`, when that is set."),
+    titleCveId: z.string().nullable().describe("The CVE id that the server appended to `title`."),
     summary: z.string(),
     url: z.string(),
     publishedAt: z.date(),
+    publishedDate: z
+      .string()
+      .nullable()
+      .describe("The source's calendar date, when it gave no time. Show it in every time zone."),
     fetchedAt: z.date(),
     severity: severitySchema,
     tags: z.array(z.string()),
@@ -24,9 +31,17 @@ export const itemSummarySchema = z
     frameworks: z.array(z.string()),
     frameworkNames: z.array(z.string()).describe("The short name of each of `frameworks`."),
     kev: z.boolean(),
-    kevDueDate: z.string().nullable(),
+    kevDueDates: z.array(z.string()).describe("The due dates of the item's CVEs, ascending."),
+    kevDueDate: z
+      .string()
+      .nullable()
+      .describe("The first of `kevDueDates` that has not passed in UTC, else the last."),
     cvssScore: z.number().nullable().describe("The highest base score among the item's CVEs."),
     epss: z.number().nullable().describe("The highest probability among the item's CVEs, 0 to 1."),
+    epssChange: z
+      .object({ previousScore: z.number(), score: z.number(), scoreDate: z.string() })
+      .nullable()
+      .describe("The rise that an `epss_increase` item reports."),
   })
   .meta({ id: "ItemSummary" });
 
@@ -38,21 +53,28 @@ export const itemSummaryColumns = {
   sourceId: items.sourceId,
   sourceIds: items.sourceIds,
   title: items.title,
+  headline: items.headline,
   summary: items.summary,
   url: items.url,
   publishedAt: items.publishedAt,
+  publishedDate: items.publishedDate,
   fetchedAt: items.fetchedAt,
   severity: items.severity,
   tags: items.tags,
   cveIds: items.cveIds,
   frameworks: items.frameworks,
   kev: items.kev,
-  kevDueDate: items.kevDueDate,
+  kevDueDates: items.kevDueDates,
   cvssScore: items.cvssScore,
   epss: items.epss,
+  epssChange: items.epssChange,
 };
 
 export type ItemSummaryRow = Pick<ItemRow, keyof typeof itemSummaryColumns>;
+
+function selectDueDate(dueDates: string[], now: Date): string | null {
+  return dueDates.find((dueDate) => dueDate >= toUtcDate(now)) ?? dueDates.at(-1) ?? null;
+}
 
 export function toItemSummary(context: Context, row: ItemSummaryRow): ItemSummary {
   const sources = row.sourceIds.map((id) => {
@@ -62,6 +84,8 @@ export function toItemSummary(context: Context, row: ItemSummaryRow): ItemSummar
   const frameworkNames = row.frameworks.map(
     (id) => FRAMEWORKS.find((framework) => framework.id === id)?.shortName ?? id,
   );
+  const titleCveId = row.headline === null ? null : (row.cveIds[0] ?? null);
+  const kevDueDate = selectDueDate(row.kevDueDates, context.clock.now());
   // V8 is several times slower when new keys follow a leading spread.
-  return { sources, frameworkNames, ...row };
+  return { sources, frameworkNames, titleCveId, kevDueDate, ...row };
 }

@@ -62,10 +62,13 @@ function createTarget(entry: IncomingEntry): MergeTarget {
       sourceId,
       sourceIds: [],
       title,
+      headline: entry.headline ?? null,
       summary,
       url,
       contentHash,
       publishedAt: entry.publishedAt ?? fetchedAt,
+      publishedDate: entry.publishedDate ?? null,
+      epssChange: entry.epssChange ?? null,
       fetchedAt,
       cveIds: [],
       statedSeverity: null,
@@ -81,7 +84,7 @@ function applyEntry(
   storedRow: ItemEntryRow | undefined,
 ): ItemEntryRow {
   const { content } = target;
-  const { sourceId } = entry;
+  const { sourceId, title, headline = null } = entry;
   const { externalIdHash, fingerprint, contentHash, urlHash, url, cveIds, statedSeverity } = entry;
   const isPrimary = storedRow?.isPrimary ?? target.entryRows.length === 0;
   const row = {
@@ -109,7 +112,7 @@ function applyEntry(
   const summary = entry.isChangeNote ? content.summary : entry.summary;
   target.content = {
     ...content,
-    ...(isPrimary && { title: entry.title, summary, url, contentHash }),
+    ...(isPrimary && { title, headline, summary, url, contentHash }),
     sourceIds: uniq([...content.sourceIds, sourceId]),
     cveIds: uniq(primaryFirstRows.flatMap((other) => other.cveIds)),
     statedSeverity: statingRow?.statedSeverity ?? null,

@@ -16,7 +16,7 @@ import { timestampColumn } from "../../db/columns.ts";
 import { SEVERITIES } from "../../lib/severity.ts";
 import type { FrameworkMatch } from "../frameworks/schemas.ts";
 import { sources } from "../sources/tables.ts";
-import { ITEM_KINDS } from "./entry.ts";
+import { type EpssChange, ITEM_KINDS } from "./entry.ts";
 import { FEED_VIEWS } from "./feed-views.ts";
 
 export const items = pgTable(
@@ -31,15 +31,21 @@ export const items = pgTable(
     /** Every source of a merged item, starting with `sourceId`. */
     sourceIds: text().array().notNull().default([]),
     title: text().notNull(),
+    /** `title` without the CVE id that the server appended; null when it appended none. */
+    headline: text(),
     summary: text().notNull(),
     url: text().notNull(),
     contentHash: text().notNull(),
     publishedAt: timestampColumn().notNull(),
+    /** The source's calendar date, when it gave no time. */
+    publishedDate: date(),
     fetchedAt: timestampColumn().notNull(),
     cveIds: text().array().notNull().default([]),
     /** The worst severity that one of the item's sources states, and that source. */
     statedSeverity: text({ enum: SEVERITIES }),
     statingSourceId: text(),
+    /** Of an `epss_increase` item, whose text is derived from it. */
+    epssChange: jsonb().$type<EpssChange>(),
 
     // The remaining columns are derived from the ones above and from the item's CVEs.
     severity: text({ enum: SEVERITIES }).notNull(),
@@ -47,6 +53,9 @@ export const items = pgTable(
     cvssScore: doublePrecision(),
     epss: doublePrecision(),
     kev: boolean().notNull().default(false),
+    /** The distinct due dates of the item's CVEs, ascending. */
+    kevDueDates: date().array().notNull().default([]),
+    /** The last of `kevDueDates`. The item is past due once it has passed. */
     kevDueDate: date(),
     productNames: text().array().notNull().default([]),
     tags: text().array().notNull().default([]),

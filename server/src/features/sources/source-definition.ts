@@ -60,11 +60,13 @@ export const sourceDefinitionSchema = z
     type: sourceTypeSchema,
     feedKind: feedKindSchema,
     url: httpUrlSchema,
+    /** For `kev`: a copy of the document, which is read when `url` fails. */
+    mirrorUrl: httpUrlSchema.optional(),
     homepage: httpUrlSchema.optional(),
     active: z.boolean().default(true),
     parserId: parserIdSchema.default("feed"),
     pollIntervalSeconds: z.int().min(1).max(604_800).optional(),
-    /** The pause between the requests of one NVD poll; a tenth of it with `NVD_API_KEY`. */
+    /** The pause between requests to NVD; a tenth of it with `NVD_API_KEY`. */
     requestIntervalSeconds: z.number().min(0).optional(),
     /** The zone of dates that state none. */
     timeZone: timeZoneSchema.default("UTC"),

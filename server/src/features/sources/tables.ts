@@ -19,6 +19,8 @@ export const sources = pgTable("sources", {
   lastModified: text(),
   /** Where an incremental importer resumes. Its format belongs to that importer. */
   syncCursor: text(),
+  /** When a source with a `requestIntervalSeconds` may get its next request, from any server. */
+  nextRequestAt: timestampColumn(),
 });
 
 export type SourceRow = typeof sources.$inferSelect;

@@ -1,3 +1,6 @@
+import { tz } from "@date-fns/tz";
+import { format } from "date-fns/format";
+
 import { findCveIds } from "../../../lib/cve-id.ts";
 import { cleanText, truncateText } from "../../../lib/plain-text.ts";
 import type { Entry } from "../../items/entry.ts";
@@ -14,6 +17,7 @@ const URL_MAX_LENGTH = 2000;
 const FOOTER_PATTERN =
   /The post .{1,300} (?:appeared first|first appeared) on .{1,100}$|Read more\W{0,3}$/;
 const TIME_ELEMENT_PATTERN = /<time[^<>]* datetime="([^"]+)"/;
+const TIME_OF_DAY_PATTERN = /\d:\d\d/;
 
 export interface FeedContext {
   source: SourceDefinition;
@@ -35,11 +39,18 @@ function resolveLink({ link, guid, baseUrl = "" }: RawEntry, documentUrl: string
   return url.href.length <= URL_MAX_LENGTH ? url.href : null;
 }
 
-function findPublicationDate(raw: RawEntry, { source, now }: FeedContext): Date | null {
-  const date = [...(raw.dates ?? []), TIME_ELEMENT_PATTERN.exec(raw.summary ?? "")?.[1]]
-    .map((text = "") => parseFeedDate(text, source.timeZone))
-    .find((candidate) => candidate !== null);
-  return date !== undefined && date <= now ? date : null;
+function findPublicationDate(
+  raw: RawEntry,
+  { source: { timeZone }, now }: FeedContext,
+): Pick<Entry, "publishedAt" | "publishedDate"> {
+  const texts = [...(raw.dates ?? []), TIME_ELEMENT_PATTERN.exec(raw.summary ?? "")?.[1]];
+  const { text = "", date = null } =
+    texts
+      .map((candidate = "") => ({ text: candidate, date: parseFeedDate(candidate, timeZone) }))
+      .find((candidate) => candidate.date !== null) ?? {};
+  if (date === null || date > now) return { publishedAt: null };
+  if (TIME_OF_DAY_PATTERN.test(text)) return { publishedAt: date };
+  return { publishedAt: date, publishedDate: format(date, "yyyy-MM-dd", { in: tz(timeZone) }) };
 }
 
 function buildSummary(text: string, { boilerplatePattern }: SourceDefinition): string {
@@ -63,7 +74,7 @@ export function buildEntry(raw: RawEntry, context: FeedContext): Revision | null
     title: truncateText(title, TITLE_MAX_LENGTH),
     summary,
     url,
-    publishedAt: findPublicationDate(raw, context),
+    ...findPublicationDate(raw, context),
     cveIds: findCveIds([wholeText, url, ...(raw.categories ?? [])].join("\n")),
     statedSeverity: findStatedSeverity(wholeText, context.source.severityPattern),
     revision: raw.revision,

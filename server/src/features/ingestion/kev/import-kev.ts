@@ -84,7 +84,7 @@ export const importKev: Importer = async (context, source, state) => {
 
   // An undated entry gets its fetch time, which puts a new listing at the top of the feed.
   const entries = listings.map(({ entry }) =>
-    isFirstImport ? entry : { ...entry, publishedAt: null },
+    isFirstImport ? entry : { ...entry, publishedAt: null, publishedDate: undefined },
   );
   const storeCounts = await storeEntries(context, source, entries, options);
   if (isFirstImport) await requestNvdPoll(context);

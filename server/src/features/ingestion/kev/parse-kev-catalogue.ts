@@ -4,7 +4,7 @@ import { z } from "zod";
 import { truncateText } from "../../../lib/plain-text.ts";
 import { cveIdSchema } from "../../cves/schemas.ts";
 import type { CveRow } from "../../cves/tables.ts";
-import type { Entry } from "../../items/entry.ts";
+import { buildCveTitle, type Entry } from "../../items/entry.ts";
 import { parseJsonDocument, parseValidElements, publishedTextSchema } from "../json-document.ts";
 
 const CATALOGUE_URL = "https://www.cisa.gov/known-exploited-vulnerabilities-catalog";
@@ -56,10 +56,11 @@ function convertListing(
       externalId: id,
       kind: "kev_listing",
       // Many listings share their name with another.
-      title: `${listing.vulnerabilityName} (${id})`,
+      ...buildCveTitle(listing.vulnerabilityName, id),
       summary: truncateText(listing.shortDescription),
       url: `${CATALOGUE_URL}?field_cve=${id}`,
-      publishedAt: addedAt > now ? null : addedAt,
+      publishedAt: null,
+      ...(addedAt <= now && { publishedAt: addedAt, publishedDate: listing.dateAdded }),
       cveIds: [id],
       statedSeverity: null,
     },

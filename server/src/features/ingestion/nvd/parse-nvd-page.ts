@@ -4,9 +4,9 @@ import { z } from "zod";
 import { cleanText, truncateText } from "../../../lib/plain-text.ts";
 import type { CveRow } from "../../cves/tables.ts";
 import { getWeaknessName } from "../../cves/weaknesses.ts";
-import type { Entry } from "../../items/entry.ts";
+import { buildCveTitle, type Entry } from "../../items/entry.ts";
 import { parseJsonDocument, parseValidElements } from "../json-document.ts";
-import { buildTitle } from "./build-title.ts";
+import { buildHeadline } from "./build-headline.ts";
 import { type NvdRecord, nvdRecordSchema } from "./nvd-record.ts";
 import { isWordPressExtension, readProducts, readStatedProducts } from "./read-products.ts";
 import { selectScore } from "./select-score.ts";
@@ -46,8 +46,7 @@ function convertRecord(record: NvdRecord, now: Date): ParsedRecord {
   const weaknessId = selectWeaknessId(record);
   const statedProducts = readStatedProducts(record);
   const affectedProducts = readProducts(record, statedProducts, description);
-  const title = buildTitle({
-    id,
+  const headline = buildHeadline({
     rawDescription,
     weaknessId,
     // The author lists the flawed product first; CPEs add whatever bundles it.
@@ -68,7 +67,7 @@ function convertRecord(record: NvdRecord, now: Date): ParsedRecord {
     entry: {
       externalId: id,
       kind: "cve_record",
-      title,
+      ...buildCveTitle(headline, id),
       summary: truncateText(description),
       url: `https://nvd.nist.gov/vuln/detail/${id}`,
       publishedAt: published > now ? null : published,

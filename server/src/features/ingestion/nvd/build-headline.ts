@@ -11,8 +11,7 @@ const LEGAL_SUFFIX = /(,? (inc|ltd|llc|co|corp|corporation|gmbh|ag|spa|s\.r\.l|l
 /** Every kernel record starts with this sentence; the commit's subject follows it. */
 const KERNEL_PREAMBLE = /^In the Linux kernel, the following vulnerability has been resolved:\s*/;
 
-interface TitleParts {
-  id: string;
+interface HeadlineParts {
   /** With its line breaks. */
   rawDescription: string;
   weaknessId: string | null;
@@ -37,20 +36,19 @@ function formatProduct(first: AffectedProduct, productCount: number): string {
   return truncateText(isVendorRedundant ? product : `${vendor} ${product}`, PRODUCT_MAX_LENGTH);
 }
 
-/** NVD's records have no title. Builds "OpenSSL: out-of-bounds write (CVE-…)" where it can. */
-export function buildTitle(parts: TitleParts): string {
-  const { id, rawDescription, weaknessId, products } = parts;
+/** NVD's records have no title. Builds "OpenSSL: out-of-bounds write" where it can. */
+export function buildHeadline(parts: HeadlineParts): string {
+  const { rawDescription, weaknessId, products } = parts;
   const [firstProduct] = products;
   const weaknessName = weaknessId && getWeaknessName(weaknessId);
   if (firstProduct && weaknessName) {
     const product = formatProduct(firstProduct, products.length);
     const needsPlatform = parts.isWordPressExtension && !/wordpress|woocommerce/i.test(product);
-    return `${product}${needsPlatform ? " for WordPress" : ""}: ${weaknessName} (${id})`;
+    return `${product}${needsPlatform ? " for WordPress" : ""}: ${weaknessName}`;
   }
   const [paragraph = ""] = rawDescription
     .trim()
     .replace(KERNEL_PREAMBLE, "Linux kernel: ")
     .split("\n\n");
-  const start = truncateText(cleanText(paragraph), DESCRIPTION_MAX_LENGTH).replace(/\.$/, "");
-  return start === "" ? id : `${start} (${id})`;
+  return truncateText(cleanText(paragraph), DESCRIPTION_MAX_LENGTH).replace(/\.$/, "");
 }

@@ -49,7 +49,22 @@ describe("keywords", () => {
     expect(api.state.rules[0]?.keywords).toEqual(['"shell"']);
   });
 
-  it("of up to 4 characters are offered as a whole word", async () => {
+  it("of up to 4 characters start as a whole word", async () => {
+    const { api } = await renderProEditor();
+    await enterText("Add a keyword", "tor, ISE");
+    await pressButton("Save");
+
+    expect(api.state.rules[0]?.keywords).toEqual(['"tor"', '"ISE"']);
+  });
+
+  it("that are also excluded show a warning", async () => {
+    await renderEditor({ tier: "pro", rule: buildRule({ excludeKeywords: ["nginx"] }) });
+    await enterText("Add a keyword", "Nginx,");
+
+    expect(screen.getByText("“Nginx” is both included and excluded")).toBeOnTheScreen();
+  });
+
+  it("that are stored as short substrings are offered as a whole word", async () => {
     await renderProEditor(["rce"]);
     await pressButton("Whole word");
 

@@ -1,8 +1,20 @@
-import { addKeywords, findShortKeyword, toggleWholeWord } from "./keywords";
+import { addKeywords, findShortKeyword, listExcludedKeywordTexts, toggleWholeWord } from "./keywords";
 
 describe("addKeywords", () => {
   it("splits on commas and new lines and drops blanks", () => {
-    expect(addKeywords([], " C++ ,\r\n.NET,, \npan-os")).toEqual(["C++", ".NET", "pan-os"]);
+    expect(addKeywords([], " C++ ,\r\n.NET,, \npan-os")).toEqual(['"C++"', '".NET"', "pan-os"]);
+  });
+
+  it("starts a keyword of up to 4 characters as a whole word", () => {
+    expect(addKeywords([], "tor, java, nginx")).toEqual(['"tor"', '"java"', "nginx"]);
+  });
+
+  it("leaves a stored short keyword as it is, also when it is typed again", () => {
+    expect(addKeywords(["ssl"], "SSL")).toEqual(["ssl"]);
+  });
+
+  it("drops an unpaired quote", () => {
+    expect(addKeywords([], '"java, nginx"')).toEqual(['"java"', "nginx"]);
   });
 
   it("keeps the first spelling of a keyword that differs only in case", () => {
@@ -35,5 +47,13 @@ describe("findShortKeyword", () => {
 
   it("skips whole words", () => {
     expect(findShortKeyword(['"go"'])).toBeUndefined();
+  });
+});
+
+describe("listExcludedKeywordTexts", () => {
+  it("ignores case, accents, quotes and the kind of hyphen", () => {
+    expect(
+      listExcludedKeywordTexts(['"Café"', "pan-os", "nginx"], ["cafe", '"PAN–OS"', "nginx plus"]),
+    ).toEqual(["Café", "pan-os"]);
   });
 });

@@ -11,14 +11,17 @@ export type KeywordFields = Pick<MatchFields, "title" | "summary" | "productName
 /** The fields in which each keyword occurs, title first, by `Keyword.key`. */
 export type KeywordHits = Map<string, KeywordField[]>;
 
-const WORD_CHARACTER = /[\p{L}\p{N}]/u;
+/** Scripts that are written without spaces have a possible word boundary at every letter. */
+const WORD_CHARACTER = /(?![\p{scx=Hani}\p{scx=Hira}\p{scx=Kana}\p{scx=Thai}])[\p{L}\p{N}]/u;
 
-/** True if the range of `text` is a whole word, or the capitals that end a name like OpenSSH. */
+/** True if the range of `text` is a whole word, or the capitals that end OpenSSH or ASP.NET. */
 function isWholeWord(text: string, begin: number, end: number): boolean {
-  if (WORD_CHARACTER.test(text.charAt(end))) return false;
-  const previousCharacter = text.charAt(begin - 1);
-  if (!WORD_CHARACTER.test(previousCharacter)) return true;
-  return /\p{Ll}/u.test(previousCharacter) && /^\p{Lu}\P{Ll}*$/u.test(text.slice(begin, end));
+  // The symbols of C++ end a word even before a version number.
+  if (WORD_CHARACTER.test(text.charAt(end - 1)) && WORD_CHARACTER.test(text.charAt(end))) {
+    return false;
+  }
+  if (!WORD_CHARACTER.test(text.charAt(begin - 1))) return true;
+  return /^(?:\p{Ll}|.\.)\p{Lu}\P{Ll}*$/u.test(text.slice(begin - 1, end));
 }
 
 /** Returns a function that finds all of `keywords` in one pass over each field of an item. */

@@ -1,4 +1,4 @@
-import { uniqBy } from "es-toolkit";
+import { deburr, uniqBy } from "es-toolkit";
 
 const CVE_ID_PATTERN = /^cve-\d{4}-\d{4,}$/;
 
@@ -18,9 +18,7 @@ export interface Keyword {
 /** Removes accents and unifies hyphens, quotation marks and white space, but keeps the case. */
 export function normalizeText(text: string): string {
   if (!NORMALIZABLE_PATTERN.test(text)) return text;
-  return text
-    .normalize("NFKD")
-    .replaceAll(/[\p{M}\p{Cf}]/gu, "")
+  return deburr(text.normalize("NFKD").replaceAll(/[\p{M}\p{Cf}]/gu, ""))
     .replaceAll(/[\p{Pd}−]/gu, "-")
     .replaceAll(/[‘’]/g, "'")
     .replaceAll(/[“”„]/g, '"')

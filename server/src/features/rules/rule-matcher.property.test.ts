@@ -27,8 +27,10 @@ function containsWord(text: string, word: string) {
     const found = text.slice(start, start + word.length);
     if (found.toLowerCase() !== word) return false;
     const [before, after] = [text[start - 1] ?? " ", text[start + word.length] ?? " "];
-    const endsName = /[a-z]/.test(before) && /^[A-Z]/.test(found) && found === found.toUpperCase();
-    return !/[a-z0-9]/i.test(after) && (!/[a-z0-9]/i.test(before) || endsName);
+    const startsCapitals = (/[a-z]/.test(before) && /^[A-Z]/.test(found)) || /^\.[A-Z]/.test(found);
+    const endsName = startsCapitals && found === found.toUpperCase();
+    const endsWord = !/[a-z0-9]/i.test(after) || !/[a-z0-9]$/.test(word);
+    return endsWord && (!/[a-z0-9]/i.test(before) || endsName);
   });
 }
 

@@ -34,6 +34,12 @@ describe("keywords", () => {
     ['"ssh"', "Weak SSH keys"],
     ['"ssh"', "OpenSSH: race condition"],
     ['"rce"', "Open source flaw (RCE)"],
+    ['"ISE"', "Cisco ISE flaw"],
+    ['".NET"', "ASP.NET Core"],
+    ['"C++"', "A C++17 compiler"],
+    ['"ssh"', "OpenSSHの脆弱性"],
+    ['"勒索"', "新型勒索软件"],
+    ["orsted", "Outage at Ørsted"],
   ])("%s matches “%s”", (keyword, title) => {
     expect(isMatch({ keywords: [keyword] }, { title })).toBe(true);
   });
@@ -44,6 +50,10 @@ describe("keywords", () => {
     ['"rce"', "Open source risks"],
     ['"rce"', "OPEN SOURCE"],
     ['"ssh"', "SSHFS update"],
+    ['"tor"', "Instructor portal"],
+    ['"ISE"', "Enterprise and ENTERPRISE"],
+    ['".NET"', "Phishing from example.net"],
+    ['"ios"', "FortiOS update"],
   ])("%s does not match “%s”", (keyword, title) => {
     expect(isMatch({ keywords: [keyword] }, { title })).toBe(false);
   });

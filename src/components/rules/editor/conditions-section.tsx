@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { KeywordConflictWarning } from "@/components/rules/editor/keyword-conflict-warning";
 import { KeywordInput } from "@/components/rules/editor/keyword-input";
 import { OptionList, OptionListPlaceholder } from "@/components/rules/editor/option-list";
 import { PaidSwitchRow } from "@/components/rules/editor/paid-switch-row";
@@ -33,7 +34,7 @@ function ExcludedKeywordsRow(): ReactElement {
       icon="exclude"
       iconTone="neutral"
       value={formatSelection(getDraftKeywords(draft).map(formatKeyword), "keyword", "None")}
-      description="An item that mentions any of these never alerts. Tap a keyword to match it only as a whole word."
+      description="An item with any of these in its title, summary or affected products doesn't alert. Quotes mean a whole word; tap a keyword to switch."
       error={error}
       gate={gate}
     >
@@ -43,6 +44,7 @@ function ExcludedKeywordsRow(): ReactElement {
         placeholder="webinar, sponsored"
         idleBorderColor="separator"
       />
+      <KeywordConflictWarning />
     </PickerRow>
   );
 }

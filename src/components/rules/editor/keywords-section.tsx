@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { FieldError } from "@/components/rules/editor/field-error";
+import { KeywordConflictWarning } from "@/components/rules/editor/keyword-conflict-warning";
 import { KeywordInput } from "@/components/rules/editor/keyword-input";
 import { Banner } from "@/components/ui/banner";
 import { Chip, ChipGroup } from "@/components/ui/chip";
@@ -50,8 +51,8 @@ export function KeywordsSection(): ReactElement {
     return (
       <Text variant="caption" color="secondaryText" style={styles.hint}>
         {chips.length > 0
-          ? "Tap a keyword to match it only as a whole word."
-          : "Separate keywords with commas. Leave this empty to match every topic."}
+          ? "Looks in titles, summaries and affected products. Quotes mean a whole word; tap a keyword to switch."
+          : "Looks in titles, summaries and affected products. Separate keywords with commas, or add none to match every topic."}
       </Text>
     );
   }
@@ -68,6 +69,7 @@ export function KeywordsSection(): ReactElement {
         placeholder="Product, vendor or CVE id"
         idleBorderColor="card"
       />
+      <KeywordConflictWarning />
       {renderHelp()}
     </View>
   );

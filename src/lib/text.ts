@@ -1,6 +1,8 @@
-/** Removes differences of case, accent and character width. */
+import { deburr } from "es-toolkit/string";
+
+/** Removes differences of case, accent and character width, and invisible characters. */
 export function foldText(text: string): string {
-  return text.normalize("NFKD").replaceAll(/\p{M}/gu, "").toLowerCase();
+  return deburr(text.normalize("NFKD").replaceAll(/[\p{M}\p{Cf}]/gu, "")).toLowerCase();
 }
 
 /** Keeps the first of the `texts` that differ only in case. */

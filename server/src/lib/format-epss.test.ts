@@ -1,14 +1,8 @@
 import { expect, test } from "vitest";
 
+import cases from "../../test/shared-cases/epss-format.json" with { type: "json" };
 import { formatEpss } from "./format-epss.ts";
 
-test.each([
-  [0, "<0.1%"],
-  [0.00099, "<0.1%"],
-  [0.001, "0.1%"],
-  [0.74689, "74.7%"],
-  [0.999, "99.9%"],
-  [0.99999, ">99.9%"],
-])("the score %d reads %s", (score, expected) => {
+test.each(cases)("the score %d reads %s", (score, expected) => {
   expect(formatEpss(score)).toBe(expected);
 });

@@ -1,18 +1,12 @@
 import { formatCvss, formatEpss, formatPercentile, formatPoints } from "@/lib/format/scores";
 
+import epssCases from "../../../server/test/shared-cases/epss-format.json";
+
 test("a CVSS score always has one decimal", () => {
   expect(formatCvss(10)).toBe("10.0");
 });
 
-test.each([
-  [0, "<0.1%"],
-  [0.00099, "<0.1%"],
-  [0.001, "0.1%"],
-  [0.0015, "0.2%"],
-  [0.842, "84.2%"],
-  [0.999, "99.9%"],
-  [0.99901, ">99.9%"],
-])("the probability %d reads %s", (probability, expected) => {
+test.each(epssCases)("the probability %d reads %s", (probability, expected) => {
   expect(formatEpss(probability)).toBe(expected);
 });
 

@@ -5,9 +5,11 @@ export function formatCvss(score: number): string {
   return score.toFixed(1);
 }
 
-/** Converts a fraction to percent with one decimal. `toFixed` alone rounds 0.0015 down. */
+/** Converts a fraction to percent with one decimal, rounding a half up. */
 function formatPercentNumber(fraction: number): string {
-  return (Math.round(fraction * 1000) / 10).toFixed(1);
+  // Whole billionths keep a half exact: in binary, 0.5005 * 1000 is just below 500.5.
+  const perMille = Math.round(Math.round(fraction * 1e9) / 1e6);
+  return (perMille / 10).toFixed(1);
 }
 
 /** Returns "84.2%" for a probability from 0 to 1; never "0.0%" or "100.0%". */

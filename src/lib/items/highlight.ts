@@ -10,7 +10,7 @@ const WORD_PATTERN = /([\p{L}\p{M}\p{N}]+(?:\+\+|#(?![\p{L}\p{N}]))?)/gu;
 
 /** Returns the words of `text` in lower case and without accents. */
 export function listWords(text: string): string[] {
-  return (text.match(WORD_PATTERN) ?? []).map(foldText);
+  return foldText(text).match(WORD_PATTERN) ?? [];
 }
 
 /**

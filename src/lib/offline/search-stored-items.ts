@@ -2,15 +2,17 @@ import { subHours } from "date-fns";
 
 import { SEVERITIES } from "@/constants/severities";
 import type { OfflineItem, Schemas } from "@/lib/api/types";
-import { listWords } from "@/lib/items/highlight";
 import { compareNewestFirst } from "@/lib/offline/offline-feed";
 import type { SearchCriteria, SearchFilters } from "@/lib/search/filters";
+import {
+  createTermPredicate,
+  parseExcludedTerms,
+  parseSearchTerms,
+} from "@/lib/search/search-terms";
 
-type SearchTerm = Schemas["SearchTerm"];
 type SearchPage = Schemas["SearchPage"];
 
-/** Text in straight or curly quotes, or else a run without separators. */
-const TERM_PATTERN = /["“][^"”]*["”]|[^\s"“”,;]+/g;
+const MAX_MATCHED_PRODUCT_COUNT = 3;
 
 const COMPARATORS: Record<
   Schemas["SearchSort"],
@@ -22,33 +24,22 @@ const COMPARATORS: Record<
   epss: (first, second) => (second.epss ?? -1) - (first.epss ?? -1),
 };
 
-/** As on the server, one word in quotes is a whole word. */
-function parseTerms(termTexts: string[]): SearchTerm[] {
-  return termTexts
-    .map((text) => ({ words: listWords(text), isPrefix: !/^["“]\S+$/.test(text) }))
-    .filter((term) => term.words.length > 0);
-}
-
-function listTexts(item: OfflineItem): string[] {
-  return [item.title, item.summary, ...item.cveIds, ...item.productNames];
-}
-
-function containsTerm(texts: string[], { words, isPrefix }: SearchTerm): boolean {
-  const phrase = ` ${words.join(" ")}${isPrefix ? "" : " "}`;
-  return texts.some((text) => ` ${listWords(text).join(" ")} `.includes(phrase));
-}
-
 function allowsAny<Value>(allowedValues: Value[], values: Value[]): boolean {
   return allowedValues.length === 0 || values.some((value) => allowedValues.includes(value));
+}
+
+function hasFrameworkFilter({ framework, matchType }: SearchFilters): boolean {
+  return framework.length > 0 || matchType.length > 0;
 }
 
 function listFrameworkMatches(
   item: OfflineItem,
   filters: SearchFilters,
 ): Schemas["FrameworkMatch"][] {
+  if (!hasFrameworkFilter(filters)) return [];
   return item.frameworkMatches.filter(
     (match) =>
-      filters.framework.includes(match.id) && allowsAny(filters.matchType, [match.matchType]),
+      allowsAny(filters.framework, [match.id]) && allowsAny(filters.matchType, [match.matchType]),
   );
 }
 
@@ -58,8 +49,7 @@ function passesFilters(item: OfflineItem, filters: SearchFilters): boolean {
     allowsAny(filters.sourceType, item.sourceTypes) &&
     allowsAny(filters.tag, item.tags) &&
     (!filters.minEpss || (item.epss ?? 0) >= filters.minEpss) &&
-    (filters.framework.length === 0 || listFrameworkMatches(item, filters).length > 0) &&
-    !parseTerms(filters.excludeKeyword).some((term) => containsTerm(listTexts(item), term))
+    (!hasFrameworkFilter(filters) || listFrameworkMatches(item, filters).length > 0)
   );
 }
 
@@ -70,7 +60,9 @@ function getRange(
 ): SearchPage["range"] {
   const windowStart = subHours(now, 24 * Math.min(days ?? windowDays, windowDays));
   const start = from && new Date(from) > windowStart ? new Date(from) : windowStart;
-  return { from: start.toISOString(), to: new Date(to ?? now).toISOString() };
+  // A date without a time ends with its UTC day.
+  const end = to === undefined ? now : new Date(to.includes("T") ? to : `${to}T23:59:59.999Z`);
+  return { from: start.toISOString(), to: end.toISOString() };
 }
 
 /** Answers a search from the items on the phone, in the shape of the server's only page. */
@@ -80,17 +72,19 @@ export function searchStoredItems(
   windowDays: number,
   now: Date,
 ): SearchPage {
-  const terms = parseTerms(query.match(TERM_PATTERN) ?? []);
+  const terms = parseSearchTerms(query);
+  const excludedTerms = parseExcludedTerms(filters.excludeKeyword);
   const isOnlyPunctuation = query !== "" && terms.length === 0;
   const range = getRange(filters, windowDays, now);
   const items = (isOnlyPunctuation ? [] : storedItems)
     .filter(
       (item) => item.publishedAt >= range.from && (!filters.to || item.publishedAt <= range.to),
     )
-    .filter(
-      (item) =>
-        passesFilters(item, filters) && terms.every((term) => containsTerm(listTexts(item), term)),
-    )
+    .filter((item) => passesFilters(item, filters))
+    .filter(({ title, summary, cveIds, productNames }) => {
+      const containsTerm = createTermPredicate([title, summary, ...cveIds, ...productNames]);
+      return terms.every(containsTerm) && !excludedTerms.some(containsTerm);
+    })
     .sort(
       (first, second) =>
         COMPARATORS[filters.sort ?? "date"](first, second) || compareNewestFirst(first, second),
@@ -98,9 +92,9 @@ export function searchStoredItems(
     .map((item) => ({
       ...item,
       frameworkMatches: listFrameworkMatches(item, filters),
-      matchedProducts: item.productNames.filter((name) =>
-        terms.some((term) => containsTerm([name], term)),
-      ),
+      matchedProducts: item.productNames
+        .filter((name) => terms.some(createTermPredicate([name])))
+        .slice(0, MAX_MATCHED_PRODUCT_COUNT),
     }));
 
   return {

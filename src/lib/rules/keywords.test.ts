@@ -1,4 +1,9 @@
-import { addKeywords, findShortKeyword, listExcludedKeywordTexts, toggleWholeWord } from "./keywords";
+import {
+  addKeywords,
+  findShortKeyword,
+  listExcludedKeywordTexts,
+  toggleWholeWord,
+} from "./keywords";
 
 describe("addKeywords", () => {
   it("splits on commas and new lines and drops blanks", () => {

@@ -63,9 +63,13 @@ export function findShortKeyword(keywords: string[]): string | undefined {
 /** Returns the texts of the `keywords` that are also among `exclusions`, quoted or not. */
 export function listExcludedKeywordTexts(keywords: string[], exclusions: string[]): string[] {
   const toComparableText = (keyword: string): string =>
-    foldText(getKeywordText(keyword)).replaceAll(/\p{Pd}/gu, "-").replaceAll("_", " ");
+    foldText(getKeywordText(keyword))
+      .replaceAll(/\p{Pd}/gu, "-")
+      .replaceAll("_", " ");
   const excludedTexts = exclusions.map(toComparableText);
   return removeDuplicateTexts(
-    keywords.filter((keyword) => excludedTexts.includes(toComparableText(keyword))).map(getKeywordText),
+    keywords
+      .filter((keyword) => excludedTexts.includes(toComparableText(keyword)))
+      .map(getKeywordText),
   );
 }

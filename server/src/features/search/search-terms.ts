@@ -22,6 +22,12 @@ const LOOSE_CVE_ID_PATTERN = /\bcve[\s\p{Pd}−_]*(\d{4})(?:[\s\p{Pd}−_]*(\d+)
 /** Text in quotes, or else a run without separators. An unpaired quote is ignored. */
 const TERM_PATTERN = /"[^"]*"|[^\s",;]+/g;
 
+/** One word in quotes, as in alert rules, or after a dot: `.NET` must not find "network". */
+const WHOLE_WORD_PATTERN = /^"\S+"$|^\.\p{L}+$/u;
+
+/** Hyphen-joined words that end in a whole CVE id, or are one without its `cve`. */
+const COMPLETE_CVE_ID_PATTERN = /(?:^|\bcve-)\d{4}-\d{4,}$/;
+
 function normalizeQueryText(text: string): string {
   return normalizeSearchText(text)
     .replaceAll(CURLY_QUOTE_PATTERN, '"')
@@ -29,9 +35,10 @@ function normalizeQueryText(text: string): string {
 }
 
 function createTerm(termText: string): SearchTerm {
-  // One word in quotes is a whole word, as in alert rules; `.NET` must not find "network".
-  const isWholeWord = /^"\S+"$|^\.\p{L}+$/u.test(termText);
-  return { words: splitWords(termText), isPrefix: !isWholeWord };
+  const words = splitWords(termText);
+  const isWholeWord =
+    WHOLE_WORD_PATTERN.test(termText) || COMPLETE_CVE_ID_PATTERN.test(words.join("-"));
+  return { words, isPrefix: !isWholeWord };
 }
 
 /** Returns the terms that must all match. Punctuation inside a term (`pan-os`) makes a phrase. */
@@ -42,11 +49,10 @@ export function parseSearchTerms(queryText: string): SearchTerm[] {
     .filter((term) => term.words.length > 0);
 }
 
-/** Each keyword is one term. A CVE id excludes only itself, not the longer ids that it starts. */
+/** Each keyword is one term of whole words. */
 export function parseExcludedTerms(keywords: string[]): SearchTerm[] {
   return keywords
-    .map((keyword) => normalizeQueryText(keyword.trim()))
-    .map((text) => createTerm(/^cve-\d{4}-\d{4,}$/.test(text) ? `"${text}"` : text))
+    .map((keyword) => ({ words: splitWords(normalizeQueryText(keyword)), isPrefix: false }))
     .filter((term) => term.words.length > 0);
 }
 

@@ -42,7 +42,7 @@ export function ExclusionFilter({
     );
   }
   return (
-    <FilterSection title="Exclusions">
+    <FilterSection title="Exclusions" hint="Whole words only: excluding AI keeps “airline”.">
       <ChipGroup>
         {filters.excludeKeyword.map((keyword) => (
           <Chip key={keyword} label={keyword} isRemovable onPress={() => removeKeyword(keyword)} />

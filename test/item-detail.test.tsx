@@ -88,12 +88,14 @@ test("each source opens its own link", async () => {
   expect(services.openLink).toHaveBeenCalledWith("https://example.com/Cisco");
 });
 
-test("sharing sends the title and the link", async () => {
-  const { user, services } = await renderItem({ title: "Flaw", url: "https://example.com/story" });
+test("sharing sends the title and the share link", async () => {
+  const { user, services, getPathname } = await renderItem({ title: "Flaw" });
 
   await user.press(await screen.findByRole("button", { name: "Share" }));
 
-  expect(services.sharing.shareText).toHaveBeenCalledWith("Flaw\nhttps://example.com/story");
+  expect(services.sharing.shareText).toHaveBeenCalledWith(
+    `Flaw\nhttp://api.test/share${getPathname()}`,
+  );
 });
 
 test("further CVEs load a page at a time on request", async () => {

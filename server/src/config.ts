@@ -7,6 +7,11 @@ const commaSeparatedSchema = z
   .transform((text) => text.split(",").map((value) => value.trim()))
   .default([]);
 
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, "must be 32 hexadecimal bytes separated by colons");
+
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   APP_SECRET: z.string().min(32),
@@ -18,6 +23,14 @@ const configSchema = z.object({
   MAIL_FROM: z.string().optional(),
   PUSH_RELAY_URL: httpUrlSchema.optional(),
   PUSH_IOS_TOPIC: z.string().default("app.sevline"),
+  IOS_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, "must be 10 capitals and digits")
+    .optional(),
+  ANDROID_PACKAGE: z.string().default("app.sevline"),
+  ANDROID_CERT_SHA256: commaSeparatedSchema.pipe(z.array(fingerprintSchema)),
+  APP_STORE_URL: httpUrlSchema.optional(),
+  PLAY_STORE_URL: httpUrlSchema.optional(),
   BILLING_WEBHOOK_SECRET: z.string().optional(),
   NVD_API_KEY: z.string().optional(),
   SOURCES_FILE: z.string().optional(),

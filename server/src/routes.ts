@@ -12,6 +12,7 @@ import { legalRoutes } from "./features/legal/routes.ts";
 import { orgRoutes } from "./features/orgs/routes.ts";
 import { ruleRoutes } from "./features/rules/routes.ts";
 import { searchRoutes } from "./features/search/routes.ts";
+import { shareRoutes } from "./features/share/routes.ts";
 import { sourceRoutes } from "./features/sources/routes.ts";
 import { healthRoute } from "./http/health-route.ts";
 import type { Route } from "./http/route.ts";
@@ -34,4 +35,5 @@ export const routes: Route[] = [
   ...complianceRoutes,
   ...billingRoutes,
   ...legalRoutes,
+  ...shareRoutes,
 ];

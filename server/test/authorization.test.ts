@@ -9,10 +9,14 @@ import { setUpTestServer } from "./test-server.ts";
 type Method = "get" | "post" | "put" | "patch" | "delete";
 
 const PUBLIC_ROUTES = [
+  "get /.well-known/apple-app-site-association",
+  "get /.well-known/assetlinks.json",
   "get /account/delete",
   "get /digest/unsubscribe",
   "get /health",
   "get /privacy",
+  "get /share/cves/{id}",
+  "get /share/items/{id}",
   "get /terms",
   "post /account/delete",
   "post /auth/backup",

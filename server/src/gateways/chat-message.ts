@@ -13,6 +13,8 @@ const MAX_LISTED_CVES = 3;
 export interface ChatAlert {
   title: string;
   url: string;
+  /** Opens the item in the app, or its public page. */
+  shareUrl: string;
   sourceName: string;
   severity: Severity;
   cvssScore: number | null;
@@ -53,11 +55,20 @@ export function listFacts({ cvssScore, epss, kev, cveIds }: ChatAlert): string[]
   ]);
 }
 
-/** Returns null for a URL that would not fit into a message. */
-export function getLink({ url, sourceName }: ChatAlert): { url: string; label: string } | null {
-  const encodedUrl = url.replace(/[<>|\s]/g, encodeURIComponent);
-  if (countJsonBytes(encodedUrl) > MAX_URL_BYTES) return null;
-  return { url: encodedUrl, label: truncateText(`Read at ${sourceName}`, MAX_LABEL_LENGTH) };
+/** Omits a link whose URL would not fit into a message. */
+export function listLinks({
+  shareUrl,
+  url,
+  sourceName,
+}: ChatAlert): { url: string; label: string }[] {
+  const links = [
+    { url: shareUrl, label: "Open in Sevline" },
+    {
+      url: url.replace(/[<>|\s]/g, encodeURIComponent),
+      label: truncateText(`Read at ${sourceName}`, MAX_LABEL_LENGTH),
+    },
+  ];
+  return links.filter((link) => countJsonBytes(link.url) <= MAX_URL_BYTES);
 }
 
 export function formatGroupHeading(alertCount: number): string {

@@ -8,6 +8,7 @@ import { CHAT_SERVICES } from "./chat-services.ts";
 const ALERT: ChatAlert = {
   title: "Backdoor in a compression library",
   url: "https://news.example/backdoor",
+  shareUrl: "https://sevline.example/share/items/0b9d6f0e-5a53-4c55-9d0c-6f5b1f6f2a10",
   sourceName: "Example News",
   severity: "critical",
   cvssScore: 10,
@@ -31,6 +32,7 @@ describe.each(["slack", "teams"] as const)("%s", (channel) => {
     ALERT.title,
     ALERT.matchReason,
     ALERT.url,
+    ALERT.shareUrl,
   ])("the message shows %s", (expected) => {
     expect(listPayloadTexts(buildPayload(channel)).join("\n")).toContain(expected);
   });

@@ -7,8 +7,8 @@ import {
   formatGroupHeading,
   formatReason,
   formatTitle,
-  getLink,
   listFacts,
+  listLinks,
 } from "./chat-message.ts";
 
 /** Slack accepts 50 blocks, and an alert takes 4 with its divider. */
@@ -38,10 +38,10 @@ function buildMrkdwn(text: string): MrkdwnElement {
 }
 
 function buildLinkElements(alert: ChatAlert): MrkdwnElement[] {
-  const link = getLink(alert);
-  if (link === null) return [];
-  const text = `<${escapeText(link.url)}|${escapeText(link.label)}>`;
-  return text.length > MAX_BLOCK_TEXT_LENGTH ? [] : [buildMrkdwn(text)];
+  return listLinks(alert)
+    .map(({ url, label }) => `<${escapeText(url)}|${escapeText(label)}>`)
+    .filter((text) => text.length <= MAX_BLOCK_TEXT_LENGTH)
+    .map(buildMrkdwn);
 }
 
 function buildAlertBlocks(alert: ChatAlert): KnownBlock[] {

@@ -8,8 +8,8 @@ import {
   formatGroupHeading,
   formatReason,
   formatTitle,
-  getLink,
   listFacts,
+  listLinks,
 } from "./chat-message.ts";
 
 /**
@@ -36,7 +36,6 @@ function buildParagraph(...inlines: object[]): object {
 }
 
 function buildAlertContainer(alert: ChatAlert): object {
-  const link = getLink(alert);
   const paragraphs = [
     buildParagraph(
       buildTextRun(SEVERITY_LABELS[alert.severity], {
@@ -47,13 +46,15 @@ function buildAlertContainer(alert: ChatAlert): object {
     ),
     buildParagraph(buildTextRun(formatTitle(alert), { weight: "Bolder", size: "Medium" })),
     buildParagraph(buildTextRun(formatReason(alert), { isSubtle: true })),
-  ];
-  if (link !== null) {
-    paragraphs.push({
+    {
       type: "ActionSet",
-      actions: [{ type: "Action.OpenUrl", title: link.label, url: link.url }],
-    });
-  }
+      actions: listLinks(alert).map(({ label, url }) => ({
+        type: "Action.OpenUrl",
+        title: label,
+        url,
+      })),
+    },
+  ];
   return { type: "Container", separator: true, spacing: "Medium", items: paragraphs };
 }
 

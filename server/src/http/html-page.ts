@@ -40,8 +40,15 @@ const BRAND_MARK = html`<svg width="34" height="34" viewBox="0 0 100 100" aria-h
   />
 </svg>`;
 
+interface PageSlots {
+  /** Extra metadata and styles. */
+  head?: Html;
+  /** Shown above the title. */
+  overline?: Html;
+}
+
 /** A public page. It has no script and loads nothing. */
-export function renderPage(title: string, content: Html): string {
+export function renderPage(title: string, content: Html, slots: PageSlots = {}): string {
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -49,10 +56,12 @@ export function renderPage(title: string, content: Html): string {
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title} · Sevline</title>
         <style>${STYLE_SHEET}</style>
+        ${slots.head ?? null}
       </head>
       <body>
         <main>
           <header>${BRAND_MARK}Sevline</header>
+          ${slots.overline ?? null}
           <h1>${title}</h1>
           ${content}
         </main>

@@ -39,7 +39,13 @@ export default function CveScreen(): ReactElement {
     <>
       {/* A drag across the EPSS chart scrubs it; only a swipe from the edge goes back. */}
       <Stack.Screen options={{ title: cve ? "" : id, fullScreenGestureEnabled: false }} />
-      {cve && <LinkHeaderActions title={cve.id} url={NVD_RECORD_URL + cve.id} />}
+      {cve && (
+        <LinkHeaderActions
+          title={cve.id}
+          originalUrl={NVD_RECORD_URL + cve.id}
+          shareTarget={{ collection: "cves", id: cve.id }}
+        />
+      )}
       {cve ? (
         <CveDetails cve={cve} onRefresh={refetch} />
       ) : (

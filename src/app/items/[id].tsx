@@ -66,7 +66,13 @@ export default function ItemScreen(): ReactElement {
     <>
       {/* A drag across the EPSS chart scrubs it; only a swipe from the edge goes back. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
-      {summary && <LinkHeaderActions title={summary.title} url={summary.url} />}
+      {summary && (
+        <LinkHeaderActions
+          title={summary.title}
+          originalUrl={summary.url}
+          shareTarget={{ collection: "items", id: summary.id }}
+        />
+      )}
       <ScrollPage
         hasServerData={detail !== undefined}
         onRefresh={() => Promise.all([refetch(), refreshEpssTrends()])}

@@ -74,14 +74,14 @@ function renderScores(entry: DigestEntry): Html | null {
 }
 
 function renderCard(entry: DigestEntry): Html {
-  const { severity, kev, url, title, summary } = entry.item;
+  const { severity, kev, title, summary } = entry.item;
   return html`<div
     style="margin-bottom:8px;padding:16px;border-radius:24px;background:${colors.card}"
   >
     ${renderBadge(SEVERITY_LABELS[severity], BADGE_COLORS[severity])}
     ${kev ? renderBadge("KEV", { text: colors.card, fill: colors.text }) : null}
     <a
-      href="${url}"
+      href="${entry.shareUrl}"
       style="display:block;margin:10px 0 4px;color:${colors.text};font-size:18px;font-weight:600;line-height:1.3;text-decoration:none"
       >${title}</a
     >
@@ -91,19 +91,19 @@ function renderCard(entry: DigestEntry): Html {
   </div>`;
 }
 
-function renderLine({ item }: DigestEntry): Html {
-  return html`<p>${SEVERITY_LABELS[item.severity]}: <a href="${item.url}">${item.title}</a></p>`;
+function renderLine({ item, shareUrl }: DigestEntry): Html {
+  return html`<p>${SEVERITY_LABELS[item.severity]}: <a href="${shareUrl}">${item.title}</a></p>`;
 }
 
 function formatEntryText(entry: DigestEntry): string {
-  const { severity, title, url } = entry.item;
+  const { severity, title } = entry.item;
   const lines = [
     `[${SEVERITY_LABELS[severity]}] ${title}`,
     listScores(entry)
       .map(({ label, value }) => `${label} ${value}`)
       .join(" · "),
     describeOrigin(entry),
-    url,
+    entry.shareUrl,
   ];
   return lines.filter(Boolean).join("\n");
 }

@@ -2,6 +2,7 @@ import { and, arrayContains, eq, gt, lte, sql } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import { compareSeverities } from "../../lib/severity.ts";
+import { buildShareUrl } from "../../lib/share-url.ts";
 import { alerts } from "../alerts/tables.ts";
 import { type ItemSummary, itemSummaryColumns, toItemSummary } from "../items/item-summary.ts";
 import { items } from "../items/tables.ts";
@@ -10,6 +11,7 @@ import { getCoveredRules } from "./covered-rules.ts";
 
 export interface DigestEntry {
   item: ItemSummary;
+  shareUrl: string;
   ruleNames: string[];
   alertIds: string[];
 }
@@ -50,6 +52,10 @@ export async function listDigestEntries(
     )
     .groupBy(items.id);
   return rows
-    .map((row) => ({ ...row, item: toItemSummary(context, row.item) }))
+    .map((row) => ({
+      ...row,
+      item: toItemSummary(context, row.item),
+      shareUrl: buildShareUrl(context.config.PUBLIC_URL, { collection: "items", id: row.item.id }),
+    }))
     .sort(compareWorstFirst);
 }

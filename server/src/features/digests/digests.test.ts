@@ -129,6 +129,18 @@ describe("content", () => {
     expect(message!.text).toContain("Six days old");
   });
 
+  test("an item links to its share page", async () => {
+    const id = "0b9d6f0e-5a53-4c55-9d0c-6f5b1f6f2a10";
+    const user = await createSubscriber();
+    await user.insertAlert({ id });
+
+    const [message] = await runScheduleAt(FIRST_SEND_TIME);
+
+    const expectedUrl = `https://sevline.example/share/items/${id}`;
+    expect(message!.text).toContain(expectedUrl);
+    expect(message!.html).toContain(`href="${expectedUrl}"`);
+  });
+
   test("the worst item comes first", async () => {
     const user = await createSubscriber();
     await user.insertAlert({ title: "Third", severity: "low" });

@@ -33,7 +33,7 @@ export const itemDetailSchema = z
   })
   .meta({ id: "ItemDetail" });
 
-type ItemDetail = z.infer<typeof itemDetailSchema>;
+export type ItemDetail = z.infer<typeof itemDetailSchema>;
 
 /** A hidden item is found too, because an alert that was sent earlier links to it. */
 export async function getItem(context: Context, itemId: string): Promise<ItemRow> {

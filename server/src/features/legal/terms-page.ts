@@ -1,5 +1,6 @@
 import { renderPage } from "../../http/html-page.ts";
 import { html } from "../../lib/html.ts";
+import { NVD_NOTICE } from "../../lib/nvd-notice.ts";
 
 export function renderTermsPage(contactEmail: string): string {
   return renderPage(
@@ -27,9 +28,9 @@ export function renderTermsPage(contactEmail: string): string {
       </p>
       <h2>Content</h2>
       <p>
-        Articles belong to their publishers. This product uses the NVD API but is not endorsed or
-        certified by the NVD. EPSS scores come from <a href="https://www.first.org/epss">FIRST</a>,
-        and the Known Exploited Vulnerabilities catalogue from CISA.
+        Articles belong to their publishers. ${NVD_NOTICE} EPSS scores come from
+        <a href="https://www.first.org/epss">FIRST</a>, and the Known Exploited Vulnerabilities
+        catalogue from CISA.
       </p>
       <h2>Liability</h2>
       <p>

@@ -5,6 +5,7 @@ import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
 import type { ChatAlert } from "../../gateways/chat-message.ts";
 import { CHAT_SERVICES, type ChatPostResult } from "../../gateways/chat-services.ts";
+import { buildShareUrl } from "../../lib/share-url.ts";
 import { itemSummaryColumns, toItemSummary } from "../items/item-summary.ts";
 import { items } from "../items/tables.ts";
 import type { WebhookKey } from "./jobs.ts";
@@ -54,7 +55,8 @@ async function listDueDeliveries(
     .limit(BATCH_SIZE);
   return rows.map(({ delivery: { id, attemptCount, ruleName, matchReason }, item }) => {
     const sourceName = toItemSummary(context, item).sources[0]?.name ?? item.sourceId;
-    return { id, attemptCount, alert: { ...item, sourceName, ruleName, matchReason } };
+    const shareUrl = buildShareUrl(context.config.PUBLIC_URL, { collection: "items", id: item.id });
+    return { id, attemptCount, alert: { ...item, shareUrl, sourceName, ruleName, matchReason } };
   });
 }
 

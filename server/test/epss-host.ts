@@ -23,8 +23,8 @@ export function buildTestEpssFile(scoreDate: string, scores: Record<string, numb
 export function setUpEpssHost(server: TestServer) {
   const host = setUpLoopbackHost();
 
-  async function importBytes(body: Buffer) {
-    const url = host.serve("/scores/epss_scores-current.csv.gz", { body });
+  async function importBytes(body: Buffer, headers?: Record<string, string>) {
+    const url = host.serve("/scores/epss_scores-current.csv.gz", { body, headers });
     const source = buildSource({ id: "first-epss", parserId: "epss", url });
     await server.setSources([...TEST_SOURCES.filter(({ id }) => id !== source.id), source]);
     const states = await server.context.db.select().from(sources).where(eq(sources.id, source.id));

@@ -7,6 +7,7 @@ import { setUpLoopbackHost } from "../../test/loopback-host.ts";
 import { createHttpClient } from "./http-client.ts";
 
 const host = setUpLoopbackHost();
+const otherHost = setUpLoopbackHost();
 const config = { CONTACT_EMAIL: "support@sevline.example", OUTBOUND_ALLOWED_HOSTS: ["127.0.0.1"] };
 const client = createHttpClient(config);
 const strictConfig = { ...config, OUTBOUND_ALLOWED_HOSTS: [] };
@@ -43,6 +44,48 @@ describe("fetchDocument", () => {
     const url = host.serve("/old", { status: 301, headers: { location: newUrl } });
 
     expect(await client.fetchDocument(url)).toMatchObject({ url: newUrl });
+  });
+
+  it("accepts feeds, JSON and any other type", async () => {
+    await client.fetchDocument(host.serve("/feed", {}));
+
+    expect(host.requests[0]?.headers.accept).toMatch(/^application\/rss\+xml.*json.*\*\/\*/);
+  });
+
+  it("keeps the caller's headers on a redirect within the origin", async () => {
+    const url = host.serve("/old", { status: 302, headers: { location: host.serve("/new", {}) } });
+
+    await client.fetchDocument(url, { headers: { apiKey: "secret" } });
+
+    expect(host.requests.map(({ headers }) => headers.apikey)).toEqual(["secret", "secret"]);
+  });
+
+  it("drops the caller's headers on a redirect to another origin", async () => {
+    const location = otherHost.serve("/new", {});
+    const url = host.serve("/old", { status: 302, headers: { location } });
+
+    await client.fetchDocument(url, { headers: { apiKey: "secret", "X-Token": "secret" } });
+
+    expect(otherHost.requests).toHaveLength(1);
+    expect(JSON.stringify(otherHost.requests)).not.toContain("secret");
+  });
+
+  it("reads a response with 100 KB of headers", async () => {
+    const headers = { "content-security-policy": "a".repeat(100_000) };
+
+    expect(
+      await client.fetchDocument(host.serve("/feed", { body: "content", headers })),
+    ).toMatchObject({
+      body: Buffer.from("content"),
+    });
+  });
+
+  it("refuses a response with 300 KB of headers", async () => {
+    const url = host.serve("/feed", {
+      headers: { "content-security-policy": "a".repeat(300_000) },
+    });
+
+    await expect(client.fetchDocument(url)).rejects.toThrow("Response headers are too large");
   });
 
   it.each([

@@ -11,6 +11,11 @@ import { DownloadCancelledError, HttpError, toHttpError } from "./http-error.ts"
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 const DEFAULT_MAX_BYTES = 20_000_000;
+/** Node's default of 16 KB is less than some publishers' Content-Security-Policy. */
+const MAX_HEADER_BYTES = 256 * 1024;
+/** Some hosts refuse a request without it. A URL with several formats should answer with its feed. */
+const ACCEPT =
+  "application/rss+xml, application/atom+xml, application/xml;q=0.9, application/json;q=0.9, */*;q=0.8";
 const FILTERING_AGENTS = { http: globalHttpAgent, https: globalHttpsAgent };
 
 /** The `ETag` and `Last-Modified` of a response. A `SourceRow` has this shape. */
@@ -20,6 +25,7 @@ export interface Validators {
 }
 
 interface RequestOptions {
+  /** They can be credentials, so a redirect to another origin drops them. */
   headers?: Record<string, string | undefined>;
   /** Covers redirects and reading the whole body. */
   timeoutMs?: number;
@@ -100,7 +106,12 @@ export function createHttpClient({
 
   async function sendRequest(
     url: string,
-    { headers, timeoutMs = DEFAULT_TIMEOUT_MS, maxBytes = DEFAULT_MAX_BYTES }: RequestOptions,
+    {
+      headers = {},
+      validators,
+      timeoutMs = DEFAULT_TIMEOUT_MS,
+      maxBytes = DEFAULT_MAX_BYTES,
+    }: FetchOptions,
     json?: unknown,
   ): Promise<{ request: Request; response: Response; body: AsyncIterable<Buffer> }> {
     const isPost = json !== undefined;
@@ -113,11 +124,24 @@ export function createHttpClient({
       const request = got.stream(url, {
         method: isPost ? "POST" : "GET",
         json,
-        headers: { "user-agent": userAgent, ...headers },
+        headers: {
+          "user-agent": userAgent,
+          accept: isPost ? "*/*" : ACCEPT,
+          "if-none-match": validators?.etag ?? undefined,
+          "if-modified-since": validators?.lastModified ?? undefined,
+          ...headers,
+        },
+        maxHeaderSize: MAX_HEADER_BYTES,
         followRedirect: !isPost,
         throwHttpErrors: false,
         signal: AbortSignal.timeout(timeoutMs),
         hooks: {
+          beforeRedirect: [
+            (options) => {
+              if ((options.url as URL).origin === new URL(url).origin) return;
+              for (const name of Object.keys(headers)) delete options.headers[name.toLowerCase()];
+            },
+          ],
           // Runs again for each redirect.
           beforeRequest: [
             (options) => {
@@ -139,19 +163,12 @@ export function createHttpClient({
   }
 
   const streamDocument: HttpClient["streamDocument"] = async (url, options = {}) => {
-    const { request, response, body } = await sendRequest(url, {
-      ...options,
-      headers: {
-        "if-none-match": options.validators?.etag ?? undefined,
-        "if-modified-since": options.validators?.lastModified ?? undefined,
-        ...options.headers,
-      },
-    });
+    const { request, response, body } = await sendRequest(url, options);
     const { statusCode, headers } = response;
     if (statusCode >= 300) {
       request.destroy();
       if (statusCode === 304) return null;
-      throw new HttpError(`HTTP ${statusCode}`, statusCode, parseRetryAfter(headers));
+      throw new HttpError(`HTTP ${statusCode}`, statusCode, parseRetryAfter(headers), headers);
     }
     return {
       body,

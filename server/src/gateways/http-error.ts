@@ -1,18 +1,23 @@
+import type { IncomingHttpHeaders } from "node:http";
+
 /** A failed outbound request. `message` never contains the URL, so it can be stored and logged. */
 export class HttpError extends Error {
   /** Null when no response arrived. */
   readonly status: number | null;
   readonly retryAfterSeconds: number | null;
+  readonly responseHeaders: IncomingHttpHeaders;
 
   constructor(
     message: string,
     status: number | null = null,
     retryAfterSeconds: number | null = null,
+    responseHeaders: IncomingHttpHeaders = {},
   ) {
     super(message);
     this.name = "HttpError";
     this.status = status;
     this.retryAfterSeconds = retryAfterSeconds;
+    this.responseHeaders = responseHeaders;
   }
 }
 
@@ -30,6 +35,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   ECONNREFUSED: "Connection refused",
   ECONNRESET: "Connection closed before the response was complete",
   ERR_TOO_MANY_REDIRECTS: "Too many redirects",
+  HPE_HEADER_OVERFLOW: "Response headers are too large",
 };
 
 /** Replaces a network error, whose message can contain the URL or an address. */

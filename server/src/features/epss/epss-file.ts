@@ -1,12 +1,16 @@
 import { createGunzip } from "node:zlib";
 
+import { range } from "es-toolkit";
 import { z } from "zod";
 
 import { getErrorMessage } from "../../lib/error-message.ts";
 
 /** The real file is about 10 MB after decompression, and its longest line about 65 characters. */
-const MAX_DECOMPRESSED_BYTES = 50_000_000;
+export const MAX_DECOMPRESSED_BYTES = 50_000_000;
 const MAX_LINE_LENGTH = 500;
+
+const GZIP_SIGNATURE = Buffer.from([0x1f, 0x8b]);
+const CHUNK_BYTES = 16 * 1024;
 
 const COLUMN_NAMES = "cve,epss,percentile";
 const ROW_PATTERN = /^CVE-\d{4}-\d{4,19},([\d.eE+-]{1,24}),([\d.eE+-]{1,24})$/;
@@ -18,19 +22,26 @@ export interface EpssFile {
   rowChunks: AsyncIterable<string>;
 }
 
-async function* decompressToText(gzipBytes: Buffer): AsyncGenerator<string> {
+/** A file that is served with `Content-Encoding: gzip` arrives already decompressed. */
+async function* readTextChunks(bytes: Buffer): AsyncGenerator<string> {
+  if (!bytes.subarray(0, GZIP_SIGNATURE.length).equals(GZIP_SIGNATURE)) {
+    for (const offset of range(0, bytes.length, CHUNK_BYTES)) {
+      yield bytes.toString("utf8", offset, offset + CHUNK_BYTES);
+    }
+    return;
+  }
   try {
-    yield* createGunzip().end(gzipBytes).setEncoding("utf8");
+    yield* createGunzip().end(bytes).setEncoding("utf8");
   } catch (error) {
     throw new Error(`EPSS file is not valid gzip: ${getErrorMessage(error)}`, { cause: error });
   }
 }
 
 /** Yields the non-empty lines in batches: awaiting each of 300,000 lines would dominate the cost. */
-async function* readLineBatches(gzipBytes: Buffer): AsyncGenerator<string[], undefined> {
+async function* readLineBatches(bytes: Buffer): AsyncGenerator<string[], undefined> {
   let partialLine = "";
   let byteCount = 0;
-  for await (const chunk of decompressToText(gzipBytes)) {
+  for await (const chunk of readTextChunks(bytes)) {
     byteCount += Buffer.byteLength(chunk);
     if (byteCount > MAX_DECOMPRESSED_BYTES) {
       throw new Error(`EPSS file exceeds ${MAX_DECOMPRESSED_BYTES / 1e6} MB after decompression`);
@@ -67,10 +78,10 @@ async function* readRowChunks(
   for await (const rows of batches) yield validateRows(rows);
 }
 
-/** Reads the two header lines of a gzipped EPSS file. The rows are decompressed on demand. */
-export async function openEpssFile(gzipBytes: Buffer): Promise<EpssFile> {
-  if (gzipBytes.length === 0) throw new Error("EPSS file is empty");
-  const batches = readLineBatches(gzipBytes);
+/** Reads the two header lines of an EPSS file, gzipped or plain. The rows are decompressed on demand. */
+export async function openEpssFile(bytes: Buffer): Promise<EpssFile> {
+  if (bytes.length === 0) throw new Error("EPSS file is empty");
+  const batches = readLineBatches(bytes);
   const [comment, columnNames, ...firstRows] = (await batches.next()).value ?? [];
   if (comment === undefined) throw new Error("EPSS file is empty");
 

@@ -1,5 +1,6 @@
 import { gzipSync } from "node:zlib";
 
+import { range } from "es-toolkit";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
@@ -25,6 +26,18 @@ const readTables = () =>
 test("stores scores as published, with exponents, CRLF and no final line break", async () => {
   await importBytes(gzipSync(`${HEADER}${CVE},2e-05,0.00031`.replaceAll("\n", "\r\n")));
   expect(await getTrend()).toMatchObject({ score: 0.00002, percentile: 0.00031 });
+});
+
+test.each([
+  ["the file itself", (file: Buffer) => file],
+  ["a second compression", (file: Buffer) => gzipSync(file)],
+])("reads a response whose Content-Encoding: gzip names %s", async (_name, encode) => {
+  const otherScores = range(10_000, 12_000).map((id) => [`CVE-2025-${id}`, 0.01]);
+  const file = buildTestEpssFile("2027-01-10", { ...Object.fromEntries(otherScores), [CVE]: 0.2 });
+
+  await importBytes(encode(file), { "content-encoding": "gzip" });
+
+  expect(await getTrend()).toMatchObject({ score: 0.2 });
 });
 
 test("counts new, changed and unchanged scores", async () => {
@@ -81,7 +94,11 @@ describe("a defective file names its cause and changes nothing", () => {
     ["no bytes", Buffer.alloc(0), "is empty"],
     ["no text", gzipSync(""), "is empty"],
     ["no rows", gzipSync(HEADER), "has no rows"],
-    ["an HTML page", Buffer.from("<html>Maintenance</html>"), "not valid gzip"],
+    [
+      "an HTML page",
+      Buffer.from("<html>Maintenance</html>"),
+      "does not start with a model_version",
+    ],
     ["a cut gzip stream", validFile.subarray(0, -12), "not valid gzip"],
     ["far fewer rows", buildEpssFile("2027-01-10", "v4", [[CVE, 0.9]]), "1 rows against 41"],
     ["no comment line", gzipSync("cve,epss,percentile\n"), "score_date"],

@@ -7,7 +7,7 @@ import { HttpError } from "../../gateways/http-error.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { defineWorker } from "../../jobs/worker.ts";
 import { toUtcDate } from "../../lib/utc-date.ts";
-import { type EpssFile, openEpssFile } from "../epss/epss-file.ts";
+import { type EpssFile, MAX_DECOMPRESSED_BYTES, openEpssFile } from "../epss/epss-file.ts";
 import { rebuildIncreases } from "../epss/increases.ts";
 import { backfillEpssDayJob, updateEpssItemsJob } from "../epss/jobs.ts";
 import { shiftScoreDate } from "../epss/score-date.ts";
@@ -17,7 +17,7 @@ import { epssDays } from "../epss/tables.ts";
 import { type ImportCounts, type Importer, ZERO_COUNTS } from "./importer.ts";
 
 const BACKFILL_DAY_COUNT = 30;
-const DOWNLOAD_TIMEOUT_MS = 120_000;
+const DOWNLOAD_LIMITS = { timeoutMs: 120_000, maxBytes: MAX_DECOMPRESSED_BYTES };
 /** The publisher answers 403 for a day that it does not have. */
 const MISSING_FILE_STATUSES: (number | null)[] = [403, 404];
 
@@ -77,7 +77,7 @@ export async function importEpssFile(
 export const importEpss: Importer = async (context, source, state) => {
   const document = await context.gateways.http.fetchDocument(source.url, {
     validators: state,
-    timeoutMs: DOWNLOAD_TIMEOUT_MS,
+    ...DOWNLOAD_LIMITS,
   });
   if (document === null) return { counts: ZERO_COUNTS };
   const counts = await importEpssFile(context, source.id, await openEpssFile(document.body));
@@ -92,7 +92,7 @@ export async function fetchDatedFile(
 ): Promise<EpssFile | null> {
   const url = new URL(`epss_scores-${scoreDate}.csv.gz`, sourceUrl).href;
   try {
-    const document = await gateways.http.fetchDocument(url, { timeoutMs: DOWNLOAD_TIMEOUT_MS });
+    const document = await gateways.http.fetchDocument(url, DOWNLOAD_LIMITS);
     return document && (await openEpssFile(document.body));
   } catch (error) {
     if (error instanceof HttpError && MISSING_FILE_STATUSES.includes(error.status)) return null;

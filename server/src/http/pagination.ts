@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { createFieldError } from "./api-error.ts";
+import { timestampSchema } from "./request-schemas.ts";
 
 export interface Page<Item> {
   items: Item[];
@@ -21,7 +22,7 @@ export function createPageSchema<Item>(
 }
 
 /** The sort key of a list that is ordered by a timestamp and then by id. */
-export const timeKeySchema = z.tuple([z.iso.datetime().pipe(z.coerce.date()), z.uuid()]);
+export const timeKeySchema = z.tuple([timestampSchema, z.uuid()]);
 
 export function encodeCursor(key: unknown[]): string {
   return Buffer.from(JSON.stringify(key)).toString("base64url");

@@ -1,8 +1,7 @@
 import { z } from "zod";
 
+import { timestampSchema } from "../../http/request-schemas.ts";
 import { ENTITLEMENT_STATES, PRODUCTS } from "../entitlements/tables.ts";
-
-const timestampSchema = z.iso.datetime({ offset: true }).transform((text) => new Date(text));
 
 export const billingEventSchema = z.object({
   eventId: z.string().min(1).max(200),

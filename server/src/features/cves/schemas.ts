@@ -6,6 +6,7 @@ export const cveIdSchema = z
   .string()
   .trim()
   .toUpperCase()
+  .overwrite((text) => text.replaceAll(/[\p{Dash}\u00ad]/gu, "-"))
   .regex(/^CVE-\d{4}-\d{4,19}$/i, "This is not a CVE id.");
 
 export const cveParamsSchema = z.object({ id: cveIdSchema });

@@ -206,7 +206,7 @@ describe("the acknowledgement on Item detail", () => {
 
   it("keeps the note when saving fails", async () => {
     const { api, user } = await typeNote("Vendor contacted");
-    api.failNext("POST /compliance/acknowledgements");
+    api.failNext("PUT /compliance/items/{id}/acknowledgement");
 
     await user.press(screen.getByRole("button", { name: "Save" }));
 

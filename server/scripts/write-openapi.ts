@@ -6,6 +6,10 @@ import { problemSchema } from "../src/http/api-error.ts";
 import type { Route } from "../src/http/route.ts";
 import { routes } from "../src/routes.ts";
 
+const API_DESCRIPTION =
+  "Any write may carry an `Idempotency-Key` header. For 24 hours, an identical request with that " +
+  "key gets the first one's successful response, or 409 `request_in_progress` while it runs.";
+
 function describeSuccess(route: Route): RouteConfig["responses"] {
   if (route.response === undefined) return { 204: { description: "Success" } };
   const content = { [route.contentType ?? "application/json"]: { schema: route.response } };
@@ -48,7 +52,7 @@ const generator = new OpenApiGeneratorV31([
 ]);
 const document = generator.generateDocument({
   openapi: "3.1.0",
-  info: { title: "Sevline API", version: "1.0.0" },
+  info: { title: "Sevline API", version: "1.0.0", description: API_DESCRIPTION },
 });
 
 writeFileSync(

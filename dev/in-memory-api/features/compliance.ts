@@ -91,6 +91,6 @@ export const complianceHandlers: Handlers<State> = {
   "POST /compliance/acknowledgements": ({ state, body }) => {
     const openItemIds = body.itemIds.filter((itemId) => !findAcknowledgement(state, itemId));
     for (const itemId of openItemIds) saveAcknowledgement(state, itemId, body);
-    return { acknowledgedCount: openItemIds.length };
+    return { acknowledgedCount: openItemIds.length, at: new Date().toISOString() };
   },
 };

@@ -64,8 +64,8 @@ export const ruleHandlers: Handlers<RulesState> = {
   "POST /rules/preview": ({ state }) => state.rulePreview,
   "GET /rules/suggestions": ({ state }) => ({ items: state.keywordSuggestions, nextCursor: null }),
   "GET /rules/{id}": ({ state, params }) => findById(state.rules, params.id),
-  "PATCH /rules/{id}": ({ state, params, body }) =>
-    Object.assign(findById(state.rules, params.id), body),
+  "PATCH /rules/{id}": ({ state, params, body: { expected: _expected, ...changes } }) =>
+    Object.assign(findById(state.rules, params.id), changes),
   "DELETE /rules/{id}": ({ state, params }) => {
     state.rules = state.rules.filter(({ id }) => id !== params.id);
   },

@@ -12,12 +12,16 @@ export const problemSchema = z
     featureId: featureIdSchema.optional().describe("The locked feature of a `tier_limit` error."),
     retryAt: z.date().optional().describe("When a locked or rate-limited request may be repeated."),
     fieldErrors: z.record(z.string(), z.string()).optional(),
+    currentValues: z
+      .record(z.string(), z.unknown())
+      .optional()
+      .describe("The stored values of the fields that caused an `edit_conflict`."),
   })
   .meta({ id: "Problem" });
 
 type ProblemExtensions = Pick<
   z.infer<typeof problemSchema>,
-  "featureId" | "retryAt" | "fieldErrors"
+  "featureId" | "retryAt" | "fieldErrors" | "currentValues"
 >;
 
 /** An expected failure that is sent to the client. The app shows `detail` to the user. */

@@ -3,6 +3,7 @@ import type { z } from "zod";
 
 import type { Context } from "../context.ts";
 import { authenticateRequest, type CurrentUser } from "../features/auth/current-user.ts";
+import { runIdempotently } from "../features/idempotency/run-idempotently.ts";
 import { parseWithNullAsOmitted } from "../lib/null-as-omitted.ts";
 import { ApiError } from "./api-error.ts";
 
@@ -60,21 +61,26 @@ function parseInput<Value>(schema: z.ZodType<Value> | undefined, input: unknown)
 async function runHandler<Params, Query, Body, Result, Extra>(
   route: RouteDefinition<Params, Query, Body, Result, Extra>,
   input: { context: Context; request: Request; response: Response } & Extra,
+  userId: string | null,
 ): Promise<void> {
-  const { request, response } = input;
+  const { context, request, response } = input;
   response.status(route.response === undefined ? 204 : (route.status ?? 200));
-  const result = await route.handle({
+  const handlerInput = {
     ...input,
     params: parseInput(route.params, request.params),
     query: parseInput(route.query, request.query),
     body: parseInput(route.body, request.body),
+  };
+  const responseBody = await runIdempotently(context, request, userId, async () => {
+    const result = await route.handle(handlerInput);
+    return route.response?.parse(result);
   });
 
   if (route.response === undefined) {
     response.end();
     return;
   }
-  response.type(route.contentType ?? "json").send(route.response.parse(result));
+  response.type(route.contentType ?? "json").send(responseBody);
 }
 
 /** Defines a route that needs a bearer token. Its handler also receives the `user`. */
@@ -86,7 +92,7 @@ export function defineRoute<Params, Query, Body, Result = void>(
     isPublic: false,
     async respond(context, request, response) {
       const user = await authenticateRequest(context, request);
-      await runHandler(route, { context, request, response, user });
+      await runHandler(route, { context, request, response, user }, user.id);
     },
   };
 }
@@ -102,7 +108,11 @@ export function definePublicRoute<Params, Query, Body, Result = void>(
     isPublic: route.authorize === undefined,
     async respond(context, request, response) {
       route.authorize?.(context, request);
-      await runHandler<Params, Query, Body, Result, object>(route, { context, request, response });
+      await runHandler<Params, Query, Body, Result, object>(
+        route,
+        { context, request, response },
+        null,
+      );
     },
   };
 }

@@ -42,7 +42,7 @@ export function ItemAcknowledgement({ item }: ItemAcknowledgementProps): ReactEl
               icon="undo"
               variant="secondary"
               size="small"
-              onPress={() => reopenItem(item)}
+              onPress={() => reopenItem(item, acknowledgement)}
             />
           </View>
         </>

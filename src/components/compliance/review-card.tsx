@@ -40,7 +40,7 @@ function AcknowledgedCard({
 }: Omit<ReviewCardProps, "selection"> & { acknowledgement: Acknowledgement }): ReactElement {
   const { item } = entry;
   const openSheet = (): void => actions.openItemSheet(entry);
-  const reopenItem = (): void => actions.reopenItem(item);
+  const reopenItem = (): void => actions.reopenItem(item, acknowledgement);
   return (
     <SwipeRow
       key={item.id}

@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 
 import { useApi } from "@/hooks/use-api";
+import { useRetrySafeSave } from "@/hooks/use-retry-safe-save";
 import { unwrapData } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
 
@@ -37,8 +38,11 @@ export function useBeginTotpSetup(): UseMutationResult<TotpSetup, Error, void> {
 
 export function useConfirmTotpSetup(): UseMutationResult<BackupCodes, Error, string> {
   const api = useApi();
-  return useTwoFactorMutation((code: string) =>
-    unwrapData(api.POST("/me/totp/confirm", { body: { code } })),
+  return useTwoFactorMutation(
+    useRetrySafeSave<string, BackupCodes>(
+      async (code, backupCodes) =>
+        backupCodes ?? unwrapData(api.POST("/me/totp/confirm", { body: { code } })),
+    ),
   );
 }
 

@@ -11,23 +11,37 @@ import { applyStatusChange } from "@/lib/compliance/dashboard-counts";
 import type { Decision } from "@/lib/compliance/decision-form";
 
 type AcknowledgementChange =
-  | { kind: "acknowledge"; items: ItemSummary[]; decision: Decision }
-  | { kind: "edit"; items: [ItemSummary]; decision: Decision }
-  | { kind: "reopen"; items: [ItemSummary] };
+  | { kind: "acknowledge"; items: ItemSummary[]; decision: Decision; replacesAt?: string }
+  | { kind: "set"; items: [ItemSummary]; decision: Decision; expected: Decision | null }
+  | { kind: "reopen"; items: [ItemSummary]; expectedAt: string };
 
 type AcknowledgementRecord = Omit<Acknowledgement, "itemId">;
 
-/** Resolves to the number of changed items. "acknowledge" never replaces another member's record. */
-async function sendChange(api: ApiClient, change: AcknowledgementChange): Promise<number> {
+export interface BulkResult {
+  acknowledgedCount: number;
+  at: string;
+}
+
+/** Only "acknowledge" has a result. It never replaces another member's record. */
+async function sendChange(
+  api: ApiClient,
+  change: AcknowledgementChange,
+): Promise<BulkResult | null> {
   if (change.kind === "acknowledge") {
-    const body = { ...change.decision, itemIds: change.items.map(({ id }) => id) };
-    return (await unwrapData(api.POST("/compliance/acknowledgements", { body }))).acknowledgedCount;
+    const { decision, items, replacesAt } = change;
+    const body = { ...decision, itemIds: items.map(({ id }) => id), replacesAt };
+    return unwrapData(api.POST("/compliance/acknowledgements", { body }));
   }
-  const path = "/compliance/items/{id}/acknowledgement";
-  const params = { path: { id: change.items[0].id } };
-  if (change.kind === "edit") await unwrapData(api.PUT(path, { params, body: change.decision }));
-  else await unwrapData(api.DELETE(path, { params }));
-  return 1;
+  const route = "/compliance/items/{id}/acknowledgement";
+  const path = { id: change.items[0].id };
+  if (change.kind === "set") {
+    const body = { ...change.decision, expected: { decision: change.expected } };
+    await unwrapData(api.PUT(route, { params: { path }, body }));
+  } else {
+    const query = { expectedAt: change.expectedAt };
+    await unwrapData(api.DELETE(route, { params: { path, query } }));
+  }
+  return null;
 }
 
 /** Returns null when the item becomes open. */
@@ -61,7 +75,7 @@ function updateCache(queryClient: QueryClient, change: AcknowledgementChange): v
         ),
       ),
   );
-  if (change.kind === "edit") return;
+  if (change.kind === "set" && change.expected !== null) return;
 
   const status = record ? "acknowledged" : "open";
   queryClient.setQueriesData<ComplianceDashboard>(
@@ -72,7 +86,7 @@ function updateCache(queryClient: QueryClient, change: AcknowledgementChange): v
 
 /** Updates lists and counts at once, and restores them if the server refuses. */
 export function useChangeAcknowledgements(): UseMutationResult<
-  number,
+  BulkResult | null,
   Error,
   AcknowledgementChange
 > {

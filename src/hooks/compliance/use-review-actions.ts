@@ -1,11 +1,17 @@
+import { pick } from "es-toolkit";
 import { useState } from "react";
 
 import { useToast } from "@/components/ui/toast";
-import { useChangeAcknowledgements } from "@/hooks/compliance/use-change-acknowledgements";
+import {
+  useChangeAcknowledgements,
+  type BulkResult,
+} from "@/hooks/compliance/use-change-acknowledgements";
 import { useRunAction } from "@/hooks/use-run-action";
-import type { ItemSummary } from "@/lib/api/types";
+import { useSaveChanges } from "@/hooks/use-save-changes";
+import { createRetrySafeSave } from "@/lib/api/retry-safe-save";
+import type { Acknowledgement, ItemSummary } from "@/lib/api/types";
 import { DEFAULT_DECISION, type Decision } from "@/lib/compliance/decision-form";
-import { formatAcknowledgedMessage } from "@/lib/compliance/labels";
+import { describeDecision, formatAcknowledgedMessage } from "@/lib/compliance/labels";
 import type { ReviewEntry } from "@/lib/compliance/review-filter";
 import { formatCount } from "@/lib/format/counts";
 
@@ -24,7 +30,7 @@ export interface AcknowledgementSheetProps {
 
 export interface ReviewActions {
   markReviewed: (item: ItemSummary) => void;
-  reopenItem: (item: ItemSummary) => void;
+  reopenItem: (item: ItemSummary, acknowledgement: Acknowledgement) => void;
   /** Opens the sheet to acknowledge an open item, or to edit its acknowledgement. */
   openItemSheet: (entry: ReviewEntry) => void;
   openBulkSheet: (items: ItemSummary[], onSaved: () => void) => void;
@@ -36,27 +42,69 @@ type SheetTarget = Omit<AcknowledgementSheetProps, "isOpen" | "onClose">;
 
 export function useReviewActions(): ReviewActions {
   const runAction = useRunAction();
+  const saveChanges = useSaveChanges();
   const { showToast, showErrorToast } = useToast();
   const { mutateAsync: sendChange } = useChangeAcknowledgements();
   // The target outlives a dismissal, so that reopening the sheet restores the draft.
   const [target, setTarget] = useState<SheetTarget | null>(null);
   const [isOpen, setIsOpen] = useState(false);
 
-  async function acknowledgeItems(items: ItemSummary[], decision: Decision): Promise<void> {
-    const savedCount = await sendChange({ kind: "acknowledge", items, decision });
-    showToast(formatAcknowledgedMessage(savedCount, items.length));
-  }
-
-  async function saveDecision(
-    { item, acknowledgement }: ReviewEntry,
+  function acknowledgeItems(
+    items: ItemSummary[],
     decision: Decision,
-  ): Promise<void> {
-    if (!acknowledgement) return acknowledgeItems([item], decision);
-    await sendChange({ kind: "edit", items: [item], decision });
-    showToast("Acknowledgement updated");
+    earlierResult?: BulkResult | null,
+  ): Promise<BulkResult | null> {
+    return sendChange({ kind: "acknowledge", items, decision, replacesAt: earlierResult?.at });
   }
 
-  function reopenItem(item: ItemSummary): void {
+  function reportBulkResult(items: ItemSummary[], result: BulkResult | null): void {
+    showToast(formatAcknowledgedMessage(result?.acknowledgedCount ?? 0, items.length));
+  }
+
+  function openItemSheet({ item, acknowledgement }: ReviewEntry): void {
+    const previous = acknowledgement && pick(acknowledgement, ["resolution", "note"]);
+    const saveDecision = createRetrySafeSave<Decision, Decision>(async (decision, earlier) => {
+      await saveChanges<{ decision: Decision | null }, unknown>({
+        original: { decision: earlier ?? previous },
+        edited: { decision },
+        sendChanges: ({ expected }) =>
+          sendChange({
+            kind: "set",
+            items: [item],
+            decision,
+            expected: expected.decision ?? null,
+          }),
+        describeValues: (values) => [describeDecision(values.decision ?? null)],
+      });
+      return decision;
+    });
+    openSheet({
+      draftKey: `${item.id} ${acknowledgement?.at}`,
+      subject: item.title,
+      previous,
+      onSubmit: async (decision) => {
+        await saveDecision(decision);
+        showToast(previous ? "Acknowledgement updated" : formatAcknowledgedMessage(1, 1));
+      },
+    });
+  }
+
+  function openBulkSheet(items: ItemSummary[], onSaved: () => void): void {
+    const saveDecision = createRetrySafeSave<Decision, BulkResult | null>((decision, earlier) =>
+      acknowledgeItems(items, decision, earlier),
+    );
+    openSheet({
+      draftKey: "selection",
+      subject: `${formatCount(items.length, "item")} selected`,
+      previous: null,
+      onSubmit: async (decision) => {
+        reportBulkResult(items, await saveDecision(decision));
+        onSaved();
+      },
+    });
+  }
+
+  function reopenItem(item: ItemSummary, { at }: Acknowledgement): void {
     void runAction({
       confirmation: {
         title: "Reopen this item?",
@@ -64,7 +112,7 @@ export function useReviewActions(): ReviewActions {
         confirmLabel: "Reopen",
         isDestructive: true,
       },
-      sendRequest: () => sendChange({ kind: "reopen", items: [item] }),
+      sendRequest: () => sendChange({ kind: "reopen", items: [item], expectedAt: at }),
       successMessage: "Item reopened",
     });
   }
@@ -81,25 +129,13 @@ export function useReviewActions(): ReviewActions {
   }
 
   return {
-    markReviewed: (item) => void acknowledgeItems([item], DEFAULT_DECISION).catch(showErrorToast),
+    markReviewed: (item) =>
+      void acknowledgeItems([item], DEFAULT_DECISION)
+        .then((result) => reportBulkResult([item], result))
+        .catch(showErrorToast),
     reopenItem,
-    openItemSheet: (entry) =>
-      openSheet({
-        draftKey: `${entry.item.id} ${entry.acknowledgement?.at}`,
-        subject: entry.item.title,
-        previous: entry.acknowledgement,
-        onSubmit: (decision) => saveDecision(entry, decision),
-      }),
-    openBulkSheet: (items, onSaved) =>
-      openSheet({
-        draftKey: "selection",
-        subject: `${formatCount(items.length, "item")} selected`,
-        previous: null,
-        onSubmit: async (decision) => {
-          await acknowledgeItems(items, decision);
-          onSaved();
-        },
-      }),
+    openItemSheet,
+    openBulkSheet,
     sheetProps: target && { ...target, isOpen, onClose: () => setIsOpen(false) },
   };
 }

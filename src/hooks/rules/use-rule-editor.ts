@@ -45,7 +45,7 @@ function useDiscardGuard(hasUnsavedChanges: boolean): void {
 export function useRuleEditor(rule?: AlertRule, templateFields?: Partial<RuleFields>): RuleEditor {
   const { showToast, showWarningToast, showErrorToast } = useToast();
   const { status: permissionStatus, requestPermission } = useNotificationPermission();
-  const { mutateAsync: sendRule } = useSaveRule(rule?.id);
+  const { mutateAsync: sendRule } = useSaveRule(rule);
   const checkOnline = useCheckOnline();
   const confirmDeleteRule = useConfirmDeleteRule();
   const [isFinished, setIsFinished] = useState(false);

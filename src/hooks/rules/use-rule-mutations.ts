@@ -8,9 +8,12 @@ import {
 import { useToast } from "@/components/ui/toast";
 import { useApi } from "@/hooks/use-api";
 import { useOptimisticMutation } from "@/hooks/use-optimistic-mutation";
+import { useRetrySafeSave } from "@/hooks/use-retry-safe-save";
+import { useSaveChanges } from "@/hooks/use-save-changes";
 import { unwrapData } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { AlertRule } from "@/lib/api/types";
+import { describeRuleFields } from "@/lib/rules/describe-rule-fields";
 import type { RuleFields } from "@/lib/rules/rule-form";
 
 type RuleToggle = Pick<AlertRule, "id" | "enabled">;
@@ -30,23 +33,32 @@ function invalidateRules(queryClient: QueryClient): void {
   for (const queryKey of staleKeys) void queryClient.invalidateQueries({ queryKey });
 }
 
-/** Updates the rule with `ruleId`, or creates one. */
-export function useSaveRule(ruleId?: string): UseMutationResult<AlertRule, Error, RuleFields> {
+/** Saves the fields that differ from `rule`. Without `rule`, it creates one. */
+export function useSaveRule(rule?: AlertRule): UseMutationResult<AlertRule, Error, RuleFields> {
   const api = useApi();
   const queryClient = useQueryClient();
+  const saveChanges = useSaveChanges();
+  const saveRule = useRetrySafeSave<RuleFields, AlertRule>((fields, storedRule = rule) => {
+    if (!storedRule) return unwrapData(api.POST("/rules", { body: fields }));
+    const params = { path: { id: storedRule.id } };
+    return saveChanges({
+      original: storedRule,
+      edited: fields,
+      sendChanges: (body) => unwrapData(api.PATCH("/rules/{id}", { params, body })),
+      describeValues: describeRuleFields,
+    });
+  });
   return useMutation({
-    mutationFn: (body) =>
-      ruleId
-        ? unwrapData(api.PATCH("/rules/{id}", { params: { path: { id: ruleId } }, body }))
-        : unwrapData(api.POST("/rules", { body })),
+    mutationFn: saveRule,
     onSuccess: (savedRule) => {
       updateCachedRules(queryClient, (rules) =>
         rules.some(({ id }) => id === savedRule.id)
-          ? rules.map((rule) => (rule.id === savedRule.id ? savedRule : rule))
+          ? rules.map((other) => (other.id === savedRule.id ? savedRule : other))
           : [...rules, savedRule],
       );
-      invalidateRules(queryClient);
     },
+    // Also after a failure: a lost response or an edit conflict leaves the list out of date.
+    onSettled: () => invalidateRules(queryClient),
   });
 }
 

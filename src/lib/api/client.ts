@@ -1,6 +1,7 @@
 import createClient, { type Client } from "openapi-fetch";
 
 import { ApiError } from "@/lib/api/errors";
+import { createIdempotencyMiddleware } from "@/lib/api/idempotency-keys";
 import type { paths } from "@/lib/api/schema";
 import { sendRequest, type Fetch, type OutgoingRequest } from "@/lib/api/send-request";
 import type { Tokens, TokenStore } from "@/services/token-store";
@@ -93,5 +94,7 @@ export function createApiClient({
     return retriedResponse;
   }
 
-  return createClient<paths>({ baseUrl, fetch: fetchWithSession });
+  const client = createClient<paths>({ baseUrl, fetch: fetchWithSession });
+  client.use(createIdempotencyMiddleware());
+  return client;
 }

@@ -19,6 +19,8 @@ export class ApiError extends Error {
   /** An ISO timestamp. */
   readonly retryAt: string | undefined;
   readonly fieldErrors: Record<string, string>;
+  /** The stored values that caused an `edit_conflict`. */
+  readonly currentValues: Record<string, unknown>;
 
   constructor(status: number, body: unknown) {
     const problem: Partial<Problem> = typeof body === "object" && body !== null ? body : {};
@@ -30,6 +32,7 @@ export class ApiError extends Error {
     this.featureId = problem.featureId;
     this.retryAt = problem.retryAt;
     this.fieldErrors = problem.fieldErrors ?? {};
+    this.currentValues = problem.currentValues ?? {};
   }
 }
 
@@ -51,6 +54,12 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
 /** Whether a request for one resource failed because its id is malformed or matches nothing. */
 export function isUnknownIdError(error: unknown): boolean {
   return error instanceof ApiError && (error.status === 400 || error.status === 404);
+}
+
+/** Whether a write that failed with `error` may have been applied. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return error instanceof NetworkError;
+  return error.status >= 500 || error.code === "request_in_progress";
 }
 
 /** Returns the cause of any caught error in the user's words. */

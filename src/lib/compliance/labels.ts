@@ -1,4 +1,6 @@
+import { RESOLUTION_DETAILS } from "@/constants/resolutions";
 import type { Acknowledgement, ComplianceCounts } from "@/lib/api/types";
+import type { Decision } from "@/lib/compliance/decision-form";
 import { formatCount } from "@/lib/format/counts";
 import { formatDateTime } from "@/lib/format/dates";
 
@@ -14,6 +16,13 @@ export function formatProgress({ acknowledged, total }: ComplianceCounts): strin
 
 export function formatAuthorship({ userEmail, at }: Acknowledgement): string {
   return `By ${userEmail ?? "a former member"} · ${formatDateTime(at)}`;
+}
+
+/** Returns "Remediated: “Patched”". A null `decision` is an open item. */
+export function describeDecision(decision: Decision | null): string {
+  if (decision === null) return "Open, with no acknowledgement";
+  const { label } = RESOLUTION_DETAILS[decision.resolution];
+  return decision.note ? `${label}: “${decision.note}”` : label;
 }
 
 /** `savedCount` is below `requestedCount` when another member acknowledged some items first. */

@@ -2,6 +2,7 @@ import { lt } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import { defineWorker, type Worker } from "../../jobs/worker.ts";
+import { idempotentRequests } from "../idempotency/tables.ts";
 import { deleteExpiredAuthRowsJob, sendResetCodeJob } from "./jobs.ts";
 import { sendResetCode } from "./password-reset.ts";
 import { passwordResetCodes, rateLimits, sessions } from "./tables.ts";
@@ -11,6 +12,7 @@ async function deleteExpiredAuthRows({ db, clock }: Context): Promise<void> {
   await db.delete(sessions).where(lt(sessions.expiresAt, now));
   await db.delete(passwordResetCodes).where(lt(passwordResetCodes.expiresAt, now));
   await db.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
+  await db.delete(idempotentRequests).where(lt(idempotentRequests.expiresAt, now));
 }
 
 export const authWorkers: Worker[] = [

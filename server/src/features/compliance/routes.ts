@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { Context } from "../../context.ts";
 import { prepareCsvDownload } from "../../http/csv-download.ts";
+import { expectedValuesSchema } from "../../http/edit-conflict.ts";
 import {
   buildPage,
   createPageSchema,
@@ -9,7 +10,7 @@ import {
   pageQuerySchema,
   timeKeySchema,
 } from "../../http/pagination.ts";
-import { idParamsSchema } from "../../http/request-schemas.ts";
+import { idParamsSchema, timestampSchema } from "../../http/request-schemas.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
@@ -102,7 +103,7 @@ const getAcknowledgementRoute = defineRoute({
   response: z.object({ acknowledgement: z.union([acknowledgementSchema, z.null()]) }),
   async handle({ context, user, params }) {
     const { orgId } = await requireDashboardAccess(context, user);
-    return { acknowledgement: await findAcknowledgement(context, orgId, params.id) };
+    return { acknowledgement: await findAcknowledgement(context.db, orgId, params.id) };
   },
 });
 
@@ -112,11 +113,15 @@ const setAcknowledgementRoute = defineRoute({
   operationId: "acknowledgeItem",
   summary: "Acknowledge an item for all frameworks, or replace its acknowledgement",
   params: idParamsSchema,
-  body: decisionSchema,
+  body: decisionSchema.extend({
+    expected: expectedValuesSchema.describe(
+      "`{decision}`: the resolution and note as the caller last saw them, or null for an open item.",
+    ),
+  }),
   response: acknowledgementSchema,
   async handle({ context, user, params, body }) {
     const membership = await requireDashboardAccess(context, user);
-    return setAcknowledgement(context, membership, params.id, body);
+    return setAcknowledgement(context, membership, params.id, body, body.expected);
   },
 });
 
@@ -126,9 +131,14 @@ const reopenItemRoute = defineRoute({
   operationId: "reopenItem",
   summary: "Reopen an item",
   params: idParamsSchema,
-  async handle({ context, user, params }) {
+  query: z.object({
+    expectedAt: timestampSchema
+      .optional()
+      .describe("The `at` that the caller last saw. Another gives 409 `edit_conflict`."),
+  }),
+  async handle({ context, user, params, query }) {
     const { orgId } = await requireDashboardAccess(context, user);
-    await reopenItem(context, orgId, params.id);
+    await reopenItem(context, orgId, params.id, query.expectedAt);
   },
 });
 
@@ -137,13 +147,16 @@ const acknowledgeItemsRoute = defineRoute({
   path: "/compliance/acknowledgements",
   operationId: "acknowledgeItems",
   summary: "Acknowledge the open items among `itemIds`; existing acknowledgements are kept",
-  body: decisionSchema.extend({ itemIds: itemIdsSchema }),
-  response: z.object({ acknowledgedCount: z.int() }),
+  body: decisionSchema.extend({
+    itemIds: itemIdsSchema,
+    replacesAt: timestampSchema
+      .optional()
+      .describe("The `at` of the caller's earlier request, whose acknowledgements are replaced."),
+  }),
+  response: z.object({ acknowledgedCount: z.int(), at: z.date() }),
   async handle({ context, user, body }) {
     const membership = await requireDashboardAccess(context, user);
-    return {
-      acknowledgedCount: await acknowledgeOpenItems(context, membership, body.itemIds, body),
-    };
+    return acknowledgeOpenItems(context, membership, body.itemIds, body);
   },
 });
 

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { expectedValuesSchema } from "../../http/edit-conflict.ts";
 import { createPageSchema } from "../../http/pagination.ts";
 import { idParamsSchema } from "../../http/request-schemas.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
@@ -78,10 +79,10 @@ const updateRuleRoute = defineRoute({
   operationId: "updateRule",
   summary: "Change the given fields of an alert rule",
   params: idParamsSchema,
-  body: ruleChangesSchema,
+  body: ruleChangesSchema.extend({ expected: expectedValuesSchema }),
   response: ruleSchema,
-  async handle({ context, user, params, body }) {
-    await updateRule(context, user, params.id, body);
+  async handle({ context, user, params, body: { expected, ...changes } }) {
+    await updateRule(context, user, params.id, changes, expected);
     return getRule(context, user, params.id);
   },
 });

@@ -68,7 +68,7 @@ export const ruleInputSchema = z
 
 export type RuleInput = z.output<typeof ruleInputSchema>;
 
-export const ruleChangesSchema = ruleInputSchema.partial().meta({ id: "RuleChanges" });
+export const ruleChangesSchema = ruleInputSchema.partial();
 
 export type RuleChanges = z.output<typeof ruleChangesSchema>;
 

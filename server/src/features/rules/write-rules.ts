@@ -4,6 +4,7 @@ import { difference, isEqual, pickBy } from "es-toolkit";
 import type { Context } from "../../context.ts";
 import { getOnlyRow, type Transaction } from "../../db/database.ts";
 import { ApiError, createFieldError, createNotFoundError } from "../../http/api-error.ts";
+import { type ExpectedValues, requireExpectedValues } from "../../http/edit-conflict.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
 import { users } from "../auth/tables.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
@@ -81,10 +82,12 @@ export function updateRule(
   user: CurrentUser,
   ruleId: string,
   input: RuleChanges,
+  expected: ExpectedValues,
 ): Promise<void> {
   return withOwnRules(context, user.id, async (tx, rules) => {
     const rule = rules.find(({ id }) => id === ruleId);
     if (rule === undefined) throw createNotFoundError("rule");
+    requireExpectedValues(rule, input, expected);
     const changes: RuleChanges = pickBy(input, (value, field) => !isEqual(value, rule[field]));
     if (Object.keys(changes).length === 0) return;
 

@@ -1,0 +1,52 @@
+import { isEqual, pick } from "es-toolkit";
+
+import { hasErrorCode } from "@/lib/api/errors";
+import { useServices } from "@/services/services";
+
+interface Edit<Fields extends object, Result> {
+  /** The stored values as the user saw them. */
+  original: NoInfer<Fields>;
+  edited: Fields;
+  /** Receives the fields that differ, with their original values in `expected`. */
+  sendChanges: (body: Partial<Fields> & { expected: Partial<Fields> }) => Promise<Result>;
+  /** Returns one line for each of `values`, in the user's words. */
+  describeValues: (values: Partial<Fields>) => string[];
+}
+
+type SaveChanges = <Fields extends object, Result>(edit: Edit<Fields, Result>) => Promise<Result>;
+
+/**
+ * Returns a function that saves only the edited fields. If someone else changed one of them first,
+ * it shows their value and asks. It rejects when the user declines, so that the form keeps its text.
+ */
+export function useSaveChanges(): SaveChanges {
+  const { dialogs } = useServices();
+
+  return function saveChanges<Fields extends object, Result>(
+    edit: Edit<Fields, Result>,
+  ): Promise<Result> {
+    const { original, edited, sendChanges, describeValues } = edit;
+    const fieldNames = Object.keys(edited) as (keyof Fields)[];
+    const changedNames = fieldNames.filter((name) => !isEqual(edited[name], original[name]));
+
+    async function sendExpecting(expected: Partial<Fields>): Promise<Result> {
+      try {
+        return await sendChanges({ ...(pick(edited, changedNames) as Partial<Fields>), expected });
+      } catch (error) {
+        if (!hasErrorCode(error, "edit_conflict")) throw error;
+        const currentValues = error.currentValues as Partial<Fields>;
+        const shouldReplace = await dialogs.confirm({
+          title: "Changed while you were editing",
+          message: ["It now reads:", ...describeValues(currentValues)].join("\n"),
+          confirmLabel: "Replace with mine",
+          cancelLabel: "Keep editing",
+          isDestructive: true,
+        });
+        if (!shouldReplace) throw error;
+        return sendExpecting({ ...expected, ...currentValues });
+      }
+    }
+
+    return sendExpecting(pick(original, changedNames) as Partial<Fields>);
+  };
+}

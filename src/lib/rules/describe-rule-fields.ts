@@ -1,0 +1,56 @@
+import { SEVERITY_LABELS } from "@/constants/severities";
+import { WEBHOOK_SERVICES } from "@/constants/webhook-services";
+import { formatCount } from "@/lib/format/counts";
+import { formatEpssThreshold } from "@/lib/format/scores";
+import { formatKeyword } from "@/lib/rules/keywords";
+import type { RuleFields } from "@/lib/rules/rule-form";
+
+const CHANNEL_LABELS = {
+  push: "Push",
+  email: "Email digest",
+  slack: WEBHOOK_SERVICES.slack.name,
+  teams: WEBHOOK_SERVICES.teams.name,
+};
+
+function formatList(labels: string[], emptyLabel: string): string {
+  return labels.join(", ") || emptyLabel;
+}
+
+function formatChoiceCount(ids: string[], noun: string): string {
+  return ids.length === 0 ? "any" : formatCount(ids.length, noun);
+}
+
+const FIELD_FORMATTERS: { [Name in keyof RuleFields]: (value: RuleFields[Name]) => string } = {
+  name: (name) => `Name: ${name}`,
+  keywords: (keywords) => `Keywords: ${formatList(keywords.map(formatKeyword), "none")}`,
+  excludeKeywords: (keywords) => `Excluded: ${formatList(keywords.map(formatKeyword), "none")}`,
+  productsOnly: (isOn) => `Affected products only: ${isOn ? "on" : "off"}`,
+  sourceIds: (ids) => `Sources: ${formatChoiceCount(ids, "source")}`,
+  severities: (severities) =>
+    `Severity: ${formatList(
+      severities.map((severity) => SEVERITY_LABELS[severity]),
+      "any",
+    )}`,
+  minEpss: (minEpss) => `EPSS at least: ${minEpss === null ? "any" : formatEpssThreshold(minEpss)}`,
+  kevOnly: (isOn) => `Known exploited only: ${isOn ? "on" : "off"}`,
+  frameworks: (ids) => `Frameworks: ${formatChoiceCount(ids, "framework")}`,
+  channels: (channels) =>
+    `Send by: ${formatList(
+      channels.map((channel) => CHANNEL_LABELS[channel]),
+      "inbox only",
+    )}`,
+  orgTeamId: (teamId) => (teamId === null ? "Team: none" : "Team: another team"),
+};
+
+function describeField<Name extends keyof RuleFields>(
+  name: Name,
+  value?: RuleFields[Name],
+): string[] {
+  return value === undefined ? [] : [FIELD_FORMATTERS[name](value)];
+}
+
+/** Returns a line such as "Keywords: nginx, “ssh”" for each field that `fields` holds. */
+export function describeRuleFields(fields: Partial<RuleFields>): string[] {
+  const names = Object.keys(FIELD_FORMATTERS) as (keyof RuleFields)[];
+  return names.flatMap((name) => describeField(name, fields[name]));
+}

@@ -5,6 +5,7 @@ import type { Fetch } from "@/lib/api/send-request";
 
 import { buildCve } from "../dev/in-memory-api/features/cves";
 import { buildItem, buildOfflineItem } from "../dev/in-memory-api/features/items";
+import { runAndCloseApp, startOffline } from "./support/offline-steps";
 import { renderApp } from "./support/render-app";
 import { advanceTime } from "./support/user-steps";
 
@@ -22,16 +23,9 @@ const STORED_ITEMS = [
   buildOfflineItem({ id: "printer", title: "Printer flaw", severity: "low" }),
 ];
 
-/** Runs the app online until its cache is written, then closes it. */
-async function populateCache() {
-  await renderApp({ tier: "pro", seed: (api) => void (api.state.offlineItems = STORED_ITEMS) });
-  await advanceTime(2000);
-  screen.unmount();
-}
-
-const startOffline = (route = "/feed") => renderApp({ route, seed: (api) => api.setOffline(true) });
-
-beforeEach(populateCache);
+beforeEach(() =>
+  runAndCloseApp({ tier: "pro", seed: (api) => void (api.state.offlineItems = STORED_ITEMS) }),
+);
 
 test("a cold start with no network shows the stored items under the banner", async () => {
   await startOffline();

@@ -1,4 +1,5 @@
-import { useOfflineItems } from "@/hooks/items/use-offline-items";
+import { useAlertSync } from "@/hooks/alerts/use-alert-sync";
+import { useItemSync } from "@/hooks/items/use-offline-items";
 import {
   useAppIconBadge,
   useNotificationReceipts,
@@ -14,6 +15,7 @@ export function SessionEffects(): null {
   useNotificationReceipts();
   useAppIconBadge();
   useTierRefresh();
-  useOfflineItems();
+  useItemSync();
+  useAlertSync();
   return null;
 }

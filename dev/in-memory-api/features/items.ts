@@ -37,20 +37,16 @@ export function buildItem(overrides: Partial<ItemDetail> = {}): ItemDetail {
     cveCount: 0,
     cvesNextCursor: null,
     relatedItems: [],
+    feedViews: ["latest"],
+    sourceTypes: ["international"],
+    productNames: [],
     ...overrides,
   };
 }
 
 export function buildOfflineItem(overrides: Partial<OfflineItem> = {}): OfflineItem {
   const item = buildItem(overrides);
-  return {
-    ...item,
-    version: item.id,
-    feedViews: ["latest"],
-    sourceTypes: ["international"],
-    productNames: [],
-    ...overrides,
-  };
+  return { ...item, version: item.id, ...overrides };
 }
 
 export interface ItemsState {

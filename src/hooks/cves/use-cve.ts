@@ -16,9 +16,9 @@ import type { Cve, ItemSummary } from "@/lib/api/types";
 /** Starts from the copy in a stored item, which also stays when the request fails. */
 export function useCve(cveId: string): UseQueryResult<Cve> {
   const api = useApi();
-  const storedCves = useOfflineItems()?.flatMap((item) => item.cves);
+  const storedCves = useOfflineItems().flatMap((item) => item.cves);
   return useQuery({
-    initialData: storedCves?.find((cve) => cve.id === cveId),
+    initialData: storedCves.find((cve) => cve.id === cveId),
     initialDataUpdatedAt: 0,
     queryKey: queryKeys.cves.detail(cveId),
     queryFn: ({ signal }) =>

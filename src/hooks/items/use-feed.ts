@@ -18,7 +18,7 @@ interface Feed {
 /** A view of the feed from the server, or from the stored items while it cannot be reached. */
 export function useFeed(feedView: FeedView, severities: Severity[]): Feed {
   const api = useApi();
-  const storedItems = useOfflineItems() ?? [];
+  const storedItems = useOfflineItems();
   const query = useInfiniteQuery({
     ...cursorPagination,
     queryKey: queryKeys.items.feed(feedView, severities),

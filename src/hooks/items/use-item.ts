@@ -13,19 +13,25 @@ import { unwrapData } from "@/lib/api/client";
 import { cursorPagination, type Page } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { Cve, ItemDetail, ItemSummary } from "@/lib/api/types";
+import { storeOpenedItem } from "@/lib/offline/opened-items";
 
 const CVE_PAGE_SIZE = 10;
 
 /** Starts from the stored copy, if there is one, which also stays when the request fails. */
 export function useItem(itemId: string): UseQueryResult<ItemDetail> {
   const api = useApi();
-  const storedItem = useOfflineItems()?.find((item) => item.id === itemId);
+  const storedItem = useOfflineItems().find((item) => item.id === itemId);
   return useQuery<ItemDetail>({
     initialData: storedItem,
     initialDataUpdatedAt: 0,
     queryKey: queryKeys.items.detail(itemId),
-    queryFn: ({ signal }) =>
-      unwrapData(api.GET("/items/{id}", { params: { path: { id: itemId } }, signal })),
+    queryFn: async ({ client, signal }) => {
+      const params = { path: { id: itemId } };
+      const item = await unwrapData(api.GET("/items/{id}", { params, signal }));
+      // Signing out aborts the query, and nothing may be stored after that.
+      if (!signal.aborted) storeOpenedItem(client, item);
+      return item;
+    },
   });
 }
 

@@ -1,22 +1,48 @@
-import { useQuery } from "@tanstack/react-query";
+import { queryOptions, skipToken, useQuery } from "@tanstack/react-query";
 
 import { useApi } from "@/hooks/use-api";
+import type { ApiClient } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { OfflineItem } from "@/lib/api/types";
 import { syncOfflineItems } from "@/lib/offline/sync-items";
 
 const SYNC_INTERVAL_MS = 2 * 60_000;
 
-/** The newest items with their details, kept on the device and synchronised while the app is open. */
-export function useOfflineItems(): OfflineItem[] | undefined {
-  const api = useApi();
-  return useQuery({
+const NO_ITEMS: OfflineItem[] = [];
+
+function getSyncOptions(api: ApiClient) {
+  return queryOptions<OfflineItem[]>({
     queryKey: queryKeys.items.offline,
     queryFn: ({ client, queryKey, signal }) =>
-      syncOfflineItems(api, client.getQueryData<OfflineItem[]>(queryKey) ?? [], signal),
+      syncOfflineItems(api, client.getQueryData(queryKey) ?? [], {
+        signal,
+        onBatch: (items) => client.setQueryData(queryKey, items),
+      }),
     staleTime: SYNC_INTERVAL_MS,
-    refetchInterval: SYNC_INTERVAL_MS,
     // Unchanged items keep their identity already, and comparing 200 details is slow.
     structuralSharing: false,
-  }).data;
+  });
+}
+
+/** Synchronises the newest items with the device while the app is open. */
+export function useItemSync(): void {
+  useQuery({ ...getSyncOptions(useApi()), refetchInterval: SYNC_INTERVAL_MS });
+}
+
+/** The newest items of Latest with their details, as of the last synchronisation. */
+export function useSyncedItems(): OfflineItem[] {
+  // Disabled, so that a failed synchronisation is not reported as the screen's failed refresh.
+  return useQuery({ ...getSyncOptions(useApi()), enabled: false }).data ?? NO_ITEMS;
+}
+
+/** Every item on the device: the synchronised ones and those that the user opened recently. */
+export function useOfflineItems(): OfflineItem[] {
+  const syncedItems = useSyncedItems();
+  const { data: openedItems = NO_ITEMS } = useQuery<OfflineItem[]>({
+    queryKey: queryKeys.items.opened,
+    queryFn: skipToken,
+    structuralSharing: false,
+  });
+  const syncedIds = new Set(syncedItems.map((item) => item.id));
+  return [...syncedItems, ...openedItems.filter((item) => !syncedIds.has(item.id))];
 }

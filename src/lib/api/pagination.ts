@@ -17,14 +17,19 @@ export function flattenPages<Item>(data: InfiniteData<Page<Item>> | undefined): 
 }
 
 /** Returns `data` with `updateItems` applied to the items of each loaded page. */
-export function updatePageItems<Item>(
-  data: InfiniteData<Page<Item>> | undefined,
+export function updatePageItems<Item, PageParam>(
+  data: InfiniteData<Page<Item>, PageParam> | undefined,
   updateItems: (items: Item[]) => Item[],
-): InfiniteData<Page<Item>> | undefined {
+): InfiniteData<Page<Item>, PageParam> | undefined {
   return (
     data && {
       ...data,
       pages: data.pages.map((page) => ({ ...page, items: updateItems(page.items) })),
     }
   );
+}
+
+/** Whether `data` is that of an infinite query. */
+export function isPagedData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === "object" && data !== null && "pageParams" in data;
 }

@@ -42,6 +42,7 @@ export const queryKeys = {
   items: {
     feed: (view: FeedView, severities: Severity[]) => ["items", "feed", view, severities],
     offline: ["items", "offline"],
+    opened: ["items", "opened"],
     summary: (itemId: string) => ["items", "summary", itemId],
     detail: (itemId: string) => ["items", "detail", itemId],
     cves: (itemId: string) => ["items", "cves", itemId],

@@ -1,2 +1,2 @@
-/** Increase it when a cached response changes shape. A cache of another version is discarded. */
+/** The storage layout. A response that gains a field keeps it: see `upgrade-responses.ts`. */
 export const CACHE_VERSION = "1";

@@ -1,6 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { partialMatchKey, type Query, type QueryClient } from "@tanstack/react-query";
+import {
+  partialMatchKey,
+  type Query,
+  type QueryClient,
+  type QueryKey,
+} from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -8,34 +13,57 @@ import {
   type Persister,
 } from "@tanstack/react-query-persist-client";
 
+import { isPagedData } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import { CACHE_VERSION } from "@/lib/offline/cache-version";
-import { loadStoredItems, replaceStoredItems } from "@/lib/offline/item-storage";
+import { openedItemStorage, syncedItemStorage } from "@/lib/offline/item-storage";
+import { STORED_QUERIES, type StoredQuery } from "@/lib/offline/stored-queries";
 
-/** The account's small responses. Items are stored apart, so that these stay cheap to rewrite. */
-const PERSISTED_QUERY_KEYS = [
-  queryKeys.me,
-  queryKeys.rules.list,
-  queryKeys.digest,
-  queryKeys.alerts.unreadCount,
-  queryKeys.sources,
-  queryKeys.tags,
-  queryKeys.frameworks,
+/** Bounds the stored value, and the requests that refresh a restored list. */
+const STORED_PAGE_COUNT = 3;
+
+const ITEM_COLLECTIONS = [
+  { queryKey: queryKeys.items.offline, storage: syncedItemStorage },
+  { queryKey: queryKeys.items.opened, storage: openedItemStorage },
 ];
 
+function findStoredQuery(queryKey: QueryKey): StoredQuery | undefined {
+  return STORED_QUERIES.find((stored) => partialMatchKey(queryKey, stored.queryKey));
+}
+
 function isPersistedQuery({ queryKey, state }: Query): boolean {
-  return (
-    state.data !== undefined && PERSISTED_QUERY_KEYS.some((key) => partialMatchKey(queryKey, key))
-  );
+  return state.data !== undefined && findStoredQuery(queryKey) !== undefined;
+}
+
+function limitPages(data: unknown): unknown {
+  if (!isPagedData(data)) return data;
+  return {
+    pages: data.pages.slice(0, STORED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, STORED_PAGE_COUNT),
+  };
 }
 
 /** Stores each query's last data as stale, without the error of a refresh that failed since. */
 function serializeClient(client: PersistedClient): string {
-  const queries = client.clientState.queries.map((query) => ({
+  const queries = client.clientState.queries.map(({ state, ...query }) => ({
     ...query,
-    state: { ...query.state, status: "success", error: null, isInvalidated: true },
+    state: {
+      ...state,
+      data: limitPages(state.data),
+      status: "success",
+      error: null,
+      isInvalidated: true,
+    },
   }));
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+function deserializeClient(json: string): PersistedClient {
+  const client: PersistedClient = JSON.parse(json);
+  for (const { queryKey, state } of client.clientState.queries) {
+    state.data = findStoredQuery(queryKey)?.upgradeData(state.data);
+  }
+  return client;
 }
 
 function createPersister(): Persister {
@@ -43,10 +71,11 @@ function createPersister(): Persister {
     storage: AsyncStorage,
     key: "sevline.queries",
     serialize: serializeClient,
+    deserialize: deserializeClient,
   });
 }
 
-/** Loads the stored data into `queryClient`. Corrupt data and other versions are discarded. */
+/** Loads the stored data into `queryClient` in its current shape. Corrupt data is discarded. */
 export async function restoreOfflineCache(queryClient: QueryClient): Promise<void> {
   await Promise.allSettled([
     persistQueryClientRestore({
@@ -55,15 +84,15 @@ export async function restoreOfflineCache(queryClient: QueryClient): Promise<voi
       buster: CACHE_VERSION,
       maxAge: Infinity,
     }),
-    loadStoredItems().then((items) =>
-      queryClient.setQueryData(queryKeys.items.offline, items, { updatedAt: 0 }),
+    ...ITEM_COLLECTIONS.map(async ({ queryKey, storage }) =>
+      queryClient.setQueryData(queryKey, await storage.loadItems(), { updatedAt: 0 }),
     ),
   ]);
 }
 
 /** Exempts the stored queries from garbage collection. Call it before any of them exists. */
 export function retainOfflineQueries(queryClient: QueryClient): void {
-  for (const queryKey of [...PERSISTED_QUERY_KEYS, queryKeys.items.offline]) {
+  for (const { queryKey } of [...STORED_QUERIES, ...ITEM_COLLECTIONS]) {
     queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
   }
 }
@@ -80,5 +109,8 @@ export function persistQueries(queryClient: QueryClient): () => void {
 
 /** The cache belongs to one account, so it is cleared when a session starts and when it ends. */
 export async function clearOfflineCache(): Promise<void> {
-  await Promise.all([createPersister().removeClient(), replaceStoredItems([])]);
+  await Promise.all([
+    createPersister().removeClient(),
+    ...ITEM_COLLECTIONS.map(({ storage }) => storage.replaceItems([])),
+  ]);
 }

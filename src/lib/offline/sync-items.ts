@@ -1,25 +1,35 @@
 import { unwrapData, type ApiClient } from "@/lib/api/client";
 import type { OfflineItem } from "@/lib/api/types";
-import { replaceStoredItems } from "@/lib/offline/item-storage";
+import { syncedItemStorage } from "@/lib/offline/item-storage";
+import { compareNewestFirst } from "@/lib/offline/offline-feed";
+
+interface SyncOptions {
+  signal: AbortSignal;
+  /** Receives the items to keep after each batch. */
+  onBatch: (items: OfflineItem[]) => void;
+}
 
 /**
- * Downloads what `storedItems` lacks of the newest items, and stores the result. A failure leaves
- * the previous items stored.
+ * Downloads what `storedItems` lacks of the newest items, and stores each batch as it arrives.
+ * Outdated items stay until their replacements have arrived, so a failure never leaves fewer items.
  */
 export async function syncOfflineItems(
   api: ApiClient,
   storedItems: OfflineItem[],
-  signal: AbortSignal,
+  { signal, onBatch }: SyncOptions,
 ): Promise<OfflineItem[]> {
   const body = { storedVersions: storedItems.map((item) => item.version) };
-  const response = await unwrapData(api.POST("/items/offline", { body, signal }));
-  const items = [...storedItems, ...response.items].filter((item) =>
-    response.versions.includes(item.version),
-  );
-
-  const isComplete = items.length === response.versions.length || response.items.length === 0;
-  if (!isComplete) return syncOfflineItems(api, items, signal);
+  const { versions, items: batch } = await unwrapData(api.POST("/items/offline", { body, signal }));
   // Signing out aborts the query, and nothing may be stored after that.
-  if (!signal.aborted) await replaceStoredItems(items);
-  return items;
+  if (signal.aborted) return storedItems;
+
+  const currentItems = [...storedItems, ...batch].filter((item) => versions.includes(item.version));
+  const missingCount = batch.length === 0 ? 0 : versions.length - currentItems.length;
+  const currentIds = new Set(currentItems.map((item) => item.id));
+  const outdatedItems = storedItems.filter(({ id }) => !currentIds.has(id));
+  const items = [...currentItems, ...outdatedItems.sort(compareNewestFirst).slice(0, missingCount)];
+
+  onBatch(items);
+  await syncedItemStorage.replaceItems(items);
+  return missingCount === 0 ? items : syncOfflineItems(api, items, { signal, onBatch });
 }

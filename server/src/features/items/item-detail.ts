@@ -1,4 +1,5 @@
 import { desc, eq } from "drizzle-orm";
+import { uniq } from "es-toolkit";
 import { z } from "zod";
 
 import type { Context } from "../../context.ts";
@@ -8,6 +9,8 @@ import { listCves } from "../cves/list-cves.ts";
 import { type Cve, cveSchema } from "../cves/schemas.ts";
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
 import { frameworkMatchSchema } from "../frameworks/schemas.ts";
+import { sourceTypeSchema } from "../sources/source-definition.ts";
+import { feedViewSchema } from "./feed-views.ts";
 import { itemSummarySchema, toItemSummary } from "./item-summary.ts";
 import { listItemsForCves } from "./list-items.ts";
 import { itemEntries, type ItemRow, items } from "./tables.ts";
@@ -30,6 +33,9 @@ export const itemDetailSchema = z
     cveCount: z.int(),
     cvesNextCursor: z.string().nullable().describe("Continues `cves` at `/items/{id}/cves`."),
     relatedItems: z.array(itemSummarySchema).describe("The newest other items that share a CVE."),
+    feedViews: z.array(feedViewSchema),
+    sourceTypes: z.array(sourceTypeSchema),
+    productNames: z.array(z.string()),
   })
   .meta({ id: "ItemDetail" });
 
@@ -84,5 +90,8 @@ export async function getItemDetail(context: Context, itemId: string): Promise<I
     cveCount: item.cveIds.length,
     cvesNextCursor: cvePage.nextCursor,
     relatedItems: relatedPage.items.filter(({ id }) => id !== itemId).slice(0, RELATED_ITEM_COUNT),
+    feedViews: item.feedViews,
+    sourceTypes: uniq(item.sourceIds.flatMap((id) => context.sources.get(id)?.type ?? [])),
+    productNames: item.productNames,
   };
 }

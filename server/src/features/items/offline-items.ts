@@ -1,12 +1,9 @@
 import { sql } from "drizzle-orm";
-import { uniq } from "es-toolkit";
 import { z } from "zod";
 
 import type { Context } from "../../context.ts";
 import { equalsAny } from "../../db/bulk-rows.ts";
 import { toUtcDate } from "../../lib/utc-date.ts";
-import { sourceTypeSchema } from "../sources/source-definition.ts";
-import { feedViewSchema } from "./feed-views.ts";
 import { getItemDetail, itemDetailSchema } from "./item-detail.ts";
 import { listFeedItems } from "./list-items.ts";
 import { items } from "./tables.ts";
@@ -17,13 +14,7 @@ export const OFFLINE_ITEM_COUNT = 200;
 const ITEMS_PER_RESPONSE = 40;
 
 const offlineItemSchema = z
-  .object({
-    ...itemDetailSchema.shape,
-    version: z.string(),
-    feedViews: z.array(feedViewSchema),
-    sourceTypes: z.array(sourceTypeSchema),
-    productNames: z.array(z.string()),
-  })
+  .object({ ...itemDetailSchema.shape, version: z.string() })
   .meta({ id: "OfflineItem" });
 
 export const offlineItemsSchema = z.object({
@@ -49,9 +40,6 @@ export async function getOfflineItems(
     .select({
       id: items.id,
       version: sql<string>`left(md5(${items}::text || ${today}), 16)`,
-      feedViews: items.feedViews,
-      sourceIds: items.sourceIds,
-      productNames: items.productNames,
     })
     .from(items)
     .where(
@@ -66,8 +54,7 @@ export async function getOfflineItems(
   const offlineItems: z.infer<typeof offlineItemSchema>[] = [];
   // One at a time, so that a first synchronisation does not take the whole connection pool.
   for (const row of missingRows.slice(0, ITEMS_PER_RESPONSE)) {
-    const sourceTypes = uniq(row.sourceIds.flatMap((id) => context.sources.get(id)?.type ?? []));
-    offlineItems.push({ ...row, ...(await getItemDetail(context, row.id)), sourceTypes });
+    offlineItems.push({ ...(await getItemDetail(context, row.id)), version: row.version });
   }
   return { versions: rows.map(({ version }) => version), items: offlineItems };
 }

@@ -1,0 +1,26 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useRef } from "react";
+
+import { useAlerts } from "@/hooks/alerts/use-alerts";
+import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
+import { queryKeys } from "@/lib/api/query-keys";
+
+/**
+ * Keeps the inbox loaded, so that it is stored on the device before it is opened, and refetches it
+ * when the polled count shows an alert that no push announced.
+ */
+export function useAlertSync(): void {
+  const queryClient = useQueryClient();
+  useAlerts();
+  const { data: unreadCount } = useUnreadCount();
+  const previousCount = useRef(unreadCount);
+
+  useEffect(() => {
+    const hasRisen = (unreadCount ?? 0) > (previousCount.current ?? Infinity);
+    previousCount.current = unreadCount;
+    // "Mark unread" raises the count too, and a refetch would overwrite its pending change.
+    if (!hasRisen || queryClient.isMutating({ mutationKey: ["changeReadState"] })) return;
+    void queryClient.invalidateQueries({ queryKey: queryKeys.alerts.lists });
+    void queryClient.invalidateQueries({ queryKey: queryKeys.rules.list });
+  }, [unreadCount, queryClient]);
+}

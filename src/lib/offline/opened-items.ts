@@ -1,0 +1,23 @@
+import type { QueryClient } from "@tanstack/react-query";
+
+import { queryKeys } from "@/lib/api/query-keys";
+import type { ItemDetail, OfflineItem } from "@/lib/api/types";
+import { openedItemStorage } from "@/lib/offline/item-storage";
+
+const OPENED_ITEM_COUNT = 50;
+
+/** Keeps `item` on the device in place of the item that was opened longest ago. */
+export function storeOpenedItem(queryClient: QueryClient, item: ItemDetail): void {
+  const otherItems = (queryClient.getQueryData<OfflineItem[]>(queryKeys.items.opened) ?? []).filter(
+    ({ id }) => id !== item.id,
+  );
+  // A hidden item belongs in no list, and the stored items stand in for lists.
+  const newItems = item.isHidden ? [] : [{ ...item, version: `${Date.now()}.${item.id}` }];
+  const items = [...newItems, ...otherItems]
+    .sort((first, second) => second.version.localeCompare(first.version))
+    .slice(0, OPENED_ITEM_COUNT);
+
+  queryClient.setQueryData(queryKeys.items.opened, items);
+  // The item is on the screen already, and the next call writes whatever this one could not.
+  openedItemStorage.replaceItems(items).catch(() => {});
+}

@@ -1,0 +1,35 @@
+import type { InfiniteData, QueryKey } from "@tanstack/react-query";
+
+import { updatePageItems, type Page } from "@/lib/api/pagination";
+import { queryKeys } from "@/lib/api/query-keys";
+import type { Alert, Schemas } from "@/lib/api/types";
+import { addMissingFields, upgradeAlert, upgradeMe } from "@/lib/offline/upgrade-responses";
+
+export interface StoredQuery {
+  queryKey: QueryKey;
+  /** Brings data that an earlier release stored to the current shape. */
+  upgradeData(data: unknown): unknown;
+}
+
+function createListUpgrader<Name extends keyof Schemas>(name: Name): StoredQuery["upgradeData"] {
+  return (entries: Schemas[Name][]) => entries.map((entry) => addMissingFields(name, entry));
+}
+
+/** The account's small responses. Items are stored apart, so that these stay cheap to rewrite. */
+export const STORED_QUERIES: StoredQuery[] = [
+  { queryKey: queryKeys.me, upgradeData: upgradeMe },
+  { queryKey: queryKeys.rules.list, upgradeData: createListUpgrader("AlertRule") },
+  {
+    queryKey: queryKeys.digest,
+    upgradeData: (digest: Schemas["Digest"]) => addMissingFields("Digest", digest),
+  },
+  { queryKey: queryKeys.alerts.unreadCount, upgradeData: (count) => count },
+  {
+    queryKey: queryKeys.alerts.list("all"),
+    upgradeData: (pages: InfiniteData<Page<Alert>>) =>
+      updatePageItems(pages, (alerts) => alerts.map(upgradeAlert)),
+  },
+  { queryKey: queryKeys.sources, upgradeData: createListUpgrader("Source") },
+  { queryKey: queryKeys.tags, upgradeData: createListUpgrader("Tag") },
+  { queryKey: queryKeys.frameworks, upgradeData: createListUpgrader("Framework") },
+];

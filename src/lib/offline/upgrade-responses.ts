@@ -1,0 +1,44 @@
+import type { Alert, Me, OfflineItem, Schemas } from "@/lib/api/types";
+
+type FieldDefaults = {
+  [Name in keyof Schemas]?: (stored: Schemas[Name]) => Partial<Schemas[Name]>;
+};
+
+/**
+ * The value of each field that a stored response lacks when an earlier release wrote it. It is
+ * shown until the response is refreshed. `upgrade-responses.test.ts` names any field missing here.
+ */
+const ADDED_FIELDS: FieldDefaults = {
+  ItemSummary: ({ kevDueDate }) => ({
+    headline: null,
+    titleCveId: null,
+    publishedDate: null,
+    kevDueDates: kevDueDate === null ? [] : [kevDueDate],
+    epssChange: null,
+  }),
+  Cve: ({ cvssSeverity }) => ({ severity: cvssSeverity ?? "unknown", severityBasis: "" }),
+};
+
+/** Returns `stored` with the fields that the schema `name` has gained since it was written. */
+export function addMissingFields<Name extends keyof Schemas, Stored extends Schemas[Name]>(
+  name: Name,
+  stored: Stored,
+): Stored {
+  return Object.assign({}, ADDED_FIELDS[name]?.(stored), stored);
+}
+
+export function upgradeMe(me: Me): Me {
+  return { ...addMissingFields("Me", me), limits: addMissingFields("TierLimits", me.limits) };
+}
+
+export function upgradeAlert(alert: Alert): Alert {
+  return { ...addMissingFields("Alert", alert), item: addMissingFields("ItemSummary", alert.item) };
+}
+
+export function upgradeItem(item: OfflineItem): OfflineItem {
+  return {
+    ...addMissingFields("ItemSummary", addMissingFields("ItemDetail", item)),
+    cves: item.cves.map((cve) => addMissingFields("Cve", cve)),
+    relatedItems: item.relatedItems.map((related) => addMissingFields("ItemSummary", related)),
+  };
+}

@@ -57,7 +57,10 @@ test("a change that cannot be saved rolls back", async () => {
 });
 
 test("a digest limited to the rules with the email channel says so", async () => {
-  await renderDigest({ coversAllRules: false, coveredRules: [{ id: "rule-1", name: "OpenSSL" }] });
+  await renderDigest({
+    coversAllRules: false,
+    coveredRules: [{ id: "rule-1", name: "OpenSSL", teamName: null }],
+  });
 
   expect(await screen.findByRole("button", { name: "OpenSSL" })).toBeOnTheScreen();
   expect(screen.getByText(/^Only the rules that have Email digest/)).toBeOnTheScreen();

@@ -86,5 +86,6 @@ export async function seedAccounts(context: Context, chatMocks: ChatMocks): Prom
   await createRule(pastContext, freeUser, { name: "VPN gateways", keywords: ['"vpn"'] });
   await seedProData(pastContext, proUser);
   await updateDigest(context, proUser.id, { frequency: "daily" });
+  await context.db.update(users).set({ isEmailConfirmed: true });
   await seedOrganisation(pastContext, admin, member.id, chatMocks);
 }

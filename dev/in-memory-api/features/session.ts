@@ -41,6 +41,7 @@ export function createMe(tier: Tier): Me {
   return {
     id: "user-1",
     email: "analyst@example.com",
+    isEmailConfirmed: true,
     createdAt: "2026-01-05T09:00:00.000Z",
     timezone: "UTC",
     pushEnabled: true,

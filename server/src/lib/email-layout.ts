@@ -64,3 +64,26 @@ export function renderCodeEmail({
     text: [heading, introduction, code, footnote].join("\n\n"),
   };
 }
+
+interface NoticeEmailContent {
+  heading: string;
+  introduction: string;
+  message: string;
+  footnote: string;
+}
+
+/** An email that reports one event. */
+export function renderNoticeEmail({
+  heading,
+  introduction,
+  message,
+  footnote,
+}: NoticeEmailContent): EmailBody {
+  const body = html`<div style="padding:20px 16px;border-radius:24px;background:${colors.card}">
+    ${message}
+  </div>`;
+  return {
+    html: renderEmailLayout({ heading, introduction, body, footer: html`${footnote}` }),
+    text: [heading, introduction, message, footnote].join("\n\n"),
+  };
+}

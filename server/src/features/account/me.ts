@@ -15,6 +15,7 @@ export const meSchema = z
   .object({
     id: z.string(),
     email: z.string(),
+    isEmailConfirmed: z.boolean().describe("No digest is sent while it is false."),
     createdAt: z.date(),
     timezone: z.string(),
     pushEnabled: z.boolean(),

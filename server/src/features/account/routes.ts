@@ -8,6 +8,7 @@ import { users } from "../auth/tables.ts";
 import { updateDigest } from "../digests/settings.ts";
 import { deleteAccount } from "./delete-account.ts";
 import { deletionPageRoutes } from "./deletion-page.ts";
+import { emailRoutes } from "./email-routes.ts";
 import { getMe, meSchema } from "./me.ts";
 
 const getMeRoute = defineRoute({
@@ -51,5 +52,6 @@ export const accountRoutes: Route[] = [
   getMeRoute,
   updateMeRoute,
   deleteMeRoute,
+  ...emailRoutes,
   ...deletionPageRoutes,
 ];

@@ -14,6 +14,10 @@ interface Credentials {
   password: string;
 }
 
+export function createEmailTakenError(detail: string): ApiError {
+  return new ApiError(409, "email_taken", detail, { fieldErrors: { email: detail } });
+}
+
 export async function createUser(
   context: Context,
   { email, password, timezone }: Credentials & { timezone: string },
@@ -25,9 +29,7 @@ export async function createUser(
     .onConflictDoNothing()
     .returning();
   if (user !== undefined) return user;
-
-  const detail = "This email address already has an account. Sign in instead.";
-  throw new ApiError(409, "email_taken", detail, { fieldErrors: { email: detail } });
+  throw createEmailTakenError("This email address already has an account. Sign in instead.");
 }
 
 /** Returns null alike for an unknown address and for a wrong password. */

@@ -7,6 +7,13 @@ export interface ResetCodeRequest {
 
 export const sendResetCodeJob = defineJob<ResetCodeRequest>({ name: "send-reset-code" });
 
+export interface AccountMailRequest {
+  /** The JSON of a `Mail`, encrypted for the same reason. */
+  encryptedMail: string;
+}
+
+export const sendAccountMailJob = defineJob<AccountMailRequest>({ name: "send-account-mail" });
+
 export const deleteExpiredAuthRowsJob = defineJob({
   name: "delete-expired-auth-rows",
   policy: "stately",

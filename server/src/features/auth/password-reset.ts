@@ -14,7 +14,14 @@ import type { CurrentUser } from "./current-user.ts";
 import { type ResetCodeRequest, sendResetCodeJob } from "./jobs.ts";
 import { hashPassword } from "./password-hash.ts";
 import { consumeRateLimit } from "./rate-limit.ts";
-import { passwordResetCodes, sessions, type UserRow, users } from "./tables.ts";
+import {
+  emailCodes,
+  passwordResetCodes,
+  sessions,
+  totpCredentials,
+  type UserRow,
+  users,
+} from "./tables.ts";
 
 const CODE_LIFETIME_MINUTES = 30;
 const REQUESTS_PER_EMAIL = { name: "reset-request", maxAttempts: 5, windowSeconds: 3600 };
@@ -50,8 +57,12 @@ export async function sendResetCode(context: Context, request: ResetCodeRequest)
   });
 }
 
-/** Stores the hash, and ends the user's reset codes and every session but `keptSessionId`. */
+/**
+ * Stores the hash, and ends whatever the previous password gave access to: every session but
+ * `keptSessionId`, the emailed codes and an unfinished two-factor setup.
+ */
 async function replacePassword(
+  context: Context,
   tx: Transaction,
   userId: string,
   passwordHash: string,
@@ -60,9 +71,12 @@ async function replacePassword(
   const isOtherSession = keptSessionId === undefined ? undefined : ne(sessions.id, keptSessionId);
   await tx.delete(sessions).where(and(eq(sessions.userId, userId), isOtherSession));
   await tx.delete(passwordResetCodes).where(eq(passwordResetCodes.userId, userId));
-  return getOnlyRow(
-    await tx.update(users).set({ passwordHash }).where(eq(users.id, userId)).returning(),
-  );
+  await tx.delete(emailCodes).where(eq(emailCodes.userId, userId));
+  await tx
+    .delete(totpCredentials)
+    .where(and(eq(totpCredentials.userId, userId), eq(totpCredentials.isConfirmed, false)));
+  const changes = { passwordHash, passwordChangedAt: context.clock.now() };
+  return getOnlyRow(await tx.update(users).set(changes).where(eq(users.id, userId)).returning());
 }
 
 export async function resetPassword(
@@ -88,7 +102,8 @@ export async function resetPassword(
       .returning();
     if (resetCode === undefined)
       throw createFieldError("code", "This code is not right, or it has expired.");
-    return replacePassword(tx, resetCode.userId, passwordHash);
+    await tx.update(users).set({ isEmailConfirmed: true }).where(eq(users.id, resetCode.userId));
+    return replacePassword(context, tx, resetCode.userId, passwordHash);
   });
   await clearWrongPasswords(context, email);
   return user;
@@ -100,5 +115,7 @@ export async function changePassword(
   newPassword: string,
 ): Promise<void> {
   const passwordHash = await hashPassword(newPassword);
-  await context.db.transaction((tx) => replacePassword(tx, user.id, passwordHash, user.sessionId));
+  await context.db.transaction((tx) =>
+    replacePassword(context, tx, user.id, passwordHash, user.sessionId),
+  );
 }

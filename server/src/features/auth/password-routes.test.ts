@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 
+import { receiveMailedCode } from "../../../test/test-mail.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
 import { enableTwoFactor } from "../../../test/test-two-factor.ts";
 import { createTestUser, signIn, TEST_PASSWORD } from "../../../test/test-users.ts";
@@ -14,8 +15,7 @@ const confirmReset = (email: string, code: string) =>
 
 async function receiveResetCode(email: string) {
   await requestReset(email);
-  await server.runJobs();
-  return /\w{5}-\w{5}/.exec(server.smtpSink.messages.at(-1)!.text!)![0];
+  return receiveMailedCode(server, email);
 }
 
 describe("reset", () => {

@@ -8,12 +8,18 @@ function isTimeZone(name: string): boolean {
   }
 }
 
+/** Accepts a domain without a dot, which an existing account may have. */
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .max(254, "This email address is too long.")
   .regex(z.regexes.html5Email, "Enter a valid email address.");
+
+export const newEmailSchema = emailSchema.regex(
+  /\.[a-z][a-z\d-]+$/,
+  "Enter the whole address, with an ending such as .com.",
+);
 
 export const passwordSchema = z
   .string()

@@ -145,3 +145,48 @@ describe("tokens", () => {
     expect((await user.api.get("/me")).status).toBe(401);
   });
 });
+
+describe("a refused refresh says why the session ended", () => {
+  const getRefusal = async (refreshToken: string) =>
+    (await refreshSession(refreshToken)).body.detail;
+
+  test("after a password change", async () => {
+    const user = await createTestUser(server);
+    const { refreshToken } = (await signIn(server, user.email)).body;
+
+    await user.api
+      .post("/me/password")
+      .send({ password: TEST_PASSWORD, newPassword: "another password" });
+
+    expect(await getRefusal(refreshToken)).toContain("password was changed");
+  });
+
+  test("after the account's deletion", async () => {
+    const user = await createTestUser(server);
+
+    await user.api.post("/me/delete").send({ password: TEST_PASSWORD });
+
+    expect(await getRefusal(user.refreshToken)).toContain("account was deleted");
+  });
+
+  test("after 90 days without use", async () => {
+    const user = await createTestUser(server);
+
+    server.clock.advance({ days: 91 });
+
+    expect(await getRefusal(user.refreshToken)).toContain("expired");
+  });
+
+  test("after the reuse of a token that is newer than the password", async () => {
+    const user = await createTestUser(server);
+    await user.api
+      .post("/me/password")
+      .send({ password: TEST_PASSWORD, newPassword: "another password" });
+    server.clock.advance({ minutes: 1 });
+    const { body: first } = await refreshSession(user.refreshToken);
+    const { body: second } = await refreshSession(first.refreshToken);
+    await refreshSession(second.refreshToken);
+
+    expect(await getRefusal(first.refreshToken)).toContain("used somewhere else");
+  });
+});

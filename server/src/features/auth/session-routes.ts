@@ -6,6 +6,7 @@ import { continueSignIn } from "./challenge.ts";
 import { createUser, requireCredentials } from "./credentials.ts";
 import {
   emailSchema,
+  newEmailSchema,
   newPasswordSchema,
   passwordSchema,
   signInResultSchema,
@@ -21,7 +22,7 @@ const signUpRoute = definePublicRoute({
   path: "/auth/signup",
   operationId: "signUp",
   summary: "Create an account and start a session",
-  body: z.object({ email: emailSchema, password: newPasswordSchema, timezone: timezoneSchema }),
+  body: z.object({ email: newEmailSchema, password: newPasswordSchema, timezone: timezoneSchema }),
   response: tokensSchema,
   status: 201,
   async handle({ context, request, body }) {

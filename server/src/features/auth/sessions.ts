@@ -1,4 +1,5 @@
 import { addSeconds } from "date-fns/addSeconds";
+import { getUnixTime } from "date-fns/getUnixTime";
 import { and, eq, lte } from "drizzle-orm";
 import { z } from "zod";
 
@@ -7,7 +8,7 @@ import { getOnlyRow } from "../../db/database.ts";
 import { ApiError } from "../../http/api-error.ts";
 import type { Tokens } from "./schemas.ts";
 import { signToken, verifyToken } from "./signed-token.ts";
-import { sessions } from "./tables.ts";
+import { sessions, users } from "./tables.ts";
 
 export const ACCESS_TOKEN = {
   audience: "access",
@@ -15,14 +16,44 @@ export const ACCESS_TOKEN = {
   claimsSchema: z.object({ sessionId: z.uuid() }),
 };
 
+const refreshClaimsSchema = z.object({
+  sessionId: z.uuid(),
+  generation: z.int(),
+  /** With `iat`, it explains the end of a session whose row is gone. Tokens of 1.0 lack it. */
+  userId: z.uuid().optional(),
+  iat: z.int().optional(),
+});
+
 const REFRESH_TOKEN = {
   audience: "refresh",
   lifetimeSeconds: 90 * 24 * 3600,
-  claimsSchema: z.object({ sessionId: z.uuid(), generation: z.int() }),
+  claimsSchema: refreshClaimsSchema,
 };
 
-export function createSessionEndedError(): ApiError {
-  return new ApiError(401, "unauthenticated", "Your session has ended. Sign in again.");
+const SESSION_END_DETAILS = {
+  unknown: "Your session has ended. Sign in again.",
+  expired: "Your session has expired. Sign in again.",
+  accountDeleted: "This account was deleted.",
+  passwordChanged: "Your password was changed. Sign in with the new one.",
+  revoked: "This session was ended for your safety, as it was used somewhere else. Sign in again.",
+};
+
+type SessionEndReason = keyof typeof SESSION_END_DETAILS;
+
+export function createSessionEndedError(reason: SessionEndReason = "unknown"): ApiError {
+  return new ApiError(401, "unauthenticated", SESSION_END_DETAILS[reason]);
+}
+
+async function getSessionEndReason(
+  context: Context,
+  { userId, iat = 0 }: z.infer<typeof refreshClaimsSchema>,
+): Promise<SessionEndReason> {
+  if (userId === undefined) return "unknown";
+  const [user] = await context.db.select().from(users).where(eq(users.id, userId));
+  if (user === undefined) return "accountDeleted";
+  const { passwordChangedAt } = user;
+  const isPasswordChanged = passwordChangedAt !== null && getUnixTime(passwordChangedAt) >= iat;
+  return isPasswordChanged ? "passwordChanged" : "revoked";
 }
 
 function getSessionExpiry(context: Context): Date {
@@ -31,12 +62,12 @@ function getSessionExpiry(context: Context): Date {
 
 async function issueTokens(
   context: Context,
-  sessionId: string,
+  { id: sessionId, userId }: typeof sessions.$inferSelect,
   generation: number,
 ): Promise<Tokens> {
   return {
     accessToken: await signToken(context, ACCESS_TOKEN, { sessionId }),
-    refreshToken: await signToken(context, REFRESH_TOKEN, { sessionId, generation }),
+    refreshToken: await signToken(context, REFRESH_TOKEN, { sessionId, generation, userId }),
   };
 }
 
@@ -47,7 +78,7 @@ export async function startSession(context: Context, userId: string): Promise<To
       .values({ userId, expiresAt: getSessionExpiry(context) })
       .returning(),
   );
-  return issueTokens(context, session.id, 0);
+  return issueTokens(context, session, 0);
 }
 
 /**
@@ -57,7 +88,7 @@ export async function startSession(context: Context, userId: string): Promise<To
  */
 export async function refreshSession(context: Context, refreshToken: string): Promise<Tokens> {
   const claims = await verifyToken(context, REFRESH_TOKEN, refreshToken);
-  if (claims === null) throw createSessionEndedError();
+  if (claims === null) throw createSessionEndedError("expired");
 
   const { sessionId, generation } = claims;
   const [session] = await context.db
@@ -67,9 +98,9 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
     .returning();
   if (session === undefined) {
     await context.db.delete(sessions).where(eq(sessions.id, sessionId));
-    throw createSessionEndedError();
+    throw createSessionEndedError(await getSessionEndReason(context, claims));
   }
-  return issueTokens(context, sessionId, generation + 1);
+  return issueTokens(context, session, generation + 1);
 }
 
 /** Does nothing for an invalid token, so that signing out always succeeds. */

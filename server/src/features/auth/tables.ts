@@ -16,7 +16,10 @@ export const users = pgTable("users", {
   id: uuid().primaryKey().defaultRandom(),
   /** Trimmed and lower-case. */
   email: text().notNull().unique(),
+  /** Whether digests may be sent to `email`. Entering a code that was mailed to it sets this. */
+  isEmailConfirmed: boolean().notNull().default(false),
   passwordHash: text().notNull(),
+  passwordChangedAt: timestampColumn(),
   /** An IANA time zone name. */
   timezone: text().notNull(),
   pushEnabled: boolean().notNull().default(true),
@@ -74,6 +77,20 @@ export const passwordResetCodes = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
     codeHash: text().notNull(),
+    expiresAt: timestampColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.codeHash] })],
+);
+
+export const emailCodes = pgTable(
+  "email_codes",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    codeHash: text().notNull(),
+    /** The address that the code was mailed to: the user's own, or the one that will replace it. */
+    email: text().notNull(),
     expiresAt: timestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.codeHash] })],

@@ -35,6 +35,24 @@ describe("setup", () => {
     expect((await signIn(server, user.email)).body).toHaveProperty("accessToken");
   });
 
+  test("a repeated setup keeps the secret", async () => {
+    const user = await createTestUser(server);
+    const { body: firstSetup } = await user.api.post("/me/totp/setup");
+
+    expect((await user.api.post("/me/totp/setup")).body).toEqual(firstSetup);
+  });
+
+  test("a password change discards an unconfirmed secret", async () => {
+    const user = await createTestUser(server);
+    const { secret } = (await user.api.post("/me/totp/setup")).body;
+
+    await user.api
+      .post("/me/password")
+      .send({ password: TEST_PASSWORD, newPassword: "another password" });
+
+    expect((await user.api.post("/me/totp/setup")).body.secret).not.toBe(secret);
+  });
+
   test("a wrong code does not confirm the secret", async () => {
     const user = await createTestUser(server);
     await user.api.post("/me/totp/setup");

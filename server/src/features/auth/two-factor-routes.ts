@@ -41,7 +41,7 @@ const beginSetupRoute = defineRoute({
   method: "post",
   path: "/me/totp/setup",
   operationId: "beginTotpSetup",
-  summary: "Create a TOTP secret to confirm",
+  summary: "Get the TOTP secret to confirm; it stays the same until then",
   response: z.object({ secret: z.string(), uri: z.string() }),
   handle: ({ context, user }) => beginTotpSetup(context, user.id),
 });

@@ -1,7 +1,7 @@
 import { and, eq, isNull } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
-import type { Transaction } from "../../db/database.ts";
+import { getOnlyRow, type Transaction } from "../../db/database.ts";
 import { ApiError, createFieldError } from "../../http/api-error.ts";
 import { generateOneTimeCode, hashOneTimeCode } from "../../lib/one-time-code.ts";
 import { decryptSecret, encryptSecret } from "../../lib/secrets.ts";
@@ -11,6 +11,10 @@ import { backupCodes, totpCredentials } from "./tables.ts";
 import { buildTotpUri, findTotpStep, generateTotpSecret } from "./totp.ts";
 
 const BACKUP_CODE_COUNT = 10;
+
+function createAlreadyEnabledError(): ApiError {
+  return new ApiError(409, "totp_already_enabled", "Two-factor sign-in is already on.");
+}
 
 export async function getTwoFactorStatus(
   context: Context,
@@ -23,25 +27,23 @@ export async function getTwoFactorStatus(
   };
 }
 
-/** Stores a new secret, which has no effect on sign-in until it is confirmed. */
+/**
+ * Returns the secret to confirm, which has no effect on sign-in until then. A repeated call returns
+ * the same one, because an authenticator app may already have scanned it.
+ */
 export async function beginTotpSetup(
   context: Context,
   userId: string,
 ): Promise<{ secret: string; uri: string }> {
-  const secret = generateTotpSecret();
-  const encryptedSecret = encryptSecret(context.keys, secret);
-  const [credential] = await context.db
-    .insert(totpCredentials)
-    .values({ userId, encryptedSecret })
-    .onConflictDoUpdate({
-      target: totpCredentials.userId,
-      set: { encryptedSecret },
-      setWhere: eq(totpCredentials.isConfirmed, false),
-    })
-    .returning();
-  if (credential === undefined) {
-    throw new ApiError(409, "totp_already_enabled", "Two-factor sign-in is already on.");
-  }
+  const credential = getOnlyRow(
+    await context.db
+      .insert(totpCredentials)
+      .values({ userId, encryptedSecret: encryptSecret(context.keys, generateTotpSecret()) })
+      .onConflictDoUpdate({ target: totpCredentials.userId, set: { userId } })
+      .returning(),
+  );
+  if (credential.isConfirmed) throw createAlreadyEnabledError();
+  const secret = decryptSecret(context.keys, credential.encryptedSecret);
   const { email } = await getUser(context, userId);
   return { secret, uri: buildTotpUri(secret, email) };
 }
@@ -67,9 +69,10 @@ export function confirmTotpSetup(
 ): Promise<string[]> {
   return context.db.transaction(async (tx) => {
     const credential = await lockTotpCredential(tx, userId);
-    if (credential === undefined || credential.isConfirmed) {
+    if (credential === undefined) {
       throw new ApiError(409, "totp_setup_not_pending", "Start the setup again.");
     }
+    if (credential.isConfirmed) throw createAlreadyEnabledError();
     const secret = decryptSecret(context.keys, credential.encryptedSecret);
     const step = findTotpStep(secret, code, context.clock.now());
     if (step === null) {

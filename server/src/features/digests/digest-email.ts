@@ -6,12 +6,14 @@ import { BRAND_COLORS as colors } from "../../lib/brand-colors.ts";
 import { type EmailBody, renderEmailLayout } from "../../lib/email-layout.ts";
 import { formatEpss } from "../../lib/format-epss.ts";
 import { type Html, html } from "../../lib/html.ts";
+import { truncateText } from "../../lib/plain-text.ts";
 import { SEVERITIES, type Severity, SEVERITY_LABELS } from "../../lib/severity.ts";
 import type { DigestEntry } from "./digest-entries.ts";
 
 /** Gmail clips a message past 102 kB, so entries after these get one line each, up to a limit. */
 const MAX_CARD_COUNT = 20;
-const MAX_ENTRY_COUNT = 150;
+const MAX_ENTRY_COUNT = 120;
+const MAX_LINE_TITLE_LENGTH = 120;
 
 const BADGE_COLORS: Record<Severity, { text: string; fill: string }> = {
   critical: { text: colors.critical, fill: "#F6E5E4" },
@@ -92,7 +94,27 @@ function renderCard(entry: DigestEntry): Html {
 }
 
 function renderLine({ item, shareUrl }: DigestEntry): Html {
-  return html`<p>${SEVERITY_LABELS[item.severity]}: <a href="${shareUrl}">${item.title}</a></p>`;
+  const labelStyle = `padding:6px 12px 6px 0;color:${BADGE_COLORS[item.severity].text};font-weight:600;white-space:nowrap`;
+  const linkStyle = `color:${colors.text};text-decoration:none`;
+  const title = truncateText(item.title, MAX_LINE_TITLE_LENGTH);
+  const label = html`<td style="${labelStyle}">${SEVERITY_LABELS[item.severity]}</td>`;
+  const link = html`<a href="${shareUrl}" style="${linkStyle}">${title}</a>`;
+  return html`<tr valign="baseline">
+    ${label}
+    <td>${link}</td>
+  </tr>`;
+}
+
+/** The entries that get no card of their own, and the note about those that are not listed. */
+function renderRemainder(entries: DigestEntry[], unlistedNote: string): Html | null {
+  if (entries.length === 0) return null;
+  return html`<div style="padding:16px;border-radius:24px;background:${colors.card}">
+    <h2 style="margin:0 0 6px;font-size:18px">Also matched</h2>
+    <table role="presentation" width="100%" cellpadding="6" cellspacing="0" style="font-size:15px">
+      ${entries.map(renderLine)}
+    </table>
+    <div style="margin-top:6px;color:${colors.secondaryText};font-size:15px">${unlistedNote}</div>
+  </div>`;
 }
 
 function formatEntryText(entry: DigestEntry): string {
@@ -121,7 +143,7 @@ export function renderDigestEmail({
   const unlistedNote = unlistedCount > 0 ? `${unlistedCount} more are in your Sevline inbox.` : "";
 
   const cards = listedEntries.slice(0, MAX_CARD_COUNT).map(renderCard);
-  const lines = listedEntries.slice(MAX_CARD_COUNT).map(renderLine);
+  const remainder = renderRemainder(listedEntries.slice(MAX_CARD_COUNT), unlistedNote);
   const footer = html`You can change this digest in Sevline, under Alerts, or
     <a href="${unsubscribeUrl}" style="color:${colors.accent}">unsubscribe</a>.`;
   const paragraphs = [
@@ -137,7 +159,7 @@ export function renderDigestEmail({
     html: renderEmailLayout({
       heading,
       introduction,
-      body: html`${cards}${lines}${unlistedNote}`,
+      body: html`${cards}${remainder}`,
       footer,
     }),
     text: paragraphs.filter(Boolean).join("\n\n"),

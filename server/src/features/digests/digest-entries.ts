@@ -1,4 +1,4 @@
-import { and, arrayContains, eq, gt, lte, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, lte, sql } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import { compareSeverities } from "../../lib/severity.ts";
@@ -6,7 +6,6 @@ import { buildShareUrl } from "../../lib/share-url.ts";
 import { alerts } from "../alerts/tables.ts";
 import { type ItemSummary, itemSummaryColumns, toItemSummary } from "../items/item-summary.ts";
 import { items } from "../items/tables.ts";
-import { alertRules } from "../rules/tables.ts";
 import { getCoveredRules } from "./covered-rules.ts";
 
 export interface DigestEntry {
@@ -25,13 +24,13 @@ function compareWorstFirst({ item: first }: DigestEntry, { item: second }: Diges
   );
 }
 
-/** Lists each item that alerted the user in the period once, worst first. */
+/** Lists each item for which a covered rule alerted the user in the period once, worst first. */
 export async function listDigestEntries(
   context: Context,
   userId: string,
   period: { start: Date; end: Date },
 ): Promise<DigestEntry[]> {
-  const { coversAllRules } = await getCoveredRules(context, userId);
+  const { coveredRules } = await getCoveredRules(context, userId);
   const rows = await context.db
     .select({
       item: itemSummaryColumns,
@@ -40,14 +39,16 @@ export async function listDigestEntries(
     })
     .from(alerts)
     .innerJoin(items, eq(items.id, alerts.itemId))
-    .leftJoin(alertRules, eq(alertRules.id, alerts.ruleId))
     .where(
       and(
         eq(alerts.userId, userId),
         gt(alerts.createdAt, period.start),
         lte(alerts.createdAt, period.end),
         eq(items.isHidden, false),
-        coversAllRules ? undefined : arrayContains(alertRules.channels, ["email"]),
+        inArray(
+          alerts.ruleId,
+          coveredRules.map(({ id }) => id),
+        ),
       ),
     )
     .groupBy(items.id);

@@ -23,7 +23,7 @@ const setDigestRoute = defineRoute({
   method: "put",
   path: "/digest",
   operationId: "setDigest",
-  summary: "Set the digest's schedule; an omitted hour or weekday stays as it is",
+  summary: "Set the digest's schedule; an omitted field stays as it is",
   body: digestInputSchema,
   response: digestSchema,
   async handle({ context, user, body }) {

@@ -10,6 +10,7 @@ import { type DigestContent, renderDigestEmail } from "./digest-email.ts";
 import { listDigestEntries } from "./digest-entries.ts";
 import type { DigestRequest } from "./jobs.ts";
 import { recordDigestDeliveries } from "./record-deliveries.ts";
+import { releaseDigestDay } from "./settings.ts";
 import { digestSettings } from "./tables.ts";
 import { buildUnsubscribeUrl } from "./unsubscribe.ts";
 
@@ -37,6 +38,8 @@ export async function sendDigest(context: Context, request: DigestRequest): Prom
   const [recipient] = await context.db
     .select({
       email: users.email,
+      isEmailConfirmed: users.isEmailConfirmed,
+      timezone: users.timezone,
       tier: selectTier(users.id, context.clock.now()),
       frequency: digestSettings.frequency,
       coveredUntil: digestSettings.coveredUntil,
@@ -46,14 +49,15 @@ export async function sendDigest(context: Context, request: DigestRequest): Prom
     .where(isUser);
   if (recipient === undefined || recipient.frequency === "off") return;
 
-  const { email, tier, frequency, coveredUntil } = recipient;
+  const { email, isEmailConfirmed, timezone, tier, frequency, coveredUntil } = recipient;
   const end = new Date(request.periodEnd);
   const start = coveredUntil ?? subHours(end, PERIOD_HOURS[frequency]);
   if (start >= end) return;
 
-  const entries = hasFeature(tier, "digests")
-    ? await listDigestEntries(context, request.userId, { start, end })
-    : [];
+  const entries =
+    isEmailConfirmed && hasFeature(tier, "digests")
+      ? await listDigestEntries(context, request.userId, { start, end })
+      : [];
   const isCovered =
     entries.length === 0 || (await mailDigest(context, request, email, { frequency, entries }));
   await context.db.transaction(async (tx) => {
@@ -61,6 +65,9 @@ export async function sendDigest(context: Context, request: DigestRequest): Prom
       .update(digestSettings)
       .set({ coveredUntil: isCovered ? end : start })
       .where(isUser);
+    if (entries.length === 0) {
+      await releaseDigestDay(tx, { userId: request.userId, timezone, periodEnd: end });
+    }
     await recordDigestDeliveries(context, tx, {
       userId: request.userId,
       entries,

@@ -1,9 +1,9 @@
 import { TZDate } from "@date-fns/tz";
 import { format } from "date-fns/format";
-import { eq } from "drizzle-orm";
+import { and, eq, lte } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
-import { getOnlyRow } from "../../db/database.ts";
+import { getOnlyRow, type Transaction } from "../../db/database.ts";
 import { getUser } from "../auth/credentials.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
 import { hasFeature } from "../entitlements/tier-limits.ts";
@@ -34,7 +34,7 @@ export async function getDigest(context: Context, user: CurrentUser): Promise<Di
 export async function updateDigest(
   context: Context,
   userId: string,
-  changes: Partial<DigestInput>,
+  changes: DigestInput,
 ): Promise<void> {
   const { timezone } = await getUser(context, userId);
   const isUser = eq(digestSettings.userId, userId);
@@ -56,4 +56,25 @@ export async function updateDigest(
       .set({ ...changes, nextSendAt, coveredUntil })
       .where(isUser);
   });
+}
+
+/**
+ * Frees the day of the digest that ended at `periodEnd` and mailed nothing, so that the user can
+ * still get one by choosing a later hour. Does nothing once a later digest has been enqueued.
+ */
+export async function releaseDigestDay(
+  tx: Transaction,
+  { userId, timezone, periodEnd }: { userId: string; timezone: string; periodEnd: Date },
+): Promise<void> {
+  const isUser = eq(digestSettings.userId, userId);
+  const [setting] = await tx
+    .update(digestSettings)
+    .set({ lastScheduledAt: null })
+    .where(and(isUser, lte(digestSettings.lastScheduledAt, periodEnd)))
+    .returning();
+  if (setting === undefined) return;
+  await tx
+    .update(digestSettings)
+    .set({ nextSendAt: getNextSendTime(setting, timezone, periodEnd) })
+    .where(isUser);
 }

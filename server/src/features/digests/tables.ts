@@ -17,7 +17,7 @@ export const digestSettings = pgTable(
     weekday: integer().notNull(),
     /** Null while the digest is off. */
     nextSendAt: timestampColumn(),
-    /** The scheduled time of the last digest that was enqueued. */
+    /** The scheduled time of the last digest that was enqueued, or null if it mailed nothing. */
     lastScheduledAt: timestampColumn(),
     /** The end of the last period that was mailed, or that had nothing to mail. */
     coveredUntil: timestampColumn(),

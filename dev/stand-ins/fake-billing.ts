@@ -39,8 +39,9 @@ export function createFakeBilling(callDevServer: CallDevServer): BillingService 
       }
       return outcome;
     },
-    // The fake store reports each change to the server as it happens, so nothing is left to resend.
-    restore: async () => {},
+    async restore() {
+      await callDevServer("/dev/store/restorations", {});
+    },
     getEntitlement: async () => (await getAccount()).subscription,
   };
 }

@@ -42,6 +42,11 @@ export function setSubscription(
   return postControl("subscriptions", { email, product, state });
 }
 
+/** Signs the phone of `email` in to the store account of `otherEmail`. */
+export function shareStoreAccount(email: string, otherEmail: string): Promise<void> {
+  return postControl("store-account", { email, otherEmail });
+}
+
 export function setPushFailing(isFailing: boolean): Promise<void> {
   return postControl("push-status", { status: isFailing ? "failing" : "working" });
 }

@@ -34,6 +34,12 @@ function defineControl<Body>(
   });
 }
 
+async function getUserId({ db }: Context, email: string): Promise<string> {
+  const [user] = await db.select().from(users).where(eq(users.email, email));
+  if (user === undefined) throw createNotFoundError("account");
+  return user.id;
+}
+
 /** The routes behind the `/dev` page and the end-to-end tests. */
 export function createControlRoutes(standIns: StandIns): Route[] {
   const { sampleHost, store, pushGateway } = standIns;
@@ -70,11 +76,17 @@ export function createControlRoutes(standIns: StandIns): Route[] {
         product: z.enum(PRODUCTS),
         state: z.enum(ENTITLEMENT_STATES),
       }),
-      async ({ db }, { email, product, state }) => {
-        const [user] = await db.select().from(users).where(eq(users.email, email));
-        if (user === undefined) throw createNotFoundError("account");
-        await store.setSubscription(user.id, product, state);
-      },
+      async (context, { email, product, state }) =>
+        store.setSubscription(await getUserId(context, email), product, state),
+    ),
+    defineControl(
+      "/dev/store-account",
+      z.object({ email: emailSchema, otherEmail: emailSchema }),
+      async (context, { email, otherEmail }) =>
+        store.shareStoreAccount(
+          await getUserId(context, email),
+          await getUserId(context, otherEmail),
+        ),
     ),
     defineControl(
       "/dev/purchase-outcome",

@@ -48,6 +48,10 @@ export function renderDevPage(standIns: StandIns): string {
       renderSelect("Product", "product", PRODUCTS),
       renderSelect("State", "state", ENTITLEMENT_STATES),
     ]),
+    renderForm("/dev/store-account", "Share a store account", [
+      renderInput("Email", "email", "pro@example.com"),
+      renderInput("Uses the store account of", "otherEmail", "free@example.com"),
+    ]),
     renderForm("/dev/purchase-outcome", "Set how purchases end", [
       renderSelect("Outcome", "outcome", PURCHASE_OUTCOMES, standIns.store.outcome),
     ]),

@@ -15,8 +15,8 @@ export function createDeviceRoutes({ store, pushGateway }: StandIns): Route[] {
       response: z.unknown(),
       handle: async ({ user }) => ({
         isAvailable: store.outcome !== "unavailable",
-        hasUsedTrial: store.subscriptions.has(user.id),
-        subscription: store.subscriptions.get(user.id) ?? null,
+        hasUsedTrial: store.getSubscription(user.id) !== null,
+        subscription: store.getSubscription(user.id),
       }),
     }),
     defineRoute({
@@ -27,6 +27,17 @@ export function createDeviceRoutes({ store, pushGateway }: StandIns): Route[] {
       body: z.object({ product: z.enum(PRODUCTS) }),
       response: z.unknown(),
       handle: async ({ user, body }) => ({ outcome: await store.purchase(user.id, body.product) }),
+    }),
+    defineRoute({
+      method: "post",
+      path: "/dev/store/restorations",
+      operationId: "restorePurchases",
+      summary: "Restore the subscription of the user's store account",
+      response: z.unknown(),
+      async handle({ user }) {
+        await store.restore(user.id);
+        return {};
+      },
     }),
     defineRoute({
       method: "get",

@@ -18,12 +18,16 @@ const LONG_LIVED_ACCESS_TOKEN = { ...ACCESS_TOKEN, lifetimeSeconds: 10 * 365 * 2
 
 export type TestUser = Awaited<ReturnType<typeof createTestUser>>;
 
-/** Replaces the user's entitlements with one that grants `tier` for a year. */
+/** Replaces the user's entitlements with one that grants `tier` for a year, as a renewal would. */
 export async function setTier({ context }: TestServer, userId: string, tier: Tier, seats = 5) {
-  await context.db.delete(entitlements).where(eq(entitlements.userId, userId));
+  const [previous] = await context.db
+    .delete(entitlements)
+    .where(eq(entitlements.userId, userId))
+    .returning();
   if (tier === "free") return;
   await context.db.insert(entitlements).values({
     userId,
+    orgId: tier === "enterprise" ? previous?.orgId : null,
     product: tier === "pro" ? "pro_yearly" : "enterprise",
     state: "active",
     seats: tier === "enterprise" ? seats : null,

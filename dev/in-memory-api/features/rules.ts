@@ -22,6 +22,7 @@ export function buildRule(overrides: Partial<AlertRule> = {}): AlertRule {
     channels: ["push"],
     orgTeamId: null,
     enabled: true,
+    isPausedByPlan: false,
     createdAt: "2026-01-05T09:00:00.000Z",
     lastMatchedAt: null,
     isLimited: false,

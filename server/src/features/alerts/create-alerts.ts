@@ -72,6 +72,6 @@ export async function createAlerts(context: Context, changes: ItemChange[]): Pro
     const newAlerts = insertedBatches.flat();
 
     await schedulePushes(context, tx, newAlerts);
-    await scheduleTeamPosts(context, tx, newAlerts);
+    await scheduleTeamPosts(context, tx, firedRules);
   });
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { inArray } from "drizzle-orm";
-import { groupBy, uniq } from "es-toolkit";
+import { compact, groupBy, uniq } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
@@ -12,7 +12,7 @@ import type { FiredRule } from "./find-fired-rules.ts";
 
 export type NewAlert = FiredRule & { id: string; userId: string };
 
-/** A rule alerts its owner and, if it is routed, each member of its team. */
+/** A rule alerts its `ownerId`, if it has one, and each member of its team. */
 export async function addRecipients(tx: Transaction, firedRules: FiredRule[]): Promise<NewAlert[]> {
   const teamIds = uniq(firedRules.flatMap(({ rule }) => rule.orgTeamId ?? []));
   const members = await tx.select().from(teamMembers).where(inArray(teamMembers.teamId, teamIds));
@@ -21,7 +21,7 @@ export async function addRecipients(tx: Transaction, firedRules: FiredRule[]): P
   return firedRules.flatMap((firedRule) => {
     const { ownerId, orgTeamId } = firedRule.rule;
     const memberIds = (membersByTeamId[orgTeamId ?? ""] ?? []).map(({ userId }) => userId);
-    return uniq([ownerId, ...memberIds]).map((userId) => ({
+    return uniq(compact([ownerId, ...memberIds])).map((userId) => ({
       ...firedRule,
       id: randomUUID(),
       userId,
@@ -29,22 +29,22 @@ export async function addRecipients(tx: Transaction, firedRules: FiredRule[]): P
   });
 }
 
-function buildTeamPosts(newAlerts: NewAlert[]): TeamPost[] {
-  return newAlerts.flatMap(({ rule, userId, itemId, matchReason }) => {
-    // The owner's alert stands for the rule, which posts once however many members it alerts.
-    if (rule.orgTeamId === null || userId !== rule.ownerId) return [];
+function buildTeamPosts(firedRules: FiredRule[]): TeamPost[] {
+  return firedRules.flatMap(({ rule, itemId, matchReason }) => {
+    if (rule.orgTeamId === null) return [];
     const channels = WEBHOOK_CHANNELS.filter((channel) => rule.channels.includes(channel));
     if (channels.length === 0) return [];
     return [{ teamId: rule.orgTeamId, itemId, ruleName: rule.name, matchReason, channels }];
   });
 }
 
+/** A rule posts even if its team has no members. The job drops a post that exists already. */
 export async function scheduleTeamPosts(
   context: Context,
   tx: Transaction,
-  newAlerts: NewAlert[],
+  firedRules: FiredRule[],
 ): Promise<void> {
-  const posts = buildTeamPosts(newAlerts);
+  const posts = buildTeamPosts(firedRules);
   if (posts.length === 0) return;
   await enqueueJobs(context.jobQueue, tx, routeToWebhooksJob, [{ data: { posts } }]);
 }

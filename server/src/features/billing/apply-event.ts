@@ -1,79 +1,62 @@
 import { addHours } from "date-fns/addHours";
 import { min } from "date-fns/min";
-import { eq, lte, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
+import { ADVISORY_LOCK_KEYS } from "../../db/advisory-locks.ts";
 import { getOnlyRow, type Transaction } from "../../db/database.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
-import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { hashSecret } from "../../lib/secrets.ts";
 import { users } from "../auth/tables.ts";
-import { entitlements } from "../entitlements/tables.ts";
-import { enforceRuleLimitsJob } from "../rules/jobs.ts";
+import { adoptAdminEntitlements } from "../orgs/org-entitlement.ts";
+import { enqueueRuleLimitCheck } from "../rules/enforce-limits.ts";
 import type { BillingEvent, BillingOutcome } from "./schemas.ts";
+import { type HashedEvent, lockEntitlement, storeEntitlement } from "./store-entitlement.ts";
 import { billingEvents, storeTrials } from "./tables.ts";
 
 const TRIAL_HOURS = 7 * 24;
 
-/** Returns the end of the event's trial, or null when its store account has had another one. */
+/** Returns the end of the store account's one trial, or null if it ended before the event. */
 async function claimTrial(
-  context: Context,
   tx: Transaction,
-  event: BillingEvent,
+  { storeAccountHash, expiresAt, occurredAt }: HashedEvent,
 ): Promise<Date | null> {
-  const storeAccountHash = hashSecret(context.keys, event.storeAccountId);
-  const endsAt = min([event.expiresAt, addHours(event.occurredAt, TRIAL_HOURS)]);
-  await tx
-    .insert(storeTrials)
-    .values({ storeAccountHash, userId: event.userId, endsAt })
-    .onConflictDoNothing();
+  const endsAt = min([expiresAt, addHours(occurredAt, TRIAL_HOURS)]);
+  await tx.insert(storeTrials).values({ storeAccountHash, endsAt }).onConflictDoNothing();
 
   const trial = getOnlyRow(
     await tx.select().from(storeTrials).where(eq(storeTrials.storeAccountHash, storeAccountHash)),
   );
-  const isSameTrial = trial.userId === event.userId && event.occurredAt < trial.endsAt;
-  return isSameTrial ? trial.endsAt : null;
+  return occurredAt < trial.endsAt ? trial.endsAt : null;
 }
 
-/** Returns false when a later event for the same product has already been applied. */
-async function storeEntitlement(tx: Transaction, event: BillingEvent): Promise<boolean> {
-  const { userId, product, state, expiresAt, occurredAt, seats } = event;
-  const storedRows = await tx
-    .insert(entitlements)
-    .values({ userId, product, state, expiresAt, occurredAt, seats })
-    .onConflictDoUpdate({
-      target: [entitlements.userId, entitlements.product],
-      set: {
-        state,
-        expiresAt,
-        occurredAt,
-        seats: sql`coalesce(excluded.seats, ${entitlements.seats})`,
-      },
-      setWhere: lte(entitlements.occurredAt, occurredAt),
-    })
-    .returning();
-  return storedRows.length > 0;
-}
-
-/** The only writer of entitlements. Events may repeat and may arrive in any order. */
-export function applyBillingEvent(context: Context, event: BillingEvent): Promise<BillingOutcome> {
+/** The only writer of an entitlement's state. Events may repeat and may arrive in any order. */
+export function applyBillingEvent(context: Context, input: BillingEvent): Promise<BillingOutcome> {
+  const event = { ...input, storeAccountHash: hashSecret(context.keys, input.storeAccountId) };
   return context.db.transaction(async (tx) => {
-    if ((await tx.$count(users, eq(users.id, event.userId))) === 0)
+    // Two first events of one store account have no row to lock.
+    await tx.execute(sql`select pg_advisory_xact_lock(${ADVISORY_LOCK_KEYS.billingEvents})`);
+    const stored = await lockEntitlement(context, tx, event);
+    // An organisation's events name its buyer, whose account may have been deleted.
+    const userId = stored?.orgId ? null : event.userId;
+    if (userId !== null && (await tx.$count(users, eq(users.id, userId))) === 0) {
       throw createNotFoundError("user");
+    }
 
     const newEvents = await tx
       .insert(billingEvents)
-      .values({ id: event.eventId, userId: event.userId })
+      .values({ id: event.eventId, userId })
       .onConflictDoNothing()
       .returning();
     if (newEvents.length === 0) return "duplicate";
 
-    const expiresAt =
-      event.state === "trial" ? await claimTrial(context, tx, event) : event.expiresAt;
+    const expiresAt = event.state === "trial" ? await claimTrial(tx, event) : event.expiresAt;
     if (expiresAt === null) return "trial_refused";
-    if (!(await storeEntitlement(tx, { ...event, expiresAt }))) return "superseded";
+    if (stored !== undefined && stored.occurredAt > event.occurredAt) return "superseded";
 
-    await enqueueJobs(context.jobQueue, tx, enforceRuleLimitsJob, [{ data: {} }]);
+    await storeEntitlement(tx, stored, { ...event, expiresAt });
+    if (event.product === "enterprise") await adoptAdminEntitlements(tx, context.clock.now());
+    await enqueueRuleLimitCheck(context, tx);
     return "applied";
   });
 }

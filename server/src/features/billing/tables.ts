@@ -8,9 +8,8 @@ export const billingEvents = pgTable(
   "billing_events",
   {
     id: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    /** Null for an event of an organisation's entitlement. */
+    userId: uuid().references(() => users.id, { onDelete: "cascade" }),
   },
   (table) => [index().on(table.userId)],
 );
@@ -18,6 +17,5 @@ export const billingEvents = pgTable(
 /** The one trial of each store account. It outlives the user, so deleting an account earns none. */
 export const storeTrials = pgTable("store_trials", {
   storeAccountHash: text().primaryKey(),
-  userId: uuid().references(() => users.id, { onDelete: "set null" }),
   endsAt: timestampColumn().notNull(),
 });

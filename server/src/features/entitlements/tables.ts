@@ -1,18 +1,25 @@
-import { integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { index, integer, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 
 import { timestampColumn } from "../../db/columns.ts";
 import { users } from "../auth/tables.ts";
+import { organisations } from "../orgs/tables.ts";
 
 export const PRODUCTS = ["pro_monthly", "pro_yearly", "enterprise"] as const;
 export const ENTITLEMENT_STATES = ["trial", "active", "grace", "expired"] as const;
 
-/** The latest billing event of each user and product. */
+/** The latest billing event of each store account and product. */
 export const entitlements = pgTable(
   "entitlements",
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    id: uuid().primaryKey().defaultRandom(),
+    /** Null until the next event of a row that was stored without its store account. */
+    storeAccountHash: text(),
+    /** The holder. With `orgId`, it is the buyer, and null once the buyer is not a member. */
+    userId: uuid().references(() => users.id, { onDelete: "cascade" }),
+    /** The organisation that owns this Enterprise entitlement. */
+    orgId: uuid().references(() => organisations.id, { onDelete: "set null" }),
+    /** The keyed hash of a departed buyer's id. It identifies a row without `storeAccountHash`. */
+    buyerIdHash: text(),
     product: text({ enum: PRODUCTS }).notNull(),
     state: text({ enum: ENTITLEMENT_STATES }).notNull(),
     /** In the `grace` state, the end of the grace period. */
@@ -21,5 +28,11 @@ export const entitlements = pgTable(
     seats: integer(),
     occurredAt: timestampColumn().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.product] })],
+  (table) => [
+    unique().on(table.storeAccountHash, table.product),
+    index().on(table.userId),
+    index().on(table.orgId),
+  ],
 );
+
+export type EntitlementRow = typeof entitlements.$inferSelect;

@@ -1,21 +1,16 @@
-import { eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, ne } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
 import { ApiError, createNotFoundError } from "../../http/api-error.ts";
 import { users } from "../auth/tables.ts";
-import { alertRules } from "../rules/tables.ts";
-import {
-  changeAsAdmin,
-  enqueueRuleLimitCheck,
-  findMembership,
-  lockOrganisationOfUser,
-  type Membership,
-  requireMembership,
-} from "./membership.ts";
-import { getOrgEntitlement, reassignEntitlementHolders } from "./org-entitlement.ts";
+import { enqueueRuleLimitCheck } from "../rules/enforce-limits.ts";
+import { lockOrganisationOfUser, releaseRoutedRules } from "../rules/team-routing.ts";
+import { changeAsAdmin, findMembership, type Membership, requireMembership } from "./membership.ts";
+import { releaseEntitlements } from "./org-entitlement.ts";
+import { dissolveOrganisation } from "./organisation.ts";
 import type { OrgRole } from "./schemas.ts";
-import { orgInvites, orgMembers, organisations } from "./tables.ts";
+import { orgInvites, orgMembers } from "./tables.ts";
 
 async function getMember(tx: Transaction, orgId: string, userId: string): Promise<Membership> {
   const member = await findMembership(tx, userId);
@@ -24,21 +19,16 @@ async function getMember(tx: Transaction, orgId: string, userId: string): Promis
 }
 
 /** The longest-standing member comes first. */
-function listMembers(tx: Transaction, orgId: string): Promise<Membership[]> {
+function listOtherMembers(tx: Transaction, { orgId, userId }: Membership): Promise<Membership[]> {
   return tx
     .select()
     .from(orgMembers)
-    .where(eq(orgMembers.orgId, orgId))
+    .where(and(eq(orgMembers.orgId, orgId), ne(orgMembers.userId, userId)))
     .orderBy(orgMembers.joinedAt, orgMembers.userId);
 }
 
 function hasAdmin(members: Membership[]): boolean {
   return members.some((member) => member.role === "admin");
-}
-
-async function listOtherMembers(tx: Transaction, member: Membership): Promise<Membership[]> {
-  const members = await listMembers(tx, member.orgId);
-  return members.filter(({ userId }) => userId !== member.userId);
 }
 
 function createLastAdminError(): ApiError {
@@ -49,61 +39,33 @@ function createLastAdminError(): ApiError {
   );
 }
 
-async function isActiveHolder(
-  context: Context,
-  tx: Transaction,
-  member: Membership,
-): Promise<boolean> {
-  const { holderId, isInForce } = await getOrgEntitlement(tx, member.orgId, context.clock.now());
-  return isInForce && holderId === member.userId;
-}
-
 /** Also deletes an organisation that is left empty, and promotes a member if no admin is left. */
 async function deleteMember(context: Context, tx: Transaction, member: Membership): Promise<void> {
   const { orgId, userId } = member;
-  await tx.delete(orgMembers).where(eq(orgMembers.userId, userId));
-  await tx.update(alertRules).set({ orgTeamId: null }).where(eq(alertRules.ownerId, userId));
-  await enqueueRuleLimitCheck(context, tx);
+  const otherMembers = await listOtherMembers(tx, member);
+  const [longestStanding] = otherMembers;
+  if (longestStanding === undefined) return dissolveOrganisation(context, tx, orgId, userId);
 
-  const remainingMembers = await listMembers(tx, orgId);
-  const [longestStanding] = remainingMembers;
-  if (longestStanding === undefined) {
-    await tx.delete(organisations).where(eq(organisations.id, orgId));
-    return;
-  }
-  if (!hasAdmin(remainingMembers)) {
-    await tx
-      .update(orgMembers)
-      .set({ role: "admin" })
-      .where(eq(orgMembers.userId, longestStanding.userId));
-  }
+  await releaseRoutedRules(tx, userId);
+  await releaseEntitlements(context, tx, member);
+  await tx.delete(orgMembers).where(eq(orgMembers.userId, userId));
+  await enqueueRuleLimitCheck(context, tx);
+  if (hasAdmin(otherMembers)) return;
   await tx
-    .update(organisations)
-    .set({ entitlementHolderId: null })
-    .where(eq(organisations.entitlementHolderId, userId));
-  await reassignEntitlementHolders(tx, context.clock.now(), orgId);
+    .update(orgMembers)
+    .set({ role: "admin" })
+    .where(eq(orgMembers.userId, longestStanding.userId));
 }
 
-/** Refuses a removal that would leave the other members without an admin or without their tier. */
+/** Refuses a removal that would leave the other members without an admin. */
 async function deleteMemberIfAllowed(
   context: Context,
   tx: Transaction,
   member: Membership,
 ): Promise<void> {
   const otherMembers = await listOtherMembers(tx, member);
-  if (otherMembers.length === 0) return deleteMember(context, tx, member);
-  if (!hasAdmin(otherMembers)) throw createLastAdminError();
-
-  const wasActiveHolder = await isActiveHolder(context, tx, member);
+  if (otherMembers.length > 0 && !hasAdmin(otherMembers)) throw createLastAdminError();
   await deleteMember(context, tx, member);
-  const { isInForce } = await getOrgEntitlement(tx, member.orgId, context.clock.now());
-  if (wasActiveHolder && !isInForce) {
-    throw new ApiError(
-      409,
-      "entitlement_holder",
-      "This account’s plan provides everyone’s seats. It can leave once another admin has an Enterprise plan, or you can delete the organisation.",
-    );
-  }
 }
 
 export async function changeRole(
@@ -115,13 +77,7 @@ export async function changeRole(
     const member = await getMember(tx, orgId, userId);
     if (role === "member") {
       if (!hasAdmin(await listOtherMembers(tx, member))) throw createLastAdminError();
-      if (await isActiveHolder(context, tx, member)) {
-        throw new ApiError(
-          409,
-          "entitlement_holder",
-          "This account’s plan provides everyone’s seats, so it stays an admin.",
-        );
-      }
+      await releaseRoutedRules(tx, userId);
     }
     await tx.update(orgMembers).set({ role }).where(eq(orgMembers.userId, userId));
   });

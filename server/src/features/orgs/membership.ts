@@ -1,12 +1,12 @@
-import { eq, inArray } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import type { Executor, Transaction } from "../../db/database.ts";
 import { ApiError } from "../../http/api-error.ts";
-import { enqueueJobs } from "../../jobs/job-queue.ts";
-import { enforceRuleLimitsJob } from "../rules/jobs.ts";
+import { enqueueRuleLimitCheck } from "../rules/enforce-limits.ts";
+import { lockOrganisationOfUser } from "../rules/team-routing.ts";
 import type { OrgRole } from "./schemas.ts";
-import { orgMembers, organisations } from "./tables.ts";
+import { orgMembers } from "./tables.ts";
 
 export type Membership = typeof orgMembers.$inferSelect;
 
@@ -31,19 +31,6 @@ export async function requireAdmin(db: Executor, userId: string): Promise<Member
   return membership;
 }
 
-/** Serialises changes to the seats, roles and teams of the user's organisation, if there is one. */
-export async function lockOrganisationOfUser(tx: Transaction, userId: string): Promise<void> {
-  const orgId = tx
-    .select({ id: orgMembers.orgId })
-    .from(orgMembers)
-    .where(eq(orgMembers.userId, userId));
-  await tx
-    .select()
-    .from(organisations)
-    .where(inArray(organisations.id, orgId))
-    .for("no key update");
-}
-
 /** Runs `change` under the organisation's lock. The role is read after the lock is granted. */
 export function changeAsAdmin<Result>(
   context: Context,
@@ -55,10 +42,6 @@ export function changeAsAdmin<Result>(
     const { orgId } = await requireAdmin(tx, userId);
     return change(tx, orgId);
   });
-}
-
-export async function enqueueRuleLimitCheck(context: Context, db: Executor): Promise<void> {
-  await enqueueJobs(context.jobQueue, db, enforceRuleLimitsJob, [{ data: {} }]);
 }
 
 export function createAlreadyMemberError(): ApiError {

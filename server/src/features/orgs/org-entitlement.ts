@@ -1,32 +1,22 @@
-import { and, type Column, eq, exists, gt, not, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, gt, isNull, not, sql } from "drizzle-orm";
 
-import type { Executor } from "../../db/database.ts";
+import type { Context } from "../../context.ts";
+import type { Executor, Transaction } from "../../db/database.ts";
 import { ApiError } from "../../http/api-error.ts";
+import { hashSecret } from "../../lib/secrets.ts";
 import { entitlements } from "../entitlements/tables.ts";
-import { isEntitlementInForce } from "../entitlements/tier.ts";
+import { hasOrgEntitlement, isEntitlementInForce } from "../entitlements/tier.ts";
 import type { Seats } from "./schemas.ts";
-import { orgInvites, orgMembers, organisations } from "./tables.ts";
+import { orgInvites, orgMembers } from "./tables.ts";
 
-/** The holder's own seat, for an entitlement whose billing event named no seat count. */
+/** The buyer's own seat, for an entitlement whose billing event named no seat count. */
 const DEFAULT_SEAT_COUNT = 1;
 
 export interface OrgEntitlement {
-  holderId: string | null;
+  /** Null once the buyer is not a member. */
+  buyerId: string | null;
   isInForce: boolean;
   seats: Seats;
-}
-
-function isEnterpriseEntitlementOf(userIdColumn: Column): SQL | undefined {
-  return and(eq(entitlements.userId, userIdColumn), eq(entitlements.product, "enterprise"));
-}
-
-function hasEnterpriseEntitlement(db: Executor, userIdColumn: Column, now: Date): SQL {
-  return exists(
-    db
-      .select({ userId: entitlements.userId })
-      .from(entitlements)
-      .where(and(isEnterpriseEntitlementOf(userIdColumn), isEntitlementInForce(now))),
-  );
 }
 
 export async function getOrgEntitlement(
@@ -36,13 +26,14 @@ export async function getOrgEntitlement(
 ): Promise<OrgEntitlement> {
   const [entitlement] = await db
     .select({
-      holderId: entitlements.userId,
+      buyerId: entitlements.userId,
       seats: entitlements.seats,
       isInForce: sql<boolean>`${isEntitlementInForce(now)}`,
     })
-    .from(organisations)
-    .innerJoin(entitlements, isEnterpriseEntitlementOf(organisations.entitlementHolderId))
-    .where(eq(organisations.id, orgId));
+    .from(entitlements)
+    .where(eq(entitlements.orgId, orgId))
+    .orderBy(desc(isEntitlementInForce(now)), desc(entitlements.expiresAt))
+    .limit(1);
   const total = entitlement ? (entitlement.seats ?? DEFAULT_SEAT_COUNT) : 0;
   const used = await db.$count(orgMembers, eq(orgMembers.orgId, orgId));
   const invited = await db.$count(
@@ -51,7 +42,7 @@ export async function getOrgEntitlement(
   );
 
   return {
-    holderId: entitlement?.holderId ?? null,
+    buyerId: entitlement?.buyerId ?? null,
     isInForce: entitlement?.isInForce ?? false,
     seats: { total, used, invited, available: Math.max(0, total - used - invited) },
   };
@@ -72,25 +63,51 @@ export async function requireOrgEntitlement(
 }
 
 /**
- * Makes an admin who has an Enterprise entitlement the holder of each organisation whose holder has
- * left or lapsed. `orgId` limits it to one organisation.
+ * Gives each organisation that has no entitlement in force its admins' own Enterprise entitlements.
+ * `orgId` limits it to one organisation.
  */
-export async function reassignEntitlementHolders(
+export async function adoptAdminEntitlements(
   db: Executor,
   now: Date,
   orgId?: string,
 ): Promise<void> {
   await db
-    .update(organisations)
-    .set({ entitlementHolderId: orgMembers.userId })
+    .update(entitlements)
+    .set({ orgId: orgMembers.orgId })
     .from(orgMembers)
     .where(
       and(
-        orgId === undefined ? undefined : eq(organisations.id, orgId),
-        eq(orgMembers.orgId, organisations.id),
+        orgId === undefined ? undefined : eq(orgMembers.orgId, orgId),
+        eq(orgMembers.userId, entitlements.userId),
         eq(orgMembers.role, "admin"),
-        hasEnterpriseEntitlement(db, orgMembers.userId, now),
-        not(hasEnterpriseEntitlement(db, organisations.entitlementHolderId, now)),
+        isNull(entitlements.orgId),
+        eq(entitlements.product, "enterprise"),
+        isEntitlementInForce(now),
+        not(hasOrgEntitlement(orgMembers.orgId, now)),
       ),
     );
+}
+
+/** Leaves the entitlements that a departing member bought with their organisation. */
+export async function releaseEntitlements(
+  context: Context,
+  tx: Transaction,
+  { orgId, userId }: { orgId: string; userId: string },
+): Promise<void> {
+  await tx
+    .update(entitlements)
+    .set({ userId: null, buyerIdHash: hashSecret(context.keys, userId) })
+    .where(and(eq(entitlements.orgId, orgId), eq(entitlements.userId, userId)));
+}
+
+/** Makes an organisation's entitlements personal: their buyer's if a member, else `adminId`'s. */
+export async function returnEntitlements(
+  tx: Transaction,
+  orgId: string,
+  adminId: string,
+): Promise<void> {
+  await tx
+    .update(entitlements)
+    .set({ orgId: null, userId: sql`coalesce(${entitlements.userId}, ${adminId})` })
+    .where(eq(entitlements.orgId, orgId));
 }

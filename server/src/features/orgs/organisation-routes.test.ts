@@ -11,7 +11,7 @@ import {
   inviteUser,
 } from "../../../test/test-orgs.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
-import { createTestUser, setTier, type TestUser } from "../../../test/test-users.ts";
+import { createTestUser, setTier, TEST_PASSWORD, type TestUser } from "../../../test/test-users.ts";
 import { alertRules } from "../rules/tables.ts";
 import { maintainOrganisationsJob } from "./jobs.ts";
 import { releaseMembership } from "./members.ts";
@@ -28,7 +28,7 @@ function releaseUser({ id }: TestUser) {
 }
 
 describe("creating", () => {
-  test("the holder becomes the admin and takes one seat", async () => {
+  test("the buyer becomes the admin and takes one seat", async () => {
     const { admin } = await createTestOrg(server, { name: "  Example \n Bank " });
 
     expect(await getOrg(admin)).toMatchObject({
@@ -131,18 +131,14 @@ describe("leaving", () => {
     expect((await member.api.get("/orgs/current")).body.code).toBe("no_organisation");
   });
 
-  test("leaving ends team membership and the routing of the departingAdmin's rules", async () => {
+  test("leaving ends team membership", async () => {
     const { orgId, admin } = await createTestOrg(server);
-    const departingAdmin = await addTestMember(server, orgId, "admin");
-    const { teamId } = await createTestTeam(admin, [departingAdmin]);
-    await departingAdmin.api.post("/rules").send({ name: "Edge", orgTeamId: teamId }).expect(201);
+    const member = await addTestMember(server, orgId);
+    await createTestTeam(admin, [member]);
 
-    await departingAdmin.api.post("/orgs/current/leave").expect(204);
+    await member.api.post("/orgs/current/leave").expect(204);
 
-    expect((await getOrg(admin)).teams).toMatchObject([{ memberIds: [], rules: [] }]);
-    expect((await departingAdmin.api.get("/rules")).body.items).toMatchObject([
-      { orgTeamId: null },
-    ]);
+    expect((await getOrg(admin)).teams).toMatchObject([{ memberIds: [] }]);
   });
 
   test("the last member's leaving deletes the organisation", async () => {
@@ -159,28 +155,56 @@ describe("leaving", () => {
 
     expect((await admin.api.post("/orgs/current/leave")).body.code).toBe("last_admin");
   });
+});
 
-  test("the holder cannot be removed while members depend on the entitlement", async () => {
-    const { orgId, admin } = await createTestOrg(server);
-    const otherAdmin = await addTestMember(server, orgId, "admin");
+describe("the plan", () => {
+  async function createOrgWithSuccessor() {
+    const { orgId, admin: buyer } = await createTestOrg(server);
+    return { buyer, successor: await addTestMember(server, orgId, "admin") };
+  }
 
-    const response = await otherAdmin.api.delete(`/orgs/current/members/${admin.id}`);
+  test.each<[string, (buyer: TestUser, successor: TestUser) => Promise<{ ok: boolean }>]>([
+    ["steps down", (buyer) => setRole(buyer, buyer, "member")],
+    ["leaves", (buyer) => buyer.api.post("/orgs/current/leave")],
+    ["is removed", (buyer, successor) => successor.api.delete(`/orgs/current/members/${buyer.id}`)],
+    [
+      "deletes their account",
+      (buyer) => buyer.api.post("/me/delete").send({ password: TEST_PASSWORD }),
+    ],
+  ])("stays with the organisation when its buyer %s", async (_, handOver) => {
+    const { buyer, successor } = await createOrgWithSuccessor();
 
-    expect(response.body.code).toBe("entitlement_holder");
-    expect((await getOrg(admin)).isEntitlementInForce).toBe(true);
-  });
-
-  test("the holder can leave once another admin has an entitlement", async () => {
-    const { orgId, admin } = await createTestOrg(server);
-    const successor = await addTestMember(server, orgId, "admin");
-    await setTier(server, successor.id, "enterprise", 9);
-
-    await admin.api.post("/orgs/current/leave").expect(204);
+    expect((await handOver(buyer, successor)).ok).toBe(true);
 
     expect(await getOrg(successor)).toMatchObject({
       isEntitlementInForce: true,
-      seats: { total: 9 },
+      seats: { total: 5 },
     });
+  });
+
+  test("gives no tier to a buyer who has left", async () => {
+    const { buyer } = await createOrgWithSuccessor();
+
+    await buyer.api.post("/orgs/current/leave").expect(204);
+
+    expect(await getTier(buyer)).toBe("free");
+  });
+
+  test("returns to its buyer when the organisation is deleted", async () => {
+    const { buyer, successor } = await createOrgWithSuccessor();
+
+    await successor.api.delete("/orgs/current").expect(204);
+
+    expect([await getTier(buyer), await getTier(successor)]).toEqual(["enterprise", "free"]);
+  });
+
+  test("goes to the admin who deletes the organisation after its buyer has left", async () => {
+    const { buyer, successor } = await createOrgWithSuccessor();
+    await buyer.api.post("/orgs/current/leave").expect(204);
+
+    await successor.api.delete("/orgs/current").expect(204);
+
+    expect(await getTier(successor)).toBe("enterprise");
   });
 });
 
@@ -204,13 +228,6 @@ describe("roles", () => {
     await setRole(admin, member, "admin").expect(200);
 
     expect((await getOrg(member)).role).toBe("admin");
-  });
-
-  test("the holder cannot be demoted", async () => {
-    const { orgId, admin } = await createTestOrg(server);
-    const otherAdmin = await addTestMember(server, orgId, "admin");
-
-    expect((await setRole(otherAdmin, admin, "member")).body.code).toBe("entitlement_holder");
   });
 
   test("two admins who step down concurrently leave one admin", async () => {

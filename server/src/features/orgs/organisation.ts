@@ -1,28 +1,33 @@
 import { and, eq, gt } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
-import { getOnlyRow } from "../../db/database.ts";
+import { getOnlyRow, type Transaction } from "../../db/database.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
 import { users } from "../auth/tables.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
+import { enqueueRuleLimitCheck } from "../rules/enforce-limits.ts";
+import { unrouteRules } from "../rules/team-routing.ts";
 import {
   addMember,
   changeAsAdmin,
   createAlreadyMemberError,
-  enqueueRuleLimitCheck,
   findMembership,
   requireMembership,
 } from "./membership.ts";
-import { getOrgEntitlement } from "./org-entitlement.ts";
+import {
+  adoptAdminEntitlements,
+  getOrgEntitlement,
+  returnEntitlements,
+} from "./org-entitlement.ts";
 import type { Organisation } from "./schemas.ts";
-import { orgInvites, orgMembers, organisations } from "./tables.ts";
+import { orgInvites, orgMembers, organisations, teams } from "./tables.ts";
 import { listTeams } from "./teams.ts";
 
 export async function getOrganisation(context: Context, userId: string): Promise<Organisation> {
   const { db } = context;
   const now = context.clock.now();
   const { orgId, role } = await requireMembership(db, userId);
-  const [orgRows, entitlement, members, invites, teams] = await Promise.all([
+  const [orgRows, entitlement, members, invites, teamDetails] = await Promise.all([
     db.select().from(organisations).where(eq(organisations.id, orgId)),
     getOrgEntitlement(db, orgId, now),
     db
@@ -51,10 +56,10 @@ export async function getOrganisation(context: Context, userId: string): Promise
     seats: entitlement.seats,
     members: members.map((member) => ({
       ...member,
-      isEntitlementHolder: member.id === entitlement.holderId,
+      isEntitlementHolder: member.id === entitlement.buyerId,
     })),
     invites: role === "admin" ? invites : [],
-    teams,
+    teams: teamDetails,
   };
 }
 
@@ -68,13 +73,12 @@ export async function createOrganisation(
     // Outside an organisation, the Enterprise tier can come only from the user's own entitlement.
     requireFeature(user.tier, "organisation");
 
-    const [organisation] = await tx
-      .insert(organisations)
-      .values({ name, entitlementHolderId: user.id, createdAt: context.clock.now() })
-      .onConflictDoNothing()
-      .returning();
-    if (organisation === undefined) throw createAlreadyMemberError();
-    await addMember(context, tx, { orgId: organisation.id, userId: user.id, role: "admin" });
+    const now = context.clock.now();
+    const { id: orgId } = getOnlyRow(
+      await tx.insert(organisations).values({ name, createdAt: now }).returning(),
+    );
+    await addMember(context, tx, { orgId, userId: user.id, role: "admin" });
+    await adoptAdminEntitlements(tx, now, orgId);
   });
 }
 
@@ -88,9 +92,23 @@ export async function renameOrganisation(
   });
 }
 
-export async function deleteOrganisation(context: Context, adminId: string): Promise<void> {
-  await changeAsAdmin(context, adminId, async (tx, orgId) => {
-    await tx.delete(organisations).where(eq(organisations.id, orgId));
-    await enqueueRuleLimitCheck(context, tx);
-  });
+/** Deletes the organisation but not its entitlements or rules, of which `adminId` is the fallback owner. */
+export async function dissolveOrganisation(
+  context: Context,
+  tx: Transaction,
+  orgId: string,
+  adminId: string,
+): Promise<void> {
+  const teamRows = await tx.select({ id: teams.id }).from(teams).where(eq(teams.orgId, orgId));
+  const teamIds = teamRows.map(({ id }) => id);
+  await unrouteRules(tx, teamIds, adminId);
+  await returnEntitlements(tx, orgId, adminId);
+  await tx.delete(organisations).where(eq(organisations.id, orgId));
+  await enqueueRuleLimitCheck(context, tx);
+}
+
+export function deleteOrganisation(context: Context, adminId: string): Promise<void> {
+  return changeAsAdmin(context, adminId, (tx, orgId) =>
+    dissolveOrganisation(context, tx, orgId, adminId),
+  );
 }

@@ -21,7 +21,7 @@ const memberSchema = z
     email: z.string(),
     role: orgRoleSchema,
     joinedAt: z.date(),
-    isEntitlementHolder: z.boolean().describe("This member's plan provides the seats."),
+    isEntitlementHolder: z.boolean().describe("This member bought the organisation's plan."),
   })
   .meta({ id: "OrgMember" });
 
@@ -58,7 +58,7 @@ const routedRuleSchema = z
   .object({
     id: z.string(),
     name: z.string(),
-    ownerId: z.string(),
+    ownerId: z.string().nullable().describe("The admin who routed it, while they are one."),
     enabled: z.boolean(),
     channels: z.array(z.string()),
   })

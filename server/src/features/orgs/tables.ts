@@ -24,10 +24,6 @@ export type WebhookChannel = (typeof WEBHOOK_CHANNELS)[number];
 export const organisations = pgTable("organisations", {
   id: uuid().primaryKey().defaultRandom(),
   name: text().notNull(),
-  /** The user whose Enterprise entitlement provides the seats and the members' tier. */
-  entitlementHolderId: uuid()
-    .unique()
-    .references(() => users.id, { onDelete: "set null" }),
   createdAt: timestampColumn().notNull(),
 });
 

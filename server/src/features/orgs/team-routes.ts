@@ -39,7 +39,7 @@ const deleteTeamRoute = defineRoute({
   method: "delete",
   path: "/orgs/current/teams/{id}",
   operationId: "deleteTeam",
-  summary: "Delete a team; its rules stay with their owners (admin)",
+  summary: "Delete a team; each rule becomes its author's, else the caller's (admin)",
   params: idParamsSchema,
   handle: ({ context, user, params }) => deleteTeam(context, user.id, params.id),
 });
@@ -62,7 +62,7 @@ const deleteWebhookRoute = defineRoute({
   method: "delete",
   path: "/orgs/current/teams/{id}/webhooks/{channel}",
   operationId: "deleteTeamWebhook",
-  summary: "Delete a webhook URL (admin)",
+  summary: "Delete a webhook URL, and its channel from the team's rules (admin)",
   params: webhookParamsSchema,
   handle: ({ context, user, params: { id, channel } }) =>
     deleteWebhook(context, user.id, { teamId: id, channel }),

@@ -5,7 +5,7 @@ import type { Context } from "../../context.ts";
 import { type Executor, getOnlyRow, type Transaction } from "../../db/database.ts";
 import { ApiError, createFieldError, createNotFoundError } from "../../http/api-error.ts";
 import { alertRules } from "../rules/tables.ts";
-import { selectIsTeamAdmin } from "../rules/team-routing.ts";
+import { unrouteRules } from "../rules/team-routing.ts";
 import { changeAsAdmin } from "./membership.ts";
 import { requireOrgEntitlement } from "./org-entitlement.ts";
 import type { Team, Webhook } from "./schemas.ts";
@@ -44,12 +44,7 @@ async function addTeamDetails(
   const routedRules = await db
     .select()
     .from(alertRules)
-    .where(
-      and(
-        inArray(alertRules.orgTeamId, teamIds),
-        selectIsTeamAdmin(alertRules.ownerId, alertRules.orgTeamId),
-      ),
-    )
+    .where(inArray(alertRules.orgTeamId, teamIds))
     .orderBy(alertRules.name);
 
   return teamRows.map(({ id, name }) => ({
@@ -160,6 +155,7 @@ export function updateTeam(
 export async function deleteTeam(context: Context, adminId: string, teamId: string): Promise<void> {
   await changeAsAdmin(context, adminId, async (tx, orgId) => {
     await requireTeam(tx, orgId, teamId);
+    await unrouteRules(tx, [teamId], adminId);
     await tx.delete(teams).where(eq(teams.id, teamId));
   });
 }

@@ -2,6 +2,7 @@ import type { Context } from "../../context.ts";
 import { CHAT_SERVICES } from "../../gateways/chat-services.ts";
 import { ApiError, createNotFoundError } from "../../http/api-error.ts";
 import { encryptSecret } from "../../lib/secrets.ts";
+import { removeChannelFromRules } from "../rules/team-routing.ts";
 import type { WebhookKey } from "./jobs.ts";
 import { changeAsAdmin } from "./membership.ts";
 import { requireOrgEntitlement } from "./org-entitlement.ts";
@@ -51,6 +52,7 @@ export async function deleteWebhook(
   await changeAsAdmin(context, adminId, async (tx, orgId) => {
     await requireTeam(tx, orgId, key.teamId);
     await tx.delete(teamWebhooks).where(isWebhook(key));
+    await removeChannelFromRules(tx, [key.teamId], key.channel);
   });
 }
 

@@ -5,15 +5,15 @@ import type { Context } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
 import type { FieldValues } from "../../db/json-object.ts";
 import { type CachedQuery, type Partitions, refreshPartitions } from "../../db/query-cache.ts";
-import { hasFeature, type Tier, TIER_LIMITS } from "../entitlements/tier-limits.ts";
-import { selectTier } from "../entitlements/tier.ts";
+import { type Tier, TIER_LIMITS } from "../entitlements/tier-limits.ts";
+import { hasOrgEntitlement, selectTier } from "../entitlements/tier.ts";
+import { teams } from "../orgs/tables.ts";
 import { createRuleMatcher, type RuleMatcher } from "./rule-matcher.ts";
 import { alertRules, type RuleRow } from "./tables.ts";
-import { selectIsTeamAdmin } from "./team-routing.ts";
 import { restrictRule } from "./tier-restrictions.ts";
 
-/** An enabled rule as its owner's tier and role leave it. */
-export type ActiveRule = Omit<RuleRow, "enabled" | "sequenceNumber">;
+/** An enabled rule as its tier leaves it. */
+export type ActiveRule = Omit<RuleRow, "enabled" | "isPausedByPlan" | "sequenceNumber">;
 
 interface RuleCache {
   partitions: Partitions<ActiveRule>;
@@ -24,37 +24,40 @@ const ruleCaches = new WeakMap<Database, RuleCache>();
 
 /** Everything that an active rule depends on. The cache is validated against these values. */
 const RULE_INPUTS = {
-  ...omit(getTableColumns(alertRules), ["enabled", "createdAt"]),
+  ...omit(getTableColumns(alertRules), ["enabled", "isPausedByPlan", "createdAt"]),
   createdTime: sql<number>`date_part('epoch', ${alertRules.createdAt}) * 1000`,
   tier: sql<Tier>`owners.tier`,
-  isTeamAdmin: selectIsTeamAdmin(alertRules.ownerId, alertRules.orgTeamId),
 };
 
 function buildRuleQuery(now: Date): CachedQuery<typeof RULE_INPUTS> {
   return {
     fields: RULE_INPUTS,
-    // The subquery computes the tier once for each owner, not once for each rule.
+    // An owner is a user, or a team with an entitlement. Its tier is computed once, not per rule.
     source: sql`${alertRules} join (
         select ${alertRules.ownerId} as id, ${selectTier(alertRules.ownerId, now)} as tier
         from ${alertRules} group by ${alertRules.ownerId}
-      ) as owners on owners.id = ${alertRules.ownerId}
+        union all
+        select ${teams.id}, 'enterprise' from ${teams} where ${hasOrgEntitlement(teams.orgId, now)}
+      ) as owners on owners.id = coalesce(${alertRules.orgTeamId}, ${alertRules.ownerId})
       where ${alertRules.enabled}`,
     partitionKey: sql`owners.id`,
   };
 }
 
-/** `rows` holds all enabled rules of each owner that it names. */
+/** `rows` holds all enabled rules of each owner that it names. A team's are limited on write only. */
 function toActiveRules(rows: FieldValues<typeof RULE_INPUTS>[]): ActiveRule[] {
   const oldestFirst = sortBy(rows, ["createdTime", "sequenceNumber"]);
-  return Object.values(groupBy(oldestFirst, ({ ownerId }) => ownerId))
-    .flatMap((ownRows) => ownRows.filter(({ tier }, index) => index < TIER_LIMITS[tier].maxRules))
-    .map((row) => {
-      const isRouted = row.isTeamAdmin && hasFeature(row.tier, "team_routing");
-      return Object.assign(row, restrictRule(row.tier, row), {
+  return Object.values(groupBy(oldestFirst, ({ orgTeamId, ownerId }) => `${orgTeamId ?? ownerId}`))
+    .flatMap((ownRows) =>
+      ownRows.filter(
+        ({ tier, orgTeamId }, index) => orgTeamId !== null || index < TIER_LIMITS[tier].maxRules,
+      ),
+    )
+    .map((row) =>
+      Object.assign(row, restrictRule(row.tier, row), {
         createdAt: new Date(Math.round(row.createdTime)),
-        orgTeamId: isRouted ? row.orgTeamId : null,
-      });
-    });
+      }),
+    );
 }
 
 /**

@@ -1,6 +1,6 @@
 import { defineJob } from "../../jobs/job.ts";
 
-/** Disables the rules that exceed their owner's tier. */
+/** Pauses the rules that exceed their plan, and resumes those that it covers again. */
 export const enforceRuleLimitsJob = defineJob({ name: "enforce-rule-limits", policy: "stately" });
 
 export const refreshSuggestionsJob = defineJob({ name: "refresh-suggestions", policy: "stately" });

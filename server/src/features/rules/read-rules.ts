@@ -4,20 +4,19 @@ import type { Context } from "../../context.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import { alerts } from "../alerts/tables.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
-import { hasFeature } from "../entitlements/tier-limits.ts";
-import { disableExcessRules } from "./enforce-limits.ts";
+import { enforceRuleLimits } from "./enforce-limits.ts";
 import type { AlertRule } from "./schemas.ts";
 import { alertRules } from "./tables.ts";
-import { selectIsTeamAdmin } from "./team-routing.ts";
+import { isRuleEditableBy } from "./team-routing.ts";
 import { isRuleLimited } from "./tier-restrictions.ts";
 
-/** Lists the user's rules, oldest first, after applying a downgrade that the job has not seen. */
+/** Lists the rules that the user can edit, oldest first, after any plan change that the job missed. */
 export async function listRules(
   { db, clock }: Context,
   user: CurrentUser,
   ruleId?: string,
 ): Promise<AlertRule[]> {
-  await disableExcessRules(db, clock.now(), user.id);
+  await enforceRuleLimits(db, clock.now(), user.id);
 
   const lastAlert = db
     .select({ createdAt: max(alerts.createdAt) })
@@ -27,21 +26,17 @@ export async function listRules(
     .select({
       ...getTableColumns(alertRules),
       lastMatchedAt: sql`${lastAlert}`.mapWith(alerts.createdAt),
-      isTeamAdmin: selectIsTeamAdmin(alertRules.ownerId, alertRules.orgTeamId),
     })
     .from(alertRules)
     .where(
-      and(
-        eq(alertRules.ownerId, user.id),
-        ruleId === undefined ? undefined : eq(alertRules.id, ruleId),
-      ),
+      and(isRuleEditableBy(user.id), ruleId === undefined ? undefined : eq(alertRules.id, ruleId)),
     )
     .orderBy(alertRules.createdAt, alertRules.sequenceNumber);
 
   return rows.map((row) => ({
     ...row,
-    isLimited: isRuleLimited(user.tier, row),
-    isRouted: row.isTeamAdmin && hasFeature(user.tier, "team_routing"),
+    isLimited: row.orgTeamId === null && isRuleLimited(user.tier, row),
+    isRouted: row.orgTeamId !== null,
   }));
 }
 

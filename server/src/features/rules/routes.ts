@@ -18,7 +18,7 @@ const listRulesRoute = defineRoute({
   method: "get",
   path: "/rules",
   operationId: "listRules",
-  summary: "List all of the user's alert rules, oldest first",
+  summary: "List the user's alert rules and, for an admin, the teams' rules, oldest first",
   response: createPageSchema(ruleSchema),
   handle: async ({ context, user }) => ({
     items: await listRules(context, user),

@@ -75,7 +75,10 @@ export type RuleChanges = z.output<typeof ruleChangesSchema>;
 export const ruleSchema = z
   .object({
     id: z.string(),
-    ownerId: z.string(),
+    ownerId: z
+      .string()
+      .nullable()
+      .describe("For a team's rule, the admin who routed it; null once they are not an admin."),
     name: z.string(),
     keywords: z.array(z.string()),
     excludeKeywords: z.array(z.string()),
@@ -88,10 +91,13 @@ export const ruleSchema = z
     channels: z.array(channelSchema),
     orgTeamId: z.string().nullable(),
     enabled: z.boolean(),
+    isPausedByPlan: z
+      .boolean()
+      .describe("The plan disabled the rule, and resumes it on its return."),
     createdAt: z.date(),
     lastMatchedAt: z.date().nullable(),
     isLimited: z.boolean().describe("The Free tier limits the rule to critical items and push."),
-    isRouted: z.boolean().describe("The rule has a team, and its owner may still route to it."),
+    isRouted: z.boolean().describe("The rule has a team, and belongs to its organisation."),
   })
   .meta({ id: "AlertRule" });
 

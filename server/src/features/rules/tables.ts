@@ -22,9 +22,9 @@ export const alertRules = pgTable(
   "alert_rules",
   {
     id: uuid().primaryKey().defaultRandom(),
-    ownerId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+    /** With `orgTeamId`, it is the admin who routed the rule, and null once they are not one. */
+    ownerId: uuid().references(() => users.id, { onDelete: "cascade" }),
+    /** A rule with a team belongs to the team's organisation; any other rule is personal. */
     orgTeamId: uuid().references(() => teams.id, { onDelete: "set null" }),
     name: text().notNull(),
     keywords: text().array().notNull().default([]),
@@ -38,6 +38,8 @@ export const alertRules = pgTable(
     frameworks: text().array().notNull().default([]),
     channels: text({ enum: CHANNELS }).array().notNull().default(["push"]),
     enabled: boolean().notNull().default(true),
+    /** The plan's limit disabled the rule, and enables it again when the plan returns. */
+    isPausedByPlan: boolean().notNull().default(false),
     createdAt: timestampColumn().notNull(),
     /** Orders rules that have the same `createdAt`. */
     sequenceNumber: bigint({ mode: "number" }).generatedAlwaysAsIdentity(),

@@ -1,51 +1,44 @@
-import { eq } from "drizzle-orm";
+import { range } from "es-toolkit";
 import { describe, expect, it } from "vitest";
 
 import { createTestRule, listInbox, publishEntries } from "../../../test/test-alerts.ts";
-import { setUpTestServer } from "../../../test/test-server.ts";
-import { createTestUser, setTier } from "../../../test/test-users.ts";
-import { getOnlyRow } from "../../db/database.ts";
 import {
-  organisations,
-  orgMembers,
-  teamMembers,
-  teams,
-  webhookDeliveries,
-} from "../orgs/tables.ts";
+  addTestMember,
+  createTestOrg,
+  createTestTeam,
+  expireEntitlement,
+} from "../../../test/test-orgs.ts";
+import { setUpTestServer } from "../../../test/test-server.ts";
+import { TEST_PASSWORD, type TestUser } from "../../../test/test-users.ts";
+import { entitlements } from "../entitlements/tables.ts";
+import { webhookDeliveries } from "../orgs/tables.ts";
+import { enforceRuleLimitsJob } from "./jobs.ts";
 
 const server = setUpTestServer();
 
-/** An admin and a member who are in one team, and a colleague who is not. */
+/** An admin and a member who are in one team, and another admin who is not. */
 async function createTeam() {
-  const { db, clock } = server.context;
-  const admin = await createTestUser(server, { tier: "enterprise" });
-  const member = await createTestUser(server);
-  const colleague = await createTestUser(server);
-  const org = { name: "Example", entitlementHolderId: admin.id, createdAt: clock.now() };
-  const { id: orgId } = getOnlyRow(await db.insert(organisations).values(org).returning());
-  await db.insert(orgMembers).values(
-    [admin, member, colleague].map((user) => ({
-      orgId,
-      userId: user.id,
-      role: user === admin ? ("admin" as const) : ("member" as const),
-      joinedAt: clock.now(),
-    })),
-  );
-  const { id: teamId } = getOnlyRow(
-    await db.insert(teams).values({ orgId, name: "SOC" }).returning(),
-  );
-  await db.insert(teamMembers).values([admin, member].map(({ id }) => ({ teamId, userId: id })));
-  return { admin, member, colleague, teamId };
+  const { orgId, admin } = await createTestOrg(server);
+  const member = await addTestMember(server, orgId);
+  const colleague = await addTestMember(server, orgId, "admin");
+  return { admin, member, colleague, ...(await createTestTeam(admin, [admin, member])) };
 }
 
 async function createRoutedTeam() {
   const team = await createTeam();
   const fields = { orgTeamId: team.teamId, keywords: ["vpn"] };
   const rule = await createTestRule(team.admin, { ...fields, channels: ["push", "slack"] });
-  return { ...team, rule };
+  return { ...team, rule, rulePath: `/rules/${rule.id}` };
 }
 
 const publishMatch = () => publishEntries(server, [{ title: "VPN", statedSeverity: "critical" }]);
+
+const listRules = async (user: TestUser) => (await user.api.get("/rules")).body.items;
+
+async function runLimitJob() {
+  await server.context.jobQueue.send(enforceRuleLimitsJob.name, {});
+  await server.runJobs();
+}
 
 describe("setting a rule's team", () => {
   it("is refused to a member who is not an admin", async () => {
@@ -91,29 +84,166 @@ describe("a routed rule", () => {
     ]);
   });
 
-  it.each<[string, (ownerId: string) => Promise<unknown>]>([
-    ["loses the tier", (ownerId) => setTier(server, ownerId, "pro")],
-    [
-      "loses the admin role",
-      (ownerId) =>
-        server.context.db
-          .update(orgMembers)
-          .set({ role: "member" })
-          .where(eq(orgMembers.userId, ownerId)),
-    ],
-    [
-      "leaves",
-      (ownerId) => server.context.db.delete(orgMembers).where(eq(orgMembers.userId, ownerId)),
-    ],
-    ["deletes the team", () => server.context.db.delete(teams)],
-  ])("alerts only its owner after the owner %s", async (_, changeOwner) => {
-    const { admin, member, rule } = await createRoutedTeam();
-    await publishEntries(server, [{ title: "Caches the matcher" }]);
-    await changeOwner(admin.id);
+  it("posts when its team has no members and its author has left", async () => {
+    const { admin, colleague, teamPath } = await createRoutedTeam();
+    await admin.api.post("/orgs/current/leave").expect(204);
+    await colleague.api.patch(teamPath).send({ memberIds: [] }).expect(200);
     await publishMatch();
 
-    expect(await listInbox(admin)).toMatchObject([{ deliveries: [{ channel: "push" }] }]);
-    expect(await listInbox(member)).toEqual([]);
-    expect((await admin.api.get(`/rules/${rule.id}`)).body.isRouted).toBe(false);
+    expect(await server.context.db.$count(webhookDeliveries)).toBe(1);
+  });
+
+  it.each<[string, (author: TestUser) => Promise<{ ok: boolean }>]>([
+    [
+      "steps down",
+      ({ id, api }) => api.patch(`/orgs/current/members/${id}`).send({ role: "member" }),
+    ],
+    ["leaves", ({ api }) => api.post("/orgs/current/leave")],
+    [
+      "deletes their account",
+      ({ api }) => api.post("/me/delete").send({ password: TEST_PASSWORD }),
+    ],
+  ])("still alerts the team and posts after its author %s", async (_, removeAuthor) => {
+    const { admin, member } = await createRoutedTeam();
+    await publishEntries(server, [{ title: "Caches the matcher" }]);
+    expect((await removeAuthor(admin)).ok).toBe(true);
+    await publishMatch();
+
+    expect(await listInbox(member)).toMatchObject([
+      { deliveries: [{ channel: "push" }, { channel: "slack" }] },
+    ]);
+  });
+
+  it("is gone for an author who has left", async () => {
+    const { admin } = await createRoutedTeam();
+    await admin.api.post("/orgs/current/leave").expect(204);
+    await publishMatch();
+
+    expect([await listRules(admin), await listInbox(admin)]).toEqual([[], []]);
+  });
+
+  it("can be edited by another admin", async () => {
+    const { colleague, rulePath } = await createRoutedTeam();
+    const response = await colleague.api.patch(rulePath).send({ keywords: ["router"] });
+
+    expect(response.body).toMatchObject({ keywords: ["router"], isRouted: true });
+  });
+
+  it.each(["get", "patch", "delete"] as const)("answers a member's %s with 404", async (method) => {
+    const { member, rulePath } = await createRoutedTeam();
+
+    await member.api[method](rulePath).expect(404);
+  });
+
+  it("becomes the personal rule of the admin who stops its routing", async () => {
+    const { colleague, rulePath } = await createRoutedTeam();
+    const response = await colleague.api.patch(rulePath).send({ orgTeamId: null });
+
+    expect(response.body).toMatchObject({ ownerId: colleague.id, channels: ["push"] });
+  });
+
+  it("loses a channel that is disconnected", async () => {
+    const { admin, teamPath } = await createRoutedTeam();
+    await admin.api.delete(`${teamPath}/webhooks/slack`).expect(204);
+
+    expect(await listRules(admin)).toMatchObject([{ isRouted: true, channels: ["push"] }]);
+  });
+});
+
+describe.each(["team", "organisation"])("deleting the %s", (resourceName) => {
+  const getPath = (teamPath: string) => (resourceName === "team" ? teamPath : "/orgs/current");
+
+  it("returns a rule to its author, without its webhook channels", async () => {
+    const { admin, colleague, teamPath } = await createRoutedTeam();
+    await colleague.api.delete(getPath(teamPath)).expect(204);
+
+    expect(await listRules(admin)).toMatchObject([{ orgTeamId: null, channels: ["push"] }]);
+  });
+
+  it("gives a rule whose author has left to the deleting admin", async () => {
+    const { admin, colleague, teamPath } = await createRoutedTeam();
+    await admin.api.post("/orgs/current/leave").expect(204);
+    await colleague.api.delete(getPath(teamPath)).expect(204);
+
+    expect(await listRules(colleague)).toMatchObject([{ ownerId: colleague.id, enabled: true }]);
+  });
+});
+
+describe("limits", () => {
+  async function createRules(user: TestUser, ruleCount: number, orgTeamId?: string) {
+    for (const _index of range(ruleCount)) await createTestRule(user, { orgTeamId });
+  }
+
+  it("gives a team 10 rules, also when two admins write concurrently", async () => {
+    const { admin, colleague, teamId } = await createTeam();
+    await createRules(admin, 9, teamId);
+    const responses = await Promise.all(
+      [admin, colleague].map(({ api }) =>
+        api.post("/rules").send({ name: "R", orgTeamId: teamId }),
+      ),
+    );
+
+    expect(responses.map(({ status }) => status).toSorted()).toEqual([201, 409]);
+  });
+
+  it("runs a team's rule beside its author's 10 personal rules", async () => {
+    const { admin } = await createRoutedTeam();
+    await createRules(admin, 10);
+    await publishMatch();
+
+    expect(await listInbox(admin)).toHaveLength(11);
+  });
+
+  it("refuses to make a rule personal beyond the admin's limit", async () => {
+    const { admin, rulePath } = await createRoutedTeam();
+    await createRules(admin, 10);
+
+    await admin.api.patch(rulePath).send({ orgTeamId: null }).expect(409);
+  });
+
+  it("pauses the rule that a deleted team puts over its author's limit", async () => {
+    const { admin, teamPath } = await createRoutedTeam();
+    await createRules(admin, 10);
+    await admin.api.delete(teamPath).expect(204);
+
+    expect((await listRules(admin)).slice(-2)).toMatchObject([
+      { enabled: true },
+      { enabled: false, isPausedByPlan: true },
+    ]);
+  });
+});
+
+describe("in a lapsed organisation", () => {
+  async function createLapsedTeam() {
+    const team = await createRoutedTeam();
+    await expireEntitlement(server, team.admin);
+    await runLimitJob();
+    return team;
+  }
+
+  it("a team's rule is paused", async () => {
+    const { colleague } = await createLapsedTeam();
+
+    expect(await listRules(colleague)).toMatchObject([{ enabled: false, isPausedByPlan: true }]);
+  });
+
+  it("a team's rule cannot be switched on", async () => {
+    const { admin, rulePath } = await createLapsedTeam();
+    const response = await admin.api.patch(rulePath).send({ enabled: true });
+
+    expect(response.body).toMatchObject({ code: "tier_limit", featureId: "team_routing" });
+  });
+
+  it("the plan's return resumes the team's rule and a member's own", async () => {
+    const { admin, member } = await createRoutedTeam();
+    for (const name of ["A", "B", "C"]) await createTestRule(member, { name });
+    await expireEntitlement(server, admin);
+    await runLimitJob();
+
+    await server.context.db.update(entitlements).set({ state: "active" });
+    await runLimitJob();
+    await publishMatch();
+
+    expect(await listInbox(member)).toHaveLength(4);
   });
 });

@@ -1,32 +1,99 @@
-import { and, type Column, eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, isNull, type SQL, sql } from "drizzle-orm";
 
-import type { Executor } from "../../db/database.ts";
+import type { Executor, Transaction } from "../../db/database.ts";
 import { ApiError, createNotFoundError } from "../../http/api-error.ts";
-import { orgMembers, teams } from "../orgs/tables.ts";
+import {
+  organisations,
+  orgMembers,
+  teams,
+  WEBHOOK_CHANNELS,
+  type WebhookChannel,
+} from "../orgs/tables.ts";
+import { alertRules } from "./tables.ts";
 
-/** True if the user in `userIdColumn` is an admin of the organisation of `teamIdColumn`. */
-export function selectIsTeamAdmin(userIdColumn: Column, teamIdColumn: Column): SQL<boolean> {
-  const isTeamAdmin = sql`(${teamIdColumn} is not null and exists (
-    select from ${teams} join ${orgMembers} on ${orgMembers.orgId} = ${teams.orgId}
-    where ${teams.id} = ${teamIdColumn}
-      and ${orgMembers.userId} = ${userIdColumn} and ${orgMembers.role} = 'admin'
-  ))`;
-  // Nested for the same reason as in `selectTier`.
-  return sql<boolean>`${isTeamAdmin}`;
+const MAX_TEAM_RULES = 10;
+
+/** The ids of all teams of the organisation in which `userId` is an admin. */
+export function selectAdminTeamIds(userId: string): SQL {
+  return sql`(
+    select ${teams.id} from ${teams} join ${orgMembers} on ${orgMembers.orgId} = ${teams.orgId}
+    where ${orgMembers.userId} = ${userId} and ${orgMembers.role} = 'admin'
+  )`;
 }
 
-export async function requireTeamAdmin(
+export function isPersonalRuleOf(userId: string): SQL {
+  return sql`(${eq(alertRules.ownerId, userId)} and ${isNull(alertRules.orgTeamId)})`;
+}
+
+/** True for the user's personal rules and, for an admin, the rules of the organisation's teams. */
+export function isRuleEditableBy(userId: string): SQL {
+  // Unlike `in (subquery)`, an array lets both sides of the `or` use an index.
+  return sql`(${isPersonalRuleOf(userId)}
+    or ${alertRules.orgTeamId} = any(array${selectAdminTeamIds(userId)}))`;
+}
+
+/** Serialises changes to the seats, roles, teams and rules of the user's organisation, if any. */
+export async function lockOrganisationOfUser(tx: Transaction, userId: string): Promise<void> {
+  const orgId = tx
+    .select({ id: orgMembers.orgId })
+    .from(orgMembers)
+    .where(eq(orgMembers.userId, userId));
+  await tx
+    .select()
+    .from(organisations)
+    .where(inArray(organisations.id, orgId))
+    .for("no key update");
+}
+
+/** Throws unless `userId` is an admin of the team's organisation and the team can take a rule. */
+export async function requireRoutableTeam(
   executor: Executor,
   userId: string,
   teamId: string,
 ): Promise<void> {
-  const [membership] = await executor
-    .select({ role: orgMembers.role })
+  const [team] = await executor
+    .select({ name: teams.name, role: orgMembers.role })
     .from(teams)
     .innerJoin(orgMembers, eq(orgMembers.orgId, teams.orgId))
     .where(and(eq(teams.id, teamId), eq(orgMembers.userId, userId)));
-  if (membership === undefined) throw createNotFoundError("team");
-  if (membership.role !== "admin") {
+  if (team === undefined) throw createNotFoundError("team");
+  if (team.role !== "admin") {
     throw new ApiError(403, "admin_only", "Only an admin can send alerts to a team.");
   }
+  if ((await executor.$count(alertRules, eq(alertRules.orgTeamId, teamId))) >= MAX_TEAM_RULES) {
+    const detail = `${team.name} has reached the limit of ${MAX_TEAM_RULES} rules. Delete one to add another.`;
+    throw new ApiError(409, "limit_reached", detail);
+  }
+}
+
+export async function removeChannelFromRules(
+  tx: Transaction,
+  teamIds: string[],
+  channel: WebhookChannel,
+): Promise<void> {
+  await tx
+    .update(alertRules)
+    .set({ channels: sql`array_remove(${alertRules.channels}, ${channel})` })
+    .where(inArray(alertRules.orgTeamId, teamIds));
+}
+
+/** Makes the rules of teams that are about to be deleted personal: their author's, else `adminId`'s. */
+export async function unrouteRules(
+  tx: Transaction,
+  teamIds: string[],
+  adminId: string,
+): Promise<void> {
+  for (const channel of WEBHOOK_CHANNELS) await removeChannelFromRules(tx, teamIds, channel);
+  await tx
+    .update(alertRules)
+    .set({ orgTeamId: null, ownerId: sql`coalesce(${alertRules.ownerId}, ${adminId})` })
+    .where(inArray(alertRules.orgTeamId, teamIds));
+}
+
+/** Leaves the rules that `userId` routed to their teams, when that user stops being an admin. */
+export async function releaseRoutedRules(tx: Transaction, userId: string): Promise<void> {
+  await tx
+    .update(alertRules)
+    .set({ ownerId: null })
+    .where(and(eq(alertRules.ownerId, userId), isNotNull(alertRules.orgTeamId)));
 }

@@ -156,13 +156,52 @@ describe("downgrade", () => {
     expect(countBy(responses, ({ status }) => status)).toEqual({ 200: 1, 403: 3 });
   });
 
-  it("lifts the limit on upgrade and leaves disabled rules off", async () => {
+  it("tells the rules that it paused from one that the user switched off", async () => {
+    const { user, rules } = await createLapsedUser();
+    await user.api.patch(`/rules/${rules[0].id}`).send({ enabled: false }).expect(200);
+    const { body } = await user.api.get("/rules");
+
+    expect(body.items.slice(0, 3)).toMatchObject([
+      { enabled: false, isPausedByPlan: false },
+      { enabled: true, isPausedByPlan: false },
+      { enabled: false, isPausedByPlan: true },
+    ]);
+  });
+});
+
+describe("a returning plan", () => {
+  it("resumes the paused rules in the job, without their restrictions", async () => {
     const { user } = await createLapsedUser({ keywords: ["vpn"] });
     await listEnabledStates(user);
     await setTier(server, user.id, "pro");
+    await server.context.jobQueue.send(enforceRuleLimitsJob.name, {});
+    await server.runJobs();
     await publishEntries(server, [{ title: "VPN flaw", statedSeverity: "low" }]);
 
-    expect(await listEnabledStates(user)).toEqual(OLDEST_TWO);
-    expect(await listInbox(user)).toHaveLength(2);
+    expect(await listInbox(user)).toHaveLength(6);
+  });
+
+  it.each([
+    ["a running rule", 0],
+    ["a paused rule", 4],
+  ])("leaves off %s that the user switched off", async (_, ruleIndex) => {
+    const { user, rules } = await createLapsedUser();
+    await user.api.patch(`/rules/${rules[ruleIndex].id}`).send({ enabled: false }).expect(200);
+    await setTier(server, user.id, "pro");
+
+    expect(await listEnabledStates(user)).toEqual(range(6).map((index) => index !== ruleIndex));
+  });
+
+  it("resumes a paused rule that was renamed by sending all its fields back", async () => {
+    const { user, rules } = await createLapsedUser();
+    const path = `/rules/${rules[5].id}`;
+    const { body: pausedRule } = await user.api.get(path);
+    await user.api
+      .put(path)
+      .send({ ...pausedRule, name: "VPN" })
+      .expect(200);
+    await setTier(server, user.id, "pro");
+
+    expect((await user.api.get(path)).body.enabled).toBe(true);
   });
 });

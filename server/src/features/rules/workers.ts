@@ -1,5 +1,5 @@
 import { defineWorker, type Worker } from "../../jobs/worker.ts";
-import { disableExcessRules } from "./enforce-limits.ts";
+import { enforceRuleLimits } from "./enforce-limits.ts";
 import { enforceRuleLimitsJob, refreshSuggestionsJob } from "./jobs.ts";
 import { refreshSuggestions } from "./suggestions.ts";
 
@@ -7,7 +7,7 @@ export const ruleWorkers: Worker[] = [
   defineWorker({
     job: enforceRuleLimitsJob,
     cron: "* * * * *",
-    handle: (context) => disableExcessRules(context.db, context.clock.now()),
+    handle: (context) => enforceRuleLimits(context.db, context.clock.now()),
   }),
   defineWorker({
     job: refreshSuggestionsJob,

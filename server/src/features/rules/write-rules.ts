@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import { difference, isEqual, pickBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
@@ -9,23 +9,38 @@ import type { CurrentUser } from "../auth/current-user.ts";
 import { users } from "../auth/tables.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
 import { type Tier, TIER_LIMITS } from "../entitlements/tier-limits.ts";
-import { disableExcessRules } from "./enforce-limits.ts";
+import { WEBHOOK_CHANNELS } from "../orgs/tables.ts";
+import { enforceRuleLimits } from "./enforce-limits.ts";
 import type { RuleChanges, RuleInput } from "./schemas.ts";
 import { alertRules, type RuleRow } from "./tables.ts";
-import { requireTeamAdmin } from "./team-routing.ts";
+import { isRuleEditableBy, lockOrganisationOfUser, requireRoutableTeam } from "./team-routing.ts";
 import { hasWebhookChannel, requireRuleFeatures, restrictSeverities } from "./tier-restrictions.ts";
 
-/** Serialises one user's rule writes, so that concurrent requests cannot exceed a limit. */
-function withOwnRules<Result>(
+/**
+ * Runs `write` with the rules that the user can edit. It excludes the other rule writes of the user
+ * and of their organisation, so that concurrent requests cannot exceed a limit.
+ */
+function withEditableRules<Result>(
   { db, clock }: Context,
   userId: string,
   write: (tx: Transaction, rules: RuleRow[]) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {
+    await lockOrganisationOfUser(tx, userId);
     await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
-    await disableExcessRules(tx, clock.now(), userId);
-    return write(tx, await tx.select().from(alertRules).where(eq(alertRules.ownerId, userId)));
+    await enforceRuleLimits(tx, clock.now(), userId);
+    return write(tx, await tx.select().from(alertRules).where(isRuleEditableBy(userId)));
   });
+}
+
+function getRuleById(rules: RuleRow[], ruleId: string): RuleRow {
+  const rule = rules.find(({ id }) => id === ruleId);
+  if (rule === undefined) throw createNotFoundError("rule");
+  return rule;
+}
+
+function isPersonal({ orgTeamId }: RuleRow): boolean {
+  return orgTeamId === null;
 }
 
 function requireRuleCapacity(tier: Tier, ruleCount: number): void {
@@ -42,26 +57,20 @@ export function requireKnownSources(context: Context, sourceIds: string[] = []):
   throw createFieldError("sourceIds", `“${unknownId}” is not a source that Sevline follows.`);
 }
 
-async function requireValidRouting(
-  tx: Transaction,
-  userId: string,
-  changes: RuleChanges,
-  teamId: string | null,
-): Promise<void> {
-  if (!changes.orgTeamId && !hasWebhookChannel(changes)) return;
-  if (teamId === null) {
-    throw createFieldError("orgTeamId", "Choose a team to send alerts to Slack or Teams.");
-  }
-  await requireTeamAdmin(tx, userId, teamId);
+function requireTeamForWebhooks(changes: RuleChanges, teamId: string | null): void {
+  if (teamId !== null || !hasWebhookChannel(changes)) return;
+  throw createFieldError("orgTeamId", "Choose a team to send alerts to Slack or Teams.");
 }
 
 /** Returns the new rule's id. */
 export function createRule(context: Context, user: CurrentUser, input: RuleInput): Promise<string> {
   requireKnownSources(context, input.sourceIds);
-  return withOwnRules(context, user.id, async (tx, rules) => {
-    requireRuleCapacity(user.tier, rules.length);
+  return withEditableRules(context, user.id, async (tx, rules) => {
+    const teamId = input.orgTeamId ?? null;
+    if (teamId === null) requireRuleCapacity(user.tier, rules.filter(isPersonal).length);
     requireRuleFeatures(user.tier, input);
-    await requireValidRouting(tx, user.id, input, input.orgTeamId ?? null);
+    requireTeamForWebhooks(input, teamId);
+    if (teamId !== null) await requireRoutableTeam(tx, user.id, teamId);
 
     const rows = await tx
       .insert(alertRules)
@@ -77,6 +86,26 @@ export function createRule(context: Context, user: CurrentUser, input: RuleInput
 }
 
 /** Only values that differ are checked against the tier, so a downgraded rule stays editable. */
+function requireAllowedChanges(
+  tier: Tier,
+  rules: RuleRow[],
+  rule: RuleRow,
+  changes: RuleChanges,
+): void {
+  const { orgTeamId } = { ...rule, ...changes };
+  const personalRules = rules.filter(isPersonal);
+  if (changes.orgTeamId === null) requireRuleCapacity(tier, personalRules.length);
+  if (changes.enabled && orgTeamId !== null) requireFeature(tier, "team_routing");
+  if (changes.enabled && orgTeamId === null) {
+    requireRuleCapacity(tier, personalRules.filter(({ enabled }) => enabled).length);
+  }
+  // A stored paid channel must not stop a downgraded user from switching push on or off.
+  const additions = { ...changes, channels: difference(changes.channels ?? [], rule.channels) };
+  requireRuleFeatures(tier, additions);
+  requireTeamForWebhooks(additions, orgTeamId);
+}
+
+/** A rule that loses its team becomes a personal rule of `user`, without its webhook channels. */
 export function updateRule(
   context: Context,
   user: CurrentUser,
@@ -84,30 +113,34 @@ export function updateRule(
   input: RuleChanges,
   expected: ExpectedValues,
 ): Promise<void> {
-  return withOwnRules(context, user.id, async (tx, rules) => {
-    const rule = rules.find(({ id }) => id === ruleId);
-    if (rule === undefined) throw createNotFoundError("rule");
+  return withEditableRules(context, user.id, async (tx, rules) => {
+    const rule = getRuleById(rules, ruleId);
     requireExpectedValues(rule, input, expected);
     const changes: RuleChanges = pickBy(input, (value, field) => !isEqual(value, rule[field]));
-    if (Object.keys(changes).length === 0) return;
+    const hasChanges = Object.keys(changes).length > 0;
+    // `enabled: false` beside other changes only repeats the state of a rule that the plan paused.
+    const isSwitched = "enabled" in changes || (input.enabled === false && !hasChanges);
+    if (!hasChanges && !isSwitched) return;
 
-    const enabledRuleCount = rules.filter(({ enabled }) => enabled).length;
-    if (changes.enabled) requireRuleCapacity(user.tier, enabledRuleCount);
     requireKnownSources(context, changes.sourceIds);
-    // A stored paid channel must not stop a downgraded user from switching push on or off.
-    const additions = { ...changes, channels: difference(changes.channels ?? [], rule.channels) };
-    requireRuleFeatures(user.tier, additions);
-    await requireValidRouting(tx, user.id, additions, { ...rule, ...changes }.orgTeamId);
-    await tx.update(alertRules).set(changes).where(eq(alertRules.id, ruleId));
+    requireAllowedChanges(user.tier, rules, rule, changes);
+    if (changes.orgTeamId) await requireRoutableTeam(tx, user.id, changes.orgTeamId);
+
+    const personalChannels = difference(changes.channels ?? rule.channels, WEBHOOK_CHANNELS);
+    await tx
+      .update(alertRules)
+      .set({
+        ...changes,
+        ...(isSwitched && { isPausedByPlan: false }),
+        ...(changes.orgTeamId === null && { ownerId: user.id, channels: personalChannels }),
+      })
+      .where(eq(alertRules.id, ruleId));
   });
 }
 
 export function deleteRule(context: Context, user: CurrentUser, ruleId: string): Promise<void> {
-  return withOwnRules(context, user.id, async (tx) => {
-    const deletedRows = await tx
-      .delete(alertRules)
-      .where(and(eq(alertRules.id, ruleId), eq(alertRules.ownerId, user.id)))
-      .returning({ id: alertRules.id });
-    if (deletedRows.length === 0) throw createNotFoundError("rule");
+  return withEditableRules(context, user.id, async (tx, rules) => {
+    const rule = getRuleById(rules, ruleId);
+    await tx.delete(alertRules).where(eq(alertRules.id, rule.id));
   });
 }

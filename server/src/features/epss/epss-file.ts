@@ -51,7 +51,8 @@ async function* readLineBatches(bytes: Buffer): AsyncGenerator<string[], undefin
     if (partialLine.length > MAX_LINE_LENGTH) {
       throw new Error(`EPSS file has a line of more than ${MAX_LINE_LENGTH} characters`);
     }
-    yield lines.map((line) => line.trim()).filter((line) => line !== "");
+    const batch = lines.map((line) => line.trim()).filter((line) => line !== "");
+    if (batch.length > 0) yield batch;
   }
   if (partialLine.trim() !== "") yield [partialLine.trim()];
 }

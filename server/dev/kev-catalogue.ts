@@ -15,7 +15,7 @@ const DEFAULT_FIELDS: Omit<KevListing, "cveID"> = {
   vendorProject: "Acme",
   product: "Gateway",
   vulnerabilityName: "Acme Gateway Path Traversal Vulnerability",
-  dateAdded: "2027-01-04",
+  dateAdded: "2027-01-08",
   shortDescription: "Acme Gateway lets a remote user read files outside its web root.",
   requiredAction: "Install the vendor's update.",
   dueDate: "2027-01-18",

@@ -1,3 +1,5 @@
+import { mapValues, sumBy } from "es-toolkit";
+
 import type { Context } from "../../context.ts";
 import type { Validators } from "../../gateways/http-client.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
@@ -21,6 +23,10 @@ export const ZERO_COUNTS: ImportCounts = {
   filtered: 0,
   rejected: 0,
 };
+
+export function sumCounts(...parts: Partial<ImportCounts>[]): ImportCounts {
+  return mapValues(ZERO_COUNTS, (_zero, name) => sumBy(parts, (part) => part[name] ?? 0));
+}
 
 /** The poll saves `validators` and `syncCursor`. One that is omitted keeps its stored value. */
 export interface ImportResult {

@@ -1,23 +1,23 @@
-import { and, eq } from "drizzle-orm";
+import { subHours } from "date-fns/subHours";
+import { eq } from "drizzle-orm";
+import { partition } from "es-toolkit";
 
 import type { Context } from "../../../context.ts";
-import { enqueueJobs } from "../../../jobs/job-queue.ts";
 import { cves } from "../../cves/tables.ts";
-import { storeEntries } from "../../items/store-entries.ts";
+import type { Entry } from "../../items/entry.ts";
+import type { AlertOptions } from "../../items/save-items.ts";
+import { type StoreCounts, storeEntries } from "../../items/store-entries.ts";
 import type { SourceDefinition } from "../../sources/source-definition.ts";
-import { sources } from "../../sources/tables.ts";
-import { type Importer, ZERO_COUNTS } from "../importer.ts";
-import { enqueueDuePollsJob } from "../jobs.ts";
-import { LOOKUP_BATCH_SIZE, lookUpCves } from "../nvd/look-up-cves.ts";
-import { createNvdClient } from "../nvd/nvd-client.ts";
+import { type Importer, sumCounts, ZERO_COUNTS } from "../importer.ts";
 import { saveCves } from "../save-cves.ts";
-import { type KevFields, parseKevCatalogue } from "./parse-kev-catalogue.ts";
+import { fetchCatalogue } from "./fetch-catalogue.ts";
+import { type KevCursor, readKevCursor } from "./kev-cursor.ts";
+import type { KevFields, KevListing } from "./parse-kev-catalogue.ts";
+import { planWithdrawals } from "./plan-withdrawals.ts";
+import { lookUpNewListings, requestNvdPoll } from "./request-lookups.ts";
 
-/** CISA withdraws a few listings a year. A file that lacks more at once is incomplete. */
-const MAX_WITHDRAWAL_COUNT = 25;
-
-/** The longest that a slow NVD can delay the alerts for a new listing. */
-const LOOKUP_TIMEOUT_MS = 10_000;
+/** A listing that is first seen later than this after its `dateAdded` is history, not news. */
+const MAX_NEWS_AGE_HOURS = 7 * 24;
 
 const UNLISTED_FIELDS: Omit<KevFields, "id"> = {
   kev: false,
@@ -29,67 +29,93 @@ const UNLISTED_FIELDS: Omit<KevFields, "id"> = {
   kevProduct: null,
 };
 
-function findNvdSource(context: Context): SourceDefinition | undefined {
-  return [...context.sources.values()].find(({ parserId, active }) => parserId === "nvd" && active);
+async function loadListedIds({ db }: Context): Promise<Set<string>> {
+  const rows = await db.select({ id: cves.id }).from(cves).where(eq(cves.kev, true));
+  return new Set(rows.map(({ id }) => id));
 }
 
-/** Fetches the records that new listings lack, so that their alerts carry score and products. */
-async function lookUpNewListings(context: Context, cveIds: string[]): Promise<void> {
-  const nvdSource = findNvdSource(context);
-  if (nvdSource === undefined || cveIds.length === 0) return;
-  const client = createNvdClient(context, nvdSource, LOOKUP_TIMEOUT_MS);
-  try {
-    await lookUpCves(context, client, cveIds.slice(0, LOOKUP_BATCH_SIZE), { shouldAlert: true });
-  } catch (error) {
-    context.logger.warn({ error }, "NVD lookup for new KEV listings failed");
-  }
+async function saveListings(
+  context: Context,
+  source: SourceDefinition,
+  listings: KevListing[],
+  options: AlertOptions,
+): Promise<StoreCounts> {
+  await saveCves(
+    context,
+    listings.map(({ cve }) => cve),
+    options,
+  );
+  const entries = listings.map(({ entry }) => entry);
+  return storeEntries(context, source, entries, options);
 }
 
-/** Starts the lookups of a whole catalogue now, unless NVD is backing off. */
-async function requestNvdPoll(context: Context): Promise<void> {
-  const nvdSource = findNvdSource(context);
-  if (nvdSource === undefined) return;
-  await context.db
-    .update(sources)
-    .set({ nextPollAt: null })
-    .where(and(eq(sources.id, nvdSource.id), eq(sources.consecutiveFailureCount, 0)));
-  await enqueueJobs(context.jobQueue, context.db, enqueueDuePollsJob, [{ data: {} }]);
+/** Stores history under its `dateAdded` without alerts, and news at its fetch time. */
+async function storeListings(
+  context: Context,
+  source: SourceDefinition,
+  listings: KevListing[],
+  { storedIds, isFirstImport }: { storedIds: Set<string>; isFirstImport: boolean },
+): Promise<StoreCounts> {
+  const newsStart = subHours(context.clock.now(), MAX_NEWS_AGE_HOURS);
+  const isHistory = ({ publishedAt }: Entry): boolean =>
+    isFirstImport || (publishedAt !== null && publishedAt < newsStart);
+
+  const [historyListings, otherListings] = partition(
+    listings,
+    ({ cve, entry }) => isFirstImport || (isHistory(entry) && !storedIds.has(cve.id)),
+  );
+  const newIds = otherListings.map(({ cve }) => cve.id).filter((id) => !storedIds.has(id));
+  await lookUpNewListings(context, newIds);
+
+  // An undated entry gets its fetch time, which puts a new listing at the top of the feed.
+  const redatedListings = otherListings.map(({ cve, entry }) => ({
+    cve,
+    entry: isHistory(entry) ? entry : { ...entry, publishedAt: null, publishedDate: undefined },
+  }));
+  const counts = sumCounts(
+    await saveListings(context, source, redatedListings, { shouldAlert: true }),
+    await saveListings(context, source, historyListings, { shouldAlert: false }),
+  );
+  if (historyListings.length > 0) await requestNvdPoll(context);
+  return counts;
 }
 
 /** Compares the whole catalogue, because CISA edits it without changing `catalogVersion`. */
 export const importKev: Importer = async (context, source, state) => {
-  const document = await context.gateways.http.fetchDocument(source.url, { validators: state });
-  if (document === null) return { counts: ZERO_COUNTS };
-  const { listings, listedIds, rejectedCount } = parseKevCatalogue(
-    document.body,
-    context.clock.now(),
-  );
+  const cursor = readKevCursor(state.syncCursor);
+  const previous = { url: cursor.validatorUrl ?? source.url, validators: state };
+  const fetched = await fetchCatalogue(context, source, previous);
+  if (fetched === null) return { counts: ZERO_COUNTS };
 
-  const storedRows = await context.db.select({ id: cves.id }).from(cves).where(eq(cves.kev, true));
-  const storedIds = new Set(storedRows.map(({ id }) => id));
-  const withdrawnIds = [...storedIds].filter((id) => !listedIds.has(id));
-  if (withdrawnIds.length > MAX_WITHDRAWAL_COUNT) {
-    throw new Error(
-      `KEV catalogue lacks ${withdrawnIds.length} of ${storedIds.size} stored listings`,
-    );
+  const { listings, listedIds, rejectedCount, releasedAt } = fetched.catalogue;
+  // The mirror, or a cache, can be behind the copy that was imported last.
+  if (releasedAt && cursor.releasedAt && releasedAt < cursor.releasedAt) {
+    return { counts: sumCounts({ filtered: listings.length, rejected: rejectedCount }) };
   }
 
+  const storedIds = await loadListedIds(context);
   const isFirstImport = state.lastSuccessAt === null;
-  const options = { shouldAlert: !isFirstImport };
-  const newIds = listings.map(({ cve }) => cve.id).filter((id) => !storedIds.has(id));
-  if (!isFirstImport) await lookUpNewListings(context, newIds);
+  const storeCounts = await storeListings(context, source, listings, { storedIds, isFirstImport });
 
-  const withdrawals = withdrawnIds.map((id) => ({ id, ...UNLISTED_FIELDS }));
-  await saveCves(context, [...listings.map(({ cve }) => cve), ...withdrawals], options);
+  const now = context.clock.now();
+  const plan = planWithdrawals(storedIds, listedIds, cursor.missingSince, now);
+  const withdrawals = plan.withdrawnIds.map((id) => ({ id, ...UNLISTED_FIELDS }));
+  await saveCves(context, withdrawals, { shouldAlert: !isFirstImport });
+  const deferredCount = Object.keys(plan.missingSince).length;
+  if (deferredCount > 0) {
+    context.logger.warn({ sourceId: source.id, deferredCount }, "KEV withdrawals deferred");
+  }
 
-  // An undated entry gets its fetch time, which puts a new listing at the top of the feed.
-  const entries = listings.map(({ entry }) =>
-    isFirstImport ? entry : { ...entry, publishedAt: null, publishedDate: undefined },
-  );
-  const storeCounts = await storeEntries(context, source, entries, options);
-  if (isFirstImport) await requestNvdPoll(context);
+  const nextCursor: KevCursor = {
+    validatorUrl: fetched.url,
+    // A doubtful copy must not make a complete one count as outdated.
+    releasedAt: deferredCount > 0 ? cursor.releasedAt : releasedAt,
+    missingSince: plan.missingSince,
+  };
   return {
-    counts: { ...storeCounts, filtered: 0, rejected: rejectedCount },
-    validators: document.validators,
+    counts: sumCounts(storeCounts, { rejected: rejectedCount }),
+    // Without validators, each poll compares the file again until the withdrawals are decided.
+    validators: deferredCount > 0 ? { etag: null, lastModified: null } : fetched.validators,
+    syncCursor: JSON.stringify(nextCursor),
   };
 };

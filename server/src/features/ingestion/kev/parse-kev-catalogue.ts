@@ -9,7 +9,11 @@ import { parseJsonDocument, parseValidElements, publishedTextSchema } from "../j
 
 const CATALOGUE_URL = "https://www.cisa.gov/known-exploited-vulnerabilities-catalog";
 
-const catalogueSchema = z.object({ count: z.int(), vulnerabilities: z.array(z.unknown()) });
+const catalogueSchema = z.object({
+  count: z.int(),
+  dateReleased: z.iso.datetime({ offset: true }).optional().catch(undefined),
+  vulnerabilities: z.array(z.unknown()),
+});
 
 const listingSchema = z.object({
   cveID: cveIdSchema,
@@ -26,18 +30,22 @@ const listingSchema = z.object({
 /** The columns of a CVE that KEV owns. */
 export type KevFields = Pick<CveRow, "id" | Extract<keyof CveRow, `kev${string}`>>;
 
-interface KevCatalogue {
-  /** Each entry is dated by its `dateAdded`. */
-  listings: { cve: KevFields; entry: Entry }[];
+export interface KevListing {
+  cve: KevFields;
+  /** Dated by the listing's `dateAdded`, unless that is in the future. */
+  entry: Entry;
+}
+
+export interface KevCatalogue {
+  listings: KevListing[];
+  /** Undefined when the catalogue states no time, or one in the future. */
+  releasedAt: Date | undefined;
   /** Includes the ids of malformed listings, which have not been withdrawn. */
   listedIds: Set<string>;
   rejectedCount: number;
 }
 
-function convertListing(
-  listing: z.output<typeof listingSchema>,
-  now: Date,
-): KevCatalogue["listings"][number] {
+function convertListing(listing: z.output<typeof listingSchema>, now: Date): KevListing {
   const id = listing.cveID;
   const addedAt = new Date(`${listing.dateAdded}T00:00:00Z`);
   const isRansomwareKnown = listing.knownRansomwareCampaignUse?.toLowerCase() === "known";
@@ -69,7 +77,11 @@ function convertListing(
 
 /** Throws unless `body` is a complete catalogue. A malformed listing is left out. */
 export function parseKevCatalogue(body: Buffer, now: Date): KevCatalogue {
-  const { count, vulnerabilities } = parseJsonDocument(body, catalogueSchema, "KEV catalogue");
+  const { count, dateReleased, vulnerabilities } = parseJsonDocument(
+    body,
+    catalogueSchema,
+    "KEV catalogue",
+  );
   if (count !== vulnerabilities.length) {
     throw new Error(`KEV catalogue has ${vulnerabilities.length} entries but a count of ${count}`);
   }
@@ -77,7 +89,9 @@ export function parseKevCatalogue(body: Buffer, now: Date): KevCatalogue {
   if (listings.length === 0) throw new Error("KEV catalogue has no valid entry");
 
   const idElements = parseValidElements(vulnerabilities, listingSchema.pick({ cveID: true }));
+  const releasedAt = dateReleased === undefined ? undefined : new Date(dateReleased);
   return {
+    releasedAt: releasedAt && releasedAt <= now ? releasedAt : undefined,
     listings: listings.map((listing) => convertListing(listing, now)),
     listedIds: new Set(idElements.map(({ cveID }) => cveID)),
     rejectedCount: count - listings.length,

@@ -8,8 +8,10 @@ import { listUnresolvedIncreaseIds } from "../../epss/increases.ts";
 import { withItemWriteLock } from "../../items/item-lock.ts";
 import type { AlertOptions } from "../../items/save-items.ts";
 import { itemCves, items } from "../../items/tables.ts";
+import { ZERO_COUNTS } from "../importer.ts";
 import { saveCves } from "../save-cves.ts";
 import type { NvdClient } from "./nvd-client.ts";
+import type { NvdPass, NvdPoll } from "./nvd-poll.ts";
 
 /** NVD's limit for the `cveIds` parameter. */
 export const LOOKUP_BATCH_SIZE = 100;
@@ -54,4 +56,18 @@ export async function lookUpCves(
   );
   const checks = cveIds.map((id) => ({ id, nvdCheckedAt: context.clock.now() }));
   await withItemWriteLock(context, (tx) => upsertRows(tx, cves, ["id"], checks));
+}
+
+/** Optional, because a source whose new CVEs arrive is not delayed. */
+export function createLookupPass({ context, client, isFirstImport }: NvdPoll): NvdPass {
+  return {
+    id: "lookups",
+    isOptional: true,
+    async readPage() {
+      const cveIds = await listUnresolvedCveIds(context);
+      if (cveIds.length === 0) return null;
+      await lookUpCves(context, client, cveIds, { shouldAlert: !isFirstImport });
+      return ZERO_COUNTS;
+    },
+  };
 }

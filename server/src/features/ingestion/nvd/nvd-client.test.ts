@@ -1,4 +1,4 @@
-import { delay } from "es-toolkit";
+import { delay, range } from "es-toolkit";
 import { beforeEach, expect, test, vi } from "vitest";
 
 import { buildNvdPage } from "../../../../dev/nvd-api.ts";
@@ -22,16 +22,16 @@ beforeEach(() => {
 test.each([
   ["without an API key", undefined, 6000],
   ["with an API key", "test-key", 600],
-])("the client pauses between requests %s", async (_name, NVD_API_KEY, expectedMs) => {
+])("concurrent clients share one rate limit %s", async (_name, NVD_API_KEY, expectedMs) => {
   const url = host.serve("/nvd", { body: buildNvdPage([]) });
-  const client = createNvdClient(
-    { ...server.context, config: { ...server.context.config, NVD_API_KEY } },
-    buildSource({ id: "nvd", parserId: "nvd", url, requestIntervalSeconds: 6 }),
-  );
+  const source = buildSource({ id: "nvd", parserId: "nvd", url, requestIntervalSeconds: 6 });
+  await server.setSources([source]);
+  const context = { ...server.context, config: { ...server.context.config, NVD_API_KEY } };
 
-  for (const startIndex of ["0", "1", "2"]) await client.fetchPage({ startIndex });
+  await Promise.all(range(3).map(() => createNvdClient(context, source).fetchPage({})));
 
-  expect(vi.mocked(delay).mock.calls).toEqual([[expectedMs], [expectedMs]]);
+  const delays = vi.mocked(delay).mock.calls.map(([delayMs]) => delayMs);
+  expect(new Set(delays)).toEqual(new Set([0, expectedMs, 2 * expectedMs]));
 });
 
 test("NVD's own host is paced to at most 5 requests in 30 seconds by default", () => {

@@ -1,0 +1,38 @@
+import { differenceInHours } from "date-fns/differenceInHours";
+import { partition } from "es-toolkit";
+
+import type { KevCursor } from "./kev-cursor.ts";
+
+/** CISA withdraws a few listings a year. A file that lacks more at once may be incomplete. */
+const MAX_IMMEDIATE_COUNT = 25;
+/** A file that lacks a larger share is almost certainly incomplete. */
+const MAX_PLAUSIBLE_SHARE = 0.1;
+
+interface WithdrawalPlan {
+  withdrawnIds: string[];
+  /** The listings that stay until they have been missing for longer. */
+  missingSince: KevCursor["missingSince"];
+}
+
+function getConfirmationHours(missingCount: number, storedCount: number): number {
+  if (missingCount <= MAX_IMMEDIATE_COUNT) return 0;
+  return missingCount <= storedCount * MAX_PLAUSIBLE_SHARE ? 24 : 7 * 24;
+}
+
+/** The more of `storedIds` a catalogue lacks, the longer they must stay missing. */
+export function planWithdrawals(
+  storedIds: Set<string>,
+  listedIds: Set<string>,
+  missingSince: KevCursor["missingSince"],
+  now: Date,
+): WithdrawalPlan {
+  const absences = [...storedIds]
+    .filter((id) => !listedIds.has(id))
+    .map((id) => [id, missingSince[id] ?? now] as const);
+  const confirmationHours = getConfirmationHours(absences.length, storedIds.size);
+  const [confirmed, deferred] = partition(
+    absences,
+    ([, since]) => differenceInHours(now, since) >= confirmationHours,
+  );
+  return { withdrawnIds: confirmed.map(([id]) => id), missingSince: Object.fromEntries(deferred) };
+}

@@ -1,5 +1,5 @@
 import { and, desc, eq, inArray, not, type Placeholder, type SQL, sql } from "drizzle-orm";
-import { memoize, uniq } from "es-toolkit";
+import { uniq } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import { equalsAny } from "../../db/bulk-rows.ts";
@@ -12,7 +12,6 @@ import {
   timeKeySchema,
 } from "../../http/pagination.ts";
 import { SEVERITIES, type Severity } from "../../lib/severity.ts";
-import { sharePendingCalls } from "../../lib/share-pending-calls.ts";
 import type { FeedView } from "./feed-views.ts";
 import {
   type ItemSummary,
@@ -75,7 +74,7 @@ const getFeedPageQuery = definePreparedQuery("feed_page", (db) => {
     .orderBy(...NEWEST_FIRST);
 });
 
-async function loadFeedPage(
+export async function listFeedItems(
   context: Context,
   { feedView, severity, cursor, limit }: FeedQuery,
 ): Promise<Page<ItemSummary>> {
@@ -86,15 +85,6 @@ async function loadFeedPage(
     rowCount: limit + 1,
   });
   return buildItemPage(context, rows, limit);
-}
-
-const getFeedPageLoader = memoize((context: Context) =>
-  sharePendingCalls((query: FeedQuery) => loadFeedPage(context, query)),
-);
-
-/** A page is the same for every user, so requests that overlap in time share one query. */
-export function listFeedItems(context: Context, query: FeedQuery): Promise<Page<ItemSummary>> {
-  return getFeedPageLoader(context)(query);
 }
 
 /** Lists the visible items that name one of `cveIds`, newest first. */

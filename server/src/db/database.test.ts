@@ -15,6 +15,14 @@ test("a transaction whose connection drops before BEGIN releases the connection"
   expect(db.$client.totalCount).toBe(db.$client.idleCount);
 });
 
+test("session settings apply without start-up options, which PgBouncer refuses", async () => {
+  const { rows } = await server.context.db.execute(
+    sql`select setting, source from pg_settings where name = 'statement_timeout'`,
+  );
+
+  expect(rows).toEqual([{ setting: "60000", source: "session" }]);
+});
+
 test("a request gets a 503 when the pool has no connection for it", async () => {
   const pool = server.context.db.$client;
   const clients = await Promise.all(range(pool.options.max).map(() => pool.connect()));

@@ -14,13 +14,13 @@ const SESSION_SETTINGS = [
   // JIT compilation costs more than it saves on these queries; the page cost assumes SSDs.
   "jit=off",
   "random_page_cost=1.1",
-  "statement_timeout=60s",
+  "statement_timeout='60s'",
   // Releases the locks of a server that lost its network without closing its connections.
-  "idle_in_transaction_session_timeout=60s",
+  "idle_in_transaction_session_timeout='60s'",
   "timezone=UTC",
 ];
 
-/** A request gives up before the app's 8-second timeout. A job can wait for its turn. */
+/** A request times out before the app's 8-second timeout. A job can wait longer. */
 const POOL_LIMITS = {
   requests: { max: 12, connectionTimeoutMillis: 5000 },
   jobs: { max: 16, connectionTimeoutMillis: 30_000 },
@@ -53,7 +53,9 @@ export function connectDatabase(
 ): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
-    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(" "),
+    // PgBouncer refuses these as start-up options.
+    onConnect: (client) =>
+      client.query(SESSION_SETTINGS.map((setting) => `set ${setting};`).join("")),
     application_name: `sevline-${purpose}`,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,

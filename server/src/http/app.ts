@@ -5,6 +5,7 @@ import helmet from "helmet";
 import type { Context } from "../context.ts";
 import { createBodyTooLargeError, createNotFoundError } from "./api-error.ts";
 import { createErrorHandler } from "./error-handler.ts";
+import { withRequestDeadline } from "./request-deadline.ts";
 import type { Route } from "./route.ts";
 
 const MAX_BODY_BYTES = 100 * 1024;
@@ -41,7 +42,7 @@ export function createApp(context: Context, routes: Route[]): Express {
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ":$1");
     app[route.method](expressPath, (request, response) => {
       response.set("Cache-Control", "no-store");
-      return route.respond(context, request, response);
+      return withRequestDeadline(route.respond(context, request, response));
     });
   }
 

@@ -18,7 +18,7 @@ function isInvalidCharacterError(error: unknown): boolean {
 
 /** Returns null for an error that is the server's fault. */
 function toClientError(error: unknown): ApiError | null {
-  if (error instanceof ApiError) return error;
+  if (error instanceof ApiError) return error.status < 500 ? error : null;
   if (isInvalidCharacterError(error)) {
     return new ApiError(400, "invalid_request", "The text contains an unsupported character.");
   }
@@ -31,6 +31,7 @@ function toClientError(error: unknown): ApiError | null {
 }
 
 function toServerError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
   if (isDatabaseUnavailableError(error)) return createDatabaseUnavailableError();
   return new ApiError(500, "internal_error", "Something went wrong on our side.");
 }

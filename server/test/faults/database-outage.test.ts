@@ -46,6 +46,18 @@ test("health answers 503 during an outage and 200 after it", async () => {
   await waitUntil(async () => (await server.api.get("/health")).status).toBe(200);
 });
 
+test("a request gets a 503 while the database is paused, and 200 after it resumes", async () => {
+  const { proxy, server } = await startBehindProxy();
+  await server.api.get("/health").expect(200);
+
+  proxy.pause();
+  const pausedResponse = await server.api.get("/health");
+  proxy.resume();
+
+  expect(pausedResponse.body).toMatchObject({ status: 503, code: "request_timeout" });
+  await waitUntil(async () => (await server.api.get("/health")).status).toBe(200);
+});
+
 test("the job queue listens for notifications again after an outage", async () => {
   const { installation, proxy } = await startBehindProxy();
   const listListeners = () => installation.database.listBackends("query ~ '^LISTEN|listening'");

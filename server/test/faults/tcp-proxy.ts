@@ -11,12 +11,14 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
   const target = new URL(targetUrl);
   const sockets = new Set<Socket>();
   let isConnected = true;
+  let isPaused = false;
 
   const server = createServer((socket) => {
     if (!isConnected) return void socket.resetAndDestroy();
     const upstream = connect(Number(target.port || defaultPort), target.hostname);
     sockets.add(socket.setNoDelay()).add(upstream.setNoDelay());
     pipeline(socket, upstream, socket, () => {});
+    if (isPaused) upstream.cork();
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
 
@@ -31,6 +33,17 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
     isConnected = true;
   }
 
+  /** Keeps every connection open and forwards nothing until `resume`, like a frozen host. */
+  function pause() {
+    isPaused = true;
+    for (const socket of sockets) socket.cork();
+  }
+
+  function resume() {
+    isPaused = false;
+    for (const socket of sockets) socket.uncork();
+  }
+
   onTestFinished(() => {
     disconnect();
     server.close();
@@ -38,5 +51,5 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
 
   const url = new URL(target);
   url.host = `127.0.0.1:${getListeningPort(server)}`;
-  return { url: url.href, disconnect, reconnect };
+  return { url: url.href, disconnect, reconnect, pause, resume };
 }

@@ -3,6 +3,8 @@ import { defineConfig } from "vitest/config";
 export default defineConfig({
   test: {
     hookTimeout: 60_000,
+    // Parser threads load TypeScript outside Vitest, and inherit these arguments.
+    execArgv: ["--import", "tsx"],
     projects: [
       {
         extends: true,

@@ -1,3 +1,7 @@
+import { parseFeedDocument } from "../src/features/ingestion/feeds/parse-feed-document.ts";
+import { TEST_START_TIME } from "./test-clock.ts";
+import { buildSource } from "./test-sources.ts";
+
 const DEFAULT_FIELDS = {
   title: "Gateway firmware update released",
   link: "https://news.example/gateway",
@@ -18,3 +22,17 @@ export function buildRss(...items: string[]) {
       <channel><title>Example News</title>${items.join("\n")}</channel>
     </rss>`;
 }
+
+export function parseDocument(body: string | Buffer, sourceFields = {}) {
+  const document = {
+    body: Buffer.from(body),
+    url: "https://news.example/rss/all",
+    contentType: null,
+  };
+  return parseFeedDocument(document, buildSource({ id: "news", ...sourceFields }), TEST_START_TIME);
+}
+
+export function parseItem(fields: Parameters<typeof buildRssItem>[0], sourceFields = {}) {
+  return parseDocument(buildRss(buildRssItem(fields)), sourceFields).entries[0]!;
+}
+

@@ -12,7 +12,7 @@ import { createHttpClient } from "../gateways/http-client.ts";
 import { systemClock } from "../lib/clock.ts";
 import { type ParsedDocument, parseSourceDocument } from "./parse-source-document.ts";
 
-interface CheckResult extends Pick<ParsedDocument, "counts"> {
+interface CheckResult extends Pick<ParsedDocument, "counts" | "warnings"> {
   entries: object[];
 }
 
@@ -68,6 +68,6 @@ export async function checkSource(
 
   const now = systemClock.now();
   const document = await loadDocument(config, getRequestUrl(source, now), filePath);
-  const { entries, counts } = parseSourceDocument(document, source, now);
-  return { entries: entries.map((entry) => describeEntry(entry, source, now)), counts };
+  const { entries, ...report } = parseSourceDocument(document, source, now);
+  return { entries: entries.map((entry) => describeEntry(entry, source, now)), ...report };
 }

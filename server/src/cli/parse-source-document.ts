@@ -14,6 +14,7 @@ export interface ParsedDocument {
   entries: { entry: Entry; cves: CveFacts[] }[];
   /** The document's entries that are not in `entries`. */
   counts: Partial<ImportCounts>;
+  warnings?: string[];
 }
 
 /** Runs the parser that a poll of `source` runs. */
@@ -24,8 +25,8 @@ export function parseSourceDocument(
 ): ParsedDocument {
   switch (source.parserId) {
     case "feed": {
-      const { entries, counts } = parseFeedDocument(document, source, now);
-      return { entries: entries.map((entry) => ({ entry, cves: [] })), counts };
+      const { entries, counts, warnings } = parseFeedDocument(document, source, now);
+      return { entries: entries.map((entry) => ({ entry, cves: [] })), counts, warnings };
     }
     case "kev": {
       const { listings, rejectedCount } = parseKevCatalogue(document.body, now);

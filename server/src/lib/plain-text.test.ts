@@ -10,6 +10,10 @@ describe("cleanText", () => {
   it("removes NUL, unpaired surrogates and direction overrides", () => {
     expect(cleanText("a\0b\ud800c\u202ed 🔒")).toBe("abcd 🔒");
   });
+
+  it("keeps 30 combining marks of a longer run", () => {
+    expect(cleanText(`x${"\u0316".repeat(100_000)} y`)).toBe(`x${"\u0316".repeat(30)} y`);
+  });
 });
 
 describe("truncateText", () => {

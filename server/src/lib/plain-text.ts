@@ -1,10 +1,15 @@
 const SUMMARY_MAX_LENGTH = 600;
 const MAX_WORD_LENGTH = 80;
 
+/** Unicode's stream-safe limit. `normalize` takes quadratic time on a run of combining marks. */
+const MAX_MARK_COUNT = 30;
+const MARK_RUN_PATTERN = /\p{M}+/gu;
+
 /** Collapses white space and removes what PostgreSQL rejects or a screen cannot show. */
 export function cleanText(text: string): string {
   return text
     .replace(/[^\P{Cc}\s]|[\p{Surrogate}\p{Bidi_Control}\u200b\ufeff]/gu, "")
+    .replace(MARK_RUN_PATTERN, (marks) => [...marks].slice(0, MAX_MARK_COUNT).join(""))
     .replace(/\s+/g, " ")
     .trim()
     .normalize();

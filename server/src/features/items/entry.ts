@@ -9,6 +9,9 @@ export interface EpssChange {
   scoreDate: string;
 }
 
+/** Far above any real advisory, and low enough for a search document, which is limited to 1 MB. */
+export const MAX_CVE_ID_COUNT = 5000;
+
 /** One story as a source published it, cleaned and ready to be stored as or merged into an item. */
 export interface Entry {
   /** Identifies the entry within its source, across polls and edits. */

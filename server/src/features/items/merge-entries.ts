@@ -96,6 +96,7 @@ function applyEntry(
     contentHash,
     urlHash,
     url,
+    title: entry.title,
     cveIds,
     statedSeverity,
   };

@@ -9,6 +9,7 @@ import type { Transaction } from "../../db/database.ts";
 import { CLASSIFIER_VERSION } from "./classifier-version.ts";
 import { DERIVATION_REVISION } from "./derive-item.ts";
 import { updateSearchVectors } from "./index-items.ts";
+import { splitIntoBatches } from "./item-batches.ts";
 import { withItemWriteLock } from "./item-lock.ts";
 import { saveItems } from "./save-items.ts";
 import { items, reclassifications } from "./tables.ts";
@@ -73,7 +74,7 @@ async function reclassifyNextBatch(
     .orderBy(items.id)
     .limit(BATCH_SIZE);
   // `saveItems` indexes only the items whose derived fields change.
-  await updateSearchVectors(tx, rows);
+  for (const batch of splitIntoBatches(rows, (row) => row.cveIds)) await updateSearchVectors(tx, batch);
   const drafts = rows.map((row) => ({ previous: row, content: row }));
   await saveItems(context, tx, drafts, { shouldAlert: false });
 

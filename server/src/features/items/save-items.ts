@@ -11,6 +11,7 @@ import { isRescoringItems } from "../epss/imported-days.ts";
 import { loadCveFacts } from "./cve-facts.ts";
 import { type DerivedFields, deriveItem } from "./derive-item.ts";
 import { indexItems, unindexItems } from "./index-items.ts";
+import { splitIntoBatches } from "./item-batches.ts";
 import { type ItemChange, MATCH_FIELD_NAMES } from "./item-change.ts";
 import { itemCves, type ItemRow, items } from "./tables.ts";
 
@@ -83,11 +84,7 @@ async function updateCveLinks(tx: Transaction, writes: ItemWrite[]): Promise<voi
   }
 }
 
-/**
- * Derives each draft, writes the items that differ from their stored row, and enqueues them for
- * rule matching. Call it inside `withItemWriteLock`.
- */
-export async function saveItems(
+async function saveBatch(
   context: Context,
   tx: Transaction,
   drafts: ItemDraft[],
@@ -112,4 +109,19 @@ export async function saveItems(
   await indexItems(tx, rows, context.clock.now());
   await updateCveLinks(tx, writes);
   if (shouldAlert) await enqueueMatching(context, tx, writes);
+}
+
+/**
+ * Derives each draft, writes the items that differ from their stored row, and enqueues them for
+ * rule matching. Call it inside `withItemWriteLock`.
+ */
+export async function saveItems(
+  context: Context,
+  tx: Transaction,
+  drafts: ItemDraft[],
+  options: AlertOptions,
+): Promise<void> {
+  for (const batch of splitIntoBatches(drafts, ({ content }) => content.cveIds)) {
+    await saveBatch(context, tx, batch, options);
+  }
 }

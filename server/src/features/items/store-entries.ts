@@ -1,5 +1,7 @@
-import { and, eq, inArray, or } from "drizzle-orm";
-import { chunk, groupBy, uniqBy } from "es-toolkit";
+import { setImmediate } from "node:timers/promises";
+
+import { and, eq, inArray, ne, or } from "drizzle-orm";
+import { groupBy, sum, uniqBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
@@ -7,6 +9,7 @@ import type { Executor, Transaction } from "../../db/database.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
 import { hashEntry, hashExternalId } from "./entry-hashes.ts";
 import type { Entry } from "./entry.ts";
+import { splitIntoBatches } from "./item-batches.ts";
 import { withItemWriteLock } from "./item-lock.ts";
 import {
   type EntryOutcome,
@@ -15,11 +18,9 @@ import {
   type MergeTarget,
   toIncomingEntry,
 } from "./merge-entries.ts";
+import { replaceEntryIds } from "./replace-entry-ids.ts";
 import { type AlertOptions, saveItems } from "./save-items.ts";
 import { itemEntries, items } from "./tables.ts";
-
-/** Entries per transaction. It bounds how long other sources wait for the write lock. */
-const BATCH_SIZE = 250;
 
 /** The four counts add up to the number of entries. */
 export type StoreCounts = Record<EntryOutcome, number>;
@@ -41,17 +42,26 @@ async function loadFingerprints(
   return new Map(rows.map((row) => [row.externalIdHash, row.fingerprint]));
 }
 
-async function loadMergeTargets(tx: Transaction, entries: IncomingEntry[]): Promise<MergeTarget[]> {
-  const hashMatches = (["externalIdHash", "contentHash", "urlHash"] as const).map((key) =>
+async function loadMergeTargets(
+  tx: Transaction,
+  sourceId: string,
+  entries: IncomingEntry[],
+): Promise<MergeTarget[]> {
+  const matchHash = (key: "externalIdHash" | "contentHash" | "urlHash") =>
     equalsAny(
       itemEntries[key],
       entries.map((entry) => entry[key]),
-    ),
-  );
+    );
   const matchingItemIds = tx
     .select({ itemId: itemEntries.itemId })
     .from(itemEntries)
-    .where(or(...hashMatches));
+    .where(
+      or(
+        matchHash("externalIdHash"),
+        matchHash("contentHash"),
+        and(matchHash("urlHash"), ne(itemEntries.sourceId, sourceId)),
+      ),
+    );
   const entryRows = await tx
     .select()
     .from(itemEntries)
@@ -74,11 +84,12 @@ async function loadMergeTargets(tx: Transaction, entries: IncomingEntry[]): Prom
 
 function writeEntries(
   context: Context,
+  sourceId: string,
   entries: IncomingEntry[],
   options: AlertOptions,
 ): Promise<EntryOutcome[]> {
   return withItemWriteLock(context, async (tx) => {
-    const result = mergeEntries(entries, await loadMergeTargets(tx, entries));
+    const result = mergeEntries(entries, await loadMergeTargets(tx, sourceId, entries));
     await saveItems(context, tx, result.drafts, options);
     await upsertRows(tx, itemEntries, ["externalIdHash", "sourceId"], result.entryRows);
     return result.outcomes;
@@ -105,19 +116,29 @@ export async function storeEntries(
   entries: Entry[],
   options: AlertOptions,
 ): Promise<StoreCounts> {
-  const hashedEntries = uniqBy(entries, (entry) => entry.externalId).map(hashEntry);
-  const externalIdHashes = hashedEntries.map((entry) => entry.externalIdHash);
-  const fingerprints = await loadFingerprints(context.db, source.id, externalIdHashes);
+  const uniqueEntries = uniqBy(entries, (entry) => entry.externalId);
+  const listedIdHashes = uniqueEntries.map((entry) => hashExternalId(entry.externalId));
+  const fingerprints = await loadFingerprints(context.db, source.id, listedIdHashes);
   const fetchedAt = context.clock.now();
-  const changedEntries = hashedEntries
-    .filter((entry) => fingerprints.get(entry.externalIdHash) !== entry.fingerprint)
-    .map((entry) => toIncomingEntry(entry, source.id, fetchedAt));
+  const counts = { stored: 0, updated: 0, merged: 0 };
 
-  const unchanged = entries.length - changedEntries.length;
-  const counts = { stored: 0, updated: 0, merged: 0, unchanged };
-  for (const batch of chunk(changedEntries, BATCH_SIZE)) {
-    const outcomes = await writeEntries(context, batch, options);
-    for (const outcome of outcomes) counts[outcome] += 1;
+  for (const batch of splitIntoBatches(uniqueEntries, (entry) => entry.cveIds)) {
+    // A batch without changes awaits no query, so requests need this turn of the event loop.
+    await setImmediate();
+    const changedEntries = batch
+      .map(hashEntry)
+      .filter((entry) => fingerprints.get(entry.externalIdHash) !== entry.fingerprint)
+      .map((entry) => toIncomingEntry(entry, source.id, fetchedAt));
+    if (changedEntries.length === 0) continue;
+
+    // The other kinds of entry have ids that never change.
+    const newArticles = changedEntries.filter(
+      (entry) => entry.kind === "article" && !fingerprints.has(entry.externalIdHash),
+    );
+    await replaceEntryIds(context.db, source.id, newArticles, listedIdHashes);
+    for (const outcome of await writeEntries(context, source.id, changedEntries, options)) {
+      if (outcome !== "unchanged") counts[outcome] += 1;
+    }
   }
-  return counts;
+  return { ...counts, unchanged: entries.length - sum(Object.values(counts)) };
 }

@@ -99,6 +99,8 @@ export const itemEntries = pgTable(
     contentHash: text().notNull(),
     urlHash: text().notNull(),
     url: text().notNull(),
+    /** Null where release 1.0.0 stored the entry and its title is unknown. */
+    title: text(),
     cveIds: text().array().notNull(),
     statedSeverity: text({ enum: SEVERITIES }),
   },

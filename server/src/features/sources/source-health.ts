@@ -18,6 +18,7 @@ const FAILURE_DESCRIPTIONS: [RegExp, string][] = [
   [/.*(Connection closed|is truncated|is cut off).*/s, "The feed was cut off before its end."],
   [/^Private address.*/s, "The feed is at a private address that this server may not contact."],
   [/^Response exceeds (.+)/s, "The feed is larger than the $1 limit."],
+  [/^(Parsing exceeds|Document has \d+ entries).*/s, "The feed is too large or complex to read."],
   [/^Document is HTML.*/s, "The publisher sent a web page (HTML) instead of a feed."],
   [/^Document is an error.*/s, "The publisher sent an error notice instead of a feed."],
 ];

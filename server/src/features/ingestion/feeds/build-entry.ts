@@ -13,6 +13,7 @@ import { findStatedSeverity } from "./stated-severity.ts";
 
 const TITLE_MAX_LENGTH = 300;
 const FALLBACK_TITLE_MAX_LENGTH = 100;
+const EXCERPT_MAX_LENGTH = 100;
 const URL_MAX_LENGTH = 2000;
 const FOOTER_PATTERN =
   /The post .{1,300} (?:appeared first|first appeared) on .{1,100}$|Read more\W{0,3}$/;
@@ -58,14 +59,25 @@ function buildSummary(text: string, { boilerplatePattern }: SourceDefinition): s
   return truncateText(cleanText(body.replace(FOOTER_PATTERN, "")));
 }
 
-/** Returns null for an entry that has no http(s) link or no text. */
-export function buildEntry(raw: RawEntry, context: FeedContext): Revision | null {
+/** Why an entry cannot be stored, with text by which an operator finds it in the document. */
+export interface Rejection {
+  reason: string;
+  excerpt: string;
+}
+
+function buildRejection(reason: string, text: string = ""): Rejection {
+  return { reason, excerpt: truncateText(cleanText(text), EXCERPT_MAX_LENGTH) };
+}
+
+export function buildEntry(raw: RawEntry, context: FeedContext): Revision | Rejection {
+  if (raw.malformedText !== undefined) return buildRejection("malformed XML", raw.malformedText);
   const url = resolveLink(raw, context.url);
   const summaryText = toPlainText(raw.summary);
   const contentText = toPlainText(raw.content);
   const summary = buildSummary(summaryText || contentText, context.source);
   const title = toPlainText(raw.title) || truncateText(summary, FALLBACK_TITLE_MAX_LENGTH);
-  if (url === null || title === "") return null;
+  if (url === null) return buildRejection("no http(s) link", title || raw.guid);
+  if (title === "") return buildRejection("no text", url);
 
   const wholeText = [title, summaryText, contentText].join("\n");
   return {

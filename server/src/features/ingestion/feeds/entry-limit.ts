@@ -1,4 +1,4 @@
-/** Parsing is synchronous: a document with far more entries would stall requests and heartbeats. */
+/** Bounds the memory and the time that one poll takes. */
 const MAX_ENTRY_COUNT = 20_000;
 
 export function assertEntryCount(entryCount: number): void {

@@ -21,7 +21,7 @@ const SKIPPED_ELEMENTS = ["img", "hr", "iframe", "script", "style", "svg", "figc
 
 const convertHtml = compile({
   wordwrap: false,
-  limits: { maxDepth: 100, maxInputLength: 2_000_000 },
+  limits: { maxDepth: 100, maxInputLength: undefined },
   selectors: [
     { selector: "a", format: "inline" },
     { selector: "ul", options: { itemPrefix: " • " } },
@@ -34,9 +34,20 @@ const convertHtml = compile({
 const MARKUP_PATTERN = /<\/[a-z][a-z\d]*>|<(?:br|p)\s*\/?>|<(?:img|p|div)\s+\w+=/i;
 const TWICE_ESCAPED_BREAK_PATTERN = /&lt;(?:br|\/?p)\s*\/?&gt;/gi;
 
+const TAG_PATTERN = /<\/?[a-z][^<>]*>/gi;
+
+/** The HTML parser's time grows with the square of the number of unclosed tags. */
+const MAX_TAG_COUNT = 10_000;
+
+/** Keeps the text of a field that has too many tags, at the cost of its structure. */
+function limitTags(html: string): string {
+  const tagCount = html.match(TAG_PATTERN)?.length ?? 0;
+  return tagCount > MAX_TAG_COUNT ? html.replace(TAG_PATTERN, " ") : html;
+}
+
 /** Converts a feed's field, which holds either HTML or text with entities, to one line of text. */
 export function toPlainText(field: string = ""): string {
   if (!/[<&]/.test(field)) return cleanText(field);
   const html = MARKUP_PATTERN.test(field) ? field : field.replaceAll("<", "&lt;");
-  return cleanText(convertHtml(html.replace(TWICE_ESCAPED_BREAK_PATTERN, "<br>")));
+  return cleanText(convertHtml(limitTags(html.replace(TWICE_ESCAPED_BREAK_PATTERN, "<br>"))));
 }

@@ -1,9 +1,10 @@
 import { decodeBuffer } from "encoding-sniffer";
 
 import type { HttpDocument } from "../../../gateways/http-client.ts";
+import { type Entry, MAX_CVE_ID_COUNT } from "../../items/entry.ts";
 import type { SourceDefinition } from "../../sources/source-definition.ts";
 import type { ImportCounts } from "../importer.ts";
-import { buildEntry } from "./build-entry.ts";
+import { buildEntry, type Revision } from "./build-entry.ts";
 import { type MergedRevisions, mergeRevisions } from "./merge-revisions.ts";
 import type { RawEntry } from "./raw-entry.ts";
 import { readJsonFeed } from "./read-json-feed.ts";
@@ -12,9 +13,11 @@ import { createTopicFilter } from "./topic-filter.ts";
 
 export type FeedDocument = Pick<HttpDocument, "body" | "url" | "contentType">;
 
-interface ParsedFeed extends MergedRevisions {
+export interface ParsedFeed extends MergedRevisions {
   /** The listed entries that are not in `entries`. `merged` counts revisions and repeats. */
   counts: Pick<ImportCounts, "merged" | "filtered" | "rejected">;
+  /** One sentence for each entry that is rejected or not stored whole. */
+  warnings: string[];
 }
 
 /** The format comes from the content, because URLs and media types are often wrong about it. */
@@ -31,6 +34,13 @@ function readRawEntries({ body, contentType }: FeedDocument): RawEntry[] {
   return readXmlFeed(text);
 }
 
+function limitCveIds(entry: Entry, warnings: string[]): Entry {
+  const { url, cveIds } = entry;
+  if (cveIds.length <= MAX_CVE_ID_COUNT) return entry;
+  warnings.push(`Entry ${url} names ${cveIds.length} CVE ids; the first ${MAX_CVE_ID_COUNT} are kept`);
+  return { ...entry, cveIds: cveIds.slice(0, MAX_CVE_ID_COUNT) };
+}
+
 /** Throws, with the cause as the message, when `document` is not a complete feed. */
 export function parseFeedDocument(
   document: FeedDocument,
@@ -39,20 +49,26 @@ export function parseFeedDocument(
   knownAmbiguousIds: string[] = [],
 ): ParsedFeed {
   const rawEntries = readRawEntries(document);
-  const revisions = rawEntries.flatMap(
-    (raw) => buildEntry(raw, { source, now, url: document.url }) ?? [],
-  );
+  const revisions: Revision[] = [];
+  const warnings: string[] = [];
+  for (const [index, raw] of rawEntries.entries()) {
+    const result = buildEntry(raw, { source, now, url: document.url });
+    if ("reason" in result) {
+      warnings.push(`Entry ${index + 1} is rejected for ${result.reason}: "${result.excerpt}"`);
+    } else {
+      revisions.push(result);
+    }
+  }
   if (rawEntries.length > 0 && revisions.length === 0) {
-    throw new Error(
-      `None of the document's ${rawEntries.length} entries has an http(s) link and text`,
-    );
+    throw new Error(`None of the document's ${rawEntries.length} entries is usable. ${warnings[0]}`);
   }
 
   const { entries: stories, ambiguousIds } = mergeRevisions(revisions, knownAmbiguousIds);
-  const entries = stories.filter(createTopicFilter(source));
+  const entries = stories.filter(createTopicFilter(source)).map((entry) => limitCveIds(entry, warnings));
   return {
     entries,
     ambiguousIds,
+    warnings,
     counts: {
       rejected: rawEntries.length - revisions.length,
       merged: revisions.length - stories.length,

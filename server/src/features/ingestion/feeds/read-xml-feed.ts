@@ -4,22 +4,10 @@ import { type AnyFeed, type AtomFeed, parseFeed } from "feedsmith";
 import { cleanText, truncateText } from "../../../lib/plain-text.ts";
 import { assertEntryCount } from "./entry-limit.ts";
 import type { RawEntry } from "./raw-entry.ts";
+import { escapeBareLessThanSigns, splitEntries } from "./xml-markup.ts";
 
 const ROOT_TAG_PATTERN = /<((\w+:)?(rss|feed|rdf))(?:\s[^<>]*)?>/i;
-const CDATA_PATTERN = String.raw`<!\[CDATA\[(?:(?!<!\[CDATA\[)[^])*?\]\]>`;
-const COMMENT_PATTERN = String.raw`<!--(?:(?!<!--)[^])*?-->`;
 const ERROR_TITLE_PATTERN = /\b(not found|errors?|unavailable|access denied|forbidden|40[34])\b/i;
-
-/** Returns the text before the first entry, then each entry's. Tags in CDATA are not entries. */
-function splitEntries(xml: string, tagName: string): string[] {
-  const tagPattern = `<(/?)${tagName}(?:\\s[^<>]*)?>`;
-  const tokenPattern = new RegExp(`${CDATA_PATTERN}|${COMMENT_PATTERN}|${tagPattern}`, "gi");
-  const tags = Array.from(xml.matchAll(tokenPattern)).filter(([, slash]) => slash !== undefined);
-  const entries = tags.flatMap(({ 1: slash, index }, tagIndex) =>
-    slash === "" ? `${xml.slice(index, tags[tagIndex + 1]?.index)}</${tagName}>` : [],
-  );
-  return [xml.slice(0, tags[0]?.index), ...entries];
-}
 
 function findAlternateLink(links: AtomFeed.Link<string>[] = []): string | undefined {
   return links.find(({ rel = "alternate" }) => rel === "alternate")?.href;
@@ -62,13 +50,13 @@ function listEntries({ format, feed }: AnyFeed): RawEntry[] {
 }
 
 /**
- * Returns one `RawEntry` for each of `entryXmls`, empty where the XML is malformed. Such an entry
+ * Returns one `RawEntry` for each of `entryXmls`, also where the XML is malformed. Such an entry
  * fails the parse or absorbs its successor, so a list with one is bisected until it stands alone.
  */
 function parseEntries(entryXmls: string[], buildDocument: (body: string) => string): RawEntry[] {
   const [, entries] = attempt(() => listEntries(parseFeed(buildDocument(entryXmls.join("")))));
   if (entries?.length === entryXmls.length) return entries;
-  if (entryXmls.length === 1) return [{}];
+  if (entryXmls.length === 1) return [{ malformedText: entryXmls.join("") }];
   const halves = chunk(entryXmls, Math.ceil(entryXmls.length / 2));
   return halves.flatMap((half) => parseEntries(half, buildDocument));
 }
@@ -88,7 +76,8 @@ function assertNotErrorNotice({ feed }: AnyFeed): void {
 }
 
 /** Reads RSS, Atom or RDF. */
-export function readXmlFeed(xml: string): RawEntry[] {
+export function readXmlFeed(publishedXml: string): RawEntry[] {
+  const xml = escapeBareLessThanSigns(publishedXml);
   const [rootTag, rootName, prefix = "", localName] = ROOT_TAG_PATTERN.exec(xml) ?? [];
   if (rootTag === undefined) throw new Error("Document is not RSS, Atom, RDF or JSON Feed");
   if (!new RegExp(`</${rootName}\\s*>`, "i").test(xml)) {

@@ -1,0 +1,74 @@
+import { range } from "es-toolkit";
+import { expect, test } from "vitest";
+
+import {
+  buildEntry,
+  listStoredItems,
+  storeTestEntries,
+  takeItemChanges,
+} from "../../../test/test-items.ts";
+import { setUpTestServer } from "../../../test/test-server.ts";
+import type { Entry } from "./entry.ts";
+
+const server = setUpTestServer();
+
+const STORY = buildEntry({ externalId: "story" });
+
+function republishEntry(entry: Entry) {
+  return { ...entry, externalId: `new-${entry.externalId}`, summary: `${entry.summary} Follow us.` };
+}
+
+test("new ids with the same links and titles edit the stored items", async () => {
+  const entries = range(300).map(() => buildEntry());
+  await storeTestEntries(server, entries);
+
+  const counts = await storeTestEntries(server, entries.map(republishEntry));
+
+  expect(counts).toEqual({ stored: 0, updated: 300, merged: 0, unchanged: 0 });
+});
+
+test("rules see an entry with a new id as an edit, not as a new item", async () => {
+  await storeTestEntries(server, [STORY], { shouldAlert: false });
+
+  await storeTestEntries(server, [republishEntry(STORY)]);
+
+  expect(await takeItemChanges(server)).toMatchObject([{ previous: { title: STORY.title } }]);
+});
+
+test("a later edit under the new id reaches the item", async () => {
+  await storeTestEntries(server, [STORY]);
+  await storeTestEntries(server, [republishEntry(STORY)]);
+
+  await storeTestEntries(server, [{ ...republishEntry(STORY), title: "Update 1" }]);
+
+  expect(await listStoredItems(server)).toMatchObject([{ title: "Update 1" }]);
+});
+
+test("an entry that merged under another title keeps its item", async () => {
+  const duplicate = { ...STORY, title: "Another headline" };
+  await storeTestEntries(server, [STORY]);
+  await storeTestEntries(server, [duplicate], { sourceId: "cert" });
+
+  await storeTestEntries(server, [republishEntry(duplicate)], { sourceId: "cert" });
+
+  expect(await listStoredItems(server)).toHaveLength(1);
+});
+
+test.each([
+  ["title", { title: "Another story" }],
+  ["link", { url: "https://news.example/another" }],
+])("a new id with another %s is another story", async (_name, fields) => {
+  await storeTestEntries(server, [STORY]);
+
+  const counts = await storeTestEntries(server, [{ ...republishEntry(STORY), ...fields }]);
+
+  expect(counts).toMatchObject({ stored: 1 });
+});
+
+test("a new id does not replace one that the document still lists", async () => {
+  await storeTestEntries(server, [STORY]);
+
+  const counts = await storeTestEntries(server, [republishEntry(STORY), STORY]);
+
+  expect(counts).toMatchObject({ stored: 1, unchanged: 1 });
+});

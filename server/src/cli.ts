@@ -15,7 +15,11 @@ async function runCommand(): Promise<object[]> {
   const [group, command, sourceId] = positionals;
   if (group === "sources" && command === "list") return listSources(process.env);
   if (group === "sources" && command === "check" && sourceId !== undefined) {
-    const { entries, counts, warnings = [] } = await checkSource(process.env, sourceId, values.file);
+    const {
+      entries,
+      counts,
+      warnings = [],
+    } = await checkSource(process.env, sourceId, values.file);
     for (const warning of warnings) process.stderr.write(`${warning}\n`);
     const skipped = Object.entries(counts).map(([name, count]) => `${count} ${name}`);
     process.stderr.write(`${sourceId}: ${[`${entries.length} printed`, ...skipped].join(", ")}\n`);

@@ -35,4 +35,3 @@ export function parseDocument(body: string | Buffer, sourceFields = {}) {
 export function parseItem(fields: Parameters<typeof buildRssItem>[0], sourceFields = {}) {
   return parseDocument(buildRss(buildRssItem(fields)), sourceFields).entries[0]!;
 }
-

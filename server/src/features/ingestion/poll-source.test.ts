@@ -66,7 +66,9 @@ describe("a successful poll", () => {
   });
 
   it("stores an entry with 60,000 CVE ids and the rest of its feed", async () => {
-    const description = range(10_000, 70_000).map((sequence) => `CVE-2027-${sequence}`).join();
+    const description = range(10_000, 70_000)
+      .map((sequence) => `CVE-2027-${sequence}`)
+      .join();
 
     const result = await pollItems(buildRssItem({ guid: "1", description }), buildRssItem());
 

@@ -7,6 +7,9 @@ import { hashContent, type HashedEntry, hashUrl } from "./entry-hashes.ts";
 import type { ItemDraft } from "./save-items.ts";
 import type { ItemEntryRow } from "./tables.ts";
 
+/** Copies beyond this are not recorded, because every merge into an item reads all its entries. */
+const MAX_ENTRY_COUNT_PER_ITEM = 100;
+
 export type EntryOutcome = "stored" | "updated" | "merged" | "unchanged";
 
 /** An entry with its origin and the digests by which it can merge. */
@@ -49,6 +52,10 @@ function findDuplicate(
         entryRows.some((row) => row.urlHash === urlHash) && !content.sourceIds.includes(sourceId),
     )
   );
+}
+
+function isSurplusCopy({ entryRows, content }: MergeTarget, entry: IncomingEntry): boolean {
+  return entryRows.length >= MAX_ENTRY_COUNT_PER_ITEM && content.sourceIds.includes(entry.sourceId);
 }
 
 function createTarget(entry: IncomingEntry): MergeTarget {
@@ -139,6 +146,8 @@ export function mergeEntries(entries: IncomingEntry[], storedTargets: MergeTarge
     if (storedRow?.fingerprint === entry.fingerprint) return "unchanged";
 
     const existingTarget = ownTarget ?? findDuplicate(targets, entry);
+    if (!ownTarget && existingTarget && isSurplusCopy(existingTarget, entry)) return "merged";
+
     const target = existingTarget ?? createTarget(entry);
     entryRows.push(applyEntry(target, entry, storedRow));
     changedTargets.add(target);

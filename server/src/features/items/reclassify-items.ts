@@ -74,7 +74,8 @@ async function reclassifyNextBatch(
     .orderBy(items.id)
     .limit(BATCH_SIZE);
   // `saveItems` indexes only the items whose derived fields change.
-  for (const batch of splitIntoBatches(rows, (row) => row.cveIds)) await updateSearchVectors(tx, batch);
+  for (const batch of splitIntoBatches(rows, (row) => row.cveIds))
+    await updateSearchVectors(tx, batch);
   const drafts = rows.map((row) => ({ previous: row, content: row }));
   await saveItems(context, tx, drafts, { shouldAlert: false });
 

@@ -15,7 +15,11 @@ const server = setUpTestServer();
 const STORY = buildEntry({ externalId: "story" });
 
 function republishEntry(entry: Entry) {
-  return { ...entry, externalId: `new-${entry.externalId}`, summary: `${entry.summary} Follow us.` };
+  return {
+    ...entry,
+    externalId: `new-${entry.externalId}`,
+    summary: `${entry.summary} Follow us.`,
+  };
 }
 
 test("new ids with the same links and titles edit the stored items", async () => {

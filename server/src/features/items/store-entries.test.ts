@@ -6,7 +6,7 @@ import { setUpTestServer } from "../../../test/test-server.ts";
 import { cves } from "../cves/tables.ts";
 import { epssScores } from "../epss/tables.ts";
 import { withItemWriteLock } from "./item-lock.ts";
-import { itemCves } from "./tables.ts";
+import { itemCves, itemEntries } from "./tables.ts";
 
 const server = setUpTestServer();
 
@@ -134,6 +134,16 @@ describe("merging", () => {
     const other = { ...STORY, externalId: "other", ...fields };
 
     expect(await storeTestEntries(server, [STORY, other])).toMatchObject({ stored: 2 });
+  });
+
+  it("records at most 100 copies of one story", async () => {
+    const copies = Array.from({ length: 150 }, (_, index) => ({
+      ...STORY,
+      externalId: `${index}`,
+    }));
+
+    expect(await storeTestEntries(server, copies)).toMatchObject({ stored: 1, merged: 149 });
+    expect(await server.context.db.$count(itemEntries)).toBe(100);
   });
 
   it("merges only one of a source's stories that share another source's URL", async () => {

@@ -96,6 +96,16 @@ function writeEntries(
   });
 }
 
+/** Yields to the event loop between batches, since a document can list 20,000 entries. */
+async function hashExternalIds(batches: Entry[][]): Promise<string[]> {
+  const idHashes = [];
+  for (const batch of batches) {
+    await setImmediate();
+    idHashes.push(...batch.map((entry) => hashExternalId(entry.externalId)));
+  }
+  return idHashes;
+}
+
 /** Returns the ids among `externalIds` for which the source already has an entry. */
 export async function findStoredExternalIds(
   executor: Executor,
@@ -117,16 +127,16 @@ export async function storeEntries(
   options: AlertOptions,
 ): Promise<StoreCounts> {
   const uniqueEntries = uniqBy(entries, (entry) => entry.externalId);
-  const listedIdHashes = uniqueEntries.map((entry) => hashExternalId(entry.externalId));
-  const fingerprints = await loadFingerprints(context.db, source.id, listedIdHashes);
+  const batches = splitIntoBatches(uniqueEntries, (entry) => entry.cveIds);
+  const listedIdHashes = await hashExternalIds(batches);
   const fetchedAt = context.clock.now();
   const counts = { stored: 0, updated: 0, merged: 0 };
 
-  for (const batch of splitIntoBatches(uniqueEntries, (entry) => entry.cveIds)) {
-    // A batch without changes awaits no query, so requests need this turn of the event loop.
-    await setImmediate();
-    const changedEntries = batch
-      .map(hashEntry)
+  for (const batch of batches) {
+    const hashedEntries = batch.map(hashEntry);
+    const idHashes = hashedEntries.map((entry) => entry.externalIdHash);
+    const fingerprints = await loadFingerprints(context.db, source.id, idHashes);
+    const changedEntries = hashedEntries
       .filter((entry) => fingerprints.get(entry.externalIdHash) !== entry.fingerprint)
       .map((entry) => toIncomingEntry(entry, source.id, fetchedAt));
     if (changedEntries.length === 0) continue;

@@ -24,7 +24,9 @@ describe("a bare less-than sign", () => {
       buildRssItem({ guid: String(index), [elementName]: text }),
     );
 
-    expect(parseDocument(buildRss(...rssItems)).entries.map((entry) => entry[field])).toEqual(texts);
+    expect(parseDocument(buildRss(...rssItems)).entries.map((entry) => entry[field])).toEqual(
+      texts,
+    );
   });
 
   it("stays in an Atom title", () => {
@@ -64,10 +66,18 @@ describe("an oversized entry", () => {
 
 describe("bad input", () => {
   it.each([
-    ["a link that is not http(s)", buildRssItem({ link: "javascript:alert(1)" }), "no http(s) link"],
+    [
+      "a link that is not http(s)",
+      buildRssItem({ link: "javascript:alert(1)" }),
+      "no http(s) link",
+    ],
     ["no link", buildRssItem({ link: undefined }), 'no http(s) link: "Gateway firmware'],
     ["no text", buildRssItem({ title: undefined }), 'no text: "https://news.example/gateway"'],
-    ["an unclosed element", "<item><title>Broken<link>https://news.example/2</link></item>", 'malformed XML: "<item><title>Broken'],
+    [
+      "an unclosed element",
+      "<item><title>Broken<link>https://news.example/2</link></item>",
+      'malformed XML: "<item><title>Broken',
+    ],
   ])("rejects and reports only the entry with %s", (_, badItem, reason) => {
     const goodItem = buildRssItem({ title: "Valid", description: "<![CDATA[Text]]>" });
 

@@ -37,7 +37,9 @@ function readRawEntries({ body, contentType }: FeedDocument): RawEntry[] {
 function limitCveIds(entry: Entry, warnings: string[]): Entry {
   const { url, cveIds } = entry;
   if (cveIds.length <= MAX_CVE_ID_COUNT) return entry;
-  warnings.push(`Entry ${url} names ${cveIds.length} CVE ids; the first ${MAX_CVE_ID_COUNT} are kept`);
+  warnings.push(
+    `Entry ${url} names ${cveIds.length} CVE ids; the first ${MAX_CVE_ID_COUNT} are kept`,
+  );
   return { ...entry, cveIds: cveIds.slice(0, MAX_CVE_ID_COUNT) };
 }
 
@@ -60,11 +62,15 @@ export function parseFeedDocument(
     }
   }
   if (rawEntries.length > 0 && revisions.length === 0) {
-    throw new Error(`None of the document's ${rawEntries.length} entries is usable. ${warnings[0]}`);
+    throw new Error(
+      `None of the document's ${rawEntries.length} entries is usable. ${warnings[0]}`,
+    );
   }
 
   const { entries: stories, ambiguousIds } = mergeRevisions(revisions, knownAmbiguousIds);
-  const entries = stories.filter(createTopicFilter(source)).map((entry) => limitCveIds(entry, warnings));
+  const entries = stories
+    .filter(createTopicFilter(source))
+    .map((entry) => limitCveIds(entry, warnings));
   return {
     entries,
     ambiguousIds,

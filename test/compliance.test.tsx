@@ -20,7 +20,7 @@ function renderAsMember(route: string, { items, acknowledgements }: SampleData =
       state.me.orgId = "org-1";
       state.items = items ?? [
         buildMatchedItem("a"),
-        buildMatchedItem("b", { kev: true, kevDueDate: "2020-01-01" }),
+        buildMatchedItem("b", { kev: true, kevDueDates: ["2020-01-01"] }),
         buildMatchedItem("c"),
       ];
       state.acknowledgements = acknowledgements ?? [buildAcknowledgement("c")];

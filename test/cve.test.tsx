@@ -29,6 +29,14 @@ test("the CVSS score comes with its version, scorer, reading and vector", async 
   }
 });
 
+test("a severity that the score does not give comes with its basis", async () => {
+  const severityBasis = "Raised to High: known exploited";
+  await renderCve({ cvssScore: 5.3, cvssSeverity: "medium", severity: "high", severityBasis });
+
+  expect(await screen.findByText(severityBasis)).toBeOnTheScreen();
+  expect(screen.queryByText("Medium")).toBeNull();
+});
+
 test("the id can be copied", async () => {
   const { user } = await renderCve();
 

@@ -19,8 +19,8 @@ function renderCard(
 }
 
 test("a card speaks its title, severity, deadline, scores, source and age", async () => {
-  const kevDueDate = getDateDaysAgo(-3);
-  await renderCard({ title: "Flaw", kev: true, kevDueDate, cvssScore: 9.8, epss: 0.842 });
+  const kevDueDates = [getDateDaysAgo(-3)];
+  await renderCard({ title: "Flaw", kev: true, kevDueDates, cvssScore: 9.8, epss: 0.842 });
 
   const name =
     "Flaw, Critical, known exploited, Due in 3 days, CVSS 9.8, EPSS 84.2%, CERT-EU, 12m ago";
@@ -34,8 +34,8 @@ test("a merged item counts its other sources", async () => {
   expect(screen.getByText("NCSC +2")).toBeOnTheScreen();
 });
 
-test("a CVE id that closes the title gets its own line", async () => {
-  await renderCard({ title: "OpenSSL: out-of-bounds write (CVE-2027-1000)" });
+test("the CVE id of a title gets its own line", async () => {
+  await renderCard({ headline: "OpenSSL: out-of-bounds write", titleCveId: "CVE-2027-1000" });
 
   expect(screen.getByText("OpenSSL: out-of-bounds write")).toBeOnTheScreen();
   expect(screen.getByText("CVE-2027-1000")).toBeOnTheScreen();
@@ -49,10 +49,23 @@ test("a missing EPSS score is not shown as a percentage", async () => {
 });
 
 test("a due date years past leaves only the KEV badge", async () => {
-  await renderCard({ kev: true, kevDueDate: "2021-11-17" });
+  await renderCard({ kev: true, kevDueDates: ["2021-11-17"] });
 
   expect(screen.getByText("KEV")).toBeOnTheScreen();
   expect(screen.queryByText(/due/i)).toBeNull();
+});
+
+test("of several due dates, a card shows the nearest that has not passed since its download", async () => {
+  const kevDueDates = [1, -2, -10].map(getDateDaysAgo);
+  await renderCard({ kev: true, kevDueDates, kevDueDate: getDateDaysAgo(1) });
+
+  expect(screen.getByText("Due in 2 days")).toBeOnTheScreen();
+});
+
+test("a date without a time is shown as that date, whatever day its timestamp falls on", async () => {
+  await renderCard({ publishedDate: "2021-11-03", publishedAt: "2021-11-02T11:00:00.000Z" });
+
+  expect(screen.getByText("· 3 Nov 2021")).toBeOnTheScreen();
 });
 
 test("a card names its first framework and counts the others", async () => {

@@ -53,7 +53,7 @@ function listEntries(
       acknowledgement: findAcknowledgement(state, item.id),
     }))
     .filter(({ matches }) => matches.length > 0)
-    .filter(({ item }) => status !== "overdue" || item.kevDueDate !== null)
+    .filter(({ item }) => status !== "overdue" || item.kevDueDates.length > 0)
     .filter(
       ({ acknowledgement }) =>
         status === "all" || (status === "acknowledged") === (acknowledgement !== null),

@@ -20,9 +20,9 @@ import {
   describeItem,
   formatFrameworkLabel,
   formatSourceLabel,
-  splitTitle,
+  getPublicationDate,
 } from "@/lib/items/item-labels";
-import { getKevDeadline } from "@/lib/items/kev-deadline";
+import { getItemDeadline } from "@/lib/items/kev-deadline";
 
 interface ItemCardProps extends Partial<SwipeRowChildProps> {
   item: ItemSummary;
@@ -52,10 +52,9 @@ export function ItemCard({
   const openItem = useOpenItem();
   const titleLineCount = Math.ceil(TITLE_LINE_COUNT * useUnistyles().rt.fontScale);
   const handlePress = onPress ?? (() => openItem(item));
-  const { headline, cveId } = splitTitle(item.title);
   const sourceLabel = formatSourceLabel(item);
   const frameworkLabel = formatFrameworkLabel(item);
-  const deadline = getKevDeadline(item.kevDueDate, now);
+  const deadline = getItemDeadline(item, now);
   const description = describeItem(item, now);
 
   return (
@@ -74,16 +73,16 @@ export function ItemCard({
               {sourceLabel}
             </Text>
             <Text variant="caption" color="secondaryText" isTabular style={styles.age}>
-              · {formatAge(item.publishedAt, now)}
+              · {formatAge(getPublicationDate(item), now)}
             </Text>
           </View>
           <View style={styles.title}>
             <Text variant="subtitle" numberOfLines={titleLineCount}>
-              <HighlightedText text={headline} terms={highlightTerms} />
+              <HighlightedText text={item.headline ?? item.title} terms={highlightTerms} />
             </Text>
-            {cveId && (
+            {item.titleCveId && (
               <Text variant="footnote" typeface="mono" color="secondaryText">
-                <HighlightedText text={cveId} terms={highlightTerms} />
+                <HighlightedText text={item.titleCveId} terms={highlightTerms} />
               </Text>
             )}
           </View>

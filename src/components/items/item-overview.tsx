@@ -4,15 +4,13 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { KevBadge } from "@/components/items/kev-badge";
 import { SeverityBadge } from "@/components/items/severity-badge";
+import { SeverityBasis } from "@/components/items/severity-basis";
 import { Button } from "@/components/ui/button";
-import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { getSeverityTone } from "@/constants/severities";
-import { getToneColorName } from "@/constants/theme";
 import { useNow } from "@/hooks/use-now";
 import type { ItemSummary } from "@/lib/api/types";
 import { formatRelativeTime } from "@/lib/format/dates";
-import { formatSourceLabel, splitTitle } from "@/lib/items/item-labels";
+import { formatSourceLabel, getPublicationDate } from "@/lib/items/item-labels";
 import { useServices } from "@/services/services";
 
 interface ItemOverviewProps {
@@ -28,14 +26,14 @@ const MAX_HEADLINE_LENGTH = 110;
 export function ItemOverview({ item, severityBasis }: ItemOverviewProps): ReactElement {
   const now = useNow();
   const { openLink } = useServices();
-  const { headline } = splitTitle(item.title);
+  const headline = item.headline ?? item.title;
   return (
     <View style={styles.overview}>
       <View style={styles.badges}>
         <SeverityBadge severity={item.severity} />
         {item.kev && <KevBadge />}
         <Text variant="caption" color="secondaryText" style={styles.text}>
-          {formatSourceLabel(item)} · {formatRelativeTime(item.publishedAt, now)}
+          {formatSourceLabel(item)} · {formatRelativeTime(getPublicationDate(item), now)}
         </Text>
       </View>
       <Text
@@ -53,15 +51,8 @@ export function ItemOverview({ item, severityBasis }: ItemOverviewProps): ReactE
       )}
       <View style={styles.facts}>
         {severityBasis !== undefined && (
-          <View accessible style={styles.fact}>
-            <Icon
-              name="severity"
-              size={17}
-              color={getToneColorName(getSeverityTone(item.severity))}
-            />
-            <Text variant="caption" weight="medium" style={styles.text}>
-              {severityBasis}
-            </Text>
+          <View style={styles.fact}>
+            <SeverityBasis severity={item.severity} basis={severityBasis} />
           </View>
         )}
         <Button
@@ -87,13 +78,6 @@ const styles = StyleSheet.create({
     columnGap: 14,
     marginVertical: -8,
   },
-  fact: {
-    flexGrow: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 6,
-    maxWidth: "100%",
-    paddingVertical: 8,
-  },
+  fact: { flexGrow: 1, maxWidth: "100%", paddingVertical: 8 },
   text: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import { applyStatusChange, getAcknowledgedPercent } from "@/lib/compliance/dash
 
 const NOW = new Date("2026-06-30T12:00:00Z");
 const COUNTS = { total: 10, acknowledged: 4, open: 6 };
-const ITEM = { frameworks: ["gdpr"], publishedAt: "2026-06-20T12:00:00Z", kevDueDate: null };
+const ITEM = { frameworks: ["gdpr"], publishedAt: "2026-06-20T12:00:00Z", kevDueDates: [] };
 
 const DASHBOARD: ComplianceDashboard = {
   days: 30,
@@ -40,7 +40,7 @@ describe("applyStatusChange", () => {
   });
 
   it("adds a reopened item to overdueCount only from the day after its due date", () => {
-    const items = ["2026-06-29", "2026-06-30"].map((kevDueDate) => ({ ...ITEM, kevDueDate }));
+    const items = ["2026-06-29", "2026-06-30"].map((date) => ({ ...ITEM, kevDueDates: [date] }));
 
     expect(applyStatusChange(DASHBOARD, items, "open", NOW).overdueCount).toBe(3);
   });

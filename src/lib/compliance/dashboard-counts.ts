@@ -3,14 +3,15 @@ import { subHours } from "date-fns";
 import type { ComplianceCounts, ComplianceDashboard, ItemSummary } from "@/lib/api/types";
 import { selectPeriod } from "@/lib/compliance/periods";
 
-type CountedItem = Pick<ItemSummary, "frameworks" | "publishedAt" | "kevDueDate">;
+type CountedItem = Pick<ItemSummary, "frameworks" | "publishedAt" | "kevDueDates">;
 
 function filterByPeriod(items: CountedItem[], days: number, now: Date): CountedItem[] {
   return items.filter((item) => new Date(item.publishedAt) >= subHours(now, days * 24));
 }
 
-function isPastDue({ kevDueDate }: CountedItem, now: Date): boolean {
-  return kevDueDate !== null && kevDueDate < now.toISOString().slice(0, 10);
+function isPastDue({ kevDueDates }: CountedItem, now: Date): boolean {
+  const lastDueDate = kevDueDates.at(-1);
+  return lastDueDate !== undefined && lastDueDate < now.toISOString().slice(0, 10);
 }
 
 /** Predicts the server's dashboard after `items` change from the other status to `status`. */

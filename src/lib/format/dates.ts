@@ -5,6 +5,11 @@ type DateInput = Date | string;
 
 const MAX_RELATIVE_DAYS = 6;
 
+/** A date without a time has no age in hours, so it is always shown as a date. */
+function isCalendarDate(input: DateInput): boolean {
+  return typeof input === "string" && !input.includes("T");
+}
+
 function toDate(input: DateInput): Date {
   return typeof input === "string" ? parseISO(input) : input;
 }
@@ -36,6 +41,7 @@ function formatElapsedTime(date: Date, now: Date): string | null {
 
 /** Returns "now", "12m", "3h", "6d", then the short date. A future time reads "now". */
 export function formatAge(input: DateInput, now: Date = new Date()): string {
+  if (isCalendarDate(input)) return formatShortDate(input, now);
   const date = toDate(input);
   if (differenceInMinutes(now, date) < 1) return "now";
   return formatElapsedTime(date, now) ?? formatShortDate(date, now);
@@ -43,6 +49,7 @@ export function formatAge(input: DateInput, now: Date = new Date()): string {
 
 /** Returns "just now", "12m ago", "3h ago", "6d ago", then the short date. */
 export function formatRelativeTime(input: DateInput, now: Date = new Date()): string {
+  if (isCalendarDate(input)) return formatShortDate(input, now);
   const date = toDate(input);
   if (differenceInMinutes(now, date) < 1) return "just now";
   const elapsedTime = formatElapsedTime(date, now);

@@ -2,14 +2,11 @@ import { SEVERITY_LABELS } from "@/constants/severities";
 import type { ItemSummary } from "@/lib/api/types";
 import { formatRelativeTime } from "@/lib/format/dates";
 import { formatCvss, formatEpss } from "@/lib/format/scores";
-import { getKevDeadline } from "@/lib/items/kev-deadline";
+import { getItemDeadline } from "@/lib/items/kev-deadline";
 
-const CVE_SUFFIX_PATTERN = /^(.+) \((CVE-\d{4}-\d+)\)$/;
-
-/** Separates a closing "(CVE-…)" from a title, because it would wrap at its hyphens or be cut. */
-export function splitTitle(title: string): { headline: string; cveId: string | undefined } {
-  const [, headline = title, cveId] = CVE_SUFFIX_PATTERN.exec(title) ?? [];
-  return { headline, cveId };
+/** Returns the source's calendar date if it gave no time, since that is the same in every zone. */
+export function getPublicationDate({ publishedDate, publishedAt }: ItemSummary): string {
+  return publishedDate ?? publishedAt;
 }
 
 function formatFirstAndCount([firstName = "", ...otherNames]: string[]): string {
@@ -33,12 +30,12 @@ export function describeItem(item: ItemSummary, now: Date): string {
     item.title,
     SEVERITY_LABELS[item.severity],
     item.kev && "known exploited",
-    getKevDeadline(item.kevDueDate, now)?.label,
+    getItemDeadline(item, now)?.label,
     item.cvssScore !== null && `CVSS ${formatCvss(item.cvssScore)}`,
     item.epss !== null && `EPSS ${formatEpss(item.epss)}`,
     formatFrameworkLabel(item),
     formatSourceLabel(item),
-    formatRelativeTime(item.publishedAt, now),
+    formatRelativeTime(getPublicationDate(item), now),
   ]
     .filter(Boolean)
     .join(", ");

@@ -1,4 +1,6 @@
-import { getKevDeadline } from "@/lib/items/kev-deadline";
+import { getKevDeadline, selectDueDate } from "@/lib/items/kev-deadline";
+
+import dueDateCases from "../../../server/test/shared-cases/kev-due-date.json";
 
 const NOW = new Date(2027, 0, 10, 23, 30);
 
@@ -15,3 +17,10 @@ test.each([
 test("a due date more than 30 days past has no deadline", () => {
   expect(getKevDeadline("2026-12-10", NOW)).toBeNull();
 });
+
+test.each(dueDateCases)(
+  "on $today, $dueDates are due $expected",
+  ({ today, dueDates, expected }) => {
+    expect(selectDueDate(dueDates, today)).toBe(expected);
+  },
+);

@@ -1,5 +1,6 @@
-import { differenceInCalendarDays, parseISO } from "date-fns";
+import { differenceInCalendarDays, format, parseISO } from "date-fns";
 
+import type { ItemSummary } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/counts";
 
 interface KevDeadline {
@@ -19,4 +20,14 @@ export function getKevDeadline(dueDate: string | null, now: Date): KevDeadline |
   if (daysLeft === 0) return { label: "Due today", isUrgent: true };
   if (daysLeft === 1) return { label: "Due tomorrow", isUrgent: true };
   return { label: `Due in ${daysLeft} days`, isUrgent: false };
+}
+
+/** Returns the first of the ascending `dueDates` that is not before `today`, else the last. */
+export function selectDueDate(dueDates: string[], today: string): string | null {
+  return dueDates.find((dueDate) => dueDate >= today) ?? dueDates.at(-1) ?? null;
+}
+
+/** The item's own `kevDueDate` is as of its download, which can be days ago. */
+export function getItemDeadline({ kevDueDates }: ItemSummary, now: Date): KevDeadline | null {
+  return getKevDeadline(selectDueDate(kevDueDates, format(now, "yyyy-MM-dd")), now);
 }

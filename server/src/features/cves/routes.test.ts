@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { insertItem } from "../../../test/test-items.ts";
+import { insertItem, storeTestEntries } from "../../../test/test-items.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
 import { createTestUser } from "../../../test/test-users.ts";
 import { epssScores } from "../epss/tables.ts";
@@ -73,5 +73,42 @@ describe("GET /cves/{id}", () => {
 
   it("answers 400 for text that is not a CVE id", async () => {
     expect((await requestCve("log4j")).status).toBe(400);
+  });
+});
+
+describe("a CVE's severity", () => {
+  it.each([[5.3], [null]])("is High in KEV with a score of %s", async (cvssScore) => {
+    await server.context.db.insert(cves).values({ id: CVE_ID, cvssScore, kev: true });
+
+    const { body } = await requestCve(CVE_ID);
+
+    expect(body).toMatchObject({
+      severity: "high",
+      severityBasis: "Raised to High: known exploited",
+    });
+  });
+
+  it("is that of its record's item while it has no score", async () => {
+    await insertItem(server, { kind: "cve_record", cveIds: [CVE_ID], severity: "medium" });
+    await insertItem(server, { kind: "article", cveIds: [CVE_ID], severity: "critical" });
+
+    expect((await requestCve(CVE_ID)).body.severity).toBe("medium");
+  });
+
+  it("is a stated severity before an estimate", async () => {
+    await insertItem(server, { kind: "cve_record", cveIds: [CVE_ID], severity: "high" });
+    await storeTestEntries(server, [{ cveIds: [CVE_ID], statedSeverity: "low" }], {
+      sourceId: "vendor",
+    });
+
+    const { body } = await requestCve(CVE_ID);
+
+    expect(body).toMatchObject({ severity: "low", severityBasis: "Stated by Acme" });
+  });
+
+  it("is not taken from an item that also names another CVE", async () => {
+    await insertItem(server, { cveIds: [CVE_ID, "CVE-2027-0002"], severity: "critical" });
+
+    expect((await requestCve(CVE_ID)).body.severity).toBe("unknown");
   });
 });

@@ -91,7 +91,11 @@ describe("an item's other fields", () => {
       { epss: 0.1, kev: true, kevDueDate: "2027-01-18" },
     ];
 
-    expect(deriveFromEntry({}, cves)).toMatchObject({ epss: 0.7, kevDueDate: "2027-01-18" });
+    expect(deriveFromEntry({}, cves)).toMatchObject({
+      epss: 0.7,
+      kevDueDates: ["2021-12-24", "2027-01-18"],
+      kevDueDate: "2027-01-18",
+    });
   });
 
   it("count the source's vendor as a product", () => {

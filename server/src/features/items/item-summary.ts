@@ -87,5 +87,5 @@ export function toItemSummary(context: Context, row: ItemSummaryRow): ItemSummar
   const titleCveId = row.headline === null ? null : (row.cveIds[0] ?? null);
   const kevDueDate = selectDueDate(row.kevDueDates, context.clock.now());
   // V8 is several times slower when new keys follow a leading spread.
-  return { sources, frameworkNames, titleCveId, kevDueDate, ...row };
+  return { sources, frameworkNames, titleCveId, ...row, kevDueDate };
 }

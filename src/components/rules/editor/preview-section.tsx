@@ -16,6 +16,7 @@ import { getErrorMessage } from "@/lib/api/errors";
 import type { ItemSummary, Schemas } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/counts";
 import { formatRelativeTime } from "@/lib/format/dates";
+import { getPublicationDate } from "@/lib/items/item-labels";
 import { formatMatchRate } from "@/lib/rules/preview-labels";
 import { toRuleConditions, type RuleFormValues } from "@/lib/rules/rule-form";
 
@@ -61,7 +62,7 @@ function MatchedItem({ item }: { item: ItemSummary }): ReactElement {
       <View style={styles.itemDetails}>
         <SeverityBadge severity={item.severity} />
         <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.itemSource}>
-          {item.sources[0]?.name} · {formatRelativeTime(item.publishedAt)}
+          {item.sources[0]?.name} · {formatRelativeTime(getPublicationDate(item))}
         </Text>
       </View>
     </View>

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { subHours } from "date-fns";
+import { eq } from "drizzle-orm";
 import { chunk, range } from "es-toolkit";
 
 import type { FrameworkMatch } from "../src/features/frameworks/schemas.ts";
@@ -39,4 +40,10 @@ export async function insertManyItems(server: TestServer, itemCount: number) {
   });
   for (const batch of chunk(copies, 1000)) await db.insert(items).values(batch);
   await indexItems(db, copies, clock.now());
+}
+
+/** Changes an item's row as given, and its search document with it. */
+export async function updateItem({ context }: TestServer, itemId: string, fields: object) {
+  const rows = await context.db.update(items).set(fields).where(eq(items.id, itemId)).returning();
+  await indexItems(context.db, rows, context.clock.now());
 }

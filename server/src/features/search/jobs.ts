@@ -4,3 +4,8 @@ export const pruneSearchDocumentsJob = defineJob({
   name: "prune-search-documents",
   policy: "stately",
 });
+
+export const snapshotSavedSearchesJob = defineJob({
+  name: "snapshot-saved-searches",
+  policy: "stately",
+});

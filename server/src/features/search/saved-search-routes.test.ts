@@ -2,7 +2,7 @@ import { countBy, range } from "es-toolkit";
 import { beforeEach, describe, expect, test } from "vitest";
 
 import { insertItem } from "../../../test/test-items.ts";
-import { getTimeDaysAgo, insertManyItems } from "../../../test/test-search.ts";
+import { getTimeDaysAgo, insertManyItems, updateItem } from "../../../test/test-search.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
 import { createTestUser, setTier, type TestUser } from "../../../test/test-users.ts";
 
@@ -52,7 +52,7 @@ test("an exclusion that ends in half an emoji is saved without it", async () => 
   expect(search.filters.excludeKeyword).toEqual(["php"]);
 });
 
-test("only matches fetched after the last run are new, whenever they were published", async () => {
+test("matches fetched after the last run are new, whenever they were published", async () => {
   await insertItem(server);
   await saveSearch();
   server.clock.advance({ hours: 1 });
@@ -60,6 +60,33 @@ test("only matches fetched after the last run are new, whenever they were publis
   await insertItem(server, { title: "Unrelated" });
 
   expect(await listSearches()).toMatchObject([{ newMatchCount: 1 }]);
+});
+
+describe("an item that changes after the last run", () => {
+  test.each([
+    [{ filters: { minEpss: 0.1 } }, { epss: 0.4 }],
+    [{ filters: { severity: ["critical"] } }, { severity: "critical" }],
+    [{ filters: { tag: ["cloud"] } }, { tags: ["cloud"] }],
+    [{ query: "acme" }, { productNames: ["Acme Portal"] }],
+  ])("is new to the search %j once it has %j", async (searchFields, itemFields) => {
+    const item = await insertItem(server);
+    await saveSearch(searchFields);
+    server.clock.advance({ hours: 1 });
+
+    await updateItem(server, item.id, itemFields);
+
+    expect(await listSearches()).toMatchObject([{ newMatchCount: 1 }]);
+  });
+
+  test("is not new if it matched already", async () => {
+    const item = await insertItem(server, { epss: 0.2 });
+    await saveSearch({ filters: { minEpss: 0.1 } });
+    server.clock.advance({ hours: 1 });
+
+    await updateItem(server, item.id, { epss: 0.4 });
+
+    expect(await listSearches()).toMatchObject([{ newMatchCount: 0 }]);
+  });
 });
 
 test("the new-match count stops at 100", async () => {
@@ -169,6 +196,16 @@ describe("after a downgrade", () => {
     await insertItem(server, { publishedAt: getTimeDaysAgo(40) });
 
     expect(await listSearches()).toMatchObject([{ newMatchCount: 1 }]);
+  });
+
+  test("an upgrade after a run does not make older items new", async () => {
+    await insertItem(server, { publishedAt: getTimeDaysAgo(40) });
+    const { id } = await saveAndDowngrade();
+    await user.api.post(`/searches/${id}/run`).expect(200);
+
+    await setTier(server, user.id, "pro");
+
+    expect(await listSearches()).toMatchObject([{ newMatchCount: 0 }]);
   });
 
   test("a search with a Pro filter names the feature and counts nothing", async () => {

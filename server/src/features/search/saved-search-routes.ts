@@ -1,4 +1,4 @@
-import { and, desc, eq, type SQL } from "drizzle-orm";
+import { desc, eq } from "drizzle-orm";
 import { z } from "zod";
 
 import { createPageSchema } from "../../http/pagination.ts";
@@ -8,6 +8,8 @@ import { requireFeature } from "../entitlements/require-feature.ts";
 import { checkFilters } from "./check-filters.ts";
 import {
   createSavedSearch,
+  isOwnedSearch,
+  markSavedSearchRun,
   requireSavedSearchRow,
   savedSearchSchema,
   toSavedSearch,
@@ -21,10 +23,6 @@ const nameSchema = z
   .min(1, "Give this search a name.")
   .max(60, "Keep the name to 60 characters or fewer.");
 
-function isOwnedSearch(userId: string, searchId: string): SQL | undefined {
-  return and(eq(savedSearches.userId, userId), eq(savedSearches.id, searchId));
-}
-
 const listSavedSearchesRoute = defineRoute({
   method: "get",
   path: "/searches",
@@ -37,7 +35,9 @@ const listSavedSearchesRoute = defineRoute({
       .from(savedSearches)
       .where(eq(savedSearches.userId, user.id))
       .orderBy(desc(savedSearches.createdAt), savedSearches.id);
-    const items = await Promise.all(rows.map((row) => toSavedSearch(context, user.tier, row)));
+    // One count at a time, so that a request holds one database connection.
+    const items = [];
+    for (const row of rows) items.push(await toSavedSearch(context, user.tier, row));
     return { items, nextCursor: null };
   },
 });
@@ -100,16 +100,11 @@ const markSavedSearchRunRoute = defineRoute({
   method: "post",
   path: "/searches/{id}/run",
   operationId: "markSavedSearchRun",
-  summary: "Reset the new-match count; the results come from /items/search",
+  summary: "Reset the new-match count, once the results have come from /items/search",
   params: idParamsSchema,
   response: savedSearchSchema,
   async handle({ context, user, params }) {
-    const rows = await context.db
-      .update(savedSearches)
-      .set({ lastRunAt: context.clock.now() })
-      .where(isOwnedSearch(user.id, params.id))
-      .returning();
-    return toSavedSearch(context, user.tier, requireSavedSearchRow(rows));
+    return toSavedSearch(context, user.tier, await markSavedSearchRun(context, user.id, params.id));
   },
 });
 

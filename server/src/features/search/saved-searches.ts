@@ -1,4 +1,4 @@
-import { and, eq, gt } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Context } from "../../context.ts";
@@ -13,13 +13,9 @@ import {
   type Tier,
 } from "../entitlements/tier-limits.ts";
 import { findLockedFeatureId } from "./check-filters.ts";
+import { countNewMatches, storeSnapshot } from "./new-matches.ts";
 import { searchFiltersSchema } from "./schemas.ts";
-import { buildSearchCondition } from "./search-condition.ts";
-import { findMatchingIds } from "./search-queries.ts";
-import { resolveSearchRange } from "./search-range.ts";
-import { type SavedSearchRow, savedSearches, searchDocuments } from "./tables.ts";
-
-const MAX_NEW_MATCH_COUNT = 100;
+import { type SavedSearchRow, savedSearches } from "./tables.ts";
 
 export const savedSearchSchema = z
   .object({
@@ -32,7 +28,7 @@ export const savedSearchSchema = z
     newMatchCount: z
       .int()
       .describe(
-        "Matches fetched after `lastRunAt`, at most 100. It is 0 while a filter is locked.",
+        "Items that match but did not at `lastRunAt`, at most 100. It is 0 while a filter is locked.",
       ),
     isReadOnly: z.boolean().describe("True after a downgrade: it can be run and deleted."),
     lockedFeatureId: featureIdSchema
@@ -43,13 +39,8 @@ export const savedSearchSchema = z
 
 type SavedSearch = z.infer<typeof savedSearchSchema>;
 
-async function countNewMatches(context: Context, tier: Tier, row: SavedSearchRow): Promise<number> {
-  const { range } = resolveSearchRange(row.filters, tier, context.clock.now());
-  const condition = and(
-    buildSearchCondition(context, { ...row.filters, q: row.query }, range),
-    gt(searchDocuments.fetchedAt, row.lastRunAt),
-  );
-  return (await findMatchingIds(context.db, condition, MAX_NEW_MATCH_COUNT)).length;
+export function isOwnedSearch(userId: string, searchId: string): SQL | undefined {
+  return and(eq(savedSearches.userId, userId), eq(savedSearches.id, searchId));
 }
 
 export async function toSavedSearch(
@@ -81,7 +72,26 @@ export function createSavedSearch(
       throw new ApiError(409, "saved_search_limit", detail);
     }
     const values = { ...fields, userId: user.id, createdAt: now, lastRunAt: now };
-    return getOnlyRow(await tx.insert(savedSearches).values(values).returning());
+    const row = getOnlyRow(await tx.insert(savedSearches).values(values).returning());
+    await storeSnapshot(context, tx, row);
+    return row;
+  });
+}
+
+export function markSavedSearchRun(
+  context: Context,
+  userId: string,
+  searchId: string,
+): Promise<SavedSearchRow> {
+  return context.db.transaction(async (tx) => {
+    const rows = await tx
+      .update(savedSearches)
+      .set({ lastRunAt: context.clock.now() })
+      .where(isOwnedSearch(userId, searchId))
+      .returning();
+    const row = requireSavedSearchRow(rows);
+    await storeSnapshot(context, tx, row);
+    return row;
   });
 }
 

@@ -57,4 +57,12 @@ export const savedSearches = pgTable(
   (table) => [index().on(table.userId)],
 );
 
+/** The items that each saved search matched when it was last run. Its other matches are new. */
+export const savedSearchSnapshots = pgTable("saved_search_snapshots", {
+  savedSearchId: uuid()
+    .primaryKey()
+    .references(() => savedSearches.id, { onDelete: "cascade" }),
+  itemIds: uuid().array().notNull(),
+});
+
 export type SavedSearchRow = typeof savedSearches.$inferSelect;

@@ -2,7 +2,8 @@ import { lt } from "drizzle-orm";
 
 import { defineWorker, type Worker } from "../../jobs/worker.ts";
 import { getSearchIndexStart } from "../items/index-items.ts";
-import { pruneSearchDocumentsJob } from "./jobs.ts";
+import { pruneSearchDocumentsJob, snapshotSavedSearchesJob } from "./jobs.ts";
+import { storeMissingSnapshots } from "./new-matches.ts";
 import { searchDocuments } from "./tables.ts";
 
 /** Keeps the index's size, and so the time of a search, independent of the installation's age. */
@@ -16,4 +17,10 @@ const pruneSearchDocumentsWorker = defineWorker({
   },
 });
 
-export const searchWorkers: Worker[] = [pruneSearchDocumentsWorker];
+const snapshotSavedSearchesWorker = defineWorker({
+  job: snapshotSavedSearchesJob,
+  cron: "47 * * * *",
+  handle: storeMissingSnapshots,
+});
+
+export const searchWorkers: Worker[] = [pruneSearchDocumentsWorker, snapshotSavedSearchesWorker];

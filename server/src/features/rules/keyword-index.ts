@@ -1,5 +1,5 @@
 import { AhoCorasick } from "@monyone/aho-corasick";
-import { uniq } from "es-toolkit";
+import { escapeRegExp, uniq } from "es-toolkit";
 
 import type { MatchFields } from "../items/item-change.ts";
 import { foldCase, type Keyword, normalizeText } from "./keyword.ts";
@@ -10,6 +10,9 @@ export type KeywordFields = Pick<MatchFields, "title" | "summary" | "productName
 
 /** The fields in which each keyword occurs, title first, by `Keyword.key`. */
 export type KeywordHits = Map<string, KeywordField[]>;
+
+/** For the terms of one rule, native string search is several times faster than the automaton. */
+const MAX_SCANNED_TERM_COUNT = 100;
 
 /** Scripts that are written without spaces have a possible word boundary at every letter. */
 const WORD_CHARACTER = /(?![\p{scx=Hani}\p{scx=Hira}\p{scx=Kana}\p{scx=Thai}])[\p{L}\p{N}]/u;
@@ -24,10 +27,28 @@ function isWholeWord(text: string, begin: number, end: number): boolean {
   return /^(?:\p{Ll}|.\.)\p{Lu}\P{Ll}*$/u.test(text.slice(begin - 1, end));
 }
 
-/** Returns a function that finds all of `keywords` in one pass over each field of an item. */
+function containsWholeWord(normalizedText: string, foldedText: string, term: string): boolean {
+  let begin = foldedText.indexOf(term);
+  while (begin !== -1 && !isWholeWord(normalizedText, begin, begin + term.length)) {
+    begin = foldedText.indexOf(term, begin + 1);
+  }
+  return begin !== -1;
+}
+
+/** Returns a function that lists those of `terms` that occur in a text. */
+function createTermFinder(terms: string[]): (foldedText: string) => string[] {
+  if (terms.length <= MAX_SCANNED_TERM_COUNT) {
+    const anyTermPattern = new RegExp(terms.map(escapeRegExp).join("|"));
+    return (text) => (anyTermPattern.test(text) ? terms.filter((term) => text.includes(term)) : []);
+  }
+  const automaton = new AhoCorasick(terms);
+  return (text) => uniq(automaton.matchInText(text).map(({ keyword }) => keyword));
+}
+
+/** Returns a function that finds all of `keywords` in each field of an item. */
 export function createKeywordIndex(keywords: Keyword[]): (item: KeywordFields) => KeywordHits {
   const textKeywords = keywords.filter(({ mode }) => mode !== "cveId");
-  const automaton = new AhoCorasick(uniq(textKeywords.map(({ term }) => term)));
+  const findTerms = createTermFinder(uniq(textKeywords.map(({ term }) => term)));
   const wholeWordTerms = new Set(
     keywords.filter(({ mode }) => mode === "wholeWord").map(({ term }) => term),
   );
@@ -35,17 +56,14 @@ export function createKeywordIndex(keywords: Keyword[]): (item: KeywordFields) =
   function findKeysInText(text: string): string[] {
     if (text === "") return [];
     const normalizedText = normalizeText(text);
-    const substrings = new Set<string>();
-    const wholeWords = new Set<string>();
-    for (const { begin, end, keyword } of automaton.matchInText(foldCase(normalizedText))) {
-      substrings.add(keyword);
-      if (wholeWordTerms.has(keyword) && isWholeWord(normalizedText, begin, end)) {
-        wholeWords.add(keyword);
-      }
-    }
+    const foldedText = foldCase(normalizedText);
+    const terms = findTerms(foldedText);
+    const wholeWords = terms.filter(
+      (term) => wholeWordTerms.has(term) && containsWholeWord(normalizedText, foldedText, term),
+    );
     return [
-      ...[...substrings].map((term) => `substring:${term}`),
-      ...[...wholeWords].map((term) => `wholeWord:${term}`),
+      ...terms.map((term) => `substring:${term}`),
+      ...wholeWords.map((term) => `wholeWord:${term}`),
     ];
   }
 

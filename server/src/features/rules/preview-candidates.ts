@@ -5,17 +5,21 @@ import type { Executor } from "../../db/database.ts";
 import { selectJsonObject } from "../../db/json-object.ts";
 import type { MatchFields } from "../items/item-change.ts";
 import { items } from "../items/tables.ts";
-import type { KeywordFields } from "./keyword-index.ts";
 import { parseKeyword } from "./keyword.ts";
 import type { RuleConditions } from "./rule-matcher.ts";
 
-export type PreviewCandidate = MatchFields & { id: string; publishedAt: Date };
+type PreviewCandidate = MatchFields & { id: string; publishedAtMs: number };
 
-const EMPTY_KEYWORD_FIELDS: KeywordFields = {
-  title: "",
-  summary: "",
-  productNames: [],
-  cveIds: [],
+const BATCH_SIZE = 2000;
+
+/** SQL scans the text once for each keyword. Past this count, loading all text is faster. */
+const MAX_PREFILTER_KEYWORD_COUNT = 5;
+
+const EMPTY_KEYWORD_FIELDS = {
+  title: sql<string>`''`,
+  summary: sql<string>`''`,
+  productNames: sql<string[]>`'{}'::text[]`,
+  cveIds: sql<string[]>`'{}'::text[]`,
 };
 
 const itemText = sql`(concat_ws(' ', ${items.title}, ${items.summary},
@@ -49,39 +53,56 @@ function mayContainKeyword(storedKeywords: string[]): SQL {
 }
 
 function buildPrefilter(rule: RuleConditions): SQL | undefined {
+  const keywordCount = rule.keywords.length;
   return and(
     rule.severities.length > 0 ? inArray(items.severity, rule.severities) : undefined,
     rule.sourceIds.length > 0 ? arrayOverlaps(items.sourceIds, rule.sourceIds) : undefined,
     rule.frameworks.length > 0 ? arrayOverlaps(items.frameworks, rule.frameworks) : undefined,
     rule.kevOnly ? eq(items.kev, true) : undefined,
     rule.minEpss === null ? undefined : or(eq(items.kev, true), gte(items.epss, rule.minEpss)),
-    rule.keywords.length > 0 ? mayContainKeyword(rule.keywords) : undefined,
+    keywordCount > 0 && keywordCount <= MAX_PREFILTER_KEYWORD_COUNT
+      ? mayContainKeyword(rule.keywords)
+      : undefined,
   );
 }
 
 /**
- * Loads a superset of the items since `from` that match `rule`, newest first. The text of an item
- * is left empty where it cannot affect the result.
+ * Yields a superset of the items since `from` that match `rule`, newest first, in batches that
+ * each take one statement. The text is left empty if the rule has no keyword or exclusion.
  */
-export async function loadPreviewCandidates(
+export async function* loadPreviewCandidates(
   executor: Executor,
   rule: RuleConditions,
   from: Date,
-): Promise<PreviewCandidate[]> {
-  const needsText = rule.keywords.length > 0 ? sql`true` : mayContainKeyword(rule.excludeKeywords);
-  const { id, sourceIds, severity, cvssScore, epss, kev, frameworks } = items;
+): AsyncGenerator<PreviewCandidate[]> {
+  const { id, publishedAt, sourceIds, severity, cvssScore, epss, kev, frameworks } = items;
   const { title, summary, productNames, cveIds } = items;
-  const keywordFields = selectJsonObject({ title, summary, productNames, cveIds });
-  const rows = await executor
-    .select({
-      publishedAt: items.publishedAt,
-      fields: selectJsonObject({ id, sourceIds, severity, cvssScore, epss, kev, frameworks }),
-      text: sql<KeywordFields | null>`case when ${needsText} then ${keywordFields} end`,
-    })
-    .from(items)
-    .where(and(gte(items.publishedAt, from), eq(items.isHidden, false), buildPrefilter(rule)))
-    .orderBy(desc(items.publishedAt), desc(items.id));
-  return rows.map(({ publishedAt, fields, text }) =>
-    Object.assign(fields, text ?? EMPTY_KEYWORD_FIELDS, { publishedAt }),
-  );
+  const needsText = rule.keywords.length > 0 || rule.excludeKeywords.length > 0;
+  const fields = selectJsonObject({
+    id,
+    publishedAtMs: sql<number>`(date_part('epoch', ${publishedAt}) * 1000)::bigint`,
+    sourceIds,
+    severity,
+    cvssScore,
+    epss,
+    kev,
+    frameworks,
+    ...(needsText ? { title, summary, productNames, cveIds } : EMPTY_KEYWORD_FIELDS),
+  });
+  const condition = and(gte(publishedAt, from), eq(items.isHidden, false), buildPrefilter(rule));
+
+  let cursorCondition: SQL | undefined;
+  do {
+    const rows = await executor
+      .select({ fields })
+      .from(items)
+      .where(and(condition, cursorCondition))
+      .orderBy(desc(publishedAt), desc(id))
+      .limit(BATCH_SIZE);
+    const batch = rows.map((row) => row.fields);
+    yield batch;
+    const last = batch[BATCH_SIZE - 1];
+    cursorCondition =
+      last && sql`${[publishedAt, id]} < ${[new Date(last.publishedAtMs), last.id]}`;
+  } while (cursorCondition !== undefined);
 }

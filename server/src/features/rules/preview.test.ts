@@ -5,6 +5,7 @@ import { describe, expect, it } from "vitest";
 
 import { conditionsArbitrary, itemArbitrary } from "../../../test/rule-arbitraries.ts";
 import { insertItem, storeTestEntries } from "../../../test/test-items.ts";
+import { insertManyItems } from "../../../test/test-search.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
 import { createTestUser, type TestUser } from "../../../test/test-users.ts";
 import { createRuleMatcher } from "./rule-matcher.ts";
@@ -56,6 +57,13 @@ describe("POST /rules/preview", () => {
     const user = await createTestUser(server, { tier: "pro" });
 
     expect(await getPreview(user, {})).toMatchObject({ count: 301, isNoisy: true });
+  });
+
+  it("counts each item once when several batches share one publication time", async () => {
+    await insertManyItems(server, 4100);
+    const user = await createTestUser(server, { tier: "pro" });
+
+    expect(await getPreview(user, { keywords: ["gateway"] })).toMatchObject({ count: 4100 });
   });
 
   it("shows a Free user only the critical items that would alert", async () => {

@@ -1,12 +1,10 @@
-import { setImmediate } from "node:timers/promises";
-
 import { TZDate } from "@date-fns/tz";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
 import { format } from "date-fns/format";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
 import { desc, eq, inArray } from "drizzle-orm";
-import { chunk, countBy } from "es-toolkit";
+import { sum } from "es-toolkit";
 import { z } from "zod";
 
 import type { Context } from "../../context.ts";
@@ -15,14 +13,13 @@ import type { CurrentUser } from "../auth/current-user.ts";
 import { users } from "../auth/tables.ts";
 import { itemSummaryColumns, itemSummarySchema, toItemSummary } from "../items/item-summary.ts";
 import { items } from "../items/tables.ts";
-import { loadPreviewCandidates, type PreviewCandidate } from "./preview-candidates.ts";
+import { loadPreviewCandidates } from "./preview-candidates.ts";
 import { createRuleMatcher, EMPTY_CONDITIONS, type RuleConditions } from "./rule-matcher.ts";
 import { restrictSeverities } from "./tier-restrictions.ts";
 
 const PREVIEW_DAY_COUNT = 30;
 const LATEST_ITEM_COUNT = 3;
 const NOISY_MATCHES_PER_DAY = 10;
-const MATCH_BATCH_SIZE = 500;
 
 export const rulePreviewSchema = z
   .object({
@@ -35,24 +32,33 @@ export const rulePreviewSchema = z
   })
   .meta({ id: "RulePreview" });
 
-/** Yields between batches, so that a broad rule does not block other requests. */
-async function filterMatches(
+/** Counts the matches of each of `days`, and keeps only the ids of the latest ones. */
+async function countMatches(
+  db: Context["db"],
   rule: RuleConditions,
-  candidates: PreviewCandidate[],
-): Promise<PreviewCandidate[]> {
+  days: Date[],
+  signal: AbortSignal,
+): Promise<{ dayCounts: number[]; latestIds: string[] }> {
   const matchRules = createRuleMatcher([rule]);
-  const matches: PreviewCandidate[] = [];
-  for (const batch of chunk(candidates, MATCH_BATCH_SIZE)) {
-    matches.push(...batch.filter((item) => matchRules(item).size > 0));
-    await setImmediate();
+  const dayStartsMs = days.map((day) => day.getTime());
+  const dayCounts = days.map(() => 0);
+  const latestIds: string[] = [];
+  for await (const batch of loadPreviewCandidates(db, rule, new Date(Math.min(...dayStartsMs)))) {
+    signal.throwIfAborted();
+    for (const item of batch.filter((candidate) => matchRules(candidate).size > 0)) {
+      const dayIndex = dayStartsMs.findLastIndex((startMs) => startMs <= item.publishedAtMs);
+      dayCounts[dayIndex] = (dayCounts[dayIndex] ?? 0) + 1;
+      if (latestIds.length < LATEST_ITEM_COUNT) latestIds.push(item.id);
+    }
   }
-  return matches;
+  return { dayCounts, latestIds };
 }
 
 export async function previewRule(
   context: Context,
   user: Pick<CurrentUser, "id" | "tier">,
   conditions: Partial<RuleConditions>,
+  signal: AbortSignal,
 ): Promise<z.infer<typeof rulePreviewSchema>> {
   const { db, clock } = context;
   const severities = restrictSeverities(user.tier, conditions.severities ?? []);
@@ -62,14 +68,8 @@ export async function previewRule(
   const start = startOfDay(subDays(now, PREVIEW_DAY_COUNT - 1));
   const days = eachDayOfInterval({ start, end: now });
 
-  const from = new Date(start.getTime());
-  const matches = await filterMatches(rule, await loadPreviewCandidates(db, rule, from));
-
-  const dayStartTimes = days.map((day) => day.getTime());
-  const countsByDayIndex = countBy(matches, ({ publishedAt }) =>
-    dayStartTimes.findLastIndex((startTime) => startTime <= publishedAt.getTime()),
-  );
-  const latestIds = matches.slice(0, LATEST_ITEM_COUNT).map(({ id }) => id);
+  const { dayCounts, latestIds } = await countMatches(db, rule, days, signal);
+  const count = sum(dayCounts);
   const latestRows = await db
     .select(itemSummaryColumns)
     .from(items)
@@ -77,12 +77,12 @@ export async function previewRule(
     .orderBy(desc(items.publishedAt), desc(items.id));
 
   return {
-    count: matches.length,
+    count,
     dailyCounts: days.map((day, dayIndex) => ({
       date: format(day, "yyyy-MM-dd"),
-      count: countsByDayIndex[dayIndex] ?? 0,
+      count: dayCounts[dayIndex] ?? 0,
     })),
     latestItems: latestRows.map((row) => toItemSummary(context, row)),
-    isNoisy: matches.length > NOISY_MATCHES_PER_DAY * PREVIEW_DAY_COUNT,
+    isNoisy: count > NOISY_MATCHES_PER_DAY * PREVIEW_DAY_COUNT,
   };
 }

@@ -1,9 +1,10 @@
+import { range } from "es-toolkit";
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
 import { conditionsArbitrary, itemArbitrary } from "../../../test/rule-arbitraries.ts";
 import type { MatchFields } from "../items/item-change.ts";
-import { createRuleMatcher, type RuleConditions } from "./rule-matcher.ts";
+import { createRuleMatcher, EMPTY_CONDITIONS, type RuleConditions } from "./rule-matcher.ts";
 
 // A plain reading of docs/alerts.md for the generated alphabet. It shares no code with the matcher.
 const EQUIVALENTS: Record<string, string> = {
@@ -60,13 +61,15 @@ function isReferenceMatch(rule: RuleConditions, item: MatchFields) {
   );
 }
 
-it("matches exactly the rules that a plain reading matches", () => {
+// The number of keywords selects the string search algorithm.
+it.each([0, 200])("matches as a plain reading does, beside %i other keywords", (keywordCount) => {
+  const otherRule = { ...EMPTY_CONDITIONS, keywords: range(keywordCount).map((id) => `x${id}`) };
   let keywordMatchCount = 0;
   const rulesArbitrary = fc.array(conditionsArbitrary, { minLength: 10, maxLength: 30 });
 
   fc.assert(
     fc.property(rulesArbitrary, itemArbitrary, (rules, item) => {
-      const matches = createRuleMatcher(rules)(item);
+      const matches = createRuleMatcher([...rules, otherRule])(item);
       const expectedRules = rules.filter((rule) => isReferenceMatch(rule, item));
       keywordMatchCount += expectedRules.filter((rule) => rule.keywords.length > 0).length;
       expect(rules.filter((rule) => matches.has(rule))).toEqual(expectedRules);

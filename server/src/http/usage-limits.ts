@@ -1,0 +1,40 @@
+import { defineUsageLimit } from "./usage-limit.ts";
+
+// Each rate is above what the app sends while a user types without a break. Each `maxRunning` is
+// well below the pool's size, and each process queue drains within the app's timeout.
+
+export const SEARCH_LIMIT = defineUsageLimit({
+  pluralName: "searches",
+  maxPerUserPerMinute: 300,
+  perUser: { maxRunning: 2, maxWaiting: 30 },
+  perProcess: { maxRunning: 6, maxWaiting: 500 },
+});
+
+/** For the routes that count a saved search's matches. */
+export const SAVED_SEARCH_LIMIT = defineUsageLimit({
+  pluralName: "requests for saved searches",
+  maxPerUserPerMinute: 120,
+  perUser: { maxRunning: 2, maxWaiting: 30 },
+  perProcess: { maxRunning: 4, maxWaiting: 200 },
+});
+
+export const EXPORT_LIMIT = defineUsageLimit({
+  pluralName: "exports",
+  maxPerUserPerMinute: 20,
+  perUser: { maxRunning: 1, maxWaiting: 3 },
+  perProcess: { maxRunning: 2, maxWaiting: 20 },
+});
+
+export const PREVIEW_LIMIT = defineUsageLimit({
+  pluralName: "previews",
+  maxPerUserPerMinute: 150,
+  perUser: { maxRunning: 1, maxWaiting: 3 },
+  perProcess: { maxRunning: 2, maxWaiting: 20 },
+});
+
+export const COMPLIANCE_LIMIT = defineUsageLimit({
+  pluralName: "compliance requests",
+  maxPerUserPerMinute: 300,
+  perUser: { maxRunning: 2, maxWaiting: 30 },
+  perProcess: { maxRunning: 4, maxWaiting: 200 },
+});

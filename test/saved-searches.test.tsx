@@ -37,6 +37,16 @@ describe("saving", () => {
     });
   });
 
+  test("a long query is offered as a name that fits", async () => {
+    const { user } = await renderApp({ route: `/search?q=${"gateway+".repeat(12)}`, tier: "pro" });
+
+    await user.press(await findButton("Save search"));
+
+    expect((await findDialog()).getByLabelText("Name")).toHaveDisplayValue(
+      "gateway ".repeat(7).trim(),
+    );
+  });
+
   test("a failed save asks again with the cause and the typed name", async () => {
     const { api, user } = await renderNamePrompt();
     api.failNext("POST /searches");
@@ -103,6 +113,17 @@ describe("the list", () => {
     await user.press(await findButton(/^Gateways.*3 new$/));
 
     await waitFor(() => expect(api.getRequests("POST /searches/{id}/run")).toHaveLength(1));
+  });
+
+  test("a run whose results fail keeps the new-match count", async () => {
+    const { api, user } = await renderSavedSearch("pro", { newMatchCount: 3 });
+    const detail = "Too many searches.";
+    api.failNext("GET /items/search", { status: 429, code: "rate_limited", detail });
+
+    await user.press(await findButton(/^Gateways/));
+
+    await screen.findByText(detail);
+    expect(api.getRequests("POST /searches/{id}/run")).toEqual([]);
   });
 
   test("a renamed search shows its new name", async () => {

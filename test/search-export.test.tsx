@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { format } from "date-fns";
 
 import type { Tier } from "@/lib/api/types";
@@ -68,6 +68,17 @@ test("the button is busy while the file downloads", async () => {
   await user.press(await findButton("Export CSV"));
 
   expect(await findButton("Exporting…")).toBeBusy();
+});
+
+test("a double tap exports once", async () => {
+  const { api, services } = await renderResults("pro");
+  const button = await findButton("Export CSV");
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await waitFor(() => expect(services.sharing.shareFile).toHaveBeenCalled());
+  expect(api.getRequests("GET /items/export")).toHaveLength(1);
 });
 
 test("a truncated file is announced before it is shared", async () => {

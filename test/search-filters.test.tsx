@@ -119,6 +119,25 @@ test("a custom range is sent as whole local days", async () => {
   expect(getLastSearch(api)?.get("from")).toBe(startOfDay(day).toISOString());
 });
 
+test("a custom range that ends today is sent without an end", async () => {
+  const { api, user } = await renderFilterSheet("free");
+
+  await user.press(await findChip("Custom"));
+
+  await waitFor(() => expect(getLastSearch(api)?.has("from")).toBe(true));
+  expect(getLastSearch(api)?.has("to")).toBe(false);
+});
+
+test("applying the sheet keeps a locked filter without sending it", async () => {
+  const { api, user } = await renderFilterSheet("free", "/search?q=vpn&framework=hipaa");
+  await user.press(await findChip("Vendor"));
+
+  await user.press(await findButton(APPLY_BUTTON_NAME));
+
+  expect(await findButton("Remove HIPAA, locked")).toBeOnTheScreen();
+  expect(String(getLastSearch(api))).toBe("sourceType=vendor&sort=date&q=vpn");
+});
+
 test("a date before the window moves to the window's start, with a notice", async () => {
   const { api, user } = await renderFilterSheet("free");
   const expectedStart = startOfDay(subHours(new Date(), 30 * 24)).toISOString();

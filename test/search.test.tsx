@@ -84,6 +84,24 @@ describe("results", () => {
     await waitFor(() => expect(String(getLastSearch(api))).toBe("sort=date&q=vpn"));
   });
 
+  test("no results without a filter does not advise widening one", async () => {
+    await renderApp({ route: "/search?q=vpn" });
+
+    expect(await screen.findByText("No results")).toBeOnTheScreen();
+    expect(screen.queryByText("Widen dates or severities")).toBeNull();
+  });
+
+  test("a search past the usage limit shows the server's explanation", async () => {
+    const detail = "Too many searches in a short time. Wait a moment, then try again.";
+    await renderApp({
+      route: "/search?q=vpn",
+      seed: (api) =>
+        api.failNext("GET /items/search", { status: 429, code: "rate_limited", detail }),
+    });
+
+    expect(await screen.findByText(detail)).toBeOnTheScreen();
+  });
+
   test("a refused query shows the reason instead of a retry", async () => {
     const detail = "Keep your search to 300 characters or fewer.";
     await renderApp({

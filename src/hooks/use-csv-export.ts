@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { format } from "date-fns";
 
 import { useToast } from "@/components/ui/toast";
@@ -7,6 +7,12 @@ import { hasErrorCode } from "@/lib/api/errors";
 import { formatCount } from "@/lib/format/counts";
 import { useServices } from "@/services/services";
 
+export interface CsvExport<Filter> {
+  /** Does nothing while an export of the same name is pending. */
+  mutate: (filter: Filter) => void;
+  isPending: boolean;
+}
+
 /**
  * Downloads a CSV with `requestCsv` and opens the share sheet with it, as
  * `sevline-<name>-<date>.csv`. Asks first when the server's row limit truncated the file.
@@ -14,7 +20,9 @@ import { useServices } from "@/services/services";
 export function useCsvExport<Filter>(
   name: string,
   requestCsv: (filter: Filter) => Promise<{ data?: string; error?: unknown; response: Response }>,
-): UseMutationResult<void, Error, Filter> {
+): CsvExport<Filter> {
+  const queryClient = useQueryClient();
+  const mutationKey = ["csvExport", name];
   const { dialogs, sharing } = useServices();
   const { showErrorToast } = useToast();
 
@@ -26,8 +34,9 @@ export function useCsvExport<Filter>(
     });
   }
 
-  return useMutation({
-    mutationFn: async (filter) => {
+  const { mutate, isPending } = useMutation({
+    mutationKey,
+    mutationFn: async (filter: Filter) => {
       const call = requestCsv(filter);
       const csvText = await unwrapData(call);
       const { headers } = (await call).response;
@@ -46,4 +55,12 @@ export function useCsvExport<Filter>(
       if (!hasOpenedPaywall) showErrorToast(error);
     },
   });
+
+  return {
+    isPending,
+    mutate: (filter) => {
+      // `isPending` changes only with the next render, which a second tap can precede.
+      if (queryClient.isMutating({ mutationKey }) === 0) mutate(filter);
+    },
+  };
 }

@@ -11,9 +11,10 @@ export function NoResults(): ReactElement {
   const { criteria, setFilters, replaceSearch } = useSearch();
   const windowDays = useSearchWindowDays();
   const { isLocked: isHistoryLocked } = useFeatureGate("search_history");
+  const isFiltered = hasFilters(criteria.filters);
 
   function getAction(): { label: string; onPress: () => void } {
-    if (hasFilters(criteria.filters)) {
+    if (isFiltered) {
       return { label: "Clear filters", onPress: () => setFilters(resetFilters(criteria.filters)) };
     }
     if (isHistoryLocked) {
@@ -25,9 +26,9 @@ export function NoResults(): ReactElement {
   return (
     <EmptyState
       icon="search"
-      title="Widen dates or severities"
+      title={isFiltered ? "Widen dates or severities" : "No results"}
       message={
-        hasFilters(criteria.filters)
+        isFiltered
           ? "Nothing matches all of these filters."
           : `Nothing in the last ${windowDays} days matches every word. Check the spelling or use fewer words.`
       }

@@ -2,11 +2,10 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
 } from "@tanstack/react-query";
 
 import { useApi } from "@/hooks/use-api";
-import { useCsvExport } from "@/hooks/use-csv-export";
+import { useCsvExport, type CsvExport } from "@/hooks/use-csv-export";
 import { unwrapData } from "@/lib/api/client";
 import { cursorPagination } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
@@ -34,9 +33,7 @@ export function useFrameworkItems(
   });
 }
 
-export function useExportFrameworkItems(
-  frameworkId: string,
-): UseMutationResult<void, Error, FrameworkItemFilter> {
+export function useExportFrameworkItems(frameworkId: string): CsvExport<FrameworkItemFilter> {
   const api = useApi();
   return useCsvExport(frameworkId, (query: FrameworkItemFilter) =>
     api.GET("/items/export", { params: { query }, parseAs: "text" }),

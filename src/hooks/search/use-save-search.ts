@@ -8,11 +8,9 @@ import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
 import { hasErrorCode, type ApiError } from "@/lib/api/errors";
 import { queryKeys } from "@/lib/api/query-keys";
-import { listActiveFilters } from "@/lib/search/active-filters";
 import type { SearchCriteria } from "@/lib/search/filters";
+import { suggestSearchName } from "@/lib/search/saved-search-labels";
 import { useServices } from "@/services/services";
-
-const SUGGESTED_NAME_FILTER_COUNT = 2;
 
 /** `saveSearch` asks for a name and saves `criteria` under it. */
 export function useSaveSearch(criteria: SearchCriteria): {
@@ -24,9 +22,7 @@ export function useSaveSearch(criteria: SearchCriteria): {
   const { dialogs } = useServices();
   const { showToast } = useToast();
   const promptForName = useNamePrompt();
-  const filterLabels = listActiveFilters(criteria.filters, useFilterNames())
-    .slice(0, SUGGESTED_NAME_FILTER_COUNT)
-    .map(({ label }) => label);
+  const filterNames = useFilterNames();
 
   async function showLimitError({ detail }: ApiError): Promise<void> {
     const shouldOpenList = await dialogs.confirm({
@@ -55,7 +51,7 @@ export function useSaveSearch(criteria: SearchCriteria): {
   const promptOptions = {
     title: "Save search",
     message: "Sevline counts its new matches for you.",
-    initialValue: criteria.query || filterLabels.join(", "),
+    initialValue: suggestSearchName(criteria, filterNames),
   };
   return { saveSearch: () => void promptForName(promptOptions, mutateAsync), isSaving: isPending };
 }

@@ -2,7 +2,8 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 
 import { useNamePrompt } from "@/hooks/search/use-name-prompt";
 import type { SavedSearch } from "@/hooks/search/use-saved-searches";
-import { useSearch } from "@/hooks/search/use-search";
+import { useAllowedCriteria, useSearch } from "@/hooks/search/use-search";
+import { useSearchQueryOptions } from "@/hooks/search/use-search-query-options";
 import { useApi } from "@/hooks/use-api";
 import { useRunAction } from "@/hooks/use-run-action";
 import { unwrapData } from "@/lib/api/client";
@@ -20,15 +21,19 @@ export function useSavedSearchActions(savedSearch: SavedSearch): SavedSearchActi
   const runAction = useRunAction();
   const { replaceSearch } = useSearch();
   const promptForName = useNamePrompt();
+  const resultsQuery = useSearchQueryOptions(useAllowedCriteria(savedSearch));
   const params = { path: { id: savedSearch.id } };
 
   function reloadList(): Promise<void> {
     return queryClient.invalidateQueries({ queryKey: queryKeys.search.saved });
   }
 
-  // A failure only leaves the new-match count as it was, so it is not reported.
+  // A failure leaves the new-match count as it was. The results screen shows its own error.
   const runMutation = useMutation({
-    mutationFn: () => unwrapData(api.POST("/searches/{id}/run", { params })),
+    mutationFn: async () => {
+      await queryClient.fetchInfiniteQuery(resultsQuery);
+      await unwrapData(api.POST("/searches/{id}/run", { params }));
+    },
     onSuccess: reloadList,
   });
   const renameMutation = useMutation({

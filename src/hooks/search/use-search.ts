@@ -15,17 +15,19 @@ interface Search {
 
 const { filtersChanged, searchReplaced } = searchSlice.actions;
 
+/** Returns `criteria` without the filters that the tier lacks, which the server would refuse. */
+export function useAllowedCriteria({ query, filters }: SearchCriteria): SearchCriteria {
+  const { data: me } = useMe();
+  return { query, filters: me ? removeLockedFilters(filters, me.limits.featureIds) : filters };
+}
+
 /** The Search tab's current search. */
 export function useSearch(): Search {
   const dispatch = useAppDispatch();
   const query = useAppSelector((state) => state.search.query);
   const requestedFilters = useAppSelector((state) => state.search.filters);
-  const { data: me } = useMe();
   return {
-    criteria: {
-      query,
-      filters: me ? removeLockedFilters(requestedFilters, me.limits.featureIds) : requestedFilters,
-    },
+    criteria: useAllowedCriteria({ query, filters: requestedFilters }),
     requestedFilters,
     setFilters: (filters) => dispatch(filtersChanged(filters)),
     replaceSearch: (criteria) => dispatch(searchReplaced(criteria)),

@@ -1,4 +1,4 @@
-import { clamp, endOfDay, isBefore, max, min, startOfDay, subHours } from "date-fns";
+import { clamp, endOfDay, isBefore, isSameDay, max, min, startOfDay, subHours } from "date-fns";
 
 import type { SearchFilters } from "@/lib/search/filters";
 
@@ -30,13 +30,20 @@ export function setRecentDays(filters: SearchFilters, days: number | undefined):
   return { ...filters, days, from: undefined, to: undefined };
 }
 
-/** Stores whole local days as timestamps, because the server reads a plain date as a UTC day. */
-export function setCustomRange(filters: SearchFilters, { start, end }: DateRange): SearchFilters {
+/**
+ * Stores whole local days as timestamps, because the server reads a plain date as a UTC day. A
+ * range that ends on the day of `now` has no end, so that it includes later items.
+ */
+export function setCustomRange(
+  filters: SearchFilters,
+  { start, end }: DateRange,
+  now: Date,
+): SearchFilters {
   return {
     ...filters,
     days: undefined,
     from: startOfDay(start).toISOString(),
-    to: endOfDay(end).toISOString(),
+    to: isSameDay(end, now) ? undefined : endOfDay(end).toISOString(),
   };
 }
 

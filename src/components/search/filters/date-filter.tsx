@@ -19,7 +19,8 @@ const PRESET_DAY_COUNTS = [1, 7, 30, 90];
 
 export function DateFilter({ filters, onChange }: FilterProps): ReactElement {
   const windowDays = useSearchWindowDays();
-  const searchWindow = getRecentRange(windowDays, useNow());
+  const now = useNow();
+  const searchWindow = getRecentRange(windowDays, now);
   const selectedRange = getSelectedRange(filters, searchWindow);
   const isCustom = hasCustomRange(filters);
   const selectedDayCount = Math.min(filters.days ?? windowDays, windowDays);
@@ -49,7 +50,9 @@ export function DateFilter({ filters, onChange }: FilterProps): ReactElement {
           isSelected={isCustom}
           onPress={() =>
             onChange(
-              isCustom ? setRecentDays(filters, undefined) : setCustomRange(filters, selectedRange),
+              isCustom
+                ? setRecentDays(filters, undefined)
+                : setCustomRange(filters, selectedRange, now),
             )
           }
         />
@@ -59,7 +62,7 @@ export function DateFilter({ filters, onChange }: FilterProps): ReactElement {
           range={selectedRange}
           searchWindow={searchWindow}
           windowDays={windowDays}
-          onChange={(range) => onChange(setCustomRange(filters, range))}
+          onChange={(range) => onChange(setCustomRange(filters, range, now))}
         />
       )}
     </FilterSection>

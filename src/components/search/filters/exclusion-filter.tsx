@@ -32,10 +32,20 @@ export function ExclusionFilter({
     onChange({ ...filters, excludeKeyword: toggleValue(filters.excludeKeyword, keyword) });
   }
 
+  const keywordChips = filters.excludeKeyword.map((keyword) => (
+    <Chip
+      key={keyword}
+      label={keyword}
+      isRemovable
+      isLocked={isLocked}
+      onPress={() => removeKeyword(keyword)}
+    />
+  ));
   if (isLocked) {
     return (
       <FilterSection title="Exclusions" isLocked>
         <ChipGroup>
+          {keywordChips}
           <Chip label="Exclude words" isLocked onPress={() => openPaywall("exclusions")} />
         </ChipGroup>
       </FilterSection>
@@ -43,11 +53,7 @@ export function ExclusionFilter({
   }
   return (
     <FilterSection title="Exclusions" hint="Whole words only: excluding AI keeps “airline”.">
-      <ChipGroup>
-        {filters.excludeKeyword.map((keyword) => (
-          <Chip key={keyword} label={keyword} isRemovable onPress={() => removeKeyword(keyword)} />
-        ))}
-      </ChipGroup>
+      <ChipGroup>{keywordChips}</ChipGroup>
       <TextField
         label="Exclude words"
         isLabelHidden

@@ -9,7 +9,7 @@ import { SourceTypeFilter } from "@/components/search/filters/source-type-filter
 import { TagFilter } from "@/components/search/filters/tag-filter";
 import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { Button } from "@/components/ui/button";
-import { useSearch } from "@/hooks/search/use-search";
+import { useAllowedCriteria, useSearch } from "@/hooks/search/use-search";
 import { TYPING_DEBOUNCE_MS } from "@/hooks/search/use-search-bar";
 import { useSearchResults, type SearchSummary } from "@/hooks/search/use-search-results";
 import { useSearchWindowDays } from "@/hooks/search/use-search-window-days";
@@ -28,17 +28,18 @@ function formatApplyLabel(summary: SearchSummary | undefined): string {
   return summary ? `Show ${formatResultCount(summary)}` : "Show results";
 }
 
-/** Edits a draft of the current filters, which lasts until the sheet unmounts. */
+/** Edits a draft of the current filters, locked ones included, until the sheet unmounts. */
 export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { criteria, setFilters } = useSearch();
+  const { criteria, requestedFilters, setFilters } = useSearch();
   const windowDays = useSearchWindowDays();
-  const [draft, setDraft] = useState(criteria.filters);
+  const [draft, setDraft] = useState(requestedFilters);
   const [exclusionText, setExclusionText] = useState("");
   const debouncedExclusionText = useDebouncedValue(exclusionText, TYPING_DEBOUNCE_MS);
-  const { request, summary } = useSearchResults({
+  const draftCriteria = useAllowedCriteria({
     query: criteria.query,
     filters: addExclusions(draft, debouncedExclusionText),
   });
+  const { request, summary } = useSearchResults(draftCriteria);
   const filterProps = { filters: draft, onChange: setDraft };
 
   function resetDraft(): void {

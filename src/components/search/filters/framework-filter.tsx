@@ -35,7 +35,7 @@ export function FrameworkFilter({ filters, onChange }: FilterProps): ReactElemen
           onToggle={(frameworkId) => guardAction(() => toggleFramework(frameworkId))()}
         />
       </FilterSection>
-      {filters.framework.length > 0 && (
+      {filters.framework.length > 0 && !isLocked && (
         <FilterSection title="Kind of match">
           <View style={styles.rows}>
             {MATCH_TYPES.map((matchType) => {

@@ -17,6 +17,8 @@ export function SeverityFilter({ filters, onChange }: FilterProps): ReactElement
             label={SEVERITY_LABELS[severity]}
             dotColor={getSeverityDotColor(severity)}
             isSelected={filters.severity.includes(severity)}
+            // After a downgrade, only the first of several severities applies.
+            isLocked={isLocked && filters.severity.indexOf(severity) > 0}
             onPress={() =>
               onChange({
                 ...filters,

@@ -1,0 +1,30 @@
+import { infiniteQueryOptions, useQueryClient } from "@tanstack/react-query";
+
+import { useMe } from "@/hooks/session/use-me";
+import { useApi } from "@/hooks/use-api";
+import { unwrapData } from "@/lib/api/client";
+import { cursorPagination } from "@/lib/api/pagination";
+import { queryKeys } from "@/lib/api/query-keys";
+import { toSearchParams, type SearchCriteria } from "@/lib/search/filters";
+
+/** The query that loads the results of `criteria` from the server. */
+export function useSearchQueryOptions(criteria: SearchCriteria) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const tier = useMe().data?.tier;
+  const params = toSearchParams(criteria);
+  return infiniteQueryOptions({
+    ...cursorPagination,
+    // The tier sets the date window, so its results differ for the same parameters.
+    queryKey: queryKeys.search.results(params, tier),
+    queryFn: async ({ pageParam, signal }) => {
+      const query = { ...params, cursor: pageParam };
+      const call = api.GET("/items/search", { params: { query }, signal });
+      // A 403 means that the cached tier is out of date. Reloading it removes the locked filters.
+      if ((await call).response.status === 403) {
+        await queryClient.invalidateQueries({ queryKey: queryKeys.me });
+      }
+      return unwrapData(call);
+    },
+  });
+}

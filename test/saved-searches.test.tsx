@@ -58,6 +58,19 @@ describe("saving", () => {
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("vpn flaws");
   });
 
+  test("a name edited after a lost response renames the stored search", async () => {
+    const { api, user } = await renderNamePrompt();
+    api.loseNextResponse("POST /searches");
+    await user.press(await findButton("Save"));
+    await screen.findByText(/can't be reached/);
+
+    await user.type(screen.getByLabelText("Name"), " flaws");
+    await user.press(await findButton("Save"));
+
+    await screen.findByText("Search saved");
+    expect(api.state.savedSearches).toMatchObject([{ name: "vpn flaws" }]);
+  });
+
   test("the limit error leads to the saved searches", async () => {
     const { api, user, getPathname } = await renderNamePrompt();
     const detail = "Limit reached.";
@@ -135,6 +148,20 @@ describe("the list", () => {
     await user.press(await findButton("Save"));
 
     expect(await screen.findByText("Gateways at the edge")).toBeOnTheScreen();
+  });
+
+  test("a name that was changed elsewhere is shown before it is replaced", async () => {
+    const { api, user } = await renderSavedSearch("pro");
+    await user.longPress(await findButton(/^Gateways/));
+    await user.press((await findDialog()).getByText("Rename"));
+    const currentValues = { name: "Edge" };
+    api.failNext("PATCH /searches/{id}", { status: 409, code: "edit_conflict", currentValues });
+
+    await user.type(await screen.findByLabelText("Name"), " 2");
+    await user.press(await findButton("Save"));
+
+    expect(await screen.findByText(/Name: Edge/)).toBeOnTheScreen();
+    expect(api.getRequests("PATCH /searches/{id}")[0]?.body.expected).toEqual({ name: "Gateways" });
   });
 
   test("deleting the last search, once confirmed, shows the empty state", async () => {

@@ -67,7 +67,7 @@ export const searchHandlers: Handlers<SearchState> = {
     return savedSearch;
   },
   "PATCH /searches/{id}": ({ state, params, body }) =>
-    Object.assign(findById(state.savedSearches, params.id), body),
+    Object.assign(findById(state.savedSearches, params.id), { name: body.name }),
   "POST /searches/{id}/run": ({ state, params }) =>
     Object.assign(findById(state.savedSearches, params.id), { newMatchCount: 0 }),
   "DELETE /searches/{id}": ({ state, params }) => {

@@ -6,6 +6,8 @@ import { authenticateRequest, type CurrentUser } from "../features/auth/current-
 import { runIdempotently } from "../features/idempotency/run-idempotently.ts";
 import { parseWithNullAsOmitted } from "../lib/null-as-omitted.ts";
 import { ApiError } from "./api-error.ts";
+import { createRequestSignal } from "./request-signal.ts";
+import type { UsageLimit } from "./usage-limit.ts";
 
 interface RouteContract<Params, Query, Body, Result> {
   method: "get" | "post" | "put" | "patch" | "delete";
@@ -85,14 +87,21 @@ async function runHandler<Params, Query, Body, Result, Extra>(
 
 /** Defines a route that needs a bearer token. Its handler also receives the `user`. */
 export function defineRoute<Params, Query, Body, Result = void>(
-  route: RouteDefinition<Params, Query, Body, Result, { user: CurrentUser }>,
+  route: RouteDefinition<Params, Query, Body, Result, { user: CurrentUser }> & {
+    /** For an expensive route: one of `usage-limits.ts`. Past it, the answer is a 429. */
+    usageLimit?: UsageLimit;
+  },
 ): Route {
   return {
     ...route,
     isPublic: false,
     async respond(context, request, response) {
       const user = await authenticateRequest(context, request);
-      await runHandler(route, { context, request, response, user }, user.id);
+      const handleRequest = (): Promise<void> =>
+        runHandler(route, { context, request, response, user }, user.id);
+      if (route.usageLimit === undefined) return handleRequest();
+      const signal = createRequestSignal(response);
+      await route.usageLimit({ userId: user.id, clock: context.clock, signal }, handleRequest);
     },
   };
 }

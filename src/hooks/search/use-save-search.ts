@@ -4,10 +4,13 @@ import { router } from "expo-router";
 import { useToast } from "@/components/ui/toast";
 import { useFilterNames } from "@/hooks/search/use-filter-names";
 import { useNamePrompt } from "@/hooks/search/use-name-prompt";
+import { useRenameSearch } from "@/hooks/search/use-rename-search";
+import type { SavedSearch } from "@/hooks/search/use-saved-searches";
 import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
 import { hasErrorCode, type ApiError } from "@/lib/api/errors";
 import { queryKeys } from "@/lib/api/query-keys";
+import { createRetrySafeSave } from "@/lib/api/retry-safe-save";
 import type { SearchCriteria } from "@/lib/search/filters";
 import { suggestSearchName } from "@/lib/search/saved-search-labels";
 import { useServices } from "@/services/services";
@@ -22,6 +25,7 @@ export function useSaveSearch(criteria: SearchCriteria): {
   const { dialogs } = useServices();
   const { showToast } = useToast();
   const promptForName = useNamePrompt();
+  const renameSearch = useRenameSearch();
   const filterNames = useFilterNames();
 
   async function showLimitError({ detail }: ApiError): Promise<void> {
@@ -37,10 +41,8 @@ export function useSaveSearch(criteria: SearchCriteria): {
   const { mutateAsync, isPending } = useMutation({
     mutationFn: (name: string) =>
       unwrapData(api.POST("/searches", { body: { name, ...criteria } })),
-    onSuccess: async () => {
-      await queryClient.invalidateQueries({ queryKey: queryKeys.search.saved });
-      showToast("Search saved");
-    },
+    // Also after a failure, because a lost response can hide a stored search.
+    onSettled: () => queryClient.invalidateQueries({ queryKey: queryKeys.search.saved }),
     onError: (error) => {
       if (hasErrorCode(error, "saved_search_limit")) {
         void showLimitError(error);
@@ -48,10 +50,20 @@ export function useSaveSearch(criteria: SearchCriteria): {
     },
   });
 
-  const promptOptions = {
-    title: "Save search",
-    message: "Sevline counts its new matches for you.",
-    initialValue: suggestSearchName(criteria, filterNames),
-  };
-  return { saveSearch: () => void promptForName(promptOptions, mutateAsync), isSaving: isPending };
+  function saveSearch(): void {
+    const saveName = createRetrySafeSave<string, SavedSearch>((name, storedSearch) =>
+      storedSearch ? renameSearch(storedSearch, name) : mutateAsync(name),
+    );
+    const promptOptions = {
+      title: "Save search",
+      message: "Sevline counts its new matches for you.",
+      initialValue: suggestSearchName(criteria, filterNames),
+    };
+    void promptForName(promptOptions, async (name) => {
+      await saveName(name);
+      showToast("Search saved");
+    });
+  }
+
+  return { saveSearch, isSaving: isPending };
 }

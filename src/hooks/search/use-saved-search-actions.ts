@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
 import { useNamePrompt } from "@/hooks/search/use-name-prompt";
+import { useRenameSearch } from "@/hooks/search/use-rename-search";
 import type { SavedSearch } from "@/hooks/search/use-saved-searches";
 import { useAllowedCriteria, useSearch } from "@/hooks/search/use-search";
 import { useSearchQueryOptions } from "@/hooks/search/use-search-query-options";
@@ -8,6 +9,7 @@ import { useApi } from "@/hooks/use-api";
 import { useRunAction } from "@/hooks/use-run-action";
 import { unwrapData } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
+import { createRetrySafeSave } from "@/lib/api/retry-safe-save";
 
 interface SavedSearchActions {
   runSavedSearch: () => void;
@@ -21,6 +23,7 @@ export function useSavedSearchActions(savedSearch: SavedSearch): SavedSearchActi
   const runAction = useRunAction();
   const { replaceSearch } = useSearch();
   const promptForName = useNamePrompt();
+  const sendName = useRenameSearch();
   const resultsQuery = useSearchQueryOptions(useAllowedCriteria(savedSearch));
   const params = { path: { id: savedSearch.id } };
 
@@ -34,11 +37,6 @@ export function useSavedSearchActions(savedSearch: SavedSearch): SavedSearchActi
       await queryClient.fetchInfiniteQuery(resultsQuery);
       await unwrapData(api.POST("/searches/{id}/run", { params }));
     },
-    onSuccess: reloadList,
-  });
-  const renameMutation = useMutation({
-    mutationFn: (name: string) =>
-      unwrapData(api.PATCH("/searches/{id}", { params, body: { name } })),
     onSuccess: reloadList,
   });
   const deleteMutation = useMutation({
@@ -66,10 +64,12 @@ export function useSavedSearchActions(savedSearch: SavedSearch): SavedSearchActi
     });
   }
 
-  const renameOptions = { title: "Rename search", initialValue: savedSearch.name };
-  return {
-    runSavedSearch,
-    renameSearch: () => void promptForName(renameOptions, renameMutation.mutateAsync),
-    deleteSearch,
-  };
+  function renameSearch(): void {
+    const saveName = createRetrySafeSave<string, SavedSearch>((name, storedSearch = savedSearch) =>
+      sendName(storedSearch, name),
+    );
+    void promptForName({ title: "Rename search", initialValue: savedSearch.name }, saveName);
+  }
+
+  return { runSavedSearch, renameSearch, deleteSearch };
 }

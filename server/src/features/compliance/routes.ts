@@ -12,6 +12,7 @@ import {
 } from "../../http/pagination.ts";
 import { idParamsSchema, timestampSchema } from "../../http/request-schemas.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
+import { COMPLIANCE_LIMIT, EXPORT_LIMIT } from "../../http/usage-limits.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
 import { type Membership, requireMembership } from "../orgs/membership.ts";
@@ -54,6 +55,7 @@ const getDashboardRoute = defineRoute({
   operationId: "getComplianceDashboard",
   summary:
     "Count the organisation's open and acknowledged items; 404 `no_organisation` without one",
+  usageLimit: COMPLIANCE_LIMIT,
   query: periodQuerySchema,
   response: dashboardSchema,
   async handle({ context, user, query }) {
@@ -66,6 +68,7 @@ const listItemsRoute = defineRoute({
   path: "/compliance/items",
   operationId: "listComplianceItems",
   summary: "List the items behind a dashboard count, newest first",
+  usageLimit: COMPLIANCE_LIMIT,
   query: complianceFilterSchema.extend(pageQuerySchema.shape),
   response: createPageSchema(complianceItemSchema),
   async handle({ context, user, query }) {
@@ -84,6 +87,7 @@ const exportEvidenceRoute = defineRoute({
   path: "/compliance/export",
   operationId: "exportComplianceEvidence",
   summary: "Export up to 5,000 items; the X-Row-Count and X-Truncated headers describe the file",
+  usageLimit: EXPORT_LIMIT,
   query: complianceFilterSchema,
   response: z.string(),
   contentType: "text/csv",

@@ -5,6 +5,7 @@ import { getOnlyRow } from "../../db/database.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import { createPageSchema } from "../../http/pagination.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
+import { COMPLIANCE_LIMIT } from "../../http/usage-limits.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
 import { FRAMEWORKS } from "./frameworks.ts";
 import { frameworkSchema, listFrameworks } from "./list-frameworks.ts";
@@ -23,6 +24,7 @@ const listFrameworksRoute = defineRoute({
   path: "/frameworks",
   operationId: "listFrameworks",
   summary: "List all compliance frameworks, in display order",
+  usageLimit: COMPLIANCE_LIMIT,
   response: createPageSchema(frameworkSchema),
   async handle({ context, user }) {
     return { items: await listFrameworks(context, user, FRAMEWORKS), nextCursor: null };
@@ -34,6 +36,7 @@ const getFrameworkRoute = defineRoute({
   path: "/frameworks/{id}",
   operationId: "getFramework",
   summary: "Get a framework; its items come from /items/search",
+  usageLimit: COMPLIANCE_LIMIT,
   params: frameworkParamsSchema,
   response: frameworkSchema,
   async handle({ context, user, params }) {

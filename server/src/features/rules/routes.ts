@@ -3,7 +3,9 @@ import { z } from "zod";
 import { expectedValuesSchema } from "../../http/edit-conflict.ts";
 import { createPageSchema } from "../../http/pagination.ts";
 import { idParamsSchema } from "../../http/request-schemas.ts";
+import { createRequestSignal } from "../../http/request-signal.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
+import { PREVIEW_LIMIT } from "../../http/usage-limits.ts";
 import { previewRule, rulePreviewSchema } from "./preview.ts";
 import { getRule, listRules } from "./read-rules.ts";
 import { ruleChangesSchema, ruleConditionsSchema, ruleInputSchema, ruleSchema } from "./schemas.ts";
@@ -43,11 +45,12 @@ const previewRuleRoute = defineRoute({
   path: "/rules/preview",
   operationId: "previewRule",
   summary: "Count the items of the last 30 days that a rule would match",
+  usageLimit: PREVIEW_LIMIT,
   body: ruleConditionsSchema,
   response: rulePreviewSchema,
-  handle({ context, user, body }) {
+  handle({ context, user, body, response }) {
     requireKnownSources(context, body.sourceIds);
-    return previewRule(context, user, body);
+    return previewRule(context, user, body, createRequestSignal(response));
   },
 });
 

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { prepareCsvDownload } from "../../http/csv-download.ts";
 import { pageQuerySchema } from "../../http/pagination.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
+import { EXPORT_LIMIT, SEARCH_LIMIT } from "../../http/usage-limits.ts";
 import { exportItems } from "./export-items.ts";
 import { savedSearchRoutes } from "./saved-search-routes.ts";
 import { searchCriteriaSchema } from "./schemas.ts";
@@ -13,6 +14,7 @@ const searchItemsRoute = defineRoute({
   path: "/items/search",
   operationId: "searchItems",
   summary: "Search the items within the tier's window",
+  usageLimit: SEARCH_LIMIT,
   query: searchCriteriaSchema.extend(pageQuerySchema.shape),
   response: searchPageSchema,
   handle: ({ context, user, query }) => searchItems(context, user.tier, query),
@@ -23,6 +25,7 @@ const exportItemsRoute = defineRoute({
   path: "/items/export",
   operationId: "exportItems",
   summary: "Export up to 5,000 results; the X-Row-Count and X-Truncated headers describe the file",
+  usageLimit: EXPORT_LIMIT,
   query: searchCriteriaSchema,
   response: z.string(),
   contentType: "text/csv",

@@ -125,6 +125,17 @@ test("a search can be renamed", async () => {
   expect((await user.api.get(`/searches/${id}`)).body.name).toBe("Edge");
 });
 
+test("a rename does not overwrite a name that the caller has not seen", async () => {
+  const { id, name } = await saveSearch();
+  await user.api.patch(`/searches/${id}`).send({ name: "Edge" }).expect(200);
+
+  const response = await user.api
+    .patch(`/searches/${id}`)
+    .send({ name: "VPNs", expected: { name } });
+
+  expect(response.body).toMatchObject({ code: "edit_conflict", currentValues: { name: "Edge" } });
+});
+
 test("the eleventh search is refused with a message about the limit", async () => {
   await Promise.all(range(10).map(() => saveSearch()));
 

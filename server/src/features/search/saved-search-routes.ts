@@ -1,15 +1,18 @@
 import { desc, eq } from "drizzle-orm";
 import { z } from "zod";
 
+import { expectedValuesSchema } from "../../http/edit-conflict.ts";
 import { createPageSchema } from "../../http/pagination.ts";
 import { idParamsSchema } from "../../http/request-schemas.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
+import { SAVED_SEARCH_LIMIT } from "../../http/usage-limits.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
 import { checkFilters } from "./check-filters.ts";
 import {
   createSavedSearch,
   isOwnedSearch,
   markSavedSearchRun,
+  renameSavedSearch,
   requireSavedSearchRow,
   savedSearchSchema,
   toSavedSearch,
@@ -28,6 +31,7 @@ const listSavedSearchesRoute = defineRoute({
   path: "/searches",
   operationId: "listSavedSearches",
   summary: "List all of the user's saved searches, newest first",
+  usageLimit: SAVED_SEARCH_LIMIT,
   response: createPageSchema(savedSearchSchema),
   async handle({ context, user }) {
     const rows = await context.db
@@ -47,6 +51,7 @@ const createSavedSearchRoute = defineRoute({
   path: "/searches",
   operationId: "createSavedSearch",
   summary: "Save a search; the limit gives a 409 with the code saved_search_limit",
+  usageLimit: SAVED_SEARCH_LIMIT,
   body: z.object({
     name: nameSchema,
     query: queryTextSchema.default(""),
@@ -66,6 +71,7 @@ const getSavedSearchRoute = defineRoute({
   path: "/searches/{id}",
   operationId: "getSavedSearch",
   summary: "Get a saved search",
+  usageLimit: SAVED_SEARCH_LIMIT,
   params: idParamsSchema,
   response: savedSearchSchema,
   async handle({ context, user, params }) {
@@ -82,17 +88,17 @@ const renameSavedSearchRoute = defineRoute({
   path: "/searches/{id}",
   operationId: "renameSavedSearch",
   summary: "Rename a saved search",
+  usageLimit: SAVED_SEARCH_LIMIT,
   params: idParamsSchema,
-  body: z.object({ name: nameSchema }),
+  body: z.object({ name: nameSchema, expected: expectedValuesSchema }),
   response: savedSearchSchema,
   async handle({ context, user, params, body }) {
     requireFeature(user.tier, "saved_searches");
-    const rows = await context.db
-      .update(savedSearches)
-      .set(body)
-      .where(isOwnedSearch(user.id, params.id))
-      .returning();
-    return toSavedSearch(context, user.tier, requireSavedSearchRow(rows));
+    return toSavedSearch(
+      context,
+      user.tier,
+      await renameSavedSearch(context, user.id, params.id, body),
+    );
   },
 });
 
@@ -101,6 +107,7 @@ const markSavedSearchRunRoute = defineRoute({
   path: "/searches/{id}/run",
   operationId: "markSavedSearchRun",
   summary: "Reset the new-match count, once the results have come from /items/search",
+  usageLimit: SAVED_SEARCH_LIMIT,
   params: idParamsSchema,
   response: savedSearchSchema,
   async handle({ context, user, params }) {

@@ -4,6 +4,7 @@ import { z } from "zod";
 import type { Context } from "../../context.ts";
 import { getOnlyRow } from "../../db/database.ts";
 import { ApiError, createNotFoundError } from "../../http/api-error.ts";
+import { type ExpectedValues, requireExpectedValues } from "../../http/edit-conflict.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
 import { users } from "../auth/tables.ts";
 import {
@@ -75,6 +76,20 @@ export function createSavedSearch(
     const row = getOnlyRow(await tx.insert(savedSearches).values(values).returning());
     await storeSnapshot(context, tx, row);
     return row;
+  });
+}
+
+export function renameSavedSearch(
+  context: Context,
+  userId: string,
+  searchId: string,
+  { name, expected }: { name: string; expected?: ExpectedValues },
+): Promise<SavedSearchRow> {
+  const isTarget = isOwnedSearch(userId, searchId);
+  return context.db.transaction(async (tx) => {
+    const rows = await tx.select().from(savedSearches).where(isTarget).for("no key update");
+    requireExpectedValues(requireSavedSearchRow(rows), { name }, expected);
+    return getOnlyRow(await tx.update(savedSearches).set({ name }).where(isTarget).returning());
   });
 }
 

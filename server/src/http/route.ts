@@ -98,7 +98,11 @@ export function defineRoute<Params, Query, Body, Result = void>(
     async respond(context, request, response) {
       const user = await authenticateRequest(context, request);
       const handleRequest = (): Promise<void> =>
-        runHandler(route, { context, request, response, user }, user.id);
+        runHandler<Params, Query, Body, Result, { user: CurrentUser }>(
+          route,
+          { context, request, response, user },
+          user.id,
+        );
       if (route.usageLimit === undefined) return handleRequest();
       const signal = createRequestSignal(response);
       await route.usageLimit({ userId: user.id, clock: context.clock, signal }, handleRequest);

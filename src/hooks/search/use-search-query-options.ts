@@ -1,19 +1,25 @@
-import { infiniteQueryOptions, useQueryClient } from "@tanstack/react-query";
+import { useQueryClient, type QueryKey } from "@tanstack/react-query";
 
 import { useMe } from "@/hooks/session/use-me";
 import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
 import { cursorPagination } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
+import type { Schemas } from "@/lib/api/types";
 import { toSearchParams, type SearchCriteria } from "@/lib/search/filters";
 
+type SearchQueryOptions = typeof cursorPagination & {
+  queryKey: QueryKey;
+  queryFn: (page: { pageParam?: string; signal: AbortSignal }) => Promise<Schemas["SearchPage"]>;
+};
+
 /** The query that loads the results of `criteria` from the server. */
-export function useSearchQueryOptions(criteria: SearchCriteria) {
+export function useSearchQueryOptions(criteria: SearchCriteria): SearchQueryOptions {
   const api = useApi();
   const queryClient = useQueryClient();
   const tier = useMe().data?.tier;
   const params = toSearchParams(criteria);
-  return infiniteQueryOptions({
+  return {
     ...cursorPagination,
     // The tier sets the date window, so its results differ for the same parameters.
     queryKey: queryKeys.search.results(params, tier),
@@ -26,5 +32,5 @@ export function useSearchQueryOptions(criteria: SearchCriteria) {
       }
       return unwrapData(call);
     },
-  });
+  };
 }

@@ -18,6 +18,26 @@ test("a delayed source is listed as delayed, with its cause", async () => {
   ).toBeOnTheScreen();
 });
 
+test("a silent source says when it was checked, not updated", async () => {
+  const lastError = "Nothing new for 200 days.";
+  await renderApp({
+    route: "/sources",
+    seed: (api) => {
+      api.state.sources = [
+        buildSource({
+          id: "ncsc",
+          name: "NCSC",
+          status: "delayed",
+          delayKind: "silent",
+          lastError,
+        }),
+      ];
+    },
+  });
+
+  expect(await screen.findByText(/^Nothing new for 200 days\.\sChecked /)).toBeOnTheScreen();
+});
+
 test("the filter hides the sources that do not match", async () => {
   const { user } = await renderApp({ route: "/sources" });
   await screen.findByText("CERT-EU");

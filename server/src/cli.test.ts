@@ -4,6 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 
+import { subDays } from "date-fns";
 import { afterAll, expect, it } from "vitest";
 
 import { buildKevCatalogue } from "../dev/kev-catalogue.ts";
@@ -103,4 +104,15 @@ it("lists each source's last success and error", async () => {
   expect(
     await runCli("sources list", { DATABASE_URL: server.context.config.DATABASE_URL }),
   ).toMatchObject([{ id: "news", lastSuccessAt: null, lastError: "HTTP 500" }]);
+});
+
+it("lists why a source is delayed", async () => {
+  const url = host.serve("/feed", { body: buildRss() });
+  await server.setSources([buildSource({ id: "news", url })]);
+  server.clock.set(subDays(new Date(), 5).toISOString());
+  await pollSource(server.context, "news");
+
+  expect(
+    await runCli("sources list", { DATABASE_URL: server.context.config.DATABASE_URL }),
+  ).toMatchObject([{ status: "delayed", delay: { kind: "unpolled" }, lastError: null }]);
 });

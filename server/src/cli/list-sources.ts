@@ -1,8 +1,9 @@
 import { eq } from "drizzle-orm";
 
 import { connectDatabase } from "../db/database.ts";
-import { getSourceStatus } from "../features/sources/source-health.ts";
+import { getSourceHealth } from "../features/sources/source-health.ts";
 import { sources } from "../features/sources/tables.ts";
+import { systemClock } from "../lib/clock.ts";
 import { createLogger } from "../lib/logger.ts";
 
 /** Returns the health of each active source, with the technical cause of its last failure. */
@@ -17,7 +18,7 @@ export async function listSources({ DATABASE_URL }: NodeJS.ProcessEnv): Promise<
       .orderBy(sources.id);
     return rows.map((row) => ({
       id: row.id,
-      status: getSourceStatus(row),
+      ...getSourceHealth(row, systemClock.now()),
       lastSuccessAt: row.lastSuccessAt,
       lastError: row.lastError,
       consecutiveFailureCount: row.consecutiveFailureCount,

@@ -9,11 +9,14 @@ import { formatRelativeTime } from "@/lib/format/dates";
 
 type Source = Schemas["Source"];
 
-function describeStatus({ status, lastSuccessAt, lastError }: Source, now: Date): string {
-  const updateText = lastSuccessAt
-    ? `Updated ${formatRelativeTime(lastSuccessAt, now)}`
-    : "Waiting for its first update";
-  return status === "delayed" && lastError ? `${lastError}\n${updateText}` : updateText;
+function describeLastSuccess({ delayKind, lastSuccessAt }: Source, now: Date): string {
+  if (lastSuccessAt === null) return "Waiting for its first update";
+  return `${delayKind === "silent" ? "Checked" : "Updated"} ${formatRelativeTime(lastSuccessAt, now)}`;
+}
+
+function describeStatus(source: Source, now: Date): string {
+  const successText = describeLastSuccess(source, now);
+  return source.lastError ? `${source.lastError}\n${successText}` : successText;
 }
 
 export function SourceRow({ source, now }: { source: Source; now: Date }): ReactElement {

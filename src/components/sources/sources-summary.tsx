@@ -17,7 +17,7 @@ export function SourcesSummary({ sources }: { sources: Schemas["Source"][] }): R
       <ProgressBar fraction={currentCount / sources.length} label="Sources up to date" />
       <Text variant="caption" color="secondaryText">
         {hasDelay
-          ? "Sevline keeps trying a delayed source, and the others carry on."
+          ? "News from a delayed source can be late or missing. Sevline keeps trying."
           : "Advisories are checked every 5 minutes, and news every 15."}
       </Text>
     </Card>

@@ -24,6 +24,7 @@ export const importFeed: Importer = async (context, source, state) => {
   return {
     counts: { ...storeCounts, ...feed.counts, merged: storeCounts.merged + feed.counts.merged },
     validators: document.validators,
+    publicationDays: feed.publicationDays,
     syncCursor: feed.ambiguousIds.join("\n") || null,
   };
 };

@@ -32,6 +32,8 @@ export function sumCounts(...parts: Partial<ImportCounts>[]): ImportCounts {
 export interface ImportResult {
   counts: ImportCounts;
   validators?: Validators;
+  /** The dates that the document gives its entries, off-topic ones included. */
+  publicationDays?: string[];
   syncCursor?: string | null;
   /** The import stopped with work left, so the next poll starts at once. */
   hasBacklog?: boolean;

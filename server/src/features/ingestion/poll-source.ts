@@ -7,6 +7,8 @@ import { DownloadCancelledError, HttpError } from "../../gateways/http-error.ts"
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { getErrorMessage } from "../../lib/error-message.ts";
 import { cleanText, truncateText } from "../../lib/plain-text.ts";
+import { toUtcDate } from "../../lib/utc-date.ts";
+import { keepLatestDays } from "../sources/publication-days.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
 import { type SourceRow, sources } from "../sources/tables.ts";
 import type { ImportCounts, ImportResult } from "./importer.ts";
@@ -40,16 +42,30 @@ async function finishPoll(
   });
 }
 
+/** After the first import, a new or edited entry counts for today, whatever date it states. */
+function listPublicationDays(
+  state: SourceRow,
+  { counts, publicationDays = [] }: ImportResult,
+  now: Date,
+): string[] {
+  const hasChanges = state.lastSuccessAt !== null && counts.stored + counts.updated > 0;
+  const changeDays = hasChanges ? [toUtcDate(now)] : [];
+  return keepLatestDays([...state.publicationDays, ...publicationDays, ...changeDays]);
+}
+
 async function recordSuccess(
   context: Context,
   source: SourceDefinition,
-  { counts, validators, syncCursor, hasBacklog }: ImportResult,
+  state: SourceRow,
+  result: ImportResult,
 ): Promise<PollResult> {
+  const { counts, validators, syncCursor, hasBacklog } = result;
   const delaySeconds = hasBacklog ? BACKLOG_DELAY_SECONDS : source.pollIntervalSeconds;
   await finishPoll(context, source.id, delaySeconds, {
     etag: validators?.etag,
     lastModified: validators?.lastModified,
     syncCursor,
+    publicationDays: listPublicationDays(state, result, context.clock.now()),
     lastSuccessAt: context.clock.now(),
     lastError: null,
     consecutiveFailureCount: 0,
@@ -95,7 +111,7 @@ export async function pollSource(context: Context, sourceId: string): Promise<Po
   return importSource(context, source, state).then(
     (result) =>
       result.error === undefined
-        ? recordSuccess(context, source, result)
+        ? recordSuccess(context, source, state, result)
         : recordFailure(context, source, 1, result.error),
     (error: unknown) => {
       // The source is not at fault, so it gets no backoff: the job is retried within seconds.

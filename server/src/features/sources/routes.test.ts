@@ -1,7 +1,9 @@
+import { subDays } from "date-fns";
+import { range } from "es-toolkit";
 import { expect, it } from "vitest";
 
 import { setUpLoopbackHost } from "../../../test/loopback-host.ts";
-import { buildRss } from "../../../test/test-feeds.ts";
+import { buildRss, buildRssItem } from "../../../test/test-feeds.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
 import { buildSource } from "../../../test/test-sources.ts";
 import { createTestUser } from "../../../test/test-users.ts";
@@ -34,6 +36,7 @@ it("lists an active source as pending before its first poll", async () => {
       status: "pending",
       lastFetchedAt: null,
       lastSuccessAt: null,
+      delayKind: null,
       lastError: null,
     },
   ]);
@@ -57,4 +60,58 @@ it.each([
   await pollReply(reply);
 
   expect(await listSources()).toMatchObject([{ status: "delayed", lastError }]);
+});
+
+it("lists a source whose last poll was 5 days ago as delayed", async () => {
+  await pollReply({ body: buildRss() });
+  server.clock.advance({ days: 5 });
+
+  expect(await listSources()).toMatchObject([
+    {
+      status: "delayed",
+      delayKind: "unpolled",
+      lastError: "Sevline has not checked this source for 5 days.",
+    },
+  ]);
+});
+
+function buildDailyItems(ageDays: number) {
+  return range(ageDays, ageDays + 10).map((dayCount) =>
+    buildRssItem({
+      guid: String(dayCount),
+      pubDate: subDays(server.clock.now(), dayCount).toISOString(),
+    }),
+  );
+}
+
+it("lists a daily feed that has been silent for 200 days as delayed", async () => {
+  await pollReply({ body: buildRss(...buildDailyItems(200)) });
+
+  expect(await listSources()).toMatchObject([
+    {
+      status: "delayed",
+      delayKind: "silent",
+      lastError: "Nothing new for 200 days, far longer than usual. The feed may have moved.",
+    },
+  ]);
+});
+
+it("lists a silent feed as ok once it publishes, even without a date", async () => {
+  const oldItems = buildDailyItems(200);
+  await pollReply({ body: buildRss(...oldItems) });
+
+  await pollReply({ body: buildRss(buildRssItem({ pubDate: undefined }), ...oldItems) });
+
+  expect(await listSources()).toMatchObject([{ status: "ok", lastError: null }]);
+});
+
+it("counts a general feed's off-topic entries as publications", async () => {
+  const url = host.serve("/feed", { body: buildRss(...buildDailyItems(200)) });
+  await server.setSources([buildSource({ id: "news", url, isGeneralFeed: true })]);
+  await pollSource(server.context, "news");
+
+  host.serve("/feed", { body: buildRss(buildRssItem({ title: "Board approves budget" })) });
+  await pollSource(server.context, "news");
+
+  expect(await listSources()).toMatchObject([{ status: "ok" }]);
 });

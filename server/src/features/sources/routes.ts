@@ -4,7 +4,7 @@ import { z } from "zod";
 import { createPageSchema } from "../../http/pagination.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { feedKindSchema, sourceTypeSchema } from "./source-definition.ts";
-import { describeFailure, getSourceStatus, sourceStatusSchema } from "./source-health.ts";
+import { delayKindSchema, getSourceHealth, sourceStatusSchema } from "./source-health.ts";
 import { type SourceRow, sources } from "./tables.ts";
 
 const sourceSchema = z
@@ -18,12 +18,14 @@ const sourceSchema = z
     status: sourceStatusSchema,
     lastFetchedAt: z.date().nullable(),
     lastSuccessAt: z.date().nullable(),
-    lastError: z.string().nullable(),
+    delayKind: delayKindSchema.nullable(),
+    lastError: z.string().nullable().describe("Why the source is delayed, in words for users"),
   })
   .meta({ id: "Source" });
 
-function toSource(row: SourceRow): z.infer<typeof sourceSchema> {
+function toSource(row: SourceRow, now: Date): z.infer<typeof sourceSchema> {
   const { id, name, shortName = name, type, feedKind, homepage = null } = row.definition;
+  const { status, delay } = getSourceHealth(row, now);
   return {
     id,
     name,
@@ -31,10 +33,11 @@ function toSource(row: SourceRow): z.infer<typeof sourceSchema> {
     type,
     feedKind,
     homepage,
-    status: getSourceStatus(row),
+    status,
     lastFetchedAt: row.lastFetchedAt,
     lastSuccessAt: row.lastSuccessAt,
-    lastError: row.lastError === null ? null : describeFailure(row.lastError),
+    delayKind: delay?.kind ?? null,
+    lastError: delay?.reason ?? null,
   };
 }
 
@@ -47,7 +50,7 @@ const listSourcesRoute = defineRoute({
   async handle({ context }) {
     const rows = await context.db.select().from(sources).where(eq(sources.active, true));
     const items = rows
-      .map(toSource)
+      .map((row) => toSource(row, context.clock.now()))
       .sort((first, second) => first.name.localeCompare(second.name, "en"));
     return { items, nextCursor: null };
   },

@@ -1,8 +1,29 @@
+import { addSeconds } from "date-fns/addSeconds";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { z } from "zod";
 
+import { findUnusualSilenceDays } from "./publication-days.ts";
 import type { SourceRow } from "./tables.ts";
 
 export const sourceStatusSchema = z.enum(["ok", "delayed", "pending"]).meta({ id: "SourceStatus" });
+
+export const delayKindSchema = z
+  .enum(["failing", "unpolled", "silent"])
+  .meta({ id: "SourceDelayKind" });
+
+/** How late a poll may be, as during a deploy or a long import, before polls count as stopped. */
+const POLL_GRACE_SECONDS = 3600;
+
+interface SourceDelay {
+  kind: z.infer<typeof delayKindSchema>;
+  /** A sentence for users. */
+  reason: string;
+}
+
+interface SourceHealth {
+  status: z.infer<typeof sourceStatusSchema>;
+  delay: SourceDelay | null;
+}
 
 /** The first pattern that matches a stored cause gives the sentence that users read. */
 const FAILURE_DESCRIPTIONS: [RegExp, string][] = [
@@ -23,12 +44,30 @@ const FAILURE_DESCRIPTIONS: [RegExp, string][] = [
   [/^Document is an error.*/s, "The publisher sent an error notice instead of a feed."],
 ];
 
-export function describeFailure(cause: string): string {
+function describeFailure(cause: string): string {
   const match = FAILURE_DESCRIPTIONS.find(([pattern]) => pattern.test(cause));
   return match === undefined ? "The latest update could not be read." : cause.replace(...match);
 }
 
-export function getSourceStatus(row: SourceRow): z.infer<typeof sourceStatusSchema> {
-  if (row.consecutiveFailureCount > 0) return "delayed";
-  return row.lastSuccessAt === null ? "pending" : "ok";
+function findDelay(row: SourceRow, now: Date): SourceDelay | null {
+  const { lastFetchedAt, definition } = row;
+  if (row.consecutiveFailureCount > 0) {
+    return { kind: "failing", reason: describeFailure(row.lastError ?? "") };
+  }
+  if (lastFetchedAt === null) return null;
+
+  if (now > addSeconds(lastFetchedAt, definition.pollIntervalSeconds + POLL_GRACE_SECONDS)) {
+    const duration = formatDistanceStrict(now, lastFetchedAt, { roundingMethod: "floor" });
+    return { kind: "unpolled", reason: `Sevline has not checked this source for ${duration}.` };
+  }
+  const silenceDays = findUnusualSilenceDays(row.publicationDays, now);
+  if (silenceDays === null) return null;
+  const reason = `Nothing new for ${silenceDays} days, far longer than usual. The feed may have moved.`;
+  return { kind: "silent", reason };
+}
+
+export function getSourceHealth(row: SourceRow, now: Date): SourceHealth {
+  const delay = findDelay(row, now);
+  if (delay !== null) return { status: "delayed", delay };
+  return { status: row.lastSuccessAt === null ? "pending" : "ok", delay };
 }

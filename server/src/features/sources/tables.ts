@@ -1,4 +1,4 @@
-import { boolean, integer, jsonb, pgTable, text } from "drizzle-orm/pg-core";
+import { boolean, date, integer, jsonb, pgTable, text } from "drizzle-orm/pg-core";
 
 import { timestampColumn } from "../../db/columns.ts";
 import type { SourceDefinition } from "./source-definition.ts";
@@ -15,6 +15,8 @@ export const sources = pgTable("sources", {
   lastSuccessAt: timestampColumn(),
   lastError: text(),
   consecutiveFailureCount: integer().notNull().default(0),
+  /** The latest UTC days on which the source published, oldest first. */
+  publicationDays: date().array().notNull().default([]),
   etag: text(),
   lastModified: text(),
   /** Where an incremental importer resumes. Its format belongs to that importer. */

@@ -1,7 +1,9 @@
 import { decodeBuffer } from "encoding-sniffer";
 
 import type { HttpDocument } from "../../../gateways/http-client.ts";
+import { toUtcDate } from "../../../lib/utc-date.ts";
 import { type Entry, MAX_CVE_ID_COUNT } from "../../items/entry.ts";
+import { keepLatestDays } from "../../sources/publication-days.ts";
 import type { SourceDefinition } from "../../sources/source-definition.ts";
 import type { ImportCounts } from "../importer.ts";
 import { buildEntry, type Revision } from "./build-entry.ts";
@@ -18,6 +20,7 @@ export interface ParsedFeed extends MergedRevisions {
   counts: Pick<ImportCounts, "merged" | "filtered" | "rejected">;
   /** One sentence for each entry that is rejected or not stored whole. */
   warnings: string[];
+  publicationDays: string[];
 }
 
 /** The format comes from the content, because URLs and media types are often wrong about it. */
@@ -75,6 +78,9 @@ export function parseFeedDocument(
     entries,
     ambiguousIds,
     warnings,
+    publicationDays: keepLatestDays(
+      revisions.flatMap(({ publishedAt }) => (publishedAt ? toUtcDate(publishedAt) : [])),
+    ),
     counts: {
       rejected: rawEntries.length - revisions.length,
       merged: revisions.length - stories.length,

@@ -3,6 +3,7 @@ import "@/unistyles";
 import { Platform } from "react-native";
 
 import { registerApp } from "@/register-app";
+import { createRuntime } from "@/runtime";
 import { createDeviceServices } from "@/services/device/device-services";
 import { registerNotificationHandlers } from "@/services/device/notification-handlers";
 import type { Services } from "@/services/services";
@@ -42,8 +43,9 @@ if (Platform.OS === "web") {
   watchColorScheme();
   preventClippedScroll();
   suppressClickAfterDrag();
-  void loadPreviewFonts().then(() => registerApp(services));
+  void loadPreviewFonts().then(() => registerApp(createRuntime(services)));
 } else {
-  registerNotificationHandlers();
-  registerApp(addStandIns(deviceServices, presentLocalNotification));
+  const runtime = createRuntime(addStandIns(deviceServices, presentLocalNotification));
+  registerNotificationHandlers(runtime);
+  registerApp(runtime);
 }

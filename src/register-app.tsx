@@ -4,15 +4,15 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactElement } from "react";
 
 import { AppProviders } from "@/components/app-providers";
-import type { Services } from "@/services/services";
+import type { Runtime } from "@/runtime";
 
 const routeContext = require.context("./app");
 
-/** Starts the app on `services`. The root layout hides the splash screen when it mounts. */
-export function registerApp(services: Services): void {
+/** Starts the app on `runtime`. The root layout hides the splash screen when it mounts. */
+export function registerApp(runtime: Runtime): void {
   function App(): ReactElement {
     return (
-      <AppProviders services={services}>
+      <AppProviders runtime={runtime}>
         <ExpoRoot context={routeContext} />
       </AppProviders>
     );

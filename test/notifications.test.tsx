@@ -10,7 +10,7 @@ import { createFakePushGateway } from "../dev/stand-ins/fake-push-gateway";
 import { createMemoryNotifications } from "../dev/stand-ins/memory-notifications";
 import { renderApp } from "./support/render-app";
 import { SignOutScreen } from "./support/sign-out-screen";
-import { enterText, returnToForeground } from "./support/user-steps";
+import { advanceTime, enterText, returnToForeground } from "./support/user-steps";
 
 const ITEM_ID = "0b9d6f0e-5a53-4c55-9d0c-6f5b1f6f2a10";
 const ITEM_DATA = { type: "item", itemId: ITEM_ID };
@@ -192,6 +192,21 @@ test("the unread count is shown on the Alerts tab and the app icon", async () =>
 
   expect(await screen.findByRole("tab", { name: /Alerts.*1/ })).toBeOnTheScreen();
   expect(notifications.badgeCount).toBe(1);
+});
+
+test("a launch without a connection keeps the badge that a push set", async () => {
+  await renderWithNotifications();
+  await advanceTime(2000);
+  screen.unmount();
+  const notifications = createMemoryNotifications();
+  notifications.badgeCount = 4;
+
+  await renderApp({
+    services: { notifications, fetch: () => Promise.reject(new TypeError("Offline")) },
+  });
+
+  expect(screen.getByRole("tab", { name: /Alerts.*1/ })).toBeOnTheScreen();
+  expect(notifications.badgeCount).toBe(4);
 });
 
 test("signing out clears the badge and the delivered notifications", async () => {

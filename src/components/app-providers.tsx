@@ -4,38 +4,23 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { Provider as StoreProvider } from "react-redux";
 
-import { openPaywall } from "@/hooks/session/use-feature-gate";
 import { ApiContext } from "@/hooks/use-api";
-import { createApiClient } from "@/lib/api/client";
-import { createQueryClient, syncQueryFocus } from "@/lib/api/query-client";
-import { persistQueries, retainOfflineQueries } from "@/lib/offline/offline-cache";
+import { syncQueryFocus } from "@/lib/api/query-client";
+import { persistQueries } from "@/lib/offline/offline-cache";
 import { watchOnlineState } from "@/lib/offline/online-state";
-import { ServicesContext, type Services } from "@/services/services";
+import type { Runtime } from "@/runtime";
+import { ServicesContext } from "@/services/services";
 import { restoreAppearance } from "@/store/appearance-slice";
-import { endSession, restoreSession } from "@/store/session-slice";
-import { createStore } from "@/store/store";
+import { restoreSession } from "@/store/session-slice";
 
 interface AppProvidersProps {
-  services: Services;
+  runtime: Runtime;
   children: ReactNode;
 }
 
-function createRuntime(services: Services) {
-  const queryClient = createQueryClient({ onTierLimit: openPaywall });
-  retainOfflineQueries(queryClient);
-  const store = createStore({ services, queryClient });
-  const api = createApiClient({
-    baseUrl: services.apiUrl,
-    fetch: services.fetch,
-    tokenStore: services.tokenStore,
-    onSessionExpired: () => store.dispatch(endSession()),
-  });
-  return { queryClient, store, api };
-}
-
 /** Provides the services, store and API client, and renders `children` once stored state is restored. */
-export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
-  const [{ queryClient, store, api }] = useState(() => createRuntime(services));
+export function AppProviders({ runtime, children }: AppProvidersProps): ReactElement {
+  const { services, queryClient, store, api } = runtime;
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => syncQueryFocus(), []);

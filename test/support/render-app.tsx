@@ -4,6 +4,7 @@ import type { ComponentType } from "react";
 
 import { AppProviders } from "@/components/app-providers";
 import type { Tier } from "@/lib/api/types";
+import { createRuntime } from "@/runtime";
 import type { Services } from "@/services/services";
 
 import { createMe, SAMPLE_TOKENS } from "../../dev/in-memory-api/features/session";
@@ -39,6 +40,7 @@ export async function renderApp({
     ...serviceOverrides,
   };
 
+  const runtime = createRuntime(services);
   const overrides = Object.fromEntries(
     Object.entries(extraRoutes).map(([name, Route]) => [name, () => <Route />]),
   );
@@ -46,7 +48,7 @@ export async function renderApp({
     { appDir: "src/app", overrides },
     {
       initialUrl: route,
-      wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+      wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
     },
   );
   // The first pass restores the session and mounts the route; the second settles its queries.

@@ -43,8 +43,8 @@ const BRAND_MARK = html`<svg width="34" height="34" viewBox="0 0 100 100" aria-h
 interface PageSlots {
   /** Extra metadata and styles. */
   head?: Html;
-  /** Shown above the title. */
-  overline?: Html;
+  /** Replaces the heading that repeats the title. */
+  heading?: Html;
 }
 
 /** A public page. It has no script and loads nothing. */
@@ -61,9 +61,7 @@ export function renderPage(title: string, content: Html, slots: PageSlots = {}):
       <body>
         <main>
           <header>${BRAND_MARK}Sevline</header>
-          ${slots.overline ?? null}
-          <h1>${title}</h1>
-          ${content}
+          ${slots.heading ?? html`<h1>${title}</h1>`} ${content}
         </main>
       </body>
     </html>`.markup;

@@ -29,7 +29,7 @@ export function useItem(itemId: string): UseQueryResult<ItemDetail> {
       const params = { path: { id: itemId } };
       const item = await unwrapData(api.GET("/items/{id}", { params, signal }));
       // Signing out aborts the query, and nothing may be stored after that.
-      if (!signal.aborted) storeOpenedItem(client, item);
+      if (!signal.aborted) void storeOpenedItem(client, item);
       return item;
     },
   });

@@ -49,7 +49,9 @@ export function useNotificationReceipts(): void {
 
 export function useAppIconBadge(): void {
   const { notifications } = useServices();
-  const { data: unreadCount, dataUpdatedAt } = useUnreadCount();
+  const { data, dataUpdatedAt, isFetchedAfterMount, isSuccess } = useUnreadCount();
+  // The count stored at the last launch is older than the badge that a push has set since.
+  const unreadCount = isFetchedAfterMount && isSuccess ? data : undefined;
   // A push sets the badge too, so an unchanged count is still written after each fetch.
   useEffect(() => {
     if (unreadCount !== undefined) void notifications.setBadgeCount(unreadCount);

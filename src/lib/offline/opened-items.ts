@@ -7,7 +7,7 @@ import { openedItemStorage } from "@/lib/offline/item-storage";
 const OPENED_ITEM_COUNT = 50;
 
 /** Keeps `item` on the device in place of the item that was opened longest ago. */
-export function storeOpenedItem(queryClient: QueryClient, item: ItemDetail): void {
+export async function storeOpenedItem(queryClient: QueryClient, item: ItemDetail): Promise<void> {
   const otherItems = (queryClient.getQueryData<OfflineItem[]>(queryKeys.items.opened) ?? []).filter(
     ({ id }) => id !== item.id,
   );
@@ -18,6 +18,6 @@ export function storeOpenedItem(queryClient: QueryClient, item: ItemDetail): voi
     .slice(0, OPENED_ITEM_COUNT);
 
   queryClient.setQueryData(queryKeys.items.opened, items);
-  // The item is on the screen already, and the next call writes whatever this one could not.
-  openedItemStorage.replaceItems(items).catch(() => {});
+  // The item is in the cache already, and the next call writes whatever this one could not.
+  await openedItemStorage.replaceItems(items).catch(() => {});
 }

@@ -6,16 +6,16 @@ import {
 } from "expo-notifications";
 import { defineTask } from "expo-task-manager";
 
-import { getPushBadgeCount } from "@/lib/alerts/push-data";
-import { deviceNotifications } from "@/services/device/device-notifications";
+import { downloadAlertedItems } from "@/lib/offline/download-alerted-items";
+import type { Runtime } from "@/runtime";
 
 const PUSH_TASK_NAME = "receive-push";
 
 /**
- * Shows pushes that arrive in the foreground, and updates the badge for those that arrive in the
+ * Shows pushes that arrive in the foreground, and downloads the items of those that arrive in the
  * background. Call it at the entry's module scope: a background launch mounts no component.
  */
-export function registerNotificationHandlers(): void {
+export function registerNotificationHandlers(runtime: Runtime): void {
   setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -26,12 +26,14 @@ export function registerNotificationHandlers(): void {
   });
 
   defineTask<NotificationTaskPayload>(PUSH_TASK_NAME, async ({ data: payload, error }) => {
-    if (error) return BackgroundNotificationTaskResult.Failed;
-    // Android also runs the task for a tap, whose payload has no `data`.
-    const badgeCount = "data" in payload ? getPushBadgeCount(payload.data.dataString) : null;
-    if (badgeCount === null) return BackgroundNotificationTaskResult.NoData;
-    await deviceNotifications.setBadgeCount(badgeCount);
-    return BackgroundNotificationTaskResult.NewData;
+    const { Failed, NewData, NoData } = BackgroundNotificationTaskResult;
+    if (error) return Failed;
+    // Android also runs the task for a tap, whose screen loads the item itself.
+    if ("actionIdentifier" in payload) return NoData;
+    return downloadAlertedItems(runtime).then(
+      (itemCount) => (itemCount > 0 ? NewData : NoData),
+      () => Failed,
+    );
   });
   void registerTaskAsync(PUSH_TASK_NAME);
 }

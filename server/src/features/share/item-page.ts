@@ -12,6 +12,7 @@ export async function renderItemPage(context: Context, itemId: string): Promise<
   return renderSharePage(context.config, {
     target: { collection: "items", id: item.id },
     title: item.title,
+    headline: item.headline ?? item.title,
     summary: item.summary,
     severity: item.severity,
     kev: item.kev,

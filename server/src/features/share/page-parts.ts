@@ -26,7 +26,8 @@ export function renderItemLinks(
     (item) =>
       html`<li>
         <a href="${buildShareUrl(publicUrl, { collection: "items", id: item.id })}">
-          <small>${SEVERITY_LABELS[item.severity]} · ${formatByline(item)}</small>${item.title}
+          <small>${SEVERITY_LABELS[item.severity]} · ${formatByline(item)}</small
+          >${item.headline ?? item.title}
         </a>
       </li>`,
   );

@@ -15,7 +15,10 @@ const MAX_PREVIEW_LENGTH = 200;
 
 interface SharePage {
   target: ShareTarget;
+  /** Names the page in tabs and link previews. */
   title: string;
+  /** `title` without an appended CVE id, which the page shows on the card. */
+  headline: string;
   summary: string;
   severity: Severity;
   kev: boolean;
@@ -61,11 +64,12 @@ function renderFooter(config: Config, hasCveData: boolean): Html {
 
 export function renderSharePage(config: Config, page: SharePage): string {
   const { target, severity, original, withdrawal, summary } = page;
-  const overline = html`<div class="overline">
-    <span class="badge tone-${severity}">${SEVERITY_LABELS[severity]}</span>
-    ${page.kev ? html`<span class="badge kev" title="Known exploited">KEV</span>` : null}
-    <small>${page.byline}</small>
-  </div>`;
+  const heading = html`<div class="overline">
+      <span class="badge tone-${severity}">${SEVERITY_LABELS[severity]}</span>
+      ${page.kev ? html`<span class="badge kev" title="Known exploited">KEV</span>` : null}
+      <small>${page.byline}</small>
+    </div>
+    <h1>${page.headline}</h1>`;
   const content = html` ${withdrawal ? html`<p class="notice tone-unknown">${withdrawal}</p>` : null}
     ${summary ? html`<p class="summary">${summary}</p>` : null}
     <div class="actions">
@@ -74,7 +78,7 @@ export function renderSharePage(config: Config, page: SharePage): string {
     </div>
     ${page.details} ${renderFooter(config, page.hasCveData)}`;
   const head = html`${renderPreviewMetadata(config, page)}${COMMON_HEAD}`;
-  return renderPage(page.title, content, { head, overline });
+  return renderPage(page.title, content, { head, heading });
 }
 
 export function renderNotFoundPage(config: Config): string {

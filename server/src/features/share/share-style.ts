@@ -19,7 +19,7 @@ export const SHARE_STYLE_SHEET: Html = {
     h3 { margin: 0; font-size: 16px; }
     small, .summary { color: var(--secondary); }
     small { display: block; font-size: 13px; }
-    code { font: 13px/1.5 var(--mono); font-variant-ligatures: none; }
+    code { font: 12px/1.5 var(--mono); font-variant-ligatures: none; }
     .badge, .notice { background: color-mix(in srgb, var(--tone) 12%, transparent); }
     .badge { padding: 2px 10px; border-radius: 99px; color: var(--tone); font-size: 13px; font-weight: 600; white-space: nowrap; }
     .badge.kev { background: var(--text); color: var(--page); }

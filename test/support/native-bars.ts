@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-import { advanceTime, pressDialogButton } from "./user-steps";
+import { getDialog } from "./screen-queries";
+import { advanceTime } from "./user-steps";
 
 // Jest draws no native bar. These steps read the props that the app gives the native views, and
 // raise the events that those views would.
@@ -80,7 +81,8 @@ export async function chooseHeaderMenuItem(menuLabel: string, itemLabel: string)
     return emitEvent(getHeader(), "onPressHeaderBarButtonMenuItem", { menuId });
   }
   await pressHeaderButton(menuLabel);
-  await pressDialogButton(itemLabel);
+  fireEvent.press(getDialog().getByText(itemLabel));
+  await advanceTime();
 }
 
 export async function typeInSearchBar(text: string): Promise<void> {

@@ -1,4 +1,5 @@
 import { eq } from "drizzle-orm";
+import type { Request } from "express";
 import { z } from "zod";
 
 import type { Context } from "../src/context.ts";
@@ -13,7 +14,12 @@ import { severitySchema } from "../src/lib/severity.ts";
 import { renderDevPage } from "./dev-page.ts";
 import { getDevState } from "./dev-state.ts";
 import { PURCHASE_OUTCOMES } from "./fake-store.ts";
+import { assertLocalRequest } from "./local-requests.ts";
 import type { StandIns } from "./stand-ins.ts";
+
+function authorize(_context: Context, request: Request): void {
+  assertLocalRequest(request);
+}
 
 /** A control takes JSON from a test, or a form from the dev page, to which it then returns. */
 function defineControl<Body>(
@@ -26,6 +32,7 @@ function defineControl<Body>(
     path,
     operationId: path,
     summary: path,
+    authorize,
     body,
     async handle(input) {
       await apply(input.context, input.body);
@@ -40,7 +47,7 @@ async function getUserId({ db }: Context, email: string): Promise<string> {
   return user.id;
 }
 
-/** The routes behind the `/dev` page and the end-to-end tests. */
+/** The routes behind the `/dev` page and the end-to-end tests. They answer only this machine. */
 export function createControlRoutes(standIns: StandIns): Route[] {
   const { sampleHost, store, pushGateway } = standIns;
   return [
@@ -50,6 +57,7 @@ export function createControlRoutes(standIns: StandIns): Route[] {
       operationId: "getDevPage",
       summary: "The dev page",
       contentType: "text/html",
+      authorize,
       response: z.string(),
       handle: async () => renderDevPage(standIns),
     }),
@@ -58,6 +66,7 @@ export function createControlRoutes(standIns: StandIns): Route[] {
       path: "/dev/state",
       operationId: "getDevState",
       summary: "What was pushed, mailed and posted",
+      authorize,
       response: z.unknown(),
       handle: async () => getDevState(standIns),
     }),

@@ -4,7 +4,10 @@ import { PRODUCTS } from "../src/features/entitlements/tables.ts";
 import { defineRoute, type Route } from "../src/http/route.ts";
 import type { StandIns } from "./stand-ins.ts";
 
-/** The routes that the app's fake billing and fake push call as the signed-in user. */
+/**
+ * The routes that the app's fake billing and fake push call. A phone reaches them, so each acts only
+ * on the signed-in user and offers only what a real store or push service would.
+ */
 export function createDeviceRoutes({ store, pushGateway }: StandIns): Route[] {
   return [
     defineRoute({
@@ -24,7 +27,7 @@ export function createDeviceRoutes({ store, pushGateway }: StandIns): Route[] {
       path: "/dev/store/purchases",
       operationId: "purchaseProduct",
       summary: "Buy a product",
-      body: z.object({ product: z.enum(PRODUCTS) }),
+      body: z.object({ product: z.enum(PRODUCTS).exclude(["enterprise"]) }),
       response: z.unknown(),
       handle: async ({ user, body }) => ({ outcome: await store.purchase(user.id, body.product) }),
     }),

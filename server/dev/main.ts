@@ -1,9 +1,11 @@
+import { randomUUID } from "node:crypto";
 import { parseArgs } from "node:util";
 
 import { parseConfig } from "../src/config.ts";
 import { loadCatalogue } from "../src/features/sources/catalogue.ts";
 import { createGateways } from "../src/gateways/gateways.ts";
 import { systemClock } from "../src/lib/clock.ts";
+import { getErrorMessage } from "../src/lib/error-message.ts";
 import { createLogger } from "../src/lib/logger.ts";
 import { openContext } from "../src/open-context.ts";
 import { startServer } from "../src/start-server.ts";
@@ -14,6 +16,7 @@ import { createDeviceRoutes } from "./device-routes.ts";
 import { createFakePushGateway } from "./fake-push-gateway.ts";
 import { createFakeStore } from "./fake-store.ts";
 import { loadSamples } from "./samples/load-samples.ts";
+import { claimSampleDatabase } from "./samples/sample-database.ts";
 import { startSampleHost } from "./samples/sample-host.ts";
 import { seedAccounts } from "./seed-accounts.ts";
 import { seedAlerts } from "./seed-alerts.ts";
@@ -24,6 +27,15 @@ import testLogins from "./test-logins.json" with { type: "json" };
 const { live: isLive } = parseArgs({ options: { live: { type: "boolean" } } }).values;
 const port = Number(process.env.PORT ?? 4000);
 
+const databaseUrl = await ensureDatabase(getDatabaseName(DATABASE_URL) + (isLive ? "_live" : ""));
+try {
+  // Before the migrations, the catalogue and the test logins, which all write to the database.
+  if (!isLive) await claimSampleDatabase(databaseUrl);
+} catch (error) {
+  console.error(getErrorMessage(error));
+  process.exit(1);
+}
+
 const smtpSink = await startSmtpSink();
 // Stored webhook URLs contain this port, so it must be the same after a restart.
 const chatMocks = await startChatMocks({ port: port + 1 });
@@ -31,9 +43,10 @@ const sampleHost = isLive ? null : await startSampleHost();
 const pushGateway = createFakePushGateway(systemClock);
 
 const config = parseConfig({
-  DATABASE_URL: await ensureDatabase(getDatabaseName(DATABASE_URL) + (isLive ? "_live" : "")),
+  DATABASE_URL: databaseUrl,
   APP_SECRET: "development-secret-development-secret",
-  BILLING_WEBHOOK_SECRET: "development-billing-secret",
+  // Only the fake store may know it: the billing webhook changes any account's plan.
+  BILLING_WEBHOOK_SECRET: randomUUID(),
   PUBLIC_URL: `http://localhost:${port}`,
   CONTACT_EMAIL: process.env.CONTACT_EMAIL ?? "support@example.com",
   NVD_API_KEY: process.env.NVD_API_KEY,

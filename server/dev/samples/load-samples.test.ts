@@ -1,13 +1,15 @@
 import { eq, ilike, or } from "drizzle-orm";
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 
 import { epssDays } from "../../src/features/epss/tables.ts";
 import { pollSource } from "../../src/features/ingestion/poll-source.ts";
 import { items } from "../../src/features/items/tables.ts";
 import { TEST_START_TIME } from "../../test/test-clock.ts";
+import { insertItem } from "../../test/test-items.ts";
 import { setUpTestServer } from "../../test/test-server.ts";
 import { CAMPAIGN_STORY_COUNT, CAMPAIGN_WORD } from "./data/campaign-stories.ts";
 import { loadSamples } from "./load-samples.ts";
+import { SAMPLE_MARKER_SCHEMA } from "./sample-database.ts";
 import { type SampleHost, startSampleHost } from "./sample-host.ts";
 
 const LOAD_TIMEOUT_MS = 120_000;
@@ -18,6 +20,8 @@ let host: SampleHost;
 beforeAll(async () => {
   host = await startSampleHost({ now: TEST_START_TIME });
 });
+
+beforeEach(() => server.context.db.execute(`create schema if not exists ${SAMPLE_MARKER_SCHEMA}`));
 
 afterAll(() => host.close());
 
@@ -52,7 +56,15 @@ test("a second start on the same day loads nothing", async () => {
   expect(await loadSamples(server.context)).toBe(false);
 });
 
-test("a database with real scores is never replaced", async () => {
+test("a database without the loader's mark keeps its items", async () => {
+  await server.context.db.execute(`drop schema ${SAMPLE_MARKER_SCHEMA}`);
+  await insertItem(server);
+
+  await expect(loadSamples(server.context)).rejects.toThrow("not marked as a sample database");
+  expect(await server.context.db.$count(items)).toBe(1);
+});
+
+test("a marked database that has gained real scores is never replaced", async () => {
   await server.context.db
     .insert(epssDays)
     .values({ scoreDate: "2027-01-09", modelVersion: "v2026.06.15", rowCount: 1 });

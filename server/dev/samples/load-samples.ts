@@ -14,6 +14,7 @@ import { updateEpssItemsWorker } from "../../src/features/ingestion/update-epss-
 import { items } from "../../src/features/items/tables.ts";
 import { sources } from "../../src/features/sources/tables.ts";
 import { EPSS_HISTORY_DAY_COUNT, SAMPLE_MODEL_PREFIX } from "./epss-files.ts";
+import { claimSampleDatabase } from "./sample-database.ts";
 import { FAILING_SOURCE_ID } from "./sample-host.ts";
 import { getSampleDate, getSampleTime } from "./sample-time.ts";
 
@@ -79,6 +80,7 @@ async function importLiveEpssDays(context: Context, now: Date): Promise<void> {
  * acknowledgements. Returns false, having changed nothing, when today's samples are present.
  */
 export async function loadSamples(context: Context): Promise<boolean> {
+  await claimSampleDatabase(context.config.DATABASE_URL);
   const now = context.clock.now();
   const [newestDay] = await context.db
     .select()

@@ -25,5 +25,9 @@ export function assertLocalRequest({ socket, headers }: Request): void {
     headers["x-forwarded-for"] === undefined &&
     headers["sec-fetch-site"] !== "cross-site";
   if (isLocal) return;
-  throw new ApiError(403, "local_only", "Open the dev controls at localhost on the server's computer.");
+  throw new ApiError(
+    403,
+    "local_only",
+    "Open the dev controls at localhost on the server's computer.",
+  );
 }

@@ -38,6 +38,17 @@ test("rule pickers", async ({ page, signInAs }) => {
   await captureScreen(page, "rule-frameworks");
 });
 
+test("keyword that is also excluded", async ({ page, signInAs }) => {
+  await signInAs("Pro", "/rule");
+  await page.getByRole("textbox", { name: "Add a keyword" }).fill("tor, ISE, gateway,");
+  await page.getByRole("checkbox", { name: "Unrated" }).click();
+  await page.getByRole("button", { name: /^Excluded keywords/ }).click();
+  await page.getByRole("textbox", { name: "Add an excluded keyword" }).fill("Gateway, ad,");
+  await captureScreen(page, "rule-exclusions-conflict");
+  await page.getByRole("button", { name: "Done" }).click();
+  await captureScreen(page, "rule-editor-conflict");
+});
+
 test("first rule", async ({ page, signUp }) => {
   await signUp("/alerts");
   await expect(page.getByText("Create your first alert")).toBeVisible();

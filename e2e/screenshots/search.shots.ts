@@ -53,6 +53,9 @@ test("Free filters", async ({ page, signInAs }) => {
   await submitQuery(page, "nonexistent");
   await expect(page.getByText("Widen dates or severities")).toBeVisible();
   await captureScreen(page, "search-empty");
+  await pressControl(page, "button", "Clear filters");
+  await expect(page.getByText(/^Nothing in the last 30 days/)).toBeVisible();
+  await captureScreen(page, "search-empty-unfiltered");
 });
 
 test("loading and errors", async ({ page, signInAs }) => {
@@ -69,6 +72,14 @@ test("loading and errors", async ({ page, signInAs }) => {
   await submitQuery(page, "openssh");
   await expect(page.getByText("This didn't load")).toBeVisible();
   await captureScreen(page, "search-error");
+
+  const detail = "Too many searches in a short time. Wait a moment, then try again.";
+  await page.route(`${API_URL}/items/search?*`, (route) =>
+    route.fulfill({ status: 429, json: { code: "rate_limited", detail } }),
+  );
+  await submitQuery(page, "openvpn");
+  await expect(page.getByText(detail)).toBeVisible();
+  await captureScreen(page, "search-rate-limited");
 });
 
 test("saved searches without Pro", async ({ page, signUp }) => {
@@ -80,7 +91,7 @@ test("saved searches without Pro", async ({ page, signUp }) => {
     body: {
       name: "Gateways and firewalls that are likely to be exploited soon",
       query: "gateway",
-      filters: { severity: ["critical", "high"], minEpss: 0.1 },
+      filters: { severity: ["critical", "high"], minEpss: 0.1, excludeKeyword: ["webinar"] },
     },
   });
   await setSubscription(email, "pro_monthly", "expired");
@@ -90,4 +101,6 @@ test("saved searches without Pro", async ({ page, signUp }) => {
   await page.getByRole("button", { name: /^Gateways/ }).click();
   await expect(page.getByText(/\d results?$/)).toBeVisible();
   await captureScreen(page, "search-locked");
+  await pressControl(page, "button", "Filters");
+  await captureScreen(page, "search-filters-locked", 1500);
 });

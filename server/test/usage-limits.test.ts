@@ -25,6 +25,21 @@ test.each([
   expect((await otherUser.api[method](path)).status).not.toBe(429);
 });
 
+test("aborted requests neither fill the user's queue nor are logged as faults", async () => {
+  const user = await createTestUser(server, { tier: "pro" });
+  const lock = await server.context.db.$client.connect();
+  await lock.query("begin; lock table items");
+  for (let count = 0; count < 10; count += 1) {
+    await expect(user.api.post("/rules/preview").timeout(100)).rejects.toThrow("Timeout");
+  }
+
+  await lock.query("rollback");
+  lock.release();
+
+  await user.api.post("/rules/preview").expect(200);
+  expect(server.logLines.filter((line) => line.includes("Request failed"))).toEqual([]);
+});
+
 test("a refusal says what to do and when to retry", async () => {
   const user = await createTestUser(server, { tier: "pro" });
   for (let count = 0; count < 20; count += 1) await user.api.get("/items/export").expect(200);

@@ -1,7 +1,7 @@
 import { defineUsageLimit } from "./usage-limit.ts";
 
 // Each rate is above what the app sends while a user types without a break. Each `maxRunning` is
-// well below the pool's size, and each process queue drains within the app's timeout.
+// well below the pool's size, and each process queue should drain within the app's timeout.
 
 export const SEARCH_LIMIT = defineUsageLimit({
   pluralName: "searches",
@@ -15,7 +15,7 @@ export const SAVED_SEARCH_LIMIT = defineUsageLimit({
   pluralName: "requests for saved searches",
   maxPerUserPerMinute: 120,
   perUser: { maxRunning: 2, maxWaiting: 30 },
-  perProcess: { maxRunning: 4, maxWaiting: 200 },
+  perProcess: { maxRunning: 4, maxWaiting: 100 },
 });
 
 export const EXPORT_LIMIT = defineUsageLimit({
@@ -29,12 +29,12 @@ export const PREVIEW_LIMIT = defineUsageLimit({
   pluralName: "previews",
   maxPerUserPerMinute: 150,
   perUser: { maxRunning: 1, maxWaiting: 3 },
-  perProcess: { maxRunning: 2, maxWaiting: 20 },
+  perProcess: { maxRunning: 2, maxWaiting: 6 },
 });
 
 export const COMPLIANCE_LIMIT = defineUsageLimit({
   pluralName: "compliance requests",
   maxPerUserPerMinute: 300,
   perUser: { maxRunning: 2, maxWaiting: 30 },
-  perProcess: { maxRunning: 4, maxWaiting: 200 },
+  perProcess: { maxRunning: 4, maxWaiting: 100 },
 });

@@ -10,7 +10,8 @@ import type { RuleConditions } from "./rule-matcher.ts";
 
 type PreviewCandidate = MatchFields & { id: string; publishedAtMs: number };
 
-const BATCH_SIZE = 2000;
+/** Matching a batch occupies the event loop for a few milliseconds. */
+const BATCH_SIZE = 1000;
 
 /** SQL scans the text once for each keyword. Past this count, loading all text is faster. */
 const MAX_PREFILTER_KEYWORD_COUNT = 5;

@@ -13,7 +13,7 @@ export function EpssFilter({ filters, onChange }: FilterProps): ReactElement {
     <FilterSection
       title="EPSS at least"
       isLocked={isLocked}
-      hint={filters.minEpss ? "Items without an EPSS score are left out." : undefined}
+      hint={filters.minEpss && !isLocked ? "Items without an EPSS score are left out." : undefined}
     >
       <ChipGroup>
         {EPSS_THRESHOLDS.map((threshold) => {

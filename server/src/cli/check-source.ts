@@ -68,6 +68,6 @@ export async function checkSource(
 
   const now = systemClock.now();
   const document = await loadDocument(config, getRequestUrl(source, now), filePath);
-  const { entries, ...report } = parseSourceDocument(document, source, now);
+  const { entries, ...report } = await parseSourceDocument(document, source, now);
   return { entries: entries.map((entry) => describeEntry(entry, source, now)), ...report };
 }

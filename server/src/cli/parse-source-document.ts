@@ -18,11 +18,11 @@ export interface ParsedDocument {
 }
 
 /** Runs the parser that a poll of `source` runs. */
-export function parseSourceDocument(
+export async function parseSourceDocument(
   document: FeedDocument,
   source: SourceDefinition,
   now: Date,
-): ParsedDocument {
+): Promise<ParsedDocument> {
   switch (source.parserId) {
     case "feed": {
       const { entries, counts, warnings } = parseFeedDocument(document, source, now);
@@ -36,7 +36,7 @@ export function parseSourceDocument(
       };
     }
     case "nvd": {
-      const { records, recordCount } = parseNvdPage(document.body, now);
+      const { records, recordCount } = await parseNvdPage(document.body, now);
       const visibleRecords = records.filter(({ cve }) => !cve.isRejected);
       return {
         entries: visibleRecords.map(({ entry, cve }) => ({

@@ -106,16 +106,6 @@ async function hashExternalIds(batches: Entry[][]): Promise<string[]> {
   return idHashes;
 }
 
-/** Returns the ids among `externalIds` for which the source already has an entry. */
-export async function findStoredExternalIds(
-  executor: Executor,
-  sourceId: string,
-  externalIds: string[],
-): Promise<Set<string>> {
-  const fingerprints = await loadFingerprints(executor, sourceId, externalIds.map(hashExternalId));
-  return new Set(externalIds.filter((id) => fingerprints.has(hashExternalId(id))));
-}
-
 /**
  * Stores new entries as items, merges duplicates and applies edits. Storing the same entries again
  * takes no lock and writes nothing. Of entries that share an `externalId`, the first counts.

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { buildNvdPage, buildNvdRecord, type NvdRecordFields } from "../../../../dev/nvd-api.ts";
-import { parseNvdPage } from "./parse-nvd-page.ts";
+import { parseNvdPage, parseNvdRecords } from "./parse-nvd-page.ts";
 
 const NOW = new Date("2027-01-10T12:00:00Z");
 const RECORD = { id: "CVE-2027-0001", published: new Date("2027-01-09T21:17:07.103Z") };
@@ -12,7 +12,7 @@ function parsePage(vulnerabilities: unknown[]) {
 }
 
 function parseRecord(fields: Partial<NvdRecordFields>) {
-  return parsePage([buildNvdRecord({ ...RECORD, ...fields })]).records[0]!;
+  return parseNvdRecords([buildNvdRecord({ ...RECORD, ...fields })], NOW)[0]!;
 }
 
 describe("parseNvdPage", () => {
@@ -35,8 +35,8 @@ describe("parseNvdPage", () => {
     expect(cve.affectedProducts).toMatchObject([{ vendor: "Acme Labs" }]);
   });
 
-  it("leaves out a malformed record and keeps the rest of its page", () => {
-    const page = parsePage([{ cve: { id: "CVE-2027-0002" } }, null, buildNvdRecord(RECORD)]);
+  it("leaves out a malformed record and keeps the rest of its page", async () => {
+    const page = await parsePage([{ cve: { id: "CVE-2027-0002" } }, null, buildNvdRecord(RECORD)]);
 
     expect(page).toMatchObject({ recordCount: 3, records: [{ cve: { id: RECORD.id } }] });
   });
@@ -45,8 +45,8 @@ describe("parseNvdPage", () => {
     ["<html></html>", "is not JSON"],
     ['{"totalResults":1,"vulnerabilities":[{', "cut off"],
     ['{"message":"Try later"}', "totalResults"],
-  ])("names the cause for %s", (body, cause) => {
-    expect(() => parseNvdPage(Buffer.from(body), NOW)).toThrow(cause);
+  ])("names the cause for %s", async (body, cause) => {
+    await expect(parseNvdPage(Buffer.from(body), NOW)).rejects.toThrow(cause);
   });
 });
 

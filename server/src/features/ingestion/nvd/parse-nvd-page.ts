@@ -1,4 +1,6 @@
-import { uniqBy } from "es-toolkit";
+import { setImmediate } from "node:timers/promises";
+
+import { chunk, uniqBy } from "es-toolkit";
 import { z } from "zod";
 
 import { cleanText, truncateText } from "../../../lib/plain-text.ts";
@@ -10,6 +12,11 @@ import { buildHeadline } from "./build-headline.ts";
 import { type NvdRecord, nvdRecordSchema } from "./nvd-record.ts";
 import { isWordPressExtension, readProducts, readStatedProducts } from "./read-products.ts";
 import { selectScore } from "./select-score.ts";
+
+/** Records for each turn of the event loop. A whole page would block requests for 300 ms. */
+const RECORDS_PER_TURN = 200;
+
+const elementSchema = z.object({ cve: nvdRecordSchema });
 
 const pageSchema = z.object({
   totalResults: z.int().min(0),
@@ -77,13 +84,22 @@ function convertRecord(record: NvdRecord, now: Date): ParsedRecord {
   };
 }
 
-/** Throws when `body` is not a response of NVD's CVE API 2.0. A malformed record is left out. */
-export function parseNvdPage(body: Buffer, now: Date): NvdPage {
+/** Parses elements of a response's `vulnerabilities`. A malformed one is left out. */
+export function parseNvdRecords(elements: unknown[], now: Date): ParsedRecord[] {
+  return parseValidElements(elements, elementSchema).map(({ cve }) => convertRecord(cve, now));
+}
+
+/** Throws when `body` is not a response of NVD's CVE API 2.0. */
+export async function parseNvdPage(body: Buffer, now: Date): Promise<NvdPage> {
   const { totalResults, vulnerabilities } = parseJsonDocument(body, pageSchema, "NVD response");
-  const elements = parseValidElements(vulnerabilities, z.object({ cve: nvdRecordSchema }));
+  const records: ParsedRecord[] = [];
+  for (const elements of chunk(vulnerabilities, RECORDS_PER_TURN)) {
+    await setImmediate();
+    records.push(...parseNvdRecords(elements, now));
+  }
   return {
     totalResults,
     recordCount: vulnerabilities.length,
-    records: uniqBy(elements, ({ cve }) => cve.id).map(({ cve }) => convertRecord(cve, now)),
+    records: uniqBy(records, ({ cve }) => cve.id),
   };
 }

@@ -108,7 +108,9 @@ test("severity raised above the score", async ({ page, signInAs }) => {
   await page.route(`${API_URL}/cves/CVE-2021-22506`, async (route) => {
     const cve = await (await route.fetch()).json();
     const severityBasis = "Raised to High: known exploited";
-    await route.fulfill({ json: { ...cve, cvssScore: 5.3, cvssSeverity: "medium", severityBasis } });
+    await route.fulfill({
+      json: { ...cve, cvssScore: 5.3, cvssSeverity: "medium", severityBasis },
+    });
   });
   await signInAs("Free", "/cves/CVE-2021-22506");
   await captureLoadedScreen(page, "cve-raised");

@@ -84,7 +84,9 @@ async function* readBody(
   try {
     for await (const chunk of request as AsyncIterable<Buffer>) {
       byteCount += chunk.length;
-      if (byteCount > maxBytes) throw new HttpError(`Response exceeds ${maxBytes / 1e6} MB`);
+      if (byteCount > maxBytes) {
+        throw new HttpError(`Response exceeds ${maxBytes / 1e6} MB`, request.response?.statusCode);
+      }
       yield chunk;
     }
   } catch (error) {

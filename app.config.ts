@@ -1,7 +1,22 @@
-import type { ConfigContext } from "expo/config";
+import type { ConfigContext, ExpoConfig } from "expo/config";
+import { AndroidConfig, withGradleProperties } from "expo/config-plugins";
 
-/** Adds to app.json the server's share links, which the systems verify only over HTTPS. */
-export default function addShareLinks({ config }: ConfigContext): ConfigContext["config"] {
+/** AsyncStorage on Android refuses writes past 6 MB by default, which the stored items can exceed. */
+const ASYNC_STORAGE_SIZE_MB = 50;
+
+function raiseStorageLimit(config: ExpoConfig): ExpoConfig {
+  return withGradleProperties(config, (modConfig) => ({
+    ...modConfig,
+    modResults: AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      modConfig.modResults,
+      "AsyncStorage_db_size_in_MB",
+      String(ASYNC_STORAGE_SIZE_MB),
+    ),
+  }));
+}
+
+/** Adds the server's share links, which the systems verify only over HTTPS. */
+function addShareLinks(config: ExpoConfig): ExpoConfig {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl?.startsWith("https://")) return config;
 
@@ -21,4 +36,9 @@ export default function addShareLinks({ config }: ConfigContext): ConfigContext[
       ],
     },
   };
+}
+
+/** Extends app.json, which has the `name` and `slug` that the type of `config` leaves optional. */
+export default function extendConfig({ config }: ConfigContext): ExpoConfig {
+  return raiseStorageLimit(addShareLinks(config as ExpoConfig));
 }

@@ -1,5 +1,15 @@
+import type { Page } from "@playwright/test";
+
+import { publishItem } from "./support/dev-controls";
+import { API_URL } from "./support/environment";
 import { expect, test } from "./support/fixtures";
-import { goOffline, goOnline, waitForStoredItems } from "./support/offline";
+import {
+  goOffline,
+  goOnline,
+  injectFault,
+  scrollToText,
+  waitForStoredItems,
+} from "./support/offline";
 
 const HEADLINE = "Command injection in Norvane VPN Gateway is under active attack";
 
@@ -31,4 +41,85 @@ test("an item that was never opened shows its CVE offline, until the connection 
 
   await goOnline(page);
   await expect(page.getByText("You're offline")).toHaveCount(0);
+});
+
+for (const [fault, bannerTitle] of [
+  ["a hanging server", "This may be out of date"],
+  ["a 500", "This may be out of date"],
+  ["a login page", "You're offline"],
+] as const) {
+  test(`against ${fault} the feed shows the stored items, says so and recovers`, async ({
+    page,
+    signUp,
+  }) => {
+    await signUp("/feed");
+    await waitForStoredItems(page);
+
+    await injectFault(page, fault);
+    await page.reload();
+
+    await expect(page.getByText(HEADLINE)).toBeVisible();
+    await expect(page.getByText(bannerTitle)).toBeVisible();
+    await goOnline(page);
+    await expect(page.getByText(/out of date|You're offline/)).toHaveCount(0, { timeout: 30_000 });
+  });
+}
+
+test("a cut while scrolling ends the list with a notice", async ({ page, signUp }) => {
+  await page.route(`${API_URL}/items/offline`, (route) => route.abort());
+  await signUp("/feed");
+  await expect(page.getByText(HEADLINE)).toBeVisible();
+
+  await goOffline(page);
+
+  await scrollToText(page, "That's all that's saved on your phone");
+});
+
+/** Serves Latest ten items a page, so that the stored items span several pages. */
+async function shortenPages(page: Page): Promise<void> {
+  await page.route(`${API_URL}/items?*`, (route) =>
+    route.continue({ url: `${route.request().url()}&limit=10` }),
+  );
+}
+
+test("a reader among the stored items stays there on reconnecting", async ({ page, signUp }) => {
+  const { api } = await signUp("/feed");
+  const { data: feed } = await api.GET("/items", { params: { query: { limit: 35 } } });
+  const title = feed!.items.at(-1)!.title;
+  await waitForStoredItems(page);
+  await shortenPages(page);
+  await goOffline(page);
+  await page.reload();
+  await scrollToText(page, title);
+  for (let number = 1; number <= 8; number += 1) {
+    await publishItem({ title: `Flaw ${number} was published during the flight`, severity: "low" });
+  }
+
+  const pageWithRow = page.waitForResponse(
+    async (response) =>
+      response.url().includes("cursor=") && (await response.text()).includes(title),
+  );
+  await goOnline(page);
+  await pageWithRow;
+
+  await expect(page.getByText("You're offline")).toHaveCount(0);
+  await expect(page.getByText(title).first()).toBeInViewport();
+});
+
+test("returning to the top of the feed shows an item published meanwhile", async ({
+  page,
+  signUp,
+}) => {
+  await signUp("/feed");
+  await waitForStoredItems(page);
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await publishItem({ title: "Flaw published behind another tab", severity: "low" });
+
+  await expect(async () => {
+    await page.getByRole("tab", { name: "Settings" }).click();
+    await page.getByRole("tab", { name: "Feed" }).click();
+    await expect(page.getByText("Flaw published behind another tab")).toBeInViewport({
+      timeout: 1000,
+    });
+  }).toPass();
 });

@@ -38,6 +38,11 @@ const EXPECTED_SETTINGS = [
   },
   { name: "iOS URL scheme", file: INFO_PLIST, pattern: /CFBundleURLSchemes.*<string>sevline</s },
   { name: "Android URL scheme", file: ANDROID_MANIFEST, pattern: /android:scheme="sevline"/ },
+  {
+    name: "AsyncStorage size limit",
+    file: "android/gradle.properties",
+    pattern: /^AsyncStorage_db_size_in_MB=50$/m,
+  },
 ];
 
 /** Prebuild needs no SDK. It runs on a copy, which spares the developer's own native projects. */

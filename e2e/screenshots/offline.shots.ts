@@ -1,6 +1,6 @@
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
-import { goOffline, waitForStoredItems } from "../support/offline";
+import { goOffline, injectFault, scrollToText, waitForStoredItems } from "../support/offline";
 
 test("offline", async ({ page, signInAs }) => {
   await signInAs("Pro", "/alerts");
@@ -9,6 +9,8 @@ test("offline", async ({ page, signInAs }) => {
 
   const routes = {
     alerts: "/alerts",
+    inbox: "/inbox",
+    cve: "/cves/CVE-2026-900101",
     settings: "/settings",
     search: "/search?q=gateway",
     feed: "/feed",
@@ -22,4 +24,32 @@ test("offline", async ({ page, signInAs }) => {
   await page.getByText("Norvane VPN Gateway is under active attack").click();
   await expect(page.getByText("Known exploited", { exact: true })).toBeVisible();
   await captureScreen(page, "offline-item", 1400);
+});
+
+test("offline lists", async ({ page, signInAs }) => {
+  await signInAs("Pro");
+  await waitForStoredItems(page);
+  await goOffline(page);
+  await page.reload();
+
+  await page.getByRole("button", { name: "Feed view" }).click();
+  await page.getByTestId("dialog").getByText("All CVEs").click();
+  await expect(page.getByText("Not every CVE is here")).toBeVisible();
+  await captureScreen(page, "offline-all-cves");
+
+  await scrollToText(page, "That's all that's saved on your phone");
+  await page.mouse.wheel(0, 2000);
+  await captureScreen(page, "offline-list-end");
+});
+
+test("failed refresh", async ({ page, signInAs }) => {
+  await signInAs("Pro", "/alerts");
+  await waitForStoredItems(page);
+  await injectFault(page, "a 500");
+
+  for (const name of ["alerts", "feed"]) {
+    await page.goto(`/${name}`);
+    await expect(page.getByText("This may be out of date")).toBeVisible();
+    await captureScreen(page, `failed-refresh-${name}`);
+  }
 });

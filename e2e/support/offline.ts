@@ -1,10 +1,33 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page, type Route } from "@playwright/test";
 
 import { API_URL } from "./environment";
 
 /** Cuts off only the server, because a phone needs no network to load the app itself. */
 export async function goOffline(page: Page): Promise<void> {
   await page.route(`${API_URL}/**`, (route) => route.abort("internetdisconnected"));
+}
+
+const CORS_HEADERS = { "access-control-allow-origin": "*" };
+
+const FAULTS = {
+  "a hanging server": () => {},
+  "a 500": (route: Route) =>
+    route.fulfill({
+      status: 500,
+      headers: CORS_HEADERS,
+      json: { status: 500, code: "internal_error", detail: "Something went wrong on our side." },
+    }),
+  "a login page": (route: Route) =>
+    route.fulfill({
+      headers: CORS_HEADERS,
+      contentType: "text/html",
+      body: "<h1>Guest Wi-Fi</h1>",
+    }),
+};
+
+/** Answers every request to the server with `fault`, until `goOnline`. */
+export async function injectFault(page: Page, fault: keyof typeof FAULTS): Promise<void> {
+  await page.route(`${API_URL}/**`, FAULTS[fault]);
 }
 
 export function goOnline(page: Page): Promise<void> {
@@ -17,4 +40,13 @@ export async function waitForStoredItems(page: Page): Promise<void> {
       Object.keys(localStorage).some((key) => key.startsWith("sevline.offlineItem.")) &&
       localStorage.getItem("sevline.queries")?.includes('"tier"'),
   );
+}
+
+/** Scrolls the list down until `text` is in the viewport. */
+export async function scrollToText(page: Page, text: string): Promise<void> {
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(page.getByText(text).first()).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
 }

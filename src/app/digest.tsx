@@ -1,5 +1,5 @@
-import { Stack, useFocusEffect } from "expo-router";
-import { useCallback, type ReactElement } from "react";
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
 
 import { DigestOffer } from "@/components/digest/digest-offer";
 import { DigestSettings } from "@/components/digest/digest-settings";
@@ -12,8 +12,6 @@ export default function DigestScreen(): ReactElement {
   const { isLocked } = useFeatureGate("digests");
   const digestQuery = useDigest();
   const { data: digest, refetch } = digestQuery;
-  // The rule editor and the paywall open on top of this screen and change what it shows.
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   function renderContent(): ReactElement {
     if (isLocked) return <DigestOffer />;

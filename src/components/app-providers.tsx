@@ -6,6 +6,7 @@ import { Provider as StoreProvider } from "react-redux";
 
 import { ApiContext } from "@/hooks/use-api";
 import { syncQueryFocus } from "@/lib/api/query-client";
+import { retryFailedQueries } from "@/lib/api/query-retries";
 import { persistQueries } from "@/lib/offline/offline-cache";
 import { watchOnlineState } from "@/lib/offline/online-state";
 import type { Runtime } from "@/runtime";
@@ -24,7 +25,11 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactEle
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => syncQueryFocus(), []);
-  useEffect(() => watchOnlineState(api, services.watchNetwork), [api, services]);
+  useEffect(() => retryFailedQueries(queryClient), [queryClient]);
+  useEffect(
+    () => watchOnlineState(api, queryClient, services.watchNetwork),
+    [api, queryClient, services],
+  );
   useEffect(
     () => (isRestored ? persistQueries(queryClient) : undefined),
     [isRestored, queryClient],

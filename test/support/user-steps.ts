@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
 import { getDialog } from "./screen-queries";
 
@@ -32,6 +33,12 @@ export async function enterText(label: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
   // A debounced request starts only once the first scope has rendered.
+  await advanceTime();
+}
+
+/** Pulls the topmost screen. */
+export async function pullToRefresh(): Promise<void> {
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1)!, "refresh");
   await advanceTime();
 }
 

@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { useCve } from "@/hooks/cves/use-cve";
+import { useOfflineItems } from "@/hooks/items/use-offline-items";
 import { isUnknownIdError } from "@/lib/api/errors";
 
 const NVD_RECORD_URL = "https://nvd.nist.gov/vuln/detail/";
@@ -15,6 +16,8 @@ const NVD_RECORD_URL = "https://nvd.nist.gov/vuln/detail/";
 export default function CveScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: cve, error, refetch } = useCve(id);
+  // A stored item holds the records of only its worst CVEs.
+  const isNamedByStoredItem = useOfflineItems().some((item) => item.cveIds.includes(id));
 
   function renderPlaceholder(): ReactElement {
     if (isUnknownIdError(error)) {
@@ -46,10 +49,12 @@ export default function CveScreen(): ReactElement {
           shareTarget={{ collection: "cves", id: cve.id }}
         />
       )}
-      {cve ? (
-        <CveDetails cve={cve} onRefresh={refetch} />
+      {cve || isNamedByStoredItem ? (
+        <CveDetails cveId={cve?.id ?? id} cve={cve} placeholder={renderPlaceholder()} />
       ) : (
-        <ScrollPage onRefresh={refetch}>{renderPlaceholder()}</ScrollPage>
+        <ScrollPage hasServerData={false} onRefresh={refetch}>
+          {renderPlaceholder()}
+        </ScrollPage>
       )}
     </>
   );

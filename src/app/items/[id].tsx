@@ -11,7 +11,6 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { SkeletonGroup } from "@/components/ui/skeleton";
-import { useRefreshEpssTrends } from "@/hooks/epss/use-epss";
 import { useCachedItemSummary, useItem } from "@/hooks/items/use-item";
 import { getErrorMessage, isUnknownIdError } from "@/lib/api/errors";
 
@@ -19,7 +18,6 @@ export default function ItemScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: detail, error, refetch } = useItem(id);
   const cachedSummary = useCachedItemSummary(id);
-  const refreshEpssTrends = useRefreshEpssTrends();
   const isMissing = isUnknownIdError(error);
   const summary = isMissing ? undefined : (detail ?? cachedSummary);
 
@@ -73,10 +71,7 @@ export default function ItemScreen(): ReactElement {
           shareTarget={{ collection: "items", id: summary.id }}
         />
       )}
-      <ScrollPage
-        hasServerData={detail !== undefined}
-        onRefresh={() => Promise.all([refetch(), refreshEpssTrends()])}
-      >
+      <ScrollPage hasServerData={detail !== undefined} onRefresh={refetch}>
         {summary && <ItemOverview item={summary} severityBasis={detail?.severityBasis} />}
         {summary ? renderSections() : renderPlaceholder()}
       </ScrollPage>

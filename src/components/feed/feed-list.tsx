@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { SeverityChips } from "@/components/feed/severity-chips";
 import { ItemCard } from "@/components/items/item-card";
 import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
+import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
 import { FEED_VIEWS } from "@/constants/feed-views";
@@ -16,7 +17,9 @@ interface FeedListProps {
 
 export function FeedList({ feedView }: FeedListProps): ReactElement {
   const { severities, clearSeverities } = useSeverityFilter();
-  const { query, items } = useFeed(feedView, severities);
+  const { query, items, needsStoredData } = useFeed(feedView, severities);
+  const isPartial =
+    feedView === "all_cves" && needsStoredData && Boolean(query.storedRowCount || query.error);
   const { title, icon, contentLabel } = FEED_VIEWS[feedView];
 
   const emptyState =
@@ -42,7 +45,19 @@ export function FeedList({ feedView }: FeedListProps): ReactElement {
       items={items}
       renderItem={(item) => <ItemCard item={item} />}
       getItemKey={(item) => item.id}
-      header={<SeverityChips />}
+      header={
+        <>
+          <SeverityChips />
+          {isPartial && (
+            <Banner
+              tone="neutral"
+              icon="vulnerability"
+              title="Not every CVE is here"
+              message="Your phone keeps the newest Critical records and the ones you opened. The rest appear when this view loads."
+            />
+          )}
+        </>
+      }
       skeleton={<ItemCardSkeleton />}
       emptyState={emptyState}
     />

@@ -1,6 +1,7 @@
 import { Stack, useSitemap } from "expo-router";
 import type { ReactElement } from "react";
 
+import { renderScreenLayout } from "@/components/navigation/screen-layout";
 import { useStackOptions } from "@/components/navigation/use-stack-options";
 import { useIsSignedIn } from "@/hooks/session/use-session";
 
@@ -45,6 +46,7 @@ export function RootStack(): ReactElement {
 
   return (
     <Stack
+      screenLayout={renderScreenLayout}
       screenOptions={({ route, navigation }) =>
         isPresentedModally(route, navigation.getState().routes)
           ? headerOptions.modal

@@ -57,7 +57,11 @@ export function OrganisationLoader({ children }: OrganisationLoaderProps): React
     );
   }
 
-  return <ScrollPage onRefresh={refetch}>{renderContent()}</ScrollPage>;
+  return (
+    <ScrollPage hasServerData={organisation !== undefined} onRefresh={refetch}>
+      {renderContent()}
+    </ScrollPage>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -9,10 +9,18 @@ import { useAlerts } from "@/hooks/alerts/use-alerts";
 import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
 import { formatBadgeCount } from "@/lib/format/counts";
 
+function useInboxSubtitle(unreadCount: number): string {
+  const { data: alertPages, error, isFetchedAfterMount } = useAlerts();
+  const newestAlert = alertPages?.pages[0]?.items[0];
+  if (newestAlert) return newestAlert.item.title;
+  if (error) return "Couldn't check for alerts";
+  // An empty list may predate the count, or this start of the app.
+  return unreadCount > 0 || !isFetchedAfterMount ? "Checking for alerts…" : "No alerts yet";
+}
+
 function InboxRow(): ReactElement {
   const { data: unreadCount = 0 } = useUnreadCount();
-  const { data: alertPages } = useAlerts();
-  const subtitle = alertPages && (alertPages.pages[0]?.items[0]?.item.title ?? "No alerts yet");
+  const subtitle = useInboxSubtitle(unreadCount);
   const unreadLabel = unreadCount > 0 ? `${formatBadgeCount(unreadCount)} new` : undefined;
   return (
     <ListRow

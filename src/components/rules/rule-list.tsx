@@ -7,13 +7,16 @@ import { RuleRow } from "@/components/rules/rule-row";
 import { RulesEmptyState } from "@/components/rules/rules-empty-state";
 import { RulesHeading } from "@/components/rules/rules-heading";
 import { QueryList } from "@/components/ui/query-list";
-import { useRefreshAlertsTab } from "@/hooks/rules/use-refresh-alerts-tab";
 import { useRules } from "@/hooks/rules/use-rules";
 
 /** Subscribes to the ids only; each row subscribes to its own rule. */
 export function RuleList(): ReactElement {
-  const refetch = useRefreshAlertsTab();
-  const { data: ruleIds, isPending, error } = useRules((rules) => rules.map(({ id }) => id));
+  const {
+    data: ruleIds,
+    isPending,
+    error,
+    refetch,
+  } = useRules((rules) => rules.map(({ id }) => id));
 
   return (
     <QueryList

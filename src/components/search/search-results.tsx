@@ -50,7 +50,8 @@ export function SearchResults(): ReactElement {
       ref={listRef}
       query={isInvalid ? { ...request, error: null } : request}
       items={items}
-      getItemKey={(result) => result.id}
+      // The list must not hold a result of the previous search in place.
+      getItemKey={(result) => criteriaKey + result.id}
       renderItem={(result) => (
         <ResultCard result={result} words={words} onPress={() => openResult(result)} />
       )}

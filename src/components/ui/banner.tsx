@@ -13,7 +13,7 @@ interface BannerProps {
   title?: string;
   tone?: Tone;
   icon?: IconName;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; isLoading?: boolean; onPress: () => void };
 }
 
 /** An inline notice. A critical banner is announced as an alert. */

@@ -8,6 +8,7 @@ import { NetworkError } from "@/lib/api/errors";
 import { cursorPagination, flattenPages } from "@/lib/api/pagination";
 
 import { renderScreen } from "../../../test/support/render-app";
+import { advanceTime, setOnline } from "../../../test/support/user-steps";
 
 function renderList(
   fetchPage: (cursor?: string) => Promise<{ items: string[]; nextCursor: string | null }>,
@@ -68,4 +69,35 @@ test("a failed next page keeps the loaded items and can be retried", async () =>
 
   expect(await screen.findByText("Second")).toBeOnTheScreen();
   expect(screen.getByText("First")).toBeOnTheScreen();
+});
+
+test("a failed next page is retried without reloading the first", async () => {
+  const fetchPage = jest
+    .fn()
+    .mockResolvedValueOnce({ items: ["First"], nextCursor: "1" })
+    .mockRejectedValueOnce(new NetworkError("timeout"))
+    .mockResolvedValue({ items: ["Second"], nextCursor: null });
+  await renderList(fetchPage);
+  await screen.findByText("The rest didn't load");
+
+  await advanceTime(2100);
+
+  expect(fetchPage.mock.calls).toEqual([[undefined], ["1"], ["1"]]);
+});
+
+test("paging resumes after a reconnection", async () => {
+  const firstPage = { items: ["First"], nextCursor: "1" };
+  const fetchPage = jest
+    .fn()
+    .mockResolvedValueOnce(firstPage)
+    .mockRejectedValueOnce(new NetworkError("unreachable"))
+    .mockResolvedValueOnce(firstPage)
+    .mockResolvedValue({ items: ["Second"], nextCursor: null });
+  await renderList(fetchPage);
+  await screen.findByText("The rest didn't load");
+
+  await setOnline(false);
+  await setOnline(true);
+
+  expect(await screen.findByText("Second")).toBeOnTheScreen();
 });

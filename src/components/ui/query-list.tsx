@@ -3,16 +3,14 @@ import { Fragment, type ReactElement, type ReactNode, type Ref } from "react";
 import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
-import { Banner } from "@/components/ui/banner";
 import { ErrorState } from "@/components/ui/error-state";
-import { OfflineBanner } from "@/components/ui/offline-banner";
+import { ListContinuation } from "@/components/ui/list-continuation";
 import { RowKeyContext } from "@/components/ui/row-key";
 import { useBottomPadding } from "@/components/ui/screen-insets";
 import { SkeletonGroup } from "@/components/ui/skeleton";
-import { Spinner } from "@/components/ui/spinner";
+import { usePaging } from "@/components/ui/use-paging";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
-import { useIsOnline } from "@/hooks/use-is-online";
-import { getErrorMessage } from "@/lib/api/errors";
+import { useStaleDataBanner } from "@/components/ui/use-stale-data-banner";
 import type { ListQuery } from "@/lib/api/list-query";
 
 interface QueryListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" | "extraData"> {
@@ -25,11 +23,19 @@ interface QueryListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" 
   skeleton: ReactElement;
   emptyState: ReactElement;
   header?: ReactNode;
+  /** A banner says when the data may be out of date. By default, a list with `items` has one. */
+  hasServerData?: boolean;
   footer?: ReactNode;
   ref?: Ref<FlashListRef<Item>>;
 }
 
 const SKELETON_ROW_COUNT = 6;
+
+/**
+ * FlashList holds the first visible row in place by its key when rows arrive above it. With a
+ * constant key for the first row, a reader at the top sees new rows instead.
+ */
+const FIRST_ROW_KEY = "firstRow";
 
 /** A virtualised page of cards with its loading, empty, error, paging and refresh states. */
 export function QueryList<Item>({
@@ -41,25 +47,18 @@ export function QueryList<Item>({
   emptyState,
   header,
   footer,
+  hasServerData,
   ...listProps
 }: QueryListProps<Item>): ReactElement {
   const { theme } = useUnistyles();
   const bottomPadding = useBottomPadding();
   const refreshControl = useRefreshControl(query.refetch);
-  const isShowingSavedItems = !useIsOnline() && items !== undefined;
-
-  function fetchNextPage(): void {
-    void query.fetchNextPage?.();
-  }
-
-  function handleEndReached(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      fetchNextPage();
-    }
-  }
+  const staleDataBanner = useStaleDataBanner(query.storedRowCount ? query.error : null);
+  const banner = (hasServerData ?? items !== undefined) ? staleDataBanner : null;
+  const pagingProps = usePaging<Item>(query, items?.length ?? 0);
 
   function renderPlaceholder(): ReactElement {
-    if (query.isPending) {
+    if (query.isPending || (query.hasNextPage && !query.error)) {
       return (
         <SkeletonGroup>
           {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
@@ -68,44 +67,37 @@ export function QueryList<Item>({
         </SkeletonGroup>
       );
     }
-    if (query.error) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+    // A list that is known to be empty stays so, and the banner reports its failed refresh.
+    if (query.error && (items === undefined || query.hasNextPage)) {
+      return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+    }
     return emptyState;
   }
 
   return (
     <FlashList
-      data={items}
-      keyExtractor={getItemKey}
+      // FlashList's viewability tracking throws when `data` becomes undefined.
+      data={items ?? []}
+      keyExtractor={(item, index) => (index === 0 ? FIRST_ROW_KEY : getItemKey(item))}
       renderItem={({ item, index }) => (
         <RowKeyContext value={getItemKey(item)}>
           <View style={styles.row}>{renderItem(item, index)}</View>
         </RowKeyContext>
       )}
       ListHeaderComponent={
-        <View style={header || isShowingSavedItems ? styles.header : undefined}>
-          {isShowingSavedItems && <OfflineBanner />}
+        <View style={header || banner ? styles.header : undefined}>
+          {banner}
           {header}
         </View>
       }
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={
         <View style={styles.footer}>
-          {query.isFetchingNextPage && <Spinner />}
-          {query.isFetchNextPageError && !query.isFetchingNextPage && (
-            <Banner
-              tone="critical"
-              message={getErrorMessage(query.error)}
-              action={{ label: "Try again", onPress: fetchNextPage }}
-            />
-          )}
+          {Boolean(items?.length) && <ListContinuation query={query} />}
           {footer}
         </View>
       }
-      onEndReached={handleEndReached}
-      onEndReachedThreshold={1}
       refreshControl={refreshControl}
-      // New items belong at the top of the viewport after a refresh, not above it.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: theme.spacing.gutter,
         paddingBottom: bottomPadding,
@@ -115,6 +107,7 @@ export function QueryList<Item>({
       scrollToOverflowEnabled
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      {...pagingProps}
       {...listProps}
     />
   );

@@ -4,18 +4,17 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
-import { OfflineBanner } from "@/components/ui/offline-banner";
 import {
   CONTENT_END_PADDING,
   KEYBOARD_OFFSET,
   useBottomPadding,
 } from "@/components/ui/screen-insets";
 import { useRefreshControl } from "@/components/ui/use-refresh-control";
-import { useIsOnline } from "@/hooks/use-is-online";
+import { useStaleDataBanner } from "@/components/ui/use-stale-data-banner";
 
 interface ScrollPageProps {
   children: ReactNode;
-  /** The page shows server data, which is marked as a saved copy while offline. */
+  /** A banner says when the data may be out of date. By default, a refreshable page has one. */
   hasServerData?: boolean;
   /** The page has no header or tab bar, and its content fills the safe area. */
   isFullScreen?: boolean;
@@ -30,15 +29,15 @@ const CONTENT_START_PADDING = 4;
 /** A scrolling page with gutters that stays clear of the bars and the keyboard. */
 export function ScrollPage({
   children,
-  hasServerData = false,
   isFullScreen = false,
   onRefresh,
+  hasServerData,
   contentStyle,
 }: ScrollPageProps): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
-  const isOnline = useIsOnline();
+  const staleDataBanner = useStaleDataBanner();
   // iOS adds automatic insets to the content's height, so stretched content would always overflow.
   const hasAutomaticInsets = Platform.OS === "ios" && !isFullScreen;
   const paddingStyle = isFullScreen
@@ -58,7 +57,7 @@ export function ScrollPage({
       refreshControl={refreshControl}
     >
       <View style={[styles.content, paddingStyle, contentStyle]}>
-        {hasServerData && !isOnline && <OfflineBanner />}
+        {(hasServerData ?? onRefresh !== undefined) && staleDataBanner}
         {children}
       </View>
     </KeyboardAwareScrollView>

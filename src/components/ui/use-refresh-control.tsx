@@ -2,11 +2,17 @@ import { useState, type ReactElement } from "react";
 import { RefreshControl, type RefreshControlProps } from "react-native";
 import { useUnistyles } from "react-native-unistyles";
 
-/** Returns a control that spins only during a pull, never during a background refetch. */
+import { useRefetchScreen } from "@/hooks/use-screen-queries";
+
+/**
+ * Returns a control that calls `onRefresh` and refetches the screen's other queries. It spins only
+ * during a pull, never during a background refetch.
+ */
 export function useRefreshControl(
   onRefresh: (() => Promise<unknown>) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const { theme } = useUnistyles();
+  const refetchScreen = useRefetchScreen();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
 
@@ -15,7 +21,7 @@ export function useRefreshControl(
       refreshing={isRefreshing}
       onRefresh={() => {
         setIsRefreshing(true);
-        void onRefresh().finally(() => setIsRefreshing(false));
+        void Promise.all([onRefresh(), refetchScreen()]).finally(() => setIsRefreshing(false));
       }}
       tintColor={theme.colors.secondaryText}
       colors={[theme.colors.accent]}

@@ -1,17 +1,12 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { useInfiniteQuery, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
+import { useItemList, type ItemList } from "@/hooks/items/use-item-list";
 import { useOfflineItems } from "@/hooks/items/use-offline-items";
 import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
-import { cursorPagination, type Page } from "@/lib/api/pagination";
+import { cursorPagination } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
-import type { Cve, ItemSummary } from "@/lib/api/types";
+import type { Cve } from "@/lib/api/types";
 
 /** Starts from the copy in a stored item, which also stays when the request fails. */
 export function useCve(cveId: string): UseQueryResult<Cve> {
@@ -27,11 +22,9 @@ export function useCve(cveId: string): UseQueryResult<Cve> {
 }
 
 /** The items that name the CVE, newest first. */
-export function useCveItems(
-  cveId: string,
-): UseInfiniteQueryResult<InfiniteData<Page<ItemSummary>>> {
+export function useCveItems(cveId: string): ItemList {
   const api = useApi();
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...cursorPagination,
     queryKey: queryKeys.cves.items(cveId),
     queryFn: ({ pageParam, signal }) => {
@@ -39,4 +32,5 @@ export function useCveItems(
       return unwrapData(api.GET("/cves/{id}/items", { params, signal }));
     },
   });
+  return useItemList(query, { isInList: (item) => item.cveIds.includes(cveId) });
 }

@@ -1,7 +1,6 @@
 import {
   useInfiniteQuery,
   useQuery,
-  useQueryClient,
   type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -25,12 +24,6 @@ export function useEpssTrend(cveId: string): UseQueryResult<EpssTrend> {
       return unwrapData(api.GET("/cves/{id}/epss", { params, signal }));
     },
   });
-}
-
-/** Returns a function that reloads every mounted chart, for pull to refresh. */
-export function useRefreshEpssTrends(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: queryKeys.epss.trends });
 }
 
 export function useEpssIncreases(

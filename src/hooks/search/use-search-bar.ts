@@ -1,6 +1,8 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { useRecentQueries } from "@/hooks/search/use-recent-queries";
+import { queryKeys } from "@/lib/api/query-keys";
 import type { SearchBarProps } from "@/services/navigation-chrome";
 import { searchSlice } from "@/store/search-slice";
 import { useAppDispatch, useAppSelector } from "@/store/store";
@@ -12,7 +14,9 @@ const { textChanged, textCommitted } = searchSlice.actions;
 /** Binds the search bar to the store. Typing is debounced; submitting searches at once. */
 export function useSearchBar(): Omit<SearchBarProps, "placeholder"> {
   const dispatch = useAppDispatch();
+  const queryClient = useQueryClient();
   const text = useAppSelector((state) => state.search.text);
+  const query = useAppSelector((state) => state.search.query);
   const { addQuery } = useRecentQueries();
 
   useEffect(() => {
@@ -26,6 +30,9 @@ export function useSearchBar(): Omit<SearchBarProps, "placeholder"> {
     onSubmit: () => {
       dispatch(textCommitted());
       addQuery(text.trim());
+      // A changed text has another query key, which is fetched when it renders.
+      const refetchType = text.trim() === query ? "active" : "none";
+      void queryClient.invalidateQueries({ queryKey: queryKeys.search.allResults, refetchType });
     },
   };
 }

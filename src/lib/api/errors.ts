@@ -5,7 +5,11 @@ const UNEXPECTED_ERROR_MESSAGE = "Something went wrong. Please try again.";
 const NETWORK_ERROR_MESSAGES = {
   timeout: "Sevline is taking too long to answer. Try again in a moment.",
   unreachable: "Sevline can't be reached. Check your connection.",
+  intercepted: "Sevline can't be reached. This network may need you to log in first.",
 };
+
+/** What a proxy answers while the server behind it is down. */
+const UNAVAILABLE_STATUSES = [502, 503, 504];
 
 type NetworkErrorReason = keyof typeof NETWORK_ERROR_MESSAGES;
 
@@ -54,6 +58,18 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
 /** Whether a request for one resource failed because its id is malformed or matches nothing. */
 export function isUnknownIdError(error: unknown): boolean {
   return error instanceof ApiError && (error.status === 400 || error.status === 404);
+}
+
+/** Whether `error` suggests that the server cannot be reached. */
+export function isConnectionError(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return error instanceof NetworkError;
+  return UNAVAILABLE_STATUSES.includes(error.status);
+}
+
+/** Whether a request that failed with `error` may succeed unchanged a moment later. */
+export function isTransientError(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return error instanceof NetworkError;
+  return error.status >= 500 || error.status === 429;
 }
 
 /** Whether a write that failed with `error` may have been applied. */

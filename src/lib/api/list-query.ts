@@ -3,8 +3,10 @@ export interface ListQuery {
   isPending: boolean;
   error: unknown;
   refetch: () => Promise<unknown>;
+  isFetching?: boolean;
   hasNextPage?: boolean;
-  isFetchingNextPage?: boolean;
   isFetchNextPageError?: boolean;
   fetchNextPage?: () => Promise<unknown>;
+  /** How many rows at the end of the list are stored items that stand in for unloaded pages. */
+  storedRowCount?: number;
 }

@@ -10,7 +10,7 @@ interface QueryClientOptions {
   onTierLimit: (featureId?: FeatureId) => void;
 }
 
-const STALE_TIME_MS = 30_000;
+export const STALE_TIME_MS = 30_000;
 
 export function createQueryClient({ onTierLimit }: QueryClientOptions): QueryClient {
   /** A `tier_limit` refusal can mean that the cached tier is out of date. */
@@ -21,7 +21,7 @@ export function createQueryClient({ onTierLimit }: QueryClientOptions): QueryCli
   const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
       // A request fails within its timeout instead of pausing or retrying, so that the screen can
-      // show cached data or the cause.
+      // show cached data or the cause. `retryFailedQueries` repeats it.
       queries: {
         staleTime: STALE_TIME_MS,
         retry: false,

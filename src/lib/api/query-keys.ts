@@ -52,7 +52,6 @@ export const queryKeys = {
     items: (cveId: string) => ["cves", "items", cveId],
   },
   epss: {
-    trends: ["epss", "trend"],
     trend: (cveId: string) => ["epss", "trend", cveId],
     increases: (dayCount: number) => ["epss", "increases", dayCount],
   },

@@ -1,22 +1,23 @@
-import type { FeedView, ItemSummary, OfflineItem, Severity } from "@/lib/api/types";
+import type { ItemSummary } from "@/lib/api/types";
 
 export function compareNewestFirst(first: ItemSummary, second: ItemSummary): number {
   return second.publishedAt.localeCompare(first.publishedAt) || second.id.localeCompare(first.id);
 }
 
-/** The feed without a server: the pages that had loaded, and the stored items of the same view. */
-export function buildOfflineFeed(
+/**
+ * Returns the stored items that sort before and after `loadedItems`, newest first. One in between
+ * is left out, because the server has removed it from the list.
+ */
+export function splitStoredItems<Item extends ItemSummary>(
+  storedItems: Item[],
   loadedItems: ItemSummary[],
-  storedItems: OfflineItem[],
-  feedView: FeedView,
-  severities: Severity[],
-): ItemSummary[] {
+): Record<"newerItems" | "olderItems", Item[]> {
   const loadedIds = new Set(loadedItems.map((item) => item.id));
-  const otherItems = storedItems.filter(
-    (item) =>
-      !loadedIds.has(item.id) &&
-      item.feedViews.includes(feedView) &&
-      (severities.length === 0 || severities.includes(item.severity)),
-  );
-  return [...loadedItems, ...otherItems].sort(compareNewestFirst);
+  const otherItems = storedItems.filter(({ id }) => !loadedIds.has(id)).sort(compareNewestFirst);
+  const firstItem = loadedItems.at(0);
+  const lastItem = loadedItems.at(-1);
+  return {
+    newerItems: otherItems.filter((item) => firstItem && compareNewestFirst(item, firstItem) < 0),
+    olderItems: otherItems.filter((item) => !lastItem || compareNewestFirst(item, lastItem) > 0),
+  };
 }

@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import { Spinner } from "@/components/ui/spinner";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { getErrorMessage } from "@/lib/api/errors";
+import type { ListQuery } from "@/lib/api/list-query";
+
+/** Ends a list of which the server has more, so that a cut is not taken for the last row. */
+export function ListContinuation({ query }: { query: ListQuery }): ReactElement | null {
+  const isOnline = useIsOnline();
+  if (!query.hasNextPage && !query.storedRowCount) return null;
+
+  if (!isOnline) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="offline"
+        title="That's all that's saved on your phone"
+        message="Anything more loads when Sevline can be reached."
+      />
+    );
+  }
+  if (!query.error || query.isFetching) return <Spinner />;
+
+  const retryFetch = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
+  return (
+    <Banner
+      tone="critical"
+      title="The rest didn't load"
+      message={getErrorMessage(query.error)}
+      action={{ label: "Try again", onPress: () => void retryFetch?.() }}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
+
+import { useOfflineItems, useSyncedItems } from "@/hooks/items/use-offline-items";
+import { useStoredFallback } from "@/hooks/use-stored-fallback";
+import type { ListQuery } from "@/lib/api/list-query";
+import { flattenPages, type Page } from "@/lib/api/pagination";
+import type { ItemSummary, OfflineItem } from "@/lib/api/types";
+import { splitStoredItems } from "@/lib/offline/offline-feed";
+
+export interface ItemList {
+  query: ListQuery;
+  items: ItemSummary[] | undefined;
+  /** The device is offline, or the first page is slow or has failed. */
+  needsStoredData: boolean;
+}
+
+interface ItemListOptions {
+  isInList: (item: OfflineItem) => boolean;
+  /** The device holds only a few of the list's newest items, which a quick load must not flash. */
+  isSparse?: boolean;
+}
+
+/**
+ * A newest-first list of items: the loaded pages of `query`, continued by the stored items that
+ * pass `isInList`. Those show at once, and each page replaces only the rows that it covers, so a
+ * reader among the stored rows keeps their position.
+ */
+export function useItemList(
+  query: UseInfiniteQueryResult<InfiniteData<Page<ItemSummary>>>,
+  { isInList, isSparse = false }: ItemListOptions,
+): ItemList {
+  const { needsStoredData, hasNeededStoredData, getListQuery } = useStoredFallback(query);
+  const syncedItems = useSyncedItems();
+  const offlineItems = useOfflineItems();
+  const loadedItems = flattenPages(query.data);
+
+  // An opened item can be months old, and paging towards its row would not end.
+  const storedItems = needsStoredData || !loadedItems ? offlineItems : syncedItems;
+  const listItems = isSparse && !hasNeededStoredData ? [] : storedItems.filter(isInList);
+  const { newerItems, olderItems } = splitStoredItems(listItems, loadedItems ?? []);
+  const leadingItems = needsStoredData ? newerItems : [];
+  const trailingItems = !loadedItems || query.hasNextPage ? olderItems : [];
+  const items = [...leadingItems, ...(loadedItems ?? []), ...trailingItems];
+
+  return {
+    query: getListQuery(trailingItems.length),
+    items: loadedItems || items.length > 0 ? items : undefined,
+    needsStoredData,
+  };
+}

@@ -8,6 +8,8 @@ export interface FakePushGateway extends PushGateway {
   attemptCount: number;
   /** Makes every send fail. */
   isFailing: boolean;
+  /** The result of an accepted message. */
+  acceptedStatus: "sent" | "queued" | "timedOut";
   failingTokens: Set<string>;
   unregisteredTokens: Set<string>;
   reset(): void;
@@ -18,6 +20,7 @@ function createInitialState() {
     sends: [],
     attemptCount: 0,
     isFailing: false,
+    acceptedStatus: "sent" as const,
     failingTokens: new Set<string>(),
     unregisteredTokens: new Set<string>(),
   };
@@ -31,7 +34,7 @@ export function createFakePushGateway(clock: Clock): FakePushGateway {
     }
     if (gateway.unregisteredTokens.has(message.token)) return { message, status: "unregistered" };
     gateway.sends.push({ ...message, sentAt: clock.now() });
-    return { message, status: "sent" };
+    return { message, status: gateway.acceptedStatus };
   }
 
   const gateway: FakePushGateway = {

@@ -3,6 +3,7 @@ import { and, eq, gt, lt, sql } from "drizzle-orm";
 
 import type { Context } from "../src/context.ts";
 import { createAlerts } from "../src/features/alerts/create-alerts.ts";
+import { PRIORITIES } from "../src/features/alerts/jobs.ts";
 import { alertDeliveries, alerts } from "../src/features/alerts/tables.ts";
 import { toItemChange } from "../src/features/items/save-items.ts";
 import { items } from "../src/features/items/tables.ts";
@@ -28,7 +29,10 @@ export async function seedAlerts(context: Context): Promise<void> {
       previous: null,
       current: { ...item, fetchedAt: item.publishedAt },
     });
-    await createAlerts(withClockAt(context, item.publishedAt), [change]);
+    await createAlerts(withClockAt(context, item.publishedAt), {
+      changes: [change],
+      priority: PRIORITIES.immediate,
+    });
   }
   await context.db
     .update(alerts)

@@ -9,6 +9,11 @@ export function equalsAny(column: SQLWrapper, values: string[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
 
+/** Binds `ids` as one `uuid[]`. It skips the driver's escaping, which is slow on many values. */
+export function toUuidArray(ids: string[]): SQL {
+  return sql`${`{${ids.join()}}`}::uuid[]`;
+}
+
 /**
  * Inserts `rows`, or updates the rows that have the same `conflictKeys`. Only the columns that the
  * first row names are written. The rows travel as one JSON parameter, which is several times

@@ -13,10 +13,9 @@ export interface Gateways {
 }
 
 export function createGateways(config: Config): Gateways {
-  const http = createHttpClient(config);
   return {
-    http,
+    http: createHttpClient(config),
     mailer: createMailer(config),
-    push: createPushRelay(config, http),
+    push: createPushRelay(config),
   };
 }

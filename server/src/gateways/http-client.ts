@@ -6,7 +6,7 @@ import { buffer } from "node:stream/consumers";
 import got, { type Request, type Response } from "got";
 import { globalHttpAgent, globalHttpsAgent } from "request-filtering-agent";
 
-import type { Config, FetchConfig } from "../config.ts";
+import type { FetchConfig } from "../config.ts";
 import { DownloadCancelledError, HttpError, toHttpError } from "./http-error.ts";
 
 const DEFAULT_TIMEOUT_MS = 20_000;
@@ -97,8 +97,7 @@ async function* readBody(
 export function createHttpClient({
   CONTACT_EMAIL,
   OUTBOUND_ALLOWED_HOSTS,
-  PUSH_RELAY_URL,
-}: FetchConfig & Pick<Config, "PUSH_RELAY_URL">): HttpClient {
+}: FetchConfig): HttpClient {
   const userAgent = CONTACT_EMAIL ? `Sevline/1.0 (${CONTACT_EMAIL})` : "Sevline/1.0";
   const allowedHosts = new Set(OUTBOUND_ALLOWED_HOSTS.map((host) => host.toLowerCase()));
 
@@ -117,7 +116,6 @@ export function createHttpClient({
     json?: unknown,
   ): Promise<{ request: Request; response: Response; body: AsyncIterable<Buffer> }> {
     const isPost = json !== undefined;
-    const isRelayPost = isPost && url === PUSH_RELAY_URL;
     const convertError = (error: unknown): Error =>
       !isPost && cancellation.signal.aborted
         ? new DownloadCancelledError()
@@ -148,7 +146,7 @@ export function createHttpClient({
           beforeRequest: [
             (options) => {
               const { hostname, host } = options.url as URL;
-              const isAllowed = isRelayPost || allowedHosts.has(hostname) || allowedHosts.has(host);
+              const isAllowed = allowedHosts.has(hostname) || allowedHosts.has(host);
               options.agent = isAllowed ? { http: undefined, https: undefined } : FILTERING_AGENTS;
             },
           ],

@@ -21,6 +21,13 @@ export class HttpError extends Error {
   }
 }
 
+/** The remote host may have received the request, and may still act on it. */
+export class HttpTimeoutError extends HttpError {
+  constructor(timeoutMs: number) {
+    super(`Timed out after ${timeoutMs / 1000} s`);
+  }
+}
+
 /** A download ended because the server is stopping. It is not a failure of the remote host. */
 export class DownloadCancelledError extends Error {
   constructor() {
@@ -42,7 +49,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
 export function toHttpError(error: unknown, timeoutMs: number): HttpError {
   if (error instanceof HttpError) return error;
   const { name, code = "unknown error", message } = error as NodeJS.ErrnoException;
-  if (name === "TimeoutError") return new HttpError(`Timed out after ${timeoutMs / 1000} s`);
+  if (name === "TimeoutError") return new HttpTimeoutError(timeoutMs);
   // request-filtering-agent sets no error code.
   if (message.includes("is not allowed. Because")) {
     return new HttpError("Private address refused; the host is not in OUTBOUND_ALLOWED_HOSTS");

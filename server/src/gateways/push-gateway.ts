@@ -1,6 +1,8 @@
 export interface PushPayload {
   title: string;
   body: string;
+  /** A push with the same id replaces this one on the device. At most 64 bytes. */
+  collapseId: string;
   /** The user's unread alert count. */
   badge: number;
   /** What a tap opens: the item, or else the inbox. */
@@ -14,9 +16,12 @@ export interface PushMessage {
   payload: PushPayload;
 }
 
-/** `error` never contains the token, so it can be logged. */
+/**
+ * `sent` means that APNs or FCM accepted the message, and `queued` that only the relay did. After
+ * `timedOut` the relay may still send it. `error` never contains the token, so it can be logged.
+ */
 export type PushResult = { message: PushMessage } & (
-  | { status: "sent" | "unregistered" }
+  | { status: "sent" | "queued" | "timedOut" | "unregistered" }
   | { status: "failed"; error: string }
 );
 

@@ -1,110 +1,102 @@
-import { chunk } from "es-toolkit";
-import { z } from "zod";
+import { chunk, limitAsync, noop, partition, uniqBy } from "es-toolkit";
 
 import type { Config } from "../config.ts";
-import type { HttpClient } from "./http-client.ts";
+import { createHttpClient } from "./http-client.ts";
+import { HttpError, HttpTimeoutError } from "./http-error.ts";
 import type { PushGateway, PushMessage, PushResult } from "./push-gateway.ts";
+import {
+  buildBadgeMessage,
+  buildNotification,
+  isSynchronousConfig,
+  parseResults,
+} from "./push-relay-format.ts";
 
 /** The default of Gorush's `core.max_notification`. */
 const MAX_BATCH_SIZE = 100;
-const RELAY_TIMEOUT_MS = 15_000;
-const GORUSH_PLATFORMS = { ios: 1, android: 2 };
+/** Gorush queues what its workers cannot send yet, so more requests would only time out. */
+const MAX_REQUESTS_IN_FLIGHT = 8;
+const RELAY_TIMEOUT_MS = 30_000;
 
-/** `BadDeviceToken` is absent because a relay on the wrong APNs environment also causes it. */
-const UNREGISTERED_PATTERN =
-  /Unregistered|NotRegistered|Requested entity was not found|not a valid FCM registration token/i;
+type RelayConfig = Pick<Config, "PUSH_RELAY_URL" | "PUSH_IOS_TOPIC" | "CONTACT_EMAIL">;
 
-const relayResponseSchema = z.object({
-  counts: z.int().optional(),
-  logs: z
-    .array(
-      z.object({
-        type: z.string(),
-        notif_id: z.string().optional(),
-        token: z.string().optional(),
-        error: z.string().default("No cause given"),
-      }),
-    )
-    .nullish(),
-});
-
-function toNotification(message: PushMessage, index: number, iosTopic: string): object {
-  const { token, platform, payload } = message;
-  return {
-    notif_id: String(index),
-    tokens: [token],
-    platform: GORUSH_PLATFORMS[platform],
-    title: payload.title,
-    message: payload.body,
-    priority: "high",
-    // expo-notifications reads a notification's data from `body` on both platforms.
-    data: { body: { ...payload.data, badge: payload.badge } },
-    // On Android, `topic` would broadcast to an FCM topic.
-    ...(platform === "ios"
-      ? { topic: iosTopic, badge: payload.badge, sound: "default" }
-      : { android: { notification: { notification_count: payload.badge } } }),
-  };
-}
-
-function findMessageIndex(
-  messages: PushMessage[],
-  { notif_id, token }: { notif_id?: string; token?: string },
-): number {
-  return notif_id ? Number(notif_id) : messages.findIndex((message) => message.token === token);
-}
-
-/** Gorush answers 200 even when a push fails, and reports each failure in `logs`. */
-function parseResults(messages: PushMessage[], responseBody: string): PushResult[] {
-  const { counts = messages.length, logs } = relayResponseSchema.parse(JSON.parse(responseBody));
-  const failures = (logs ?? []).filter(({ type }) => type === "failed-push");
-  if (counts < messages.length && failures.length === 0) {
-    throw new Error(`The relay accepted ${counts} of ${messages.length} notifications`);
-  }
-
-  const failuresByIndex = new Map(
-    failures.map((failure) => [findMessageIndex(messages, failure), failure]),
-  );
-  if (failuresByIndex.has(-1)) throw new Error("The relay reported a failure without its notif_id");
-
-  return messages.map((message, index) => {
-    const failure = failuresByIndex.get(index);
-    if (failure === undefined) return { message, status: "sent" };
-    if (UNREGISTERED_PATTERN.test(failure.error)) return { message, status: "unregistered" };
-    return { message, status: "failed", error: failure.error.replaceAll(message.token, "[token]") };
-  });
+function toFailures(messages: PushMessage[], error: unknown): PushResult[] {
+  return messages.map((message) => ({ message, status: "failed", error: String(error) }));
 }
 
 /** A gateway to a Gorush relay, or null when `PUSH_RELAY_URL` is not set. */
 export function createPushRelay(
-  { PUSH_RELAY_URL, PUSH_IOS_TOPIC }: Pick<Config, "PUSH_RELAY_URL" | "PUSH_IOS_TOPIC">,
-  http: HttpClient,
+  { PUSH_RELAY_URL: pushUrl, PUSH_IOS_TOPIC, CONTACT_EMAIL }: RelayConfig,
+  timeoutMs = RELAY_TIMEOUT_MS,
 ): PushGateway | null {
-  if (PUSH_RELAY_URL === undefined) return null;
+  if (pushUrl === undefined) return null;
+  const configUrl = new URL("config", pushUrl);
+  // The relay belongs on a private network, which the shared client refuses.
+  const http = createHttpClient({ CONTACT_EMAIL, OUTBOUND_ALLOWED_HOSTS: [configUrl.host] });
 
-  const sendBatch = async (messages: PushMessage[]): Promise<PushResult[]> => {
+  /** False if the relay does not serve its settings. Throws if it does not answer at all. */
+  async function fetchIsSynchronous(): Promise<boolean> {
+    try {
+      const document = await http.fetchDocument(configUrl.href, { timeoutMs });
+      return isSynchronousConfig(String(document?.body));
+    } catch (error) {
+      if (error instanceof HttpError && error.status !== null) return false;
+      throw error;
+    }
+  }
+
+  const postNotifications = limitAsync(async (notifications: object[]): Promise<string> => {
+    const { status, body } = await http.postJson(pushUrl, { notifications }, { timeoutMs });
+    if (status >= 300) throw new HttpError(`The relay answered HTTP ${status}`, status);
+    return body;
+  }, MAX_REQUESTS_IN_FLIGHT);
+
+  async function sendBatch(messages: PushMessage[], isSynchronous: boolean): Promise<PushResult[]> {
     const notifications = messages.map((message, index) =>
-      toNotification(message, index, PUSH_IOS_TOPIC),
+      buildNotification(message, index, PUSH_IOS_TOPIC),
     );
     try {
-      const options = { timeoutMs: RELAY_TIMEOUT_MS };
-      const { status, body } = await http.postJson(PUSH_RELAY_URL, { notifications }, options);
-      if (status >= 300) throw new Error(`The relay answered HTTP ${status}`);
-      return parseResults(messages, body);
+      return parseResults(messages, await postNotifications(notifications), isSynchronous);
     } catch (error) {
-      return messages.map((message) => ({ message, status: "failed", error: String(error) }));
+      // Gorush goes on sending after its caller, or a proxy in front of it, has timed out.
+      const isTimeout =
+        error instanceof HttpTimeoutError || (error instanceof HttpError && error.status === 504);
+      if (!isTimeout) return toFailures(messages, error);
+      return messages.map((message) => ({ message, status: "timedOut" }));
     }
-  };
+  }
+
+  /** A failure is ignored: the visible push to the same device has the result that counts. */
+  async function sendBadges(messages: PushMessage[]): Promise<void> {
+    const badgeMessages = uniqBy(messages, ({ token }) => token).map(buildBadgeMessage);
+    const batches = chunk(badgeMessages, MAX_BATCH_SIZE);
+    await Promise.all(batches.map((batch) => postNotifications(batch).catch(noop)));
+  }
+
+  async function sendMessages(
+    messages: PushMessage[],
+    isSynchronous: boolean,
+  ): Promise<PushResult[]> {
+    // Gorush silently drops a disabled platform; a batch of one platform makes `counts` show it.
+    const [iosMessages, androidMessages] = partition(
+      messages,
+      ({ platform }) => platform === "ios",
+    );
+    const batches = [iosMessages, androidMessages].flatMap((list) => chunk(list, MAX_BATCH_SIZE));
+    const [results] = await Promise.all([
+      Promise.all(batches.map((batch) => sendBatch(batch, isSynchronous))),
+      sendBadges(androidMessages),
+    ]);
+    return results.flat();
+  }
 
   return {
     async send(messages) {
-      // Gorush silently drops a disabled platform; a batch of one platform makes `counts` show it.
-      const batches = Object.keys(GORUSH_PLATFORMS).flatMap((platform) =>
-        chunk(
-          messages.filter((message) => message.platform === platform),
-          MAX_BATCH_SIZE,
-        ),
+      if (messages.length === 0) return [];
+      // This request also tells a relay that is unreachable, and has received nothing, from a slow one.
+      return fetchIsSynchronous().then(
+        (isSynchronous) => sendMessages(messages, isSynchronous),
+        (error: unknown) => toFailures(messages, error),
       );
-      return (await Promise.all(batches.map(sendBatch))).flat();
     },
   };
 }

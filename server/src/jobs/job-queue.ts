@@ -47,3 +47,30 @@ export async function enqueueJobs<Data extends object>(
   if (requests.length === 0) return;
   await jobQueue.insert(job.name, requests, { db: fromDrizzle(executor, sql) });
 }
+
+/** Enqueues one job for `key`, or postpones the queued one, to start `delaySeconds` from now. */
+export async function debounceJob<Data extends object>(
+  jobQueue: JobQueue,
+  executor: Executor,
+  job: Job<Data>,
+  { key, data, delaySeconds }: { key: string; data: Data; delaySeconds: number },
+): Promise<void> {
+  await jobQueue.upsert(job.name, data, {
+    singletonKey: key,
+    startAfter: delaySeconds,
+    db: fromDrizzle(executor, sql),
+  });
+}
+
+/** True while a job of at least `minPriority` is queued or running. One that failed does not count. */
+export async function hasUnfinishedJobs(
+  executor: Executor,
+  job: Job<object>,
+  minPriority: number,
+): Promise<boolean> {
+  const { rows } = await executor.execute(sql`
+    select from pgboss.job
+    where name = ${job.name} and priority >= ${minPriority} and state in ('created', 'active')
+    limit 1`);
+  return rows.length > 0;
+}

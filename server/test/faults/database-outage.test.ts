@@ -1,3 +1,5 @@
+import { EventEmitter, once } from "node:events";
+
 import { range } from "es-toolkit";
 import { expect, test } from "vitest";
 
@@ -82,4 +84,20 @@ test("requests are served while ingestion holds every job connection", async () 
   const response = await server.api.post("/auth/signup").send(ACCOUNT);
 
   expect(response.status).toBe(201);
+});
+
+test("a server that loses the database while the relay answers sends each push once", async () => {
+  const { installation, proxy, server } = await startBehindProxy();
+  const relayGate = new EventEmitter();
+  installation.serveRelay(once(relayGate, "open"));
+  installation.publishStories();
+  await waitUntil(installation.countRelayRequests).toBe(1);
+
+  proxy.disconnect();
+  relayGate.emit("open");
+  installation.serveRelay();
+  await server.waitForLog("Push results were not saved");
+  proxy.reconnect();
+
+  expect(await installation.waitForOutcome()).toEqual(DELIVERED_ONCE);
 });

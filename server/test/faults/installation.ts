@@ -4,6 +4,7 @@ import path from "node:path";
 
 import { onTestFinished } from "vitest";
 
+import { buildRelayConfig } from "../../dev/relay-config.ts";
 import type { setUpLoopbackHost } from "../loopback-host.ts";
 import { buildRss, buildRssItem } from "../test-feeds.ts";
 import { type ServerProcess, startServerProcess } from "./server-process.ts";
@@ -56,6 +57,7 @@ export async function createInstallation(
     ...fields,
   }));
 
+  host.serve("/api/config", { body: buildRelayConfig() });
   const pushedTitles: string[] = [];
   /** The relay accepts each request once `gate` resolves. */
   function serveRelay(gate?: Promise<unknown>) {
@@ -97,7 +99,7 @@ export async function createInstallation(
       selectValues(`
         select exists (select from alerts) and not exists (
           select from pgboss.job
-          where name in ('match-items', 'deliver-pushes') and state < 'completed'
+          where name in ('match-items', 'create-alerts', 'deliver-pushes') and state < 'completed'
         )`),
     ).toEqual([true]);
     return {

@@ -15,8 +15,8 @@ import { epssScores } from "../epss/tables.ts";
 import type { ItemChange } from "../items/item-change.ts";
 import { getActiveRuleMatcher } from "../rules/active-rules.ts";
 import type { RuleChanges } from "../rules/schemas.ts";
-import { createAlerts } from "./create-alerts.ts";
 import { matchItemsJob } from "./jobs.ts";
+import { matchItems } from "./match-items.ts";
 
 const { server, pushGateway } = setUpAlertServer();
 
@@ -181,7 +181,7 @@ describe("workers", () => {
     const user = await createSubscriber(server);
     await storeTestEntries(server, [STORY]);
     const changes = await fetchChanges();
-    await Promise.all(range(4).map(() => createAlerts(server.context, changes)));
+    await Promise.all(range(4).map(() => matchItems(server.context, changes)));
     await server.runJobs();
 
     expect(await listInbox(user)).toHaveLength(1);
@@ -193,9 +193,7 @@ describe("workers", () => {
     await storeTestEntries(server, [STORY]);
     vi.spyOn(server.context.jobQueue, "insert").mockRejectedValueOnce(new Error("Queue is down"));
 
-    await expect(createAlerts(server.context, await fetchChanges())).rejects.toThrow(
-      "Queue is down",
-    );
+    await expect(matchItems(server.context, await fetchChanges())).rejects.toThrow("Queue is down");
     expect(await listInbox(user)).toEqual([]);
   });
 

@@ -1,77 +1,114 @@
 import { sql } from "drizzle-orm";
-import { chunk, groupBy } from "es-toolkit";
+import { groupBy, uniq } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
+import { toUuidArray } from "../../db/bulk-rows.ts";
 import type { Transaction } from "../../db/database.ts";
+import { lockAgainstDeletion } from "../../db/lock-rows.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
-import type { ItemChange } from "../items/item-change.ts";
+import { chunkBySize } from "../../lib/chunk-by-size.ts";
+import { users } from "../auth/tables.ts";
+import { teams } from "../orgs/tables.ts";
 import { getActiveRuleMatcher } from "../rules/active-rules.ts";
+import { alertRules } from "../rules/tables.ts";
 import { findFiredRules } from "./find-fired-rules.ts";
-import { deliverPushesJob } from "./jobs.ts";
+import { type AlertRequest, createAlertsJob } from "./jobs.ts";
 import { addRecipients, type NewAlert, scheduleTeamPosts } from "./recipients.ts";
+import { schedulePushes, type UserAlerts } from "./schedule-pushes.ts";
 import { alertDeliveries, alerts } from "./tables.ts";
 
-const INSERT_BATCH_SIZE = 20_000;
-const USERS_PER_PUSH_JOB = 500;
+const MAX_ALERTS_PER_TRANSACTION = 5000;
+const REPEAT_DELAY_SECONDS = 2;
 
-/** Returns the alerts that did not exist yet. Array parameters keep the statement small. */
-async function insertAlerts(tx: Transaction, batch: NewAlert[], now: Date): Promise<NewAlert[]> {
-  const toParam = (getValue: (alert: NewAlert) => string | null) => sql.param(batch.map(getValue));
-  const { rows } = await tx.execute<{ id: string }>(sql`
-    insert into ${alerts}
-      (id, rule_id, item_id, user_id, org_team_id, rule_name, match_reason, created_at)
-    select *, ${now}::timestamptz from unnest(
-      ${toParam((alert) => alert.id)}::uuid[],
-      ${toParam((alert) => alert.rule.id)}::uuid[],
-      ${toParam((alert) => alert.itemId)}::uuid[],
-      ${toParam((alert) => alert.userId)}::uuid[],
-      ${toParam((alert) => alert.rule.orgTeamId)}::uuid[],
-      ${toParam((alert) => alert.rule.name)}::text[],
-      ${toParam((alert) => alert.matchReason)}::text[]
-    )
-    on conflict (item_id, user_id, rule_id) do nothing returning id`);
-  const insertedIds = new Set(rows.map(({ id }) => id));
-  return batch.filter(({ id }) => insertedIds.has(id));
+/** Returns the alerts whose user, rule and team exist and cannot be deleted during `tx`. */
+async function lockReferences(tx: Transaction, batch: NewAlert[]): Promise<NewAlert[]> {
+  const userIds = await lockAgainstDeletion(
+    tx,
+    users.id,
+    batch.map(({ userId }) => userId),
+  );
+  const ruleIds = await lockAgainstDeletion(
+    tx,
+    alertRules.id,
+    batch.map(({ rule }) => rule.id),
+  );
+  const teamIds = await lockAgainstDeletion(
+    tx,
+    teams.id,
+    batch.flatMap(({ rule }) => rule.orgTeamId ?? []),
+  );
+  return batch.filter(
+    ({ userId, rule: { id, orgTeamId } }) =>
+      userIds.has(userId) && ruleIds.has(id) && (orgTeamId === null || teamIds.has(orgTeamId)),
+  );
 }
 
-/** Keeps each user's alerts in one job, so that they can be grouped. */
-async function schedulePushes(
-  context: Context,
-  tx: Transaction,
-  newAlerts: NewAlert[],
-): Promise<void> {
-  const pushAlerts = newAlerts.filter(({ rule }) => rule.channels.includes("push"));
-  await tx.execute(sql`
-    insert into ${alertDeliveries} (alert_id, user_id, item_id, channel)
-    select *, 'push' from unnest(
-      ${sql.param(pushAlerts.map(({ id }) => id))}::uuid[],
-      ${sql.param(pushAlerts.map(({ userId }) => userId))}::uuid[],
-      ${sql.param(pushAlerts.map(({ itemId }) => itemId))}::uuid[]
-    )`);
-
-  const alertsOfEachUser = Object.values(groupBy(pushAlerts, ({ userId }) => userId));
-  const requests = chunk(alertsOfEachUser, USERS_PER_PUSH_JOB).map((batch) => ({
-    data: { alertIds: batch.flat().map(({ id }) => id) },
+/** Inserts the alerts that do not exist yet, with a pending push where the rule asks for one. */
+async function insertAlerts(tx: Transaction, batch: NewAlert[], now: Date): Promise<UserAlerts[]> {
+  const rows = batch.map(({ rule, itemId, userId, matchReason }) => ({
+    ruleId: rule.id,
+    itemId,
+    userId,
+    teamId: rule.orgTeamId,
+    name: rule.name,
+    reason: matchReason,
   }));
-  await enqueueJobs(context.jobQueue, tx, deliverPushesJob, requests);
+  const pushRules = uniq(batch.map(({ rule }) => rule)).filter(({ channels }) =>
+    channels.includes("push"),
+  );
+  const result = await tx.execute<UserAlerts>(sql`
+    with new_alerts as (
+      insert into ${alerts}
+        (rule_id, item_id, user_id, org_team_id, rule_name, match_reason, created_at)
+      select *, ${now}::timestamptz from json_to_recordset(${JSON.stringify(rows)})
+        as input("ruleId" uuid, "itemId" uuid, "userId" uuid, "teamId" uuid, name text, reason text)
+      on conflict (item_id, user_id, rule_id) do nothing
+      returning id, rule_id, item_id, user_id
+    ), new_pushes as (
+      insert into ${alertDeliveries} (alert_id, user_id, item_id, channel)
+      select id, user_id, item_id, 'push' from new_alerts
+      where rule_id = any(${toUuidArray(pushRules.map(({ id }) => id))})
+      returning alert_id, user_id
+    )
+    select user_id as "userId", json_agg(alert_id) as "alertIds" from new_pushes group by user_id`);
+  return result.rows;
 }
 
-/** Commits the alerts that `changes` fire together with their deliveries. It is idempotent. */
-export async function createAlerts(context: Context, changes: ItemChange[]): Promise<void> {
+/** Keeps each user's alerts in one batch, so that their pushes can be grouped. */
+function splitIntoBatches(newAlerts: NewAlert[]): NewAlert[][] {
+  const alertsOfEachUser = Object.values(groupBy(newAlerts, ({ userId }) => userId));
+  return chunkBySize(alertsOfEachUser, ({ length }) => length, MAX_ALERTS_PER_TRANSACTION).map(
+    (batch) => batch.flat(),
+  );
+}
+
+/** Commits the alerts that `changes` fire, each together with its delivery. It is idempotent. */
+export async function createAlerts(context: Context, request: AlertRequest): Promise<void> {
+  const { changes, priority } = request;
   const matchRules = await getActiveRuleMatcher(context);
   const firedRules = changes.flatMap((change) =>
     findFiredRules(context.sources, matchRules, change),
   );
   if (firedRules.length === 0) return;
 
-  await context.db.transaction(async (tx) => {
-    const insertedBatches: NewAlert[][] = [];
-    for (const batch of chunk(await addRecipients(tx, firedRules), INSERT_BATCH_SIZE)) {
-      insertedBatches.push(await insertAlerts(tx, batch, context.clock.now()));
-    }
-    const newAlerts = insertedBatches.flat();
-
-    await schedulePushes(context, tx, newAlerts);
+  const newAlerts = await context.db.transaction(async (tx) => {
     await scheduleTeamPosts(context, tx, firedRules);
+    return addRecipients(tx, firedRules);
   });
+  let skippedCount = 0;
+  for (const batch of splitIntoBatches(newAlerts)) {
+    await context.db.transaction(async (tx) => {
+      const lockedAlerts = await lockReferences(tx, batch);
+      skippedCount += batch.length - lockedAlerts.length;
+      const pushAlerts = await insertAlerts(tx, lockedAlerts, context.clock.now());
+      await schedulePushes(context, tx, pushAlerts, priority);
+    });
+  }
+
+  // A deletion can roll back, and a rule can outlive its team. The repeat reads the rules again.
+  if (skippedCount > 0) {
+    await enqueueJobs(context.jobQueue, context.db, createAlertsJob, [
+      { data: request, priority, startAfter: REPEAT_DELAY_SECONDS },
+    ]);
+  }
 }

@@ -1,5 +1,5 @@
 import { range } from "es-toolkit";
-import { describe, expect, it, vi } from "vitest";
+import { describe, expect, it } from "vitest";
 
 import {
   changeCve,
@@ -13,10 +13,7 @@ import { storeTestEntries } from "../../../test/test-items.ts";
 import { createTestUser } from "../../../test/test-users.ts";
 import { startSession } from "../auth/sessions.ts";
 import type { Entry } from "../items/entry.ts";
-import type { ItemChange } from "../items/item-change.ts";
-import { createAlerts } from "./create-alerts.ts";
-import { deliverPushes } from "./deliver-pushes.ts";
-import { deliverPushesJob, matchItemsJob } from "./jobs.ts";
+import { deliverPushesJob } from "./jobs.ts";
 import { devices } from "./tables.ts";
 
 const { server, pushGateway } = setUpAlertServer();
@@ -26,16 +23,6 @@ const CVE_STORY = { cveIds: [CVE_ID] };
 
 const buildEntries = (count: number, fields: Partial<Entry> = {}) => range(count).map(() => fields);
 const listPushTitles = () => pushGateway.sends.map(({ payload }) => payload.title);
-
-/** Stores and matches an entry, and returns the alert ids of its push job without running it. */
-async function preparePushJob(entry: Partial<Entry>) {
-  const { jobQueue } = server.context;
-  await storeTestEntries(server, [entry]);
-  const [matchJob] = await jobQueue.fetch<{ changes: ItemChange[] }>(matchItemsJob.name);
-  await createAlerts(server.context, matchJob!.data.changes);
-  const [pushJob] = await jobQueue.fetch<{ alertIds: string[] }>(deliverPushesJob.name);
-  return pushJob!.data.alertIds;
-}
 
 describe("grouping", () => {
   it("sends one push for an item that matches two rules", async () => {
@@ -108,14 +95,16 @@ describe("grouping", () => {
     expect(listPushTitles()).toEqual(["Known exploited · All", "6 new alerts"]);
   });
 
-  it("pushes a CVE once when two workers race on two items that name it", async () => {
+  it("sends KEV listings as a summary of their own", async () => {
     await createSubscriber(server);
-    const jobs = [await preparePushJob(CVE_STORY), await preparePushJob(CVE_STORY)];
-    await Promise.all(
-      [...jobs, ...jobs].map((alertIds) => deliverPushes(server.context, { alertIds })),
-    );
+    const cveIds = range(6).map((index) => `CVE-2027-200${index}`);
+    for (const id of cveIds) await changeCve(server, { id, kev: true });
+    await publishEntries(server, [
+      ...buildEntries(2),
+      ...cveIds.map((id) => ({ kind: "kev_listing" as const, cveIds: [id] })),
+    ]);
 
-    expect(pushGateway.sends).toHaveLength(1);
+    expect(listPushTitles()).toEqual(["6 newly known exploited", "2 new alerts"]);
   });
 
   it("keeps a payload under 4 KB", async () => {
@@ -152,22 +141,18 @@ describe("failures", () => {
     ]);
   });
 
-  it("spreads the retries over 2 minutes, starting within seconds", async () => {
-    await createSubscriber(server);
-    pushGateway.isFailing = true;
-    const insertJobs = vi.spyOn(server.context.jobQueue, "insert");
-    await storeTestEntries(server, [{}]);
-    await server.runJobs({ withRetries: true });
-
-    const delays = insertJobs.mock.calls.flatMap(([, [job]]) => job!.startAfter ?? []);
-    insertJobs.mockRestore();
-    expect(delays).toEqual([5, 35, 80]);
+  it("has the queue back off between the retries", async () => {
+    expect(await server.context.jobQueue.getQueue(deliverPushesJob.name)).toMatchObject({
+      retryDelay: 15,
+      retryBackoff: true,
+    });
   });
 
   it("waits before a retry, and sends once the gateway recovers", async () => {
     const user = await createSubscriber(server);
     pushGateway.isFailing = true;
-    await publishEntries(server, [{}]);
+    await storeTestEntries(server, [{}]);
+    await expect(server.runJobs()).rejects.toThrow("refused 1 due items");
     pushGateway.isFailing = false;
     await server.runJobs();
     expect(await listInbox(user)).toMatchObject([{ deliveries: [{ status: "pending" }] }]);

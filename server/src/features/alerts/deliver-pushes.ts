@@ -1,7 +1,9 @@
+import { groupBy, partition, retry, uniq } from "es-toolkit";
+
 import type { Context } from "../../context.ts";
-import type { Transaction } from "../../db/database.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
-import { deliverPushesJob, type PushRequest } from "./jobs.ts";
+import type { JobAttempt } from "../../jobs/worker.ts";
+import { deliverPushesJob, PRIORITIES, type PushRequest } from "./jobs.ts";
 import {
   addToHistory,
   type DueItem,
@@ -9,96 +11,121 @@ import {
   planPushes,
   type PushHistory,
 } from "./plan-pushes.ts";
+import { acquireLease, type PushLease, releaseLease } from "./push-leases.ts";
 import { buildPushPayload } from "./push-payload.ts";
 import {
-  type DeliveryState,
-  loadPushHistories,
+  type DeliveryResult,
+  type DueAlert,
+  loadAlerts,
   loadDueItems,
-  lockPendingPushes,
-  saveDeliveryStates,
+  loadPushHistories,
+  saveDeliveryResults,
 } from "./push-queries.ts";
-import { type Push, sendPushes } from "./send-pushes.ts";
-import type { DeliveryReasonCode } from "./tables.ts";
+import { type Push, type PushOutcome, sendPushes } from "./send-pushes.ts";
 
-/** A brief failure costs seconds, and the last retry outlasts a 2-minute outage of the relay. */
-const RETRY_DELAYS_SECONDS = [5, 35, 80];
+/** The queue's own limit is higher, so that a job can still record its result after a crash. */
+const MAX_RETRY_COUNT = 3;
+const LEASE_WAIT_SECONDS = 1;
+/** About five minutes. The save is repeated in place, because repeating the job would send again. */
+const SAVE_RETRY_OPTIONS = { retries: 300, delay: 1000 };
 
-interface UserPlan {
-  dueItems: DueItem[];
-  pushes: (Push & { group: DueItem[] })[];
-  history: PushHistory;
-}
+type GroupPush = Push & { group: DueItem[] };
 
-/** The state of each of one user's alerts, by alert id, after `pushes` were attempted. */
-function getDeliveryStates(
-  { dueItems, pushes, history }: UserPlan,
-  failureCodes: Map<Push, DeliveryReasonCode>,
-): [string, DeliveryState][] {
-  const sentStates = new Map<DueItem, DeliveryState>();
-  for (const { group } of pushes.filter((push) => !failureCodes.has(push))) {
-    for (const dueItem of group) {
-      addToHistory(history, dueItem.item);
-      sentStates.set(dueItem, {
-        status: "sent",
-        reasonCode: group.length > 1 ? "summarised" : null,
-      });
+/** The result of each of one user's due items, given the `outcomes` of that user's pushes. */
+function getDeliveryResults(
+  userId: string,
+  dueItems: DueItem[],
+  history: PushHistory,
+  outcomes: PushOutcome<GroupPush>[],
+): DeliveryResult[] {
+  const states = new Map<DueItem, Pick<DeliveryResult, "status" | "reasonCode">>();
+  for (const { push, status, reasonCode } of outcomes) {
+    const summaryCode = push.group.length > 1 ? "summarised" : null;
+    for (const dueItem of push.group) {
+      states.set(dueItem, { status, reasonCode: reasonCode ?? summaryCode });
+      if (status === "sent") addToHistory(history, dueItem.item);
     }
   }
 
   // An item that the plan left out as a duplicate of a push that then failed shares its failure.
-  const pushFailureCodes = pushes.flatMap((push) => failureCodes.get(push) ?? []);
-  const failureCode = pushFailureCodes[0] ?? "gateway_error";
-  function getUnsentState({ item }: DueItem): DeliveryState {
+  const failureCode = outcomes.find(({ status }) => status === "failed")?.reasonCode ?? null;
+  function getDuplicateState({ item }: DueItem): Pick<DeliveryResult, "status" | "reasonCode"> {
     const skipCode = getSkipCode(history, item);
-    if (skipCode !== null) return { status: "skipped", reasonCode: skipCode };
-    if (failureCode === "gateway_error") return { status: "pending", reasonCode: null };
-    return { status: "failed", reasonCode: failureCode };
+    return skipCode === null
+      ? { status: "failed", reasonCode: failureCode }
+      : { status: "skipped", reasonCode: skipCode };
   }
 
-  return dueItems.flatMap((dueItem) => {
-    const state = sentStates.get(dueItem) ?? getUnsentState(dueItem);
-    return dueItem.alertIds.map((alertId): [string, DeliveryState] => [alertId, state]);
+  return dueItems.map((dueItem) => {
+    const { status, reasonCode } = states.get(dueItem) ?? getDuplicateState(dueItem);
+    return { userId, alertIds: dueItem.alertIds, status, reasonCode };
   });
 }
 
-async function attemptPushes(
-  context: Context,
-  tx: Transaction,
-  alertIds: string[],
-): Promise<Map<string, DeliveryState>> {
-  const dueItemsByUserId = await loadDueItems(tx, await lockPendingPushes(tx, alertIds));
-  const getHistory = await loadPushHistories(tx, dueItemsByUserId, context.clock.now());
-  const plans = Object.entries(dueItemsByUserId).map(([userId, dueItems]): UserPlan => {
-    const history = getHistory(userId);
-    const pushes = planPushes(dueItems, history).map((group) => ({
+async function attemptPushes(context: Context, dueAlerts: DueAlert[]): Promise<DeliveryResult[]> {
+  const dueItemsByUserId = await loadDueItems(context.db, dueAlerts);
+  const getHistory = await loadPushHistories(context.db, dueItemsByUserId, context.clock.now());
+  const userEntries = Object.entries(dueItemsByUserId);
+  const pushes = userEntries.flatMap(([userId, dueItems]) =>
+    planPushes(dueItems, getHistory(userId)).map((group) => ({
       userId,
       group,
       payload: buildPushPayload(group),
-    }));
-    return { dueItems, pushes, history };
-  });
+    })),
+  );
 
-  const allPushes = plans.flatMap(({ pushes }) => pushes);
-  const failureCodes = await sendPushes(context, tx, allPushes);
-  return new Map(plans.flatMap((plan) => getDeliveryStates(plan, failureCodes)));
+  const outcomesByUserId = groupBy(await sendPushes(context, pushes), ({ push }) => push.userId);
+  return userEntries.flatMap(([userId, dueItems]) =>
+    getDeliveryResults(userId, dueItems, getHistory(userId), outcomesByUserId[userId] ?? []),
+  );
 }
 
-/** Sends everything that is pending for the users of `alertIds`, and schedules a retry of the rest. */
+async function saveResults(
+  { db, clock, logger }: Context,
+  results: DeliveryResult[],
+  lease: PushLease,
+): Promise<void> {
+  try {
+    await db.transaction(async (tx) => {
+      await saveDeliveryResults(tx, results, clock.now());
+      await releaseLease(tx, lease);
+    });
+  } catch (error) {
+    logger.warn({ error }, "Push results were not saved");
+    throw error;
+  }
+}
+
+/**
+ * Sends the pending pushes of `alertIds`, with no transaction open. Throws if the gateway refused
+ * some, so that pg-boss retries those.
+ */
 export async function deliverPushes(
   context: Context,
-  { alertIds, failureCount = 0 }: PushRequest,
+  { alertIds, priority = PRIORITIES.immediate }: PushRequest,
+  { retryCount }: Pick<JobAttempt, "retryCount">,
 ): Promise<void> {
-  await context.db.transaction(async (tx) => {
-    const states = await attemptPushes(context, tx, alertIds);
-    const pendingIds = alertIds.filter((alertId) => states.get(alertId)?.status === "pending");
-    const startAfter = RETRY_DELAYS_SECONDS[failureCount];
-    if (startAfter === undefined) {
-      for (const id of pendingIds)
-        states.set(id, { status: "failed", reasonCode: "gateway_error" });
-    } else if (pendingIds.length > 0) {
-      const data = { alertIds: pendingIds, failureCount: failureCount + 1 };
-      await enqueueJobs(context.jobQueue, tx, deliverPushesJob, [{ data, startAfter }]);
-    }
-    await saveDeliveryStates(tx, states, context.clock.now());
-  });
+  const { db, jobQueue } = context;
+  const dueAlerts = await loadAlerts(db, alertIds);
+  const lease = await acquireLease(context, uniq(dueAlerts.map(({ userId }) => userId)));
+  const leasedUserIds = new Set(lease.userIds);
+  const [leasedAlerts, waitingAlerts] = partition(dueAlerts, ({ userId }) =>
+    leasedUserIds.has(userId),
+  );
+  if (waitingAlerts.length > 0) {
+    const data = { alertIds: waitingAlerts.map(({ id }) => id), priority };
+    await enqueueJobs(jobQueue, db, deliverPushesJob, [
+      { data, priority, startAfter: LEASE_WAIT_SECONDS },
+    ]);
+  }
+  if (leasedAlerts.length === 0) return;
+
+  const [retriedResults, finalResults] = partition(
+    await attemptPushes(context, leasedAlerts),
+    ({ reasonCode }) => reasonCode === "gateway_error" && retryCount < MAX_RETRY_COUNT,
+  );
+  await retry(() => saveResults(context, finalResults, lease), SAVE_RETRY_OPTIONS);
+  if (retriedResults.length > 0) {
+    throw new Error(`The push gateway refused ${retriedResults.length} due items`);
+  }
 }

@@ -11,6 +11,8 @@ export const DELIVERY_REASONS: Record<DeliveryReasonCode, string> = {
   push_disabled: "Push notifications are switched off in Settings.",
   no_device: "None of your devices allows notifications from Sevline.",
   gateway_error: "The notification service did not accept the push.",
+  gateway_timeout: "The notification service did not answer in time.",
+  result_not_reported: "The notification service took it, but does not report what happened next.",
   item_already_pushed: "You were already notified about this item.",
   cves_already_pushed: "You were notified about the same CVEs in the last 24 hours.",
   summarised: "Sent in one summary with other alerts.",
@@ -18,10 +20,20 @@ export const DELIVERY_REASONS: Record<DeliveryReasonCode, string> = {
   mail_refused: "The mail server did not accept the digest.",
 };
 
+/** The reasons of a push that left the server with an unknown result. */
+const UNCONFIRMED_CODES = new Set<DeliveryReasonCode | null>([
+  "gateway_timeout",
+  "result_not_reported",
+]);
+
 export const deliverySchema = z
   .object({
     channel: channelSchema,
     status: z.enum(DELIVERY_STATUSES).describe("`skipped` means that it would be a duplicate."),
+    isUnconfirmed: z
+      .boolean()
+      .optional()
+      .describe("True for a `sent` push whose result the relay did not report."),
     reason: z.string().nullable().describe("A sentence that can be shown to the user."),
     deliveredAt: z.date().nullable().describe("Set for a sent push or digest."),
   })
@@ -57,6 +69,7 @@ export async function listDeliveries(executor: Executor, alertIds: string[]): Pr
   return [
     ...ownRows.map((row) => ({
       ...row,
+      isUnconfirmed: UNCONFIRMED_CODES.has(row.reasonCode),
       reason: row.reasonCode === null ? null : DELIVERY_REASONS[row.reasonCode],
     })),
     ...webhookRows.map((row) => ({ ...row, deliveredAt: null })),

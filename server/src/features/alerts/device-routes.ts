@@ -1,6 +1,7 @@
 import { and, eq, inArray, ne } from "drizzle-orm";
 import { z } from "zod";
 
+import { getOnlyRow } from "../../db/database.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { consumeRateLimit } from "../auth/rate-limit.ts";
 import { sessions } from "../auth/tables.ts";
@@ -53,14 +54,16 @@ const sendTestPushRoute = defineRoute({
   operationId: "sendTestPush",
   summary: "Send a test notification to the user's devices",
   response: z
-    .object({ status: z.enum(["sent", "failed"]), reason: z.string().nullable() })
+    .object({
+      status: z.enum(["sent", "failed"]),
+      reason: z.string().nullable().describe("Why it failed, or why its result is unknown."),
+    })
     .meta({ id: "TestPushResult" }),
   async handle({ context, user }) {
     await consumeRateLimit(context, TEST_PUSH_LIMIT, user.id);
     const push = { userId: user.id, payload: TEST_PAYLOAD };
-    const failureCode = (await sendPushes(context, context.db, [push])).get(push);
-    if (failureCode === undefined) return { status: "sent" as const, reason: null };
-    return { status: "failed" as const, reason: DELIVERY_REASONS[failureCode] };
+    const { status, reasonCode } = getOnlyRow(await sendPushes(context, [push]));
+    return { status, reason: reasonCode && DELIVERY_REASONS[reasonCode] };
   },
 });
 

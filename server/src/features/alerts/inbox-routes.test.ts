@@ -2,6 +2,7 @@ import { range } from "es-toolkit";
 import { describe, expect, it } from "vitest";
 
 import { createSubscriber, listInbox, publishEntries } from "../../../test/test-alerts.ts";
+import { storeTestEntries } from "../../../test/test-items.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
 import { createTestUser, type TestUser } from "../../../test/test-users.ts";
 
@@ -76,6 +77,28 @@ describe("read state", () => {
     await user.api.post("/alerts/read-all").expect(204);
 
     expect([await getUnreadCount(user), await getUnreadCount(otherUser)]).toEqual([0, 2]);
+  });
+
+  it("leaves unread what arrived after the newest alert that the list showed", async () => {
+    const { user, alerts } = await createInbox(2);
+    server.clock.advance({ seconds: 1 });
+    await publishEntries(server, [{ title: "Later" }]);
+    await user.api.post("/alerts/read-all").query({ newestAlertId: alerts[0].id }).expect(204);
+
+    expect((await user.api.get("/alerts?unread=true")).body.items).toMatchObject([
+      { item: { title: "Later" } },
+    ]);
+  });
+
+  it("counts at most 100 unread alerts", async () => {
+    const user = await createSubscriber(server);
+    await storeTestEntries(
+      server,
+      range(101).map(() => ({})),
+    );
+    await server.runJobs({ withRetries: true });
+
+    expect(await getUnreadCount(user)).toBe(100);
   });
 
   it("marks the alerts of one item as read", async () => {

@@ -8,6 +8,7 @@ import {
   countUnreadAlerts,
   listAlerts,
   markAlertsRead,
+  MAX_UNREAD_COUNT,
   setAlertRead,
 } from "./inbox.ts";
 
@@ -28,7 +29,7 @@ const getUnreadCountRoute = defineRoute({
   method: "get",
   path: "/alerts/unread-count",
   operationId: "getUnreadAlertCount",
-  summary: "Count the user's unread alerts",
+  summary: `Count the user's unread alerts, up to ${MAX_UNREAD_COUNT}`,
   response: z.object({ count: z.int() }),
   async handle({ context, user }) {
     const unreadCounts = await countUnreadAlerts(context.db, [user.id]);
@@ -41,8 +42,11 @@ const markAlertsReadRoute = defineRoute({
   path: "/alerts/read-all",
   operationId: "markAlertsRead",
   summary: "Mark all of the user's alerts as read, or all for one item",
-  query: z.object({ itemId: z.uuid().optional() }),
-  handle: ({ context, user, query }) => markAlertsRead(context.db, user.id, query.itemId),
+  query: z.object({
+    itemId: z.uuid().optional(),
+    newestAlertId: z.uuid().optional().describe("Alerts created after this one stay unread."),
+  }),
+  handle: ({ context, user, query }) => markAlertsRead(context.db, user.id, query),
 });
 
 const updateAlertRoute = defineRoute({

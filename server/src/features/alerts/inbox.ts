@@ -1,8 +1,7 @@
-import { and, count, desc, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, lte, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Context } from "../../context.ts";
-import { equalsAny } from "../../db/bulk-rows.ts";
 import type { Executor } from "../../db/database.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import {
@@ -16,6 +15,9 @@ import { itemSummaryColumns, itemSummarySchema, toItemSummary } from "../items/i
 import { items } from "../items/tables.ts";
 import { deliverySchema, listDeliveries } from "./delivery-state.ts";
 import { alerts } from "./tables.ts";
+
+/** The app shows it as "99+". */
+export const MAX_UNREAD_COUNT = 100;
 
 export const alertSchema = z
   .object({
@@ -86,24 +88,41 @@ export async function setAlertRead(
 export async function markAlertsRead(
   executor: Executor,
   userId: string,
-  itemId?: string,
+  { itemId, newestAlertId }: { itemId?: string; newestAlertId?: string },
 ): Promise<void> {
-  const isOfItem = itemId === undefined ? undefined : eq(alerts.itemId, itemId);
+  const isOwn = eq(alerts.userId, userId);
+  const selectCreatedAt = (alertId: string) =>
+    executor
+      .select({ createdAt: alerts.createdAt })
+      .from(alerts)
+      .where(and(isOwn, eq(alerts.id, alertId)));
   await executor
     .update(alerts)
     .set({ read: true })
-    .where(and(eq(alerts.userId, userId), eq(alerts.read, false), isOfItem));
+    .where(
+      and(
+        isOwn,
+        eq(alerts.read, false),
+        itemId === undefined ? undefined : eq(alerts.itemId, itemId),
+        newestAlertId === undefined
+          ? undefined
+          : lte(alerts.createdAt, selectCreatedAt(newestAlertId)),
+      ),
+    );
 }
 
-/** A user without unread alerts has no entry. */
+/** Counts each user's unread alerts, up to `MAX_UNREAD_COUNT`. */
 export async function countUnreadAlerts(
   executor: Executor,
   userIds: string[],
 ): Promise<Map<string, number>> {
-  const rows = await executor
-    .select({ userId: alerts.userId, unreadCount: count() })
-    .from(alerts)
-    .where(and(equalsAny(alerts.userId, userIds), eq(alerts.read, false)))
-    .groupBy(alerts.userId);
-  return new Map(rows.map(({ userId, unreadCount }) => [userId, unreadCount]));
+  const { rows } = await executor.execute<{ id: string; unreadCount: number }>(sql`
+    select recipients.id, (
+      select count(*)::int from (
+        select from ${alerts} where ${alerts.userId} = recipients.id and not ${alerts.read}
+        limit ${MAX_UNREAD_COUNT}
+      ) as unread_alerts
+    ) as "unreadCount"
+    from unnest(${sql.param(userIds)}::uuid[]) as recipients(id)`);
+  return new Map(rows.map(({ id, unreadCount }) => [id, unreadCount]));
 }

@@ -1,13 +1,40 @@
 import { defineJob } from "../../jobs/job.ts";
 import type { ItemChange } from "../items/item-change.ts";
 
+/** pg-boss runs the highest first. A burst is split in two, and anything else goes before it. */
+export const PRIORITIES = { immediate: 2, urgentBurst: 1, otherBurst: 0 } as const;
+
+export type Priority = (typeof PRIORITIES)[keyof typeof PRIORITIES];
+
 export const matchItemsJob = defineJob<{ changes: ItemChange[] }>({ name: "match-items" });
+
+export interface AlertRequest {
+  changes: ItemChange[];
+  priority: Priority;
+}
+
+/** A part of a burst, or a repeat. It has its own queue, so that it never delays `match-items`. */
+export const createAlertsJob = defineJob<AlertRequest>({ name: "create-alerts" });
+
+export interface ReleaseRequest {
+  priority: Priority;
+  /** Releases what is held so far, without waiting for the rest of the burst. */
+  isEarly?: boolean;
+}
+
+export const releasePushesJob = defineJob<ReleaseRequest>({ name: "release-pushes" });
 
 export interface PushRequest {
   alertIds: string[];
-  /** How many earlier attempts the gateway failed. The default is 0. */
-  failureCount?: number;
+  /** The default is `immediate`. */
+  priority?: Priority;
 }
 
-/** The handler schedules the gateway's retries, so a crash or a database fault uses none of them. */
-export const deliverPushesJob = defineJob<PushRequest>({ name: "deliver-pushes" });
+/** The retries come after 15 to 30, 30 to 60 and 60 to 120 seconds. */
+export const deliverPushesJob = defineJob<PushRequest>({
+  name: "deliver-pushes",
+  retryDelay: 15,
+  retryDelayMax: 120,
+});
+
+export const pruneAlertsJob = defineJob({ name: "prune-alerts", policy: "stately" });

@@ -49,7 +49,7 @@ function compareDueItems(first: DueItem, second: DueItem): number {
 
 /**
  * Groups one user's due items into pushes, worst first, and leaves out duplicates. A group of
- * several items is a summary.
+ * several items is a summary; KEV listings get one of their own.
  */
 export function planPushes(dueItems: DueItem[], history: PushHistory): DueItem[][] {
   const plannedHistory = { itemIds: new Set(history.itemIds), cveIds: new Set(history.cveIds) };
@@ -61,7 +61,5 @@ export function planPushes(dueItems: DueItem[], history: PushHistory): DueItem[]
   }
 
   if (newItems.length <= MAX_SEPARATE_PUSH_COUNT) return newItems.map((dueItem) => [dueItem]);
-  const [kevListings, otherItems] = partition(newItems, isKevListing);
-  const groups = [...kevListings.map((dueItem) => [dueItem]), otherItems];
-  return groups.filter((group) => group.length > 0);
+  return partition(newItems, isKevListing).filter((group) => group.length > 0);
 }

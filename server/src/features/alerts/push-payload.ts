@@ -10,6 +10,7 @@ const MAX_REASON_LENGTH = 120;
 export const TEST_PAYLOAD: Push["payload"] = {
   title: "Test notification",
   body: "Sevline alerts will reach you like this.",
+  collapseId: "test",
   data: { type: "test" },
 };
 
@@ -23,16 +24,19 @@ function buildItemPayload(dueItem: DueItem): Push["payload"] {
   return {
     title: `${getHeadline(dueItem)} · ${ruleName}`,
     body: `${truncateText(item.title, MAX_ITEM_TITLE_LENGTH)}\n${truncateText(matchReason, MAX_REASON_LENGTH)}`,
+    collapseId: item.id,
     data: { type: "item", itemId: item.id },
   };
 }
 
 function buildSummaryPayload(worstItem: PushItem, dueItems: DueItem[]): Push["payload"] {
   const criticalCount = dueItems.filter(({ item }) => item.severity === "critical").length;
+  const subject = worstItem.kind === "kev_listing" ? "newly known exploited" : "new alerts";
   const worstTitle = truncateText(worstItem.title, MAX_ITEM_TITLE_LENGTH);
   return {
-    title: `${dueItems.length} new alerts${criticalCount > 0 ? `, ${criticalCount} Critical` : ""}`,
+    title: `${dueItems.length} ${subject}${criticalCount > 0 ? `, ${criticalCount} Critical` : ""}`,
     body: `${worstTitle}\nand ${dueItems.length - 1} more`,
+    collapseId: `summary-${worstItem.id}`,
     data: { type: "summary" },
   };
 }

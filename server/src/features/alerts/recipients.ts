@@ -1,7 +1,5 @@
-import { randomUUID } from "node:crypto";
-
 import { inArray } from "drizzle-orm";
-import { compact, groupBy, uniq } from "es-toolkit";
+import { compact, groupBy, memoize, uniq } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
@@ -10,7 +8,7 @@ import { routeToWebhooksJob, type TeamPost } from "../orgs/jobs.ts";
 import { teamMembers, WEBHOOK_CHANNELS } from "../orgs/tables.ts";
 import type { FiredRule } from "./find-fired-rules.ts";
 
-export type NewAlert = FiredRule & { id: string; userId: string };
+export type NewAlert = FiredRule & { userId: string };
 
 /** A rule alerts its `ownerId`, if it has one, and each member of its team. */
 export async function addRecipients(tx: Transaction, firedRules: FiredRule[]): Promise<NewAlert[]> {
@@ -18,15 +16,14 @@ export async function addRecipients(tx: Transaction, firedRules: FiredRule[]): P
   const members = await tx.select().from(teamMembers).where(inArray(teamMembers.teamId, teamIds));
   const membersByTeamId = groupBy(members, ({ teamId }) => teamId);
 
-  return firedRules.flatMap((firedRule) => {
-    const { ownerId, orgTeamId } = firedRule.rule;
+  const listUserIds = memoize(({ ownerId, orgTeamId }: FiredRule["rule"]) => {
     const memberIds = (membersByTeamId[orgTeamId ?? ""] ?? []).map(({ userId }) => userId);
-    return uniq(compact([ownerId, ...memberIds])).map((userId) => ({
-      ...firedRule,
-      id: randomUUID(),
-      userId,
-    }));
+    return uniq(compact([ownerId, ...memberIds]));
   });
+
+  return firedRules.flatMap(({ rule, itemId, matchReason }) =>
+    listUserIds(rule).map((userId) => ({ rule, itemId, matchReason, userId })),
+  );
 }
 
 function buildTeamPosts(firedRules: FiredRule[]): TeamPost[] {

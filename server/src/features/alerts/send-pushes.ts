@@ -3,7 +3,6 @@ import { groupBy, uniq } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import { equalsAny } from "../../db/bulk-rows.ts";
-import type { Executor } from "../../db/database.ts";
 import type { PushMessage, PushPayload, PushResult } from "../../gateways/push-gateway.ts";
 import { sessions, users } from "../auth/tables.ts";
 import { countUnreadAlerts } from "./inbox.ts";
@@ -14,44 +13,57 @@ export interface Push {
   payload: Omit<PushPayload, "badge">;
 }
 
-/** A push is sent once any device accepts it, so a retry never repeats it on that device. */
-function getFailureCode(results: PushResult[]): DeliveryReasonCode | null {
-  if (results.some(({ status }) => status === "sent")) return null;
-  return results.some(({ status }) => status === "failed") ? "gateway_error" : "no_device";
+interface PushState {
+  status: "sent" | "failed";
+  /** Null for a push that APNs or FCM accepted. */
+  reasonCode: DeliveryReasonCode | null;
 }
 
-async function handleFailures(
-  context: Context,
-  executor: Executor,
-  results: PushResult[],
-): Promise<void> {
+export type PushOutcome<Request extends Push> = PushState & { push: Request };
+
+/** The best result among the user's devices counts, so a retry never repeats a push on one. */
+function getPushState(results: PushResult[]): PushState {
+  const statuses = new Set(results.map(({ status }) => status));
+  if (statuses.has("sent")) return { status: "sent", reasonCode: null };
+  if (statuses.has("queued")) return { status: "sent", reasonCode: "result_not_reported" };
+  if (statuses.has("timedOut")) return { status: "sent", reasonCode: "gateway_timeout" };
+  return { status: "failed", reasonCode: statuses.has("failed") ? "gateway_error" : "no_device" };
+}
+
+/** Never throws, because the caller must record what was sent. */
+async function handleFailures({ db, logger }: Context, results: PushResult[]): Promise<void> {
   const errors = results.flatMap((result) => (result.status === "failed" ? [result.error] : []));
   if (errors.length > 0) {
-    context.logger.warn({ failureCount: errors.length, causes: uniq(errors) }, "Push failed");
+    logger.warn({ failureCount: errors.length, causes: uniq(errors) }, "Push failed");
   }
+  const timeoutCount = results.filter(({ status }) => status === "timedOut").length;
+  if (timeoutCount > 0) logger.warn({ timeoutCount }, "Push timed out");
+
   const unregisteredTokens = results
     .filter(({ status }) => status === "unregistered")
     .map(({ message }) => message.token);
-  if (unregisteredTokens.length > 0) {
-    await executor.delete(devices).where(equalsAny(devices.token, unregisteredTokens));
-  }
+  if (unregisteredTokens.length === 0) return;
+  await db
+    .delete(devices)
+    .where(equalsAny(devices.token, unregisteredTokens))
+    .catch((error: unknown) => logger.warn({ error }, "Unregistered push tokens were not removed"));
 }
 
-/** Sends each push to every device of its user. Returns the cause for each push that failed. */
-export async function sendPushes(
+/** Sends each push to every device of its user, and returns one outcome for each push. */
+export async function sendPushes<Request extends Push>(
   context: Context,
-  executor: Executor,
-  pushes: Push[],
-): Promise<Map<Push, DeliveryReasonCode>> {
+  pushes: Request[],
+): Promise<PushOutcome<Request>[]> {
   const gateway = context.gateways.push;
-  if (gateway === null) return new Map(pushes.map((push) => [push, "not_configured"]));
+  if (gateway === null) {
+    return pushes.map((push) => ({ push, status: "failed", reasonCode: "not_configured" }));
+  }
 
   const userIds = uniq(pushes.map(({ userId }) => userId));
-  const unreadCounts = await countUnreadAlerts(executor, userIds);
-  const rows = await executor
+  const unreadCounts = await countUnreadAlerts(context.db, userIds);
+  const rows = await context.db
     .select({
       userId: users.id,
-      pushEnabled: users.pushEnabled,
       device: { token: devices.token, platform: devices.platform },
     })
     .from(users)
@@ -60,11 +72,8 @@ export async function sendPushes(
       and(eq(sessions.userId, users.id), gt(sessions.expiresAt, context.clock.now())),
     )
     .leftJoin(devices, eq(devices.sessionId, sessions.id))
-    .where(equalsAny(users.id, userIds));
-  const enabledRowsByUserId = groupBy(
-    rows.filter(({ pushEnabled }) => pushEnabled),
-    ({ userId }) => userId,
-  );
+    .where(and(equalsAny(users.id, userIds), eq(users.pushEnabled, true)));
+  const enabledRowsByUserId = groupBy(rows, ({ userId }) => userId);
 
   function buildMessages({ userId, payload }: Push): PushMessage[] {
     const badge = unreadCounts.get(userId) ?? 0;
@@ -73,17 +82,16 @@ export async function sendPushes(
     );
   }
 
-  const messagesByPush = new Map(pushes.map((push) => [push, buildMessages(push)]));
-  const results = await gateway.send([...messagesByPush.values()].flat());
-  await handleFailures(context, executor, results);
+  const requests = pushes.map((push) => ({ push, messages: buildMessages(push) }));
+  const results = await gateway.send(requests.flatMap(({ messages }) => messages));
+  await handleFailures(context, results);
 
   const resultsByMessage = new Map(results.map((result) => [result.message, result]));
-  const failureCodes = new Map<Push, DeliveryReasonCode>();
-  for (const [push, messages] of messagesByPush) {
+  return requests.map(({ push, messages }) => {
+    if (!(push.userId in enabledRowsByUserId)) {
+      return { push, status: "failed", reasonCode: "push_disabled" };
+    }
     const pushResults = messages.flatMap((message) => resultsByMessage.get(message) ?? []);
-    const isEnabled = push.userId in enabledRowsByUserId;
-    const failureCode = isEnabled ? getFailureCode(pushResults) : "push_disabled";
-    if (failureCode !== null) failureCodes.set(push, failureCode);
-  }
-  return failureCodes;
+    return { push, ...getPushState(pushResults) };
+  });
 }

@@ -1,5 +1,14 @@
 import { sql } from "drizzle-orm";
-import { boolean, index, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  index,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { timestampColumn } from "../../db/columns.ts";
 import { sessions, users } from "../auth/tables.ts";
@@ -15,6 +24,8 @@ const DELIVERY_REASON_CODES = [
   "push_disabled",
   "no_device",
   "gateway_error",
+  "gateway_timeout",
+  "result_not_reported",
   "item_already_pushed",
   "cves_already_pushed",
   "summarised",
@@ -48,6 +59,10 @@ export const alerts = pgTable(
     unique().on(table.itemId, table.userId, table.ruleId),
     index().on(table.userId, table.createdAt, table.id),
     index().on(table.ruleId, table.createdAt),
+    index().on(table.createdAt),
+    index("alerts_unread_index")
+      .on(table.userId)
+      .where(sql`not ${table.read}`),
     index()
       .on(table.orgTeamId)
       .where(sql`${table.orgTeamId} is not null`),
@@ -71,12 +86,28 @@ export const alertDeliveries = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.alertId, table.channel] }),
-    index().on(table.userId, table.status, table.deliveredAt),
     index()
       .on(table.itemId, table.userId)
       .where(sql`${table.status} = 'sent'`),
   ],
 );
+
+/** The pushes of a burst, held so that each user's can be sent together. */
+export const heldPushes = pgTable(
+  "held_pushes",
+  {
+    priority: smallint().notNull(),
+    userId: uuid().notNull(),
+    alertIds: uuid().array().notNull(),
+  },
+  (table) => [index().on(table.priority, table.userId)],
+);
+
+/** The users to whom a job is sending pushes. */
+export const pushLeases = pgTable("push_leases", {
+  userId: uuid().primaryKey(),
+  expiresAt: timestampColumn().notNull(),
+});
 
 /** A push token belongs to the session that registered it last, and ends with that session. */
 export const devices = pgTable(

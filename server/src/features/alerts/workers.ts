@@ -2,19 +2,42 @@ import { defineWorker, type Worker } from "../../jobs/worker.ts";
 import { getActiveRuleMatcher } from "../rules/active-rules.ts";
 import { createAlerts } from "./create-alerts.ts";
 import { deliverPushes } from "./deliver-pushes.ts";
-import { deliverPushesJob, matchItemsJob } from "./jobs.ts";
+import {
+  deliverPushesJob,
+  createAlertsJob,
+  matchItemsJob,
+  pruneAlertsJob,
+  releasePushesJob,
+} from "./jobs.ts";
+import { matchItems } from "./match-items.ts";
+import { pruneAlerts } from "./prune-alerts.ts";
+import { releasePushes } from "./schedule-pushes.ts";
 
 export const alertWorkers: Worker[] = [
   defineWorker({
     job: matchItemsJob,
     pollingIntervalSeconds: 5,
+    concurrency: 2,
     prepare: getActiveRuleMatcher,
-    handle: (context, { changes }) => createAlerts(context, changes),
+    handle: (context, { changes }) => matchItems(context, changes),
+  }),
+  defineWorker({
+    job: createAlertsJob,
+    pollingIntervalSeconds: 5,
+    concurrency: 3,
+    handle: createAlerts,
+  }),
+  defineWorker({
+    job: releasePushesJob,
+    pollingIntervalSeconds: 1,
+    concurrency: 2,
+    handle: releasePushes,
   }),
   defineWorker({
     job: deliverPushesJob,
-    pollingIntervalSeconds: 5,
+    pollingIntervalSeconds: 2,
     concurrency: 4,
     handle: deliverPushes,
   }),
+  defineWorker({ job: pruneAlertsJob, cron: "17 * * * *", handle: pruneAlerts }),
 ];

@@ -1,0 +1,100 @@
+import { range } from "es-toolkit";
+import { describe, expect, it } from "vitest";
+
+import { createSubscriber, publishEntries, setUpAlertServer } from "../../../test/test-alerts.ts";
+import { storeTestEntries, takeItemChanges } from "../../../test/test-items.ts";
+import type { Severity } from "../../lib/severity.ts";
+import { createAlerts } from "./create-alerts.ts";
+import { type AlertRequest, createAlertsJob, deliverPushesJob, PRIORITIES } from "./jobs.ts";
+import { matchItems } from "./match-items.ts";
+import { releasePushes } from "./schedule-pushes.ts";
+import { alertDeliveries } from "./tables.ts";
+
+const { server, pushGateway } = setUpAlertServer();
+
+const buildEntries = (count: number, statedSeverity: Severity) =>
+  range(count).map(() => ({ statedSeverity }));
+const listPushTitles = () => pushGateway.sends.map(({ payload }) => payload.title);
+
+/** Imports three batches of 20 High and 2 Critical items, and splits each into jobs. */
+async function importBurst() {
+  for (const _ of range(3)) {
+    await storeTestEntries(server, [...buildEntries(20, "high"), ...buildEntries(2, "critical")]);
+    await matchItems(server.context, await takeItemChanges(server));
+  }
+}
+
+/** Runs the `create-alerts` job that a worker would take next, and returns its items' severity. */
+async function runNextAlertJob() {
+  const { jobQueue } = server.context;
+  const [job] = await jobQueue.fetch<AlertRequest>(createAlertsJob.name, {
+    ignoreStartAfter: true,
+  });
+  if (job === undefined) return null;
+  await createAlerts(server.context, job.data);
+  await jobQueue.complete(createAlertsJob.name, job.id);
+  return job.data.changes[0]!.current.severity;
+}
+
+/** Imports a burst and creates its alerts. Returns each job's severity, in the order of running. */
+async function createBurstAlerts() {
+  await importBurst();
+  const severities = [];
+  for (let severity; (severity = await runNextAlertJob());) severities.push(severity);
+  return severities;
+}
+
+describe("a burst", () => {
+  it("creates the alerts of every batch's Critical items first", async () => {
+    await createSubscriber(server);
+    const severities = await createBurstAlerts();
+
+    expect(severities).toEqual(["critical", "critical", "critical", "high", "high", "high"]);
+  });
+
+  it("reaches a user as one summary of the Critical items and one of the rest", async () => {
+    await createSubscriber(server);
+    await createBurstAlerts();
+    await server.runJobs({ withRetries: true });
+
+    expect(listPushTitles()).toEqual(["6 new alerts, 6 Critical", "60 new alerts"]);
+  });
+
+  it("leaves no delivery pending", async () => {
+    await createSubscriber(server);
+    await createSubscriber(server, { severities: ["critical"] });
+    await createBurstAlerts();
+    await server.runJobs({ withRetries: true });
+
+    const deliveries = await server.context.db.select().from(alertDeliveries);
+    expect(deliveries.map(({ status }) => status)).toEqual(range(72).map(() => "sent"));
+  });
+
+  it.each([
+    ["holds its pushes while alerts remain to be created", false, 0],
+    ["releases its first Critical pushes early", true, 1],
+  ])("%s", async (_, isEarly, expectedJobCount) => {
+    await createSubscriber(server);
+    await importBurst();
+    await runNextAlertJob();
+    await releasePushes(server.context, { priority: PRIORITIES.urgentBurst, isEarly });
+
+    expect(await server.context.jobQueue.findJobs(deliverPushesJob.name)).toHaveLength(
+      expectedJobCount,
+    );
+  });
+
+  it("does not hold back or absorb the push of an unrelated item", async () => {
+    await createSubscriber(server, { name: "All" });
+    await createBurstAlerts();
+    await publishEntries(server, [{ statedSeverity: "low" }]);
+
+    expect(listPushTitles()).toContain("Low · All");
+  });
+
+  it("queues no job for items that fire no rule", async () => {
+    await createSubscriber(server, { keywords: ["router"] });
+
+    expect(await createBurstAlerts()).toEqual([]);
+  });
+});

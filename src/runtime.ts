@@ -24,7 +24,7 @@ export function createRuntime(services: Services): Runtime {
     baseUrl: services.apiUrl,
     fetch: services.fetch,
     tokenStore: services.tokenStore,
-    onSessionExpired: () => store.dispatch(endSession()),
+    onSessionExpired: (reason) => store.dispatch(endSession(reason)),
   });
   return { services, queryClient, store, api };
 }

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { BackgroundNotificationTaskResult } from "expo-notifications";
+import { BackgroundNotificationTaskResult, setNotificationHandler } from "expo-notifications";
 import { defineTask } from "expo-task-manager";
 
 import { openedItemStorage } from "@/lib/offline/item-storage";
@@ -107,4 +107,33 @@ test.each([
   await runTask(payload);
 
   expect(api.getRequests("GET /alerts")).toEqual([]);
+});
+
+describe("a push that arrives after a sign-out", () => {
+  test("is not shown in the foreground", async () => {
+    launchInBackground({ isSignedIn: false });
+    const [{ handleNotification }] = (setNotificationHandler as jest.Mock).mock.lastCall;
+
+    expect(Object.values(await handleNotification())).toEqual([false, false, false, false]);
+  });
+
+  test("is removed in the background", async () => {
+    const { services, runTask } = launchInBackground({ isSignedIn: false });
+    jest.spyOn(services.notifications, "clearNotifications");
+
+    await runTask();
+
+    expect(services.notifications.clearNotifications).toHaveBeenCalled();
+  });
+
+  test("finishes the sign-out", async () => {
+    const { api, services, runTask } = launchInBackground({ isSignedIn: false });
+    await services.tokenStore.savePendingSignOuts(["refresh-token"]);
+
+    await runTask();
+
+    expect(api.getRequests("POST /auth/signout")).toMatchObject([
+      { body: { refreshToken: "refresh-token" } },
+    ]);
+  });
 });

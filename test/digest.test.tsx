@@ -1,8 +1,10 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { Schemas } from "@/lib/api/types";
 
 import { renderApp } from "./support/render-app";
+import { getDialog } from "./support/screen-queries";
+import { advanceTime, pressButton, pressDialogButton } from "./support/user-steps";
 
 function renderDigest(fields: Partial<Schemas["Digest"]> = {}) {
   return renderApp({
@@ -64,4 +66,51 @@ test("a digest limited to the rules with the email channel says so", async () =>
 
   expect(await screen.findByRole("button", { name: "OpenSSL" })).toBeOnTheScreen();
   expect(screen.getByText(/^Only the rules that have Email digest/)).toBeOnTheScreen();
+});
+
+test("a team's rule names its team and does not open the editor", async () => {
+  await renderDigest({ coveredRules: [{ id: "rule-1", name: "OpenSSL", teamName: "SOC" }] });
+
+  expect(await screen.findByText("Team: SOC")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /OpenSSL/ })).toBeNull();
+});
+
+describe("a stale screen", () => {
+  async function chooseHourAfterChange(changes: Partial<Schemas["Digest"]>) {
+    const { api } = await renderDigest({ frequency: "daily" });
+    await pressButton("Time, 08:00");
+    Object.assign(api.state.digest, changes);
+    if ("hour" in changes) {
+      const detail = "Not saved.";
+      api.failNext("PUT /digest", {
+        status: 409,
+        code: "edit_conflict",
+        detail,
+        currentValues: changes,
+      });
+    }
+    fireEvent.press(screen.getByRole("radio", { name: "18:00" }));
+    await advanceTime();
+    return api;
+  }
+
+  test("sends only the chosen field, with the value that it showed", async () => {
+    const api = await chooseHourAfterChange({ frequency: "off" });
+
+    expect(api.getRequests("PUT /digest")[0]?.body).toEqual({ hour: 18, expected: { hour: 8 } });
+  });
+
+  test("shows the unseen value before replacing it", async () => {
+    await chooseHourAfterChange({ hour: 6 });
+
+    expect(getDialog().getByText(/Time: 06:00/)).toBeOnTheScreen();
+  });
+
+  test("takes the unseen value when the user declines", async () => {
+    await chooseHourAfterChange({ hour: 6 });
+
+    await pressDialogButton("Keep editing");
+
+    expect(screen.getByRole("button", { name: "Time, 06:00" })).toBeOnTheScreen();
+  });
 });

@@ -10,7 +10,6 @@ import { unwrapData } from "@/lib/api/client";
 
 import { SAMPLE_TOKENS } from "../dev/in-memory-api/features/session";
 import { renderApp, renderScreen } from "./support/render-app";
-import { SignOutScreen } from "./support/sign-out-screen";
 
 const UNAUTHORIZED = { status: 401, code: "unauthorized", detail: "Sign in again." };
 
@@ -47,27 +46,6 @@ test("starting a session opens the feed", async () => {
   await waitFor(() => expect(getPathname()).toBe("/feed"));
 });
 
-test("signing out revokes the refresh token", async () => {
-  const { api, user, getPathname } = await renderScreen(SignOutScreen);
-
-  await user.press(screen.getByRole("button", { name: "Sign out" }));
-
-  await waitFor(() => expect(getPathname()).toBe("/welcome"));
-  expect(api.getRequests("POST /auth/signout")[0]?.body).toEqual({
-    refreshToken: SAMPLE_TOKENS.refreshToken,
-  });
-});
-
-test("signing out while offline removes the tokens", async () => {
-  const { api, services, user, getPathname } = await renderScreen(SignOutScreen);
-  api.setOffline(true);
-
-  await user.press(screen.getByRole("button", { name: "Sign out" }));
-
-  await waitFor(() => expect(getPathname()).toBe("/welcome"));
-  expect(await services.tokenStore.loadTokens()).toBeNull();
-});
-
 test("a session that cannot be refreshed returns to the welcome screen", async () => {
   const { api, user, getPathname } = await renderScreen(SaveScreen);
   api.failNext("PATCH /me", UNAUTHORIZED);
@@ -76,6 +54,16 @@ test("a session that cannot be refreshed returns to the welcome screen", async (
   await user.press(screen.getByRole("button", { name: "Save" }));
 
   await waitFor(() => expect(getPathname()).toBe("/welcome"));
+});
+
+test("the welcome screen says why the server ended the session", async () => {
+  const { api, user } = await renderScreen(SaveScreen);
+  api.failNext("PATCH /me", UNAUTHORIZED);
+  api.failNext("POST /auth/refresh", { ...UNAUTHORIZED, detail: "Your password was changed." });
+
+  await user.press(screen.getByRole("button", { name: "Save" }));
+
+  expect(await screen.findByText("Your password was changed.")).toBeOnTheScreen();
 });
 
 test("a mutation refused by a tier limit opens the paywall for that feature", async () => {

@@ -9,6 +9,7 @@ import { PreviewSwitch } from "./switch";
 import { syncPreviewTheme } from "./theme-sync";
 
 const TOKENS_KEY = "sevline.tokens";
+const PENDING_SIGN_OUTS_KEY = "sevline.pendingSignOuts";
 
 async function downloadFile({ fileName, mimeType, content }: SharedFile): Promise<void> {
   const link = document.createElement("a");
@@ -24,6 +25,10 @@ export const browserServices = {
     loadTokens: async () => JSON.parse(localStorage.getItem(TOKENS_KEY) ?? "null"),
     saveTokens: async (tokens) => localStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)),
     clearTokens: async () => localStorage.removeItem(TOKENS_KEY),
+    loadPendingSignOuts: async () =>
+      JSON.parse(localStorage.getItem(PENDING_SIGN_OUTS_KEY) ?? "[]"),
+    savePendingSignOuts: async (refreshTokens) =>
+      localStorage.setItem(PENDING_SIGN_OUTS_KEY, JSON.stringify(refreshTokens)),
   },
   dialogs: inAppDialogs,
   sharing: {
@@ -36,6 +41,7 @@ export const browserServices = {
       if (isConfirmed) await navigator.clipboard.writeText(text);
     },
     shareFile: downloadFile,
+    deleteSharedFiles: async () => {},
   },
   openLink: async (url) => void window.open(url, "_blank", "noopener"),
   setNativeColorScheme(colorScheme) {

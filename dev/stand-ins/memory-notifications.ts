@@ -6,6 +6,7 @@ export interface MemoryNotifications extends NotificationService {
   /** The user's answer to the system prompt. */
   promptResult: PermissionStatus;
   badgeCount: number;
+  isRegistered: boolean;
   emitToken(token: string): void;
   emitReceipt(): void;
   emitTap(data: unknown): void;
@@ -30,6 +31,7 @@ export function createMemoryNotifications(
     permissionStatus,
     promptResult: "granted",
     badgeCount: 0,
+    isRegistered: false,
     getPermissionStatus: async () => notifications.permissionStatus,
     async requestPermission() {
       if (notifications.permissionStatus === "undetermined") {
@@ -38,7 +40,13 @@ export function createMemoryNotifications(
       return notifications.permissionStatus;
     },
     openSettings: async () => {},
-    getDeviceToken: async () => deviceToken,
+    async getDeviceToken() {
+      notifications.isRegistered = true;
+      return deviceToken;
+    },
+    async unregisterDevice() {
+      notifications.isRegistered = false;
+    },
     async setBadgeCount(count) {
       notifications.badgeCount = count;
     },

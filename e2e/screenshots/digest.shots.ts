@@ -1,8 +1,8 @@
 import { unwrapData } from "@/lib/api/client";
 
-import { waitForMail } from "../support/account-steps";
+import { confirmEmail, waitForMail } from "../support/account-steps";
 import { captureScreen } from "../support/capture-screen";
-import { runDigests, setSubscription } from "../support/dev-controls";
+import { publishItem, runDigests, setSubscription } from "../support/dev-controls";
 import { expect, test } from "../support/fixtures";
 
 test("digest", async ({ page, signUp }) => {
@@ -19,6 +19,11 @@ test("digest", async ({ page, signUp }) => {
     await unwrapData(api.POST("/rules", { body: { name, keywords: [name] } }));
   }
   await page.getByRole("radio", { name: "Weekly" }).click();
+  await expect(page.getByText("Confirm your address first")).toBeVisible();
+  await captureScreen(page, "digest-unconfirmed");
+
+  await confirmEmail(api, email);
+  await page.reload();
   await expect(page.getByText(/^Mon \d+/)).toBeVisible();
   await captureScreen(page, "digest");
 
@@ -28,6 +33,38 @@ test("digest", async ({ page, signUp }) => {
   await page.getByRole("radio", { name: "09:00" }).click();
   await page.getByRole("button", { name: "Day, Monday" }).click();
   await captureScreen(page, "digest-day");
+});
+
+test("digest of a team member", async ({ page, signInAs }) => {
+  await signInAs("Enterprise member", "/digest");
+  await expect(page.getByText(/^Team: /).first()).toBeVisible();
+  await captureScreen(page, "digest-team");
+});
+
+test("time zone search", async ({ page, signUp }) => {
+  await signUp("/time-zone");
+  await page.getByPlaceholder("City or country").fill("portland");
+  await captureScreen(page, "time-zone-search");
+});
+
+test("long digest email", async ({ page, signUp }) => {
+  const { email, api } = await signUp();
+  await setSubscription(email, "pro_monthly", "active");
+  await confirmEmail(api, email);
+  const body = { name: "Quillgate", keywords: ["quillgate"], severities: [] };
+  await unwrapData(api.POST("/rules", { body }));
+  const { nextSendAt } = await unwrapData(api.PUT("/digest", { body: { frequency: "daily" } }));
+  for (let index = 0; index < 26; index += 1) {
+    const title = `Quillgate ${index + 1}.2 lets a remote user read another tenant's files`;
+    await publishItem({ title, severity: index < 23 ? "high" : "low" });
+  }
+  await runDigests(nextSendAt!);
+
+  const { html } = await waitForMail(email, "digest");
+  await page.goto("about:blank");
+  await page.setContent(html);
+  await page.getByText("unsubscribe").scrollIntoViewIfNeeded();
+  await captureScreen(page, "email-digest-end");
 });
 
 test("digest email", async ({ page, signInAs }) => {

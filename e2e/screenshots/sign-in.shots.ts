@@ -1,12 +1,16 @@
+import { unwrapData } from "@/lib/api/client";
+
 import {
   enableTwoFactor,
   enterWrongTotpCode,
   openSignIn,
   submitSignIn,
   waitForMail,
+  waitForMailedCode,
 } from "../support/account-steps";
 import { captureScreen } from "../support/capture-screen";
 import { expect, test } from "../support/fixtures";
+import { clickButton, fillField } from "../support/page-steps";
 
 test("welcome and its forms", async ({ page }) => {
   await page.goto("/");
@@ -65,4 +69,34 @@ test("challenge", async ({ page, signUp }) => {
   await page.goto("/challenge");
   await expect(page.getByText("That took too long")).toBeVisible();
   await captureScreen(page, "challenge-expired");
+});
+
+test("password reset with two-factor on", async ({ page, signUp }) => {
+  const { email, password, api } = await signUp();
+  await enableTwoFactor(api);
+  await unwrapData(api.POST("/auth/reset/request", { body: { email } }));
+  await openSignIn(page);
+  await page.goto(`/reset-password?email=${email}`);
+  await clickButton(page, "I already have a code");
+  await fillField(page, "Code", await waitForMailedCode(email, "reset code"));
+  await fillField(page, "New password", password);
+  await clickButton(page, "Set new password");
+  await expect(page.getByText("Your password was changed")).toBeVisible();
+  await captureScreen(page, "challenge-after-reset");
+
+  for (let attemptNumber = 1; attemptNumber <= 5; attemptNumber += 1)
+    await enterWrongTotpCode(page);
+  await expect(page.getByRole("timer")).toBeVisible();
+  await captureScreen(page, "locked-after-reset");
+});
+
+test("ended session", async ({ page, signUp }) => {
+  const { email, password, api } = await signUp();
+  await openSignIn(page);
+  await submitSignIn(page, { email, password });
+  await expect(page).toHaveURL("/feed");
+  await unwrapData(api.POST("/me/password", { body: { password, newPassword: `${password}!` } }));
+  await page.reload();
+  await expect(page.getByText("You were signed out")).toBeVisible();
+  await captureScreen(page, "welcome-signed-out");
 });

@@ -57,3 +57,16 @@ export async function waitForMail(email: string, subjectText: string): Promise<M
   await expect.poll(findMail, { timeout: 45_000 }).toBeDefined();
   return (await findMail())!;
 }
+
+/** Waits for a message to `email` whose subject holds `subjectText`, and returns its code. */
+export async function waitForMailedCode(email: string, subjectText: string): Promise<string> {
+  const { text } = await waitForMail(email, subjectText);
+  return /^\w{5}-\w{5}$/m.exec(text)![0];
+}
+
+/** Confirms the account's address through the API. */
+export async function confirmEmail(api: ApiClient, email: string): Promise<void> {
+  await unwrapData(api.POST("/me/email/code"));
+  const code = await waitForMailedCode(email, "confirmation code");
+  await unwrapData(api.POST("/me/email/confirm", { body: { code } }));
+}

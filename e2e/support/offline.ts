@@ -50,3 +50,15 @@ export async function scrollToText(page: Page, text: string): Promise<void> {
     await expect(page.getByText(text).first()).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [0] });
 }
+
+/** Lets the next request to `path` reach the server, and drops its response. */
+export async function loseNextResponse(page: Page, path: string): Promise<void> {
+  await page.route(
+    `${API_URL}${path}`,
+    async (route) => {
+      await route.fetch();
+      await route.abort("connectionreset");
+    },
+    { times: 1 },
+  );
+}

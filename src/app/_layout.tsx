@@ -2,6 +2,7 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, type ReactElement } from "react";
 
 import { DialogHost } from "@/components/dialogs/dialog-host";
+import { LinkResumer } from "@/components/navigation/link-resumer";
 import { RootStack } from "@/components/navigation/root-stack";
 import { SystemTheme } from "@/components/navigation/system-theme";
 import { ToastProvider } from "@/components/ui/toast";
@@ -17,6 +18,7 @@ export default function RootLayout(): ReactElement {
     <SystemTheme>
       <ToastProvider>
         <RootStack />
+        <LinkResumer />
         <DialogHost />
       </ToastProvider>
     </SystemTheme>

@@ -10,17 +10,19 @@ import { QueryList } from "@/components/ui/query-list";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { useUpdateMe } from "@/hooks/account/use-account";
 import { useMe } from "@/hooks/session/use-me";
-import { formatTimeZone, getDeviceTimeZone, searchTimeZones } from "@/lib/account/time-zones";
+import { searchTimeZones } from "@/lib/account/search-time-zones";
+import { formatTimeZone, getDeviceTimeZone } from "@/lib/account/time-zones";
 
 export default function TimeZoneScreen(): ReactElement {
   const meQuery = useMe();
   const updateMe = useUpdateMe();
   const [searchText, setSearchText] = useState("");
-  const selectedName = meQuery.data?.timezone;
+  const me = meQuery.data;
+  const selectedName = me?.timezone;
   const deviceName = getDeviceTimeZone();
 
   function selectTimeZone(timezone: string): void {
-    updateMe.mutate({ timezone });
+    if (me && timezone !== me.timezone) updateMe.mutate({ original: me, edited: { timezone } });
     router.back();
   }
 
@@ -51,10 +53,10 @@ export default function TimeZoneScreen(): ReactElement {
       <SearchBar value={searchText} onChangeText={setSearchText} placeholder="City or country" />
       <QueryList
         query={meQuery}
-        items={meQuery.data && searchTimeZones(searchText)}
-        getItemKey={(option) => option.name}
-        renderItem={({ name, description }) => (
-          <ListSection>{renderRow(name, description)}</ListSection>
+        items={me && searchTimeZones(searchText)}
+        getItemKey={(option) => option.zoneName}
+        renderItem={({ zoneName, description }) => (
+          <ListSection>{renderRow(zoneName, description)}</ListSection>
         )}
         header={searchText === "" && suggestions}
         skeleton={<ListSkeleton rowCount={1} />}

@@ -6,12 +6,15 @@ import { StyleSheet } from "react-native-unistyles";
 import { LegalLinks } from "@/components/auth/legal-links";
 import { TestLogins } from "@/components/auth/test-logins";
 import { WelcomeIllustration } from "@/components/auth/welcome-illustration";
+import { Banner } from "@/components/ui/banner";
 import { BrandMark } from "@/components/ui/brand-mark";
 import { Button } from "@/components/ui/button";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { Text } from "@/components/ui/text";
+import { useAppSelector } from "@/store/store";
 
 export default function WelcomeScreen(): ReactElement {
+  const endReason = useAppSelector((state) => state.session.endReason);
   return (
     <ScrollPage isFullScreen>
       <View style={styles.brand}>
@@ -20,8 +23,11 @@ export default function WelcomeScreen(): ReactElement {
           Sevline
         </Text>
       </View>
+      {endReason && (
+        <Banner tone="high" icon="signOut" title="You were signed out" message={endReason} />
+      )}
       <View style={styles.hero}>
-        <WelcomeIllustration />
+        {!endReason && <WelcomeIllustration />}
         <View style={styles.texts}>
           <Text role="heading" variant="display" typeface="serif">
             Hear about what affects you

@@ -7,6 +7,7 @@ import { Provider as StoreProvider } from "react-redux";
 import { ApiContext } from "@/hooks/use-api";
 import { syncQueryFocus } from "@/lib/api/query-client";
 import { retryFailedQueries } from "@/lib/api/query-retries";
+import { watchPendingSignOuts } from "@/lib/auth/pending-sign-outs";
 import { persistQueries } from "@/lib/offline/offline-cache";
 import { watchOnlineState } from "@/lib/offline/online-state";
 import type { Runtime } from "@/runtime";
@@ -25,6 +26,7 @@ export function AppProviders({ runtime, children }: AppProvidersProps): ReactEle
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => syncQueryFocus(), []);
+  useEffect(() => watchPendingSignOuts(services), [services]);
   useEffect(() => retryFailedQueries(queryClient), [queryClient]);
   useEffect(
     () => watchOnlineState(api, queryClient, services.watchNetwork),

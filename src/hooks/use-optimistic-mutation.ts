@@ -6,6 +6,7 @@ import {
 } from "@tanstack/react-query";
 
 import { useToast } from "@/components/ui/toast";
+import { useSaveChanges } from "@/hooks/use-save-changes";
 import { buildOptimisticOptions, type OptimisticMutation } from "@/lib/api/optimistic-mutation";
 
 /** A mutation that updates the cache at once and rolls its change back if the request fails. */
@@ -15,20 +16,36 @@ export function useOptimisticMutation<Change, Result>(
   return useMutation(buildOptimisticOptions(useQueryClient(), mutation));
 }
 
-/** Merges the variables into the object cached at `queryKey`, and shows the cause of a failure. */
-export function useOptimisticUpdate<Changes extends object>(
-  queryKey: QueryKey,
-  sendChange: (changes: Changes) => Promise<void>,
-): UseMutationResult<void, Error, Changes> {
+/** `original` holds the values that the screen showed when the user chose `edited`. */
+export interface SettingsEdit<Fields> {
+  original: Fields;
+  edited: Partial<Fields>;
+}
+
+interface SettingsUpdate<Fields> {
+  queryKey: QueryKey;
+  sendChanges: (body: Partial<Fields> & { expected: Partial<Fields> }) => Promise<unknown>;
+  describeValues: (values: Partial<Fields>) => string[];
+}
+
+/**
+ * Merges an edit into the object cached at `queryKey`, and saves only the edited fields. It asks
+ * before replacing a value that the screen did not show, and shows the cause of a failure.
+ */
+export function useOptimisticUpdate<Fields extends object>({
+  queryKey,
+  ...saveOptions
+}: SettingsUpdate<Fields>): UseMutationResult<unknown, Error, SettingsEdit<Fields>> {
   const queryClient = useQueryClient();
+  const saveChanges = useSaveChanges();
   const { showErrorToast } = useToast();
-  return useOptimisticMutation({
+  return useOptimisticMutation<SettingsEdit<Fields>, unknown>({
     queueName: queryKey.join("/"),
     queryKeys: [queryKey],
     shouldAwaitRefetch: true,
-    sendChange,
-    updateCache: (changes) =>
-      queryClient.setQueryData<object>(queryKey, (data) => data && { ...data, ...changes }),
+    sendChange: (edit) => saveChanges<Partial<Fields>, unknown>({ ...edit, ...saveOptions }),
+    updateCache: ({ edited }) =>
+      queryClient.setQueryData<object>(queryKey, (data) => data && { ...data, ...edited }),
     onError: showErrorToast,
   });
 }

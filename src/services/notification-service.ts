@@ -9,8 +9,10 @@ export interface NotificationService {
   /** Shows the system prompt if the status is "undetermined", and resolves to the new status. */
   requestPermission(): Promise<PermissionStatus>;
   openSettings(): Promise<void>;
-  /** Resolves to the APNs or FCM token. */
+  /** Registers with APNs or FCM, and resolves to the token. */
   getDeviceToken(): Promise<string>;
+  /** Stops pushes until the next `getDeviceToken`. On Android it rejects without a connection. */
+  unregisterDevice(): Promise<void>;
   setBadgeCount(count: number): Promise<void>;
   /** Removes the delivered notifications and the app icon's badge. */
   clearNotifications(): Promise<void>;

@@ -5,8 +5,10 @@ export interface SharedFile {
   content: string;
 }
 
-/** Opens the share sheet. Both methods also resolve when the user dismisses it. */
+/** Opens the share sheet. Sharing also resolves when the user dismisses it. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copies that `shareFile` keeps for the receiving app to read. */
+  deleteSharedFiles(): Promise<void>;
 }

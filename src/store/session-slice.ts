@@ -1,17 +1,29 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import { addPendingSignOut, finishSignOuts } from "@/lib/auth/pending-sign-outs";
 import { clearOfflineCache, restoreOfflineCache } from "@/lib/offline/offline-cache";
 import { clearRecentQueries } from "@/lib/search/recent-queries";
 import type { Tokens } from "@/services/token-store";
 import type { AppThunk } from "@/store/thunk";
 
+interface SessionState {
+  isSignedIn: boolean;
+  /** Why the server ended the last session, in the user's words. Null after a sign-out. */
+  endReason: string | null;
+}
+
+const initialState: SessionState = { isSignedIn: false, endReason: null };
+
 /** The tokens stay in the `TokenStore`; the store only records whether a session exists. */
 export const sessionSlice = createSlice({
   name: "session",
-  initialState: { isSignedIn: false },
+  initialState,
   reducers: {
-    sessionStarted: () => ({ isSignedIn: true }),
-    sessionEnded: () => ({ isSignedIn: false }),
+    sessionStarted: () => ({ isSignedIn: true, endReason: null }),
+    sessionEnded: (_state, action: PayloadAction<string | null>) => ({
+      isSignedIn: false,
+      endReason: action.payload,
+    }),
   },
 });
 
@@ -35,14 +47,27 @@ export function startSession({ accessToken, refreshToken }: Tokens): AppThunk {
   };
 }
 
-/** Removes the session and the account's cached data from this device. */
-export function endSession(): AppThunk {
+/** Removes the session and the account's data from this device. One failed step stops no other. */
+export function endSession(endReason: string | null = null): AppThunk {
   return async (dispatch, _getState, { services, queryClient }) => {
     await services.tokenStore.clearTokens();
-    dispatch(sessionEnded());
+    dispatch(sessionEnded(endReason));
     queryClient.clear();
-    await clearOfflineCache();
-    await services.notifications.clearNotifications();
-    await clearRecentQueries();
+    await Promise.allSettled([
+      services.notifications.unregisterDevice(),
+      services.notifications.clearNotifications(),
+      services.sharing.deleteSharedFiles(),
+      clearOfflineCache(),
+      clearRecentQueries(),
+    ]);
+  };
+}
+
+/** Ends the session on this device at once, and on the server as soon as it can be reached. */
+export function signOut(): AppThunk {
+  return async (dispatch, _getState, { services }) => {
+    // A keychain that cannot be written must not keep the user signed in.
+    await addPendingSignOut(services.tokenStore).catch(() => {});
+    await Promise.all([dispatch(endSession()), finishSignOuts(services)]);
   };
 }

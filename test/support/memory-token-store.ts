@@ -2,6 +2,7 @@ import type { Tokens, TokenStore } from "@/services/token-store";
 
 export function createMemoryTokenStore(initialTokens: Tokens | null): TokenStore {
   let tokens = initialTokens;
+  let pendingSignOuts: string[] = [];
   return {
     loadTokens: async () => tokens,
     saveTokens: async (nextTokens) => {
@@ -9,6 +10,10 @@ export function createMemoryTokenStore(initialTokens: Tokens | null): TokenStore
     },
     clearTokens: async () => {
       tokens = null;
+    },
+    loadPendingSignOuts: async () => pendingSignOuts,
+    savePendingSignOuts: async (refreshTokens) => {
+      pendingSignOuts = refreshTokens;
     },
   };
 }

@@ -3,5 +3,5 @@ import { useSignOut } from "@/hooks/session/use-session";
 
 export function SignOutScreen() {
   const signOut = useSignOut();
-  return <Button label="Sign out" onPress={() => signOut.mutate()} />;
+  return <Button label="Sign out" onPress={() => void signOut()} />;
 }

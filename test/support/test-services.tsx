@@ -25,7 +25,11 @@ export function createTestServices(api: InMemoryApi, tokens: Tokens | null): Ser
     watchNetwork: () => () => {},
     tokenStore: createMemoryTokenStore(tokens),
     dialogs: inAppDialogs,
-    sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    sharing: {
+      shareText: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+      deleteSharedFiles: jest.fn(async () => {}),
+    },
     openLink: jest.fn(async () => {}),
     setNativeColorScheme: jest.fn(),
     billing: {

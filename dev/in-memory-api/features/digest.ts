@@ -1,3 +1,5 @@
+import { omit } from "es-toolkit";
+
 import type { Schemas } from "@/lib/api/types";
 
 import type { Handlers } from "../handler";
@@ -23,5 +25,5 @@ export function createDigestState(): DigestState {
 
 export const digestHandlers: Handlers<DigestState> = {
   "GET /digest": ({ state }) => state.digest,
-  "PUT /digest": ({ state, body }) => Object.assign(state.digest, body),
+  "PUT /digest": ({ state, body }) => Object.assign(state.digest, omit(body, ["expected"])),
 };

@@ -1,3 +1,5 @@
+import { omit } from "es-toolkit";
+
 import type { FeatureId, Me, Tier } from "@/lib/api/types";
 import type { Tokens } from "@/services/token-store";
 
@@ -72,5 +74,5 @@ export const sessionHandlers: Handlers<SessionState> = {
   "POST /auth/signout": () => {},
   "GET /health": () => ({ status: "ok" }),
   "GET /me": ({ state }) => state.me,
-  "PATCH /me": ({ state, body }) => Object.assign(state.me, body),
+  "PATCH /me": ({ state, body }) => Object.assign(state.me, omit(body, ["expected"])),
 };

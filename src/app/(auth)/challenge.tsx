@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
+import { PasswordResetNotice } from "@/components/auth/password-reset-notice";
 import { OneTimeCodeField } from "@/components/forms/credential-fields";
 import { Form } from "@/components/forms/form";
 import { ScreenIntro } from "@/components/forms/screen-intro";
@@ -9,7 +10,7 @@ import { Button } from "@/components/ui/button";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { useAnswerChallenge } from "@/hooks/auth/use-sign-in";
 import { hasErrorCode } from "@/lib/api/errors";
-import { backupCodeSchema } from "@/lib/auth/form-schemas";
+import { oneTimeCodeSchema } from "@/lib/auth/form-schemas";
 import { useAppSelector } from "@/store/store";
 
 export default function ChallengeScreen(): ReactElement {
@@ -33,6 +34,7 @@ export default function ChallengeScreen(): ReactElement {
 
   return (
     <ScrollPage>
+      <PasswordResetNotice message="Two-factor sign-in is still on, so one step is left." />
       {isUsingBackupCode ? (
         <>
           <ScreenIntro
@@ -42,7 +44,7 @@ export default function ChallengeScreen(): ReactElement {
           />
           <Form
             initialValues={{ code: "" }}
-            schema={backupCodeSchema}
+            schema={oneTimeCodeSchema}
             onSubmit={({ code }) => answerChallenge({ path: "/auth/backup", challengeToken, code })}
             submitLabel="Continue"
           >

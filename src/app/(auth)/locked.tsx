@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native-unistyles";
 
+import { PasswordResetNotice } from "@/components/auth/password-reset-notice";
 import { ScreenIntro } from "@/components/forms/screen-intro";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -9,6 +10,7 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { Text } from "@/components/ui/text";
 import { useCountdown } from "@/hooks/auth/use-countdown";
+import { useHasResetPassword } from "@/hooks/auth/use-password-reset";
 import { formatCountdown } from "@/lib/format/dates";
 
 const LOCK_DURATION_SECONDS = 15 * 60;
@@ -20,6 +22,7 @@ function openSignIn(): void {
 export default function LockedScreen(): ReactElement {
   const { retryAt = "" } = useLocalSearchParams<{ retryAt?: string }>();
   const secondsLeft = useCountdown(retryAt);
+  const hasResetPassword = useHasResetPassword();
 
   if (secondsLeft === 0) {
     return (
@@ -35,6 +38,7 @@ export default function LockedScreen(): ReactElement {
   }
   return (
     <ScrollPage>
+      <PasswordResetNotice message="Sign in with the new one when the lock ends." />
       <ScreenIntro
         icon="lock"
         tone="critical"
@@ -54,9 +58,12 @@ export default function LockedScreen(): ReactElement {
           color="critical"
         />
       </Card>
-      <Text variant="caption" color="secondaryText" align="center">
-        If those codes weren't yours, someone knows your password. Reset it from the sign-in screen.
-      </Text>
+      {!hasResetPassword && (
+        <Text variant="caption" color="secondaryText" align="center">
+          If those codes weren't yours, someone knows your password. Reset it from the sign-in
+          screen.
+        </Text>
+      )}
       <Button label="Back to sign in" variant="secondary" onPress={openSignIn} />
     </ScrollPage>
   );

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { useFormikContext } from "formik";
 import { useRef, type ReactElement } from "react";
-import { View, type TextInput } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import type { TextInput } from "react-native";
 
 import { EmailField, PasswordField } from "@/components/forms/credential-fields";
 import { Form } from "@/components/forms/form";
+import { FormLink } from "@/components/forms/form-link";
 import { ScreenIntro } from "@/components/forms/screen-intro";
 import { Button } from "@/components/ui/button";
 import { ScrollPage } from "@/components/ui/scroll-page";
@@ -15,14 +15,10 @@ import { signInSchema } from "@/lib/auth/form-schemas";
 function ForgotPasswordButton(): ReactElement {
   const { email } = useFormikContext<{ email: string }>().values;
   return (
-    <View style={styles.forgotPassword}>
-      <Button
-        label="Forgot password?"
-        variant="plain"
-        size="small"
-        onPress={() => router.push({ pathname: "/reset-password", params: { email } })}
-      />
-    </View>
+    <FormLink
+      label="Forgot password?"
+      onPress={() => router.push({ pathname: "/reset-password", params: { email } })}
+    />
   );
 }
 
@@ -51,7 +47,3 @@ export default function SignInScreen(): ReactElement {
     </ScrollPage>
   );
 }
-
-const styles = StyleSheet.create({
-  forgotPassword: { alignItems: "flex-end", marginVertical: -10 },
-});

@@ -1,12 +1,11 @@
 import { useRef, type ReactElement } from "react";
-import { View, type TextInput } from "react-native";
+import type { TextInput } from "react-native";
 
+import { CodeActions } from "@/components/auth/code-actions";
 import { OneTimeCodeField, PasswordField } from "@/components/forms/credential-fields";
 import { Form } from "@/components/forms/form";
 import { ScreenIntro } from "@/components/forms/screen-intro";
-import { Button } from "@/components/ui/button";
-import { useToast } from "@/components/ui/toast";
-import { useConfirmPasswordReset, useRequestPasswordReset } from "@/hooks/auth/use-sign-in";
+import { useConfirmPasswordReset, useRequestPasswordReset } from "@/hooks/auth/use-password-reset";
 import { resetConfirmationSchema } from "@/lib/auth/form-schemas";
 
 interface NewPasswordFormProps {
@@ -16,24 +15,16 @@ interface NewPasswordFormProps {
 
 /** The second step of a password reset: the emailed code and the new password. */
 export function NewPasswordForm({ email, onChangeEmail }: NewPasswordFormProps): ReactElement {
-  const { showToast, showErrorToast } = useToast();
   const requestReset = useRequestPasswordReset();
   const confirmReset = useConfirmPasswordReset();
   const passwordRef = useRef<TextInput>(null);
-
-  function resendCode(): void {
-    requestReset.mutate(email, {
-      onSuccess: () => showToast("A new code is on its way"),
-      onError: showErrorToast,
-    });
-  }
 
   return (
     <>
       <ScreenIntro
         icon="mailOpen"
         title="Check your email"
-        message={`If ${email} has an account, a code is on its way. It works for 30 minutes.`}
+        message={`If ${email} has an account, we sent it a code. A code works for 30 minutes.`}
       />
       <Form
         initialValues={{ code: "", password: "" }}
@@ -44,16 +35,10 @@ export function NewPasswordForm({ email, onChangeEmail }: NewPasswordFormProps):
         <OneTimeCodeField label="Code" autoFocus nextFieldRef={passwordRef} />
         <PasswordField ref={passwordRef} label="New password" isNew />
       </Form>
-      <View>
-        <Button
-          label="Send a new code"
-          variant="plain"
-          size="small"
-          isLoading={requestReset.isPending}
-          onPress={resendCode}
-        />
-        <Button label="Use another address" variant="plain" size="small" onPress={onChangeEmail} />
-      </View>
+      <CodeActions
+        resendCode={() => requestReset.mutateAsync(email)}
+        onChangeEmail={onChangeEmail}
+      />
     </>
   );
 }

@@ -6,8 +6,16 @@ import { ListSection } from "@/components/ui/list-section";
 import type { Schemas } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/counts";
 
+function describeCoverage({ coveredRules, coversAllRules }: Schemas["Digest"]): string {
+  const ownRules = coversAllRules
+    ? "Every rule of yours that is on. To narrow the digest, turn on Email digest in the rules it should cover."
+    : "Only the rules that have Email digest turned on.";
+  if (!coveredRules.some(({ teamName }) => teamName)) return ownRules;
+  return `${ownRules} An admin chooses which of a team's rules are covered.`;
+}
+
 export function CoveredRules({ digest }: { digest: Schemas["Digest"] }): ReactElement {
-  const { coveredRules, coversAllRules } = digest;
+  const { coveredRules } = digest;
   if (coveredRules.length === 0) {
     return (
       <ListSection title="Rules covered" footer="No rule is on, so there is nothing to send yet.">
@@ -19,20 +27,26 @@ export function CoveredRules({ digest }: { digest: Schemas["Digest"] }): ReactEl
     <ListSection
       title="Rules covered"
       accessory={formatCount(coveredRules.length, "rule")}
-      footer={
-        coversAllRules
-          ? "Every rule that is on. To narrow the digest, turn on Email digest in the rules it should cover."
-          : "Only the rules that have Email digest turned on."
-      }
+      footer={describeCoverage(digest)}
     >
-      {coveredRules.map(({ id, name }) => (
-        <ListRow
-          key={id}
-          title={name}
-          icon="alerts"
-          onPress={() => router.push({ pathname: "/rule", params: { id } })}
-        />
-      ))}
+      {coveredRules.map(({ id, name, teamName }) =>
+        teamName ? (
+          <ListRow
+            key={id}
+            title={name}
+            subtitle={`Team: ${teamName}`}
+            icon="team"
+            iconTone="low"
+          />
+        ) : (
+          <ListRow
+            key={id}
+            title={name}
+            icon="alerts"
+            onPress={() => router.push({ pathname: "/rule", params: { id } })}
+          />
+        ),
+      )}
     </ListSection>
   );
 }

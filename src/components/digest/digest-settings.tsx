@@ -6,10 +6,10 @@ import { NextDigestCard } from "@/components/digest/next-digest-card";
 import { TimeZoneRow } from "@/components/settings/time-zone-row";
 import { ListSection } from "@/components/ui/list-section";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { useUpdateDigest, type DigestSchedule } from "@/hooks/digest/use-update-digest";
+import { useUpdateDigest } from "@/hooks/digest/use-update-digest";
 import { useMe } from "@/hooks/session/use-me";
 import type { Schemas } from "@/lib/api/types";
-import { formatHour, WEEKDAY_NAMES } from "@/lib/format/digest";
+import { formatHour, WEEKDAY_NAMES, type DigestSchedule } from "@/lib/format/digest";
 
 const FREQUENCY_OPTIONS = [
   { value: "off", label: "Off" },
@@ -26,13 +26,13 @@ export function DigestSettings({ digest }: { digest: Schemas["Digest"] }): React
   const updateDigest = useUpdateDigest();
   const { frequency, hour, weekday } = digest;
 
-  function changeSchedule(changes: Partial<DigestSchedule>): void {
-    updateDigest.mutate({ frequency, hour, weekday, ...changes });
+  function changeSchedule(edited: Partial<DigestSchedule>): void {
+    updateDigest.mutate({ original: digest, edited });
   }
 
   return (
     <>
-      <NextDigestCard digest={digest} email={me?.email} isSaving={updateDigest.isPending} />
+      <NextDigestCard digest={digest} me={me} isSaving={updateDigest.isPending} />
       <SegmentedControl
         label="Frequency"
         options={FREQUENCY_OPTIONS}

@@ -25,11 +25,15 @@ function useReturnKey(nextFieldRef: FieldRef | undefined): TextInputProps {
   return { returnKeyType: "go", onSubmitEditing: isSubmitting ? undefined : () => handleSubmit() };
 }
 
-export function EmailField({ nextFieldRef, autoFocus }: FieldProps): ReactElement {
+export function EmailField({
+  label = "Email",
+  nextFieldRef,
+  autoFocus,
+}: FieldProps & { label?: string }): ReactElement {
   return (
     <FormTextField
       name="email"
-      label="Email"
+      label={label}
       placeholder="you@example.com"
       keyboardType="email-address"
       autoCapitalize="none"

@@ -20,7 +20,7 @@ export function NotificationsSection({ me }: { me: Me }): ReactElement {
         icon="alerts"
         iconTone="critical"
         isOn={me.pushEnabled}
-        onChange={(pushEnabled) => updateMe.mutate({ pushEnabled })}
+        onChange={(pushEnabled) => updateMe.mutate({ original: me, edited: { pushEnabled } })}
       />
       <PermissionRow />
       <ListRow

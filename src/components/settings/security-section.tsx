@@ -14,6 +14,21 @@ export function SecuritySection({ me }: { me: Me }): ReactElement {
         icon="compliance"
         onPress={() => router.push("/settings/two-factor")}
       />
+      {!me.isEmailConfirmed && (
+        <ListRow
+          title="Confirm email address"
+          subtitle="Needed before your first digest"
+          icon="mailOpen"
+          iconTone="high"
+          onPress={() => router.push("/confirm-email")}
+        />
+      )}
+      <ListRow
+        title="Change email address"
+        icon="mail"
+        iconTone="low"
+        onPress={() => router.push("/change-email")}
+      />
       <ListRow
         title="Change password"
         icon="key"

@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { Spinner } from "@/components/ui/spinner";
 import { useSignOut } from "@/hooks/session/use-session";
 import { useServices } from "@/services/services";
 
@@ -14,11 +13,11 @@ export function SessionSection(): ReactElement {
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
       title: "Sign out?",
-      message: "This phone stops getting alerts and forgets the items saved for offline reading.",
+      message: "This phone stops getting alerts, and deletes its offline items and exported files.",
       confirmLabel: "Sign out",
       isDestructive: true,
     });
-    if (isConfirmed) signOut.mutate();
+    if (isConfirmed) await signOut();
   }
 
   return (
@@ -28,8 +27,6 @@ export function SessionSection(): ReactElement {
         icon="signOut"
         iconTone="neutral"
         hasChevron={false}
-        trailing={signOut.isPending && <Spinner />}
-        isDisabled={signOut.isPending}
         onPress={() => void confirmSignOut()}
       />
       <ListRow

@@ -10,16 +10,16 @@ import type { Schemas } from "@/lib/api/types";
 import { challengeSlice } from "@/store/challenge-slice";
 import { useAppDispatch } from "@/store/store";
 
-type SignInResult = Schemas["Tokens"] | Schemas["TotpChallenge"];
-type SignInStep<Variables> = UseMutationResult<void, Error, Variables>;
+export type SignInResult = Schemas["Tokens"] | Schemas["TotpChallenge"];
+export type SignInStep<Variables> = UseMutationResult<void, Error, Variables>;
 
-interface Credentials {
+export interface Credentials {
   email: string;
   password: string;
 }
 
 /** Runs one step of a sign-in, then starts the session or opens the challenge or the lock screen. */
-function useSignInStep<Variables>(
+export function useSignInStep<Variables>(
   sendRequest: (variables: Variables) => Promise<SignInResult>,
   navigate: (href: Href) => void,
 ): SignInStep<Variables> {
@@ -44,10 +44,11 @@ function useSignInStep<Variables>(
 
 export function useSignIn(): SignInStep<Credentials> {
   const api = useApi();
-  return useSignInStep(
-    (body: Credentials) => unwrapData(api.POST("/auth/signin", { body })),
-    router.push,
-  );
+  const dispatch = useAppDispatch();
+  return useSignInStep((body: Credentials) => {
+    dispatch(challengeSlice.actions.signInStarted(body.email));
+    return unwrapData(api.POST("/auth/signin", { body }));
+  }, router.push);
 }
 
 export function useSignUp(): SignInStep<Credentials> {
@@ -58,22 +59,6 @@ export function useSignUp(): SignInStep<Credentials> {
         api.POST("/auth/signup", { body: { ...credentials, timezone: getDeviceTimeZone() } }),
       ),
     router.push,
-  );
-}
-
-export function useRequestPasswordReset(): UseMutationResult<unknown, Error, string> {
-  const api = useApi();
-  return useMutation({
-    mutationFn: (email) => unwrapData(api.POST("/auth/reset/request", { body: { email } })),
-  });
-}
-
-/** The next screen replaces the form, because the reset code works only once. */
-export function useConfirmPasswordReset(): SignInStep<Credentials & { code: string }> {
-  const api = useApi();
-  return useSignInStep(
-    (body: Credentials & { code: string }) => unwrapData(api.POST("/auth/reset/confirm", { body })),
-    router.replace,
   );
 }
 

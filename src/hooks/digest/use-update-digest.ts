@@ -1,16 +1,16 @@
 import type { UseMutationResult } from "@tanstack/react-query";
 
 import { useApi } from "@/hooks/use-api";
-import { useOptimisticUpdate } from "@/hooks/use-optimistic-mutation";
+import { useOptimisticUpdate, type SettingsEdit } from "@/hooks/use-optimistic-mutation";
 import { unwrapData } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
-import type { Schemas } from "@/lib/api/types";
+import { describeScheduleFields, type DigestSchedule } from "@/lib/format/digest";
 
-export type DigestSchedule = Pick<Schemas["Digest"], "frequency" | "hour" | "weekday">;
-
-export function useUpdateDigest(): UseMutationResult<void, Error, DigestSchedule> {
+export function useUpdateDigest(): UseMutationResult<unknown, Error, SettingsEdit<DigestSchedule>> {
   const api = useApi();
-  return useOptimisticUpdate(queryKeys.digest, async (body: DigestSchedule) => {
-    await unwrapData(api.PUT("/digest", { body }));
+  return useOptimisticUpdate<DigestSchedule>({
+    queryKey: queryKeys.digest,
+    sendChanges: (body) => unwrapData(api.PUT("/digest", { body })),
+    describeValues: describeScheduleFields,
   });
 }

@@ -8,12 +8,14 @@ import type { Tokens, TokenStore } from "@/services/token-store";
 
 export type ApiClient = Client<paths>;
 
+const SESSION_ENDED_MESSAGE = "Your session has ended. Sign in again.";
+
 interface ApiClientOptions {
   baseUrl: string;
   fetch: Fetch;
   tokenStore: TokenStore;
-  /** Called when the server rejects the session and a refresh cannot renew it. */
-  onSessionExpired: () => Promise<void>;
+  /** Called when the server rejects the session for good. `reason` is a sentence for the user. */
+  onSessionExpired: (reason: string) => Promise<void>;
 }
 
 /** Buffers the body, because a request is sent a second time after a refresh. */
@@ -36,16 +38,21 @@ export async function unwrapData<Data>(
   return data as Data;
 }
 
+/** A client for the public routes. It sends no token and never ends the session. */
+export function createAnonymousClient(baseUrl: string, fetch: Fetch): ApiClient {
+  return createClient<paths>({
+    baseUrl,
+    fetch: async (request) => sendRequest(fetch, await toOutgoingRequest(request)),
+  });
+}
+
 export function createApiClient({
   baseUrl,
   fetch,
   tokenStore,
   onSessionExpired,
 }: ApiClientOptions): ApiClient {
-  const anonymousClient = createClient<paths>({
-    baseUrl,
-    fetch: async (request) => sendRequest(fetch, await toOutgoingRequest(request)),
-  });
+  const anonymousClient = createAnonymousClient(baseUrl, fetch);
   let pendingRefresh: Promise<Tokens | null> | null = null;
 
   function sendWithTokens(request: OutgoingRequest, { accessToken }: Tokens): Promise<Response> {
@@ -67,7 +74,7 @@ export function createApiClient({
     // A sign-out during the refresh must not be undone by its result.
     if ((await tokenStore.loadTokens())?.refreshToken !== refreshToken) return null;
     if (response.status === 401) {
-      await onSessionExpired();
+      await onSessionExpired(error?.detail ?? SESSION_ENDED_MESSAGE);
       return null;
     }
     if (!data) throw new ApiError(response.status, error);
@@ -90,7 +97,7 @@ export function createApiClient({
     if (!refreshedTokens) return response;
 
     const retriedResponse = await sendWithTokens(request, refreshedTokens);
-    if (retriedResponse.status === 401) await onSessionExpired();
+    if (retriedResponse.status === 401) await onSessionExpired(SESSION_ENDED_MESSAGE);
     return retriedResponse;
   }
 

@@ -7,6 +7,12 @@ const emailSchema = string()
   .required("Enter your email address.")
   .email("Enter a valid email address.");
 
+/** An existing account may have an address without a dot in its domain, but a new one may not. */
+const newEmailSchema = emailSchema.matches(/\.[a-z][a-z\d-]+$/i, {
+  message: "Enter the whole address, with an ending such as .com.",
+  excludeEmptyString: true,
+});
+
 const passwordSchema = string().required("Enter your password.");
 
 const newPasswordSchema = string()
@@ -16,10 +22,11 @@ const newPasswordSchema = string()
 const codeSchema = string().trim().required("Enter the code.");
 
 export const signInSchema = object({ email: emailSchema, password: passwordSchema });
-export const signUpSchema = object({ email: emailSchema, password: newPasswordSchema });
+export const signUpSchema = object({ email: newEmailSchema, password: newPasswordSchema });
 export const resetRequestSchema = object({ email: emailSchema });
 export const resetConfirmationSchema = object({ code: codeSchema, password: newPasswordSchema });
-export const backupCodeSchema = object({ code: codeSchema });
+export const oneTimeCodeSchema = object({ code: codeSchema });
+export const emailChangeSchema = object({ email: newEmailSchema, password: passwordSchema });
 export const passwordConfirmationSchema = object({ password: passwordSchema });
 export const passwordChangeSchema = object({
   password: passwordSchema,

@@ -3,7 +3,12 @@ import type { InfiniteData, QueryKey } from "@tanstack/react-query";
 import { updatePageItems, type Page } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { Alert, Schemas } from "@/lib/api/types";
-import { addMissingFields, upgradeAlert, upgradeMe } from "@/lib/offline/upgrade-responses";
+import {
+  addMissingFields,
+  upgradeAlert,
+  upgradeDigest,
+  upgradeMe,
+} from "@/lib/offline/upgrade-responses";
 
 export interface StoredQuery {
   queryKey: QueryKey;
@@ -21,7 +26,7 @@ export const STORED_QUERIES: StoredQuery[] = [
   { queryKey: queryKeys.rules.list, upgradeData: createListUpgrader("AlertRule") },
   {
     queryKey: queryKeys.digest,
-    upgradeData: (digest: Schemas["Digest"]) => addMissingFields("Digest", digest),
+    upgradeData: upgradeDigest,
   },
   { queryKey: queryKeys.alerts.unreadCount, upgradeData: (count) => count },
   {

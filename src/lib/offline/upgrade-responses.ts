@@ -16,6 +16,8 @@ const ADDED_FIELDS: FieldDefaults = {
     kevDueDates: kevDueDate === null ? [] : [kevDueDate],
     epssChange: null,
   }),
+  CoveredRule: () => ({ teamName: null }),
+  Me: () => ({ isEmailConfirmed: true }),
   Cve: ({ cvssSeverity }) => ({ severity: cvssSeverity ?? "unknown", severityBasis: "" }),
 };
 
@@ -40,5 +42,12 @@ export function upgradeItem(item: OfflineItem): OfflineItem {
     ...addMissingFields("ItemSummary", addMissingFields("ItemDetail", item)),
     cves: item.cves.map((cve) => addMissingFields("Cve", cve)),
     relatedItems: item.relatedItems.map((related) => addMissingFields("ItemSummary", related)),
+  };
+}
+
+export function upgradeDigest(digest: Schemas["Digest"]): Schemas["Digest"] {
+  return {
+    ...addMissingFields("Digest", digest),
+    coveredRules: digest.coveredRules.map((rule) => addMissingFields("CoveredRule", rule)),
   };
 }

@@ -49,6 +49,8 @@ export const deviceNotifications: NotificationService = {
     return (await Notifications.getDevicePushTokenAsync()).data;
   },
 
+  unregisterDevice: () => Notifications.unregisterForNotificationsAsync(),
+
   setBadgeCount,
 
   async clearNotifications() {

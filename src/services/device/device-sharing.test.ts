@@ -30,3 +30,12 @@ test("a second export replaces the file of the first", async () => {
 
   expect(await new File(Paths.cache, "results.csv").text()).toBe(CSV_FILE.content);
 });
+
+test("only the shared files are deleted from the cache directory", async () => {
+  new File(Paths.cache, "font.ttf").create();
+  await deviceSharing.shareFile(CSV_FILE);
+
+  await deviceSharing.deleteSharedFiles();
+
+  expect(Paths.cache.list().map(({ name }) => name)).toEqual(["font.ttf"]);
+});

@@ -14,4 +14,9 @@ export const deviceSharing: Sharing = {
     file.write(content);
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   },
+  async deleteSharedFiles() {
+    // Every shared file is a CSV, and libraries keep their own files in this directory.
+    const csvFiles = Paths.cache.list().filter(({ name }) => name.endsWith(".csv"));
+    for (const file of csvFiles) file.delete();
+  },
 };

@@ -74,3 +74,9 @@ test("cleared tokens are not loaded again", async () => {
 
   expect(await tokenStore.loadTokens()).toBeNull();
 });
+
+test("a pending sign-out is loaded at the next launch", async () => {
+  await createSecureTokenStore().savePendingSignOuts(["refresh"]);
+
+  expect(await createSecureTokenStore().loadPendingSignOuts()).toEqual(["refresh"]);
+});

@@ -53,3 +53,16 @@ test("changing the time zone leaves the push switch as it was", async () => {
 
   expect(response.body).toMatchObject({ timezone: "Asia/Kolkata", pushEnabled: true });
 });
+
+test("a time zone that the caller has not seen is not overwritten", async () => {
+  const user = await createTestUser(server, { timezone: "Asia/Tokyo" });
+
+  const response = await user.api
+    .patch("/me")
+    .send({ timezone: "Europe/Paris", expected: { timezone: "UTC" } });
+
+  expect(response.body).toMatchObject({
+    code: "edit_conflict",
+    currentValues: { timezone: "Asia/Tokyo" },
+  });
+});

@@ -1,6 +1,9 @@
 import { eq } from "drizzle-orm";
+import { pick } from "es-toolkit";
 import { z } from "zod";
 
+import { getOnlyRow } from "../../db/database.ts";
+import { expectedValuesSchema, requireExpectedValues } from "../../http/edit-conflict.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { requirePassword } from "../auth/credentials.ts";
 import { passwordSchema, timezoneSchema } from "../auth/schemas.ts";
@@ -26,12 +29,24 @@ const updateMeRoute = defineRoute({
   operationId: "updateMe",
   summary: "Change the time zone or the push switch",
   body: z
-    .object({ timezone: timezoneSchema.optional(), pushEnabled: z.boolean().optional() })
-    .refine((changes) => Object.keys(changes).length > 0, "There is nothing to change."),
+    .object({
+      timezone: timezoneSchema.optional(),
+      pushEnabled: z.boolean().optional(),
+      expected: expectedValuesSchema,
+    })
+    .refine(
+      ({ timezone, pushEnabled }) => timezone !== undefined || pushEnabled !== undefined,
+      "There is nothing to change.",
+    ),
   response: meSchema,
-  async handle({ context, user, body }) {
-    await context.db.update(users).set(body).where(eq(users.id, user.id));
-    if (body.timezone !== undefined) await updateDigest(context, user.id, {});
+  async handle({ context, user, body: { expected, ...changes } }) {
+    await context.db.transaction(async (tx) => {
+      const isUser = eq(users.id, user.id);
+      const account = getOnlyRow(await tx.select().from(users).where(isUser).for("no key update"));
+      requireExpectedValues(pick(account, ["timezone", "pushEnabled"]), changes, expected);
+      await tx.update(users).set(changes).where(isUser);
+    });
+    if (changes.timezone !== undefined) await updateDigest(context, user.id, {});
     return getMe(context, user);
   },
 });

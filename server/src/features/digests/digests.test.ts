@@ -43,6 +43,14 @@ describe("settings", () => {
     });
   });
 
+  test("an hour that the caller has not seen is not overwritten", async () => {
+    const user = await createSubscriber({ hour: 6 });
+
+    const response = await user.api.put("/digest").send({ hour: 18, expected: { hour: 8 } });
+
+    expect(response.body).toMatchObject({ code: "edit_conflict", currentValues: { hour: 6 } });
+  });
+
   test("a change of the hour alone does not turn an unsubscribed digest on again", async () => {
     const user = await createSubscriber();
     await user.api.put("/digest").send({ frequency: "off" });

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { expectedValuesSchema } from "../../http/edit-conflict.ts";
 import { renderPage } from "../../http/html-page.ts";
 import { definePublicRoute, defineRoute, type Route } from "../../http/route.ts";
 import { html } from "../../lib/html.ts";
@@ -24,11 +25,11 @@ const setDigestRoute = defineRoute({
   path: "/digest",
   operationId: "setDigest",
   summary: "Set the digest's schedule; an omitted field stays as it is",
-  body: digestInputSchema,
+  body: digestInputSchema.extend({ expected: expectedValuesSchema }),
   response: digestSchema,
-  async handle({ context, user, body }) {
-    if (body.frequency !== "off") requireFeature(user.tier, "digests");
-    await updateDigest(context, user.id, body);
+  async handle({ context, user, body: { expected, ...changes } }) {
+    if (changes.frequency !== "off") requireFeature(user.tier, "digests");
+    await updateDigest(context, user.id, changes, expected);
     return getDigest(context, user);
   },
 });

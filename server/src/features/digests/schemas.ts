@@ -25,7 +25,9 @@ export const digestSchema = digestInputSchema
       .boolean()
       .describe("True when none of the user's own enabled rules has the email channel."),
     coveredRules: z.array(
-      z.object({ id: z.string(), name: z.string(), teamName: z.string().nullable() }),
+      z
+        .object({ id: z.string(), name: z.string(), teamName: z.string().nullable() })
+        .meta({ id: "CoveredRule" }),
     ),
   })
   .meta({ id: "Digest" });

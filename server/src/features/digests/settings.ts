@@ -4,6 +4,7 @@ import { and, eq, lte } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import { getOnlyRow, type Transaction } from "../../db/database.ts";
+import { type ExpectedValues, requireExpectedValues } from "../../http/edit-conflict.ts";
 import { getUser } from "../auth/credentials.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
 import { hasFeature } from "../entitlements/tier-limits.ts";
@@ -35,6 +36,7 @@ export async function updateDigest(
   context: Context,
   userId: string,
   changes: DigestInput,
+  expected?: ExpectedValues,
 ): Promise<void> {
   const { timezone } = await getUser(context, userId);
   const isUser = eq(digestSettings.userId, userId);
@@ -47,6 +49,7 @@ export async function updateDigest(
     const storedSetting = getOnlyRow(
       await tx.select().from(digestSettings).where(isUser).for("update"),
     );
+    requireExpectedValues(storedSetting, changes, expected);
     const setting = { ...storedSetting, ...changes };
     const nextSendAt = getNextSendTime(setting, timezone, context.clock.now());
     // A digest that is switched on again starts with one period, not with everything since.

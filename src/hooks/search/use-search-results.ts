@@ -1,20 +1,18 @@
-import { keepPreviousData, useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 
 import { useOfflineItems, useSyncedItems } from "@/hooks/items/use-offline-items";
+import { useSearchQueryOptions } from "@/hooks/search/use-search-query-options";
 import { useSearchWindowDays } from "@/hooks/search/use-search-window-days";
 import { useMe } from "@/hooks/session/use-me";
-import { useApi } from "@/hooks/use-api";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useNow } from "@/hooks/use-now";
 import { useStoredFallback } from "@/hooks/use-stored-fallback";
-import { unwrapData } from "@/lib/api/client";
 import type { ListQuery } from "@/lib/api/list-query";
-import { cursorPagination, flattenPages } from "@/lib/api/pagination";
-import { queryKeys } from "@/lib/api/query-keys";
+import { flattenPages } from "@/lib/api/pagination";
 import type { Schemas } from "@/lib/api/types";
 import { splitStoredItems } from "@/lib/offline/offline-feed";
 import { searchStoredItems } from "@/lib/offline/search-stored-items";
-import { toSearchParams, type SearchCriteria } from "@/lib/search/filters";
+import type { SearchCriteria } from "@/lib/search/filters";
 
 /** Running a search again is a request for current results. */
 const RESULTS_STALE_TIME_MS = 2000;
@@ -34,27 +32,13 @@ interface SearchResults {
  * stored items.
  */
 export function useSearchResults(criteria: SearchCriteria): SearchResults {
-  const api = useApi();
-  const queryClient = useQueryClient();
   const me = useMe();
   const storedItems = useOfflineItems();
   const syncedItems = useSyncedItems();
   const windowDays = useSearchWindowDays();
   const now = useNow();
-  const params = toSearchParams(criteria);
   const request = useInfiniteQuery({
-    ...cursorPagination,
-    // The tier sets the date window, so its results differ for the same parameters.
-    queryKey: queryKeys.search.results(params, me.data?.tier),
-    queryFn: async ({ pageParam, signal }) => {
-      const query = { ...params, cursor: pageParam };
-      const call = api.GET("/items/search", { params: { query }, signal });
-      // A 403 means that the cached tier is out of date. Reloading it removes the locked filters.
-      if ((await call).response.status === 403) {
-        await queryClient.invalidateQueries({ queryKey: queryKeys.me });
-      }
-      return unwrapData(call);
-    },
+    ...useSearchQueryOptions(criteria),
     enabled: !me.isPending,
     placeholderData: keepPreviousData,
     staleTime: RESULTS_STALE_TIME_MS,

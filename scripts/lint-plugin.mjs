@@ -6,6 +6,7 @@ const FEATURE_ORDER = [
   "entitlements",
   "auth",
   "sources",
+  "products",
   "cves",
   "epss",
   "frameworks",

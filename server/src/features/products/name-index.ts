@@ -1,0 +1,98 @@
+import { uniq } from "es-toolkit";
+
+import { CURATED_PRODUCTS, type CuratedProduct, VENDOR_SPELLINGS } from "./curated-products.ts";
+import { removeLegalSuffixes, toNameKey } from "./name-key.ts";
+
+type KeyIndex = Map<string, CuratedProduct>;
+
+function toSpellingKey(vendor: string): string {
+  return toNameKey(removeLegalSuffixes(vendor));
+}
+
+const vendorNamesByKey = new Map([
+  ...CURATED_PRODUCTS.map(({ vendor }) => [toSpellingKey(vendor), vendor] as const),
+  ...Object.entries(VENDOR_SPELLINGS).flatMap(([vendor, spellings]) =>
+    [vendor, ...spellings].map((spelling) => [toSpellingKey(spelling), vendor] as const),
+  ),
+]);
+
+/** The curated spelling of `vendor`, or `vendor` without its legal suffixes. */
+export function getVendorName(vendor: string): string {
+  return vendorNamesByKey.get(toSpellingKey(vendor)) ?? removeLegalSuffixes(vendor);
+}
+
+export function toVendorKey(vendor: string): string {
+  return toSpellingKey(getVendorName(vendor));
+}
+
+function addKey(index: KeyIndex, key: string, product: CuratedProduct): void {
+  const otherProduct = index.get(key);
+  if (otherProduct && otherProduct !== product) {
+    throw new Error(`The name "${key}" is ambiguous: ${otherProduct.id} or ${product.id}`);
+  }
+  index.set(key, product);
+}
+
+function removePrefix(key: string, prefix: string): string {
+  return key.startsWith(prefix) && key !== prefix ? key.slice(prefix.length) : key;
+}
+
+/** Each key of `name` under one of the product's vendors: "vmwarevcenter", "broadcomvcenter". */
+function listQualifiedKeys(product: CuratedProduct, name: string): string[] {
+  const vendorKeys = [product.vendor, ...product.otherVendors].map(toVendorKey);
+  const nameKey = toNameKey(name);
+  const nameKeys = uniq([nameKey, ...vendorKeys.map((key) => removePrefix(nameKey, key))]);
+  return [...vendorKeys, toNameKey(product.name)].flatMap((vendorKey) =>
+    nameKeys.map((key) => vendorKey + key),
+  );
+}
+
+export interface NameIndex {
+  /** Names and aliases, without a vendor. */
+  everydayKeys: KeyIndex;
+  /** A vendor's key followed by a name's. */
+  qualifiedKeys: KeyIndex;
+  qualifiedPrefixes: KeyIndex;
+}
+
+/** Throws if one name stands for two of `products`. */
+export function buildNameIndex(products: CuratedProduct[]): NameIndex {
+  const index: NameIndex = {
+    everydayKeys: new Map(),
+    qualifiedKeys: new Map(),
+    qualifiedPrefixes: new Map(),
+  };
+  for (const product of products) {
+    const everydayNames = [product.name, ...product.aliases];
+    for (const name of everydayNames) addKey(index.everydayKeys, toNameKey(name), product);
+    for (const name of [...everydayNames, ...product.recordNames]) {
+      const keys = name.endsWith("*") ? index.qualifiedPrefixes : index.qualifiedKeys;
+      for (const key of listQualifiedKeys(product, name)) addKey(keys, key, product);
+    }
+  }
+  return index;
+}
+
+const { everydayKeys, qualifiedKeys, qualifiedPrefixes } = buildNameIndex(CURATED_PRODUCTS);
+
+const prefixLengths = uniq([...qualifiedPrefixes.keys()].map((key) => key.length)).toSorted(
+  (first, second) => second - first,
+);
+
+/** A name that starts with a vendor identifies a product under any `vendorKey`, which can be "". */
+export function findByName(vendorKey: string, name: string): CuratedProduct | undefined {
+  const nameKey = toNameKey(name);
+  return (
+    qualifiedKeys.get(vendorKey + nameKey) ??
+    qualifiedKeys.get(vendorKey + removePrefix(nameKey, vendorKey)) ??
+    qualifiedKeys.get(nameKey) ??
+    (vendorKey === "" || vendorKey === nameKey ? everydayKeys.get(nameKey) : undefined)
+  );
+}
+
+/** The product with the longest of the `*` names that `name` starts with. */
+export function findByPrefix(vendorKey: string, name: string): CuratedProduct | undefined {
+  const key = vendorKey + removePrefix(toNameKey(name), vendorKey);
+  const length = prefixLengths.find((count) => qualifiedPrefixes.has(key.slice(0, count)));
+  return length === undefined ? undefined : qualifiedPrefixes.get(key.slice(0, length));
+}

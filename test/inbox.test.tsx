@@ -46,6 +46,13 @@ test("each channel shows its delivery state and the cause of a failure", async (
   expect(screen.getByText("Posted to Slack")).toBeOnTheScreen();
 });
 
+test("a push with an unknown result does not read as sent", async () => {
+  const delivery = { ...buildAlert().deliveries[0]!, isUnconfirmed: true, reason: "No answer." };
+  await renderInbox([buildAlert({ deliveries: [delivery] })]);
+
+  expect(await screen.findByText("Push not confirmed. No answer.")).toBeOnTheScreen();
+});
+
 test("the Unread filter hides read alerts", async () => {
   const { user } = await renderInbox([buildAlert(), buildSecondAlert({ read: true })]);
 
@@ -94,6 +101,18 @@ test("Mark all read clears every alert", async () => {
   expect(await screen.findByRole("radio", { name: "Unread" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", UNREAD_CARD)).toBeNull();
   expect(api.state.alerts.map(({ read }) => read)).toEqual([true, true]);
+});
+
+test("Mark all read leaves an alert that arrived after the list was loaded", async () => {
+  const { api, user } = await renderInbox([buildAlert()]);
+  await screen.findByRole("button", UNREAD_CARD);
+  api.state.alerts.unshift(buildSecondAlert());
+
+  await user.press(screen.getByRole("button", { name: "Mark all read" }));
+
+  expect(
+    await screen.findByRole("button", { name: /^Unread, .*Path traversal/ }),
+  ).toBeOnTheScreen();
 });
 
 test("a change that fails is rolled back and explained", async () => {

@@ -16,6 +16,29 @@ test("inbox with team alerts and a denied permission", async ({ page, signInAs }
   await captureScreen(page, "inbox-denied");
 });
 
+test("inbox with unconfirmed pushes and over 99 unread alerts", async ({ page, signInAs }) => {
+  const reasons = [
+    "The notification service did not answer in time.",
+    "The notification service took it, but does not report what happened next.",
+  ];
+  await page.route(`${API_URL}/alerts/unread-count`, (route) =>
+    route.fulfill({ json: { count: 100 } }),
+  );
+  await page.route(`${API_URL}/alerts`, async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    for (const [index, reason] of reasons.entries()) {
+      json.items[index].deliveries = [
+        { channel: "push", status: "sent", isUnconfirmed: true, reason },
+      ];
+    }
+    await route.fulfill({ response, json });
+  });
+  await signInAs("Pro", "/inbox");
+  await expect(page.getByText("Push not confirmed").first()).toBeVisible();
+  await captureScreen(page, "inbox-unconfirmed");
+});
+
 test("inbox, empty", async ({ page, signUp }) => {
   await signUp("/inbox");
   await expect(page.getByText("No alerts yet")).toBeVisible();

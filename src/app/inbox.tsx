@@ -1,12 +1,17 @@
 import { Stack } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import { InboxList } from "@/components/inbox/inbox-list";
 import { HeaderActions } from "@/components/navigation/header-actions";
+import { useAlerts, type AlertFilter } from "@/hooks/alerts/use-alerts";
 import { useChangeReadState } from "@/hooks/alerts/use-change-read-state";
 import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
+import { flattenPages } from "@/lib/api/pagination";
 
 export default function InboxScreen(): ReactElement {
+  const [filter, setFilter] = useState<AlertFilter>("all");
+  const query = useAlerts(filter);
+  const newestAlert = flattenPages(query.data)?.[0];
   const { data: unreadCount = 0 } = useUnreadCount();
   const changeReadState = useChangeReadState();
 
@@ -19,12 +24,13 @@ export default function InboxScreen(): ReactElement {
             kind: "icon",
             icon: "checkAll",
             label: "Mark all read",
-            isDisabled: unreadCount === 0,
-            onPress: () => changeReadState({ scope: "all", read: true }),
+            isDisabled: unreadCount === 0 || newestAlert === undefined,
+            onPress: () =>
+              newestAlert && changeReadState({ scope: "all", newestAlert, read: true }),
           },
         ]}
       />
-      <InboxList />
+      <InboxList query={query} filter={filter} onFilterChange={setFilter} />
     </>
   );
 }

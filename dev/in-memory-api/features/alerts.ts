@@ -42,7 +42,8 @@ export const alertHandlers: Handlers<AlertsState> = {
     Object.assign(findById(state.alerts, params.id), body),
   "POST /alerts/read-all": ({ state, query }) => {
     const itemId = query.get("itemId");
-    for (const alert of state.alerts) {
+    const newestIndex = state.alerts.findIndex(({ id }) => id === query.get("newestAlertId"));
+    for (const alert of state.alerts.slice(Math.max(newestIndex, 0))) {
       if (itemId === null || alert.itemId === itemId) alert.read = true;
     }
   },

@@ -61,15 +61,15 @@ export function buildNotification(message: PushMessage, index: number, iosTopic:
   };
 }
 
-/** Android runs the app's background task, which sets the badge, only for a message without text. */
-export function buildBadgeMessage({ token, payload }: PushMessage): object {
+/** In the background, Android runs the app's task only for a message without text. */
+export function buildBackgroundMessage({ token, payload }: PushMessage): object {
   return {
     tokens: [token],
     platform: GORUSH_PLATFORMS.android,
     // FCM lowers the priority of an app whose high-priority messages show nothing.
     priority: "normal",
     data: { body: { badge: payload.badge } },
-    android: { collapse_key: "badge" },
+    android: { collapse_key: "background" },
   };
 }
 

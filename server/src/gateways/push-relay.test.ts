@@ -101,7 +101,7 @@ describe("requests", () => {
         platform: 2,
         priority: "normal",
         data: { body: { badge: 3 } },
-        android: { collapse_key: "badge" },
+        android: { collapse_key: "background" },
       },
     ]);
   });

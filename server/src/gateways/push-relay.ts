@@ -5,7 +5,7 @@ import { createHttpClient } from "./http-client.ts";
 import { HttpError, HttpTimeoutError } from "./http-error.ts";
 import type { PushGateway, PushMessage, PushResult } from "./push-gateway.ts";
 import {
-  buildBadgeMessage,
+  buildBackgroundMessage,
   buildNotification,
   isSynchronousConfig,
   parseResults,
@@ -66,9 +66,9 @@ export function createPushRelay(
   }
 
   /** A failure is ignored: the visible push to the same device has the result that counts. */
-  async function sendBadges(messages: PushMessage[]): Promise<void> {
-    const badgeMessages = uniqBy(messages, ({ token }) => token).map(buildBadgeMessage);
-    const batches = chunk(badgeMessages, MAX_BATCH_SIZE);
+  async function sendBackgroundMessages(messages: PushMessage[]): Promise<void> {
+    const backgroundMessages = uniqBy(messages, ({ token }) => token).map(buildBackgroundMessage);
+    const batches = chunk(backgroundMessages, MAX_BATCH_SIZE);
     await Promise.all(batches.map((batch) => postNotifications(batch).catch(noop)));
   }
 
@@ -84,7 +84,7 @@ export function createPushRelay(
     const batches = [iosMessages, androidMessages].flatMap((list) => chunk(list, MAX_BATCH_SIZE));
     const [results] = await Promise.all([
       Promise.all(batches.map((batch) => sendBatch(batch, isSynchronous))),
-      sendBadges(androidMessages),
+      sendBackgroundMessages(androidMessages),
     ]);
     return results.flat();
   }

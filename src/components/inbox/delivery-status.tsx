@@ -36,16 +36,29 @@ const LABELS: Record<Delivery["channel"], Record<Delivery["status"], string>> = 
   teams: buildChatLabels("Teams"),
 };
 
-const APPEARANCES: Record<Delivery["status"], { icon: IconName; color: ColorName }> = {
+interface Appearance {
+  icon: IconName;
+  color: ColorName;
+}
+
+const APPEARANCES: Record<Delivery["status"], Appearance> = {
   pending: { icon: "clock", color: "secondaryText" },
   sent: { icon: "checkCircle", color: "secondaryText" },
   failed: { icon: "error", color: "high" },
   skipped: { icon: "info", color: "secondaryText" },
 };
 
+function describeDelivery({
+  channel,
+  status,
+  isUnconfirmed,
+}: Delivery): Appearance & { label: string } {
+  if (isUnconfirmed) return { icon: "info", color: "secondaryText", label: "Push not confirmed" };
+  return { ...APPEARANCES[status], label: LABELS[channel][status] };
+}
+
 export function DeliveryStatus({ delivery }: { delivery: Delivery }): ReactElement {
-  const { icon, color } = APPEARANCES[delivery.status];
-  const label = LABELS[delivery.channel][delivery.status];
+  const { icon, color, label } = describeDelivery(delivery);
   return (
     <View style={styles.status}>
       <View style={styles.icon}>

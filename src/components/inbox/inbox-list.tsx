@@ -1,5 +1,6 @@
+import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -10,7 +11,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { useAlerts, type AlertFilter } from "@/hooks/alerts/use-alerts";
+import type { AlertFilter, AlertPages } from "@/hooks/alerts/use-alerts";
 import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
 import { useNow } from "@/hooks/use-now";
 import { buildInboxRows, type InboxRow } from "@/lib/alerts/inbox-rows";
@@ -26,10 +27,14 @@ function renderRow(row: InboxRow): ReactElement {
   );
 }
 
-export function InboxList(): ReactElement {
-  const [filter, setFilter] = useState<AlertFilter>("all");
+interface InboxListProps {
+  query: UseInfiniteQueryResult<AlertPages>;
+  filter: AlertFilter;
+  onFilterChange: (filter: AlertFilter) => void;
+}
+
+export function InboxList({ query, filter, onFilterChange }: InboxListProps): ReactElement {
   const now = useNow();
-  const query = useAlerts(filter);
   const { data: unreadCount = 0 } = useUnreadCount();
   const alerts = flattenPages(query.data);
   const unreadLabel = unreadCount > 0 ? `Unread (${formatBadgeCount(unreadCount)})` : "Unread";
@@ -40,7 +45,7 @@ export function InboxList(): ReactElement {
         icon="checkCircle"
         title="You're all caught up"
         message="You have read every alert."
-        action={{ label: "Show all alerts", onPress: () => setFilter("all") }}
+        action={{ label: "Show all alerts", onPress: () => onFilterChange("all") }}
       />
     ) : (
       <EmptyState
@@ -69,7 +74,7 @@ export function InboxList(): ReactElement {
               { value: "unread", label: unreadLabel },
             ]}
             value={filter}
-            onChange={setFilter}
+            onChange={onFilterChange}
           />
           <PermissionBanner />
         </>

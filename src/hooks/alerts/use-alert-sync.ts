@@ -3,6 +3,7 @@ import { useEffect, useRef } from "react";
 
 import { useAlerts } from "@/hooks/alerts/use-alerts";
 import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
+import { MAX_UNREAD_COUNT } from "@/lib/alerts/read-state";
 import { queryKeys } from "@/lib/api/query-keys";
 
 /**
@@ -12,15 +13,16 @@ import { queryKeys } from "@/lib/api/query-keys";
 export function useAlertSync(): void {
   const queryClient = useQueryClient();
   useAlerts();
-  const { data: unreadCount } = useUnreadCount();
+  const { data: unreadCount, dataUpdatedAt } = useUnreadCount();
   const previousCount = useRef(unreadCount);
 
   useEffect(() => {
-    const hasRisen = (unreadCount ?? 0) > (previousCount.current ?? Infinity);
+    const mayHaveRisen =
+      unreadCount === MAX_UNREAD_COUNT || (unreadCount ?? 0) > (previousCount.current ?? Infinity);
     previousCount.current = unreadCount;
     // "Mark unread" raises the count too, and a refetch would overwrite its pending change.
-    if (!hasRisen || queryClient.isMutating({ mutationKey: ["changeReadState"] })) return;
+    if (!mayHaveRisen || queryClient.isMutating({ mutationKey: ["changeReadState"] })) return;
     void queryClient.invalidateQueries({ queryKey: queryKeys.alerts.lists });
     void queryClient.invalidateQueries({ queryKey: queryKeys.rules.list });
-  }, [unreadCount, queryClient]);
+  }, [unreadCount, dataUpdatedAt, queryClient]);
 }

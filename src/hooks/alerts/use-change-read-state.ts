@@ -19,8 +19,9 @@ async function sendChange(api: ApiClient, change: ReadStateChange): Promise<void
     await unwrapData(api.PATCH("/alerts/{id}", { params, body: { read: change.read } }));
     return;
   }
-  const itemId = change.scope === "item" ? change.itemId : undefined;
-  await unwrapData(api.POST("/alerts/read-all", { params: { query: { itemId } } }));
+  const query =
+    change.scope === "item" ? { itemId: change.itemId } : { newestAlertId: change.newestAlert.id };
+  await unwrapData(api.POST("/alerts/read-all", { params: { query } }));
 }
 
 function updateCache(queryClient: QueryClient, change: ReadStateChange): void {

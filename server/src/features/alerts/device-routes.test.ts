@@ -1,5 +1,5 @@
 import { range } from "es-toolkit";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 
 import { registerTestDevice, setUpAlertServer } from "../../../test/test-alerts.ts";
 import { createTestUser, type TestUser } from "../../../test/test-users.ts";
@@ -60,6 +60,13 @@ describe("POST /devices/test", () => {
     pushGateway.failingTokens.add(await registerTestDevice(user));
 
     expect(await sendTestPush(user)).toMatchObject({ status: "failed" });
+  });
+
+  it("answers when the gateway does not", { timeout: 30_000 }, async () => {
+    const user = await createTestUser(server);
+    vi.spyOn(pushGateway, "send").mockReturnValueOnce(new Promise(() => {}));
+
+    expect(await sendTestPush(user)).toMatchObject({ reason: expect.stringContaining("in time") });
   });
 
   it("is limited to 5 in 10 minutes", async () => {

@@ -1,3 +1,5 @@
+import { setTimeout } from "node:timers/promises";
+
 import { and, eq, inArray, ne } from "drizzle-orm";
 import { z } from "zod";
 
@@ -11,6 +13,10 @@ import { sendPushes } from "./send-pushes.ts";
 import { DEVICE_PLATFORMS, devices } from "./tables.ts";
 
 const TEST_PUSH_LIMIT = { name: "test-push", maxAttempts: 5, windowSeconds: 600 };
+
+/** Shorter than the app's timeout, so that a slow relay is not mistaken for a lost connection. */
+const TEST_PUSH_TIMEOUT_MS = 6000;
+const TIMED_OUT = { status: "sent", reasonCode: "gateway_timeout" } as const;
 
 const tokenSchema = z.string().trim().min(1).max(512);
 
@@ -62,7 +68,10 @@ const sendTestPushRoute = defineRoute({
   async handle({ context, user }) {
     await consumeRateLimit(context, TEST_PUSH_LIMIT, user.id);
     const push = { userId: user.id, payload: TEST_PAYLOAD };
-    const { status, reasonCode } = getOnlyRow(await sendPushes(context, [push]));
+    const { status, reasonCode } = await Promise.race([
+      sendPushes(context, [push]).then(getOnlyRow),
+      setTimeout(TEST_PUSH_TIMEOUT_MS, TIMED_OUT, { ref: false }),
+    ]);
     return { status, reason: reasonCode && DELIVERY_REASONS[reasonCode] };
   },
 });

@@ -41,7 +41,7 @@ export async function seedOrganisation(
       context,
       admin.id,
       { teamId: team.id, channel },
-      chatMocks.getWebhookUrl(channel),
+      { url: chatMocks.getWebhookUrl(channel) },
     );
   }
   await createRule(context, admin, {

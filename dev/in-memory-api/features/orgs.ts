@@ -6,7 +6,7 @@ import { findById, getPage, ProblemError, type Handlers } from "../handler";
 import { createMe, type SessionState } from "./session";
 
 export function buildWebhook(overrides: Partial<TeamWebhook> = {}): TeamWebhook {
-  return { channel: "slack", state: "not_configured", lastResult: null, ...overrides };
+  return { channel: "slack", state: "not_configured", connectedAt: null, stoppedAt: null, missedPostCount: 0, lastResult: null, ...overrides };
 }
 
 export function buildTeam(overrides: Partial<Team> = {}): Team {
@@ -167,15 +167,22 @@ export const orgHandlers: Handlers<OrgsState & SessionState> = {
     organisation.teams = organisation.teams.filter(({ id }) => id !== params.id);
   },
   "PUT /orgs/current/teams/{id}/webhooks/{channel}": ({ state, params }) =>
-    updateWebhook(state, params, { state: "active", lastResult: null }),
+    updateWebhook(state, params, { state: "active", stoppedAt: null, lastResult: null }),
   "DELETE /orgs/current/teams/{id}/webhooks/{channel}": ({ state, params }) => {
     updateWebhook(state, params, { state: "not_configured", lastResult: null });
   },
   "POST /orgs/current/teams/{id}/webhooks/{channel}/test": ({ state, params }) =>
     updateWebhook(state, params, {
       state: "active",
+      stoppedAt: null,
       lastResult: { status: "sent", at: new Date().toISOString(), error: null },
     }),
+  "POST /orgs/current/teams/{id}/webhooks/{channel}/missed-posts": ({ state, params }) => {
+    updateWebhook(state, params, { missedPostCount: 0 });
+  },
+  "DELETE /orgs/current/teams/{id}/webhooks/{channel}/missed-posts": ({ state, params }) => {
+    updateWebhook(state, params, { missedPostCount: 0 });
+  },
   "GET /orgs/current/teams/{id}/failed-deliveries": ({ state, query }) =>
     getPage(state.failedDeliveries, query),
 };

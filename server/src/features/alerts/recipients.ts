@@ -31,7 +31,8 @@ function buildTeamPosts(firedRules: FiredRule[]): TeamPost[] {
     if (rule.orgTeamId === null) return [];
     const channels = WEBHOOK_CHANNELS.filter((channel) => rule.channels.includes(channel));
     if (channels.length === 0) return [];
-    return [{ teamId: rule.orgTeamId, itemId, ruleName: rule.name, matchReason, channels }];
+    const { orgTeamId: teamId, id: ruleId, name: ruleName } = rule;
+    return [{ teamId, itemId, ruleId, ruleName, matchReason, channels }];
   });
 }
 

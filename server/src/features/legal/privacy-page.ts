@@ -16,7 +16,7 @@ export function renderPrivacyPage(contactEmail: string): string {
         <li>A push token for each device on which you allow notifications.</li>
         <li>The state of your subscription. Your payment details stay with the app store.</li>
         <li>
-          In an organisation, your role, teams and acknowledgements. Its members see these and your
+          In an organisation, your role, teams, routed rules and acknowledgements. Its members see these and your
           address.
         </li>
       </ul>
@@ -34,8 +34,10 @@ export function renderPrivacyPage(contactEmail: string): string {
       <h2>Deleting it</h2>
       <p>
         Delete your account in Settings or <a href="account/delete">on the web</a>. That takes
-        effect at once. Two things remain, neither with your address: the acknowledgements you made
-        for an organisation, and a hash that records that a store account has used its free trial.
+        effect at once. Two things remain, neither with your address: a hash that records that a store
+        account has used its free trial, and what belongs to an organisation. That is its plan, the
+        acknowledgements you made for it, and the rules you routed to its teams, with their names
+        and alerts.
       </p>
       <h2>Questions</h2>
       <p>

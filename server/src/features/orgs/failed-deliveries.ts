@@ -1,5 +1,4 @@
-import { subDays } from "date-fns/subDays";
-import { and, desc, eq, getTableColumns, gt, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import {
@@ -10,12 +9,11 @@ import {
   timeKeySchema,
 } from "../../http/pagination.ts";
 import { items } from "../items/tables.ts";
+import { isRecentFailure } from "./failed-delivery-conditions.ts";
 import { requireAdmin } from "./membership.ts";
 import type { FailedDelivery } from "./schemas.ts";
 import { webhookDeliveries } from "./tables.ts";
 import { requireTeam } from "./teams.ts";
-
-const RECENT_DAYS = 30;
 
 export async function listFailedDeliveries(
   context: Context,
@@ -35,8 +33,7 @@ export async function listFailedDeliveries(
     .where(
       and(
         eq(webhookDeliveries.teamId, teamId),
-        eq(webhookDeliveries.status, "failed"),
-        gt(createdAt, subDays(context.clock.now(), RECENT_DAYS)),
+        isRecentFailure(context.clock.now()),
         key === null ? undefined : sql`(${createdAt}, ${id}) < (${key[0]}, ${key[1]})`,
       ),
     )

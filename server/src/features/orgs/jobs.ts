@@ -4,6 +4,8 @@ import type { WebhookChannel } from "./tables.ts";
 export interface TeamPost {
   teamId: string;
   itemId: string;
+  /** Absent from a job that release 1 enqueued. */
+  ruleId?: string;
   ruleName: string;
   matchReason: string;
   channels: WebhookChannel[];
@@ -30,10 +32,23 @@ export interface InviteMailRequest {
   encryptedCode: string;
 }
 
-/** Retried each minute for half a day, so that mail resumes promptly after an SMTP outage. */
+/** Each minute for half a day, so that mail resumes promptly after an SMTP outage. */
+const MAIL_RETRY_LIMIT = 720;
+
 export const sendInviteMailJob = defineJob<InviteMailRequest>({
   name: "send-invite-mail",
-  retryLimit: 720,
+  retryLimit: MAIL_RETRY_LIMIT,
+});
+
+export interface AdminNotice {
+  heading: string;
+  introduction: string;
+  message: string;
+}
+
+export const sendAdminNoticeJob = defineJob<{ userId: string; orgId: string; notice: AdminNotice }>({
+  name: "send-admin-notice",
+  retryLimit: MAIL_RETRY_LIMIT,
 });
 
 export const maintainOrganisationsJob = defineJob({

@@ -6,6 +6,7 @@ import { ApiError, createNotFoundError } from "../../http/api-error.ts";
 import { users } from "../auth/tables.ts";
 import { enqueueRuleLimitCheck } from "../rules/enforce-limits.ts";
 import { lockOrganisationOfUser, releaseRoutedRules } from "../rules/team-routing.ts";
+import { notifyOfPromotion } from "./admin-notices.ts";
 import { changeAsAdmin, findMembership, type Membership, requireMembership } from "./membership.ts";
 import { releaseEntitlements } from "./org-entitlement.ts";
 import { dissolveOrganisation } from "./organisation.ts";
@@ -55,6 +56,7 @@ async function deleteMember(context: Context, tx: Transaction, member: Membershi
     .update(orgMembers)
     .set({ role: "admin" })
     .where(eq(orgMembers.userId, longestStanding.userId));
+  await notifyOfPromotion(context, tx, orgId);
 }
 
 /** Refuses a removal that would leave the other members without an admin. */

@@ -76,6 +76,14 @@ test("an admin renames the organisation", async () => {
   expect(response.body.name).toBe("Example Trust");
 });
 
+test("a rename from a stale screen does not replace a newer name", async () => {
+  const { admin } = await createTestOrg(server, { name: "Newer" });
+
+  const response = await admin.api.patch("/orgs/current").send({ name: "Mine", expected: { name: "Older" } });
+
+  expect(response.body).toMatchObject({ code: "edit_conflict", currentValues: { name: "Newer" } });
+});
+
 test("a member sees the members but no invites", async () => {
   const { orgId, admin } = await createTestOrg(server);
   const member = await addTestMember(server, orgId);
@@ -255,6 +263,18 @@ describe("releaseMembership", () => {
     expect((await getOrg(laterMember)).members).toMatchObject([
       { id: earlierMember.id, role: "admin" },
       { id: laterMember.id, role: "member" },
+    ]);
+  });
+
+  test("mails the member that it promotes", async () => {
+    const { orgId, admin } = await createTestOrg(server);
+    const member = await addTestMember(server, orgId);
+
+    await releaseUser(admin);
+    await server.runJobs();
+
+    expect(server.smtpSink.messages).toMatchObject([
+      { to: { text: member.email }, subject: "You’re now your organisation’s admin" },
     ]);
   });
 

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { expectedValuesSchema } from "../../http/edit-conflict.ts";
 import { idParamsSchema } from "../../http/request-schemas.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { changeRole, leaveOrganisation, removeMember } from "./members.ts";
@@ -39,10 +40,10 @@ const renameOrganisationRoute = defineRoute({
   path: "/orgs/current",
   operationId: "renameOrganisation",
   summary: "Rename the organisation (admin)",
-  body: z.object({ name: nameSchema }),
+  body: z.object({ name: nameSchema, expected: expectedValuesSchema }),
   response: organisationSchema,
   async handle({ context, user, body }) {
-    await renameOrganisation(context, user.id, body.name);
+    await renameOrganisation(context, user.id, body);
     return getOrganisation(context, user.id);
   },
 });

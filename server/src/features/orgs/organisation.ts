@@ -2,6 +2,7 @@ import { and, eq, gt } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import { getOnlyRow, type Transaction } from "../../db/database.ts";
+import { type ExpectedValues, requireExpectedValues } from "../../http/edit-conflict.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
 import { users } from "../auth/tables.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
@@ -46,7 +47,7 @@ export async function getOrganisation(context: Context, userId: string): Promise
       .from(orgInvites)
       .where(and(eq(orgInvites.orgId, orgId), gt(orgInvites.expiresAt, now)))
       .orderBy(orgInvites.email),
-    listTeams(db, orgId),
+    listTeams(db, orgId, now),
   ]);
 
   return {
@@ -85,10 +86,13 @@ export async function createOrganisation(
 export async function renameOrganisation(
   context: Context,
   adminId: string,
-  name: string,
+  { name, expected }: { name: string; expected?: ExpectedValues },
 ): Promise<void> {
   await changeAsAdmin(context, adminId, async (tx, orgId) => {
-    await tx.update(organisations).set({ name }).where(eq(organisations.id, orgId));
+    const isOrganisation = eq(organisations.id, orgId);
+    const stored = getOnlyRow(await tx.select().from(organisations).where(isOrganisation));
+    requireExpectedValues(stored, { name }, expected);
+    await tx.update(organisations).set({ name }).where(isOrganisation);
   });
 }
 

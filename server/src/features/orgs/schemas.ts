@@ -42,6 +42,12 @@ const webhookSchema = z
   .object({
     channel: webhookChannelSchema,
     state: z.enum(["not_configured", "active", "disabled"]),
+    connectedAt: z.date().nullable().describe("When the URL was last set."),
+    stoppedAt: z
+      .date()
+      .nullable()
+      .describe("Set while it is disabled, or has run out of retries and not worked since."),
+    missedPostCount: z.int().describe("The posts of the last 30 days that can be sent again."),
     lastResult: z
       .object({
         status: z.enum(["sent", "failed"]),
@@ -68,7 +74,7 @@ export const teamSchema = z
   .object({
     id: z.string(),
     name: z.string(),
-    memberIds: z.array(z.string()),
+    memberIds: z.array(z.string()).describe("Sorted."),
     webhooks: z.array(webhookSchema).describe("One entry for each channel."),
     rules: z.array(routedRuleSchema),
   })

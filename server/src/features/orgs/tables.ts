@@ -93,8 +93,12 @@ export const teamWebhooks = pgTable(
       .references(() => teams.id, { onDelete: "cascade" }),
     channel: text({ enum: WEBHOOK_CHANNELS }).notNull(),
     encryptedUrl: text().notNull(),
+    /** When the URL was last set. */
+    connectedAt: timestampColumn().notNull(),
     /** Set when the service rejects the URL itself. A new URL or a successful test clears it. */
     isDisabled: boolean().notNull().default(false),
+    /** Set when it is disabled or a delivery runs out of retries, and cleared like `isDisabled`. */
+    stoppedAt: timestampColumn(),
     /** No server posts before this time. It is the rate limit, and the lease of a running post. */
     nextPostAt: timestampColumn().notNull(),
     lastAttemptAt: timestampColumn(),
@@ -117,6 +121,8 @@ export const webhookDeliveries = pgTable(
       .notNull()
       .references(() => items.id, { onDelete: "cascade" }),
     channel: text({ enum: WEBHOOK_CHANNELS }).notNull(),
+    /** The matching rules that have this channel, deleted ones included, in order of matching. */
+    ruleIds: uuid().array().notNull().default([]),
     /** The first rule that matched. */
     ruleName: text().notNull(),
     matchReason: text().notNull(),
@@ -126,12 +132,15 @@ export const webhookDeliveries = pgTable(
     attemptCount: integer().notNull().default(0),
     /** Null once the delivery is sent or has failed permanently. */
     nextAttemptAt: timestampColumn(),
+    /** An admin declined to send it again. */
+    isDismissed: boolean().notNull().default(false),
     createdAt: timestampColumn().notNull(),
   },
   (table) => [
     unique().on(table.teamId, table.itemId, table.channel),
     index().on(table.teamId, table.createdAt),
     index().on(table.itemId),
+    index("webhook_deliveries_first_rule_index").on(sql`(${table.ruleIds}[1])`),
     index()
       .on(table.teamId, table.channel, table.nextAttemptAt)
       .where(isNotNull(table.nextAttemptAt)),

@@ -137,3 +137,30 @@ describe("webhooks", () => {
     expect(JSON.stringify(exposedValues)).not.toContain("confidential");
   });
 });
+
+describe("an edit from a stale screen", () => {
+  async function setUpEditedTeam() {
+    const { orgId, admin } = await createTestOrg(server);
+    const member = await addTestMember(server, orgId);
+    const { teamPath } = await createTestTeam(admin, [admin]);
+    const editTeam = (body: object) => admin.api.patch(teamPath).send(body);
+    await editTeam({ memberIds: [member.id] }).expect(200);
+    return { admin, member, editTeam };
+  }
+
+  test("does not replace members that it has not seen", async () => {
+    const { admin, member, editTeam } = await setUpEditedTeam();
+
+    const response = await editTeam({ memberIds: [], expected: { memberIds: [admin.id] } });
+
+    expect(response.body).toMatchObject({ status: 409, currentValues: { memberIds: [member.id] } });
+  });
+
+  test("renames the team and keeps its newer members", async () => {
+    const { member, editTeam } = await setUpEditedTeam();
+
+    const response = await editTeam({ name: "CSIRT", expected: { name: "SOC" } });
+
+    expect(response.body).toMatchObject({ name: "CSIRT", memberIds: [member.id] });
+  });
+});

@@ -1,14 +1,17 @@
+import { uniq } from "es-toolkit";
 import { z } from "zod";
 
+import { expectedValuesSchema } from "../../http/edit-conflict.ts";
 import { createPageSchema, pageQuerySchema } from "../../http/pagination.ts";
 import { idParamsSchema } from "../../http/request-schemas.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { listFailedDeliveries } from "./failed-deliveries.ts";
+import { dismissMissedPosts, sendMissedPosts } from "./missed-posts.ts";
 import { failedDeliverySchema, nameSchema, teamSchema, webhookChannelSchema } from "./schemas.ts";
 import { createTeam, deleteTeam, updateTeam } from "./teams.ts";
 import { deleteWebhook, setWebhook, testWebhook } from "./webhooks.ts";
 
-const memberIdsSchema = z.array(z.uuid()).max(2000).describe("Replaces the team's members.");
+const memberIdsSchema = z.array(z.uuid()).max(2000).overwrite((ids) => uniq(ids).toSorted()).describe("Replaces the team's members.");
 
 const webhookParamsSchema = idParamsSchema.extend({ channel: webhookChannelSchema });
 
@@ -30,7 +33,7 @@ const updateTeamRoute = defineRoute({
   operationId: "updateTeam",
   summary: "Rename a team or replace its members (admin)",
   params: idParamsSchema,
-  body: z.object({ name: nameSchema.optional(), memberIds: memberIdsSchema.optional() }),
+  body: z.object({ name: nameSchema.optional(), memberIds: memberIdsSchema.optional(), expected: expectedValuesSchema }),
   response: teamSchema,
   handle: ({ context, user, params, body }) => updateTeam(context, user.id, params.id, body),
 });
@@ -52,10 +55,11 @@ const setWebhookRoute = defineRoute({
   params: webhookParamsSchema,
   body: z.object({
     url: z.string().trim().min(1, "Paste the webhook URL.").max(2000, "This URL is too long."),
+    expected: expectedValuesSchema.describe("The webhook's `connectedAt` as the caller last saw it."),
   }),
   response: teamSchema,
   handle: ({ context, user, params: { id, channel }, body }) =>
-    setWebhook(context, user.id, { teamId: id, channel }, body.url),
+    setWebhook(context, user.id, { teamId: id, channel }, body),
 });
 
 const deleteWebhookRoute = defineRoute({
@@ -79,6 +83,26 @@ const testWebhookRoute = defineRoute({
     testWebhook(context, user.id, { teamId: id, channel }),
 });
 
+const sendMissedPostsRoute = defineRoute({
+  method: "post",
+  path: "/orgs/current/teams/{id}/webhooks/{channel}/missed-posts",
+  operationId: "sendMissedPosts",
+  summary: "Send the posts that a repaired webhook missed in the last 30 days (admin)",
+  params: webhookParamsSchema,
+  handle: ({ context, user, params: { id, channel } }) =>
+    sendMissedPosts(context, user.id, { teamId: id, channel }),
+});
+
+const dismissMissedPostsRoute = defineRoute({
+  method: "delete",
+  path: "/orgs/current/teams/{id}/webhooks/{channel}/missed-posts",
+  operationId: "dismissMissedPosts",
+  summary: "Decline to send the posts that a webhook missed (admin)",
+  params: webhookParamsSchema,
+  handle: ({ context, user, params: { id, channel } }) =>
+    dismissMissedPosts(context, user.id, { teamId: id, channel }),
+});
+
 const listFailedDeliveriesRoute = defineRoute({
   method: "get",
   path: "/orgs/current/teams/{id}/failed-deliveries",
@@ -98,5 +122,7 @@ export const teamRoutes: Route[] = [
   setWebhookRoute,
   deleteWebhookRoute,
   testWebhookRoute,
+  sendMissedPostsRoute,
+  dismissMissedPostsRoute,
   listFailedDeliveriesRoute,
 ];

@@ -10,6 +10,7 @@ import {
 } from "../../gateways/chat-services.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { decryptSecret } from "../../lib/secrets.ts";
+import { notifyOfStoppedWebhook } from "./admin-notices.ts";
 import { deliverToWebhookJob, type WebhookKey } from "./jobs.ts";
 import { type TeamWebhookRow, teamWebhooks } from "./tables.ts";
 
@@ -68,26 +69,36 @@ export function getPauseSeconds({ channel }: WebhookKey, result: ChatPostResult)
 }
 
 /**
- * Ends the lease and stores `result`, unless the URL was replaced during the post. It also enqueues
- * the job that delivers whatever accumulates until the next post is allowed.
+ * Ends the lease and stores `result`, unless the URL was replaced during the post, and tells the
+ * admins if this stops the webhook. It also enqueues the job that delivers whatever accumulates
+ * until the next post is allowed.
  */
 export async function releaseWebhook(
   context: Context,
   tx: Transaction,
   webhook: TeamWebhookRow,
   result: ChatPostResult,
+  { isLastAttempt = false } = {},
 ): Promise<void> {
   const now = context.clock.now();
+  const { outcome, error } = result;
   const pauseSeconds = getPauseSeconds(webhook, result);
-  await tx
+  const isRejected = outcome === "webhook_rejected";
+  const isExhausted = outcome === "transient_failure" && isLastAttempt;
+  const isNewlyStopped = webhook.stoppedAt === null && (isRejected || isExhausted);
+  const { rowCount } = await tx
     .update(teamWebhooks)
     .set({
       nextPostAt: addSeconds(now, pauseSeconds),
       lastAttemptAt: now,
-      lastError: result.error,
-      isDisabled:
-        result.outcome === "webhook_rejected" || (webhook.isDisabled && result.outcome !== "sent"),
+      lastError: error,
+      ...(isRejected && { isDisabled: true }),
+      ...(isNewlyStopped && { stoppedAt: now }),
+      ...(outcome === "sent" && { isDisabled: false, stoppedAt: null }),
     })
     .where(and(isWebhook(webhook), eq(teamWebhooks.encryptedUrl, webhook.encryptedUrl)));
+  if (isNewlyStopped && rowCount === 1) {
+    await notifyOfStoppedWebhook(context, tx, webhook, error ?? "");
+  }
   await enqueueDeliveries(context, tx, [webhook], pauseSeconds);
 }

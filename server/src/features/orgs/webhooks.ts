@@ -1,6 +1,9 @@
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+
 import type { Context } from "../../context.ts";
 import { CHAT_SERVICES } from "../../gateways/chat-services.ts";
 import { ApiError, createNotFoundError } from "../../http/api-error.ts";
+import { type ExpectedValues, requireExpectedValues } from "../../http/edit-conflict.ts";
 import { encryptSecret } from "../../lib/secrets.ts";
 import { removeChannelFromRules } from "../rules/team-routing.ts";
 import type { WebhookKey } from "./jobs.ts";
@@ -18,18 +21,23 @@ import {
 } from "./webhook-posts.ts";
 import { parseWebhookUrl } from "./webhook-url.ts";
 
+/** The URL is secret, so `connectedAt` stands for it in `expected`. */
 export function setWebhook(
   context: Context,
   adminId: string,
   key: WebhookKey,
-  urlText: string,
+  { url: urlText, expected }: { url: string; expected?: ExpectedValues },
 ): Promise<Team> {
   const now = context.clock.now();
   return changeAsAdmin(context, adminId, async (tx, orgId) => {
     await requireTeam(tx, orgId, key.teamId);
     await requireOrgEntitlement(tx, orgId, now);
     const url = parseWebhookUrl(key.channel, urlText, context.config.OUTBOUND_ALLOWED_HOSTS);
+    const connectedAt = (await lockWebhook(tx, key))?.connectedAt.toISOString() ?? null;
+    requireExpectedValues({ connectedAt }, { connectedAt: now }, expected);
     const fields = {
+      connectedAt: now,
+      stoppedAt: null,
       encryptedUrl: encryptSecret(context.keys, url),
       isDisabled: false,
       nextPostAt: now,
@@ -40,7 +48,7 @@ export function setWebhook(
       .insert(teamWebhooks)
       .values({ ...key, ...fields })
       .onConflictDoUpdate({ target: [teamWebhooks.teamId, teamWebhooks.channel], set: fields });
-    return getTeam(tx, key.teamId);
+    return getTeam(tx, key.teamId, now);
   });
 }
 
@@ -56,7 +64,7 @@ export async function deleteWebhook(
   });
 }
 
-/** A test counts toward the service's rate limit. If it succeeds, a disabled webhook is enabled. */
+/** A test counts toward the service's rate limit. If it succeeds, a stopped webhook resumes. */
 export async function testWebhook(
   context: Context,
   adminId: string,
@@ -70,18 +78,19 @@ export async function testWebhook(
     const lockedWebhook = await lockWebhook(tx, key);
     if (lockedWebhook === null) throw createNotFoundError("webhook");
     if (lockedWebhook.nextPostAt > now) {
-      const detail = `${service.name} limits how often Sevline can post. Try again in a moment.`;
+      const delay = formatDistanceStrict(lockedWebhook.nextPostAt, now, { roundingMethod: "ceil" });
+      const detail = `${service.name} limits how often Sevline can post. Try again in ${delay}.`;
       throw new ApiError(429, "rate_limited", detail, { retryAt: lockedWebhook.nextPostAt });
     }
     await leaseWebhook(tx, key, now);
     return lockedWebhook;
   });
 
-  const { name } = await getTeam(context.db, key.teamId);
+  const { name } = await getTeam(context.db, key.teamId, now);
   const notice = service.buildNotice(
     `This is a test from Sevline. Alerts for ${name} will appear here.`,
   );
   const result = await postToWebhook(context, webhook, notice);
   await context.db.transaction((tx) => releaseWebhook(context, tx, webhook, result));
-  return getTeam(context.db, key.teamId);
+  return getTeam(context.db, key.teamId, now);
 }

@@ -1,6 +1,7 @@
 import { lte } from "drizzle-orm";
 
 import { defineWorker, type Worker } from "../../jobs/worker.ts";
+import { sendAdminNotice } from "./admin-notices.ts";
 import { deliverToWebhook, resumeWebhookDeliveries } from "./deliver-to-webhook.ts";
 import { sendInviteMail } from "./invite-mail.ts";
 import {
@@ -8,6 +9,7 @@ import {
   maintainOrganisationsJob,
   resumeWebhookDeliveriesJob,
   routeToWebhooksJob,
+  sendAdminNoticeJob,
   sendInviteMailJob,
 } from "./jobs.ts";
 import { adoptAdminEntitlements } from "./org-entitlement.ts";
@@ -26,6 +28,7 @@ export const orgWorkers: Worker[] = [
     handle: resumeWebhookDeliveries,
   }),
   defineWorker({ job: sendInviteMailJob, handle: sendInviteMail }),
+  defineWorker({ job: sendAdminNoticeJob, handle: sendAdminNotice }),
   defineWorker({
     job: maintainOrganisationsJob,
     cron: "* * * * *",

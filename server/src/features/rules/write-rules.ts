@@ -11,6 +11,7 @@ import { requireFeature } from "../entitlements/require-feature.ts";
 import { type Tier, TIER_LIMITS } from "../entitlements/tier-limits.ts";
 import { WEBHOOK_CHANNELS } from "../orgs/tables.ts";
 import { enforceRuleLimits } from "./enforce-limits.ts";
+import { eraseSharedRuleText } from "./erase-rule-text.ts";
 import type { RuleChanges, RuleInput } from "./schemas.ts";
 import { alertRules, type RuleRow } from "./tables.ts";
 import { isRuleEditableBy, lockOrganisationOfUser, requireRoutableTeam } from "./team-routing.ts";
@@ -141,6 +142,7 @@ export function updateRule(
 export function deleteRule(context: Context, user: CurrentUser, ruleId: string): Promise<void> {
   return withEditableRules(context, user.id, async (tx, rules) => {
     const rule = getRuleById(rules, ruleId);
+    if (isPersonal(rule)) await eraseSharedRuleText(tx, user.id, [rule.id]);
     await tx.delete(alertRules).where(eq(alertRules.id, rule.id));
   });
 }

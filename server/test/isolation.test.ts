@@ -89,11 +89,22 @@ describe("another organisation's admin", () => {
     await outsider.api.get(`${teamPath}/failed-deliveries`).expect(404);
     await outsider.api.put(webhookPath).send({ url }).expect(404);
     await outsider.api.post(`${webhookPath}/test`).expect(404);
+    await outsider.api.post(`${webhookPath}/missed-posts`).expect(404);
+    await outsider.api.delete(`${webhookPath}/missed-posts`).expect(404);
     await outsider.api.delete(webhookPath).expect(404);
     await outsider.api.delete(teamPath).expect(404);
 
     expect((await getOrg(outsider)).teams).toEqual([]);
     expect((await getOrg(owner)).teams).toEqual([team]);
+  });
+
+  test("cannot read or change a team's rule", async () => {
+    const { teamId } = await createTestTeam(owner);
+    const { body: rule } = await owner.api.post("/rules").send({ name: "Edge", orgTeamId: teamId });
+
+    await outsider.api.get(`/rules/${rule.id}`).expect(404);
+    await outsider.api.patch(`/rules/${rule.id}`).send({ name: "Changed" }).expect(404);
+    await outsider.api.delete(`/rules/${rule.id}`).expect(404);
   });
 
   test("cannot route a rule to a team", async () => {

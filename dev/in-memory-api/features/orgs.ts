@@ -6,7 +6,15 @@ import { findById, getPage, ProblemError, type Handlers } from "../handler";
 import { createMe, type SessionState } from "./session";
 
 export function buildWebhook(overrides: Partial<TeamWebhook> = {}): TeamWebhook {
-  return { channel: "slack", state: "not_configured", connectedAt: null, stoppedAt: null, missedPostCount: 0, lastResult: null, ...overrides };
+  return {
+    channel: "slack",
+    state: "not_configured",
+    connectedAt: null,
+    stoppedAt: null,
+    missedPostCount: 0,
+    lastResult: null,
+    ...overrides,
+  };
 }
 
 export function buildTeam(overrides: Partial<Team> = {}): Team {
@@ -74,6 +82,7 @@ export function buildOrganisation(overrides: Partial<Organisation> = {}): Organi
     ],
     invites: [],
     teams: [buildTeam()],
+    maxTeamRules: 10,
     ...overrides,
   };
 }
@@ -131,7 +140,7 @@ export const orgHandlers: Handlers<OrgsState & SessionState> = {
     return getOrganisation(state);
   },
   "GET /orgs/current": ({ state }) => getOrganisation(state),
-  "PATCH /orgs/current": ({ state, body }) => Object.assign(getOrganisation(state), body),
+  "PATCH /orgs/current": ({ state, body: { name } }) => Object.assign(getOrganisation(state), { name }),
   "DELETE /orgs/current": ({ state }) => setOrganisation(state, null),
   "POST /orgs/current/leave": ({ state }) => setOrganisation(state, null),
   "PATCH /orgs/current/members/{id}": ({ state, params, body }) => {
@@ -160,8 +169,8 @@ export const orgHandlers: Handlers<OrgsState & SessionState> = {
     teams.push(team);
     return team;
   },
-  "PATCH /orgs/current/teams/{id}": ({ state, params, body }) =>
-    Object.assign(findById(getOrganisation(state).teams, params.id), body),
+  "PATCH /orgs/current/teams/{id}": ({ state, params, body: { expected: _expected, ...changes } }) =>
+    Object.assign(findById(getOrganisation(state).teams, params.id), changes),
   "DELETE /orgs/current/teams/{id}": ({ state, params }) => {
     const organisation = getOrganisation(state);
     organisation.teams = organisation.teams.filter(({ id }) => id !== params.id);

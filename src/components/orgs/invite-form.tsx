@@ -47,7 +47,7 @@ export function InviteForm({ onSent }: { onSent: () => void }): ReactElement {
   async function submitInvite(values: InviteValues): Promise<void> {
     await sendInvite(values);
     onSent();
-    showToast("Invite sent");
+    showToast("Sending the invite");
   }
 
   return (

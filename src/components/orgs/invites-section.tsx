@@ -28,7 +28,8 @@ function InviteRow({ invite }: { invite: OrgInvite }): ReactElement {
     {
       label: "Resend with a new code",
       icon: "send",
-      onPress: () => void runAction({ sendRequest: resendInvite, successMessage: "New code sent" }),
+      onPress: () =>
+        void runAction({ sendRequest: resendInvite, successMessage: "Sending a new code" }),
     },
     {
       label: "Revoke invite",

@@ -4,6 +4,7 @@ import { NameForm } from "@/components/orgs/name-form";
 import { SheetRow } from "@/components/orgs/sheet-row";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
+import { useToast } from "@/components/ui/toast";
 import {
   useDeleteOrganisation,
   useLeaveOrganisation,
@@ -11,6 +12,7 @@ import {
 } from "@/hooks/orgs/use-organisation-requests";
 import { useRunAction } from "@/hooks/use-run-action";
 import type { Organisation } from "@/lib/api/types";
+import { isLastAdmin, LAST_ADMIN_MESSAGE } from "@/lib/orgs/membership";
 
 const DELETION_WARNING =
   "Its teams, webhooks, invites and compliance acknowledgements are deleted for good.";
@@ -19,18 +21,21 @@ export function ManageSection({ organisation }: { organisation: Organisation }):
   const { name, role, members } = organisation;
   const isAdmin = role === "admin";
   const runAction = useRunAction();
+  const { showWarningToast } = useToast();
   const renameOrganisation = useRenameOrganisation();
   const leaveOrganisation = useLeaveOrganisation();
   const deleteOrganisation = useDeleteOrganisation();
 
   function confirmLeave(): void {
+    if (isLastAdmin(organisation) && members.length > 1)
+      return showWarningToast(LAST_ADMIN_MESSAGE);
     void runAction({
       confirmation: {
         title: `Leave ${name}?`,
         message:
           members.length === 1
             ? `You're its only member, so leaving deletes it. ${DELETION_WARNING}`
-            : "You go back to your own plan and its limits, and need a new invite to return.",
+            : "Its Enterprise plan and routed rules stay with it. You go back to your own plan and its limits, and need a new invite to return.",
         confirmLabel: "Leave",
         isDestructive: true,
       },
@@ -62,7 +67,7 @@ export function ManageSection({ organisation }: { organisation: Organisation }):
               initialName={name}
               submitLabel="Save"
               autoFocus
-              onSubmit={(values) => renameOrganisation(values).then(closeSheet)}
+              onSubmit={(change) => renameOrganisation(change).then(closeSheet)}
             />
           )}
         </SheetRow>

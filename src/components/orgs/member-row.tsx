@@ -17,7 +17,7 @@ export function MemberRow({ member, ...rowProps }: MemberRowProps): ReactElement
   const { data: me } = useMe();
   const details = [
     ROLE_LABELS[member.role],
-    member.isEntitlementHolder && "Plan holder",
+    member.isEntitlementHolder && "Bought the plan",
     member.id === me?.id && "You",
   ];
   return (

@@ -3,10 +3,12 @@ import type { ReactElement } from "react";
 import { MemberList } from "@/components/orgs/member-list";
 import { MemberRow } from "@/components/orgs/member-row";
 import { Icon } from "@/components/ui/icon";
+import { useToast } from "@/components/ui/toast";
 import { useChangeRole, useRemoveMember } from "@/hooks/orgs/use-organisation-requests";
 import { useMe } from "@/hooks/session/use-me";
 import { useRunAction } from "@/hooks/use-run-action";
 import type { Organisation, OrgMember, OrgRole } from "@/lib/api/types";
+import { isLastAdmin, LAST_ADMIN_MESSAGE } from "@/lib/orgs/membership";
 import { ROLE_DESCRIPTIONS } from "@/lib/orgs/org-labels";
 import type { MenuItem } from "@/services/dialogs";
 import { useServices } from "@/services/services";
@@ -16,14 +18,22 @@ const ROLE_CHANGES: Record<OrgRole, { label: string; roleName: string; message: 
   member: {
     label: "Make member",
     roleName: "a member",
-    message: "Members can't manage the organisation, and their rules stop alerting teams.",
+    message:
+      "Members can't manage the organisation. Its plan and routed rules carry on as they are.",
   },
 };
 
-function ManagedMemberRow({ member }: { member: OrgMember }): ReactElement {
+function ManagedMemberRow({
+  member,
+  organisation,
+}: {
+  member: OrgMember;
+  organisation: Organisation;
+}): ReactElement {
   const { dialogs } = useServices();
   const isCurrentUser = useMe().data?.id === member.id;
   const runAction = useRunAction();
+  const { showWarningToast } = useToast();
   const changeRole = useChangeRole(member.id);
   const removeMember = useRemoveMember(member.id);
   const newRole = member.role === "admin" ? "member" : "admin";
@@ -32,7 +42,8 @@ function ManagedMemberRow({ member }: { member: OrgMember }): ReactElement {
   const changeRoleItem: MenuItem = {
     label,
     icon: "key",
-    onPress: () =>
+    onPress() {
+      if (isCurrentUser && isLastAdmin(organisation)) return showWarningToast(LAST_ADMIN_MESSAGE);
       void runAction({
         confirmation: {
           title: `Make ${isCurrentUser ? "yourself" : member.email} ${roleName}?`,
@@ -41,7 +52,8 @@ function ManagedMemberRow({ member }: { member: OrgMember }): ReactElement {
         },
         sendRequest: () => changeRole({ role: newRole }),
         successMessage: "Role changed",
-      }),
+      });
+    },
   };
   const removeItem: MenuItem = {
     label: "Remove from organisation",
@@ -51,7 +63,8 @@ function ManagedMemberRow({ member }: { member: OrgMember }): ReactElement {
       void runAction({
         confirmation: {
           title: `Remove ${member.email}?`,
-          message: "They leave their teams and go back to their own plan. Their seat becomes free.",
+          message:
+            "They leave their teams and go back to their own plan. Their seat becomes free. The organisation keeps its plan and routed rules.",
           confirmLabel: "Remove",
           isDestructive: true,
         },
@@ -72,11 +85,16 @@ function ManagedMemberRow({ member }: { member: OrgMember }): ReactElement {
 }
 
 export function MembersSection({ organisation }: { organisation: Organisation }): ReactElement {
-  const Row = organisation.role === "admin" ? ManagedMemberRow : MemberRow;
   return (
     <MemberList
       members={organisation.members}
-      renderMember={(member) => <Row key={member.id} member={member} />}
+      renderMember={(member) =>
+        organisation.role === "admin" ? (
+          <ManagedMemberRow key={member.id} member={member} organisation={organisation} />
+        ) : (
+          <MemberRow key={member.id} member={member} />
+        )
+      }
     />
   );
 }

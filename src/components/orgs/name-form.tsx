@@ -1,9 +1,10 @@
 import { useFormikContext } from "formik";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import { Form } from "@/components/forms/form";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { MAX_NAME_LENGTH, nameFormSchema } from "@/lib/orgs/form-schemas";
+import type { NameChange } from "@/lib/orgs/name-change";
 
 interface NameFieldProps {
   label: string;
@@ -27,7 +28,7 @@ function NameField(fieldProps: NameFieldProps): ReactElement {
 interface NameFormProps extends NameFieldProps {
   initialName?: string;
   submitLabel: string;
-  onSubmit: (values: { name: string }) => Promise<unknown>;
+  onSubmit: (change: NameChange) => Promise<unknown>;
 }
 
 /** Names an organisation or a team. */
@@ -37,12 +38,14 @@ export function NameForm({
   onSubmit,
   ...fieldProps
 }: NameFormProps): ReactElement {
+  // A refetch must not change the name that the edit is based on.
+  const [originalName] = useState(initialName);
   return (
     <Form
-      initialValues={{ name: initialName }}
+      initialValues={{ name: originalName }}
       schema={nameFormSchema}
       submitLabel={submitLabel}
-      onSubmit={onSubmit}
+      onSubmit={({ name }) => onSubmit({ name, originalName })}
     >
       <NameField {...fieldProps} />
     </Form>

@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { useChangeRouting } from "@/hooks/orgs/use-team-requests";
-import { useMe } from "@/hooks/session/use-me";
 import { useRunAction } from "@/hooks/use-run-action";
 import type { Organisation, Schemas, Team } from "@/lib/api/types";
+import { describeStoppedPosts } from "@/lib/orgs/org-labels";
 import { getServiceNames } from "@/lib/orgs/routing";
 import type { MenuItem } from "@/services/dialogs";
 import { useServices } from "@/services/services";
@@ -17,13 +17,15 @@ interface RoutedRuleRowProps {
   organisation: Organisation;
 }
 
-/** Only the rule's owner can edit it or stop routing it; others see who that is. */
+/** Any admin can edit the rule or stop routing it. */
 export function RoutedRuleRow({ rule, team, organisation }: RoutedRuleRowProps): ReactElement {
   const { dialogs } = useServices();
-  const isOwner = useMe().data?.id === rule.ownerId;
+  const isAdmin = organisation.role === "admin";
   const runAction = useRunAction();
   const changeRouting = useChangeRouting();
-  const owner = organisation.members.find(({ id }) => id === rule.ownerId);
+  const stoppedNotice = describeStoppedPosts(rule, team);
+  const offLabel = organisation.isEntitlementInForce ? "Off" : "Paused";
+  const runningTone = stoppedNotice ? "critical" : "low";
   const isRunning = rule.enabled && organisation.isEntitlementInForce;
   const destinations = [`To ${team.name}`, ...getServiceNames(rule.channels)].join(" · ");
 
@@ -41,11 +43,17 @@ export function RoutedRuleRow({ rule, team, organisation }: RoutedRuleRowProps):
         void runAction({
           confirmation: {
             title: `Stop routing “${rule.name}”?`,
-            message: `You keep the rule, but it no longer alerts ${team.name} or posts to its channels.`,
+            message: `It becomes your own rule, and no longer alerts ${team.name} or posts to its channels.`,
             confirmLabel: "Stop routing",
             isDestructive: true,
           },
-          sendRequest: () => changeRouting({ ruleId: rule.id, teamId: null, webhookChannels: [] }),
+          sendRequest: () =>
+            changeRouting({
+              ruleId: rule.id,
+              originalTeamId: team.id,
+              teamId: null,
+              webhookChannels: [],
+            }),
           successMessage: "The rule now alerts only you",
         }),
     },
@@ -54,13 +62,13 @@ export function RoutedRuleRow({ rule, team, organisation }: RoutedRuleRowProps):
   return (
     <ListRow
       title={rule.name}
-      subtitle={owner && !isOwner ? `${destinations}\nManaged by ${owner.email}` : destinations}
-      value={isRunning ? undefined : "Paused"}
-      icon="route"
-      iconTone={isRunning ? "low" : "neutral"}
+      subtitle={stoppedNotice ? `${destinations}\n${stoppedNotice}` : destinations}
+      value={isRunning ? undefined : offLabel}
+      icon={stoppedNotice ? "error" : "route"}
+      iconTone={isRunning ? runningTone : "neutral"}
       hasChevron={false}
-      trailing={isOwner && <Icon name="more" size={18} color="secondaryText" />}
-      onPress={isOwner ? () => dialogs.showActionMenu({ title: rule.name, items }) : undefined}
+      trailing={isAdmin && <Icon name="more" size={18} color="secondaryText" />}
+      onPress={isAdmin ? () => dialogs.showActionMenu({ title: rule.name, items }) : undefined}
     />
   );
 }

@@ -1,27 +1,36 @@
+import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 
 import { RoutedRuleRow } from "@/components/orgs/routed-rule-row";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { useOpenNewRule } from "@/hooks/rules/use-open-new-rule";
+import { useToast } from "@/components/ui/toast";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
 import type { Organisation, Team } from "@/lib/api/types";
 import { useServices } from "@/services/services";
 
-function NewRoutedRuleRow({ teams }: { teams: Team[] }): ReactElement {
+function NewRoutedRuleRow({ teams, maxRules }: { teams: Team[]; maxRules: number }): ReactElement {
   const { dialogs } = useServices();
   const { isLocked, guardAction } = useFeatureGate("team_routing");
-  const openNewRule = useOpenNewRule();
+  const { showWarningToast } = useToast();
+
+  function openNewRule({ id, name, rules }: Team): void {
+    if (rules.length < maxRules)
+      return router.navigate({ pathname: "/rule", params: { teamId: id } });
+    showWarningToast(
+      `${name} has reached the limit of ${maxRules} rules. Delete one to add another.`,
+    );
+  }
 
   function chooseTeam(): void {
     const [firstTeam] = teams;
-    if (firstTeam && teams.length === 1) return openNewRule(firstTeam.id);
+    if (firstTeam && teams.length === 1) return openNewRule(firstTeam);
     dialogs.showActionMenu({
       title: "Which team should it alert?",
       items: teams.map((team) => ({
         label: team.name,
         icon: "team",
-        onPress: () => openNewRule(team.id),
+        onPress: () => openNewRule(team),
       })),
     });
   }
@@ -68,7 +77,7 @@ export function RoutingSection({
         />
       )}
       {isAdmin && children}
-      {isAdmin && <NewRoutedRuleRow teams={teams} />}
+      {isAdmin && <NewRoutedRuleRow teams={teams} maxRules={organisation.maxTeamRules} />}
     </ListSection>
   );
 }

@@ -20,8 +20,6 @@ import { formatRuleStatus, formatRuleSummary, getShortNames } from "@/lib/rules/
 
 interface RuleCardProps extends SwipeRowChildProps {
   rule: AlertRule;
-  /** The rule is off, and the tier's limit keeps it from being switched on. */
-  isOverLimit: boolean;
   onPress: () => void;
   onToggle: (enabled: boolean) => void;
 }
@@ -29,12 +27,7 @@ interface RuleCardProps extends SwipeRowChildProps {
 /** The width of the widest platform switch. */
 const TOGGLE_CLEARANCE = 64;
 
-export function RuleCard({
-  rule,
-  isOverLimit,
-  onToggle,
-  ...touchableProps
-}: RuleCardProps): ReactElement {
+export function RuleCard({ rule, onToggle, ...touchableProps }: RuleCardProps): ReactElement {
   const now = useNow();
   const { data: frameworks } = useFrameworks();
   return (
@@ -58,7 +51,7 @@ export function RuleCard({
             {formatRuleStatus(rule, now)}
           </Text>
         </View>
-        <RuleNotice rule={rule} isOverLimit={isOverLimit} />
+        <RuleNotice rule={rule} />
       </Touchable>
       <View style={styles.toggle}>
         <Toggle label={rule.name} isOn={rule.enabled} onChange={onToggle} />

@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit";
 import type { ReactElement } from "react";
 
 import { PermissionBanner } from "@/components/notifications/permission-banner";
@@ -9,14 +10,14 @@ import { RulesHeading } from "@/components/rules/rules-heading";
 import { QueryList } from "@/components/ui/query-list";
 import { useRules } from "@/hooks/rules/use-rules";
 
-/** Subscribes to the ids only; each row subscribes to its own rule. */
+/** Lists personal rules first. It subscribes to the ids only; each row subscribes to its own rule. */
 export function RuleList(): ReactElement {
   const {
     data: ruleIds,
     isPending,
     error,
     refetch,
-  } = useRules((rules) => rules.map(({ id }) => id));
+  } = useRules((rules) => sortBy(rules, [({ isRouted }) => isRouted]).map(({ id }) => id));
 
   return (
     <QueryList

@@ -6,9 +6,10 @@ import { SwipeRow } from "@/components/ui/swipe-row";
 import { useCheckOnline, useConfirmDeleteRule } from "@/hooks/rules/use-rule-actions";
 import { useToggleRule } from "@/hooks/rules/use-rule-mutations";
 import { useRules } from "@/hooks/rules/use-rules";
-import { openPaywall } from "@/hooks/session/use-feature-gate";
+import { openPaywall, useFeatureGate } from "@/hooks/session/use-feature-gate";
 import { useMe } from "@/hooks/session/use-me";
 import type { AlertRule } from "@/lib/api/types";
+import { countRules } from "@/lib/rules/rule-counts";
 
 interface RuleRowProps {
   ruleId: string;
@@ -16,23 +17,25 @@ interface RuleRowProps {
 
 function selectRow(rules: AlertRule[], ruleId: string, maxRules: number) {
   const rule = rules.find(({ id }) => id === ruleId);
-  const enabledCount = rules.filter(({ enabled }) => enabled).length;
-  return rule && { rule, isOverLimit: !rule.enabled && enabledCount >= maxRules };
+  return rule && { rule, isAtLimit: countRules(rules).enabledCount >= maxRules };
 }
 
 /** A rule's card with its actions. It re-renders only when what it shows changes. */
 export function RuleRow({ ruleId }: RuleRowProps): ReactElement | null {
   const maxRules = useMe().data?.limits.maxRules ?? Infinity;
   const { data: row } = useRules((rules) => selectRow(rules, ruleId, maxRules));
+  const isTeamRule = Boolean(row?.rule.orgTeamId);
+  const featureId = isTeamRule ? "team_routing" : "more_rules";
+  const { isLocked } = useFeatureGate(featureId);
   const toggleRule = useToggleRule();
   const confirmDeleteRule = useConfirmDeleteRule();
   const checkOnline = useCheckOnline();
   if (!row) return null;
-  const { rule, isOverLimit } = row;
+  const { rule, isAtLimit } = row;
 
   function handleToggle(enabled: boolean): void {
     if (!checkOnline()) return;
-    if (isOverLimit) openPaywall("more_rules");
+    if (enabled && isLocked && (isTeamRule || isAtLimit)) openPaywall(featureId);
     else toggleRule({ id: ruleId, enabled });
   }
 
@@ -51,7 +54,6 @@ export function RuleRow({ ruleId }: RuleRowProps): ReactElement | null {
         <RuleCard
           {...swipeProps}
           rule={rule}
-          isOverLimit={isOverLimit}
           onPress={() => router.navigate({ pathname: "/rule", params: { id: ruleId } })}
           onToggle={handleToggle}
         />

@@ -1,6 +1,8 @@
 import { useOrgRequest } from "@/hooks/orgs/use-org-request";
+import { useSaveChanges } from "@/hooks/use-save-changes";
 import { unwrapData } from "@/lib/api/client";
 import type { Organisation, OrgInvite, OrgRole } from "@/lib/api/types";
+import { describeName, type NameChange } from "@/lib/orgs/name-change";
 
 export function useCreateOrganisation(): (body: { name: string }) => Promise<Organisation> {
   return useOrgRequest((api, body) => unwrapData(api.POST("/orgs", { body })));
@@ -10,8 +12,17 @@ export function useJoinOrganisation(): (body: { code: string }) => Promise<Organ
   return useOrgRequest((api, body) => unwrapData(api.POST("/orgs/join", { body })));
 }
 
-export function useRenameOrganisation(): (body: { name: string }) => Promise<Organisation> {
-  return useOrgRequest((api, body) => unwrapData(api.PATCH("/orgs/current", { body })));
+export function useRenameOrganisation(): (change: NameChange) => Promise<Organisation> {
+  const saveChanges = useSaveChanges();
+  return useOrgRequest((api, { name, originalName }) =>
+    saveChanges({
+      original: { name: originalName },
+      edited: { name },
+      sendChanges: ({ expected }) =>
+        unwrapData(api.PATCH("/orgs/current", { body: { name, expected } })),
+      describeValues: describeName,
+    }),
+  );
 }
 
 export function useLeaveOrganisation(): () => Promise<unknown> {

@@ -7,6 +7,9 @@ import { queryKeys } from "@/lib/api/query-keys";
 import type { Me, Organisation } from "@/lib/api/types";
 import { isMembershipStale } from "@/lib/orgs/membership";
 
+/** An invite's email is sent by a job, after the response. */
+const INVITE_POLL_INTERVAL_MS = 2000;
+
 async function fetchOrganisation(
   api: ApiClient,
   signal: AbortSignal,
@@ -38,5 +41,9 @@ export function useOrganisation(): UseQueryResult<Organisation | null> {
       return organisation;
     },
     staleTime: 0,
+    refetchInterval: ({ state }) =>
+      state.data?.invites.some(({ mailStatus }) => mailStatus === "pending")
+        ? INVITE_POLL_INTERVAL_MS
+        : false,
   });
 }

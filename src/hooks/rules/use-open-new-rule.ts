@@ -4,20 +4,16 @@ import { useToast } from "@/components/ui/toast";
 import { useRules } from "@/hooks/rules/use-rules";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
 import { useMe } from "@/hooks/session/use-me";
+import { countRules } from "@/lib/rules/rule-counts";
 
-/**
- * Returns a function that opens the editor on a new rule, routed to `teamId` if given, or, at the
- * tier's limit, says what to do.
- */
-export function useOpenNewRule(): (teamId?: string) => void {
-  const { data: ruleCount = 0 } = useRules((rules) => rules.length);
+/** Returns a function that opens the editor on a new rule or, at the tier's limit, says what to do. */
+export function useOpenNewRule(): () => void {
+  const { data: ruleCount = 0 } = useRules((rules) => countRules(rules).personalCount);
   const maxRules = useMe().data?.limits.maxRules ?? Infinity;
   const { guardAction } = useFeatureGate("more_rules");
   const { showWarningToast } = useToast();
 
-  if (ruleCount < maxRules) {
-    return (teamId) => router.navigate({ pathname: "/rule", params: teamId ? { teamId } : {} });
-  }
+  if (ruleCount < maxRules) return () => router.navigate("/rule");
   return guardAction(() =>
     showWarningToast(`You have reached the limit of ${maxRules} rules. Delete one to add another.`),
   );

@@ -25,7 +25,10 @@ export function useConfirmDeleteRule(): (rule: AlertRule) => Promise<boolean> {
     return runAction({
       confirmation: {
         title: `Delete “${rule.name}”?`,
-        message: "It will stop alerting. The alerts it has sent stay in your inbox.",
+        message:
+          rule.orgTeamId === null
+            ? "It will stop alerting. The alerts it has sent stay in your inbox."
+            : "It will stop alerting its whole team. The alerts it has sent stay in their inboxes.",
         confirmLabel: "Delete",
         isDestructive: true,
       },

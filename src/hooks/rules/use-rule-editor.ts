@@ -8,8 +8,10 @@ import { useToast } from "@/components/ui/toast";
 import { useNotificationPermission } from "@/hooks/notifications/use-notification-permission";
 import { useCheckOnline, useConfirmDeleteRule } from "@/hooks/rules/use-rule-actions";
 import { useSaveRule } from "@/hooks/rules/use-rule-mutations";
+import { useMe } from "@/hooks/session/use-me";
 import { ApiError, hasErrorCode } from "@/lib/api/errors";
 import type { AlertRule } from "@/lib/api/types";
+import { buildWideningWarning, removeLockedOptions } from "@/lib/rules/locked-options";
 import {
   ruleFormSchema,
   toFormValues,
@@ -46,6 +48,8 @@ export function useRuleEditor(rule?: AlertRule, templateFields?: Partial<RuleFie
   const { showToast, showWarningToast, showErrorToast } = useToast();
   const { status: permissionStatus, requestPermission } = useNotificationPermission();
   const { mutateAsync: sendRule } = useSaveRule(rule);
+  const { dialogs } = useServices();
+  const featureIds = useMe().data?.limits.featureIds;
   const checkOnline = useCheckOnline();
   const confirmDeleteRule = useConfirmDeleteRule();
   const [isFinished, setIsFinished] = useState(false);
@@ -54,8 +58,13 @@ export function useRuleEditor(rule?: AlertRule, templateFields?: Partial<RuleFie
     values: RuleFormValues,
     { setErrors }: FormikHelpers<RuleFormValues>,
   ): Promise<void> {
+    const typedFields = toRuleFields(values);
+    // The plan can end while the editor is open, which locks options that are already chosen.
+    const fields = featureIds ? removeLockedOptions(typedFields, featureIds, rule) : typedFields;
+    const warning = buildWideningWarning(typedFields, fields, "Save anyway");
+    if (warning && !(await dialogs.confirm(warning))) return;
     try {
-      await sendRule(toRuleFields(values));
+      await sendRule(fields);
     } catch (error) {
       if (error instanceof ApiError) setErrors(error.fieldErrors);
       // The query client answers `tier_limit` with the paywall.
@@ -64,7 +73,7 @@ export function useRuleEditor(rule?: AlertRule, templateFields?: Partial<RuleFie
     }
     setIsFinished(true);
     showToast("Rule saved");
-    const usesPush = values.channels.includes("push");
+    const usesPush = fields.channels.includes("push");
     if (usesPush && permissionStatus === "undetermined") void requestPermission();
   }
 

@@ -89,7 +89,7 @@ export function useToggleRule(): (toggle: RuleToggle) => void {
       unwrapData(api.PATCH("/rules/{id}", { params: { path: { id } }, body: { enabled } })),
     updateCache: ({ id, enabled }) =>
       updateCachedRules(queryClient, (rules) =>
-        rules.map((rule) => (rule.id === id ? { ...rule, enabled } : rule)),
+        rules.map((rule) => (rule.id === id ? { ...rule, enabled, isPausedByPlan: false } : rule)),
       ),
     onError: showErrorToast,
   }).mutate;

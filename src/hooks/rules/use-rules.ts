@@ -5,7 +5,10 @@ import { unwrapData } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { AlertRule } from "@/lib/api/types";
 
-/** The user's rules, oldest first. The caller re-renders only when the result of `select` changes. */
+/**
+ * The user's rules and, for an admin, the teams' rules, oldest first. The caller re-renders only
+ * when the result of `select` changes.
+ */
 export function useRules<Selection>(
   select: (rules: AlertRule[]) => Selection,
 ): UseQueryResult<Selection> {

@@ -39,6 +39,9 @@ export function getPlanStatus({ tier, entitlement, limits }: Me, now: Date): Pla
     const detail = `Your payment didn't go through. Update it by ${endDate} to keep your plan.`;
     return { title, detail, tone: "critical" };
   }
+  if (new Date(expiresAt) <= now) {
+    return { title, detail: `Waiting for the renewal due on ${endDate}`, tone: "medium" };
+  }
   if (state === "trial") {
     const dayCount = differenceInCalendarDays(expiresAt, now);
     const detail =

@@ -9,6 +9,7 @@ type FieldDefaults = {
  * shown until the response is refreshed. `upgrade-responses.test.ts` names any field missing here.
  */
 const ADDED_FIELDS: FieldDefaults = {
+  AlertRule: () => ({ isPausedByPlan: false }),
   ItemSummary: ({ kevDueDate }) => ({
     headline: null,
     titleCveId: null,

@@ -4,6 +4,7 @@ import { WEBHOOK_SERVICES } from "@/constants/webhook-services";
 import type { OrgInvite, OrgRole, Schemas, Team, TeamWebhook } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/counts";
 import { formatRelativeTime } from "@/lib/format/dates";
+import { getServiceNames, getStoppedChannels } from "@/lib/orgs/routing";
 
 export const ROLE_LABELS: Record<OrgRole, string> = { admin: "Admin", member: "Member" };
 
@@ -29,10 +30,11 @@ export function describeSeatAvailability(seats: Schemas["OrgSeats"]): string {
 }
 
 export function describeInvite(invite: OrgInvite, now: Date): string {
-  const status =
-    invite.mailStatus === "failed"
-      ? "The email wasn't delivered"
-      : `Expires in ${formatDistanceStrict(invite.expiresAt, now)}`;
+  const status = {
+    pending: "Sending the email…",
+    sent: `Expires in ${formatDistanceStrict(invite.expiresAt, now)}`,
+    failed: "The email wasn't delivered",
+  }[invite.mailStatus];
   return `${ROLE_LABELS[invite.role]} · ${status}`;
 }
 
@@ -40,8 +42,17 @@ export function describeTeam(team: Team): string {
   return `${formatCount(team.memberIds.length, "member")} · ${formatCount(team.rules.length, "rule")}`;
 }
 
-export function isWebhookFailing({ state, lastResult }: TeamWebhook): boolean {
-  return state === "disabled" || lastResult?.status === "failed";
+export function isWebhookFailing({ stoppedAt, lastResult }: TeamWebhook): boolean {
+  return stoppedAt !== null || lastResult?.status === "failed";
+}
+
+/** Returns null unless one of the rule's channels is a webhook of `team` that has stopped. */
+export function describeStoppedPosts(
+  { channels }: { channels: string[] },
+  team: Team,
+): string | null {
+  const names = getServiceNames(getStoppedChannels(team).filter((name) => channels.includes(name)));
+  return names.length > 0 ? `Posts to ${names.join(" and ")} have stopped.` : null;
 }
 
 export function describeWebhook({ state, lastResult }: TeamWebhook, now: Date): string {

@@ -7,6 +7,10 @@ export function getActiveChannels(team: Team): WebhookChannel[] {
   return team.webhooks.filter(({ state }) => state === "active").map(({ channel }) => channel);
 }
 
+export function getStoppedChannels(team: Team): WebhookChannel[] {
+  return team.webhooks.filter(({ stoppedAt }) => stoppedAt !== null).map(({ channel }) => channel);
+}
+
 /** Replaces a rule's team and webhook channels, and keeps its push and email channels. */
 export function buildRouting(
   rule: Pick<Routing, "channels">,

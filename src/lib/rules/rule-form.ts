@@ -23,7 +23,8 @@ interface KeywordDraft {
 export type RuleFormValues = Omit<RuleFields, KeywordFieldName> &
   Record<KeywordFieldName, KeywordDraft>;
 
-const DEFAULT_FIELDS: RuleFields = {
+/** A new rule, which every tier allows. */
+export const DEFAULT_FIELDS: RuleFields = {
   name: "",
   keywords: [],
   excludeKeywords: [],
@@ -95,16 +96,4 @@ export function toRuleConditions(values: RuleFormValues): RuleConditions {
 export function toRuleFields(values: RuleFormValues): RuleFields {
   const { name, channels, orgTeamId } = values;
   return { ...toRuleConditions(values), name: name.trim(), channels, orgTeamId };
-}
-
-/** Keeps only the values that the Free tier allows. */
-export function removePaidOptions(values: RuleFormValues): RuleFormValues {
-  const channels = values.channels.filter((channel) => channel === "push");
-  const { name, keywords, sourceIds } = values;
-  return { ...toFormValues({ name, sourceIds, channels }), keywords };
-}
-
-export function hasPaidOptions(values: RuleFormValues): boolean {
-  const freeFields = toRuleFields(removePaidOptions(values));
-  return JSON.stringify(freeFields) !== JSON.stringify(toRuleFields(values));
 }

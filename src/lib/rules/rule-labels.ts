@@ -51,7 +51,10 @@ export function formatRuleSummary(rule: AlertRule, frameworkNames: string[]): st
   ].join(" · ");
 }
 
-export function formatRuleStatus({ enabled, lastMatchedAt }: AlertRule, now: Date): string {
-  if (!enabled) return "Paused";
+export function formatRuleStatus(
+  { enabled, isPausedByPlan, lastMatchedAt }: AlertRule,
+  now: Date,
+): string {
+  if (!enabled) return isPausedByPlan ? "Paused by the plan" : "Switched off";
   return lastMatchedAt ? `Matched ${formatRelativeTime(lastMatchedAt, now)}` : "No alerts yet";
 }

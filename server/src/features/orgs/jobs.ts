@@ -46,10 +46,12 @@ export interface AdminNotice {
   message: string;
 }
 
-export const sendAdminNoticeJob = defineJob<{ userId: string; orgId: string; notice: AdminNotice }>({
-  name: "send-admin-notice",
-  retryLimit: MAIL_RETRY_LIMIT,
-});
+export const sendAdminNoticeJob = defineJob<{ userId: string; orgId: string; notice: AdminNotice }>(
+  {
+    name: "send-admin-notice",
+    retryLimit: MAIL_RETRY_LIMIT,
+  },
+);
 
 export const maintainOrganisationsJob = defineJob({
   name: "maintain-organisations",

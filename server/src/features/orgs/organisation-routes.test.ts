@@ -79,7 +79,9 @@ test("an admin renames the organisation", async () => {
 test("a rename from a stale screen does not replace a newer name", async () => {
   const { admin } = await createTestOrg(server, { name: "Newer" });
 
-  const response = await admin.api.patch("/orgs/current").send({ name: "Mine", expected: { name: "Older" } });
+  const response = await admin.api
+    .patch("/orgs/current")
+    .send({ name: "Mine", expected: { name: "Older" } });
 
   expect(response.body).toMatchObject({ code: "edit_conflict", currentValues: { name: "Newer" } });
 });

@@ -7,7 +7,7 @@ import type { CurrentUser } from "../auth/current-user.ts";
 import { users } from "../auth/tables.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
 import { enqueueRuleLimitCheck } from "../rules/enforce-limits.ts";
-import { unrouteRules } from "../rules/team-routing.ts";
+import { MAX_TEAM_RULES, unrouteRules } from "../rules/team-routing.ts";
 import {
   addMember,
   changeAsAdmin,
@@ -61,6 +61,7 @@ export async function getOrganisation(context: Context, userId: string): Promise
     })),
     invites: role === "admin" ? invites : [],
     teams: teamDetails,
+    maxTeamRules: MAX_TEAM_RULES,
   };
 }
 

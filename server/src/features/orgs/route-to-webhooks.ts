@@ -36,7 +36,10 @@ export async function routeToWebhooks(context: Context, posts: TeamPost[]): Prom
       .where(inArray(teams.id, uniq(posts.map((post) => post.teamId))))
       .for("key share");
     const teamIds = new Set(teamRows.map((team) => team.id));
-    const deliveries = buildDeliveries(posts.filter((post) => teamIds.has(post.teamId)), now);
+    const deliveries = buildDeliveries(
+      posts.filter((post) => teamIds.has(post.teamId)),
+      now,
+    );
 
     const { teamId, itemId, channel, ruleIds } = webhookDeliveries;
     for (const batch of chunk(deliveries, INSERT_BATCH_SIZE)) {

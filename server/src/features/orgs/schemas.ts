@@ -106,6 +106,7 @@ export const organisationSchema = z
       .array(inviteSchema)
       .describe("Pending invites. Empty unless the caller is an admin."),
     teams: z.array(teamSchema),
+    maxTeamRules: z.int().describe("The most rules that one team can have."),
   })
   .meta({ id: "Organisation" });
 

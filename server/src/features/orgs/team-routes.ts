@@ -11,7 +11,11 @@ import { failedDeliverySchema, nameSchema, teamSchema, webhookChannelSchema } fr
 import { createTeam, deleteTeam, updateTeam } from "./teams.ts";
 import { deleteWebhook, setWebhook, testWebhook } from "./webhooks.ts";
 
-const memberIdsSchema = z.array(z.uuid()).max(2000).overwrite((ids) => uniq(ids).toSorted()).describe("Replaces the team's members.");
+const memberIdsSchema = z
+  .array(z.uuid())
+  .max(2000)
+  .overwrite((ids) => uniq(ids).toSorted())
+  .describe("Replaces the team's members.");
 
 const webhookParamsSchema = idParamsSchema.extend({ channel: webhookChannelSchema });
 
@@ -33,7 +37,11 @@ const updateTeamRoute = defineRoute({
   operationId: "updateTeam",
   summary: "Rename a team or replace its members (admin)",
   params: idParamsSchema,
-  body: z.object({ name: nameSchema.optional(), memberIds: memberIdsSchema.optional(), expected: expectedValuesSchema }),
+  body: z.object({
+    name: nameSchema.optional(),
+    memberIds: memberIdsSchema.optional(),
+    expected: expectedValuesSchema,
+  }),
   response: teamSchema,
   handle: ({ context, user, params, body }) => updateTeam(context, user.id, params.id, body),
 });
@@ -55,7 +63,9 @@ const setWebhookRoute = defineRoute({
   params: webhookParamsSchema,
   body: z.object({
     url: z.string().trim().min(1, "Paste the webhook URL.").max(2000, "This URL is too long."),
-    expected: expectedValuesSchema.describe("The webhook's `connectedAt` as the caller last saw it."),
+    expected: expectedValuesSchema.describe(
+      "The webhook's `connectedAt` as the caller last saw it.",
+    ),
   }),
   response: teamSchema,
   handle: ({ context, user, params: { id, channel }, body }) =>

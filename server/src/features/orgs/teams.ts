@@ -49,13 +49,21 @@ async function addTeamDetails(
   now: Date,
 ): Promise<Team[]> {
   const teamIds = teamRows.map((team) => team.id);
-  const members = await db.select().from(teamMembers).where(inArray(teamMembers.teamId, teamIds)).orderBy(teamMembers.userId);
+  const members = await db
+    .select()
+    .from(teamMembers)
+    .where(inArray(teamMembers.teamId, teamIds))
+    .orderBy(teamMembers.userId);
   const webhooks = await db
     .select()
     .from(teamWebhooks)
     .where(inArray(teamWebhooks.teamId, teamIds));
   const missedCounts = await db
-    .select({ teamId: webhookDeliveries.teamId, channel: webhookDeliveries.channel, postCount: count() })
+    .select({
+      teamId: webhookDeliveries.teamId,
+      channel: webhookDeliveries.channel,
+      postCount: count(),
+    })
     .from(webhookDeliveries)
     .where(and(inArray(webhookDeliveries.teamId, teamIds), isMissedPost(now)))
     .groupBy(webhookDeliveries.teamId, webhookDeliveries.channel);
@@ -123,7 +131,11 @@ async function requireOrgMembers(tx: Transaction, orgId: string, userIds: string
   );
 }
 
-async function replaceTeamMembers(tx: Transaction, teamId: string, userIds: string[]): Promise<void> {
+async function replaceTeamMembers(
+  tx: Transaction,
+  teamId: string,
+  userIds: string[],
+): Promise<void> {
   await tx.delete(teamMembers).where(eq(teamMembers.teamId, teamId));
   if (userIds.length === 0) return;
   await tx.insert(teamMembers).values(userIds.map((userId) => ({ teamId, userId })));

@@ -28,7 +28,11 @@ async function setUpTeam() {
     admin.api.put(webhookPath).send({ url: chat.getWebhookUrl("slack"), ...fields });
   await setUrl().expect(200);
   const routing = { keywords: ["gateway"], orgTeamId: teamId };
-  const rule = await createTestRule(admin, { ...routing, name: "Project Falcon", channels: ["slack"] });
+  const rule = await createTestRule(admin, {
+    ...routing,
+    name: "Project Falcon",
+    channels: ["slack"],
+  });
   const getWebhook = async () => (await getOrg(admin)).teams[0].webhooks[0];
   return { admin, otherAdmin, member, teamPath, webhookPath, routing, rule, setUrl, getWebhook };
 }
@@ -118,7 +122,9 @@ describe("missed posts", () => {
       server.clock.advance({ minutes: 1 });
     }
 
-    expect(chat.posts.map(({ text }) => text.match(/story \w\./g))).toEqual([["story A.", "story B."]]);
+    expect(chat.posts.map(({ text }) => text.match(/story \w\./g))).toEqual([
+      ["story A.", "story B."],
+    ]);
   });
 
   test("stay listed as failed when they are dismissed", async () => {
@@ -147,7 +153,9 @@ test("an alert lists a post only if its own rule has that channel", async () => 
   await publishStory("A");
 
   const inbox = await listInbox(member);
-  expect(Object.fromEntries(inbox.map((alert) => [alert.ruleName, alert.deliveries.length]))).toEqual({
+  expect(
+    Object.fromEntries(inbox.map((alert) => [alert.ruleName, alert.deliveries.length])),
+  ).toEqual({
     "Project Falcon": 1,
     "Also Slack": 1,
     "Inbox only": 0,

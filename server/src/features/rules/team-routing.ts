@@ -11,7 +11,7 @@ import {
 } from "../orgs/tables.ts";
 import { alertRules } from "./tables.ts";
 
-const MAX_TEAM_RULES = 10;
+export const MAX_TEAM_RULES = 10;
 
 /** The ids of all teams of the organisation in which `userId` is an admin. */
 export function selectAdminTeamIds(userId: string): SQL {

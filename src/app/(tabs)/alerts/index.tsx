@@ -11,7 +11,7 @@ export default function AlertsScreen(): ReactElement {
     <>
       <Stack.Screen options={{ title: "Alerts" }} />
       <HeaderActions
-        right={[{ kind: "icon", icon: "add", label: "New rule", onPress: () => openNewRule() }]}
+        right={[{ kind: "icon", icon: "add", label: "New rule", onPress: openNewRule }]}
       />
       <RuleList />
     </>

@@ -8,12 +8,14 @@ import { ListSection } from "@/components/ui/list-section";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { useToast } from "@/components/ui/toast";
 import { useDeleteAccount } from "@/hooks/account/use-account";
+import { useMe } from "@/hooks/session/use-me";
 import { useServices } from "@/services/services";
 
 export default function DeleteAccountScreen(): ReactElement {
   const { dialogs } = useServices();
   const { showToast } = useToast();
   const deleteAccount = useDeleteAccount();
+  const isAdmin = useMe().data?.orgRole === "admin";
 
   async function confirmDeletion(values: { password: string }): Promise<void> {
     const isConfirmed = await dialogs.confirm({
@@ -43,6 +45,14 @@ export default function DeleteAccountScreen(): ReactElement {
           iconTone="high"
         />
         <ManageSubscriptionRow />
+        {isAdmin && (
+          <ListRow
+            title="Your organisation carries on"
+            subtitle="It keeps its plan and the rules you routed to its teams. If you're its only admin, its longest-standing member takes over. If you're its only member, it's deleted too."
+            icon="organisation"
+            iconTone="medium"
+          />
+        )}
       </ListSection>
       <PasswordForm onSubmit={confirmDeletion} submitLabel="Delete my account" isDestructive />
     </ScrollPage>

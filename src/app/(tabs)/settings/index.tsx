@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
+import { StoppedWebhooksBanner } from "@/components/orgs/stopped-webhooks-banner";
 import { AccountHeader } from "@/components/settings/account-header";
 import { GeneralSection } from "@/components/settings/general-section";
 import { NotificationsSection } from "@/components/settings/notifications-section";
@@ -21,6 +22,7 @@ export default function SettingsScreen(): ReactElement {
         {me ? (
           <>
             <AccountHeader me={me} />
+            {me.orgRole === "admin" && <StoppedWebhooksBanner />}
             <PlanSection me={me} />
             <NotificationsSection me={me} />
             <SecuritySection me={me} />

@@ -21,7 +21,7 @@ export function ChannelsSection({ team, isAdmin }: { team: Team; isAdmin: boolea
     <View style={styles.section}>
       <SectionHeading title="Channels" />
       {team.webhooks.map((webhook) => (
-        <WebhookCard key={webhook.channel} teamId={team.id} webhook={webhook} isAdmin={isAdmin} />
+        <WebhookCard key={webhook.channel} team={team} webhook={webhook} isAdmin={isAdmin} />
       ))}
       {isAdmin && (
         <ListSection>

@@ -5,13 +5,13 @@ import { NameForm } from "@/components/orgs/name-form";
 import { SheetRow } from "@/components/orgs/sheet-row";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { useDeleteTeam, useUpdateTeam } from "@/hooks/orgs/use-team-requests";
+import { useDeleteTeam, useRenameTeam } from "@/hooks/orgs/use-team-requests";
 import { useRunAction } from "@/hooks/use-run-action";
 import type { Team } from "@/lib/api/types";
 
 export function ManageTeamSection({ team }: { team: Team }): ReactElement {
   const runAction = useRunAction();
-  const updateTeam = useUpdateTeam(team.id);
+  const renameTeam = useRenameTeam(team.id);
   const deleteTeam = useDeleteTeam(team.id, () => router.dismissTo("/organisation"));
 
   function confirmDelete(): void {
@@ -19,7 +19,7 @@ export function ManageTeamSection({ team }: { team: Team }): ReactElement {
       confirmation: {
         title: `Delete ${team.name}?`,
         message:
-          "Its webhooks are disconnected. Its rules stay with their owners and alert only them.",
+          "Its webhooks are disconnected. Each of its rules goes back to the admin who routed it, or else to you, and alerts only that person.",
         confirmLabel: "Delete",
         isDestructive: true,
       },
@@ -43,7 +43,7 @@ export function ManageTeamSection({ team }: { team: Team }): ReactElement {
             initialName={team.name}
             submitLabel="Save"
             autoFocus
-            onSubmit={(values) => updateTeam(values).then(closeSheet)}
+            onSubmit={(change) => renameTeam(change).then(closeSheet)}
           />
         )}
       </SheetRow>

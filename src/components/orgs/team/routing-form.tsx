@@ -29,7 +29,7 @@ function RuleField({ rules, teams }: { rules: AlertRule[]; teams: Team[] }): Rea
               key={id}
               title={name}
               subtitle={currentTeam ? `Moves from ${currentTeam.name}` : "Alerts only you now"}
-              value={enabled ? undefined : "Paused"}
+              value={enabled ? undefined : "Off"}
               icon="alerts"
               isChecked={id === ruleId}
               trailing={id !== ruleId && <Icon name="circle" color="secondaryText" />}
@@ -74,7 +74,7 @@ interface RoutingFormProps {
   onDone: () => void;
 }
 
-/** Routes one of the user's own rules to `team`. */
+/** Routes one of the user's own rules, or another team's, to `team`. */
 export function RoutingForm({ team, teams, onDone }: RoutingFormProps): ReactElement {
   const query = useRules((rules) => rules.filter(({ orgTeamId }) => orgTeamId !== team.id));
   const changeRouting = useChangeRouting();
@@ -96,7 +96,10 @@ export function RoutingForm({ team, teams, onDone }: RoutingFormProps): ReactEle
       initialValues={{ ruleId: "", webhookChannels: getActiveChannels(team) }}
       schema={routingFormSchema}
       submitLabel="Route rule"
-      onSubmit={(values) => changeRouting({ ...values, teamId: team.id }).then(onDone)}
+      onSubmit={(values) => {
+        const originalTeamId = rules.find(({ id }) => id === values.ruleId)?.orgTeamId ?? null;
+        return changeRouting({ ...values, originalTeamId, teamId: team.id }).then(onDone);
+      }}
     >
       <SectionHeading title="Choose a rule" isFlush />
       <RuleField rules={rules} teams={teams} />

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { MissedPostsOffer } from "@/components/orgs/team/missed-posts-offer";
 import { WebhookControls } from "@/components/orgs/team/webhook-controls";
 import { Badge } from "@/components/ui/badge";
 import { Banner } from "@/components/ui/banner";
@@ -10,34 +11,53 @@ import { Text } from "@/components/ui/text";
 import { TintedIcon } from "@/components/ui/tinted-icon";
 import { WEBHOOK_SERVICES } from "@/constants/webhook-services";
 import { useNow } from "@/hooks/use-now";
-import type { TeamWebhook } from "@/lib/api/types";
+import type { Team, TeamWebhook } from "@/lib/api/types";
 import { describeWebhook, isWebhookFailing } from "@/lib/orgs/org-labels";
 
 interface WebhookCardProps {
-  teamId: string;
+  team: Team;
   webhook: TeamWebhook;
   isAdmin: boolean;
 }
 
 function getBadgeProps(webhook: TeamWebhook): ComponentProps<typeof Badge> {
-  if (webhook.state === "disabled") return { label: "Stopped", tone: "critical" };
+  if (webhook.stoppedAt !== null) return { label: "Stopped", tone: "critical" };
   if (isWebhookFailing(webhook)) return { label: "Failing", tone: "high" };
   return { label: "Connected", tone: "accent" };
 }
 
-function WebhookProblem({ webhook, isAdmin }: Omit<WebhookCardProps, "teamId">): ReactElement {
+function WebhookProblem({ webhook, isAdmin }: Omit<WebhookCardProps, "team">): ReactElement {
   const cause = webhook.lastResult?.error ?? "The last post failed.";
-  if (webhook.state !== "disabled") return <Banner tone="high" icon="warning" message={cause} />;
+  if (webhook.stoppedAt === null) return <Banner tone="high" icon="warning" message={cause} />;
   const remedy = isAdmin
-    ? "Nothing is posted until you replace the URL or a test succeeds."
-    : "Nothing is posted until an admin fixes it.";
+    ? "To repair it, replace the URL or send a test that succeeds. You can then send what it missed."
+    : "An admin needs to repair it.";
   return <Banner tone="critical" message={`${cause} ${remedy}`} />;
 }
 
-export function WebhookCard({ teamId, webhook, isAdmin }: WebhookCardProps): ReactElement {
+/** Says so when a connected channel would never get a post. */
+function UnusedChannelNotice({ team, webhook, isAdmin }: WebhookCardProps): ReactElement | null {
+  const rules = team.rules.filter(({ channels }) => channels.includes(webhook.channel));
+  if (rules.some(({ enabled }) => enabled)) return null;
+  const { name } = WEBHOOK_SERVICES[webhook.channel];
+  const remedy = isAdmin
+    ? `Switch on ${name} in one of this team's rules, or add a rule below.`
+    : "An admin can add it to one of this team's rules.";
+  return (
+    <Banner
+      tone="medium"
+      icon="route"
+      title="No rule posts here"
+      message={rules.length > 0 ? `Every rule that has ${name} is off.` : remedy}
+    />
+  );
+}
+
+export function WebhookCard({ team, webhook, isAdmin }: WebhookCardProps): ReactElement {
   const now = useNow();
   const { name, tone } = WEBHOOK_SERVICES[webhook.channel];
   const isConfigured = webhook.state !== "not_configured";
+  const isWorking = isConfigured && webhook.stoppedAt === null;
   return (
     <Card style={styles.card}>
       <View accessible style={styles.summary}>
@@ -51,7 +71,11 @@ export function WebhookCard({ teamId, webhook, isAdmin }: WebhookCardProps): Rea
         {isConfigured && <Badge {...getBadgeProps(webhook)} />}
       </View>
       {isWebhookFailing(webhook) && <WebhookProblem webhook={webhook} isAdmin={isAdmin} />}
-      {isAdmin && <WebhookControls teamId={teamId} webhook={webhook} />}
+      {isWorking && isAdmin && webhook.missedPostCount > 0 && (
+        <MissedPostsOffer teamId={team.id} webhook={webhook} />
+      )}
+      {isWorking && <UnusedChannelNotice team={team} webhook={webhook} isAdmin={isAdmin} />}
+      {isAdmin && <WebhookControls teamId={team.id} webhook={webhook} />}
     </Card>
   );
 }

@@ -76,7 +76,7 @@ export function WebhookControls({ teamId, webhook }: WebhookControlsProps): Reac
           confirmation: {
             title: `Disconnect ${name}?`,
             message:
-              "This team's alerts stop appearing there. To reconnect, you'll need the URL again.",
+              "This team's rules stop posting there. To reconnect, you'll need the URL again, and to add it back to each rule.",
             confirmLabel: "Disconnect",
             isDestructive: true,
           },
@@ -114,7 +114,7 @@ export function WebhookControls({ teamId, webhook }: WebhookControlsProps): Reac
         isOpen={isSheetOpen}
         onClose={closeSheet}
       >
-        <WebhookForm teamId={teamId} channel={channel} onSaved={closeSheet} />
+        <WebhookForm teamId={teamId} webhook={webhook} onSaved={closeSheet} />
       </FormSheet>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -8,16 +8,17 @@ import { FormTextField } from "@/components/ui/form-text-field";
 import { Text } from "@/components/ui/text";
 import { WEBHOOK_SERVICES } from "@/constants/webhook-services";
 import { useSetWebhook } from "@/hooks/orgs/use-team-requests";
-import type { WebhookChannel } from "@/lib/api/types";
+import type { TeamWebhook } from "@/lib/api/types";
 import { webhookFormSchema } from "@/lib/orgs/form-schemas";
 
 interface WebhookFormProps {
   teamId: string;
-  channel: WebhookChannel;
+  webhook: TeamWebhook;
   onSaved: () => void;
 }
 
-export function WebhookForm({ teamId, channel, onSaved }: WebhookFormProps): ReactElement {
+export function WebhookForm({ teamId, webhook, onSaved }: WebhookFormProps): ReactElement {
+  const [{ channel, connectedAt }] = useState(webhook);
   const setWebhook = useSetWebhook({ id: teamId, channel });
   const { setupSteps, urlPlaceholder } = WEBHOOK_SERVICES[channel];
   return (
@@ -25,7 +26,7 @@ export function WebhookForm({ teamId, channel, onSaved }: WebhookFormProps): Rea
       initialValues={{ url: "" }}
       schema={webhookFormSchema}
       submitLabel="Save webhook"
-      onSubmit={(values) => setWebhook(values).then(onSaved)}
+      onSubmit={({ url }) => setWebhook({ url, connectedAt }).then(onSaved)}
     >
       <View style={styles.steps}>
         {setupSteps.map((step, index) => (

@@ -16,6 +16,7 @@ import { useMe } from "@/hooks/session/use-me";
 import type { Schemas, WebhookChannel } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/counts";
 import { formatDigestSchedule } from "@/lib/format/digest";
+import { getActiveChannels, getStoppedChannels } from "@/lib/orgs/routing";
 import type { RuleFormValues } from "@/lib/rules/rule-form";
 import { toggleValue } from "@/lib/toggle-value";
 
@@ -46,7 +47,7 @@ function TeamRow(): ReactElement {
       description={
         isLoaded && teams.length === 0
           ? "You have no teams yet. Create one in Settings, under Organisation."
-          : "Every member of the team gets the alert, and it can be posted to the team's channels."
+          : "A team's rule alerts every member and can post to its channels. It belongs to the organisation, and any admin can edit it."
       }
       error={errors.orgTeamId}
       gate={gate}
@@ -80,9 +81,9 @@ function TeamRow(): ReactElement {
 }
 
 function describeChannelState(team: Schemas["Team"], channel: WebhookChannel): string {
-  const state = team.webhooks.find((webhook) => webhook.channel === channel)?.state;
-  if (state === "active") return `Posts to ${team.name}`;
-  if (state === "disabled") return `The webhook of ${team.name} has stopped working`;
+  if (getStoppedChannels(team).includes(channel))
+    return `The webhook of ${team.name} has stopped working`;
+  if (getActiveChannels(team).includes(channel)) return `Posts to ${team.name}`;
   return `${team.name} has no ${WEBHOOK_SERVICES[channel].name} webhook yet`;
 }
 

@@ -49,7 +49,7 @@ export function RuleEditor({ rule, templateFields }: RuleEditorProps): ReactElem
             message="You're offline. Keep editing, and save when you reconnect."
           />
         )}
-        <PaidOptionsNotice />
+        <PaidOptionsNotice rule={rule} />
         <FormTextField
           name="name"
           label="Rule name"

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { FieldError } from "@/components/rules/editor/field-error";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { SectionHeading } from "@/components/ui/section-heading";
+import { useToast } from "@/components/ui/toast";
 import { SEVERITIES, SEVERITY_LABELS } from "@/constants/severities";
 import { useRuleField } from "@/hooks/rules/use-rule-field";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
@@ -16,6 +17,9 @@ export function SeveritiesSection(): ReactElement {
   const { value: storedSeverities, setValue, error } = useRuleField("severities");
   const { isLocked, guardAction } = useFeatureGate("rule_severities");
   const severities = isLocked ? FREE_SEVERITIES : storedSeverities;
+  const { showToast } = useToast();
+  const explainFreeSeverity = (): void =>
+    showToast("On Free, every rule alerts on Critical items.");
   return (
     <View>
       <SectionHeading title="Severity" accessory={severities.length === 0 && "Any severity"} />
@@ -29,7 +33,11 @@ export function SeveritiesSection(): ReactElement {
               icon={isSelected && !isLocked ? "check" : undefined}
               isSelected={isSelected}
               isLocked={isLocked && !isSelected}
-              onPress={guardAction(() => setValue(toggleValue(severities, severity)))}
+              onPress={
+                isLocked && isSelected
+                  ? explainFreeSeverity
+                  : guardAction(() => setValue(toggleValue(severities, severity)))
+              }
             />
           );
         })}

@@ -1,0 +1,10 @@
+/** The rename of an organisation or a team. */
+export interface NameChange {
+  name: string;
+  /** The name as the user saw it when the form opened. */
+  originalName: string;
+}
+
+export function describeName({ name }: { name?: string }): string[] {
+  return [`Name: ${name}`];
+}

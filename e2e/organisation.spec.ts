@@ -29,6 +29,28 @@ async function signUpAndJoin(page: Page, email: string): Promise<void> {
   await expect(page.getByText("You're a member")).toBeVisible();
 }
 
+async function createOrganisation(
+  page: Page,
+  adminEmail: string,
+  inviteeEmail: string,
+): Promise<void> {
+  await setSubscription(adminEmail, "enterprise", "active");
+  await page.goto("/organisation");
+  await fillField(page, "Organisation name", ORGANISATION_NAME);
+  await clickButton(page, "Create organisation");
+  await clickButton(page, "Invite someone");
+  await fillField(page, "Email", inviteeEmail);
+  await clickButton(page, "Send invite");
+  await expect(page.getByText("1 invited · 8 free")).toBeVisible();
+}
+
+/** Chooses `label` in the open menu, and again in the confirmation that follows. */
+async function chooseAndConfirm(page: Page, label: string): Promise<void> {
+  await clickButton(page, label);
+  await expect(page.getByText(/\?$/)).toBeVisible();
+  await getButton(page, label).last().click();
+}
+
 async function createTeam(page: Page, memberEmail: string, webhookName: string): Promise<void> {
   const { webhookUrls } = await getDevState();
   await clickButton(page, "New team");
@@ -92,14 +114,7 @@ test("a routed rule gives each member one alert and each webhook one post, and a
 
   await test.step("the admin creates an organisation and invites a member", async () => {
     const { email } = await signUp();
-    await setSubscription(email, "enterprise", "active");
-    await adminPage.goto("/organisation");
-    await fillField(adminPage, "Organisation name", ORGANISATION_NAME);
-    await clickButton(adminPage, "Create organisation");
-    await clickButton(adminPage, "Invite someone");
-    await fillField(adminPage, "Email", memberEmail);
-    await clickButton(adminPage, "Send invite");
-    await expect(adminPage.getByText("1 invited · 8 free")).toBeVisible();
+    await createOrganisation(adminPage, email, memberEmail);
   });
 
   await test.step("the member joins with the emailed code", () =>
@@ -135,4 +150,95 @@ test("a routed rule gives each member one alert and each webhook one post, and a
   });
 
   expect(await listPostChannels(runId, title)).toEqual(CHANNELS);
+});
+
+test("the founder hands over and leaves, and the organisation keeps its plan and routed rule", async ({
+  page: founderPage,
+  browser,
+  signUp,
+}) => {
+  test.setTimeout(TEST_TIMEOUT_MS);
+  const runId = randomUUID().slice(0, 8);
+  const successorEmail = `successor-${runId}@example.com`;
+  const title = `Loader ${runId}x targets payment terminals`;
+  await using successorContext = await browser.newContext();
+  const page = await successorContext.newPage();
+  const founder = await signUp();
+  await createOrganisation(founderPage, founder.email, successorEmail);
+  await signUpAndJoin(page, successorEmail);
+  await createTeam(founderPage, successorEmail, runId);
+  await createRoutedRule(founderPage, "no such keyword");
+
+  await test.step("the founder promotes a successor, steps down and leaves", async () => {
+    await founderPage.goto("/organisation");
+    await clickButton(founderPage, new RegExp(`^${successorEmail}`));
+    await chooseAndConfirm(founderPage, "Make admin");
+    await expect(getButton(founderPage, `${successorEmail}, Admin`)).toBeVisible();
+    await clickButton(founderPage, new RegExp(`^${founder.email}`));
+    await chooseAndConfirm(founderPage, "Make member");
+    await expect(founderPage.getByText("You're a member")).toBeVisible();
+    await clickButton(founderPage, "Leave organisation");
+    await clickButton(founderPage, "Leave");
+    await expect(getButton(founderPage, "Create an organisation, locked")).toBeVisible();
+  });
+
+  await test.step("the successor edits the founder's rule", async () => {
+    await page.goto("/organisation");
+    await expect(page.getByText("1 of 10 seats used")).toBeVisible();
+    await clickButton(page, /^Skimmers/);
+    await clickButton(page, "Edit rule");
+    await fillField(page, "Add a keyword", `${runId}x`);
+    await clickButton(page, "Save");
+    await expect(page.getByText("Rule saved")).toBeVisible();
+  });
+
+  await test.step("the founder's billing events pause and resume the rule", async () => {
+    await setSubscription(founder.email, "enterprise", "expired");
+    await page.goto("/alerts");
+    await expect(page.getByText(/again once Enterprise is renewed/)).toBeVisible();
+    await setSubscription(founder.email, "enterprise", "active");
+    await page.reload();
+    await expect(page.getByRole("switch", { name: "Skimmers" })).toBeChecked();
+  });
+
+  await test.step("the rule alerts the team and posts", async () => {
+    await publishItem({ title, severity: "critical" });
+    await expect
+      .poll(() => listPostChannels(runId, title), { timeout: DELIVERY_TIMEOUT_MS })
+      .toEqual(CHANNELS);
+    await page.goto("/inbox");
+    await expect(page.getByRole("button", { name: title })).toHaveCount(1);
+  });
+});
+
+test("an admin hears of a stopped webhook, repairs it and sends what it missed", async ({
+  page,
+  signUp,
+}) => {
+  test.setTimeout(TEST_TIMEOUT_MS);
+  const runId = randomUUID().slice(0, 8);
+  const title = `Card skimmer ${runId} found on checkout pages`;
+  const { email, api } = await signUp();
+  await setSubscription(email, "enterprise", "active");
+  await api.POST("/orgs", { body: { name: ORGANISATION_NAME } });
+  await page.goto("/organisation");
+  await createTeam(page, email, "archived");
+  await createRoutedRule(page, runId);
+
+  await publishItem({ title, severity: "critical" });
+  await waitForMail(email, "Slack alerts for Fraud response have stopped");
+  await page.goto("/settings");
+  await clickButton(page, "Fix");
+  await clickButton(page, "Slack options");
+  await clickButton(page, "Replace URL");
+  const { webhookUrls } = await getDevState();
+  await fillField(page, "Webhook URL", webhookUrls.slack.replace("alerts", runId));
+  await clickButton(page, "Save webhook");
+  await expect(page.getByText("Slack missed 1 alert")).toBeVisible();
+  await clickButton(page, "Review");
+  await clickButton(page, "Send now");
+
+  await expect
+    .poll(() => listPostChannels(runId, title), { timeout: DELIVERY_TIMEOUT_MS })
+    .toEqual(["slack"]);
 });

@@ -5,12 +5,16 @@ import type { AlertRule, Organisation } from "@/lib/api/types";
 
 import { buildOrganisation, setOrganisation } from "../dev/in-memory-api/features/orgs";
 import { buildRule } from "../dev/in-memory-api/features/rules";
+import { createMe } from "../dev/in-memory-api/features/session";
 import { renderEditor } from "./support/render-rules";
+import { getDialog } from "./support/screen-queries";
 import {
   advanceTime,
   enterText,
   pressButton,
   pressCheckbox,
+  pressDialogButton,
+  returnToForeground,
   setSwitch,
 } from "./support/user-steps";
 
@@ -70,9 +74,70 @@ describe("on the Free tier", () => {
   it("a downgraded rule's paid options can be removed", async () => {
     const { api } = await renderEditor({ rule: buildRule(PAID_OPTIONS) });
     await pressButton("Remove");
+    await pressDialogButton("Remove anyway");
     await pressButton("Save");
 
     expect(api.state.rules).toEqual([buildRule()]);
+  });
+
+  it("removing a rule's only condition warns that it would match every Critical item", async () => {
+    await renderEditor({ rule: buildRule({ keywords: [], frameworks: ["pci-dss"] }) });
+    await pressButton("Remove");
+
+    expect(getDialog().getByText("Alert on every Critical item?")).toBeOnTheScreen();
+  });
+
+  it("an email-only rule is not said to push", async () => {
+    await renderEditor({ rule: buildRule({ channels: ["email"] }) });
+
+    expect(screen.getByText(/only reach your inbox\. Switch on Push/)).toBeOnTheScreen();
+  });
+
+  it("removing an email-only rule's paid options gives it push", async () => {
+    const { api } = await renderEditor({ rule: buildRule({ channels: ["email"] }) });
+    await pressButton("Remove");
+    await pressButton("Save");
+
+    expect(api.state.rules[0]?.channels).toEqual(["push"]);
+  });
+
+  it("the selected Critical chip does not open the paywall", async () => {
+    const { getPathname } = await renderEditor();
+    await pressCheckbox("Critical");
+
+    expect(getPathname()).toBe("/rule");
+  });
+});
+
+describe("when the plan ends while the editor is open", () => {
+  async function editAndDowngrade(edit: () => Promise<void>, rule?: AlertRule) {
+    const app = await renderEditor({ tier: "pro", rule });
+    await enterText("Rule name", "Web servers");
+    await edit();
+    app.api.state.me = createMe("free");
+    await returnToForeground();
+    await advanceTime();
+    await pressButton("Save");
+    return app;
+  }
+
+  it("a new rule is saved with the severity that the editor shows", async () => {
+    const { api } = await editAndDowngrade(() => pressCheckbox("High"));
+
+    expect(api.state.rules).toMatchObject([{ name: "Web servers", severities: ["critical"] }]);
+  });
+
+  it("a stored rule keeps the paid options that it had", async () => {
+    const rule = buildRule({ severities: ["low"] });
+    const { api } = await editAndDowngrade(() => pressCheckbox("High"), rule);
+
+    expect(api.state.rules).toMatchObject([{ name: "Web servers", severities: ["low"] }]);
+  });
+
+  it("saving asks before it drops a condition", async () => {
+    await editAndDowngrade(() => setSwitch("Known exploited only", true));
+
+    expect(getDialog().getByText(/Without “Known exploited only”/)).toBeOnTheScreen();
   });
 });
 

@@ -10,6 +10,7 @@ import {
   buildTeam,
   buildWebhook,
 } from "../../dev/in-memory-api/features/orgs";
+import { buildRule } from "../../dev/in-memory-api/features/rules";
 import { captureScreen } from "../support/capture-screen";
 import { setSubscription } from "../support/dev-controls";
 import { expect, test } from "../support/fixtures";
@@ -17,10 +18,14 @@ import { expect, test } from "../support/fixtures";
 const ORGANISATION_URL = "**/orgs/current";
 const TEAM_ROUTE = "/organisation/teams/team-1";
 
+const SLACK_RULE = buildRule({ orgTeamId: "team-1", isRouted: true, channels: ["push", "slack"] });
+
 const FAILING_TEAM = buildTeam({
+  rules: [SLACK_RULE],
   webhooks: [
     buildWebhook({
       state: "disabled",
+      stoppedAt: subHours(new Date(), 3).toISOString(),
       lastResult: {
         status: "failed",
         at: subHours(new Date(), 3).toISOString(),
@@ -143,6 +148,29 @@ test("failing webhooks", async ({ page, signInAs }) => {
   await captureWhenVisible(page, "Stopped", "team-failing", 1150);
   await clickButton(page, "Failed deliveries");
   await captureWhenVisible(page, "Not delivered", "failed-deliveries");
+});
+
+test("a stopped webhook in Settings and on its rule", async ({ page, signInAs }) => {
+  const pausedRule = { ...SLACK_RULE, id: "rule-2", enabled: false, isPausedByPlan: true };
+  const items = [SLACK_RULE, pausedRule];
+  await stubOrganisation(page, { teams: [FAILING_TEAM] });
+  await page.route("**/rules", (route) => route.fulfill({ json: { items, nextCursor: null } }));
+  await signInAs("Enterprise admin", "/settings");
+  await captureWhenVisible(page, "Slack alerts have stopped", "settings-webhook-stopped");
+  await page.goto("/settings/delete-account");
+  await captureWhenVisible(page, "Your organisation carries on", "delete-account-admin");
+  await page.goto("/alerts");
+  await captureWhenVisible(page, "Posts to Slack have stopped", "alerts-webhook-stopped");
+});
+
+test("a repaired webhook, and one without a rule", async ({ page, signInAs }) => {
+  const webhooks = [
+    buildWebhook({ state: "active", missedPostCount: 14 }),
+    buildWebhook({ channel: "teams", state: "active" }),
+  ];
+  await stubOrganisation(page, { teams: [buildTeam({ webhooks, rules: [SLACK_RULE] })] });
+  await signInAs("Enterprise admin", TEAM_ROUTE);
+  await captureWhenVisible(page, "Slack missed 14 alerts", "team-repaired", 1250);
 });
 
 test("loading", async ({ page, signInAs }) => {

@@ -107,15 +107,33 @@ test("downgraded rules", async ({ page, signUp }) => {
       kevOnly: true,
       minEpss: 0.1,
     },
-    ...buildRuleInputs(3),
+    { name: "Card data", frameworks: ["pci-dss"], channels: ["email"] },
+    { name: "Old VPN", keywords: ["pulse secure"], enabled: false },
+    ...buildRuleInputs(1),
   ]);
   await setSubscription(email, "pro_monthly", "expired");
   await page.goto("/alerts");
   await expect(page.getByText("4 saved")).toBeVisible();
-  await captureScreen(page, "alerts-downgraded", 1050);
+  await captureScreen(page, "alerts-downgraded", 1200);
 
-  await page.getByRole("button", { name }).click();
+  await page.getByRole("button", { name: /^Card data/ }).click();
   await captureScreen(page, "rule-editor-downgraded");
+  await page.getByRole("button", { name: "Remove", exact: true }).click();
+  await captureScreen(page, "rule-editor-remove-warning");
+});
+
+test("a plan that ends while the editor is open", async ({ page, signUp }) => {
+  const { email } = await signUp();
+  await setSubscription(email, "pro_monthly", "active");
+  await page.goto("/rule?template=edge-devices");
+  await expect(page.getByRole("checkbox", { name: "High", exact: true })).toBeVisible();
+  await page.getByRole("checkbox", { name: "Medium", exact: true }).click();
+  await setSubscription(email, "pro_monthly", "expired");
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page).toHaveURL(/paywall/);
+  await page.goBack();
+  await expect(page.getByText("Some options aren't in your plan")).toBeVisible();
+  await captureScreen(page, "rule-editor-plan-ended");
 });
 
 test("routed rule", async ({ page, signInAs }) => {

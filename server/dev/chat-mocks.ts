@@ -28,7 +28,7 @@ export interface ChatMocks {
   posts: ChatPost[];
   /** Responses that the next requests get, in order, instead of being accepted. */
   scriptedResponses: Record<WebhookChannel, ChatResponse[]>;
-  /** Any `webhookName` works. The server needs `127.0.0.1` in `OUTBOUND_ALLOWED_HOSTS`. */
+  /** Any name but "archived" works. The server needs `127.0.0.1` in `OUTBOUND_ALLOWED_HOSTS`. */
   getWebhookUrl(channel: WebhookChannel, webhookName?: string): string;
   close(): Promise<void>;
 }
@@ -43,6 +43,8 @@ const RATE_LIMITS = {
 };
 
 const SUCCESS_RESPONSES = { slack: { status: 200, body: "ok" }, teams: { status: 202 } };
+
+const ARCHIVED_RESPONSE = { status: 410, body: "channel_is_archived" };
 
 function findSlackRejection({ body }: Request): ChatResponse | null {
   return isSlackPayload(body) ? null : { status: 400, body: "invalid_payload" };
@@ -82,6 +84,7 @@ export async function startChatMocks({
   ): ChatResponse {
     const rejection =
       mocks.scriptedResponses[channel].shift() ??
+      (webhookName === "archived" ? ARCHIVED_RESPONSE : null) ??
       (channel === "slack" ? findSlackRejection(request) : findTeamsRejection(request)) ??
       findRateLimitRejection(channel, webhookName);
     if (rejection !== null) return rejection;

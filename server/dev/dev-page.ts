@@ -73,6 +73,7 @@ export function renderDevPage(standIns: StandIns): string {
     html`${forms}
       <h2>Webhook URLs</h2>
       <p>Slack: ${webhookUrls.slack}<br />Teams: ${webhookUrls.teams}</p>
+      <p>Replace “alerts” with “archived” for a webhook that stops.</p>
       ${renderLog(
         "Pushed",
         pushes.map(({ title, body }) => html`<b>${title}</b><br />${body}`),

@@ -4,13 +4,14 @@ import { buildRule } from "../../dev/in-memory-api/features/rules";
 import { renderApp, type RenderAppOptions } from "./render-app";
 import { advanceTime, pressButton } from "./user-steps";
 
-/** Returns "Rule 1" to "Rule <ruleCount>", of which the first `enabledCount` are on. */
+/** Returns "Rule 1" to "Rule <ruleCount>", of which the plan has paused all but `enabledCount`. */
 export function buildRules(ruleCount: number, enabledCount = ruleCount): AlertRule[] {
   return Array.from({ length: ruleCount }, (_, index) =>
     buildRule({
       id: `rule-${index + 1}`,
       name: `Rule ${index + 1}`,
       enabled: index < enabledCount,
+      isPausedByPlan: index >= enabledCount,
     }),
   );
 }

@@ -140,7 +140,8 @@ export const orgHandlers: Handlers<OrgsState & SessionState> = {
     return getOrganisation(state);
   },
   "GET /orgs/current": ({ state }) => getOrganisation(state),
-  "PATCH /orgs/current": ({ state, body: { name } }) => Object.assign(getOrganisation(state), { name }),
+  "PATCH /orgs/current": ({ state, body: { name } }) =>
+    Object.assign(getOrganisation(state), { name }),
   "DELETE /orgs/current": ({ state }) => setOrganisation(state, null),
   "POST /orgs/current/leave": ({ state }) => setOrganisation(state, null),
   "PATCH /orgs/current/members/{id}": ({ state, params, body }) => {
@@ -169,8 +170,11 @@ export const orgHandlers: Handlers<OrgsState & SessionState> = {
     teams.push(team);
     return team;
   },
-  "PATCH /orgs/current/teams/{id}": ({ state, params, body: { expected: _expected, ...changes } }) =>
-    Object.assign(findById(getOrganisation(state).teams, params.id), changes),
+  "PATCH /orgs/current/teams/{id}": ({
+    state,
+    params,
+    body: { expected: _expected, ...changes },
+  }) => Object.assign(findById(getOrganisation(state).teams, params.id), changes),
   "DELETE /orgs/current/teams/{id}": ({ state, params }) => {
     const organisation = getOrganisation(state);
     organisation.teams = organisation.teams.filter(({ id }) => id !== params.id);

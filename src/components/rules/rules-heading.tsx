@@ -7,6 +7,7 @@ import { SectionHeading } from "@/components/ui/section-heading";
 import { useRules } from "@/hooks/rules/use-rules";
 import { openPaywall } from "@/hooks/session/use-feature-gate";
 import { useMe } from "@/hooks/session/use-me";
+import { TIER_LABELS } from "@/lib/account/plan-status";
 import type { Me } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/counts";
 import { countRules, type RuleCounts } from "@/lib/rules/rule-counts";
@@ -18,19 +19,15 @@ function formatCounter({ personalCount, teamCount }: RuleCounts, maxRules: numbe
 }
 
 function PausedRulesBanner({ pausedCount, me }: { pausedCount: number; me: Me }): ReactElement {
-  const { maxRules } = me.limits;
-  const title = `${formatCount(pausedCount, "rule")} paused`;
-  if (me.tier !== "free") {
-    const message = `Your plan runs ${maxRules} at a time. Switch one off to make room.`;
-    return <Banner tone="medium" icon="pause" title={title} message={message} />;
-  }
+  const isFree = me.tier === "free";
+  const pausedRules = `${formatCount(pausedCount, "rule")} ${pausedCount === 1 ? "is" : "are"} paused`;
   return (
     <Banner
       tone="medium"
       icon="pause"
-      title={title}
-      message={`Free runs ${maxRules} at a time. The rest resume when your plan returns.`}
-      action={{ label: "Upgrade", onPress: () => openPaywall("more_rules") }}
+      title={`${TIER_LABELS[me.tier]} runs ${me.limits.maxRules} rules at a time`}
+      message={`${pausedRules} until ${isFree ? "your plan returns" : "you switch another off"}.`}
+      action={isFree ? { label: "Upgrade", onPress: () => openPaywall("more_rules") } : undefined}
     />
   );
 }

@@ -47,8 +47,8 @@ export function MissedPostsOffer({ teamId, webhook }: MissedPostsOfferProps): Re
     <Banner
       icon="history"
       title={title}
-      message="You can still post what it missed, oldest first."
-      action={{ label: "Send", onPress: () => dialogs.showActionMenu({ title, items }) }}
+      message="You can still send what it missed."
+      action={{ label: "Review", onPress: () => dialogs.showActionMenu({ title, items }) }}
     />
   );
 }

@@ -44,10 +44,10 @@ async function createOrganisation(
   await expect(page.getByText("1 invited · 8 free")).toBeVisible();
 }
 
-/** Chooses `label` in the open menu, and again in the confirmation that follows. */
-async function chooseAndConfirm(page: Page, label: string): Promise<void> {
+async function changeRole(page: Page, email: string, label: string): Promise<void> {
+  await clickButton(page, new RegExp(`^${email}`));
   await clickButton(page, label);
-  await expect(page.getByText(/\?$/)).toBeVisible();
+  await expect(page.getByRole("heading", { name: /^Make .*\?$/ })).toBeVisible();
   await getButton(page, label).last().click();
 }
 
@@ -171,11 +171,9 @@ test("the founder hands over and leaves, and the organisation keeps its plan and
 
   await test.step("the founder promotes a successor, steps down and leaves", async () => {
     await founderPage.goto("/organisation");
-    await clickButton(founderPage, new RegExp(`^${successorEmail}`));
-    await chooseAndConfirm(founderPage, "Make admin");
+    await changeRole(founderPage, successorEmail, "Make admin");
     await expect(getButton(founderPage, `${successorEmail}, Admin`)).toBeVisible();
-    await clickButton(founderPage, new RegExp(`^${founder.email}`));
-    await chooseAndConfirm(founderPage, "Make member");
+    await changeRole(founderPage, founder.email, "Make member");
     await expect(founderPage.getByText("You're a member")).toBeVisible();
     await clickButton(founderPage, "Leave organisation");
     await clickButton(founderPage, "Leave");

@@ -131,7 +131,7 @@ test("a plan that ends while the editor is open", async ({ page, signUp }) => {
   await setSubscription(email, "pro_monthly", "expired");
   await page.getByRole("button", { name: "Save" }).click();
   await expect(page).toHaveURL(/paywall/);
-  await page.goBack();
+  await page.getByRole("button", { name: "Close" }).last().click();
   await expect(page.getByText("Some options aren't in your plan")).toBeVisible();
   await captureScreen(page, "rule-editor-plan-ended");
 });

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray } from "drizzle-orm";
+import { and, desc, eq, inArray, sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Executor } from "../../db/database.ts";
@@ -41,7 +41,14 @@ export const deliverySchema = z
 
 type Delivery = z.infer<typeof deliverySchema> & { alertId: string };
 
-/** The alerts' own deliveries, then the Slack and Teams posts of the teams they were routed to. */
+/** The name decides when the rule was deleted, or the post's job did not carry the rule's id. */
+const isPostOfAlertRule = sql`case
+  when ${alerts.ruleId} is null or ${webhookDeliveries.ruleIds} = '{}'
+    then ${alerts.ruleName} = ${webhookDeliveries.ruleName}
+  else ${alerts.ruleId} = any(${webhookDeliveries.ruleIds})
+end`;
+
+/** The alerts' own deliveries, then the Slack and Teams posts that their rules asked for. */
 export async function listDeliveries(executor: Executor, alertIds: string[]): Promise<Delivery[]> {
   const ownRows = await executor
     .select()
@@ -61,6 +68,7 @@ export async function listDeliveries(executor: Executor, alertIds: string[]): Pr
       and(
         eq(webhookDeliveries.teamId, alerts.orgTeamId),
         eq(webhookDeliveries.itemId, alerts.itemId),
+        isPostOfAlertRule,
       ),
     )
     .where(inArray(alerts.id, alertIds))

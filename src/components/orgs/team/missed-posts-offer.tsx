@@ -47,7 +47,7 @@ export function MissedPostsOffer({ teamId, webhook }: MissedPostsOfferProps): Re
     <Banner
       icon="history"
       title={title}
-      message="You can still send what it missed."
+      message={`You can still send ${missedPostCount === 1 ? "it" : "them"}.`}
       action={{ label: "Review", onPress: () => dialogs.showActionMenu({ title, items }) }}
     />
   );

@@ -85,6 +85,9 @@ describe("webhooks", () => {
     expect(response.body.webhooks).toContainEqual({
       channel,
       state: "active",
+      connectedAt: server.clock.now().toISOString(),
+      stoppedAt: null,
+      missedPostCount: 0,
       lastResult: { status: "sent", at: server.clock.now().toISOString(), error: null },
     });
   });

@@ -1,3 +1,5 @@
+import type { CveRecord, RecordOrigin } from "../features/cves/cve-record.ts";
+import { buildEmptyCve, deriveCve } from "../features/cves/derive-cve.ts";
 import {
   type FeedDocument,
   parseFeedDocument,
@@ -5,6 +7,7 @@ import {
 import type { ImportCounts } from "../features/ingestion/importer.ts";
 import { parseKevCatalogue } from "../features/ingestion/kev/parse-kev-catalogue.ts";
 import { parseNvdPage } from "../features/ingestion/nvd/parse-nvd-page.ts";
+import { buildRecordEntry } from "../features/ingestion/record-entry.ts";
 import { buildCveFacts, type CveFacts } from "../features/items/cve-facts.ts";
 import type { Entry } from "../features/items/entry.ts";
 import type { SourceDefinition } from "../features/sources/source-definition.ts";
@@ -15,6 +18,22 @@ export interface ParsedDocument {
   /** The document's entries that are not in `entries`. */
   counts: Partial<ImportCounts>;
   warnings?: string[];
+}
+
+function describeRecords(
+  records: CveRecord[],
+  { origin, recordCount, now }: { origin: RecordOrigin; recordCount: number; now: Date },
+): ParsedDocument {
+  const cves = records
+    .filter(({ isRejected }) => !isRejected)
+    .map((record) => deriveCve({ cve: buildEmptyCve(record.id), record }));
+  return {
+    entries: cves.map((cve) => ({
+      entry: buildRecordEntry(cve, origin, now),
+      cves: [buildCveFacts(cve, null)],
+    })),
+    counts: { rejected: recordCount - records.length, filtered: records.length - cves.length },
+  };
 }
 
 /** Runs the parser that a poll of `source` runs. */
@@ -36,18 +55,8 @@ export async function parseSourceDocument(
       };
     }
     case "nvd": {
-      const { records, recordCount } = await parseNvdPage(document.body, now);
-      const visibleRecords = records.filter(({ cve }) => !cve.isRejected);
-      return {
-        entries: visibleRecords.map(({ entry, cve }) => ({
-          entry,
-          cves: [buildCveFacts(cve, null)],
-        })),
-        counts: {
-          rejected: recordCount - records.length,
-          filtered: records.length - visibleRecords.length,
-        },
-      };
+      const { records, recordCount } = await parseNvdPage(document.body);
+      return describeRecords(records, { origin: "nvd", recordCount, now });
     }
     case "epss":
       throw new Error(`Source "${source.id}" publishes scores, not entries`);

@@ -7,7 +7,7 @@ export function getAffectedProducts({
 }: Pick<CveRow, "affectedProducts" | "kevProduct">): AffectedProduct[] {
   if (kevProduct === null) return affectedProducts;
   if (affectedProducts.length === 0) return [kevProduct];
-  return respellVendors(affectedProducts, [kevProduct.vendor]);
+  return applyVendorSpellings(affectedProducts, [kevProduct.vendor]);
 }
 
 /** Joins vendor and product, without repeating a vendor that the product's name starts with. */
@@ -21,7 +21,10 @@ export function toComparableName(name: string): string {
 }
 
 /** CPE runs a vendor's words together: `vendors` can restore "Microfocus" to "Micro Focus". */
-export function respellVendors(products: AffectedProduct[], vendors: string[]): AffectedProduct[] {
+export function applyVendorSpellings(
+  products: AffectedProduct[],
+  vendors: string[],
+): AffectedProduct[] {
   const spellings = vendors.filter((vendor) => vendor !== vendor.toLowerCase());
   const spellingsByName = new Map(spellings.map((vendor) => [toComparableName(vendor), vendor]));
   return products.map((product) => ({

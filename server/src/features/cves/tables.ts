@@ -1,6 +1,15 @@
-import { boolean, date, doublePrecision, jsonb, pgTable, text } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  date,
+  doublePrecision,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+} from "drizzle-orm/pg-core";
 
 import { timestampColumn } from "../../db/columns.ts";
+import { type CveRecord, RECORD_ORIGINS } from "./cve-record.ts";
 
 export interface AffectedProduct {
   vendor: string;
@@ -8,10 +17,12 @@ export interface AffectedProduct {
   versions: string[];
 }
 
-/** NVD writes the columns up to `nvdCheckedAt` and CISA the `kev` ones; either can come first. */
+/** CISA states the `kev` columns, and `deriveCve` computes those that follow from the records. */
 export const cves = pgTable("cves", {
   id: text().primaryKey(),
   description: text().notNull().default(""),
+  /** A short title without the id. Null until a record is stored. */
+  headline: text(),
   isRejected: boolean().notNull().default(false),
   cvssScore: doublePrecision(),
   cvssVector: text(),
@@ -21,8 +32,10 @@ export const cves = pgTable("cves", {
   /** A CWE id, such as `CWE-787`. */
   weaknessId: text(),
   affectedProducts: jsonb().$type<AffectedProduct[]>().notNull().default([]),
-  /** Null until NVD's record is stored. */
+  /** Null until a record is stored. */
   publishedAt: timestampColumn(),
+  /** The columns hold NVD's data, but `cve_records` lacks the copy that they came from. */
+  isAwaitingNvdCopy: boolean().notNull().default(false),
   /** When a lookup last asked NVD for this id. */
   nvdCheckedAt: timestampColumn(),
   kev: boolean().notNull().default(false),
@@ -35,3 +48,14 @@ export const cves = pgTable("cves", {
 });
 
 export type CveRow = typeof cves.$inferSelect;
+
+/** Each source's newest copy of a CVE. */
+export const cveRecords = pgTable(
+  "cve_records",
+  {
+    cveId: text().notNull(),
+    origin: text({ enum: RECORD_ORIGINS }).notNull(),
+    content: jsonb().$type<CveRecord>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.cveId, table.origin] })],
+);

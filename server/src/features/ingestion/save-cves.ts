@@ -2,17 +2,73 @@ import { chunk, isEqual } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
-import { type CveRow, cves } from "../cves/tables.ts";
+import type { Transaction } from "../../db/database.ts";
+import type { CveRecord, RecordCopies, RecordOrigin } from "../cves/cve-record.ts";
+import { buildEmptyCve, deriveCve } from "../cves/derive-cve.ts";
+import { loadRecordCopies } from "../cves/load-records.ts";
+import { mergeRecords } from "../cves/merge-records.ts";
+import { cveRecords, type CveRow, cves } from "../cves/tables.ts";
 import { withItemWriteLock } from "../items/item-lock.ts";
 import { refreshItemsForCves } from "../items/refresh-items.ts";
 import type { AlertOptions } from "../items/save-items.ts";
 
 const BATCH_SIZE = 250;
 
-/** Some columns of a CVE. All updates of one call name the same columns. */
+/** Columns of a CVE that a source states, such as KEV's. */
 type CveUpdate = Partial<CveRow> & Pick<CveRow, "id">;
 
-/** Writes the updates that change something, together with the items that name those CVEs. */
+/** A CVE's stored row, and the inputs from which its next row is derived. */
+interface CveDraft {
+  previous: CveRow | null;
+  cve: CveRow;
+  copies: RecordCopies;
+}
+
+async function loadDrafts(tx: Transaction, cveIds: string[]): Promise<(id: string) => CveDraft> {
+  const rows = await tx.select().from(cves).where(equalsAny(cves.id, cveIds));
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  const copiesById = await loadRecordCopies(tx, cveIds);
+  return (id) => {
+    const previous = rowsById.get(id) ?? null;
+    return { previous, cve: previous ?? buildEmptyCve(id), copies: copiesById.get(id) ?? {} };
+  };
+}
+
+/** Derives the drafts and stores them with all that follows from them. Every change ends here. */
+async function writeCves(
+  context: Context,
+  tx: Transaction,
+  drafts: CveDraft[],
+  options: AlertOptions,
+): Promise<CveRow[]> {
+  const writes = drafts.map(({ previous, cve, copies }) => {
+    const record = mergeRecords(copies);
+    return { previous, record, current: deriveCve({ cve, record }) };
+  });
+  const changedRows = writes
+    .filter(({ previous, current }) => !isEqual(previous, current))
+    .map(({ current }) => current);
+  const changedIds = changedRows.map(({ id }) => id);
+
+  await upsertRows(tx, cves, ["id"], changedRows);
+  await refreshItemsForCves(context, tx, changedIds, options);
+  return writes.map(({ current }) => current);
+}
+
+/** Derives the CVEs again from their stored inputs. Call it inside `withItemWriteLock`. */
+export async function refreshCves(
+  context: Context,
+  tx: Transaction,
+  cveIds: string[],
+  options: AlertOptions,
+): Promise<void> {
+  for (const batchIds of chunk(cveIds, BATCH_SIZE)) {
+    const getDraft = await loadDrafts(tx, batchIds);
+    await writeCves(context, tx, batchIds.map(getDraft), options);
+  }
+}
+
+/** Applies the updates that change something. Their ids must be distinct. */
 export async function saveCves(
   context: Context,
   updates: CveUpdate[],
@@ -20,16 +76,68 @@ export async function saveCves(
 ): Promise<void> {
   for (const batch of chunk(updates, BATCH_SIZE)) {
     await withItemWriteLock(context, async (tx) => {
-      const ids = batch.map(({ id }) => id);
-      const storedRows = await tx.select().from(cves).where(equalsAny(cves.id, ids));
-      const storedById = new Map(storedRows.map((row) => [row.id, row]));
-      const changes = batch.filter((update) => {
-        const stored = storedById.get(update.id);
-        return !isEqual(stored, { ...stored, ...update });
-      });
-      await upsertRows(tx, cves, ["id"], changes);
-      const changedIds = changes.map(({ id }) => id);
-      await refreshItemsForCves(context, tx, changedIds, options);
+      const cveIds = batch.map(({ id }) => id);
+      const getDraft = await loadDrafts(tx, cveIds);
+      const drafts = batch
+        .map((update) => {
+          const draft = getDraft(update.id);
+          return { ...draft, cve: { ...draft.cve, ...update } };
+        })
+        .filter(({ previous, cve }) => !isEqual(previous, cve));
+      await writeCves(context, tx, drafts, options);
     });
   }
+}
+
+function isNewerCopy(record: CveRecord, storedCopy: CveRecord | undefined): boolean {
+  if (storedCopy === undefined) return true;
+  return record.modifiedAt >= storedCopy.modifiedAt && !isEqual(record, storedCopy);
+}
+
+async function saveRecordBatch(
+  context: Context,
+  tx: Transaction,
+  { origin, records }: { origin: RecordOrigin; records: CveRecord[] },
+  options: AlertOptions,
+): Promise<CveRow[]> {
+  const cveIds = records.map(({ id }) => id);
+  const getDraft = await loadDrafts(tx, cveIds);
+  const newRecords = records.filter((record) =>
+    isNewerCopy(record, getDraft(record.id).copies[origin]),
+  );
+  const recordRows = newRecords.map((content) => ({ cveId: content.id, origin, content }));
+  await upsertRows(tx, cveRecords, ["cveId", "origin"], recordRows);
+
+  const drafts = newRecords.map((record) => {
+    const { previous, cve, copies } = getDraft(record.id);
+    const isAwaitingNvdCopy = cve.isAwaitingNvdCopy && origin !== "nvd";
+    return {
+      previous,
+      cve: { ...cve, isAwaitingNvdCopy },
+      copies: { ...copies, [origin]: record },
+    };
+  });
+  const writtenRows = await writeCves(context, tx, drafts, options);
+  const writtenRowsById = new Map(writtenRows.map((row) => [row.id, row]));
+  return cveIds.map((id) => writtenRowsById.get(id) ?? getDraft(id).cve);
+}
+
+/**
+ * Stores the records that are newer than the stored copy from `origin`, and returns the CVE of each
+ * record. Their ids must be distinct. It creates no item.
+ */
+export async function saveRecords(
+  context: Context,
+  origin: RecordOrigin,
+  records: CveRecord[],
+  options: AlertOptions,
+): Promise<CveRow[]> {
+  const rows: CveRow[] = [];
+  for (const batch of chunk(records, BATCH_SIZE)) {
+    const batchRows = await withItemWriteLock(context, (tx) =>
+      saveRecordBatch(context, tx, { origin, records: batch }, options),
+    );
+    rows.push(...batchRows);
+  }
+  return rows;
 }

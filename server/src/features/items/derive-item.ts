@@ -1,9 +1,11 @@
 import { uniq, uniqBy } from "es-toolkit";
 
+import { truncateText } from "../../lib/plain-text.ts";
 import { decideRating, type Rating, UNRATED } from "../cves/rating.ts";
 import { matchFrameworks } from "../frameworks/match-frameworks.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
 import type { CveFacts } from "./cve-facts.ts";
+import { buildCveTitle } from "./entry.ts";
 import { estimateSeverity } from "./estimate-severity.ts";
 import { FEED_VIEWS, type FeedView } from "./feed-views.ts";
 import { buildIncreaseText, type ItemText } from "./increase-text.ts";
@@ -45,14 +47,15 @@ function getDisplayName(source: SourceDefinition): string {
   return source.shortName ?? source.name;
 }
 
-/** Only an EPSS increase has derived text, so that it names the product once its CVE has one. */
+/** The text of an EPSS increase and of a CVE record follows its CVE. Other items keep theirs. */
 function deriveText(
-  { cveIds: [cveId], epssChange }: ItemContent,
-  cves: CveFacts[],
+  { kind, cveIds: [cveId], epssChange }: ItemContent,
+  [cve]: CveFacts[],
 ): ItemText | null {
-  return cveId && epssChange
-    ? buildIncreaseText(cveId, epssChange, cves[0]?.productNames[0])
-    : null;
+  if (cveId === undefined) return null;
+  if (epssChange) return buildIncreaseText(cveId, epssChange, cve?.productNames[0]);
+  if (kind !== "cve_record" || cve === undefined || cve.headline === null) return null;
+  return { ...buildCveTitle(cve.headline, cveId), summary: truncateText(cve.description) };
 }
 
 function getUnscoredRating(item: ItemContent, sources: SourceDefinition[]): Rating {

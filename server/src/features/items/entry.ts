@@ -24,6 +24,8 @@ export interface Entry {
   /** Plain text, cut to about 600 characters. */
   summary: string;
   url: string;
+  /** Where other sources publish the same story. The entry merges on these as on `url`. */
+  alternateUrls?: string[];
   /** Null when the date is missing, unreadable or in the future; the item gets its fetch time. */
   publishedAt: Date | null;
   /** `YYYY-MM-DD`, when the source gives a date without a time. `publishedAt` is that day's start. */

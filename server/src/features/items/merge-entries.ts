@@ -18,6 +18,8 @@ export interface IncomingEntry extends HashedEntry {
   fetchedAt: Date;
   contentHash: string;
   urlHash: string;
+  /** Of `url` and `alternateUrls`. */
+  mergeUrlHashes: string[];
 }
 
 /** An item with every source's entry for it. */
@@ -37,19 +39,22 @@ export function toIncomingEntry(
   fetchedAt: Date,
 ): IncomingEntry {
   const contentHash = hashContent(entry, entry.publishedAt ?? fetchedAt);
-  return { ...entry, sourceId, fetchedAt, contentHash, urlHash: hashUrl(entry.url) };
+  const urlHash = hashUrl(entry.url);
+  const mergeUrlHashes = [urlHash, ...(entry.alternateUrls ?? []).map(hashUrl)];
+  return { ...entry, sourceId, fetchedAt, contentHash, urlHash, mergeUrlHashes };
 }
 
 /** Different stories of one source can share a URL, so a URL merges only across sources. */
 function findDuplicate(
   targets: MergeTarget[],
-  { sourceId, contentHash, urlHash }: IncomingEntry,
+  { sourceId, contentHash, mergeUrlHashes }: IncomingEntry,
 ): MergeTarget | undefined {
   return (
     targets.find(({ entryRows }) => entryRows.some((row) => row.contentHash === contentHash)) ??
     targets.find(
       ({ entryRows, content }) =>
-        entryRows.some((row) => row.urlHash === urlHash) && !content.sourceIds.includes(sourceId),
+        entryRows.some((row) => mergeUrlHashes.includes(row.urlHash)) &&
+        !content.sourceIds.includes(sourceId),
     )
   );
 }

@@ -47,11 +47,12 @@ async function loadMergeTargets(
   sourceId: string,
   entries: IncomingEntry[],
 ): Promise<MergeTarget[]> {
-  const matchHash = (key: "externalIdHash" | "contentHash" | "urlHash") =>
+  const matchHash = (key: "externalIdHash" | "contentHash") =>
     equalsAny(
       itemEntries[key],
       entries.map((entry) => entry[key]),
     );
+  const urlHashes = entries.flatMap((entry) => entry.mergeUrlHashes);
   const matchingItemIds = tx
     .select({ itemId: itemEntries.itemId })
     .from(itemEntries)
@@ -59,7 +60,7 @@ async function loadMergeTargets(
       or(
         matchHash("externalIdHash"),
         matchHash("contentHash"),
-        and(matchHash("urlHash"), ne(itemEntries.sourceId, sourceId)),
+        and(equalsAny(itemEntries.urlHash, urlHashes), ne(itemEntries.sourceId, sourceId)),
       ),
     );
   const entryRows = await tx

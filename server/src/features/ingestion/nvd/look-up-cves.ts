@@ -9,7 +9,7 @@ import { withItemWriteLock } from "../../items/item-lock.ts";
 import type { AlertOptions } from "../../items/save-items.ts";
 import { itemCves, items } from "../../items/tables.ts";
 import { ZERO_COUNTS } from "../importer.ts";
-import { saveCves } from "../save-cves.ts";
+import { saveRecords } from "../save-cves.ts";
 import type { NvdClient } from "./nvd-client.ts";
 import type { NvdPass, NvdPoll } from "./nvd-poll.ts";
 
@@ -49,11 +49,7 @@ export async function lookUpCves(
   options: AlertOptions,
 ): Promise<void> {
   const { records } = await client.fetchPage({ cveIds: cveIds.join() });
-  await saveCves(
-    context,
-    records.map(({ cve }) => cve),
-    options,
-  );
+  await saveRecords(context, "nvd", records, options);
   const checks = cveIds.map((id) => ({ id, nvdCheckedAt: context.clock.now() }));
   await withItemWriteLock(context, (tx) => upsertRows(tx, cves, ["id"], checks));
 }

@@ -68,7 +68,7 @@ export function createNvdClient(
         });
       if (document === null) throw new Error("HTTP 304 for an unconditional request");
 
-      const page = await parseNvdPage(document.body, context.clock.now());
+      const page = await parseNvdPage(document.body);
       const startIndex = Number(parameters.startIndex ?? 0);
       if (page.recordCount === 0 && startIndex < page.totalResults) {
         throw new Error(

@@ -1,83 +1,85 @@
+import { partition } from "es-toolkit";
 import { z } from "zod";
 
+import type { CveRecord } from "../../cves/cve-record.ts";
+import { findNewestAssessment, mergeReferences } from "../../cves/merge-records.ts";
 import { cveIdSchema } from "../../cves/schemas.ts";
 import { publishedTextSchema } from "../json-document.ts";
+import {
+  affectedSchema,
+  configurationsSchema,
+  createListSchema,
+  cvssDataSchema,
+  joinAffectedData,
+  listWeaknessIds,
+  localizedTextsSchema,
+  optionalTextSchema,
+  recordTimeSchema,
+  referencesSchema,
+  ssvcSchema,
+} from "../record-schemas.ts";
 
-const optionalTextSchema = publishedTextSchema.optional();
+const cvssMetricsSchema = createListSchema(
+  z
+    .object({ source: publishedTextSchema, cvssData: cvssDataSchema })
+    .transform(({ source, cvssData }) => ({ scorer: source, ...cvssData })),
+);
 
-function createListSchema<Schema extends z.ZodType>(
-  elementSchema: Schema,
-): z.ZodDefault<z.ZodArray<Schema>> {
-  return z.array(elementSchema).default([]);
-}
-
-/** NVD's timestamps are UTC without a zone suffix. */
-const timestampSchema = z.iso
-  .datetime({ local: true })
-  .transform((text) => new Date(text.endsWith("Z") ? text : `${text}Z`));
-
-const localizedTextsSchema = createListSchema(z.object({ lang: z.string(), value: z.string() }));
-
-const cvssMetricSchema = z.object({
-  source: publishedTextSchema,
-  cvssData: z.object({
-    version: publishedTextSchema,
-    vectorString: publishedTextSchema,
-    baseScore: z.number().min(0).max(10),
-  }),
-});
-
-const cpeMatchSchema = z.object({
-  vulnerable: z.boolean(),
-  criteria: publishedTextSchema,
-  versionStartIncluding: optionalTextSchema,
-  versionStartExcluding: optionalTextSchema,
-  versionEndIncluding: optionalTextSchema,
-  versionEndExcluding: optionalTextSchema,
-});
-
-const affectedVersionSchema = z.object({
-  version: optionalTextSchema,
-  status: z.string().optional(),
-  versionType: z.string().optional(),
-  lessThan: optionalTextSchema,
-  lessThanOrEqual: optionalTextSchema,
-});
-
-const affectedDataSchema = z.object({
-  vendor: optionalTextSchema,
-  product: optionalTextSchema,
-  packageName: optionalTextSchema,
-  collectionURL: z.string().optional(),
-  defaultStatus: z.string().optional(),
-  versions: createListSchema(affectedVersionSchema),
-});
-
-/** The parts of a record in NVD's CVE API 2.0 that are read. */
-export const nvdRecordSchema = z.object({
+const publishedRecordSchema = z.object({
   id: cveIdSchema,
-  sourceIdentifier: z.string().optional(),
-  published: timestampSchema,
+  sourceIdentifier: publishedTextSchema.default(""),
+  published: recordTimeSchema,
+  lastModified: recordTimeSchema.optional(),
   vulnStatus: z.string().optional(),
   descriptions: localizedTextsSchema,
-  // The keys are named because `metrics` also holds assessments that are not CVSS.
   metrics: z
     .object({
-      cvssMetricV40: createListSchema(cvssMetricSchema),
-      cvssMetricV31: createListSchema(cvssMetricSchema),
-      cvssMetricV30: createListSchema(cvssMetricSchema),
-      cvssMetricV2: createListSchema(cvssMetricSchema),
+      cvssMetricV40: cvssMetricsSchema,
+      cvssMetricV31: cvssMetricsSchema,
+      cvssMetricV30: cvssMetricsSchema,
+      cvssMetricV2: cvssMetricsSchema,
+      ssvcV203: createListSchema(z.object({ ssvcData: ssvcSchema })),
     })
     .prefault({}),
-  weaknesses: createListSchema(z.object({ description: localizedTextsSchema })),
-  configurations: createListSchema(
-    z.object({ nodes: createListSchema(z.object({ cpeMatch: createListSchema(cpeMatchSchema) })) }),
+  weaknesses: createListSchema(
+    z.object({ description: createListSchema(z.object({ value: z.string() })) }),
   ),
-  affected: createListSchema(z.object({ affectedData: createListSchema(affectedDataSchema) })),
+  configurations: configurationsSchema,
+  affected: createListSchema(
+    z.object({ source: optionalTextSchema, affectedData: affectedSchema }),
+  ),
+  references: referencesSchema,
 });
 
-export type NvdRecord = z.output<typeof nvdRecordSchema>;
-export type CvssMetric = z.output<typeof cvssMetricSchema>;
-export type CpeMatch = z.output<typeof cpeMatchSchema>;
-export type AffectedData = z.output<typeof affectedDataSchema>;
-export type AffectedVersion = z.output<typeof affectedVersionSchema>;
+function toCveRecord(record: z.output<typeof publishedRecordSchema>): CveRecord {
+  const { cvssMetricV40, cvssMetricV31, cvssMetricV30, cvssMetricV2, ssvcV203 } = record.metrics;
+  const [cnaLists, thirdPartyLists] = partition(
+    record.affected,
+    ({ source = record.sourceIdentifier }) => source === record.sourceIdentifier,
+  );
+  return {
+    id: record.id,
+    publishedAt: record.published,
+    modifiedAt: record.lastModified ?? record.published,
+    isRejected: record.vulnStatus === "Rejected",
+    assigner: record.sourceIdentifier,
+    title: null,
+    description: record.descriptions[0] ?? "",
+    metrics: [...cvssMetricV40, ...cvssMetricV31, ...cvssMetricV30, ...cvssMetricV2],
+    weaknessIds: listWeaknessIds(
+      record.weaknesses.flatMap(({ description }) => description.map(({ value }) => value)),
+    ),
+    affected: joinAffectedData(
+      cnaLists.flatMap(({ affectedData }) => affectedData),
+      thirdPartyLists.flatMap(({ affectedData }) => affectedData),
+    ),
+    cpeMatches: record.configurations,
+    references: mergeReferences(record.references),
+    solutions: [],
+    workarounds: [],
+    ssvc: findNewestAssessment(ssvcV203.map(({ ssvcData }) => ssvcData)),
+  };
+}
+
+/** The `cve` object of NVD's CVE API 2.0. */
+export const nvdRecordSchema: z.ZodType<CveRecord> = publishedRecordSchema.transform(toCveRecord);

@@ -1,6 +1,8 @@
 import { describe, expect, it } from "vitest";
 
 import { buildNvdPage, buildNvdRecord, type NvdRecordFields } from "../../../../dev/nvd-api.ts";
+import { buildEmptyCve, deriveCve } from "../../cves/derive-cve.ts";
+import { buildRecordEntry } from "../record-entry.ts";
 import { parseNvdPage, parseNvdRecords } from "./parse-nvd-page.ts";
 
 const NOW = new Date("2027-01-10T12:00:00Z");
@@ -8,11 +10,13 @@ const RECORD = { id: "CVE-2027-0001", published: new Date("2027-01-09T21:17:07.1
 const CNA = "cna@vendor.example";
 
 function parsePage(vulnerabilities: unknown[]) {
-  return parseNvdPage(Buffer.from(JSON.stringify(buildNvdPage(vulnerabilities))), NOW);
+  return parseNvdPage(Buffer.from(JSON.stringify(buildNvdPage(vulnerabilities))));
 }
 
 function parseRecord(fields: Partial<NvdRecordFields>) {
-  return parseNvdRecords([buildNvdRecord({ ...RECORD, ...fields })], NOW)[0]!;
+  const record = parseNvdRecords([buildNvdRecord({ ...RECORD, ...fields })])[0]!;
+  const cve = deriveCve({ cve: buildEmptyCve(record.id), record });
+  return { record, cve, entry: buildRecordEntry(cve, "nvd", NOW) };
 }
 
 describe("parseNvdPage", () => {
@@ -38,7 +42,7 @@ describe("parseNvdPage", () => {
   it("leaves out a malformed record and keeps the rest of its page", async () => {
     const page = await parsePage([{ cve: { id: "CVE-2027-0002" } }, null, buildNvdRecord(RECORD)]);
 
-    expect(page).toMatchObject({ recordCount: 3, records: [{ cve: { id: RECORD.id } }] });
+    expect(page).toMatchObject({ recordCount: 3, records: [{ id: RECORD.id }] });
   });
 
   it.each([
@@ -46,7 +50,7 @@ describe("parseNvdPage", () => {
     ['{"totalResults":1,"vulnerabilities":[{', "cut off"],
     ['{"message":"Try later"}', "totalResults"],
   ])("names the cause for %s", async (body, cause) => {
-    await expect(parseNvdPage(Buffer.from(body), NOW)).rejects.toThrow(cause);
+    await expect(parseNvdPage(Buffer.from(body))).rejects.toThrow(cause);
   });
 });
 

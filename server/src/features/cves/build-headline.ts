@@ -1,7 +1,7 @@
-import { cleanText, truncateText } from "../../../lib/plain-text.ts";
-import { toComparableName } from "../../cves/products.ts";
-import type { AffectedProduct } from "../../cves/tables.ts";
-import { getWeaknessName } from "../../cves/weaknesses.ts";
+import { cleanText, truncateText } from "../../lib/plain-text.ts";
+import { toComparableName } from "./products.ts";
+import type { AffectedProduct } from "./tables.ts";
+import { getWeaknessName } from "./weaknesses.ts";
 
 const PRODUCT_MAX_LENGTH = 60;
 const DESCRIPTION_MAX_LENGTH = 110;

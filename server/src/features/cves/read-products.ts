@@ -1,8 +1,8 @@
 import { compact, memoize, partition } from "es-toolkit";
 
-import { respellVendors } from "../../cves/products.ts";
-import type { AffectedProduct } from "../../cves/tables.ts";
-import type { AffectedData, AffectedVersion, CpeMatch, NvdRecord } from "./nvd-record.ts";
+import type { AffectedData, AffectedVersion, CpeMatch, CveRecord } from "./cve-record.ts";
+import { applyVendorSpellings } from "./products.ts";
+import type { AffectedProduct } from "./tables.ts";
 
 const WORDPRESS: AffectedProduct = { vendor: "WordPress", product: "WordPress", versions: [] };
 const WORDPRESS_COLLECTION_URL = /^https?:\/\/(www\.)?wordpress\.org(\/|$)/i;
@@ -31,10 +31,6 @@ function groupVersions(products: AffectedProduct[]): AffectedProduct[] {
   return [...groups.values()].map(({ first, versions }) => ({ ...first, versions: [...versions] }));
 }
 
-function listAffectedData({ affected }: NvdRecord): AffectedData[] {
-  return affected.flatMap(({ affectedData }) => affectedData);
-}
-
 function formatAffectedVersion({ version, lessThan, lessThanOrEqual }: AffectedVersion): string {
   if (lessThan === undefined && lessThanOrEqual === undefined) {
     return dropPlaceholder(version) ?? "";
@@ -56,8 +52,8 @@ function isUnaffected({ defaultStatus, versions }: AffectedData): boolean {
 }
 
 /** The products that the record's author lists in `affected`. */
-export function readStatedProducts(record: NvdRecord): AffectedProduct[] {
-  const products = listAffectedData(record).flatMap((data) => {
+export function readStatedProducts(record: CveRecord): AffectedProduct[] {
+  const products = record.affected.flatMap((data) => {
     const product = dropPlaceholder(data.product) ?? dropPlaceholder(data.packageName);
     if (product === undefined || isUnaffected(data)) return [];
     const versions = data.versions
@@ -83,24 +79,21 @@ function readCpeProduct(match: CpeMatch): AffectedProduct[] {
   return [{ vendor, product, versions: [range || compact([version, update]).join(" ")] }];
 }
 
-/** CPE names are lower case. The record's prose usually has the product's own spelling. */
-function restoreCase(name: string, prose: string): string {
-  const index = prose.toLowerCase().indexOf(` ${name} `);
-  const spelling = prose.slice(index + 1, index + 1 + name.length);
+/** CPE names are lower case. The record's text usually has the product's own spelling. */
+function restoreCase(name: string, recordText: string): string {
+  const index = recordText.toLowerCase().indexOf(` ${name} `);
+  const spelling = recordText.slice(index + 1, index + 1 + name.length);
   if (spelling !== name && spelling.toLowerCase() === name) return spelling;
   return name.replace(/(?<=^| )[a-z]/g, (letter) => letter.toUpperCase());
 }
 
-function readCpeProducts(record: NvdRecord, prose: string): AffectedProduct[] {
-  const products = record.configurations
-    .flatMap(({ nodes }) => nodes.flatMap(({ cpeMatch }) => cpeMatch))
-    .filter(({ vulnerable }) => vulnerable)
-    .flatMap(readCpeProduct);
-  const spellName = memoize((name: string) => name && restoreCase(name, prose));
+function readCpeProducts(record: CveRecord, recordText: string): AffectedProduct[] {
+  const products = record.cpeMatches.flatMap(readCpeProduct);
+  const spellName = memoize((name: string) => name && restoreCase(name, recordText));
   // NVD often lists the products that embed a library before the library itself.
-  const lowerCaseProse = prose.toLowerCase();
+  const lowerCaseText = recordText.toLowerCase();
   const [namedProducts, otherProducts] = partition(groupVersions(products), ({ product }) =>
-    lowerCaseProse.includes(` ${product}`),
+    lowerCaseText.includes(` ${product}`),
   );
   return [...namedProducts, ...otherProducts].map(({ vendor, product, versions }) => ({
     vendor: spellName(vendor),
@@ -109,15 +102,15 @@ function readCpeProducts(record: NvdRecord, prose: string): AffectedProduct[] {
   }));
 }
 
-export function isWordPressExtension(record: NvdRecord): boolean {
-  return listAffectedData(record).some(({ collectionURL = "" }) =>
+export function isWordPressExtension(record: CveRecord): boolean {
+  return record.affected.some(({ collectionURL = "" }) =>
     WORDPRESS_COLLECTION_URL.test(collectionURL),
   );
 }
 
 /** The vulnerable CPEs, else `statedProducts`, and WordPress for one of its extensions. */
 export function readProducts(
-  record: NvdRecord,
+  record: CveRecord,
   statedProducts: AffectedProduct[],
   description: string,
 ): AffectedProduct[] {
@@ -125,6 +118,6 @@ export function readProducts(
   const cpeProducts = readCpeProducts(record, ` ${[...statedNames, description].join(" ")} `);
   const statedVendors = statedProducts.map(({ vendor }) => vendor);
   const products =
-    cpeProducts.length > 0 ? respellVendors(cpeProducts, statedVendors) : statedProducts;
+    cpeProducts.length > 0 ? applyVendorSpellings(cpeProducts, statedVendors) : statedProducts;
   return isWordPressExtension(record) ? groupVersions([...products, WORDPRESS]) : products;
 }

@@ -1,0 +1,32 @@
+import type { Context } from "../../context.ts";
+import type { CveRecord, RecordOrigin } from "../cves/cve-record.ts";
+import type { AlertOptions } from "../items/save-items.ts";
+import { storeEntries } from "../items/store-entries.ts";
+import type { SourceDefinition } from "../sources/source-definition.ts";
+import { type ImportCounts, sumCounts } from "./importer.ts";
+import { buildRecordEntry } from "./record-entry.ts";
+import { saveRecords } from "./save-cves.ts";
+
+interface RecordImport extends AlertOptions {
+  source: SourceDefinition;
+  origin: RecordOrigin;
+  /** The earliest publication time that gets an item. */
+  itemRangeStart: Date;
+}
+
+/** Stores records with their items. A record that gets no item counts as filtered. */
+export async function storeRecords(
+  context: Context,
+  records: CveRecord[],
+  { source, origin, itemRangeStart, shouldAlert }: RecordImport,
+): Promise<ImportCounts> {
+  // CVEs first, so that a new item is matched with its score and products.
+  const cves = await saveRecords(context, origin, records, { shouldAlert });
+  const entries = cves
+    .filter(
+      ({ isRejected, publishedAt }) => !isRejected && publishedAt && publishedAt >= itemRangeStart,
+    )
+    .map((cve) => buildRecordEntry(cve, origin, context.clock.now()));
+  const storeCounts = await storeEntries(context, source, entries, { shouldAlert });
+  return sumCounts(storeCounts, { filtered: records.length - entries.length });
+}

@@ -33,6 +33,12 @@ test("an active subscription names its renewal date", () => {
   expect(getDetail({})).toBe("Renews 15 Jan 2027 unless cancelled");
 });
 
+test("a subscription past its date is waiting for its renewal", () => {
+  const expiresAt = new Date(2027, 0, 9, 18).toISOString();
+
+  expect(getDetail({ expiresAt })).toBe("Waiting for the renewal due on 9 Jan 2027");
+});
+
 test("a paid tier without an entitlement comes from the organisation", () => {
   expect(getDetail(null)).toBe("Through your organisation");
 });

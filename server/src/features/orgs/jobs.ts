@@ -32,26 +32,11 @@ export interface InviteMailRequest {
   encryptedCode: string;
 }
 
-/** Each minute for half a day, so that mail resumes promptly after an SMTP outage. */
-const MAIL_RETRY_LIMIT = 720;
-
+/** Retried each minute for half a day, so that mail resumes promptly after an SMTP outage. */
 export const sendInviteMailJob = defineJob<InviteMailRequest>({
   name: "send-invite-mail",
-  retryLimit: MAIL_RETRY_LIMIT,
+  retryLimit: 720,
 });
-
-export interface AdminNotice {
-  heading: string;
-  introduction: string;
-  message: string;
-}
-
-export const sendAdminNoticeJob = defineJob<{ userId: string; orgId: string; notice: AdminNotice }>(
-  {
-    name: "send-admin-notice",
-    retryLimit: MAIL_RETRY_LIMIT,
-  },
-);
 
 export const maintainOrganisationsJob = defineJob({
   name: "maintain-organisations",

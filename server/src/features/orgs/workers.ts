@@ -1,7 +1,6 @@
 import { lte } from "drizzle-orm";
 
 import { defineWorker, type Worker } from "../../jobs/worker.ts";
-import { sendAdminNotice } from "./admin-notices.ts";
 import { deliverToWebhook, resumeWebhookDeliveries } from "./deliver-to-webhook.ts";
 import { sendInviteMail } from "./invite-mail.ts";
 import {
@@ -9,7 +8,6 @@ import {
   maintainOrganisationsJob,
   resumeWebhookDeliveriesJob,
   routeToWebhooksJob,
-  sendAdminNoticeJob,
   sendInviteMailJob,
 } from "./jobs.ts";
 import { adoptAdminEntitlements } from "./org-entitlement.ts";
@@ -28,7 +26,6 @@ export const orgWorkers: Worker[] = [
     handle: resumeWebhookDeliveries,
   }),
   defineWorker({ job: sendInviteMailJob, handle: sendInviteMail }),
-  defineWorker({ job: sendAdminNoticeJob, handle: sendAdminNotice }),
   defineWorker({
     job: maintainOrganisationsJob,
     cron: "* * * * *",

@@ -25,9 +25,12 @@ function normalizeName(name: string): string {
     .join("");
 }
 
+const getLocations = once(listLocations);
+
+/** Built at the first keystroke, so that the screen opens without it. */
 const getIndex = once((): IndexEntry[] => {
   const normalizeOnce = memoize(normalizeName);
-  return listLocations().map((location) => {
+  return getLocations().map((location) => {
     const names = location.names.map(normalizeOnce);
     const nameText = names.join("");
     const fullText = nameText + location.qualifiers.map(normalizeOnce).join("");
@@ -51,7 +54,7 @@ function scoreEntry(
 export function searchTimeZones(text: string): TimeZoneOption[] {
   const query = normalizeName(text);
   if (query === "") {
-    const options = uniqBy(getIndex(), ({ zoneName }) => zoneName);
+    const options = uniqBy(getLocations(), ({ zoneName }) => zoneName);
     return orderBy(
       options,
       [({ zoneName }) => zoneName !== "UTC", ({ zoneName }) => formatTimeZone(zoneName)],

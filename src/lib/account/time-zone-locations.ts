@@ -21,7 +21,7 @@ export interface ZoneLocation {
 
 /** Everyday names that the data packages lack. */
 const EXTRA_NAMES: Record<string, string[]> = {
-  "America/Los_Angeles": ["Bay Area", "Silicon Valley", "West Coast"],
+  "America/Los_Angeles": ["Bay Area", "LA", "SF", "Silicon Valley", "West Coast"],
   "America/New_York": ["East Coast", "New England", "NYC"],
   "Asia/Kolkata": ["Bangalore", "Bombay"],
   "Europe/London": ["England", "Northern Ireland", "Scotland", "Wales"],

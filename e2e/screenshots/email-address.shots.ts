@@ -5,8 +5,8 @@ import { clickButton, fillField } from "../support/page-steps";
 
 test("email address", async ({ page, signUp }) => {
   const { email, password } = await signUp("/settings");
-  await page.getByRole("button", { name: "Confirm email address" }).scrollIntoViewIfNeeded();
-  await captureScreen(page, "settings-unconfirmed");
+  await expect(page.getByText("Confirm email address")).toBeVisible();
+  await captureScreen(page, "settings-unconfirmed", 1300);
   await page.getByRole("button", { name: "Confirm email address" }).click();
   await captureScreen(page, "confirm-email");
 

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
@@ -10,8 +11,9 @@ function describeCoverage({ coveredRules, coversAllRules }: Schemas["Digest"]): 
   const ownRules = coversAllRules
     ? "Every rule of yours that is on. To narrow the digest, turn on Email digest in the rules it should cover."
     : "Only the rules that have Email digest turned on.";
-  if (!coveredRules.some(({ teamName }) => teamName)) return ownRules;
-  return `${ownRules} An admin chooses which of a team's rules are covered.`;
+  const teamRules = "An admin chooses which of a team's rules are covered.";
+  const sentences = coveredRules.map(({ teamName }) => (teamName ? teamRules : ownRules));
+  return uniq(sentences).join(" ");
 }
 
 export function CoveredRules({ digest }: { digest: Schemas["Digest"] }): ReactElement {

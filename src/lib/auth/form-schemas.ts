@@ -9,7 +9,7 @@ const emailSchema = string()
 
 /** An existing account may have an address without a dot in its domain, but a new one may not. */
 const newEmailSchema = emailSchema.matches(/\.[a-z][a-z\d-]+$/i, {
-  message: "Enter the whole address, with an ending such as .com.",
+  message: "Enter the whole address, such as you@example.com.",
   excludeEmptyString: true,
 });
 

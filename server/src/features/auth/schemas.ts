@@ -18,7 +18,7 @@ export const emailSchema = z
 
 export const newEmailSchema = emailSchema.regex(
   /\.[a-z][a-z\d-]+$/,
-  "Enter the whole address, with an ending such as .com.",
+  "Enter the whole address, such as you@example.com.",
 );
 
 export const passwordSchema = z

@@ -10,7 +10,9 @@ export function renderPrivacyPage(contactEmail: string): string {
       </p>
       <h2>What we keep</h2>
       <ul>
-        <li>Your email address, time zone and a hash of your password.</li>
+        <li>Your email address and whether you confirmed it, and your time zone.</li>
+        <li>A hash of your password, and when you last changed it.</li>
+        <li>A new address that you have not confirmed, for up to three hours.</li>
         <li>With two-factor sign-in, its secret (encrypted) and hashes of your backup codes.</li>
         <li>Your rules, alerts, saved searches, pinned frameworks and digest settings.</li>
         <li>A push token for each device on which you allow notifications.</li>
@@ -21,9 +23,9 @@ export function renderPrivacyPage(contactEmail: string): string {
         </li>
       </ul>
       <p>
-        Recent searches stay on your device. Our logs hold no email addresses, IP addresses or
-        search text. To limit sign-in attempts, we count them for up to two hours under a keyed hash
-        of the email or IP address.
+        Recent searches and exported files stay on your device until you sign out. Our logs hold no
+        email addresses, IP addresses or search text. To limit sign-in attempts, we count them for
+        up to two hours under a keyed hash of the email or IP address.
       </p>
       <h2>Who else handles it</h2>
       <p>

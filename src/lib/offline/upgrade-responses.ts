@@ -19,6 +19,7 @@ const ADDED_FIELDS: FieldDefaults = {
   }),
   CoveredRule: () => ({ teamName: null }),
   Me: () => ({ isEmailConfirmed: true }),
+  Source: ({ status }) => ({ delayKind: status === "delayed" ? "failing" : null }),
   Cve: ({ cvssSeverity }) => ({ severity: cvssSeverity ?? "unknown", severityBasis: "" }),
 };
 

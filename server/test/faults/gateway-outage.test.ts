@@ -1,3 +1,6 @@
+import { EventEmitter, once } from "node:events";
+import { setTimeout } from "node:timers/promises";
+
 import { expect, onTestFinished, test } from "vitest";
 
 import { startSmtpSink } from "../../dev/smtp-sink.ts";
@@ -31,6 +34,20 @@ test("pushes resume when the relay is back, while SMTP is still down", async () 
   const { installation, relay } = await startOutage();
 
   relay.reconnect();
+
+  expect(await installation.waitForOutcome()).toEqual(DELIVERED_ONCE);
+});
+
+test("a relay that answers after 20 seconds gets each push once", async () => {
+  const installation = await createInstallation(host);
+  await installation.createSubscriber(await installation.startServer());
+  const relayGate = new EventEmitter();
+  installation.serveRelay(once(relayGate, "open"));
+  installation.publishStories();
+  await waitUntil(installation.countRelayRequests).toBe(1);
+
+  await setTimeout(20_000);
+  relayGate.emit("open");
 
   expect(await installation.waitForOutcome()).toEqual(DELIVERED_ONCE);
 });

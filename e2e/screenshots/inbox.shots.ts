@@ -19,7 +19,7 @@ test("inbox with team alerts and a denied permission", async ({ page, signInAs }
 test("inbox with unconfirmed pushes and over 99 unread alerts", async ({ page, signInAs }) => {
   const reasons = [
     "The notification service did not answer in time.",
-    "The notification service took it, but does not report what happened next.",
+    "The notification service does not report delivery.",
   ];
   await page.route(`${API_URL}/alerts/unread-count`, (route) =>
     route.fulfill({ json: { count: 100 } }),

@@ -88,7 +88,7 @@ export async function createInstallation(
       .send({ name: "OpenSSL", keywords: ["openssl"] })
       .expect(201);
     await waitUntil(() =>
-      database.selectValues("select id from sources where last_fetched_at is null"),
+      database.selectValues("select id from sources where last_success_at is null"),
     ).toEqual([]);
   }
 

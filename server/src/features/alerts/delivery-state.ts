@@ -12,7 +12,7 @@ export const DELIVERY_REASONS: Record<DeliveryReasonCode, string> = {
   no_device: "None of your devices allows notifications from Sevline.",
   gateway_error: "The notification service did not accept the push.",
   gateway_timeout: "The notification service did not answer in time.",
-  result_not_reported: "The notification service took it, but does not report what happened next.",
+  result_not_reported: "The notification service does not report delivery.",
   item_already_pushed: "You were already notified about this item.",
   cves_already_pushed: "You were notified about the same CVEs in the last 24 hours.",
   summarised: "Sent in one summary with other alerts.",

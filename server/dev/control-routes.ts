@@ -15,6 +15,8 @@ import { renderDevPage } from "./dev-page.ts";
 import { getDevState } from "./dev-state.ts";
 import { PURCHASE_OUTCOMES } from "./fake-store.ts";
 import { assertLocalRequest } from "./local-requests.ts";
+import { CVE_LIST_SOURCE_ID } from "./samples/sample-cve-list.ts";
+import type { SampleHost } from "./samples/sample-host.ts";
 import type { StandIns } from "./stand-ins.ts";
 
 function authorize(_context: Context, request: Request): void {
@@ -47,9 +49,14 @@ async function getUserId({ db }: Context, email: string): Promise<string> {
   return user.id;
 }
 
+function getSampleHost({ sampleHost }: StandIns): SampleHost {
+  if (sampleHost === null) throw new ApiError(409, "live_sources", "The sources are live.");
+  return sampleHost;
+}
+
 /** The routes behind the `/dev` page and the end-to-end tests. They answer only this machine. */
 export function createControlRoutes(standIns: StandIns): Route[] {
-  const { sampleHost, store, pushGateway } = standIns;
+  const { store, pushGateway } = standIns;
   return [
     definePublicRoute({
       method: "get",
@@ -73,9 +80,20 @@ export function createControlRoutes(standIns: StandIns): Route[] {
     defineControl(
       "/dev/items",
       z.object({ title: z.string(), summary: z.string().optional(), severity: severitySchema }),
-      (context, item) => {
-        if (sampleHost === null) throw new ApiError(409, "live_sources", "The sources are live.");
-        return pollSource(context, sampleHost.publishItem(item).sourceId);
+      (context, item) => pollSource(context, getSampleHost(standIns).publishItem(item).sourceId),
+    ),
+    defineControl(
+      "/dev/cves",
+      z.object({
+        vendor: z.string(),
+        product: z.string(),
+        title: z.string(),
+        fixedVersion: z.string(),
+        score: z.coerce.number().min(0).max(10),
+      }),
+      (context, cve) => {
+        getSampleHost(standIns).publishCve(cve);
+        return pollSource(context, CVE_LIST_SOURCE_ID);
       },
     ),
     defineControl(

@@ -43,6 +43,13 @@ export function renderDevPage(standIns: StandIns): string {
       renderInput("Title", "title", "OpenSSL fixes a remote code execution flaw"),
       renderSelect("Severity", "severity", SEVERITIES),
     ]),
+    renderForm("/dev/cves", "Publish a CVE", [
+      renderInput("Vendor", "vendor", "Fortinet"),
+      renderInput("Product", "product", "FortiOS"),
+      renderInput("Title", "title", "Command injection in the FortiOS admin interface"),
+      renderInput("Fixed version", "fixedVersion", "7.6.9"),
+      renderInput("CVSS score", "score", "9.8"),
+    ]),
     renderForm("/dev/subscriptions", "Send a billing event", [
       renderInput("Email", "email", "free@example.com"),
       renderSelect("Product", "product", PRODUCTS),

@@ -33,6 +33,7 @@ export interface NvdRecordFields {
   affectedData?: object[];
   /** Elements of `configurations[].nodes[].cpeMatch`, in NVD's format. */
   cpeMatches?: object[];
+  references?: { url: string; tags?: string[] }[];
 }
 
 function formatTimestamp(time: Date): string {
@@ -69,6 +70,7 @@ export function buildNvdRecord(fields: NvdRecordFields): { cve: object } {
       ],
       affected: affectedData && [{ source: CNA, affectedData }],
       configurations: cpeMatches && [{ nodes: [{ operator: "OR", cpeMatch: cpeMatches }] }],
+      references: fields.references?.map(({ url, tags }) => ({ url, source: CNA, tags })),
     },
   };
 }

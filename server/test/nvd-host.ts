@@ -1,7 +1,7 @@
 import { subDays } from "date-fns";
 import { beforeEach } from "vitest";
 
-import { answerNvdQuery, type NvdRecordFields } from "../dev/nvd-api.ts";
+import { answerNvdQuery, buildNvdPage, type NvdRecordFields } from "../dev/nvd-api.ts";
 import { pollSource } from "../src/features/ingestion/poll-source.ts";
 import { setUpLoopbackHost } from "./loopback-host.ts";
 import { listStoredItems } from "./test-items.ts";
@@ -16,14 +16,25 @@ interface Reply {
   body?: string | object;
 }
 
-/** Gives each test an `nvd` source that serves `records` on loopback, two to a page. */
-export function setUpNvdHost(server: TestServer) {
+export function isHistoryQuery(query: URLSearchParams) {
+  return !["cveIds", "pubStartDate", "lastModStartDate"].some((name) => query.has(name));
+}
+
+/**
+ * Gives each test an `nvd` source that serves `records` on loopback, two to a page. Without
+ * `hasHistory`, the history load gets an empty page and is left out of `requests`.
+ */
+export function setUpNvdHost(server: TestServer, { hasHistory = false } = {}) {
   const host = setUpLoopbackHost();
   const records: NvdRecordFields[] = [];
 
   /** `intercept` can replace the reply, or change `records` before it is built. */
   function serveRecords(intercept?: (query: URLSearchParams) => Reply | void | Promise<void>) {
     return host.serve("/nvd", async ({ url: { searchParams } }) => {
+      if (!hasHistory && isHistoryQuery(searchParams)) {
+        host.requests.pop();
+        return { body: buildNvdPage([]) };
+      }
       const reply = await intercept?.(searchParams);
       return reply ?? { body: answerNvdQuery(records, searchParams, PAGE_SIZE) };
     });

@@ -1,24 +1,12 @@
+import { buildMinimalRecord } from "../dev/samples/sample-records.ts";
 import type { CveRecord, RecordOrigin } from "../src/features/cves/cve-record.ts";
 import { saveRecords } from "../src/features/ingestion/save-cves.ts";
 import type { TestServer } from "./test-server.ts";
 
 export function buildCveRecord(fields: Partial<CveRecord> = {}): CveRecord {
+  const publishedAt = new Date("2027-01-09T12:00:00Z");
   return {
-    id: "CVE-2027-0001",
-    publishedAt: "2027-01-09T12:00:00.000Z",
-    modifiedAt: "2027-01-09T12:00:00.000Z",
-    isRejected: false,
-    assigner: "cna@vendor.example",
-    title: null,
-    description: "A parser mishandles long input.",
-    metrics: [],
-    weaknessIds: [],
-    affected: [],
-    cpeMatches: [],
-    references: [],
-    solutions: [],
-    workarounds: [],
-    ssvc: null,
+    ...buildMinimalRecord("CVE-2027-0001", publishedAt, "A parser mishandles long input."),
     ...fields,
   };
 }

@@ -1,6 +1,7 @@
 import type { NvdRecordFields } from "../nvd-api.ts";
 import { ACCESS_MANAGER_CVE, type SampleCve } from "./data/featured-cves.ts";
-import { describeCve, getFixedVersion, SAMPLE_CVES } from "./sample-cves.ts";
+import { SAMPLE_CVES } from "./sample-cves.ts";
+import { buildSampleRecord } from "./sample-records.ts";
 import { getSampleTime } from "./sample-time.ts";
 
 const ACCESS_MANAGER_RECORD: NvdRecordFields = {
@@ -19,20 +20,17 @@ const ACCESS_MANAGER_RECORD: NvdRecordFields = {
 
 function toRecordFields(cve: SampleCve, now: Date): NvdRecordFields {
   const { id, status, weakness } = cve;
-  const envelope = { id, published: getSampleTime(now, cve.ageDays), vulnStatus: status };
-  if (status === "Rejected") {
-    const description = "Rejected reason: the report could not be reproduced. Sample data.";
-    return { ...envelope, description };
-  }
-
-  const { vendor, product, branch } = cve.product;
-  const versions = [{ version: branch, lessThan: getFixedVersion(cve), status: "affected" }];
+  const record = buildSampleRecord(cve, now);
   return {
-    ...envelope,
-    description: `${describeCve(cve)} Sample data.`,
-    affectedData: [{ vendor, product, versions }],
-    scores: status === "Received" ? [] : [{ baseScore: weakness.score, vector: weakness.vector }],
-    weaknessId: weakness.cweId,
+    id,
+    published: getSampleTime(now, cve.ageDays),
+    vulnStatus: status,
+    description: record.description,
+    affectedData: record.affected,
+    cpeMatches: record.cpeMatches.map((match) => ({ vulnerable: true, ...match })),
+    references: record.references,
+    scores: status === undefined ? [{ baseScore: weakness.score, vector: weakness.vector }] : [],
+    weaknessId: record.weaknessIds[0],
   };
 }
 

@@ -14,6 +14,7 @@ import { buildSampleEpssFile, EPSS_HISTORY_DAY_COUNT } from "./epss-files.ts";
 import { buildFeedDocument, type FeedEntry } from "./feed-documents.ts";
 import { buildSampleKevCatalogue } from "./kev-catalogue.ts";
 import { listSampleNvdRecords } from "./nvd-records.ts";
+import { createSampleCveList, type SampleCveList } from "./sample-cve-list.ts";
 import { SAMPLE_STORIES } from "./sample-stories.ts";
 import { getSampleDate, getSampleTime } from "./sample-time.ts";
 
@@ -23,6 +24,7 @@ export const FAILING_SOURCE_ID = "hkcert";
 const DEFAULT_SOURCE_ID = "bleepingcomputer";
 const PATHS_BY_PARSER_ID = {
   nvd: "/nvd/rest/json/cves/2.0",
+  cve_list: "/cve-list/deltaLog.json",
   kev: "/kev/known_exploited_vulnerabilities.json",
   epss: "/epss/epss_scores-current.csv.gz",
 };
@@ -39,6 +41,7 @@ export interface SampleHost {
   catalogue: SourceDefinition[];
   /** Adds an entry to a feed, which that source's next poll ingests. */
   publishItem(item: PublishedItem): { sourceId: string; url: string };
+  publishCve: SampleCveList["publishCve"];
   close(): Promise<void>;
 }
 
@@ -109,7 +112,10 @@ function createApp(sources: SourceDefinition[], entries: SourcedEntry[], now: Da
 export async function startSampleHost({ port = 0, now = new Date() } = {}): Promise<SampleHost> {
   const sources = loadCatalogue(undefined);
   const entries = SAMPLE_STORIES.map((story) => buildEntry(story, kebabCase(story.title), now));
-  const server = createApp(sources, entries, now).listen(port, "127.0.0.1");
+  const { router, publishCve } = createSampleCveList(now);
+  const server = createApp(sources, entries, now)
+    .use("/cve-list", router)
+    .listen(port, "127.0.0.1");
   await once(server, "listening");
   const origin = `http://127.0.0.1:${getListeningPort(server)}`;
 
@@ -125,6 +131,7 @@ export async function startSampleHost({ port = 0, now = new Date() } = {}): Prom
       entries.push(entry);
       return { sourceId, url: entry.url };
     },
+    publishCve,
     async close() {
       server.closeAllConnections();
       await once(server.close(), "close");

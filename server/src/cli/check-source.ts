@@ -1,4 +1,5 @@
 import { readFile } from "node:fs/promises";
+import path from "node:path";
 
 import { subHours } from "date-fns/subHours";
 
@@ -11,6 +12,9 @@ import type { SourceDefinition } from "../features/sources/source-definition.ts"
 import { createHttpClient } from "../gateways/http-client.ts";
 import { systemClock } from "../lib/clock.ts";
 import { type ParsedDocument, parseSourceDocument } from "./parse-source-document.ts";
+
+/** The CVE List's change log and a page of NVD exceed the limit for feeds. */
+const MAX_DOCUMENT_BYTES = 200_000_000;
 
 interface CheckResult extends Pick<ParsedDocument, "counts" | "warnings"> {
   entries: object[];
@@ -46,12 +50,13 @@ function getRequestUrl(source: SourceDefinition, now: Date): string {
 async function loadDocument(
   config: FetchConfig,
   url: string,
+  maxBytes: number | undefined,
   filePath: string | undefined,
 ): Promise<FeedDocument> {
   if (filePath !== undefined) {
     return { body: await readFile(resolveUserPath(filePath)), url, contentType: null };
   }
-  const document = await createHttpClient(config).fetchDocument(url);
+  const document = await createHttpClient(config).fetchDocument(url, { maxBytes });
   if (document === null) throw new Error("HTTP 304 for an unconditional request");
   return document;
 }
@@ -67,7 +72,13 @@ export async function checkSource(
   if (source === undefined) throw new Error(`Unknown sourceId "${sourceId}"`);
 
   const now = systemClock.now();
-  const document = await loadDocument(config, getRequestUrl(source, now), filePath);
-  const { entries, ...report } = await parseSourceDocument(document, source, now);
+  const maxBytes = source.parserId === "feed" ? undefined : MAX_DOCUMENT_BYTES;
+  const document = await loadDocument(config, getRequestUrl(source, now), maxBytes, filePath);
+  const readRelative = async (relativePath: string): Promise<Buffer> => {
+    const url = new URL(relativePath, source.url).href;
+    const relativeFilePath = filePath && path.join(path.dirname(filePath), relativePath);
+    return (await loadDocument(config, url, undefined, relativeFilePath)).body;
+  };
+  const { entries, ...report } = await parseSourceDocument(document, source, now, readRelative);
   return { entries: entries.map((entry) => describeEntry(entry, source, now)), ...report };
 }

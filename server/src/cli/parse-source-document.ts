@@ -11,6 +11,7 @@ import { buildRecordEntry } from "../features/ingestion/record-entry.ts";
 import { buildCveFacts, type CveFacts } from "../features/items/cve-facts.ts";
 import type { Entry } from "../features/items/entry.ts";
 import type { SourceDefinition } from "../features/sources/source-definition.ts";
+import { readListRecords, type RelativeReader } from "./read-list-records.ts";
 
 export interface ParsedDocument {
   /** Each entry with what the document itself says about its CVEs. */
@@ -41,6 +42,7 @@ export async function parseSourceDocument(
   document: FeedDocument,
   source: SourceDefinition,
   now: Date,
+  readRelative: RelativeReader,
 ): Promise<ParsedDocument> {
   switch (source.parserId) {
     case "feed": {
@@ -55,8 +57,13 @@ export async function parseSourceDocument(
       };
     }
     case "nvd": {
-      const { records, recordCount } = await parseNvdPage(document.body);
+      const { records, recordCount } = await parseNvdPage([document.body]);
       return describeRecords(records, { origin: "nvd", recordCount, now });
+    }
+    case "cve_list": {
+      const { records, warnings } = await readListRecords(document.body, readRelative);
+      const recordCount = records.length + warnings.length;
+      return { ...describeRecords(records, { origin: "cve_list", recordCount, now }), warnings };
     }
     case "epss":
       throw new Error(`Source "${source.id}" publishes scores, not entries`);

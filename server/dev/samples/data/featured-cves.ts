@@ -1,3 +1,4 @@
+import type { CveRecord } from "../../../src/features/cves/cve-record.ts";
 import { PRODUCTS, type SampleProduct } from "./products.ts";
 import { type SampleWeakness, WEAKNESSES } from "./weaknesses.ts";
 
@@ -10,6 +11,8 @@ export interface SampleCve {
   ageDays: number;
   status?: "Received" | "Rejected";
   kev?: { ageDays: number; allowedDays: number; isRansomware?: boolean };
+  /** Replaces parts of the record that the fields above generate. */
+  record?: Partial<CveRecord>;
   /** Oldest first. Each score holds until the next; the CVE is unscored before the first. */
   epssSteps: [ageDays: number, score: number][];
 }

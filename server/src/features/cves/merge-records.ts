@@ -64,7 +64,7 @@ export function mergeRecords({ cve_list: listCopy, nvd: nvdCopy }: RecordCopies)
 
   return {
     ...listCopy,
-    publishedAt: listCopy.publishedAt ?? nvdCopy.publishedAt,
+    publishedAt: compact([listCopy.publishedAt, nvdCopy.publishedAt]).toSorted()[0] ?? null,
     modifiedAt: nvdCopy.modifiedAt > listCopy.modifiedAt ? nvdCopy.modifiedAt : listCopy.modifiedAt,
     isRejected: owner.isRejected,
     // An address also gives the CNA's domain.

@@ -1,7 +1,9 @@
 import { mapValues, sumBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
+import { isDatabaseUnavailableError } from "../../db/unavailable-error.ts";
 import type { Validators } from "../../gateways/http-client.ts";
+import { DownloadCancelledError } from "../../gateways/http-error.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
 import type { SourceRow } from "../sources/tables.ts";
 
@@ -39,6 +41,17 @@ export interface ImportResult {
   hasBacklog?: boolean;
   /** The import made progress and then failed. The poll fails, with its backoff reset. */
   error?: unknown;
+}
+
+/** Throws `error` when nothing was stored, because only progress resets the source's backoff. */
+export function finishImport(partCounts: ImportCounts[], error: unknown): ImportResult {
+  if (error !== undefined && partCounts.length === 0) throw error;
+  return { counts: sumCounts(...partCounts), error };
+}
+
+/** Whether `error` comes from this server, which is stopping or has lost its database. */
+export function isInterruption(error: unknown): boolean {
+  return error instanceof DownloadCancelledError || isDatabaseUnavailableError(error);
 }
 
 /**

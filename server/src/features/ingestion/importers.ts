@@ -1,4 +1,5 @@
 import type { SourceDefinition } from "../sources/source-definition.ts";
+import { importCveList } from "./cve-list/import-cve-list.ts";
 import { importEpss } from "./import-epss.ts";
 import { importFeed } from "./import-feed.ts";
 import type { Importer } from "./importer.ts";
@@ -8,6 +9,7 @@ import { importNvd } from "./nvd/import-nvd.ts";
 export const IMPORTERS: Record<SourceDefinition["parserId"], Importer> = {
   feed: importFeed,
   nvd: importNvd,
+  cve_list: importCveList,
   kev: importKev,
   epss: importEpss,
 };

@@ -5,7 +5,7 @@ import { cleanText } from "../../lib/plain-text.ts";
 /** A string from a publisher, made storable and put on one line. */
 export const publishedTextSchema = z.string().transform(cleanText);
 
-function parseJson(body: Buffer, documentName: string): unknown {
+export function parseJson(body: Buffer, documentName: string): unknown {
   try {
     return JSON.parse(new TextDecoder().decode(body));
   } catch (error) {

@@ -2,8 +2,7 @@ import { addSeconds } from "date-fns/addSeconds";
 import { eq } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
-import { isDatabaseUnavailableError } from "../../db/unavailable-error.ts";
-import { DownloadCancelledError, HttpError } from "../../gateways/http-error.ts";
+import { HttpError } from "../../gateways/http-error.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { getErrorMessage } from "../../lib/error-message.ts";
 import { cleanText, truncateText } from "../../lib/plain-text.ts";
@@ -11,7 +10,7 @@ import { toUtcDate } from "../../lib/utc-date.ts";
 import { keepLatestDays } from "../sources/publication-days.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
 import { type SourceRow, sources } from "../sources/tables.ts";
-import type { ImportCounts, ImportResult } from "./importer.ts";
+import { type ImportCounts, type ImportResult, isInterruption } from "./importer.ts";
 import { IMPORTERS } from "./importers.ts";
 import { enqueueDuePollsJob } from "./jobs.ts";
 
@@ -115,7 +114,7 @@ export async function pollSource(context: Context, sourceId: string): Promise<Po
         : recordFailure(context, source, 1, result.error),
     (error: unknown) => {
       // The source is not at fault, so it gets no backoff: the job is retried within seconds.
-      if (error instanceof DownloadCancelledError || isDatabaseUnavailableError(error)) throw error;
+      if (isInterruption(error)) throw error;
       return recordFailure(context, source, state.consecutiveFailureCount + 1, error);
     },
   );

@@ -1,3 +1,5 @@
+import { subHours } from "date-fns/subHours";
+
 import type { Context } from "../../context.ts";
 import type { CveRecord, RecordOrigin } from "../cves/cve-record.ts";
 import type { AlertOptions } from "../items/save-items.ts";
@@ -7,11 +9,18 @@ import { type ImportCounts, sumCounts } from "./importer.ts";
 import { buildRecordEntry } from "./record-entry.ts";
 import { saveRecords } from "./save-cves.ts";
 
+const MAX_ITEM_AGE_HOURS = 90 * 24;
+
 interface RecordImport extends AlertOptions {
   source: SourceDefinition;
   origin: RecordOrigin;
   /** The earliest publication time that gets an item. */
   itemRangeStart: Date;
+}
+
+/** The earliest publication time that gets an item in an import at `importedAt`. */
+export function getItemRangeStart(importedAt: Date): Date {
+  return subHours(importedAt, MAX_ITEM_AGE_HOURS);
 }
 
 /** Stores records with their items. A record that gets no item counts as filtered. */

@@ -8,18 +8,24 @@ export type SourceType = z.infer<typeof sourceTypeSchema>;
 
 export const feedKindSchema = z.enum(["rss", "json", "api"]).meta({ id: "FeedKind" });
 
-const parserIdSchema = z.enum(["feed", "nvd", "kev", "epss"]);
+const parserIdSchema = z.enum(["feed", "nvd", "cve_list", "kev", "epss"]);
 
 const DEFAULT_POLL_INTERVAL_SECONDS: Record<z.infer<typeof parserIdSchema>, number> = {
   feed: 900,
   nvd: 300,
+  cve_list: 120,
   kev: 300,
   epss: 900,
 };
 
-/** NVD allows 5 requests in 30 seconds. A mirror of it has no such limit. */
+/** NVD allows 5 requests in 30 seconds, and GitHub's limit is unpublished. A mirror has neither. */
+const REQUEST_INTERVALS_BY_HOST = new Map([
+  ["services.nvd.nist.gov", 6.5],
+  ["raw.githubusercontent.com", 0.25],
+]);
+
 function getDefaultRequestInterval(url: string): number {
-  return new URL(url).hostname === "services.nvd.nist.gov" ? 6.5 : 0;
+  return REQUEST_INTERVALS_BY_HOST.get(new URL(url).hostname) ?? 0;
 }
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
@@ -66,7 +72,7 @@ export const sourceDefinitionSchema = z
     active: z.boolean().default(true),
     parserId: parserIdSchema.default("feed"),
     pollIntervalSeconds: z.int().min(1).max(604_800).optional(),
-    /** The pause between requests to NVD; a tenth of it with `NVD_API_KEY`. */
+    /** The pause between requests to the CVE List or NVD; for NVD, a tenth with `NVD_API_KEY`. */
     requestIntervalSeconds: z.number().min(0).optional(),
     /** The zone of dates that state none. */
     timeZone: timeZoneSchema.default("UTC"),
@@ -92,7 +98,7 @@ export const sourceDefinitionSchema = z
     pollIntervalSeconds:
       source.pollIntervalSeconds ?? DEFAULT_POLL_INTERVAL_SECONDS[source.parserId],
     requestIntervalSeconds: source.requestIntervalSeconds ?? getDefaultRequestInterval(source.url),
-    isPerCveFeed: source.isPerCveFeed ?? source.parserId === "nvd",
+    isPerCveFeed: source.isPerCveFeed ?? ["nvd", "cve_list"].includes(source.parserId),
   }));
 
 export type SourceDefinition = z.output<typeof sourceDefinitionSchema>;

@@ -1,4 +1,5 @@
 import type { Importer } from "../importer.ts";
+import { createHistoryPass } from "./history-pass.ts";
 import { createLookupPass } from "./look-up-cves.ts";
 import { createNvdClient } from "./nvd-client.ts";
 import type { NvdPoll } from "./nvd-poll.ts";
@@ -28,5 +29,6 @@ export const importNvd: Importer = (context, source, state) => {
     createWindowPass(poll, LATE_MODIFICATIONS),
     createLookupPass(poll),
     createWindowPass(poll, DAILY_REREAD),
+    createHistoryPass(poll),
   ]);
 };

@@ -10,6 +10,7 @@ import { type NvdPage, parseNvdPage } from "./parse-nvd-page.ts";
 
 /** A page holds up to 2,000 records, and one record can list a thousand CPEs. */
 const MAX_PAGE_BYTES = 200_000_000;
+const PAGE_SIZE = 2000;
 const PAGE_TIMEOUT_MS = 120_000;
 
 /** NVD allows 5 requests in 30 seconds, or 50 with an API key. */
@@ -59,10 +60,11 @@ export function createNvdClient(
     async fetchPage(parameters) {
       const url = new URL(source.url);
       for (const [name, value] of Object.entries(parameters)) url.searchParams.set(name, value);
+      if ("startIndex" in parameters) url.searchParams.set("resultsPerPage", String(PAGE_SIZE));
 
       await waitForRateLimit(context, source);
       const document = await context.gateways.http
-        .fetchDocument(url.href, { headers: { apiKey }, timeoutMs, maxBytes: MAX_PAGE_BYTES })
+        .streamDocument(url.href, { headers: { apiKey }, timeoutMs, maxBytes: MAX_PAGE_BYTES })
         .catch((error: unknown) => {
           throw appendNvdMessage(error, apiKey);
         });

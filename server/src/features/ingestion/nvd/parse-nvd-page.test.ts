@@ -10,7 +10,7 @@ const RECORD = { id: "CVE-2027-0001", published: new Date("2027-01-09T21:17:07.1
 const CNA = "cna@vendor.example";
 
 function parsePage(vulnerabilities: unknown[]) {
-  return parseNvdPage(Buffer.from(JSON.stringify(buildNvdPage(vulnerabilities))));
+  return parseNvdPage([Buffer.from(JSON.stringify(buildNvdPage(vulnerabilities)))]);
 }
 
 function parseRecord(fields: Partial<NvdRecordFields>) {
@@ -50,7 +50,7 @@ describe("parseNvdPage", () => {
     ['{"totalResults":1,"vulnerabilities":[{', "cut off"],
     ['{"message":"Try later"}', "totalResults"],
   ])("names the cause for %s", async (body, cause) => {
-    await expect(parseNvdPage(Buffer.from(body))).rejects.toThrow(cause);
+    await expect(parseNvdPage([Buffer.from(body)])).rejects.toThrow(cause);
   });
 });
 

@@ -1,18 +1,18 @@
-import { setImmediate } from "node:timers/promises";
-
-import { chunk, uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit";
 import { z } from "zod";
 
 import type { CveRecord } from "../../cves/cve-record.ts";
-import { parseJsonDocument, parseValidElements } from "../json-document.ts";
+import { parseJson, parseJsonDocument, parseValidElements } from "../json-document.ts";
+import { type ByteStream, splitJsonDocument } from "../json-stream.ts";
 import { nvdRecordSchema } from "./nvd-record.ts";
 
-/** Records for each turn of the event loop. A whole page would block requests for 300 ms. */
-const RECORDS_PER_TURN = 200;
+const DOCUMENT_NAME = "NVD response";
+/** Inside the response object and its `vulnerabilities`. */
+const RECORD_DEPTH = 2;
 
 const elementSchema = z.object({ cve: nvdRecordSchema });
 
-const pageSchema = z.object({
+const envelopeSchema = z.object({
   totalResults: z.int().min(0),
   vulnerabilities: z.array(z.unknown()),
 });
@@ -30,14 +30,19 @@ export function parseNvdRecords(elements: unknown[]): CveRecord[] {
   return parseValidElements(elements, elementSchema).map(({ cve }) => cve);
 }
 
-/** Throws when `body` is not a response of NVD's CVE API 2.0. */
-export async function parseNvdPage(body: Buffer): Promise<NvdPage> {
-  const { totalResults, vulnerabilities } = parseJsonDocument(body, pageSchema, "NVD response");
+/** Throws when `body` is not a complete response of NVD's CVE API 2.0. */
+export async function parseNvdPage(body: ByteStream): Promise<NvdPage> {
   const records: CveRecord[] = [];
-  for (const elements of chunk(vulnerabilities, RECORDS_PER_TURN)) {
-    await setImmediate();
-    records.push(...parseNvdRecords(elements));
+  let envelope: Buffer = Buffer.alloc(0);
+  for await (const { kind, bytes } of splitJsonDocument(body, RECORD_DEPTH)) {
+    if (kind === "element") records.push(...parseNvdRecords([parseJson(bytes, DOCUMENT_NAME)]));
+    else envelope = bytes;
   }
+  const { totalResults, vulnerabilities } = parseJsonDocument(
+    envelope,
+    envelopeSchema,
+    DOCUMENT_NAME,
+  );
   return {
     totalResults,
     recordCount: vulnerabilities.length,

@@ -1,9 +1,8 @@
 import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { delay } from "es-toolkit";
 
-import { isDatabaseUnavailableError } from "../../../db/unavailable-error.ts";
-import { DownloadCancelledError, HttpError } from "../../../gateways/http-error.ts";
-import { type ImportCounts, type ImportResult, sumCounts } from "../importer.ts";
+import { HttpError } from "../../../gateways/http-error.ts";
+import { finishImport, type ImportCounts, type ImportResult, isInterruption } from "../importer.ts";
 import type { NvdPass, NvdPoll } from "./nvd-poll.ts";
 
 /** A longer backlog continues in the next poll, so that the source's status stays current. */
@@ -25,7 +24,7 @@ async function readNextPage(passes: NvdPass[]): Promise<PageResult | null> {
       const counts = await pass.readPage();
       if (counts !== null) return { pass, counts };
     } catch (error) {
-      if (error instanceof DownloadCancelledError || isDatabaseUnavailableError(error)) throw error;
+      if (isInterruption(error)) throw error;
       return { pass, error };
     }
   }
@@ -78,10 +77,4 @@ export async function runPasses(
 
   const error = failures.find(({ pass }) => !pass.isOptional)?.error;
   return { ...finishImport(pageCounts, error), hasBacklog };
-}
-
-/** Throws `error` when no page was stored, because only progress resets the source's backoff. */
-function finishImport(pageCounts: ImportCounts[], error: unknown): ImportResult {
-  if (error !== undefined && pageCounts.length === 0) throw error;
-  return { counts: sumCounts(...pageCounts), error };
 }

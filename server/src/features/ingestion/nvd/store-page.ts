@@ -1,10 +1,9 @@
 import { partition } from "es-toolkit";
 
 import { type ImportCounts, sumCounts } from "../importer.ts";
-import { storeRecords } from "../store-records.ts";
+import { getItemRangeStart, storeRecords } from "../store-records.ts";
 import type { NvdPoll } from "./nvd-poll.ts";
 import type { NvdPage } from "./parse-nvd-page.ts";
-import { getItemRangeStart } from "./sync-cursor.ts";
 
 /** During the first import, only the CVEs that were published after its start alert. */
 export async function storePage(poll: NvdPoll, page: NvdPage): Promise<ImportCounts> {

@@ -1,9 +1,7 @@
-import { subHours } from "date-fns/subHours";
 import { z } from "zod";
 
+import { getItemRangeStart } from "../store-records.ts";
 import type { NvdPage } from "./parse-nvd-page.ts";
-
-const FIRST_IMPORT_HOURS = 90 * 24;
 
 const windowSchema = z.object({
   start: z.coerce.date(),
@@ -27,11 +25,6 @@ const syncCursorSchema = z.object({
 
 /** The position of every pass. It is stored after each page. */
 export type SyncCursor = z.output<typeof syncCursorSchema>;
-
-/** The earliest publication time that gets an item. */
-export function getItemRangeStart(firstSyncAt: Date): Date {
-  return subHours(firstSyncAt, FIRST_IMPORT_HOURS);
-}
 
 export function openWindow(start: Date, end: Date, now: Date): DateWindow {
   return { start, end, startIndex: 0, totalResults: 0, readAt: now };

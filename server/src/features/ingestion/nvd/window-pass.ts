@@ -4,12 +4,12 @@ import { eq } from "drizzle-orm";
 
 import { sources } from "../../sources/tables.ts";
 import type { NvdPass, NvdPoll } from "./nvd-poll.ts";
+import type { NvdPage } from "./parse-nvd-page.ts";
 import { storePage } from "./store-page.ts";
 import { type DateWindow, getNextIndex, getWindow, openWindow } from "./sync-cursor.ts";
 
 /** NVD refuses a longer date range. */
 const MAX_WINDOW_HOURS = 120 * 24;
-const PAGE_SIZE = 2000;
 
 /** Describes a pass that reads one date range after another. */
 export interface WindowPlan {
@@ -27,8 +27,25 @@ export interface WindowPlan {
   }): { start: Date; end: Date } | null;
 }
 
+/** Stores the pass's position after `page`. */
+export async function saveWindow(
+  { context, source, cursor }: NvdPoll,
+  passId: string,
+  window: DateWindow,
+  page: NvdPage,
+): Promise<void> {
+  cursor.windows[passId] = {
+    ...window,
+    startIndex: getNextIndex(window, page),
+    totalResults: page.totalResults,
+    readAt: context.clock.now(),
+  };
+  const syncCursor = JSON.stringify(cursor);
+  await context.db.update(sources).set({ syncCursor }).where(eq(sources.id, source.id));
+}
+
 export function createWindowPass(poll: NvdPoll, plan: WindowPlan): NvdPass {
-  const { context, source, client, cursor } = poll;
+  const { context, client, cursor } = poll;
   let hasOpenedWindow = false;
 
   function openNextWindow(previous: DateWindow): DateWindow | null {
@@ -51,19 +68,11 @@ export function createWindowPass(poll: NvdPoll, plan: WindowPlan): NvdPass {
         [`${plan.dateField}StartDate`]: window.start.toISOString(),
         [`${plan.dateField}EndDate`]: window.end.toISOString(),
         startIndex: String(window.startIndex),
-        resultsPerPage: String(PAGE_SIZE),
       });
       const counts = await storePage(poll, page);
 
       hasOpenedWindow ||= window !== previous;
-      cursor.windows[plan.id] = {
-        ...window,
-        startIndex: getNextIndex(window, page),
-        totalResults: page.totalResults,
-        readAt: context.clock.now(),
-      };
-      const syncCursor = JSON.stringify(cursor);
-      await context.db.update(sources).set({ syncCursor }).where(eq(sources.id, source.id));
+      await saveWindow(poll, plan.id, window, page);
       return counts;
     },
   };

@@ -6,7 +6,7 @@ import { getWindow } from "./sync-cursor.ts";
 import type { WindowPlan } from "./window-pass.ts";
 
 /** How long after its timestamp a record may become visible and still be read by the next poll. */
-const VISIBILITY_DELAY_HOURS = 12;
+export const VISIBILITY_DELAY_HOURS = 12;
 /** An older publication alerts no one, so it can wait for the modifications pass. */
 const MAX_PUBLICATION_AGE_HOURS = 7 * 24;
 const PUBLICATION_CHECK_SECONDS = 30;
@@ -19,9 +19,10 @@ const DAILY_REREAD_HOURS = 7 * 24;
 export const PUBLICATIONS: WindowPlan = {
   id: "publications",
   dateField: "pub",
-  getNextRange({ previous, now, hasOpenedWindow }) {
+  getNextRange({ previous, now, hasOpenedWindow, poll }) {
     const idleSeconds = differenceInSeconds(now, previous.readAt);
-    if (hasOpenedWindow && idleSeconds < PUBLICATION_CHECK_SECONDS) return null;
+    const checkSeconds = Math.min(PUBLICATION_CHECK_SECONDS, poll.source.pollIntervalSeconds);
+    if (hasOpenedWindow && idleSeconds < checkSeconds) return null;
     const start = subHours(previous.end, VISIBILITY_DELAY_HOURS);
     return { start: max([start, subHours(now, MAX_PUBLICATION_AGE_HOURS)]), end: now };
   },

@@ -1,0 +1,74 @@
+import { setImmediate } from "node:timers/promises";
+
+const QUOTE = 0x22;
+const BACKSLASH = 0x5c;
+const OPENING_BRACKET = 0x5b;
+const CLOSING_BRACKET = 0x5d;
+const OPENING_BRACE = 0x7b;
+const CLOSING_BRACE = 0x7d;
+const PLACEHOLDER = Buffer.from("null");
+
+export type ByteStream = AsyncIterable<Buffer> | Iterable<Buffer>;
+
+/** A nested object or array, or, as the last part, the document with `null` in place of each. */
+interface JsonPart {
+  kind: "element" | "envelope";
+  bytes: Buffer;
+}
+
+/** Returns a function that gives, for each chunk, the offsets where an element starts or ends. */
+function createBoundaryScanner(elementDepth: number): (chunk: Buffer) => number[] {
+  const state = { depth: 0, isInString: false, startOffset: 0 };
+  return (chunk) => {
+    const offsets: number[] = [];
+    let { depth, isInString, startOffset: offset } = state;
+    for (; offset < chunk.length; offset += 1) {
+      const byte = chunk[offset];
+      if (byte === QUOTE) isInString = !isInString;
+      else if (isInString) offset += byte === BACKSLASH ? 1 : 0;
+      else if (byte === OPENING_BRACE || byte === OPENING_BRACKET) {
+        if (depth === elementDepth) offsets.push(offset);
+        depth += 1;
+      } else if (byte === CLOSING_BRACE || byte === CLOSING_BRACKET) {
+        depth -= 1;
+        if (depth === elementDepth) offsets.push(offset + 1);
+      }
+    }
+    // An escape sequence can continue in the next chunk.
+    Object.assign(state, { depth, isInString, startOffset: offset - chunk.length });
+    return offsets;
+  };
+}
+
+/**
+ * Cuts a JSON document into the objects and arrays that are nested `elementDepth` deep, so that
+ * `JSON.parse` never blocks on a large one. It validates nothing: parse the envelope to learn
+ * whether the document was complete.
+ */
+export async function* splitJsonDocument(
+  chunks: ByteStream,
+  elementDepth: number,
+): AsyncGenerator<JsonPart> {
+  const findBoundaries = createBoundaryScanner(elementDepth);
+  const envelopeSlices: Buffer[] = [];
+  let elementSlices: Buffer[] | null = null;
+
+  for await (const chunk of chunks) {
+    let start = 0;
+    for (const end of findBoundaries(chunk)) {
+      const slice = chunk.subarray(start, end);
+      start = end;
+      if (elementSlices === null) {
+        // A copy, because a slice would keep its whole chunk in memory.
+        envelopeSlices.push(Buffer.from(slice), PLACEHOLDER);
+        elementSlices = [];
+      } else {
+        yield { kind: "element", bytes: Buffer.concat([...elementSlices, slice]) };
+        elementSlices = null;
+      }
+    }
+    (elementSlices ?? envelopeSlices).push(chunk.subarray(start));
+    await setImmediate();
+  }
+  yield { kind: "envelope", bytes: Buffer.concat(envelopeSlices) };
+}

@@ -1,0 +1,92 @@
+import { range } from "es-toolkit";
+import { describe, expect, it } from "vitest";
+
+import { buildNvdPage } from "../../../../dev/nvd-api.ts";
+import { isHistoryQuery, setUpNvdHost } from "../../../../test/nvd-host.ts";
+import { takeItemChanges } from "../../../../test/test-items.ts";
+import { setUpTestServer } from "../../../../test/test-server.ts";
+import { cveRecords } from "../../cves/tables.ts";
+
+const server = setUpTestServer();
+const { requests, serveRecords, addRecord, pollNvd, listItemCveIds } = setUpNvdHost(server, {
+  hasHistory: true,
+});
+
+function addOldRecords(count: number) {
+  return range(count).map((index) => addRecord(1000 - index));
+}
+
+function listHistoryIndexes() {
+  const queries = requests.map(({ url }) => url.searchParams).filter(isHistoryQuery);
+  return queries.map((query) => Number(query.get("startIndex")));
+}
+
+const countRecords = () => server.context.db.$count(cveRecords);
+
+describe("the history load", () => {
+  it("stores every record without an item or an alert", async () => {
+    addOldRecords(5);
+
+    await pollNvd();
+
+    expect(await countRecords()).toBe(5);
+    expect(await listItemCveIds()).toEqual([]);
+    expect(await takeItemChanges(server)).toEqual([]);
+  });
+
+  it("runs after every other pass", async () => {
+    addOldRecords(1);
+
+    await pollNvd();
+
+    const firstIndex = requests.findIndex(({ url }) => isHistoryQuery(url.searchParams));
+    expect(firstIndex).toBe(requests.length - 1);
+  });
+
+  it("runs once", async () => {
+    addOldRecords(3);
+
+    await pollNvd();
+    await pollNvd();
+
+    expect(listHistoryIndexes()).toEqual([0, 2]);
+  });
+
+  it("resumes at the page that failed, which does not fail the poll", async () => {
+    addOldRecords(5);
+    serveRecords((query) => (query.get("startIndex") === "2" ? { status: 503 } : undefined));
+    expect(await pollNvd()).toMatchObject({ status: "ok" });
+    serveRecords();
+    requests.length = 0;
+
+    await pollNvd();
+
+    expect(listHistoryIndexes()).toEqual([2, 4]);
+    expect(await countRecords()).toBe(5);
+  });
+
+  it("does not end at a response that reports no records", async () => {
+    addOldRecords(3);
+    serveRecords(() => ({ body: buildNvdPage([]) }));
+    await pollNvd();
+    serveRecords();
+
+    await pollNvd();
+
+    expect(await countRecords()).toBe(3);
+  });
+
+  it("lets a new CVE be read between its pages", async () => {
+    addOldRecords(5);
+    let newId = "";
+    serveRecords((query) => {
+      if (!isHistoryQuery(query) || newId !== "") return;
+      server.clock.advance({ seconds: 30 });
+      newId = addRecord(0).id;
+    });
+
+    await pollNvd();
+
+    expect(await listItemCveIds()).toEqual([newId]);
+  });
+});

@@ -14,14 +14,17 @@ async function splitText(text: string, chunkSize: number) {
 }
 
 describe("splitJsonDocument", () => {
-  it.each([1, 2, 7, 1000])("gives each element and the envelope from chunks of %i", async (size) => {
-    const parts = await splitText(DOCUMENT, size);
+  it.each([1, 2, 7, 1000])(
+    "gives each element and the envelope from chunks of %i",
+    async (size) => {
+      const parts = await splitText(DOCUMENT, size);
 
-    expect(parts.map((part) => JSON.parse(part))).toEqual([
-      ...ELEMENTS,
-      { before: "{[", list: [null, null, null, 7], after: 1 },
-    ]);
-  });
+      expect(parts.map((part) => JSON.parse(part))).toEqual([
+        ...ELEMENTS,
+        { before: "{[", list: [null, null, null, 7], after: 1 },
+      ]);
+    },
+  );
 
   it("gives the complete elements of a cut document, and an envelope that is not JSON", async () => {
     expect(await splitText('{"list":[{"a":1},{"b"', 4)).toEqual(['{"a":1}', '{"list":[null,null']);

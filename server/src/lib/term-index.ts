@@ -65,7 +65,7 @@ function addTerm(index: TermIndex, groupName: string, term: string): void {
   node.terms.push({ groupName, casedWords });
 }
 
-function listInflections(term: string): string[] {
+export function listInflections(term: string): string[] {
   if (!/[a-z]{2}$|[A-Z]{3}$/.test(term)) return [term];
   if (/[^aeiou]y$/.test(term)) return [term, `${term.slice(0, -1)}ies`];
   return [term, /(s|x|ch|sh)$/.test(term) ? `${term}es` : `${term}s`];

@@ -25,7 +25,7 @@ export type TermRule = z.infer<typeof termRuleSchema>;
 /** The first phrase, as the item spells it, that each group matched. */
 export type FoundTerms = { inTitle: Map<string, string>; inText: Map<string, string> };
 
-function listTerms(groups: TermGroups, groupName: string): string[] {
+export function listTerms(groups: TermGroups, groupName: string): string[] {
   const lines = groups[groupName];
   if (!lines) throw new Error(`Term group "${groupName}" is not defined`);
   return lines

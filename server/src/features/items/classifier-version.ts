@@ -3,6 +3,7 @@ import { createHash } from "node:crypto";
 import { z } from "zod";
 
 import { readDataFile } from "../../lib/data-file.ts";
+import { PRODUCTS_VERSION } from "../products/products-version.ts";
 
 const DATA_FILE_NAMES = ["severity-terms.json", "tags.json", "frameworks.json"];
 
@@ -11,6 +12,6 @@ const contents = DATA_FILE_NAMES.map((fileName) => readDataFile(fileName, z.unkn
 
 /** Changes with the classifiers' data. Items stored under another version are reclassified. */
 export const CLASSIFIER_VERSION = createHash("sha256")
-  .update(JSON.stringify(contents))
+  .update(JSON.stringify([contents, PRODUCTS_VERSION]))
   .digest("hex")
   .slice(0, 16);

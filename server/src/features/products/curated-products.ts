@@ -18,6 +18,10 @@ const productSchema = z.strictObject({
   recordNames: namesSchema,
   /** Shared by products that KEV lists under one name. */
   family: idSchema.optional(),
+  /** Records list it for the flaws of the packages that it ships. */
+  isDistribution: z.boolean().default(false),
+  /** Of a plug-in: the product that it extends. */
+  hostId: idSchema.optional(),
 });
 
 export type CuratedProduct = z.infer<typeof productSchema> & { category: string };

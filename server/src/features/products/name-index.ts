@@ -1,7 +1,7 @@
 import { uniq } from "es-toolkit";
 
 import { CURATED_PRODUCTS, type CuratedProduct, VENDOR_SPELLINGS } from "./curated-products.ts";
-import { removeLegalSuffixes, toNameKey } from "./name-key.ts";
+import { removeLegalSuffixes, removePrefix, toNameKey } from "./name-key.ts";
 
 type KeyIndex = Map<string, CuratedProduct>;
 
@@ -22,7 +22,13 @@ export function getVendorName(vendor: string): string {
 }
 
 export function toVendorKey(vendor: string): string {
-  return toSpellingKey(getVendorName(vendor));
+  const key = toSpellingKey(vendor);
+  const name = vendorNamesByKey.get(key);
+  return name === undefined ? key : toSpellingKey(name);
+}
+
+export function isCuratedVendor(vendor: string): boolean {
+  return vendorNamesByKey.has(toSpellingKey(vendor));
 }
 
 function addKey(index: KeyIndex, key: string, product: CuratedProduct): void {
@@ -31,10 +37,6 @@ function addKey(index: KeyIndex, key: string, product: CuratedProduct): void {
     throw new Error(`The name "${key}" is ambiguous: ${otherProduct.id} or ${product.id}`);
   }
   index.set(key, product);
-}
-
-function removePrefix(key: string, prefix: string): string {
-  return key.startsWith(prefix) && key !== prefix ? key.slice(prefix.length) : key;
 }
 
 /** Each key of `name` under one of the product's vendors: "vmwarevcenter", "broadcomvcenter". */
@@ -47,7 +49,7 @@ function listQualifiedKeys(product: CuratedProduct, name: string): string[] {
   );
 }
 
-export interface NameIndex {
+interface NameIndex {
   /** Names and aliases, without a vendor. */
   everydayKeys: KeyIndex;
   /** A vendor's key followed by a name's. */

@@ -1,22 +1,33 @@
 /** What records put where they have no value. */
-const PLACEHOLDER_PATTERN = /^(?:n\/?a|unknown|unspecified|not applicable|none|\W*)$/iu;
+const PLACEHOLDER_PATTERN = /^(?:n\/?a|unknown|unspecified|not applicable|none)$/i;
 
 const LEGAL_SUFFIX_PATTERN =
   /(?:[\s,_-]+(?:inc|incorporated|corp|corporation|co|company|ltd|limited|llc|plc|pty|pvt|gmbh|kg|ag|se|ab|as|oy|s\.?a|s\.?a\.?s|s\.?r\.?l|s\.?r\.?o|s\.?p\.?a|b\.?v|k\.?k|project|foundation|group|team|software|systems|technology|technologies)\.?|\.(?:com|org|net|io))+$/i;
 
 export function isPlaceholder(name: string): boolean {
-  return toNameKey(name) === "" || PLACEHOLDER_PATTERN.test(name.trim());
+  return !/[\p{L}\p{N}]/u.test(name) || PLACEHOLDER_PATTERN.test(name.trim());
+}
+
+const SIGN_NAMES: Record<string, string> = {
+  " ": "",
+  "&": "and",
+  "+": "plus",
+  "#": "sharp",
+  "™": "",
+};
+
+function toKeyText(character: string): string {
+  return SIGN_NAMES[character] ?? character.normalize("NFKD").replace(/[^\p{L}\p{N}]/gu, "");
 }
 
 /** Ignores case, accents, spaces and punctuation, except the signs of "C++" and "C#". */
 export function toNameKey(name: string): string {
-  return name
-    .normalize("NFKD")
-    .toLowerCase()
-    .replaceAll("&", "and")
-    .replaceAll("+", "plus")
-    .replace(/(?<=[a-z])#/g, "sharp")
-    .replace(/[^\p{L}\p{N}]/gu, "");
+  return name.toLowerCase().replace(/[^a-z\d]/gu, toKeyText);
+}
+
+/** Returns `key` whole if nothing would remain. */
+export function removePrefix(key: string, prefix: string): string {
+  return key.startsWith(prefix) && key !== prefix ? key.slice(prefix.length) : key;
 }
 
 export function removeParentheses(name: string): string {

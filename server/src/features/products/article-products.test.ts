@@ -1,0 +1,95 @@
+import { describe, expect, it } from "vitest";
+
+import { extractFlawStatements, findArticleProductIds } from "./article-products.ts";
+
+const NEWS = { type: "industry" };
+const CERT = { type: "international" };
+
+const findIds = (title, summary = "", publisher = NEWS) =>
+  findArticleProductIds({ title, summary }, [publisher]);
+
+describe("findArticleProductIds", () => {
+  it.each([
+    ["Attackers exploit FortiGate zero-day", ["fortios"]],
+    ["Chrome 150 Patches 12 Security Vulnerabilities", ["chrome"]],
+    ["Flaws in Windows, macOS and Linux allow escalation", ["windows", "macos", "linux-kernel"]],
+    ["Windows Server flaw gives domain access", ["windows-server"]],
+    ["Emergency patch for Cisco ISE closes a zero-day", ["cisco-ise"]],
+    ["Cisco IOS XE bug is under attack", ["cisco-ios-xe"]],
+    ["WordPress flaw forces theme installs", ["wordpress"]],
+    ["WooCommerce plugin flaw leaks orders", ["woocommerce"]],
+    ["Notepad++ vulnerability allows hijacking", ["notepad-plus-plus"]],
+    ["Veeam Agent flaw gives SYSTEM rights on Windows", ["veeam-agent"]],
+  ])("finds the products of: %s", (title, expectedIds) => {
+    expect(findIds(title)).toEqual(expectedIds);
+  });
+
+  it.each([
+    "New malware for Windows exploits a router flaw",
+    "Android spyware exploits an unknown bug",
+    "WordPress Gallery plugin flaw allows XSS",
+    "Gallery flaw exposes 100,000 WordPress sites",
+    "Malicious Chrome extension exploits a wallet bug",
+    "Windows security update breaks printing",
+    "Fake TeamCity installer exploits a driver bug",
+    "Crypto exchange flaw drains wallets",
+    "Edge Device Flaws Lead The Year",
+    "Notepad flaw opens links",
+    "Confluence gets a new editor",
+  ])("finds none in: %s", (title) => {
+    expect(findIds(title)).toEqual([]);
+  });
+
+  it("takes a title's product when only the summary states the flaw", () => {
+    const ids = findIds("Thousands of NetScaler servers are exposed", "The flaw leaks sessions.");
+    expect(ids).toEqual(["netscaler"]);
+  });
+
+  it("ignores a sentence that denies the flaw", () => {
+    const ids = findIds(
+      "Advisory",
+      "A flaw affects FortiWeb. FortiMail is not affected by the flaw.",
+    );
+    expect(ids).toEqual(["fortiweb"]);
+  });
+
+  it("reads a list of affected products", () => {
+    const summary = "The following are affected: • Firefox – before 140 • Thunderbird – before 139";
+    expect(findIds("Mozilla security advisory", summary, CERT)).toEqual(["firefox", "thunderbird"]);
+  });
+
+  it("accepts an ambiguous name from the vendor's own source", () => {
+    const ids = findIds("SA-1 DSM", "A vulnerability allows access.", { vendor: "Synology" });
+    expect(ids).toEqual(["synology-dsm"]);
+  });
+
+  it("gives a distribution's advisory the distribution", () => {
+    const ids = findIds("USN-1-1: OpenSSL vulnerabilities", "", { vendor: "Ubuntu" });
+    expect(ids).toEqual(["openssl", "ubuntu"]);
+  });
+
+  it("reads the stored statements of an advisory", () => {
+    const flawStatements = ["We are disclosing vulnerabilities in Ivanti Sentry."];
+    const article = { title: "Monthly update", summary: "We care.", flawStatements };
+    expect(findArticleProductIds(article, [CERT])).toEqual(["ivanti-sentry"]);
+  });
+});
+
+describe("extractFlawStatements", () => {
+  const text = "We publish monthly. A flaw was found in Widget. Gadget is not affected.";
+
+  it("keeps the sentences that state a flaw, whether or not they name a curated product", () => {
+    expect(extractFlawStatements(text, CERT)).toEqual(["A flaw was found in Widget."]);
+  });
+
+  it("keeps nothing of a news article", () => {
+    expect(extractFlawStatements(text, NEWS)).toEqual([]);
+  });
+
+  it("keeps at most 6,000 characters", () => {
+    const longText = Array.from({ length: 1000 }, (_, index) => `Flaw ${index} is new.`).join(" ");
+    const { length } = extractFlawStatements(longText, CERT).join("");
+    expect(length).toBeGreaterThan(5900);
+    expect(length).toBeLessThanOrEqual(6000);
+  });
+});

@@ -1,0 +1,43 @@
+import { escapeRegExp } from "es-toolkit";
+import { z } from "zod";
+
+import { readDataFile } from "../../lib/data-file.ts";
+import { listInflections } from "../../lib/term-index.ts";
+import { listTerms, termGroupsSchema } from "../../lib/term-rules.ts";
+
+const nameSetSchema = z
+  .array(z.string())
+  .transform((lines) => new Set(lines.flatMap((line) => line.split(", "))));
+
+export const PRODUCT_TERMS = readDataFile(
+  "products/terms.json",
+  z.strictObject({
+    /** Names and aliases that are also ordinary words or abbreviations. */
+    caseSensitiveNames: nameSetSchema,
+    /** These count only in a text that names the vendor, or that the vendor publishes. */
+    namesThatNeedVendor: nameSetSchema,
+    /** These count only in a record's product field. */
+    ignoredNames: nameSetSchema,
+    /** Texts often name these as where something runs or what an attacker uses. */
+    platformCategories: nameSetSchema,
+    platformIds: nameSetSchema,
+    pluginHosts: z.array(
+      z.strictObject({
+        id: z.string(),
+        collectionUrlPattern: z.string().transform((pattern) => new RegExp(pattern, "i")),
+      }),
+    ),
+    groups: termGroupsSchema,
+  }),
+);
+
+export function isPluginHost(productId: string): boolean {
+  return PRODUCT_TERMS.pluginHosts.some(({ id }) => id === productId);
+}
+
+/** The source of a regular expression for any whole term of the group, singular or plural. */
+export function buildGroupPattern(groupName: string): string {
+  const terms = listTerms(PRODUCT_TERMS.groups, groupName).flatMap(listInflections);
+  const patterns = terms.map((term) => escapeRegExp(term).replace(/[ -]/g, "[ ‑-]"));
+  return `\\b(?:${patterns.join("|")})\\b`;
+}

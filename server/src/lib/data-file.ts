@@ -1,4 +1,4 @@
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { z } from "zod";
@@ -15,6 +15,14 @@ function readJson(absolutePath: string): unknown {
   } catch (cause) {
     throw new Error(`${absolutePath} is not valid JSON: ${getErrorMessage(cause)}`, { cause });
   }
+}
+
+/** The JSON files in a directory of `server/data`, sorted, as paths for `readDataFile`. */
+export function listDataFiles(directory: string): string[] {
+  return readdirSync(path.join(DATA_DIRECTORY, directory))
+    .filter((fileName) => fileName.endsWith(".json"))
+    .map((fileName) => `${directory}/${fileName}`)
+    .toSorted();
 }
 
 /** Reads and validates a JSON file. A relative `filePath` is resolved against `server/data`. */

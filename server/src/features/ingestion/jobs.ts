@@ -10,3 +10,6 @@ export const pollSourceJob = defineJob<{ sourceId: string }>({
 
 /** Runs when a source falls due, and each minute in case such a job was lost. */
 export const enqueueDuePollsJob = defineJob({ name: "enqueue-due-polls", policy: "stately" });
+
+/** Applies changed derivation code or data to the stored CVEs. */
+export const reclassifyCvesJob = defineJob({ name: "reclassify-cves", policy: "stately" });

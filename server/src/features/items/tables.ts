@@ -126,13 +126,14 @@ export const itemCves = pgTable(
   (table) => [primaryKey({ columns: [table.cveId, table.itemId] })],
 );
 
-/** Progress of reclassification. It holds one row, for the version that is being applied. */
+/** Progress of reclassification. Each subject has one row, for the version that is being applied. */
 export const reclassifications = pgTable("reclassifications", {
-  version: text().primaryKey(),
+  subject: text({ enum: ["items", "cves"] }).primaryKey(),
+  version: text().notNull(),
   /** The `DERIVATION_REVISION` that `version` includes. */
   revision: integer().notNull(),
   requestedAt: timestampColumn().notNull(),
   completedPassCount: integer().notNull(),
-  /** A pass reads the items in id order. */
-  lastItemId: uuid(),
+  /** A pass reads the rows in id order. */
+  lastId: text(),
 });

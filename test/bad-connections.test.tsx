@@ -7,7 +7,7 @@ import { buildOfflineItem } from "../dev/in-memory-api/features/items";
 import { createInMemoryApi } from "../dev/in-memory-api/in-memory-api";
 import { runAndCloseApp, startOffline } from "./support/offline-steps";
 import { renderApp } from "./support/render-app";
-import { advanceTime } from "./support/user-steps";
+import { advanceTime, setOnline } from "./support/user-steps";
 
 const OFFLINE_TITLE = "You're offline";
 const STALE_TITLE = "This may be out of date";
@@ -61,6 +61,7 @@ test("a timeout is reported above the stored items", async () => {
   await renderApp({ services: { fetch: hang } });
 
   await advanceTime(8100);
+  await advanceTime(1100);
 
   expect(screen.getByText(STALE_TITLE)).toBeOnTheScreen();
 });
@@ -71,6 +72,17 @@ test("a server that leaves its health route unanswered counts as being offline",
   await advanceTime(16_100);
 
   expect(screen.getByText(OFFLINE_TITLE)).toBeOnTheScreen();
+});
+
+test("a reconnection does not report the failures of the time offline", async () => {
+  const { api } = await startOffline();
+  await screen.findByText(OFFLINE_TITLE);
+  api.setHandler("GET /items", () => new Promise(() => {}));
+
+  api.setOffline(false);
+  await setOnline(true);
+
+  expect(screen.queryByText(STALE_TITLE)).toBeNull();
 });
 
 test("a background request that keeps timing out shows no banner", async () => {
@@ -88,7 +100,9 @@ test("a background request that keeps timing out shows no banner", async () => {
 test("the stored items end with a notice, not like the end of the list", async () => {
   await startOffline();
 
-  expect(await screen.findByText("That's all that's saved on your phone")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("The rest of this list loads when you're back online."),
+  ).toBeOnTheScreen();
 });
 
 describe("the CVE screen offline", () => {

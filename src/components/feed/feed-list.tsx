@@ -50,10 +50,9 @@ export function FeedList({ feedView }: FeedListProps): ReactElement {
           <SeverityChips />
           {isPartial && (
             <Banner
-              tone="neutral"
               icon="vulnerability"
               title="Not every CVE is here"
-              message="Your phone keeps the newest Critical records and the ones you opened. The rest appear when this view loads."
+              message="Your phone keeps only recent Critical CVEs and the ones you opened."
             />
           )}
         </>

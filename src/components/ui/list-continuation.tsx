@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native-unistyles";
 
 import { Banner } from "@/components/ui/banner";
 import { Spinner } from "@/components/ui/spinner";
+import { Text } from "@/components/ui/text";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { getErrorMessage } from "@/lib/api/errors";
 import type { ListQuery } from "@/lib/api/list-query";
@@ -13,12 +15,9 @@ export function ListContinuation({ query }: { query: ListQuery }): ReactElement 
 
   if (!isOnline) {
     return (
-      <Banner
-        tone="neutral"
-        icon="offline"
-        title="That's all that's saved on your phone"
-        message="Anything more loads when Sevline can be reached."
-      />
+      <Text variant="caption" color="secondaryText" style={styles.offlineNote}>
+        The rest of this list loads when you're back online.
+      </Text>
     );
   }
   if (!query.error || query.isFetching) return <Spinner />;
@@ -33,3 +32,5 @@ export function ListContinuation({ query }: { query: ListQuery }): ReactElement 
     />
   );
 }
+
+const styles = StyleSheet.create({ offlineNote: { textAlign: "center" } });

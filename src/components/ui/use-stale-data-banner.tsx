@@ -1,9 +1,13 @@
 import { useState, type ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useRefetchScreen, useScreenRefreshError } from "@/hooks/use-screen-queries";
-import { getErrorMessage } from "@/lib/api/errors";
+import { getErrorMessage, isConnectionError } from "@/lib/api/errors";
+
+/** A connection error precedes the offline state and outlasts it, each time by one request. */
+const CONNECTION_ERROR_DELAY_MS = 1000;
 
 function FailedRefreshBanner({ error }: { error: unknown }): ReactElement {
   const refetchScreen = useRefetchScreen();
@@ -32,8 +36,13 @@ function FailedRefreshBanner({ error }: { error: unknown }): ReactElement {
 export function useStaleDataBanner(loadError?: unknown): ReactElement | null {
   const isOnline = useIsOnline();
   const error = useScreenRefreshError() ?? loadError;
+  const hasFailed = isOnline && Boolean(error);
+  const hasLasted = useDebouncedValue(hasFailed, CONNECTION_ERROR_DELAY_MS, false);
 
-  if (isOnline) return error ? <FailedRefreshBanner error={error} /> : null;
+  if (hasFailed && (hasLasted || !isConnectionError(error))) {
+    return <FailedRefreshBanner error={error} />;
+  }
+  if (isOnline) return null;
   return (
     <Banner
       tone="neutral"

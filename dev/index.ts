@@ -13,6 +13,7 @@ import { getApiUrl } from "./api-url";
 import { presentBrowserNotification } from "./preview/browser-notifications";
 import { browserServices } from "./preview/browser-services";
 import { preventClippedScroll } from "./preview/clipped-scroll";
+import { keepCoveredScreensLaidOut } from "./preview/covered-screens";
 import { suppressClickAfterDrag } from "./preview/drag-click";
 import { loadPreviewFonts } from "./preview/fonts";
 import { watchColorScheme } from "./preview/theme-sync";
@@ -42,6 +43,7 @@ if (Platform.OS === "web") {
   );
   watchColorScheme();
   preventClippedScroll();
+  keepCoveredScreensLaidOut();
   suppressClickAfterDrag();
   void loadPreviewFonts().then(() => registerApp(createRuntime(services)));
 } else {

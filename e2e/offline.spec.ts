@@ -127,3 +127,15 @@ test("returning to the top of the feed shows an item published meanwhile", async
     });
   }).toPass();
 });
+
+test("Back from an item returns to its row", async ({ page, signUp }) => {
+  const { api } = await signUp("/feed");
+  const { data: feed } = await api.GET("/items", { params: { query: { limit: 10 } } });
+  const row = page.getByText(feed!.items.at(-1)!.title).first();
+  await scrollToText(page, feed!.items.at(-1)!.title);
+  await row.click();
+
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await expect(row).toBeInViewport();
+});

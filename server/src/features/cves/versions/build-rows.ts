@@ -1,0 +1,122 @@
+import { compact, groupBy, partition, uniq, uniqBy } from "es-toolkit";
+
+import { compareParsedVersions, compareVersions } from "./compare-versions.ts";
+import type { Fix } from "./fix.ts";
+import type { Version } from "./parse-version.ts";
+import type { Listing, Statement } from "./statement.ts";
+import {
+  formatRange,
+  getEnd,
+  getStart,
+  includesVersion,
+  isSingleVersion,
+  type VersionRange,
+} from "./version-range.ts";
+
+export type Row = Omit<Fix, "productId" | "productName" | "release">;
+
+export const UNSTATED_RANGE = "Versions not stated";
+
+const MAX_LISTED_VERSIONS = 4;
+
+/** Statements that are shown as one row. */
+interface Group {
+  text: string;
+  statements: Statement[];
+}
+
+export function formatVersionList(texts: string[]): string {
+  if (texts.length <= MAX_LISTED_VERSIONS) return texts.join(", ");
+  const shownTexts = texts.slice(0, MAX_LISTED_VERSIONS - 1);
+  return `${shownTexts.join(", ")} and ${texts.length - shownTexts.length} more`;
+}
+
+function formatSingleVersions(statements: Statement[]): string {
+  const versions = compact(statements.map(({ range }) => range?.first));
+  const texts = uniq(versions.sort(compareParsedVersions).map(({ text }) => text));
+  if (texts.length <= MAX_LISTED_VERSIONS) return texts.join(", ");
+  return `${texts.length} versions from ${texts[0]} to ${texts.at(-1)}`;
+}
+
+function formatStatement({ range, label = UNSTATED_RANGE }: Statement): string {
+  return range ? formatRange(range) : label;
+}
+
+/** Whether `other` has the same fix and covers all the versions of `statement`. */
+function isCoveredBy(statement: Statement, other: Statement): boolean {
+  const { range } = statement;
+  if (!range || !other.range || statement.fixedVersion !== other.fixedVersion) return false;
+  if (statement.qualifier !== other.qualifier) return false;
+  const start = getStart(range);
+  const coversStart = start ? includesVersion(other.range, start) : !getStart(other.range);
+  const coversEnd = range.last
+    ? includesVersion(other.range, range.last) && !range.last.isBranch
+    : getEnd(range)?.text === other.range.before?.text && !other.range.last;
+  return coversStart && coversEnd && formatRange(range) !== formatRange(other.range);
+}
+
+function dropCoveredStatements(statements: Statement[]): Statement[] {
+  const wideStatements = statements.filter(({ range }) => range && !isSingleVersion(range));
+  return statements.filter(
+    (statement) =>
+      !wideStatements.some(
+        (other) => isCoveredBy(statement, other) && !isCoveredBy(other, statement),
+      ),
+  );
+}
+
+/** Folds single versions with one fix into a row, and so the names that have none. */
+function groupStatements(statements: Statement[]): Group[] {
+  const groups = groupBy(statements, (statement) => {
+    const { range, fixedVersion = "" } = statement;
+    if (range && isSingleVersion(range)) return `versions ${fixedVersion}`;
+    return range || fixedVersion ? `range ${formatStatement(statement)} ${fixedVersion}` : "names";
+  });
+  return Object.entries(groups).map(([key, members]) => ({
+    text: key.startsWith("versions")
+      ? formatSingleVersions(members)
+      : formatVersionList(uniq(members.map(formatStatement))),
+    statements: members,
+  }));
+}
+
+function findNewestVersion(ranges: VersionRange[]): Version | undefined {
+  const bounds = compact(ranges.map((range) => getEnd(range) ?? getStart(range)));
+  return bounds.sort(compareParsedVersions).at(-1);
+}
+
+function compareNewestFirst(left: Row, right: Row): number {
+  const [leftVersion, rightVersion] = [left, right].map(({ ranges }) => findNewestVersion(ranges));
+  if (leftVersion && rightVersion) return compareParsedVersions(rightVersion, leftVersion);
+  if (leftVersion || rightVersion) return leftVersion ? -1 : 1;
+  return compareVersions(right.fixedVersion ?? "", left.fixedVersion ?? "");
+}
+
+function listQualifiers(statements: Statement[]): string[] {
+  return uniq(statements.map(({ qualifier = "" }) => qualifier));
+}
+
+/** Turns one product's merged `listing` into rows, newest branch first. */
+export function buildRows(listing: Listing): Row[] {
+  const [stated, unstated] = partition(
+    listing.statements,
+    ({ range, label }) => range !== null || label !== undefined,
+  );
+  const statements = stated.length > 0 ? dropCoveredStatements(stated) : unstated;
+  const qualifierCount = listQualifiers(statements).length;
+  const rows = groupStatements(statements).map(({ text, statements: members }): Row => {
+    const qualifiers = listQualifiers(members);
+    const isQualified = qualifiers.length < qualifierCount && !qualifiers.includes("");
+    const ranges = compact(members.map(({ range }) => range));
+    return {
+      affectedRange: isQualified ? `${text} (${formatVersionList(qualifiers)})` : text,
+      fixedVersion: members[0]?.fixedVersion ?? null,
+      ranges: uniqBy(ranges, formatRange),
+      uncertainRanges: [],
+      isExhaustive: listing.isExhaustive && ranges.length > 0,
+    };
+  });
+  return rows
+    .sort(compareNewestFirst)
+    .map((row, index) => (index === 0 ? { ...row, uncertainRanges: listing.uncertainRanges } : row));
+}

@@ -1,0 +1,45 @@
+import { compact, uniq } from "es-toolkit";
+
+import { compareVersions } from "./compare-versions.ts";
+import type { Fix } from "./fix.ts";
+import { getVersionStatus } from "./version-status.ts";
+
+function listFixedVersions(fixes: Fix[]): string[] {
+  return uniq(compact(fixes.map(({ fixedVersion }) => fixedVersion)));
+}
+
+/** Whether `candidate` is past a stated fix, and not merely older than the affected versions. */
+function isFixedBy(fixes: Fix[], candidate: string): boolean {
+  return (
+    listFixedVersions(fixes).some((fixed) => compareVersions(fixed, candidate) <= 0) &&
+    getVersionStatus(fixes, candidate).status === "not_listed"
+  );
+}
+
+/**
+ * The lowest stated version that fixes every CVE, or null. `fixesByCve` has one product's rows for
+ * each CVE. The result is an upgrade from `version`, when that is given.
+ */
+export function findLowestFixForAll(fixesByCve: Fix[][], version?: string | null): string | null {
+  const rows = fixesByCve.flat();
+  const ownFixes = fixesByCve.map((fixes) =>
+    version ? getVersionStatus(fixes, version).fixedVersion : null,
+  );
+  const minimums = compact([version, ...ownFixes]);
+  const hasReleases = uniq(rows.map(({ release }) => release)).length > 1;
+  // Each release has its own builds, so another release's fix is no upgrade.
+  const candidates = hasReleases ? uniq(compact(ownFixes)) : listFixedVersions(rows);
+  const lowest = candidates
+    .filter((candidate) =>
+      (hasReleases ? candidates : minimums).every(
+        (minimum) => compareVersions(candidate, minimum) >= 0,
+      ),
+    )
+    .sort(compareVersions)
+    .find((candidate) =>
+      fixesByCve.every(
+        (fixes, index) => ownFixes[index] === candidate || isFixedBy(fixes, candidate),
+      ),
+    );
+  return lowest ?? null;
+}

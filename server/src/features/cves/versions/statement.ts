@@ -1,0 +1,25 @@
+import type { VersionRange } from "./version-range.ts";
+
+/** What one source says about some affected versions of a product. */
+export interface Statement {
+  /** Null when the versions cannot be compared. */
+  range: VersionRange | null;
+  /** Shown in place of a null `range`. Without either, the source names no version. */
+  label?: string;
+  fixedVersion?: string;
+  /** A platform, an edition or a package. */
+  qualifier?: string;
+}
+
+/** One element of `affected`, or one CPE. */
+export interface Listing {
+  statements: Statement[];
+  /** Versions that the source neither calls affected nor rules out. */
+  uncertainRanges: VersionRange[];
+  /** False when a version outside the statements may be affected too. */
+  isExhaustive: boolean;
+}
+
+export function toStatement(range: VersionRange): Statement {
+  return { range, fixedVersion: range.before?.text };
+}

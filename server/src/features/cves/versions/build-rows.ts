@@ -118,5 +118,7 @@ export function buildRows(listing: Listing): Row[] {
   });
   return rows
     .sort(compareNewestFirst)
-    .map((row, index) => (index === 0 ? { ...row, uncertainRanges: listing.uncertainRanges } : row));
+    .map((row, index) =>
+      index === 0 ? { ...row, uncertainRanges: listing.uncertainRanges } : row,
+    );
 }

@@ -19,6 +19,11 @@ import type { Listing } from "./statement.ts";
 /** In order of authority. */
 const SOURCES = ["cna", "cpe", "third_party"] as const;
 
+export type VersionRecord = Pick<
+  CveRecord,
+  "isRejected" | "description" | "affected" | "cpeMatches"
+>;
+
 interface ProductListing extends Listing {
   product: ResolvedProduct;
   source: (typeof SOURCES)[number];
@@ -28,7 +33,7 @@ function getQualifier({ product, packageName, platforms = [] }: AffectedData): s
   return compact([product !== undefined && packageName, ...platforms]).join(", ");
 }
 
-function readListings({ affected, cpeMatches }: CveRecord): ProductListing[] {
+function readListings({ affected, cpeMatches }: VersionRecord): ProductListing[] {
   const statedListings = affected.flatMap((data) => {
     const { statements, ...listing } = readAffected(data);
     const qualifier = getQualifier(data);
@@ -68,7 +73,7 @@ function listReleaseFixes(listings: [ProductListing, ...ProductListing[]]): Fix[
 }
 
 /** The "Affected / Fixed in" rows of `record`, starting with the product that it is about. */
-export function listFixes(record: CveRecord): Fix[] {
+export function listFixes(record: VersionRecord): Fix[] {
   if (record.isRejected) return [];
   const listingsById = groupBy(readListings(record), ({ product }) => product.id);
   const productIds = uniq([

@@ -102,7 +102,9 @@ function readBoundedEntry(entry: AffectedVersion): Statement[] {
     if (dropPlaceholder(endText) === undefined) return [{ range: null }];
     const isEndIncluded = entry.lessThan === undefined;
     const fixedVersion = !isEndIncluded && isReleaseName(endText) ? endText : undefined;
-    return [{ range: null, label: describeBounds(startText, endText, isEndIncluded), fixedVersion }];
+    return [
+      { range: null, label: describeBounds(startText, endText, isEndIncluded), fixedVersion },
+    ];
   }
 
   const [end = {}] = ends;

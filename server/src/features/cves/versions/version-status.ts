@@ -29,8 +29,9 @@ const COMPLETE_NUMBER_COUNT = 3;
 const RELEASE_PATTERNS = [/^20[0-3]\d$/, /^\d\dh[12]$/];
 
 /** Rows that disagree, such as those of two platforms, give no fixed version. */
-function toAffectedStatus([fix = null, ...others]: Fix[]): VersionStatus {
-  const isAgreed = others.every(({ fixedVersion }) => fixedVersion === fix?.fixedVersion);
+function toAffectedStatus(matches: Fix[]): VersionStatus {
+  const fix = matches[0] ?? null;
+  const isAgreed = matches.every(({ fixedVersion }) => fixedVersion === fix?.fixedVersion);
   return { status: "affected", fixedVersion: isAgreed ? (fix?.fixedVersion ?? null) : null, fix };
 }
 
@@ -42,7 +43,9 @@ function getReleaseStatus(fixes: Fix[], text: string): VersionStatus | null {
   const matches = releases.filter((release) => isSubset(release.words, words));
   const exactMatches = matches.filter((release) => release.words.length === words.length);
   if (matches.length > 0) {
-    return toAffectedStatus((exactMatches.length > 0 ? exactMatches : matches).map(({ fix }) => fix));
+    return toAffectedStatus(
+      (exactMatches.length > 0 ? exactMatches : matches).map(({ fix }) => fix),
+    );
   }
   const pattern = RELEASE_PATTERNS.find((candidate) => candidate.test(words.join(" ")));
   const isComparable =
@@ -123,7 +126,8 @@ export function getVersionStatus(fixes: Fix[], versionText: string): VersionStat
       !fixes.some((other) => isContestedBy(fix, other, version)),
   );
   const branchMatches = matches.filter((fix) => isInFixBranch(fix, version));
-  if (matches.length > 0) return toAffectedStatus(branchMatches.length > 0 ? branchMatches : matches);
+  if (matches.length > 0)
+    return toAffectedStatus(branchMatches.length > 0 ? branchMatches : matches);
   if (releaseStatus) return releaseStatus;
 
   const isOutside = fixes

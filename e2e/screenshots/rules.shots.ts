@@ -159,3 +159,15 @@ test("alerts tab while loading and after an error", async ({ page, signUp }) => 
   await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
   await captureScreen(page, "alerts-error");
 });
+
+test("an edit conflict", async ({ page, signUp }) => {
+  const { api } = await signUp();
+  const { data: rule } = await api.POST("/rules", { body: { name: "Servers" } });
+  await page.goto(`/rule?id=${rule?.id}`);
+  await page.getByLabel("Rule name").fill("Web servers");
+  const params = { path: { id: rule?.id ?? "" } };
+  await api.PATCH("/rules/{id}", { params, body: { name: "Mail servers" } });
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByText("Changed while you were editing")).toBeVisible();
+  await captureScreen(page, "rule-edit-conflict");
+});

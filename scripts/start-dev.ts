@@ -3,8 +3,6 @@ import { existsSync } from "node:fs";
 
 import concurrently from "concurrently";
 
-const serverArguments = process.argv.slice(2).join(" ");
-
 if (!existsSync("server/node_modules")) {
   console.error("The server's packages are missing. Install them with: npm ci --prefix server");
   process.exit(1);
@@ -19,9 +17,9 @@ if (databaseCheck.status !== 0) process.exit(1);
 
 const { result } = concurrently(
   [
-    { name: "server", command: `node --import tsx dev/main.ts ${serverArguments}`, cwd: "server" },
+    { name: "server", command: "node --import tsx dev/main.ts {@}", cwd: "server" },
     { name: "app", command: "expo start dev --dev-client --port 8081" },
   ],
-  { raw: true, killOthersOn: ["failure", "success"] },
+  { additionalArguments: process.argv.slice(2), raw: true, killOthersOn: ["failure", "success"] },
 );
 result.catch(() => process.exit(1));

@@ -50,7 +50,7 @@ async function getUserId({ db }: Context, email: string): Promise<string> {
 }
 
 function getSampleHost({ sampleHost }: StandIns): SampleHost {
-  if (sampleHost === null) throw new ApiError(409, "live_sources", "The sources are live.");
+  if (sampleHost === null) throw new ApiError(409, "no_samples", "The samples are not loaded.");
   return sampleHost;
 }
 
@@ -95,6 +95,11 @@ export function createControlRoutes(standIns: StandIns): Route[] {
         getSampleHost(standIns).publishCve(cve);
         return pollSource(context, CVE_LIST_SOURCE_ID);
       },
+    ),
+    defineControl(
+      "/dev/replay",
+      z.object({ hours: z.coerce.number().int().min(1) }),
+      (_, { hours }) => standIns.replayPlayer?.playHours(hours),
     ),
     defineControl(
       "/dev/subscriptions",

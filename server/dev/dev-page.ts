@@ -4,6 +4,7 @@ import { type Html, html } from "../src/lib/html.ts";
 import { SEVERITIES } from "../src/lib/severity.ts";
 import { getDevState } from "./dev-state.ts";
 import { PURCHASE_OUTCOMES } from "./fake-store.ts";
+import type { ReplayPlayer } from "./replay/replay-player.ts";
 import type { StandIns } from "./stand-ins.ts";
 
 function renderSelect(label: string, name: string, values: readonly string[], selected = ""): Html {
@@ -36,9 +37,19 @@ function renderLog(heading: string, entries: Html[]): Html {
     ${sections}`;
 }
 
+function renderReplayForm(player: ReplayPlayer): Html {
+  const { time, remainingHours, queuedHours } = player.getStatus();
+  const state = queuedHours > 0 ? "playing" : "paused";
+  return html`<p>
+      The replay is ${state} at ${time.toISOString()}, with ${String(remainingHours)} hours left.
+    </p>
+    ${renderForm("/dev/replay", "Play", [renderInput("Hours", "hours", String(remainingHours))])}`;
+}
+
 export function renderDevPage(standIns: StandIns): string {
   const { pushes, mails, posts, webhookUrls } = getDevState(standIns);
   const forms = [
+    ...(standIns.replayPlayer ? [renderReplayForm(standIns.replayPlayer)] : []),
     renderForm("/dev/items", "Publish an item", [
       renderInput("Title", "title", "OpenSSL fixes a remote code execution flaw"),
       renderSelect("Severity", "severity", SEVERITIES),

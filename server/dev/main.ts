@@ -1,8 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { parseArgs } from "node:util";
 
 import { parseConfig } from "../src/config.ts";
-import { loadCatalogue } from "../src/features/sources/catalogue.ts";
 import { createGateways } from "../src/gateways/gateways.ts";
 import { systemClock } from "../src/lib/clock.ts";
 import { getErrorMessage } from "../src/lib/error-message.ts";
@@ -11,36 +9,31 @@ import { openContext } from "../src/open-context.ts";
 import { startServer } from "../src/start-server.ts";
 import { startChatMocks } from "./chat-mocks.ts";
 import { createControlRoutes } from "./control-routes.ts";
-import { DATABASE_URL, ensureDatabase, getDatabaseName } from "./databases.ts";
 import { createDeviceRoutes } from "./device-routes.ts";
 import { createFakePushGateway } from "./fake-push-gateway.ts";
 import { createFakeStore } from "./fake-store.ts";
+import { createReplayPlayer, pollDueSources } from "./replay/replay-player.ts";
+import { rewindCveList } from "./rewind-cve-list.ts";
 import { loadSamples } from "./samples/load-samples.ts";
-import { claimSampleDatabase } from "./samples/sample-database.ts";
-import { startSampleHost } from "./samples/sample-host.ts";
 import { seedAccounts } from "./seed-accounts.ts";
 import { seedAlerts } from "./seed-alerts.ts";
 import { seedAcknowledgements } from "./seed-organisation.ts";
 import { startSmtpSink } from "./smtp-sink.ts";
+import { startSourceMode } from "./source-mode.ts";
 import testLogins from "./test-logins.json" with { type: "json" };
 
-const { live: isLive } = parseArgs({ options: { live: { type: "boolean" } } }).values;
 const port = Number(process.env.PORT ?? 4000);
-
-const databaseUrl = await ensureDatabase(getDatabaseName(DATABASE_URL) + (isLive ? "_live" : ""));
-try {
-  // Before the migrations, the catalogue and the test logins, which all write to the database.
-  if (!isLive) await claimSampleDatabase(databaseUrl);
-} catch (error) {
+const sourceMode = await startSourceMode(process.argv.slice(2)).catch((error: unknown) => {
   console.error(getErrorMessage(error));
   process.exit(1);
-}
+});
+const { databaseUrl, catalogue, sampleHost, replayHost } = sourceMode;
+const clock = replayHost?.clock ?? systemClock;
 
 const smtpSink = await startSmtpSink();
 // Stored webhook URLs contain this port, so it must be the same after a restart.
 const chatMocks = await startChatMocks({ port: port + 1 });
-const sampleHost = isLive ? null : await startSampleHost();
-const pushGateway = createFakePushGateway(systemClock);
+const pushGateway = createFakePushGateway(clock);
 
 const config = parseConfig({
   DATABASE_URL: databaseUrl,
@@ -57,13 +50,16 @@ const config = parseConfig({
 });
 const context = await openContext({
   config,
-  clock: systemClock,
-  logger: createLogger(isLive ? "info" : "error"),
+  clock,
+  logger: createLogger(sourceMode.logLevel),
   gateways: { ...createGateways(config), push: pushGateway },
-  catalogue: sampleHost?.catalogue ?? loadCatalogue(process.env.SOURCES_FILE),
+  catalogue,
 });
-const standIns = { chatMocks, pushGateway, sampleHost, smtpSink, store: createFakeStore(context) };
+const replayPlayer = replayHost && createReplayPlayer(context, replayHost.clock);
+const store = createFakeStore(context);
+const standIns = { chatMocks, pushGateway, replayPlayer, sampleHost, smtpSink, store };
 
+if (replayHost !== null) await rewindCveList(context);
 const hasNewSamples = sampleHost !== null && (await loadSamples(context));
 await seedAccounts(context, chatMocks);
 if (hasNewSamples) {
@@ -71,9 +67,10 @@ if (hasNewSamples) {
   await seedAcknowledgements(context);
 }
 await startServer(context, [...createControlRoutes(standIns), ...createDeviceRoutes(standIns)]);
+if (replayHost !== null) await pollDueSources(context);
 
 console.log(`
-Sevline is running on ${isLive ? "the real sources" : "sample data, in which one source fails on purpose"}.
+Sevline is running on ${sourceMode.description}.
   Browser preview  http://localhost:8081
   Dev controls     ${config.PUBLIC_URL}/dev
 Test logins:`);

@@ -1,5 +1,6 @@
 /** Builds records and responses in the format of NVD's CVE API 2.0. */
 
+const MAX_PAGE_SIZE = 2000;
 const NVD_SCORER = "nvd@nist.gov";
 const CNA = "cna@vendor.example";
 
@@ -98,11 +99,13 @@ function isInDateRange(time: Date, query: URLSearchParams, dateField: string): b
 }
 
 /** Filters and pages `records` as NVD does for `query`. */
-export function answerNvdQuery(
-  records: NvdRecordFields[],
+export function selectNvdPage<
+  Fields extends Pick<NvdRecordFields, "id" | "published" | "lastModified">,
+>(
+  records: Fields[],
   query: URLSearchParams,
-  maxPageSize = 2000,
-): object {
+  maxPageSize = MAX_PAGE_SIZE,
+): { page: Fields[]; startIndex: number; totalResults: number } {
   const cveIds = query.get("cveIds")?.split(",");
   const matches = records
     .filter(({ id }) => cveIds?.includes(id) ?? true)
@@ -113,5 +116,14 @@ export function answerNvdQuery(
     .toSorted((first, second) => first.published.getTime() - second.published.getTime());
   const startIndex = Number(query.get("startIndex"));
   const page = matches.slice(startIndex, startIndex + maxPageSize);
-  return buildNvdPage(page.map(buildNvdRecord), startIndex, matches.length);
+  return { page, startIndex, totalResults: matches.length };
+}
+
+export function answerNvdQuery(
+  records: NvdRecordFields[],
+  query: URLSearchParams,
+  maxPageSize = MAX_PAGE_SIZE,
+): object {
+  const { page, startIndex, totalResults } = selectNvdPage(records, query, maxPageSize);
+  return buildNvdPage(page.map(buildNvdRecord), startIndex, totalResults);
 }

@@ -1,6 +1,7 @@
 import type { ChatMocks } from "./chat-mocks.ts";
 import type { FakePushGateway } from "./fake-push-gateway.ts";
 import type { FakeStore } from "./fake-store.ts";
+import type { ReplayPlayer } from "./replay/replay-player.ts";
 import type { SampleHost } from "./samples/sample-host.ts";
 import type { SmtpSink } from "./smtp-sink.ts";
 
@@ -8,7 +9,9 @@ import type { SmtpSink } from "./smtp-sink.ts";
 export interface StandIns {
   chatMocks: ChatMocks;
   pushGateway: FakePushGateway;
-  /** Null when the server polls the real sources. */
+  /** Null unless the server replays captures. */
+  replayPlayer: ReplayPlayer | null;
+  /** Null unless the server runs on the samples. */
   sampleHost: SampleHost | null;
   smtpSink: SmtpSink;
   store: FakeStore;

@@ -1,4 +1,4 @@
-import { desc, eq } from "drizzle-orm";
+import { desc } from "drizzle-orm";
 import { rangeRight } from "es-toolkit";
 
 import type { Context } from "../../src/context.ts";
@@ -8,12 +8,12 @@ import { type EpssItemUpdate, updateEpssItemsJob } from "../../src/features/epss
 import { withStagedFile } from "../../src/features/epss/stage-file.ts";
 import { storeStagedDay } from "../../src/features/epss/store-day.ts";
 import { epssDays, epssHistory, epssScores } from "../../src/features/epss/tables.ts";
-import type { ListCursor } from "../../src/features/ingestion/cve-list/sync-log.ts";
 import { fetchDatedFile, importEpssFile } from "../../src/features/ingestion/import-epss.ts";
 import { pollSource } from "../../src/features/ingestion/poll-source.ts";
 import { updateEpssItemsWorker } from "../../src/features/ingestion/update-epss-items.ts";
 import { items } from "../../src/features/items/tables.ts";
 import { sources } from "../../src/features/sources/tables.ts";
+import { rewindCveList } from "../rewind-cve-list.ts";
 import { EPSS_HISTORY_DAY_COUNT, SAMPLE_MODEL_PREFIX } from "./epss-files.ts";
 import { CVE_LIST_SOURCE_ID } from "./sample-cve-list.ts";
 import { claimSampleDatabase } from "./sample-database.ts";
@@ -44,16 +44,6 @@ async function pollSources(context: Context, sourceIds: string[]): Promise<void>
       throw new Error(`Sample source "${sourceId}" failed: ${result.cause}`);
     }
   }
-}
-
-/** Sets a cursor before the log's first batch, because a first sync would skip the samples. */
-async function importCveList(context: Context, now: Date): Promise<void> {
-  const cursor: ListCursor = { firstSyncAt: now, fetchedAt: new Date(0) };
-  await context.db
-    .update(sources)
-    .set({ syncCursor: JSON.stringify(cursor) })
-    .where(eq(sources.id, CVE_LIST_SOURCE_ID));
-  await pollSources(context, [CVE_LIST_SOURCE_ID]);
 }
 
 async function fetchEpssFile(context: Context, scoreDate: string): Promise<EpssFile> {
@@ -111,7 +101,8 @@ export async function loadSamples(context: Context): Promise<boolean> {
   const failingIds = Array<string>(DELAYED_FAILURE_COUNT - 1).fill(FAILING_SOURCE_ID);
 
   await deleteSamples(context);
-  await importCveList(context, now);
+  await rewindCveList(context);
+  await pollSources(context, [CVE_LIST_SOURCE_ID]);
   // NVD comes last, so that its scores reach the items of the other sources.
   await Promise.all([
     loadEpssHistory(context, now),

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
 import { normalizeKeywords } from "../src/features/rules/keyword.ts";
+import { EXPLOITATION_LEVELS, MIN_EXPLOITATION_LEVELS } from "../src/lib/exploitation.ts";
 import { SEVERITIES } from "../src/lib/severity.ts";
 
 // A small alphabet of overlapping fragments, so that matches and near misses are both common.
@@ -40,6 +41,7 @@ export const conditionsArbitrary = fc.record({
   sourceIds: createMostlyEmptyArbitrary(fc.subarray(SOURCE_IDS), []),
   severities: createMostlyEmptyArbitrary(fc.subarray([...SEVERITIES]), []),
   minEpss: createMostlyEmptyArbitrary(epssArbitrary, null),
+  minExploitation: createMostlyEmptyArbitrary(fc.constantFrom(...MIN_EXPLOITATION_LEVELS), null),
   kevOnly: createMostlyEmptyArbitrary(fc.constant<boolean>(true), false),
   frameworks: createMostlyEmptyArbitrary(fc.subarray(FRAMEWORK_IDS), []),
 });
@@ -53,6 +55,7 @@ export const itemArbitrary = fc.record({
   severity: fc.constantFrom(...SEVERITIES),
   cvssScore: fc.constant(null),
   epss: epssArbitrary,
+  exploitation: fc.constantFrom(...EXPLOITATION_LEVELS),
   kev: fc.boolean(),
   frameworks: fc.subarray(FRAMEWORK_IDS),
 });

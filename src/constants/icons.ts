@@ -40,6 +40,7 @@ export const ICONS = {
   qrCode: { ios: "qrcode", android: "qr_code" },
   show: { ios: "eye", android: "visibility" },
   hide: { ios: "eye.slash", android: "visibility_off" },
+  exploit: { ios: "bolt", android: "bolt" },
   exploited: { ios: "flame", android: "local_fire_department" },
   vulnerability: { ios: "ladybug", android: "bug_report" },
   trendUp: { ios: "chart.line.uptrend.xyaxis", android: "trending_up" },

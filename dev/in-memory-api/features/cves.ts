@@ -27,6 +27,9 @@ export function buildCve(overrides: Partial<Cve> = {}): Cve {
     epssPercentile: 0.994,
     epssDate: getDateDaysAgo(0),
     affectedProducts: [{ vendor: "Example", product: "Gateway", versions: [">= 10.2, < 10.2.9"] }],
+    knownAs: [],
+    exploitation: "none",
+    exploitationEvidence: [],
     kev: false,
     kevDateAdded: null,
     kevDueDate: null,
@@ -56,17 +59,20 @@ export function buildEpssTrend(scores: number[], overrides: Partial<EpssTrend> =
 
 export interface CvesState {
   cves: Cve[];
+  /** By CVE id. */
+  timelines: Record<string, Schemas["TimelineEvent"][]>;
   epssTrends: EpssTrend[];
   epssIncreases: Schemas["EpssIncrease"][];
 }
 
 export function createCvesState(): CvesState {
-  return { cves: [], epssTrends: [], epssIncreases: [] };
+  return { cves: [], timelines: {}, epssTrends: [], epssIncreases: [] };
 }
 
 export const cveHandlers: Handlers<CvesState> = {
   "GET /cves/{id}": ({ state, params }) => findById(state.cves, params.id),
   "GET /items/{id}/cves": ({ state, query }) => getPage(state.cves, query),
+  "GET /cves/{id}/timeline": ({ state, params }) => ({ events: state.timelines[params.id] ?? [] }),
   "GET /cves/{id}/epss": ({ state, params }) =>
     state.epssTrends.find((trend) => trend.cveId === params.id) ??
     buildEpssTrend([], { cveId: params.id }),

@@ -30,6 +30,7 @@ export function buildItem(overrides: Partial<ItemDetail> = {}): ItemDetail {
     cvssScore: null,
     epss: null,
     epssChange: null,
+    exploitation: "none",
     severityBasis: "Stated by CERT-EU",
     isHidden: false,
     frameworkMatches: [],

@@ -17,6 +17,7 @@ export function buildRule(overrides: Partial<AlertRule> = {}): AlertRule {
     sourceIds: [],
     severities: ["critical"],
     minEpss: null,
+    minExploitation: null,
     kevOnly: false,
     frameworks: [],
     channels: ["push"],

@@ -13,6 +13,7 @@ const PRO_FEATURE_IDS: FeatureId[] = [
   "multiple_severities",
   "exclusions",
   "min_epss",
+  "min_exploitation",
   "kev_only",
   "product_keywords",
   "frameworks",

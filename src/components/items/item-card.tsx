@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
+import { ExploitationBadge } from "@/components/items/exploitation-badge";
 import { HighlightedText } from "@/components/items/highlighted-text";
 import { KevBadge } from "@/components/items/kev-badge";
 import { ScorePanel } from "@/components/items/score-panel";
@@ -89,6 +90,7 @@ export function ItemCard({
           <View style={styles.badges}>
             <SeverityBadge severity={item.severity} />
             {item.kev && <KevBadge />}
+            <ExploitationBadge exploitation={item.exploitation} kev={item.kev} />
             {deadline && (
               <Text variant="footnote" color={deadline.isUrgent ? "critical" : "secondaryText"}>
                 {deadline.label}

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { ExploitationBadge } from "@/components/items/exploitation-badge";
 import { KevBadge } from "@/components/items/kev-badge";
 import { SeverityBadge } from "@/components/items/severity-badge";
 import { SeverityBasis } from "@/components/items/severity-basis";
@@ -32,6 +33,7 @@ export function ItemOverview({ item, severityBasis }: ItemOverviewProps): ReactE
       <View style={styles.badges}>
         <SeverityBadge severity={item.severity} />
         {item.kev && <KevBadge />}
+        <ExploitationBadge exploitation={item.exploitation} kev={item.kev} />
         <Text variant="caption" color="secondaryText" style={styles.text}>
           {formatSourceLabel(item)} · {formatRelativeTime(getPublicationDate(item), now)}
         </Text>

@@ -41,6 +41,11 @@ const FEATURE_OFFERS: Record<FeatureId, Offer> = {
     headline: "Filter by EPSS",
     message: "See only likely exploits with Sevline Pro.",
   },
+  min_exploitation: {
+    tier: "pro",
+    headline: "Filter by exploitation",
+    message: "See only flaws with a public exploit with Sevline Pro.",
+  },
   kev_only: {
     tier: "pro",
     headline: "Known exploited only",

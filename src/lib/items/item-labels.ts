@@ -1,3 +1,4 @@
+import { getExploitationLabel } from "@/constants/exploitation";
 import { SEVERITY_LABELS } from "@/constants/severities";
 import type { ItemSummary } from "@/lib/api/types";
 import { formatRelativeTime } from "@/lib/format/dates";
@@ -30,6 +31,7 @@ export function describeItem(item: ItemSummary, now: Date): string {
     item.title,
     SEVERITY_LABELS[item.severity],
     item.kev && "known exploited",
+    getExploitationLabel(item),
     getItemDeadline(item, now)?.label,
     item.cvssScore !== null && `CVSS ${formatCvss(item.cvssScore)}`,
     item.epss !== null && `EPSS ${formatEpss(item.epss)}`,

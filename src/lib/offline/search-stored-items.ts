@@ -1,3 +1,4 @@
+import { isExploitationAtLeast } from "@/constants/exploitation";
 import { subHours } from "date-fns";
 
 import { SEVERITIES } from "@/constants/severities";
@@ -48,6 +49,7 @@ function passesFilters(item: OfflineItem, filters: SearchFilters): boolean {
     allowsAny(filters.severity, [item.severity]) &&
     allowsAny(filters.sourceType, item.sourceTypes) &&
     allowsAny(filters.tag, item.tags) &&
+    (!filters.minExploitation || isExploitationAtLeast(item.exploitation, filters.minExploitation)) &&
     (!filters.minEpss || (item.epss ?? 0) >= filters.minEpss) &&
     (!hasFrameworkFilter(filters) || listFrameworkMatches(item, filters).length > 0)
   );

@@ -9,18 +9,19 @@ type FieldDefaults = {
  * shown until the response is refreshed. `upgrade-responses.test.ts` names any field missing here.
  */
 const ADDED_FIELDS: FieldDefaults = {
-  AlertRule: () => ({ isPausedByPlan: false }),
-  ItemSummary: ({ kevDueDate }) => ({
+  AlertRule: () => ({ isPausedByPlan: false, minExploitation: null }),
+  ItemSummary: ({ kev, kevDueDate }) => ({
     headline: null,
     titleCveId: null,
     publishedDate: null,
     kevDueDates: kevDueDate === null ? [] : [kevDueDate],
     epssChange: null,
+    exploitation: kev ? "active" : "none",
   }),
   CoveredRule: () => ({ teamName: null }),
   Me: () => ({ isEmailConfirmed: true }),
   Source: ({ status }) => ({ delayKind: status === "delayed" ? "failing" : null }),
-  Cve: ({ cvssSeverity }) => ({ severity: cvssSeverity ?? "unknown", severityBasis: "" }),
+  Cve: ({ kev, cvssSeverity }) => ({ severity: cvssSeverity ?? "unknown", severityBasis: "", knownAs: [], exploitation: kev ? "active" : "none", exploitationEvidence: [] }),
 };
 
 /** Returns `stored` with the fields that the schema `name` has gained since it was written. */

@@ -1,3 +1,4 @@
+import { MIN_EXPLOITATION_DETAILS } from "@/constants/exploitation";
 import { SEVERITY_LABELS } from "@/constants/severities";
 import { WEBHOOK_SERVICES } from "@/constants/webhook-services";
 import { formatCount } from "@/lib/format/counts";
@@ -32,6 +33,7 @@ const FIELD_FORMATTERS: { [Name in keyof RuleFields]: (value: RuleFields[Name]) 
       "any",
     )}`,
   minEpss: (minEpss) => `EPSS at least: ${minEpss === null ? "any" : formatEpssThreshold(minEpss)}`,
+  minExploitation: (level) => `Exploitation: ${level ? MIN_EXPLOITATION_DETAILS[level].label : "any"}`,
   kevOnly: (isOn) => `Known exploited only: ${isOn ? "on" : "off"}`,
   frameworks: (ids) => `Frameworks: ${formatChoiceCount(ids, "framework")}`,
   channels: (channels) =>

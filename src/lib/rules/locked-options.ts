@@ -14,6 +14,7 @@ const CHANNEL_FEATURE_IDS: Partial<Record<Schemas["Channel"], FeatureId>> = {
 const NARROWING_CONDITIONS = [
   ["frameworks", "its frameworks"],
   ["kevOnly", "“Known exploited only”"],
+  ["minExploitation", "its exploitation level"],
   ["minEpss", "its minimum EPSS"],
   ["productsOnly", "“Affected products only”"],
   ["excludeKeywords", "its excluded keywords"],
@@ -47,6 +48,7 @@ export function removeLockedOptions(
     excludeKeywords: getAllowedValue("excludeKeywords", "exclusions"),
     productsOnly: getAllowedValue("productsOnly", "product_keywords"),
     minEpss: getAllowedValue("minEpss", "min_epss"),
+    minExploitation: getAllowedValue("minExploitation", "min_exploitation"),
     kevOnly: getAllowedValue("kevOnly", "kev_only"),
     frameworks: getAllowedValue("frameworks", "frameworks"),
     orgTeamId: getAllowedValue("orgTeamId", "team_routing"),

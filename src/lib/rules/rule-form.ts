@@ -32,6 +32,7 @@ export const DEFAULT_FIELDS: RuleFields = {
   sourceIds: [],
   severities: ["critical"],
   minEpss: null,
+  minExploitation: null,
   kevOnly: false,
   frameworks: [],
   channels: ["push"],
@@ -88,6 +89,7 @@ export function toRuleConditions(values: RuleFormValues): RuleConditions {
     sourceIds,
     severities,
     minEpss,
+    minExploitation: values.minExploitation,
     kevOnly,
     frameworks,
   };

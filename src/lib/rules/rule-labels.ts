@@ -1,3 +1,4 @@
+import { MIN_EXPLOITATION_DETAILS } from "@/constants/exploitation";
 import type { AlertRule, Schemas } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/counts";
 import { formatRelativeTime } from "@/lib/format/dates";
@@ -36,6 +37,7 @@ export function formatRuleSummary(rule: AlertRule, frameworkNames: string[]): st
     formatAlternatives(frameworkNames),
   ].filter(Boolean);
   const restrictions = [
+    rule.minExploitation && !rule.kevOnly && MIN_EXPLOITATION_DETAILS[rule.minExploitation].label,
     rule.minEpss !== null && `EPSS ${formatEpssThreshold(rule.minEpss)} or more`,
     rule.sourceIds.length > 0 && formatCount(rule.sourceIds.length, "source"),
     rule.excludeKeywords.length > 0 &&

@@ -1,3 +1,4 @@
+import { MIN_EXPLOITATION_DETAILS } from "@/constants/exploitation";
 import { MATCH_TYPE_DETAILS } from "@/constants/match-types";
 import { SEVERITY_LABELS } from "@/constants/severities";
 import { SOURCE_TYPE_LABELS } from "@/constants/source-types";
@@ -34,6 +35,13 @@ function listRangeFilters(filters: SearchFilters): ActiveFilter[] {
   const dateLabel = formatDateFilter(filters);
   if (dateLabel) {
     rangeFilters.push({ label: dateLabel, remainingFilters: setRecentDays(filters, undefined) });
+  }
+  if (filters.minExploitation) {
+    rangeFilters.push({
+      label: MIN_EXPLOITATION_DETAILS[filters.minExploitation].label,
+      remainingFilters: { ...filters, minExploitation: undefined },
+      featureId: "min_exploitation",
+    });
   }
   if (filters.minEpss) {
     rangeFilters.push({

@@ -54,6 +54,7 @@ export function removeLockedFilters(
     ...(isLocked("frameworks") && { framework: [], matchType: [] }),
     ...(isLocked("exclusions") && { excludeKeyword: [] }),
     ...(isLocked("min_epss") && { minEpss: undefined }),
+    ...(isLocked("min_exploitation") && { minExploitation: undefined }),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Context } from "../../context.ts";
+import type { Exploitation } from "../../lib/exploitation.ts";
 import { formatEpss } from "../../lib/format-epss.ts";
 import { getCvssSeverity, SEVERITY_LABELS } from "../../lib/severity.ts";
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
@@ -13,6 +14,13 @@ const FIELD_PHRASES: Record<KeywordField, string> = {
   summary: "in the summary",
   products: "in the affected products",
   cveIds: "among the CVEs",
+};
+
+const EXPLOITATION_REASONS: Record<Exploitation, { initial: string; changed: string }> = {
+  none: { initial: "New item", changed: "Updated" },
+  poc: { initial: "A proof of concept is public", changed: "Now has a public proof of concept" },
+  weaponized: { initial: "Metasploit has an exploit", changed: "Now has a Metasploit exploit" },
+  active: { initial: "Exploited in attacks", changed: "Now exploited in attacks" },
 };
 
 function describeSeverity({ severity, cvssScore }: MatchFields): string {
@@ -39,7 +47,9 @@ function getSourceName(sources: Sources, rule: RuleConditions, item: MatchFields
 
 /** Names the most specific condition of a rule without keywords. */
 function describeConditions(sources: Sources, rule: RuleConditions, item: MatchFields): string {
-  if (item.kev && (rule.kevOnly || rule.minEpss !== null)) return "Known exploited";
+  const isKevSufficient = rule.kevOnly || rule.minEpss !== null || rule.minExploitation !== null;
+  if (item.kev && isKevSufficient) return "Known exploited";
+  if (rule.minExploitation !== null) return EXPLOITATION_REASONS[item.exploitation].initial;
   if (rule.minEpss !== null && item.epss !== null) {
     return `EPSS ${formatEpss(item.epss)}, at or above your ${formatThreshold(rule.minEpss)}`;
   }
@@ -56,6 +66,9 @@ function describeFieldChange(
   current: MatchFields,
 ): string | null {
   if (!FIELD_CONDITIONS.kev(rule, previous)) return "Now known exploited";
+  if (!FIELD_CONDITIONS.exploitation(rule, previous)) {
+    return current.kev ? "Now known exploited" : EXPLOITATION_REASONS[current.exploitation].changed;
+  }
   if (rule.minEpss !== null && !FIELD_CONDITIONS.epss(rule, previous)) {
     return current.kev ? "Now known exploited" : `EPSS passed ${formatThreshold(rule.minEpss)}`;
   }

@@ -4,6 +4,7 @@ import { mapValues, pick } from "es-toolkit";
 import { cleanText } from "../../lib/plain-text.ts";
 import { buildHeadline } from "./build-headline.ts";
 import type { CveRecord } from "./cve-record.ts";
+import { listExploitEvidence } from "./exploit-evidence.ts";
 import { isWordPressExtension, readProducts, readStatedProducts } from "./read-products.ts";
 import { selectScore } from "./select-score.ts";
 import { type CveRow, cves } from "./tables.ts";
@@ -67,5 +68,6 @@ export function deriveCve({ cve, record }: CveInputs): CveRow {
   return {
     ...cve,
     ...(record && deriveRecordColumns(cve, record)),
+    exploitation: listExploitEvidence(cve, record)[0]?.level ?? "none",
   };
 }

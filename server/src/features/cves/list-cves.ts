@@ -4,7 +4,11 @@ import { upperFirst } from "es-toolkit";
 import type { Executor } from "../../db/database.ts";
 import { getCvssSeverity } from "../../lib/severity.ts";
 import { epssScores } from "../epss/tables.ts";
+import type { CveRecord } from "./cve-record.ts";
+import { listExploitEvidence } from "./exploit-evidence.ts";
 import { loadItemRatings } from "./item-ratings.ts";
+import { listKnownNames } from "./known-names.ts";
+import { loadMergedRecords } from "./load-records.ts";
 import { getAffectedProducts } from "./products.ts";
 import { decideRating, type Rating, UNRATED } from "./rating.ts";
 import type { Cve } from "./schemas.ts";
@@ -22,7 +26,7 @@ function toWeakness(id: string): Cve["weakness"] {
   return { id, name: name && upperFirst(name) };
 }
 
-function toCve({ id, record, epss }: JoinedCveRow, itemRating: Rating = UNRATED): Cve {
+function toCve({ id, record, epss }: JoinedCveRow, mergedRecord: CveRecord | null, itemRating: Rating = UNRATED): Cve {
   const { cvssScore = null, kev = false } = record ?? {};
   return {
     id,
@@ -40,6 +44,9 @@ function toCve({ id, record, epss }: JoinedCveRow, itemRating: Rating = UNRATED)
     epssPercentile: epss?.percentile ?? null,
     epssDate: epss?.scoreDate ?? null,
     affectedProducts: record ? getAffectedProducts(record) : [],
+    knownAs: listKnownNames(id),
+    exploitation: record?.exploitation ?? "none",
+    exploitationEvidence: record ? listExploitEvidence(record, mergedRecord) : [],
     kev,
     kevDateAdded: record?.kevDateAdded ?? null,
     kevDueDate: record?.kevDueDate ?? null,
@@ -77,5 +84,6 @@ export async function listCves(
     executor,
     unscoredRows.map(({ id }) => id),
   );
-  return rows.map((row) => toCve(row, itemRatings.get(row.id)));
+  const mergedRecords = await loadMergedRecords(executor, rows.map(({ id }) => id));
+  return rows.map((row) => toCve(row, mergedRecords.get(row.id) ?? null, itemRatings.get(row.id)));
 }

@@ -1,6 +1,10 @@
+import { z } from "zod";
+
 import { defineRoute, type Route } from "../../http/route.ts";
 import { getCve } from "./get-cve.ts";
 import { cveParamsSchema, cveSchema } from "./schemas.ts";
+import { timelineEventSchema } from "./timeline-event.ts";
+import { getTimeline } from "./timeline.ts";
 
 const getCveRoute = defineRoute({
   method: "get",
@@ -12,4 +16,14 @@ const getCveRoute = defineRoute({
   handle: ({ context, params }) => getCve(context.db, params.id),
 });
 
-export const cveRoutes: Route[] = [getCveRoute];
+const getTimelineRoute = defineRoute({
+  method: "get",
+  path: "/cves/{id}/timeline",
+  operationId: "getCveTimeline",
+  summary: "List what happened to a CVE, newest first",
+  params: cveParamsSchema,
+  response: z.object({ events: z.array(timelineEventSchema) }).meta({ id: "CveTimeline" }),
+  handle: async ({ context, params }) => ({ events: await getTimeline(context.db, params.id) }),
+});
+
+export const cveRoutes: Route[] = [getCveRoute, getTimelineRoute];

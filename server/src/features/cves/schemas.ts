@@ -1,6 +1,8 @@
 import { z } from "zod";
 
+import { exploitationSchema } from "../../lib/exploitation.ts";
 import { severitySchema } from "../../lib/severity.ts";
+import { exploitEvidenceSchema } from "./exploit-evidence.ts";
 
 export const cveIdSchema = z
   .string()
@@ -37,6 +39,9 @@ export const cveSchema = z
     epssPercentile: z.number().nullable(),
     epssDate: z.string().nullable(),
     affectedProducts: z.array(affectedProductSchema),
+    knownAs: z.array(z.string()).describe("Well-known names, such as `Log4Shell`."),
+    exploitation: exploitationSchema,
+    exploitationEvidence: z.array(exploitEvidenceSchema).describe("The strongest first."),
     kev: z.boolean(),
     kevDateAdded: z.string().nullable(),
     kevDueDate: z.string().nullable(),

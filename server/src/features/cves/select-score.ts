@@ -13,11 +13,15 @@ const UUID_PATTERN = /^[\da-f-]{36}$/;
 
 export type CvssFields = Pick<CveRow, "cvssScore" | "cvssVector" | "cvssVersion" | "cvssScorer">;
 
-function getScorerName(scorer: string, assigner: string): string {
-  const name = scorer.slice(scorer.indexOf("@") + 1);
-  const role = scorer === assigner ? "CNA" : "Third party";
+/** Returns the display name of a record's scorer or assigner, or null for an unknown UUID. */
+export function findOrganizationName(identifier: string): string | null {
+  const name = identifier.slice(identifier.indexOf("@") + 1);
   const isUnnamed = name === "" || UUID_PATTERN.test(name);
-  return SCORER_NAMES.get(name.toLowerCase()) ?? (isUnnamed ? role : name.replaceAll("_", " "));
+  return SCORER_NAMES.get(name.toLowerCase()) ?? (isUnnamed ? null : name.replaceAll("_", " "));
+}
+
+function getScorerName(scorer: string, assigner: string): string {
+  return findOrganizationName(scorer) ?? (scorer === assigner ? "CNA" : "Third party");
 }
 
 function selectMetric(metrics: CvssMetric[]): CvssMetric | undefined {

@@ -9,12 +9,23 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { timestampColumn } from "../../db/columns.ts";
+import { EXPLOITATION_LEVELS } from "../../lib/exploitation.ts";
 import { type CveRecord, RECORD_ORIGINS } from "./cve-record.ts";
+import type { EventFields } from "./timeline-event.ts";
 
 export interface AffectedProduct {
   vendor: string;
   product: string;
   versions: string[];
+}
+
+/** A Metasploit exploit module. */
+export interface ExploitModule {
+  /** Within Metasploit's repository, with a leading slash. */
+  path: string;
+  name: string;
+  /** Null for a module that the first import found. */
+  firstSeenAt: string | null;
 }
 
 /** CISA states the `kev` columns, and `deriveCve` computes those that follow from the records. */
@@ -38,6 +49,10 @@ export const cves = pgTable("cves", {
   isAwaitingNvdCopy: boolean().notNull().default(false),
   /** When a lookup last asked NVD for this id. */
   nvdCheckedAt: timestampColumn(),
+  exploitation: text({ enum: EXPLOITATION_LEVELS }).notNull().default("none"),
+  exploitModules: jsonb().$type<ExploitModule[]>().notNull().default([]),
+  /** The timeline's events that the newest records do not show. */
+  observedEvents: jsonb().$type<EventFields[]>().notNull().default([]),
   kev: boolean().notNull().default(false),
   kevDateAdded: date(),
   kevDueDate: date(),

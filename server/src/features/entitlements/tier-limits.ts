@@ -10,6 +10,7 @@ const PRO_FEATURE_IDS = [
   "multiple_severities",
   "exclusions",
   "min_epss",
+  "min_exploitation",
   "kev_only",
   "product_keywords",
   "frameworks",

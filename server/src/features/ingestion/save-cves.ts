@@ -7,6 +7,7 @@ import type { CveRecord, RecordCopies, RecordOrigin } from "../cves/cve-record.t
 import { buildEmptyCve, deriveCve } from "../cves/derive-cve.ts";
 import { loadRecordCopies } from "../cves/load-records.ts";
 import { mergeRecords } from "../cves/merge-records.ts";
+import { addObservedEvents } from "../cves/observe-events.ts";
 import { cveRecords, type CveRow, cves } from "../cves/tables.ts";
 import { withItemWriteLock } from "../items/item-lock.ts";
 import { refreshItemsForCves } from "../items/refresh-items.ts";
@@ -111,9 +112,13 @@ async function saveRecordBatch(
   const drafts = newRecords.map((record) => {
     const { previous, cve, copies } = getDraft(record.id);
     const isAwaitingNvdCopy = cve.isAwaitingNvdCopy && origin !== "nvd";
+    // A silent import cannot tell when a record changed.
+    const observedEvents = options.shouldAlert
+      ? addObservedEvents(cve.observedEvents, copies, { origin, record }, context.clock.now())
+      : cve.observedEvents;
     return {
       previous,
-      cve: { ...cve, isAwaitingNvdCopy },
+      cve: { ...cve, isAwaitingNvdCopy, observedEvents },
       copies: { ...copies, [origin]: record },
     };
   });

@@ -1,5 +1,6 @@
 import { uniq, uniqBy } from "es-toolkit";
 
+import { findHighestExploitation } from "../../lib/exploitation.ts";
 import { truncateText } from "../../lib/plain-text.ts";
 import { decideRating, type Rating, UNRATED } from "../cves/rating.ts";
 import { matchFrameworks } from "../frameworks/match-frameworks.ts";
@@ -24,6 +25,7 @@ export type DerivedFields = Pick<
   | "severityBasis"
   | "cvssScore"
   | "epss"
+  | "exploitation"
   | "kev"
   | "kevDueDates"
   | "kevDueDate"
@@ -152,6 +154,7 @@ export function deriveItem(
     severityBasis,
     cvssScore,
     epss: findHighest(cves.map((cve) => cve.epss)),
+    exploitation: kev ? "active" : findHighestExploitation(cves.map((cve) => cve.exploitation)),
     kev,
     kevDueDates,
     kevDueDate: kevDueDates.at(-1) ?? null,

@@ -32,6 +32,7 @@ function toSearchDocument(item: ItemRow): typeof searchDocuments.$inferInsert {
       {
         cve: item.cveIds,
         severity: [item.severity],
+        exploitation: item.exploitation === "none" ? [] : [item.exploitation],
         source: item.sourceIds,
         tag: item.tags,
         framework: item.frameworkMatches.map((match) => `${match.id}/${match.matchType}`),

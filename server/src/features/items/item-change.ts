@@ -9,6 +9,7 @@ export const MATCH_FIELD_NAMES = [
   "severity",
   "cvssScore",
   "epss",
+  "exploitation",
   "kev",
   "frameworks",
 ] as const;

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { Context } from "../../context.ts";
+import { exploitationSchema } from "../../lib/exploitation.ts";
 import { severitySchema } from "../../lib/severity.ts";
 import { toUtcDate } from "../../lib/utc-date.ts";
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
@@ -30,6 +31,7 @@ export const itemSummarySchema = z
     cveIds: z.array(z.string()),
     frameworks: z.array(z.string()),
     frameworkNames: z.array(z.string()).describe("The short name of each of `frameworks`."),
+    exploitation: exploitationSchema,
     kev: z.boolean(),
     kevDueDates: z.array(z.string()).describe("The due dates of the item's CVEs, ascending."),
     kevDueDate: z
@@ -63,6 +65,7 @@ export const itemSummaryColumns = {
   tags: items.tags,
   cveIds: items.cveIds,
   frameworks: items.frameworks,
+  exploitation: items.exploitation,
   kev: items.kev,
   kevDueDates: items.kevDueDates,
   cvssScore: items.cvssScore,

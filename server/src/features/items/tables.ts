@@ -13,6 +13,7 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { timestampColumn } from "../../db/columns.ts";
+import { EXPLOITATION_LEVELS } from "../../lib/exploitation.ts";
 import { SEVERITIES } from "../../lib/severity.ts";
 import type { FrameworkMatch } from "../frameworks/schemas.ts";
 import { sources } from "../sources/tables.ts";
@@ -52,6 +53,7 @@ export const items = pgTable(
     severityBasis: text().notNull().default(""),
     cvssScore: doublePrecision(),
     epss: doublePrecision(),
+    exploitation: text({ enum: EXPLOITATION_LEVELS }).notNull().default("none"),
     kev: boolean().notNull().default(false),
     /** The distinct due dates of the item's CVEs, ascending. */
     kevDueDates: date().array().notNull().default([]),

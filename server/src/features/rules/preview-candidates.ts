@@ -3,6 +3,7 @@ import { maxBy, partition, uniq } from "es-toolkit";
 
 import type { Executor } from "../../db/database.ts";
 import { selectJsonObject } from "../../db/json-object.ts";
+import { listLevelsFrom } from "../../lib/exploitation.ts";
 import type { MatchFields } from "../items/item-change.ts";
 import { items } from "../items/tables.ts";
 import { parseKeyword } from "./keyword.ts";
@@ -59,6 +60,7 @@ function buildPrefilter(rule: RuleConditions): SQL | undefined {
     rule.severities.length > 0 ? inArray(items.severity, rule.severities) : undefined,
     rule.sourceIds.length > 0 ? arrayOverlaps(items.sourceIds, rule.sourceIds) : undefined,
     rule.frameworks.length > 0 ? arrayOverlaps(items.frameworks, rule.frameworks) : undefined,
+    rule.minExploitation ? inArray(items.exploitation, listLevelsFrom(rule.minExploitation)) : undefined,
     rule.kevOnly ? eq(items.kev, true) : undefined,
     rule.minEpss === null ? undefined : or(eq(items.kev, true), gte(items.epss, rule.minEpss)),
     keywordCount > 0 && keywordCount <= MAX_PREFILTER_KEYWORD_COUNT
@@ -86,6 +88,7 @@ export async function* loadPreviewCandidates(
     severity,
     cvssScore,
     epss,
+    exploitation: items.exploitation,
     kev,
     frameworks,
     ...(needsText ? { title, summary, productNames, cveIds } : EMPTY_KEYWORD_FIELDS),

@@ -48,6 +48,7 @@ function containsKeyword(keyword: string, texts: string[], cveIds: string[]) {
 function isReferenceMatch(rule: RuleConditions, item: MatchFields) {
   const allTexts = [item.title, item.summary, ...item.productNames];
   const keywordTexts = rule.productsOnly ? item.productNames : allTexts;
+  const levels = ["none", "poc", "weaponized", "active"];
   const isEmptyOr = <Value>(values: Value[], test: (value: Value) => boolean) =>
     values.length === 0 || values.some(test);
   return (
@@ -57,6 +58,7 @@ function isReferenceMatch(rule: RuleConditions, item: MatchFields) {
     isEmptyOr(rule.severities, (severity) => item.severity === severity) &&
     isEmptyOr(rule.frameworks, (id) => item.frameworks.includes(id)) &&
     (item.kev || !rule.kevOnly) &&
+    (item.kev || levels.indexOf(item.exploitation) >= levels.indexOf(rule.minExploitation ?? "none")) &&
     (item.kev || rule.minEpss === null || (item.epss ?? -1) >= rule.minEpss)
   );
 }

@@ -12,6 +12,7 @@ const EMPTY_ITEM: MatchFields = {
   severity: "high",
   cvssScore: null,
   epss: null,
+  exploitation: "none",
   kev: false,
   frameworks: [],
 };

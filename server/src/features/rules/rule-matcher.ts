@@ -1,5 +1,6 @@
 import { memoize } from "es-toolkit";
 
+import { isExploitationAtLeast } from "../../lib/exploitation.ts";
 import type { MatchFields } from "../items/item-change.ts";
 import { createKeywordIndex, type KeywordField, type KeywordHits } from "./keyword-index.ts";
 import { type Keyword, parseKeyword } from "./keyword.ts";
@@ -13,6 +14,7 @@ export type RuleConditions = Pick<
   | "sourceIds"
   | "severities"
   | "minEpss"
+  | "minExploitation"
   | "kevOnly"
   | "frameworks"
 >;
@@ -24,6 +26,7 @@ export const EMPTY_CONDITIONS: RuleConditions = {
   sourceIds: [],
   severities: [],
   minEpss: null,
+  minExploitation: null,
   kevOnly: false,
   frameworks: [],
 };
@@ -52,6 +55,9 @@ function allowsAny<Value>(allowedValues: Value[], values: Value[]): boolean {
 export const FIELD_CONDITIONS = {
   severity: (rule, item) => rule.severities.length === 0 || rule.severities.includes(item.severity),
   kev: (rule, item) => !rule.kevOnly || item.kev,
+  // A job that release 1.0.0 queued has `kev`, but no `exploitation`.
+  exploitation: (rule, item) =>
+    rule.minExploitation === null || item.kev || isExploitationAtLeast(item.exploitation, rule.minExploitation),
   epss: (rule, item) =>
     rule.minEpss === null || item.kev || (item.epss !== null && item.epss >= rule.minEpss),
   framework: (rule, item) => allowsAny(rule.frameworks, item.frameworks),

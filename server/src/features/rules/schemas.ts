@@ -1,6 +1,7 @@
 import { uniq } from "es-toolkit";
 import { z } from "zod";
 
+import { minExploitationSchema } from "../../lib/exploitation.ts";
 import { severitySchema } from "../../lib/severity.ts";
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
 import { normalizeKeywords, parseKeyword } from "./keyword.ts";
@@ -44,6 +45,7 @@ export const ruleConditionsSchema = z
       "Empty means all. The default is critical on the Free tier, and all on the others.",
     ),
     minEpss: z.number().min(0, MIN_EPSS_MESSAGE).max(1, MIN_EPSS_MESSAGE).nullable(),
+    minExploitation: minExploitationSchema.nullable(),
     kevOnly: z.boolean(),
     frameworks: createSetSchema(frameworkIdSchema),
   })
@@ -86,6 +88,7 @@ export const ruleSchema = z
     sourceIds: z.array(z.string()),
     severities: z.array(severitySchema),
     minEpss: z.number().nullable(),
+    minExploitation: minExploitationSchema.nullable(),
     kevOnly: z.boolean(),
     frameworks: z.array(z.string()),
     channels: z.array(channelSchema),

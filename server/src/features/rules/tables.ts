@@ -10,6 +10,7 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { timestampColumn } from "../../db/columns.ts";
+import { MIN_EXPLOITATION_LEVELS } from "../../lib/exploitation.ts";
 import { SEVERITIES } from "../../lib/severity.ts";
 import { users } from "../auth/tables.ts";
 import { teams } from "../orgs/tables.ts";
@@ -34,6 +35,7 @@ export const alertRules = pgTable(
     sourceIds: text().array().notNull().default([]),
     severities: text({ enum: SEVERITIES }).array().notNull().default([]),
     minEpss: doublePrecision(),
+    minExploitation: text({ enum: MIN_EXPLOITATION_LEVELS }),
     kevOnly: boolean().notNull().default(false),
     frameworks: text().array().notNull().default([]),
     channels: text({ enum: CHANNELS }).array().notNull().default(["push"]),

@@ -39,6 +39,7 @@ describe("limits", () => {
     [{ excludeKeywords: ["webinar"] }, "exclusions"],
     [{ productsOnly: true }, "product_keywords"],
     [{ minEpss: 0 }, "min_epss"],
+    [{ minExploitation: "poc" }, "min_exploitation"],
     [{ kevOnly: true }, "kev_only"],
     [{ frameworks: ["gdpr"] }, "frameworks"],
     [{ channels: ["email"] }, "digests"],

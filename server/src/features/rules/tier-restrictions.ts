@@ -23,6 +23,7 @@ export function requireRuleFeatures(tier: Tier, changes: RuleChanges): void {
     ["exclusions", changes.excludeKeywords?.length],
     ["product_keywords", changes.productsOnly],
     ["min_epss", typeof changes.minEpss === "number"],
+    ["min_exploitation", changes.minExploitation],
     ["kev_only", changes.kevOnly],
     ["frameworks", changes.frameworks?.length],
     ["digests", changes.channels?.includes("email")],

@@ -17,6 +17,7 @@ export function findLockedFeatureId(filters: SearchFilters, tier: Tier): Feature
     ["exclusions", filters.excludeKeyword.some((keyword) => keyword !== "")],
     ["frameworks", filters.framework.length > 0 || filters.matchType.length > 0],
     ["min_epss", Boolean(filters.minEpss)],
+    ["min_exploitation", filters.minExploitation !== undefined],
   ];
   return usage.find(([featureId, isUsed]) => isUsed && !hasFeature(tier, featureId))?.[0] ?? null;
 }

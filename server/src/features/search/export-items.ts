@@ -22,6 +22,7 @@ const CSV_COLUMNS = [
   "epss",
   "kev",
   "url",
+  "exploitation",
 ] as const;
 
 /** Returns the first 5,000 results of a search, in its order. */
@@ -45,6 +46,7 @@ export async function exportItems(
       epss: items.epss,
       kev: items.kev,
       url: items.url,
+      exploitation: items.exploitation,
     })
     .from(searchDocuments)
     .innerJoin(items, eq(items.id, searchDocuments.itemId))

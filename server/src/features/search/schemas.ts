@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { createRepeatedParamSchema } from "../../http/request-schemas.ts";
+import { minExploitationSchema } from "../../lib/exploitation.ts";
 import { severitySchema } from "../../lib/severity.ts";
 import { matchTypeSchema } from "../frameworks/schemas.ts";
 import { sourceTypeSchema } from "../sources/source-definition.ts";
@@ -37,6 +38,7 @@ export const searchFiltersSchema = z.object({
   matchType: createRepeatedParamSchema(matchTypeSchema),
   excludeKeyword: createRepeatedParamSchema(keywordSchema),
   minEpss: z.coerce.number().min(0).max(1).optional().describe("A probability, 0 to 1."),
+  minExploitation: minExploitationSchema.optional(),
   days: z.coerce.number().int().min(1).max(3650).optional().describe("The last N times 24 hours."),
   from: dateBoundSchema.optional(),
   to: dateBoundSchema.optional(),

@@ -93,6 +93,7 @@ test.each([
   [{ framework: "gdpr" }, "frameworks"],
   [{ matchType: "direct" }, "frameworks"],
   [{ minEpss: 0.5 }, "min_epss"],
+  [{ minExploitation: "poc" }, "min_exploitation"],
 ])("Free is refused %j", async (query, featureId) => {
   const freeUser = await createTestUser(server);
 

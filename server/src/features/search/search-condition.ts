@@ -1,6 +1,7 @@
 import { and, between, gte, lte, not, type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
+import { listLevelsFrom } from "../../lib/exploitation.ts";
 import { FRAMEWORK_IDS } from "../frameworks/frameworks.ts";
 import { matchTypeSchema } from "../frameworks/schemas.ts";
 import { getSeverityRank } from "../items/index-items.ts";
@@ -48,9 +49,11 @@ export function buildSearchCondition(
     (criteria.sourceType.length > 0 && sourceIds.length === 0);
   if (isUnsatisfiable) return sql`false`;
 
+  const exploitationLevels = criteria.minExploitation ? listLevelsFrom(criteria.minExploitation) : [];
   const requiredQueries = [
     ...terms.map(formatTermQuery),
     ...formatFacetQueries("severity", criteria.severity),
+    ...formatFacetQueries("exploitation", exploitationLevels),
     ...formatFacetQueries("source", sourceIds),
     ...formatFacetQueries("tag", criteria.tag),
     ...formatFacetQueries("framework", listFrameworkValues(criteria)),

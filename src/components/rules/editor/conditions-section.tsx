@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { ExploitationRow } from "@/components/rules/editor/exploitation-row";
 import { KeywordConflictWarning } from "@/components/rules/editor/keyword-conflict-warning";
 import { KeywordInput } from "@/components/rules/editor/keyword-input";
 import { OptionList, OptionListPlaceholder } from "@/components/rules/editor/option-list";
@@ -113,22 +114,14 @@ function FrameworksRow(): ReactElement {
 }
 
 export function ConditionsSection(): ReactElement {
-  const kevOnly = useRuleField("kevOnly");
   const productsOnly = useRuleField("productsOnly");
   return (
     <ListSection title="Narrow it down">
       <SourcesRow />
       <ExcludedKeywordsRow />
+      <ExploitationRow />
       <MinEpssRow />
       <FrameworksRow />
-      <PaidSwitchRow
-        featureId="kev_only"
-        title="Known exploited only"
-        icon="exploited"
-        iconTone="critical"
-        isOn={kevOnly.value}
-        onChange={kevOnly.setValue}
-      />
       <PaidSwitchRow
         featureId="product_keywords"
         title="Affected products only"

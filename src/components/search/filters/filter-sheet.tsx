@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { DateFilter } from "@/components/search/filters/date-filter";
 import { EpssFilter } from "@/components/search/filters/epss-filter";
 import { ExclusionFilter } from "@/components/search/filters/exclusion-filter";
+import { ExploitationFilter } from "@/components/search/filters/exploitation-filter";
 import { FrameworkFilter } from "@/components/search/filters/framework-filter";
 import { SeverityFilter } from "@/components/search/filters/severity-filter";
 import { SourceTypeFilter } from "@/components/search/filters/source-type-filter";
@@ -66,6 +67,7 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
       <SourceTypeFilter {...filterProps} />
       <DateFilter {...filterProps} />
       <TagFilter {...filterProps} />
+      <ExploitationFilter {...filterProps} />
       <EpssFilter {...filterProps} />
       <FrameworkFilter {...filterProps} />
       <ExclusionFilter

@@ -129,7 +129,9 @@ it("saves every Pro condition", async () => {
   await pressButton(/^Frameworks/);
   await pressCheckbox(/^PCI DSS/);
   await pressButton("Done");
-  await setSwitch("Known exploited only", true);
+  await pressButton(/^Exploitation/);
+  await pressCheckbox(/^Known exploited only/);
+  await pressButton("Done");
   await setSwitch("Affected products only", true);
   await pressButton("Save");
 

@@ -40,7 +40,7 @@ describe("on the Free tier", () => {
     ["Excluded keywords", "exclusions"],
     ["EPSS at least", "min_epss"],
     ["Frameworks", "frameworks"],
-    ["Known exploited only", "kev_only"],
+    ["Exploitation", "min_exploitation"],
     ["Affected products only", "product_keywords"],
     ["Email digest", "digests"],
     ["Team", "team_routing"],
@@ -135,9 +135,9 @@ describe("when the plan ends while the editor is open", () => {
   });
 
   it("saving asks before it drops a condition", async () => {
-    await editAndDowngrade(() => setSwitch("Known exploited only", true));
+    await editAndDowngrade(() => setSwitch("Affected products only", true));
 
-    expect(getDialog().getByText(/Without “Known exploited only”/)).toBeOnTheScreen();
+    expect(getDialog().getByText(/Without “Affected products only”/)).toBeOnTheScreen();
   });
 });
 

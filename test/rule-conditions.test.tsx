@@ -145,6 +145,16 @@ it("saves every Pro condition", async () => {
   });
 });
 
+it("an exploitation level replaces “Known exploited only”", async () => {
+  const { api } = await renderEditor({ tier: "pro", rule: buildRule({ kevOnly: true }) });
+  await pressButton(/^Exploitation/);
+  await pressCheckbox(/^Public exploit or worse/);
+  await pressButton("Done");
+  await pressButton("Save");
+
+  expect(api.state.rules[0]).toMatchObject({ minExploitation: "weaponized", kevOnly: false });
+});
+
 describe("the preview", () => {
   it("shows the count, the bars' text equivalent and the latest items", async () => {
     const preview = { ...buildRulePreview([4, 0, 12]), latestItems: [buildItem()] };

@@ -1,6 +1,6 @@
-import { isExploitationAtLeast } from "@/constants/exploitation";
 import { subHours } from "date-fns";
 
+import { isExploitationAtLeast } from "@/constants/exploitation";
 import { SEVERITIES } from "@/constants/severities";
 import type { OfflineItem, Schemas } from "@/lib/api/types";
 import { compareNewestFirst } from "@/lib/offline/offline-feed";
@@ -49,7 +49,8 @@ function passesFilters(item: OfflineItem, filters: SearchFilters): boolean {
     allowsAny(filters.severity, [item.severity]) &&
     allowsAny(filters.sourceType, item.sourceTypes) &&
     allowsAny(filters.tag, item.tags) &&
-    (!filters.minExploitation || isExploitationAtLeast(item.exploitation, filters.minExploitation)) &&
+    (!filters.minExploitation ||
+      isExploitationAtLeast(item.exploitation, filters.minExploitation)) &&
     (!filters.minEpss || (item.epss ?? 0) >= filters.minEpss) &&
     (!hasFrameworkFilter(filters) || listFrameworkMatches(item, filters).length > 0)
   );

@@ -21,7 +21,13 @@ const ADDED_FIELDS: FieldDefaults = {
   CoveredRule: () => ({ teamName: null }),
   Me: () => ({ isEmailConfirmed: true }),
   Source: ({ status }) => ({ delayKind: status === "delayed" ? "failing" : null }),
-  Cve: ({ kev, cvssSeverity }) => ({ severity: cvssSeverity ?? "unknown", severityBasis: "", knownAs: [], exploitation: kev ? "active" : "none", exploitationEvidence: [] }),
+  Cve: ({ kev, cvssSeverity }) => ({
+    severity: cvssSeverity ?? "unknown",
+    severityBasis: "",
+    knownAs: [],
+    exploitation: kev ? "active" : "none",
+    exploitationEvidence: [],
+  }),
 };
 
 /** Returns `stored` with the fields that the schema `name` has gained since it was written. */

@@ -33,7 +33,8 @@ const FIELD_FORMATTERS: { [Name in keyof RuleFields]: (value: RuleFields[Name]) 
       "any",
     )}`,
   minEpss: (minEpss) => `EPSS at least: ${minEpss === null ? "any" : formatEpssThreshold(minEpss)}`,
-  minExploitation: (level) => `Exploitation: ${level ? MIN_EXPLOITATION_DETAILS[level].label : "any"}`,
+  minExploitation: (level) =>
+    `Exploitation: ${level ? MIN_EXPLOITATION_DETAILS[level].label : "any"}`,
   kevOnly: (isOn) => `Known exploited only: ${isOn ? "on" : "off"}`,
   frameworks: (ids) => `Frameworks: ${formatChoiceCount(ids, "framework")}`,
   channels: (channels) =>

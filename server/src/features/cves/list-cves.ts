@@ -26,7 +26,11 @@ function toWeakness(id: string): Cve["weakness"] {
   return { id, name: name && upperFirst(name) };
 }
 
-function toCve({ id, record, epss }: JoinedCveRow, mergedRecord: CveRecord | null, itemRating: Rating = UNRATED): Cve {
+function toCve(
+  { id, record, epss }: JoinedCveRow,
+  mergedRecord: CveRecord | null,
+  itemRating: Rating = UNRATED,
+): Cve {
   const { cvssScore = null, kev = false } = record ?? {};
   return {
     id,
@@ -84,6 +88,9 @@ export async function listCves(
     executor,
     unscoredRows.map(({ id }) => id),
   );
-  const mergedRecords = await loadMergedRecords(executor, rows.map(({ id }) => id));
+  const mergedRecords = await loadMergedRecords(
+    executor,
+    rows.map(({ id }) => id),
+  );
   return rows.map((row) => toCve(row, mergedRecords.get(row.id) ?? null, itemRatings.get(row.id)));
 }

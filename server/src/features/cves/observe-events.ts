@@ -41,10 +41,7 @@ function findChanges(previous: CveRecord | null, current: CveRecord, now: Date):
 /** Keeps the newest score changes, and the first event of each other kind. */
 function limitEvents(events: EventFields[]): EventFields[] {
   const [scoreChanges, others] = partition(events, ({ kind }) => kind === "score_change");
-  return [
-    ...uniqBy(others, ({ kind }) => kind),
-    ...scoreChanges.slice(-MAX_SCORE_CHANGE_COUNT),
-  ];
+  return [...uniqBy(others, ({ kind }) => kind), ...scoreChanges.slice(-MAX_SCORE_CHANGE_COUNT)];
 }
 
 /**

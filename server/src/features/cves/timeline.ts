@@ -2,7 +2,6 @@ import { and, eq } from "drizzle-orm";
 import { orderBy } from "es-toolkit";
 
 import type { Executor } from "../../db/database.ts";
-import type { EpssChange } from "../items/entry.ts";
 import { itemCves, items } from "../items/tables.ts";
 import type { CveRecord } from "./cve-record.ts";
 import { buildEmptyCve } from "./derive-cve.ts";
@@ -69,27 +68,29 @@ function sortEvents(events: TimelineEvent[]): TimelineEvent[] {
   );
 }
 
-async function loadEpssChanges(executor: Executor, cveId: string): Promise<EpssChange[]> {
+async function loadEpssEvents(executor: Executor, cveId: string): Promise<TimelineEvent[]> {
   const rows = await executor
     .select({ epssChange: items.epssChange })
     .from(itemCves)
     .innerJoin(items, eq(items.id, itemCves.itemId))
     .where(and(eq(itemCves.cveId, cveId), eq(items.kind, "epss_increase")));
-  return rows.flatMap(({ epssChange }) => epssChange ?? []);
+  return rows
+    .flatMap(({ epssChange }) => epssChange ?? [])
+    .map(({ scoreDate, previousScore, score }) =>
+      buildEvent({ kind: "epss_increase", date: scoreDate, previousScore, score }),
+    );
 }
 
 export async function getTimeline(executor: Executor, cveId: string): Promise<TimelineEvent[]> {
-  const [[cve = buildEmptyCve(cveId)], records, epssChanges] = await Promise.all([
+  const [[cve = buildEmptyCve(cveId)], records, epssEvents] = await Promise.all([
     executor.select().from(cves).where(eq(cves.id, cveId)),
     loadMergedRecords(executor, [cveId]),
-    loadEpssChanges(executor, cveId),
+    loadEpssEvents(executor, cveId),
   ]);
   const record = records.get(cveId) ?? null;
   return sortEvents([
     ...listRecordEvents(cve, record),
     ...listEvidenceEvents(cve, record),
-    ...epssChanges.map(({ scoreDate, previousScore, score }) =>
-      buildEvent({ kind: "epss_increase", date: scoreDate, previousScore, score }),
-    ),
+    ...epssEvents,
   ]);
 }

@@ -60,7 +60,9 @@ function buildPrefilter(rule: RuleConditions): SQL | undefined {
     rule.severities.length > 0 ? inArray(items.severity, rule.severities) : undefined,
     rule.sourceIds.length > 0 ? arrayOverlaps(items.sourceIds, rule.sourceIds) : undefined,
     rule.frameworks.length > 0 ? arrayOverlaps(items.frameworks, rule.frameworks) : undefined,
-    rule.minExploitation ? inArray(items.exploitation, listLevelsFrom(rule.minExploitation)) : undefined,
+    rule.minExploitation
+      ? inArray(items.exploitation, listLevelsFrom(rule.minExploitation))
+      : undefined,
     rule.kevOnly ? eq(items.kev, true) : undefined,
     rule.minEpss === null ? undefined : or(eq(items.kev, true), gte(items.epss, rule.minEpss)),
     keywordCount > 0 && keywordCount <= MAX_PREFILTER_KEYWORD_COUNT

@@ -58,7 +58,8 @@ function isReferenceMatch(rule: RuleConditions, item: MatchFields) {
     isEmptyOr(rule.severities, (severity) => item.severity === severity) &&
     isEmptyOr(rule.frameworks, (id) => item.frameworks.includes(id)) &&
     (item.kev || !rule.kevOnly) &&
-    (item.kev || levels.indexOf(item.exploitation) >= levels.indexOf(rule.minExploitation ?? "none")) &&
+    (item.kev ||
+      levels.indexOf(item.exploitation) >= levels.indexOf(rule.minExploitation ?? "none")) &&
     (item.kev || rule.minEpss === null || (item.epss ?? -1) >= rule.minEpss)
   );
 }

@@ -57,7 +57,9 @@ export const FIELD_CONDITIONS = {
   kev: (rule, item) => !rule.kevOnly || item.kev,
   // A job that release 1.0.0 queued has `kev`, but no `exploitation`.
   exploitation: (rule, item) =>
-    rule.minExploitation === null || item.kev || isExploitationAtLeast(item.exploitation, rule.minExploitation),
+    rule.minExploitation === null ||
+    item.kev ||
+    isExploitationAtLeast(item.exploitation, rule.minExploitation),
   epss: (rule, item) =>
     rule.minEpss === null || item.kev || (item.epss !== null && item.epss >= rule.minEpss),
   framework: (rule, item) => allowsAny(rule.frameworks, item.frameworks),

@@ -49,7 +49,9 @@ export function buildSearchCondition(
     (criteria.sourceType.length > 0 && sourceIds.length === 0);
   if (isUnsatisfiable) return sql`false`;
 
-  const exploitationLevels = criteria.minExploitation ? listLevelsFrom(criteria.minExploitation) : [];
+  const exploitationLevels = criteria.minExploitation
+    ? listLevelsFrom(criteria.minExploitation)
+    : [];
   const requiredQueries = [
     ...terms.map(formatTermQuery),
     ...formatFacetQueries("severity", criteria.severity),

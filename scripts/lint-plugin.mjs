@@ -8,6 +8,7 @@ const FEATURE_ORDER = [
   "sources",
   "products",
   "cves",
+  "follows",
   "epss",
   "frameworks",
   "items",

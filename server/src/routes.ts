@@ -6,6 +6,7 @@ import { complianceRoutes } from "./features/compliance/routes.ts";
 import { cveRoutes } from "./features/cves/routes.ts";
 import { digestRoutes } from "./features/digests/routes.ts";
 import { epssRoutes } from "./features/epss/routes.ts";
+import { followRoutes } from "./features/follows/routes.ts";
 import { frameworkRoutes } from "./features/frameworks/routes.ts";
 import { itemRoutes } from "./features/items/routes.ts";
 import { legalRoutes } from "./features/legal/routes.ts";
@@ -24,6 +25,7 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...sourceRoutes,
   ...cveRoutes,
+  ...followRoutes,
   ...epssRoutes,
   ...frameworkRoutes,
   ...searchRoutes,

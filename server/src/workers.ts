@@ -1,6 +1,7 @@
 import { alertWorkers } from "./features/alerts/workers.ts";
 import { authWorkers } from "./features/auth/workers.ts";
 import { digestWorkers } from "./features/digests/workers.ts";
+import { followWorkers } from "./features/follows/workers.ts";
 import { ingestionWorkers } from "./features/ingestion/workers.ts";
 import { itemWorkers } from "./features/items/workers.ts";
 import { orgWorkers } from "./features/orgs/workers.ts";
@@ -10,6 +11,7 @@ import type { Worker } from "./jobs/worker.ts";
 
 export const workers: Worker[] = [
   ...authWorkers,
+  ...followWorkers,
   ...itemWorkers,
   ...searchWorkers,
   ...ruleWorkers,

@@ -9,6 +9,7 @@ const CVE_IDS = ["CVE-2026-1234", "CVE-2026-12345"];
 const WORDS = "ssh SSH Open sou rce RCE os OS café CAFÉ cafe cafe\u0301 C++ .NET 4".split(" ");
 const SEPARATORS = ["", " ", " ", "  ", "_", "\u00a0", "-", "‑", "–"];
 const SOURCE_IDS = ["news", "cert", "vendor"];
+const PRODUCT_IDS = ["fortios", "jenkins", "acme.gateway"];
 const FRAMEWORK_IDS = ["gdpr", "hipaa"];
 
 function createTextArbitrary(maxWordCount: number, separators: string[]) {
@@ -38,6 +39,8 @@ export const conditionsArbitrary = fc.record({
   keywords: keywordsArbitrary,
   excludeKeywords: createMostlyEmptyArbitrary(keywordsArbitrary, []),
   productsOnly: createMostlyEmptyArbitrary(fc.constant<boolean>(true), false),
+  productIds: createMostlyEmptyArbitrary(fc.subarray(PRODUCT_IDS), []),
+  includesFollowedProducts: fc.constant<boolean>(false),
   sourceIds: createMostlyEmptyArbitrary(fc.subarray(SOURCE_IDS), []),
   severities: createMostlyEmptyArbitrary(fc.subarray([...SEVERITIES]), []),
   minEpss: createMostlyEmptyArbitrary(epssArbitrary, null),
@@ -50,6 +53,7 @@ export const itemArbitrary = fc.record({
   title: textArbitrary,
   summary: textArbitrary,
   productNames: fc.array(createTextArbitrary(2, SEPARATORS), { maxLength: 3 }),
+  products: fc.subarray(PRODUCT_IDS.map((id) => ({ id, name: id }))),
   cveIds: fc.subarray(CVE_IDS),
   sourceIds: fc.subarray(SOURCE_IDS, { minLength: 1 }),
   severity: fc.constantFrom(...SEVERITIES),

@@ -11,6 +11,7 @@ interface FeedViewOption {
 /** The feed's views in menu order. */
 export const FEED_VIEWS: Record<FeedView, FeedViewOption> = {
   latest: { title: "Latest", icon: "feed", contentLabel: "Advisories and security news" },
+  my_products: { title: "My products", icon: "feed", contentLabel: "Flaws in what you run" },
   all_cves: { title: "All CVEs", icon: "vulnerability", contentLabel: "Newly published CVEs" },
   exploited: { title: "Exploited", icon: "exploited", contentLabel: "Flaws under known attack" },
   rising_epss: { title: "Rising EPSS", icon: "trendUp", contentLabel: "CVEs whose score goes up" },

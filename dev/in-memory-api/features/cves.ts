@@ -30,6 +30,7 @@ export function buildCve(overrides: Partial<Cve> = {}): Cve {
     knownAs: [],
     exploitation: "none",
     exploitationEvidence: [],
+    products: [],
     kev: false,
     kevDateAdded: null,
     kevDueDate: null,

@@ -22,6 +22,7 @@ export function buildItem(overrides: Partial<ItemDetail> = {}): ItemDetail {
     severity: "critical",
     tags: [],
     cveIds: [],
+    products: [],
     frameworks: [],
     frameworkNames: [],
     kev: false,
@@ -41,6 +42,7 @@ export function buildItem(overrides: Partial<ItemDetail> = {}): ItemDetail {
     feedViews: ["latest"],
     sourceTypes: ["international"],
     productNames: [],
+    productIds: [],
     ...overrides,
   };
 }

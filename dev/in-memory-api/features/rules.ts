@@ -14,6 +14,9 @@ export function buildRule(overrides: Partial<AlertRule> = {}): AlertRule {
     keywords: ["openssl"],
     excludeKeywords: [],
     productsOnly: false,
+    productIds: [],
+    products: [],
+    includesFollowedProducts: false,
     sourceIds: [],
     severities: ["critical"],
     minEpss: null,
@@ -64,7 +67,11 @@ export const ruleHandlers: Handlers<RulesState> = {
     return rule;
   },
   "POST /rules/preview": ({ state }) => state.rulePreview,
-  "GET /rules/suggestions": ({ state }) => ({ items: state.keywordSuggestions, nextCursor: null }),
+  "GET /rules/suggestions": ({ state }) => ({
+    items: state.keywordSuggestions,
+    nextCursor: null,
+    products: [],
+  }),
   "GET /rules/{id}": ({ state, params }) => findById(state.rules, params.id),
   "PATCH /rules/{id}": ({ state, params, body: { expected: _expected, ...changes } }) =>
     Object.assign(findById(state.rules, params.id), changes),

@@ -9,6 +9,7 @@ export const SAMPLE_TOKENS: Tokens = { accessToken: "access-token", refreshToken
 
 const PRO_FEATURE_IDS: FeatureId[] = [
   "more_rules",
+  "more_products",
   "rule_severities",
   "multiple_severities",
   "exclusions",
@@ -26,16 +27,24 @@ const PRO_FEATURE_IDS: FeatureId[] = [
 
 const PRO_LIMITS = {
   maxRules: 10,
+  maxFollowedProducts: 200,
   maxSavedSearches: 10,
   searchWindowDays: 90,
   featureIds: PRO_FEATURE_IDS,
 };
 
 const SAMPLE_LIMITS: Record<Tier, Me["limits"]> = {
-  free: { maxRules: 2, maxSavedSearches: 0, searchWindowDays: 30, featureIds: [] },
+  free: {
+    maxRules: 2,
+    maxFollowedProducts: 10,
+    maxSavedSearches: 0,
+    searchWindowDays: 30,
+    featureIds: [],
+  },
   pro: PRO_LIMITS,
   enterprise: {
     ...PRO_LIMITS,
+    maxFollowedProducts: 1000,
     featureIds: [...PRO_FEATURE_IDS, "organisation", "team_routing", "compliance_dashboard"],
   },
 };
@@ -48,6 +57,7 @@ export function createMe(tier: Tier): Me {
     createdAt: "2026-01-05T09:00:00.000Z",
     timezone: "UTC",
     pushEnabled: true,
+    hasSeenProductPicker: true,
     totpEnabled: false,
     backupCodesLeft: 0,
     orgId: null,

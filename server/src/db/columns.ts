@@ -1,6 +1,8 @@
-import { type PgTimestampBuilderInitial, timestamp } from "drizzle-orm/pg-core";
+import { customType, type PgTimestampBuilderInitial, timestamp } from "drizzle-orm/pg-core";
 
 /** Millisecond precision, so that a value survives the round trip through `Date` and cursors. */
 export function timestampColumn(): PgTimestampBuilderInitial<""> {
   return timestamp({ withTimezone: true, precision: 3 });
 }
+
+export const tsvectorColumn = customType<{ data: string }>({ dataType: () => "tsvector" });

@@ -38,3 +38,10 @@ export const COMPLIANCE_LIMIT = defineUsageLimit({
   perUser: { maxRunning: 2, maxWaiting: 30 },
   perProcess: { maxRunning: 4, maxWaiting: 100 },
 });
+
+export const PRODUCT_LIST_LIMIT = defineUsageLimit({
+  pluralName: "pasted lists",
+  maxPerUserPerMinute: 120,
+  perUser: { maxRunning: 1, maxWaiting: 3 },
+  perProcess: { maxRunning: 2, maxWaiting: 20 },
+});

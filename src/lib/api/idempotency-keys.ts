@@ -5,7 +5,11 @@ import { ApiError, isOutcomeUnknown } from "@/lib/api/errors";
 import type { paths } from "@/lib/api/schema";
 
 /** These are POST requests only because of the size of their input. */
-const READ_ONLY_PATHS: string[] = ["/items/offline", "/rules/preview"] satisfies (keyof paths)[];
+const READ_ONLY_PATHS: string[] = [
+  "/items/offline",
+  "/products/resolve",
+  "/rules/preview",
+] satisfies (keyof paths)[];
 
 interface Write {
   /** The method, URL and body. */

@@ -21,6 +21,11 @@ const FEATURE_OFFERS: Record<FeatureId, Offer> = {
     headline: "Make room for more rules",
     message: "Free has 2 alert rules. Sevline Pro has 10.",
   },
+  more_products: {
+    tier: "pro",
+    headline: "Follow everything you run",
+    message: "Free follows 10 products. Sevline Pro follows 200.",
+  },
   rule_severities: {
     tier: "pro",
     headline: "Alert on every severity",

@@ -9,21 +9,31 @@ type FieldDefaults = {
  * shown until the response is refreshed. `upgrade-responses.test.ts` names any field missing here.
  */
 const ADDED_FIELDS: FieldDefaults = {
-  AlertRule: () => ({ isPausedByPlan: false, minExploitation: null }),
+  AlertRule: () => ({
+    isPausedByPlan: false,
+    productIds: [],
+    products: [],
+    includesFollowedProducts: false,
+    minExploitation: null,
+  }),
   ItemSummary: ({ kev, kevDueDate }) => ({
     headline: null,
     titleCveId: null,
     publishedDate: null,
     kevDueDates: kevDueDate === null ? [] : [kevDueDate],
     epssChange: null,
+    products: [],
     exploitation: kev ? "active" : "none",
   }),
+  ItemDetail: () => ({ productIds: [] }),
+  TierLimits: ({ featureIds }) => ({ maxFollowedProducts: featureIds.length === 0 ? 10 : 200 }),
   CoveredRule: () => ({ teamName: null }),
-  Me: () => ({ isEmailConfirmed: true }),
+  Me: () => ({ isEmailConfirmed: true, hasSeenProductPicker: true }),
   Source: ({ status }) => ({ delayKind: status === "delayed" ? "failing" : null }),
   Cve: ({ kev, cvssSeverity }) => ({
     severity: cvssSeverity ?? "unknown",
     severityBasis: "",
+    products: [],
     knownAs: [],
     exploitation: kev ? "active" : "none",
     exploitationEvidence: [],

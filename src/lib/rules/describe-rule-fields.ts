@@ -26,6 +26,8 @@ const FIELD_FORMATTERS: { [Name in keyof RuleFields]: (value: RuleFields[Name]) 
   keywords: (keywords) => `Keywords: ${formatList(keywords.map(formatKeyword), "none")}`,
   excludeKeywords: (keywords) => `Excluded: ${formatList(keywords.map(formatKeyword), "none")}`,
   productsOnly: (isOn) => `Affected products only: ${isOn ? "on" : "off"}`,
+  productIds: (ids) => `Products: ${formatChoiceCount(ids, "product")}`,
+  includesFollowedProducts: (isOn) => `Products you follow: ${isOn ? "on" : "off"}`,
   sourceIds: (ids) => `Sources: ${formatChoiceCount(ids, "source")}`,
   severities: (severities) =>
     `Severity: ${formatList(

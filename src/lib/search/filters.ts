@@ -14,6 +14,7 @@ export interface SearchCriteria {
 export const EMPTY_FILTERS: SearchFilters = {
   severity: [],
   sourceType: [],
+  productId: [],
   tag: [],
   framework: [],
   matchType: [],

@@ -19,6 +19,7 @@ export const meSchema = z
     createdAt: z.date(),
     timezone: z.string(),
     pushEnabled: z.boolean(),
+    hasSeenProductPicker: z.boolean().describe("While false, the app asks what the user runs."),
     totpEnabled: z.boolean(),
     backupCodesLeft: z.int(),
     orgId: z.string().nullable(),

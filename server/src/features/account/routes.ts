@@ -27,15 +27,17 @@ const updateMeRoute = defineRoute({
   method: "patch",
   path: "/me",
   operationId: "updateMe",
-  summary: "Change the time zone or the push switch",
+  summary: "Change the time zone or the push switch, or record that the product picker was shown",
   body: z
     .object({
       timezone: timezoneSchema.optional(),
       pushEnabled: z.boolean().optional(),
+      hasSeenProductPicker: z.boolean().optional(),
       expected: expectedValuesSchema,
     })
     .refine(
-      ({ timezone, pushEnabled }) => timezone !== undefined || pushEnabled !== undefined,
+      ({ timezone, pushEnabled, hasSeenProductPicker }) =>
+        (timezone ?? pushEnabled ?? hasSeenProductPicker) !== undefined,
       "There is nothing to change.",
     ),
   response: meSchema,

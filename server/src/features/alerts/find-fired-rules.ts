@@ -16,7 +16,7 @@ export interface FiredRule {
   matchReason: string;
 }
 
-/** The rules that the item matches now, did not match before, and is not older than. */
+/** The rules that the item matches now and did not before, by no rule or follow newer than it. */
 export function findFiredRules(
   sources: Context["sources"],
   matchRules: RuleMatcher<ActiveRule>,
@@ -28,12 +28,12 @@ export function findFiredRules(
   if (fetchedTime - publishedTime > MAX_PUBLICATION_DELAY_MS) return [];
 
   const latestRuleTime = Math.min(fetchedTime, publishedTime + PUBLICATION_TOLERANCE_MS);
-  const previousMatches = previous && matchRules(previous);
-  return [...matchRules(current)]
+  const previousMatches = previous && matchRules(previous, latestRuleTime);
+  return [...matchRules(current, latestRuleTime)]
     .filter(([rule]) => rule.createdAt.getTime() <= latestRuleTime && !previousMatches?.has(rule))
-    .map(([rule, keywordMatch]) => ({
+    .map(([rule, match]) => ({
       rule,
       itemId,
-      matchReason: describeMatch(sources, rule, keywordMatch, change),
+      matchReason: describeMatch(sources, rule, match, change),
     }));
 }

@@ -1,3 +1,5 @@
+import { compact } from "es-toolkit";
+
 import type { Context } from "../../context.ts";
 import type { Exploitation } from "../../lib/exploitation.ts";
 import { formatEpss } from "../../lib/format-epss.ts";
@@ -5,9 +7,13 @@ import { getCvssSeverity, SEVERITY_LABELS } from "../../lib/severity.ts";
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
 import type { ItemChange, MatchFields } from "../items/item-change.ts";
 import type { KeywordField } from "../rules/keyword-index.ts";
-import { FIELD_CONDITIONS, type KeywordMatch, type RuleConditions } from "../rules/rule-matcher.ts";
+import type { ProductMatch } from "../rules/product-condition.ts";
+import { FIELD_CONDITIONS, type RuleConditions, type RuleMatch } from "../rules/rule-matcher.ts";
+import type { RuleRow } from "../rules/tables.ts";
 
 type Sources = Context["sources"];
+
+type DescribedRule = RuleConditions & Pick<RuleRow, "orgTeamId">;
 
 const FIELD_PHRASES: Record<KeywordField, string> = {
   title: "in the title",
@@ -82,18 +88,23 @@ function describeFieldChange(
   return null;
 }
 
+function describeProduct({ name, isFollowed }: ProductMatch, { orgTeamId }: DescribedRule): string {
+  if (!isFollowed) return `Affects ${name}`;
+  // A team's reason is also posted to its Slack and Teams channels.
+  return orgTeamId === null ? `You follow ${name}` : `Your organisation follows ${name}`;
+}
+
 /** Says, in the reader's words, why `change` made `rule` fire. */
 export function describeMatch(
   sources: Sources,
-  rule: RuleConditions,
-  keywordMatch: KeywordMatch | null,
+  rule: DescribedRule,
+  { keyword, product }: RuleMatch,
   { previous, current }: ItemChange,
 ): string {
-  const keywordReason =
-    keywordMatch && `“${keywordMatch.label}” ${FIELD_PHRASES[keywordMatch.field]}`;
+  const fieldChange = previous && describeFieldChange(sources, rule, previous, current);
+  if (product) return compact([describeProduct(product, rule), fieldChange]).join(" · ");
+
+  const keywordReason = keyword && `“${keyword.label}” ${FIELD_PHRASES[keyword.field]}`;
   if (previous === null) return keywordReason ?? describeConditions(sources, rule, current);
-  return (
-    describeFieldChange(sources, rule, previous, current) ??
-    `Updated: ${keywordReason ?? "no longer mentions an excluded keyword"}`
-  );
+  return fieldChange ?? `Updated: ${keywordReason ?? "no longer mentions an excluded keyword"}`;
 }

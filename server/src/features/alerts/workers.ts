@@ -1,4 +1,5 @@
 import { defineWorker, type Worker } from "../../jobs/worker.ts";
+import { addMissingFields } from "../items/item-change.ts";
 import { getActiveRuleMatcher } from "../rules/active-rules.ts";
 import { createAlerts } from "./create-alerts.ts";
 import { deliverPushes } from "./deliver-pushes.ts";
@@ -19,7 +20,7 @@ export const alertWorkers: Worker[] = [
     pollingIntervalSeconds: 5,
     concurrency: 2,
     prepare: getActiveRuleMatcher,
-    handle: (context, { changes }) => matchItems(context, changes),
+    handle: (context, { changes }) => matchItems(context, changes.map(addMissingFields)),
   }),
   defineWorker({
     job: createAlertsJob,

@@ -23,6 +23,7 @@ export const users = pgTable("users", {
   /** An IANA time zone name. */
   timezone: text().notNull(),
   pushEnabled: boolean().notNull().default(true),
+  hasSeenProductPicker: boolean().notNull().default(false),
   createdAt: timestampColumn().notNull(),
 });
 

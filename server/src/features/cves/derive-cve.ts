@@ -4,6 +4,7 @@ import { mapValues, pick } from "es-toolkit";
 import { cleanText } from "../../lib/plain-text.ts";
 import { buildHeadline } from "./build-headline.ts";
 import type { CveRecord } from "./cve-record.ts";
+import { deriveProducts } from "./derive-products.ts";
 import { listExploitEvidence } from "./exploit-evidence.ts";
 import { isWordPressExtension, readProducts, readStatedProducts } from "./read-products.ts";
 import { selectScore } from "./select-score.ts";
@@ -69,5 +70,6 @@ export function deriveCve({ cve, record }: CveInputs): CveRow {
     ...cve,
     ...(record && deriveRecordColumns(cve, record)),
     exploitation: listExploitEvidence(cve, record)[0]?.level ?? "none",
+    products: deriveProducts(cve, record),
   };
 }

@@ -51,6 +51,7 @@ function toCve(
     knownAs: listKnownNames(id),
     exploitation: record?.exploitation ?? "none",
     exploitationEvidence: record ? listExploitEvidence(record, mergedRecord) : [],
+    products: record?.products ?? [],
     kev,
     kevDateAdded: record?.kevDateAdded ?? null,
     kevDueDate: record?.kevDueDate ?? null,

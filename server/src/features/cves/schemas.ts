@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { exploitationSchema } from "../../lib/exploitation.ts";
 import { severitySchema } from "../../lib/severity.ts";
+import { productRefsSchema } from "../products/schemas.ts";
 import { exploitEvidenceSchema } from "./exploit-evidence.ts";
 
 export const cveIdSchema = z
@@ -42,6 +43,7 @@ export const cveSchema = z
     knownAs: z.array(z.string()).describe("Well-known names, such as `Log4Shell`."),
     exploitation: exploitationSchema,
     exploitationEvidence: z.array(exploitEvidenceSchema).describe("The strongest first."),
+    products: productRefsSchema,
     kev: z.boolean(),
     kevDateAdded: z.string().nullable(),
     kevDueDate: z.string().nullable(),

@@ -10,6 +10,7 @@ import {
 
 import { timestampColumn } from "../../db/columns.ts";
 import { EXPLOITATION_LEVELS } from "../../lib/exploitation.ts";
+import type { ProductRef } from "../products/schemas.ts";
 import { type CveRecord, RECORD_ORIGINS } from "./cve-record.ts";
 import type { EventFields } from "./timeline-event.ts";
 
@@ -28,6 +29,8 @@ export interface ExploitModule {
   firstSeenAt: string | null;
 }
 
+export type CveProduct = Pick<AffectedProduct, "vendor"> & ProductRef;
+
 /** CISA states the `kev` columns, and `deriveCve` computes those that follow from the records. */
 export const cves = pgTable("cves", {
   id: text().primaryKey(),
@@ -43,6 +46,8 @@ export const cves = pgTable("cves", {
   /** A CWE id, such as `CWE-787`. */
   weaknessId: text(),
   affectedProducts: jsonb().$type<AffectedProduct[]>().notNull().default([]),
+  /** What the records and KEV name, resolved to product ids. */
+  products: jsonb().$type<CveProduct[]>().notNull().default([]),
   /** Null until a record is stored. */
   publishedAt: timestampColumn(),
   /** The columns hold NVD's data, but `cve_records` lacks the copy that they came from. */

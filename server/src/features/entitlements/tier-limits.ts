@@ -6,6 +6,7 @@ export type Tier = z.infer<typeof tierSchema>;
 
 const PRO_FEATURE_IDS = [
   "more_rules",
+  "more_products",
   "rule_severities",
   "multiple_severities",
   "exclusions",
@@ -32,6 +33,7 @@ export type FeatureId = z.infer<typeof featureIdSchema>;
 export const tierLimitsSchema = z
   .object({
     maxRules: z.int(),
+    maxFollowedProducts: z.int(),
     maxSavedSearches: z.int(),
     searchWindowDays: z.int(),
     featureIds: z.array(featureIdSchema).describe("The features that the tier unlocks."),
@@ -43,9 +45,19 @@ export type TierLimits = z.infer<typeof tierLimitsSchema>;
 const PAID_LIMITS = { maxRules: 10, maxSavedSearches: 10, searchWindowDays: 90 };
 
 export const TIER_LIMITS: Record<Tier, TierLimits> = {
-  free: { maxRules: 2, maxSavedSearches: 0, searchWindowDays: 30, featureIds: [] },
-  pro: { ...PAID_LIMITS, featureIds: [...PRO_FEATURE_IDS] },
-  enterprise: { ...PAID_LIMITS, featureIds: [...PRO_FEATURE_IDS, ...ENTERPRISE_FEATURE_IDS] },
+  free: {
+    maxRules: 2,
+    maxFollowedProducts: 10,
+    maxSavedSearches: 0,
+    searchWindowDays: 30,
+    featureIds: [],
+  },
+  pro: { ...PAID_LIMITS, maxFollowedProducts: 200, featureIds: [...PRO_FEATURE_IDS] },
+  enterprise: {
+    ...PAID_LIMITS,
+    maxFollowedProducts: 1000,
+    featureIds: [...PRO_FEATURE_IDS, ...ENTERPRISE_FEATURE_IDS],
+  },
 };
 
 export function hasFeature(tier: Tier, featureId: FeatureId): boolean {

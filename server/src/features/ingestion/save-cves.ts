@@ -9,6 +9,7 @@ import { loadRecordCopies } from "../cves/load-records.ts";
 import { mergeRecords } from "../cves/merge-records.ts";
 import { addObservedEvents } from "../cves/observe-events.ts";
 import { cveRecords, type CveRow, cves } from "../cves/tables.ts";
+import { linkCveProducts } from "../follows/link-cve-products.ts";
 import { withItemWriteLock } from "../items/item-lock.ts";
 import { refreshItemsForCves } from "../items/refresh-items.ts";
 import type { AlertOptions } from "../items/save-items.ts";
@@ -52,6 +53,7 @@ async function writeCves(
   const changedIds = changedRows.map(({ id }) => id);
 
   await upsertRows(tx, cves, ["id"], changedRows);
+  await linkCveProducts(tx, writes);
   await refreshItemsForCves(context, tx, changedIds, options);
   return writes.map(({ current }) => current);
 }

@@ -4,11 +4,12 @@ import { findHighestExploitation } from "../../lib/exploitation.ts";
 import { truncateText } from "../../lib/plain-text.ts";
 import { decideRating, type Rating, UNRATED } from "../cves/rating.ts";
 import { matchFrameworks } from "../frameworks/match-frameworks.ts";
+import { mergeProducts } from "../products/merge-products.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
 import type { CveFacts } from "./cve-facts.ts";
 import { buildCveTitle } from "./entry.ts";
 import { estimateSeverity } from "./estimate-severity.ts";
-import { FEED_VIEWS, type FeedView } from "./feed-views.ts";
+import { STORED_FEED_VIEWS, type StoredFeedView } from "./feed-views.ts";
 import { buildIncreaseText, type ItemText } from "./increase-text.ts";
 import type { ItemRow } from "./tables.ts";
 import { findTags } from "./tags.ts";
@@ -30,6 +31,7 @@ export type DerivedFields = Pick<
   | "kevDueDates"
   | "kevDueDate"
   | "productNames"
+  | "products"
   | "tags"
   | "frameworks"
   | "frameworkMatches"
@@ -102,9 +104,9 @@ function listFeedViews(
   { kind }: ItemContent,
   sources: SourceDefinition[],
   { severity, tags }: Pick<DerivedFields, "severity" | "tags">,
-): FeedView[] {
+): StoredFeedView[] {
   const isPerCveOnly = sources.every((source) => source.isPerCveFeed);
-  const isInView: Record<FeedView, boolean> = {
+  const isInView: Record<StoredFeedView, boolean> = {
     latest: !isPerCveOnly || severity === "critical",
     all_cves: kind === "cve_record" || sources.some((source) => source.isPerCveFeed),
     exploited: kind === "kev_listing",
@@ -113,7 +115,7 @@ function listFeedViews(
       sources.some((source) => source.type === "compliance") ||
       (kind === "article" && !isPerCveOnly && tags.includes("regulation")),
   };
-  return FEED_VIEWS.filter((feedView) => isInView[feedView]);
+  return STORED_FEED_VIEWS.filter((feedView) => isInView[feedView]);
 }
 
 /**
@@ -159,6 +161,7 @@ export function deriveItem(
     kevDueDates,
     kevDueDate: kevDueDates.at(-1) ?? null,
     productNames,
+    products: mergeProducts(cves.flatMap((cve) => cve.products)),
     tags,
     frameworks: frameworkMatches.map((match) => match.id),
     frameworkMatches,

@@ -1,7 +1,16 @@
 import { z } from "zod";
 
-export const FEED_VIEWS = ["latest", "all_cves", "exploited", "rising_epss", "regulatory"] as const;
+/** The views that are the same for every user, and that an item's row names. */
+export const STORED_FEED_VIEWS = [
+  "latest",
+  "all_cves",
+  "exploited",
+  "rising_epss",
+  "regulatory",
+] as const;
 
-export type FeedView = (typeof FEED_VIEWS)[number];
+export type StoredFeedView = (typeof STORED_FEED_VIEWS)[number];
 
-export const feedViewSchema = z.enum(FEED_VIEWS).meta({ id: "FeedView" });
+export const feedViewSchema = z
+  .enum([...STORED_FEED_VIEWS, "my_products"])
+  .meta({ id: "FeedView" });

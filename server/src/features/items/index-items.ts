@@ -8,7 +8,7 @@ import { TIER_LIMITS } from "../entitlements/tier-limits.ts";
 import { itemFrameworks } from "../frameworks/tables.ts";
 import { searchDocuments } from "../search/tables.ts";
 import { buildSearchVector } from "./search-text.ts";
-import type { ItemRow } from "./tables.ts";
+import { itemProducts, type ItemRow } from "./tables.ts";
 
 /** The earliest publication time that any tier can search. */
 export function getSearchIndexStart(now: Date): Date {
@@ -31,6 +31,7 @@ function toSearchDocument(item: ItemRow): typeof searchDocuments.$inferInsert {
       [item.title, item.summary, ...item.productNames, ...item.cveIds],
       {
         cve: item.cveIds,
+        product: item.products.map(({ id }) => id),
         severity: [item.severity],
         exploitation: item.exploitation === "none" ? [] : [item.exploitation],
         source: item.sourceIds,
@@ -50,14 +51,25 @@ function toFrameworkRows(item: ItemRow): (typeof itemFrameworks.$inferInsert)[] 
   }));
 }
 
-/** Deletes the search documents and framework rows of items, before they are indexed again. */
+function toProductRows(item: ItemRow): (typeof itemProducts.$inferInsert)[] {
+  return item.products.map(({ id }) => ({
+    itemId: item.id,
+    productId: id,
+    publishedAt: item.publishedAt,
+    severity: item.severity,
+    isNews: item.kind !== "epss_increase" && !item.feedViews.includes("all_cves"),
+  }));
+}
+
+/** Deletes the search, framework and product rows of items, before they are indexed again. */
 export async function unindexItems(executor: Executor, itemIds: string[]): Promise<void> {
   if (itemIds.length === 0) return;
   await executor.delete(searchDocuments).where(equalsAny(searchDocuments.itemId, itemIds));
   await executor.delete(itemFrameworks).where(equalsAny(itemFrameworks.itemId, itemIds));
+  await executor.delete(itemProducts).where(equalsAny(itemProducts.itemId, itemIds));
 }
 
-/** Writes the search documents and framework rows of items, in the transaction that wrote them. */
+/** Writes the search, framework and product rows of items, in the transaction that wrote them. */
 export async function indexItems(executor: Executor, rows: ItemRow[], now: Date): Promise<void> {
   const indexStart = getSearchIndexStart(now);
   const visibleRows = rows.filter((row) => !row.isHidden);
@@ -67,6 +79,8 @@ export async function indexItems(executor: Executor, rows: ItemRow[], now: Date)
   await upsertRows(executor, searchDocuments, ["itemId"], documents);
   const frameworkRows = visibleRows.flatMap(toFrameworkRows);
   await upsertRows(executor, itemFrameworks, ["itemId", "frameworkId"], frameworkRows);
+  const productRows = visibleRows.flatMap(toProductRows);
+  await upsertRows(executor, itemProducts, ["itemId", "productId"], productRows);
 }
 
 /** Rewrites the search vectors that differ from what the current tokeniser builds for `rows`. */

@@ -4,6 +4,7 @@ export const MATCH_FIELD_NAMES = [
   "title",
   "summary",
   "productNames",
+  "products",
   "cveIds",
   "sourceIds",
   "severity",
@@ -26,4 +27,16 @@ export interface ItemChange {
   /** Null for a new item. */
   previous: MatchFields | null;
   current: MatchFields;
+}
+
+/** The fields that a job lacks when an earlier release queued it. */
+const ADDED_FIELDS: Partial<MatchFields> = { products: [] };
+
+export function addMissingFields(change: ItemChange): ItemChange {
+  const { previous, current } = change;
+  return {
+    ...change,
+    previous: previous && { ...ADDED_FIELDS, ...previous },
+    current: { ...ADDED_FIELDS, ...current },
+  };
 }

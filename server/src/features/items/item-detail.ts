@@ -36,6 +36,7 @@ export const itemDetailSchema = z
     feedViews: z.array(feedViewSchema),
     sourceTypes: z.array(sourceTypeSchema),
     productNames: z.array(z.string()),
+    productIds: z.array(z.string()).describe("Of all affected products; `products` is bounded."),
   })
   .meta({ id: "ItemDetail" });
 
@@ -93,5 +94,6 @@ export async function getItemDetail(context: Context, itemId: string): Promise<I
     feedViews: item.feedViews,
     sourceTypes: uniq(item.sourceIds.flatMap((id) => context.sources.get(id)?.type ?? [])),
     productNames: item.productNames,
+    productIds: item.products.map(({ id }) => id),
   };
 }

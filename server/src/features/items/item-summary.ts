@@ -5,6 +5,7 @@ import { exploitationSchema } from "../../lib/exploitation.ts";
 import { severitySchema } from "../../lib/severity.ts";
 import { toUtcDate } from "../../lib/utc-date.ts";
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
+import { productRefsSchema } from "../products/schemas.ts";
 import { ITEM_KINDS } from "./entry.ts";
 import { type ItemRow, items } from "./tables.ts";
 
@@ -29,6 +30,7 @@ export const itemSummarySchema = z
     severity: severitySchema,
     tags: z.array(z.string()),
     cveIds: z.array(z.string()),
+    products: productRefsSchema,
     frameworks: z.array(z.string()),
     frameworkNames: z.array(z.string()).describe("The short name of each of `frameworks`."),
     exploitation: exploitationSchema,
@@ -64,6 +66,7 @@ export const itemSummaryColumns = {
   severity: items.severity,
   tags: items.tags,
   cveIds: items.cveIds,
+  products: items.products,
   frameworks: items.frameworks,
   exploitation: items.exploitation,
   kev: items.kev,

@@ -12,16 +12,18 @@ import {
   timeKeySchema,
 } from "../../http/pagination.ts";
 import { SEVERITIES, type Severity } from "../../lib/severity.ts";
-import type { FeedView } from "./feed-views.ts";
+import type { StoredFeedView } from "./feed-views.ts";
 import {
   type ItemSummary,
   type ItemSummaryRow,
   itemSummaryColumns,
   toItemSummary,
 } from "./item-summary.ts";
-import { itemCves, items } from "./tables.ts";
+import { itemCves, itemProducts, items } from "./tables.ts";
 
-type FeedQuery = PageQuery & { feedView: FeedView; severity: Severity[] };
+type FeedQuery = PageQuery & { feedView: StoredFeedView; severity: Severity[] };
+
+type ProductItemQuery = PageQuery & { severity?: Severity[]; isNewsOnly?: boolean };
 
 const NEWEST_FIRST = [desc(items.publishedAt), desc(items.id)];
 
@@ -84,6 +86,46 @@ export async function listFeedItems(
     severities: severity.length === 0 ? SEVERITIES : uniq(severity),
     rowCount: limit + 1,
   });
+  return buildItemPage(context, rows, limit);
+}
+
+/**
+ * Lists the visible items that affect one of `productIds`, newest first. It merges a page of each
+ * product, so its cost does not depend on how many items the products have.
+ */
+export async function listItemsForProducts(
+  context: Context,
+  productIds: string[],
+  { severity = [], isNewsOnly = false, cursor, limit }: ProductItemQuery,
+): Promise<Page<ItemSummary>> {
+  const { db } = context;
+  const { itemId, publishedAt } = itemProducts;
+  const key = decodeItemCursor(cursor);
+  const productPage = db
+    .select({ itemId, publishedAt })
+    .from(itemProducts)
+    .where(
+      and(
+        eq(itemProducts.productId, sql`requested.id`),
+        sql`${[publishedAt, itemId]} < ${[key.publishedAt, key.id]}`,
+        severity.length > 0 ? inArray(itemProducts.severity, severity) : undefined,
+        isNewsOnly ? eq(itemProducts.isNews, true) : undefined,
+      ),
+    )
+    .orderBy(desc(publishedAt), desc(itemId))
+    .limit(limit + 1)
+    .as("product_page");
+  const pageIds = db
+    .selectDistinctOn([productPage.publishedAt, productPage.itemId], { id: productPage.itemId })
+    .from(sql`unnest(${sql.param(productIds)}::text[]) as requested(id)`)
+    .crossJoinLateral(productPage)
+    .orderBy(desc(productPage.publishedAt), desc(productPage.itemId))
+    .limit(limit + 1);
+  const rows = await db
+    .select(itemSummaryColumns)
+    .from(items)
+    .where(sql`${items.id} = any(array(${pageIds}))`)
+    .orderBy(...NEWEST_FIRST);
   return buildItemPage(context, rows, limit);
 }
 

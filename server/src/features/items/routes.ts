@@ -6,10 +6,13 @@ import { defineRoute, type Route } from "../../http/route.ts";
 import { severitySchema } from "../../lib/severity.ts";
 import { cveParamsSchema, cveSchema } from "../cves/schemas.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
+import { loadEffectiveFollows } from "../follows/effective-follows.ts";
+import { getProduct } from "../follows/load-products.ts";
+import { productParamsSchema } from "../follows/schemas.ts";
 import { feedViewSchema } from "./feed-views.ts";
 import { getItem, getItemDetail, itemDetailSchema, listItemCves } from "./item-detail.ts";
 import { itemSummarySchema } from "./item-summary.ts";
-import { listFeedItems, listItemsForCves } from "./list-items.ts";
+import { listFeedItems, listItemsForCves, listItemsForProducts } from "./list-items.ts";
 import { getOfflineItems, OFFLINE_ITEM_COUNT, offlineItemsSchema } from "./offline-items.ts";
 import { TAGS } from "./tags.ts";
 
@@ -23,9 +26,12 @@ const listItemsRoute = defineRoute({
     severity: createRepeatedParamSchema(severitySchema),
   }),
   response: createPageSchema(itemSummarySchema),
-  handle({ context, user, query }) {
+  async handle({ context, user, query: { feedView, ...query } }) {
     if (new Set(query.severity).size > 1) requireFeature(user.tier, "multiple_severities");
-    return listFeedItems(context, query);
+    if (feedView !== "my_products") return listFeedItems(context, { feedView, ...query });
+    const follows = await loadEffectiveFollows(context.db, user);
+    const productIds = follows.map(({ productId }) => productId);
+    return listItemsForProducts(context, productIds, query);
   },
 });
 
@@ -62,6 +68,20 @@ const listCveItemsRoute = defineRoute({
   handle: ({ context, params, query }) => listItemsForCves(context, [params.id], query),
 });
 
+const listProductItemsRoute = defineRoute({
+  method: "get",
+  path: "/products/{id}/items",
+  operationId: "listProductItems",
+  summary: "List a product's news, advisories and KEV listings, newest first",
+  params: productParamsSchema,
+  query: pageQuerySchema,
+  response: createPageSchema(itemSummarySchema),
+  async handle({ context, params, query }) {
+    const product = await getProduct(context.db, params.id);
+    return listItemsForProducts(context, [product.id], { isNewsOnly: true, ...query });
+  },
+});
+
 const syncOfflineItemsRoute = defineRoute({
   method: "post",
   path: "/items/offline",
@@ -86,6 +106,7 @@ export const itemRoutes: Route[] = [
   getItemRoute,
   listItemCvesRoute,
   listCveItemsRoute,
+  listProductItemsRoute,
   syncOfflineItemsRoute,
   listTagsRoute,
 ];

@@ -9,7 +9,14 @@ const MAX_WORD_LENGTH = 100;
 /** Letters and digits, with the suffix that distinguishes `C++` from `C#`. */
 const WORD_PATTERN = /[\p{L}\p{N}]+(?:\+\+|#(?![\p{L}\p{N}]))?/gu;
 
-export type FacetName = "cve" | "severity" | "exploitation" | "source" | "tag" | "framework";
+export type FacetName =
+  | "cve"
+  | "product"
+  | "severity"
+  | "exploitation"
+  | "source"
+  | "tag"
+  | "framework";
 
 /** Removes differences of case, accent and character width, and invisible characters. */
 export function normalizeSearchText(text: string): string {

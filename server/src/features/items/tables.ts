@@ -16,9 +16,10 @@ import { timestampColumn } from "../../db/columns.ts";
 import { EXPLOITATION_LEVELS } from "../../lib/exploitation.ts";
 import { SEVERITIES } from "../../lib/severity.ts";
 import type { FrameworkMatch } from "../frameworks/schemas.ts";
+import type { ProductRef } from "../products/schemas.ts";
 import { sources } from "../sources/tables.ts";
 import { type EpssChange, ITEM_KINDS } from "./entry.ts";
-import { FEED_VIEWS } from "./feed-views.ts";
+import { STORED_FEED_VIEWS } from "./feed-views.ts";
 
 export const items = pgTable(
   "items",
@@ -60,11 +61,13 @@ export const items = pgTable(
     /** The last of `kevDueDates`. The item is past due once it has passed. */
     kevDueDate: date(),
     productNames: text().array().notNull().default([]),
+    /** The affected products, curated ones first. `productNames` serves only keywords. */
+    products: jsonb().$type<ProductRef[]>().notNull().default([]),
     tags: text().array().notNull().default([]),
     frameworks: text().array().notNull().default([]),
     frameworkMatches: jsonb().$type<FrameworkMatch[]>().notNull().default([]),
     /** Empty for a hidden item. */
-    feedViews: text({ enum: FEED_VIEWS }).array().notNull().default([]),
+    feedViews: text({ enum: STORED_FEED_VIEWS }).array().notNull().default([]),
     /** True for the item of a rejected CVE or of a withdrawn KEV listing. */
     isHidden: boolean().notNull().default(false),
   },
@@ -73,7 +76,7 @@ export const items = pgTable(
     index("items_compliance_index")
       .on(table.publishedAt, table.id, table.frameworks, table.kevDueDate)
       .where(sql`${table.frameworks} <> '{}' and not ${table.isHidden}`),
-    ...FEED_VIEWS.map((feedView) =>
+    ...STORED_FEED_VIEWS.map((feedView) =>
       index(`items_${feedView}_index`)
         .on(table.severity, table.publishedAt, table.id)
         .where(sql.raw(`'${feedView}' = any(feed_views)`)),
@@ -126,6 +129,31 @@ export const itemCves = pgTable(
       .references(() => items.id, { onDelete: "cascade" }),
   },
   (table) => [primaryKey({ columns: [table.cveId, table.itemId] })],
+);
+
+/** `items.products` of visible items inverted, with all that a list of them filters and sorts by. */
+export const itemProducts = pgTable(
+  "item_products",
+  {
+    itemId: uuid()
+      .notNull()
+      .references(() => items.id, { onDelete: "cascade" }),
+    productId: text().notNull(),
+    publishedAt: timestampColumn().notNull(),
+    severity: text({ enum: SEVERITIES }).notNull(),
+    /** An article or a KEV listing, and not the record of a single CVE. */
+    isNews: boolean().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.itemId, table.productId] }),
+    index("item_products_newest_index").on(
+      table.productId,
+      table.publishedAt,
+      table.itemId,
+      table.severity,
+      table.isNews,
+    ),
+  ],
 );
 
 /** Progress of reclassification. Each subject has one row, for the version that is being applied. */

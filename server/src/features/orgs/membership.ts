@@ -3,8 +3,8 @@ import { eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { Executor, Transaction } from "../../db/database.ts";
 import { ApiError } from "../../http/api-error.ts";
+import { lockOrganisationOfUser } from "../entitlements/organisation-lock.ts";
 import { enqueueRuleLimitCheck } from "../rules/enforce-limits.ts";
-import { lockOrganisationOfUser } from "../rules/team-routing.ts";
 import type { OrgRole } from "./schemas.ts";
 import { orgMembers } from "./tables.ts";
 

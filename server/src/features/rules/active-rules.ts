@@ -7,13 +7,16 @@ import type { FieldValues } from "../../db/json-object.ts";
 import { type CachedQuery, type Partitions, refreshPartitions } from "../../db/query-cache.ts";
 import { type Tier, TIER_LIMITS } from "../entitlements/tier-limits.ts";
 import { hasOrgEntitlement, selectTier } from "../entitlements/tier.ts";
+import { selectEffectiveFollows, selectListId } from "../follows/effective-follows.ts";
 import { teams } from "../orgs/tables.ts";
+import type { ProductCondition } from "./product-condition.ts";
 import { createRuleMatcher, type RuleMatcher } from "./rule-matcher.ts";
 import { alertRules, type RuleRow } from "./tables.ts";
 import { restrictRule } from "./tier-restrictions.ts";
 
 /** An enabled rule as its tier leaves it. */
-export type ActiveRule = Omit<RuleRow, "enabled" | "isPausedByPlan" | "sequenceNumber">;
+export type ActiveRule = Omit<RuleRow, "enabled" | "isPausedByPlan" | "sequenceNumber"> &
+  ProductCondition;
 
 interface RuleCache {
   partitions: Partitions<ActiveRule>;
@@ -22,11 +25,21 @@ interface RuleCache {
 
 const ruleCaches = new WeakMap<Database, RuleCache>();
 
+const FOLLOW_LIST_ID = sql`coalesce(
+  (select ${teams.orgId} from ${teams} where ${teams.id} = ${alertRules.orgTeamId}),
+  ${selectListId(alertRules.ownerId)})`;
+
 /** Everything that an active rule depends on. The cache is validated against these values. */
 const RULE_INPUTS = {
   ...omit(getTableColumns(alertRules), ["enabled", "isPausedByPlan", "createdAt"]),
   createdTime: sql<number>`date_part('epoch', ${alertRules.createdAt}) * 1000`,
   tier: sql<Tier>`owners.tier`,
+  followTimes: sql<
+    ProductCondition["followTimes"]
+  >`case when ${alertRules.includesFollowedProducts} then (
+    select jsonb_object_agg(product_id, (date_part('epoch', created_at) * 1000)::bigint)
+    from ${selectEffectiveFollows(FOLLOW_LIST_ID, sql`owners.tier`)} as follows
+  ) end`,
 };
 
 function buildRuleQuery(now: Date): CachedQuery<typeof RULE_INPUTS> {

@@ -1,12 +1,15 @@
 import { and, arrayOverlaps, desc, eq, gte, inArray, or, type SQL, sql } from "drizzle-orm";
 import { maxBy, partition, uniq } from "es-toolkit";
 
+import { equalsAny } from "../../db/bulk-rows.ts";
 import type { Executor } from "../../db/database.ts";
 import { selectJsonObject } from "../../db/json-object.ts";
 import { listLevelsFrom } from "../../lib/exploitation.ts";
 import type { MatchFields } from "../items/item-change.ts";
-import { items } from "../items/tables.ts";
+import { itemProducts, items } from "../items/tables.ts";
+import type { ProductRef } from "../products/schemas.ts";
 import { parseKeyword } from "./keyword.ts";
+import { hasProductCondition } from "./product-condition.ts";
 import type { RuleConditions } from "./rule-matcher.ts";
 
 type PreviewCandidate = MatchFields & { id: string; publishedAtMs: number };
@@ -54,9 +57,16 @@ function mayContainKeyword(storedKeywords: string[]): SQL {
   );
 }
 
-function buildPrefilter(rule: RuleConditions): SQL | undefined {
+function affectsProduct(productIds: string[], from: Date): SQL {
+  return sql`${items.id} in (
+    select ${itemProducts.itemId} from ${itemProducts}
+    where ${equalsAny(itemProducts.productId, productIds)} and ${gte(itemProducts.publishedAt, from)})`;
+}
+
+function buildPrefilter(rule: RuleConditions, from: Date): SQL | undefined {
   const keywordCount = rule.keywords.length;
   return and(
+    hasProductCondition(rule) ? affectsProduct(rule.productIds, from) : undefined,
     rule.severities.length > 0 ? inArray(items.severity, rule.severities) : undefined,
     rule.sourceIds.length > 0 ? arrayOverlaps(items.sourceIds, rule.sourceIds) : undefined,
     rule.frameworks.length > 0 ? arrayOverlaps(items.frameworks, rule.frameworks) : undefined,
@@ -93,9 +103,14 @@ export async function* loadPreviewCandidates(
     exploitation: items.exploitation,
     kev,
     frameworks,
+    products: hasProductCondition(rule) ? items.products : sql<ProductRef[]>`'[]'::jsonb`,
     ...(needsText ? { title, summary, productNames, cveIds } : EMPTY_KEYWORD_FIELDS),
   });
-  const condition = and(gte(publishedAt, from), eq(items.isHidden, false), buildPrefilter(rule));
+  const condition = and(
+    gte(publishedAt, from),
+    eq(items.isHidden, false),
+    buildPrefilter(rule, from),
+  );
 
   let cursorCondition: SQL | undefined;
   do {

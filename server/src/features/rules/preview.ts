@@ -11,6 +11,7 @@ import type { Context } from "../../context.ts";
 import { getOnlyRow } from "../../db/database.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
 import { users } from "../auth/tables.ts";
+import { loadEffectiveFollows } from "../follows/effective-follows.ts";
 import { itemSummaryColumns, itemSummarySchema, toItemSummary } from "../items/item-summary.ts";
 import { items } from "../items/tables.ts";
 import { loadPreviewCandidates } from "./preview-candidates.ts";
@@ -62,7 +63,9 @@ export async function previewRule(
 ): Promise<z.infer<typeof rulePreviewSchema>> {
   const { db, clock } = context;
   const severities = restrictSeverities(user.tier, conditions.severities ?? []);
-  const rule = { ...EMPTY_CONDITIONS, ...conditions, severities };
+  const follows = conditions.includesFollowedProducts ? await loadEffectiveFollows(db, user) : [];
+  const productIds = [...(conditions.productIds ?? []), ...follows.map((row) => row.productId)];
+  const rule = { ...EMPTY_CONDITIONS, ...conditions, severities, productIds };
   const { timezone } = getOnlyRow(await db.select().from(users).where(eq(users.id, user.id)));
   const now = new TZDate(clock.now(), timezone);
   const start = startOfDay(subDays(now, PREVIEW_DAY_COUNT - 1));

@@ -4,6 +4,7 @@ import type { Context } from "../../context.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import { alerts } from "../alerts/tables.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
+import { loadProducts } from "../follows/load-products.ts";
 import { enforceRuleLimits } from "./enforce-limits.ts";
 import type { AlertRule } from "./schemas.ts";
 import { alertRules } from "./tables.ts";
@@ -33,8 +34,14 @@ export async function listRules(
     )
     .orderBy(alertRules.createdAt, alertRules.sequenceNumber);
 
+  const productsById = await loadProducts(
+    db,
+    rows.flatMap(({ productIds }) => productIds),
+  );
+
   return rows.map((row) => ({
     ...row,
+    products: row.productIds.flatMap((id) => productsById.get(id) ?? []),
     isLimited: row.orgTeamId === null && isRuleLimited(user.tier, row),
     isRouted: row.orgTeamId !== null,
   }));

@@ -6,11 +6,21 @@ import { idParamsSchema } from "../../http/request-schemas.ts";
 import { createRequestSignal } from "../../http/request-signal.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { PREVIEW_LIMIT } from "../../http/usage-limits.ts";
+import { productSuggestionSchema } from "../follows/schemas.ts";
+import { suggestProducts } from "../follows/suggest-products.ts";
 import { previewRule, rulePreviewSchema } from "./preview.ts";
 import { getRule, listRules } from "./read-rules.ts";
 import { ruleChangesSchema, ruleConditionsSchema, ruleInputSchema, ruleSchema } from "./schemas.ts";
 import { findSuggestions } from "./suggestions.ts";
-import { createRule, deleteRule, requireKnownSources, updateRule } from "./write-rules.ts";
+import {
+  createRule,
+  deleteRule,
+  requireKnownProducts,
+  requireKnownSources,
+  updateRule,
+} from "./write-rules.ts";
+
+const SUGGESTED_PRODUCT_COUNT = 3;
 
 const suggestionSchema = z
   .object({ name: z.string(), cveCount: z.int() })
@@ -36,8 +46,10 @@ const createRuleRoute = defineRoute({
   body: ruleInputSchema,
   response: ruleSchema,
   status: 201,
-  handle: async ({ context, user, body }) =>
-    getRule(context, user, await createRule(context, user, body)),
+  async handle({ context, user, body }) {
+    const input = await requireKnownProducts(context, body);
+    return getRule(context, user, await createRule(context, user, input));
+  },
 });
 
 const previewRuleRoute = defineRoute({
@@ -48,9 +60,10 @@ const previewRuleRoute = defineRoute({
   usageLimit: PREVIEW_LIMIT,
   body: ruleConditionsSchema,
   response: rulePreviewSchema,
-  handle({ context, user, body, response }) {
+  async handle({ context, user, body, response }) {
     requireKnownSources(context, body.sourceIds);
-    return previewRule(context, user, body, createRequestSignal(response));
+    const signal = createRequestSignal(response);
+    return previewRule(context, user, await requireKnownProducts(context, body), signal);
   },
 });
 
@@ -60,10 +73,14 @@ const listSuggestionsRoute = defineRoute({
   operationId: "listKeywordSuggestions",
   summary: "Suggest vendor and product names that start with the typed text",
   query: z.object({ q: z.string().max(200).default("") }),
-  response: createPageSchema(suggestionSchema),
-  async handle({ context, query }) {
-    return { items: await findSuggestions(context.db, query.q), nextCursor: null };
-  },
+  response: createPageSchema(suggestionSchema).extend({
+    products: z.array(productSuggestionSchema).describe("The products that the text names."),
+  }),
+  handle: async ({ context, query }) => ({
+    items: await findSuggestions(context.db, query.q),
+    nextCursor: null,
+    products: await suggestProducts(context.db, query.q, SUGGESTED_PRODUCT_COUNT),
+  }),
 });
 
 const getRuleRoute = defineRoute({
@@ -85,7 +102,8 @@ const updateRuleRoute = defineRoute({
   body: ruleChangesSchema.extend({ expected: expectedValuesSchema }),
   response: ruleSchema,
   async handle({ context, user, params, body: { expected, ...changes } }) {
-    await updateRule(context, user, params.id, changes, expected);
+    const input = await requireKnownProducts(context, changes);
+    await updateRule(context, user, params.id, input, expected);
     return getRule(context, user, params.id);
   },
 });

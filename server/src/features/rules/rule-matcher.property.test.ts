@@ -54,6 +54,7 @@ function isReferenceMatch(rule: RuleConditions, item: MatchFields) {
   return (
     isEmptyOr(rule.keywords, (keyword) => containsKeyword(keyword, keywordTexts, item.cveIds)) &&
     !rule.excludeKeywords.some((keyword) => containsKeyword(keyword, allTexts, item.cveIds)) &&
+    isEmptyOr(rule.productIds, (id) => item.products.some((product) => product.id === id)) &&
     isEmptyOr(rule.sourceIds, (id) => item.sourceIds.includes(id)) &&
     isEmptyOr(rule.severities, (severity) => item.severity === severity) &&
     isEmptyOr(rule.frameworks, (id) => item.frameworks.includes(id)) &&

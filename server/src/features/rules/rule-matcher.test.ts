@@ -7,6 +7,7 @@ const EMPTY_ITEM: MatchFields = {
   title: "",
   summary: "",
   productNames: [],
+  products: [],
   cveIds: [],
   sourceIds: ["news"],
   severity: "high",

@@ -1,9 +1,16 @@
-import { memoize } from "es-toolkit";
+import { memoize, partition } from "es-toolkit";
 
 import { isExploitationAtLeast } from "../../lib/exploitation.ts";
 import type { MatchFields } from "../items/item-change.ts";
 import { createKeywordIndex, type KeywordField, type KeywordHits } from "./keyword-index.ts";
 import { type Keyword, parseKeyword } from "./keyword.ts";
+import {
+  findProductMatch,
+  hasProductCondition,
+  listRuleProductIds,
+  type ProductCondition,
+  type ProductMatch,
+} from "./product-condition.ts";
 import type { RuleRow } from "./tables.ts";
 
 export type RuleConditions = Pick<
@@ -11,6 +18,8 @@ export type RuleConditions = Pick<
   | "keywords"
   | "excludeKeywords"
   | "productsOnly"
+  | "productIds"
+  | "includesFollowedProducts"
   | "sourceIds"
   | "severities"
   | "minEpss"
@@ -23,6 +32,8 @@ export const EMPTY_CONDITIONS: RuleConditions = {
   keywords: [],
   excludeKeywords: [],
   productsOnly: false,
+  productIds: [],
+  includesFollowedProducts: false,
   sourceIds: [],
   severities: [],
   minEpss: null,
@@ -36,10 +47,17 @@ export interface KeywordMatch {
   field: KeywordField;
 }
 
-/** The rules that match an item. The value is null for a rule without keywords. */
-export type RuleMatches<Rule> = Map<Rule, KeywordMatch | null>;
+/** Each field is null for a rule without that condition. */
+export interface RuleMatch {
+  keyword: KeywordMatch | null;
+  product: ProductMatch | null;
+}
 
-export type RuleMatcher<Rule> = (item: MatchFields) => RuleMatches<Rule>;
+/** Returns the rules that match `item`. Follows after `latestFollowTime` are ignored. */
+export type RuleMatcher<Rule> = (
+  item: MatchFields,
+  latestFollowTime?: number,
+) => Map<Rule, RuleMatch>;
 
 interface ParsedRule<Rule> {
   rule: Rule;
@@ -81,20 +99,41 @@ function findKeywordMatch(
   return null;
 }
 
-function groupByKeywordKey<Rule>(parsedRules: ParsedRule<Rule>[]): Map<string, ParsedRule<Rule>[]> {
-  const rulesByKey = new Map<string, ParsedRule<Rule>[]>();
-  for (const parsedRule of parsedRules) {
-    for (const { key } of parsedRule.keywords) {
-      const group = rulesByKey.get(key) ?? [];
-      group.push(parsedRule);
-      rulesByKey.set(key, group);
+function groupByKeys<Value>(
+  values: Value[],
+  listKeys: (value: Value) => string[],
+): Map<string, Value[]> {
+  const valuesByKey = new Map<string, Value[]>();
+  for (const value of values) {
+    for (const key of listKeys(value)) {
+      const group = valuesByKey.get(key) ?? [];
+      group.push(value);
+      valuesByKey.set(key, group);
     }
   }
-  return rulesByKey;
+  return valuesByKey;
 }
 
-/** Indexes `rules` by keyword, so that an item is tested only against rules that can match it. */
-export function createRuleMatcher<Rule extends RuleConditions>(rules: Rule[]): RuleMatcher<Rule> {
+function matchRule(
+  parsedRule: ParsedRule<RuleConditions>,
+  item: MatchFields,
+  hits: KeywordHits,
+  latestFollowTime: number,
+): RuleMatch | null {
+  const { rule, keywords, exclusions } = parsedRule;
+  if (!FIELD_PREDICATES.every((isSatisfied) => isSatisfied(rule, item))) return null;
+  if (exclusions.some(({ key }) => hits.has(key))) return null;
+  const keyword = findKeywordMatch(parsedRule, hits);
+  if (keywords.length > 0 && keyword === null) return null;
+  if (!hasProductCondition(rule)) return { keyword, product: null };
+  const product = findProductMatch(rule, item.products, latestFollowTime);
+  return product && { keyword, product };
+}
+
+/** Indexes `rules` by product or keyword, so that an item is tested only against likely ones. */
+export function createRuleMatcher<Rule extends RuleConditions & ProductCondition>(
+  rules: Rule[],
+): RuleMatcher<Rule> {
   const keywordCache = new Map<string, Keyword>();
   const parseKeywordOnce = memoize(parseKeyword, { cache: keywordCache });
   const parsedRules = rules.map((rule) => ({
@@ -103,21 +142,26 @@ export function createRuleMatcher<Rule extends RuleConditions>(rules: Rule[]): R
     exclusions: rule.excludeKeywords.map((keyword) => parseKeywordOnce(keyword)),
   }));
   const findKeywordHits = createKeywordIndex([...keywordCache.values()]);
-  const rulesByKey = groupByKeywordKey(parsedRules);
-  const rulesWithoutKeywords = parsedRules.filter(({ keywords }) => keywords.length === 0);
+  const [productRules, otherRules] = partition(parsedRules, ({ rule }) =>
+    hasProductCondition(rule),
+  );
+  const rulesByProductId = groupByKeys(productRules, ({ rule }) => listRuleProductIds(rule));
+  const rulesByKey = groupByKeys(otherRules, ({ keywords }) => keywords.map(({ key }) => key));
+  const unindexedRules = otherRules.filter(({ keywords }) => keywords.length === 0);
 
-  return (item) => {
+  return (item, latestFollowTime = Infinity) => {
     const hits = findKeywordHits(item);
-    const candidateGroups = [...hits.keys()].map((key) => rulesByKey.get(key) ?? []);
-    const matches: RuleMatches<Rule> = new Map();
-
-    for (const candidates of [rulesWithoutKeywords, ...candidateGroups]) {
+    const candidateGroups = [
+      unindexedRules,
+      ...[...hits.keys()].map((key) => rulesByKey.get(key) ?? []),
+      ...item.products.map(({ id }) => rulesByProductId.get(id) ?? []),
+    ];
+    const matches = new Map<Rule, RuleMatch>();
+    for (const candidates of candidateGroups) {
       for (const parsedRule of candidates) {
-        const { rule, keywords, exclusions } = parsedRule;
-        if (!FIELD_PREDICATES.every((isSatisfied) => isSatisfied(rule, item))) continue;
-        if (exclusions.some(({ key }) => hits.has(key))) continue;
-        const keywordMatch = findKeywordMatch(parsedRule, hits);
-        if (keywords.length === 0 || keywordMatch !== null) matches.set(rule, keywordMatch);
+        if (matches.has(parsedRule.rule)) continue;
+        const match = matchRule(parsedRule, item, hits, latestFollowTime);
+        if (match !== null) matches.set(parsedRule.rule, match);
       }
     }
     return matches;

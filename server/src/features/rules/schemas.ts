@@ -4,11 +4,13 @@ import { z } from "zod";
 import { minExploitationSchema } from "../../lib/exploitation.ts";
 import { severitySchema } from "../../lib/severity.ts";
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
+import { productIdSchema, productRefSchema } from "../products/schemas.ts";
 import { normalizeKeywords, parseKeyword } from "./keyword.ts";
 import { CHANNELS } from "./tables.ts";
 
 const MAX_NAME_LENGTH = 60;
 const MAX_KEYWORD_COUNT = 50;
+const MAX_PRODUCT_COUNT = 200;
 export const MAX_KEYWORD_LENGTH = 80;
 const NAME_REQUIRED_MESSAGE = "Give the rule a name.";
 const MIN_EPSS_MESSAGE = "The minimum EPSS must be between 0% and 100%.";
@@ -40,6 +42,13 @@ export const ruleConditionsSchema = z
     keywords: createKeywordsSchema("keywords"),
     excludeKeywords: createKeywordsSchema("excluded keywords"),
     productsOnly: z.boolean().describe("Matches `keywords` in the affected products only."),
+    productIds: z
+      .array(productIdSchema)
+      .overwrite(uniq)
+      .max(MAX_PRODUCT_COUNT, `A rule can have up to ${MAX_PRODUCT_COUNT} products.`),
+    includesFollowedProducts: z
+      .boolean()
+      .describe("Adds what the owner, or the team's organisation, follows to `productIds`."),
     sourceIds: createSetSchema(z.string()),
     severities: createSetSchema(severitySchema).describe(
       "Empty means all. The default is critical on the Free tier, and all on the others.",
@@ -85,6 +94,9 @@ export const ruleSchema = z
     keywords: z.array(z.string()),
     excludeKeywords: z.array(z.string()),
     productsOnly: z.boolean(),
+    productIds: z.array(z.string()),
+    products: z.array(productRefSchema).describe("`productIds` with their names."),
+    includesFollowedProducts: z.boolean(),
     sourceIds: z.array(z.string()),
     severities: z.array(severitySchema),
     minEpss: z.number().nullable(),

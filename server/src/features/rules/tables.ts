@@ -32,6 +32,9 @@ export const alertRules = pgTable(
     excludeKeywords: text().array().notNull().default([]),
     /** Restricts `keywords`, but not `excludeKeywords`, to the affected products. */
     productsOnly: boolean().notNull().default(false),
+    productIds: text().array().notNull().default([]),
+    /** Adds the products that the owner follows, or the team's organisation, to `productIds`. */
+    includesFollowedProducts: boolean().notNull().default(false),
     sourceIds: text().array().notNull().default([]),
     severities: text({ enum: SEVERITIES }).array().notNull().default([]),
     minEpss: doublePrecision(),

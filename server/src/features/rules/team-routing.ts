@@ -2,13 +2,7 @@ import { and, eq, inArray, isNotNull, isNull, type SQL, sql } from "drizzle-orm"
 
 import type { Executor, Transaction } from "../../db/database.ts";
 import { ApiError, createNotFoundError } from "../../http/api-error.ts";
-import {
-  organisations,
-  orgMembers,
-  teams,
-  WEBHOOK_CHANNELS,
-  type WebhookChannel,
-} from "../orgs/tables.ts";
+import { orgMembers, teams, WEBHOOK_CHANNELS, type WebhookChannel } from "../orgs/tables.ts";
 import { alertRules } from "./tables.ts";
 
 export const MAX_TEAM_RULES = 10;
@@ -30,19 +24,6 @@ export function isRuleEditableBy(userId: string): SQL {
   // Unlike `in (subquery)`, an array lets both sides of the `or` use an index.
   return sql`(${isPersonalRuleOf(userId)}
     or ${alertRules.orgTeamId} = any(array${selectAdminTeamIds(userId)}))`;
-}
-
-/** Serialises changes to the seats, roles, teams and rules of the user's organisation, if any. */
-export async function lockOrganisationOfUser(tx: Transaction, userId: string): Promise<void> {
-  const orgId = tx
-    .select({ id: orgMembers.orgId })
-    .from(orgMembers)
-    .where(eq(orgMembers.userId, userId));
-  await tx
-    .select()
-    .from(organisations)
-    .where(inArray(organisations.id, orgId))
-    .for("no key update");
 }
 
 /** Throws unless `userId` is an admin of the team's organisation and the team can take a rule. */

@@ -7,14 +7,16 @@ import { ApiError, createFieldError, createNotFoundError } from "../../http/api-
 import { type ExpectedValues, requireExpectedValues } from "../../http/edit-conflict.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
 import { users } from "../auth/tables.ts";
+import { lockOrganisationOfUser } from "../entitlements/organisation-lock.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
 import { type Tier, TIER_LIMITS } from "../entitlements/tier-limits.ts";
+import { requireKnownProductIds } from "../follows/load-products.ts";
 import { WEBHOOK_CHANNELS } from "../orgs/tables.ts";
 import { enforceRuleLimits } from "./enforce-limits.ts";
 import { eraseSharedRuleText } from "./erase-rule-text.ts";
 import type { RuleChanges, RuleInput } from "./schemas.ts";
 import { alertRules, type RuleRow } from "./tables.ts";
-import { isRuleEditableBy, lockOrganisationOfUser, requireRoutableTeam } from "./team-routing.ts";
+import { isRuleEditableBy, requireRoutableTeam } from "./team-routing.ts";
 import { hasWebhookChannel, requireRuleFeatures, restrictSeverities } from "./tier-restrictions.ts";
 
 /**
@@ -56,6 +58,15 @@ export function requireKnownSources(context: Context, sourceIds: string[] = []):
   const unknownId = sourceIds.find((id) => !context.sources.has(id));
   if (unknownId === undefined) return;
   throw createFieldError("sourceIds", `“${unknownId}” is not a source that Sevline follows.`);
+}
+
+/** Returns `input` with absorbed product ids replaced. Throws for an unknown id. */
+export async function requireKnownProducts<Input extends RuleChanges>(
+  { db }: Context,
+  input: Input,
+): Promise<Input> {
+  if (input.productIds === undefined) return input;
+  return { ...input, productIds: await requireKnownProductIds(db, "productIds", input.productIds) };
 }
 
 function requireTeamForWebhooks(changes: RuleChanges, teamId: string | null): void {

@@ -4,6 +4,7 @@ import { createRepeatedParamSchema } from "../../http/request-schemas.ts";
 import { minExploitationSchema } from "../../lib/exploitation.ts";
 import { severitySchema } from "../../lib/severity.ts";
 import { matchTypeSchema } from "../frameworks/schemas.ts";
+import { productIdSchema } from "../products/schemas.ts";
 import { sourceTypeSchema } from "../sources/source-definition.ts";
 
 const MAX_QUERY_LENGTH = 300;
@@ -33,6 +34,7 @@ const dateBoundSchema = z
 export const searchFiltersSchema = z.object({
   severity: createRepeatedParamSchema(severitySchema),
   sourceType: createRepeatedParamSchema(sourceTypeSchema),
+  productId: createRepeatedParamSchema(productIdSchema),
   tag: createRepeatedParamSchema(z.string()),
   framework: createRepeatedParamSchema(z.string()),
   matchType: createRepeatedParamSchema(matchTypeSchema),

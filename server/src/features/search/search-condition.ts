@@ -2,6 +2,7 @@ import { and, between, gte, lte, not, type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import { listLevelsFrom } from "../../lib/exploitation.ts";
+import { getCurrentProductId } from "../follows/load-products.ts";
 import { FRAMEWORK_IDS } from "../frameworks/frameworks.ts";
 import { matchTypeSchema } from "../frameworks/schemas.ts";
 import { getSeverityRank } from "../items/index-items.ts";
@@ -57,6 +58,7 @@ export function buildSearchCondition(
     ...formatFacetQueries("severity", criteria.severity),
     ...formatFacetQueries("exploitation", exploitationLevels),
     ...formatFacetQueries("source", sourceIds),
+    ...formatFacetQueries("product", criteria.productId.map(getCurrentProductId)),
     ...formatFacetQueries("tag", criteria.tag),
     ...formatFacetQueries("framework", listFrameworkValues(criteria)),
   ];

@@ -1,20 +1,9 @@
-import {
-  customType,
-  doublePrecision,
-  index,
-  jsonb,
-  pgTable,
-  smallint,
-  text,
-  uuid,
-} from "drizzle-orm/pg-core";
+import { doublePrecision, index, jsonb, pgTable, smallint, text, uuid } from "drizzle-orm/pg-core";
 
-import { timestampColumn } from "../../db/columns.ts";
+import { timestampColumn, tsvectorColumn } from "../../db/columns.ts";
 import { users } from "../auth/tables.ts";
 import { items } from "../items/tables.ts";
 import type { SearchFilters } from "./schemas.ts";
-
-const tsvector = customType<{ data: string }>({ dataType: () => "tsvector" });
 
 /** One row for each visible item within the longest search window. */
 export const searchDocuments = pgTable(
@@ -30,7 +19,7 @@ export const searchDocuments = pgTable(
     /** Higher is more severe. */
     severityRank: smallint().notNull(),
     /** The item's words and filter values, so that one index scan applies both. */
-    searchVector: tsvector().notNull(),
+    searchVector: tsvectorColumn().notNull(),
   },
   (table) => [
     index().using("gin", table.searchVector),

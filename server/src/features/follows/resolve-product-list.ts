@@ -1,0 +1,110 @@
+import { sql } from "drizzle-orm";
+import { compact, groupBy, uniq, uniqBy } from "es-toolkit";
+
+import type { Executor } from "../../db/database.ts";
+import { createFieldError } from "../../http/api-error.ts";
+import { findByName } from "../products/name-index.ts";
+import { removeParentheses } from "../products/name-key.ts";
+import { loadProducts } from "./load-products.ts";
+import { listReadings, splitEntries, splitVersion } from "./parse-product-list.ts";
+import { formatExactQuery } from "./product-vector.ts";
+import { MAX_LIST_LENGTH, type ResolvedList } from "./schemas.ts";
+import { isListedUncurated, suggestProducts } from "./suggest-products.ts";
+import { products } from "./tables.ts";
+
+const SUGGESTION_COUNT = 3;
+
+/** Each entry with suggestions costs a search. */
+const MAX_SUGGESTED_ENTRY_COUNT = 25;
+
+const CONJUNCTION_PATTERN = / (?:and|&|\+) |\//i;
+
+interface Recognition {
+  text: string;
+  productId: string;
+  version: string | null;
+}
+
+type FindProductId = (name: string) => string | undefined;
+
+function findCuratedId(name: string): string | undefined {
+  return (findByName("", name) ?? findByName("", removeParentheses(name)))?.id;
+}
+
+function recogniseEntry(text: string, findProductId: FindProductId): Recognition | undefined {
+  for (const { name, version } of listReadings(text)) {
+    const productId = findProductId(name);
+    if (productId !== undefined) return { text, productId, version };
+  }
+  return undefined;
+}
+
+/** "Jenkins and GitLab" is two entries, unless it is one product's name or names none. */
+function splitConjunction(text: string): string[] {
+  const parts = compact(text.split(CONJUNCTION_PATTERN).map((part) => part.trim()));
+  const isList =
+    findCuratedId(splitVersion(text).name) === undefined ||
+    parts.every((part) => recogniseEntry(part, findCuratedId));
+  const hasProduct = parts.some((part) => recogniseEntry(part, findCuratedId));
+  return isList && hasProduct && findCuratedId(text) === undefined ? parts : [text];
+}
+
+/** Finds an uncurated product for each of `names` that exactly one has. */
+async function createUncuratedFinder(executor: Executor, names: string[]): Promise<FindProductId> {
+  const { rows } = await executor.execute<{ query: string; id: string }>(sql`
+    select query, min(id) as id
+    from unnest(${sql.param(uniq(names.map(formatExactQuery)))}::text[]) as query
+    join ${products} on ${products.searchVector} @@ query::tsquery and ${isListedUncurated}
+    group by query having count(*) = 1`);
+  const idsByQuery = new Map(rows.map(({ query, id }) => [query, id]));
+  return (name) => idsByQuery.get(formatExactQuery(name));
+}
+
+async function recogniseEntries(executor: Executor, entries: string[]): Promise<Recognition[]> {
+  const otherNames = entries
+    .filter((text) => !recogniseEntry(text, findCuratedId))
+    .flatMap((text) => listReadings(text).map(({ name }) => name));
+  const findUncuratedId = await createUncuratedFinder(executor, otherNames);
+  return entries.flatMap(
+    (text) => recogniseEntry(text, findCuratedId) ?? recogniseEntry(text, findUncuratedId) ?? [],
+  );
+}
+
+/** One recognition for each product. Of several different versions it keeps none. */
+function mergeRecognitions(recognitions: Recognition[]): Recognition[] {
+  const groups = groupBy(recognitions, ({ productId }) => productId);
+  return uniqBy(recognitions, ({ productId }) => productId).map(({ productId }) => {
+    const group = groups[productId] ?? [];
+    const [version = null, ...otherVersions] = uniq(compact(group.map((entry) => entry.version)));
+    const text = group.map((entry) => entry.text).join(", ");
+    return { text, productId, version: otherVersions.length === 0 ? version : null };
+  });
+}
+
+/** Recognises only whole names. Any other entry is returned with what it could mean. */
+export async function resolveProductList(executor: Executor, list: string): Promise<ResolvedList> {
+  const distinctEntries = uniqBy(splitEntries(list), (text) => text.toLowerCase());
+  if (distinctEntries.length > MAX_LIST_LENGTH) {
+    const maxLength = MAX_LIST_LENGTH.toLocaleString("en");
+    throw createFieldError("text", `Paste up to ${maxLength} products at a time.`);
+  }
+  const entries = uniq(distinctEntries.flatMap(splitConjunction));
+  const recognitions = await recogniseEntries(executor, entries);
+  const productsById = await loadProducts(
+    executor,
+    recognitions.map(({ productId }) => productId),
+  );
+  const recognised = mergeRecognitions(recognitions).flatMap(({ productId, ...entry }) => {
+    const product = productsById.get(productId);
+    return product ? [{ product, ...entry }] : [];
+  });
+
+  const recognisedTexts = new Set(recognitions.map(({ text }) => text));
+  const unrecognised: ResolvedList["unrecognised"] = [];
+  for (const text of entries.filter((entry) => !recognisedTexts.has(entry))) {
+    const canSuggest = unrecognised.length < MAX_SUGGESTED_ENTRY_COUNT;
+    const suggestions = canSuggest ? await suggestProducts(executor, text, SUGGESTION_COUNT) : [];
+    unrecognised.push({ text, version: splitVersion(text).version, suggestions });
+  }
+  return { recognised, unrecognised };
+}

@@ -5,8 +5,12 @@ const MAX_WORD_LENGTH = 80;
 const MAX_MARK_COUNT = 30;
 const MARK_RUN_PATTERN = /\p{M}+/gu;
 
+/** Matches unless a text is single-spaced printable ASCII, like most fields of a CVE record. */
+const UNCLEAN_PATTERN = /[^ -~]| {2}|^ | $/;
+
 /** Collapses white space and removes what PostgreSQL rejects or a screen cannot show. */
 export function cleanText(text: string): string {
+  if (!UNCLEAN_PATTERN.test(text)) return text;
   return text
     .replace(/[^\P{Cc}\s]|[\p{Surrogate}\p{Bidi_Control}\u200b\ufeff]/gu, "")
     .replace(MARK_RUN_PATTERN, (marks) => [...marks].slice(0, MAX_MARK_COUNT).join(""))

@@ -2,12 +2,15 @@ import { z } from "zod";
 
 import { cleanText } from "../../lib/plain-text.ts";
 
+/** Unlike `Buffer.toString`, it removes a byte order mark. */
+const UTF8_DECODER = new TextDecoder();
+
 /** A string from a publisher, made storable and put on one line. */
 export const publishedTextSchema = z.string().transform(cleanText);
 
 export function parseJson(body: Buffer, documentName: string): unknown {
   try {
-    return JSON.parse(new TextDecoder().decode(body));
+    return JSON.parse(UTF8_DECODER.decode(body));
   } catch (error) {
     throw new Error(`${documentName} is not JSON, or is cut off`, { cause: error });
   }

@@ -20,8 +20,8 @@ export function createListSchema<Element>(
 ): z.ZodDefault<z.ZodType<Element[]>> {
   return z
     .array(elementSchema.nullable().catch(null))
+    .catch([])
     .transform((elements) => elements.filter((element) => element !== null))
-    .catch(() => [])
     .default(() => []);
 }
 
@@ -90,7 +90,8 @@ export const configurationsSchema: z.ZodType<CpeMatch[]> = createListSchema(
 ).transform((configurations) =>
   configurations
     .flatMap(({ nodes }) => nodes.flatMap(({ cpeMatch }) => cpeMatch))
-    .flatMap(({ vulnerable, ...match }) => (vulnerable ? [match] : [])),
+    .filter(({ vulnerable }) => vulnerable)
+    .map(({ vulnerable: _vulnerable, ...match }) => match),
 );
 
 const affectedVersionSchema = z.object({

@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 import { describe, expect, it } from "vitest";
 
-import { buildNvdPage } from "../../../../dev/nvd-api.ts";
+import { buildNvdPage, buildNvdRecord } from "../../../../dev/nvd-api.ts";
 import { isHistoryQuery, setUpNvdHost } from "../../../../test/nvd-host.ts";
 import { takeItemChanges } from "../../../../test/test-items.ts";
 import { setUpTestServer } from "../../../../test/test-server.ts";
@@ -32,6 +32,15 @@ describe("the history load", () => {
     expect(await countRecords()).toBe(5);
     expect(await listItemCveIds()).toEqual([]);
     expect(await takeItemChanges(server)).toEqual([]);
+  });
+
+  it("stores a page of several batches", async () => {
+    const records = addOldRecords(600).map(buildNvdRecord);
+    serveRecords((query) => (isHistoryQuery(query) ? { body: buildNvdPage(records) } : undefined));
+
+    await pollNvd();
+
+    expect(await countRecords()).toBe(600);
   });
 
   it("runs after every other pass", async () => {

@@ -1,6 +1,7 @@
 import { subHours } from "date-fns/subHours";
-import { partition } from "es-toolkit";
+import { noop, partition } from "es-toolkit";
 
+import type { CveRecord } from "../../cves/cve-record.ts";
 import { sumCounts } from "../importer.ts";
 import { saveRecords } from "../save-cves.ts";
 import type { NvdPass, NvdPoll } from "./nvd-poll.ts";
@@ -10,9 +11,10 @@ import { saveWindow } from "./window-pass.ts";
 import { MODIFICATIONS, VISIBILITY_DELAY_HOURS } from "./window-plans.ts";
 
 const PASS_ID = "history";
+const BATCH_SIZE = 250;
 
 /** A change that the sync has yet to read keeps its alert, which storing it silently would lose. */
-async function storeHistoryPage(poll: NvdPoll, { records }: NvdPage): Promise<void> {
+async function storeHistoryRecords(poll: NvdPoll, records: CveRecord[]): Promise<void> {
   const { context, cursor, isFirstImport } = poll;
   const syncedUntil = subHours(getWindow(cursor, MODIFICATIONS.id).end, VISIBILITY_DELAY_HOURS);
   const [recentRecords, pastRecords] = partition(
@@ -21,6 +23,26 @@ async function storeHistoryPage(poll: NvdPoll, { records }: NvdPage): Promise<vo
   );
   await saveRecords(context, "nvd", pastRecords, { shouldAlert: false });
   await saveRecords(context, "nvd", recentRecords, { shouldAlert: !isFirstImport });
+}
+
+/** Parses each batch while the database stores the previous one. */
+async function importHistoryPage(poll: NvdPoll, startIndex: number): Promise<NvdPage> {
+  const batch: CveRecord[] = [];
+  let previousWrite = Promise.resolve();
+
+  async function addRecord(record: CveRecord): Promise<void> {
+    if (batch.push(record) < BATCH_SIZE) return;
+    await previousWrite;
+    previousWrite = storeHistoryRecords(poll, batch.splice(0));
+    // The next `await` throws its error, which must not count as unhandled until then.
+    previousWrite.catch(noop);
+  }
+
+  const page = await poll.client
+    .fetchPage({ startIndex: String(startIndex) }, addRecord)
+    .finally(() => previousWrite);
+  await storeHistoryRecords(poll, batch);
+  return page;
 }
 
 /** Reads every record once, oldest first, and creates no item. */
@@ -36,12 +58,11 @@ export function createHistoryPass(poll: NvdPoll): NvdPass {
       };
       if (window.startIndex === null || isPaused) return null;
 
-      const page = await poll.client.fetchPage({ startIndex: String(window.startIndex) });
+      const page = await importHistoryPage(poll, window.startIndex);
       // An empty history is an outage, not the end of the load.
       isPaused = page.totalResults === 0;
       if (isPaused) return null;
 
-      await storeHistoryPage(poll, page);
       await saveWindow(poll, PASS_ID, window, page);
       return sumCounts({
         filtered: page.records.length,

@@ -6,7 +6,7 @@ import { getOnlyRow } from "../../../db/database.ts";
 import { HttpError } from "../../../gateways/http-error.ts";
 import type { SourceDefinition } from "../../sources/source-definition.ts";
 import { sources } from "../../sources/tables.ts";
-import { type NvdPage, parseNvdPage } from "./parse-nvd-page.ts";
+import { type NvdPage, parseNvdPage, type RecordListener } from "./parse-nvd-page.ts";
 
 /** A page holds up to 2,000 records, and one record can list a thousand CPEs. */
 const MAX_PAGE_BYTES = 200_000_000;
@@ -18,7 +18,7 @@ const API_KEY_RATE_FACTOR = 10;
 
 export interface NvdClient {
   /** Throws for an empty page before `totalResults`, which NVD serves under load. */
-  fetchPage(parameters: Record<string, string>): Promise<NvdPage>;
+  fetchPage(parameters: Record<string, string>, onRecord?: RecordListener): Promise<NvdPage>;
 }
 
 /** Reserves the source's next request time and waits for it. All clients and servers share it. */
@@ -57,7 +57,7 @@ export function createNvdClient(
   const apiKey = context.config.NVD_API_KEY;
 
   return {
-    async fetchPage(parameters) {
+    async fetchPage(parameters, onRecord) {
       const url = new URL(source.url);
       for (const [name, value] of Object.entries(parameters)) url.searchParams.set(name, value);
       if ("startIndex" in parameters) url.searchParams.set("resultsPerPage", String(PAGE_SIZE));
@@ -70,7 +70,7 @@ export function createNvdClient(
         });
       if (document === null) throw new Error("HTTP 304 for an unconditional request");
 
-      const page = await parseNvdPage(document.body);
+      const page = await parseNvdPage(document.body, onRecord);
       const startIndex = Number(parameters.startIndex ?? 0);
       if (page.recordCount === 0 && startIndex < page.totalResults) {
         throw new Error(

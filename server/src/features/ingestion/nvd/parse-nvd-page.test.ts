@@ -54,6 +54,27 @@ describe("parseNvdPage", () => {
   });
 });
 
+describe("a record's assessments and references", () => {
+  it("include its newest SSVC exploitation value", () => {
+    const ssvcV203 = [
+      { ssvcData: { timestamp: "2027-01-02T00:00:00Z", options: [{ exploitation: "active" }] } },
+      { ssvcData: { timestamp: "2027-01-01T00:00:00Z", options: [{ exploitation: "none" }] } },
+    ];
+    const cve = { ...buildNvdRecord(RECORD).cve, metrics: { ssvcV203 } };
+
+    expect(parseNvdRecords([{ cve }])).toMatchObject([{ ssvc: { exploitation: "active" } }]);
+  });
+
+  it("list a repeated URL once, with tags in the CVE List's spelling", () => {
+    const url = "https://acme.example/1";
+    const references = [{ url }, { url, tags: ["Vendor Advisory"] }];
+
+    expect(parseRecord({ references }).record.references).toEqual([
+      { url, tags: ["vendor-advisory"] },
+    ]);
+  });
+});
+
 describe("a record's score", () => {
   it("is NVD's own, even when another is higher", () => {
     const { cve } = parseRecord({ scores: [{ baseScore: 8.7, source: CNA }, { baseScore: 6.8 }] });

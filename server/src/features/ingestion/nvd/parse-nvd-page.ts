@@ -1,4 +1,3 @@
-import { uniqBy } from "es-toolkit";
 import { z } from "zod";
 
 import type { CveRecord } from "../../cves/cve-record.ts";
@@ -10,12 +9,15 @@ const DOCUMENT_NAME = "NVD response";
 /** Inside the response object and its `vulnerabilities`. */
 const RECORD_DEPTH = 2;
 
-const elementSchema = z.object({ cve: nvdRecordSchema });
+/** Compiled, because the history load validates 400,000 records. */
+const elementSchema = z.compile(z.object({ cve: nvdRecordSchema }), { strict: true });
 
 const envelopeSchema = z.object({
   totalResults: z.int().min(0),
   vulnerabilities: z.array(z.unknown()),
 });
+
+export type RecordListener = (record: CveRecord) => Promise<void>;
 
 export interface NvdPage {
   /** The number of records that match the query, on all pages. */
@@ -30,13 +32,23 @@ export function parseNvdRecords(elements: unknown[]): CveRecord[] {
   return parseValidElements(elements, elementSchema).map(({ cve }) => cve);
 }
 
-/** Throws when `body` is not a complete response of NVD's CVE API 2.0. */
-export async function parseNvdPage(body: ByteStream): Promise<NvdPage> {
-  const records: CveRecord[] = [];
+/**
+ * Throws when `body` is not a complete response of NVD's CVE API 2.0. `onRecord` receives each
+ * record as it arrives, and the download waits for it.
+ */
+export async function parseNvdPage(body: ByteStream, onRecord?: RecordListener): Promise<NvdPage> {
+  const recordsById = new Map<string, CveRecord>();
   let envelope: Buffer = Buffer.alloc(0);
   for await (const { kind, bytes } of splitJsonDocument(body, RECORD_DEPTH)) {
-    if (kind === "element") records.push(...parseNvdRecords([parseJson(bytes, DOCUMENT_NAME)]));
-    else envelope = bytes;
+    if (kind === "envelope") {
+      envelope = bytes;
+      break;
+    }
+    for (const record of parseNvdRecords([parseJson(bytes, DOCUMENT_NAME)])) {
+      if (recordsById.has(record.id)) continue;
+      recordsById.set(record.id, record);
+      await onRecord?.(record);
+    }
   }
   const { totalResults, vulnerabilities } = parseJsonDocument(
     envelope,
@@ -46,6 +58,6 @@ export async function parseNvdPage(body: ByteStream): Promise<NvdPage> {
   return {
     totalResults,
     recordCount: vulnerabilities.length,
-    records: uniqBy(records, ({ id }) => id),
+    records: [...recordsById.values()],
   };
 }

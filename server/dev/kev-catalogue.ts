@@ -9,6 +9,8 @@ export interface KevListing {
   requiredAction: string;
   dueDate: string;
   knownRansomwareCampaignUse: "Known" | "Unknown";
+  notes?: string;
+  cwes?: string[];
 }
 
 const DEFAULT_FIELDS: Omit<KevListing, "cveID"> = {

@@ -12,6 +12,7 @@ export function getDateDaysAgo(dayCount: number): string {
 export function buildCve(overrides: Partial<Cve> = {}): Cve {
   return {
     id: "CVE-2027-10001",
+    title: "Example Gateway: OS command injection",
     description: "A crafted request to the login page runs commands as root.",
     publishedAt: "2027-01-04T12:00:00.000Z",
     isRejected: false,
@@ -23,6 +24,10 @@ export function buildCve(overrides: Partial<Cve> = {}): Cve {
     cvssVersion: "3.1",
     cvssScorer: "NVD",
     weakness: { id: "CWE-78", name: "OS command injection" },
+    weaknesses: [{ id: "CWE-78", name: "OS command injection" }],
+    references: [],
+    solution: null,
+    workaround: null,
     epss: 0.842,
     epssPercentile: 0.994,
     epssDate: getDateDaysAgo(0),
@@ -35,6 +40,8 @@ export function buildCve(overrides: Partial<Cve> = {}): Cve {
     kevDateAdded: null,
     kevDueDate: null,
     kevRequiredAction: null,
+    kevLinks: [],
+    kevRemark: null,
     kevRansomware: null,
     ...overrides,
   };

@@ -1,4 +1,7 @@
+import { compact } from "es-toolkit";
+
 import type { Alert, Me, OfflineItem, Schemas } from "@/lib/api/types";
+import { formatProductName } from "@/lib/cves/cve-labels";
 
 type FieldDefaults = {
   [Name in keyof Schemas]?: (stored: Schemas[Name]) => Partial<Schemas[Name]>;
@@ -30,7 +33,14 @@ const ADDED_FIELDS: FieldDefaults = {
   CoveredRule: () => ({ teamName: null }),
   Me: () => ({ isEmailConfirmed: true, hasSeenProductPicker: true }),
   Source: ({ status }) => ({ delayKind: status === "delayed" ? "failing" : null }),
-  Cve: ({ kev, cvssSeverity }) => ({
+  Cve: ({ kev, cvssSeverity, weakness, affectedProducts: [product] }) => ({
+    title: product ? compact([formatProductName(product), weakness?.name]).join(": ") : null,
+    weaknesses: compact([weakness]),
+    references: [],
+    solution: null,
+    workaround: null,
+    kevLinks: [],
+    kevRemark: null,
     severity: cvssSeverity ?? "unknown",
     severityBasis: "",
     products: [],

@@ -2,14 +2,15 @@ import { getTableColumns } from "drizzle-orm";
 import { mapValues, pick } from "es-toolkit";
 
 import { cleanText } from "../../lib/plain-text.ts";
-import { buildHeadline } from "./build-headline.ts";
+import { resolveCveProducts } from "../products/resolve-cve-products.ts";
 import type { CveRecord } from "./cve-record.ts";
 import { deriveProducts } from "./derive-products.ts";
 import { listExploitEvidence } from "./exploit-evidence.ts";
+import { buildHeadline } from "./headline/build-headline.ts";
 import { isWordPressExtension, readProducts, readStatedProducts } from "./read-products.ts";
 import { selectScore } from "./select-score.ts";
 import { type CveRow, cves } from "./tables.ts";
-import { getWeaknessName } from "./weaknesses.ts";
+import { selectWeaknessId } from "./weaknesses.ts";
 
 const COLUMN_DEFAULTS = mapValues(getTableColumns(cves), (column) => column.default ?? null);
 
@@ -33,23 +34,19 @@ export function buildEmptyCve(id: string): CveRow {
   return { ...(COLUMN_DEFAULTS as CveRow), id };
 }
 
-function selectWeaknessId({ weaknessIds }: CveRecord): string | null {
-  return weaknessIds.find((id) => getWeaknessName(id) !== null) ?? weaknessIds[0] ?? null;
-}
-
 function deriveRecordColumns(cve: CveRow, record: CveRecord): Partial<CveRow> {
   const description = cleanText(record.description);
-  const weaknessId = selectWeaknessId(record);
+  const weaknessId = selectWeaknessId([...record.weaknessIds, ...cve.kevWeaknessIds]);
   const statedProducts = readStatedProducts(record);
   const affectedProducts = readProducts(record, statedProducts, description);
   const keepsNvdColumns = cve.isAwaitingNvdCopy && cve.cvssScore !== null && !record.isRejected;
   return {
     description,
     headline: buildHeadline({
-      rawDescription: record.description,
+      title: record.title,
+      description: record.description,
       weaknessId,
-      // The author lists the flawed product first; CPEs add whatever bundles it.
-      products: statedProducts.length > 0 ? statedProducts : affectedProducts,
+      products: resolveCveProducts(record, cve.kevProduct),
       isWordPressExtension: isWordPressExtension(record),
     }),
     isRejected: record.isRejected,

@@ -1,10 +1,11 @@
 import { eq, sql } from "drizzle-orm";
-import { upperFirst } from "es-toolkit";
 
 import type { Executor } from "../../db/database.ts";
 import { getCvssSeverity } from "../../lib/severity.ts";
 import { epssScores } from "../epss/tables.ts";
 import type { CveRecord } from "./cve-record.ts";
+import { buildEmptyCve } from "./derive-cve.ts";
+import { describeCve } from "./describe-cve.ts";
 import { listExploitEvidence } from "./exploit-evidence.ts";
 import { loadItemRatings } from "./item-ratings.ts";
 import { listKnownNames } from "./known-names.ts";
@@ -13,17 +14,11 @@ import { getAffectedProducts } from "./products.ts";
 import { decideRating, type Rating, UNRATED } from "./rating.ts";
 import type { Cve } from "./schemas.ts";
 import { type CveRow, cves } from "./tables.ts";
-import { getWeaknessName } from "./weaknesses.ts";
 
 interface JoinedCveRow {
   id: string;
   record: CveRow | null;
   epss: typeof epssScores.$inferSelect | null;
-}
-
-function toWeakness(id: string): Cve["weakness"] {
-  const name = getWeaknessName(id);
-  return { id, name: name && upperFirst(name) };
 }
 
 function toCve(
@@ -43,7 +38,7 @@ function toCve(
     cvssVector: record?.cvssVector ?? null,
     cvssVersion: record?.cvssVersion ?? null,
     cvssScorer: record?.cvssScorer ?? null,
-    weakness: record?.weaknessId ? toWeakness(record.weaknessId) : null,
+    ...describeCve(record ?? buildEmptyCve(id), mergedRecord),
     epss: epss?.score ?? null,
     epssPercentile: epss?.percentile ?? null,
     epssDate: epss?.scoreDate ?? null,

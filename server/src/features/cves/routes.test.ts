@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { insertItem, storeTestEntries } from "../../../test/test-items.ts";
+import { saveTestRecord } from "../../../test/test-records.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
 import { createTestUser } from "../../../test/test-users.ts";
 import { epssScores } from "../epss/tables.ts";
@@ -43,6 +44,49 @@ describe("GET /cves/{id}", () => {
       weakness: { id: "CWE-787", name: "Out-of-bounds write" },
       epss: null,
     });
+  });
+
+  it("returns the record's solution, workaround and weaknesses", async () => {
+    await saveTestRecord(server, {
+      solutions: ["Update.", "Then restart."],
+      workarounds: ["Close port 443."],
+      weaknessIds: ["CWE-74", "CWE-89", "CWE-99999"],
+    });
+
+    expect((await requestCve(CVE_ID)).body).toMatchObject({
+      solution: "Update.\n\nThen restart.",
+      workaround: "Close port 443.",
+      weaknesses: [
+        { id: "CWE-89", name: "SQL injection" },
+        { id: "CWE-74", name: "Injection" },
+        { id: "CWE-99999", name: null },
+      ],
+    });
+  });
+
+  it("takes the title and advisory from KEV while there is no record", async () => {
+    await server.context.db.insert(cves).values({
+      id: CVE_ID,
+      kevProduct: { vendor: "Acme", product: "Gateway", versions: [] },
+      kevNotes: `https://acme.com/psirt/1 ; https://nvd.nist.gov/vuln/detail/${CVE_ID}`,
+      kevWeaknessIds: ["CWE-22"],
+    });
+
+    expect((await requestCve(CVE_ID)).body).toMatchObject({
+      title: "Acme Gateway: path traversal",
+      references: [{ url: "https://acme.com/psirt/1", kind: "advisory" }],
+      kevLinks: [{ url: "https://acme.com/psirt/1" }],
+    });
+  });
+
+  it("does not take a bundling vendor's page for the advisory", async () => {
+    await saveTestRecord(server, {
+      affected: [{ vendor: "Acme", product: "parser", versions: [] }],
+      cpeMatches: [{ criteria: "cpe:2.3:a:globex:suite:1.0:*:*:*:*:*:*:*" }],
+      references: [{ url: "https://globex.com/security/1", tags: [] }],
+    });
+
+    expect((await requestCve(CVE_ID)).body.references).toMatchObject([{ kind: "other" }]);
   });
 
   it("answers for a CVE that only EPSS knows", async () => {

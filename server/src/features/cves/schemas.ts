@@ -4,6 +4,7 @@ import { exploitationSchema } from "../../lib/exploitation.ts";
 import { severitySchema } from "../../lib/severity.ts";
 import { productRefsSchema } from "../products/schemas.ts";
 import { exploitEvidenceSchema } from "./exploit-evidence.ts";
+import { REFERENCE_KINDS } from "./references/classify-reference.ts";
 
 export const cveIdSchema = z
   .string()
@@ -22,11 +23,21 @@ const affectedProductSchema = z
   })
   .meta({ id: "AffectedProduct" });
 
+const weaknessSchema = z.object({ id: z.string(), name: z.string().nullable() });
+
+const linkSchema = z.object({
+  url: z.string().describe("An `http` or `https` URL."),
+  label: z.string().describe("Its publisher's name for it, else its host."),
+});
+
+const referenceSchema = linkSchema.extend({ kind: z.enum(REFERENCE_KINDS) }).meta({ id: "CveReference" });
+
 export const cveSchema = z
   .object({
     id: z.string(),
+    title: z.string().nullable().describe("Null when the CVE is rejected or nothing describes it."),
     description: z.string().describe("Empty while only an item or EPSS knows the id."),
-    publishedAt: z.date().nullable().describe("Null until NVD's record has arrived."),
+    publishedAt: z.date().nullable().describe("Null until a record has arrived."),
     isRejected: z.boolean(),
     severity: severitySchema.describe("As for an item that names only this CVE."),
     severityBasis: z.string().describe("One line that says why the CVE has its severity."),
@@ -35,7 +46,11 @@ export const cveSchema = z
     cvssVector: z.string().nullable(),
     cvssVersion: z.string().nullable(),
     cvssScorer: z.string().nullable().describe("Who gave the score, such as `NVD`."),
-    weakness: z.object({ id: z.string(), name: z.string().nullable() }).nullable(),
+    weakness: weaknessSchema.nullable().describe("The first of `weaknesses`."),
+    weaknesses: z.array(weaknessSchema).describe("The most specific comes first."),
+    references: z.array(referenceSchema).describe("Grouped by `kind`. The first advisory is the likeliest to be the vendor's own."),
+    solution: z.string().nullable().describe("The CNA's text, with its line breaks."),
+    workaround: z.string().nullable().describe("The CNA's text, with its line breaks."),
     epss: z.number().nullable(),
     epssPercentile: z.number().nullable(),
     epssDate: z.string().nullable(),
@@ -48,6 +63,8 @@ export const cveSchema = z
     kevDateAdded: z.string().nullable(),
     kevDueDate: z.string().nullable(),
     kevRequiredAction: z.string().nullable(),
+    kevLinks: z.array(linkSchema).describe("The links in the listing's notes."),
+    kevRemark: z.string().nullable().describe("The sentences in the listing's notes."),
     kevRansomware: z.enum(["known", "unknown"]).nullable(),
   })
   .meta({ id: "Cve" });

@@ -65,6 +65,9 @@ export const cves = pgTable("cves", {
   kevRansomware: text({ enum: ["known", "unknown"] }),
   kevDescription: text(),
   kevProduct: jsonb().$type<AffectedProduct>(),
+  /** Links and sentences, as published. */
+  kevNotes: text(),
+  kevWeaknessIds: text().array().notNull().default([]),
 });
 
 export type CveRow = typeof cves.$inferSelect;

@@ -18,7 +18,7 @@ import { findTags } from "./tags.ts";
  * Increase it with every change to `deriveItem`'s results, the classifiers' data files or the search
  * tokeniser. Stored items are then updated, and never by a worker of a lower revision.
  */
-export const DERIVATION_REVISION = 3;
+export const DERIVATION_REVISION = 4;
 
 export type DerivedFields = Pick<
   ItemRow,

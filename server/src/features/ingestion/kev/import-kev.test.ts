@@ -8,6 +8,7 @@ import { setUpLoopbackHost } from "../../../../test/loopback-host.ts";
 import { listStoredItems, storeTestEntries, takeItemChanges } from "../../../../test/test-items.ts";
 import { setUpTestServer } from "../../../../test/test-server.ts";
 import { buildSource } from "../../../../test/test-sources.ts";
+import { getCve } from "../../cves/get-cve.ts";
 import { items } from "../../items/tables.ts";
 import { pollSource } from "../poll-source.ts";
 
@@ -40,6 +41,29 @@ function serveNvdScore(id: string, baseScore: number) {
   const records = [{ id, published: new Date("2024-02-01"), scores: [{ baseScore }] }];
   host.serve("/nvd", ({ url }) => ({ body: answerNvdQuery(records, url.searchParams) }));
 }
+
+describe("a stored listing's notes and weaknesses", () => {
+  const detailedListing = { ...FIRST, notes: "https://acme.com/psirt/1", cwes: ["CWE-22"] };
+
+  it("are stored when the catalogue is read again", async () => {
+    await importListings(FIRST);
+
+    await importListings(detailedListing);
+
+    expect(await getCve(server.context.db, FIRST.cveID)).toMatchObject({
+      kevLinks: [{ url: "https://acme.com/psirt/1" }],
+      weaknesses: [{ id: "CWE-22" }],
+    });
+  });
+
+  it("raise no alert by arriving", async () => {
+    await importListings(FIRST);
+
+    await importListings(detailedListing);
+
+    expect(await takeItemChanges(server)).toEqual([]);
+  });
+});
 
 describe("the first KEV import", () => {
   it("makes a distinct item of each listing, although their text is equal", async () => {

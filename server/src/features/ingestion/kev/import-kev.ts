@@ -27,6 +27,8 @@ const UNLISTED_FIELDS: Omit<KevFields, "id"> = {
   kevRansomware: null,
   kevDescription: null,
   kevProduct: null,
+  kevNotes: null,
+  kevWeaknessIds: [],
 };
 
 async function loadListedIds({ db }: Context): Promise<Set<string>> {

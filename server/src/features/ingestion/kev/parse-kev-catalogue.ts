@@ -6,8 +6,10 @@ import { cveIdSchema } from "../../cves/schemas.ts";
 import type { CveRow } from "../../cves/tables.ts";
 import { buildCveTitle, type Entry } from "../../items/entry.ts";
 import { parseJsonDocument, parseValidElements, publishedTextSchema } from "../json-document.ts";
+import { createListSchema, listWeaknessIds } from "../record-schemas.ts";
 
 const CATALOGUE_URL = "https://www.cisa.gov/known-exploited-vulnerabilities-catalog";
+const MAX_NOTES_LENGTH = 4000;
 
 const catalogueSchema = z.object({
   count: z.int(),
@@ -25,6 +27,8 @@ const listingSchema = z.object({
   requiredAction: publishedTextSchema,
   dueDate: z.iso.date(),
   knownRansomwareCampaignUse: z.string().nullish(),
+  notes: publishedTextSchema.catch(""),
+  cwes: createListSchema(z.string()),
 });
 
 /** The columns of a CVE that KEV owns. */
@@ -59,6 +63,8 @@ function convertListing(listing: z.output<typeof listingSchema>, now: Date): Kev
       kevRansomware: isRansomwareKnown ? "known" : "unknown",
       kevDescription: listing.shortDescription,
       kevProduct: { vendor: listing.vendorProject, product: listing.product, versions: [] },
+      kevNotes: truncateText(listing.notes, MAX_NOTES_LENGTH) || null,
+      kevWeaknessIds: listWeaknessIds(listing.cwes),
     },
     entry: {
       externalId: id,

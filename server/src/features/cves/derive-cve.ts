@@ -2,11 +2,13 @@ import { getTableColumns } from "drizzle-orm";
 import { mapValues, pick } from "es-toolkit";
 
 import { cleanText } from "../../lib/plain-text.ts";
-import { resolveCveProducts } from "../products/resolve-cve-products.ts";
+import { mergeProducts } from "../products/merge-products.ts";
+import type { ResolvedProduct } from "../products/resolve-product.ts";
 import type { CveRecord } from "./cve-record.ts";
 import { deriveProducts } from "./derive-products.ts";
 import { listExploitEvidence } from "./exploit-evidence.ts";
 import { buildHeadline } from "./headline/build-headline.ts";
+import { selectHeadlineProduct } from "./headline/product-label.ts";
 import { isWordPressExtension, readProducts, readStatedProducts } from "./read-products.ts";
 import { selectScore } from "./select-score.ts";
 import { type CveRow, cves } from "./tables.ts";
@@ -34,7 +36,11 @@ export function buildEmptyCve(id: string): CveRow {
   return { ...(COLUMN_DEFAULTS as CveRow), id };
 }
 
-function deriveRecordColumns(cve: CveRow, record: CveRecord): Partial<CveRow> {
+function deriveRecordColumns(
+  cve: CveRow,
+  record: CveRecord,
+  products: ResolvedProduct[],
+): Partial<CveRow> {
   const description = cleanText(record.description);
   const weaknessId = selectWeaknessId([...record.weaknessIds, ...cve.kevWeaknessIds]);
   const statedProducts = readStatedProducts(record);
@@ -46,7 +52,7 @@ function deriveRecordColumns(cve: CveRow, record: CveRecord): Partial<CveRow> {
       title: record.title,
       description: record.description,
       weaknessId,
-      products: resolveCveProducts(record, cve.kevProduct),
+      product: selectHeadlineProduct(products, statedProducts[0] ?? affectedProducts[0]),
       isWordPressExtension: isWordPressExtension(record),
     }),
     isRejected: record.isRejected,
@@ -63,10 +69,11 @@ function deriveRecordColumns(cve: CveRow, record: CveRecord): Partial<CveRow> {
  * input changed.
  */
 export function deriveCve({ cve, record }: CveInputs): CveRow {
+  const products = deriveProducts(cve, record);
   return {
     ...cve,
-    ...(record && deriveRecordColumns(cve, record)),
+    ...(record && deriveRecordColumns(cve, record, products)),
     exploitation: listExploitEvidence(cve, record)[0]?.level ?? "none",
-    products: deriveProducts(cve, record),
+    products: mergeProducts(products).map(({ id, name, vendor }) => ({ id, name, vendor })),
   };
 }

@@ -1,18 +1,17 @@
-import { mergeProducts } from "../products/merge-products.ts";
 import { resolveCveProducts } from "../products/resolve-cve-products.ts";
+import type { ResolvedProduct } from "../products/resolve-product.ts";
 import type { CveRecord } from "./cve-record.ts";
-import type { CveProduct, CveRow } from "./tables.ts";
+import type { CveRow } from "./tables.ts";
 
 /** Until NVD's copy is stored, the names in `affectedProducts` stand in for it. */
-export function deriveProducts(cve: CveRow, record: CveRecord | null): CveProduct[] {
+export function deriveProducts(cve: CveRow, record: CveRecord | null): ResolvedProduct[] {
   const storedNames = record === null || cve.isAwaitingNvdCopy ? cve.affectedProducts : [];
   const affected = [
     ...(record?.affected ?? []),
     ...storedNames.map(({ vendor, product }) => ({ vendor, product, versions: [] })),
   ];
-  const products = resolveCveProducts(
+  return resolveCveProducts(
     { ...(record ?? { description: cve.description, cpeMatches: [] }), affected },
     cve.kev ? cve.kevProduct : null,
   );
-  return mergeProducts(products).map(({ id, name, vendor }) => ({ id, name, vendor }));
 }

@@ -1,9 +1,10 @@
 import { compact, uniq, upperFirst } from "es-toolkit";
 
-import { resolveCveProducts } from "../products/resolve-cve-products.ts";
 import { type ResolvedProduct, resolveProduct } from "../products/resolve-product.ts";
 import type { CveRecord } from "./cve-record.ts";
+import { deriveProducts } from "./derive-products.ts";
 import { buildHeadline } from "./headline/build-headline.ts";
+import { selectHeadlineProduct } from "./headline/product-label.ts";
 import { getAffectedProducts } from "./products.ts";
 import { groupReferences, toLabelledLink } from "./references/group-references.ts";
 import { parseKevNotes } from "./references/kev-notes.ts";
@@ -13,7 +14,14 @@ import { getWeaknessName } from "./weaknesses.ts";
 
 type CveDescription = Pick<
   Cve,
-  "title" | "weakness" | "weaknesses" | "references" | "solution" | "workaround" | "kevLinks" | "kevRemark"
+  | "title"
+  | "weakness"
+  | "weaknesses"
+  | "references"
+  | "solution"
+  | "workaround"
+  | "kevLinks"
+  | "kevRemark"
 >;
 
 const NVD_URL_PREFIX = "https://nvd.nist.gov/";
@@ -25,11 +33,12 @@ function toWeakness(id: string): Cve["weaknesses"][number] {
 
 /** Leaves out the products that only CPEs or a distribution add, which bundle the flawed one. */
 function listOwnProducts(cve: CveRow, record: CveRecord | null): ResolvedProduct[] {
-  const products = record
-    ? resolveCveProducts(record, cve.kevProduct)
-    : getAffectedProducts(cve).flatMap(resolveProduct);
+  const products = deriveProducts(cve, record);
   const statedNames = (record?.affected ?? []).filter(({ isThirdParty }) => !isThirdParty);
-  return [...products.slice(0, 1), ...compact([...statedNames, cve.kevProduct]).flatMap(resolveProduct)];
+  return [
+    ...products.slice(0, 1),
+    ...compact([...statedNames, cve.kevProduct]).flatMap(resolveProduct),
+  ];
 }
 
 /** Builds the parts of a CVE's response that are read from its record and KEV listing. */
@@ -46,7 +55,7 @@ export function describeCve(cve: CveRow, record: CveRecord | null): CveDescripti
       title: null,
       description: cve.description || (cve.kevDescription ?? ""),
       weaknessId: weaknessIds[0] ?? null,
-      products: ownProducts,
+      product: selectHeadlineProduct(ownProducts, getAffectedProducts(cve)[0]),
       isWordPressExtension: false,
     });
   const noteReferences = notes.links.map((link) => ({ ...link, tags: [] }));

@@ -30,7 +30,9 @@ const linkSchema = z.object({
   label: z.string().describe("Its publisher's name for it, else its host."),
 });
 
-const referenceSchema = linkSchema.extend({ kind: z.enum(REFERENCE_KINDS) }).meta({ id: "CveReference" });
+const referenceSchema = linkSchema
+  .extend({ kind: z.enum(REFERENCE_KINDS) })
+  .meta({ id: "CveReference" });
 
 export const cveSchema = z
   .object({
@@ -48,7 +50,9 @@ export const cveSchema = z
     cvssScorer: z.string().nullable().describe("Who gave the score, such as `NVD`."),
     weakness: weaknessSchema.nullable().describe("The first of `weaknesses`."),
     weaknesses: z.array(weaknessSchema).describe("The most specific comes first."),
-    references: z.array(referenceSchema).describe("Grouped by `kind`. The first advisory is the likeliest to be the vendor's own."),
+    references: z
+      .array(referenceSchema)
+      .describe("Grouped by `kind`. The first advisory is the likeliest to be the vendor's own."),
     solution: z.string().nullable().describe("The CNA's text, with its line breaks."),
     workaround: z.string().nullable().describe("The CNA's text, with its line breaks."),
     epss: z.number().nullable(),

@@ -23,8 +23,12 @@ function toComparableText(text: string): string {
   return text.toLowerCase().replaceAll("-", " ").replaceAll("ization", "isation");
 }
 
-const namesByText = new Map(Object.values(WEAKNESS_NAMES).map((name) => [toComparableText(name), name]));
-const WEAKNESS_PATTERN = new RegExp(`\\b(?:${[...namesByText.keys()].map(escapeRegExp).join("|")})\\b`);
+const namesByText = new Map(
+  Object.values(WEAKNESS_NAMES).map((name) => [toComparableText(name), name]),
+);
+const WEAKNESS_PATTERN = new RegExp(
+  `\\b(?:${[...namesByText.keys()].map(escapeRegExp).join("|")})\\b`,
+);
 
 /** Returns the short name of a CWE id as it reads in mid-sentence, or null for a rare one. */
 export function getWeaknessName(weaknessId: string): string | null {
@@ -34,7 +38,9 @@ export function getWeaknessName(weaknessId: string): string | null {
 /** Returns the id that says most about the flaw. */
 export function selectWeaknessId(weaknessIds: string[]): string | null {
   const namedIds = weaknessIds.filter((id) => id in WEAKNESS_NAMES);
-  return namedIds.find((id) => !BROAD_WEAKNESS_IDS.has(id)) ?? namedIds[0] ?? weaknessIds[0] ?? null;
+  return (
+    namedIds.find((id) => !BROAD_WEAKNESS_IDS.has(id)) ?? namedIds[0] ?? weaknessIds[0] ?? null
+  );
 }
 
 /** Returns the first weakness that `description` names, else its impact. */

@@ -15,7 +15,10 @@ describe("a CNA's title", () => {
     ["Quillpad Remote Code Execution Vulnerability", "Quillpad Remote Code Execution"],
     ["Quillpad <= 4.2.7 - Stored Cross-Site Scripting", "Quillpad: Stored Cross-Site Scripting"],
     ["Quillpad before 2.1.0 Session Fixation", "Quillpad: Session Fixation"],
-    ["WordPress Quillpad plugin <= 1.2 - SQL Injection vulnerability", "Quillpad for WordPress: SQL Injection"],
+    [
+      "WordPress Quillpad plugin <= 1.2 - SQL Injection vulnerability",
+      "Quillpad for WordPress: SQL Injection",
+    ],
     ["Private notes open in a shared window", "Quillpad: Private notes open in a shared window"],
     [`Quillpad account takeover via ${"a long parameter ".repeat(6)}`, "Quillpad account takeover"],
   ])("%s becomes %s", (title, expectedHeadline) => {
@@ -39,10 +42,25 @@ describe("a title from the product and weakness", () => {
     ["acme", "server", "The server trusts a header.", "acme server"],
     ["jdoe42", "noteflow", "NoteFlow before 2.0 trusts a header.", "NoteFlow"],
     ["https://acme.example/", "Acme Addons", "A query is not escaped.", "Acme Addons"],
-    ["Unknown", "Gallery – The Best Photos", "The Gallery WordPress plugin errs.", "Gallery for WordPress"],
-    ["Red Hat", "Red Hat Enterprise Linux 10", "A flaw was found in libquill. It errs.", "libquill"],
+    [
+      "Unknown",
+      "Gallery – The Best Photos",
+      "The Gallery WordPress plugin errs.",
+      "Gallery for WordPress",
+    ],
+    [
+      "Red Hat",
+      "Red Hat Enterprise Linux 10",
+      "A flaw was found in libquill. It errs.",
+      "libquill",
+    ],
     ["n/a", "n/a", "An issue was discovered in Acme Shop before 2.1.", "Acme Shop"],
-    ["Microsoft", "Microsoft 365 Apps", "A flaw in Microsoft Office Excel allows an unauthorized attacker to act.", "Microsoft Office Excel"],
+    [
+      "Microsoft",
+      "Microsoft 365 Apps",
+      "A flaw in Microsoft Office Excel allows an unauthorized attacker to act.",
+      "Microsoft Office Excel",
+    ],
   ])("names %s %s as the description does", (vendor, product, description, expectedName) => {
     expect(getHeadline(vendor, product, { description })).toBe(`${expectedName}: SQL injection`);
   });
@@ -63,6 +81,8 @@ describe("a title from the product and weakness", () => {
     ["Quillpad lets a local user gain root privileges.", "Quillpad: privilege escalation"],
     ["Quillpad before 2.1 keeps deleted notes. They stay on disk.", "Quillpad keeps deleted notes"],
   ])("reads the flaw from %j when no weakness is stated", (description, expectedHeadline) => {
-    expect(getHeadline("Quillpad", "Quillpad", { description, weaknessIds: [] })).toBe(expectedHeadline);
+    expect(getHeadline("Quillpad", "Quillpad", { description, weaknessIds: [] })).toBe(
+      expectedHeadline,
+    );
   });
 });

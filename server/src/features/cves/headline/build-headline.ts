@@ -12,16 +12,19 @@ const MAX_SENTENCE_LENGTH = 110;
 const KERNEL_PREAMBLE = /^In the Linux kernel, the following vulnerability has been resolved:\s*/;
 
 /** Microsoft's wording, which names the component where `affected` lists what ships it. */
-const COMPONENT_PATTERN = / in (?:[a-z-]+ )*((?:(?! in ).){2,60}) allows an (?:un)?authorized attacker/;
+const COMPONENT_PATTERN =
+  / in (?:[a-z-]+ )*((?:(?! in ).){2,60}) allows an (?:un)?authorized attacker/;
 
 /** The name before the first version: "An issue was discovered in Acme Gateway before 2.1". */
 const SUBJECT_PATTERN =
   /(?:^(?:In )?|\b(?:in|of) (?:the )?)((?:(?!(?:in|of|an?|is|was|has|the|allows?|and|to)\b)[^\s,;]+ ){1,5}?)(?:versions? |before |through |prior to |up to |<=? ?)*v?\.?\d+(?:\.\d|\b)/i;
 
 /** A distribution lists itself as the product, and names the package only in the description. */
-const PACKAGE_PATTERN = /^An? (?:[\w-]+ ){1,4}was (?:found|discovered|identified) in (?:the )?([\w.+-]*\w(?: [A-Z][\w-]*)*)(?=[.,] |'s| package)/;
+const PACKAGE_PATTERN =
+  /^An? (?:[\w-]+ ){1,4}was (?:found|discovered|identified) in (?:the )?([\w.+-]*\w(?: [A-Z][\w-]*)*)(?=[.,] |'s| package)/;
 
-const VERSION_RANGE_PATTERN = /(?: versions?)?(?:(?: from)? v?\d[\w.-]*)? (?:before|through|prior to) v?\d[\w.-]*\w/;
+const VERSION_RANGE_PATTERN =
+  /(?: versions?)?(?:(?: from)? v?\d[\w.-]*)? (?:before|through|prior to) v?\d[\w.-]*\w/;
 
 interface HeadlineParts {
   /** The CNA's. */
@@ -29,8 +32,7 @@ interface HeadlineParts {
   /** With its line breaks. */
   description: string;
   weaknessId: string | null;
-  /** The first is the one that the description is about. */
-  products: ResolvedProduct[];
+  product: ResolvedProduct | undefined;
   isWordPressExtension: boolean;
 }
 
@@ -46,7 +48,9 @@ function isProductNamed(text: string, { id, name }: ResolvedProduct, label: stri
 
 function getFirstSentence(description: string): string {
   const [paragraph = ""] = description.split("\n\n");
-  const [sentence = ""] = cleanText(paragraph.replace(/https?:\/\/\S+/g, "")).split(/(?<=[a-z]{3})\. (?=[A-Z])/);
+  const [sentence = ""] = cleanText(paragraph.replace(/https?:\/\/\S+/g, "")).split(
+    /(?<=[a-z]{3})\. (?=[A-Z])/,
+  );
   return sentence.replace(/\.$/, "");
 }
 
@@ -55,7 +59,12 @@ function formatFirstSentence(description: string): string {
   return truncateText(sentence, MAX_SENTENCE_LENGTH);
 }
 
-function formatWithComponent(label: string, vendor: string, flaw: string, description: string): string {
+function formatWithComponent(
+  label: string,
+  vendor: string,
+  flaw: string,
+  description: string,
+): string {
   const component = COMPONENT_PATTERN.exec(description)?.[1];
   if (component === undefined || label.includes(component)) return `${label}: ${flaw}`;
   const names = [...label.split(" "), vendor];
@@ -76,7 +85,7 @@ export function buildHeadline(parts: HeadlineParts): string {
   const title = parts.title === null ? null : cleanCnaTitle(parts.title);
   const flaw =
     (parts.weaknessId && getWeaknessName(parts.weaknessId)) ?? findDescribedWeakness(description);
-  const [product] = parts.products;
+  const { product } = parts;
   if (product === undefined) {
     const subject = SUBJECT_PATTERN.exec(getFirstSentence(description))?.[1]?.trim();
     return title ?? (subject && flaw ? `${subject}: ${flaw}` : formatFirstSentence(description));

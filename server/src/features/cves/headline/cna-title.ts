@@ -22,5 +22,8 @@ export function cleanCnaTitle(title: string): string | null {
     .replace(/ vulnerabilit(?:y|ies)\b(?= in |\.?$)/i, "")
     .replace(/[.: ]+$/, "");
   const candidates = [cleanTitle, cleanTitle.replace(DETAIL_CLAUSE_PATTERN, "")];
-  return candidates.find(({ length }) => length >= MIN_TITLE_LENGTH && length <= MAX_TITLE_LENGTH) ?? null;
+  return (
+    candidates.find(({ length }) => length >= MIN_TITLE_LENGTH && length <= MAX_TITLE_LENGTH) ??
+    null
+  );
 }

@@ -1,6 +1,8 @@
 import { truncateText } from "../../../lib/plain-text.ts";
+import { getVendorName } from "../../products/name-index.ts";
 import { toNameKey } from "../../products/name-key.ts";
 import type { ResolvedProduct } from "../../products/resolve-product.ts";
+import type { AffectedProduct } from "../tables.ts";
 
 const MAX_LABEL_LENGTH = 60;
 /** A description names its product at the start. */
@@ -12,6 +14,7 @@ const GENERIC_NAME_PATTERN =
 
 /** A directory's listing adds a slogan: "Gallery – The Fastest Way to Show Photos". */
 const SLOGAN_PATTERN = /\s[-–—|]\s.*|:\s.*/;
+const PRODUCT_RANGE_PATTERN = / [a-z]+s$/;
 const DOMAIN_PATTERN = /^[a-z\d-]+(?:\.[a-z]{2,})+$/;
 const WORDPRESS_EXTENSION_PATTERN = /WordPress (?:plugin|theme)|(?:plugin|theme) for WordPress/i;
 const URL_PATTERN = /https?:\/\/(?:www\.)?([^\s/]+)\S*/gi;
@@ -56,6 +59,24 @@ function formatUncuratedName(name: string, vendor: string, description: string):
   const fullSpelling = findSpelling(`${vendor} ${name}`, description);
   if (isIdentified) return fullSpelling && /^\S*[A-Z]/.test(fullSpelling) ? fullSpelling : spelling;
   return fullSpelling ?? `${findSpelling(vendor, description) ?? vendor} ${spelling ?? name}`;
+}
+
+/**
+ * Returns the first of `products`, which the description is about. Where that is a whole range,
+ * such as "D-Link routers", it takes the name of `firstModel`.
+ */
+export function selectHeadlineProduct(
+  [product]: ResolvedProduct[],
+  firstModel: AffectedProduct | undefined,
+): ResolvedProduct | undefined {
+  if (!product?.isCurated || !PRODUCT_RANGE_PATTERN.test(product.name) || !firstModel)
+    return product;
+  return {
+    ...product,
+    name: firstModel.product,
+    vendor: getVendorName(firstModel.vendor),
+    isCurated: false,
+  };
 }
 
 /** The name by which a reader knows `product`, in the spelling of `description`. */

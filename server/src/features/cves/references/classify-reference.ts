@@ -19,7 +19,14 @@ const FORGE_ADVISORY_PATTERN = /^\/[^/]+\/([^/]+)\/security\/advisories\/GHSA-/i
 const RESEARCH_REPOSITORY_PATTERN = /research|disclosure|\b(?:pocs?|cves?|vulns?)\b/i;
 
 /** Tags that say what a page is. The others say who wrote it or how to reach it. */
-const CONTENT_TAGS = ["exploit", "patch", "mitigation", "product", "issue-tracking", "not-applicable"];
+const CONTENT_TAGS = [
+  "exploit",
+  "patch",
+  "mitigation",
+  "product",
+  "issue-tracking",
+  "not-applicable",
+];
 
 function isForgeAdvisory({ hostname, pathname }: URL): boolean {
   const repository = FORGE_ADVISORY_PATTERN.exec(pathname)?.[1];
@@ -61,5 +68,7 @@ export function classifyReference(reference: ReferenceFacts): ReferenceKind {
 export function getAdvisoryRank({ url, tags, isOnVendorSite }: ReferenceFacts): number {
   const isFirstParty = isOnVendorSite || isForgeAdvisory(url);
   const isSecurityPage = /secur|advisor|psirt|bulletin|vuln|cve-/i.test(url.href);
-  return (isFirstParty ? 0 : 4) + (isSecurityPage ? 0 : 2) + (tags.includes("vendor-advisory") ? 0 : 1);
+  return (
+    (isFirstParty ? 0 : 4) + (isSecurityPage ? 0 : 2) + (tags.includes("vendor-advisory") ? 0 : 1)
+  );
 }

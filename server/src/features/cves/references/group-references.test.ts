@@ -32,7 +32,10 @@ describe("groupReferences", () => {
   });
 
   it.each(["vCenter Server", "An Uncurated Tool"])("knows the parent company of %s", (product) => {
-    const references = group([{ url: "https://support.broadcom.com/1" }], { vendor: "VMware", product });
+    const references = group([{ url: "https://support.broadcom.com/1" }], {
+      vendor: "VMware",
+      product,
+    });
 
     expect(references).toMatchObject([{ kind: "advisory" }]);
   });
@@ -59,7 +62,9 @@ describe("groupReferences", () => {
       { url: "https://elsewhere.org/1", name: "Write-up" },
     ]);
 
-    expect(references).toEqual([{ url: "https://elsewhere.org/1", label: "Write-up", kind: "exploit" }]);
+    expect(references).toEqual([
+      { url: "https://elsewhere.org/1", label: "Write-up", kind: "exploit" },
+    ]);
   });
 
   it("drops a page that any source tags as broken", () => {

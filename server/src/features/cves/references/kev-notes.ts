@@ -32,7 +32,8 @@ export function parseKevNotes(notes: string): KevNotes {
   for (let index = 0; index < parts.length; index += 2) {
     const text = trimSeparators(parts[index] ?? "");
     const url = parts[index + 1]?.replace(/[;,.]+$/, "");
-    if (url !== undefined && URL.canParse(url)) links.push({ url, name: NAME_PATTERN.exec(text)?.[1] });
+    if (url !== undefined && URL.canParse(url))
+      links.push({ url, name: NAME_PATTERN.exec(text)?.[1] });
 
     const remark = text.replace(LEAD_IN_PATTERN, "").trim();
     if (remark.length >= MIN_REMARK_LENGTH) remarks.push(remark);

@@ -10,9 +10,9 @@ import type { ResolvedProduct } from "../../products/resolve-product.ts";
 
 /** The domains that a vendor's name does not reveal, such as a parent company's. */
 const DOMAINS_BY_VENDOR_KEY = new Map(
-  Object.entries(readDataFile("vendor-domains.json", z.record(z.string(), z.array(z.string())))).map(
-    ([vendor, domains]) => [toVendorKey(vendor), domains],
-  ),
+  Object.entries(
+    readDataFile("vendor-domains.json", z.record(z.string(), z.array(z.string()))),
+  ).map(([vendor, domains]) => [toVendorKey(vendor), domains]),
 );
 
 /** A shorter name turns up inside unrelated domains. */

@@ -69,7 +69,7 @@ function createHandler(
       const getDocument = createFeedReplay(body, source.timeZone, endTime);
       return (_request, response) => void response.type("text").send(getDocument(clock.now()));
     }
-    default:
+    case "metasploit":
       return metasploitIndex && ((_request, response) => void response.send(metasploitIndex));
   }
 }

@@ -15,6 +15,7 @@ import { items } from "../../src/features/items/tables.ts";
 import { sources } from "../../src/features/sources/tables.ts";
 import { rewindCveList } from "../rewind-cve-list.ts";
 import { EPSS_HISTORY_DAY_COUNT, SAMPLE_MODEL_PREFIX } from "./epss-files.ts";
+import { saveSampleModules } from "./module-index.ts";
 import { CVE_LIST_SOURCE_ID } from "./sample-cve-list.ts";
 import { claimSampleDatabase } from "./sample-database.ts";
 import { FAILING_SOURCE_ID } from "./sample-host.ts";
@@ -108,7 +109,8 @@ export async function loadSamples(context: Context): Promise<boolean> {
     loadEpssHistory(context, now),
     pollSources(context, [...failingIds, ...feedIds, "cisa-kev", "nvd"]),
   ]);
+  await saveSampleModules(context, now);
   await importLiveEpssDays(context, now);
-  await pollSources(context, [EPSS_SOURCE_ID]);
+  await pollSources(context, [EPSS_SOURCE_ID, "metasploit"]);
   return true;
 }

@@ -13,6 +13,7 @@ import type { SampleStory } from "./data/featured-stories.ts";
 import { buildSampleEpssFile, EPSS_HISTORY_DAY_COUNT } from "./epss-files.ts";
 import { buildFeedDocument, type FeedEntry } from "./feed-documents.ts";
 import { buildSampleKevCatalogue } from "./kev-catalogue.ts";
+import { buildSampleModuleIndex } from "./module-index.ts";
 import { listSampleNvdRecords } from "./nvd-records.ts";
 import { createSampleCveList, type SampleCveList } from "./sample-cve-list.ts";
 import { SAMPLE_STORIES } from "./sample-stories.ts";
@@ -27,6 +28,7 @@ const PATHS_BY_PARSER_ID = {
   cve_list: "/cve-list/deltaLog.json",
   kev: "/kev/known_exploited_vulnerabilities.json",
   epss: "/epss/epss_scores-current.csv.gz",
+  metasploit: "/metasploit/modules_metadata_base.json",
 };
 
 interface PublishedItem {
@@ -96,6 +98,9 @@ function createApp(sources: SourceDefinition[], entries: SourcedEntry[], now: Da
   );
   app.get(PATHS_BY_PARSER_ID.kev, (_request, response) =>
     response.json(buildSampleKevCatalogue(now)),
+  );
+  app.get(PATHS_BY_PARSER_ID.metasploit, (_request, response) =>
+    response.json(buildSampleModuleIndex()),
   );
   app.get(PATHS_BY_PARSER_ID.epss, (_request, response) =>
     response.redirect(`epss_scores-${getSampleDate(now, 0)}.csv.gz`),

@@ -16,7 +16,7 @@ import { type ParsedDocument, parseSourceDocument } from "./parse-source-documen
 /** The CVE List's change log and a page of NVD exceed the limit for feeds. */
 const MAX_DOCUMENT_BYTES = 200_000_000;
 
-interface CheckResult extends Pick<ParsedDocument, "counts" | "warnings"> {
+interface CheckResult extends Omit<ParsedDocument, "entries"> {
   entries: object[];
 }
 

@@ -6,6 +6,7 @@ import {
 } from "../features/ingestion/feeds/parse-feed-document.ts";
 import type { ImportCounts } from "../features/ingestion/importer.ts";
 import { parseKevCatalogue } from "../features/ingestion/kev/parse-kev-catalogue.ts";
+import { type IndexedModule, parseModuleIndex } from "../features/ingestion/metasploit/parse-module-index.ts";
 import { parseNvdPage } from "../features/ingestion/nvd/parse-nvd-page.ts";
 import { buildRecordEntry } from "../features/ingestion/record-entry.ts";
 import { buildCveFacts, type CveFacts } from "../features/items/cve-facts.ts";
@@ -19,6 +20,8 @@ export interface ParsedDocument {
   /** The document's entries that are not in `entries`. */
   counts: Partial<ImportCounts>;
   warnings?: string[];
+  /** Of a Metasploit index, which has no entries. */
+  modules?: IndexedModule[];
 }
 
 function describeRecords(
@@ -64,6 +67,10 @@ export async function parseSourceDocument(
       const { records, warnings } = await readListRecords(document.body, readRelative);
       const recordCount = records.length + warnings.length;
       return { ...describeRecords(records, { origin: "cve_list", recordCount, now }), warnings };
+    }
+    case "metasploit": {
+      const { modules, filteredCount, rejectedCount } = await parseModuleIndex([document.body]);
+      return { entries: [], modules, counts: { filtered: filteredCount, rejected: rejectedCount } };
     }
     case "epss":
       throw new Error(`Source "${source.id}" publishes scores, not entries`);

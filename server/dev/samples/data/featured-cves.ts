@@ -11,6 +11,8 @@ export interface SampleCve {
   ageDays: number;
   status?: "Received" | "Rejected";
   kev?: { ageDays: number; allowedDays: number; isRansomware?: boolean };
+  /** Without `daysAgo`, the module predates the first import. */
+  exploitModule?: { name: string; daysAgo?: number };
   /** Replaces parts of the record that the fields above generate. */
   record?: Partial<CveRecord>;
   /** Oldest first. Each score holds until the next; the CVE is unscored before the first. */
@@ -26,6 +28,7 @@ export const FEATURED_CVES = {
     weakness: WEAKNESSES.commandInjection,
     ageDays: 104,
     kev: { ageDays: 0, allowedDays: 3 },
+    exploitModule: { name: "Norvane VPN Gateway Unauthenticated Command Injection", daysAgo: 5 },
     epssSteps: [
       [103, 0.012],
       [41, 0.03],

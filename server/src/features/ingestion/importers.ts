@@ -4,6 +4,7 @@ import { importEpss } from "./import-epss.ts";
 import { importFeed } from "./import-feed.ts";
 import type { Importer } from "./importer.ts";
 import { importKev } from "./kev/import-kev.ts";
+import { importMetasploit } from "./metasploit/import-metasploit.ts";
 import { importNvd } from "./nvd/import-nvd.ts";
 
 export const IMPORTERS: Record<SourceDefinition["parserId"], Importer> = {
@@ -12,4 +13,5 @@ export const IMPORTERS: Record<SourceDefinition["parserId"], Importer> = {
   cve_list: importCveList,
   kev: importKev,
   epss: importEpss,
+  metasploit: importMetasploit,
 };

@@ -6,7 +6,7 @@ import { listDataFiles, readDataFile } from "../../lib/data-file.ts";
 
 const DATA_FILE_NAMES = [
   "severity-terms.json",
-  "tags.json",
+  "change-notes.json", "tags.json",
   "frameworks.json",
   ...listDataFiles("products"),
 ];

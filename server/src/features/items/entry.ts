@@ -35,7 +35,7 @@ export interface Entry {
   cveIds: string[];
   statedSeverity: Severity | null;
   /**
-   * The document listed only later revisions, so `summary` describes a change and not the story.
+   * The document listed only later revisions, whose text describes a change, so `summary` is empty.
    * An entry that is already stored keeps its summary and its publication date.
    */
   isChangeNote?: boolean;

@@ -8,7 +8,7 @@ export type SourceType = z.infer<typeof sourceTypeSchema>;
 
 export const feedKindSchema = z.enum(["rss", "json", "api"]).meta({ id: "FeedKind" });
 
-const parserIdSchema = z.enum(["feed", "nvd", "cve_list", "kev", "epss"]);
+const parserIdSchema = z.enum(["feed", "nvd", "cve_list", "kev", "epss", "metasploit"]);
 
 const DEFAULT_POLL_INTERVAL_SECONDS: Record<z.infer<typeof parserIdSchema>, number> = {
   feed: 900,
@@ -16,6 +16,7 @@ const DEFAULT_POLL_INTERVAL_SECONDS: Record<z.infer<typeof parserIdSchema>, numb
   cve_list: 120,
   kev: 300,
   epss: 900,
+  metasploit: 86_400,
 };
 
 /** NVD allows 5 requests in 30 seconds, and GitHub's limit is unpublished. A mirror has neither. */

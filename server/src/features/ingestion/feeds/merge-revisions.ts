@@ -48,7 +48,8 @@ function mergeRevisionGroup(revisions: Revision[]): Entry {
     cveIds: uniq([...earlier.cveIds, ...later.cveIds]),
     statedSeverity: later.statedSeverity ?? earlier.statedSeverity,
   }));
-  return { ...entry, isChangeNote: revision > 1 };
+  const isChangeNote = revision > 1;
+  return { ...entry, summary: isChangeNote ? "" : entry.summary, isChangeNote };
 }
 
 /**

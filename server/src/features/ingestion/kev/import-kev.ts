@@ -13,7 +13,7 @@ import { saveCves } from "../save-cves.ts";
 import { fetchCatalogue } from "./fetch-catalogue.ts";
 import { type KevCursor, readKevCursor } from "./kev-cursor.ts";
 import type { KevFields, KevListing } from "./parse-kev-catalogue.ts";
-import { planWithdrawals } from "./plan-withdrawals.ts";
+import { planWithdrawals } from "../plan-withdrawals.ts";
 import { lookUpNewListings, requestNvdPoll } from "./request-lookups.ts";
 
 /** A listing that is first seen later than this after its `dateAdded` is history, not news. */

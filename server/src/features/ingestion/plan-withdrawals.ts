@@ -1,17 +1,21 @@
 import { differenceInHours } from "date-fns/differenceInHours";
 import { partition } from "es-toolkit";
+import { z } from "zod";
 
-import type { KevCursor } from "./kev-cursor.ts";
-
-/** CISA withdraws a few listings a year. A file that lacks more at once may be incomplete. */
+/** A publisher withdraws a few entries a year. A file that lacks more at once may be incomplete. */
 const MAX_IMMEDIATE_COUNT = 25;
 /** A file that lacks a larger share is almost certainly incomplete. */
 const MAX_PLAUSIBLE_SHARE = 0.1;
 
+/** By id: since when a stored entry has been missing, while its withdrawal is deferred. */
+export const missingSinceSchema = z.record(z.string(), z.coerce.date()).default({});
+
+type MissingSince = z.output<typeof missingSinceSchema>;
+
 interface WithdrawalPlan {
   withdrawnIds: string[];
-  /** The listings that stay until they have been missing for longer. */
-  missingSince: KevCursor["missingSince"];
+  /** The entries that stay until they have been missing for longer. */
+  missingSince: MissingSince;
 }
 
 function getConfirmationHours(missingCount: number, storedCount: number): number {
@@ -23,7 +27,7 @@ function getConfirmationHours(missingCount: number, storedCount: number): number
 export function planWithdrawals(
   storedIds: Set<string>,
   listedIds: Set<string>,
-  missingSince: KevCursor["missingSince"],
+  missingSince: MissingSince,
   now: Date,
 ): WithdrawalPlan {
   const absences = [...storedIds]

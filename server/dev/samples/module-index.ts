@@ -7,7 +7,9 @@ import { SAMPLE_CVES } from "./sample-cves.ts";
 import { getSampleTime } from "./sample-time.ts";
 
 const SAMPLE_MODULES = SAMPLE_CVES.flatMap(({ id, exploitModule }) =>
-  exploitModule ? { ...exploitModule, id, slug: `multi/http/${snakeCase(exploitModule.name)}` } : [],
+  exploitModule
+    ? { ...exploitModule, id, slug: `multi/http/${snakeCase(exploitModule.name)}` }
+    : [],
 );
 
 export function buildSampleModuleIndex(): object {

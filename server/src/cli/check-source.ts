@@ -16,7 +16,7 @@ import { type ParsedDocument, parseSourceDocument } from "./parse-source-documen
 /** The CVE List's change log and a page of NVD exceed the limit for feeds. */
 const MAX_DOCUMENT_BYTES = 200_000_000;
 
-interface CheckResult extends Omit<ParsedDocument, "entries"> {
+interface CheckResult extends Pick<ParsedDocument, "counts" | "warnings"> {
   entries: object[];
 }
 
@@ -79,6 +79,14 @@ export async function checkSource(
     const relativeFilePath = filePath && path.join(path.dirname(filePath), relativePath);
     return (await loadDocument(config, url, undefined, relativeFilePath)).body;
   };
-  const { entries, ...report } = await parseSourceDocument(document, source, now, readRelative);
-  return { entries: entries.map((entry) => describeEntry(entry, source, now)), ...report };
+  const { entries, modules, ...report } = await parseSourceDocument(
+    document,
+    source,
+    now,
+    readRelative,
+  );
+  return {
+    entries: modules ?? entries.map((entry) => describeEntry(entry, source, now)),
+    ...report,
+  };
 }

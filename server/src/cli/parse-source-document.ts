@@ -6,7 +6,10 @@ import {
 } from "../features/ingestion/feeds/parse-feed-document.ts";
 import type { ImportCounts } from "../features/ingestion/importer.ts";
 import { parseKevCatalogue } from "../features/ingestion/kev/parse-kev-catalogue.ts";
-import { type IndexedModule, parseModuleIndex } from "../features/ingestion/metasploit/parse-module-index.ts";
+import {
+  type IndexedModule,
+  parseModuleIndex,
+} from "../features/ingestion/metasploit/parse-module-index.ts";
 import { parseNvdPage } from "../features/ingestion/nvd/parse-nvd-page.ts";
 import { buildRecordEntry } from "../features/ingestion/record-entry.ts";
 import { buildCveFacts, type CveFacts } from "../features/items/cve-facts.ts";
@@ -20,7 +23,7 @@ export interface ParsedDocument {
   /** The document's entries that are not in `entries`. */
   counts: Partial<ImportCounts>;
   warnings?: string[];
-  /** Of a Metasploit index, which has no entries. */
+  /** Of a Metasploit index, which are printed in place of entries. */
   modules?: IndexedModule[];
 }
 

@@ -6,7 +6,8 @@ import { listDataFiles, readDataFile } from "../../lib/data-file.ts";
 
 const DATA_FILE_NAMES = [
   "severity-terms.json",
-  "change-notes.json", "tags.json",
+  "change-notes.json",
+  "tags.json",
   "frameworks.json",
   ...listDataFiles("products"),
 ];

@@ -6,6 +6,7 @@ import { decideRating, type Rating, UNRATED } from "../cves/rating.ts";
 import { matchFrameworks } from "../frameworks/match-frameworks.ts";
 import { mergeProducts } from "../products/merge-products.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
+import { deriveArticleSummary } from "./change-notes.ts";
 import type { CveFacts } from "./cve-facts.ts";
 import { buildCveTitle } from "./entry.ts";
 import { estimateSeverity } from "./estimate-severity.ts";
@@ -51,11 +52,13 @@ function getDisplayName(source: SourceDefinition): string {
   return source.shortName ?? source.name;
 }
 
-/** The text of an EPSS increase and of a CVE record follows its CVE. Other items keep theirs. */
+/** The text of an EPSS increase and of a CVE record follows its CVE. An article keeps its title. */
 function deriveText(
-  { kind, cveIds: [cveId], epssChange }: ItemContent,
-  [cve]: CveFacts[],
-): ItemText | null {
+  { kind, summary, cveIds: [cveId], epssChange }: ItemContent,
+  cves: CveFacts[],
+): Partial<ItemText> | null {
+  if (kind === "article") return { summary: deriveArticleSummary(summary, cves) };
+  const [cve] = cves;
   if (cveId === undefined) return null;
   if (epssChange) return buildIncreaseText(cveId, epssChange, cve?.productNames[0]);
   if (kind !== "cve_record" || cve === undefined || cve.headline === null) return null;

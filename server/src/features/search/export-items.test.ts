@@ -44,11 +44,12 @@ test("a row holds the item's values", async () => {
     cvssScore: 7.5,
     epss: 0.842,
     kev: true,
+    exploitation: "active",
     url: "https://news.example/a",
   });
 
   expect((await exportCsv()).rows).toEqual([
-    '2027-01-10T12:00:00.000Z,high,Faille détectée,"Example News, Example CERT",CVE-2026-1000 CVE-2026-1001,7.5,0.842,true,https://news.example/a',
+    '2027-01-10T12:00:00.000Z,high,Faille détectée,"Example News, Example CERT",CVE-2026-1000 CVE-2026-1001,7.5,0.842,true,https://news.example/a,active',
   ]);
 });
 

@@ -9,11 +9,11 @@ import type { AlertOptions } from "../../items/save-items.ts";
 import { type StoreCounts, storeEntries } from "../../items/store-entries.ts";
 import type { SourceDefinition } from "../../sources/source-definition.ts";
 import { type Importer, sumCounts, ZERO_COUNTS } from "../importer.ts";
+import { planWithdrawals } from "../plan-withdrawals.ts";
 import { saveCves } from "../save-cves.ts";
 import { fetchCatalogue } from "./fetch-catalogue.ts";
 import { type KevCursor, readKevCursor } from "./kev-cursor.ts";
 import type { KevFields, KevListing } from "./parse-kev-catalogue.ts";
-import { planWithdrawals } from "../plan-withdrawals.ts";
 import { lookUpNewListings, requestNvdPoll } from "./request-lookups.ts";
 
 /** A listing that is first seen later than this after its `dateAdded` is history, not news. */

@@ -2,7 +2,12 @@ import { uniq } from "es-toolkit";
 import { z } from "zod";
 
 import { cveIdSchema } from "../../cves/schemas.ts";
-import { parseJson, parseJsonDocument, parseValidElements, publishedTextSchema } from "../json-document.ts";
+import {
+  parseJson,
+  parseJsonDocument,
+  parseValidElements,
+  publishedTextSchema,
+} from "../json-document.ts";
 import { type ByteStream, splitJsonDocument } from "../json-stream.ts";
 
 const DOCUMENT_NAME = "Metasploit's module index";

@@ -5,6 +5,7 @@ import type { Executor } from "../../db/database.ts";
 import { findLowestFixForAll } from "../cves/versions/lowest-fix.ts";
 import { getVersionStatus } from "../cves/versions/version-status.ts";
 import { type Follower, loadEffectiveFollows } from "./effective-follows.ts";
+import { completeLinkFixes } from "./link-fixes.ts";
 import { loadProducts } from "./load-products.ts";
 import { loadCveLinks, MAX_CHECKED_CVE_COUNT } from "./product-cves.ts";
 import type { CveFollow, Product, VersionCheck, VersionStatus } from "./schemas.ts";
@@ -18,7 +19,8 @@ export async function checkVersion(
   product: Product,
   version: string,
 ): Promise<VersionCheck> {
-  const links = await loadCveLinks(executor, product.id, MAX_CHECKED_CVE_COUNT);
+  const storedLinks = await loadCveLinks(executor, product.id, MAX_CHECKED_CVE_COUNT);
+  const links = await completeLinkFixes(executor, storedLinks);
   const results = links.map(({ fixes }) => ({ fixes, ...getVersionStatus(fixes, version) }));
   const counts: Partial<Record<VersionStatus, number>> = countBy(results, ({ status }) => status);
   const fixLists = results
@@ -41,7 +43,8 @@ export async function listCveFollows(
   user: Follower,
   cveId: string,
 ): Promise<CveFollow[]> {
-  const links = await executor.select().from(cveProducts).where(eq(cveProducts.cveId, cveId));
+  const storedLinks = await executor.select().from(cveProducts).where(eq(cveProducts.cveId, cveId));
+  const links = await completeLinkFixes(executor, storedLinks);
   const fixesById = new Map(links.map(({ productId, fixes }) => [productId, fixes]));
   const follows = await loadEffectiveFollows(executor, user);
   const productsById = await loadProducts(

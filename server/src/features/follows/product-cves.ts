@@ -12,6 +12,7 @@ import { cves } from "../cves/tables.ts";
 import type { Fix } from "../cves/versions/fix.ts";
 import { getVersionStatus } from "../cves/versions/version-status.ts";
 import { epssScores } from "../epss/tables.ts";
+import { completeLinkFixes } from "./link-fixes.ts";
 import type { ProductCve, VersionStatus } from "./schemas.ts";
 import { cveProducts } from "./tables.ts";
 
@@ -22,8 +23,9 @@ const linkKeySchema = z.tuple([timestampSchema, cveIdSchema]);
 
 interface CveLink {
   cveId: string;
+  productId: string;
   publishedAt: Date;
-  fixes: Fix[];
+  fixes: Fix[] | null;
 }
 
 type CheckedLink = CveLink & Pick<ProductCve, "versionStatus" | "fixedVersion">;
@@ -39,7 +41,7 @@ export function loadCveLinks(
 ): Promise<CveLink[]> {
   const { cveId, publishedAt, fixes } = cveProducts;
   return executor
-    .select({ cveId, publishedAt, fixes })
+    .select({ cveId, productId: cveProducts.productId, publishedAt, fixes })
     .from(cveProducts)
     .where(
       and(
@@ -52,7 +54,7 @@ export function loadCveLinks(
 }
 
 function checkLink(link: CveLink, version: string | undefined): CheckedLink {
-  const result = version ? getVersionStatus(link.fixes, version) : null;
+  const result = version ? getVersionStatus(link.fixes ?? [], version) : null;
   return {
     versionStatus: result?.status ?? null,
     fixedVersion: result?.fixedVersion ?? null,
@@ -88,7 +90,8 @@ export async function listProductCves(
 ): Promise<Page<ProductCve>> {
   const scanCount = statuses.length === 0 ? limit : MAX_CHECKED_CVE_COUNT;
   const afterKey = decodeCursor(cursor, linkKeySchema);
-  const links = await loadCveLinks(executor, productId, scanCount + 1, afterKey);
+  const storedLinks = await loadCveLinks(executor, productId, scanCount + 1, afterKey);
+  const links = version ? await completeLinkFixes(executor, storedLinks) : storedLinks;
 
   const pageLinks: CheckedLink[] = [];
   let lastLink: CveLink | undefined;

@@ -42,8 +42,11 @@ export const cveProducts = pgTable(
     /** The day of the KEV listing, for a CVE without a record. */
     publishedAt: timestampColumn().notNull(),
     isExploited: boolean().notNull(),
-    /** The CVE's fixes for this product, so that checking a version loads no record. */
-    fixes: jsonb().$type<Fix[]>().notNull().default([]),
+    /**
+     * The CVE's fixes for this product, so that checking a version loads no record. The history load
+     * leaves it null until a later pass, so read it through `completeLinkFixes`.
+     */
+    fixes: jsonb().$type<Fix[]>(),
   },
   (table) => [
     primaryKey({ columns: [table.cveId, table.productId] }),

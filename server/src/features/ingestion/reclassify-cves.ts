@@ -12,7 +12,8 @@ import { type Reclassification, requestVersion, runDuePasses } from "../items/re
 import { reclassifyCvesJob } from "./jobs.ts";
 import { refreshCves } from "./save-cves.ts";
 
-const BATCH_SIZE = 250;
+/** Small, because the records' sizes are unknown until they are loaded. */
+const BATCH_SIZE = 100;
 const DATA_FILE_NAMES = ["weaknesses.json", "cvss-scorers.json"];
 
 export const CVE_RECLASSIFICATION: Reclassification = {

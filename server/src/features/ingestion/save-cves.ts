@@ -3,18 +3,22 @@ import { chunk, isEqual } from "es-toolkit";
 import type { Context } from "../../context.ts";
 import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
 import type { Transaction } from "../../db/database.ts";
+import { mapInSlices } from "../../lib/map-in-slices.ts";
 import type { CveRecord, RecordCopies, RecordOrigin } from "../cves/cve-record.ts";
 import { buildEmptyCve, deriveCve } from "../cves/derive-cve.ts";
 import { loadRecordCopies } from "../cves/load-records.ts";
 import { mergeRecords } from "../cves/merge-records.ts";
 import { addObservedEvents } from "../cves/observe-events.ts";
 import { cveRecords, type CveRow, cves } from "../cves/tables.ts";
-import { linkCveProducts } from "../follows/link-cve-products.ts";
+import { linkCveProducts, type LinkOptions } from "../follows/link-cve-products.ts";
+import { splitIntoBatches } from "../items/item-batches.ts";
 import { withItemWriteLock } from "../items/item-lock.ts";
 import { refreshItemsForCves } from "../items/refresh-items.ts";
 import type { AlertOptions } from "../items/save-items.ts";
 
 const BATCH_SIZE = 250;
+
+type WriteOptions = AlertOptions & LinkOptions;
 
 /** Columns of a CVE that a source states, such as KEV's. */
 type CveUpdate = Partial<CveRow> & Pick<CveRow, "id">;
@@ -41,9 +45,9 @@ async function writeCves(
   context: Context,
   tx: Transaction,
   drafts: CveDraft[],
-  options: AlertOptions,
+  options: WriteOptions,
 ): Promise<CveRow[]> {
-  const writes = drafts.map(({ previous, cve, copies }) => {
+  const writes = await mapInSlices(drafts, ({ previous, cve, copies }) => {
     const record = mergeRecords(copies);
     return { previous, record, current: deriveCve({ cve, record }) };
   });
@@ -53,7 +57,7 @@ async function writeCves(
   const changedIds = changedRows.map(({ id }) => id);
 
   await upsertRows(tx, cves, ["id"], changedRows);
-  await linkCveProducts(tx, writes);
+  await linkCveProducts(tx, writes, options);
   await refreshItemsForCves(context, tx, changedIds, options);
   return writes.map(({ current }) => current);
 }
@@ -63,7 +67,7 @@ export async function refreshCves(
   context: Context,
   tx: Transaction,
   cveIds: string[],
-  options: AlertOptions,
+  options: WriteOptions,
 ): Promise<void> {
   for (const batchIds of chunk(cveIds, BATCH_SIZE)) {
     const getDraft = await loadDrafts(tx, batchIds);
@@ -75,7 +79,7 @@ export async function refreshCves(
 export async function saveCves(
   context: Context,
   updates: CveUpdate[],
-  options: AlertOptions,
+  options: WriteOptions,
 ): Promise<void> {
   for (const batch of chunk(updates, BATCH_SIZE)) {
     await withItemWriteLock(context, async (tx) => {
@@ -92,6 +96,11 @@ export async function saveCves(
   }
 }
 
+/** Most records have a few of these, and some have thousands. */
+function listRecordParts({ affected, cpeMatches }: CveRecord): object[] {
+  return [...cpeMatches, ...affected.flatMap(({ versions }) => versions)];
+}
+
 function isNewerCopy(record: CveRecord, storedCopy: CveRecord | undefined): boolean {
   if (storedCopy === undefined) return true;
   return record.modifiedAt >= storedCopy.modifiedAt && !isEqual(record, storedCopy);
@@ -101,7 +110,7 @@ async function saveRecordBatch(
   context: Context,
   tx: Transaction,
   { origin, records }: { origin: RecordOrigin; records: CveRecord[] },
-  options: AlertOptions,
+  options: WriteOptions,
 ): Promise<CveRow[]> {
   const cveIds = records.map(({ id }) => id);
   const getDraft = await loadDrafts(tx, cveIds);
@@ -137,10 +146,10 @@ export async function saveRecords(
   context: Context,
   origin: RecordOrigin,
   records: CveRecord[],
-  options: AlertOptions,
+  options: WriteOptions,
 ): Promise<CveRow[]> {
   const rows: CveRow[] = [];
-  for (const batch of chunk(records, BATCH_SIZE)) {
+  for (const batch of splitIntoBatches(records, listRecordParts)) {
     const batchRows = await withItemWriteLock(context, (tx) =>
       saveRecordBatch(context, tx, { origin, records: batch }, options),
     );

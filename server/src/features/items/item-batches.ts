@@ -4,22 +4,22 @@ const MAX_BATCH_SIZE = 250;
 
 /**
  * Splits `values` so that the synchronous work on one batch is short. That work grows with the
- * number of CVE ids too, so a batch names no more of them than one entry may.
+ * number of their parts too, such as CVE ids, so a batch has no more of them than one entry may.
  */
 export function splitIntoBatches<Value>(
   values: Value[],
-  getCveIds: (value: Value) => string[],
+  listParts: (value: Value) => unknown[],
 ): Value[][] {
   const batches: Value[][] = [];
-  let cveIdCount = 0;
+  let partCount = 0;
   for (const value of values) {
     const batch = batches.at(-1);
-    cveIdCount += getCveIds(value).length;
-    if (batch && batch.length < MAX_BATCH_SIZE && cveIdCount <= MAX_CVE_ID_COUNT) {
+    partCount += listParts(value).length;
+    if (batch && batch.length < MAX_BATCH_SIZE && partCount <= MAX_CVE_ID_COUNT) {
       batch.push(value);
     } else {
       batches.push([value]);
-      cveIdCount = getCveIds(value).length;
+      partCount = listParts(value).length;
     }
   }
   return batches;

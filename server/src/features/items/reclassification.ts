@@ -1,5 +1,5 @@
 import { addHours } from "date-fns/addHours";
-import { eq } from "drizzle-orm";
+import { and, eq, gte } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import { upsertRows } from "../../db/bulk-rows.ts";
@@ -45,6 +45,21 @@ export async function requestVersion(
       [{ subject, version, revision, ...start }],
     );
   });
+}
+
+/** Makes the last pass over `subject` start again after its delay, unless an earlier one is pending. */
+export async function scheduleRepeatPass(
+  context: Context,
+  subject: ProgressRow["subject"],
+): Promise<void> {
+  const { completedPassCount } = reclassifications;
+  const lastPassIndex = PASS_DELAYS_HOURS.length - 1;
+  await withItemWriteLock(context, (tx) =>
+    tx
+      .update(reclassifications)
+      .set({ requestedAt: context.clock.now(), completedPassCount: lastPassIndex, lastId: null })
+      .where(and(eq(reclassifications.subject, subject), gte(completedPassCount, lastPassIndex))),
+  );
 }
 
 function isPassDue(progress: ProgressRow, now: Date): boolean {

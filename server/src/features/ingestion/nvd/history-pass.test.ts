@@ -1,11 +1,15 @@
 import { range } from "es-toolkit";
-import { describe, expect, it } from "vitest";
+import { beforeEach, describe, expect, it } from "vitest";
 
 import { buildNvdPage, buildNvdRecord } from "../../../../dev/nvd-api.ts";
 import { isHistoryQuery, setUpNvdHost } from "../../../../test/nvd-host.ts";
 import { takeItemChanges } from "../../../../test/test-items.ts";
 import { setUpTestServer } from "../../../../test/test-server.ts";
+import { createTestUser } from "../../../../test/test-users.ts";
 import { cveRecords } from "../../cves/tables.ts";
+import { cveProducts } from "../../follows/tables.ts";
+import { requestVersion, runDuePasses } from "../../items/reclassification.ts";
+import { CVE_RECLASSIFICATION } from "../reclassify-cves.ts";
 
 const server = setUpTestServer();
 const { requests, serveRecords, addRecord, pollNvd, listItemCveIds } = setUpNvdHost(server, {
@@ -21,6 +25,8 @@ function listHistoryIndexes() {
   return queries.map((query) => Number(query.get("startIndex")));
 }
 
+const runCvePasses = () =>
+  runDuePasses(server.context, CVE_RECLASSIFICATION, new AbortController().signal);
 const countRecords = () => server.context.db.$count(cveRecords);
 
 describe("the history load", () => {
@@ -83,6 +89,36 @@ describe("the history load", () => {
     await pollNvd();
 
     expect(await countRecords()).toBe(3);
+  });
+
+  describe("with a product's versions", () => {
+    beforeEach(async () => {
+      await requestVersion(server.context, CVE_RECLASSIFICATION);
+      await runCvePasses();
+      server.clock.advance({ hours: 1 });
+      await runCvePasses();
+      const versions = [{ version: "1.0", lessThan: "1.4", status: "affected" }];
+      addRecord(1000, { affectedData: [{ vendor: "Acme", product: "Portal", versions }] });
+      await pollNvd();
+    });
+
+    it("lets a version be checked at once", async () => {
+      const { api } = await createTestUser(server, { tier: "pro" });
+
+      const { body } = await api.get("/products/acme.portal/cves?version=1.2").expect(200);
+
+      expect(body.items).toMatchObject([{ versionStatus: "affected", fixedVersion: "1.4" }]);
+    });
+
+    it("has the fixes stored by a pass an hour later", async () => {
+      server.clock.advance({ hours: 1 });
+
+      await runCvePasses();
+
+      expect(await server.context.db.select().from(cveProducts)).toMatchObject([
+        { fixes: [{ fixedVersion: "1.4" }] },
+      ]);
+    });
   });
 
   it("lets a new CVE be read between its pages", async () => {

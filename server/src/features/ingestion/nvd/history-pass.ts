@@ -2,6 +2,7 @@ import { subHours } from "date-fns/subHours";
 import { noop, partition } from "es-toolkit";
 
 import type { CveRecord } from "../../cves/cve-record.ts";
+import { scheduleRepeatPass } from "../../items/reclassification.ts";
 import { sumCounts } from "../importer.ts";
 import { saveRecords } from "../save-cves.ts";
 import type { NvdPass, NvdPoll } from "./nvd-poll.ts";
@@ -21,7 +22,7 @@ async function storeHistoryRecords(poll: NvdPoll, records: CveRecord[]): Promise
     records,
     ({ modifiedAt }) => new Date(modifiedAt) > syncedUntil,
   );
-  await saveRecords(context, "nvd", pastRecords, { shouldAlert: false });
+  await saveRecords(context, "nvd", pastRecords, { shouldAlert: false, defersFixes: true });
   await saveRecords(context, "nvd", recentRecords, { shouldAlert: !isFirstImport });
 }
 
@@ -63,6 +64,8 @@ export function createHistoryPass(poll: NvdPoll): NvdPass {
       isPaused = page.totalResults === 0;
       if (isPaused) return null;
 
+      // That pass stores the deferred fixes.
+      await scheduleRepeatPass(poll.context, "cves");
       await saveWindow(poll, PASS_ID, window, page);
       return sumCounts({
         filtered: page.records.length,

@@ -10,7 +10,8 @@ import {
   setUpChatMocks,
 } from "./test-orgs.ts";
 import { setUpTestServer } from "./test-server.ts";
-import type { TestUser } from "./test-users.ts";
+import { createTestUser, type TestUser } from "./test-users.ts";
+import { saveProductCve } from "./test-products.ts";
 
 const server = setUpTestServer();
 const chat = setUpChatMocks(server);
@@ -175,4 +176,28 @@ test("a member cannot route a rule to their team", async () => {
   const response = await member.api.post("/rules").send({ name: "Edge", orgTeamId: teamId });
 
   expect(response.body.code).toBe("admin_only");
+});
+
+describe.each(["a user's", "an organisation's"])("%s followed product", (listOwner) => {
+  const path = "/me/products/fortios";
+  let follower: TestUser;
+
+  beforeEach(async () => {
+    follower = listOwner === "a user's" ? await createTestUser(server) : owner;
+    await saveProductCve(server);
+    await follower.api.put(path).send({ version: "7.4.2" }).expect(200);
+  });
+
+  test("is hidden from an outsider", async () => {
+    expect(await listItems(outsider, "/me/products")).toEqual([]);
+    expect(await listItems(outsider, "/cves/CVE-2027-0001/followed-products")).toEqual([]);
+    expect((await outsider.api.get("/products/fortios")).body.follow).toBeNull();
+  });
+
+  test("cannot be changed or removed by an outsider", async () => {
+    await outsider.api.put(path).send({ version: "1.0" }).expect(200);
+    await outsider.api.delete(path).expect(204);
+
+    expect(await listItems(follower, "/me/products")).toMatchObject([{ version: "7.4.2" }]);
+  });
 });

@@ -9,7 +9,7 @@ const CVE_IDS = ["CVE-2026-1234", "CVE-2026-12345"];
 const WORDS = "ssh SSH Open sou rce RCE os OS café CAFÉ cafe cafe\u0301 C++ .NET 4".split(" ");
 const SEPARATORS = ["", " ", " ", "  ", "_", "\u00a0", "-", "‑", "–"];
 const SOURCE_IDS = ["news", "cert", "vendor"];
-const PRODUCT_IDS = ["fortios", "jenkins", "acme.gateway"];
+const PRODUCT_IDS = ["fortios", "jenkins", "openssl"];
 const FRAMEWORK_IDS = ["gdpr", "hipaa"];
 
 function createTextArbitrary(maxWordCount: number, separators: string[]) {

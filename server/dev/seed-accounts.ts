@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { addYears, subDays } from "date-fns";
 
+import { FREE_FOLLOWS, ORGANISATION_FOLLOWS, PRO_FOLLOWS, seedFollows } from "./seed-follows.ts";
 import type { Context } from "../src/context.ts";
 import { createUser } from "../src/features/auth/credentials.ts";
 import type { CurrentUser } from "../src/features/auth/current-user.ts";
@@ -29,6 +30,7 @@ const PRO_RULES: RuleInput[] = [
     severities: ["critical", "high"],
   },
   { name: "OpenSSL", keywords: ["openssl"], severities: ["critical"] },
+  { name: "My products", includesFollowedProducts: true, severities: ["critical", "high"] },
   { name: "Card data", frameworks: ["pci-dss"], enabled: false },
   { name: "Exploited now", kevOnly: true, severities: ["critical"] },
 ];
@@ -86,6 +88,9 @@ export async function seedAccounts(context: Context, chatMocks: ChatMocks): Prom
   await createRule(pastContext, freeUser, { name: "VPN gateways", keywords: ['"vpn"'] });
   await seedProData(pastContext, proUser);
   await updateDigest(context, proUser.id, { frequency: "daily" });
-  await context.db.update(users).set({ isEmailConfirmed: true });
+  await context.db.update(users).set({ isEmailConfirmed: true, hasSeenProductPicker: true });
   await seedOrganisation(pastContext, admin, member.id, chatMocks);
+  await seedFollows(pastContext, freeUser, FREE_FOLLOWS);
+  await seedFollows(pastContext, proUser, PRO_FOLLOWS);
+  await seedFollows(pastContext, admin, ORGANISATION_FOLLOWS);
 }

@@ -1,4 +1,5 @@
 import { compact, minBy } from "es-toolkit";
+import { distance } from "fastest-levenshtein";
 
 import {
   CURATED_PRODUCTS,
@@ -9,7 +10,11 @@ import { toNameKey } from "../products/name-key.ts";
 import { splitNameWords } from "./product-vector.ts";
 
 /** Lower is better. */
-export const MATCH_RANKS = { wholeName: 0, nameStart: 1, nameWords: 2, vendorWords: 3 };
+const MATCH_RANKS = { wholeName: 0, nameStart: 1, nameWords: 2, vendorWords: 3 };
+
+/** A name may differ from the typed text by one edit for each this many characters, up to two. */
+const CHARACTERS_PER_EDIT = 4;
+const MAX_EDIT_COUNT = 2;
 
 export interface CuratedMatch {
   product: CuratedProduct;
@@ -20,6 +25,7 @@ export interface CuratedMatch {
 interface SearchableName {
   alias: string | null;
   key: string;
+  /** The name's words, and `key`. */
   words: string[];
   /** `words` and those of the product's vendors. */
   allWords: string[];
@@ -52,18 +58,33 @@ function rankName(name: SearchableName, queryKey: string, queryWords: string[]):
   return hasWordPrefixes(name.allWords, queryWords) ? MATCH_RANKS.vendorWords : null;
 }
 
-/** The curated products that `text` could be the start of, each with its best-matching name. */
-export function matchCuratedProducts(text: string): CuratedMatch[] {
-  const queryKey = toNameKey(text);
-  const queryWords = splitNameWords(text);
-  if (queryWords.length === 0) return [];
+/** Each product for which `getRank` accepts a name, with its best name. */
+function findMatches(getRank: (name: SearchableName) => number | null): CuratedMatch[] {
   return compact(
     SEARCHABLE_PRODUCTS.map(({ product, names }) => {
       const matches = names.flatMap((name) => {
-        const rank = rankName(name, queryKey, queryWords);
+        const rank = getRank(name);
         return rank === null ? [] : [{ product, matchedAlias: name.alias, rank }];
       });
       return minBy(matches, ({ rank }) => rank);
     }),
   );
+}
+
+/** The curated products whose name, alias or vendor `text` could be the start of. */
+export function matchCuratedProducts(text: string): CuratedMatch[] {
+  const queryKey = toNameKey(text);
+  const queryWords = splitNameWords(text);
+  if (queryWords.length === 0) return [];
+  return findMatches((name) => rankName(name, queryKey, queryWords));
+}
+
+/** The curated products whose name `text` could be a misspelling of, ranked by edit distance. */
+export function matchMisspelledProducts(text: string): CuratedMatch[] {
+  const queryKey = toNameKey(text);
+  const maxEditCount = Math.min(Math.floor(queryKey.length / CHARACTERS_PER_EDIT), MAX_EDIT_COUNT);
+  return findMatches(({ words }) => {
+    const editCount = Math.min(...words.map((word) => distance(word, queryKey)));
+    return editCount <= maxEditCount ? editCount : null;
+  });
 }

@@ -12,6 +12,7 @@ const LIST_MARKER_PATTERN =
   /^(?:[-*+>–—◦▪●○■□☐☑✓✔]+ ?|\(?\d{1,4}[.)] |\[[ x]?\] ?|(?:and|or|&) )+/i;
 /** A word that starts a version: "7.4.2", "v17", "R81.20", "CU14". */
 const VERSION_START_PATTERN = /^(?:v\.?|r|cu|sp)?\d/i;
+const TRAILING_COMMENT_PATTERN = / (?:\(\D|[-–—#] ).*$/;
 const MAX_NAME_WORD_COUNT = 12;
 
 /** Removes list markers and quotes, and leaves one space between words, also in "nginx:1.27". */
@@ -54,7 +55,8 @@ function readVersion(words: string[]): string {
   return words
     .slice(Math.max(dottedIndex, 0))
     .join(" ")
-    .replace(/^v\.?(?=\d)/i, "");
+    .replace(/^v\.?(?=\d)/i, "")
+    .replace(TRAILING_COMMENT_PATTERN, "");
 }
 
 /** Each way to read `text` as a name and a version, the longest name first. */

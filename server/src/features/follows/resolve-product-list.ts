@@ -31,12 +31,20 @@ function findCuratedId(name: string): string | undefined {
   return (findByName("", name) ?? findByName("", removeParentheses(name)))?.id;
 }
 
+/** The longest name decides the product. An alias such as "Windows 11" also holds a version. */
 function recogniseEntry(text: string, findProductId: FindProductId): Recognition | undefined {
-  for (const { name, version } of listReadings(text)) {
+  const recognitions = listReadings(text).flatMap(({ name, version }) => {
     const productId = findProductId(name);
-    if (productId !== undefined) return { text, productId, version };
-  }
-  return undefined;
+    return productId === undefined ? [] : [{ text, productId, version }];
+  });
+  return recognitions.findLast(({ productId }) => productId === recognitions[0]?.productId);
+}
+
+/** "Firewalls: FortiGate" loses its label. "WordPress: Elementor" does not: it names a product. */
+function removeLabel(text: string): string {
+  const [, label = "", rest = ""] = /^([^:]+): (.+)$/.exec(text) ?? [];
+  const hasLabel = recogniseEntry(rest, findCuratedId) && !recogniseEntry(label, findCuratedId);
+  return hasLabel && !recogniseEntry(text, findCuratedId) ? rest : text;
 }
 
 /** "Jenkins and GitLab" is two entries, unless it is one product's name or names none. */
@@ -88,7 +96,7 @@ export async function resolveProductList(executor: Executor, list: string): Prom
     const maxLength = MAX_LIST_LENGTH.toLocaleString("en");
     throw createFieldError("text", `Paste up to ${maxLength} products at a time.`);
   }
-  const entries = uniq(distinctEntries.flatMap(splitConjunction));
+  const entries = uniq(distinctEntries.flatMap(splitConjunction).map(removeLabel));
   const recognitions = await recogniseEntries(executor, entries);
   const productsById = await loadProducts(
     executor,

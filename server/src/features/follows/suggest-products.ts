@@ -1,11 +1,11 @@
 import { and, desc, gt, like, sql } from "drizzle-orm";
-import { sortBy } from "es-toolkit";
+import { sortBy, uniq } from "es-toolkit";
 
 import type { Executor } from "../../db/database.ts";
 import { CURATED_PRODUCTS, PRODUCT_CATEGORIES } from "../products/curated-products.ts";
 import { toNameKey } from "../products/name-key.ts";
 import { loadProducts, productColumns, toProduct } from "./load-products.ts";
-import { matchCuratedProducts } from "./match-curated.ts";
+import { type CuratedMatch, matchCuratedProducts, matchMisspelledProducts } from "./match-curated.ts";
 import { splitVersion } from "./parse-product-list.ts";
 import { formatExactQuery, formatPrefixQuery, splitNameWords } from "./product-vector.ts";
 import type { ProductCategory, ProductSuggestion } from "./schemas.ts";
@@ -19,8 +19,7 @@ const SUGGESTED_IDS = PRODUCT_CATEGORIES.flatMap(({ suggestedProductIds }) => su
 /** Only an uncurated id has a dot. */
 export const isListedUncurated = and(like(products.id, "%.%"), gt(products.cveCount, 0));
 
-async function suggestCurated(executor: Executor, text: string): Promise<ProductSuggestion[]> {
-  const matches = matchCuratedProducts(text);
+async function rankMatches(executor: Executor, matches: CuratedMatch[]): Promise<ProductSuggestion[]> {
   const productsById = await loadProducts(
     executor,
     matches.map(({ product }) => product.id),
@@ -64,7 +63,7 @@ async function suggestByName(
   text: string,
   limit: number,
 ): Promise<ProductSuggestion[]> {
-  const curated = (await suggestCurated(executor, text)).slice(0, limit);
+  const curated = (await rankMatches(executor, matchCuratedProducts(text))).slice(0, limit);
   return [...curated, ...(await suggestUncurated(executor, text, limit - curated.length))];
 }
 
@@ -74,10 +73,12 @@ export async function suggestProducts(
   text: string,
   limit: number,
 ): Promise<ProductSuggestion[]> {
-  const suggestions = await suggestByName(executor, text, limit);
-  const { name, version } = splitVersion(text);
-  if (suggestions.length > 0 || version === null) return suggestions;
-  return suggestByName(executor, name, limit);
+  const { name } = splitVersion(text);
+  for (const query of uniq([text, name])) {
+    const suggestions = await suggestByName(executor, query, limit);
+    if (suggestions.length > 0) return suggestions;
+  }
+  return (await rankMatches(executor, matchMisspelledProducts(name))).slice(0, limit);
 }
 
 /** A category's products: its suggested ones, then the others by name. */

@@ -8,7 +8,7 @@ const EDITOR_HEIGHT = 1650;
 
 test("alerts tab and rule editor", async ({ page, signInAs }) => {
   await signInAs("Pro", "/alerts");
-  await expect(page.getByText("4/10 used")).toBeVisible();
+  await expect(page.getByText("5/10 used")).toBeVisible();
   await captureScreen(page, "alerts");
 
   await page.getByRole("button", { name: /^Edge devices/ }).click();

@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 
 import { addYears, subDays } from "date-fns";
 
-import { FREE_FOLLOWS, ORGANISATION_FOLLOWS, PRO_FOLLOWS, seedFollows } from "./seed-follows.ts";
 import type { Context } from "../src/context.ts";
 import { createUser } from "../src/features/auth/credentials.ts";
 import type { CurrentUser } from "../src/features/auth/current-user.ts";
@@ -17,6 +16,7 @@ import { createSavedSearch } from "../src/features/search/saved-searches.ts";
 import { searchFiltersSchema } from "../src/features/search/schemas.ts";
 import type { ChatMocks } from "./chat-mocks.ts";
 import { withClockAt } from "./seed-alerts.ts";
+import { FREE_FOLLOWS, ORGANISATION_FOLLOWS, PRO_FOLLOWS, seedFollows } from "./seed-follows.ts";
 import { seedOrganisation } from "./seed-organisation.ts";
 import testLogins from "./test-logins.json" with { type: "json" };
 

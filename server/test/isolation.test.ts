@@ -9,9 +9,9 @@ import {
   inviteUser,
   setUpChatMocks,
 } from "./test-orgs.ts";
+import { saveProductCve } from "./test-products.ts";
 import { setUpTestServer } from "./test-server.ts";
 import { createTestUser, type TestUser } from "./test-users.ts";
-import { saveProductCve } from "./test-products.ts";
 
 const server = setUpTestServer();
 const chat = setUpChatMocks(server);

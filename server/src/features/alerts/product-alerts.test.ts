@@ -1,12 +1,23 @@
 import { beforeEach, describe, expect, it } from "vitest";
 
-import { createTestRule, listInbox, publishEntries, setUpAlertServer } from "../../../test/test-alerts.ts";
+import {
+  createTestRule,
+  listInbox,
+  publishEntries,
+  setUpAlertServer,
+} from "../../../test/test-alerts.ts";
 import { insertItem } from "../../../test/test-items.ts";
 import { addTestMember, createTestOrg, createTestTeam } from "../../../test/test-orgs.ts";
-import { CURATED_IDS, followProducts, FORTIOS, JENKINS, saveProductCve } from "../../../test/test-products.ts";
+import {
+  CURATED_IDS,
+  followProducts,
+  FORTIOS,
+  JENKINS,
+  saveProductCve,
+} from "../../../test/test-products.ts";
+import { buildCveRecord } from "../../../test/test-records.ts";
 import { createTestUser, setTier, type TestUser } from "../../../test/test-users.ts";
 import { saveRecords } from "../ingestion/save-cves.ts";
-import { buildCveRecord } from "../../../test/test-records.ts";
 
 const { server } = setUpAlertServer();
 const CVE_ID = "CVE-2027-0001";
@@ -127,7 +138,9 @@ describe("a rule with followed products", () => {
     await publishItem();
     const affected = [{ vendor: "Fortinet", product: "FortiOS", versions: [] }];
 
-    await saveRecords(server.context, "nvd", [buildCveRecord({ affected })], { shouldAlert: false });
+    await saveRecords(server.context, "nvd", [buildCveRecord({ affected })], {
+      shouldAlert: false,
+    });
     await server.runJobs();
 
     expect(await listReasons()).toEqual([]);
@@ -157,7 +170,10 @@ describe("a rule with followed products", () => {
 
   it("ignores a follow beyond the limit", async () => {
     await setTier(server, user.id, "pro");
-    await followProducts(user, [...CURATED_IDS.filter((id) => id !== "fortios").slice(0, 10), "fortios"]);
+    await followProducts(user, [
+      ...CURATED_IDS.filter((id) => id !== "fortios").slice(0, 10),
+      "fortios",
+    ]);
     await setTier(server, user.id, "free");
 
     await publishFlaw();

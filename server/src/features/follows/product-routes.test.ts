@@ -138,9 +138,15 @@ describe("with a version", () => {
   describe("behind more newer CVEs than one request checks", () => {
     beforeEach(async () => {
       const versions = [{ version: "8.0.0", lessThan: "8.0.1", status: "affected" }];
-      const affected = [{ vendor: "Fortinet", product: "FortiOS", defaultStatus: "unaffected", versions }];
+      const affected = [
+        { vendor: "Fortinet", product: "FortiOS", defaultStatus: "unaffected", versions },
+      ];
       const records = range(MAX_CHECKED_CVE_COUNT).map((index) =>
-        buildCveRecord({ id: `CVE-2027-${10_000 + index}`, affected, publishedAt: "2027-01-10T00:00:00.000Z" }),
+        buildCveRecord({
+          id: `CVE-2027-${10_000 + index}`,
+          affected,
+          publishedAt: "2027-01-10T00:00:00.000Z",
+        }),
       );
       await saveRecords(server.context, "nvd", records, { shouldAlert: false });
     });

@@ -10,7 +10,6 @@ import {
 } from "../../../test/test-products.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
 import { createTestUser, setTier, TEST_PASSWORD, type TestUser } from "../../../test/test-users.ts";
-
 import { orgMembers } from "../orgs/tables.ts";
 
 const server = setUpTestServer();
@@ -91,7 +90,10 @@ describe("a user's list", () => {
 
   it("keeps a stored version when many are followed at once", async () => {
     await user.api.put(PATH).send({ version: "7.4.2" }).expect(200);
-    const products = [{ id: "fortios", version: null }, { id: "jenkins", version: "2.4" }];
+    const products = [
+      { id: "fortios", version: null },
+      { id: "jenkins", version: "2.4" },
+    ];
 
     const { body } = await user.api.post("/me/products").send({ products }).expect(200);
 
@@ -222,7 +224,9 @@ describe("an organisation's list", () => {
     await member.api.delete("/me/products/jenkins").expect(403);
     await member.api.delete("/me/products/openssl").expect(204);
 
-    expect((await getFollowList(member)).items).toMatchObject([{ id: "jenkins", canRemove: false }]);
+    expect((await getFollowList(member)).items).toMatchObject([
+      { id: "jenkins", canRemove: false },
+    ]);
   });
 
   it("lets an admin remove what a member added", async () => {

@@ -60,7 +60,11 @@ describe("GET /products", () => {
 
     const names = (await getSuggestions({ q: "jenkins" })).map(({ name }) => name);
 
-    expect([names[0], ...names.slice(-2)]).toEqual(["Jenkins", "Widgets for Jenkins", "Jenkins Theme"]);
+    expect([names[0], ...names.slice(-2)]).toEqual([
+      "Jenkins",
+      "Widgets for Jenkins",
+      "Jenkins Theme",
+    ]);
   });
 
   it("omits an uncurated product whose only CVE was rejected", async () => {
@@ -81,7 +85,9 @@ describe("GET /products", () => {
     const products = await getSuggestions({ category: category.id });
 
     expect(products).toHaveLength(category.productCount);
-    expect(products.slice(0, category.suggestedProducts.length)).toMatchObject(category.suggestedProducts);
+    expect(products.slice(0, category.suggestedProducts.length)).toMatchObject(
+      category.suggestedProducts,
+    );
   });
 
   it("is offered beside keyword suggestions", async () => {

@@ -5,7 +5,11 @@ import type { Executor } from "../../db/database.ts";
 import { CURATED_PRODUCTS, PRODUCT_CATEGORIES } from "../products/curated-products.ts";
 import { toNameKey } from "../products/name-key.ts";
 import { loadProducts, productColumns, toProduct } from "./load-products.ts";
-import { type CuratedMatch, matchCuratedProducts, matchMisspelledProducts } from "./match-curated.ts";
+import {
+  type CuratedMatch,
+  matchCuratedProducts,
+  matchMisspelledProducts,
+} from "./match-curated.ts";
 import { splitVersion } from "./parse-product-list.ts";
 import { formatExactQuery, formatPrefixQuery, splitNameWords } from "./product-vector.ts";
 import type { ProductCategory, ProductSuggestion } from "./schemas.ts";
@@ -19,7 +23,10 @@ const SUGGESTED_IDS = PRODUCT_CATEGORIES.flatMap(({ suggestedProductIds }) => su
 /** Only an uncurated id has a dot. */
 export const isListedUncurated = and(like(products.id, "%.%"), gt(products.cveCount, 0));
 
-async function rankMatches(executor: Executor, matches: CuratedMatch[]): Promise<ProductSuggestion[]> {
+async function rankMatches(
+  executor: Executor,
+  matches: CuratedMatch[],
+): Promise<ProductSuggestion[]> {
   const productsById = await loadProducts(
     executor,
     matches.map(({ product }) => product.id),

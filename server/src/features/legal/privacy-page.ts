@@ -19,8 +19,8 @@ export function renderPrivacyPage(contactEmail: string): string {
         <li>A push token for each device on which you allow notifications.</li>
         <li>The state of your subscription. Your payment details stay with the app store.</li>
         <li>
-          In an organisation, your role, teams, routed rules, acknowledgements and the products you add to its list. Its members see
-          these and your address.
+          In an organisation, your role, teams, routed rules, acknowledgements and the products you
+          add to its list. Its members see these and your address.
         </li>
       </ul>
       <p>
@@ -39,8 +39,8 @@ export function renderPrivacyPage(contactEmail: string): string {
         Delete your account in Settings or <a href="account/delete">on the web</a>. That takes
         effect at once. Two things remain, neither with your address: a hash that records that a
         store account has used its free trial, and what belongs to an organisation. That is its
-        plan, the products on its list, the acknowledgements you made for it, and the rules you routed to its teams, with
-        their names and alerts.
+        plan, the products on its list, the acknowledgements you made for it, and the rules you
+        routed to its teams, with their names and alerts.
       </p>
       <h2>Questions</h2>
       <p>

@@ -71,7 +71,7 @@ function buildPrefilter(rule: RuleConditions, from: Date): SQL | undefined {
     rule.sourceIds.length > 0 ? arrayOverlaps(items.sourceIds, rule.sourceIds) : undefined,
     rule.frameworks.length > 0 ? arrayOverlaps(items.frameworks, rule.frameworks) : undefined,
     rule.minExploitation
-      ? inArray(items.exploitation, listLevelsFrom(rule.minExploitation))
+      ? or(eq(items.kev, true), inArray(items.exploitation, listLevelsFrom(rule.minExploitation)))
       : undefined,
     rule.kevOnly ? eq(items.kev, true) : undefined,
     rule.minEpss === null ? undefined : or(eq(items.kev, true), gte(items.epss, rule.minEpss)),

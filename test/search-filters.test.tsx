@@ -87,6 +87,7 @@ test.each([
   ["Pick several", "multiple_severities"],
   ["90 days", "search_history"],
   ["10%", "min_epss"],
+  ["Public exploit", "min_exploitation"],
   ["HIPAA", "frameworks"],
   ["Exclude words", "exclusions"],
 ])("on Free, %s opens the paywall for %s", async (label, featureId) => {

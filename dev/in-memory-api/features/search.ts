@@ -50,6 +50,7 @@ export const searchHandlers: Handlers<SearchState> = {
       range: { from: "2025-03-01T12:00:00.000Z", to: "2025-03-31T12:00:00.000Z" },
       isClamped: false,
       terms: words.map((word) => ({ words: [word], isPrefix: true })),
+      namedCves: [],
       totalCount: results.length,
       isTotalCountCapped: false,
       ...state.searchPageOverrides,

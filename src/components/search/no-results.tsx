@@ -1,13 +1,20 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native-unistyles";
 
 import { EmptyState } from "@/components/ui/empty-state";
+import { Text } from "@/components/ui/text";
 import { useSearch } from "@/hooks/search/use-search";
 import { useSearchWindowDays } from "@/hooks/search/use-search-window-days";
 import { openPaywall, useFeatureGate } from "@/hooks/session/use-feature-gate";
 import { hasFilters, resetFilters } from "@/lib/search/filters";
 
+interface NoResultsProps {
+  /** The query names a CVE, which is shown above, so its spelling is not in doubt. */
+  hasNamedCves: boolean;
+}
+
 /** Offers the next wider search: without the filters, then over a longer window. */
-export function NoResults(): ReactElement {
+export function NoResults({ hasNamedCves }: NoResultsProps): ReactElement {
   const { criteria, setFilters, replaceSearch } = useSearch();
   const windowDays = useSearchWindowDays();
   const { isLocked: isHistoryLocked } = useFeatureGate("search_history");
@@ -23,6 +30,14 @@ export function NoResults(): ReactElement {
     return { label: "Clear search", onPress: () => replaceSearch({}) };
   }
 
+  if (hasNamedCves && !isFiltered) {
+    return (
+      <Text variant="callout" color="secondaryText" align="center" style={styles.note}>
+        No stories match in the last {windowDays} days.
+      </Text>
+    );
+  }
+
   return (
     <EmptyState
       icon="search"
@@ -36,3 +51,5 @@ export function NoResults(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ note: { padding: 16 } });

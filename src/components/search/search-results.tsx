@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef, type ReactElement } from "react";
 
 import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
 import { ActiveFilterChips } from "@/components/search/active-filter-chips";
+import { NamedCveCard } from "@/components/search/named-cve-card";
 import { NoResults } from "@/components/search/no-results";
 import { ResultActions } from "@/components/search/result-actions";
 import { ResultCard } from "@/components/search/result-card";
@@ -12,6 +13,7 @@ import { SearchWindowBanner } from "@/components/search/search-window-banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
 import { useTopScrollOffset } from "@/components/ui/screen-insets";
+import { openCve } from "@/hooks/cves/open-cve";
 import { useOpenItem } from "@/hooks/items/use-open-item";
 import { useRecentQueries } from "@/hooks/search/use-recent-queries";
 import { useSearch } from "@/hooks/search/use-search";
@@ -30,6 +32,8 @@ export function SearchResults(): ReactElement {
   const topOffset = useTopScrollOffset();
   const criteriaKey = hashKey([criteria]);
   const words = summary?.terms.flatMap((term) => term.words) ?? [];
+  const namedCves = summary?.namedCves ?? [];
+  const hasOnlyNamedCves = namedCves.length > 0 && summary?.totalCount === 0;
   // Retrying cannot fix a 400, so it replaces the list's error state.
   const isInvalid = request.error instanceof ApiError && request.error.status === 400;
 
@@ -43,6 +47,11 @@ export function SearchResults(): ReactElement {
   function openResult(result: SearchResult): void {
     addQuery(criteria.query);
     openItem(result);
+  }
+
+  function openNamedCve(cveId: string): void {
+    addQuery(criteria.query);
+    openCve(cveId);
   }
 
   return (
@@ -66,19 +75,20 @@ export function SearchResults(): ReactElement {
             action={{ label: "Start over", onPress: () => replaceSearch({}) }}
           />
         ) : (
-          <NoResults />
+          <NoResults hasNamedCves={hasOnlyNamedCves} />
         )
       }
       header={
         <>
           <ActiveFilterChips />
+          {namedCves.map((cve) => (
+            <NamedCveCard key={cve.id} cve={cve} onPress={() => openNamedCve(cve.id)} />
+          ))}
           {summary?.isClamped && <SearchWindowBanner start={summary.range.from} />}
-          {summary && (
-            <>
+          {summary && !hasOnlyNamedCves && (
               <ResultSummary summary={summary} isUpdating={request.isPlaceholderData} />
-              <ResultActions criteria={criteria} hasResults={summary.totalCount !== 0} />
-            </>
           )}
+          {summary && <ResultActions criteria={criteria} hasResults={summary.totalCount !== 0} />}
         </>
       }
     />

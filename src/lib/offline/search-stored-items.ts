@@ -106,6 +106,7 @@ export function searchStoredItems(
     range,
     terms,
     isClamped: false,
+    namedCves: [],
     totalCount: items.length,
     isTotalCountCapped: false,
   };

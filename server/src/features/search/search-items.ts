@@ -10,6 +10,7 @@ import { itemSummaryColumns, itemSummarySchema, toItemSummary } from "../items/i
 import { items } from "../items/tables.ts";
 import { checkFilters } from "./check-filters.ts";
 import { findMatchedProducts } from "./matched-products.ts";
+import { listNamedCves, namedCveSchema } from "./named-cves.ts";
 import type { SearchCriteria, SearchFilters } from "./schemas.ts";
 import { buildSearchCondition } from "./search-condition.ts";
 import {
@@ -40,6 +41,9 @@ export const searchPageSchema = createPageSchema(searchResultSchema)
     range: z.object({ from: z.date(), to: z.date() }).describe("The range that was searched."),
     isClamped: z.boolean().describe("Whether the requested range began before the tier's window."),
     terms: z.array(searchTermSchema).describe("The parsed query, for highlighting."),
+    namedCves: z
+      .array(namedCveSchema)
+      .describe("The CVEs that `q` names, whatever the filters and the window. First page only."),
     totalCount: z.int().nullable().describe("At most 1,000. Null after the first page."),
     isTotalCountCapped: z.boolean().describe("Whether more than `totalCount` items match."),
   })
@@ -96,6 +100,7 @@ export async function searchItems(
     range,
     isClamped,
     terms,
+    namedCves: isFirstPage ? await listNamedCves(context.db, terms) : [],
     totalCount: isFirstPage ? Math.min(matchingIds.length, MAX_TOTAL_COUNT) : null,
     isTotalCountCapped: isFirstPage && hasManyMatches,
   };

@@ -86,7 +86,7 @@ export function SearchResults(): ReactElement {
           ))}
           {summary?.isClamped && <SearchWindowBanner start={summary.range.from} />}
           {summary && !hasOnlyNamedCves && (
-              <ResultSummary summary={summary} isUpdating={request.isPlaceholderData} />
+            <ResultSummary summary={summary} isUpdating={request.isPlaceholderData} />
           )}
           {summary && <ResultActions criteria={criteria} hasResults={summary.totalCount !== 0} />}
         </>

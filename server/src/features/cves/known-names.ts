@@ -12,7 +12,16 @@ const knownNameSchema = z.strictObject({
 const KNOWN_NAMES = readDataFile("cve-names.json", z.array(knownNameSchema));
 
 /** Words that people add to a name, as in "heartbleed bug". */
-const GENERIC_WORDS = new Set(["the", "cve", "bug", "flaw", "vuln", "vulnerability", "exploit", "attack"]);
+const GENERIC_WORDS = new Set([
+  "the",
+  "cve",
+  "bug",
+  "flaw",
+  "vuln",
+  "vulnerability",
+  "exploit",
+  "attack",
+]);
 
 function toNameKey(text: string): string {
   return text.toLowerCase().replaceAll(/[^\p{L}\p{N}]/gu, "");

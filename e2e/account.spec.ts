@@ -119,9 +119,10 @@ test.describe("in New York", () => {
     await fillField(page, "Email", ` New-${randomUUID()}@Example.com `);
     await fillField(page, "Password", randomUUID());
     await page.keyboard.press("Enter");
+    await page.getByRole("button", { name: "Skip" }).click();
 
     await expect(page).toHaveURL("/feed");
-    await page.getByRole("tab", { name: "Settings" }).click();
+    await page.getByRole("button", { name: "Settings" }).click();
     await expect(page.getByRole("button", { name: "Time zone, New York" })).toBeVisible();
   });
 });

@@ -15,7 +15,7 @@ test("a new account opens on the feed", async ({ page, signUp }) => {
 
 test("the session survives a reload", async ({ page, signInAs }) => {
   await signInAs("Free");
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByRole("button", { name: "Settings" }).click();
   await expect(page).toHaveURL("/settings");
 
   await page.reload();

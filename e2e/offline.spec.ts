@@ -116,11 +116,11 @@ test("returning to the top of the feed shows an item published meanwhile", async
 }) => {
   await signUp("/feed");
   await waitForStoredItems(page);
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByRole("tab", { name: "Products" }).click();
   await publishItem({ title: "Flaw published behind another tab", severity: "low" });
 
   await expect(async () => {
-    await page.getByRole("tab", { name: "Settings" }).click();
+    await page.getByRole("tab", { name: "Products" }).click();
     await page.getByRole("tab", { name: "Feed" }).click();
     await expect(page.getByText("Flaw published behind another tab")).toBeInViewport({
       timeout: 1000,

@@ -22,7 +22,8 @@ async function signUpAndJoin(page: Page, email: string): Promise<void> {
   await fillField(page, "Email", email);
   await fillField(page, "Password", randomUUID());
   await clickButton(page, "Create account");
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await clickButton(page, "Skip");
+  await page.getByRole("button", { name: "Settings" }).click();
   await clickButton(page, /^Organisation/);
   await fillField(page, "Invite code", code.toLowerCase());
   await clickButton(page, "Join organisation");

@@ -61,7 +61,7 @@ beforeEach(() => {
 });
 
 describe("tabs", () => {
-  test.each(["Alerts", "Compliance", "Settings", "Search"])(
+  test.each(["Products", "Alerts", "Compliance", "Search"])(
     "%s opens under its title",
     async (title) => {
       const { getPathname } = await renderOnDevice();
@@ -69,6 +69,17 @@ describe("tabs", () => {
       await selectTab(title);
 
       expect([getPathname(), getHeader().props.title]).toEqual([`/${title.toLowerCase()}`, title]);
+    },
+  );
+
+  test.each(["feed", "products", "alerts", "compliance", "search"])(
+    "the account button of %s opens Settings",
+    async (tabName) => {
+      await renderOnDevice({ route: `/${tabName}` });
+
+      await pressHeaderButton("Settings");
+
+      expect(getHeader().props.title).toBe("Settings");
     },
   );
 

@@ -14,6 +14,7 @@ import {
 } from "./features/frameworks";
 import { createItemsState, itemHandlers, type ItemsState } from "./features/items";
 import { createOrgsState, orgHandlers, type OrgsState } from "./features/orgs";
+import { createProductsState, productHandlers, type ProductsState } from "./features/products";
 import { createRulesState, ruleHandlers, type RulesState } from "./features/rules";
 import { createSearchState, searchHandlers, type SearchState } from "./features/search";
 import { createSessionState, sessionHandlers, type SessionState } from "./features/session";
@@ -26,6 +27,7 @@ export type ApiState = ItemsState &
   OrgsState &
   FrameworksState &
   ComplianceState &
+  ProductsState &
   RulesState &
   SearchState &
   AlertsState &
@@ -40,6 +42,7 @@ export function createApiState(): ApiState {
     ...createOrgsState(),
     ...createFrameworksState(),
     ...createComplianceState(),
+    ...createProductsState(),
     ...createRulesState(),
     ...createSearchState(),
     ...createAlertsState(),
@@ -55,6 +58,7 @@ export const apiHandlers: Handlers<ApiState> = {
   ...orgHandlers,
   ...frameworkHandlers,
   ...complianceHandlers,
+  ...productHandlers,
   ...ruleHandlers,
   ...searchHandlers,
   ...alertHandlers,

@@ -11,6 +11,7 @@ test("offline", async ({ page, signInAs }) => {
     alerts: "/alerts",
     inbox: "/inbox",
     cve: "/cves/CVE-2026-900101",
+    products: "/products",
     settings: "/settings",
     search: "/search?q=gateway",
     feed: "/feed",

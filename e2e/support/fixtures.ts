@@ -20,12 +20,19 @@ interface Account {
 interface Fixtures {
   /** Signs in as the test login with `label` and opens `route`. Test logins are shared by all tests. */
   signInAs(label: string, route?: string): Promise<Account>;
-  /** Creates a Free account that no other test uses, signs in and opens `route`. */
+  /** Creates a Free account that no other test uses, skips the product picker and opens `route`. */
   signUp(route?: string): Promise<Account>;
   failOnPageError: void;
 }
 
 const anonymousApi = createClient<paths>({ baseUrl: API_URL });
+
+function createApiClient(tokens: Tokens): ApiClient {
+  return createClient<paths>({
+    baseUrl: API_URL,
+    headers: { authorization: `Bearer ${tokens.accessToken}` },
+  });
+}
 
 async function openSession(page: Page, tokens: Tokens, route: string): Promise<ApiClient> {
   // Any document on the preview's origin gives access to its local storage.
@@ -35,10 +42,7 @@ async function openSession(page: Page, tokens: Tokens, route: string): Promise<A
     JSON.stringify(tokens),
   );
   await page.goto(route);
-  return createClient<paths>({
-    baseUrl: API_URL,
-    headers: { authorization: `Bearer ${tokens.accessToken}` },
-  });
+  return createApiClient(tokens);
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -61,6 +65,8 @@ export const test = baseTest.extend<Fixtures>({
       const tokens = await unwrapData(
         anonymousApi.POST("/auth/signup", { body: { ...credentials, timezone: "UTC" } }),
       );
+      const body = { hasSeenProductPicker: true };
+      await unwrapData(createApiClient(tokens).PATCH("/me", { body }));
       return { ...credentials, api: await openSession(page, tokens, route) };
     }),
   failOnPageError: [

@@ -6,6 +6,7 @@ import {
   useNotificationTaps,
 } from "@/hooks/notifications/use-notification-events";
 import { usePushRegistration } from "@/hooks/notifications/use-push-registration";
+import { useProductInvitation } from "@/hooks/products/use-product-invitation";
 import { useTierRefresh } from "@/hooks/session/use-tier-refresh";
 
 /** The effects of a signed-in session, in a component so that their updates render nothing else. */
@@ -17,5 +18,6 @@ export function SessionEffects(): null {
   useTierRefresh();
   useItemSync();
   useAlertSync();
+  useProductInvitation();
   return null;
 }

@@ -1,3 +1,7 @@
+import { mapValues } from "es-toolkit";
+
+import type { MonogramHue } from "@/lib/monogram";
+
 const lightColors = {
   page: "#F3F1EC",
   card: "#FFFFFF",
@@ -53,6 +57,26 @@ function createTints(colors: Record<ColorName, string>): Record<Tone, string> {
   };
 }
 
+/** Cool hues only, because warm ones mean severity. */
+const MONOGRAM_COLORS: Record<MonogramHue, { light: string; dark: string }> = {
+  green: { light: "#26692F", dark: "#86D28F" },
+  teal: { light: "#0A6B62", dark: "#56D0BE" },
+  cyan: { light: "#086583", dark: "#6CCBEA" },
+  blue: { light: "#2F5FA8", dark: "#8DB8FF" },
+  indigo: { light: "#4A4FB5", dark: "#AAAEFF" },
+  violet: { light: "#7443A8", dark: "#CBA6F7" },
+  slate: { light: "#4A5A6B", dark: "#AEBDCC" },
+};
+
+function createMonograms(
+  scheme: "light" | "dark",
+): Record<MonogramHue, { text: string; fill: string }> {
+  return mapValues(MONOGRAM_COLORS, (hue) => ({
+    text: hue[scheme],
+    fill: hue[scheme] + TINT_ALPHA,
+  }));
+}
+
 const sharedTokens = {
   radius: { card: 24, list: 20, control: 14, tile: 9, pill: 999 },
   spacing: { gutter: 16, cardGap: 8, sectionGap: 20 },
@@ -60,6 +84,16 @@ const sharedTokens = {
 };
 
 export const themes = {
-  light: { ...sharedTokens, colors: lightColors, tints: createTints(lightColors) },
-  dark: { ...sharedTokens, colors: darkColors, tints: createTints(darkColors) },
+  light: {
+    ...sharedTokens,
+    colors: lightColors,
+    tints: createTints(lightColors),
+    monograms: createMonograms("light"),
+  },
+  dark: {
+    ...sharedTokens,
+    colors: darkColors,
+    tints: createTints(darkColors),
+    monograms: createMonograms("dark"),
+  },
 };

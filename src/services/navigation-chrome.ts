@@ -20,9 +20,9 @@ export interface TabsProps {
 
 export type HeaderAction =
   | { kind: "icon"; label: string; icon: IconName; onPress: () => void; isDisabled?: boolean }
+  | { kind: "text"; label: string; onPress: () => void }
   | { kind: "prominent"; label: string; onPress: () => void; isDisabled?: boolean }
-  | { kind: "menu"; label: string; icon: IconName; items: MenuItem[] }
-  | { kind: "brand" };
+  | { kind: "menu"; label: string; icon: IconName; items: MenuItem[] };
 
 export interface ToolbarProps {
   placement: "left" | "right";

@@ -13,9 +13,9 @@ export default function TabsLayout(): ReactElement {
       <Tabs
         tabs={[
           { name: "feed", label: "Feed", icon: "feed" },
+          { name: "products", label: "Products", icon: "product" },
           { name: "alerts", label: "Alerts", icon: "alerts", badgeCount: unreadCount },
           { name: "compliance", label: "Compliance", icon: "compliance" },
-          { name: "settings", label: "Settings", icon: "settings" },
           { name: "search", label: "Search", icon: "search", role: "search" },
         ]}
       />

@@ -7,9 +7,9 @@ import { HighlightedText } from "@/components/items/highlighted-text";
 import { KevBadge } from "@/components/items/kev-badge";
 import { ScorePanel } from "@/components/items/score-panel";
 import { SeverityBadge } from "@/components/items/severity-badge";
-import { SourceMonogram } from "@/components/items/source-monogram";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
+import { Monogram } from "@/components/ui/monogram";
 import type { SwipeRowChildProps } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -69,7 +69,7 @@ export function ItemCard({
         <View style={styles.texts}>
           <View style={styles.byline}>
             {isUnread && <View style={styles.unreadDot} />}
-            <SourceMonogram name={sourceLabel} size="small" />
+            <Monogram name={item.sources[0]?.name ?? ""} size={20} />
             <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.source}>
               {sourceLabel}
             </Text>

@@ -7,11 +7,11 @@ import { ItemCard } from "@/components/items/item-card";
 import { ItemCves } from "@/components/items/item-cves";
 import { ItemFrameworks } from "@/components/items/item-frameworks";
 import { ItemTags } from "@/components/items/item-tags";
-import { SourceMonogram } from "@/components/items/source-monogram";
 import { Banner } from "@/components/ui/banner";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
+import { Monogram } from "@/components/ui/monogram";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { useHasDashboard } from "@/hooks/compliance/use-compliance";
 import type { ItemDetail } from "@/lib/api/types";
@@ -44,7 +44,7 @@ export function ItemSections({ item }: ItemSectionsProps): ReactElement {
         {item.sources.map(({ id, name, url }) => (
           <ListRow
             key={id}
-            leading={<SourceMonogram name={name} />}
+            leading={<Monogram name={name} />}
             title={name}
             subtitle={url.replace(URL_SCHEME_PATTERN, "")}
             subtitleLineCount={1}

@@ -2,7 +2,6 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 import { useUnistyles } from "react-native-unistyles";
 
-import { BrandMark } from "@/components/ui/brand-mark";
 import { ICONS } from "@/constants/icons";
 import type { HeaderAction, ToolbarProps } from "@/services/navigation-chrome";
 
@@ -18,6 +17,12 @@ function renderAction(action: HeaderAction, accentColor: string): ReactElement {
           disabled={action.isDisabled}
           onPress={action.onPress}
         />
+      );
+    case "text":
+      return (
+        <Stack.Toolbar.Button key={action.label} onPress={action.onPress}>
+          {action.label}
+        </Stack.Toolbar.Button>
       );
     case "prominent":
       return (
@@ -50,12 +55,6 @@ function renderAction(action: HeaderAction, accentColor: string): ReactElement {
             </Stack.Toolbar.MenuAction>
           ))}
         </Stack.Toolbar.Menu>
-      );
-    case "brand":
-      return (
-        <Stack.Toolbar.View key={action.kind} hidesSharedBackground>
-          <BrandMark />
-        </Stack.Toolbar.View>
       );
   }
 }

@@ -3,7 +3,6 @@ import { useLayoutEffect, type ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { BrandMark } from "@/components/ui/brand-mark";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import type { HeaderAction, ToolbarProps } from "@/services/navigation-chrome";
@@ -20,6 +19,10 @@ function ActionView({ action }: { action: HeaderAction }): ReactElement {
           isDisabled={action.isDisabled}
           onPress={action.onPress}
         />
+      );
+    case "text":
+      return (
+        <Button size="small" variant="secondary" label={action.label} onPress={action.onPress} />
       );
     case "prominent":
       return (
@@ -38,8 +41,6 @@ function ActionView({ action }: { action: HeaderAction }): ReactElement {
           onPress={() => dialogs.showActionMenu({ title: action.label, items: action.items })}
         />
       );
-    case "brand":
-      return <BrandMark />;
   }
 }
 

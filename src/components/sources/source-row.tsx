@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { SourceMonogram } from "@/components/items/source-monogram";
 import { LinkRow } from "@/components/settings/link-row";
 import { ListRow } from "@/components/ui/list-row";
+import { Monogram } from "@/components/ui/monogram";
 import { TintedIcon } from "@/components/ui/tinted-icon";
 import type { Schemas } from "@/lib/api/types";
 import { formatRelativeTime } from "@/lib/format/dates";
@@ -27,7 +27,7 @@ export function SourceRow({ source, now }: { source: Source; now: Date }): React
       source.status === "delayed" ? (
         <TintedIcon icon="warning" tone="high" />
       ) : (
-        <SourceMonogram name={source.shortName} />
+        <Monogram name={source.shortName} />
       ),
   };
   return source.homepage ? (

@@ -45,6 +45,24 @@ export function ListSection({
   );
 }
 
+interface GroupedRowProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row of a virtualised list that looks like a `ListSection`. */
+export function GroupedRow({ isFirst, isLast, children }: GroupedRowProps): ReactElement {
+  return (
+    <SurfaceContext value="card">
+      <View style={[styles.rows, !isFirst && styles.squareTop, !isLast && styles.squareBottom]}>
+        {!isFirst && <View style={styles.separator} />}
+        {children}
+      </View>
+    </SurfaceContext>
+  );
+}
+
 const styles = StyleSheet.create((theme) => ({
   section: { gap: 6 },
   rows: {
@@ -53,6 +71,8 @@ const styles = StyleSheet.create((theme) => ({
     borderCurve: "continuous",
     backgroundColor: theme.colors.card,
   },
+  squareTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  squareBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   separator: {
     height: StyleSheet.hairlineWidth,
     marginHorizontal: theme.spacing.gutter,

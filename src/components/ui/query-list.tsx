@@ -5,6 +5,7 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { ErrorState } from "@/components/ui/error-state";
 import { ListContinuation } from "@/components/ui/list-continuation";
+import { GroupedRow } from "@/components/ui/list-section";
 import { RowKeyContext } from "@/components/ui/row-key";
 import { useBottomPadding } from "@/components/ui/screen-insets";
 import { SkeletonGroup } from "@/components/ui/skeleton";
@@ -19,13 +20,15 @@ interface QueryListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" 
   items: readonly Item[] | undefined;
   renderItem: (item: Item, index: number) => ReactElement;
   getItemKey: (item: Item) => string;
-  /** One placeholder row, repeated during the first load. */
+  /** The first load's placeholder: one card, which is repeated, or a whole grouped list. */
   skeleton: ReactElement;
   emptyState: ReactElement;
   header?: ReactNode;
   /** A banner says when the data may be out of date. By default, a list with `items` has one. */
   hasServerData?: boolean;
   footer?: ReactNode;
+  /** Joins the rows into one grouped list. By default each row is a card of its own. */
+  isGrouped?: boolean;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -48,6 +51,7 @@ export function QueryList<Item>({
   header,
   footer,
   hasServerData,
+  isGrouped = false,
   ...listProps
 }: QueryListProps<Item>): ReactElement {
   const { theme } = useUnistyles();
@@ -61,7 +65,7 @@ export function QueryList<Item>({
     if (query.isPending || (query.hasNextPage && !query.error)) {
       return (
         <SkeletonGroup>
-          {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+          {Array.from({ length: isGrouped ? 1 : SKELETON_ROW_COUNT }, (_, index) => (
             <Fragment key={index}>{skeleton}</Fragment>
           ))}
         </SkeletonGroup>
@@ -81,7 +85,13 @@ export function QueryList<Item>({
       keyExtractor={(item, index) => (index === 0 ? FIRST_ROW_KEY : getItemKey(item))}
       renderItem={({ item, index }) => (
         <RowKeyContext value={getItemKey(item)}>
-          <View style={styles.row}>{renderItem(item, index)}</View>
+          {isGrouped ? (
+            <GroupedRow isFirst={index === 0} isLast={item === items?.at(-1)}>
+              {renderItem(item, index)}
+            </GroupedRow>
+          ) : (
+            <View style={styles.row}>{renderItem(item, index)}</View>
+          )}
         </RowKeyContext>
       )}
       ListHeaderComponent={

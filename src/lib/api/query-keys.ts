@@ -29,6 +29,7 @@ export const queryKeys = {
   rules: {
     list: ["rules", "list"],
     detail: (ruleId: string) => ["rules", "detail", ruleId],
+    previews: ["rules", "preview"],
     preview: (conditions: object) => ["rules", "preview", conditions],
     suggestions: (prefix: string) => ["rules", "suggestions", prefix],
   },
@@ -41,6 +42,7 @@ export const queryKeys = {
   sources: ["sources"],
   items: {
     feed: (view: FeedView, severities: Severity[]) => ["items", "feed", view, severities],
+    myProductsFeeds: ["items", "feed", "my_products"],
     offline: ["items", "offline"],
     opened: ["items", "opened"],
     summary: (itemId: string) => ["items", "summary", itemId],
@@ -54,6 +56,20 @@ export const queryKeys = {
   epss: {
     trend: (cveId: string) => ["epss", "trend", cveId],
     increases: (dayCount: number) => ["epss", "increases", dayCount],
+  },
+  products: {
+    followed: ["products", "followed"],
+    categories: ["products", "categories"],
+    category: (categoryId: string) => ["products", "category", categoryId],
+    suggestions: (text: string) => ["products", "suggestions", text],
+    detail: (productId: string) => ["products", "detail", productId],
+    rows: (productId: string, filter: object) => ["products", "rows", productId, filter],
+    versionCheck: (productId: string, version: string | null) => [
+      "products",
+      "versionCheck",
+      productId,
+      version,
+    ],
   },
   tags: ["tags"],
 } as const;

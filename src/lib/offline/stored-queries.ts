@@ -34,6 +34,13 @@ export const STORED_QUERIES: StoredQuery[] = [
     upgradeData: (pages: InfiniteData<Page<Alert>>) =>
       updatePageItems(pages, (alerts) => alerts.map(upgradeAlert)),
   },
+  {
+    queryKey: queryKeys.products.followed,
+    upgradeData: (list: Schemas["FollowList"]) => ({
+      ...addMissingFields("FollowList", list),
+      items: list.items.map((follow) => addMissingFields("FollowedProduct", follow)),
+    }),
+  },
   { queryKey: queryKeys.sources, upgradeData: createListUpgrader("Source") },
   { queryKey: queryKeys.tags, upgradeData: createListUpgrader("Tag") },
   { queryKey: queryKeys.frameworks, upgradeData: createListUpgrader("Framework") },

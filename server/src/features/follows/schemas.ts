@@ -114,7 +114,7 @@ export const productDetailSchema = z
     monthlyCounts: z
       .array(z.object({ month: z.string(), cveCount: z.int(), exploitedCount: z.int() }))
       .describe("12 UTC months such as `2027-01`, ending with the current one."),
-    follow: followedProductSchema.nullable(),
+    follow: z.union([followedProductSchema, z.null()]),
   })
   .meta({ id: "ProductDetail" });
 

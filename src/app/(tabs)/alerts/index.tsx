@@ -1,7 +1,6 @@
-import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
-import { HeaderActions } from "@/components/navigation/header-actions";
+import { TabHeader } from "@/components/navigation/tab-header";
 import { RuleList } from "@/components/rules/rule-list";
 import { useOpenNewRule } from "@/hooks/rules/use-open-new-rule";
 
@@ -9,9 +8,9 @@ export default function AlertsScreen(): ReactElement {
   const openNewRule = useOpenNewRule();
   return (
     <>
-      <Stack.Screen options={{ title: "Alerts" }} />
-      <HeaderActions
-        right={[{ kind: "icon", icon: "add", label: "New rule", onPress: openNewRule }]}
+      <TabHeader
+        title="Alerts"
+        actions={[{ kind: "icon", icon: "add", label: "New rule", onPress: openNewRule }]}
       />
       <RuleList />
     </>

@@ -1,10 +1,10 @@
-import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Dashboard } from "@/components/compliance/dashboard";
 import { LoadingScreen } from "@/components/compliance/loading-screen";
 import { FrameworkList } from "@/components/frameworks/framework-list";
 import { FrameworksOffer } from "@/components/frameworks/frameworks-offer";
+import { TabHeader } from "@/components/navigation/tab-header";
 import { useHasDashboard } from "@/hooks/compliance/use-compliance";
 import { useFeatureGate } from "@/hooks/session/use-feature-gate";
 import { useMe } from "@/hooks/session/use-me";
@@ -22,7 +22,7 @@ export default function ComplianceScreen(): ReactElement {
 
   return (
     <>
-      <Stack.Screen options={{ title: "Compliance" }} />
+      <TabHeader title="Compliance" />
       {renderContent()}
     </>
   );

@@ -1,9 +1,8 @@
-import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
 import { RisingEpssList } from "@/components/epss/rising-epss-list";
 import { FeedList } from "@/components/feed/feed-list";
-import { HeaderActions } from "@/components/navigation/header-actions";
+import { TabHeader } from "@/components/navigation/tab-header";
 import { FEED_VIEW_IDS, FEED_VIEWS } from "@/constants/feed-views";
 import { filtersSlice } from "@/store/filters-slice";
 import { useAppDispatch, useAppSelector } from "@/store/store";
@@ -23,10 +22,9 @@ export default function FeedScreen(): ReactElement {
 
   return (
     <>
-      <Stack.Screen options={{ title }} />
-      <HeaderActions
-        left={[{ kind: "brand" }]}
-        right={[
+      <TabHeader
+        title={title}
+        actions={[
           {
             kind: "menu",
             label: "Feed view",

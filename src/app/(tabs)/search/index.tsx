@@ -1,8 +1,8 @@
-import { router, Stack } from "expo-router";
+import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
-import { HeaderActions } from "@/components/navigation/header-actions";
 import { SearchBar } from "@/components/navigation/search-bar";
+import { TabHeader } from "@/components/navigation/tab-header";
 import { FilterSheet } from "@/components/search/filters/filter-sheet";
 import { SearchResults } from "@/components/search/search-results";
 import { SearchStart } from "@/components/search/search-start";
@@ -19,9 +19,9 @@ export default function SearchScreen(): ReactElement {
   const hasSearch = hasCriteria({ query: criteria.query, filters: requestedFilters });
   return (
     <>
-      <Stack.Screen options={{ title: "Search" }} />
-      <HeaderActions
-        right={[
+      <TabHeader
+        title="Search"
+        actions={[
           {
             kind: "icon",
             icon: "bookmark",

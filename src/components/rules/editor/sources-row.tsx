@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from "react";
 
-import { SourceMonogram } from "@/components/items/source-monogram";
 import { OptionList, OptionListPlaceholder } from "@/components/rules/editor/option-list";
 import { PickerRow } from "@/components/rules/editor/picker-row";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
+import { Monogram } from "@/components/ui/monogram";
 import { TextField } from "@/components/ui/text-field";
 import { SOURCE_TYPE_LABELS, SOURCE_TYPES } from "@/constants/source-types";
 import { useRuleField } from "@/hooks/rules/use-rule-field";
@@ -39,7 +39,7 @@ function SourceGroup({ title, sources }: { title: string; sources: Source[] }): 
         <ListRow
           key={id}
           title={name}
-          leading={<SourceMonogram name={name} />}
+          leading={<Monogram name={name} />}
           isChecked={sourceIds.includes(id)}
           onPress={() => setValue(toggleValue(sourceIds, id))}
         />

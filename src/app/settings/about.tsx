@@ -11,7 +11,7 @@ import { useMe } from "@/hooks/session/use-me";
 import { buildSupportUrl, hasPrioritySupport } from "@/lib/contact";
 import { useServices } from "@/services/services";
 
-const APP_ICON = require("../../../../assets/images/icon.png");
+const APP_ICON = require("../../../assets/images/icon.png");
 
 /** NVD's terms of use require this exact sentence. */
 const NVD_NOTICE = "This product uses the NVD API but is not endorsed or certified by the NVD.";

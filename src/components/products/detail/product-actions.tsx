@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+
+import { HeaderActions } from "@/components/navigation/header-actions";
+import { useConfirmUnfollow } from "@/hooks/products/use-follow-mutations";
+import { useOpenNewRule } from "@/hooks/rules/use-open-new-rule";
+import type { FollowedProduct, Product } from "@/lib/api/types";
+import type { HeaderAction } from "@/services/navigation-chrome";
+
+interface ProductActionsProps {
+  product: Product;
+  follow: FollowedProduct | null;
+  isShared: boolean;
+  onEditVersion: () => void;
+}
+
+export function ProductActions({
+  follow,
+  isShared,
+  onEditVersion,
+}: ProductActionsProps): ReactElement {
+  const openNewRule = useOpenNewRule();
+  const confirmUnfollow = useConfirmUnfollow(isShared);
+  const ruleAction: HeaderAction = {
+    kind: "icon",
+    icon: "alertsAdd",
+    label: "New rule for this product",
+    onPress: () => openNewRule(),
+  };
+  if (!follow) return <HeaderActions right={[ruleAction]} />;
+
+  const menuAction: HeaderAction = {
+    kind: "menu",
+    icon: "more",
+    label: "More actions",
+    items: [
+      { label: "Edit version", icon: "edit", onPress: onEditVersion },
+      {
+        label: "Unfollow",
+        icon: "remove",
+        isDestructive: true,
+        onPress: () => confirmUnfollow(follow),
+      },
+    ],
+  };
+  return <HeaderActions right={[ruleAction, menuAction]} />;
+}

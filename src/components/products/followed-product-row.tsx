@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Badge } from "@/components/ui/badge";
+import { Icon } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list-row";
+import { Monogram } from "@/components/ui/monogram";
+import { SwipeRow } from "@/components/ui/swipe-row";
+import { openProduct } from "@/hooks/products/open-product";
+import { useVersionCheck } from "@/hooks/products/use-product";
+import type { FollowedProduct } from "@/lib/api/types";
+import { describeFollow } from "@/lib/products/product-labels";
+
+interface FollowedProductRowProps {
+  follow: FollowedProduct;
+  onUnfollow: (follow: FollowedProduct) => void;
+}
+
+export function FollowedProductRow({ follow, onUnfollow }: FollowedProductRowProps): ReactElement {
+  const { id, name, version, isBeyondLimit, recentExploitedCount } = follow;
+  const { data: check } = useVersionCheck(id, isBeyondLimit ? null : version);
+  const subtitle = describeFollow(follow, check);
+  const exploitedLabel =
+    recentExploitedCount > 0 && !isBeyondLimit ? `${recentExploitedCount} exploited` : null;
+  return (
+    <SwipeRow
+      actions={[
+        {
+          label: "Unfollow",
+          icon: "remove",
+          isDestructive: true,
+          onPress: () => onUnfollow(follow),
+        },
+      ]}
+    >
+      {(swipeProps) => (
+        <View style={styles.row}>
+          <ListRow
+            {...swipeProps}
+            title={name}
+            titleLineCount={2}
+            subtitle={subtitle}
+            subtitleLineCount={2}
+            accessibilityLabel={[name, subtitle, exploitedLabel].filter(Boolean).join(", ")}
+            leading={<Monogram name={name} size={34} />}
+            trailing={
+              <View style={styles.trailing}>
+                {isBeyondLimit && <Icon name="lock" size={18} color="secondaryText" />}
+                {exploitedLabel && <Badge label={exploitedLabel} tone="critical" />}
+              </View>
+            }
+            onPress={() => openProduct(id)}
+          />
+        </View>
+      )}
+    </SwipeRow>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  // Opaque, because the swipe action lies beneath it.
+  row: { backgroundColor: theme.colors.card },
+  trailing: { maxWidth: "40%", marginRight: -6 },
+}));

@@ -1,0 +1,78 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { ItemCard } from "@/components/items/item-card";
+import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
+import { Button } from "@/components/ui/button";
+import { ListRow } from "@/components/ui/list-row";
+import { ListSection } from "@/components/ui/list-section";
+import { SectionHeading } from "@/components/ui/section-heading";
+import { SkeletonGroup } from "@/components/ui/skeleton";
+import { useFeed } from "@/hooks/items/use-feed";
+import { getErrorMessage } from "@/lib/api/errors";
+import { filtersSlice } from "@/store/filters-slice";
+import { useAppDispatch } from "@/store/store";
+
+const ITEM_COUNT = 2;
+
+/** The newest serious items of the My products feed, and the way to the rest. */
+export function LatestProductItems(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { query, items } = useFeed("my_products", ["critical", "high"]);
+
+  function openFeed(): void {
+    dispatch(filtersSlice.actions.feedViewSelected("my_products"));
+    router.navigate("/feed");
+  }
+
+  function renderItems(): ReactElement | ReactElement[] {
+    if (items?.length) {
+      return items.slice(0, ITEM_COUNT).map((item) => <ItemCard key={item.id} item={item} />);
+    }
+    if (query.isPending) {
+      return (
+        <SkeletonGroup>
+          <ItemCardSkeleton />
+        </SkeletonGroup>
+      );
+    }
+    return (
+      <ListSection>
+        {items ? (
+          <ListRow icon="checkCircle" title="Nothing Critical or High right now" />
+        ) : (
+          <ListRow
+            icon="refresh"
+            iconTone="high"
+            title="These didn't load. Try again"
+            subtitle={getErrorMessage(query.error)}
+            hasChevron={false}
+            onPress={() => void query.refetch()}
+          />
+        )}
+      </ListSection>
+    );
+  }
+
+  return (
+    <View>
+      <SectionHeading
+        title="Latest Critical and High"
+        accessory={
+          <Button
+            variant="plain"
+            size="small"
+            label="See all"
+            accessibilityLabel="See all in the My products feed"
+            onPress={openFeed}
+          />
+        }
+      />
+      <View style={styles.items}>{renderItems()}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({ items: { gap: theme.spacing.cardGap } }));

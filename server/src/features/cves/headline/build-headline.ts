@@ -65,7 +65,9 @@ function formatWithComponent(
   flaw: string,
   description: string,
 ): string {
-  const component = COMPONENT_PATTERN.exec(description)?.[1];
+  // The pattern takes quadratic time on a text that lacks its ending.
+  const hasWording = description.includes("authorized attacker");
+  const component = hasWording ? COMPONENT_PATTERN.exec(description)?.[1] : undefined;
   if (component === undefined || label.includes(component)) return `${label}: ${flaw}`;
   const names = [...label.split(" "), vendor];
   const isSelfExplanatory = component.split(" ").some((word) => names.includes(word));

@@ -100,6 +100,14 @@ describe("CISA's assessments", () => {
     ]);
   });
 
+  it("one that follows the KEV listing has no event", async () => {
+    await saveTestRecord(server, { ...OLD, ...withSsvc("active", "2027-01-08") });
+    const listing = { id: CVE_ID, kev: true, kevDateAdded: "2021-11-03" };
+    await saveCves(server.context, [listing], { shouldAlert: false });
+
+    expect(await listEvents()).toMatchObject([{ kind: "kev_listing" }, { kind: "published" }]);
+  });
+
   it("a withdrawn level has no event", async () => {
     await saveTestRecord(server, withSsvc("poc", "2027-01-09"));
     await saveTestRecord(server, withSsvc("none", "2027-01-10"));

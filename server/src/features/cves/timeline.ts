@@ -52,7 +52,11 @@ function listEvidenceEvents(cve: CveRow, record: CveRecord | null): TimelineEven
     events.push(buildEvent({ ...reference, date: null, ...observed }));
   }
   if (cve.kev) events.push(buildEvent({ ...buildKevEvidence(cve.id), date: cve.kevDateAdded }));
-  return [...events, ...listSsvcEvents(cve, record)];
+  // CISA also assesses CVEs years after their listing, which says nothing new.
+  const ssvcEvents = listSsvcEvents(cve, record).filter(
+    ({ date }) => cve.kevDateAdded === null || (date !== null && date < cve.kevDateAdded),
+  );
+  return [...events, ...ssvcEvents];
 }
 
 /** Newest day first, and undated events last. Some sources give no time, so kinds order a day. */

@@ -17,7 +17,7 @@ export type Row = Omit<Fix, "productId" | "productName" | "release">;
 
 export const UNSTATED_RANGE = "Versions not stated";
 
-const MAX_LISTED_VERSIONS = 4;
+const MAX_LIST_LENGTH = 4;
 
 /** Statements that are shown as one row. */
 interface Group {
@@ -25,16 +25,16 @@ interface Group {
   statements: Statement[];
 }
 
-export function formatVersionList(texts: string[]): string {
-  if (texts.length <= MAX_LISTED_VERSIONS) return texts.join(", ");
-  const shownTexts = texts.slice(0, MAX_LISTED_VERSIONS - 1);
+export function formatList(texts: string[]): string {
+  if (texts.length <= MAX_LIST_LENGTH) return texts.join(", ");
+  const shownTexts = texts.slice(0, MAX_LIST_LENGTH - 1);
   return `${shownTexts.join(", ")} and ${texts.length - shownTexts.length} more`;
 }
 
 function formatSingleVersions(statements: Statement[]): string {
   const versions = compact(statements.map(({ range }) => range?.first));
   const texts = uniq(versions.sort(compareParsedVersions).map(({ text }) => text));
-  if (texts.length <= MAX_LISTED_VERSIONS) return texts.join(", ");
+  if (texts.length <= MAX_LIST_LENGTH) return texts.join(", ");
   return `${texts.length} versions from ${texts[0]} to ${texts.at(-1)}`;
 }
 
@@ -75,7 +75,7 @@ function groupStatements(statements: Statement[]): Group[] {
   return Object.entries(groups).map(([key, members]) => ({
     text: key.startsWith("versions")
       ? formatSingleVersions(members)
-      : formatVersionList(uniq(members.map(formatStatement))),
+      : formatList(uniq(members.map(formatStatement))),
     statements: members,
   }));
 }
@@ -85,7 +85,7 @@ function findNewestVersion(ranges: VersionRange[]): Version | undefined {
   return bounds.sort(compareParsedVersions).at(-1);
 }
 
-function compareNewestFirst(left: Row, right: Row): number {
+export function compareNewestFirst(left: Row, right: Row): number {
   const [leftVersion, rightVersion] = [left, right].map(({ ranges }) => findNewestVersion(ranges));
   if (leftVersion && rightVersion) return compareParsedVersions(rightVersion, leftVersion);
   if (leftVersion || rightVersion) return leftVersion ? -1 : 1;
@@ -109,7 +109,7 @@ export function buildRows(listing: Listing): Row[] {
     const isQualified = qualifiers.length < qualifierCount && !qualifiers.includes("");
     const ranges = compact(members.map(({ range }) => range));
     return {
-      affectedRange: isQualified ? `${text} (${formatVersionList(qualifiers)})` : text,
+      affectedRange: isQualified ? `${text} (${formatList(qualifiers)})` : text,
       fixedVersion: members[0]?.fixedVersion ?? null,
       ranges: uniqBy(ranges, formatRange),
       uncertainRanges: [],

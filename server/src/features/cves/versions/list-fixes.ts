@@ -1,60 +1,16 @@
-import { compact, groupBy, uniq } from "es-toolkit";
+import { groupBy, uniq } from "es-toolkit";
 
 import { resolveCveProducts } from "../../products/resolve-cve-products.ts";
-import {
-  resolveCpe,
-  type ResolvedProduct,
-  resolveProduct,
-} from "../../products/resolve-product.ts";
-import type { AffectedData, CveRecord } from "../cve-record.ts";
-import { buildRows } from "./build-rows.ts";
-import { compareVersions } from "./compare-versions.ts";
+import { buildRows, compareNewestFirst } from "./build-rows.ts";
+import { isDescribedAsAffected } from "./described-versions.ts";
 import type { Fix } from "./fix.ts";
-import { dropContradictedFixes, mergeListings } from "./merge-statements.ts";
-import { readAffected } from "./read-affected.ts";
-import { readCpe } from "./read-cpe.ts";
-import { listReleaseWords } from "./releases.ts";
+import { dropContradictedFixes, mergeListings, settleDisputedFixes } from "./merge-statements.ts";
+import { type ProductListing, readListings, type VersionRecord } from "./read-listings.ts";
+import { toReleaseKey } from "./releases.ts";
 import type { Listing } from "./statement.ts";
+import { areOverlapping, getEnd, isSingleVersion } from "./version-range.ts";
 
-/** In order of authority. */
-const SOURCES = ["cna", "cpe", "third_party"] as const;
-
-export type VersionRecord = Pick<
-  CveRecord,
-  "isRejected" | "description" | "affected" | "cpeMatches"
->;
-
-interface ProductListing extends Listing {
-  product: ResolvedProduct;
-  source: (typeof SOURCES)[number];
-}
-
-function getQualifier({ product, packageName, platforms = [] }: AffectedData): string {
-  return compact([product !== undefined && packageName, ...platforms]).join(", ");
-}
-
-function readListings({ affected, cpeMatches }: VersionRecord): ProductListing[] {
-  const statedListings = affected.flatMap((data) => {
-    const { statements, ...listing } = readAffected(data);
-    const qualifier = getQualifier(data);
-    return resolveProduct(data).map((product): ProductListing => ({
-      ...listing,
-      statements: statements.map((statement) => ({ ...statement, qualifier })),
-      product,
-      source: data.isThirdParty ? "third_party" : "cna",
-    }));
-  });
-  const cpeListings = cpeMatches.flatMap((match) =>
-    resolveCpe(match.criteria).map((product): ProductListing => ({
-      ...readCpe(match),
-      product,
-      source: "cpe",
-    })),
-  );
-  return [...statedListings, ...cpeListings].filter(({ statements }) => statements.length > 0);
-}
-
-function joinListings(listings: Listing[]): Listing {
+function joinListings(listings: Listing[] = []): Listing {
   return {
     statements: dropContradictedFixes(listings.flatMap(({ statements }) => statements)),
     uncertainRanges: listings.flatMap(({ uncertainRanges }) => uncertainRanges),
@@ -62,30 +18,80 @@ function joinListings(listings: Listing[]): Listing {
   };
 }
 
-function listReleaseFixes(listings: [ProductListing, ...ProductListing[]]): Fix[] {
-  const [{ product }] = listings;
-  const { id: productId, name, release } = product;
-  const listing = SOURCES.map((expected) =>
-    joinListings(listings.filter(({ source }) => source === expected)),
-  ).reduce(mergeListings);
-  const productName = compact([name, release]).join(" ");
-  return buildRows(listing).map((row) => ({ productId, productName, release, ...row }));
+/** Removes the fixes that only `listing` states and that `description` calls affected. */
+function applyDescription(listing: Listing, other: Listing, description: string): Listing {
+  const confirmedVersions = new Set(other.statements.map(({ fixedVersion }) => fixedVersion));
+  const statements = listing.statements.map((statement) => {
+    const { fixedVersion, range } = statement;
+    if (fixedVersion === undefined || confirmedVersions.has(fixedVersion)) return statement;
+    if (!isDescribedAsAffected(description, fixedVersion)) return statement;
+    const { before, ...otherBounds } = range ?? {};
+    const correctedRange = before ? { ...otherBounds, last: before } : range;
+    return { ...statement, range: correctedRange, fixedVersion: undefined };
+  });
+  return { ...listing, statements };
+}
+
+function listReleaseFixes(listings: ProductListing[], description: string): Fix[] {
+  const sources = groupBy(listings, ({ source }) => source);
+  const [named] = sources.cna ?? listings;
+  if (named === undefined) return [];
+  const [cna, cpe] = [joinListings(sources.cna), joinListings(sources.cpe)];
+  const describedCpe = applyDescription(cpe, cna, description);
+  const listing = [
+    settleDisputedFixes(applyDescription(cna, cpe, description), describedCpe),
+    describedCpe,
+    applyDescription(joinListings(sources.third_party), cna, description),
+  ].reduce(mergeListings);
+  const { product, productName } = named;
+  return buildRows(listing).map((row) => ({
+    productId: product.id,
+    productName,
+    release: product.release,
+    ...row,
+  }));
+}
+
+/** The release that `listing` belongs to. A CPE often lacks the one that the CNA names. */
+function findRelease(listing: ProductListing, cnaListings: ProductListing[]): string | undefined {
+  const [{ range, fixedVersion } = { range: null }] = listing.statements;
+  if (listing.source === "cna" || listing.product.release) return listing.product.release;
+  const isBranch = range && getEnd(range) && !isSingleVersion(range);
+  if (!isBranch) return cnaListings[0]?.product.release;
+  const match =
+    cnaListings.find(({ statements }) =>
+      statements.some((other) => fixedVersion && other.fixedVersion === fixedVersion),
+    ) ??
+    cnaListings.find(({ statements }) =>
+      statements.some((other) => other.range && areOverlapping(other.range, range)),
+    );
+  return match?.product.release;
+}
+
+function listProductFixes(listings: ProductListing[], description: string): Fix[] {
+  const cnaListings = listings.filter(({ source }) => source === "cna");
+  const releases = groupBy(listings, (listing) => toReleaseKey(findRelease(listing, cnaListings)));
+  return Object.values(releases)
+    .map((releaseListings) => listReleaseFixes(releaseListings, description))
+    .sort(([left], [right]) => (left && right ? compareNewestFirst(left, right) : 0))
+    .flat();
+}
+
+/** The ids of `listings`, starting with the product that `record` is about. */
+function sortProductIds(listings: ProductListing[], record: VersionRecord): string[] {
+  const productIds = uniq(listings.map(({ product }) => product.id));
+  if (productIds.length < 2) return productIds;
+  const sortedIds = resolveCveProducts(record, null).map(({ id }) => id);
+  return uniq([...sortedIds, ...productIds]);
 }
 
 /** The "Affected / Fixed in" rows of `record`, starting with the product that it is about. */
 export function listFixes(record: VersionRecord): Fix[] {
   if (record.isRejected) return [];
-  const listingsById = groupBy(readListings(record), ({ product }) => product.id);
-  const productIds = uniq([
-    ...resolveCveProducts(record, null).map(({ id }) => id),
-    ...Object.keys(listingsById),
-  ]);
-  return productIds.flatMap((productId) => {
-    const releases = groupBy(listingsById[productId] ?? [], ({ product }) =>
-      listReleaseWords(product.release ?? "").join(" "),
-    );
-    return Object.entries(releases)
-      .sort(([left], [right]) => compareVersions(right, left))
-      .flatMap(([, listings]) => listReleaseFixes(listings as [ProductListing]));
-  });
+  const listings = readListings(record);
+  const listingsById = groupBy(listings, ({ product }) => product.id);
+  const productIds = sortProductIds(listings, record);
+  // With several products, a version in the description may be another product's.
+  const description = productIds.length === 1 ? record.description : "";
+  return productIds.flatMap((id) => listProductFixes(listingsById[id] ?? [], description));
 }

@@ -1,9 +1,15 @@
 import { compact, partition } from "es-toolkit";
 
-import { areComparable } from "./compare-versions.ts";
+import { areComparable, getBranch, startsWithVersion } from "./compare-versions.ts";
 import { parseVersion, type Version } from "./parse-version.ts";
-import type { Listing, Statement } from "./statement.ts";
-import { areOverlapping, getEnd, includesVersion, isSingleVersion } from "./version-range.ts";
+import { type Listing, type Statement, toStatement } from "./statement.ts";
+import {
+  areOverlapping,
+  getEnd,
+  includesVersion,
+  isSingleVersion,
+  type VersionRange,
+} from "./version-range.ts";
 
 function isUsable({ range, fixedVersion }: Statement): boolean {
   return range !== null || fixedVersion !== undefined;
@@ -13,21 +19,63 @@ function hasBounds({ range }: Statement): boolean {
   return range !== null && Object.values(range).some(Boolean);
 }
 
+function parseFix({ range, fixedVersion }: Statement): Version | null {
+  return fixedVersion === undefined ? null : (range?.before ?? parseVersion(fixedVersion));
+}
+
+function listRanges(statements: Statement[]): VersionRange[] {
+  return compact(statements.map(({ range }) => range));
+}
+
+function listFixKeys(statements: Statement[]): Set<string> {
+  return new Set(compact(statements.map(parseFix)).map(toVersionKey));
+}
+
+/** Equal for two spellings of one version, such as `v1.2` and `1.2.0`. */
+function toVersionKey({ segments }: Version): string {
+  return segments.map(({ tag, numbers }) => tag + numbers.join(".").replace(/(?:\.0)+$/, "")).join();
+}
+
 /** Whether a statement names `version` as affected, and not merely as older than some fix. */
 function isNamedAffected(statements: Statement[], version: Version): boolean {
   return statements.some(({ range }) => range && !range.before && includesVersion(range, version));
 }
 
-/** Removes each fixed version that another of `statements` calls affected. */
+/** Removes each fixed version that another of one source's `statements` calls affected. */
 export function dropContradictedFixes(statements: Statement[]): Statement[] {
-  const boundedStatements = statements.filter(({ range }) => range?.last);
   return statements.map((statement) => {
-    const version = parseVersion(statement.fixedVersion ?? "");
-    const others = boundedStatements.filter(({ qualifier }) => qualifier === statement.qualifier);
-    return version && isNamedAffected(others, version)
-      ? { ...statement, fixedVersion: undefined }
-      : statement;
+    const fix = parseFix(statement);
+    if (fix === null) return statement;
+    const others = statements.filter(
+      ({ range, qualifier }) => range?.last && qualifier === statement.qualifier,
+    );
+    return isNamedAffected(others, fix) ? { ...statement, fixedVersion: undefined } : statement;
   });
+}
+
+/**
+ * Where `reviewer` calls a fix of `listing` affected, takes its later fix on the same branch, or
+ * shows none. A range that ends in another of the listing's fixes is only coarser.
+ */
+export function settleDisputedFixes(listing: Listing, reviewer: Listing): Listing {
+  const ownFixKeys = listFixKeys(listing.statements);
+  const confirmedFixKeys = listFixKeys(reviewer.statements);
+  const ranges = listRanges(reviewer.statements).filter(({ last, before }) =>
+    before ? !ownFixKeys.has(toVersionKey(before)) : last !== undefined,
+  );
+  const statements = listing.statements.map((statement) => {
+    const fix = parseFix(statement);
+    if (fix === null || confirmedFixKeys.has(toVersionKey(fix))) return statement;
+    const [dispute, ...otherDisputes] = ranges.filter(
+      (range) => includesVersion(range, fix) && areComparable(getEnd(range) ?? fix, fix),
+    );
+    if (dispute === undefined) return statement;
+    const { before } = dispute;
+    return before && otherDisputes.length === 0 && startsWithVersion(before, getBranch(fix))
+      ? { ...statement, ...toStatement({ first: statement.range?.first, before }) }
+      : { ...statement, fixedVersion: undefined };
+  });
+  return { ...listing, statements };
 }
 
 /** Gives `statement` the fix of the `donors` that cover its last version, if they agree. */
@@ -37,7 +85,7 @@ function borrowFix(statement: Statement, donors: Statement[]): Statement {
   const fixedVersions = donors
     .filter(
       ({ range }) =>
-        range?.before && areComparable(range.before, last) && includesVersion(range, last),
+        range?.before && includesVersion(range, last) && areComparable(range.before, last),
     )
     .map(({ fixedVersion }) => fixedVersion);
   const isAgreed = new Set(fixedVersions).size === 1;
@@ -45,21 +93,37 @@ function borrowFix(statement: Statement, donors: Statement[]): Statement {
 }
 
 /**
+ * The ranges of `statements` that may disagree with `primary`. One that ends in a fix of `primary`
+ * and spans a fix that both sources state has only omitted its start.
+ */
+function listDissentingRanges(statements: Statement[], primary: Listing): VersionRange[] {
+  const primaryFixKeys = listFixKeys(primary.statements);
+  const isShared = (fix: Version): boolean => primaryFixKeys.has(toVersionKey(fix));
+  const sharedFixes = compact(statements.map(parseFix)).filter(isShared);
+  return listRanges(statements).filter(
+    (range) =>
+      !(range.before && isShared(range.before)) ||
+      !sharedFixes.some((fix) => includesVersion(range, fix)),
+  );
+}
+
+/**
  * Merges two sources' listings of one product. `primary` is shown as stated. `secondary` supplies
  * missing fixes and further branches, and whatever else it calls affected becomes uncertain.
  */
 export function mergeListings(primary: Listing, secondary: Listing): Listing {
+  if (secondary.statements.length === 0) return primary;
   const uncertainRanges = [...primary.uncertainRanges, ...secondary.uncertainRanges];
   if (!primary.statements.some(isUsable)) {
     const isInformative =
       secondary.statements.some(hasBounds) || primary.statements.every(({ label }) => !label);
-    const isEmpty = secondary.statements.length === 0;
-    return { ...(isInformative && !isEmpty ? secondary : primary), uncertainRanges };
+    return { ...(isInformative ? secondary : primary), uncertainRanges };
   }
 
-  const ranges = compact(primary.statements.map(({ range }) => range));
+  const ranges = listRanges(primary.statements);
   const donors = secondary.statements.filter(
-    ({ range }) => range?.before && !isNamedAffected(primary.statements, range.before),
+    ({ range, fixedVersion }) =>
+      fixedVersion && range?.before && !isNamedAffected(primary.statements, range.before),
   );
   const isNewBranch = ({ range }: Statement): boolean => {
     const end = range && getEnd(range);
@@ -68,11 +132,11 @@ export function mergeListings(primary: Listing, secondary: Listing): Listing {
   };
   const [newBranches, repeated] = partition(secondary.statements, isNewBranch);
   return {
-    statements: [
+    statements: dropContradictedFixes([
       ...primary.statements.map((statement) => borrowFix(statement, donors)),
       ...newBranches,
-    ],
-    uncertainRanges: [...uncertainRanges, ...compact(repeated.map(({ range }) => range))],
+    ]),
+    uncertainRanges: [...uncertainRanges, ...listDissentingRanges(repeated, primary)],
     isExhaustive: primary.isExhaustive,
   };
 }

@@ -38,6 +38,8 @@ const TAGS_BY_WORD = new Map(
   }).flatMap(([tag, words]) => words.map((word) => [word, tag])),
 );
 
+const TAGS = new Set(TAGS_BY_WORD.values());
+
 /** These letters abbreviate a prerelease only before a number: `3.0.0-M8`, but not `1.1.1m`. */
 const TAGS_BY_NUMBERED_LETTER = new Map([
   ["a", "alpha"],
@@ -45,7 +47,9 @@ const TAGS_BY_NUMBERED_LETTER = new Map([
   ["m", "milestone"],
 ]);
 
-const PREFIX_PATTERN = /^(?:version|ver\.?|v\.?)\s*/;
+const PREFIX_PATTERN = /^(?:version|ver\.?|v\.?|r|esxi-?)\s*/;
+/** ESXi's image names omit the dot: `ESXi80U3d-24585383`. */
+const ESXI_PATTERN = /^esxi(\d)(\d)(?=u)/;
 const COMMENT_PATTERN = /\s+\([^()]*\)$/;
 const CHANNEL_PATTERN =
   /[\s._-]*(?:lts|esr|ga|final|release|stable|latest|(?:fips and )?ndcpp|fips)$/;
@@ -83,7 +87,8 @@ function readSegments(text: string): Version["segments"] | null {
     const followsNumber = segment.numbers.length > 0;
     // A space or a comma between two numbers separates two versions.
     if (followsNumber && /[ ,]/.test(separator)) return null;
-    if (followsNumber && /[-_+]/.test(separator)) {
+    const isNumberOfTag = !followsNumber && TAGS.has(segment.tag);
+if (!isNumberOfTag && /[-_+]/.test(separator)) {
       segments.push((segment = { tag: BUILD_TAG, numbers: [] }));
     }
     if (!Number.isSafeInteger(Number(digits))) return null;
@@ -107,7 +112,8 @@ export function parseVersion(text: string): Version | null {
   const bareText = text
     .trim()
     .toLowerCase()
-    .replace(PREFIX_PATTERN, "")
+    .replace(ESXI_PATTERN, "$1.$2")
+.replace(PREFIX_PATTERN, "")
     .replace(COMMENT_PATTERN, "")
     .replace(CHANNEL_PATTERN, "");
   const fixedPart = bareText.replace(WILDCARD_PATTERN, "");

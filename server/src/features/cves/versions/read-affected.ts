@@ -26,6 +26,20 @@ function joinNetScalerBuild(entry: AffectedVersion): AffectedVersion {
   return branch && isBuild ? { ...entry, lessThan: `${branch}-${entry.lessThan}` } : entry;
 }
 
+/** Beside commits, the kernel's "4.19.84 before 4.20" is a stable branch that was never fixed. */
+function closeUnfixedBranch(entry: AffectedVersion): AffectedVersion {
+  const { lessThan = "", ...otherFields } = entry;
+  const [, branch] = /^(\d+\.\d+)\.\d+/.exec(entry.version ?? "") ?? [];
+  const isBranchEnd = entry.status === "affected" && branch && /^\d+\.\d+$/.test(lessThan);
+  return isBranchEnd ? { ...otherFields, lessThanOrEqual: `${branch}.*` } : entry;
+}
+
+/** Rewrites the conventions of CNAs whose records cannot be read as the schema defines them. */
+function normalizeEntries({ vendor, product, versions }: AffectedData): AffectedVersion[] {
+  if (/citrix|netscaler/i.test(`${vendor} ${product}`)) return versions.map(joinNetScalerBuild);
+  return vendor === "Linux" ? versions.map(closeUnfixedBranch) : versions;
+}
+
 function isCommitEntry({ version = "", lessThan, lessThanOrEqual }: AffectedVersion): boolean {
   const end = dropPlaceholder(lessThan ?? lessThanOrEqual);
   return isCommit(end ?? version);
@@ -117,8 +131,7 @@ function readStatements(
 
 /** Reads one element of `affected`. It has no statements when it lists nothing as affected. */
 export function readAffected(data: AffectedData): Listing {
-  const isNetScaler = /citrix|netscaler/i.test(`${data.vendor} ${data.product}`);
-  const entries = isNetScaler ? data.versions.map(joinNetScalerBuild) : data.versions;
+  const entries = normalizeEntries(data);
   const [commitEntries, versionEntries] = partition(entries, isCommitEntry);
   const listEntries = (status: string): AffectedVersion[] =>
     versionEntries.filter((entry) => (entry.status ?? "affected") === status);

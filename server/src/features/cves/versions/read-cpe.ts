@@ -1,11 +1,16 @@
-import { compact } from "es-toolkit";
+import { compact, mapValues } from "es-toolkit";
 
 import type { CpeMatch } from "../cve-record.ts";
 import { parseVersion } from "./parse-version.ts";
 import { dropPlaceholder, readVersionEntry } from "./read-version-entry.ts";
 import type { Listing, Statement } from "./statement.ts";
 
-function readRange(match: CpeMatch): Statement[] {
+function removeEscapes(text: string): string {
+  return text.replace(/\\(.)/g, "$1");
+}
+
+function readRange(escapedMatch: CpeMatch): Statement[] {
+const match = mapValues(escapedMatch, (value) => value && removeEscapes(value));
   const statements = readVersionEntry({
     version: match.versionStartIncluding,
     ...(match.versionEndExcluding === undefined
@@ -26,9 +31,7 @@ function readVersion(version: string | undefined, update: string | undefined): S
 }
 
 export function readCpe(match: CpeMatch): Listing {
-  const fields = (match.criteria.match(/(?:\\.|[^:])+/g) ?? []).map((field) =>
-    field.replace(/\\(.)/g, "$1"),
-  );
+  const fields = (match.criteria.match(/(?:\\.|[^:])+/g) ?? []).map(removeEscapes);
   const [version, update, , , edition, platform] = fields.slice(5).map(dropPlaceholder);
   const hasBounds = Object.keys(match).some((key) => key.startsWith("version"));
   const statements =

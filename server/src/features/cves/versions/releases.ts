@@ -9,3 +9,7 @@ export function listReleaseWords(release: string): string[] {
     .match(/[a-z\d]+(?:\.\d+)*/g);
   return words?.filter((word) => !IGNORED_WORDS.has(word)) ?? [];
 }
+
+export function toReleaseKey(release: string | undefined): string {
+  return release === undefined ? "" : listReleaseWords(release).join(" ");
+}

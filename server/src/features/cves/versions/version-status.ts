@@ -40,7 +40,8 @@ function getReleaseStatus(fixes: Fix[], text: string): VersionStatus | null {
   const words = listReleaseWords(text);
   if (words.length === 0) return null;
   const releases = fixes.map((fix) => ({ fix, words: listReleaseWords(fix.release ?? "") }));
-  const matches = releases.filter((release) => isSubset(release.words, words));
+  const matches = releases.filter(
+(release) => isSubset(release.words, words) && release.fix.fixedVersion !== text);
   const exactMatches = matches.filter((release) => release.words.length === words.length);
   if (matches.length > 0) {
     return toAffectedStatus(
@@ -69,6 +70,20 @@ function isContestedBy(fix: Fix, other: Fix, version: Version): boolean {
   if (!fix.ranges.some((range) => includesVersion(range, fixed))) return false;
   return (
     isInFixBranch(other, version) || (fix.release !== other.release && !isInFixBranch(fix, version))
+  );
+}
+
+function isOutside({ ranges, uncertainRanges, fixedVersion }: Fix, version: Version): boolean {
+  const fixed = parseVersion(fixedVersion ?? "");
+  const isFixed =
+    fixed !== null && areComparable(fixed, version) && compareParsedVersions(fixed, version) <= 0;
+  return (
+    (isFixed || ranges.every((range) => getContainment(range, version) === "outside")) &&
+    uncertainRanges.every((range) =>
+      isSingleVersion(range)
+        ? !includesVersion(range, version)
+        : getContainment(range, version) === "outside",
+    )
   );
 }
 
@@ -130,8 +145,5 @@ export function getVersionStatus(fixes: Fix[], versionText: string): VersionStat
     return toAffectedStatus(branchMatches.length > 0 ? branchMatches : matches);
   if (releaseStatus) return releaseStatus;
 
-  const isOutside = fixes
-    .flatMap(({ ranges, uncertainRanges }) => [...ranges, ...uncertainRanges])
-    .every((range) => getContainment(range, version) === "outside");
-  return isOutside && canRuleOut(fixes, version) ? NOT_LISTED : UNKNOWN;
+  return fixes.every((fix) => isOutside(fix, version)) && canRuleOut(fixes, version) ? NOT_LISTED : UNKNOWN;
 }

@@ -145,6 +145,9 @@ export function readAffected(data: AffectedData): Listing {
   const hasOpenUnaffectedRange = unaffectedEntries.some(
     ({ lessThan, lessThanOrEqual }) => (lessThan ?? lessThanOrEqual) === "*",
   );
+  const isClosed =
+    hasOpenUnaffectedRange ||
+    (data.defaultStatus !== "affected" && (affected.length > 0 || isAffectedByCommit));
   return {
     statements: statements.length === 0 && isUnstated ? [{ range: null }] : statements,
     uncertainRanges: [
@@ -158,9 +161,6 @@ export function readAffected(data: AffectedData): Listing {
           .flatMap((entry) => readVersionEntry({ ...entry, version: "0" })),
       ),
     ],
-    isExhaustive:
-      data.defaultStatus === "affected" || affected.length === 0
-        ? hasOpenUnaffectedRange || statements.every(({ range, label }) => !range && !label)
-        : true,
+    isExhaustive: isClosed && affected.every(({ range }) => range !== null),
   };
 }

@@ -5,6 +5,7 @@ import { parseVersion, type Version } from "./parse-version.ts";
 import { type Listing, type Statement, toStatement } from "./statement.ts";
 import {
   areOverlapping,
+formatRange,
   getEnd,
   includesVersion,
   isSingleVersion,
@@ -100,11 +101,14 @@ function listDissentingRanges(statements: Statement[], primary: Listing): Versio
   const primaryFixKeys = listFixKeys(primary.statements);
   const isShared = (fix: Version): boolean => primaryFixKeys.has(toVersionKey(fix));
   const sharedFixes = compact(statements.map(parseFix)).filter(isShared);
-  return listRanges(statements).filter(
-    (range) =>
-      !(range.before && isShared(range.before)) ||
-      !sharedFixes.some((fix) => includesVersion(range, fix)),
-  );
+  const primaryRangeTexts = new Set(listRanges(primary.statements).map(formatRange));
+  return listRanges(statements).filter((range) => {
+    const omitsStart =
+      range.before &&
+      isShared(range.before) &&
+      sharedFixes.some((fix) => includesVersion(range, fix));
+    return !omitsStart && !primaryRangeTexts.has(formatRange(range));
+  });
 }
 
 /**

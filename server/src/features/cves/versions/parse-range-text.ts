@@ -46,7 +46,7 @@ function matchRange(pattern: RegExp, text: string): VersionRange | null {
 }
 
 function parseClause(text: string): VersionRange | null {
-  if (/^[\d.]+$/.test(text)) return parseSingleVersion(text);
+  
   for (const pattern of RANGE_PATTERNS) {
     const range = matchRange(pattern, text);
     if (range) return range;
@@ -66,6 +66,8 @@ function parseSingleVersion(text: string): VersionRange | null {
 export function parseRangeText(text: string): VersionRange[] | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
   if (/^(?:all|any)(?: versions?)?$/i.test(text)) return [{}];
+  const singleVersion = /^\d[\w.()]*$/.test(text) ? parseSingleVersion(text) : null;
+  if (singleVersion) return [singleVersion];
   const plainText = text.replace(FILLER_PATTERN, " ").replace(/\s+/g, " ").trim();
   const range = parseClause(plainText);
   if (range) return [range];

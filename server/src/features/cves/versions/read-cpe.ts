@@ -6,7 +6,7 @@ import { dropPlaceholder, readVersionEntry } from "./read-version-entry.ts";
 import type { Listing, Statement } from "./statement.ts";
 
 function removeEscapes(text: string): string {
-  return text.replace(/\\(.)/g, "$1");
+  return text.includes("\\") ? text.replace(/\\(.)/g, "$1") : text;
 }
 
 function readRange(escapedMatch: CpeMatch): Statement[] {
@@ -31,11 +31,11 @@ function readVersion(version: string | undefined, update: string | undefined): S
 }
 
 export function readCpe(match: CpeMatch): Listing {
-  const fields = (match.criteria.match(/(?:\\.|[^:])+/g) ?? []).map(removeEscapes);
-  const [version, update, , , edition, platform] = fields.slice(5).map(dropPlaceholder);
+  const fields = match.criteria.split(/(?<!\\):/).slice(5, 11).map(removeEscapes);
+  const [version, update, , , edition, platform] = fields.map(dropPlaceholder);
   const hasBounds = Object.keys(match).some((key) => key.startsWith("version"));
   const statements =
-    hasBounds || (fields[5] === "*" && update === undefined)
+    hasBounds || (fields[0] === "*" && update === undefined)
       ? readRange(match)
       : [readVersion(version, update?.replaceAll("_", " "))];
   const qualifier = compact([edition, platform]).join(", ").replaceAll("_", " ");

@@ -49,12 +49,11 @@ function formatProductName({ name, release }: ResolvedProduct): string {
 
 /** Whether the curated `product` is a family, such as Azure, and `statedName` one of its members. */
 function isFamilyMember({ id, release = "" }: ResolvedProduct, statedName: string): boolean {
+  const prefixes = findCuratedProduct(id)?.recordNames.filter((name) => name.endsWith("*")) ?? [];
+  if (prefixes.length === 0) return false;
   const nameKey = toNameKey(statedName.replace(/ (?:software|firmware|version\b.*)$/i, ""));
   const baseKey = nameKey.replace(toNameKey(release), "");
-  return (findCuratedProduct(id)?.recordNames ?? []).some((name) => {
-    const prefixKey = toNameKey(name);
-    return name.endsWith("*") && baseKey.includes(prefixKey) && !baseKey.endsWith(prefixKey);
-  });
+  return prefixes.map(toNameKey).some((key) => baseKey.includes(key) && !baseKey.endsWith(key));
 }
 
 /** `elements` are one source's elements for one release of one product. */
@@ -95,8 +94,12 @@ function dropRepeatedVersions(affected: AffectedData[]): AffectedData[] {
 }
 
 function readStatedListings(affected: AffectedData[]): ProductListing[] {
+  const resolveName = memoize(resolveProduct, {
+    getCacheKey: ({ vendor, product, packageName, collectionURL }) =>
+      [vendor, product, packageName, collectionURL].join("\n"),
+  });
   const elements = dropRepeatedVersions(affected).flatMap((data) =>
-    resolveProduct(data).map((product) => ({ data, product })),
+    resolveName(data).map((product) => ({ data, product })),
   );
   const groups = groupBy(
     elements,

@@ -1,6 +1,6 @@
 import { compact, groupBy, partition, uniq, uniqBy } from "es-toolkit";
 
-import { compareParsedVersions, compareVersions } from "./compare-versions.ts";
+import { compareParsedVersions, compareVersions, getBranch, getMajor } from "./compare-versions.ts";
 import type { Fix } from "./fix.ts";
 import type { Version } from "./parse-version.ts";
 import type { Listing, Statement } from "./statement.ts";
@@ -92,6 +92,22 @@ export function compareNewestFirst(left: Row, right: Row): number {
   return compareVersions(right.fixedVersion ?? "", left.fixedVersion ?? "");
 }
 
+/**
+ * Apple lists "before 15.8.4" and "before 26.7.4" for two major versions. The second then starts
+ * after the branch that the first fixes.
+ */
+function excludeOlderMajors({ range, qualifier }: Statement, statements: Statement[]): VersionRange | null {
+  if (!range?.before || getStart(range)) return range;
+  const major = getMajor(range.before);
+  const olderFixes = statements.flatMap((other) => {
+    const fix = other.fixedVersion !== undefined && other.range?.before;
+    const isOlderMajor = fix && other.qualifier === qualifier && getMajor(fix) < major;
+    return isOlderMajor && !other.range?.first ? fix : [];
+  });
+  const previousFix = olderFixes.sort(compareParsedVersions).at(-1);
+  return previousFix ? { ...range, after: getBranch(previousFix) } : range;
+}
+
 function listQualifiers(statements: Statement[]): string[] {
   return uniq(statements.map(({ qualifier = "" }) => qualifier));
 }
@@ -107,7 +123,7 @@ export function buildRows(listing: Listing): Row[] {
   const rows = groupStatements(statements).map(({ text, statements: members }): Row => {
     const qualifiers = listQualifiers(members);
     const isQualified = qualifiers.length < qualifierCount && !qualifiers.includes("");
-    const ranges = compact(members.map(({ range }) => range));
+    const ranges = compact(members.map((member) => excludeOlderMajors(member, statements)));
     return {
       affectedRange: isQualified ? `${text} (${formatList(qualifiers)})` : text,
       fixedVersion: members[0]?.fixedVersion ?? null,

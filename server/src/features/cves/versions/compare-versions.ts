@@ -56,8 +56,12 @@ function hasTagForNumber(version: Version, other: Version, index: number): boole
   );
 }
 
-export function isSerial({ segments: [{ numbers }] }: Version): boolean {
-  return (numbers[0] ?? 0) >= MIN_SERIAL_NUMBER;
+export function getMajor({ segments: [{ numbers }] }: Version): number {
+  return numbers[0] ?? 0;
+}
+
+export function isSerial(version: Version): boolean {
+  return getMajor(version) >= MIN_SERIAL_NUMBER;
 }
 
 /** False when the versions use different numbering schemes, so that their order means nothing. */

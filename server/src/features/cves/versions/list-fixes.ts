@@ -6,9 +6,8 @@ import { isDescribedAsAffected } from "./described-versions.ts";
 import type { Fix } from "./fix.ts";
 import { dropContradictedFixes, mergeListings, settleDisputedFixes } from "./merge-statements.ts";
 import { type ProductListing, readListings, type VersionRecord } from "./read-listings.ts";
-import { toReleaseKey } from "./releases.ts";
+import { groupByRelease } from "./group-by-release.ts";
 import type { Listing } from "./statement.ts";
-import { areOverlapping, getEnd, isSingleVersion } from "./version-range.ts";
 
 function joinListings(listings: Listing[] = []): Listing {
   return {
@@ -52,26 +51,8 @@ function listReleaseFixes(listings: ProductListing[], description: string): Fix[
   }));
 }
 
-/** The release that `listing` belongs to. A CPE often lacks the one that the CNA names. */
-function findRelease(listing: ProductListing, cnaListings: ProductListing[]): string | undefined {
-  const [{ range, fixedVersion } = { range: null }] = listing.statements;
-  if (listing.source === "cna" || listing.product.release) return listing.product.release;
-  const isBranch = range && getEnd(range) && !isSingleVersion(range);
-  if (!isBranch) return cnaListings[0]?.product.release;
-  const match =
-    cnaListings.find(({ statements }) =>
-      statements.some((other) => fixedVersion && other.fixedVersion === fixedVersion),
-    ) ??
-    cnaListings.find(({ statements }) =>
-      statements.some((other) => other.range && areOverlapping(other.range, range)),
-    );
-  return match?.product.release;
-}
-
 function listProductFixes(listings: ProductListing[], description: string): Fix[] {
-  const cnaListings = listings.filter(({ source }) => source === "cna");
-  const releases = groupBy(listings, (listing) => toReleaseKey(findRelease(listing, cnaListings)));
-  return Object.values(releases)
+  return groupByRelease(listings)
     .map((releaseListings) => listReleaseFixes(releaseListings, description))
     .sort(([left], [right]) => (left && right ? compareNewestFirst(left, right) : 0))
     .flat();

@@ -129,6 +129,16 @@ function readStatements(
   );
 }
 
+function listUncertainRanges(entry: AffectedVersion): VersionRange[] {
+  const { version, status, lessThan, lessThanOrEqual } = entry;
+  const end = lessThan ?? lessThanOrEqual;
+  if (status === "unknown") return readVersionEntry(entry).map(({ range }) => range ?? {});
+  if (status === "unaffected" || end === undefined || end === "*") return [];
+  // A range that starts and ends at one version often means "up to" that version.
+  if (version === lessThanOrEqual) return readRanges(readVersionEntry({ lessThanOrEqual }));
+  return dropPlaceholder(end) === undefined ? readRanges(readVersionEntry({ version })) : [];
+}
+
 /** Reads one element of `affected`. It has no statements when it lists nothing as affected. */
 export function readAffected(data: AffectedData): Listing {
   const entries = normalizeEntries(data);
@@ -150,17 +160,7 @@ export function readAffected(data: AffectedData): Listing {
     (data.defaultStatus !== "affected" && (affected.length > 0 || isAffectedByCommit));
   return {
     statements: statements.length === 0 && isUnstated ? [{ range: null }] : statements,
-    uncertainRanges: [
-      ...listEntries("unknown")
-        .flatMap(readVersionEntry)
-        .map(({ range }) => range ?? {}),
-      // A range that starts and ends at one version often means "up to" that version.
-      ...readRanges(
-        listEntries("affected")
-          .filter(({ version, lessThanOrEqual }) => version === lessThanOrEqual)
-          .flatMap((entry) => readVersionEntry({ ...entry, version: "0" })),
-      ),
-    ],
+    uncertainRanges: versionEntries.flatMap(listUncertainRanges),
     isExhaustive: isClosed && affected.every(({ range }) => range !== null),
   };
 }

@@ -9,6 +9,7 @@ import {
   selectProductName,
 } from "../../products/resolve-product.ts";
 import type { AffectedData, CpeMatch, CveRecord } from "../cve-record.ts";
+import { formatProductName } from "../products.ts";
 import { formatList } from "./build-rows.ts";
 import { readAffected } from "./read-affected.ts";
 import { readCpe } from "./read-cpe.ts";
@@ -33,7 +34,7 @@ interface StatedProduct {
 }
 
 function getStatedName(data: AffectedData): string {
-  return removeParentheses(selectProductName(data));
+  return removeParentheses(selectProductName(data)).replace(/ for \S+ Systems\b/i, "");
 }
 
 /** What can tell apart two elements of `affected` that are one product. */
@@ -43,14 +44,14 @@ const QUALIFIER_READERS: ((data: AffectedData) => string)[] = [
   ({ platforms = [] }) => formatList(platforms),
 ];
 
-function formatProductName({ name, release }: ResolvedProduct): string {
+function formatReleaseName({ name, release }: ResolvedProduct): string {
   return compact([name, release]).join(" ");
 }
 
 /** Whether the curated `product` is a family, such as Azure, and `statedName` one of its members. */
 function isFamilyMember({ id, release = "" }: ResolvedProduct, statedName: string): boolean {
   const prefixes = findCuratedProduct(id)?.recordNames.filter((name) => name.endsWith("*")) ?? [];
-  if (prefixes.length === 0) return false;
+  if (prefixes.length === 0 || /[,;]/.test(statedName)) return false;
   const nameKey = toNameKey(statedName.replace(/ (?:software|firmware|version\b.*)$/i, ""));
   const baseKey = nameKey.replace(toNameKey(release), "");
   return prefixes.map(toNameKey).some((key) => baseKey.includes(key) && !baseKey.endsWith(key));
@@ -71,7 +72,7 @@ function readElements(elements: StatedProduct[]): ProductListing[] {
       ...listing,
       statements: statements.map((statement) => ({ ...statement, qualifier })),
       product,
-      productName: isOnlyMember ? statedName : formatProductName(product),
+      productName: isOnlyMember ? formatProductName({ vendor: product.vendor, product: statedName }) : formatReleaseName(product),
       source: data.isThirdParty ? "third_party" : "cna",
     };
   });
@@ -115,7 +116,7 @@ function readCpeListings(cpeMatches: CpeMatch[]): ProductListing[] {
     return resolveName(nameWithoutVersion).map((product): ProductListing => ({
       ...readCpe(match),
       product,
-      productName: formatProductName(product),
+      productName: formatReleaseName(product),
       source: "cpe",
     }));
   });

@@ -103,6 +103,13 @@ describe("a record that cannot rule a version out", () => {
   });
 });
 
+it("separates major versions whose ranges have no start", () => {
+  const fixes = buildFixes([{ version: "< 15.8.4" }, { version: "< 26.7.4" }]);
+
+  expect(getVersionStatus(fixes, "15.8.5").status).toBe("not_listed");
+  expect(getVersionStatus(fixes, "26.0.1").fixedVersion).toBe("26.7.4");
+});
+
 describe("a release", () => {
   const affected = [
     ["Windows Server 2019", "10.0.17763"],
@@ -114,7 +121,10 @@ describe("a release", () => {
       product,
     }),
   );
-  const fixes = buildFixes([], { affected });
+  const cpeMatches = [
+    buildCpe({ versionEndExcluding: "10.0.20348.500" }, "microsoft:windows_server_2022:*:*"),
+  ];
+  const fixes = buildFixes([], { affected, cpeMatches });
 
   it.each([
     ["2019", "10.0.17763.500"],

@@ -96,7 +96,10 @@ export function compareNewestFirst(left: Row, right: Row): number {
  * Apple lists "before 15.8.4" and "before 26.7.4" for two major versions. The second then starts
  * after the branch that the first fixes.
  */
-function excludeOlderMajors({ range, qualifier }: Statement, statements: Statement[]): VersionRange | null {
+function excludeOlderMajors(
+  { range, qualifier }: Statement,
+  statements: Statement[],
+): VersionRange | null {
   if (!range?.before || getStart(range)) return range;
   const major = getMajor(range.before);
   const olderFixes = statements.flatMap((other) => {

@@ -1,7 +1,9 @@
 import { escapeRegExp } from "es-toolkit";
 
-const AFFECTED_PREFIX_PATTERN = /(?:through|thru|up to(?:,? and including,?)?|<=|≤) ?(?:versions? )?v?$/;
-const AFFECTED_SUFFIX_PATTERN = /^,? (?:and|or) (?:earlier|prior|below|before|older|lower)\b(?! to| v?\d)/;
+const AFFECTED_PREFIX_PATTERN =
+  /(?:through|thru|up to(?:,? and including,?)?|<=|≤) ?(?:versions? )?v?$/;
+const AFFECTED_SUFFIX_PATTERN =
+  /^,? (?:and|or) (?:earlier|prior|below|before|older|lower)\b(?! to| v?\d)/;
 const FIXED_PREFIX_PATTERN =
   /(?:before|prior to|than|<|(?:fixed|patched|resolved|addressed) in|(?:upgrad|updat)\w+ to) ?(?:versions? )?v?$/;
 

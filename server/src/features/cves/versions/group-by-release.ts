@@ -3,9 +3,18 @@ import { groupBy, isSubset } from "es-toolkit";
 import type { ProductListing } from "./read-listings.ts";
 import { listReleaseWords, toReleaseKey } from "./releases.ts";
 import type { Statement } from "./statement.ts";
-import { areOverlapping, getEnd, getStart, isSingleVersion } from "./version-range.ts";
+import {
+  areOverlapping,
+  getEnd,
+  getStart,
+  includesVersion,
+  isSingleVersion,
+} from "./version-range.ts";
 
-function findSameFix({ statements }: ProductListing, { fixedVersion }: Statement): Statement | undefined {
+function findSameFix(
+  { statements }: ProductListing,
+  { fixedVersion }: Statement,
+): Statement | undefined {
   return statements.find((other) => fixedVersion && other.fixedVersion === fixedVersion);
 }
 
@@ -36,8 +45,10 @@ function findCounterpart(
 function addStart(statement: Statement, counterpart: ProductListing): Statement {
   const { range } = statement;
   if (!range || getStart(range)) return statement;
-  const first = findSameFix(counterpart, statement)?.range?.first;
-  return { ...statement, range: { ...range, first } };
+  const { first } = (findSameFix(counterpart, statement) ?? counterpart.statements[0])?.range ?? {};
+  return first && includesVersion(range, first)
+    ? { ...statement, range: { ...range, first } }
+    : statement;
 }
 
 /** Splits the listings of one product into those of each release. */

@@ -4,9 +4,9 @@ import { resolveCveProducts } from "../../products/resolve-cve-products.ts";
 import { buildRows, compareNewestFirst } from "./build-rows.ts";
 import { isDescribedAsAffected } from "./described-versions.ts";
 import type { Fix } from "./fix.ts";
+import { groupByRelease } from "./group-by-release.ts";
 import { dropContradictedFixes, mergeListings, settleDisputedFixes } from "./merge-statements.ts";
 import { type ProductListing, readListings, type VersionRecord } from "./read-listings.ts";
-import { groupByRelease } from "./group-by-release.ts";
 import type { Listing } from "./statement.ts";
 
 function joinListings(listings: Listing[] = []): Listing {

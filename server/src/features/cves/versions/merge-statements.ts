@@ -5,7 +5,7 @@ import { parseVersion, type Version } from "./parse-version.ts";
 import { type Listing, type Statement, toStatement } from "./statement.ts";
 import {
   areOverlapping,
-formatRange,
+  formatRange,
   getEnd,
   includesVersion,
   isSingleVersion,
@@ -34,7 +34,9 @@ function listFixKeys(statements: Statement[]): Set<string> {
 
 /** Equal for two spellings of one version, such as `v1.2` and `1.2.0`. */
 function toVersionKey({ segments }: Version): string {
-  return segments.map(({ tag, numbers }) => tag + numbers.join(".").replace(/(?:\.0)+$/, "")).join();
+  return segments
+    .map(({ tag, numbers }) => tag + numbers.join(".").replace(/(?:\.0)+$/, ""))
+    .join();
 }
 
 /** Whether a statement names `version` as affected, and not merely as older than some fix. */

@@ -46,7 +46,6 @@ function matchRange(pattern: RegExp, text: string): VersionRange | null {
 }
 
 function parseClause(text: string): VersionRange | null {
-  
   for (const pattern of RANGE_PATTERNS) {
     const range = matchRange(pattern, text);
     if (range) return range;

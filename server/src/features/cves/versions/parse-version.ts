@@ -88,7 +88,7 @@ function readSegments(text: string): Version["segments"] | null {
     // A space or a comma between two numbers separates two versions.
     if (followsNumber && /[ ,]/.test(separator)) return null;
     const isNumberOfTag = !followsNumber && TAGS.has(segment.tag);
-if (!isNumberOfTag && /[-_+]/.test(separator)) {
+    if (!isNumberOfTag && /[-_+]/.test(separator)) {
       segments.push((segment = { tag: BUILD_TAG, numbers: [] }));
     }
     if (!Number.isSafeInteger(Number(digits))) return null;
@@ -113,7 +113,7 @@ export function parseVersion(text: string): Version | null {
     .trim()
     .toLowerCase()
     .replace(ESXI_PATTERN, "$1.$2")
-.replace(PREFIX_PATTERN, "")
+    .replace(PREFIX_PATTERN, "")
     .replace(COMMENT_PATTERN, "")
     .replace(CHANNEL_PATTERN, "");
   const fixedPart = bareText.replace(WILDCARD_PATTERN, "");

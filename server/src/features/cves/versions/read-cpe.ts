@@ -10,7 +10,7 @@ function removeEscapes(text: string): string {
 }
 
 function readRange(escapedMatch: CpeMatch): Statement[] {
-const match = mapValues(escapedMatch, (value) => value && removeEscapes(value));
+  const match = mapValues(escapedMatch, (value) => value && removeEscapes(value));
   const statements = readVersionEntry({
     version: match.versionStartIncluding,
     ...(match.versionEndExcluding === undefined
@@ -31,7 +31,10 @@ function readVersion(version: string | undefined, update: string | undefined): S
 }
 
 export function readCpe(match: CpeMatch): Listing {
-  const fields = match.criteria.split(/(?<!\\):/).slice(5, 11).map(removeEscapes);
+  const fields = match.criteria
+    .split(/(?<!\\):/)
+    .slice(5, 11)
+    .map(removeEscapes);
   const [version, update, , , edition, platform] = fields.map(dropPlaceholder);
   const hasBounds = Object.keys(match).some((key) => key.startsWith("version"));
   const statements =

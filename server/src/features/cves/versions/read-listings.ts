@@ -72,7 +72,9 @@ function readElements(elements: StatedProduct[]): ProductListing[] {
       ...listing,
       statements: statements.map((statement) => ({ ...statement, qualifier })),
       product,
-      productName: isOnlyMember ? formatProductName({ vendor: product.vendor, product: statedName }) : formatReleaseName(product),
+      productName: isOnlyMember
+        ? formatProductName({ vendor: product.vendor, product: statedName })
+        : formatReleaseName(product),
       source: data.isThirdParty ? "third_party" : "cna",
     };
   });
@@ -112,7 +114,10 @@ function readStatedListings(affected: AffectedData[]): ProductListing[] {
 function readCpeListings(cpeMatches: CpeMatch[]): ProductListing[] {
   const resolveName = memoize(resolveCpe);
   return cpeMatches.flatMap((match) => {
-    const nameWithoutVersion = match.criteria.replace(/^((?:[^:\\]*:){5})[^:\\]*:[^:\\]*:/, "$1*:*:");
+    const nameWithoutVersion = match.criteria.replace(
+      /^((?:[^:\\]*:){5})[^:\\]*:[^:\\]*:/,
+      "$1*:*:",
+    );
     return resolveName(nameWithoutVersion).map((product): ProductListing => ({
       ...readCpe(match),
       product,

@@ -41,7 +41,8 @@ function getReleaseStatus(fixes: Fix[], text: string): VersionStatus | null {
   if (words.length === 0) return null;
   const releases = fixes.map((fix) => ({ fix, words: listReleaseWords(fix.release ?? "") }));
   const matches = releases.filter(
-(release) => isSubset(release.words, words) && release.fix.fixedVersion !== text);
+    (release) => isSubset(release.words, words) && release.fix.fixedVersion !== text,
+  );
   const exactMatches = matches.filter((release) => release.words.length === words.length);
   if (matches.length > 0) {
     return toAffectedStatus(
@@ -145,5 +146,7 @@ export function getVersionStatus(fixes: Fix[], versionText: string): VersionStat
     return toAffectedStatus(branchMatches.length > 0 ? branchMatches : matches);
   if (releaseStatus) return releaseStatus;
 
-  return fixes.every((fix) => isOutside(fix, version)) && canRuleOut(fixes, version) ? NOT_LISTED : UNKNOWN;
+  return fixes.every((fix) => isOutside(fix, version)) && canRuleOut(fixes, version)
+    ? NOT_LISTED
+    : UNKNOWN;
 }

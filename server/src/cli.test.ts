@@ -38,7 +38,7 @@ async function runCli(commandLine: string, environment = {}) {
 }
 
 it("prints a line for each entry of a file in the caller's directory", async () => {
-  const description = "Ransomware exploits CVE-2027-1001. Severity: High";
+  const description = "Ransomware exploits CVE-2027-1001 in FortiOS. Severity: High";
   writeCallerFile(
     "feed.xml",
     buildRss(buildRssItem({ description, pubDate: "2025-03-04T10:00:00Z" })),
@@ -54,6 +54,7 @@ it("prints a line for each entry of a file in the caller's directory", async () 
       severity: "high",
       tags: expect.arrayContaining(["ransomware"]),
       frameworks: [{ id: "pci-dss", matchType: "direct" }],
+      productIds: ["fortios"],
     },
   ]);
 });

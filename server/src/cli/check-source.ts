@@ -25,7 +25,7 @@ function describeEntry(
   source: SourceDefinition,
   now: Date,
 ): object {
-  const { severity, tags, frameworkMatches } = deriveItem(entry, [source], cves);
+  const { severity, tags, frameworkMatches, products } = deriveItem(entry, [source], cves);
   return {
     title: entry.title,
     url: removeTrackingParameters(entry.url),
@@ -35,6 +35,7 @@ function describeEntry(
     severity,
     tags,
     frameworks: frameworkMatches.map(({ id, matchType }) => ({ id, matchType })),
+    productIds: products.map(({ id }) => id),
   };
 }
 

@@ -58,7 +58,15 @@ export async function parseSourceDocument(
     case "kev": {
       const { listings, rejectedCount } = parseKevCatalogue(document.body, now);
       return {
-        entries: listings.map(({ entry, cve }) => ({ entry, cves: [buildCveFacts(cve, null)] })),
+        entries: listings.map(({ entry, cve }) => ({
+          entry,
+          cves: [
+            buildCveFacts(
+              deriveCve({ cve: { ...buildEmptyCve(cve.id), ...cve }, record: null }),
+              null,
+            ),
+          ],
+        })),
         counts: { rejected: rejectedCount },
       };
     }

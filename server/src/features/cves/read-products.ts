@@ -1,4 +1,4 @@
-import { compact, memoize, partition } from "es-toolkit";
+import { compact, isEqual, memoize, partition } from "es-toolkit";
 
 import type { AffectedData, AffectedVersion, CpeMatch, CveRecord } from "./cve-record.ts";
 import { applyVendorSpellings } from "./products.ts";
@@ -106,6 +106,13 @@ export function isWordPressExtension(record: CveRecord): boolean {
   return record.affected.some(({ collectionURL = "" }) =>
     WORDPRESS_COLLECTION_URL.test(collectionURL),
   );
+}
+
+/** `readProducts` adds WordPress for keywords to match, but a plug-in's flaw is not in its host. */
+export function removeWordPressKeyword(products: AffectedProduct[]): AffectedProduct[] {
+  return products.length > 1
+    ? products.filter((product) => !isEqual(product, WORDPRESS))
+    : products;
 }
 
 /** The vulnerable CPEs, else `statedProducts`, and WordPress for one of its extensions. */

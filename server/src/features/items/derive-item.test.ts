@@ -15,6 +15,7 @@ const UNSCORED_CVE: CveFacts = {
   kevDueDate: null,
   kevRansomware: null,
   productNames: [],
+  products: [],
 };
 
 function deriveFromEntry(

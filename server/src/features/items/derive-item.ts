@@ -4,7 +4,6 @@ import { findHighestExploitation } from "../../lib/exploitation.ts";
 import { truncateText } from "../../lib/plain-text.ts";
 import { decideRating, type Rating, UNRATED } from "../cves/rating.ts";
 import { matchFrameworks } from "../frameworks/match-frameworks.ts";
-import { mergeProducts } from "../products/merge-products.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
 import { deriveArticleSummary } from "./change-notes.ts";
 import type { CveFacts } from "./cve-facts.ts";
@@ -12,6 +11,7 @@ import { buildCveTitle } from "./entry.ts";
 import { estimateSeverity } from "./estimate-severity.ts";
 import { STORED_FEED_VIEWS, type StoredFeedView } from "./feed-views.ts";
 import { buildIncreaseText, type ItemText } from "./increase-text.ts";
+import { listItemProducts } from "./item-products.ts";
 import type { ItemRow } from "./tables.ts";
 import { findTags } from "./tags.ts";
 
@@ -41,7 +41,7 @@ export type DerivedFields = Pick<
 >;
 
 type ItemContent = Pick<ItemRow, "kind" | "title" | "summary" | "cveIds" | "statedSeverity"> &
-  Partial<Pick<ItemRow, "statingSourceId" | "epssChange">>;
+  Partial<Pick<ItemRow, "statingSourceId" | "epssChange" | "flawStatements">>;
 
 function findHighest(values: (number | null)[]): number | null {
   const numbers = values.filter((value) => value !== null);
@@ -164,7 +164,7 @@ export function deriveItem(
     kevDueDates,
     kevDueDate: kevDueDates.at(-1) ?? null,
     productNames,
-    products: mergeProducts(cves.flatMap((cve) => cve.products)),
+    products: listItemProducts(item, sources, cves),
     tags,
     frameworks: frameworkMatches.map((match) => match.id),
     frameworkMatches,

@@ -34,12 +34,19 @@ export function hashContent({ title, summary, cveIds }: Entry, publishedAt: Date
 
 /** The fingerprint omits the date, because an item keeps the date that it was stored with. */
 export function hashEntry(entry: Entry): HashedEntry {
-  const { title, summary, cveIds, statedSeverity } = entry;
+  const { title, summary, cveIds, statedSeverity, flawStatements = [] } = entry;
   const url = removeTrackingParameters(entry.url);
   return {
     ...entry,
     url,
     externalIdHash: hashExternalId(entry.externalId),
-    fingerprint: hashValues(title, summary, url, cveIds.toSorted(), statedSeverity),
+    fingerprint: hashValues(
+      title,
+      summary,
+      url,
+      cveIds.toSorted(),
+      statedSeverity,
+      ...flawStatements,
+    ),
   };
 }

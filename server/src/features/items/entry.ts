@@ -34,6 +34,8 @@ export interface Entry {
   epssChange?: EpssChange;
   cveIds: string[];
   statedSeverity: Severity | null;
+  /** From the whole text of an advisory; see `extractFlawStatements`. */
+  flawStatements?: string[];
   /**
    * The document listed only later revisions, whose text describes a change, so `summary` is empty.
    * An entry that is already stored keeps its summary and its publication date.

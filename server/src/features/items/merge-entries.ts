@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { uniq } from "es-toolkit";
 
 import { compareSeverities } from "../../lib/severity.ts";
+import { limitStatements } from "../products/flaw-statements.ts";
 import { hashContent, type HashedEntry, hashUrl } from "./entry-hashes.ts";
 import type { ItemDraft } from "./save-items.ts";
 import type { ItemEntryRow } from "./tables.ts";
@@ -83,6 +84,7 @@ function createTarget(entry: IncomingEntry): MergeTarget {
       epssChange: entry.epssChange ?? null,
       fetchedAt,
       cveIds: [],
+      flawStatements: [],
       statedSeverity: null,
       statingSourceId: null,
     },
@@ -110,6 +112,7 @@ function applyEntry(
     url,
     title: entry.title,
     cveIds,
+    flawStatements: entry.flawStatements ?? [],
     statedSeverity,
   };
   target.entryRows = [...target.entryRows.filter((other) => other !== storedRow), row];
@@ -128,6 +131,7 @@ function applyEntry(
     ...(isPrimary && { title, headline, summary, url, contentHash }),
     sourceIds: uniq([...content.sourceIds, sourceId]),
     cveIds: uniq(primaryFirstRows.flatMap((other) => other.cveIds)),
+    flawStatements: limitStatements(primaryFirstRows.flatMap((other) => other.flawStatements)),
     statedSeverity: statingRow?.statedSeverity ?? null,
     statingSourceId: statingRow?.sourceId ?? null,
   };

@@ -43,6 +43,8 @@ export const items = pgTable(
     publishedDate: date(),
     fetchedAt: timestampColumn().notNull(),
     cveIds: text().array().notNull().default([]),
+    /** The union of its entries' statements; see `extractFlawStatements`. */
+    flawStatements: text().array().notNull().default([]),
     /** The worst severity that one of the item's sources states, and that source. */
     statedSeverity: text({ enum: SEVERITIES }),
     statingSourceId: text(),
@@ -107,6 +109,7 @@ export const itemEntries = pgTable(
     /** Null where release 1.0.0 stored the entry and its title is unknown. */
     title: text(),
     cveIds: text().array().notNull(),
+    flawStatements: text().array().notNull().default([]),
     statedSeverity: text({ enum: SEVERITIES }),
   },
   (table) => [

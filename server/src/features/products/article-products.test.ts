@@ -1,14 +1,14 @@
 import { describe, expect, it } from "vitest";
 
-import { extractFlawStatements, findArticleProductIds } from "./article-products.ts";
+import { findArticleProducts } from "./article-products.ts";
 
 const NEWS = { type: "industry" };
 const CERT = { type: "international" };
 
 const findIds = (title, summary = "", publisher = NEWS) =>
-  findArticleProductIds({ title, summary }, [publisher]);
+  findArticleProducts({ title, summary }, [publisher]).map(({ id }) => id);
 
-describe("findArticleProductIds", () => {
+describe("findArticleProducts", () => {
   it.each([
     ["Attackers exploit FortiGate zero-day", ["fortios"]],
     ["Chrome 150 Patches 12 Security Vulnerabilities", ["chrome"]],
@@ -19,6 +19,7 @@ describe("findArticleProductIds", () => {
     ["WordPress flaw forces theme installs", ["wordpress"]],
     ["WooCommerce plugin flaw leaks orders", ["woocommerce"]],
     ["Notepad++ vulnerability allows hijacking", ["notepad-plus-plus"]],
+    ["Hackers exploit FortiOS flaw to wipe ESXi", ["fortios"]],
     ["Veeam Agent flaw gives SYSTEM rights on Windows", ["veeam-agent"]],
   ])("finds the products of: %s", (title, expectedIds) => {
     expect(findIds(title)).toEqual(expectedIds);
@@ -34,6 +35,10 @@ describe("findArticleProductIds", () => {
     "Fake TeamCity installer exploits a driver bug",
     "Crypto exchange flaw drains wallets",
     "Edge Device Flaws Lead The Year",
+    "A weak salt causes a flaw in password hashing",
+    "Defenders Race To Patch A Router Flaw",
+    "Ransomware wipes ESXi without exploiting a flaw",
+    "Redis2Shell flaw is a hoax",
     "Notepad flaw opens links",
     "Confluence gets a new editor",
   ])("finds none in: %s", (title) => {
@@ -43,6 +48,10 @@ describe("findArticleProductIds", () => {
   it("takes a title's product when only the summary states the flaw", () => {
     const ids = findIds("Thousands of NetScaler servers are exposed", "The flaw leaks sessions.");
     expect(ids).toEqual(["netscaler"]);
+  });
+
+  it("takes a product that a text about a flaw names with a version", () => {
+    expect(findIds("A flaw is closed", "The change is in Tomcat 11.0.2.")).toEqual(["tomcat"]);
   });
 
   it("ignores a sentence that denies the flaw", () => {
@@ -63,6 +72,11 @@ describe("findArticleProductIds", () => {
     expect(ids).toEqual(["synology-dsm"]);
   });
 
+  it("takes only the vendor's products from the body of its advisory", () => {
+    const summary = "A flaw in FortiSIEM allows access. The flaw affects Windows agents.";
+    expect(findIds("Input validation", summary, { vendor: "Fortinet" })).toEqual(["fortisiem"]);
+  });
+
   it("gives a distribution's advisory the distribution", () => {
     const ids = findIds("USN-1-1: OpenSSL vulnerabilities", "", { vendor: "Ubuntu" });
     expect(ids).toEqual(["openssl", "ubuntu"]);
@@ -71,25 +85,6 @@ describe("findArticleProductIds", () => {
   it("reads the stored statements of an advisory", () => {
     const flawStatements = ["We are disclosing vulnerabilities in Ivanti Sentry."];
     const article = { title: "Monthly update", summary: "We care.", flawStatements };
-    expect(findArticleProductIds(article, [CERT])).toEqual(["ivanti-sentry"]);
-  });
-});
-
-describe("extractFlawStatements", () => {
-  const text = "We publish monthly. A flaw was found in Widget. Gadget is not affected.";
-
-  it("keeps the sentences that state a flaw, whether or not they name a curated product", () => {
-    expect(extractFlawStatements(text, CERT)).toEqual(["A flaw was found in Widget."]);
-  });
-
-  it("keeps nothing of a news article", () => {
-    expect(extractFlawStatements(text, NEWS)).toEqual([]);
-  });
-
-  it("keeps at most 6,000 characters", () => {
-    const longText = Array.from({ length: 1000 }, (_, index) => `Flaw ${index} is new.`).join(" ");
-    const { length } = extractFlawStatements(longText, CERT).join("");
-    expect(length).toBeGreaterThan(5900);
-    expect(length).toBeLessThanOrEqual(6000);
+    expect(findArticleProducts(article, [CERT])).toMatchObject([{ id: "ivanti-sentry" }]);
   });
 });

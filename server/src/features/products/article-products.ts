@@ -1,20 +1,21 @@
 import { uniq } from "es-toolkit";
 
-import { truncateText } from "../../lib/plain-text.ts";
-import type { SourceDefinition } from "../sources/source-definition.ts";
 import type { CuratedProduct } from "./curated-products.ts";
-import { findByName } from "./name-index.ts";
+import {
+  listSentences,
+  type Publisher,
+  publishesAdvisories,
+  STATEMENT_PATTERN,
+} from "./flaw-statements.ts";
+import { findByName, toVendorKey } from "./name-index.ts";
 import {
   findMentions,
   FLAW_PATTERN,
   hasPlatform,
   isIncidental,
-  listSentences,
   type Mention,
 } from "./product-mentions.ts";
 import { buildGroupPattern } from "./product-terms.ts";
-
-type Publisher = Pick<SourceDefinition, "type" | "vendor">;
 
 interface Article {
   title: string;
@@ -23,13 +24,10 @@ interface Article {
   flawStatements?: string[];
 }
 
-const MAX_STATEMENT_LENGTH = 1000;
-const MAX_STATEMENTS_LENGTH = 6000;
-
 const FLAW = buildGroupPattern("flawOrFix");
 const AFFECTED = buildGroupPattern("affected");
+const VERSION_PATTERN = /^ (?:version |v)?\d+\.\d/;
 const FLAW_OR_FIX_PATTERN = new RegExp(FLAW, "i");
-const STATEMENT_PATTERN = new RegExp(`${FLAW}|${AFFECTED}`, "i");
 
 /** A word that can stand between a product's name and the flaw that it has. */
 const WORD = `(?: (?!${buildGroupPattern("clauseWord")})[^\\s,;:]+)`;
@@ -48,37 +46,36 @@ const FLAW_BEFORE_PATTERN = new RegExp(
   "i",
 );
 
-function publishesAdvisories({ type, vendor }: Publisher): boolean {
-  return vendor !== undefined || type === "government" || type === "international";
-}
-
-/**
- * The sentences of an advisory that speak of a flaw or of what is affected. They are stored as text,
- * not as product ids, so that reclassification finds the products of a later curated file in them.
- */
-export function extractFlawStatements(text: string, publisher: Publisher): string[] {
-  if (!publishesAdvisories(publisher)) return [];
-  const statements = listSentences(text)
-    .filter((sentence) => STATEMENT_PATTERN.test(sentence))
-    .map((sentence) => truncateText(sentence, MAX_STATEMENT_LENGTH));
-  let totalLength = 0;
-  return uniq(statements).filter(({ length }) => (totalLength += length) <= MAX_STATEMENTS_LENGTH);
-}
-
-/** A platform needs the flaw beside its name, or to be listed: "These are affected: • Windows". */
-function isSaidToHaveFlaw(mention: Mention, sentence: string): boolean {
-  if (mention.textBefore.endsWith("• ") && STATEMENT_PATTERN.test(sentence)) return true;
-  return isBesideFlaw(mention) || (!hasPlatform(mention) && FLAW_PATTERN.test(sentence));
-}
-
 function isBesideFlaw({ textBefore, textAfter }: Mention): boolean {
   return FLAW_AFTER_PATTERN.test(textAfter) || FLAW_BEFORE_PATTERN.test(textBefore);
 }
 
-/** The title of a text about a flaw names what has it, unless that is a platform in passing. */
-function isTitleSubject(mention: Mention, title: string, isAdvisory: boolean): boolean {
-  if (!hasPlatform(mention) || isBesideFlaw(mention)) return true;
+/** Evidence short of `isBesideFlaw`, in the title of a text about a flaw. */
+function isImpliedByTitle(mention: Mention, title: string, isAdvisory: boolean): boolean {
+  if (!hasPlatform(mention)) return true;
   return mention.textBefore === "" && (isAdvisory || FLAW_PATTERN.test(title));
+}
+
+/** Evidence short of `isBesideFlaw`: a list ("These are affected: • Windows"), or a version. */
+function isImpliedBySentence(mention: Mention, sentence: string): boolean {
+  if (mention.textBefore.endsWith("• ") && STATEMENT_PATTERN.test(sentence)) return true;
+  if (hasPlatform(mention)) return false;
+  return FLAW_PATTERN.test(sentence) || VERSION_PATTERN.test(mention.textAfter);
+}
+
+function selectProducts(
+  mentions: Mention[],
+  isImplied: (mention: Mention) => boolean,
+): CuratedProduct[] {
+  return mentions
+    .filter((mention) => (isBesideFlaw(mention) || isImplied(mention)) && !isIncidental(mention))
+    .flatMap(({ products }) => products);
+}
+
+/** A source's `vendor` can be a product, as "Google Chrome" is. */
+function isMadeBy(product: CuratedProduct, vendor: string): boolean {
+  const vendorKey = toVendorKey(findByName("", vendor)?.vendor ?? vendor);
+  return [product.vendor, ...product.otherVendors].map(toVendorKey).includes(vendorKey);
 }
 
 /** A distribution's advisories name only the package. */
@@ -88,26 +85,29 @@ function listDistributions(vendors: string[]): CuratedProduct[] {
 }
 
 /** The curated products that an article says have a flaw or a patch, in order of appearance. */
-export function findArticleProductIds(article: Article, publishers: Publisher[]): string[] {
+export function findArticleProducts(article: Article, publishers: Publisher[]): CuratedProduct[] {
   const { title, summary, flawStatements = [] } = article;
   const sentences = uniq([...listSentences(summary), ...flawStatements]);
-  const text = [title, ...sentences].join("\n");
+  const text = [...listSentences(title), ...sentences].join("\n");
   const isAdvisory = publishers.some(publishesAdvisories);
   // In the news, a security update without a flaw is one that broke something.
   if (!(isAdvisory ? FLAW_OR_FIX_PATTERN : FLAW_PATTERN).test(text)) return [];
 
   const vendors = publishers.flatMap(({ vendor }) => vendor ?? []);
   const vendorContext = [...vendors, text].join("\n");
-  const mentions = [
-    ...findMentions(title, vendorContext).filter((mention) =>
-      isTitleSubject(mention, title, isAdvisory),
+  const titleProducts = listSentences(title).flatMap((sentence) =>
+    selectProducts(findMentions(sentence, vendorContext), (mention) =>
+      isImpliedByTitle(mention, title, isAdvisory),
     ),
-    ...sentences.flatMap((sentence) =>
-      findMentions(sentence, vendorContext).filter((mention) =>
-        isSaidToHaveFlaw(mention, sentence),
-      ),
+  );
+  const bodyProducts = sentences.flatMap((sentence) =>
+    selectProducts(findMentions(sentence, vendorContext), (mention) =>
+      isImpliedBySentence(mention, sentence),
     ),
-  ];
-  const products = mentions.flatMap((mention) => (isIncidental(mention) ? [] : mention.products));
-  return uniq([...products, ...listDistributions(vendors)].map(({ id }) => id));
+  );
+  // The body of a vendor's advisory names other vendors' products as integrations and platforms.
+  const relevantProducts = bodyProducts.filter((product) =>
+    publishers.some(({ vendor }) => vendor === undefined || isMadeBy(product, vendor)),
+  );
+  return uniq([...titleProducts, ...relevantProducts, ...listDistributions(vendors)]);
 }

@@ -1,5 +1,6 @@
 import type { CuratedProduct } from "./curated-products.ts";
-import { findMentions, isIncidental, type Mention, listSentences } from "./product-mentions.ts";
+import { listSentences } from "./flaw-statements.ts";
+import { findMentions, isIncidental, type Mention } from "./product-mentions.ts";
 import { buildGroupPattern } from "./product-terms.ts";
 
 const MAX_DESCRIPTION_LENGTH = 1000;

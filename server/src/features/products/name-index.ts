@@ -41,7 +41,10 @@ function addKey(index: KeyIndex, key: string, product: CuratedProduct): void {
 
 /** Each key of `name` under one of the product's vendors: "vmwarevcenter", "broadcomvcenter". */
 function listQualifiedKeys(product: CuratedProduct, name: string): string[] {
-  const vendorKeys = [product.vendor, ...product.otherVendors].map(toVendorKey);
+  // CPE runs a vendor's words together, legal suffix included: "linuxfoundation".
+  const vendorKeys = [product.vendor, ...product.otherVendors].flatMap((vendor) =>
+    uniq([toVendorKey(vendor), toNameKey(vendor)]),
+  );
   const nameKey = toNameKey(name);
   const nameKeys = uniq([nameKey, ...vendorKeys.map((key) => removePrefix(nameKey, key))]);
   return [...vendorKeys, toNameKey(product.name)].flatMap((vendorKey) =>

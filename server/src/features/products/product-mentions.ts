@@ -14,6 +14,7 @@ export interface Mention {
 interface ProductTerm {
   product: CuratedProduct;
   term: string;
+  isCaseSensitive: boolean;
   needsVendor: boolean;
 }
 
@@ -21,14 +22,14 @@ type NameMatch = TermMatch & ProductTerm;
 
 const CONTEXT_LENGTH = 120;
 
-const SENTENCE_END_PATTERN = /(?<=(?:[\p{Ll}\d)”"]|\p{Lu}{2})[.!?]) (?=[\p{Lu}“"])|\n/u;
+/** The "2Shell" of "PHP2Shell", which the term index reads as separate words. */
+const NICKNAME_END_PATTERN = /^\d+\p{L}/u;
 const LIST_GAP_PATTERN =
   /^(?: ?\([^()]{0,20}\)|\)| v?\d[\w.]*| software)*(?:,? (?:and|or|&) |, | ?[/•] ?| \(| )$/i;
 const TOOL_PATTERNS = buildRolePatterns("toolPrefix", "toolSuffix");
 const PLATFORM_PATTERNS = buildRolePatterns("platformPrefix", "platformSuffix");
 const FIX_FOR_PATTERN = new RegExp(`${buildGroupPattern("fix")} for (?:the |its )?$`, "i");
 const PLUGIN_SUFFIX_PATTERN = new RegExp(`^(?: [^\\s,]+){0,5} ${buildGroupPattern("plugin")}`, "i");
-const DENIAL_PATTERN = new RegExp(buildGroupPattern("denial"), "i");
 export const FLAW_PATTERN = new RegExp(buildGroupPattern("flaw"), "i");
 
 function buildRolePatterns(
@@ -51,17 +52,18 @@ function replacePlusSigns(text: string): string {
 
 function listProductTerms(product: CuratedProduct): ProductTerm[] {
   const { caseSensitiveNames, namesThatNeedVendor, ignoredNames } = PRODUCT_TERMS;
-  const names = [product.name, ...product.aliases].filter((name) => !ignoredNames.has(name));
+  const names = [product.name, ...product.aliases];
   const editionNames = product.recordNames.filter((name) => !name.endsWith("*"));
   const qualifiedNames = [product.vendor, ...product.otherVendors].flatMap((vendor) =>
     [...names, ...editionNames].map((name) =>
-      name.startsWith(vendor) ? name : `${vendor} ${name}`,
+      name.startsWith(`${vendor} `) ? name : `${vendor} ${name}`,
     ),
   );
-  return [...names, ...qualifiedNames].map((name) => {
+  return [...names.filter((name) => !ignoredNames.has(name)), ...qualifiedNames].map((name) => {
     const needsVendor = namesThatNeedVendor.has(name);
-    const term = needsVendor || caseSensitiveNames.has(name) ? name : name.toLowerCase();
-    return { product, term: replacePlusSigns(term), needsVendor };
+    const isCaseSensitive = needsVendor || caseSensitiveNames.has(name);
+    const term = replacePlusSigns(isCaseSensitive ? name : name.toLowerCase());
+    return { product, term, isCaseSensitive, needsVendor };
   });
 }
 
@@ -71,11 +73,6 @@ const productTerms = new Map(
 const termIndex = buildTermIndex(
   Object.fromEntries([...productTerms.keys()].map((term) => [term, [term]])),
 );
-
-/** Leaves out the sentences that say that something is not affected. */
-export function listSentences(text: string): string[] {
-  return text.split(SENTENCE_END_PATTERN).filter((sentence) => !DENIAL_PATTERN.test(sentence));
-}
 
 /** Of overlapping names, the first and longest counts: "Windows Server" hides "Windows". */
 function findNames(sentence: string, vendorContext: string): NameMatch[] {
@@ -87,6 +84,9 @@ function findNames(sentence: string, vendorContext: string): NameMatch[] {
     const productTerm = productTerms.get(match.groupName);
     if (productTerm === undefined || match.start < (names.at(-1)?.end ?? 0)) continue;
     if (productTerm.needsVendor && !vendorContext.includes(productTerm.product.vendor)) continue;
+    // The index also matches plurals, and "Defenders" or "Exchanges" is an ordinary word.
+    if (productTerm.isCaseSensitive && match.end - match.start > productTerm.term.length) continue;
+    if (NICKNAME_END_PATTERN.test(sentence.slice(match.end))) continue;
     names.push({ ...match, ...productTerm });
   }
   return names;

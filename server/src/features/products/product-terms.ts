@@ -16,7 +16,7 @@ export const PRODUCT_TERMS = readDataFile(
     caseSensitiveNames: nameSetSchema,
     /** These count only in a text that names the vendor, or that the vendor publishes. */
     namesThatNeedVendor: nameSetSchema,
-    /** These count only in a record's product field. */
+    /** In a text, these count only directly after the vendor. */
     ignoredNames: nameSetSchema,
     /** Texts often name these as where something runs or what an attacker uses. */
     platformCategories: nameSetSchema,

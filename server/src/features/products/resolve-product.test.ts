@@ -109,6 +109,7 @@ describe("resolveCpe", () => {
   it.each([
     ["paloaltonetworks:pan-os", "pan-os"],
     ["linux:linux_kernel", "linux-kernel"],
+    ["linuxfoundation:containerd", "containerd"],
     ["apple:iphone_os", "ios"],
     ["veeam:veeam_backup_\\&_replication", "veeam-backup"],
     ["f5:big-ip_access_policy_manager", "big-ip"],

@@ -5,6 +5,7 @@ import { findCveIds } from "../../../lib/cve-id.ts";
 import { cleanText, truncateText } from "../../../lib/plain-text.ts";
 import type { Entry } from "../../items/entry.ts";
 import { removeTrackingParameters } from "../../items/item-url.ts";
+import { extractFlawStatements } from "../../products/flaw-statements.ts";
 import type { SourceDefinition } from "../../sources/source-definition.ts";
 import { parseFeedDate } from "./feed-date.ts";
 import { toPlainText } from "./feed-text.ts";
@@ -29,6 +30,7 @@ export interface FeedContext {
 
 /** One listed version of a story. `externalId` is not yet unique within the document. */
 export interface Revision extends Entry {
+  flawStatements: string[];
   revision?: number;
 }
 
@@ -89,6 +91,7 @@ export function buildEntry(raw: RawEntry, context: FeedContext): Revision | Reje
     ...findPublicationDate(raw, context),
     cveIds: findCveIds([wholeText, url, ...(raw.categories ?? [])].join("\n")),
     statedSeverity: findStatedSeverity(wholeText, context.source.severityPattern),
+    flawStatements: extractFlawStatements(`${summaryText}\n${contentText}`, context.source),
     revision: raw.revision,
   };
 }

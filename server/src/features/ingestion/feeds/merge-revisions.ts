@@ -2,6 +2,7 @@ import { sortBy, uniq } from "es-toolkit";
 
 import type { Entry } from "../../items/entry.ts";
 import { normalizeUrl } from "../../items/item-url.ts";
+import { limitStatements } from "../../products/flaw-statements.ts";
 import type { Revision } from "./build-entry.ts";
 
 const REVISION_SUFFIX_PATTERN = /\W{1,4}(?:updated?|revised|revision|rev)\b\W{0,2}\w{0,2}\W?$/i;
@@ -46,6 +47,7 @@ function mergeRevisionGroup(revisions: Revision[]): Entry {
     url: later.url,
     summary: earlier.summary || later.summary,
     cveIds: uniq([...earlier.cveIds, ...later.cveIds]),
+    flawStatements: limitStatements([...earlier.flawStatements, ...later.flawStatements]),
     statedSeverity: later.statedSeverity ?? earlier.statedSeverity,
   }));
   const isChangeNote = revision > 1;

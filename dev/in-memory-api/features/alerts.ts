@@ -15,6 +15,7 @@ export function buildAlert(overrides: Partial<Alert> = {}): Alert {
     itemId: item.id,
     item,
     matchReason: "“vpn” in the title",
+    isProductMatch: false,
     read: false,
     createdAt,
     deliveries: [{ channel: "push", status: "sent", reason: null, deliveredAt: createdAt }],

@@ -8,17 +8,20 @@ import { ItemCard } from "@/components/items/item-card";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
 import { TintedIcon } from "@/components/ui/tinted-icon";
+import type { IconName } from "@/constants/icons";
 import { useChangeReadState } from "@/hooks/alerts/use-change-read-state";
 import { useOpenItem } from "@/hooks/items/use-open-item";
 import type { Alert } from "@/lib/api/types";
 
+function getReasonIcon({ isProductMatch, orgTeamId }: Alert): IconName {
+  if (isProductMatch) return "product";
+  return orgTeamId ? "team" : "alerts";
+}
+
 function AlertDetails({ alert }: { alert: Alert }): ReactElement {
   return (
     <View accessible style={styles.details}>
-      <TintedIcon
-        icon={alert.orgTeamId ? "team" : "alerts"}
-        tone={alert.read ? "neutral" : "accent"}
-      />
+      <TintedIcon icon={getReasonIcon(alert)} tone={alert.read ? "neutral" : "accent"} />
       <View style={styles.texts}>
         <View style={styles.heading}>
           <Text variant="caption" weight="semibold" numberOfLines={1} style={styles.ruleName}>

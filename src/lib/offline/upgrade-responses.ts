@@ -12,6 +12,7 @@ type FieldDefaults = {
  * shown until the response is refreshed. `upgrade-responses.test.ts` names any field missing here.
  */
 const ADDED_FIELDS: FieldDefaults = {
+  Alert: () => ({ isProductMatch: false }),
   AlertRule: () => ({
     isPausedByPlan: false,
     productIds: [],

@@ -45,13 +45,14 @@ async function lockReferences(tx: Transaction, batch: NewAlert[]): Promise<NewAl
 
 /** Inserts the alerts that do not exist yet, with a pending push where the rule asks for one. */
 async function insertAlerts(tx: Transaction, batch: NewAlert[], now: Date): Promise<UserAlerts[]> {
-  const rows = batch.map(({ rule, itemId, userId, matchReason }) => ({
+  const rows = batch.map(({ rule, itemId, userId, matchReason, isProductMatch }) => ({
     ruleId: rule.id,
     itemId,
     userId,
     teamId: rule.orgTeamId,
     name: rule.name,
     reason: matchReason,
+    isProductMatch,
   }));
   const pushRules = uniq(batch.map(({ rule }) => rule)).filter(({ channels }) =>
     channels.includes("push"),
@@ -59,9 +60,11 @@ async function insertAlerts(tx: Transaction, batch: NewAlert[], now: Date): Prom
   const result = await tx.execute<UserAlerts>(sql`
     with new_alerts as (
       insert into ${alerts}
-        (rule_id, item_id, user_id, org_team_id, rule_name, match_reason, created_at)
+        (rule_id, item_id, user_id, org_team_id, rule_name, match_reason, is_product_match,
+         created_at)
       select *, ${now}::timestamptz from json_to_recordset(${JSON.stringify(rows)})
-        as input("ruleId" uuid, "itemId" uuid, "userId" uuid, "teamId" uuid, name text, reason text)
+        as input("ruleId" uuid, "itemId" uuid, "userId" uuid, "teamId" uuid, name text, reason text,
+                 "isProductMatch" boolean)
       on conflict (item_id, user_id, rule_id) do nothing
       returning id, rule_id, item_id, user_id
     ), new_pushes as (

@@ -14,6 +14,7 @@ export interface FiredRule {
   rule: ActiveRule;
   itemId: string;
   matchReason: string;
+  isProductMatch: boolean;
 }
 
 /** The rules that the item matches now and did not before, by no rule or follow newer than it. */
@@ -35,5 +36,6 @@ export function findFiredRules(
       rule,
       itemId,
       matchReason: describeMatch(sources, rule, match, change),
+      isProductMatch: match.product !== null,
     }));
 }

@@ -28,6 +28,7 @@ export const alertSchema = z
     itemId: z.string(),
     item: itemSummarySchema,
     matchReason: z.string(),
+    isProductMatch: z.boolean().describe("`matchReason` names a chosen or followed product."),
     read: z.boolean(),
     createdAt: z.date(),
     deliveries: z.array(deliverySchema),

@@ -65,6 +65,16 @@ describe("a rule with chosen products", () => {
     expect(await listReasons()).toEqual(["Affects FortiOS"]);
   });
 
+  it("marks its alert, and no other rule's, as a product match", async () => {
+    await createTestRule(user, { name: "By product", productIds: ["fortios"] });
+    await createTestRule(user, { name: "By keyword", keywords: ["update"] });
+
+    await publishFlaw();
+
+    const flags = (await listInbox(user)).map((alert) => [alert.ruleName, alert.isProductMatch]);
+    expect(Object.fromEntries(flags)).toEqual({ "By product": true, "By keyword": false });
+  });
+
   it("needs its keywords too", async () => {
     await createTestRule(user, { productIds: ["fortios"], keywords: ["ransomware"] });
 

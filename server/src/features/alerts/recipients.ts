@@ -21,8 +21,8 @@ export async function addRecipients(tx: Transaction, firedRules: FiredRule[]): P
     return uniq(compact([ownerId, ...memberIds]));
   });
 
-  return firedRules.flatMap(({ rule, itemId, matchReason }) =>
-    listUserIds(rule).map((userId) => ({ rule, itemId, matchReason, userId })),
+  return firedRules.flatMap((firedRule) =>
+    listUserIds(firedRule.rule).map((userId) => ({ userId, ...firedRule })),
   );
 }
 

@@ -52,6 +52,8 @@ export const alerts = pgTable(
     /** The rule's name when it fired. */
     ruleName: text().notNull(),
     matchReason: text().notNull(),
+    /** The reason names a product that the rule asked for. */
+    isProductMatch: boolean().notNull().default(false),
     read: boolean().notNull().default(false),
     createdAt: timestampColumn().notNull(),
   },

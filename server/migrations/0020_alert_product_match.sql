@@ -1,0 +1,1 @@
+ALTER TABLE "alerts" ADD COLUMN "is_product_match" boolean DEFAULT false NOT NULL;

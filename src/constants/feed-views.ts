@@ -6,13 +6,31 @@ interface FeedViewOption {
   icon: IconName;
   /** Completes "… will appear here" in the empty state. */
   contentLabel: string;
+  /** For a view of which the phone stores only a few items: the notice above those. */
+  partialNotice?: { title: string; message: string };
 }
 
 /** The feed's views in menu order. */
 export const FEED_VIEWS: Record<FeedView, FeedViewOption> = {
   latest: { title: "Latest", icon: "feed", contentLabel: "Advisories and security news" },
-  my_products: { title: "My products", icon: "feed", contentLabel: "Flaws in what you run" },
-  all_cves: { title: "All CVEs", icon: "vulnerability", contentLabel: "Newly published CVEs" },
+  my_products: {
+    title: "My products",
+    icon: "product",
+    contentLabel: "Flaws in what you run",
+    partialNotice: {
+      title: "Some items may be missing",
+      message: "Your phone keeps only the newest items of Latest and the ones you opened.",
+    },
+  },
+  all_cves: {
+    title: "All CVEs",
+    icon: "vulnerability",
+    contentLabel: "Newly published CVEs",
+    partialNotice: {
+      title: "Not every CVE is here",
+      message: "Your phone keeps only recent Critical CVEs and the ones you opened.",
+    },
+  },
   exploited: { title: "Exploited", icon: "exploited", contentLabel: "Flaws under known attack" },
   rising_epss: { title: "Rising EPSS", icon: "trendUp", contentLabel: "CVEs whose score goes up" },
   regulatory: { title: "Regulatory", icon: "government", contentLabel: "New rules and guidance" },

@@ -1,7 +1,7 @@
 import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/constants/theme";
 import type { FeatureId } from "@/lib/api/types";
-import type { RuleFields } from "@/lib/rules/rule-form";
+import type { RuleTemplateFields } from "@/lib/rules/rule-form";
 
 export interface RuleTemplate {
   id: string;
@@ -10,10 +10,42 @@ export interface RuleTemplate {
   iconTone: Tone;
   /** The paid feature that `fields` needs. */
   featureId?: FeatureId;
-  fields: Pick<RuleFields, "name"> & Partial<RuleFields>;
+  fields: Pick<RuleTemplateFields, "name"> & Partial<RuleTemplateFields>;
 }
 
 export const RULE_TEMPLATES: RuleTemplate[] = [
+  {
+    id: "my-products",
+    description: "In any product you follow, now or later",
+    icon: "product",
+    iconTone: "accent",
+    fields: { name: "Critical flaws in my products", includesFollowedProducts: true },
+  },
+  {
+    id: "my-products-high",
+    description: "Everything worth a patch window",
+    icon: "severity",
+    iconTone: "high",
+    featureId: "rule_severities",
+    fields: {
+      name: "Critical and High in my products",
+      includesFollowedProducts: true,
+      severities: ["critical", "high"],
+    },
+  },
+  {
+    id: "my-products-exploits",
+    description: "Public exploit code or attacks, at any severity",
+    icon: "exploit",
+    iconTone: "critical",
+    featureId: "min_exploitation",
+    fields: {
+      name: "Exploits for my products",
+      includesFollowedProducts: true,
+      severities: [],
+      minExploitation: "poc",
+    },
+  },
   {
     id: "edge-devices",
     description: "Critical flaws in firewalls and VPNs",
@@ -21,7 +53,14 @@ export const RULE_TEMPLATES: RuleTemplate[] = [
     iconTone: "accent",
     fields: {
       name: "Edge devices",
-      keywords: ["fortios", "pan-os", "netscaler", "sonicwall", "ivanti", '"vpn"'],
+      products: [
+        { id: "fortios", name: "FortiOS" },
+        { id: "pan-os", name: "PAN-OS" },
+        { id: "cisco-asa", name: "Cisco ASA" },
+        { id: "netscaler", name: "NetScaler" },
+        { id: "sonicos", name: "SonicOS" },
+        { id: "ivanti-connect-secure", name: "Ivanti Connect Secure" },
+      ],
     },
   },
   {
@@ -31,15 +70,29 @@ export const RULE_TEMPLATES: RuleTemplate[] = [
     iconTone: "low",
     fields: {
       name: "Microsoft",
-      keywords: ["windows server", "exchange server", "sharepoint", "active directory"],
+      products: [
+        { id: "windows", name: "Windows" },
+        { id: "windows-server", name: "Windows Server" },
+        { id: "exchange-server", name: "Exchange Server" },
+        { id: "sharepoint", name: "SharePoint Server" },
+      ],
     },
   },
   {
     id: "linux-servers",
     description: "Critical flaws in the kernel, SSH and TLS",
-    icon: "product",
+    icon: "cloud",
     iconTone: "medium",
-    fields: { name: "Linux servers", keywords: ["linux kernel", "openssl", "glibc", '"ssh"'] },
+    fields: {
+      name: "Linux servers",
+      products: [
+        { id: "linux-kernel", name: "Linux kernel" },
+        { id: "openssh", name: "OpenSSH" },
+        { id: "openssl", name: "OpenSSL" },
+        { id: "glibc", name: "GNU C Library" },
+        { id: "sudo", name: "Sudo" },
+      ],
+    },
   },
   {
     id: "exploited",

@@ -10,7 +10,7 @@ interface Edit<Fields extends object, Result> {
   /** Receives the fields that differ, with their original values in `expected`. */
   sendChanges: (body: Partial<Fields> & { expected: Partial<Fields> }) => Promise<Result>;
   /** Returns one line for each of `values`, in the user's words. */
-  describeValues: (values: Partial<Fields>) => string[];
+  describeValues: (values: Partial<Fields>) => string[] | Promise<string[]>;
 }
 
 type SaveChanges = <Fields extends object, Result>(edit: Edit<Fields, Result>) => Promise<Result>;
@@ -37,7 +37,7 @@ export function useSaveChanges(): SaveChanges {
         const currentValues = error.currentValues as Partial<Fields>;
         const shouldReplace = await dialogs.confirm({
           title: "Changed while you were editing",
-          message: ["It now reads:", ...describeValues(currentValues)].join("\n"),
+          message: ["It now reads:", ...(await describeValues(currentValues))].join("\n"),
           confirmLabel: "Replace with mine",
           cancelLabel: "Keep editing",
           isDestructive: true,

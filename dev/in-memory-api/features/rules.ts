@@ -53,10 +53,16 @@ export interface RulesState {
   rules: AlertRule[];
   rulePreview: Schemas["RulePreview"];
   keywordSuggestions: Schemas["KeywordSuggestion"][];
+  keywordProducts: Schemas["ProductSuggestion"][];
 }
 
 export function createRulesState(): RulesState {
-  return { rules: [], rulePreview: buildRulePreview(), keywordSuggestions: [] };
+  return {
+    rules: [],
+    rulePreview: buildRulePreview(),
+    keywordSuggestions: [],
+    keywordProducts: [],
+  };
 }
 
 export const ruleHandlers: Handlers<RulesState> = {
@@ -70,7 +76,7 @@ export const ruleHandlers: Handlers<RulesState> = {
   "GET /rules/suggestions": ({ state }) => ({
     items: state.keywordSuggestions,
     nextCursor: null,
-    products: [],
+    products: state.keywordProducts,
   }),
   "GET /rules/{id}": ({ state, params }) => findById(state.rules, params.id),
   "PATCH /rules/{id}": ({ state, params, body: { expected: _expected, ...changes } }) =>

@@ -1,20 +1,20 @@
 import { Stack, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
+import { ProductRuleEditor, StoredRuleEditor } from "@/components/rules/editor/loaded-rule-editors";
 import { RuleEditor } from "@/components/rules/editor/rule-editor";
-import { StoredRuleEditor } from "@/components/rules/editor/stored-rule-editor";
 import { RULE_TEMPLATES } from "@/constants/rule-templates";
 import { useFrameworks } from "@/hooks/frameworks/use-frameworks";
 import { useOrganisation } from "@/hooks/orgs/use-organisation";
+import type { NewRuleParams } from "@/hooks/rules/use-open-new-rule";
 import { buildRouting, getActiveChannels } from "@/lib/orgs/routing";
+import { addKeywords } from "@/lib/rules/keywords";
+import { toRuleName } from "@/lib/rules/rule-form";
 
 export default function RuleScreen(): ReactElement {
-  const params = useLocalSearchParams<{
-    id?: string;
-    template?: string;
-    teamId?: string;
-    framework?: string;
-  }>();
+  const params = useLocalSearchParams<
+    NewRuleParams & { id?: string; teamId?: string; framework?: string }
+  >();
   const template = RULE_TEMPLATES.find(({ id }) => id === params.template);
   const team = useOrganisation().data?.teams.find(({ id }) => id === params.teamId);
   const routing = team && buildRouting({ channels: ["push"] }, team.id, getActiveChannels(team));
@@ -25,17 +25,26 @@ export default function RuleScreen(): ReactElement {
     frameworks: [framework.id],
     severities: [],
   };
+  // A link can repeat a parameter, which makes it an array.
+  const keywordText = String(params.keyword ?? "");
+  const keywordFields = { name: toRuleName(keywordText), keywords: addKeywords([], keywordText) };
+
+  function renderEditor(): ReactElement {
+    if (params.id) return <StoredRuleEditor key={params.id} ruleId={params.id} />;
+    if (params.product)
+      return <ProductRuleEditor key={params.product} productId={params.product} />;
+    return (
+      <RuleEditor
+        key={framework?.id}
+        templateFields={template?.fields ?? routing ?? frameworkFields ?? keywordFields}
+      />
+    );
+  }
+
   return (
     <>
       <Stack.Screen options={{ title: params.id ? "Edit rule" : "New rule" }} />
-      {params.id ? (
-        <StoredRuleEditor key={params.id} ruleId={params.id} />
-      ) : (
-        <RuleEditor
-          key={framework?.id}
-          templateFields={template?.fields ?? routing ?? frameworkFields}
-        />
-      )}
+      {renderEditor()}
     </>
   );
 }

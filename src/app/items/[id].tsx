@@ -72,7 +72,13 @@ export default function ItemScreen(): ReactElement {
         />
       )}
       <ScrollPage hasServerData={detail !== undefined} onRefresh={refetch}>
-        {summary && <ItemOverview item={summary} severityBasis={detail?.severityBasis} />}
+        {summary && (
+          <ItemOverview
+            item={summary}
+            severityBasis={detail?.severityBasis}
+            productIds={detail?.productIds}
+          />
+        )}
         {summary ? renderSections() : renderPlaceholder()}
       </ScrollPage>
     </>

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
+import { FeedEmptyState } from "@/components/feed/feed-empty-state";
 import { SeverityChips } from "@/components/feed/severity-chips";
 import { ItemCard } from "@/components/items/item-card";
 import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
 import { Banner } from "@/components/ui/banner";
-import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
 import { FEED_VIEWS } from "@/constants/feed-views";
 import { useFeed } from "@/hooks/items/use-feed";
@@ -16,28 +16,10 @@ interface FeedListProps {
 }
 
 export function FeedList({ feedView }: FeedListProps): ReactElement {
-  const { severities, clearSeverities } = useSeverityFilter();
+  const { severities } = useSeverityFilter();
   const { query, items, needsStoredData } = useFeed(feedView, severities);
-  const isPartial =
-    feedView === "all_cves" && needsStoredData && Boolean(query.storedRowCount || query.error);
-  const { title, icon, contentLabel } = FEED_VIEWS[feedView];
-
-  const emptyState =
-    severities.length > 0 ? (
-      <EmptyState
-        icon="filter"
-        title="Nothing at this severity"
-        message={`No item in ${title} matches your choice right now.`}
-        action={{ label: "Show all severities", onPress: clearSeverities }}
-      />
-    ) : (
-      <EmptyState
-        icon={icon}
-        title="Nothing here yet"
-        message={`${contentLabel} will appear here within minutes of publication.`}
-        action={{ label: "Check again", onPress: () => void query.refetch() }}
-      />
-    );
+  const { icon, partialNotice } = FEED_VIEWS[feedView];
+  const isPartial = needsStoredData && Boolean(query.storedRowCount || query.error);
 
   return (
     <QueryList
@@ -48,17 +30,11 @@ export function FeedList({ feedView }: FeedListProps): ReactElement {
       header={
         <>
           <SeverityChips />
-          {isPartial && (
-            <Banner
-              icon="vulnerability"
-              title="Not every CVE is here"
-              message="Your phone keeps only recent Critical CVEs and the ones you opened."
-            />
-          )}
+          {isPartial && partialNotice && <Banner icon={icon} {...partialNotice} />}
         </>
       }
       skeleton={<ItemCardSkeleton />}
-      emptyState={emptyState}
+      emptyState={<FeedEmptyState feedView={feedView} onRefresh={() => void query.refetch()} />}
     />
   );
 }

@@ -3,8 +3,10 @@ import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { ExploitationBadge } from "@/components/items/exploitation-badge";
+import { FollowedBadge } from "@/components/items/followed-badge";
 import { HighlightedText } from "@/components/items/highlighted-text";
 import { KevBadge } from "@/components/items/kev-badge";
+import { ProductLinks } from "@/components/items/product-links";
 import { ScorePanel } from "@/components/items/score-panel";
 import { SeverityBadge } from "@/components/items/severity-badge";
 import { Badge } from "@/components/ui/badge";
@@ -14,6 +16,7 @@ import type { SwipeRowChildProps } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useOpenItem } from "@/hooks/items/use-open-item";
+import { useFollowedProducts } from "@/hooks/products/use-followed-products";
 import { useNow } from "@/hooks/use-now";
 import type { ItemSummary } from "@/lib/api/types";
 import { formatAge } from "@/lib/format/dates";
@@ -56,7 +59,16 @@ export function ItemCard({
   const sourceLabel = formatSourceLabel(item);
   const frameworkLabel = formatFrameworkLabel(item);
   const deadline = getItemDeadline(item, now);
-  const description = describeItem(item, now);
+  const followedProducts = useFollowedProducts(item.products.map(({ id }) => id));
+  const description = describeItem(item, followedProducts, now);
+  // Beside the body's button, so that screen readers reach the controls inside.
+  const containerProps = {
+    accessible: false,
+    role: "none",
+    tabIndex: -1,
+    onPress: handlePress,
+    onLongPress: swipeProps.onLongPress,
+  } as const;
 
   return (
     <Card style={styles.card}>
@@ -91,6 +103,7 @@ export function ItemCard({
             <SeverityBadge severity={item.severity} />
             {item.kev && <KevBadge />}
             <ExploitationBadge exploitation={item.exploitation} kev={item.kev} />
+            {followedProducts.length > 0 && <FollowedBadge />}
             {deadline && (
               <Text variant="footnote" color={deadline.isUrgent ? "critical" : "secondaryText"}>
                 {deadline.label}
@@ -101,15 +114,13 @@ export function ItemCard({
         </View>
         <ScorePanel item={item} />
       </Touchable>
+      {item.products.length > 0 && (
+        <Touchable {...containerProps} style={styles.products}>
+          <ProductLinks products={item.products} followedProducts={followedProducts} />
+        </Touchable>
+      )}
       {footer ? (
-        <Touchable
-          accessible={false}
-          role="none"
-          tabIndex={-1}
-          onPress={handlePress}
-          onLongPress={swipeProps.onLongPress}
-          style={styles.footer}
-        >
+        <Touchable {...containerProps} style={styles.footer}>
           {footer}
         </Touchable>
       ) : null}
@@ -127,6 +138,15 @@ const styles = StyleSheet.create((theme) => ({
   age: { flexShrink: 0, marginLeft: -2 },
   title: { gap: 2 },
   badges: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
+  // The margins overlap the padding around the links' 44-point targets.
+  products: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    marginTop: -17,
+    marginBottom: -2,
+    paddingHorizontal: 14,
+  },
   footer: {
     marginHorizontal: 14,
     paddingTop: 10,

@@ -3,11 +3,13 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { ExploitationBadge } from "@/components/items/exploitation-badge";
+import { FollowedBadge } from "@/components/items/followed-badge";
 import { KevBadge } from "@/components/items/kev-badge";
 import { SeverityBadge } from "@/components/items/severity-badge";
 import { SeverityBasis } from "@/components/items/severity-basis";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { useFollowedProducts } from "@/hooks/products/use-followed-products";
 import { useNow } from "@/hooks/use-now";
 import type { ItemSummary } from "@/lib/api/types";
 import { formatRelativeTime } from "@/lib/format/dates";
@@ -18,15 +20,18 @@ interface ItemOverviewProps {
   item: ItemSummary;
   /** Undefined until the item's detail has loaded. */
   severityBasis: string | undefined;
+  /** All of them, of which the summary names only the first. Undefined like `severityBasis`. */
+  productIds: string[] | undefined;
 }
 
 /** A longer title is set one size smaller. */
 const MAX_HEADLINE_LENGTH = 110;
 
 /** The top of the detail screen, drawn from a summary so that it shows before the detail loads. */
-export function ItemOverview({ item, severityBasis }: ItemOverviewProps): ReactElement {
+export function ItemOverview({ item, severityBasis, productIds }: ItemOverviewProps): ReactElement {
   const now = useNow();
   const { openLink } = useServices();
+  const followedProducts = useFollowedProducts(productIds ?? item.products.map(({ id }) => id));
   const headline = item.headline ?? item.title;
   return (
     <View style={styles.overview}>
@@ -34,6 +39,7 @@ export function ItemOverview({ item, severityBasis }: ItemOverviewProps): ReactE
         <SeverityBadge severity={item.severity} />
         {item.kev && <KevBadge />}
         <ExploitationBadge exploitation={item.exploitation} kev={item.kev} />
+        {followedProducts.length > 0 && <FollowedBadge />}
         <Text variant="caption" color="secondaryText" style={styles.text}>
           {formatSourceLabel(item)} · {formatRelativeTime(getPublicationDate(item), now)}
         </Text>

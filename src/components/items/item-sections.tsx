@@ -6,6 +6,7 @@ import { ItemAcknowledgement } from "@/components/compliance/item-acknowledgemen
 import { ItemCard } from "@/components/items/item-card";
 import { ItemCves } from "@/components/items/item-cves";
 import { ItemFrameworks } from "@/components/items/item-frameworks";
+import { ItemProducts } from "@/components/items/item-products";
 import { ItemTags } from "@/components/items/item-tags";
 import { Banner } from "@/components/ui/banner";
 import { Icon } from "@/components/ui/icon";
@@ -36,6 +37,7 @@ export function ItemSections({ item }: ItemSectionsProps): ReactElement {
           message="Its CVE was rejected or its KEV listing removed, so this item has left the feed."
         />
       )}
+      {item.products.length > 0 && <ItemProducts item={item} />}
       {item.cveCount > 0 && <ItemCves item={item} />}
       {item.frameworkMatches.length > 0 && <ItemFrameworks matches={item.frameworkMatches} />}
       {hasDashboard && item.frameworkMatches.length > 0 && <ItemAcknowledgement item={item} />}

@@ -44,7 +44,7 @@ export function RulesEmptyState(): ReactElement {
             Create your first alert
           </Text>
           <Text variant="callout" color="secondaryText" align="center">
-            Name the products you run, and hear within minutes when something affects them.
+            Choose the products you run, and hear within minutes when something affects them.
           </Text>
         </View>
         <Button size="small" label="Create a rule" onPress={() => router.navigate("/rule")} />

@@ -13,7 +13,10 @@ import { resetFilters } from "@/lib/search/filters";
 /** A removable chip for each filter, with a notice when the tier lacks some of them. */
 export function ActiveFilterChips(): ReactElement | null {
   const { requestedFilters, setFilters } = useSearch();
-  const activeFilters = listActiveFilters(requestedFilters, useFilterNames());
+  const activeFilters = listActiveFilters(
+    requestedFilters,
+    useFilterNames(requestedFilters.productId),
+  );
   const { data: me } = useMe();
   if (activeFilters.length === 0) return null;
 
@@ -25,9 +28,10 @@ export function ActiveFilterChips(): ReactElement | null {
   return (
     <>
       <ChipGroup>
-        {activeFilters.map((filter) => (
+        {activeFilters.map((filter, index) => (
           <Chip
-            key={filter.label}
+            // Two products can have the same name.
+            key={`${index} ${filter.label}`}
             label={filter.label}
             isRemovable
             isLocked={isLocked(filter)}

@@ -27,7 +27,7 @@ export function SavedSearchCard({ savedSearch, onRun }: SavedSearchCardProps): R
   const { dialogs } = useServices();
   const { isLocked, guardAction } = useFeatureGate("saved_searches");
   const { runSavedSearch, renameSearch, deleteSearch } = useSavedSearchActions(savedSearch);
-  const description = describeSearch(savedSearch, useFilterNames());
+  const description = describeSearch(savedSearch, useFilterNames(savedSearch.filters.productId));
   const countLabel = formatNewMatchCount(savedSearch);
   const { name } = savedSearch;
   const actions = [

@@ -14,7 +14,7 @@ const VISIBLE_SEARCH_COUNT = 3;
 
 function SavedSearchRow({ savedSearch }: { savedSearch: SavedSearch }): ReactElement {
   const { runSavedSearch } = useSavedSearchActions(savedSearch);
-  const description = describeSearch(savedSearch, useFilterNames());
+  const description = describeSearch(savedSearch, useFilterNames(savedSearch.filters.productId));
   const countLabel = formatNewMatchCount(savedSearch);
   return (
     <ListRow

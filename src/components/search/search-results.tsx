@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useRef, type ReactElement } from "react";
 import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
 import { ActiveFilterChips } from "@/components/search/active-filter-chips";
 import { NamedCveCard } from "@/components/search/named-cve-card";
+import { NamedProduct } from "@/components/search/named-product";
 import { NoResults } from "@/components/search/no-results";
 import { ResultActions } from "@/components/search/result-actions";
 import { ResultCard } from "@/components/search/result-card";
@@ -81,6 +82,7 @@ export function SearchResults(): ReactElement {
       header={
         <>
           <ActiveFilterChips />
+          <NamedProduct />
           {namedCves.map((cve) => (
             <NamedCveCard key={cve.id} cve={cve} onPress={() => openNamedCve(cve.id)} />
           ))}

@@ -4,12 +4,19 @@ import { useApi } from "@/hooks/use-api";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { unwrapData } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
+import type { ProductSuggestion } from "@/lib/api/types";
 
 const SUGGESTION_DELAY_MS = 200;
 const MIN_PREFIX_LENGTH = 2;
 
-/** The vendor and product names that start with `text`. A failed request yields none. */
-export function useKeywordSuggestions(text: string): string[] {
+interface KeywordSuggestions {
+  /** Vendor and product names, to use as keywords. */
+  names: string[];
+  products: ProductSuggestion[];
+}
+
+/** The completions of `text`. A failed request yields none. */
+export function useKeywordSuggestions(text: string): KeywordSuggestions {
   const api = useApi();
   const prefix = useDebouncedValue(text.trim(), SUGGESTION_DELAY_MS);
   const isEnabled = Math.min(prefix.length, text.trim().length) >= MIN_PREFIX_LENGTH;
@@ -20,5 +27,6 @@ export function useKeywordSuggestions(text: string): string[] {
     enabled: isEnabled,
     placeholderData: keepPreviousData,
   });
-  return isEnabled && data ? data.items.map(({ name }) => name) : [];
+  if (!isEnabled || !data) return { names: [], products: [] };
+  return { names: data.items.map(({ name }) => name), products: data.products };
 }

@@ -16,8 +16,8 @@ import {
   ruleFormSchema,
   toFormValues,
   toRuleFields,
-  type RuleFields,
   type RuleFormValues,
+  type RuleTemplateFields,
 } from "@/lib/rules/rule-form";
 import { useServices } from "@/services/services";
 
@@ -44,7 +44,10 @@ function useDiscardGuard(hasUnsavedChanges: boolean): void {
 }
 
 /** Edits `rule`, or a new rule that starts from `templateFields`. Closes the screen when done. */
-export function useRuleEditor(rule?: AlertRule, templateFields?: Partial<RuleFields>): RuleEditor {
+export function useRuleEditor(
+  rule?: AlertRule,
+  templateFields?: Partial<RuleTemplateFields>,
+): RuleEditor {
   const { showToast, showWarningToast, showErrorToast } = useToast();
   const { status: permissionStatus, requestPermission } = useNotificationPermission();
   const { mutateAsync: sendRule } = useSaveRule(rule);

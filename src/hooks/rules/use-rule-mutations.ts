@@ -45,7 +45,12 @@ export function useSaveRule(rule?: AlertRule): UseMutationResult<AlertRule, Erro
       original: storedRule,
       edited: fields,
       sendChanges: (body) => unwrapData(api.PATCH("/rules/{id}", { params, body })),
-      describeValues: describeRuleFields,
+      async describeValues({ productIds, ...values }) {
+        if (!productIds) return describeRuleFields(values);
+        // A conflict reports only the ids.
+        const { products } = await unwrapData(api.GET("/rules/{id}", { params }));
+        return describeRuleFields({ ...values, products });
+      },
     });
   });
   return useMutation({

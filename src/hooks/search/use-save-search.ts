@@ -26,7 +26,7 @@ export function useSaveSearch(criteria: SearchCriteria): {
   const { showToast } = useToast();
   const promptForName = useNamePrompt();
   const renameSearch = useRenameSearch();
-  const filterNames = useFilterNames();
+  const filterNames = useFilterNames(criteria.filters.productId);
 
   async function showLimitError({ detail }: ApiError): Promise<void> {
     const shouldOpenList = await dialogs.confirm({

@@ -63,6 +63,8 @@ export const queryKeys = {
     category: (categoryId: string) => ["products", "category", categoryId],
     suggestions: (text: string) => ["products", "suggestions", text],
     detail: (productId: string) => ["products", "detail", productId],
+    name: (productId: string) => ["products", "name", productId],
+    named: (text: string) => ["products", "named", text],
     rows: (productId: string, filter: object) => ["products", "rows", productId, filter],
     versionCheck: (productId: string, version: string | null) => [
       "products",

@@ -1,6 +1,6 @@
 import { getExploitationLabel } from "@/constants/exploitation";
 import { SEVERITY_LABELS } from "@/constants/severities";
-import type { ItemSummary } from "@/lib/api/types";
+import type { ItemSummary, ProductRef } from "@/lib/api/types";
 import { formatRelativeTime } from "@/lib/format/dates";
 import { formatCvss, formatEpss } from "@/lib/format/scores";
 import { getItemDeadline } from "@/lib/items/kev-deadline";
@@ -26,12 +26,13 @@ export function formatFrameworkLabel(item: ItemSummary): string | null {
 }
 
 /** Returns everything on an item's card as one phrase for screen readers, the title first. */
-export function describeItem(item: ItemSummary, now: Date): string {
+export function describeItem(item: ItemSummary, followedProducts: ProductRef[], now: Date): string {
   return [
     item.title,
     SEVERITY_LABELS[item.severity],
     item.kev && "known exploited",
     getExploitationLabel(item),
+    followedProducts[0] && `you run ${followedProducts[0].name}`,
     getItemDeadline(item, now)?.label,
     item.cvssScore !== null && `CVSS ${formatCvss(item.cvssScore)}`,
     item.epss !== null && `EPSS ${formatEpss(item.epss)}`,

@@ -4,7 +4,13 @@ import { EMPTY_FILTERS } from "@/lib/search/filters";
 import { buildOfflineItem } from "../../../dev/in-memory-api/features/items";
 import table from "../../../server/test/shared-cases/search.json";
 
-const TABLE_ITEMS = table.items.map((item) => buildOfflineItem({ ...table.itemDefaults, ...item }));
+const TABLE_ITEMS = table.items.map((item) =>
+  buildOfflineItem({
+    ...table.itemDefaults,
+    ...item,
+    productIds: item.products?.map(({ id }) => id) ?? [],
+  }),
+);
 
 function searchIds(items, query, filters, windowDays = 30) {
   const criteria = { query, filters: { ...EMPTY_FILTERS, ...filters } };

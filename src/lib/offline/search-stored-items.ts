@@ -48,6 +48,7 @@ function passesFilters(item: OfflineItem, filters: SearchFilters): boolean {
   return (
     allowsAny(filters.severity, [item.severity]) &&
     allowsAny(filters.sourceType, item.sourceTypes) &&
+    allowsAny(filters.productId, item.productIds) &&
     allowsAny(filters.tag, item.tags) &&
     (!filters.minExploitation ||
       isExploitationAtLeast(item.exploitation, filters.minExploitation)) &&

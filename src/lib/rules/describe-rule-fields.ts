@@ -4,7 +4,7 @@ import { WEBHOOK_SERVICES } from "@/constants/webhook-services";
 import { formatCount } from "@/lib/format/counts";
 import { formatEpssThreshold } from "@/lib/format/scores";
 import { formatKeyword } from "@/lib/rules/keywords";
-import type { RuleFields } from "@/lib/rules/rule-form";
+import type { RuleTemplateFields } from "@/lib/rules/rule-form";
 
 const CHANNEL_LABELS = {
   push: "Push",
@@ -21,13 +21,19 @@ function formatChoiceCount(ids: string[], noun: string): string {
   return ids.length === 0 ? "any" : formatCount(ids.length, noun);
 }
 
-const FIELD_FORMATTERS: { [Name in keyof RuleFields]: (value: RuleFields[Name]) => string } = {
+const FIELD_FORMATTERS: {
+  [Name in keyof RuleTemplateFields]: (value: RuleTemplateFields[Name]) => string;
+} = {
   name: (name) => `Name: ${name}`,
+  includesFollowedProducts: (isOn) => `All followed products: ${isOn ? "on" : "off"}`,
+  products: (products) =>
+    `Chosen products: ${formatList(
+      products.map(({ name }) => name),
+      "none",
+    )}`,
   keywords: (keywords) => `Keywords: ${formatList(keywords.map(formatKeyword), "none")}`,
   excludeKeywords: (keywords) => `Excluded: ${formatList(keywords.map(formatKeyword), "none")}`,
   productsOnly: (isOn) => `Affected products only: ${isOn ? "on" : "off"}`,
-  productIds: (ids) => `Products: ${formatChoiceCount(ids, "product")}`,
-  includesFollowedProducts: (isOn) => `Products you follow: ${isOn ? "on" : "off"}`,
   sourceIds: (ids) => `Sources: ${formatChoiceCount(ids, "source")}`,
   severities: (severities) =>
     `Severity: ${formatList(
@@ -47,15 +53,15 @@ const FIELD_FORMATTERS: { [Name in keyof RuleFields]: (value: RuleFields[Name]) 
   orgTeamId: (teamId) => (teamId === null ? "Team: none" : "Team: another team"),
 };
 
-function describeField<Name extends keyof RuleFields>(
+function describeField<Name extends keyof RuleTemplateFields>(
   name: Name,
-  value?: RuleFields[Name],
+  value?: RuleTemplateFields[Name],
 ): string[] {
   return value === undefined ? [] : [FIELD_FORMATTERS[name](value)];
 }
 
 /** Returns a line such as "Keywords: nginx, “ssh”" for each field that `fields` holds. */
-export function describeRuleFields(fields: Partial<RuleFields>): string[] {
-  const names = Object.keys(FIELD_FORMATTERS) as (keyof RuleFields)[];
+export function describeRuleFields(fields: Partial<RuleTemplateFields>): string[] {
+  const names = Object.keys(FIELD_FORMATTERS) as (keyof RuleTemplateFields)[];
   return names.flatMap((name) => describeField(name, fields[name]));
 }

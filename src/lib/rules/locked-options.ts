@@ -71,10 +71,12 @@ export function buildWideningWarning(
 
   const matchesEverything =
     isUnset("keywords") &&
+    isUnset("productIds") &&
+    isUnset("includesFollowedProducts") &&
     isUnset("sourceIds") &&
     NARROWING_CONDITIONS.every(([name]) => isUnset(name));
   const consequence = matchesEverything
-    ? "nothing is left to narrow this rule down. Add a keyword or a source to get fewer alerts."
+    ? "nothing is left to narrow this rule down. Add a product, a keyword or a source to get fewer alerts."
     : "this rule can match items that it leaves out now.";
   return {
     title: matchesEverything ? "Alert on every Critical item?" : "Alert on more items?",

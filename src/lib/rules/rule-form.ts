@@ -20,7 +20,10 @@ interface KeywordDraft {
   pendingText: string;
 }
 
-export type RuleFormValues = Omit<RuleFields, KeywordFieldName> &
+/** `RuleFields` with named products in place of their ids, as a stored rule or a template has them. */
+export type RuleTemplateFields = Omit<RuleFields, "productIds"> & Pick<AlertRule, "products">;
+
+export type RuleFormValues = Omit<RuleTemplateFields, KeywordFieldName> &
   Record<KeywordFieldName, KeywordDraft>;
 
 /** A new rule, which every tier allows. */
@@ -40,6 +43,14 @@ export const DEFAULT_FIELDS: RuleFields = {
   channels: ["push"],
   orgTeamId: null,
 };
+
+/** Returns `text` cut to the length of a name, never inside a surrogate pair. */
+export function toRuleName(text: string): string {
+  return text
+    .trim()
+    .slice(0, MAX_NAME_LENGTH)
+    .replace(/[\uD800-\uDBFF]$/, "");
+}
 
 export function getDraftKeywords({ chips, pendingText }: KeywordDraft): string[] {
   return addKeywords(chips, pendingText);
@@ -73,8 +84,8 @@ export const ruleFormSchema = object({
 });
 
 /** Returns the form's values for a stored rule, a template or, without `fields`, a new rule. */
-export function toFormValues(fields?: Partial<RuleFields>): RuleFormValues {
-  const values = { ...DEFAULT_FIELDS, ...fields };
+export function toFormValues(fields?: Partial<RuleTemplateFields>): RuleFormValues {
+  const values = { ...DEFAULT_FIELDS, products: [], ...fields };
   return {
     ...values,
     keywords: { chips: values.keywords, pendingText: "" },
@@ -88,7 +99,7 @@ export function toRuleConditions(values: RuleFormValues): RuleConditions {
     keywords: getDraftKeywords(values.keywords),
     excludeKeywords: getDraftKeywords(values.excludeKeywords),
     productsOnly,
-    productIds: values.productIds,
+    productIds: values.products.map(({ id }) => id),
     includesFollowedProducts: values.includesFollowedProducts,
     sourceIds,
     severities,

@@ -12,6 +12,16 @@ it.each<[Partial<AlertRule>, string]>([
     { keywords: ["fortios", "pan-os", '"vpn"'], minEpss: 0.1 },
     "fortios, pan-os or “vpn” · EPSS 10% or more",
   ],
+  [{ keywords: [], includesFollowedProducts: true }, "Your products · any source"],
+  [
+    { keywords: [], includesFollowedProducts: true, orgTeamId: "team-1" },
+    "Your organisation's products · any source",
+  ],
+  [
+    { keywords: [], includesFollowedProducts: true, products: [{ id: "sudo", name: "Sudo" }] },
+    "Your products or Sudo · any source",
+  ],
+  [{ keywords: ["saml"], products: [{ id: "sudo", name: "Sudo" }] }, "Sudo · saml · any source"],
   [{ keywords: ["a", "b", "c", "d"], sourceIds: ["nvd"] }, "a, b or 2 more · 1 source"],
   [
     { keywords: ["php"], productsOnly: true, excludeKeywords: ["plugin"] },

@@ -29,10 +29,15 @@ export function getShortNames(
   return ids.map((id) => catalogue.find((entry) => entry.id === id)?.shortName ?? id);
 }
 
-/** Returns a line such as "fortios or “vpn” · EPSS 10% or more". Badges show the severities. */
+/** Returns a line such as "FortiOS or PAN-OS · “vpn” · EPSS 10% or more". Badges show the severities. */
 export function formatRuleSummary(rule: AlertRule, frameworkNames: string[]): string {
   const keywordList = formatAlternatives(rule.keywords.map(formatKeyword));
+  const productNames = rule.products.map(({ name }) => name);
+  const followedLabel = rule.orgTeamId === null ? "Your products" : "Your organisation's products";
   const subjects = [
+    formatAlternatives(
+      rule.includesFollowedProducts ? [followedLabel, ...productNames] : productNames,
+    ),
     keywordList && rule.productsOnly ? `${keywordList} in affected products` : keywordList,
     formatAlternatives(frameworkNames),
   ].filter(Boolean);

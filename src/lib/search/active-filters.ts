@@ -13,6 +13,7 @@ import { toggleValue } from "@/lib/toggle-value";
 export interface FilterNames {
   getTagName: (tagId: string) => string;
   getFrameworkName: (frameworkId: string) => string;
+  getProductName: (productId: string) => string;
 }
 
 export interface ActiveFilter {
@@ -55,8 +56,12 @@ function listRangeFilters(filters: SearchFilters): ActiveFilter[] {
 
 /** Returns one entry for each selected value of `filters`. */
 export function listActiveFilters(filters: SearchFilters, names: FilterNames): ActiveFilter[] {
-  const { severity, sourceType, tag, framework, matchType, excludeKeyword } = filters;
+  const { productId, severity, sourceType, tag, framework, matchType, excludeKeyword } = filters;
   return [
+    ...productId.map<ActiveFilter>((value) => ({
+      label: names.getProductName(value),
+      remainingFilters: { ...filters, productId: toggleValue(productId, value) },
+    })),
     ...severity.map<ActiveFilter>((value, index) => ({
       label: SEVERITY_LABELS[value],
       remainingFilters: { ...filters, severity: toggleValue(severity, value) },

@@ -10,7 +10,7 @@ export default function AlertsScreen(): ReactElement {
     <>
       <TabHeader
         title="Alerts"
-        actions={[{ kind: "icon", icon: "add", label: "New rule", onPress: openNewRule }]}
+        actions={[{ kind: "icon", icon: "add", label: "New rule", onPress: () => openNewRule() }]}
       />
       <RuleList />
     </>

@@ -4,12 +4,14 @@ import { RisingEpssList } from "@/components/epss/rising-epss-list";
 import { FeedList } from "@/components/feed/feed-list";
 import { TabHeader } from "@/components/navigation/tab-header";
 import { FEED_VIEW_IDS, FEED_VIEWS } from "@/constants/feed-views";
+import { useFeedLink } from "@/hooks/items/use-feed-link";
 import { filtersSlice } from "@/store/filters-slice";
 import { useAppDispatch, useAppSelector } from "@/store/store";
 
 const { feedViewSelected } = filtersSlice.actions;
 
 export default function FeedScreen(): ReactElement {
+  useFeedLink();
   const dispatch = useAppDispatch();
   const feedView = useAppSelector((state) => state.filters.feedView);
   const { title, icon } = FEED_VIEWS[feedView];

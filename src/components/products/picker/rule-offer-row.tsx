@@ -23,9 +23,10 @@ interface RuleOfferRowProps {
 function RuleSwitchRow({ offer, productIds }: RuleOfferRowProps): ReactElement {
   const openNewRule = useOpenNewRule();
   const previewIds = productIds.slice(0, MAX_PREVIEW_PRODUCT_COUNT);
-  const { data: preview, error } = useRulePreview(
-    toRuleConditions(toFormValues({ ...offer.fields, productIds: previewIds })),
-  );
+  const { data: preview, error } = useRulePreview({
+    ...toRuleConditions(toFormValues(offer.fields)),
+    productIds: previewIds,
+  });
   const severityText = offer.fields.severities.map((id) => SEVERITY_LABELS[id]).join(" and ");
 
   function describeOffer(): string {

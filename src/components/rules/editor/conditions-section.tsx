@@ -125,7 +125,7 @@ export function ConditionsSection(): ReactElement {
       <PaidSwitchRow
         featureId="product_keywords"
         title="Affected products only"
-        subtitle="Skips titles and summaries"
+        subtitle="Keywords skip titles and summaries"
         icon="product"
         iconTone="medium"
         isOn={productsOnly.value}

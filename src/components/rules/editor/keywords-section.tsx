@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { FieldError } from "@/components/rules/editor/field-error";
 import { KeywordConflictWarning } from "@/components/rules/editor/keyword-conflict-warning";
 import { KeywordInput } from "@/components/rules/editor/keyword-input";
+import { KeywordProductOffer, TypedProductOffer } from "@/components/rules/editor/product-offer";
 import { Banner } from "@/components/ui/banner";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { SectionHeading } from "@/components/ui/section-heading";
@@ -14,18 +15,29 @@ import { useRuleField } from "@/hooks/rules/use-rule-field";
 import { addKeywords, findShortKeyword, toggleWholeWord } from "@/lib/rules/keywords";
 import { MAX_KEYWORD_COUNT } from "@/lib/rules/rule-form";
 
+function getHint(hasKeywords: boolean, hasProducts: boolean): string {
+  if (hasKeywords) {
+    return "Looks in titles, summaries and affected products. Quotes mean a whole word; tap a keyword to switch.";
+  }
+  return hasProducts
+    ? "Optional. With keywords, an item must affect one of the products above and also contain a keyword."
+    : "Looks in titles, summaries and affected products. Separate keywords with commas, or add none to match every topic.";
+}
+
 export function KeywordsSection(): ReactElement {
   const { value: draft, setValue: setDraft, error } = useRuleField("keywords");
   const { chips, pendingText } = draft;
   const suggestions = useKeywordSuggestions(pendingText);
+  const hasFollows = useRuleField("includesFollowedProducts").value;
+  const hasProducts = useRuleField("products").value.length > 0 || hasFollows;
   const shortKeyword = findShortKeyword(chips);
 
   function renderHelp(): ReactElement {
     if (error) return <FieldError message={error} />;
-    if (suggestions.length > 0) {
+    if (suggestions.names.length > 0) {
       return (
         <ChipGroup isScrollable>
-          {suggestions.map((name) => (
+          {suggestions.names.map((name) => (
             <Chip
               key={name}
               label={name}
@@ -50,9 +62,7 @@ export function KeywordsSection(): ReactElement {
     }
     return (
       <Text variant="caption" color="secondaryText" style={styles.hint}>
-        {chips.length > 0
-          ? "Looks in titles, summaries and affected products. Quotes mean a whole word; tap a keyword to switch."
-          : "Looks in titles, summaries and affected products. Separate keywords with commas, or add none to match every topic."}
+        {getHint(chips.length > 0, hasProducts)}
       </Text>
     );
   }
@@ -66,10 +76,23 @@ export function KeywordsSection(): ReactElement {
       <KeywordInput
         name="keywords"
         label="Add a keyword"
-        placeholder="Product, vendor or CVE id"
+        placeholder="Topic, vendor or CVE id"
         idleBorderColor="card"
       />
       <KeywordConflictWarning />
+      {suggestions.products.length > 0 ? (
+        <TypedProductOffer products={suggestions.products} />
+      ) : (
+        <KeywordProductOffer />
+      )}
+      {hasProducts && chips.length > 0 && (
+        <Banner
+          tone="medium"
+          icon="filter"
+          title="Products and keywords must both match"
+          message="A flaw in these products won't alert unless it also has a keyword. To get either, make two rules."
+        />
+      )}
       {renderHelp()}
     </View>
   );

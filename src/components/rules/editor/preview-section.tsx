@@ -46,7 +46,7 @@ function PreviewSummary({ preview }: { preview: Schemas["RulePreview"] }): React
           tone="high"
           icon="warning"
           title="More than 10 alerts a day"
-          message="Add keywords or narrow it down, so that the important ones stand out."
+          message="Choose products or narrow it down, so that the important ones stand out."
         />
       )}
     </>

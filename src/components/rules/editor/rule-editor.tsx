@@ -7,6 +7,7 @@ import { ConditionsSection } from "@/components/rules/editor/conditions-section"
 import { KeywordsSection } from "@/components/rules/editor/keywords-section";
 import { PaidOptionsNotice } from "@/components/rules/editor/paid-options-notice";
 import { PreviewSection } from "@/components/rules/editor/preview-section";
+import { ProductsSection } from "@/components/rules/editor/products-section";
 import { SeveritiesSection } from "@/components/rules/editor/severities-section";
 import { Banner } from "@/components/ui/banner";
 import { FormTextField } from "@/components/ui/form-text-field";
@@ -17,12 +18,12 @@ import { useSendTestNotification } from "@/hooks/notifications/use-send-test-not
 import { useRuleEditor } from "@/hooks/rules/use-rule-editor";
 import { useIsOnline } from "@/hooks/use-is-online";
 import type { AlertRule } from "@/lib/api/types";
-import { MAX_NAME_LENGTH, type RuleFields } from "@/lib/rules/rule-form";
+import { MAX_NAME_LENGTH, type RuleTemplateFields } from "@/lib/rules/rule-form";
 
 interface RuleEditorProps {
   /** The stored rule to edit; without it the editor creates one. */
   rule?: AlertRule;
-  templateFields?: Partial<RuleFields>;
+  templateFields?: Partial<RuleTemplateFields>;
 }
 
 export function RuleEditor({ rule, templateFields }: RuleEditorProps): ReactElement {
@@ -59,6 +60,7 @@ export function RuleEditor({ rule, templateFields }: RuleEditorProps): ReactElem
           autoComplete="off"
           returnKeyType="done"
         />
+        <ProductsSection />
         <KeywordsSection />
         <SeveritiesSection />
         <ConditionsSection />

@@ -5,6 +5,7 @@ import { EpssFilter } from "@/components/search/filters/epss-filter";
 import { ExclusionFilter } from "@/components/search/filters/exclusion-filter";
 import { ExploitationFilter } from "@/components/search/filters/exploitation-filter";
 import { FrameworkFilter } from "@/components/search/filters/framework-filter";
+import { ProductFilter } from "@/components/search/filters/product-filter";
 import { SeverityFilter } from "@/components/search/filters/severity-filter";
 import { SourceTypeFilter } from "@/components/search/filters/source-type-filter";
 import { TagFilter } from "@/components/search/filters/tag-filter";
@@ -64,6 +65,7 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
       footer={<Button label={formatApplyLabel(summary)} onPress={applyDraft} />}
     >
       <SeverityFilter {...filterProps} />
+      <ProductFilter {...filterProps} />
       <SourceTypeFilter {...filterProps} />
       <DateFilter {...filterProps} />
       <TagFilter {...filterProps} />

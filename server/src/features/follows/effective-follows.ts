@@ -1,8 +1,8 @@
-import { type Column, type SQL, sql } from "drizzle-orm";
+import { type Column, eq, type SQL, sql } from "drizzle-orm";
 
 import type { Executor } from "../../db/database.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
-import { type Tier, TIER_LIMITS } from "../entitlements/tier-limits.ts";
+import { TIER_LIMITS } from "../entitlements/tier-limits.ts";
 import { orgMembers } from "../orgs/tables.ts";
 import { followedProducts, type FollowRow } from "./tables.ts";
 
@@ -15,22 +15,15 @@ export function selectListId(userId: string | Column): SQL<string> {
     ${userId})`;
 }
 
-/** A subquery of the follows in effect on a list: the oldest, up to the limit of `tier`. */
-export function selectEffectiveFollows(listId: SQL, tier: Tier | SQL): SQL {
-  const limitCases = Object.entries(TIER_LIMITS).map(
-    ([name, limits]) => `when '${name}' then ${limits.maxFollowedProducts}`,
-  );
-  return sql`(
-    select product_id, version, created_at from ${followedProducts} where list_id = ${listId}
-    order by sequence_number limit case ${tier} ${sql.raw(limitCases.join(" "))} end)`;
-}
-
-export async function loadEffectiveFollows(
+/** The follows in effect for `user`: the oldest of their list, up to their tier's limit. */
+export function loadEffectiveFollows(
   executor: Executor,
   user: Follower,
 ): Promise<Pick<FollowRow, "productId" | "version">[]> {
-  const { rows } = await executor.execute<Pick<FollowRow, "productId" | "version">>(sql`
-    select product_id as "productId", version
-    from ${selectEffectiveFollows(selectListId(user.id), user.tier)} as follows`);
-  return rows;
+  return executor
+    .select({ productId: followedProducts.productId, version: followedProducts.version })
+    .from(followedProducts)
+    .where(eq(followedProducts.listId, selectListId(user.id)))
+    .orderBy(followedProducts.sequenceNumber)
+    .limit(TIER_LIMITS[user.tier].maxFollowedProducts);
 }

@@ -91,7 +91,7 @@ export async function listFeedItems(
 
 /**
  * Lists the visible items that affect one of `productIds`, newest first. It merges a page of each
- * product, so its cost does not depend on how many items the products have.
+ * product and requested severity, so its cost does not depend on how many items they have.
  */
 export async function listItemsForProducts(
   context: Context,
@@ -108,7 +108,7 @@ export async function listItemsForProducts(
       and(
         eq(itemProducts.productId, sql`requested.id`),
         sql`${[publishedAt, itemId]} < ${[key.publishedAt, key.id]}`,
-        severity.length > 0 ? inArray(itemProducts.severity, severity) : undefined,
+        severity.length > 0 ? eq(itemProducts.severity, sql`requested.severity`) : undefined,
         isNewsOnly ? eq(itemProducts.isNews, true) : undefined,
       ),
     )
@@ -117,7 +117,10 @@ export async function listItemsForProducts(
     .as("product_page");
   const pageIds = db
     .selectDistinctOn([productPage.publishedAt, productPage.itemId], { id: productPage.itemId })
-    .from(sql`unnest(${sql.param(productIds)}::text[]) as requested(id)`)
+    .from(
+      sql`(select * from unnest(${sql.param(productIds)}::text[]) as id
+        left join unnest(${sql.param(uniq(severity))}::text[]) as severity on true) as requested`,
+    )
     .crossJoinLateral(productPage)
     .orderBy(desc(productPage.publishedAt), desc(productPage.itemId))
     .limit(limit + 1);

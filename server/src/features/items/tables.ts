@@ -153,8 +153,13 @@ export const itemProducts = pgTable(
       table.productId,
       table.publishedAt,
       table.itemId,
-      table.severity,
       table.isNews,
+    ),
+    index("item_products_severity_index").on(
+      table.productId,
+      table.severity,
+      table.publishedAt,
+      table.itemId,
     ),
   ],
 );

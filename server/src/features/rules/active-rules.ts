@@ -7,7 +7,8 @@ import type { FieldValues } from "../../db/json-object.ts";
 import { type CachedQuery, type Partitions, refreshPartitions } from "../../db/query-cache.ts";
 import { type Tier, TIER_LIMITS } from "../entitlements/tier-limits.ts";
 import { hasOrgEntitlement, selectTier } from "../entitlements/tier.ts";
-import { selectEffectiveFollows, selectListId } from "../follows/effective-follows.ts";
+import { type CachedLists, type FollowTimes, refreshCachedLists } from "../follows/cached-lists.ts";
+import { selectListId } from "../follows/effective-follows.ts";
 import { teams } from "../orgs/tables.ts";
 import type { ProductCondition } from "./product-condition.ts";
 import { createRuleMatcher, type RuleMatcher } from "./rule-matcher.ts";
@@ -18,28 +19,25 @@ import { restrictRule } from "./tier-restrictions.ts";
 export type ActiveRule = Omit<RuleRow, "enabled" | "isPausedByPlan" | "sequenceNumber"> &
   ProductCondition;
 
+type CachedRule = ActiveRule & Pick<FieldValues<typeof RULE_INPUTS>, "tier" | "followListId">;
+
 interface RuleCache {
-  partitions: Partitions<ActiveRule>;
+  partitions: Partitions<CachedRule>;
+  lists: CachedLists;
   matcher: RuleMatcher<ActiveRule>;
 }
 
 const ruleCaches = new WeakMap<Database, RuleCache>();
-
-const FOLLOW_LIST_ID = sql`coalesce(
-  (select ${teams.orgId} from ${teams} where ${teams.id} = ${alertRules.orgTeamId}),
-  ${selectListId(alertRules.ownerId)})`;
 
 /** Everything that an active rule depends on. The cache is validated against these values. */
 const RULE_INPUTS = {
   ...omit(getTableColumns(alertRules), ["enabled", "isPausedByPlan", "createdAt"]),
   createdTime: sql<number>`date_part('epoch', ${alertRules.createdAt}) * 1000`,
   tier: sql<Tier>`owners.tier`,
-  followTimes: sql<
-    ProductCondition["followTimes"]
-  >`case when ${alertRules.includesFollowedProducts} then (
-    select jsonb_object_agg(product_id, (date_part('epoch', created_at) * 1000)::bigint)
-    from ${selectEffectiveFollows(FOLLOW_LIST_ID, sql`owners.tier`)} as follows
-  ) end`,
+  /** A team's rule uses the list of its organisation. */
+  followListId: sql<string | null>`case when ${alertRules.includesFollowedProducts} then coalesce(
+    (select ${teams.orgId} from ${teams} where ${teams.id} = ${alertRules.orgTeamId}),
+    ${selectListId(alertRules.ownerId)}) end`,
 };
 
 function buildRuleQuery(now: Date): CachedQuery<typeof RULE_INPUTS> {
@@ -58,7 +56,7 @@ function buildRuleQuery(now: Date): CachedQuery<typeof RULE_INPUTS> {
 }
 
 /** `rows` holds all enabled rules of each owner that it names. A team's are limited on write only. */
-function toActiveRules(rows: FieldValues<typeof RULE_INPUTS>[]): ActiveRule[] {
+function toActiveRules(rows: FieldValues<typeof RULE_INPUTS>[]): CachedRule[] {
   const oldestFirst = sortBy(rows, ["createdTime", "sequenceNumber"]);
   return Object.values(groupBy(oldestFirst, ({ orgTeamId, ownerId }) => `${orgTeamId ?? ownerId}`))
     .flatMap((ownRows) =>
@@ -73,6 +71,17 @@ function toActiveRules(rows: FieldValues<typeof RULE_INPUTS>[]): ActiveRule[] {
     );
 }
 
+function addFollows(rule: CachedRule, listsById: Map<string, FollowTimes>): ActiveRule {
+  const list = rule.followListId === null ? undefined : listsById.get(rule.followListId);
+  if (list === undefined) return rule;
+  const limit = TIER_LIMITS[rule.tier].maxFollowedProducts;
+  return { followTimes: list.size <= limit ? list : new Map([...list].slice(0, limit)), ...rule };
+}
+
+function listValues<Value>(partitions: Partitions<Value>): Value[] {
+  return [...partitions.values()].flatMap(({ values }) => values);
+}
+
 /**
  * The matcher of all active rules. It is cached per process and validated against the database on
  * every call, so a change made through another server applies at once.
@@ -83,15 +92,16 @@ export async function getActiveRuleMatcher({
 }: Context): Promise<RuleMatcher<ActiveRule>> {
   const cached = ruleCaches.get(db);
   const query = buildRuleQuery(clock.now());
-  const partitions = await refreshPartitions(
-    db,
-    query,
-    toActiveRules,
-    cached?.partitions ?? new Map(),
-  );
-  if (partitions === cached?.partitions) return cached.matcher;
+  const [partitions, lists] = await Promise.all([
+    refreshPartitions(db, query, toActiveRules, cached?.partitions ?? new Map()),
+    refreshCachedLists(db, cached?.lists ?? new Map()),
+  ]);
+  if (partitions === cached?.partitions && lists === cached.lists) return cached.matcher;
 
-  const matcher = createRuleMatcher([...partitions.values()].flatMap(({ values }) => values));
-  ruleCaches.set(db, { partitions, matcher });
+  const listsById = new Map(listValues(lists));
+  const matcher = createRuleMatcher(
+    listValues(partitions).map((rule) => addFollows(rule, listsById)),
+  );
+  ruleCaches.set(db, { partitions, lists, matcher });
   return matcher;
 }

@@ -1,9 +1,10 @@
+import type { FollowTimes } from "../follows/cached-lists.ts";
 import type { ProductRef } from "../products/schemas.ts";
 import type { RuleRow } from "./tables.ts";
 
 export type ProductCondition = Pick<RuleRow, "productIds" | "includesFollowedProducts"> & {
-  /** For `includesFollowedProducts`: when each product was followed, in epoch ms, by its id. */
-  followTimes?: Record<string, number> | null;
+  /** The follows in effect, for a rule with `includesFollowedProducts`. */
+  followTimes?: FollowTimes;
 };
 
 export interface ProductMatch extends ProductRef {
@@ -17,7 +18,7 @@ export function hasProductCondition(rule: ProductCondition): boolean {
 
 /** The ids of all products that can satisfy `rule`. */
 export function listRuleProductIds(rule: ProductCondition): string[] {
-  return [...rule.productIds, ...Object.keys(rule.followTimes ?? {})];
+  return [...rule.productIds, ...(rule.followTimes?.keys() ?? [])];
 }
 
 /** The first of `products` that satisfies `rule`. A follow after `latestFollowTime` is ignored. */
@@ -27,7 +28,7 @@ export function findProductMatch(
   latestFollowTime: number,
 ): ProductMatch | null {
   for (const { id, name } of products) {
-    const followTime = followTimes?.[id];
+    const followTime = followTimes?.get(id);
     const isFollowed = followTime !== undefined && followTime <= latestFollowTime;
     if (isFollowed || productIds.includes(id)) return { id, name, isFollowed };
   }

@@ -33,6 +33,14 @@ export function buildCve(overrides: Partial<Cve> = {}): Cve {
     epssDate: getDateDaysAgo(0),
     affectedProducts: [{ vendor: "Example", product: "Gateway", versions: [">= 10.2, < 10.2.9"] }],
     knownAs: [],
+    fixes: [
+      {
+        productId: "example.gateway",
+        productName: "Example Gateway",
+        affectedRange: "10.2 before 10.2.9",
+        fixedVersion: "10.2.9",
+      },
+    ],
     exploitation: "none",
     exploitationEvidence: [],
     products: [],

@@ -1,4 +1,5 @@
 import { eq, sql } from "drizzle-orm";
+import { pick } from "es-toolkit";
 
 import type { Executor } from "../../db/database.ts";
 import { getCvssSeverity } from "../../lib/severity.ts";
@@ -14,11 +15,17 @@ import { getAffectedProducts } from "./products.ts";
 import { decideRating, type Rating, UNRATED } from "./rating.ts";
 import type { Cve } from "./schemas.ts";
 import { type CveRow, cves } from "./tables.ts";
+import type { Fix } from "./versions/fix.ts";
+import { listCveFixes } from "./versions/list-cve-fixes.ts";
 
 interface JoinedCveRow {
   id: string;
   record: CveRow | null;
   epss: typeof epssScores.$inferSelect | null;
+}
+
+function toFixRow(fix: Fix): Cve["fixes"][number] {
+  return pick(fix, ["productId", "productName", "affectedRange", "fixedVersion"]);
 }
 
 function toCve(
@@ -43,6 +50,7 @@ function toCve(
     epssPercentile: epss?.percentile ?? null,
     epssDate: epss?.scoreDate ?? null,
     affectedProducts: record ? getAffectedProducts(record) : [],
+    fixes: record ? listCveFixes(record, mergedRecord).map(toFixRow) : [],
     knownAs: listKnownNames(id),
     exploitation: record?.exploitation ?? "none",
     exploitationEvidence: record ? listExploitEvidence(record, mergedRecord) : [],

@@ -34,6 +34,15 @@ const referenceSchema = linkSchema
   .extend({ kind: z.enum(REFERENCE_KINDS) })
   .meta({ id: "CveReference" });
 
+const fixSchema = z
+  .object({
+    productId: z.string(),
+    productName: z.string().describe("With its release, such as `Windows Server 2019`."),
+    affectedRange: z.string().describe("For display, such as `7.4.0 to 7.4.2`."),
+    fixedVersion: z.string().nullable().describe("Null unless a record states one."),
+  })
+  .meta({ id: "Fix" });
+
 export const cveSchema = z
   .object({
     id: z.string(),
@@ -59,6 +68,9 @@ export const cveSchema = z
     epssPercentile: z.number().nullable(),
     epssDate: z.string().nullable(),
     affectedProducts: z.array(affectedProductSchema),
+    fixes: z
+      .array(fixSchema)
+      .describe("By product, starting with the one that the CVE is about; newest branch first."),
     knownAs: z.array(z.string()).describe("Well-known names, such as `Log4Shell`."),
     exploitation: exploitationSchema,
     exploitationEvidence: z.array(exploitEvidenceSchema).describe("The strongest first."),

@@ -31,6 +31,7 @@ export function buildItem(overrides: Partial<ItemDetail> = {}): ItemDetail {
     cvssScore: null,
     epss: null,
     epssChange: null,
+    fixedVersion: null,
     exploitation: "none",
     severityBasis: "Stated by CERT-EU",
     isHidden: false,

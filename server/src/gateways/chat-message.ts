@@ -20,6 +20,7 @@ export interface ChatAlert {
   cvssScore: number | null;
   epss: number | null;
   kev: boolean;
+  fixedVersion: string | null;
   cveIds: string[];
   ruleName: string;
   matchReason: string;
@@ -43,14 +44,15 @@ export function formatReason({ ruleName, matchReason }: ChatAlert): string {
   return truncateText(`${ruleName}: ${matchReason}`, MAX_TEXT_LENGTH);
 }
 
-/** The scores and CVE ids that the item has. */
-export function listFacts({ cvssScore, epss, kev, cveIds }: ChatAlert): string[] {
+/** The scores, fix and CVE ids that the item has. */
+export function listFacts({ cvssScore, epss, kev, fixedVersion, cveIds }: ChatAlert): string[] {
   const unlistedCount = cveIds.length - MAX_LISTED_CVES;
   const cveList = truncateText(cveIds.slice(0, MAX_LISTED_CVES).join(", "), MAX_LABEL_LENGTH);
   return compact([
     cvssScore !== null && `CVSS ${cvssScore.toFixed(1)}`,
     epss !== null && `EPSS ${formatEpss(epss)}`,
     kev && "Known exploited (CISA KEV)",
+    fixedVersion !== null && truncateText(`Fixed in ${fixedVersion}`, MAX_LABEL_LENGTH),
     unlistedCount > 0 ? `${cveList} and ${unlistedCount} more` : cveList,
   ]);
 }

@@ -12,6 +12,7 @@ import { selectHeadlineProduct } from "./headline/product-label.ts";
 import { isWordPressExtension, readProducts, readStatedProducts } from "./read-products.ts";
 import { selectScore } from "./select-score.ts";
 import { type CveRow, cves } from "./tables.ts";
+import { findOnlyFixedVersion } from "./versions/only-fix.ts";
 import { selectWeaknessId } from "./weaknesses.ts";
 
 const COLUMN_DEFAULTS = mapValues(getTableColumns(cves), (column) => column.default ?? null);
@@ -70,9 +71,10 @@ function deriveRecordColumns(
  */
 export function deriveCve({ cve, record }: CveInputs): CveRow {
   const products = deriveProducts(cve, record);
+  const row = { ...cve, ...(record && deriveRecordColumns(cve, record, products)) };
   return {
-    ...cve,
-    ...(record && deriveRecordColumns(cve, record, products)),
+    ...row,
+    fixedVersion: findOnlyFixedVersion(row, record),
     exploitation: listExploitEvidence(cve, record)[0]?.level ?? "none",
     products: mergeProducts(products).map(({ id, name, vendor }) => ({ id, name, vendor })),
   };

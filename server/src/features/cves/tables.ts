@@ -54,6 +54,8 @@ export const cves = pgTable("cves", {
   isAwaitingNvdCopy: boolean().notNull().default(false),
   /** When a lookup last asked NVD for this id. */
   nvdCheckedAt: timestampColumn(),
+  /** Null unless the CVE states exactly one. */
+  fixedVersion: text(),
   exploitation: text({ enum: EXPLOITATION_LEVELS }).notNull().default("none"),
   exploitModules: jsonb().$type<ExploitModule[]>().notNull().default([]),
   /** The timeline's events that the newest records do not show. */

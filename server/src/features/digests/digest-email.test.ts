@@ -14,6 +14,7 @@ async function receiveDigestHtml(itemCount: number) {
     summary: "A long summary. ".repeat(37),
     cvssScore: 9.8,
     epss: 0.5,
+    fixedVersion: "7.4.3",
   };
   await Promise.all(range(itemCount).map(() => user.insertAlert(itemFields)));
   const [message] = await runScheduleAt(FIRST_SEND_TIME);
@@ -24,6 +25,10 @@ test("the links of the items after the twentieth are styled", async () => {
   const links = (await receiveDigestHtml(25)).match(/<a\s[^>]+>/g)!;
 
   expect(links.filter((link) => link.includes("text-decoration:none"))).toHaveLength(25);
+});
+
+test("a card names its item's fix", async () => {
+  expect(await receiveDigestHtml(1)).toContain("Fixed in 7.4.3");
 });
 
 test("a full digest says how many items it leaves out", async () => {

@@ -46,6 +46,10 @@ function describeOrigin({ item, ruleNames }: DigestEntry): string {
   return `${item.sources.map((source) => source.name).join(", ")} · Matched ${quotedNames.join(", ")}`;
 }
 
+function describeFix({ item }: DigestEntry): string | null {
+  return item.fixedVersion === null ? null : `Fixed in ${item.fixedVersion}`;
+}
+
 function describeCounts(entries: DigestEntry[]): string {
   const counts = countBy(entries, ({ item }) => item.severity);
   return SEVERITIES.filter((severity) => severity in counts)
@@ -75,6 +79,12 @@ function renderScores(entry: DigestEntry): Html | null {
   </table>`;
 }
 
+function renderFix(entry: DigestEntry): Html | null {
+  const text = describeFix(entry);
+  if (text === null) return null;
+  return html`<div style="margin:6px 0;font-size:15px;font-weight:600">${text}</div>`;
+}
+
 function renderCard(entry: DigestEntry): Html {
   const { severity, kev, title, summary } = entry.item;
   return html`<div
@@ -88,7 +98,7 @@ function renderCard(entry: DigestEntry): Html {
       >${title}</a
     >
     <div style="margin:6px 0;color:${colors.secondaryText};font-size:15px">${summary}</div>
-    ${renderScores(entry)}
+    ${renderFix(entry)} ${renderScores(entry)}
     <div style="color:${colors.accent};font-size:13px">${describeOrigin(entry)}</div>
   </div>`;
 }
@@ -121,6 +131,7 @@ function formatEntryText(entry: DigestEntry): string {
   const { severity, title } = entry.item;
   const lines = [
     `[${SEVERITY_LABELS[severity]}] ${title}`,
+    describeFix(entry),
     listScores(entry)
       .map(({ label, value }) => `${label} ${value}`)
       .join(" · "),

@@ -27,6 +27,7 @@ export type DerivedFields = Pick<
   | "severityBasis"
   | "cvssScore"
   | "epss"
+  | "fixedVersion"
   | "exploitation"
   | "kev"
   | "kevDueDates"
@@ -159,6 +160,7 @@ export function deriveItem(
     severityBasis,
     cvssScore,
     epss: findHighest(cves.map((cve) => cve.epss)),
+    fixedVersion: cves.length === 1 ? (cves[0]?.fixedVersion ?? null) : null,
     exploitation: kev ? "active" : findHighestExploitation(cves.map((cve) => cve.exploitation)),
     kev,
     kevDueDates,

@@ -33,6 +33,10 @@ export const itemSummarySchema = z
     products: productRefsSchema,
     frameworks: z.array(z.string()),
     frameworkNames: z.array(z.string()).describe("The short name of each of `frameworks`."),
+    fixedVersion: z
+      .string()
+      .nullable()
+      .describe("Null unless the item has one CVE, and that states exactly one fixed version."),
     exploitation: exploitationSchema,
     kev: z.boolean(),
     kevDueDates: z.array(z.string()).describe("The due dates of the item's CVEs, ascending."),
@@ -68,6 +72,7 @@ export const itemSummaryColumns = {
   cveIds: items.cveIds,
   products: items.products,
   frameworks: items.frameworks,
+  fixedVersion: items.fixedVersion,
   exploitation: items.exploitation,
   kev: items.kev,
   kevDueDates: items.kevDueDates,

@@ -56,6 +56,7 @@ export const items = pgTable(
     severityBasis: text().notNull().default(""),
     cvssScore: doublePrecision(),
     epss: doublePrecision(),
+    fixedVersion: text(),
     exploitation: text({ enum: EXPLOITATION_LEVELS }).notNull().default("none"),
     kev: boolean().notNull().default(false),
     /** The distinct due dates of the item's CVEs, ascending. */

@@ -7,6 +7,18 @@ type FieldDefaults = {
   [Name in keyof Schemas]?: (stored: Schemas[Name]) => Partial<Schemas[Name]>;
 };
 
+/** A stored product has no id, and its versions name no fix. */
+function toFixRows(product: Schemas["AffectedProduct"]): Schemas["Fix"][] {
+  const ranges = product.versions.length > 0 ? product.versions : ["Versions not stated"];
+  const productName = formatProductName(product);
+  return ranges.map((affectedRange) => ({
+    productId: "",
+    productName,
+    affectedRange,
+    fixedVersion: null,
+  }));
+}
+
 /**
  * The value of each field that a stored response lacks when an earlier release wrote it. It is
  * shown until the response is refreshed. `upgrade-responses.test.ts` names any field missing here.
@@ -26,6 +38,7 @@ const ADDED_FIELDS: FieldDefaults = {
     publishedDate: null,
     kevDueDates: kevDueDate === null ? [] : [kevDueDate],
     epssChange: null,
+    fixedVersion: null,
     products: [],
     exploitation: kev ? "active" : "none",
   }),
@@ -34,7 +47,7 @@ const ADDED_FIELDS: FieldDefaults = {
   CoveredRule: () => ({ teamName: null }),
   Me: () => ({ isEmailConfirmed: true, hasSeenProductPicker: true }),
   Source: ({ status }) => ({ delayKind: status === "delayed" ? "failing" : null }),
-  Cve: ({ kev, cvssSeverity, weakness, affectedProducts: [product] }) => ({
+  Cve: ({ kev, cvssSeverity, weakness, affectedProducts, affectedProducts: [product] }) => ({
     title: product ? compact([formatProductName(product), weakness?.name]).join(": ") : null,
     weaknesses: compact([weakness]),
     references: [],
@@ -45,6 +58,7 @@ const ADDED_FIELDS: FieldDefaults = {
     severity: cvssSeverity ?? "unknown",
     severityBasis: "",
     products: [],
+    fixes: affectedProducts.flatMap(toFixRows),
     knownAs: [],
     exploitation: kev ? "active" : "none",
     exploitationEvidence: [],

@@ -12,7 +12,11 @@ describe("findOnlyFixedVersion", () => {
   it.each<[string, AffectedVersion[], string | null]>([
     ["one bound", [fixed], "1.2"],
     ["one bound in text", [{ version: "before 1.2" }], "1.2"],
-    ["one unaffected version", [{ version: "1.1" }, { version: "1.2", status: "unaffected" }], "1.2"],
+    [
+      "one unaffected version",
+      [{ version: "1.1" }, { version: "1.2", status: "unaffected" }],
+      "1.2",
+    ],
     ["no fix", [{ version: "1.0", lessThanOrEqual: "1.2" }], null],
     ["two fixes", [fixed, { version: "2.0", lessThan: "2.1" }], null],
     ["a branch without a fix", [fixed, { version: "2.x" }], null],

@@ -10,7 +10,7 @@ import { loadRecordCopies } from "../cves/load-records.ts";
 import { mergeRecords } from "../cves/merge-records.ts";
 import { addObservedEvents } from "../cves/observe-events.ts";
 import { cveRecords, type CveRow, cves } from "../cves/tables.ts";
-import { linkCveProducts, type LinkOptions } from "../follows/link-cve-products.ts";
+import { type CveWrite, linkCveProducts, type LinkOptions } from "../follows/link-cve-products.ts";
 import { splitIntoBatches } from "../items/item-batches.ts";
 import { withItemWriteLock } from "../items/item-lock.ts";
 import { refreshItemsForCves } from "../items/refresh-items.ts";
@@ -40,17 +40,20 @@ async function loadDrafts(tx: Transaction, cveIds: string[]): Promise<(id: strin
   };
 }
 
-/** Derives the drafts and stores them with all that follows from them. Every change ends here. */
-async function writeCves(
-  context: Context,
-  tx: Transaction,
-  drafts: CveDraft[],
-  options: WriteOptions,
-): Promise<CveRow[]> {
-  const writes = await mapInSlices(drafts, ({ previous, cve, copies }) => {
+function deriveWrites(drafts: CveDraft[]): Promise<CveWrite[]> {
+  return mapInSlices(drafts, ({ previous, cve, copies }) => {
     const record = mergeRecords(copies);
     return { previous, record, current: deriveCve({ cve, record }) };
   });
+}
+
+/** Stores the rows with all that follows from them. Every change to a CVE ends here. */
+async function writeCves(
+  context: Context,
+  tx: Transaction,
+  writes: CveWrite[],
+  options: WriteOptions,
+): Promise<void> {
   const changedRows = writes
     .filter(({ previous, current }) => !isEqual(previous, current))
     .map(({ current }) => current);
@@ -59,7 +62,6 @@ async function writeCves(
   await upsertRows(tx, cves, ["id"], changedRows);
   await linkCveProducts(tx, writes, options);
   await refreshItemsForCves(context, tx, changedIds, options);
-  return writes.map(({ current }) => current);
 }
 
 /** Derives the CVEs again from their stored inputs. Call it inside `withItemWriteLock`. */
@@ -71,7 +73,7 @@ export async function refreshCves(
 ): Promise<void> {
   for (const batchIds of chunk(cveIds, BATCH_SIZE)) {
     const getDraft = await loadDrafts(tx, batchIds);
-    await writeCves(context, tx, batchIds.map(getDraft), options);
+    await writeCves(context, tx, await deriveWrites(batchIds.map(getDraft)), options);
   }
 }
 
@@ -91,7 +93,7 @@ export async function saveCves(
           return { ...draft, cve: { ...draft.cve, ...update } };
         })
         .filter(({ previous, cve }) => !isEqual(previous, cve));
-      await writeCves(context, tx, drafts, options);
+      await writeCves(context, tx, await deriveWrites(drafts), options);
     });
   }
 }
@@ -118,8 +120,6 @@ async function saveRecordBatch(
     isNewerCopy(record, getDraft(record.id).copies[origin]),
   );
   const recordRows = newRecords.map((content) => ({ cveId: content.id, origin, content }));
-  await upsertRows(tx, cveRecords, ["cveId", "origin"], recordRows);
-
   const drafts = newRecords.map((record) => {
     const { previous, cve, copies } = getDraft(record.id);
     const isAwaitingNvdCopy = cve.isAwaitingNvdCopy && origin !== "nvd";
@@ -133,8 +133,13 @@ async function saveRecordBatch(
       copies: { ...copies, [origin]: record },
     };
   });
-  const writtenRows = await writeCves(context, tx, drafts, options);
-  const writtenRowsById = new Map(writtenRows.map((row) => [row.id, row]));
+  // The database stores the records while the rows are derived.
+  const [, writes] = await Promise.all([
+    upsertRows(tx, cveRecords, ["cveId", "origin"], recordRows),
+    deriveWrites(drafts),
+  ]);
+  await writeCves(context, tx, writes, options);
+  const writtenRowsById = new Map(writes.map(({ current }) => [current.id, current]));
   return cveIds.map((id) => writtenRowsById.get(id) ?? getDraft(id).cve);
 }
 

@@ -27,6 +27,28 @@ test("a card speaks its title, severity, deadline, scores, source and age", asyn
   expect(screen.getByRole("button", { name })).toBeOnTheScreen();
 });
 
+test("a card shows and speaks a public exploit", async () => {
+  await renderCard({ exploitation: "weaponized" });
+
+  expect(screen.getByRole("button", { name: /Public exploit/ })).toHaveTextContent(
+    /Public exploit/,
+  );
+});
+
+test("the KEV badge stands for active exploitation", async () => {
+  await renderCard({ exploitation: "active", kev: true });
+
+  expect(screen.queryByText("Actively exploited")).toBeNull();
+});
+
+test("a card shows and speaks its fixed version", async () => {
+  await renderCard({ fixedVersion: "7.4.3" });
+
+  expect(screen.getByRole("button", { name: /fixed in 7.4.3/ })).toHaveTextContent(
+    /Fixed in 7.4.3/,
+  );
+});
+
 test("a merged item counts its other sources", async () => {
   const sources = ["NCSC", "Cisco", "CCCS"].map((name) => ({ id: name, name, url: "" }));
   await renderCard({ sources });

@@ -110,6 +110,11 @@ export function ItemCard({
               </Text>
             )}
             {frameworkLabel && <Badge label={frameworkLabel} tone="accent" />}
+            {item.fixedVersion && (
+              <Text variant="footnote" weight="semibold" color="accent">
+                Fixed in {item.fixedVersion}
+              </Text>
+            )}
           </View>
         </View>
         <ScorePanel item={item} />

@@ -100,6 +100,15 @@ describe("tabs", () => {
   });
 });
 
+test("the product picker's invitation has Skip in place of Close", async () => {
+  const { getPathname } = await renderOnDevice({ route: "/add-products?isInvitation=true" });
+  await expect(pressHeaderButton("Close")).rejects.toThrow("Close");
+
+  await pressHeaderButton("Skip");
+
+  expect(getPathname()).toBe("/feed");
+});
+
 describe("the feed", () => {
   test("changes its view from the header's menu", async () => {
     await renderOnDevice();

@@ -34,6 +34,17 @@ test.each(["/share/items/item-1", "/share/cves/CVE-2027-10001", "/inbox"])(
   },
 );
 
+test("a link continues before the product picker is offered", async () => {
+  const { api, getPathname } = await launchByLink("/inbox");
+  api.state.me.hasSeenProductPicker = false;
+
+  await signInFromWelcome();
+  expect(getPathname()).toBe("/inbox");
+  await pressButton("Back");
+
+  expect(getPathname()).toBe("/add-products");
+});
+
 test.each(["sevline:///", "sevline://sign-in", "exp+sevline://expo-development-client/?url=a"])(
   "a launch by %s ends on the feed",
   async (url) => {

@@ -34,6 +34,17 @@ export function publishItem(item: {
   return postControl("items", item);
 }
 
+/** Adds a record to the sample CVE List and polls it. Versions below `fixedVersion` are affected. */
+export function publishCve(cve: {
+  vendor: string;
+  product: string;
+  title: string;
+  fixedVersion: string;
+  score: number;
+}): Promise<void> {
+  return postControl("cves", cve);
+}
+
 export function setSubscription(
   email: string,
   product: StoreEntitlement["product"],

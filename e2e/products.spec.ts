@@ -1,0 +1,85 @@
+import { randomUUID } from "node:crypto";
+
+import type { Page } from "@playwright/test";
+
+import { unwrapData } from "@/lib/api/client";
+
+import { getDevState, publishCve, setSubscription } from "./support/dev-controls";
+import { expect, test } from "./support/fixtures";
+import { clickButton, fillField, getButton } from "./support/page-steps";
+import { EVERYDAY_NAMES, followNamedProducts, pasteProductList } from "./support/product-steps";
+import { swipeLeft } from "./support/swipe";
+
+async function submitSignUp(page: Page): Promise<void> {
+  await page.goto("/sign-up");
+  await fillField(page, "Email", `${randomUUID()}@example.com`);
+  await fillField(page, "Password", randomUUID());
+  await clickButton(page, "Create account");
+}
+
+test("a product picked at sign-up leads to a push that names it", async ({ page }) => {
+  const title = `Heap overflow in portal ${randomUUID().slice(0, 8)}`;
+  const registration = page.waitForResponse((response) => response.url().endsWith("/devices"));
+  await submitSignUp(page);
+  await page.getByRole("searchbox").fill("fortigate");
+  await page.getByRole("checkbox", { name: /^FortiOS, Fortinet/ }).click();
+  await clickButton(page, "Follow 1 product");
+  await expect(page).toHaveURL("/products");
+  await registration;
+
+  await publishCve({ vendor: "Fortinet", product: "FortiOS", title, fixedVersion: "7.4.9", score: 9.8 });
+
+  const getPushTexts = async () =>
+    (await getDevState()).pushes.map((push) => `${push.title} ${push.body}`).filter((text) => text.includes(title));
+  await expect.poll(getPushTexts, { timeout: 60_000 }).toContainEqual(expect.stringContaining("You follow FortiOS"));
+});
+
+test("a skipped picker leaves no rule and does not return", async ({ page }) => {
+  await submitSignUp(page);
+  await clickButton(page, "Skip");
+
+  await page.reload();
+  await page.getByRole("tab", { name: "Alerts" }).click();
+
+  await expect(page.getByText("Create your first alert")).toBeVisible();
+});
+
+test("twelve everyday names are followed from one pasted list", async ({ page, signUp }) => {
+  const { email } = await signUp();
+  await setSubscription(email, "pro_yearly", "active");
+  await page.goto("/products");
+  await clickButton(page, "Add products");
+  await pasteProductList(page, EVERYDAY_NAMES);
+
+  await clickButton(page, "Follow 12 products");
+
+  await expect(page.getByText("12/200")).toBeVisible();
+});
+
+test("a saved version shows the one that fixes it", async ({ page, signUp }) => {
+  const { api } = await signUp();
+  await publishCve({ vendor: "Jenkins", product: "Jenkins", title: "Path traversal", fixedVersion: "2.999", score: 5 });
+  await followNamedProducts(api, "Jenkins");
+  await page.goto("/products/jenkins");
+  await clickButton(page, "Add your version");
+  await fillField(page, "Version", "2.998");
+
+  await clickButton(page, "Save");
+
+  await expect(getButton(page, /Affected · fixed in 2\.999/)).toBeVisible();
+});
+
+test("a swipe unfollows a product", async ({ page, signUp }) => {
+  const { api } = await signUp();
+  await followNamedProducts(api, "nginx");
+  await page.goto("/products");
+  const row = getButton(page, /^nginx, No version set/i);
+  await row.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await swipeLeft(row);
+  await page.getByText("Unfollow", { exact: true }).click();
+
+  await page.getByTestId("dialog").getByRole("button", { name: "Unfollow" }).click();
+
+  await expect(page.getByText(/^Unfollowed/)).toBeVisible();
+  expect((await unwrapData(api.GET("/me/products"))).items).toEqual([]);
+});

@@ -27,11 +27,21 @@ test("a product picked at sign-up leads to a push that names it", async ({ page 
   await expect(page).toHaveURL("/products");
   await registration;
 
-  await publishCve({ vendor: "Fortinet", product: "FortiOS", title, fixedVersion: "7.4.9", score: 9.8 });
+  await publishCve({
+    vendor: "Fortinet",
+    product: "FortiOS",
+    title,
+    fixedVersion: "7.4.9",
+    score: 9.8,
+  });
 
   const getPushTexts = async () =>
-    (await getDevState()).pushes.map((push) => `${push.title} ${push.body}`).filter((text) => text.includes(title));
-  await expect.poll(getPushTexts, { timeout: 60_000 }).toContainEqual(expect.stringContaining("You follow FortiOS"));
+    (await getDevState()).pushes
+      .map((push) => `${push.title} ${push.body}`)
+      .filter((text) => text.includes(title));
+  await expect
+    .poll(getPushTexts, { timeout: 60_000 })
+    .toContainEqual(expect.stringContaining("You follow FortiOS"));
 });
 
 test("a skipped picker leaves no rule and does not return", async ({ page }) => {
@@ -58,7 +68,13 @@ test("twelve everyday names are followed from one pasted list", async ({ page, s
 
 test("a saved version shows the one that fixes it", async ({ page, signUp }) => {
   const { api } = await signUp();
-  await publishCve({ vendor: "Jenkins", product: "Jenkins", title: "Path traversal", fixedVersion: "2.999", score: 5 });
+  await publishCve({
+    vendor: "Jenkins",
+    product: "Jenkins",
+    title: "Path traversal",
+    fixedVersion: "2.999",
+    score: 5,
+  });
   await followNamedProducts(api, "Jenkins");
   await page.goto("/products/jenkins");
   await clickButton(page, "Add your version");
@@ -73,7 +89,7 @@ test("a swipe unfollows a product", async ({ page, signUp }) => {
   const { api } = await signUp();
   await followNamedProducts(api, "nginx");
   await page.goto("/products");
-  const row = getButton(page, /^nginx, No version set/i);
+  const row = getButton(page, /^nginx, No version/i);
   await row.evaluate((element) => element.scrollIntoView({ block: "center" }));
   await swipeLeft(row);
   await page.getByText("Unfollow", { exact: true }).click();

@@ -7,7 +7,13 @@ import { createMemoryNotifications } from "../dev/stand-ins/memory-notifications
 import { renderApp, type RenderAppOptions } from "./support/render-app";
 import { buildRules } from "./support/render-rules";
 import { getChip } from "./support/screen-queries";
-import { advanceTime, enterText, pressButton, pressCheckbox, setSwitch } from "./support/user-steps";
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressCheckbox,
+  setSwitch,
+} from "./support/user-steps";
 
 const FORTIOS = buildProduct();
 const NETSCALER = buildProduct({ id: "netscaler", name: "NetScaler", vendor: "Citrix" });
@@ -20,7 +26,12 @@ async function renderWithCatalogue(options: RenderAppOptions = {}) {
     seed(api) {
       api.state.products = [FORTIOS, NETSCALER, SONICOS];
       api.state.productCategories = [
-        { id: "network", name: "Network edge", suggestedProducts: [FORTIOS, NETSCALER], productCount: 3 },
+        {
+          id: "network",
+          name: "Network edge",
+          suggestedProducts: [FORTIOS, NETSCALER],
+          productCount: 3,
+        },
       ];
       options.seed?.(api);
     },
@@ -68,7 +79,9 @@ describe("the invitation", () => {
   });
 
   test("is skipped to the feed with no rule, even if recording it failed", async () => {
-    const { api, getPathname } = await renderUninvited({ seed: (api) => api.failNext("PATCH /me") });
+    const { api, getPathname } = await renderUninvited({
+      seed: (api) => api.failNext("PATCH /me"),
+    });
 
     await pressButton("Skip");
 
@@ -100,7 +113,10 @@ describe("choosing", () => {
 
     await pressButton("Follow 2 products");
 
-    expect(getFollows(api)).toEqual([["fortios", null], ["netscaler", null]]);
+    expect(getFollows(api)).toEqual([
+      ["fortios", null],
+      ["netscaler", null],
+    ]);
   });
 
   test("adds a chip for a product from the rest of its category", async () => {
@@ -124,7 +140,9 @@ describe("choosing", () => {
   });
 
   test("offers a keyword rule for an unknown name", async () => {
-    const { getSearchParams } = await renderWithCatalogue({ seed: (api) => void (api.state.products = []) });
+    const { getSearchParams } = await renderWithCatalogue({
+      seed: (api) => void (api.state.products = []),
+    });
     await enterText("Product or vendor", " Acme Portal ");
 
     await pressButton("Make a keyword rule");
@@ -133,7 +151,9 @@ describe("choosing", () => {
   });
 
   test("cannot toggle a followed product", async () => {
-    await renderWithCatalogue({ seed: (api) => void (api.state.followList.items = [buildFollowedProduct()]) });
+    await renderWithCatalogue({
+      seed: (api) => void (api.state.followList.items = [buildFollowedProduct()]),
+    });
 
     expect(getChip("FortiOS")).toBeDisabled();
   });
@@ -250,14 +270,20 @@ describe("the offered rule", () => {
 
     await pressButton("Follow 1 product");
 
-    expect(api.state.rules).toMatchObject([{ includesFollowedProducts: true, productIds: [], severities }]);
+    expect(api.state.rules).toMatchObject([
+      { includesFollowedProducts: true, productIds: [], severities },
+    ]);
   });
 
   test("shows the rate that the chosen products had", async () => {
-    const { api } = await chooseFortiOs({ seed: (api) => void (api.state.rulePreview = buildRulePreview([9])) });
+    const { api } = await chooseFortiOs({
+      seed: (api) => void (api.state.rulePreview = buildRulePreview([9])),
+    });
 
     expect(await screen.findByText("About 2 a week for your products")).toBeOnTheScreen();
-    expect(api.getRequests("POST /rules/preview").at(-1)?.body).toMatchObject({ productIds: ["fortios"] });
+    expect(api.getRequests("POST /rules/preview").at(-1)?.body).toMatchObject({
+      productIds: ["fortios"],
+    });
   });
 
   test("asks for the notification permission", async () => {

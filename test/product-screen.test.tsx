@@ -21,7 +21,13 @@ async function renderProduct(follow?: Partial<FollowedProduct>, check?: Partial<
     seed({ state }) {
       const monthlyCounts = buildMonthlyCounts([{ cveCount: 3, exploitedCount: 1 }]);
       state.products = [buildProduct({ monthlyCounts })];
-      state.productCves = [buildProductCve({ versionStatus: "affected", fixedVersion: "7.4.3" })];
+      state.productCves = [
+        buildProductCve({
+          title: "FortiOS: path traversal",
+          versionStatus: "affected",
+          fixedVersion: "7.4.3",
+        }),
+      ];
       state.productItems = [buildItem({ title: "Fortinet patches its VPN" })];
       state.followList.items = follow ? [buildFollowedProduct(follow)] : [];
       state.versionCheck = buildVersionCheck(check);
@@ -34,13 +40,15 @@ async function renderProduct(follow?: Partial<FollowedProduct>, check?: Partial<
 test("it names the category and the aliases", async () => {
   await renderProduct();
 
-  expect(screen.getByText("Network edge · also called FortiGate")).toBeOnTheScreen();
+  expect(screen.getByText("Network edge\nAlso called FortiGate")).toBeOnTheScreen();
 });
 
 test("the chart has a text equivalent", async () => {
   await renderProduct();
 
-  expect(screen.getByRole("img", { name: "December 2026: 3 CVEs, 1 exploited." })).toBeOnTheScreen();
+  expect(
+    screen.getByRole("img", { name: "December 2026: 3 CVEs, 1 exploited." }),
+  ).toBeOnTheScreen();
 });
 
 test("a CVE shows its fix and opens", async () => {
@@ -49,6 +57,12 @@ test("a CVE shows its fix and opens", async () => {
   await pressButton(/Affected · fixed in 7\.4\.3/);
 
   expect(getPathname()).toBe("/cves/CVE-2027-10001");
+});
+
+test("a CVE's title does not repeat the product's name", async () => {
+  await renderProduct();
+
+  expect(screen.getByText("Path traversal")).toBeOnTheScreen();
 });
 
 test("News lists the product's items", async () => {
@@ -75,7 +89,8 @@ test("an unknown id says so", async () => {
 
 test("offline, a followed product shows its version", async () => {
   await runAndCloseApp({
-    seed: ({ state }) => void (state.followList.items = [buildFollowedProduct({ version: "7.4.2" })]),
+    seed: ({ state }) =>
+      void (state.followList.items = [buildFollowedProduct({ version: "7.4.2" })]),
   });
 
   await startOffline("/products/fortios");
@@ -131,13 +146,19 @@ describe("the version", () => {
   });
 
   test("first lists the CVEs that may affect it, and the others on request", async () => {
-    const { api } = await renderProduct({ version: "7.4.2" }, { affectedCount: 1, notListedCount: 4 });
+    const { api } = await renderProduct(
+      { version: "7.4.2" },
+      { affectedCount: 1, notListedCount: 4 },
+    );
     expect(screen.getByText("4 more don't list 7.4.2 as affected.")).toBeOnTheScreen();
 
     await pressButton("Show them");
 
     const requests = api.getRequests("GET /products/{id}/cves");
-    expect(requests.map(({ query }) => query.getAll("versionStatus"))).toEqual([["affected", "unknown"], []]);
+    expect(requests.map(({ query }) => query.getAll("versionStatus"))).toEqual([
+      ["affected", "unknown"],
+      [],
+    ]);
   });
 
   async function editVersion(text: string) {

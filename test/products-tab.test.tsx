@@ -8,7 +8,11 @@ import { runAndCloseApp, startOffline } from "./support/offline-steps";
 import { renderApp, type RenderAppOptions } from "./support/render-app";
 import { advanceTime, pressButton, pressDialogButton } from "./support/user-steps";
 
-const FORTIOS = buildFollowedProduct({ version: "7.4.2", recentCveCount: 9, recentExploitedCount: 2 });
+const FORTIOS = buildFollowedProduct({
+  version: "7.4.2",
+  recentCveCount: 9,
+  recentExploitedCount: 2,
+});
 const JENKINS = buildFollowedProduct({ id: "jenkins", name: "Jenkins", recentCveCount: 30 });
 
 async function renderTab(list: Partial<FollowList>, options: RenderAppOptions = {}) {
@@ -38,7 +42,7 @@ describe("the list", () => {
     expect(screen.getByLabelText(/Exploited 1, Other CVEs 1, No CVEs 0$/)).toBeOnTheScreen();
   });
 
-  test.each(["FortiOS, 7.4.2 · affected by 3 CVEs, 2 exploited", "Jenkins, No version set · 30 CVEs"])(
+  test.each(["FortiOS, 7.4.2 · affected by 3 CVEs, 2 exploited", "Jenkins, No version · 30 CVEs"])(
     "has the row %s",
     async (name) => {
       await renderTab({ items: [FORTIOS, JENKINS] });
@@ -58,10 +62,22 @@ describe("the list", () => {
   test("shows the newest item of My products", async () => {
     await renderTab(
       { items: [JENKINS] },
-      { seed: (api) => api.setHandler("GET /items", () => ({ items: [buildItem({ title: "Jenkins advisory" })], nextCursor: null })) },
+      {
+        seed: (api) =>
+          api.setHandler("GET /items", () => ({
+            items: [buildItem({ title: "Jenkins advisory" })],
+            nextCursor: null,
+          })),
+      },
     );
 
     expect(screen.getByText("Jenkins advisory")).toBeOnTheScreen();
+  });
+
+  test("asks only for the one severity that Free may filter by", async () => {
+    const { api } = await renderTab({ items: [JENKINS] });
+
+    expect(api.getRequests("GET /items").at(-1)?.query.getAll("severity")).toEqual(["critical"]);
   });
 
   test("leads to the My products feed", async () => {

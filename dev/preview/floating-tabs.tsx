@@ -107,6 +107,7 @@ const styles = StyleSheet.create((theme) => ({
   tab: {
     flex: 1,
     minWidth: "auto",
+    paddingHorizontal: 4,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: theme.radius.pill,

@@ -63,7 +63,7 @@ export const ICONS = {
   exclude: { ios: "nosign", android: "block" },
   keyword: { ios: "textformat", android: "match_case" },
   tag: { ios: "tag", android: "sell" },
-  product: { ios: "shippingbox", android: "inventory_2" },
+  product: { ios: "cube", android: "deployed_code" },
   calendar: { ios: "calendar", android: "calendar_today" },
   clock: { ios: "clock", android: "schedule" },
   history: { ios: "clock.arrow.circlepath", android: "history" },

@@ -65,7 +65,6 @@ const MONOGRAM_COLORS: Record<MonogramHue, { light: string; dark: string }> = {
   blue: { light: "#2F5FA8", dark: "#8DB8FF" },
   indigo: { light: "#4A4FB5", dark: "#AAAEFF" },
   violet: { light: "#7443A8", dark: "#CBA6F7" },
-  slate: { light: "#4A5A6B", dark: "#AEBDCC" },
 };
 
 function createMonograms(

@@ -1,4 +1,4 @@
-const MONOGRAM_HUES = ["green", "teal", "cyan", "blue", "indigo", "violet", "slate"] as const;
+const MONOGRAM_HUES = ["green", "teal", "cyan", "blue", "indigo", "violet"] as const;
 
 export type MonogramHue = (typeof MONOGRAM_HUES)[number];
 
@@ -14,6 +14,6 @@ export function getMonogramLetters(name: string): string {
 }
 
 export function getMonogramHue(name: string): MonogramHue {
-  const hash = [...name].reduce((sum, letter) => (sum * 41 + letter.charCodeAt(0)) % 65_521, 0);
-  return MONOGRAM_HUES[hash % MONOGRAM_HUES.length] ?? "slate";
+  const hash = [...name].reduce((sum, letter) => (sum * 47 + letter.charCodeAt(0)) % 65_521, 0);
+  return MONOGRAM_HUES[hash % MONOGRAM_HUES.length] ?? "teal";
 }

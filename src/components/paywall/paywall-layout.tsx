@@ -12,8 +12,8 @@ import type { Offer, PaidTier } from "@/lib/billing/offers";
 const BENEFITS: Record<PaidTier, ListRowProps[]> = {
   pro: [
     {
-      title: "10 rules, any severity",
-      subtitle: "With EPSS and KEV conditions",
+      title: "200 products and 10 rules",
+      subtitle: "Any severity, with EPSS and KEV",
       icon: "alerts",
       iconTone: "accent",
     },

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Badge } from "@/components/ui/badge";
@@ -12,6 +12,9 @@ import { useVersionCheck } from "@/hooks/products/use-product";
 import type { FollowedProduct } from "@/lib/api/types";
 import { describeFollow } from "@/lib/products/product-labels";
 
+/** Below this width, in points at the default text size, the badge has a flame for its word. */
+const MIN_WIDE_WIDTH = 360;
+
 interface FollowedProductRowProps {
   follow: FollowedProduct;
   onUnfollow: (follow: FollowedProduct) => void;
@@ -20,6 +23,8 @@ interface FollowedProductRowProps {
 export function FollowedProductRow({ follow, onUnfollow }: FollowedProductRowProps): ReactElement {
   const { id, name, version, isBeyondLimit, recentExploitedCount } = follow;
   const { data: check } = useVersionCheck(id, isBeyondLimit ? null : version);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDE_WIDTH;
   const subtitle = describeFollow(follow, check);
   const exploitedLabel =
     recentExploitedCount > 0 && !isBeyondLimit ? `${recentExploitedCount} exploited` : null;
@@ -47,7 +52,13 @@ export function FollowedProductRow({ follow, onUnfollow }: FollowedProductRowPro
             trailing={
               <View style={styles.trailing}>
                 {isBeyondLimit && <Icon name="lock" size={18} color="secondaryText" />}
-                {exploitedLabel && <Badge label={exploitedLabel} tone="critical" />}
+                {exploitedLabel && (
+                  <Badge
+                    tone="critical"
+                    icon={isNarrow ? "exploited" : undefined}
+                    label={isNarrow ? String(recentExploitedCount) : exploitedLabel}
+                  />
+                )}
               </View>
             }
             onPress={() => openProduct(id)}

@@ -10,7 +10,9 @@ import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { SkeletonGroup } from "@/components/ui/skeleton";
+import { SEVERITY_LABELS } from "@/constants/severities";
 import { useFeed } from "@/hooks/items/use-feed";
+import { useSeriousSeverities } from "@/hooks/products/use-serious-severities";
 import { getErrorMessage } from "@/lib/api/errors";
 import { filtersSlice } from "@/store/filters-slice";
 import { useAppDispatch } from "@/store/store";
@@ -20,7 +22,9 @@ const ITEM_COUNT = 2;
 /** The newest serious items of the My products feed, and the way to the rest. */
 export function LatestProductItems(): ReactElement {
   const dispatch = useAppDispatch();
-  const { query, items } = useFeed("my_products", ["critical", "high"]);
+  const severities = useSeriousSeverities();
+  const severityLabels = severities.map((severity) => SEVERITY_LABELS[severity]);
+  const { query, items } = useFeed("my_products", severities);
 
   function openFeed(): void {
     dispatch(filtersSlice.actions.feedViewSelected("my_products"));
@@ -41,7 +45,7 @@ export function LatestProductItems(): ReactElement {
     return (
       <ListSection>
         {items ? (
-          <ListRow icon="checkCircle" title="Nothing Critical or High right now" />
+          <ListRow icon="checkCircle" title={`Nothing ${severityLabels.join(" or ")} right now`} />
         ) : (
           <ListRow
             icon="refresh"
@@ -59,7 +63,7 @@ export function LatestProductItems(): ReactElement {
   return (
     <View>
       <SectionHeading
-        title="Latest Critical and High"
+        title={`Latest ${severityLabels.join(" and ")}`}
         accessory={
           <Button
             variant="plain"

@@ -1,9 +1,9 @@
 import { useState } from "react";
 
 import { useNotificationPermission } from "@/hooks/notifications/use-notification-permission";
+import { useSeriousSeverities } from "@/hooks/products/use-serious-severities";
 import { useSaveRule } from "@/hooks/rules/use-rule-mutations";
 import { useRules } from "@/hooks/rules/use-rules";
-import { useFeatureGate } from "@/hooks/session/use-feature-gate";
 import { useMe } from "@/hooks/session/use-me";
 import type { AlertRule } from "@/lib/api/types";
 import { countRules } from "@/lib/rules/rule-counts";
@@ -25,7 +25,7 @@ export interface RuleOffer {
 export function useRuleOffer(): RuleOffer {
   const { data: rules = [] } = useRules((allRules) => allRules);
   const maxRules = useMe().data?.limits.maxRules ?? Infinity;
-  const { isLocked: isCriticalOnly } = useFeatureGate("multiple_severities");
+  const severities = useSeriousSeverities();
   const { status: permissionStatus, requestPermission } = useNotificationPermission();
   const { mutateAsync: saveRule, isPending: isSaving } = useSaveRule();
   const [isAccepted, setIsAccepted] = useState(true);
@@ -37,7 +37,7 @@ export function useRuleOffer(): RuleOffer {
     ...DEFAULT_FIELDS,
     name: "My products",
     includesFollowedProducts: true,
-    severities: isCriticalOnly ? ["critical"] : ["critical", "high"],
+    severities,
   };
 
   return {

@@ -1,5 +1,4 @@
-import { router, useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
+import { router } from "expo-router";
 import { useFormik, type FormikHelpers, type FormikProps } from "formik";
 import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
@@ -9,6 +8,7 @@ import { useNotificationPermission } from "@/hooks/notifications/use-notificatio
 import { useCheckOnline, useConfirmDeleteRule } from "@/hooks/rules/use-rule-actions";
 import { useSaveRule } from "@/hooks/rules/use-rule-mutations";
 import { useMe } from "@/hooks/session/use-me";
+import { useDiscardGuard } from "@/hooks/use-discard-guard";
 import { ApiError, hasErrorCode } from "@/lib/api/errors";
 import type { AlertRule } from "@/lib/api/types";
 import { buildWideningWarning, removeLockedOptions } from "@/lib/rules/locked-options";
@@ -25,22 +25,6 @@ interface RuleEditor {
   form: FormikProps<RuleFormValues>;
   saveRule: () => Promise<void>;
   deleteRule: () => Promise<void>;
-}
-
-/** Asks before Close, a swipe down or Android's Back removes the screen. */
-function useDiscardGuard(hasUnsavedChanges: boolean): void {
-  const navigation = useNavigation();
-  const { dialogs } = useServices();
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const shouldDiscard = await dialogs.confirm({
-      title: "Discard your changes?",
-      message: "This rule has changes that aren't saved.",
-      confirmLabel: "Discard",
-      cancelLabel: "Keep editing",
-      isDestructive: true,
-    });
-    if (shouldDiscard) navigation.dispatch(data.action);
-  });
 }
 
 /** Edits `rule`, or a new rule that starts from `templateFields`. Closes the screen when done. */
@@ -86,7 +70,7 @@ export function useRuleEditor(
     onSubmit: submitValues,
   });
 
-  useDiscardGuard(form.dirty && !isFinished);
+  useDiscardGuard(form.dirty && !isFinished, "This rule has changes that aren't saved.");
   // An effect, because the guard must be off before the screen is removed.
   useEffect(() => {
     if (isFinished) router.back();

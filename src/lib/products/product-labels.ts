@@ -16,12 +16,18 @@ type MonthlyCount = ProductDetail["monthlyCounts"][number];
 
 const MAX_ALIAS_COUNT = 3;
 
-/** Returns "Network edge · also called FortiGate", or the vendor of an uncurated product. */
+/** Returns the lines "Network edge" and "Also called FortiGate". An uncurated product has its vendor. */
 export function describeProduct({ categoryName, vendor, aliases }: Product): string {
   const aliasText = aliases.slice(0, MAX_ALIAS_COUNT).join(", ");
-  return [categoryName ?? vendor, aliasText && `also called ${aliasText}`]
+  return [categoryName ?? vendor, aliasText && `Also called ${aliasText}`]
     .filter(Boolean)
-    .join(" · ");
+    .join("\n");
+}
+
+/** Returns "Path traversal" for "FortiOS: path traversal" on the screen of FortiOS. */
+export function shortenCveTitle(title: string, productName: string): string {
+  const prefix = `${productName}: `;
+  return title.startsWith(prefix) ? upperFirst(title.slice(prefix.length)) : title;
 }
 
 /** Returns "Fortinet · also called FortiGate", to tell apart the products in a list. */
@@ -38,11 +44,11 @@ function describeVersionCheck({ affectedCount, unknownCount }: VersionCheck): st
   return "not listed as affected";
 }
 
-/** Returns "7.4.2 · affected by 3 CVEs" or "No version set · 30 CVEs". */
+/** Returns "7.4.2 · affected by 3 CVEs" or "No version · 30 CVEs". */
 export function describeFollow(follow: FollowedProduct, check: VersionCheck | undefined): string {
   if (follow.isBeyondLimit) return "Paused by your plan";
   if (follow.version === null) {
-    return `No version set · ${formatCount(follow.recentCveCount, "CVE")}`;
+    return `No version · ${formatCount(follow.recentCveCount, "CVE")}`;
   }
   return check ? `${follow.version} · ${describeVersionCheck(check)}` : follow.version;
 }
@@ -55,11 +61,10 @@ export function describeFixCoverage({ fixedCount, affectedCount }: VersionCheck)
 }
 
 /** Says which CVEs `check` could not decide, or returns null. */
-export function describeUndecidedCves(check: VersionCheck, version: string): string | null {
+export function describeUndecidedCves(check: VersionCheck): string | null {
   const { unknownCount, uncheckedCount } = check;
   const sentences = [
-    unknownCount > 0 &&
-      `${formatCount(unknownCount, "CVE")} can't be compared with ${version} and may affect it.`,
+    unknownCount > 0 && `${formatCount(unknownCount, "CVE")} can't be compared and may affect it.`,
     uncheckedCount > 0 &&
       `${formatCount(uncheckedCount, "older CVE isn't", "older CVEs aren't")} counted.`,
   ];
@@ -68,9 +73,11 @@ export function describeUndecidedCves(check: VersionCheck, version: string): str
 
 /** Returns "4 more don't list 10.2.6 as affected." */
 export function describeNotListedCves(check: VersionCheck, version: string): string {
-  const noun = check.affectedCount + check.unknownCount > 0 ? "more" : "CVE";
-  const plural = noun === "more" ? noun : "CVEs";
-  const subject = formatCount(check.notListedCount, `${noun} doesn't`, `${plural} don't`);
+  const { affectedCount, unknownCount, notListedCount } = check;
+  const subject =
+    affectedCount + unknownCount > 0
+      ? formatCount(notListedCount, "more doesn't", "more don't")
+      : formatCount(notListedCount, "CVE doesn't", "CVEs don't");
   return `${subject} list ${version} as affected.`;
 }
 

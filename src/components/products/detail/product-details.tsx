@@ -33,7 +33,7 @@ interface ProductDetailsProps {
 }
 
 const VIEW_OPTIONS: { value: ProductView; label: string }[] = [
-  { value: "relevant", label: "Your version" },
+  { value: "relevant", label: "Relevant" },
   { value: "cves", label: "All CVEs" },
   { value: "news", label: "News" },
 ];
@@ -85,7 +85,11 @@ export function ProductDetails({
         query={rowsQuery}
         items={flattenPages(rowsQuery.data)}
         renderItem={(row) =>
-          "sources" in row ? <ItemCard item={row} /> : <ProductCveRow cve={row} />
+          "sources" in row ? (
+            <ItemCard item={row} />
+          ) : (
+            <ProductCveRow cve={row} productName={product.name} />
+          )
         }
         getItemKey={(row) => row.id}
         header={

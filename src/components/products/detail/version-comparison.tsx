@@ -65,7 +65,7 @@ interface VersionComparisonProps {
 /** The user's version beside the one that fixes its flaws, or else beside its status. */
 export function VersionComparison({ version, checkQuery }: VersionComparisonProps): ReactElement {
   const check = checkQuery.data;
-  const note = check && describeUndecidedCves(check, version);
+  const note = check && describeUndecidedCves(check);
   return (
     <>
       <View style={styles.figures}>

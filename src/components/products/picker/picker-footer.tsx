@@ -58,7 +58,7 @@ export function PickerFooter({ choices, followList, onFinish }: PickerFooterProp
     <View style={styles.footer(insets.bottom)}>
       {excessChoices.length > 0 && (
         <FollowLimitBanner
-          title={`Your plan follows ${formatCount(followList.limit, "product")}`}
+          title={`Your plan follows ${followList.limit.toLocaleString("en")}`}
           message={describeExcess(excessChoices)}
         />
       )}

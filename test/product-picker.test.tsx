@@ -1,110 +1,18 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildFollowedProduct, buildProduct } from "../dev/in-memory-api/features/products";
+import { buildFollowedProduct } from "../dev/in-memory-api/features/products";
 import { buildRule, buildRulePreview } from "../dev/in-memory-api/features/rules";
-import type { InMemoryApi } from "../dev/in-memory-api/in-memory-api";
 import { createMemoryNotifications } from "../dev/stand-ins/memory-notifications";
-import { renderApp, type RenderAppOptions } from "./support/render-app";
+import {
+  chooseFortiOs,
+  FORTIOS,
+  getFollows,
+  renderWithCatalogue,
+  SONICOS,
+} from "./support/render-picker";
 import { buildRules } from "./support/render-rules";
 import { getChip } from "./support/screen-queries";
-import {
-  advanceTime,
-  enterText,
-  pressButton,
-  pressCheckbox,
-  setSwitch,
-} from "./support/user-steps";
-
-const FORTIOS = buildProduct();
-const NETSCALER = buildProduct({ id: "netscaler", name: "NetScaler", vendor: "Citrix" });
-const SONICOS = buildProduct({ id: "sonicos", name: "SonicOS", vendor: "SonicWall" });
-
-async function renderWithCatalogue(options: RenderAppOptions = {}) {
-  const app = await renderApp({
-    route: "/add-products",
-    ...options,
-    seed(api) {
-      api.state.products = [FORTIOS, NETSCALER, SONICOS];
-      api.state.productCategories = [
-        {
-          id: "network",
-          name: "Network edge",
-          suggestedProducts: [FORTIOS, NETSCALER],
-          productCount: 3,
-        },
-      ];
-      options.seed?.(api);
-    },
-  });
-  await advanceTime();
-  return app;
-}
-
-async function chooseFortiOs(options?: RenderAppOptions) {
-  const app = await renderWithCatalogue(options);
-  await pressCheckbox("FortiOS");
-  return app;
-}
-
-function getFollows({ state }: InMemoryApi) {
-  return state.followList.items.map(({ id, version }) => [id, version]);
-}
-
-describe("the invitation", () => {
-  function renderUninvited(options: RenderAppOptions = {}) {
-    return renderWithCatalogue({
-      route: "/feed",
-      ...options,
-      seed(api) {
-        api.state.me.hasSeenProductPicker = false;
-        options.seed?.(api);
-      },
-    });
-  }
-
-  test("follows a sign-up", async () => {
-    await renderUninvited({ route: "/sign-up", isSignedIn: false });
-    await enterText("Email", "reader@example.com");
-    await enterText("Password", "correct horse battery");
-
-    await pressButton("Create account");
-
-    expect(await screen.findByText("What do you run?")).toBeOnTheScreen();
-  });
-
-  test("is recorded, so that it is made once", async () => {
-    const { api } = await renderUninvited();
-
-    expect(api.state.me.hasSeenProductPicker).toBe(true);
-  });
-
-  test("is skipped to the feed with no rule, even if recording it failed", async () => {
-    const { api, getPathname } = await renderUninvited({
-      seed: (api) => api.failNext("PATCH /me"),
-    });
-
-    await pressButton("Skip");
-
-    expect([getPathname(), api.state.rules]).toEqual(["/feed", []]);
-  });
-
-  test("ends on the Products tab", async () => {
-    const { getPathname } = await renderUninvited();
-    await pressCheckbox("FortiOS");
-
-    await pressButton("Follow 1 product");
-
-    expect(getPathname()).toBe("/products");
-  });
-
-  test("is not made to someone whose list has products", async () => {
-    const { getPathname } = await renderUninvited({
-      seed: (api) => void (api.state.followList.items = [buildFollowedProduct()]),
-    });
-
-    expect(getPathname()).toBe("/feed");
-  });
-});
+import { enterText, pressButton, pressCheckbox, setSwitch } from "./support/user-steps";
 
 describe("choosing", () => {
   test("follows the chips that are pressed", async () => {

@@ -14,22 +14,14 @@ import { SEVERITY_LABELS } from "@/constants/severities";
 import { useFeed } from "@/hooks/items/use-feed";
 import { useSeriousSeverities } from "@/hooks/products/use-serious-severities";
 import { getErrorMessage } from "@/lib/api/errors";
-import { filtersSlice } from "@/store/filters-slice";
-import { useAppDispatch } from "@/store/store";
 
 const ITEM_COUNT = 2;
 
 /** The newest serious items of the My products feed, and the way to the rest. */
 export function LatestProductItems(): ReactElement {
-  const dispatch = useAppDispatch();
   const severities = useSeriousSeverities();
   const severityLabels = severities.map((severity) => SEVERITY_LABELS[severity]);
   const { query, items } = useFeed("my_products", severities);
-
-  function openFeed(): void {
-    dispatch(filtersSlice.actions.feedViewSelected("my_products"));
-    router.navigate("/feed");
-  }
 
   function renderItems(): ReactElement | ReactElement[] {
     if (items?.length) {
@@ -70,7 +62,7 @@ export function LatestProductItems(): ReactElement {
             size="small"
             label="See all"
             accessibilityLabel="See all in the My products feed"
-            onPress={openFeed}
+            onPress={() => router.navigate("/feed?view=my_products")}
           />
         }
       />

@@ -14,6 +14,7 @@ interface ProductActionsProps {
 }
 
 export function ProductActions({
+  product,
   follow,
   isShared,
   onEditVersion,
@@ -24,7 +25,7 @@ export function ProductActions({
     kind: "icon",
     icon: "alertsAdd",
     label: "New rule for this product",
-    onPress: () => openNewRule(),
+    onPress: () => openNewRule({ product: product.id }),
   };
   if (!follow) return <HeaderActions right={[ruleAction]} />;
 

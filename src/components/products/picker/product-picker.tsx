@@ -33,7 +33,7 @@ export function ProductPicker({ followList, onFinish }: ProductPickerProps): Rea
   const [isPasting, setIsPasting] = useState(false);
   const typedText = searchText.trim();
   const openPasteSheet = (): void => setIsPasting(true);
-  const openKeywordRule = (): void => openNewRule();
+  const openKeywordRule = (): void => openNewRule({ keyword: typedText });
 
   function renderContent(): ReactElement {
     if (typedText === "") {

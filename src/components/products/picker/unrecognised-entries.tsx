@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { TintedIcon } from "@/components/ui/tinted-icon";
 import type { ProductChoices } from "@/hooks/products/use-product-choices";
 import { useOpenNewRule } from "@/hooks/rules/use-open-new-rule";
+import { getEntryName } from "@/lib/products/product-choices";
 
 const FOLDED_ROW_COUNT = 5;
 
@@ -50,7 +51,11 @@ export function UnrecognisedEntries({ picker }: { picker: ProductChoices }): Rea
                   onPress={() => picker.settleEntry(entry, product)}
                 />
               ))}
-              <Chip icon="keyword" label="Keyword rule" onPress={() => openNewRule()} />
+              <Chip
+                icon="keyword"
+                label="Keyword rule"
+                onPress={() => openNewRule({ keyword: getEntryName(entry) })}
+              />
             </ChipGroup>
           </View>
         ))}

@@ -35,6 +35,19 @@ test("with follows and no items it says that nothing has come yet", async () => 
   expect(await screen.findByText("Nothing here yet")).toBeOnTheScreen();
 });
 
+test("its cards name the product without the badge, which all would have", async () => {
+  await renderApp({
+    route: ROUTE,
+    seed(api) {
+      seedProducts(api, [FORTIOS]);
+      api.state.items = [buildItem(toProductFields([FORTIOS]))];
+    },
+  });
+
+  expect(await screen.findByRole("link", { name: "FortiOS" })).toBeOnTheScreen();
+  expect(screen.queryByText("You run this")).toBeNull();
+});
+
 test("following a product reloads the view", async () => {
   const { api } = await renderApp({ route: ROUTE, seed: seedProducts });
   await act(async () => router.push("/products/fortios"));

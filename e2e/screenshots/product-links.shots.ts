@@ -5,7 +5,15 @@ import { publishItem } from "../support/dev-controls";
 import { expect, test } from "../support/fixtures";
 import { createRules } from "../support/rule-steps";
 
-const FOLLOWED_IDS = ["fortios", "netscaler", "windows", "exchange-server", "openssl", "chrome", "jenkins"];
+const FOLLOWED_IDS = [
+  "fortios",
+  "netscaler",
+  "windows",
+  "exchange-server",
+  "openssl",
+  "chrome",
+  "jenkins",
+];
 
 async function followProducts(api: ApiClient): Promise<void> {
   const products = FOLLOWED_IDS.map((id) => ({ id }));

@@ -35,7 +35,7 @@ export const RULE_TEMPLATES: RuleTemplate[] = [
   },
   {
     id: "my-products-exploits",
-    description: "Public exploit code or attacks, at any severity",
+    description: "Public exploit code, or attacks",
     icon: "exploit",
     iconTone: "critical",
     featureId: "min_exploitation",

@@ -22,7 +22,7 @@ export function FeedEmptyState({ feedView, onRefresh }: FeedEmptyStateProps): Re
       <EmptyState
         icon={icon}
         title="What do you run?"
-        message="Follow your products, and this view keeps only the flaws and advisories that affect them."
+        message="Follow your products to see only what affects them."
         action={{ label: "Add products", onPress: openProductPicker }}
       />
     );

@@ -25,7 +25,9 @@ export function FeedList({ feedView }: FeedListProps): ReactElement {
     <QueryList
       query={query}
       items={items}
-      renderItem={(item) => <ItemCard item={item} />}
+      renderItem={(item) => (
+        <ItemCard item={item} isFollowedBadgeHidden={feedView === "my_products"} />
+      )}
       getItemKey={(item) => item.id}
       header={
         <>

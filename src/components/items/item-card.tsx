@@ -36,6 +36,8 @@ interface ItemCardProps extends Partial<SwipeRowChildProps> {
   footer?: ReactNode;
   /** Shows a dot and starts the accessible name with "Unread". */
   isUnread?: boolean;
+  /** For a list of which every item affects a followed product. */
+  isFollowedBadgeHidden?: boolean;
   /** Replaces opening the item. Call `useOpenItem` from it to do both. */
   onPress?: () => void;
 }
@@ -49,6 +51,7 @@ export function ItemCard({
   highlightTerms = [],
   footer,
   isUnread = false,
+  isFollowedBadgeHidden = false,
   onPress,
   ...swipeProps
 }: ItemCardProps): ReactElement {
@@ -103,7 +106,7 @@ export function ItemCard({
             <SeverityBadge severity={item.severity} />
             {item.kev && <KevBadge />}
             <ExploitationBadge exploitation={item.exploitation} kev={item.kev} />
-            {followedProducts.length > 0 && <FollowedBadge />}
+            {followedProducts.length > 0 && !isFollowedBadgeHidden && <FollowedBadge />}
             {deadline && (
               <Text variant="footnote" color={deadline.isUrgent ? "critical" : "secondaryText"}>
                 {deadline.label}

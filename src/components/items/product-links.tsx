@@ -28,7 +28,7 @@ export function ProductLinks({ products, followedProducts }: ProductLinksProps):
             role="link"
             aria-label={name}
             onPress={() => openProduct(id)}
-            style={styles.link}
+            style={[styles.link, index === 0 && links.length > 1 && styles.leadingLink]}
           >
             <Text
               variant="caption"
@@ -61,6 +61,8 @@ const styles = StyleSheet.create((theme) => ({
     minWidth: theme.minTouchSize,
     minHeight: theme.minTouchSize,
   },
+  // The first name matters most, so the second is truncated before it.
+  leadingLink: { flexShrink: 0, maxWidth: "50%" },
   name: { flexShrink: 1 },
   more: { flexShrink: 0 },
 }));

@@ -7,7 +7,7 @@ import { openProduct } from "@/hooks/products/open-product";
 import { useNamedProducts } from "@/hooks/products/use-named-products";
 import { useCacheProductName } from "@/hooks/products/use-product-names";
 import { useSearch } from "@/hooks/search/use-search";
-import { describeProduct } from "@/lib/products/product-labels";
+import { describeOption } from "@/lib/products/product-labels";
 
 /** Offers the product that the query names: its screen, or its filter in place of the query. */
 export function NamedProduct(): ReactElement | null {
@@ -25,8 +25,8 @@ export function NamedProduct(): ReactElement | null {
     <ListSection>
       <ListRow
         title={product.name}
-        subtitle={describeProduct(product)}
-        subtitleLineCount={2}
+        subtitle={describeOption(product, null)}
+        subtitleLineCount={1}
         leading={<Monogram name={product.name} />}
         onPress={() => openProduct(product.id)}
       />

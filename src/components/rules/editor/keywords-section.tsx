@@ -32,7 +32,7 @@ export function KeywordsSection(): ReactElement {
   const hasProducts = useRuleField("products").value.length > 0 || hasFollows;
   const shortKeyword = findShortKeyword(chips);
 
-  function renderHelp(): ReactElement {
+  function renderHelp(): ReactElement | null {
     if (error) return <FieldError message={error} />;
     if (suggestions.names.length > 0) {
       return (
@@ -48,6 +48,7 @@ export function KeywordsSection(): ReactElement {
         </ChipGroup>
       );
     }
+    if (suggestions.products.length > 0) return null;
     if (shortKeyword) {
       return (
         <Banner
@@ -90,7 +91,7 @@ export function KeywordsSection(): ReactElement {
           tone="medium"
           icon="filter"
           title="Products and keywords must both match"
-          message="A flaw in these products won't alert unless it also has a keyword. To get either, make two rules."
+          message="A flaw in these products alerts only if it also has a keyword. For either, make two rules."
         />
       )}
       {renderHelp()}

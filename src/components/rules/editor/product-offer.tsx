@@ -17,7 +17,7 @@ import { describeOption } from "@/lib/products/product-labels";
 import { getKeywordText } from "@/lib/rules/keywords";
 import type { RuleFormValues } from "@/lib/rules/rule-form";
 
-const PRODUCT_BENEFIT = "A product is found under all its names, and passing mentions don't alert.";
+const PRODUCT_BENEFIT = "Products match all their names and skip mere mentions.";
 
 /** Returns a function that adds `products` to the rule and leaves it with `keywords`. */
 function useReplaceKeywords(): (

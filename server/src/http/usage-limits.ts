@@ -45,3 +45,11 @@ export const PRODUCT_LIST_LIMIT = defineUsageLimit({
   perUser: { maxRunning: 1, maxWaiting: 3 },
   perProcess: { maxRunning: 2, maxWaiting: 20 },
 });
+
+/** For the routes that compare a version with many CVEs. */
+export const PRODUCT_CVE_LIMIT = defineUsageLimit({
+  pluralName: "requests for a product's CVEs",
+  maxPerUserPerMinute: 600,
+  perUser: { maxRunning: 2, maxWaiting: 30 },
+  perProcess: { maxRunning: 4, maxWaiting: 200 },
+});

@@ -2,6 +2,7 @@ import { eq } from "drizzle-orm";
 import { countBy, sortBy } from "es-toolkit";
 
 import type { Executor } from "../../db/database.ts";
+import { mapInSlices } from "../../lib/map-in-slices.ts";
 import { findLowestFixForAll } from "../cves/versions/lowest-fix.ts";
 import { getVersionStatus } from "../cves/versions/version-status.ts";
 import { type Follower, loadEffectiveFollows } from "./effective-follows.ts";
@@ -21,7 +22,10 @@ export async function checkVersion(
 ): Promise<VersionCheck> {
   const storedLinks = await loadCveLinks(executor, product.id, MAX_CHECKED_CVE_COUNT);
   const links = await completeLinkFixes(executor, storedLinks);
-  const results = links.map(({ fixes }) => ({ fixes, ...getVersionStatus(fixes, version) }));
+  const results = await mapInSlices(links, ({ fixes }) => ({
+    fixes,
+    ...getVersionStatus(fixes, version),
+  }));
   const counts: Partial<Record<VersionStatus, number>> = countBy(results, ({ status }) => status);
   const fixLists = results
     .filter(({ status, fixedVersion }) => status === "affected" && fixedVersion !== null)

@@ -10,7 +10,7 @@ import { toNameKey } from "../products/name-key.ts";
 import { splitNameWords } from "./product-vector.ts";
 
 /** Lower is better. */
-const MATCH_RANKS = { wholeName: 0, nameStart: 1, nameWords: 2, vendorWords: 3 };
+export const MATCH_RANKS = { wholeName: 0, nameStart: 1, nameWords: 2, vendorWords: 3 };
 
 /** A name may differ from the typed text by one edit for each this many characters, up to two. */
 const CHARACTERS_PER_EDIT = 4;

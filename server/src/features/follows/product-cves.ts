@@ -19,6 +19,8 @@ import { cveProducts } from "./tables.ts";
 /** The most CVEs that one request compares a version with. */
 export const MAX_CHECKED_CVE_COUNT = 500;
 
+const FILTER_BATCH_SIZE = 128;
+
 const linkKeySchema = z.tuple([timestampSchema, cveIdSchema]);
 
 interface CveLink {
@@ -82,30 +84,45 @@ async function describeLinks(executor: Executor, links: CheckedLink[]): Promise<
   });
 }
 
+/** Yields a product's CVEs after `cursor`, newest first, loading `batchSize` at a time. */
+async function* iterateLinks(
+  executor: Executor,
+  productId: string,
+  { version, cursor }: ProductCveQuery,
+  batchSize: number,
+): AsyncGenerator<CheckedLink> {
+  let afterKey = decodeCursor(cursor, linkKeySchema);
+  do {
+    const storedLinks = await loadCveLinks(executor, productId, batchSize, afterKey);
+    const links = version ? await completeLinkFixes(executor, storedLinks) : storedLinks;
+    for (const link of links) yield checkLink(link, version);
+    const lastLink = links[batchSize - 1];
+    afterKey = lastLink ? [lastLink.publishedAt, lastLink.cveId] : null;
+  } while (afterKey !== null);
+}
+
 /** Newest first. With `versionStatus`, a page can be short or empty and still have a next one. */
 export async function listProductCves(
   executor: Executor,
   productId: string,
-  { version, versionStatus: statuses, cursor, limit }: ProductCveQuery,
+  query: ProductCveQuery,
 ): Promise<Page<ProductCve>> {
-  const scanCount = statuses.length === 0 ? limit : MAX_CHECKED_CVE_COUNT;
-  const afterKey = decodeCursor(cursor, linkKeySchema);
-  const storedLinks = await loadCveLinks(executor, productId, scanCount + 1, afterKey);
-  const links = version ? await completeLinkFixes(executor, storedLinks) : storedLinks;
-
+  const { versionStatus: statuses, limit } = query;
+  const batchSize = statuses.length === 0 ? limit + 1 : FILTER_BATCH_SIZE;
   const pageLinks: CheckedLink[] = [];
-  let lastLink: CveLink | undefined;
-  for (const link of links.slice(0, scanCount)) {
-    const checkedLink = checkLink(link, version);
-    if (statuses.length === 0 || statuses.some((status) => status === checkedLink.versionStatus)) {
-      if (pageLinks.length === limit) break;
-      pageLinks.push(checkedLink);
+  let checkedCount = 0;
+  let lastKey: unknown[] = [];
+  let nextCursor: string | null = null;
+  for await (const link of iterateLinks(executor, productId, query, batchSize)) {
+    const isListed =
+      statuses.length === 0 || statuses.some((status) => status === link.versionStatus);
+    if (checkedCount === MAX_CHECKED_CVE_COUNT || (isListed && pageLinks.length === limit)) {
+      nextCursor = encodeCursor(lastKey);
+      break;
     }
-    lastLink = link;
+    if (isListed) pageLinks.push(link);
+    checkedCount += 1;
+    lastKey = [link.publishedAt, link.cveId];
   }
-  const nextKey = lastLink && lastLink !== links.at(-1) && [lastLink.publishedAt, lastLink.cveId];
-  return {
-    items: await describeLinks(executor, pageLinks),
-    nextCursor: nextKey ? encodeCursor(nextKey) : null,
-  };
+  return { items: await describeLinks(executor, pageLinks), nextCursor };
 }

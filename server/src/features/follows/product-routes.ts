@@ -3,7 +3,7 @@ import { z } from "zod";
 import { createPageSchema, pageQuerySchema } from "../../http/pagination.ts";
 import { createRepeatedParamSchema } from "../../http/request-schemas.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
-import { PRODUCT_LIST_LIMIT } from "../../http/usage-limits.ts";
+import { PRODUCT_CVE_LIMIT, PRODUCT_LIST_LIMIT } from "../../http/usage-limits.ts";
 import { PRODUCT_CATEGORIES } from "../products/curated-products.ts";
 import { checkVersion } from "./check-version.ts";
 import { getProduct } from "./load-products.ts";
@@ -92,6 +92,7 @@ const listProductCvesRoute = defineRoute({
   path: "/products/{id}/cves",
   operationId: "listProductCves",
   summary: "List a product's CVEs of any age, newest first",
+  usageLimit: PRODUCT_CVE_LIMIT,
   params: productParamsSchema,
   query: pageQuerySchema
     .extend({
@@ -116,6 +117,7 @@ const checkVersionRoute = defineRoute({
   path: "/products/{id}/version-check",
   operationId: "checkProductVersion",
   summary: "Count a product's CVEs by their status for a version, and find one fix for them all",
+  usageLimit: PRODUCT_CVE_LIMIT,
   params: productParamsSchema,
   query: z.object({ version: versionSchema.min(1, "Enter a version.") }),
   response: versionCheckSchema,

@@ -44,6 +44,12 @@ describe("GET /products", () => {
     expect((await getSuggestions({ q }))[0]?.id).toBe(id);
   });
 
+  it("starts with a vendor's common products, whatever their names", async () => {
+    const products = await getSuggestions({ q: "vmware", limit: 3 });
+
+    expect(products.map(({ id }) => id)).toContain("vcenter");
+  });
+
   it("says which alias matched", async () => {
     expect((await getSuggestions({ q: "fortigate" }))[0]).toMatchObject({
       name: "FortiOS",

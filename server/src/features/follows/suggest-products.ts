@@ -7,6 +7,7 @@ import { toNameKey } from "../products/name-key.ts";
 import { loadProducts, productColumns, toProduct } from "./load-products.ts";
 import {
   type CuratedMatch,
+  MATCH_RANKS,
   matchCuratedProducts,
   matchMisspelledProducts,
 } from "./match-curated.ts";
@@ -36,8 +37,9 @@ async function rankMatches(
     return product ? [{ matchedAlias, rank, ...product }] : [];
   });
   return sortBy(suggestions, [
-    "rank",
+    ({ rank }) => rank !== MATCH_RANKS.wholeName,
     ({ id }) => !SUGGESTED_IDS.includes(id),
+    "rank",
     ({ cveCount }) => -cveCount,
   ]);
 }

@@ -14,6 +14,7 @@ export function buildSource(fields: Pick<Source, "id" | "name"> & Partial<Source
     status: "ok",
     lastFetchedAt: updatedAt,
     lastSuccessAt: updatedAt,
+    publishesItems: true,
     delayKind: null,
     lastError: null,
     ...fields,

@@ -46,7 +46,10 @@ const ADDED_FIELDS: FieldDefaults = {
   TierLimits: ({ featureIds }) => ({ maxFollowedProducts: featureIds.length === 0 ? 10 : 200 }),
   CoveredRule: () => ({ teamName: null }),
   Me: () => ({ isEmailConfirmed: true, hasSeenProductPicker: true }),
-  Source: ({ status }) => ({ delayKind: status === "delayed" ? "failing" : null }),
+  Source: ({ status }) => ({
+    publishesItems: true,
+    delayKind: status === "delayed" ? "failing" : null,
+  }),
   Cve: ({ kev, cvssSeverity, weakness, affectedProducts, affectedProducts: [product] }) => ({
     title: product ? compact([formatProductName(product), weakness?.name]).join(": ") : null,
     weaknesses: compact([weakness]),

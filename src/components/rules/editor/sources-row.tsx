@@ -88,7 +88,7 @@ function SourcePicker({ sources }: { sources: Source[] }): ReactElement {
 export function SourcesRow(): ReactElement {
   const { value: sourceIds, setValue, error } = useRuleField("sourceIds");
   const query = useSources();
-  const sources = query.data;
+  const sources = query.data?.filter(({ publishesItems }) => publishesItems);
   const allLabel = sources ? `All ${sources.length}` : "All";
   return (
     <PickerRow

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
+import { range } from "es-toolkit";
 
 import type { Cve } from "@/lib/api/types";
 
@@ -65,6 +66,7 @@ test("a CVE without an EPSS score says so and requests no trend", async () => {
 test("a KEV listing shows the days left, the required action and ransomware use", async () => {
   await renderCve({
     kev: true,
+    exploitation: "active",
     kevDueDate: getDateDaysAgo(-3),
     kevRequiredAction: "Apply the update.",
     kevRansomware: "known",
@@ -76,25 +78,61 @@ test("a KEV listing shows the days left, the required action and ransomware use"
 });
 
 test("a due date years past is stated without an overdue count", async () => {
-  await renderCve({ kev: true, kevDueDate: "2021-11-17" });
+  await renderCve({ kev: true, exploitation: "active", kevDueDate: "2021-11-17" });
 
   expect(await screen.findByLabelText("Due: 17 Nov 2021")).toBeOnTheScreen();
   expect(screen.queryByText(/overdue/)).toBeNull();
 });
 
-test("a long product list expands on request", async () => {
-  const affectedProducts = ["A", "B", "C", "D"].map((model) => ({
-    vendor: "Example",
-    product: `Router ${model}`,
-    versions: [],
+test("KEV's standard wording is folded under its links", async () => {
+  const kevRequiredAction = "Follow the directive (see URL in Notes). ".repeat(4).trim();
+  const kevLinks = [{ url: "https://agency.example/1", label: "Directive" }];
+  const { user } = await renderCve({ kev: true, exploitation: "active", kevRequiredAction, kevLinks });
+  expect(await screen.findByRole("link", { name: "Directive" })).toBeOnTheScreen();
+  expect(screen.queryByText(kevRequiredAction)).toBeNull();
+
+  await user.press(screen.getByRole("button", { name: "CISA's required action" }));
+
+  expect(screen.getByText(kevRequiredAction)).toBeOnTheScreen();
+});
+
+test("the exploitation level comes with its evidence", async () => {
+  const url = "https://modules.example/1";
+  await renderCve({
+    exploitation: "weaponized",
+    exploitationEvidence: [{ kind: "metasploit_module", level: "weaponized", label: "Gateway RCE", url }],
+  });
+
+  expect(await screen.findByLabelText("Exploitation: Public exploit")).toBeOnTheScreen();
+  expect(screen.getByRole("link", { name: "Metasploit module, Gateway RCE" })).toBeOnTheScreen();
+});
+
+test("references are grouped by kind, and a long group expands on request", async () => {
+  const references = range(5).map((index) => ({
+    kind: "patch" as const,
+    url: `https://code.example/${index}`,
+    label: `Commit ${index}`,
   }));
-  const { user } = await renderCve({ affectedProducts });
-  const button = await screen.findByRole("button", { name: "Show all 4 products" });
-  expect(screen.queryByText("Example Router D")).toBeNull();
+  const { user } = await renderCve({ references });
+  expect(await screen.findByRole("heading", { name: "Patches" })).toBeOnTheScreen();
+  expect(screen.queryByText("Commit 4")).toBeNull();
 
-  await user.press(button);
+  await user.press(screen.getByRole("button", { name: "Show all 5 links" }));
 
-  expect(screen.getByText("Example Router D")).toBeOnTheScreen();
+  expect(screen.getByText("Commit 4")).toBeOnTheScreen();
+});
+
+test("the timeline lists the CVE's events", async () => {
+  const event = { date: "2021-03-04", isFirstSeen: false, label: null, url: null };
+  await renderApp({
+    route: `/cves/${CVE_ID}`,
+    seed: ({ state }) => {
+      state.cves = [buildCve()];
+      state.timelines[CVE_ID] = [{ ...event, kind: "epss_increase", previousScore: 0.4, score: 0.725 }];
+    },
+  });
+
+  expect(await screen.findByText("EPSS rose from 40.0% to 72.5%")).toBeOnTheScreen();
 });
 
 test("a rejected CVE shows no scores", async () => {
@@ -104,10 +142,11 @@ test("a rejected CVE shows no scores", async () => {
   expect(screen.queryByText("84.2%")).toBeNull();
 });
 
-test("a CVE that NVD has not published says that its record is pending", async () => {
-  await renderCve({ publishedAt: null });
+test("a CVE without a record says so, and claims nothing about a fix", async () => {
+  await renderCve({ publishedAt: null, fixes: [] });
 
-  expect(await screen.findByText(/record for this CVE hasn't arrived/)).toBeOnTheScreen();
+  expect(await screen.findByText("No record yet")).toBeOnTheScreen();
+  expect(screen.queryByText("No fixed version stated")).toBeNull();
 });
 
 test("the items that name the CVE are listed", async () => {

@@ -1,10 +1,12 @@
 import { formatProductName } from "../../src/features/cves/products.ts";
 import { buildKevCatalogue, type KevListing } from "../kev-catalogue.ts";
 import { ACCESS_MANAGER_CVE, type SampleCve } from "./data/featured-cves.ts";
-import { describeCve, SAMPLE_CVES } from "./sample-cves.ts";
+import { describeCve, getAdvisoryUrl, SAMPLE_CVES } from "./sample-cves.ts";
 import { getSampleDate } from "./sample-time.ts";
 
 const REQUIRED_ACTION = "Apply the vendor's update, or disconnect the product until you can.";
+const STANDARD_ACTION =
+  "Follow the vendor's instructions by the due date, and the directive that the notes link to. Check each exposed system for signs of compromise before you update it, and stop using the product if no mitigation exists.";
 
 const ACCESS_MANAGER_LISTING: KevListing = {
   cveID: ACCESS_MANAGER_CVE.id,
@@ -30,7 +32,9 @@ function buildListing(cve: SampleCve, kev: NonNullable<SampleCve["kev"]>, now: D
     dateAdded: getSampleDate(now, kev.ageDays),
     dueDate: getSampleDate(now, kev.ageDays - kev.allowedDays),
     shortDescription: `${describeCve(cve)} Sample data.`,
-    requiredAction: REQUIRED_ACTION,
+    requiredAction: STANDARD_ACTION,
+    notes: `${getAdvisoryUrl(cve)} ; Directive: https://agency.example/directives/patching`,
+    cwes: [cve.weakness.cweId],
     knownRansomwareCampaignUse: kev.isRansomware ? "Known" : "Unknown",
   };
 }

@@ -78,6 +78,10 @@ export function getFixedVersion({ id, product }: SampleCve): string {
   return `${product.branch}.${(Number(id.slice(-3)) % 12) + 4}`;
 }
 
+export function getAdvisoryUrl({ id, product }: SampleCve): string {
+  return `https://security.${product.vendor.toLowerCase()}.example/advisories/${id}`;
+}
+
 export function describeCve(cve: SampleCve): string {
   const { weakness, component, product } = cve;
   return `${upperFirst(weakness.name)} in the ${component} of ${formatProductName(product)} before ${getFixedVersion(cve)} lets ${weakness.impact}.`;

@@ -1,6 +1,6 @@
 import type { CveRecord } from "../../src/features/cves/cve-record.ts";
 import type { SampleCve } from "./data/featured-cves.ts";
-import { describeCve, getFixedVersion } from "./sample-cves.ts";
+import { describeCve, getAdvisoryUrl, getFixedVersion } from "./sample-cves.ts";
 import { getSampleTime } from "./sample-time.ts";
 
 const REJECTION_REASON = "Rejected reason: the report could not be reproduced. Sample data.";
@@ -39,6 +39,7 @@ export function buildSampleRecord(cve: SampleCve, now: Date): CveRecord {
     ...buildMinimalRecord(cve.id, publishedAt, `${describeCve(cve)} Sample data.`),
     affected: [{ vendor, product, versions }],
     weaknessIds: [cve.weakness.cweId],
+    references: [{ url: getAdvisoryUrl(cve), tags: [] }],
     ...cve.record,
   };
 }

@@ -11,7 +11,7 @@ import { useCve } from "@/hooks/cves/use-cve";
 import { useOfflineItems } from "@/hooks/items/use-offline-items";
 import { isUnknownIdError } from "@/lib/api/errors";
 
-const NVD_RECORD_URL = "https://nvd.nist.gov/vuln/detail/";
+const RECORD_URL = "https://www.cve.org/CVERecord?id=";
 
 export default function CveScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -26,7 +26,7 @@ export default function CveScreen(): ReactElement {
           icon="vulnerability"
           tone="neutral"
           title="No record of this CVE"
-          message="NVD, KEV and EPSS don't list this id yet, and no item names it."
+          message="Sevline has nothing for this id, and no item names it. It may be mistyped, or reserved and not yet published."
           action={{ label: "Go to the feed", onPress: () => router.dismissTo("/feed") }}
         />
       );
@@ -41,11 +41,11 @@ export default function CveScreen(): ReactElement {
   return (
     <>
       {/* A drag across the EPSS chart scrubs it; only a swipe from the edge goes back. */}
-      <Stack.Screen options={{ title: cve ? "" : id, fullScreenGestureEnabled: false }} />
+      <Stack.Screen options={{ title: cve?.id ?? id, fullScreenGestureEnabled: false }} />
       {cve && (
         <LinkHeaderActions
           title={cve.id}
-          originalUrl={NVD_RECORD_URL + cve.id}
+          originalUrl={RECORD_URL + cve.id}
           shareTarget={{ collection: "cves", id: cve.id }}
         />
       )}

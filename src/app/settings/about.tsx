@@ -3,18 +3,18 @@ import type { ReactElement } from "react";
 
 import { ScreenIntro } from "@/components/forms/screen-intro";
 import { LinkRow } from "@/components/settings/link-row";
+import { FoldedText } from "@/components/ui/folded-text";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { ScrollPage } from "@/components/ui/scroll-page";
+import { TitledCard } from "@/components/ui/titled-card";
+import { CVE_NOTICE, METASPLOIT_NOTICE, NVD_NOTICE } from "@/constants/data-notices";
 import { useRateApp } from "@/hooks/account/use-rate-app";
 import { useMe } from "@/hooks/session/use-me";
 import { buildSupportUrl, hasPrioritySupport } from "@/lib/contact";
 import { useServices } from "@/services/services";
 
 const APP_ICON = require("../../../assets/images/icon.png");
-
-/** NVD's terms of use require this exact sentence. */
-const NVD_NOTICE = "This product uses the NVD API but is not endorsed or certified by the NVD.";
 
 export default function AboutScreen(): ReactElement {
   const { apiUrl } = useServices();
@@ -41,6 +41,7 @@ export default function AboutScreen(): ReactElement {
         )}
       </ListSection>
       <ListSection title="Data">
+<LinkRow title="CVE List" subtitle="CVE records come from the CVE Program." icon="document" iconTone="low" url="https://www.cve.org/Legal/TermsOfUse" />
         <LinkRow
           title="NVD"
           subtitle={NVD_NOTICE}
@@ -61,6 +62,7 @@ export default function AboutScreen(): ReactElement {
           iconTone="critical"
           url="https://www.cisa.gov/known-exploited-vulnerabilities-catalog"
         />
+<LinkRow title="Metasploit" subtitle="The list of exploit modules comes from Rapid7, under the BSD-3-Clause licence." icon="exploit" iconTone="high" url="https://github.com/rapid7/metasploit-framework" />
       </ListSection>
       <ListSection title="Legal" footer="Sevline has no tracking, and your data is never sold.">
         <LinkRow
@@ -71,6 +73,8 @@ export default function AboutScreen(): ReactElement {
         />
         <LinkRow title="Terms of use" icon="document" iconTone="neutral" url={`${apiUrl}/terms`} />
       </ListSection>
+<TitledCard title="CVE licence"><FoldedText text={CVE_NOTICE} lineCount={3} label="Show the CVE licence" /></TitledCard>
+<TitledCard title="Metasploit licence"><FoldedText text={METASPLOIT_NOTICE} lineCount={3} label="Show the Metasploit licence" /></TitledCard>
     </ScrollPage>
   );
 }

@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Card } from "@/components/ui/card";
-import { SectionHeading } from "@/components/ui/section-heading";
 import { Text } from "@/components/ui/text";
+import { TitledCard } from "@/components/ui/titled-card";
 import { listCvssReadings } from "@/lib/cves/cvss-vector";
 
 interface CvssBreakdownProps {
@@ -13,9 +12,8 @@ interface CvssBreakdownProps {
 
 export function CvssBreakdown({ vector }: CvssBreakdownProps): ReactElement {
   return (
-    <View style={styles.section}>
-      <SectionHeading title="CVSS in plain words" />
-      <Card style={styles.grid}>
+<TitledCard title="CVSS in plain words">
+<View style={styles.grid}>
         {listCvssReadings(vector).map(({ label, reading }) => (
           <View key={label} accessible style={styles.cell}>
             <Text variant="footnote" color="secondaryText">
@@ -24,13 +22,13 @@ export function CvssBreakdown({ vector }: CvssBreakdownProps): ReactElement {
             <Text weight="medium">{reading}</Text>
           </View>
         ))}
-      </Card>
-    </View>
+</View>
+<Text variant="footnote" typeface="mono" color="secondaryText" selectable>{vector}</Text>
+</TitledCard>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 6 },
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 12 },
   cell: { width: "50%", paddingRight: 8 },
 });

@@ -6,7 +6,7 @@ import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
 import { cursorPagination } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
-import type { Cve } from "@/lib/api/types";
+import type { Cve, Schemas } from "@/lib/api/types";
 
 /** Starts from the copy in a stored item, which also stays when the request fails. */
 export function useCve(cveId: string): UseQueryResult<Cve> {
@@ -18,6 +18,17 @@ export function useCve(cveId: string): UseQueryResult<Cve> {
     queryKey: queryKeys.cves.detail(cveId),
     queryFn: ({ signal }) =>
       unwrapData(api.GET("/cves/{id}", { params: { path: { id: cveId } }, signal })),
+  });
+}
+
+/** What has happened to the CVE, newest first. */
+export function useCveTimeline(cveId: string): UseQueryResult<Schemas["TimelineEvent"][]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.cves.timeline(cveId),
+    queryFn: ({ signal }) =>
+      unwrapData(api.GET("/cves/{id}/timeline", { params: { path: { id: cveId } }, signal })),
+    select: ({ events }) => events,
   });
 }
 

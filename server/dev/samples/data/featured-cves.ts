@@ -1,4 +1,5 @@
 import type { CveRecord } from "../../../src/features/cves/cve-record.ts";
+import { FEATURED_RECORDS } from "./featured-records.ts";
 import { PRODUCTS, type SampleProduct } from "./products.ts";
 import { type SampleWeakness, WEAKNESSES } from "./weaknesses.ts";
 
@@ -27,6 +28,7 @@ export const FEATURED_CVES = {
     component: "web portal",
     weakness: WEAKNESSES.commandInjection,
     ageDays: 104,
+    record: FEATURED_RECORDS.complete,
     kev: { ageDays: 0, allowedDays: 3 },
     exploitModule: { name: "Norvane VPN Gateway Unauthenticated Command Injection", daysAgo: 5 },
     epssSteps: [
@@ -64,6 +66,8 @@ export const FEATURED_CVES = {
     component: "attachment scanner",
     weakness: WEAKNESSES.overflow,
     ageDays: 74,
+    record: FEATURED_RECORDS.unfixed,
+    exploitModule: { name: "Halvern Mail Server Attachment Scanner Overflow", daysAgo: 1 },
     epssSteps: [
       [73, 0.02],
       [34, 0.08],
@@ -117,6 +121,7 @@ export const FEATURED_CVES = {
     component: "plugin loader",
     weakness: WEAKNESSES.escalation,
     ageDays: 0.4,
+    record: FEATURED_RECORDS.patchOnly,
     status: "Received",
     epssSteps: [],
   },
@@ -135,6 +140,7 @@ export const FEATURED_CVES = {
     component: "diagnostics page",
     weakness: WEAKNESSES.commandInjection,
     ageDays: 140,
+    record: FEATURED_RECORDS.widespread,
     kev: { ageDays: 47, allowedDays: 14 },
     epssSteps: [
       [139, 0.31],

@@ -3,8 +3,9 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 
 import { insertItem } from "../../../test/test-items.ts";
+import { saveTestRecord } from "../../../test/test-records.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
-import { NVD_NOTICE } from "../../lib/nvd-notice.ts";
+import { NVD_NOTICE } from "../../lib/data-notices.ts";
 import { cves } from "../cves/tables.ts";
 import { epssScores } from "../epss/tables.ts";
 
@@ -91,6 +92,25 @@ describe("a CVE's page", () => {
     for (const expected of ["9.8", "84.2%", "Due 13 Jan 2027"]) expect(text).toContain(expected);
   });
 
+  test("shows the title, the fix and the vendor's advisory", async () => {
+    const versions = [{ status: "affected", version: "2.0", lessThan: "2.0.7" }];
+    await saveTestRecord(server, {
+      title: "Acme Gateway trusts a forged header",
+      affected: [{ vendor: "Acme", product: "Gateway", versions }],
+      references: [{ url: "https://acme.com/psirt/1", tags: [] }],
+    });
+
+    const { text } = await server.api.get(`/share/cves/${CVE_ID}`);
+
+    expect(text).toContain("<h1>Acme Gateway trusts a forged header</h1>");
+    expect(text).toContain("<code>2.0.7</code>");
+    expect(text).toMatch(/href="https:\/\/acme.com\/psirt\/1"[^>]*>Vendor advisory/);
+  });
+
+  test("carries MITRE's notice and licence", async () => {
+    expect(await getCvePage()).toMatch(/The MITRE Corporation\. CVE Usage: .* any such copy\./);
+  });
+
   test("rates a known exploited CVE at least High", async () => {
     expect(await getCvePage({ cvssScore: 5, kev: true })).toContain(">High<");
   });
@@ -113,6 +133,7 @@ describe("a CVE's page", () => {
       cvssVector: MARKUP,
       kev: true,
       kevRequiredAction: MARKUP,
+      kevNotes: `A remark that holds ${MARKUP} ; https://acme.com/${MARKUP}`,
       affectedProducts: [{ vendor: MARKUP, product: MARKUP, versions: [MARKUP] }],
     });
 

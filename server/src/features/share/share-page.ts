@@ -3,7 +3,7 @@ import { compact } from "es-toolkit";
 import type { Config } from "../../config.ts";
 import { renderPage } from "../../http/html-page.ts";
 import { type Html, html } from "../../lib/html.ts";
-import { NVD_NOTICE } from "../../lib/nvd-notice.ts";
+import { CVE_NOTICE, NVD_NOTICE } from "../../lib/data-notices.ts";
 import { truncateText } from "../../lib/plain-text.ts";
 import { type Severity, SEVERITY_LABELS } from "../../lib/severity.ts";
 import { buildShareUrl, type ShareTarget } from "../../lib/share-url.ts";
@@ -57,7 +57,7 @@ function renderFooter(config: Config, hasCveData: boolean): Html {
   }).flatMap(([label, url]) => (url ? [html`<a href="${url}">${label}</a>`] : []));
   return html`<footer>
     <small>Sevline tells you about the vulnerabilities that affect you.</small>
-    ${hasCveData ? html`<small>${NVD_NOTICE} EPSS scores come from FIRST, and KEV listings from CISA.</small>` : null}
+    ${hasCveData ? html`<small>${NVD_NOTICE} EPSS scores come from FIRST, and KEV listings from CISA.</small><small>${CVE_NOTICE}</small>` : null}
     <small>${links}</small>
   </footer>`;
 }

@@ -41,8 +41,18 @@ export const SHARE_STYLE_SHEET: Html = {
     .scores .unscored { color: var(--secondary); font-size: 16px; }
     .bar { height: 6px; margin: 2px 0 8px; overflow: hidden; border-radius: 3px; background: var(--fill); }
     .bar div { height: 100%; border-radius: 3px; background: var(--tone, var(--accent)); }
-    .product { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; gap: 0 12px; margin: 4px 0; }
-    .product code { color: var(--secondary); white-space: pre-line; }
+    .fixes { width: 100%; border-collapse: collapse; overflow-wrap: anywhere; }
+    .fixes th { padding: 0 0 6px; border-bottom: 1px solid var(--fill); color: var(--secondary); font-size: 12px; letter-spacing: 0.04em; text-align: left; text-transform: uppercase; }
+    .fixes td { padding: 2px 0; vertical-align: bottom; }
+    .fixes b { display: block; margin-top: 6px; font-size: 15px; }
+    .fixes tr > :last-child { width: 42%; padding-left: 12px; text-align: right; }
+    .fixes td:last-child code { color: var(--accent); font-weight: 600; }
+    .advisory { margin: 14px 0; }
+    .advisory a { display: block; padding: 12px; border-radius: 14px; background: color-mix(in srgb, var(--accent) 12%, transparent); font-weight: 600; text-align: center; text-decoration: none; }
+    .guidance { margin: 0; font-size: 15px; white-space: pre-line; }
+    :is(.fixes, .guidance, small) + .scores { margin-top: 20px; }
+    summary { margin: -6px 0 -10px; padding: 10px 0; font-weight: 600; cursor: pointer; }
+    .links a { display: inline-block; padding: 10px 16px 10px 0; }
     li a { display: block; color: inherit; font-weight: 600; text-decoration: none; }
     li small { font-weight: 400; }
     footer { margin-top: 32px; }

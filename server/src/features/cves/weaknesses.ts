@@ -10,8 +10,10 @@ const BROAD_WEAKNESS_IDS = new Set(
   [20, 74, 119, 189, 200, 264, 266, 284, 400, 404, 664, 693, 703, 707].map((id) => `CWE-${id}`),
 );
 
-/** What a description says of the outcome, when it names no weakness. The worst comes first. */
-const IMPACT_PATTERNS = Object.entries({
+/** Other words for a weakness, then outcomes from the worst down. */
+const PHRASE_PATTERNS = Object.entries({
+  "path traversal": /directory traversal|\(dot dot\)|dot dot \(/i,
+  "link following": /symlink attack/i,
   "code execution": /code execution|execute (?:arbitrary )?(?:code|commands)/i,
   "privilege escalation":
     /privilege escalation|(?:elevation|escalation) of privilege|(?:gain|obtain|elevate|escalate) (?:\w+ ){0,2}(?:privileges|root)/i,
@@ -46,6 +48,6 @@ export function selectWeaknessId(weaknessIds: string[]): string | null {
 /** Returns the first weakness that `description` names, else its impact. */
 export function findDescribedWeakness(description: string): string | null {
   const text = WEAKNESS_PATTERN.exec(toComparableText(description))?.[0] ?? "";
-  const impact = IMPACT_PATTERNS.find(([, pattern]) => pattern.test(description));
-  return namesByText.get(text) ?? impact?.[0] ?? null;
+  const phrase = PHRASE_PATTERNS.find(([, pattern]) => pattern.test(description));
+  return namesByText.get(text) ?? phrase?.[0] ?? null;
 }

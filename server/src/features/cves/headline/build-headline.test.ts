@@ -77,6 +77,7 @@ describe("a title from the product and weakness", () => {
   });
 
   it.each([
+    ["The issue was addressed with more checks. An app may read notes.", "Quillpad: An app may read notes"],
     ["Quillpad has a use-after-free.", "Quillpad: use after free"],
     ["Quillpad lets a local user gain root privileges.", "Quillpad: privilege escalation"],
     ["Quillpad before 2.1 keeps deleted notes. They stay on disk.", "Quillpad keeps deleted notes"],

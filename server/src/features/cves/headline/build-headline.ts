@@ -26,6 +26,9 @@ const PACKAGE_PATTERN =
 const VERSION_RANGE_PATTERN =
   /(?: versions?)?(?:(?: from)? v?\d[\w.-]*)? (?:before|through|prior to) v?\d[\w.-]*\w/;
 
+/** Apple starts with how and where a flaw was fixed. */
+const FIX_NOTE_PATTERN = /\b(?:was addressed|is fixed) (?:with|by|in|through)\b/;
+
 interface HeadlineParts {
   /** The CNA's. */
   title: string | null;
@@ -48,9 +51,10 @@ function isProductNamed(text: string, { id, name }: ResolvedProduct, label: stri
 
 function getFirstSentence(description: string): string {
   const [paragraph = ""] = description.split("\n\n");
-  const [sentence = ""] = cleanText(paragraph.replace(/https?:\/\/\S+/g, "")).split(
+  const sentences = cleanText(paragraph.replace(/https?:\/\/\S+/g, "")).split(
     /(?<=[a-z]{3})\. (?=[A-Z])/,
   );
+  const sentence = sentences.find((text) => !FIX_NOTE_PATTERN.test(text)) ?? sentences[0] ?? "";
   return sentence.replace(/\.$/, "");
 }
 

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { captureScreen } from "../support/capture-screen";
+import { captureLoadedScreen, captureScreen } from "../support/capture-screen";
 import { API_URL } from "../support/environment";
 import { expect, test } from "../support/fixtures";
 
@@ -10,12 +10,6 @@ const LONG_SCREEN_HEIGHT = 1700;
 async function selectView(page: Page, title: string): Promise<void> {
   await page.getByRole("button", { name: "Feed view" }).click();
   await page.getByTestId("dialog").getByText(title).click();
-}
-
-async function captureLoadedScreen(page: Page, name: string, height?: number): Promise<void> {
-  await page.waitForLoadState("networkidle");
-  await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
-  await captureScreen(page, name, height);
 }
 
 test("feed views", async ({ page, signInAs }) => {

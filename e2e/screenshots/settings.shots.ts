@@ -32,7 +32,7 @@ test("settings pages", async ({ page, signInAs }) => {
   const pages = [
     { name: "settings-password", rowName: "Change password", height: 844 },
     { name: "settings-delete", rowName: "Delete account", height: 844 },
-    { name: "settings-about", rowName: "About", height: 960 },
+    { name: "settings-about", rowName: "About", height: 1500 },
     { name: "time-zone", rowName: "Time zone", height: 844 },
   ];
   for (const { name, rowName, height } of pages) {

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 const VARIANTS = [
   { suffix: "dark", colorScheme: "dark", width: 390 },
@@ -18,4 +18,10 @@ export async function captureScreen(page: Page, name: string, height = 844): Pro
     await page.waitForTimeout(SETTLE_DURATION_MS);
     await page.screenshot({ path: `screenshots/${name}-${suffix}.png` });
   }
+}
+
+export async function captureLoadedScreen(page: Page, name: string, height?: number): Promise<void> {
+  await page.waitForLoadState("networkidle");
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
+  await captureScreen(page, name, height);
 }

@@ -1,4 +1,5 @@
 import type {
+  CveFollow,
   FollowedProduct,
   ItemSummary,
   ProductCategory,
@@ -101,6 +102,7 @@ export function createProductsState(): ProductsState {
     versionCheck: buildVersionCheck(),
     resolvedList: { recognised: [], unrecognised: [] },
     followList: { items: [], nextCursor: null, limit: 10, isShared: false, copyableCount: 0 },
+    cveFollows: [],
   };
 }
 
@@ -116,6 +118,7 @@ export const productHandlers: Handlers<ProductsState> = {
   "GET /products/{id}/cves": ({ state, query }) => getPage(state.productCves, query),
   "GET /products/{id}/items": ({ state, query }) => getPage(state.productItems, query),
   "GET /products/{id}/version-check": ({ state }) => state.versionCheck,
+  "GET /cves/{id}/followed-products": ({ state }) => ({ items: state.cveFollows, nextCursor: null }),
   "GET /me/products": ({ state }) => state.followList,
   "POST /me/products": ({ state, body }) => {
     for (const { id, version = null } of body.products) {

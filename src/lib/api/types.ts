@@ -30,6 +30,7 @@ export type ItemSummary = Schemas["ItemSummary"];
 export type ItemDetail = Schemas["ItemDetail"];
 export type FeedView = Schemas["FeedView"];
 export type Cve = Schemas["Cve"];
+export type CveFollow = Schemas["CveFollowedProduct"];
 export type EpssTrend = Schemas["EpssTrend"];
 export type OfflineItem = Schemas["OfflineItem"];
 export type ProductRef = Schemas["ProductRef"];

@@ -54,6 +54,7 @@ function deriveRecordColumns(
       description: record.description,
       weaknessId,
       product: selectHeadlineProduct(products, statedProducts[0] ?? affectedProducts[0]),
+      packageName: record.affected.find(({ packageName }) => packageName)?.packageName,
       isWordPressExtension: isWordPressExtension(record),
     }),
     isRejected: record.isRejected,

@@ -65,6 +65,12 @@ describe("a title from the product and weakness", () => {
     expect(getHeadline(vendor, product, { description })).toBe(`${expectedName}: SQL injection`);
   });
 
+  it("names a distribution's package, not the distribution", () => {
+    const affected = [{ vendor: "Red Hat", product: "Red Hat Enterprise Linux 10", packageName: "quilld", versions: [] }];
+
+    expect(getHeadline("", "", { affected })).toBe("quilld: SQL injection");
+  });
+
   it("names the product that the description is about, not the first that bundles it", () => {
     const headline = getHeadline("n/a", "n/a", {
       description: "VMware vCenter runs a crafted query.",

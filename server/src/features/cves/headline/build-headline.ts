@@ -19,7 +19,7 @@ const COMPONENT_PATTERN =
 const SUBJECT_PATTERN =
   /(?:^(?:In )?|\b(?:in|of) (?:the )?)((?:(?!(?:in|of|an?|is|was|has|the|allows?|and|to)\b)[^\s,;]+ ){1,5}?)(?:versions? |before |through |prior to |up to |<=? ?)*v?\.?\d+(?:\.\d|\b)/i;
 
-/** A distribution lists itself as the product, and names the package only in the description. */
+/** A distribution lists itself as the product, and an older record names the package only in its description. */
 const PACKAGE_PATTERN =
   /^An? (?:[\w-]+ ){1,4}was (?:found|discovered|identified) in (?:the )?([\w.+-]*\w(?: [A-Z][\w-]*)*)(?=[.,] |'s| package)/;
 
@@ -36,6 +36,8 @@ interface HeadlineParts {
   description: string;
   weaknessId: string | null;
   product: ResolvedProduct | undefined;
+  /** The first that `affected` names. */
+  packageName?: string;
   isWordPressExtension: boolean;
 }
 
@@ -99,7 +101,7 @@ export function buildHeadline(parts: HeadlineParts): string {
 
   const isDistribution = findCuratedProduct(product.id)?.isDistribution ?? false;
   const label =
-    (isDistribution ? PACKAGE_PATTERN.exec(description)?.[1] : undefined) ??
+    (isDistribution ? (parts.packageName ?? PACKAGE_PATTERN.exec(description)?.[1]) : undefined) ??
     formatProductLabel(product, description, parts.isWordPressExtension);
   if (title === null && flaw) return formatWithComponent(label, product.vendor, flaw, description);
   const text = title ?? formatFirstSentence(description);

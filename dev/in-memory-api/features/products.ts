@@ -91,6 +91,8 @@ export interface ProductsState {
   versionCheck: VersionCheck;
   resolvedList: Schemas["ResolvedProductList"];
   followList: Schemas["FollowList"];
+  /** Every CVE has the same. */
+  cveFollows: CveFollow[];
 }
 
 export function createProductsState(): ProductsState {

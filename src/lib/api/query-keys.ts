@@ -52,6 +52,8 @@ export const queryKeys = {
   cves: {
     detail: (cveId: string) => ["cves", "detail", cveId],
     items: (cveId: string) => ["cves", "items", cveId],
+    timeline: (cveId: string) => ["cves", "timeline", cveId],
+    follows: (cveId: string, follows: object[]) => ["cves", "follows", cveId, follows],
   },
   epss: {
     trend: (cveId: string) => ["epss", "trend", cveId],

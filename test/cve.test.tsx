@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { setStringAsync } from "expo-clipboard";
 import { range } from "es-toolkit";
+import { setStringAsync } from "expo-clipboard";
 
 import type { Cve } from "@/lib/api/types";
 
@@ -87,7 +87,12 @@ test("a due date years past is stated without an overdue count", async () => {
 test("KEV's standard wording is folded under its links", async () => {
   const kevRequiredAction = "Follow the directive (see URL in Notes). ".repeat(4).trim();
   const kevLinks = [{ url: "https://agency.example/1", label: "Directive" }];
-  const { user } = await renderCve({ kev: true, exploitation: "active", kevRequiredAction, kevLinks });
+  const { user } = await renderCve({
+    kev: true,
+    exploitation: "active",
+    kevRequiredAction,
+    kevLinks,
+  });
   expect(await screen.findByRole("link", { name: "Directive" })).toBeOnTheScreen();
   expect(screen.queryByText(kevRequiredAction)).toBeNull();
 
@@ -100,7 +105,9 @@ test("the exploitation level comes with its evidence", async () => {
   const url = "https://modules.example/1";
   await renderCve({
     exploitation: "weaponized",
-    exploitationEvidence: [{ kind: "metasploit_module", level: "weaponized", label: "Gateway RCE", url }],
+    exploitationEvidence: [
+      { kind: "metasploit_module", level: "weaponized", label: "Gateway RCE", url },
+    ],
   });
 
   expect(await screen.findByLabelText("Exploitation: Public exploit")).toBeOnTheScreen();
@@ -128,7 +135,9 @@ test("the timeline lists the CVE's events", async () => {
     route: `/cves/${CVE_ID}`,
     seed: ({ state }) => {
       state.cves = [buildCve()];
-      state.timelines[CVE_ID] = [{ ...event, kind: "epss_increase", previousScore: 0.4, score: 0.725 }];
+      state.timelines[CVE_ID] = [
+        { ...event, kind: "epss_increase", previousScore: 0.4, score: 0.725 },
+      ];
     },
   });
 

@@ -158,14 +158,14 @@ describe("account deletion", () => {
 });
 
 describe("about", () => {
-  test.each([/The MITRE Corporation\. CVE Usage: .* any such copy\.$/, /Rapid7, Inc\. All rights reserved/])(
-    "the notice %s is shown",
-    async (notice) => {
-      await renderApp({ route: "/settings/about" });
+  test.each([
+    /The MITRE Corporation\. CVE Usage: .* any such copy\.$/,
+    /Rapid7, Inc\. All rights reserved/,
+  ])("the notice %s is shown", async (notice) => {
+    await renderApp({ route: "/settings/about" });
 
-      expect(await screen.findByText(notice)).toBeOnTheScreen();
-    },
-  );
+    expect(await screen.findByText(notice)).toBeOnTheScreen();
+  });
 
   test("NVD's notice is shown verbatim", async () => {
     await renderApp({ route: "/settings/about" });

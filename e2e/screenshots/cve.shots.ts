@@ -15,7 +15,11 @@ for (const [name, version] of Object.entries({
     const { api } = await signUp();
     await api.POST("/me/products", { body: { products: [{ id: "norvane.vpngateway", version }] } });
     await page.goto(GATEWAY_CVE_PATH);
-    await captureLoadedScreen(page, `cve-${name}`, name === "affected" ? WHOLE_SCREEN_HEIGHT : undefined);
+    await captureLoadedScreen(
+      page,
+      `cve-${name}`,
+      name === "affected" ? WHOLE_SCREEN_HEIGHT : undefined,
+    );
   });
 }
 
@@ -32,9 +36,22 @@ for (const [name, cveId] of Object.entries({
 test("a CVE that only an article names", async ({ page, signInAs }) => {
   await page.route(`${API_URL}/cves/CVE-2026-900108`, async (route) => {
     const cve = await (await route.fetch()).json();
-    const emptyLists = { fixes: [], products: [], references: [], weaknesses: [], exploitationEvidence: [] };
+    const emptyLists = {
+      fixes: [],
+      products: [],
+      references: [],
+      weaknesses: [],
+      exploitationEvidence: [],
+    };
     await route.fulfill({
-      json: { ...cve, ...emptyLists, title: null, description: "", publishedAt: null, exploitation: "none" },
+      json: {
+        ...cve,
+        ...emptyLists,
+        title: null,
+        description: "",
+        publishedAt: null,
+        exploitation: "none",
+      },
     });
   });
   await page.route(`${API_URL}/cves/*/timeline`, (route) =>

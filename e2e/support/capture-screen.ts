@@ -20,7 +20,11 @@ export async function captureScreen(page: Page, name: string, height = 844): Pro
   }
 }
 
-export async function captureLoadedScreen(page: Page, name: string, height?: number): Promise<void> {
+export async function captureLoadedScreen(
+  page: Page,
+  name: string,
+  height?: number,
+): Promise<void> {
   await page.waitForLoadState("networkidle");
   await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
   await captureScreen(page, name, height);

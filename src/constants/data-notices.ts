@@ -1,5 +1,6 @@
 /** NVD's terms of use require this exact sentence. */
-export const NVD_NOTICE = "This product uses the NVD API but is not endorsed or certified by the NVD.";
+export const NVD_NOTICE =
+  "This product uses the NVD API but is not endorsed or certified by the NVD.";
 
 /** The CVE terms of use require this designation and licence with every copy of a record. */
 export const CVE_NOTICE =

@@ -120,7 +120,10 @@ export const productHandlers: Handlers<ProductsState> = {
   "GET /products/{id}/cves": ({ state, query }) => getPage(state.productCves, query),
   "GET /products/{id}/items": ({ state, query }) => getPage(state.productItems, query),
   "GET /products/{id}/version-check": ({ state }) => state.versionCheck,
-  "GET /cves/{id}/followed-products": ({ state }) => ({ items: state.cveFollows, nextCursor: null }),
+  "GET /cves/{id}/followed-products": ({ state }) => ({
+    items: state.cveFollows,
+    nextCursor: null,
+  }),
   "GET /me/products": ({ state }) => state.followList,
   "POST /me/products": ({ state, body }) => {
     for (const { id, version = null } of body.products) {

@@ -41,7 +41,13 @@ export default function AboutScreen(): ReactElement {
         )}
       </ListSection>
       <ListSection title="Data">
-<LinkRow title="CVE List" subtitle="CVE records come from the CVE Program." icon="document" iconTone="low" url="https://www.cve.org/Legal/TermsOfUse" />
+        <LinkRow
+          title="CVE List"
+          subtitle="CVE records come from the CVE Program."
+          icon="document"
+          iconTone="low"
+          url="https://www.cve.org/Legal/TermsOfUse"
+        />
         <LinkRow
           title="NVD"
           subtitle={NVD_NOTICE}
@@ -62,7 +68,13 @@ export default function AboutScreen(): ReactElement {
           iconTone="critical"
           url="https://www.cisa.gov/known-exploited-vulnerabilities-catalog"
         />
-<LinkRow title="Metasploit" subtitle="The list of exploit modules comes from Rapid7, under the BSD-3-Clause licence." icon="exploit" iconTone="high" url="https://github.com/rapid7/metasploit-framework" />
+        <LinkRow
+          title="Metasploit"
+          subtitle="The list of exploit modules comes from Rapid7, under the BSD-3-Clause licence."
+          icon="exploit"
+          iconTone="high"
+          url="https://github.com/rapid7/metasploit-framework"
+        />
       </ListSection>
       <ListSection title="Legal" footer="Sevline has no tracking, and your data is never sold.">
         <LinkRow
@@ -73,8 +85,12 @@ export default function AboutScreen(): ReactElement {
         />
         <LinkRow title="Terms of use" icon="document" iconTone="neutral" url={`${apiUrl}/terms`} />
       </ListSection>
-<TitledCard title="CVE licence"><FoldedText text={CVE_NOTICE} lineCount={3} label="Show the CVE licence" /></TitledCard>
-<TitledCard title="Metasploit licence"><FoldedText text={METASPLOIT_NOTICE} lineCount={3} label="Show the Metasploit licence" /></TitledCard>
+      <TitledCard title="CVE licence">
+        <FoldedText text={CVE_NOTICE} lineCount={3} label="Show the CVE licence" />
+      </TitledCard>
+      <TitledCard title="Metasploit licence">
+        <FoldedText text={METASPLOIT_NOTICE} lineCount={3} label="Show the Metasploit licence" />
+      </TitledCard>
     </ScrollPage>
   );
 }

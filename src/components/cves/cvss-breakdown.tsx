@@ -12,8 +12,8 @@ interface CvssBreakdownProps {
 
 export function CvssBreakdown({ vector }: CvssBreakdownProps): ReactElement {
   return (
-<TitledCard title="CVSS in plain words">
-<View style={styles.grid}>
+    <TitledCard title="CVSS in plain words">
+      <View style={styles.grid}>
         {listCvssReadings(vector).map(({ label, reading }) => (
           <View key={label} accessible style={styles.cell}>
             <Text variant="footnote" color="secondaryText">
@@ -22,9 +22,11 @@ export function CvssBreakdown({ vector }: CvssBreakdownProps): ReactElement {
             <Text weight="medium">{reading}</Text>
           </View>
         ))}
-</View>
-<Text variant="footnote" typeface="mono" color="secondaryText" selectable>{vector}</Text>
-</TitledCard>
+      </View>
+      <Text variant="footnote" typeface="mono" color="secondaryText" selectable>
+        {vector}
+      </Text>
+    </TitledCard>
   );
 }
 

@@ -19,7 +19,13 @@ interface EventRowProps {
 }
 
 /** A piece of exploit evidence, or an event of the timeline. */
-export function EventRow({ kind, title, detail, url, isConnected = false }: EventRowProps): ReactElement {
+export function EventRow({
+  kind,
+  title,
+  detail,
+  url,
+  isConnected = false,
+}: EventRowProps): ReactElement {
   const openLink = useOpenLink();
   const { icon, tone } = EVENT_APPEARANCES[kind];
   const content = (
@@ -46,7 +52,12 @@ export function EventRow({ kind, title, detail, url, isConnected = false }: Even
     );
   }
   return (
-    <Touchable role="link" aria-label={`${title}, ${detail}`} onPress={() => openLink(url)} style={styles.row}>
+    <Touchable
+      role="link"
+      aria-label={`${title}, ${detail}`}
+      onPress={() => openLink(url)}
+      style={styles.row}
+    >
       {content}
       <View style={styles.linkIcon}>
         <Icon name="openLink" size={17} color="secondaryText" />
@@ -58,7 +69,14 @@ export function EventRow({ kind, title, detail, url, isConnected = false }: Even
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: "row", gap: 12, minHeight: theme.minTouchSize },
   marker: { alignItems: "center", paddingTop: 10 },
-  line: { flex: 1, width: 2, marginTop: 3, marginBottom: -7, borderRadius: 1, backgroundColor: theme.colors.separator },
+  line: {
+    flex: 1,
+    width: 2,
+    marginTop: 3,
+    marginBottom: -7,
+    borderRadius: 1,
+    backgroundColor: theme.colors.separator,
+  },
   texts: { flex: 1, paddingVertical: 6 },
   linkIcon: { paddingTop: 16 },
 }));

@@ -87,7 +87,10 @@ export function FixSection({ cve }: CveProps): ReactElement {
     <View style={styles.section}>
       {follows.slice(0, MAX_STATUS_COUNT).map((follow, index) => (
         <Touchable key={follow.id} onPress={() => openProduct(follow.id)} style={styles.follow}>
-          <StatusLine status={describeFollowStatus(follow)} deadline={index === 0 ? deadline : undefined} />
+          <StatusLine
+            status={describeFollowStatus(follow)}
+            deadline={index === 0 ? deadline : undefined}
+          />
         </Touchable>
       ))}
       {follows.length === 0 && (hasRecord || cve.kev) && (

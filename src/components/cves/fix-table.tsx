@@ -34,7 +34,14 @@ function VersionRow({ row }: { row: FixRow }): ReactElement {
           Not stated
         </Text>
       ) : (
-        <Text variant="caption" typeface="mono" weight="semibold" color="accent" align="right" style={styles.fix}>
+        <Text
+          variant="caption"
+          typeface="mono"
+          weight="semibold"
+          color="accent"
+          align="right"
+          style={styles.fix}
+        >
           {row.fixedVersion}
         </Text>
       )}
@@ -42,7 +49,11 @@ function VersionRow({ row }: { row: FixRow }): ReactElement {
   );
 }
 
-function ProductRows({ group: { productId, productName, rows } }: { group: FixGroup }): ReactElement {
+function ProductRows({
+  group: { productId, productName, rows },
+}: {
+  group: FixGroup;
+}): ReactElement {
   return (
     <Touchable
       aria-label={`${productName}: ${rows.map(describeRow).join("; ")}`}
@@ -68,7 +79,9 @@ export function FixTable({ rows }: { rows: FixRow[] }): ReactElement {
   const { visibleItems, disclosure } = useFoldedList(
     rows,
     Math.max(FOLDED_ROW_COUNT, rows.filter(({ isMatch }) => isMatch).length),
-    productCount > FOLDED_ROW_COUNT ? `Show all ${productCount} products` : `Show all ${rows.length} version ranges`,
+    productCount > FOLDED_ROW_COUNT
+      ? `Show all ${productCount} products`
+      : `Show all ${rows.length} version ranges`,
   );
   return (
     <View>
@@ -101,7 +114,13 @@ const styles = StyleSheet.create((theme) => ({
     borderBottomColor: theme.colors.separator,
   },
   group: { minHeight: theme.minTouchSize, paddingTop: 8 },
-  product: { flexDirection: "row", alignItems: "center", gap: 2, paddingHorizontal: ROW_INSET, paddingBottom: 1 },
+  product: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 2,
+    paddingHorizontal: ROW_INSET,
+    paddingBottom: 1,
+  },
   productName: { flexShrink: 1 },
   versionRow: { paddingHorizontal: ROW_INSET, paddingVertical: 4 },
   matchingRow: {

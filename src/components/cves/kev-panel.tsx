@@ -24,7 +24,13 @@ function KevLinks({ links }: { links: Cve["kevLinks"] }): ReactElement {
   return (
     <View style={styles.links}>
       {links.map(({ url, label }) => (
-        <Touchable key={url} role="link" aria-label={label} onPress={() => openLink(url)} style={styles.link}>
+        <Touchable
+          key={url}
+          role="link"
+          aria-label={label}
+          onPress={() => openLink(url)}
+          style={styles.link}
+        >
           <Text variant="caption" weight="medium" numberOfLines={1} style={styles.linkLabel}>
             {label}
           </Text>
@@ -73,10 +79,16 @@ export function KevPanel({ cve }: KevPanelProps): ReactElement {
         ))}
       </View>
       {kevLinks.length > 0 && <KevLinks links={kevLinks} />}
-      {instruction !== "" && (!isLong || isExpanded) && <Text variant="callout">{instruction}</Text>}
+      {instruction !== "" && (!isLong || isExpanded) && (
+        <Text variant="callout">{instruction}</Text>
+      )}
       {isLong && (
         <View style={styles.disclosure}>
-          <DisclosureButton label="CISA's required action" isExpanded={isExpanded} onChange={setIsExpanded} />
+          <DisclosureButton
+            label="CISA's required action"
+            isExpanded={isExpanded}
+            onChange={setIsExpanded}
+          />
         </View>
       )}
     </View>
@@ -94,7 +106,13 @@ const styles = StyleSheet.create((theme) => ({
   title: { flexDirection: "row", alignItems: "center", gap: 4 },
   facts: { flexDirection: "row", flexWrap: "wrap", columnGap: 20, rowGap: 6 },
   links: { flexDirection: "row", flexWrap: "wrap", columnGap: 16, marginVertical: -8 },
-  link: { flexDirection: "row", alignItems: "center", gap: 4, minHeight: theme.minTouchSize, maxWidth: "100%" },
+  link: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    minHeight: theme.minTouchSize,
+    maxWidth: "100%",
+  },
   linkLabel: { flexShrink: 1, textDecorationLine: "underline" },
   disclosure: { marginTop: -8, marginBottom: -10 },
 }));

@@ -22,7 +22,11 @@ export function FoldedText({ text, lineCount, label }: FoldedTextProps): ReactEl
   const isFolded = isLong && !isExpanded;
   return (
     <View>
-      <Text variant="callout" numberOfLines={isFolded ? lineCount : undefined} selectable={!isFolded}>
+      <Text
+        variant="callout"
+        numberOfLines={isFolded ? lineCount : undefined}
+        selectable={!isFolded}
+      >
         {isFolded ? text.replaceAll(/\n+/g, "\n") : text}
       </Text>
       {isLong && (

@@ -9,7 +9,11 @@ interface FoldedList<Item> {
 }
 
 /** Shows the first `foldedCount` of `items` until asked. A button never hides a single item. */
-export function useFoldedList<Item>(items: Item[], foldedCount: number, label: string): FoldedList<Item> {
+export function useFoldedList<Item>(
+  items: Item[],
+  foldedCount: number,
+  label: string,
+): FoldedList<Item> {
   const [isExpanded, setIsExpanded] = useState(false);
   if (items.length <= foldedCount + 1) return { visibleItems: items, disclosure: null };
   return {

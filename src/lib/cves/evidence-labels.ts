@@ -9,7 +9,10 @@ import { formatCvss, formatEpss } from "@/lib/format/scores";
 type TimelineEvent = Schemas["TimelineEvent"];
 
 /** Each kind of exploit evidence is also a kind of event. */
-export const EVENT_APPEARANCES: Record<TimelineEvent["kind"], { icon: IconName; tone: Tone; title: string }> = {
+export const EVENT_APPEARANCES: Record<
+  TimelineEvent["kind"],
+  { icon: IconName; tone: Tone; title: string }
+> = {
   kev_listing: { icon: "exploited", tone: "critical", title: "Added to KEV" },
   ssvc_active: { icon: "exploited", tone: "critical", title: "CISA reports attacks" },
   metasploit_module: { icon: "exploit", tone: "high", title: "Metasploit module" },
@@ -41,7 +44,9 @@ export function formatEventTitle(event: TimelineEvent): string {
 export function formatEventDetail(event: TimelineEvent, now: Date): string {
   const { kind, date, isFirstSeen, label, score } = event;
   const dateText =
-    date === null ? "Date unknown" : `${isFirstSeen ? "First seen " : ""}${formatShortDate(date, now)}`;
+    date === null
+      ? "Date unknown"
+      : `${isFirstSeen ? "First seen " : ""}${formatShortDate(date, now)}`;
   const fact = kind === "published" ? score !== null && `CVSS ${formatCvss(score)}` : label;
   return compact([dateText, fact]).join(" · ");
 }

@@ -18,12 +18,19 @@ export function describeFollowStatus(follow: CveFollow): FixStatus {
   }
   switch (versionStatus) {
     case "affected": {
-      const detail = fixedVersion ? `Update ${name} to ${fixedVersion}` : `No fix is stated for this ${name} version`;
+      const detail = fixedVersion
+        ? `Update ${name} to ${fixedVersion}`
+        : `No fix is stated for this ${name} version`;
       return { icon: "error", tone: "critical", title: `Your ${version} is affected`, detail };
     }
     case "not_listed": {
       const title = `Your ${version} isn't listed as affected`;
-      return { icon: "checkCircle", tone: "accent", title, detail: `${name}, as the record stands today` };
+      return {
+        icon: "checkCircle",
+        tone: "accent",
+        title,
+        detail: `${name}, as the record stands today`,
+      };
     }
     case "unknown": {
       const detail = `The record doesn't settle it for ${name}`;

@@ -3,7 +3,10 @@ import { range } from "es-toolkit";
 import type { AffectedData, CveRecord } from "../../../src/features/cves/cve-record.ts";
 import { PRODUCTS, type SampleProduct } from "./products.ts";
 
-function buildAffected({ vendor, product }: SampleProduct, versions: AffectedData["versions"]): AffectedData {
+function buildAffected(
+  { vendor, product }: SampleProduct,
+  versions: AffectedData["versions"],
+): AffectedData {
   return {
     vendor,
     product,
@@ -31,8 +34,16 @@ export const FEATURED_RECORDS = {
     workarounds: ["Turn off the web portal, or limit it to addresses that you trust."],
     references: [
       { url: "https://security.norvane.example/advisories/CVE-2026-900101", tags: [] },
-      { url: "https://downloads.norvane.example/gateway/10.2.9", name: "Gateway 10.2.9", tags: ["patch"] },
-      { url: "https://docs.norvane.example/restrict-the-portal", name: "Restricting the web portal", tags: ["mitigation"] },
+      {
+        url: "https://downloads.norvane.example/gateway/10.2.9",
+        name: "Gateway 10.2.9",
+        tags: ["patch"],
+      },
+      {
+        url: "https://docs.norvane.example/restrict-the-portal",
+        name: "Restricting the web portal",
+        tags: ["mitigation"],
+      },
       { url: "https://research.example/norvane-portal-to-root", tags: ["exploit"] },
       { url: "https://lists.example/security/2026/114", tags: ["mailing-list"] },
       { url: "https://forum.example/removed-thread", tags: ["broken-link"] },

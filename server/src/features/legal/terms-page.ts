@@ -1,6 +1,6 @@
 import { renderPage } from "../../http/html-page.ts";
-import { html } from "../../lib/html.ts";
 import { CVE_NOTICE, NVD_NOTICE } from "../../lib/data-notices.ts";
+import { html } from "../../lib/html.ts";
 
 export function renderTermsPage(contactEmail: string): string {
   return renderPage(
@@ -30,7 +30,8 @@ export function renderTermsPage(contactEmail: string): string {
       <p>
         Articles belong to their publishers. ${NVD_NOTICE} EPSS scores come from
         <a href="https://www.first.org/epss">FIRST</a>, and the Known Exploited Vulnerabilities
-        catalogue from CISA. The list of exploit modules comes from Rapid7's Metasploit Framework, under the BSD-3-Clause licence.
+        catalogue from CISA. The list of exploit modules comes from Rapid7's Metasploit Framework,
+        under the BSD-3-Clause licence.
       </p>
       <p>CVE records come from the CVE List. ${CVE_NOTICE}</p>
       <h2>Liability</h2>

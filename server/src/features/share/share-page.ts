@@ -2,8 +2,8 @@ import { compact } from "es-toolkit";
 
 import type { Config } from "../../config.ts";
 import { renderPage } from "../../http/html-page.ts";
-import { type Html, html } from "../../lib/html.ts";
 import { CVE_NOTICE, NVD_NOTICE } from "../../lib/data-notices.ts";
+import { type Html, html } from "../../lib/html.ts";
 import { truncateText } from "../../lib/plain-text.ts";
 import { type Severity, SEVERITY_LABELS } from "../../lib/severity.ts";
 import { buildShareUrl, type ShareTarget } from "../../lib/share-url.ts";

@@ -66,7 +66,14 @@ describe("a title from the product and weakness", () => {
   });
 
   it("names a distribution's package, not the distribution", () => {
-    const affected = [{ vendor: "Red Hat", product: "Red Hat Enterprise Linux 10", packageName: "quilld", versions: [] }];
+    const affected = [
+      {
+        vendor: "Red Hat",
+        product: "Red Hat Enterprise Linux 10",
+        packageName: "quilld",
+        versions: [],
+      },
+    ];
 
     expect(getHeadline("", "", { affected })).toBe("quilld: SQL injection");
   });
@@ -83,7 +90,10 @@ describe("a title from the product and weakness", () => {
   });
 
   it.each([
-    ["The issue was addressed with more checks. An app may read notes.", "Quillpad: An app may read notes"],
+    [
+      "The issue was addressed with more checks. An app may read notes.",
+      "Quillpad: An app may read notes",
+    ],
     ["Quillpad has a use-after-free.", "Quillpad: use after free"],
     ["Quillpad lets a local user gain root privileges.", "Quillpad: privilege escalation"],
     ["Quillpad before 2.1 keeps deleted notes. They stay on disk.", "Quillpad keeps deleted notes"],

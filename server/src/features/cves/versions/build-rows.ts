@@ -13,9 +13,9 @@ import {
   type VersionRange,
 } from "./version-range.ts";
 
-export type Row = Omit<Fix, "productId" | "productName" | "release">;
+type Row = Omit<Fix, "productId" | "productName" | "release">;
 
-export const UNSTATED_RANGE = "Versions not stated";
+const UNSTATED_RANGE = "Versions not stated";
 
 const MAX_LIST_LENGTH = 4;
 
@@ -96,19 +96,21 @@ export function compareNewestFirst(left: Row, right: Row): number {
  * Apple lists "before 15.8.4" and "before 26.7.4" for two major versions. The second then starts
  * after the branch that the first fixes.
  */
-function excludeOlderMajors(
-  { range, qualifier }: Statement,
-  statements: Statement[],
-): VersionRange | null {
+function excludeOlderMajors({ range }: Statement, statements: Statement[]): VersionRange | null {
   if (!range?.before || getStart(range)) return range;
   const major = getMajor(range.before);
   const olderFixes = statements.flatMap((other) => {
     const fix = other.fixedVersion !== undefined && other.range?.before;
-    const isOlderMajor = fix && other.qualifier === qualifier && getMajor(fix) < major;
+    const isOlderMajor = fix && getMajor(fix) < major;
     return isOlderMajor && !other.range?.first ? fix : [];
   });
   const previousFix = olderFixes.sort(compareParsedVersions).at(-1);
   return previousFix ? { ...range, after: getBranch(previousFix) } : range;
+}
+
+/** The prefix keeps a published name such as `constructor` from being an inherited key. */
+function toQualifierKey({ qualifier = "" }: Statement): string {
+  return `qualifier ${qualifier}`;
 }
 
 function listQualifiers(statements: Statement[]): string[] {
@@ -122,11 +124,16 @@ export function buildRows(listing: Listing): Row[] {
     ({ range, label }) => range !== null || label !== undefined,
   );
   const statements = stated.length > 0 ? dropCoveredStatements(stated) : unstated;
+  const statementsByQualifier = groupBy(statements, toQualifierKey);
   const qualifierCount = listQualifiers(statements).length;
   const rows = groupStatements(statements).map(({ text, statements: members }): Row => {
     const qualifiers = listQualifiers(members);
     const isQualified = qualifiers.length < qualifierCount && !qualifiers.includes("");
-    const ranges = compact(members.map((member) => excludeOlderMajors(member, statements)));
+    const ranges = compact(
+      members.map((member) =>
+        excludeOlderMajors(member, statementsByQualifier[toQualifierKey(member)] ?? []),
+      ),
+    );
     return {
       affectedRange: isQualified ? `${text} (${formatList(qualifiers)})` : text,
       fixedVersion: members[0]?.fixedVersion ?? null,

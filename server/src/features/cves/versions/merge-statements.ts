@@ -46,12 +46,11 @@ function isNamedAffected(statements: Statement[], version: Version): boolean {
 
 /** Removes each fixed version that another of one source's `statements` calls affected. */
 export function dropContradictedFixes(statements: Statement[]): Statement[] {
+  const namingStatements = statements.filter(({ range }) => range?.last);
   return statements.map((statement) => {
     const fix = parseFix(statement);
     if (fix === null) return statement;
-    const others = statements.filter(
-      ({ range, qualifier }) => range?.last && qualifier === statement.qualifier,
-    );
+    const others = namingStatements.filter(({ qualifier }) => qualifier === statement.qualifier);
     return isNamedAffected(others, fix) ? { ...statement, fixedVersion: undefined } : statement;
   });
 }

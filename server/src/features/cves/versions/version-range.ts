@@ -13,7 +13,7 @@ export interface VersionRange {
   before?: Version;
 }
 
-export type Containment = "inside" | "outside" | "uncertain";
+type Containment = "inside" | "outside" | "uncertain";
 
 /** People leave these out of a version, so `22.7` may be any `22.7R…`. */
 const OMITTED_TAGS = new Set([BUILD_TAG, "r", "u"]);

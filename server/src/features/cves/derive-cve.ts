@@ -30,6 +30,8 @@ export interface CveInputs {
   /** The row with its current KEV columns. Without `record`, it keeps what a record would give. */
   cve: CveRow;
   record: CveRecord | null;
+  /** Keeps the stored `fixedVersion`, which takes as long to compute as all the other columns. */
+  defersFixes?: boolean;
 }
 
 /** The row of a CVE that nothing is known about. */
@@ -70,12 +72,12 @@ function deriveRecordColumns(
  * Computes every column that follows from a CVE's inputs. It is the only place that does, whichever
  * input changed.
  */
-export function deriveCve({ cve, record }: CveInputs): CveRow {
+export function deriveCve({ cve, record, defersFixes }: CveInputs): CveRow {
   const products = deriveProducts(cve, record);
   const row = { ...cve, ...(record && deriveRecordColumns(cve, record, products)) };
   return {
     ...row,
-    fixedVersion: findOnlyFixedVersion(row, record),
+    fixedVersion: defersFixes ? cve.fixedVersion : findOnlyFixedVersion(row, record),
     exploitation: listExploitEvidence(cve, record)[0]?.level ?? "none",
     products: mergeProducts(products).map(({ id, name, vendor }) => ({ id, name, vendor })),
   };

@@ -40,10 +40,10 @@ async function loadDrafts(tx: Transaction, cveIds: string[]): Promise<(id: strin
   };
 }
 
-function deriveWrites(drafts: CveDraft[]): Promise<CveWrite[]> {
+function deriveWrites(drafts: CveDraft[], { defersFixes }: WriteOptions): Promise<CveWrite[]> {
   return mapInSlices(drafts, ({ previous, cve, copies }) => {
     const record = mergeRecords(copies);
-    return { previous, record, current: deriveCve({ cve, record }) };
+    return { previous, record, current: deriveCve({ cve, record, defersFixes }) };
   });
 }
 
@@ -73,7 +73,7 @@ export async function refreshCves(
 ): Promise<void> {
   for (const batchIds of chunk(cveIds, BATCH_SIZE)) {
     const getDraft = await loadDrafts(tx, batchIds);
-    await writeCves(context, tx, await deriveWrites(batchIds.map(getDraft)), options);
+    await writeCves(context, tx, await deriveWrites(batchIds.map(getDraft), options), options);
   }
 }
 
@@ -93,7 +93,7 @@ export async function saveCves(
           return { ...draft, cve: { ...draft.cve, ...update } };
         })
         .filter(({ previous, cve }) => !isEqual(previous, cve));
-      await writeCves(context, tx, await deriveWrites(drafts), options);
+      await writeCves(context, tx, await deriveWrites(drafts, options), options);
     });
   }
 }
@@ -136,7 +136,7 @@ async function saveRecordBatch(
   // The database stores the records while the rows are derived.
   const [, writes] = await Promise.all([
     upsertRows(tx, cveRecords, ["cveId", "origin"], recordRows),
-    deriveWrites(drafts),
+    deriveWrites(drafts, options),
   ]);
   await writeCves(context, tx, writes, options);
   const writtenRowsById = new Map(writes.map(({ current }) => [current.id, current]));

@@ -6,7 +6,7 @@ import { isHistoryQuery, setUpNvdHost } from "../../../../test/nvd-host.ts";
 import { takeItemChanges } from "../../../../test/test-items.ts";
 import { setUpTestServer } from "../../../../test/test-server.ts";
 import { createTestUser } from "../../../../test/test-users.ts";
-import { cveRecords } from "../../cves/tables.ts";
+import { cveRecords, cves } from "../../cves/tables.ts";
 import { cveProducts } from "../../follows/tables.ts";
 import { requestVersion, runDuePasses } from "../../items/reclassification.ts";
 import { CVE_RECLASSIFICATION } from "../reclassify-cves.ts";
@@ -118,6 +118,7 @@ describe("the history load", () => {
       expect(await server.context.db.select().from(cveProducts)).toMatchObject([
         { fixes: [{ fixedVersion: "1.4" }] },
       ]);
+      expect(await server.context.db.select().from(cves)).toMatchObject([{ fixedVersion: "1.4" }]);
     });
   });
 

@@ -33,6 +33,7 @@ it("lists an active source as pending before its first poll", async () => {
       type: "industry",
       feedKind: "rss",
       homepage: null,
+      publishesItems: true,
       status: "pending",
       lastFetchedAt: null,
       lastSuccessAt: null,

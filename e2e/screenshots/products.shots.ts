@@ -80,6 +80,21 @@ test("a followed product", async ({ page, signInAs }) => {
   await captureWithText(page, /^Enter it in full/, "product-version");
 });
 
+test("a long name and version", async ({ page, signInAs }) => {
+  const name = "Contact Form, Survey and Payment Builder for Enterprise Portals ".repeat(3).trim();
+  await page.route(new RegExp(`^${API_URL}/(me/products|products/fortios)$`), async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text())
+      .replaceAll("FortiOS", name)
+      .replaceAll("7.4.2", "7.4.2-build2571-GA.M.240312");
+    await route.fulfill({ response, body });
+  });
+  await signInAs("Pro", "/products");
+  await captureWithText(page, name, "products-long", 1200);
+  await page.goto("/products/fortios");
+  await captureWithText(page, /in 12 months$/, "product-long");
+});
+
 test("a product's other states", async ({ page, signInAs }) => {
   await signInAs("Free", "/products/ivanti-connect-secure");
   await captureWithText(page, /in 12 months$/, "product-unfollowed");

@@ -17,8 +17,7 @@ const FIGURES: { key: keyof FollowSummary; label: string; color: ColorName }[] =
 
 export function FollowSummaryCard({ follows }: { follows: FollowedProduct[] }): ReactElement {
   const summary = summariseFollows(follows);
-  const activeCount = follows.filter(({ isBeyondLimit }) => !isBeyondLimit).length;
-  const caption = `Your ${formatCount(activeCount, "product")} in the last 12 months`;
+  const caption = `Your ${formatCount(follows.length, "product")} in the last 12 months`;
   const figureTexts = FIGURES.map(({ key, label }) => `${label} ${summary[key]}`);
   return (
     <Card accessible aria-label={`${caption}: ${figureTexts.join(", ")}`} style={styles.card}>

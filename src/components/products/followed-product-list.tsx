@@ -15,13 +15,14 @@ import { Text } from "@/components/ui/text";
 import { useFollowList } from "@/hooks/products/use-follow-list";
 import { useConfirmUnfollow } from "@/hooks/products/use-follow-mutations";
 import type { FollowList } from "@/lib/api/types";
+import { listActiveFollows } from "@/lib/products/active-follows";
 import { sortFollows } from "@/lib/products/follow-summary";
 
 function FollowListOverview({ list }: { list: FollowList }): ReactElement {
   const counter = [list.items.length, list.limit].map((count) => count.toLocaleString("en"));
   return (
     <>
-      <FollowSummaryCard follows={list.items} />
+      <FollowSummaryCard follows={listActiveFollows(list)} />
       <LatestProductItems />
       <View style={styles.heading}>
         <SectionHeading

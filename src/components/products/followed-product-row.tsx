@@ -12,6 +12,9 @@ import { useVersionCheck } from "@/hooks/products/use-product";
 import type { FollowedProduct } from "@/lib/api/types";
 import { describeFollow } from "@/lib/products/product-labels";
 
+/** Each row's check is a request of its own, so it is not repeated on every visit to the tab. */
+const CHECK_STALE_TIME_MS = 5 * 60_000;
+
 /** Below this width, in points at the default text size, the badge has a flame for its word. */
 const MIN_WIDE_WIDTH = 360;
 
@@ -22,7 +25,7 @@ interface FollowedProductRowProps {
 
 export function FollowedProductRow({ follow, onUnfollow }: FollowedProductRowProps): ReactElement {
   const { id, name, version, isBeyondLimit, recentExploitedCount } = follow;
-  const { data: check } = useVersionCheck(id, isBeyondLimit ? null : version);
+  const { data: check } = useVersionCheck(id, isBeyondLimit ? null : version, CHECK_STALE_TIME_MS);
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDE_WIDTH;
   const subtitle = describeFollow(follow, check);

@@ -10,6 +10,7 @@ import {
 import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
 import { cursorPagination, type Page } from "@/lib/api/pagination";
+import { STALE_TIME_MS } from "@/lib/api/query-client";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { ItemSummary, ProductCve, ProductDetail, VersionCheck } from "@/lib/api/types";
 
@@ -28,7 +29,11 @@ export function useProduct(id: string): UseQueryResult<ProductDetail> {
 }
 
 /** Counts a product's CVEs by their status for `version`. Without one, it fetches nothing. */
-export function useVersionCheck(id: string, version: string | null): UseQueryResult<VersionCheck> {
+export function useVersionCheck(
+  id: string,
+  version: string | null,
+  staleTime: number = STALE_TIME_MS,
+): UseQueryResult<VersionCheck> {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.products.versionCheck(id, version),
@@ -38,6 +43,7 @@ export function useVersionCheck(id: string, version: string | null): UseQueryRes
           return unwrapData(api.GET("/products/{id}/version-check", { params, signal }));
         }
       : skipToken,
+    staleTime,
   });
 }
 

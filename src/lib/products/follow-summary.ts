@@ -9,8 +9,7 @@ export interface FollowSummary {
 }
 
 /** It counts products and not CVEs, because one CVE can name several of them. */
-export function summariseFollows(follows: FollowedProduct[]): FollowSummary {
-  const activeFollows = follows.filter(({ isBeyondLimit }) => !isBeyondLimit);
+export function summariseFollows(activeFollows: FollowedProduct[]): FollowSummary {
   const exploitedCount = activeFollows.filter((follow) => follow.recentExploitedCount > 0).length;
   const withoutCvesCount = activeFollows.filter((follow) => follow.recentCveCount === 0).length;
   return {

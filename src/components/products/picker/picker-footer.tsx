@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -56,14 +56,20 @@ export function PickerFooter({ choices, followList, onFinish }: PickerFooterProp
 
   return (
     <View style={styles.footer(insets.bottom)}>
-      {excessChoices.length > 0 && (
-        <FollowLimitBanner
-          title={`Your plan follows ${followList.limit.toLocaleString("en")}`}
-          message={describeExcess(excessChoices)}
-        />
-      )}
-      {fittingChoices.length > 0 && (
-        <RuleOfferRow offer={offer} productIds={fittingChoices.map(({ id }) => id)} />
+      {choices.length > 0 && (
+        <ScrollView alwaysBounceVertical={false} style={styles.scroller}>
+          <View style={styles.notices}>
+            {excessChoices.length > 0 && (
+              <FollowLimitBanner
+                title={`Your plan follows ${followList.limit.toLocaleString("en")}`}
+                message={describeExcess(excessChoices)}
+              />
+            )}
+            {fittingChoices.length > 0 && (
+              <RuleOfferRow offer={offer} productIds={fittingChoices.map(({ id }) => id)} />
+            )}
+          </View>
+        </ScrollView>
       )}
       <Button
         label={formatFollowAction(fittingChoices.length, choices.length)}
@@ -75,7 +81,10 @@ export function PickerFooter({ choices, followList, onFinish }: PickerFooterProp
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
+  // Large text must leave room for the products above.
+  scroller: { flexGrow: 0, maxHeight: runtime.screen.height * 0.35 },
+  notices: { gap: theme.spacing.cardGap },
   footer: (bottomInset: number) => ({
     gap: theme.spacing.cardGap,
     paddingHorizontal: theme.spacing.gutter,

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { FollowListNotices } from "@/components/products/follow-list-notices";
 import { FollowSummaryCard } from "@/components/products/follow-summary-card";
 import { FollowedProductRow } from "@/components/products/followed-product-row";
-import { LatestProductItems } from "@/components/products/latest-product-items";
+import { LatestProductItem } from "@/components/products/latest-product-item";
 import { ProductsEmptyState } from "@/components/products/products-empty-state";
 import { ListSkeleton } from "@/components/settings/list-skeleton";
 import { QueryList } from "@/components/ui/query-list";
@@ -23,7 +23,7 @@ function FollowListOverview({ list }: { list: FollowList }): ReactElement {
   return (
     <>
       <FollowSummaryCard follows={listActiveFollows(list)} />
-      <LatestProductItems />
+      <LatestProductItem />
       <View style={styles.heading}>
         <SectionHeading
           title="Following"

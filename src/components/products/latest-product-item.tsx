@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 
 import { ItemCard } from "@/components/items/item-card";
 import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
@@ -15,18 +14,14 @@ import { useFeed } from "@/hooks/items/use-feed";
 import { useSeriousSeverities } from "@/hooks/products/use-serious-severities";
 import { getErrorMessage } from "@/lib/api/errors";
 
-const ITEM_COUNT = 2;
-
-/** The newest serious items of the My products feed, and the way to the rest. */
-export function LatestProductItems(): ReactElement {
+/** The newest serious item of the My products feed, and the way to the rest. */
+export function LatestProductItem(): ReactElement {
   const severities = useSeriousSeverities();
   const severityLabels = severities.map((severity) => SEVERITY_LABELS[severity]);
   const { query, items } = useFeed("my_products", severities);
 
-  function renderItems(): ReactElement | ReactElement[] {
-    if (items?.length) {
-      return items.slice(0, ITEM_COUNT).map((item) => <ItemCard key={item.id} item={item} />);
-    }
+  function renderItem(): ReactElement {
+    if (items?.[0]) return <ItemCard item={items[0]} />;
     if (query.isPending) {
       return (
         <SkeletonGroup>
@@ -42,7 +37,7 @@ export function LatestProductItems(): ReactElement {
           <ListRow
             icon="refresh"
             iconTone="high"
-            title="These didn't load. Try again"
+            title="This didn't load. Try again"
             subtitle={getErrorMessage(query.error)}
             hasChevron={false}
             onPress={() => void query.refetch()}
@@ -66,9 +61,7 @@ export function LatestProductItems(): ReactElement {
           />
         }
       />
-      <View style={styles.items}>{renderItems()}</View>
+      {renderItem()}
     </View>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({ items: { gap: theme.spacing.cardGap } }));

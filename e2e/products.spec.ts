@@ -19,6 +19,7 @@ async function submitSignUp(page: Page): Promise<void> {
 
 test("a product picked at sign-up leads to a push that names it", async ({ page }) => {
   const title = `Heap overflow in portal ${randomUUID().slice(0, 8)}`;
+  const meResponse = page.waitForResponse((response) => response.url().endsWith("/me"));
   const registration = page.waitForResponse((response) => response.url().endsWith("/devices"));
   await submitSignUp(page);
   await page.getByRole("searchbox").fill("fortigate");
@@ -26,6 +27,7 @@ test("a product picked at sign-up leads to a push that names it", async ({ page 
   await clickButton(page, "Follow 1 product");
   await expect(page).toHaveURL("/products");
   await registration;
+  const { id: userId } = await (await meResponse).json();
 
   await publishCve({
     vendor: "Fortinet",
@@ -37,6 +39,7 @@ test("a product picked at sign-up leads to a push that names it", async ({ page 
 
   const getPushTexts = async () =>
     (await getDevState()).pushes
+      .filter((push) => push.userId === userId)
       .map((push) => `${push.title} ${push.body}`)
       .filter((text) => text.includes(title));
   await expect

@@ -21,6 +21,16 @@ describe("findArticleProducts", () => {
     ["Notepad++ vulnerability allows hijacking", ["notepad-plus-plus"]],
     ["Hackers exploit FortiOS flaw to wipe ESXi", ["fortios"]],
     ["Veeam Agent flaw gives SYSTEM rights on Windows", ["veeam-agent"]],
+    ["VMware closes a flaw in Workstation and Fusion", ["vmware-workstation", "vmware-fusion"]],
+    ["Zyxel fixes a flaw in nine switches", ["zyxel-switches"]],
+    ["SonicWall patches Secure Mobile Access (SMA) 1000 flaw", ["sonicwall-sma-1000"]],
+    ["TeamViewer Linux flaw gives root", ["teamviewer"]],
+    ["Agency breached via Windows zero-day", ["windows"]],
+    ["Joomla warns of a critical flaw", ["joomla"]],
+    ["Okta spots attacks on a Tomcat flaw", ["tomcat"]],
+    ["Backdoored Langflow release steals keys", ["langflow"]],
+    ["Redis2Shell exploitation grows", ["redis"]],
+    ["Java4Shell flaw is exploited in Keycloak", ["keycloak"]],
   ])("finds the products of: %s", (title, expectedIds) => {
     expect(findIds(title)).toEqual(expectedIds);
   });
@@ -38,7 +48,11 @@ describe("findArticleProducts", () => {
     "A weak salt causes a flaw in password hashing",
     "Defenders Race To Patch A Router Flaw",
     "Ransomware wipes ESXi without exploiting a flaw",
-    "Redis2Shell flaw is a hoax",
+    "Workstation flaw lets guests escape",
+    "Widget for Windows flaw gives SYSTEM rights",
+    "Outlook bug hides the search box",
+    "Okta doubles its bug bounty for critical flaws",
+    "Internet Key Exchange flaw crashes gateways",
     "Notepad flaw opens links",
     "Confluence gets a new editor",
   ])("finds none in: %s", (title) => {
@@ -52,6 +66,11 @@ describe("findArticleProducts", () => {
 
   it("takes a product that a text about a flaw names with a version", () => {
     expect(findIds("A flaw is closed", "The change is in Tomcat 11.0.2.")).toEqual(["tomcat"]);
+  });
+
+  it("takes a platform that opens a title with a version", () => {
+    const ids = findIds("Firefox 150.1 is out", "It closes a flaw in libpng.");
+    expect(ids).toEqual(["firefox", "libpng"]);
   });
 
   it("ignores a sentence that denies the flaw", () => {

@@ -7,7 +7,7 @@ import {
   publishesAdvisories,
   STATEMENT_PATTERN,
 } from "./flaw-statements.ts";
-import { findByName, toVendorKey } from "./name-index.ts";
+import { findByName, isMadeBy } from "./name-index.ts";
 import {
   findMentions,
   FLAW_PATTERN,
@@ -28,6 +28,8 @@ const FLAW = buildGroupPattern("flawOrFix");
 const AFFECTED = buildGroupPattern("affected");
 const VERSION_PATTERN = /^ (?:version |v)?\d+\.\d/;
 const FLAW_OR_FIX_PATTERN = new RegExp(FLAW, "i");
+const THREAT_PATTERN = new RegExp(buildGroupPattern("threat"), "i");
+const NICKNAME_PATTERN = /\b([a-z]+)\d(?:shell|root)\b/gi;
 
 /** A word that can stand between a product's name and the flaw that it has. */
 const WORD = `(?: (?!${buildGroupPattern("clauseWord")})[^\\s,;:]+)`;
@@ -50,17 +52,23 @@ function isBesideFlaw({ textBefore, textAfter }: Mention): boolean {
   return FLAW_AFTER_PATTERN.test(textAfter) || FLAW_BEFORE_PATTERN.test(textBefore);
 }
 
+/** In the news, a security update without a flaw, or a bug without a threat, is a malfunction. */
+function reportsFlaw(text: string, isAdvisory: boolean): boolean {
+  if (isAdvisory) return FLAW_OR_FIX_PATTERN.test(text);
+  return FLAW_PATTERN.test(text) && THREAT_PATTERN.test(text);
+}
+
 /** Evidence short of `isBesideFlaw`, in the title of a text about a flaw. */
-function isImpliedByTitle(mention: Mention, title: string, isAdvisory: boolean): boolean {
+function isImpliedByTitle(mention: Mention): boolean {
   if (!hasPlatform(mention)) return true;
-  return mention.textBefore === "" && (isAdvisory || FLAW_PATTERN.test(title));
+  return mention.textBefore === "" && VERSION_PATTERN.test(mention.textAfter);
 }
 
 /** Evidence short of `isBesideFlaw`: a list ("These are affected: • Windows"), or a version. */
 function isImpliedBySentence(mention: Mention, sentence: string): boolean {
   if (mention.textBefore.endsWith("• ") && STATEMENT_PATTERN.test(sentence)) return true;
   if (hasPlatform(mention)) return false;
-  return FLAW_PATTERN.test(sentence) || VERSION_PATTERN.test(mention.textAfter);
+  return STATEMENT_PATTERN.test(sentence) || VERSION_PATTERN.test(mention.textAfter);
 }
 
 function selectProducts(
@@ -72,10 +80,11 @@ function selectProducts(
     .flatMap(({ products }) => products);
 }
 
-/** A source's `vendor` can be a product, as "Google Chrome" is. */
-function isMadeBy(product: CuratedProduct, vendor: string): boolean {
-  const vendorKey = toVendorKey(findByName("", vendor)?.vendor ?? vendor);
-  return [product.vendor, ...product.otherVendors].map(toVendorKey).includes(vendorKey);
+/** The products that a flaw is named after: "PHP2Shell". */
+function listNicknameProducts(text: string): CuratedProduct[] {
+  return [...text.matchAll(NICKNAME_PATTERN)].flatMap(
+    ([, name = ""]) => findByName("", name) ?? [],
+  );
 }
 
 /** A distribution's advisories name only the package. */
@@ -90,16 +99,14 @@ export function findArticleProducts(article: Article, publishers: Publisher[]): 
   const sentences = uniq([...listSentences(summary), ...flawStatements]);
   const text = [...listSentences(title), ...sentences].join("\n");
   const isAdvisory = publishers.some(publishesAdvisories);
-  // In the news, a security update without a flaw is one that broke something.
-  if (!(isAdvisory ? FLAW_OR_FIX_PATTERN : FLAW_PATTERN).test(text)) return [];
+  if (!reportsFlaw(text, isAdvisory)) return [];
 
   const vendors = publishers.flatMap(({ vendor }) => vendor ?? []);
   const vendorContext = [...vendors, text].join("\n");
-  const titleProducts = listSentences(title).flatMap((sentence) =>
-    selectProducts(findMentions(sentence, vendorContext), (mention) =>
-      isImpliedByTitle(mention, title, isAdvisory),
-    ),
+  const titleMentions = listSentences(title).flatMap((sentence) =>
+    findMentions(sentence, vendorContext),
   );
+  const titleProducts = selectProducts(titleMentions, isImpliedByTitle);
   const bodyProducts = sentences.flatMap((sentence) =>
     selectProducts(findMentions(sentence, vendorContext), (mention) =>
       isImpliedBySentence(mention, sentence),
@@ -109,5 +116,15 @@ export function findArticleProducts(article: Article, publishers: Publisher[]): 
   const relevantProducts = bodyProducts.filter((product) =>
     publishers.some(({ vendor }) => vendor === undefined || isMadeBy(product, vendor)),
   );
-  return uniq([...titleProducts, ...relevantProducts, ...listDistributions(vendors)]);
+  const statedProducts = [...titleProducts, ...relevantProducts];
+  // A platform that opens a title can be the reporter ("Cloudflare detects PHP flaw").
+  const subjectProducts = selectProducts(
+    titleMentions,
+    ({ textBefore }) => textBefore === "" && (isAdvisory || FLAW_PATTERN.test(title)),
+  );
+  const products =
+    statedProducts.length > 0
+      ? statedProducts
+      : [...subjectProducts, ...listNicknameProducts(text)];
+  return uniq([...products, ...listDistributions(vendors)]);
 }

@@ -101,3 +101,9 @@ export function findByPrefix(vendorKey: string, name: string): CuratedProduct | 
   const length = prefixLengths.find((count) => qualifiedPrefixes.has(key.slice(0, count)));
   return length === undefined ? undefined : qualifiedPrefixes.get(key.slice(0, length));
 }
+
+/** `vendor` can be a product's name, as a source's "Google Chrome" is. */
+export function isMadeBy(product: CuratedProduct, vendor: string): boolean {
+  const vendorKey = toVendorKey(findByName("", vendor)?.vendor ?? vendor);
+  return [product.vendor, ...product.otherVendors].map(toVendorKey).includes(vendorKey);
+}

@@ -1,8 +1,8 @@
 import { uniq } from "es-toolkit";
 
-import { buildTermIndex, findTermMatches, type TermMatch } from "../../lib/term-index.ts";
-import { CURATED_PRODUCTS, type CuratedProduct } from "./curated-products.ts";
-import { buildGroupPattern, isPluginHost, PRODUCT_TERMS } from "./product-terms.ts";
+import type { CuratedProduct } from "./curated-products.ts";
+import { findNames } from "./name-matches.ts";
+import { buildGroupPattern, isPlatform, isPluginHost } from "./product-terms.ts";
 
 /** Curated products that a sentence lists together, with the words on either side of the list. */
 export interface Mention {
@@ -11,25 +11,16 @@ export interface Mention {
   textAfter: string;
 }
 
-interface ProductTerm {
-  product: CuratedProduct;
-  term: string;
-  isCaseSensitive: boolean;
-  needsVendor: boolean;
-}
-
-type NameMatch = TermMatch & ProductTerm;
-
 const CONTEXT_LENGTH = 120;
 
-/** The "2Shell" of "PHP2Shell", which the term index reads as separate words. */
-const NICKNAME_END_PATTERN = /^\d+\p{L}/u;
 const LIST_GAP_PATTERN =
   /^(?: ?\([^()]{0,20}\)|\)| v?\d[\w.]*| software)*(?:,? (?:and|or|&) |, | ?[/•] ?| \(| )$/i;
 const TOOL_PATTERNS = buildRolePatterns("toolPrefix", "toolSuffix");
 const PLATFORM_PATTERNS = buildRolePatterns("platformPrefix", "platformSuffix");
 const FIX_FOR_PATTERN = new RegExp(`${buildGroupPattern("fix")} for (?:the |its )?$`, "i");
 const PLUGIN_SUFFIX_PATTERN = new RegExp(`^(?: [^\\s,]+){0,5} ${buildGroupPattern("plugin")}`, "i");
+const FLAW_NOUN_SUFFIX_PATTERN = new RegExp(`^ ${buildGroupPattern("flawNoun")}`, "i");
+const QUALIFIER_PATTERN = new RegExp(`${buildGroupPattern("qualifierPrefix")} $`, "i");
 export const FLAW_PATTERN = new RegExp(buildGroupPattern("flaw"), "i");
 
 function buildRolePatterns(
@@ -43,53 +34,6 @@ function buildRolePatterns(
     ),
     suffix: new RegExp(`^[ -]${buildGroupPattern(suffixGroup)}`, "i"),
   };
-}
-
-/** The term index ignores punctuation, which would make "Notepad++" and "Notepad" one term. */
-function replacePlusSigns(text: string): string {
-  return text.replaceAll("++", "pp");
-}
-
-function listProductTerms(product: CuratedProduct): ProductTerm[] {
-  const { caseSensitiveNames, namesThatNeedVendor, ignoredNames } = PRODUCT_TERMS;
-  const names = [product.name, ...product.aliases];
-  const editionNames = product.recordNames.filter((name) => !name.endsWith("*"));
-  const qualifiedNames = [product.vendor, ...product.otherVendors].flatMap((vendor) =>
-    [...names, ...editionNames].map((name) =>
-      name.startsWith(`${vendor} `) ? name : `${vendor} ${name}`,
-    ),
-  );
-  return [...names.filter((name) => !ignoredNames.has(name)), ...qualifiedNames].map((name) => {
-    const needsVendor = namesThatNeedVendor.has(name);
-    const isCaseSensitive = needsVendor || caseSensitiveNames.has(name);
-    const term = replacePlusSigns(isCaseSensitive ? name : name.toLowerCase());
-    return { product, term, isCaseSensitive, needsVendor };
-  });
-}
-
-const productTerms = new Map(
-  CURATED_PRODUCTS.flatMap(listProductTerms).map((productTerm) => [productTerm.term, productTerm]),
-);
-const termIndex = buildTermIndex(
-  Object.fromEntries([...productTerms.keys()].map((term) => [term, [term]])),
-);
-
-/** Of overlapping names, the first and longest counts: "Windows Server" hides "Windows". */
-function findNames(sentence: string, vendorContext: string): NameMatch[] {
-  const matches = findTermMatches(termIndex, replacePlusSigns(sentence)).toSorted(
-    (first, second) => first.start - second.start || second.end - first.end,
-  );
-  const names: NameMatch[] = [];
-  for (const match of matches) {
-    const productTerm = productTerms.get(match.groupName);
-    if (productTerm === undefined || match.start < (names.at(-1)?.end ?? 0)) continue;
-    if (productTerm.needsVendor && !vendorContext.includes(productTerm.product.vendor)) continue;
-    // The index also matches plurals, and "Defenders" or "Exchanges" is an ordinary word.
-    if (productTerm.isCaseSensitive && match.end - match.start > productTerm.term.length) continue;
-    if (NICKNAME_END_PATTERN.test(sentence.slice(match.end))) continue;
-    names.push({ ...match, ...productTerm });
-  }
-  return names;
 }
 
 /** `vendorContext` is searched for the vendors that some names need. */
@@ -113,10 +57,7 @@ export function findMentions(sentence: string, vendorContext: string): Mention[]
 }
 
 export function hasPlatform({ products }: Mention): boolean {
-  const { platformCategories, platformIds } = PRODUCT_TERMS;
-  return products.some(
-    ({ id, category }) => platformCategories.has(category) || platformIds.has(id),
-  );
+  return products.some(isPlatform);
 }
 
 /** True for "Jenkins Git plugin", but not for "WordPress flaw installs themes". */
@@ -129,6 +70,8 @@ function startsPluginName({ products, textAfter }: Mention): boolean {
 /** True where the name only describes something else: "on Windows", "Android malware". */
 export function isIncidental(mention: Mention): boolean {
   const { products, textBefore, textAfter } = mention;
+  // "via a Windows flaw" is a flaw of Windows, but "Agent for Windows flaw" is not.
+  if (FLAW_NOUN_SUFFIX_PATTERN.test(textAfter) && !QUALIFIER_PATTERN.test(textBefore)) return false;
   const { prefix, suffix } = hasPlatform(mention) ? PLATFORM_PATTERNS : TOOL_PATTERNS;
   if (prefix.test(textBefore) && !FIX_FOR_PATTERN.test(textBefore)) return true;
   if (products.every(({ hostId }) => hostId !== undefined) && textAfter.startsWith(" plugin")) {

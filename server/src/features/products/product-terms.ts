@@ -4,6 +4,7 @@ import { z } from "zod";
 import { readDataFile } from "../../lib/data-file.ts";
 import { listInflections } from "../../lib/term-index.ts";
 import { listTerms, termGroupsSchema } from "../../lib/term-rules.ts";
+import type { CuratedProduct } from "./curated-products.ts";
 
 const nameSetSchema = z
   .array(z.string())
@@ -18,6 +19,8 @@ export const PRODUCT_TERMS = readDataFile(
     namesThatNeedVendor: nameSetSchema,
     /** In a text, these count only directly after the vendor. */
     ignoredNames: nameSetSchema,
+    /** Names without their vendor prefix that are too general to count: "Tools" of "VMware Tools". */
+    ignoredShortNames: nameSetSchema,
     /** Texts often name these as where something runs or what an attacker uses. */
     platformCategories: nameSetSchema,
     platformIds: nameSetSchema,
@@ -30,6 +33,10 @@ export const PRODUCT_TERMS = readDataFile(
     groups: termGroupsSchema,
   }),
 );
+
+export function isPlatform({ id, category }: CuratedProduct): boolean {
+  return PRODUCT_TERMS.platformCategories.has(category) || PRODUCT_TERMS.platformIds.has(id);
+}
 
 export function isPluginHost(productId: string): boolean {
   return PRODUCT_TERMS.pluginHosts.some(({ id }) => id === productId);

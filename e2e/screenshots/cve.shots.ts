@@ -27,8 +27,8 @@ for (const [name, cveId] of Object.entries({
   "cve-no-fix": "CVE-2026-900103",
   "cve-many-products": "CVE-2026-900110",
 })) {
-  test(name, async ({ page, signInAs }) => {
-    await signInAs("Free", `/cves/${cveId}`);
+  test(name, async ({ page, signUp }) => {
+    await signUp(`/cves/${cveId}`);
     await captureLoadedScreen(page, name, 2400);
   });
 }

@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { useCve } from "@/hooks/cves/use-cve";
+import { useHasHeaderId } from "@/hooks/cves/use-has-header-id";
 import { useOfflineItems } from "@/hooks/items/use-offline-items";
 import { isUnknownIdError } from "@/lib/api/errors";
 
@@ -16,6 +17,7 @@ const RECORD_URL = "https://www.cve.org/CVERecord?id=";
 export default function CveScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: cve, error, refetch } = useCve(id);
+  const hasHeaderId = useHasHeaderId();
   // A stored item holds the records of only its worst CVEs.
   const isNamedByStoredItem = useOfflineItems().some((item) => item.cveIds.includes(id));
 
@@ -41,7 +43,12 @@ export default function CveScreen(): ReactElement {
   return (
     <>
       {/* A drag across the EPSS chart scrubs it; only a swipe from the edge goes back. */}
-      <Stack.Screen options={{ title: cve?.id ?? id, fullScreenGestureEnabled: false }} />
+      <Stack.Screen
+        options={{
+          title: hasHeaderId || !cve ? (cve?.id ?? id) : "",
+          fullScreenGestureEnabled: false,
+        }}
+      />
       {cve && (
         <LinkHeaderActions
           title={cve.id}

@@ -3,7 +3,6 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { FixTable } from "@/components/cves/fix-table";
-import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { FoldedText } from "@/components/ui/folded-text";
 import { Icon } from "@/components/ui/icon";
@@ -82,26 +81,20 @@ function AdvisoryButton({ cve }: CveProps): ReactElement | null {
 export function FixSection({ cve }: CveProps): ReactElement {
   const follows = useCveFollows(cve);
   const deadline = getKevDeadline(cve.kevDueDate, useNow())?.label;
-  const hasRecord = cve.publishedAt !== null;
   return (
     <View style={styles.section}>
       {follows.slice(0, MAX_STATUS_COUNT).map((follow, index) => (
         <Touchable key={follow.id} onPress={() => openProduct(follow.id)} style={styles.follow}>
           <StatusLine
             status={describeFollowStatus(follow)}
-            deadline={index === 0 ? deadline : undefined}
+            deadline={index === 0 && follow.versionStatus !== "not_listed" ? deadline : undefined}
           />
         </Touchable>
       ))}
-      {follows.length === 0 && (hasRecord || cve.kev) && (
-        <StatusLine status={describeFixStatus(cve)} deadline={deadline} />
-      )}
-      {!hasRecord && (
-        <Banner
-          tone="neutral"
-          icon="clock"
-          title="No record yet"
-          message="Sevline has nothing from the CVE List or NVD for this id. It may still be reserved. If a record arrives, it appears here."
+      {(follows.length === 0 || cve.publishedAt === null) && (
+        <StatusLine
+          status={describeFixStatus(cve)}
+          deadline={follows.length === 0 ? deadline : undefined}
         />
       )}
       {cve.fixes.length > 0 && <FixTable rows={listFixRows(cve.fixes, follows)} />}

@@ -8,9 +8,10 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useFoldedList } from "@/components/ui/use-folded-list";
 import { openProduct } from "@/hooks/products/open-product";
-import { groupFixRows, type FixGroup, type FixRow } from "@/lib/cves/fix-rows";
+import { countFoldedRows, groupFixRows, type FixGroup, type FixRow } from "@/lib/cves/fix-rows";
 
-const FOLDED_ROW_COUNT = 4;
+/** With more products than this, the button counts products instead of rows. */
+const FEW_PRODUCTS_COUNT = 4;
 const ROW_INSET = 8;
 
 function describeRow({ affectedRange, fixedVersion, isMatch }: FixRow): string {
@@ -78,8 +79,8 @@ export function FixTable({ rows }: { rows: FixRow[] }): ReactElement {
   const productCount = uniqBy(rows, ({ productId }) => productId).length;
   const { visibleItems, disclosure } = useFoldedList(
     rows,
-    Math.max(FOLDED_ROW_COUNT, rows.filter(({ isMatch }) => isMatch).length),
-    productCount > FOLDED_ROW_COUNT
+    countFoldedRows(rows),
+    productCount > FEW_PRODUCTS_COUNT
       ? `Show all ${productCount} products`
       : `Show all ${rows.length} version ranges`,
   );

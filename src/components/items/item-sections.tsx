@@ -37,8 +37,8 @@ export function ItemSections({ item }: ItemSectionsProps): ReactElement {
           message="Its CVE was rejected or its KEV listing removed, so this item has left the feed."
         />
       )}
-      {item.products.length > 0 && <ItemProducts item={item} />}
       {item.cveCount > 0 && <ItemCves item={item} />}
+      {item.products.length > 0 && <ItemProducts item={item} />}
       {item.frameworkMatches.length > 0 && <ItemFrameworks matches={item.frameworkMatches} />}
       {hasDashboard && item.frameworkMatches.length > 0 && <ItemAcknowledgement item={item} />}
       <ItemTags tagIds={item.tags} />

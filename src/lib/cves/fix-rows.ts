@@ -13,6 +13,8 @@ export interface FixGroup {
   rows: FixRow[];
 }
 
+const MAX_FOLDED_ROW_COUNT = 4;
+
 function isMatchingFix(fix: Cve["fixes"][number], follow: CveFollow): boolean {
   return (
     follow.versionStatus === "affected" &&
@@ -30,6 +32,14 @@ export function listFixRows(fixes: Cve["fixes"], follows: CveFollow[]): FixRow[]
     isMatch: follows.some((follow) => isMatchingFix(fix, follow)),
   }));
   return sortBy(rows, [({ isMatch }) => !isMatch, ({ productId }) => !followedIds.has(productId)]);
+}
+
+/** A folded table has the user's versions, and no second product if the first has several rows. */
+export function countFoldedRows(rows: FixRow[]): number {
+  const matchCount = rows.filter(({ isMatch }) => isMatch).length;
+  const firstProductCount = rows.filter(({ productId }) => productId === rows[0]?.productId).length;
+  const rowCount = firstProductCount > 1 ? firstProductCount : rows.length;
+  return Math.max(matchCount, Math.min(rowCount, MAX_FOLDED_ROW_COUNT));
 }
 
 /** Groups by product and release, in order of first appearance. */

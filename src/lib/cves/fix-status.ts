@@ -33,7 +33,7 @@ export function describeFollowStatus(follow: CveFollow): FixStatus {
       };
     }
     case "unknown": {
-      const detail = `The record doesn't settle it for ${name}`;
+      const detail = `Sevline can't tell. Check ${name} against the versions below`;
       return { icon: "help", tone: "medium", title: `Your ${version} may be affected`, detail };
     }
     case null: {
@@ -44,7 +44,12 @@ export function describeFollowStatus(follow: CveFollow): FixStatus {
 }
 
 /** A record that states no fixed version does not mean that the vendor has none. */
-export function describeFixStatus({ fixes, references, solution }: Cve): FixStatus {
+export function describeFixStatus({ publishedAt, fixes, references, solution }: Cve): FixStatus {
+  if (publishedAt === null) {
+    const detail =
+      "Sevline has nothing from the CVE List or NVD for this id. If a record arrives, it appears here.";
+    return { icon: "clock", tone: "neutral", title: "No record yet", detail };
+  }
   if (fixes.some(({ fixedVersion }) => fixedVersion !== null)) {
     return { icon: "checkCircle", tone: "accent", title: "Fix available" };
   }

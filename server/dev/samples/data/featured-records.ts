@@ -19,7 +19,6 @@ function buildAffected(
 export const FEATURED_RECORDS = {
   /** A fix for each supported branch, guidance, and a link of every kind. */
   complete: {
-    assigner: "Norvane",
     weaknessIds: ["CWE-78", "CWE-306"],
     affected: [
       buildAffected(PRODUCTS.gateway, [

@@ -24,7 +24,7 @@ test("25 results give a header and 25 rows", async () => {
   const { header, rows, headers } = await exportCsv();
 
   expect(header).toBe(
-    "\uFEFFpublishedAt,severity,title,source,cveIds,cvss,epss,kev,url,exploitation",
+    "\uFEFFpublishedAt,severity,title,source,cveIds,cvss,epss,kev,url",
   );
   expect(rows).toHaveLength(25);
   expect(headers).toMatchObject({
@@ -44,12 +44,11 @@ test("a row holds the item's values", async () => {
     cvssScore: 7.5,
     epss: 0.842,
     kev: true,
-    exploitation: "active",
     url: "https://news.example/a",
   });
 
   expect((await exportCsv()).rows).toEqual([
-    '2027-01-10T12:00:00.000Z,high,Faille détectée,"Example News, Example CERT",CVE-2026-1000 CVE-2026-1001,7.5,0.842,true,https://news.example/a,active',
+    '2027-01-10T12:00:00.000Z,high,Faille détectée,"Example News, Example CERT",CVE-2026-1000 CVE-2026-1001,7.5,0.842,true,https://news.example/a',
   ]);
 });
 

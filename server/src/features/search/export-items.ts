@@ -22,7 +22,6 @@ const CSV_COLUMNS = [
   "epss",
   "kev",
   "url",
-  "exploitation",
 ] as const;
 
 /** Returns the first 5,000 results of a search, in its order. */
@@ -46,7 +45,6 @@ export async function exportItems(
       epss: items.epss,
       kev: items.kev,
       url: items.url,
-      exploitation: items.exploitation,
     })
     .from(searchDocuments)
     .innerJoin(items, eq(items.id, searchDocuments.itemId))

@@ -63,11 +63,11 @@ test("the CVE id of a title gets its own line", async () => {
   expect(screen.getByText("CVE-2027-1000")).toBeOnTheScreen();
 });
 
-test("a missing EPSS score is not shown as a percentage", async () => {
+test("a card leaves out a score that it lacks", async () => {
   await renderCard({ cvssScore: 7.5, epss: null });
 
   expect(screen.getByText("7.5")).toBeOnTheScreen();
-  expect(screen.queryByText(/%/)).toBeNull();
+  expect(screen.queryByText("EPSS")).toBeNull();
 });
 
 test("a due date years past leaves only the KEV badge", async () => {

@@ -12,12 +12,10 @@ interface ScorePanelProps {
   item: Pick<ItemSummary, "severity" | "cvssScore" | "epss">;
 }
 
-const NO_SCORE = "–";
-
 /** Keeps the panel narrow enough for the title beside it at large text sizes. */
 const MAX_FONT_SCALE = 1.3;
 
-/** An item's highest CVSS and EPSS scores. Renders nothing when it has neither. */
+/** An item's highest CVSS and EPSS scores. A score that it lacks is left out. */
 export function ScorePanel({ item }: ScorePanelProps): ReactElement | null {
   const { cvssScore, epss } = item;
   if (cvssScore === null && epss === null) return null;
@@ -26,28 +24,26 @@ export function ScorePanel({ item }: ScorePanelProps): ReactElement | null {
   const color = getToneColorName(tone);
   return (
     <View style={styles.panel(tone)}>
-      <View style={styles.score}>
-        <Text variant="title" color={color} isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {cvssScore === null ? NO_SCORE : formatCvss(cvssScore)}
-        </Text>
-        <Text variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          CVSS
-        </Text>
-      </View>
-      <View style={styles.score}>
-        <Text
-          variant="callout"
-          weight="bold"
-          color={epss === null ? "secondaryText" : "text"}
-          isTabular
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {epss === null ? NO_SCORE : formatEpss(epss)}
-        </Text>
-        <Text variant="label" color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          EPSS
-        </Text>
-      </View>
+      {cvssScore !== null && (
+        <View style={styles.score}>
+          <Text variant="title" color={color} isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {formatCvss(cvssScore)}
+          </Text>
+          <Text variant="label" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            CVSS
+          </Text>
+        </View>
+      )}
+      {epss !== null && (
+        <View style={styles.score}>
+          <Text variant="callout" weight="bold" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {formatEpss(epss)}
+          </Text>
+          <Text variant="label" color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            EPSS
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -55,6 +51,7 @@ export function ScorePanel({ item }: ScorePanelProps): ReactElement | null {
 const styles = StyleSheet.create((theme) => ({
   panel: (tone: Tone) => ({
     minWidth: 76,
+    alignSelf: "flex-start",
     justifyContent: "space-evenly",
     gap: 4,
     paddingHorizontal: 8,

@@ -72,9 +72,7 @@ test("Acceptance check 8: A Pro user taps Export CSV on 25 results. A file with 
   const download = await downloadEvent;
   const [header, ...rows] = (await readFile(await download.path(), "utf8")).trimEnd().split("\r\n");
   expect(download.suggestedFilename()).toBe(`sevline-search-${getIsoDateDaysAgo(0)}.csv`);
-  expect(header).toBe(
-    "\uFEFFpublishedAt,severity,title,source,cveIds,cvss,epss,kev,url",
-  );
+  expect(header).toBe("\uFEFFpublishedAt,severity,title,source,cveIds,cvss,epss,kev,url");
   expect(rows).toHaveLength(25);
 });
 

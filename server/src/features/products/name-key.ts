@@ -2,7 +2,7 @@
 const PLACEHOLDER_PATTERN = /^(?:n\/?a|unknown|unspecified|not applicable|none)$/i;
 
 const LEGAL_SUFFIX_PATTERN =
-  /(?:[\s,_-]+(?:inc|incorporated|corp|corporation|co|company|ltd|limited|llc|plc|pty|pvt|gmbh|kg|ag|se|ab|as|oy|s\.?a|s\.?a\.?s|s\.?r\.?l|s\.?r\.?o|s\.?p\.?a|b\.?v|k\.?k|project|foundation|group|team|software|systems|technology|technologies)\.?|\.(?:com|org|net|io))+$/i;
+  /(?:[\s,_-]+(?:inc|incorporated|corp|corporation|co|company|ltd|limited|llc|plc|pty|pvt|gmbh|kg|ag|se|ab|as|oy|s\.?a|s\.?a\.?s|s\.?r\.?l|s\.?r\.?o|s\.?p\.?a|b\.?v|k\.?k|projects?|foundation|group|team|software|systems|technology|technologies)\.?|\.(?:com|org|net|io))+$/i;
 
 export function isPlaceholder(name: string): boolean {
   return !/[\p{L}\p{N}]/u.test(name) || PLACEHOLDER_PATTERN.test(name.trim());

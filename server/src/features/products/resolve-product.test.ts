@@ -24,6 +24,7 @@ describe("resolveProduct", () => {
     ["Microsoft", "Microsoft Edge for Android", "edge"],
     ["Microsoft", ".NET Framework 3.5 AND 4.8 on Windows Server 2019", "dotnet-framework"],
     ["Android", "Framework", "android"],
+    ["OpenSSL Projects", "OpenSSL Library", "openssl"],
   ])("resolves %s / %s to %s", (vendor, product, expectedId) => {
     expect(resolveIds(vendor, product)).toEqual([expectedId]);
   });

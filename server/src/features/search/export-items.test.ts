@@ -23,9 +23,7 @@ test("25 results give a header and 25 rows", async () => {
 
   const { header, rows, headers } = await exportCsv();
 
-  expect(header).toBe(
-    "\uFEFFpublishedAt,severity,title,source,cveIds,cvss,epss,kev,url",
-  );
+  expect(header).toBe("\uFEFFpublishedAt,severity,title,source,cveIds,cvss,epss,kev,url");
   expect(rows).toHaveLength(25);
   expect(headers).toMatchObject({
     "content-type": "text/csv; charset=utf-8",

@@ -81,6 +81,14 @@ describe("findArticleProducts", () => {
     expect(ids).toEqual(["fortiweb"]);
   });
 
+  it("ignores the products that a flaw is not present in", () => {
+    const ids = findIds(
+      "FortiWeb flaw",
+      "The issue affects one product and is not present in FortiMail.",
+    );
+    expect(ids).toEqual(["fortiweb"]);
+  });
+
   it("reads a list of affected products", () => {
     const summary = "The following are affected: • Firefox – before 140 • Thunderbird – before 139";
     expect(findIds("Mozilla security advisory", summary, CERT)).toEqual(["firefox", "thunderbird"]);

@@ -43,7 +43,7 @@ const PLUGIN_PATTERN = new RegExp(buildGroupPattern("plugin"), "i");
 const QUALIFIER_PATTERNS = [
   / [–—|] .*$/,
   / (?:for|on|installed on) (?:windows|mac|macos|linux|android|ios|x64|x86|arm64|32-bit|64-bit)\b.*$/i,
-  / (?:software|firmware|library)$/i,
+  / (?:software|firmware)$/i,
 ];
 const PLUGIN_SUFFIX_PATTERN =
   / (?:plug-?in|extension|module|theme)(?: for (?:wordpress|joomla!?))?$/i;

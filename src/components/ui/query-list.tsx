@@ -60,6 +60,8 @@ export function QueryList<Item>({
   const staleDataBanner = useStaleDataBanner(query.storedRowCount ? query.error : null);
   const banner = (hasServerData ?? items !== undefined) ? staleDataBanner : null;
   const pagingProps = usePaging<Item>(query, items?.length ?? 0);
+  // Every row renders again when a value that the row renderer reads changes, so it reads no `items`.
+  const groupedRowCount = isGrouped ? (items?.length ?? 0) : 0;
 
   function renderPlaceholder(): ReactElement {
     if (query.isPending || (query.hasNextPage && !query.error)) {
@@ -86,7 +88,7 @@ export function QueryList<Item>({
       renderItem={({ item, index }) => (
         <RowKeyContext value={getItemKey(item)}>
           {isGrouped ? (
-            <GroupedRow isFirst={index === 0} isLast={item === items?.at(-1)}>
+            <GroupedRow isFirst={index === 0} isLast={index === groupedRowCount - 1}>
               {renderItem(item, index)}
             </GroupedRow>
           ) : (

@@ -61,7 +61,9 @@ test("first rule", async ({ page, signUp }) => {
     name,
     cveCount: 1,
   }));
-  await page.route(`${API_URL}/rules/suggestions*`, (route) => route.fulfill({ json: { items } }));
+  await page.route(`${API_URL}/rules/suggestions*`, (route) =>
+    route.fulfill({ json: { items, products: [] } }),
+  );
   await keywordInput.fill("open");
   await expect(page.getByRole("button", { name: "OpenSSL", exact: true })).toBeVisible();
   await captureScreen(page, "rule-editor-suggestions");

@@ -138,6 +138,7 @@ describe("the version", () => {
     [{ affectedCount: 3, fixedCount: 2, fixedVersion: "7.4.9" }, "Fixes 2 of 3 flaws"],
     [{ affectedCount: 3 }, "Affected by 3 CVEs"],
     [{ unknownCount: 1, notListedCount: 4 }, "May be affected"],
+    [{ notListedCount: 500, uncheckedCount: 9 }, "Not in recent CVEs"],
     [{ notListedCount: 4 }, "Not listed as affected"],
   ])("with the check %j reads %s", async (check, expectedText) => {
     await renderProduct({ version: "7.4.2" }, check);

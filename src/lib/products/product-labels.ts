@@ -38,10 +38,12 @@ export function describeOption(product: Product, matchedAlias: string | null): s
   return [product.vendor, detail].filter(Boolean).join(" · ");
 }
 
-function describeVersionCheck({ affectedCount, unknownCount }: VersionCheck): string {
+/** Returns a version's status in lower case, such as "affected by 3 CVEs". */
+export function describeVersionCheck(check: VersionCheck): string {
+  const { affectedCount, unknownCount, uncheckedCount } = check;
   if (affectedCount > 0) return `affected by ${formatCount(affectedCount, "CVE")}`;
   if (unknownCount > 0) return `may be affected by ${formatCount(unknownCount, "CVE")}`;
-  return "not listed as affected";
+  return uncheckedCount > 0 ? "not in recent CVEs" : "not listed as affected";
 }
 
 /** Returns "7.4.2 · affected by 3 CVEs" or "No version · 30 CVEs". */

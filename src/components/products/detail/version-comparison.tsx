@@ -1,4 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+import { upperFirst } from "es-toolkit";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -8,8 +9,7 @@ import { Icon } from "@/components/ui/icon";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { VersionCheck } from "@/lib/api/types";
-import { formatCount } from "@/lib/format/counts";
-import { describeFixCoverage, describeUndecidedCves } from "@/lib/products/product-labels";
+import { describeFixCoverage, describeUndecidedCves, describeVersionCheck } from "@/lib/products/product-labels";
 
 interface VersionFigureProps {
   label: string;
@@ -48,13 +48,10 @@ function CheckResult({ check }: { check: VersionCheck }): ReactElement {
       </>
     );
   }
-  if (check.affectedCount > 0) {
-    return (
-      <Badge tone="critical" label={`Affected by ${formatCount(check.affectedCount, "CVE")}`} />
-    );
-  }
+  const label = upperFirst(describeVersionCheck(check));
+  if (check.affectedCount > 0) return <Badge tone="critical" label={label} />;
   if (check.unknownCount > 0) return <Badge tone="medium" icon="help" label="May be affected" />;
-  return <Badge tone="accent" icon="check" label="Not listed as affected" />;
+  return <Badge tone="accent" icon="check" label={label} />;
 }
 
 interface VersionComparisonProps {

@@ -9,7 +9,11 @@ import { Icon } from "@/components/ui/icon";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { VersionCheck } from "@/lib/api/types";
-import { describeFixCoverage, describeUndecidedCves, describeVersionCheck } from "@/lib/products/product-labels";
+import {
+  describeFixCoverage,
+  describeUndecidedCves,
+  describeVersionCheck,
+} from "@/lib/products/product-labels";
 
 interface VersionFigureProps {
   label: string;

@@ -55,22 +55,30 @@ function ProductRows({
 }: {
   group: FixGroup;
 }): ReactElement {
-  return (
-    <Touchable
-      aria-label={`${productName}: ${rows.map(describeRow).join("; ")}`}
-      onPress={() => openProduct(productId)}
-      style={styles.group}
-    >
+  // A CVE that an earlier release stored on the phone has no product ids.
+  const isLinked = productId !== "";
+  const label = `${productName}: ${rows.map(describeRow).join("; ")}`;
+  const content = (
+    <>
       <View style={styles.product}>
         <Text variant="callout" weight="semibold" numberOfLines={2} style={styles.productName}>
           {productName}
         </Text>
-        <Icon name="chevronRight" size={15} color="secondaryText" />
+        {isLinked && <Icon name="chevronRight" size={15} color="secondaryText" />}
       </View>
       {rows.map((row, index) => (
         <VersionRow key={index} row={row} />
       ))}
+    </>
+  );
+  return isLinked ? (
+    <Touchable aria-label={label} onPress={() => openProduct(productId)} style={styles.group}>
+      {content}
     </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={label} style={styles.group}>
+      {content}
+    </View>
   );
 }
 

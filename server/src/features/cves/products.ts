@@ -16,7 +16,7 @@ export function formatProductName({ vendor, product }: Omit<AffectedProduct, "ve
   return startsWithVendor ? product : `${vendor} ${product}`.trim();
 }
 
-export function toComparableName(name: string): string {
+function toComparableName(name: string): string {
   return name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
 }
 

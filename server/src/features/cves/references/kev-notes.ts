@@ -1,6 +1,6 @@
 import { uniqBy } from "es-toolkit";
 
-export interface KevLink {
+interface KevLink {
   url: string;
   /** What CISA calls it, such as "BOD 26-04". */
   name?: string;

@@ -1,5 +1,6 @@
 import { compact } from "es-toolkit";
 
+import { createFieldError } from "../../http/api-error.ts";
 import { MAX_VERSION_LENGTH } from "./schemas.ts";
 
 export interface NameAndVersion {
@@ -14,6 +15,14 @@ const LIST_MARKER_PATTERN =
 const VERSION_START_PATTERN = /^(?:v\.?|r|cu|sp)?\d/i;
 const TRAILING_COMMENT_PATTERN = / (?:\(\D|[-–—#] ).*$/;
 const MAX_NAME_WORD_COUNT = 12;
+/** The time to read an entry grows with the square of its length. */
+const MAX_ENTRY_LENGTH = 500;
+
+function requireShortEntry(text: string): string {
+  if (text.length <= MAX_ENTRY_LENGTH) return text;
+  const detail = `An entry can have up to ${MAX_ENTRY_LENGTH} characters. Separate products with commas or new lines.`;
+  throw createFieldError("text", detail);
+}
 
 /** Removes list markers and quotes, and leaves one space between words, also in "nginx:1.27". */
 function cleanEntry(text: string): string {
@@ -34,9 +43,10 @@ function isVersionOnly(text: string): boolean {
 /** A version in a column of its own belongs to the entry before it. */
 function splitLine(line: string): string[] {
   const entries: string[] = [];
-  for (const text of compact(line.split(ENTRY_SEPARATOR_PATTERN).map(cleanEntry))) {
+  const columns = line.split(ENTRY_SEPARATOR_PATTERN).map(requireShortEntry);
+  for (const text of compact(columns.map(cleanEntry))) {
     const previous = isVersionOnly(text) ? entries.pop() : undefined;
-    entries.push(previous === undefined ? text : `${previous} ${text}`);
+    entries.push(previous === undefined ? text : requireShortEntry(`${previous} ${text}`));
   }
   return entries.filter((text) => /[\p{L}\p{N}]/u.test(text));
 }

@@ -6,6 +6,7 @@ import type { Context } from "../../context.ts";
 import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
 import type { Transaction } from "../../db/database.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
+import { mapInSlices } from "../../lib/map-in-slices.ts";
 import { matchItemsJob } from "../alerts/jobs.ts";
 import { isRescoringItems } from "../epss/imported-days.ts";
 import { loadCveFacts } from "./cve-facts.ts";
@@ -94,14 +95,12 @@ async function saveBatch(
     tx,
     uniq(drafts.flatMap(({ content }) => content.cveIds)),
   );
-  const writes = drafts
-    .map(({ previous, content }) => {
+  const derivedWrites = await mapInSlices(drafts, ({ previous, content }) => {
       const sources = content.sourceIds.flatMap((id) => context.sources.get(id) ?? []);
       const cves = content.cveIds.flatMap((id) => factsByCveId.get(id) ?? []);
       return { previous, current: { ...content, ...deriveItem(content, sources, cves) } };
-    })
-    .filter(({ previous, current }) => !isEqual(previous, current));
-
+    });
+  const writes = derivedWrites.filter(({ previous, current }) => !isEqual(previous, current));
   const rows = writes.map((write) => write.current);
   await upsertRows(tx, items, ["id"], rows);
   const updatedIds = writes.flatMap(({ previous }) => previous?.id ?? []);

@@ -1,4 +1,4 @@
-import { chunk, isEqual } from "es-toolkit";
+import { chunk, isEqual, partition } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
@@ -47,6 +47,18 @@ function deriveWrites(drafts: CveDraft[], { defersFixes }: WriteOptions): Promis
   });
 }
 
+/** The columns from which release 1.0.0 derived what a rule can match. */
+const MATCHED_COLUMN_NAMES = ["description", "isRejected", "cvssScore", "affectedProducts"] as const;
+
+/** True when a row of release 1.0.0 gets the record that it came from, and with it a new title. */
+function isBackfill({ previous, current }: CveWrite): boolean {
+  if (!previous?.isAwaitingNvdCopy || previous.headline !== null) return false;
+  return (
+    current.headline !== null &&
+    MATCHED_COLUMN_NAMES.every((name) => isEqual(previous[name], current[name]))
+  );
+}
+
 /** Stores the rows with all that follows from them. Every change to a CVE ends here. */
 async function writeCves(
   context: Context,
@@ -54,14 +66,15 @@ async function writeCves(
   writes: CveWrite[],
   options: WriteOptions,
 ): Promise<void> {
-  const changedRows = writes
-    .filter(({ previous, current }) => !isEqual(previous, current))
-    .map(({ current }) => current);
-  const changedIds = changedRows.map(({ id }) => id);
-
+  const changes = writes.filter(({ previous, current }) => !isEqual(previous, current));
+  const changedRows = changes.map(({ current }) => current);
   await upsertRows(tx, cves, ["id"], changedRows);
   await linkCveProducts(tx, writes, options);
-  await refreshItemsForCves(context, tx, changedIds, options);
+  const [backfills, updates] = partition(changes, isBackfill);
+  const listIds = (list: CveWrite[]): string[] => list.map(({ current }) => current.id);
+  // In this order, an item that names a CVE of each kind still alerts.
+  await refreshItemsForCves(context, tx, listIds(updates), options);
+  await refreshItemsForCves(context, tx, listIds(backfills), { shouldAlert: false });
 }
 
 /** Derives the CVEs again from their stored inputs. Call it inside `withItemWriteLock`. */

@@ -16,4 +16,6 @@ export interface Fix {
   uncertainRanges: VersionRange[];
   /** False when a version outside `ranges` may be affected too. */
   isExhaustive: boolean;
+  /** The versions may be decimal numbers; see `isPerlRecord`. */
+  isPerl?: boolean;
 }

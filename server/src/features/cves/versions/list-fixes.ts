@@ -2,6 +2,7 @@ import { groupBy, uniq } from "es-toolkit";
 
 import { resolveCveProducts } from "../../products/resolve-cve-products.ts";
 import { buildRows, compareNewestFirst } from "./build-rows.ts";
+import { isPerlRecord } from "./decimal-versions.ts";
 import { isDescribedAsAffected } from "./described-versions.ts";
 import type { Fix } from "./fix.ts";
 import { groupByRelease } from "./group-by-release.ts";
@@ -74,5 +75,6 @@ export function listFixes(record: VersionRecord): Fix[] {
   const productIds = sortProductIds(listings, record);
   // With several products, a version in the description may be another product's.
   const description = productIds.length === 1 ? record.description : "";
-  return productIds.flatMap((id) => listProductFixes(listingsById[id] ?? [], description));
+  const fixes = productIds.flatMap((id) => listProductFixes(listingsById[id] ?? [], description));
+  return isPerlRecord(record) ? fixes.map((fix) => ({ isPerl: true, ...fix })) : fixes;
 }

@@ -26,8 +26,8 @@ const TAGS_BY_WORD = new Map(
     alpha: ["alpha"],
     beta: ["beta"],
     milestone: ["milestone"],
-    preview: ["preview", "pre"],
-    rc: ["rc"],
+    preview: ["preview", "pre", "ea"],
+    rc: ["rc", "cr"],
     [BUILD_TAG]: ["build"],
     u: ["update"],
     p: ["patch", "patchlevel", "pl", "post"],
@@ -50,7 +50,8 @@ const TAGS_BY_NUMBERED_LETTER = new Map([
 const PREFIX_PATTERN = /^(?:version|ver\.?|v\.?|r|esxi-?)\s*/;
 /** ESXi's image names omit the dot: `ESXi80U3d-24585383`. */
 const ESXI_PATTERN = /^esxi(\d)(\d)(?=u)/;
-const COMMENT_PATTERN = /\s+\([^()]*\)$/;
+/** A prerelease in parentheses is part of the version: `7.4.3 (beta)`. */
+const COMMENT_PATTERN = /\s+\((?!alpha|beta|preview|pre-?release|rc)[^()]*\)$/;
 const CHANNEL_PATTERN =
   /[\s._-]*(?:lts|esr|ga|final|release|stable|latest|(?:fips and )?ndcpp|fips)$/;
 const WILDCARD_PATTERN = /(?:\.x|\.?\*)+$/;

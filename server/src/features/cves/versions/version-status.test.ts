@@ -51,6 +51,11 @@ describe("a typed version", () => {
     ["8.0", "8.0 U3n", "8.0", "unknown"],
     ["8.5p1", "9.8p1", "9.6p1", "affected"],
     ["3.0.0", "3.0.7", "3.0.2k", "affected"],
+    ["3.0.0", "3.0.7", "3.0.7.CR1", "affected"],
+    ["3.0.0", "3.0.7", "3.0.7 (beta)", "affected"],
+    ["1.0", "1.2", "1.10", "not_listed"],
+    ["1.0", "1.2", "1.05", "unknown"],
+    ["1.00", "1.04", "1.05", "not_listed"],
     ["10.2.0", "10.2.9-h1", "10.2.9", "affected"],
     ["10.2.0", "10.2.9-h1", "10.2.9-h2", "not_listed"],
     ["22.7R2", "22.7R2.5", "22.8", "unknown"],
@@ -108,6 +113,31 @@ it("separates major versions whose ranges have no start", () => {
 
   expect(getVersionStatus(fixes, "15.8.5").status).toBe("not_listed");
   expect(getVersionStatus(fixes, "26.0.1").fixedVersion).toBe("26.7.4");
+});
+
+describe("a Perl module that is fixed in 1.2", () => {
+  const versions = [{ version: "0", lessThan: "1.2" }];
+  const fixes = buildFixes(versions, { description: "Gateway before 1.2 for Perl leaks keys." });
+
+  it.each([
+    ["1.1", "affected"],
+    ["1.10", "unknown"],
+    ["1.19_01", "unknown"],
+    ["1.3.0", "unknown"],
+    ["1.2", "not_listed"],
+    ["1.31", "not_listed"],
+  ])("as %s is %s", (version, expected) => {
+    expect(getVersionStatus(fixes, version).status).toBe(expected);
+  });
+
+  it.each([{ collectionURL: "https://cpan.org/modules" }, { product: "Acme::Gateway" }])(
+    "is identified by %j",
+    (fields) => {
+      const affected = [buildAffected(versions, fields)];
+
+      expect(getVersionStatus(buildFixes([], { affected }), "1.10").status).toBe("unknown");
+    },
+  );
 });
 
 describe("a release", () => {

@@ -6,10 +6,11 @@ import {
   getBranch,
   startsWithVersion,
 } from "./compare-versions.ts";
+import { hasAmbiguousOrder } from "./decimal-versions.ts";
 import type { Fix } from "./fix.ts";
 import { parseVersion, type Version } from "./parse-version.ts";
 import { listReleaseWords } from "./releases.ts";
-import { getContainment, getEnd, includesVersion, isSingleVersion } from "./version-range.ts";
+import { getContainment, getEnd, getStart, includesVersion, isSingleVersion } from "./version-range.ts";
 
 export interface VersionStatus {
   status: "affected" | "not_listed" | "unknown";
@@ -98,8 +99,16 @@ function isComplete(version: Version, bound: Version): boolean {
   );
 }
 
+function hasAmbiguousBound(fix: Fix, version: Version): boolean {
+  const bounds = [...fix.ranges, ...fix.uncertainRanges].flatMap((range) => [getStart(range), getEnd(range)]);
+  return compact([...bounds, parseVersion(fix.fixedVersion ?? "")]).some((bound) =>
+    hasAmbiguousOrder(version, bound, fix.isPerl ?? false),
+  );
+}
+
 /** Whether the rows are precise enough to rule out a `version` that none of them covers. */
 function canRuleOut(fixes: Fix[], version: Version): boolean {
+  if (fixes.some((fix) => hasAmbiguousBound(fix, version))) return false;
   const fixedVersions = compact(
     uniq(fixes.map(({ fixedVersion }) => fixedVersion ?? "")).map(parseVersion),
   );

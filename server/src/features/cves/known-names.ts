@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { readDataFile } from "../../lib/data-file.ts";
+import { toNameKey } from "../products/name-key.ts";
 
 const knownNameSchema = z.strictObject({
   name: z.string().min(1),
@@ -22,10 +23,6 @@ const GENERIC_WORDS = new Set([
   "exploit",
   "attack",
 ]);
-
-function toNameKey(text: string): string {
-  return text.toLowerCase().replaceAll(/[^\p{L}\p{N}]/gu, "");
-}
 
 const CVE_IDS_BY_KEY = new Map(
   KNOWN_NAMES.flatMap(({ name, aliases, cveIds }) =>

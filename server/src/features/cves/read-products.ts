@@ -1,6 +1,7 @@
 import { compact, isEqual, memoize, partition } from "es-toolkit";
 
-import type { AffectedData, AffectedVersion, CpeMatch, CveRecord } from "./cve-record.ts";
+import { isUnaffected } from "../products/resolve-cve-products.ts";
+import type { AffectedVersion, CpeMatch, CveRecord } from "./cve-record.ts";
 import { applyVendorSpellings } from "./products.ts";
 import type { AffectedProduct } from "./tables.ts";
 
@@ -44,11 +45,6 @@ function formatAffectedVersion({ version, lessThan, lessThanOrEqual }: AffectedV
     formatBound("<=", lessThanOrEqual),
   ];
   return compact(bounds).join(", ");
-}
-
-function isUnaffected({ defaultStatus, versions }: AffectedData): boolean {
-  if (versions.length === 0) return defaultStatus === "unaffected";
-  return defaultStatus !== "affected" && versions.every(({ status }) => status === "unaffected");
 }
 
 /** The products that the record's author lists in `affected`. */

@@ -84,7 +84,9 @@ export function matchMisspelledProducts(text: string): CuratedMatch[] {
   const queryKey = toNameKey(text);
   const maxEditCount = Math.min(Math.floor(queryKey.length / CHARACTERS_PER_EDIT), MAX_EDIT_COUNT);
   return findMatches(({ words }) => {
-    const candidates = words.filter(({ length }) => Math.abs(length - queryKey.length) <= maxEditCount);
+    const candidates = words.filter(
+      ({ length }) => Math.abs(length - queryKey.length) <= maxEditCount,
+    );
     const editCount = Math.min(...candidates.map((word) => distance(word, queryKey)));
     return editCount <= maxEditCount ? editCount : null;
   });

@@ -48,7 +48,12 @@ function deriveWrites(drafts: CveDraft[], { defersFixes }: WriteOptions): Promis
 }
 
 /** The columns from which release 1.0.0 derived what a rule can match. */
-const MATCHED_COLUMN_NAMES = ["description", "isRejected", "cvssScore", "affectedProducts"] as const;
+const MATCHED_COLUMN_NAMES = [
+  "description",
+  "isRejected",
+  "cvssScore",
+  "affectedProducts",
+] as const;
 
 /** True when a row of release 1.0.0 gets the record that it came from, and with it a new title. */
 function isBackfill({ previous, current }: CveWrite): boolean {

@@ -96,10 +96,10 @@ async function saveBatch(
     uniq(drafts.flatMap(({ content }) => content.cveIds)),
   );
   const derivedWrites = await mapInSlices(drafts, ({ previous, content }) => {
-      const sources = content.sourceIds.flatMap((id) => context.sources.get(id) ?? []);
-      const cves = content.cveIds.flatMap((id) => factsByCveId.get(id) ?? []);
-      return { previous, current: { ...content, ...deriveItem(content, sources, cves) } };
-    });
+    const sources = content.sourceIds.flatMap((id) => context.sources.get(id) ?? []);
+    const cves = content.cveIds.flatMap((id) => factsByCveId.get(id) ?? []);
+    return { previous, current: { ...content, ...deriveItem(content, sources, cves) } };
+  });
   const writes = derivedWrites.filter(({ previous, current }) => !isEqual(previous, current));
   const rows = writes.map((write) => write.current);
   await upsertRows(tx, items, ["id"], rows);

@@ -2,7 +2,7 @@ import { compact, partition } from "es-toolkit";
 
 import { areComparable, getBranch, startsWithVersion } from "./compare-versions.ts";
 import { parseVersion, type Version } from "./parse-version.ts";
-import { type Listing, type Statement, toStatement } from "./statement.ts";
+import { type Listing, listRanges, type Statement, toStatement } from "./statement.ts";
 import {
   areOverlapping,
   formatRange,
@@ -22,10 +22,6 @@ function hasBounds({ range }: Statement): boolean {
 
 function parseFix({ range, fixedVersion }: Statement): Version | null {
   return fixedVersion === undefined ? null : (range?.before ?? parseVersion(fixedVersion));
-}
-
-function listRanges(statements: Statement[]): VersionRange[] {
-  return compact(statements.map(({ range }) => range));
 }
 
 function listFixKeys(statements: Statement[]): Set<string> {

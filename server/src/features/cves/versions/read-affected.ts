@@ -9,7 +9,7 @@ import {
   isReleaseName,
   readVersionEntry,
 } from "./read-version-entry.ts";
-import { type Listing, type Statement, toStatement } from "./statement.ts";
+import { type Listing, listRanges, type Statement, toStatement } from "./statement.ts";
 import {
   getEnd,
   getStart,
@@ -93,16 +93,12 @@ function addUnaffectedVersion(statement: Statement, unaffectedVersions: Version[
   return toStatement({ first: range.first, after: range.after, before: fix });
 }
 
-function readRanges(statements: Statement[]): VersionRange[] {
-  return compact(statements.map(({ range }) => range));
-}
-
 function readStatements(
   { defaultStatus }: AffectedData,
   affected: Statement[],
   unaffectedEntries: AffectedVersion[],
 ): Statement[] {
-  const unaffectedRanges = readRanges(unaffectedEntries.flatMap(readVersionEntry));
+  const unaffectedRanges = listRanges(unaffectedEntries.flatMap(readVersionEntry));
   const isAffectedByDefault =
     defaultStatus === "affected" || (defaultStatus !== "unaffected" && affected.length === 0);
   // The kernel lists the version that introduced a flaw, and then only unaffected ranges.
@@ -135,8 +131,8 @@ function listUncertainRanges(entry: AffectedVersion): VersionRange[] {
   if (status === "unknown") return readVersionEntry(entry).map(({ range }) => range ?? {});
   if (status === "unaffected" || end === undefined || end === "*") return [];
   // A range that starts and ends at one version often means "up to" that version.
-  if (version === lessThanOrEqual) return readRanges(readVersionEntry({ lessThanOrEqual }));
-  return dropPlaceholder(end) === undefined ? readRanges(readVersionEntry({ version })) : [];
+  if (version === lessThanOrEqual) return listRanges(readVersionEntry({ lessThanOrEqual }));
+  return dropPlaceholder(end) === undefined ? listRanges(readVersionEntry({ version })) : [];
 }
 
 /** Reads one element of `affected`. It has no statements when it lists nothing as affected. */

@@ -1,3 +1,5 @@
+import { compact } from "es-toolkit";
+
 import type { VersionRange } from "./version-range.ts";
 
 /** What one source says about some affected versions of a product. */
@@ -18,6 +20,10 @@ export interface Listing {
   uncertainRanges: VersionRange[];
   /** False when a version outside the statements may be affected too. */
   isExhaustive: boolean;
+}
+
+export function listRanges(statements: Statement[]): VersionRange[] {
+  return compact(statements.map(({ range }) => range));
 }
 
 export function toStatement(range: VersionRange): Statement {

@@ -10,7 +10,13 @@ import { hasAmbiguousOrder } from "./decimal-versions.ts";
 import type { Fix } from "./fix.ts";
 import { parseVersion, type Version } from "./parse-version.ts";
 import { listReleaseWords } from "./releases.ts";
-import { getContainment, getEnd, getStart, includesVersion, isSingleVersion } from "./version-range.ts";
+import {
+  getContainment,
+  getEnd,
+  getStart,
+  includesVersion,
+  isSingleVersion,
+} from "./version-range.ts";
 
 export interface VersionStatus {
   status: "affected" | "not_listed" | "unknown";
@@ -100,7 +106,10 @@ function isComplete(version: Version, bound: Version): boolean {
 }
 
 function hasAmbiguousBound(fix: Fix, version: Version): boolean {
-  const bounds = [...fix.ranges, ...fix.uncertainRanges].flatMap((range) => [getStart(range), getEnd(range)]);
+  const bounds = [...fix.ranges, ...fix.uncertainRanges].flatMap((range) => [
+    getStart(range),
+    getEnd(range),
+  ]);
   return compact([...bounds, parseVersion(fix.fixedVersion ?? "")]).some((bound) =>
     hasAmbiguousOrder(version, bound, fix.isPerl ?? false),
   );

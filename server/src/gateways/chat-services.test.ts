@@ -134,3 +134,11 @@ describe("Teams", () => {
     expect(isTeamsPayload(JSON.parse(json))).toBe(false);
   });
 });
+
+test("Slack shows a fixed version as plain text", () => {
+  const { blocks } = buildPayload("slack", { fixedVersion: "_2024_R2_" });
+
+  expect(blocks[0].fields).toMatchObject([
+    { type: "plain_text", text: expect.stringContaining("Fixed in _2024_R2_") },
+  ]);
+});

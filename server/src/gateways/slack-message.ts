@@ -46,8 +46,13 @@ function buildLinkElements(alert: ChatAlert): MrkdwnElement[] {
 
 function buildAlertBlocks(alert: ChatAlert): KnownBlock[] {
   const severity = `${SEVERITY_EMOJI[alert.severity]} *${SEVERITY_LABELS[alert.severity]}*`;
+  const facts = listFacts(alert).join(" · ");
   return [
-    { type: "section", text: buildMrkdwn(escapeText([severity, ...listFacts(alert)].join(" · "))) },
+    {
+      type: "section",
+      text: buildMrkdwn(severity),
+      fields: facts === "" ? undefined : [buildPlainText(facts)],
+    },
     { type: "section", text: buildPlainText(formatTitle(alert)) },
     {
       type: "context",

@@ -10,6 +10,8 @@ test("Acceptance check 5: An item carries a CVE with CVSS 7.5 that is in KEV. Op
   if (!item) throw new Error("No item on the first pages of the feed names CVE-2021-22506.");
   const card = page.getByRole("button", { name: item.title });
 
+  // The list is virtualised: in a tall viewport, a card stays rendered for many steps.
+  await page.setViewportSize({ width: 390, height: 4000 });
   await expect(async () => {
     await page.mouse.move(200, 400);
     if (!(await card.isVisible())) await page.mouse.wheel(0, 500);

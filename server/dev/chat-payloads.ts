@@ -15,7 +15,11 @@ const slackBlockSchema = z.discriminatedUnion("type", [
     type: z.literal("header"),
     text: z.object({ type: z.literal("plain_text"), text: z.string().min(1).max(150) }),
   }),
-  z.object({ type: z.literal("section"), text: createSlackTextSchema(3000), fields: z.array(createSlackTextSchema(2000)).max(10).optional() }),
+  z.object({
+    type: z.literal("section"),
+    text: createSlackTextSchema(3000),
+    fields: z.array(createSlackTextSchema(2000)).max(10).optional(),
+  }),
   z.object({
     type: z.literal("context"),
     elements: z.array(createSlackTextSchema(3000)).min(1).max(10),

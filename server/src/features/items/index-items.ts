@@ -3,6 +3,7 @@ import { sql } from "drizzle-orm";
 
 import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
 import type { Executor } from "../../db/database.ts";
+import { mapInSlices } from "../../lib/map-in-slices.ts";
 import { SEVERITIES, type Severity } from "../../lib/severity.ts";
 import { TIER_LIMITS } from "../entitlements/tier-limits.ts";
 import { itemFrameworks } from "../frameworks/tables.ts";
@@ -73,9 +74,8 @@ export async function unindexItems(executor: Executor, itemIds: string[]): Promi
 export async function indexItems(executor: Executor, rows: ItemRow[], now: Date): Promise<void> {
   const indexStart = getSearchIndexStart(now);
   const visibleRows = rows.filter((row) => !row.isHidden);
-  const documents = visibleRows
-    .filter((row) => row.publishedAt >= indexStart)
-    .map(toSearchDocument);
+  const searchableRows = visibleRows.filter((row) => row.publishedAt >= indexStart);
+  const documents = await mapInSlices(searchableRows, toSearchDocument);
   await upsertRows(executor, searchDocuments, ["itemId"], documents);
   const frameworkRows = visibleRows.flatMap(toFrameworkRows);
   await upsertRows(executor, itemFrameworks, ["itemId", "frameworkId"], frameworkRows);

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { uniq } from "es-toolkit";
 
+import { mapInSlices } from "../../lib/map-in-slices.ts";
 import { compareSeverities } from "../../lib/severity.ts";
 import { limitStatements } from "../products/flaw-statements.ts";
 import { hashContent, type HashedEntry, hashUrl } from "./entry-hashes.ts";
@@ -142,12 +143,12 @@ function applyEntry(
  * Decides for each entry whether it edits an item, merges into one or creates one. `storedTargets`
  * are the stored items that share an id, a content hash or a URL with an entry; they are modified.
  */
-export function mergeEntries(entries: IncomingEntry[], storedTargets: MergeTarget[]): MergeResult {
+export async function mergeEntries(entries: IncomingEntry[], storedTargets: MergeTarget[]): Promise<MergeResult> {
   const targets = [...storedTargets];
   const changedTargets = new Set<MergeTarget>();
   const entryRows: ItemEntryRow[] = [];
 
-  const outcomes = entries.map((entry): EntryOutcome => {
+  const outcomes = await mapInSlices(entries, (entry): EntryOutcome => {
     const isOwnRow = (row: ItemEntryRow) =>
       row.externalIdHash === entry.externalIdHash && row.sourceId === entry.sourceId;
     const ownTarget = targets.find((target) => target.entryRows.some(isOwnRow));

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, not, or, sql } from "drizzle-orm";
+import { and, desc, eq, isNull, or, sql } from "drizzle-orm";
 
 import { equalsAny } from "../../db/bulk-rows.ts";
 import type { Executor } from "../../db/database.ts";
@@ -29,7 +29,8 @@ function loadFormerEntries(
         eq(itemEntries.sourceId, sourceId),
         equalsAny(urlHash, urlHashes),
         or(equalsAny(title, titles), isNull(title)),
-        not(equalsAny(externalIdHash, listedIdHashes)),
+        // One string, because the driver would escape each of up to 20,000 array elements.
+        sql`${externalIdHash} <> all(string_to_array(${listedIdHashes.join()}, ','))`,
       ),
     )
     .orderBy(desc(items.publishedAt));

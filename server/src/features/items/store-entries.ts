@@ -1,11 +1,10 @@
-import { setImmediate } from "node:timers/promises";
-
 import { and, eq, inArray, ne, or } from "drizzle-orm";
 import { groupBy, sum, uniqBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
 import type { Executor, Transaction } from "../../db/database.ts";
+import { mapInSlices } from "../../lib/map-in-slices.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
 import { hashEntry, hashExternalId } from "./entry-hashes.ts";
 import type { Entry } from "./entry.ts";
@@ -90,21 +89,11 @@ function writeEntries(
   options: AlertOptions,
 ): Promise<EntryOutcome[]> {
   return withItemWriteLock(context, async (tx) => {
-    const result = mergeEntries(entries, await loadMergeTargets(tx, sourceId, entries));
+    const result = await mergeEntries(entries, await loadMergeTargets(tx, sourceId, entries));
     await saveItems(context, tx, result.drafts, options);
     await upsertRows(tx, itemEntries, ["externalIdHash", "sourceId"], result.entryRows);
     return result.outcomes;
   });
-}
-
-/** Yields to the event loop between batches, since a document can list 20,000 entries. */
-async function hashExternalIds(batches: Entry[][]): Promise<string[]> {
-  const idHashes = [];
-  for (const batch of batches) {
-    await setImmediate();
-    idHashes.push(...batch.map((entry) => hashExternalId(entry.externalId)));
-  }
-  return idHashes;
 }
 
 /**
@@ -119,17 +108,15 @@ export async function storeEntries(
 ): Promise<StoreCounts> {
   const uniqueEntries = uniqBy(entries, (entry) => entry.externalId);
   const batches = splitIntoBatches(uniqueEntries, (entry) => entry.cveIds);
-  const listedIdHashes = await hashExternalIds(batches);
+  const listedIdHashes = await mapInSlices(uniqueEntries, (entry) => hashExternalId(entry.externalId));
   const fetchedAt = context.clock.now();
   const counts = { stored: 0, updated: 0, merged: 0 };
 
   for (const batch of batches) {
-    const hashedEntries = batch.map(hashEntry);
+    const hashedEntries = await mapInSlices(batch, hashEntry);
     const idHashes = hashedEntries.map((entry) => entry.externalIdHash);
     const fingerprints = await loadFingerprints(context.db, source.id, idHashes);
-    const changedEntries = hashedEntries
-      .filter((entry) => fingerprints.get(entry.externalIdHash) !== entry.fingerprint)
-      .map((entry) => toIncomingEntry(entry, source.id, fetchedAt));
+    const changedEntries = await mapInSlices(hashedEntries.filter((entry) => fingerprints.get(entry.externalIdHash) !== entry.fingerprint), (entry) => toIncomingEntry(entry, source.id, fetchedAt));
     if (changedEntries.length === 0) continue;
 
     // The other kinds of entry have ids that never change.

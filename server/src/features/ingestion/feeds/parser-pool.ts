@@ -1,16 +1,19 @@
 import path from "node:path";
+import { deserialize } from "node:v8";
 
 import { limitAsync } from "es-toolkit";
 import { Piscina } from "piscina";
 
+import { mapInSlices } from "../../../lib/map-in-slices.ts";
+import type { Entry } from "../../items/entry.ts";
 import type { ParsedFeed } from "./parse-feed-document.ts";
-import type { ParserParameters } from "./parser-thread.ts";
+import type { ParserParameters, SerializedFeed } from "./parser-thread.ts";
 
 /** A slow document occupies one thread, and the other feeds use the rest. */
 const THREAD_COUNT = 4;
 const PARSE_TIMEOUT_SECONDS = 20;
 
-const pool = new Piscina<ParserParameters, ParsedFeed>({
+const pool = new Piscina<ParserParameters, SerializedFeed>({
   // The compiler rewrites the extensions of imports only.
   filename: path.join(import.meta.dirname, `parser-thread${path.extname(import.meta.filename)}`),
   minThreads: 0,
@@ -19,13 +22,18 @@ const pool = new Piscina<ParserParameters, ParsedFeed>({
   resourceLimits: { maxOldGenerationSizeMb: 512 },
 });
 
+async function deserializeFeed({ entryChunks, ...feed }: SerializedFeed): Promise<ParsedFeed> {
+  const entryLists = await mapInSlices(entryChunks, (bytes): Entry[] => deserialize(bytes));
+  return { ...feed, entries: entryLists.flat() };
+}
+
 async function runParser(
   parameters: ParserParameters,
   timeoutSeconds: number = PARSE_TIMEOUT_SECONDS,
 ): Promise<ParsedFeed> {
   const signal = AbortSignal.timeout(timeoutSeconds * 1000);
   try {
-    return await pool.run(parameters, { signal });
+    return await deserializeFeed(await pool.run(parameters, { signal }));
   } catch (error) {
     if (!signal.aborted) throw error;
     throw new Error(`Parsing exceeds ${timeoutSeconds} s`, { cause: error });

@@ -1,5 +1,6 @@
 import { compact, isEqual, memoize, partition } from "es-toolkit";
 
+import { splitCpeName } from "../products/cpe-name.ts";
 import { isUnaffected } from "../products/resolve-cve-products.ts";
 import type { AffectedVersion, CpeMatch, CveRecord } from "./cve-record.ts";
 import { applyVendorSpellings } from "./products.ts";
@@ -61,10 +62,9 @@ export function readStatedProducts(record: CveRecord): AffectedProduct[] {
 }
 
 function readCpeProduct(match: CpeMatch): AffectedProduct[] {
-  const fields = match.criteria.match(/(?:\\.|[^:])+/g) ?? [];
-  const [vendor = "", product, version, update] = fields
+  const [vendor = "", product, version, update] = splitCpeName(match.criteria)
     .slice(3, 7)
-    .map((field) => dropPlaceholder(field.replace(/\\(.)/g, "$1").replaceAll("_", " ")));
+    .map(dropPlaceholder);
   if (product === undefined) return [];
   const range = compact([
     formatBound(">=", match.versionStartIncluding),

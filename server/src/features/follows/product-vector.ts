@@ -11,7 +11,7 @@ export function splitNameWords(text: string): string[] {
 }
 
 function quoteLexeme(key: string): string {
-  return `'${[...key].slice(0, MAX_KEY_LENGTH).join("")}'`;
+  return `'${key.length > MAX_KEY_LENGTH ? [...key].slice(0, MAX_KEY_LENGTH).join("") : key}'`;
 }
 
 /** The `tsquery` for the products whose name, with or without the vendor, equals `text`. */

@@ -16,16 +16,26 @@ interface JsonPart {
   bytes: Buffer;
 }
 
+/** Returns the offset of the quote that ends a string, or an offset past the end of `chunk`. */
+function findClosingQuote(chunk: Buffer, startOffset: number): number {
+  const { length } = chunk;
+  let offset = startOffset;
+  while (offset < length && chunk[offset] !== QUOTE) offset += chunk[offset] === BACKSLASH ? 2 : 1;
+  return offset;
+}
+
 /** Returns a function that gives, for each chunk, the offsets where an element starts or ends. */
 function createBoundaryScanner(elementDepth: number): (chunk: Buffer) => number[] {
   const state = { depth: 0, isInString: false, startOffset: 0 };
   return (chunk) => {
     const offsets: number[] = [];
     let { depth, isInString, startOffset: offset } = state;
-    for (; offset < chunk.length; offset += 1) {
+    const { length } = chunk;
+    for (; offset < length; offset += 1) {
+      if (isInString) offset = findClosingQuote(chunk, offset);
+      if (offset >= length) break;
       const byte = chunk[offset];
       if (byte === QUOTE) isInString = !isInString;
-      else if (isInString) offset += byte === BACKSLASH ? 1 : 0;
       else if (byte === OPENING_BRACE || byte === OPENING_BRACKET) {
         if (depth === elementDepth) offsets.push(offset);
         depth += 1;
@@ -35,7 +45,7 @@ function createBoundaryScanner(elementDepth: number): (chunk: Buffer) => number[
       }
     }
     // An escape sequence can continue in the next chunk.
-    Object.assign(state, { depth, isInString, startOffset: offset - chunk.length });
+    Object.assign(state, { depth, isInString, startOffset: offset - length });
     return offsets;
   };
 }

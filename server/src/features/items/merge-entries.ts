@@ -143,7 +143,10 @@ function applyEntry(
  * Decides for each entry whether it edits an item, merges into one or creates one. `storedTargets`
  * are the stored items that share an id, a content hash or a URL with an entry; they are modified.
  */
-export async function mergeEntries(entries: IncomingEntry[], storedTargets: MergeTarget[]): Promise<MergeResult> {
+export async function mergeEntries(
+  entries: IncomingEntry[],
+  storedTargets: MergeTarget[],
+): Promise<MergeResult> {
   const targets = [...storedTargets];
   const changedTargets = new Set<MergeTarget>();
   const entryRows: ItemEntryRow[] = [];

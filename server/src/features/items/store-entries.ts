@@ -108,7 +108,9 @@ export async function storeEntries(
 ): Promise<StoreCounts> {
   const uniqueEntries = uniqBy(entries, (entry) => entry.externalId);
   const batches = splitIntoBatches(uniqueEntries, (entry) => entry.cveIds);
-  const listedIdHashes = await mapInSlices(uniqueEntries, (entry) => hashExternalId(entry.externalId));
+  const listedIdHashes = await mapInSlices(uniqueEntries, (entry) =>
+    hashExternalId(entry.externalId),
+  );
   const fetchedAt = context.clock.now();
   const counts = { stored: 0, updated: 0, merged: 0 };
 
@@ -116,7 +118,10 @@ export async function storeEntries(
     const hashedEntries = await mapInSlices(batch, hashEntry);
     const idHashes = hashedEntries.map((entry) => entry.externalIdHash);
     const fingerprints = await loadFingerprints(context.db, source.id, idHashes);
-    const changedEntries = await mapInSlices(hashedEntries.filter((entry) => fingerprints.get(entry.externalIdHash) !== entry.fingerprint), (entry) => toIncomingEntry(entry, source.id, fetchedAt));
+    const changedEntries = await mapInSlices(
+      hashedEntries.filter((entry) => fingerprints.get(entry.externalIdHash) !== entry.fingerprint),
+      (entry) => toIncomingEntry(entry, source.id, fetchedAt),
+    );
     if (changedEntries.length === 0) continue;
 
     // The other kinds of entry have ids that never change.

@@ -9,7 +9,6 @@ export function isPlaceholder(name: string): boolean {
 }
 
 const SIGN_NAMES: Record<string, string> = {
-  " ": "",
   "&": "and",
   "+": "plus",
   "#": "sharp",
@@ -22,7 +21,9 @@ function toKeyText(character: string): string {
 
 /** Ignores case, accents, spaces and punctuation, except the signs of "C++" and "C#". */
 export function toNameKey(name: string): string {
-  return name.toLowerCase().replace(/[^a-z\d]/gu, toKeyText);
+  const key = name.toLowerCase().replaceAll(" ", "");
+  // Most names end here, and `replace` with a function is slow even without a match.
+  return /^[a-z\d]*$/.test(key) ? key : key.replace(/[^a-z\d]/gu, toKeyText);
 }
 
 /** Returns `key` whole if nothing would remain. */

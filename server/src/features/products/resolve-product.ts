@@ -1,5 +1,6 @@
 import { compact, uniqBy } from "es-toolkit";
 
+import { splitCpeName } from "./cpe-name.ts";
 import { type CuratedProduct } from "./curated-products.ts";
 import {
   findByName,
@@ -144,17 +145,14 @@ export function resolveProduct(name: ProductName): ResolvedProduct[] {
   return resolveName(name.vendor ?? "", selectProductName(name), host?.id ?? "");
 }
 
-function decodeCpeField(field: string = ""): string {
-  return field
-    .replace(/\\(.)/g, "$1")
-    .replaceAll("_", " ")
-    .replace(/(?<=^| )[a-z]/g, (letter) => letter.toUpperCase());
+function capitalizeWords(field: string = ""): string {
+  return field.replace(/(?<=^| )[a-z]/g, (letter) => letter.toUpperCase());
 }
 
-/** `criteria` is a CPE 2.3 name: `cpe:2.3:part:vendor:product:…`, with `target_sw` at index 10. */
+/** `criteria` is a CPE 2.3 name. */
 export function resolveCpe(criteria: string): ResolvedProduct[] {
-  const fields = criteria.match(/(?:\\.|[^:])+/g) ?? [];
-  return resolveName(decodeCpeField(fields[3]), decodeCpeField(fields[4]), fields[10] ?? "");
+  const fields = splitCpeName(criteria);
+  return resolveName(capitalizeWords(fields[3]), capitalizeWords(fields[4]), fields[10] ?? "");
 }
 
 /** The curated product that has taken over an uncurated `productId`, if there is one. */

@@ -15,6 +15,9 @@ export interface SerializedFeed extends Omit<ParsedFeed, "entries"> {
 
 /** The entry point of a parser thread. A `Buffer` arrives in a thread as a `Uint8Array`. */
 export default function parseFeedTask([document, ...rest]: ParserParameters): SerializedFeed {
-  const { entries, ...feed } = parseFeedDocument({ ...document, body: Buffer.from(document.body) }, ...rest);
+  const { entries, ...feed } = parseFeedDocument(
+    { ...document, body: Buffer.from(document.body) },
+    ...rest,
+  );
   return { ...feed, entryChunks: chunk(entries, CHUNK_ENTRY_COUNT).map(serialize) };
 }

@@ -6,13 +6,17 @@ import { scheduleRepeatPass } from "../../items/reclassification.ts";
 import { sumCounts } from "../importer.ts";
 import { saveRecords } from "../save-cves.ts";
 import type { NvdPass, NvdPoll } from "./nvd-poll.ts";
-import type { NvdPage } from "./parse-nvd-page.ts";
+import type { NvdPageCounts } from "./parse-nvd-page.ts";
 import { getWindow } from "./sync-cursor.ts";
 import { saveWindow } from "./window-pass.ts";
 import { MODIFICATIONS, VISIBILITY_DELAY_HOURS } from "./window-plans.ts";
 
 const PASS_ID = "history";
 const BATCH_SIZE = 250;
+
+interface HistoryPage extends NvdPageCounts {
+  validRecordCount: number;
+}
 
 /** A change that the sync has yet to read keeps its alert, which storing it silently would lose. */
 async function storeHistoryRecords(poll: NvdPoll, records: CveRecord[]): Promise<void> {
@@ -27,11 +31,13 @@ async function storeHistoryRecords(poll: NvdPoll, records: CveRecord[]): Promise
 }
 
 /** Parses each batch while the database stores the previous one. */
-async function importHistoryPage(poll: NvdPoll, startIndex: number): Promise<NvdPage> {
+async function importHistoryPage(poll: NvdPoll, startIndex: number): Promise<HistoryPage> {
   const batch: CveRecord[] = [];
+  let validRecordCount = 0;
   let previousWrite = Promise.resolve();
 
   async function addRecord(record: CveRecord): Promise<void> {
+    validRecordCount += 1;
     if (batch.push(record) < BATCH_SIZE) return;
     await previousWrite;
     previousWrite = storeHistoryRecords(poll, batch.splice(0));
@@ -40,10 +46,10 @@ async function importHistoryPage(poll: NvdPoll, startIndex: number): Promise<Nvd
   }
 
   const page = await poll.client
-    .fetchPage({ startIndex: String(startIndex) }, addRecord)
+    .streamPage({ startIndex: String(startIndex) }, addRecord)
     .finally(() => previousWrite);
   await storeHistoryRecords(poll, batch);
-  return page;
+  return { ...page, validRecordCount };
 }
 
 /** Reads every record once, oldest first, and creates no item. */
@@ -68,8 +74,8 @@ export function createHistoryPass(poll: NvdPoll): NvdPass {
       await scheduleRepeatPass(poll.context, "cves");
       await saveWindow(poll, PASS_ID, window, page);
       return sumCounts({
-        filtered: page.records.length,
-        rejected: page.recordCount - page.records.length,
+        filtered: page.validRecordCount,
+        rejected: page.recordCount - page.validRecordCount,
       });
     },
   };

@@ -6,7 +6,13 @@ import { getOnlyRow } from "../../../db/database.ts";
 import { HttpError } from "../../../gateways/http-error.ts";
 import type { SourceDefinition } from "../../sources/source-definition.ts";
 import { sources } from "../../sources/tables.ts";
-import { type NvdPage, parseNvdPage, type RecordListener } from "./parse-nvd-page.ts";
+import {
+  collectNvdPage,
+  type NvdPage,
+  type NvdPageCounts,
+  type RecordListener,
+  streamNvdPage,
+} from "./parse-nvd-page.ts";
 
 /** A page holds up to 2,000 records, and one record can list a thousand CPEs. */
 const MAX_PAGE_BYTES = 200_000_000;
@@ -18,7 +24,9 @@ const API_KEY_RATE_FACTOR = 10;
 
 export interface NvdClient {
   /** Throws for an empty page before `totalResults`, which NVD serves under load. */
-  fetchPage(parameters: Record<string, string>, onRecord?: RecordListener): Promise<NvdPage>;
+  fetchPage(parameters: Record<string, string>): Promise<NvdPage>;
+  /** Like `fetchPage`, but passes each record to `onRecord` and keeps none in memory. */
+  streamPage(parameters: Record<string, string>, onRecord: RecordListener): Promise<NvdPageCounts>;
 }
 
 /** Reserves the source's next request time and waits for it. All clients and servers share it. */
@@ -56,28 +64,31 @@ export function createNvdClient(
 ): NvdClient {
   const apiKey = context.config.NVD_API_KEY;
 
+  const streamPage: NvdClient["streamPage"] = async (parameters, onRecord) => {
+    const url = new URL(source.url);
+    for (const [name, value] of Object.entries(parameters)) url.searchParams.set(name, value);
+    if ("startIndex" in parameters) url.searchParams.set("resultsPerPage", String(PAGE_SIZE));
+
+    await waitForRateLimit(context, source);
+    const document = await context.gateways.http
+      .streamDocument(url.href, { headers: { apiKey }, timeoutMs, maxBytes: MAX_PAGE_BYTES })
+      .catch((error: unknown) => {
+        throw appendNvdMessage(error, apiKey);
+      });
+    if (document === null) throw new Error("HTTP 304 for an unconditional request");
+
+    const page = await streamNvdPage(document.body, onRecord);
+    const startIndex = Number(parameters.startIndex ?? 0);
+    if (page.recordCount === 0 && startIndex < page.totalResults) {
+      throw new Error(
+        `NVD page is empty at startIndex ${startIndex} of totalResults ${page.totalResults}`,
+      );
+    }
+    return page;
+  };
+
   return {
-    async fetchPage(parameters, onRecord) {
-      const url = new URL(source.url);
-      for (const [name, value] of Object.entries(parameters)) url.searchParams.set(name, value);
-      if ("startIndex" in parameters) url.searchParams.set("resultsPerPage", String(PAGE_SIZE));
-
-      await waitForRateLimit(context, source);
-      const document = await context.gateways.http
-        .streamDocument(url.href, { headers: { apiKey }, timeoutMs, maxBytes: MAX_PAGE_BYTES })
-        .catch((error: unknown) => {
-          throw appendNvdMessage(error, apiKey);
-        });
-      if (document === null) throw new Error("HTTP 304 for an unconditional request");
-
-      const page = await parseNvdPage(document.body, onRecord);
-      const startIndex = Number(parameters.startIndex ?? 0);
-      if (page.recordCount === 0 && startIndex < page.totalResults) {
-        throw new Error(
-          `NVD page is empty at startIndex ${startIndex} of totalResults ${page.totalResults}`,
-        );
-      }
-      return page;
-    },
+    streamPage,
+    fetchPage: (parameters) => collectNvdPage((onRecord) => streamPage(parameters, onRecord)),
   };
 }

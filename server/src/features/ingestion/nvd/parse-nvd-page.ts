@@ -17,13 +17,16 @@ const envelopeSchema = z.object({
   vulnerabilities: z.array(z.unknown()),
 });
 
-export type RecordListener = (record: CveRecord) => Promise<void>;
+export type RecordListener = (record: CveRecord) => Promise<void> | void;
 
-export interface NvdPage {
+export interface NvdPageCounts {
   /** The number of records that match the query, on all pages. */
   totalResults: number;
   /** The number of records on this page, malformed ones included. */
   recordCount: number;
+}
+
+export interface NvdPage extends NvdPageCounts {
   records: CveRecord[];
 }
 
@@ -36,8 +39,11 @@ export function parseNvdRecords(elements: unknown[]): CveRecord[] {
  * Throws when `body` is not a complete response of NVD's CVE API 2.0. `onRecord` receives each
  * record as it arrives, and the download waits for it.
  */
-export async function parseNvdPage(body: ByteStream, onRecord?: RecordListener): Promise<NvdPage> {
-  const recordsById = new Map<string, CveRecord>();
+export async function streamNvdPage(
+  body: ByteStream,
+  onRecord: RecordListener,
+): Promise<NvdPageCounts> {
+  const recordIds = new Set<string>();
   let envelope: Buffer = Buffer.alloc(0);
   for await (const { kind, bytes } of splitJsonDocument(body, RECORD_DEPTH)) {
     if (kind === "envelope") {
@@ -45,9 +51,9 @@ export async function parseNvdPage(body: ByteStream, onRecord?: RecordListener):
       break;
     }
     for (const record of parseNvdRecords([parseJson(bytes, DOCUMENT_NAME)])) {
-      if (recordsById.has(record.id)) continue;
-      recordsById.set(record.id, record);
-      await onRecord?.(record);
+      if (recordIds.has(record.id)) continue;
+      recordIds.add(record.id);
+      await onRecord(record);
     }
   }
   const { totalResults, vulnerabilities } = parseJsonDocument(
@@ -55,9 +61,20 @@ export async function parseNvdPage(body: ByteStream, onRecord?: RecordListener):
     envelopeSchema,
     DOCUMENT_NAME,
   );
-  return {
-    totalResults,
-    recordCount: vulnerabilities.length,
-    records: [...recordsById.values()],
-  };
+  return { totalResults, recordCount: vulnerabilities.length };
+}
+
+/** Runs `streamPage`, and keeps every record that it delivers. */
+export async function collectNvdPage(
+  streamPage: (onRecord: RecordListener) => Promise<NvdPageCounts>,
+): Promise<NvdPage> {
+  const records: CveRecord[] = [];
+  const counts = await streamPage((record) => {
+    records.push(record);
+  });
+  return { ...counts, records };
+}
+
+export function parseNvdPage(body: ByteStream): Promise<NvdPage> {
+  return collectNvdPage((onRecord) => streamNvdPage(body, onRecord));
 }

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { getItemRangeStart } from "../store-records.ts";
-import type { NvdPage } from "./parse-nvd-page.ts";
+import type { NvdPageCounts } from "./parse-nvd-page.ts";
 
 const windowSchema = z.object({
   start: z.coerce.date(),
@@ -49,7 +49,7 @@ export function getWindow({ firstSyncAt, windows }: SyncCursor, passId: string):
  * A record that is modified during paging leaves the window and shifts the later ones forward, so
  * the index steps back by as many records as the total has lost.
  */
-export function getNextIndex(window: DateWindow, page: NvdPage): number | null {
+export function getNextIndex(window: DateWindow, page: NvdPageCounts): number | null {
   const pageIndex = window.startIndex ?? 0;
   const lostCount = window.totalResults - page.totalResults;
   if (lostCount > 0) return Math.max(pageIndex - lostCount, 0);

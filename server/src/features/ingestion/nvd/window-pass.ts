@@ -4,7 +4,7 @@ import { eq } from "drizzle-orm";
 
 import { sources } from "../../sources/tables.ts";
 import type { NvdPass, NvdPoll } from "./nvd-poll.ts";
-import type { NvdPage } from "./parse-nvd-page.ts";
+import type { NvdPageCounts } from "./parse-nvd-page.ts";
 import { storePage } from "./store-page.ts";
 import { type DateWindow, getNextIndex, getWindow, openWindow } from "./sync-cursor.ts";
 
@@ -32,7 +32,7 @@ export async function saveWindow(
   { context, source, cursor }: NvdPoll,
   passId: string,
   window: DateWindow,
-  page: NvdPage,
+  page: NvdPageCounts,
 ): Promise<void> {
   cursor.windows[passId] = {
     ...window,

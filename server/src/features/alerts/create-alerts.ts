@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 import { groupBy, uniq } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
@@ -7,14 +7,20 @@ import type { Transaction } from "../../db/database.ts";
 import { lockAgainstDeletion } from "../../db/lock-rows.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { chunkBySize } from "../../lib/chunk-by-size.ts";
+import { mapInSlices } from "../../lib/map-in-slices.ts";
 import { users } from "../auth/tables.ts";
 import { teams } from "../orgs/tables.ts";
 import { getActiveRuleMatcher } from "../rules/active-rules.ts";
 import { alertRules } from "../rules/tables.ts";
-import { findFiredRules } from "./find-fired-rules.ts";
-import { type AlertRequest, createAlertsJob } from "./jobs.ts";
+import { findFiredRules, type FiredRule } from "./find-fired-rules.ts";
+import { type AlertRequest, createAlertsJob, PRIORITIES } from "./jobs.ts";
 import { addRecipients, type NewAlert, scheduleTeamPosts } from "./recipients.ts";
-import { schedulePushes, type UserAlerts } from "./schedule-pushes.ts";
+import {
+  listHeldUserIds,
+  scheduleFirstPushes,
+  schedulePushes,
+  type UserAlerts,
+} from "./schedule-pushes.ts";
 import { alertDeliveries, alerts } from "./tables.ts";
 
 const MAX_ALERTS_PER_TRANSACTION = 5000;
@@ -43,6 +49,13 @@ async function lockReferences(tx: Transaction, batch: NewAlert[]): Promise<NewAl
   );
 }
 
+/** A UUIDv7 for each row. Time-ordered ids keep the writes to both primary keys on few pages. */
+function generateAlertId(now: Date): SQL {
+  const prefix = `${now.getTime().toString(16).padStart(12, "0")}7`;
+  // The last 21 characters of a UUID follow its version digit.
+  return sql`(${prefix}::text || right(gen_random_uuid()::text, 21))::uuid`;
+}
+
 /** Inserts the alerts that do not exist yet, with a pending push where the rule asks for one. */
 async function insertAlerts(tx: Transaction, batch: NewAlert[], now: Date): Promise<UserAlerts[]> {
   const rows = batch.map(({ rule, itemId, userId, matchReason, isProductMatch }) => ({
@@ -61,8 +74,9 @@ async function insertAlerts(tx: Transaction, batch: NewAlert[], now: Date): Prom
     with new_alerts as (
       insert into ${alerts}
         (rule_id, item_id, user_id, org_team_id, rule_name, match_reason, is_product_match,
-         created_at)
-      select *, ${now}::timestamptz from json_to_recordset(${JSON.stringify(rows)})
+         id, created_at)
+      select *, ${generateAlertId(now)}, ${now}::timestamptz
+      from json_to_recordset(${JSON.stringify(rows)})
         as input("ruleId" uuid, "itemId" uuid, "userId" uuid, "teamId" uuid, name text, reason text,
                  "isProductMatch" boolean)
       on conflict (item_id, user_id, rule_id) do nothing
@@ -77,11 +91,50 @@ async function insertAlerts(tx: Transaction, batch: NewAlert[], now: Date): Prom
   return result.rows;
 }
 
-/** Keeps each user's alerts in one batch, so that their pushes can be grouped. */
-function splitIntoBatches(newAlerts: NewAlert[]): NewAlert[][] {
-  const alertsOfEachUser = Object.values(groupBy(newAlerts, ({ userId }) => userId));
-  return chunkBySize(alertsOfEachUser, ({ length }) => length, MAX_ALERTS_PER_TRANSACTION).map(
-    (batch) => batch.flat(),
+/** In the order of user ids, so that a batch writes to few pages of the indexes on `userId`. */
+function groupByUser(newAlerts: NewAlert[]): NewAlert[][] {
+  const alertsByUserId = groupBy(newAlerts, ({ userId }) => userId);
+  return Object.keys(alertsByUserId)
+    .toSorted()
+    .map((userId) => alertsByUserId[userId] ?? []);
+}
+
+/**
+ * Commits the alerts in batches, each user's in one, so that their pushes can be grouped. Returns
+ * the number of alerts that were skipped because their user, rule or team is being deleted.
+ */
+async function commitAlerts(
+  { db, clock }: Context,
+  alertsOfEachUser: NewAlert[][],
+  handlePushAlerts: (tx: Transaction, pushAlerts: UserAlerts[]) => Promise<void>,
+): Promise<number> {
+  const batches = chunkBySize(alertsOfEachUser, ({ length }) => length, MAX_ALERTS_PER_TRANSACTION);
+  let skippedCount = 0;
+  for (const alertsOfUsers of batches) {
+    const batch = alertsOfUsers.flat();
+    await db.transaction(async (tx) => {
+      const lockedAlerts = await lockReferences(tx, batch);
+      skippedCount += batch.length - lockedAlerts.length;
+      await handlePushAlerts(tx, await insertAlerts(tx, lockedAlerts, clock.now()));
+    });
+  }
+  return skippedCount;
+}
+
+/**
+ * Alerts and pushes each user's first item of `firedRules`, unless the burst has already reached
+ * that user. The burst's `create-alerts` jobs create every alert that this function omits.
+ */
+export async function createFirstAlerts(context: Context, firedRules: FiredRule[]): Promise<void> {
+  const heldUserIds = new Set(await listHeldUserIds(context.db, PRIORITIES.urgentBurst));
+  const newAlerts = (await addRecipients(context.db, firedRules)).filter(
+    ({ userId, rule }) => rule.channels.includes("push") && !heldUserIds.has(userId),
+  );
+  const firstAlertsOfEachUser = groupByUser(newAlerts).map((userAlerts) =>
+    userAlerts.filter(({ itemId }) => itemId === userAlerts[0]?.itemId),
+  );
+  await commitAlerts(context, firstAlertsOfEachUser, (tx, pushAlerts) =>
+    scheduleFirstPushes(context, tx, pushAlerts),
   );
 }
 
@@ -89,24 +142,18 @@ function splitIntoBatches(newAlerts: NewAlert[]): NewAlert[][] {
 export async function createAlerts(context: Context, request: AlertRequest): Promise<void> {
   const { changes, priority } = request;
   const matchRules = await getActiveRuleMatcher(context);
-  const firedRules = changes.flatMap((change) =>
-    findFiredRules(context.sources, matchRules, change),
-  );
+  const firedRules = (
+    await mapInSlices(changes, (change) => findFiredRules(context.sources, matchRules, change))
+  ).flat();
   if (firedRules.length === 0) return;
 
   const newAlerts = await context.db.transaction(async (tx) => {
     await scheduleTeamPosts(context, tx, firedRules);
     return addRecipients(tx, firedRules);
   });
-  let skippedCount = 0;
-  for (const batch of splitIntoBatches(newAlerts)) {
-    await context.db.transaction(async (tx) => {
-      const lockedAlerts = await lockReferences(tx, batch);
-      skippedCount += batch.length - lockedAlerts.length;
-      const pushAlerts = await insertAlerts(tx, lockedAlerts, context.clock.now());
-      await schedulePushes(context, tx, pushAlerts, priority);
-    });
-  }
+  const skippedCount = await commitAlerts(context, groupByUser(newAlerts), (tx, pushAlerts) =>
+    schedulePushes(context, tx, pushAlerts, priority),
+  );
 
   // A deletion can roll back, and a rule can outlive its team. The repeat reads the rules again.
   if (skippedCount > 0) {

@@ -18,8 +18,6 @@ export const createAlertsJob = defineJob<AlertRequest>({ name: "create-alerts" }
 
 export interface ReleaseRequest {
   priority: Priority;
-  /** Releases what is held so far, without waiting for the rest of the burst. */
-  isEarly?: boolean;
 }
 
 export const releasePushesJob = defineJob<ReleaseRequest>({ name: "release-pushes" });

@@ -1,22 +1,20 @@
-import { setImmediate } from "node:timers/promises";
-
-import { chunk, partition } from "es-toolkit";
+import { partition } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { chunkBySize } from "../../lib/chunk-by-size.ts";
+import { mapInSlices } from "../../lib/map-in-slices.ts";
 import type { ItemChange } from "../items/item-change.ts";
-import { getActiveRuleMatcher } from "../rules/active-rules.ts";
-import { createAlerts } from "./create-alerts.ts";
-import { findFiredRules } from "./find-fired-rules.ts";
+import { type ActiveRule, getActiveRuleMatcher } from "../rules/active-rules.ts";
+import { createAlerts, createFirstAlerts } from "./create-alerts.ts";
+import { findFiredRules, type FiredRule } from "./find-fired-rules.ts";
 import { type AlertRequest, createAlertsJob, PRIORITIES, type Priority } from "./jobs.ts";
-import { scheduleEarlyRelease } from "./schedule-pushes.ts";
+import { scheduleRelease } from "./schedule-pushes.ts";
 
 /** More changes than this in one job are a burst. */
 const MAX_IMMEDIATE_CHANGE_COUNT = 20;
-/** The process serves requests between ticks. */
-const CHANGES_PER_TICK = 50;
-const MAX_FIRED_RULES_PER_JOB = 30_000;
+/** Each job validates the rule cache, which costs as much as inserting thousands of alerts. */
+const MAX_FIRED_RULES_PER_JOB = 100_000;
 /** An import commits in batches. This lets the urgent items of its later batches go first. */
 const OTHER_BURST_DELAY_SECONDS = 3;
 
@@ -25,17 +23,30 @@ interface FiringChange {
   ruleCount: number;
 }
 
-async function findFiringChanges(context: Context, changes: ItemChange[]): Promise<FiringChange[]> {
+interface BurstMatches {
+  firingChanges: FiringChange[];
+  /** The first urgent item that fires each rule, in the order of the changes. */
+  firstFiredRules: FiredRule[];
+}
+
+function isUrgent({ current }: ItemChange): boolean {
+  return current.severity === "critical" || current.kev;
+}
+
+async function matchBurst(context: Context, changes: ItemChange[]): Promise<BurstMatches> {
   const matchRules = await getActiveRuleMatcher(context);
-  const firingChanges: FiringChange[] = [];
-  for (const batch of chunk(changes, CHANGES_PER_TICK)) {
-    for (const change of batch) {
-      const ruleCount = findFiredRules(context.sources, matchRules, change).length;
-      if (ruleCount > 0) firingChanges.push({ change, ruleCount });
+  const firstFiredRules = new Map<ActiveRule, FiredRule>();
+  const countedChanges = await mapInSlices(changes, (change) => {
+    const firedRules = findFiredRules(context.sources, matchRules, change);
+    for (const firedRule of isUrgent(change) ? firedRules : []) {
+      if (!firstFiredRules.has(firedRule.rule)) firstFiredRules.set(firedRule.rule, firedRule);
     }
-    await setImmediate();
-  }
-  return firingChanges;
+    return { change, ruleCount: firedRules.length };
+  });
+  return {
+    firingChanges: countedChanges.filter(({ ruleCount }) => ruleCount > 0),
+    firstFiredRules: [...firstFiredRules.values()],
+  };
 }
 
 function buildJobs(
@@ -57,13 +68,13 @@ export async function matchItems(context: Context, changes: ItemChange[]): Promi
   if (changes.length <= MAX_IMMEDIATE_CHANGE_COUNT) {
     return createAlerts(context, { changes, priority: PRIORITIES.immediate });
   }
-  const [urgentChanges, otherChanges] = partition(
-    await findFiringChanges(context, changes),
-    ({ change: { current } }) => current.severity === "critical" || current.kev,
-  );
+  const kevFirstChanges = partition(changes, ({ current }) => current.kev).flat();
+  const { firingChanges, firstFiredRules } = await matchBurst(context, kevFirstChanges);
+  const [urgentChanges, otherChanges] = partition(firingChanges, ({ change }) => isUrgent(change));
+  if (urgentChanges.length > 0) await createFirstAlerts(context, firstFiredRules);
   await enqueueJobs(context.jobQueue, context.db, createAlertsJob, [
     ...buildJobs(urgentChanges, PRIORITIES.urgentBurst, 0),
     ...buildJobs(otherChanges, PRIORITIES.otherBurst, OTHER_BURST_DELAY_SECONDS),
   ]);
-  if (urgentChanges.length > 0) await scheduleEarlyRelease(context);
+  if (urgentChanges.length > 0) await scheduleRelease(context, context.db, PRIORITIES.urgentBurst);
 }

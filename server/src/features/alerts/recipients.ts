@@ -2,8 +2,9 @@ import { inArray } from "drizzle-orm";
 import { compact, groupBy, memoize, uniq } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
-import type { Transaction } from "../../db/database.ts";
+import type { Executor, Transaction } from "../../db/database.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
+import { mapInSlices } from "../../lib/map-in-slices.ts";
 import { routeToWebhooksJob, type TeamPost } from "../orgs/jobs.ts";
 import { teamMembers, WEBHOOK_CHANNELS } from "../orgs/tables.ts";
 import type { FiredRule } from "./find-fired-rules.ts";
@@ -11,9 +12,15 @@ import type { FiredRule } from "./find-fired-rules.ts";
 export type NewAlert = FiredRule & { userId: string };
 
 /** A rule alerts its `ownerId`, if it has one, and each member of its team. */
-export async function addRecipients(tx: Transaction, firedRules: FiredRule[]): Promise<NewAlert[]> {
+export async function addRecipients(
+  executor: Executor,
+  firedRules: FiredRule[],
+): Promise<NewAlert[]> {
   const teamIds = uniq(firedRules.flatMap(({ rule }) => rule.orgTeamId ?? []));
-  const members = await tx.select().from(teamMembers).where(inArray(teamMembers.teamId, teamIds));
+  const members = await executor
+    .select()
+    .from(teamMembers)
+    .where(inArray(teamMembers.teamId, teamIds));
   const membersByTeamId = groupBy(members, ({ teamId }) => teamId);
 
   const listUserIds = memoize(({ ownerId, orgTeamId }: FiredRule["rule"]) => {
@@ -21,9 +28,12 @@ export async function addRecipients(tx: Transaction, firedRules: FiredRule[]): P
     return uniq(compact([ownerId, ...memberIds]));
   });
 
-  return firedRules.flatMap((firedRule) =>
-    listUserIds(firedRule.rule).map((userId) => ({ userId, ...firedRule })),
+  const alertsOfEachRule = await mapInSlices(
+    firedRules,
+    ({ rule, itemId, matchReason, isProductMatch }) =>
+      listUserIds(rule).map((userId) => ({ userId, rule, itemId, matchReason, isProductMatch })),
   );
+  return alertsOfEachRule.flat();
 }
 
 function buildTeamPosts(firedRules: FiredRule[]): TeamPost[] {

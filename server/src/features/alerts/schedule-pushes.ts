@@ -20,7 +20,6 @@ const MAX_USERS_PER_JOB = 200;
 const MAX_ALERTS_PER_JOB = 5000;
 /** Covers the gap between two batches of one import. */
 const RELEASE_DELAY_SECONDS = 1;
-const EARLY_RELEASE_DELAY_SECONDS = 4;
 
 /** One user's alerts that await a push. They stay in one job, which groups them. */
 export type UserAlerts = Pick<typeof heldPushes.$inferSelect, "userId" | "alertIds">;
@@ -40,7 +39,11 @@ function enqueuePushJobs(
   return enqueueJobs(context.jobQueue, tx, deliverPushesJob, requests);
 }
 
-function scheduleRelease(context: Context, executor: Executor, priority: Priority): Promise<void> {
+export function scheduleRelease(
+  context: Context,
+  executor: Executor,
+  priority: Priority,
+): Promise<void> {
   return debounceJob(context.jobQueue, executor, releasePushesJob, {
     key: String(priority),
     data: { priority },
@@ -48,13 +51,39 @@ function scheduleRelease(context: Context, executor: Executor, priority: Priorit
   });
 }
 
-/** Releases a burst's first urgent pushes within seconds, however long the rest takes. */
-export function scheduleEarlyRelease(context: Context): Promise<void> {
-  return debounceJob(context.jobQueue, context.db, releasePushesJob, {
-    key: "early",
-    data: { priority: PRIORITIES.urgentBurst, isEarly: true },
-    delaySeconds: EARLY_RELEASE_DELAY_SECONDS,
-  });
+async function holdPushes(
+  tx: Transaction,
+  pushAlerts: UserAlerts[],
+  priority: Priority,
+): Promise<void> {
+  await tx.execute(sql`
+    insert into ${heldPushes} (user_id, alert_ids, priority)
+    select *, ${priority}::smallint from json_to_recordset(${JSON.stringify(pushAlerts)})
+      as input("userId" uuid, "alertIds" uuid[])`);
+}
+
+/** The users who have a row of `priority` in `heldPushes`, in index order. */
+export async function listHeldUserIds(executor: Executor, priority: Priority): Promise<string[]> {
+  const rows = await executor
+    .selectDistinct({ userId: heldPushes.userId })
+    .from(heldPushes)
+    .where(eq(heldPushes.priority, priority))
+    .orderBy(heldPushes.userId);
+  return rows.map(({ userId }) => userId);
+}
+
+/**
+ * Enqueues the users' first urgent pushes of a burst. An empty held row marks each user until the
+ * release, so that the burst's later batches send them no other.
+ */
+export async function scheduleFirstPushes(
+  context: Context,
+  tx: Transaction,
+  pushAlerts: UserAlerts[],
+): Promise<void> {
+  const markers = pushAlerts.map(({ userId }) => ({ userId, alertIds: [] }));
+  await holdPushes(tx, markers, PRIORITIES.urgentBurst);
+  await enqueuePushJobs(context, tx, pushAlerts, PRIORITIES.urgentBurst);
 }
 
 /** Enqueues the pushes of `pushAlerts`, or holds them if they are part of a burst. */
@@ -66,32 +95,19 @@ export async function schedulePushes(
 ): Promise<void> {
   if (pushAlerts.length === 0) return;
   if (priority === PRIORITIES.immediate) return enqueuePushJobs(context, tx, pushAlerts, priority);
-  await tx.execute(sql`
-    insert into ${heldPushes} (user_id, alert_ids, priority)
-    select *, ${priority}::smallint from json_to_recordset(${JSON.stringify(pushAlerts)})
-      as input("userId" uuid, "alertIds" uuid[])`);
+  await holdPushes(tx, pushAlerts, priority);
   await scheduleRelease(context, tx, priority);
 }
 
 /** Turns the held pushes of `priority` into push jobs, once their burst has created all its alerts. */
-export async function releasePushes(
-  context: Context,
-  { priority, isEarly = false }: ReleaseRequest,
-): Promise<void> {
+export async function releasePushes(context: Context, { priority }: ReleaseRequest): Promise<void> {
   const { db } = context;
-  if (!isEarly && (await hasUnfinishedJobs(db, createAlertsJob, priority))) {
+  if (await hasUnfinishedJobs(db, createAlertsJob, priority)) {
     return scheduleRelease(context, db, priority);
   }
 
   const hasPriority = eq(heldPushes.priority, priority);
-  const users = await db
-    .selectDistinct({ id: heldPushes.userId })
-    .from(heldPushes)
-    .where(hasPriority);
-  for (const userIds of chunk(
-    users.map(({ id }) => id),
-    MAX_USERS_PER_JOB,
-  )) {
+  for (const userIds of chunk(await listHeldUserIds(db, priority), MAX_USERS_PER_JOB)) {
     await db.transaction(async (tx) => {
       const { rows } = await tx.execute<UserAlerts>(sql`
         with released as (

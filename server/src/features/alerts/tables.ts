@@ -94,7 +94,10 @@ export const alertDeliveries = pgTable(
   ],
 );
 
-/** The pushes of a burst, held so that each user's can be sent together. */
+/**
+ * The pushes of a burst, held so that each user's can be sent together. A row with empty `alertIds`
+ * marks a user whose first urgent push was not held.
+ */
 export const heldPushes = pgTable(
   "held_pushes",
   {

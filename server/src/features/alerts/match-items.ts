@@ -15,8 +15,9 @@ import { scheduleRelease } from "./schedule-pushes.ts";
 const MAX_IMMEDIATE_CHANGE_COUNT = 20;
 /** Each job validates the rule cache, which costs as much as inserting thousands of alerts. */
 const MAX_FIRED_RULES_PER_JOB = 100_000;
-/** An import commits in batches. This lets the urgent items of its later batches go first. */
-const OTHER_BURST_DELAY_SECONDS = 3;
+/** An import commits in batches. These delays let the first pushes of its later batches go first. */
+const URGENT_BURST_DELAY_SECONDS = 3;
+const OTHER_BURST_DELAY_SECONDS = 6;
 
 interface FiringChange {
   change: ItemChange;
@@ -73,7 +74,7 @@ export async function matchItems(context: Context, changes: ItemChange[]): Promi
   const [urgentChanges, otherChanges] = partition(firingChanges, ({ change }) => isUrgent(change));
   if (urgentChanges.length > 0) await createFirstAlerts(context, firstFiredRules);
   await enqueueJobs(context.jobQueue, context.db, createAlertsJob, [
-    ...buildJobs(urgentChanges, PRIORITIES.urgentBurst, 0),
+    ...buildJobs(urgentChanges, PRIORITIES.urgentBurst, URGENT_BURST_DELAY_SECONDS),
     ...buildJobs(otherChanges, PRIORITIES.otherBurst, OTHER_BURST_DELAY_SECONDS),
   ]);
   if (urgentChanges.length > 0) await scheduleRelease(context, context.db, PRIORITIES.urgentBurst);

@@ -24,7 +24,7 @@ export const alertWorkers: Worker[] = [
   }),
   defineWorker({
     job: createAlertsJob,
-    pollingIntervalSeconds: 5,
+    pollingIntervalSeconds: 1,
     concurrency: 3,
     handle: createAlerts,
   }),

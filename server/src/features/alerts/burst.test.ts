@@ -10,6 +10,7 @@ import {
   type AlertRequest,
   createAlertsJob,
   deliverPushesJob,
+  matchItemsJob,
   PRIORITIES,
   type PushRequest,
 } from "./jobs.ts";
@@ -138,6 +139,14 @@ describe("a burst", () => {
     await publishEntries(server, [{ statedSeverity: "low" }]);
 
     expect(listPushTitles()).toContain("Low · All");
+  });
+
+  it("matches an unrelated item before its own queued batches", async () => {
+    await storeTestEntries(server, buildEntries(21, "high"));
+    await storeTestEntries(server, buildEntries(1, "low"));
+
+    const [job] = await server.context.jobQueue.fetch<{ changes: [] }>(matchItemsJob.name);
+    expect(job!.data.changes).toHaveLength(1);
   });
 
   it("queues no job for items that fire no rule", async () => {

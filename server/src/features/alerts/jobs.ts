@@ -6,6 +6,12 @@ export const PRIORITIES = { immediate: 2, urgentBurst: 1, otherBurst: 0 } as con
 
 export type Priority = (typeof PRIORITIES)[keyof typeof PRIORITIES];
 
+const MAX_IMMEDIATE_CHANGE_COUNT = 20;
+
+export function isBurst(changes: ItemChange[]): boolean {
+  return changes.length > MAX_IMMEDIATE_CHANGE_COUNT;
+}
+
 export const matchItemsJob = defineJob<{ changes: ItemChange[] }>({ name: "match-items" });
 
 export interface AlertRequest {

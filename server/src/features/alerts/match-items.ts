@@ -8,11 +8,9 @@ import type { ItemChange } from "../items/item-change.ts";
 import { type ActiveRule, getActiveRuleMatcher } from "../rules/active-rules.ts";
 import { createAlerts, createFirstAlerts } from "./create-alerts.ts";
 import { findFiredRules, type FiredRule } from "./find-fired-rules.ts";
-import { type AlertRequest, createAlertsJob, PRIORITIES, type Priority } from "./jobs.ts";
+import { type AlertRequest, createAlertsJob, isBurst, PRIORITIES, type Priority } from "./jobs.ts";
 import { scheduleRelease } from "./schedule-pushes.ts";
 
-/** More changes than this in one job are a burst. */
-const MAX_IMMEDIATE_CHANGE_COUNT = 20;
 /** Each job validates the rule cache, which costs as much as inserting thousands of alerts. */
 const MAX_FIRED_RULES_PER_JOB = 100_000;
 /** An import commits in batches. These delays let the first pushes of its later batches go first. */
@@ -66,7 +64,7 @@ function buildJobs(
 
 /** Creates the alerts of a few changes at once, and splits a burst into bounded jobs. */
 export async function matchItems(context: Context, changes: ItemChange[]): Promise<void> {
-  if (changes.length <= MAX_IMMEDIATE_CHANGE_COUNT) {
+  if (!isBurst(changes)) {
     return createAlerts(context, { changes, priority: PRIORITIES.immediate });
   }
   const kevFirstChanges = partition(changes, ({ current }) => current.kev).flat();

@@ -7,7 +7,7 @@ import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
 import type { Transaction } from "../../db/database.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { mapInSlices } from "../../lib/map-in-slices.ts";
-import { matchItemsJob } from "../alerts/jobs.ts";
+import { isBurst, matchItemsJob, PRIORITIES } from "../alerts/jobs.ts";
 import { isRescoringItems } from "../epss/imported-days.ts";
 import { loadCveFacts } from "./cve-facts.ts";
 import { type DerivedFields, deriveItem } from "./derive-item.ts";
@@ -64,7 +64,8 @@ async function enqueueMatching(
     .map(toItemChange)
     .filter(({ previous, current }) => !isEqual(previous, current));
   if (changes.length === 0) return;
-  await enqueueJobs(context.jobQueue, tx, matchItemsJob, [{ data: { changes } }]);
+  const priority = isBurst(changes) ? PRIORITIES.otherBurst : PRIORITIES.immediate;
+  await enqueueJobs(context.jobQueue, tx, matchItemsJob, [{ data: { changes }, priority }]);
 }
 
 async function updateCveLinks(tx: Transaction, writes: ItemWrite[]): Promise<void> {

@@ -12,6 +12,7 @@ const FEATURE_ORDER = [
   "epss",
   "frameworks",
   "items",
+  "stories",
   "share",
   "search",
   "rules",

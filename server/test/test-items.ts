@@ -21,6 +21,7 @@ export async function insertItem(
     .insert(items)
     .values({
       id,
+      storyId: fields.id ?? id,
       kind: "article",
       sourceId,
       sourceIds: [sourceId],

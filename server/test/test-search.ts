@@ -36,7 +36,7 @@ export async function insertManyItems(server: TestServer, itemCount: number) {
   const template = await insertItem(server);
   const copies = range(itemCount - 1).map(() => {
     const id = randomUUID();
-    return { ...template, id, contentHash: id, url: `https://news.example/${id}` };
+    return { ...template, id, storyId: id, contentHash: id, url: `https://news.example/${id}` };
   });
   for (const batch of chunk(copies, 1000)) await db.insert(items).values(batch);
   await indexItems(db, copies, clock.now());

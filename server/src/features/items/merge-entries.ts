@@ -67,11 +67,13 @@ function isSurplusCopy({ entryRows, content }: MergeTarget, entry: IncomingEntry
 
 function createTarget(entry: IncomingEntry): MergeTarget {
   const { kind, sourceId, fetchedAt, title, summary, url, contentHash } = entry;
+  const id = randomUUID();
   return {
     previous: null,
     entryRows: [],
     content: {
-      id: randomUUID(),
+      id,
+      storyId: id,
       kind,
       sourceId,
       sourceIds: [],

@@ -50,6 +50,8 @@ export const items = pgTable(
     statingSourceId: text(),
     /** Of an `epss_increase` item, whose text is derived from it. */
     epssChange: jsonb().$type<EpssChange>(),
+    /** Equal for the items about one event. It starts as `id`; `assignStories` can change it. */
+    storyId: uuid().notNull(),
 
     // The remaining columns are derived from the ones above and from the item's CVEs.
     severity: text({ enum: SEVERITIES }).notNull(),
@@ -76,6 +78,7 @@ export const items = pgTable(
   },
   (table) => [
     index().on(table.publishedAt, table.id),
+    index().on(table.storyId),
     index("items_compliance_index")
       .on(table.publishedAt, table.id, table.frameworks, table.kevDueDate)
       .where(sql`${table.frameworks} <> '{}' and not ${table.isHidden}`),

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { AcknowledgementDetails } from "@/components/compliance/acknowledgement-details";
 import { AcknowledgementSheet } from "@/components/compliance/acknowledgement-sheet";
+import { DecisionDetails } from "@/components/decisions/decision-details";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -28,7 +28,7 @@ export function ItemAcknowledgement({ item }: ItemAcknowledgementProps): ReactEl
     if (acknowledgement) {
       return (
         <>
-          <AcknowledgementDetails acknowledgement={acknowledgement} />
+          <DecisionDetails record={acknowledgement} />
           <View style={styles.actions}>
             <Button
               label="Edit"

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { AcknowledgementDetails } from "@/components/compliance/acknowledgement-details";
+import { DecisionDetails } from "@/components/decisions/decision-details";
 import { MatchReason } from "@/components/frameworks/match-reason";
 import { ItemCard } from "@/components/items/item-card";
 import { Button } from "@/components/ui/button";
@@ -55,7 +55,7 @@ function AcknowledgedCard({
           item={item}
           footer={
             <CardFooter entry={entry}>
-              <AcknowledgementDetails acknowledgement={acknowledgement} noteLineCount={3} />
+              <DecisionDetails record={acknowledgement} noteLineCount={3} />
               <View style={styles.buttons}>
                 <Button label="Edit" icon="edit" variant="plain" size="small" onPress={openSheet} />
                 <Button

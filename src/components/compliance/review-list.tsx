@@ -5,7 +5,7 @@ import { AcknowledgementSheet } from "@/components/compliance/acknowledgement-sh
 import { ReviewCard } from "@/components/compliance/review-card";
 import { ReviewEmptyState } from "@/components/compliance/review-empty-state";
 import { ReviewFilters } from "@/components/compliance/review-filters";
-import { SelectionBar } from "@/components/compliance/selection-bar";
+import { SelectionBar } from "@/components/decisions/selection-bar";
 import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
 import { HeaderActions } from "@/components/navigation/header-actions";
 import { QueryList } from "@/components/ui/query-list";
@@ -101,9 +101,8 @@ export function ReviewList({ initialFilter }: ReviewListProps): ReactElement {
       {selection.isActive && (
         <SelectionBar
           selection={selection}
-          onAcknowledge={() =>
-            actions.openBulkSheet(selection.selectedItems, selection.endSelection)
-          }
+          actionLabel="Acknowledge"
+          onAction={() => actions.openBulkSheet(selection.selectedItems, selection.endSelection)}
         />
       )}
       {actions.sheetProps && <AcknowledgementSheet {...actions.sheetProps} />}

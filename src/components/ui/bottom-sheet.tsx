@@ -19,6 +19,9 @@ interface BottomSheetProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;
+  subtitle?: string;
+  /** "page" suits content that is made of cards and grouped lists. */
+  surface?: "card" | "page";
   children: ReactNode;
   /** A control beside the title, such as Reset. */
   accessory?: ReactNode;
@@ -55,6 +58,8 @@ export function BottomSheet({
   isOpen,
   onClose,
   title,
+  subtitle,
+  surface = "card",
   children,
   accessory,
   footer,
@@ -90,16 +95,23 @@ export function BottomSheet({
               onClose={onClose}
               backdropComponent={canDismissByGesture ? renderBackdrop : renderInertBackdrop}
               backgroundStyle={{
-                backgroundColor: theme.colors.card,
+                backgroundColor: theme.colors[surface],
                 borderRadius: theme.radius.card,
               }}
               handleIndicatorStyle={{ width: 38, backgroundColor: theme.colors.separator }}
             >
-              <SurfaceContext value="card">
+              <SurfaceContext value={surface}>
                 <View style={styles.header}>
-                  <Text role="heading" variant="title" style={styles.title}>
-                    {title}
-                  </Text>
+                  <View style={styles.titles}>
+                    <Text role="heading" variant="title" numberOfLines={3}>
+                      {title}
+                    </Text>
+                    {subtitle && (
+                      <Text variant="caption" color="secondaryText" numberOfLines={2}>
+                        {subtitle}
+                      </Text>
+                    )}
+                  </View>
                   {accessory}
                   <IconButton icon="close" label="Close" color="secondaryText" onPress={onClose} />
                 </View>
@@ -123,7 +135,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingLeft: theme.spacing.gutter,
     paddingRight: 6,
   },
-  title: { flex: 1 },
+  titles: { flex: 1 },
   footer: (bottomInset: number) => ({
     gap: 8,
     paddingHorizontal: theme.spacing.gutter,

@@ -13,6 +13,8 @@ interface SheetToastState {
 
 interface ToastControls {
   showToast: (message: string) => void;
+  /** Confirms a change and offers to revert it. */
+  showUndoToast: (message: string, onUndo: () => void) => void;
   /** Says why an action was not carried out. */
   showWarningToast: (message: string) => void;
   /** Shows the reader's wording of a caught error. */
@@ -20,6 +22,7 @@ interface ToastControls {
 }
 
 const VISIBLE_DURATION_MS = 4000;
+const ACTION_VISIBLE_DURATION_MS = 8000;
 
 const ToastContext = createContext<ToastControls | null>(null);
 const SheetToastContext = createContext<SheetToastState>({ toast: null, setOpenSheetCount() {} });
@@ -45,12 +48,22 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     void notificationAsync(
       toast.isError ? NotificationFeedbackType.Error : NotificationFeedbackType.Success,
     );
-    const timer = setTimeout(() => setToast(null), VISIBLE_DURATION_MS);
+    const durationMs = toast.action ? ACTION_VISIBLE_DURATION_MS : VISIBLE_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 
+  function showUndoToast(message: string, onUndo: () => void): void {
+    function undoChange(): void {
+      setToast(null);
+      onUndo();
+    }
+    setToast({ message, isError: false, action: { label: "Undo", onPress: undoChange } });
+  }
+
   const controls: ToastControls = {
     showToast: (message) => setToast({ message, isError: false }),
+    showUndoToast,
     showWarningToast: (message) => setToast({ message, isError: true }),
     showErrorToast: (error) => setToast({ message: getErrorMessage(error), isError: true }),
   };

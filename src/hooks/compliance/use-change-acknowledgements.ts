@@ -8,7 +8,7 @@ import { updatePageItems } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { Acknowledgement, ComplianceDashboard, ItemSummary, Me } from "@/lib/api/types";
 import { applyStatusChange } from "@/lib/compliance/dashboard-counts";
-import type { Decision } from "@/lib/compliance/decision-form";
+import type { Decision } from "@/lib/decisions/decision-form";
 
 type AcknowledgementChange =
   | { kind: "acknowledge"; items: ItemSummary[]; decision: Decision; replacesAt?: string }

@@ -1,32 +1,25 @@
 import { pick } from "es-toolkit";
-import { useState } from "react";
 
 import { useToast } from "@/components/ui/toast";
 import {
   useChangeAcknowledgements,
   type BulkResult,
 } from "@/hooks/compliance/use-change-acknowledgements";
+import {
+  useDecisionSheet,
+  type DecisionTarget,
+  type SheetState,
+} from "@/hooks/decisions/use-decision-sheet";
 import { useRunAction } from "@/hooks/use-run-action";
 import { useSaveChanges } from "@/hooks/use-save-changes";
 import { createRetrySafeSave } from "@/lib/api/retry-safe-save";
 import type { Acknowledgement, ItemSummary } from "@/lib/api/types";
-import { DEFAULT_DECISION, type Decision } from "@/lib/compliance/decision-form";
 import { describeDecision, formatAcknowledgedMessage } from "@/lib/compliance/labels";
 import type { ReviewEntry } from "@/lib/compliance/review-filter";
+import type { Decision } from "@/lib/decisions/decision-form";
 import { formatCount } from "@/lib/format/counts";
 
-export interface AcknowledgementSheetProps {
-  isOpen: boolean;
-  /** The form resets when this changes, and otherwise keeps its values while closed. */
-  draftKey: string;
-  /** The item's title, or the size of the selection. */
-  subject: string;
-  /** The decision to edit, or null for open items. */
-  previous: Decision | null;
-  /** A rejection is shown in the sheet, which keeps its values. */
-  onSubmit: (decision: Decision) => Promise<void>;
-  onClose: () => void;
-}
+const DEFAULT_DECISION: Decision = { resolution: "reviewed", note: "" };
 
 export interface ReviewActions {
   markReviewed: (item: ItemSummary) => void;
@@ -35,19 +28,15 @@ export interface ReviewActions {
   openItemSheet: (entry: ReviewEntry) => void;
   openBulkSheet: (items: ItemSummary[], onSaved: () => void) => void;
   /** Render an `AcknowledgementSheet` with these while they are not null. */
-  sheetProps: AcknowledgementSheetProps | null;
+  sheetProps: (DecisionTarget & SheetState) | null;
 }
-
-type SheetTarget = Omit<AcknowledgementSheetProps, "isOpen" | "onClose">;
 
 export function useReviewActions(): ReviewActions {
   const runAction = useRunAction();
   const saveChanges = useSaveChanges();
   const { showToast, showErrorToast } = useToast();
   const { mutateAsync: sendChange } = useChangeAcknowledgements();
-  // The target outlives a dismissal, so that reopening the sheet restores the draft.
-  const [target, setTarget] = useState<SheetTarget | null>(null);
-  const [isOpen, setIsOpen] = useState(false);
+  const { openSheet, sheetProps } = useDecisionSheet();
 
   function acknowledgeItems(
     items: ItemSummary[],
@@ -80,8 +69,9 @@ export function useReviewActions(): ReviewActions {
     });
     openSheet({
       draftKey: `${item.id} ${acknowledgement?.at}`,
+      title: previous ? "Edit acknowledgement" : "Acknowledge",
       subject: item.title,
-      previous,
+      initialDecision: previous ?? DEFAULT_DECISION,
       onSubmit: async (decision) => {
         await saveDecision(decision);
         showToast(previous ? "Acknowledgement updated" : formatAcknowledgedMessage(1, 1));
@@ -95,8 +85,9 @@ export function useReviewActions(): ReviewActions {
     );
     openSheet({
       draftKey: "selection",
+      title: "Acknowledge",
       subject: `${formatCount(items.length, "item")} selected`,
-      previous: null,
+      initialDecision: DEFAULT_DECISION,
       onSubmit: async (decision) => {
         reportBulkResult(items, await saveDecision(decision));
         onSaved();
@@ -117,17 +108,6 @@ export function useReviewActions(): ReviewActions {
     });
   }
 
-  function openSheet(nextTarget: SheetTarget): void {
-    setIsOpen(true);
-    setTarget({
-      ...nextTarget,
-      onSubmit: async (decision) => {
-        await nextTarget.onSubmit(decision);
-        setTarget(null);
-      },
-    });
-  }
-
   return {
     markReviewed: (item) =>
       void acknowledgeItems([item], DEFAULT_DECISION)
@@ -136,6 +116,6 @@ export function useReviewActions(): ReviewActions {
     reopenItem,
     openItemSheet,
     openBulkSheet,
-    sheetProps: target && { ...target, isOpen, onClose: () => setIsOpen(false) },
+    sheetProps,
   };
 }

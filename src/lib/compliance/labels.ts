@@ -1,8 +1,7 @@
 import { RESOLUTION_DETAILS } from "@/constants/resolutions";
-import type { Acknowledgement, ComplianceCounts } from "@/lib/api/types";
-import type { Decision } from "@/lib/compliance/decision-form";
+import type { ComplianceCounts } from "@/lib/api/types";
+import type { Decision } from "@/lib/decisions/decision-form";
 import { formatCount } from "@/lib/format/counts";
-import { formatDateTime } from "@/lib/format/dates";
 
 export function formatOpenCount({ open, total }: ComplianceCounts): string {
   if (total === 0) return "No items";
@@ -12,10 +11,6 @@ export function formatOpenCount({ open, total }: ComplianceCounts): string {
 /** Returns "35 of 47 acknowledged". */
 export function formatProgress({ acknowledged, total }: ComplianceCounts): string {
   return `${acknowledged.toLocaleString("en")} of ${total.toLocaleString("en")} acknowledged`;
-}
-
-export function formatAuthorship({ userEmail, at }: Acknowledgement): string {
-  return `By ${userEmail ?? "a former member"} · ${formatDateTime(at)}`;
 }
 
 /** Returns "Remediated: “Patched”". A null `decision` is an open item. */

@@ -4,14 +4,20 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Button } from "@/components/ui/button";
-import type { ItemSelection } from "@/hooks/compliance/use-item-selection";
+import type { Selection } from "@/hooks/decisions/use-selection";
 
 interface SelectionBarProps {
-  selection: ItemSelection;
-  onAcknowledge: () => void;
+  selection: Selection<unknown>;
+  /** The verb on the main button, which the selection's size follows. */
+  actionLabel: string;
+  onAction: () => void;
 }
 
-export function SelectionBar({ selection, onAcknowledge }: SelectionBarProps): ReactElement {
+export function SelectionBar({
+  selection,
+  actionLabel,
+  onAction,
+}: SelectionBarProps): ReactElement {
   const insets = useSafeAreaInsets();
   const selectedCount = selection.selectedItems.length;
   return (
@@ -24,9 +30,9 @@ export function SelectionBar({ selection, onAcknowledge }: SelectionBarProps): R
       />
       <View style={styles.mainAction}>
         <Button
-          label={selectedCount > 0 ? `Acknowledge ${selectedCount}` : "Acknowledge"}
+          label={selectedCount > 0 ? `${actionLabel} ${selectedCount}` : actionLabel}
           isDisabled={selectedCount === 0}
-          onPress={onAcknowledge}
+          onPress={onAction}
         />
       </View>
     </View>

@@ -5,20 +5,17 @@ import { StyleSheet } from "react-native-unistyles";
 import { Text } from "@/components/ui/text";
 import { TintedIcon } from "@/components/ui/tinted-icon";
 import { RESOLUTION_DETAILS } from "@/constants/resolutions";
-import type { Acknowledgement } from "@/lib/api/types";
-import { formatAuthorship } from "@/lib/compliance/labels";
+import type { DecisionRecord } from "@/lib/decisions/decision-form";
+import { formatAuthorship } from "@/lib/decisions/decision-labels";
 
-interface AcknowledgementDetailsProps {
-  acknowledgement: Acknowledgement;
+interface DecisionDetailsProps {
+  record: DecisionRecord;
   noteLineCount?: number;
 }
 
 /** The resolution, who recorded it and when, and the note. */
-export function AcknowledgementDetails({
-  acknowledgement,
-  noteLineCount,
-}: AcknowledgementDetailsProps): ReactElement {
-  const { label, icon, tone } = RESOLUTION_DETAILS[acknowledgement.resolution];
+export function DecisionDetails({ record, noteLineCount }: DecisionDetailsProps): ReactElement {
+  const { label, icon, tone } = RESOLUTION_DETAILS[record.resolution];
   return (
     <View style={styles.details}>
       <View style={styles.row}>
@@ -28,14 +25,14 @@ export function AcknowledgementDetails({
             {label}
           </Text>
           <Text variant="footnote" color="secondaryText">
-            {formatAuthorship(acknowledgement)}
+            {formatAuthorship(record)}
           </Text>
         </View>
       </View>
-      {acknowledgement.note ? (
+      {record.note ? (
         <View style={styles.note}>
           <Text variant="caption" numberOfLines={noteLineCount}>
-            {acknowledgement.note}
+            {record.note}
           </Text>
         </View>
       ) : null}

@@ -1,0 +1,48 @@
+import { useState } from "react";
+
+import type { Decision } from "@/lib/decisions/decision-form";
+
+export interface DecisionTarget {
+  /** The form resets when this changes, and otherwise keeps its values while closed. */
+  draftKey: string;
+  title: string;
+  /** Names what is decided, below the title. */
+  subject: string;
+  initialDecision: Decision;
+  /** A rejection is shown in the sheet, which keeps its values. */
+  onSubmit: (decision: Decision) => Promise<void>;
+}
+
+export interface SheetState {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+interface DecisionSheetControls<Target> {
+  openSheet: (target: Target) => void;
+  /** Render a `DecisionSheet` with these while they are not null. */
+  sheetProps: (Target & SheetState) | null;
+}
+
+/** Holds a `DecisionSheet`'s target, and discards it once `onSubmit` succeeds. */
+export function useDecisionSheet<Target extends DecisionTarget>(): DecisionSheetControls<Target> {
+  // The target outlives a dismissal, so that reopening the sheet restores the draft.
+  const [target, setTarget] = useState<Target | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function openSheet(nextTarget: Target): void {
+    setIsOpen(true);
+    setTarget({
+      ...nextTarget,
+      onSubmit: async (decision) => {
+        await nextTarget.onSubmit(decision);
+        setTarget(null);
+      },
+    });
+  }
+
+  return {
+    openSheet,
+    sheetProps: target && { ...target, isOpen, onClose: () => setIsOpen(false) },
+  };
+}

@@ -28,7 +28,7 @@ test("Acceptance check 5: An item carries a CVE with CVSS 7.5 that is in KEV. Op
 
 test("a rising CVE opens on a chart that a drag scrubs", async ({ page, signInAs }) => {
   await signInAs("Free");
-  await page.getByRole("button", { name: "Feed view" }).click();
+  await page.getByRole("button", { name: "Views" }).click();
   await page.getByTestId("dialog").getByText("Rising EPSS").click();
   await page.getByRole("button", { name: /^CVE-2026-900101/ }).click();
   const chart = page.getByRole("slider");

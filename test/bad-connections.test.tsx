@@ -123,7 +123,7 @@ describe("the CVE screen offline", () => {
 test("All CVEs offline says which records it holds", async () => {
   const { user } = await startOffline();
 
-  await user.press(screen.getByRole("button", { name: "Feed view" }));
+  await user.press(screen.getByRole("button", { name: "Views" }));
   await user.press(await screen.findByText("All CVEs"));
 
   expect(await screen.findByText("Not every CVE is here")).toBeOnTheScreen();

@@ -113,7 +113,7 @@ describe("the feed", () => {
   test("changes its view from the header's menu", async () => {
     await renderOnDevice();
 
-    await chooseHeaderMenuItem("Feed view", "Exploited");
+    await chooseHeaderMenuItem("Views", "Exploited");
 
     expect(getHeader().props.title).toBe("Exploited");
   });

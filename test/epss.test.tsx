@@ -39,7 +39,7 @@ async function renderRisingEpss(seed?: (api: InMemoryApi) => void) {
       seed?.(api);
     },
   });
-  await app.user.press(screen.getByRole("button", { name: "Feed view" }));
+  await app.user.press(screen.getByRole("button", { name: "Views" }));
   await app.user.press(getDialog().getByText("Rising EPSS"));
   return app;
 }

@@ -34,7 +34,7 @@ test("pressing a card opens its item", async () => {
 test("the header menu switches the view", async () => {
   const { api, user } = await renderFeed();
 
-  await user.press(screen.getByRole("button", { name: "Feed view" }));
+  await user.press(screen.getByRole("button", { name: "Views" }));
   await user.press(getDialog().getByText("Exploited"));
 
   expect(await screen.findByRole("heading", { name: "Exploited" })).toBeOnTheScreen();

@@ -8,14 +8,14 @@ const FEED_URL = `${API_URL}/items?*`;
 const LONG_SCREEN_HEIGHT = 1700;
 
 async function selectView(page: Page, title: string): Promise<void> {
-  await page.getByRole("button", { name: "Feed view" }).click();
+  await page.getByRole("button", { name: "Views" }).click();
   await page.getByTestId("dialog").getByText(title).click();
 }
 
 test("feed views", async ({ page, signInAs }) => {
   await signInAs("Free");
   await captureLoadedScreen(page, "feed");
-  await page.getByRole("button", { name: "Feed view" }).click();
+  await page.getByRole("button", { name: "Views" }).click();
   await captureScreen(page, "feed-menu");
   await page.getByTestId("dialog").getByText("Exploited").click();
   await captureLoadedScreen(page, "feed-exploited");

@@ -33,7 +33,7 @@ test("offline lists", async ({ page, signInAs }) => {
   await goOffline(page);
   await page.reload();
 
-  await page.getByRole("button", { name: "Feed view" }).click();
+  await page.getByRole("button", { name: "Views" }).click();
   await page.getByTestId("dialog").getByText("All CVEs").click();
   await expect(page.getByText("Not every CVE is here")).toBeVisible();
   await captureScreen(page, "offline-all-cves");

@@ -1,9 +1,11 @@
 import { getMonogramHue, getMonogramLetters } from "@/lib/monogram";
 
+import sources from "../../server/data/sources.json";
+
 test.each([
   ["CISA", "CI"],
-  ["Cisco", "Ci"],
-  ["CCCS Canada", "CC"],
+  ["Cisco", "CS"],
+  ["CCCS Canada", "CA"],
   ["The Register", "Re"],
   ["Palo Alto Networks", "PA"],
   ["NetScaler", "NS"],
@@ -15,6 +17,13 @@ test.each([
   ["***", "?"],
 ])("the letters of %s are %s", (name, expectedLetters) => {
   expect(getMonogramLetters(name)).toBe(expectedLetters);
+});
+
+test("no two sources of the catalogue share their letters, whatever the case", () => {
+  const names = [...new Set(sources.map(({ name, shortName }) => shortName ?? name))];
+  const letters = names.map((name) => getMonogramLetters(name).toUpperCase());
+
+  expect(names.filter((_, index) => letters.indexOf(letters[index]!) !== index)).toEqual([]);
 });
 
 test("CISA, Cisco and CCCS have different hues", () => {

@@ -22,7 +22,8 @@ export type HeaderAction =
   | { kind: "icon"; label: string; icon: IconName; onPress: () => void; isDisabled?: boolean }
   | { kind: "text"; label: string; onPress: () => void }
   | { kind: "prominent"; label: string; onPress: () => void; isDisabled?: boolean }
-  | { kind: "menu"; label: string; icon: IconName; items: MenuItem[] };
+  /** Without an `icon`, the button shows its `label`. */
+  | { kind: "menu"; label: string; icon?: IconName; items: MenuItem[] };
 
 export interface ToolbarProps {
   placement: "left" | "right";

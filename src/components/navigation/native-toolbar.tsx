@@ -41,8 +41,9 @@ function renderAction(action: HeaderAction, accentColor: string): ReactElement {
         <Stack.Toolbar.Menu
           key={action.label}
           accessibilityLabel={action.label}
-          icon={ICONS[action.icon].ios}
+          icon={action.icon && ICONS[action.icon].ios}
         >
+          {!action.icon && <Stack.Toolbar.Label>{action.label}</Stack.Toolbar.Label>}
           {action.items.map((item) => (
             <Stack.Toolbar.MenuAction
               key={item.label}

@@ -4,12 +4,31 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
 import type { HeaderAction, ToolbarProps } from "@/services/navigation-chrome";
 import { useServices } from "@/services/services";
 
-function ActionView({ action }: { action: HeaderAction }): ReactElement {
+/** The header's height is fixed. */
+const MAX_FONT_SCALE = 1.3;
+
+function MenuButton({ label, icon, items }: Extract<HeaderAction, { kind: "menu" }>): ReactElement {
   const { dialogs } = useServices();
+  const showMenu = () => dialogs.showActionMenu({ title: label, items });
+  if (icon) return <IconButton icon={icon} label={label} onPress={showMenu} />;
+  return (
+    <Touchable aria-label={label} onPress={showMenu} style={styles.menuButton}>
+      <Text weight="medium" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {label}
+      </Text>
+      <Icon name="chevronDown" size={18} />
+    </Touchable>
+  );
+}
+
+function ActionView({ action }: { action: HeaderAction }): ReactElement {
   switch (action.kind) {
     case "icon":
       return (
@@ -34,13 +53,7 @@ function ActionView({ action }: { action: HeaderAction }): ReactElement {
         />
       );
     case "menu":
-      return (
-        <IconButton
-          icon={action.icon}
-          label={action.label}
-          onPress={() => dialogs.showActionMenu({ title: action.label, items: action.items })}
-        />
-      );
+      return <MenuButton {...action} />;
   }
 }
 
@@ -75,5 +88,13 @@ export function ViewToolbar({ placement, actions }: ToolbarProps): null {
 const styles = StyleSheet.create((theme) => ({
   group: { flexDirection: "row", alignItems: "center", borderRadius: theme.radius.pill },
   filled: { backgroundColor: theme.colors.card },
+  menuButton: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    minHeight: theme.minTouchSize,
+    paddingLeft: 16,
+    paddingRight: 12,
+  },
   leading: { marginRight: 12 },
 }));

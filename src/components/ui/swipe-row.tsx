@@ -1,5 +1,5 @@
 import { use, useLayoutEffect, useRef, type ReactElement } from "react";
-import { View, type AccessibilityActionEvent, type AccessibilityActionInfo } from "react-native";
+import { View } from "react-native";
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -9,8 +9,8 @@ import { Icon } from "@/components/ui/icon";
 import { RowKeyContext } from "@/components/ui/row-key";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useActionMenu, type ActionMenuProps } from "@/components/ui/use-action-menu";
 import type { IconName } from "@/constants/icons";
-import { useServices } from "@/services/services";
 
 interface SwipeAction {
   label: string;
@@ -20,11 +20,7 @@ interface SwipeAction {
 }
 
 /** The props that make the actions reachable without swiping. */
-export interface SwipeRowChildProps {
-  accessibilityActions: AccessibilityActionInfo[];
-  onAccessibilityAction: (event: AccessibilityActionEvent) => void;
-  onLongPress: () => void;
-}
+export type SwipeRowChildProps = ActionMenuProps;
 
 interface SwipeRowProps {
   actions: SwipeAction[];
@@ -34,7 +30,7 @@ interface SwipeRowProps {
 
 /** Offers `actions` by a swipe to the left, by a long press, and as screen-reader actions. */
 export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
-  const { dialogs } = useServices();
+  const menuProps = useActionMenu({ items: actions });
   const rowKey = use(RowKeyContext);
   const swipeableRef = useRef<SwipeableMethods>(null);
 
@@ -71,12 +67,7 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactElement {
       overshootRight={false}
       renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
     >
-      {children({
-        accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
-        onAccessibilityAction: ({ nativeEvent }) =>
-          actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
-        onLongPress: () => dialogs.showActionMenu({ items: actions }),
-      })}
+      {children(menuProps)}
     </ReanimatedSwipeable>
   );
 }

@@ -14,7 +14,6 @@ export default function FeedScreen(): ReactElement {
   useFeedLink();
   const dispatch = useAppDispatch();
   const feedView = useAppSelector((state) => state.filters.feedView);
-  const { title, icon } = FEED_VIEWS[feedView];
   const menuItems = FEED_VIEW_IDS.map((id) => ({
     label: FEED_VIEWS[id].title,
     icon: FEED_VIEWS[id].icon,
@@ -25,15 +24,8 @@ export default function FeedScreen(): ReactElement {
   return (
     <>
       <TabHeader
-        title={title}
-        actions={[
-          {
-            kind: "menu",
-            label: "Feed view",
-            icon: feedView === "latest" ? "filter" : icon,
-            items: menuItems,
-          },
-        ]}
+        title={FEED_VIEWS[feedView].title}
+        actions={[{ kind: "menu", label: "Views", items: menuItems }]}
       />
       {feedView === "rising_epss" ? (
         <RisingEpssList />

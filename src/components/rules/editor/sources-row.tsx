@@ -35,11 +35,11 @@ function SourceGroup({ title, sources }: { title: string; sources: Source[] }): 
         />
       }
     >
-      {sources.map(({ id, name }) => (
+      {sources.map(({ id, name, shortName }) => (
         <ListRow
           key={id}
           title={name}
-          leading={<Monogram name={name} />}
+          leading={<Monogram name={shortName} />}
           isChecked={sourceIds.includes(id)}
           onPress={() => setValue(toggleValue(sourceIds, id))}
         />

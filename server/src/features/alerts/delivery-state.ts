@@ -15,7 +15,9 @@ export const DELIVERY_REASONS: Record<DeliveryReasonCode, string> = {
   result_not_reported: "The notification service does not report delivery.",
   item_already_pushed: "You were already notified about this item.",
   cves_already_pushed: "You were notified about the same CVEs in the last 24 hours.",
+  story_already_pushed: "You were already notified about this story.",
   summarised: "Sent in one summary with other alerts.",
+  quiet_hours: "Held during your quiet hours.",
   mail_not_configured: "Email is not set up on this server.",
   mail_refused: "The mail server did not accept the digest.",
 };
@@ -34,6 +36,10 @@ export const deliverySchema = z
       .boolean()
       .optional()
       .describe("True for a `sent` push whose result the relay did not report."),
+    heldUntil: z
+      .date()
+      .optional()
+      .describe("Set for a `pending` push in quiet hours. `reason` then reads “Held until 07:00”."),
     reason: z.string().nullable().describe("A sentence that can be shown to the user."),
     deliveredAt: z.date().nullable().describe("Set for a sent push or digest."),
   })

@@ -11,6 +11,7 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { timestampColumn } from "../../db/columns.ts";
+import { SEVERITIES } from "../../lib/severity.ts";
 import { sessions, users } from "../auth/tables.ts";
 import { items } from "../items/tables.ts";
 import { teams } from "../orgs/tables.ts";
@@ -18,6 +19,16 @@ import { alertRules, CHANNELS } from "../rules/tables.ts";
 
 export const DELIVERY_STATUSES = ["pending", "sent", "failed", "skipped"] as const;
 export const DEVICE_PLATFORMS = ["ios", "android"] as const;
+/** The ways in which a story becomes worth another push, most important first. */
+export const ESCALATIONS = [
+  "exploited",
+  "severity",
+  "epss_increase",
+  "followed_product",
+  "new_cve",
+] as const;
+
+export type Escalation = (typeof ESCALATIONS)[number];
 
 const DELIVERY_REASON_CODES = [
   "not_configured",
@@ -28,7 +39,9 @@ const DELIVERY_REASON_CODES = [
   "result_not_reported",
   "item_already_pushed",
   "cves_already_pushed",
+  "story_already_pushed",
   "summarised",
+  "quiet_hours",
   "mail_not_configured",
   "mail_refused",
 ] as const;
@@ -54,7 +67,10 @@ export const alerts = pgTable(
     matchReason: text().notNull(),
     /** The reason names a product that the rule asked for. */
     isProductMatch: boolean().notNull().default(false),
+    /** Set when `matchReason` describes an escalation of the item. */
+    escalation: text({ enum: ESCALATIONS }),
     read: boolean().notNull().default(false),
+    /** An escalation renews the alert: it sets this to its own time, and clears `read`. */
     createdAt: timestampColumn().notNull(),
   },
   (table) => [
@@ -85,14 +101,49 @@ export const alertDeliveries = pgTable(
     reasonCode: text({ enum: DELIVERY_REASON_CODES }),
     /** Set when `status` is `sent`. */
     deliveredAt: timestampColumn(),
+    /** The row of `itemSnapshots` that was last pushed. It outlasts a later change of `status`. */
+    snapshotId: uuid(),
   },
   (table) => [
     primaryKey({ columns: [table.alertId, table.channel] }),
     index()
       .on(table.itemId, table.userId)
-      .where(sql`${table.status} = 'sent'`),
+      .where(sql`${table.snapshotId} is not null`),
+    index("alert_deliveries_quiet_hours_index")
+      .on(table.userId)
+      .where(sql`${table.reasonCode} = 'quiet_hours'`),
   ],
 );
+
+/** An item's values when it was pushed or posted. All recipients of those values share one row. */
+export const itemSnapshots = pgTable(
+  "item_snapshots",
+  {
+    id: uuid().primaryKey(),
+    itemId: uuid()
+      .notNull()
+      .references(() => items.id, { onDelete: "cascade" }),
+    severity: text({ enum: SEVERITIES }).notNull(),
+    cveIds: text().array().notNull(),
+    exploitedCveIds: text().array().notNull(),
+    productIds: text().array().notNull(),
+  },
+  (table) => [index().on(table.itemId)],
+);
+
+export type ItemSnapshot = typeof itemSnapshots.$inferSelect;
+
+export const quietHours = pgTable("quiet_hours", {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: "cascade" }),
+  enabled: boolean().notNull(),
+  /** `HH:mm` in the user's time zone. An `endTime` before `startTime` is on the next day. */
+  startTime: text().notNull(),
+  endTime: text().notNull(),
+  /** Whether pushes about exploited flaws are sent during quiet hours. */
+  allowsExploited: boolean().notNull(),
+});
 
 /**
  * The pushes of a burst, held so that each user's can be sent together. A row with empty `alertIds`

@@ -126,6 +126,8 @@ export const webhookDeliveries = pgTable(
     /** The first rule that matched. */
     ruleName: text().notNull(),
     matchReason: text().notNull(),
+    /** The row of `itemSnapshots` that the post reports. Null for a `skipped` delivery. */
+    snapshotId: uuid(),
     /** A delivery that awaits a retry is `failed` and has a `nextAttemptAt`. */
     status: text({ enum: SEND_STATUSES }).notNull().default("pending"),
     error: text(),

@@ -13,6 +13,7 @@ const FEATURE_ORDER = [
   "frameworks",
   "items",
   "stories",
+  "bookmarks",
   "share",
   "search",
   "rules",

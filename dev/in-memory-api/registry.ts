@@ -1,5 +1,6 @@
 import { accountHandlers } from "./features/account";
 import { alertHandlers, createAlertsState, type AlertsState } from "./features/alerts";
+import { bookmarkHandlers, createBookmarksState, type BookmarksState } from "./features/bookmarks";
 import {
   complianceHandlers,
   createComplianceState,
@@ -31,6 +32,7 @@ export type ApiState = ItemsState &
   RulesState &
   SearchState &
   AlertsState &
+  BookmarksState &
   DigestState &
   SourcesState;
 
@@ -46,6 +48,7 @@ export function createApiState(): ApiState {
     ...createRulesState(),
     ...createSearchState(),
     ...createAlertsState(),
+    ...createBookmarksState(),
     ...createDigestState(),
     ...createSourcesState(),
   };
@@ -62,6 +65,7 @@ export const apiHandlers: Handlers<ApiState> = {
   ...ruleHandlers,
   ...searchHandlers,
   ...alertHandlers,
+  ...bookmarkHandlers,
   ...accountHandlers,
   ...digestHandlers,
   ...sourceHandlers,

@@ -2,6 +2,7 @@ import { accountRoutes } from "./features/account/routes.ts";
 import { alertRoutes } from "./features/alerts/routes.ts";
 import { authRoutes } from "./features/auth/routes.ts";
 import { billingRoutes } from "./features/billing/routes.ts";
+import { bookmarkRoutes } from "./features/bookmarks/routes.ts";
 import { complianceRoutes } from "./features/compliance/routes.ts";
 import { cveRoutes } from "./features/cves/routes.ts";
 import { digestRoutes } from "./features/digests/routes.ts";
@@ -30,6 +31,7 @@ export const routes: Route[] = [
   ...frameworkRoutes,
   ...searchRoutes,
   ...itemRoutes,
+  ...bookmarkRoutes,
   ...ruleRoutes,
   ...alertRoutes,
   ...digestRoutes,

@@ -1,4 +1,5 @@
 import { useAlertSync } from "@/hooks/alerts/use-alert-sync";
+import { useBookmarkSync } from "@/hooks/bookmarks/use-bookmark-sync";
 import { useItemSync } from "@/hooks/items/use-offline-items";
 import {
   useAppIconBadge,
@@ -18,6 +19,7 @@ export function SessionEffects(): null {
   useTierRefresh();
   useItemSync();
   useAlertSync();
+  useBookmarkSync();
   useProductInvitation();
   return null;
 }

@@ -36,6 +36,7 @@ export const ICONS = {
   undo: { ios: "arrow.uturn.backward", android: "undo" },
   send: { ios: "paperplane", android: "send" },
   bookmark: { ios: "bookmark", android: "bookmark" },
+  bookmarked: { ios: "bookmark.fill", android: "bookmark_added" },
   pin: { ios: "pin", android: "keep" },
   unpin: { ios: "pin.slash", android: "keep_off" },
   lock: { ios: "lock", android: "lock" },

@@ -54,6 +54,7 @@ export default function CveScreen(): ReactElement {
           title={cve.id}
           originalUrl={RECORD_URL + cve.id}
           shareTarget={{ collection: "cves", id: cve.id }}
+          bookmark={{ kind: "cve", cve }}
         />
       )}
       {cve || isNamedByStoredItem ? (

@@ -69,6 +69,7 @@ export default function ItemScreen(): ReactElement {
           title={summary.title}
           originalUrl={summary.url}
           shareTarget={{ collection: "items", id: summary.id }}
+          bookmark={{ kind: "item", item: summary }}
         />
       )}
       <ScrollPage hasServerData={detail !== undefined} onRefresh={refetch}>

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { skipToken, useInfiniteQuery, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useItemList, type ItemList } from "@/hooks/items/use-item-list";
 import { useOfflineItems } from "@/hooks/items/use-offline-items";
@@ -8,10 +8,14 @@ import { cursorPagination } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { Cve, Schemas } from "@/lib/api/types";
 
-/** Starts from the copy in a stored item, which also stays when the request fails. */
+/** Starts from the copy in a stored item or bookmark, which also stays when the request fails. */
 export function useCve(cveId: string): UseQueryResult<Cve> {
   const api = useApi();
-  const storedCves = useOfflineItems().flatMap((item) => item.cves);
+  const { data: bookmarkedCves = [] } = useQuery<Cve[]>({
+    queryKey: queryKeys.bookmarks.cves,
+    queryFn: skipToken,
+  });
+  const storedCves = [...useOfflineItems().flatMap((item) => item.cves), ...bookmarkedCves];
   return useQuery({
     initialData: storedCves.find((cve) => cve.id === cveId),
     initialDataUpdatedAt: 0,

@@ -1,4 +1,5 @@
-import { queryOptions, skipToken, useQuery } from "@tanstack/react-query";
+import { queryOptions, skipToken, useQuery, type QueryKey } from "@tanstack/react-query";
+import { uniqBy } from "es-toolkit";
 
 import { useApi } from "@/hooks/use-api";
 import type { ApiClient } from "@/lib/api/client";
@@ -35,14 +36,18 @@ export function useSyncedItems(): OfflineItem[] {
   return useQuery({ ...getSyncOptions(useApi()), enabled: false }).data ?? NO_ITEMS;
 }
 
-/** Every item on the device: the synchronised ones and those that the user opened recently. */
+function useStoredItems(queryKey: QueryKey): OfflineItem[] {
+  const query = useQuery<OfflineItem[]>({ queryKey, queryFn: skipToken, structuralSharing: false });
+  return query.data ?? NO_ITEMS;
+}
+
+/** Every item on the device: the synchronised, the recently opened and the bookmarked ones. */
 export function useOfflineItems(): OfflineItem[] {
   const syncedItems = useSyncedItems();
-  const { data: openedItems = NO_ITEMS } = useQuery<OfflineItem[]>({
-    queryKey: queryKeys.items.opened,
-    queryFn: skipToken,
-    structuralSharing: false,
-  });
-  const syncedIds = new Set(syncedItems.map((item) => item.id));
-  return [...syncedItems, ...openedItems.filter((item) => !syncedIds.has(item.id))];
+  const openedItems = useStoredItems(queryKeys.items.opened);
+  // A hidden item belongs in no list, and the stored items stand in for lists.
+  const bookmarkedItems = useStoredItems(queryKeys.bookmarks.items).filter(
+    (item) => !item.isHidden,
+  );
+  return uniqBy([...syncedItems, ...openedItems, ...bookmarkedItems], (item) => item.id);
 }

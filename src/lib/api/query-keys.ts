@@ -9,6 +9,13 @@ export const queryKeys = {
     list: (filter: string) => ["alerts", "list", filter],
     unreadCount: ["alerts", "unreadCount"],
   },
+  bookmarks: {
+    list: ["bookmarks", "list"],
+    changes: ["bookmarks", "changes"],
+    items: ["bookmarks", "items"],
+    cves: ["bookmarks", "cves"],
+    download: (kind: string, ids: string[]) => ["bookmarks", "download", kind, ids],
+  },
   notificationPermission: ["notificationPermission"],
   plans: ["plans"],
   organisation: {

@@ -1,21 +1,26 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import type { OfflineItem } from "@/lib/api/types";
+import type { Cve } from "@/lib/api/types";
 import { CACHE_VERSION } from "@/lib/offline/cache-version";
-import { upgradeItem } from "@/lib/offline/upgrade-responses";
+import { addMissingFields, upgradeItem } from "@/lib/offline/upgrade-responses";
 
-interface ItemStorage {
+export type Versioned<Detail> = Detail & { version: string };
+
+export interface ItemStorage<Item> {
   /** Returns the readable items and discards the others. */
-  loadItems: () => Promise<OfflineItem[]>;
+  loadItems: () => Promise<Item[]>;
   /** Makes `items` the stored items, writing only those whose version is not stored yet. */
-  replaceItems: (items: OfflineItem[]) => Promise<void>;
+  replaceItems: (items: Item[]) => Promise<void>;
 }
 
 /** Each item has its own key, because Android cannot read a value larger than 2 MB. */
-function createItemStorage(keyPrefix: string): ItemStorage {
+function createItemStorage<Item extends { version: string }>(
+  keyPrefix: string,
+  upgradeStored: (stored: Item) => Item,
+): ItemStorage<Item> {
   let lastWrite = Promise.resolve();
 
-  function getItemKey({ version }: OfflineItem): string {
+  function getItemKey({ version }: Item): string {
     return `${keyPrefix}${CACHE_VERSION}.${version}`;
   }
 
@@ -24,16 +29,16 @@ function createItemStorage(keyPrefix: string): ItemStorage {
   }
 
   /** Returns null for a value that is corrupt or that another cache version wrote. */
-  function parseItem(key: string, json: string | null): OfflineItem | null {
+  function parseItem(key: string, json: string | null): Item | null {
     try {
-      const item = upgradeItem(JSON.parse(json ?? ""));
+      const item = upgradeStored(JSON.parse(json ?? ""));
       return getItemKey(item) === key ? item : null;
     } catch {
       return null;
     }
   }
 
-  async function writeItems(items: OfflineItem[]): Promise<void> {
+  async function writeItems(items: Item[]): Promise<void> {
     const storedKeys = await listStoredKeys();
     const keys = items.map(getItemKey);
     const newItems = items.filter((item) => !storedKeys.includes(getItemKey(item)));
@@ -46,14 +51,14 @@ function createItemStorage(keyPrefix: string): ItemStorage {
     }
   }
 
-  function replaceItems(items: OfflineItem[]): Promise<void> {
+  function replaceItems(items: Item[]): Promise<void> {
     // Writes run in order, so that one in progress cannot outlast the removal at sign-out.
     const write = lastWrite.then(() => writeItems(items));
     lastWrite = write.catch(() => {});
     return write;
   }
 
-  async function loadItems(): Promise<OfflineItem[]> {
+  async function loadItems(): Promise<Item[]> {
     const entries = await AsyncStorage.multiGet(await listStoredKeys());
     const items = entries.flatMap(([key, json]) => parseItem(key, json) ?? []);
     if (items.length < entries.length) await replaceItems(items);
@@ -64,7 +69,14 @@ function createItemStorage(keyPrefix: string): ItemStorage {
 }
 
 /** The newest items of Latest. */
-export const syncedItemStorage = createItemStorage("sevline.offlineItem.");
+export const syncedItemStorage = createItemStorage("sevline.offlineItem.", upgradeItem);
 
 /** The items that the user opened most recently. */
-export const openedItemStorage = createItemStorage("sevline.openedItem.");
+export const openedItemStorage = createItemStorage("sevline.openedItem.", upgradeItem);
+
+export const bookmarkedItemStorage = createItemStorage("sevline.bookmarkedItem.", upgradeItem);
+
+export const bookmarkedCveStorage = createItemStorage<Versioned<Cve>>(
+  "sevline.bookmarkedCve.",
+  (cve) => addMissingFields("Cve", cve),
+);

@@ -16,7 +16,12 @@ import {
 import { isPagedData } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import { CACHE_VERSION } from "@/lib/offline/cache-version";
-import { openedItemStorage, syncedItemStorage } from "@/lib/offline/item-storage";
+import {
+  bookmarkedCveStorage,
+  bookmarkedItemStorage,
+  openedItemStorage,
+  syncedItemStorage,
+} from "@/lib/offline/item-storage";
 import { STORED_QUERIES, type StoredQuery } from "@/lib/offline/stored-queries";
 
 /** Bounds the stored value, and the requests that refresh a restored list. */
@@ -25,6 +30,8 @@ const STORED_PAGE_COUNT = 3;
 const ITEM_COLLECTIONS = [
   { queryKey: queryKeys.items.offline, storage: syncedItemStorage },
   { queryKey: queryKeys.items.opened, storage: openedItemStorage },
+  { queryKey: queryKeys.bookmarks.items, storage: bookmarkedItemStorage },
+  { queryKey: queryKeys.bookmarks.cves, storage: bookmarkedCveStorage },
 ];
 
 function findStoredQuery(queryKey: QueryKey): StoredQuery | undefined {

@@ -3,9 +3,11 @@ import type { InfiniteData, QueryKey } from "@tanstack/react-query";
 import { updatePageItems, type Page } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { Alert, Schemas } from "@/lib/api/types";
+import type { BookmarkChange } from "@/lib/bookmarks/bookmark-changes";
 import {
   addMissingFields,
   upgradeAlert,
+  upgradeBookmark,
   upgradeDigest,
   upgradeMe,
 } from "@/lib/offline/upgrade-responses";
@@ -40,6 +42,18 @@ export const STORED_QUERIES: StoredQuery[] = [
       ...addMissingFields("FollowList", list),
       items: list.items.map((follow) => addMissingFields("FollowedProduct", follow)),
     }),
+  },
+  {
+    queryKey: queryKeys.bookmarks.list,
+    upgradeData: (list: Schemas["BookmarkList"]) => ({
+      ...list,
+      items: list.items.map(upgradeBookmark),
+    }),
+  },
+  {
+    queryKey: queryKeys.bookmarks.changes,
+    upgradeData: (changes: BookmarkChange[]) =>
+      changes.map((change) => ({ ...change, bookmark: upgradeBookmark(change.bookmark) })),
   },
   { queryKey: queryKeys.sources, upgradeData: createListUpgrader("Source") },
   { queryKey: queryKeys.tags, upgradeData: createListUpgrader("Tag") },

@@ -1,6 +1,6 @@
 import { compact } from "es-toolkit";
 
-import type { Alert, Me, OfflineItem, Schemas } from "@/lib/api/types";
+import type { Alert, Bookmark, Me, OfflineItem, Schemas } from "@/lib/api/types";
 import { formatProductName } from "@/lib/cves/cve-labels";
 
 type FieldDefaults = {
@@ -82,6 +82,12 @@ export function upgradeMe(me: Me): Me {
 
 export function upgradeAlert(alert: Alert): Alert {
   return { ...addMissingFields("Alert", alert), item: addMissingFields("ItemSummary", alert.item) };
+}
+
+export function upgradeBookmark(bookmark: Bookmark): Bookmark {
+  return bookmark.kind === "item"
+    ? { ...bookmark, item: addMissingFields("ItemSummary", bookmark.item) }
+    : { ...bookmark, cve: addMissingFields("CveSummary", bookmark.cve) };
 }
 
 export function upgradeItem(item: OfflineItem): OfflineItem {

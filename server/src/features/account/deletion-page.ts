@@ -23,8 +23,8 @@ function renderForm(email: string, errorMessage: string | null): string {
   return renderPage(
     "Delete your account",
     html`<p>
-        This removes your account, rules, alerts and saved searches at once, and cannot be undone.
-        It does not cancel a subscription: do that in your app store.
+        This removes your account, rules, alerts, bookmarks and saved searches at once, and cannot
+        be undone. It does not cancel a subscription: do that in your app store.
       </p>
       <form method="post">
         ${errorMessage === null ? null : html`<p role="alert">${errorMessage}</p>`}

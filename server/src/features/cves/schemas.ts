@@ -86,3 +86,18 @@ export const cveSchema = z
   .meta({ id: "Cve" });
 
 export type Cve = z.infer<typeof cveSchema>;
+
+/** A CVE as a list shows it. */
+export const cveSummarySchema = cveSchema
+  .pick({
+    id: true,
+    title: true,
+    knownAs: true,
+    isRejected: true,
+    severity: true,
+    cvssScore: true,
+    epss: true,
+    exploitation: true,
+    kev: true,
+  })
+  .meta({ id: "CveSummary" });

@@ -14,7 +14,9 @@ export function renderPrivacyPage(contactEmail: string): string {
         <li>A hash of your password, and when you last changed it.</li>
         <li>A new address that you have not confirmed, for up to three hours.</li>
         <li>With two-factor sign-in, its secret (encrypted) and hashes of your backup codes.</li>
-        <li>Your rules, alerts, saved searches, pinned frameworks and digest settings.</li>
+        <li>
+          Your rules, alerts, bookmarks, saved searches, pinned frameworks and digest settings.
+        </li>
         <li>The products you follow, and the versions you enter for them.</li>
         <li>A push token for each device on which you allow notifications.</li>
         <li>The state of your subscription. Your payment details stay with the app store.</li>

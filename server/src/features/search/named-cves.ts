@@ -4,7 +4,7 @@ import { z } from "zod";
 import type { Database } from "../../db/database.ts";
 import { findCveIdsByName } from "../cves/known-names.ts";
 import { listCves } from "../cves/list-cves.ts";
-import { type Cve, cveSchema } from "../cves/schemas.ts";
+import { type Cve, cveSummarySchema } from "../cves/schemas.ts";
 import type { SearchTerm } from "./search-terms.ts";
 
 const MAX_CVE_COUNT = 5;
@@ -12,18 +12,7 @@ const MAX_CVE_COUNT = 5;
 /** The first group is missing where the id was typed without its `CVE`. */
 const ID_PATTERN = /^(?:.*\b(cve)-)?(\d{4}-\d{4,19})$/;
 
-export const namedCveSchema = cveSchema
-  .pick({
-    id: true,
-    title: true,
-    knownAs: true,
-    isRejected: true,
-    severity: true,
-    cvssScore: true,
-    epss: true,
-    exploitation: true,
-    kev: true,
-  })
+export const namedCveSchema = cveSummarySchema
   .extend({ hasRecord: z.boolean().describe("The CVE List, NVD, KEV or EPSS knows the CVE.") })
   .meta({ id: "NamedCve" });
 

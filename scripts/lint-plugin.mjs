@@ -20,6 +20,8 @@ const FEATURE_ORDER = [
   "alerts",
   "digests",
   "orgs",
+  "decisions",
+  "tasks",
   "compliance",
   "billing",
   "account",

@@ -14,32 +14,49 @@ export function toUuidArray(ids: string[]): SQL {
   return sql`${`{${ids.join()}}`}::uuid[]`;
 }
 
+function quoteName(key: string): string {
+  return `"${toSnakeCase(key)}"`;
+}
+
 /**
- * Inserts `rows`, or updates the rows that have the same `conflictKeys`. Only the columns that the
- * first row names are written. The rows travel as one JSON parameter, which is several times
- * faster than the query builder's multi-row `VALUES`.
+ * Writes only the columns that the first row names. The rows travel as one JSON parameter, which is
+ * several times faster than the query builder's multi-row `VALUES`.
  */
+function buildInsert(table: PgTable, rows: object[]): { statement: SQL; names: string[] } {
+  const [firstRow = {}] = rows;
+  const columns = Object.entries(getTableColumns(table)).filter(([key]) => key in firstRow);
+  const names = columns.map(([key]) => quoteName(key));
+  const definitions = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`);
+  const statement = sql`
+    insert into ${table} (${sql.raw(names.join())})
+    select * from jsonb_to_recordset(${JSON.stringify(rows)}) as input(${sql.raw(definitions.join())})`;
+  return { statement, names };
+}
+
+/** Inserts any number of `rows`, in their order. All must name the same columns. */
+export async function insertRows<Table extends PgTable>(
+  executor: Executor,
+  table: Table,
+  rows: Table["$inferInsert"][],
+): Promise<void> {
+  if (rows.length > 0) await executor.execute(buildInsert(table, rows).statement);
+}
+
+/** Like `insertRows`, but updates the rows that have the same `conflictKeys`. */
 export async function upsertRows<Table extends PgTable>(
   executor: Executor,
   table: Table,
   conflictKeys: (keyof Table["$inferInsert"] & string)[],
   rows: Table["$inferInsert"][],
 ): Promise<void> {
-  const [firstRow] = rows;
-  if (firstRow === undefined) return;
-
-  const quoteName = (key: string) => `"${toSnakeCase(key)}"`;
-  const columns = Object.entries(getTableColumns(table)).filter(([key]) => key in firstRow);
-  const names = columns.map(([key]) => quoteName(key));
-  const definitions = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`);
+  if (rows.length === 0) return;
+  const { statement, names } = buildInsert(table, rows);
   const conflictNames = conflictKeys.map(quoteName);
   const assignments = names
     .filter((name) => !conflictNames.includes(name))
     .map((name) => `${name} = excluded.${name}`);
   const action = assignments.length === 0 ? "nothing" : `update set ${assignments.join()}`;
-
-  await executor.execute(sql`
-    insert into ${table} (${sql.raw(names.join())})
-    select * from jsonb_to_recordset(${JSON.stringify(rows)}) as input(${sql.raw(definitions.join())})
-    on conflict (${sql.raw(conflictNames.join())}) do ${sql.raw(action)}`);
+  await executor.execute(
+    sql`${statement} on conflict (${sql.raw(conflictNames.join())}) do ${sql.raw(action)}`,
+  );
 }

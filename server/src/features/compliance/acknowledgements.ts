@@ -6,10 +6,11 @@ import { type Executor, getOnlyRow, type Transaction } from "../../db/database.t
 import { createNotFoundError } from "../../http/api-error.ts";
 import { type ExpectedValues, requireExpectedValues } from "../../http/edit-conflict.ts";
 import { users } from "../auth/tables.ts";
+import type { Resolution } from "../decisions/schemas.ts";
 import { items } from "../items/tables.ts";
 import type { Membership } from "../orgs/membership.ts";
 import { organisations } from "../orgs/tables.ts";
-import type { Acknowledgement, Resolution } from "./schemas.ts";
+import type { Acknowledgement } from "./schemas.ts";
 import { acknowledgements } from "./tables.ts";
 
 const PRIMARY_KEY_COLUMNS = [acknowledgements.orgId, acknowledgements.itemId];

@@ -14,6 +14,7 @@ import { idParamsSchema, timestampSchema } from "../../http/request-schemas.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { COMPLIANCE_LIMIT, EXPORT_LIMIT } from "../../http/usage-limits.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
+import { noteSchema, resolutionSchema } from "../decisions/schemas.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
 import { type Membership, requireMembership } from "../orgs/membership.ts";
 import {
@@ -31,12 +32,11 @@ import {
   complianceItemSchema,
   dashboardSchema,
   periodQuerySchema,
-  resolutionSchema,
 } from "./schemas.ts";
 
 const decisionSchema = z.object({
   resolution: resolutionSchema,
-  note: z.string().trim().max(1000, "Use at most 1,000 characters.").optional(),
+  note: noteSchema.optional(),
 });
 
 const itemIdsSchema = z

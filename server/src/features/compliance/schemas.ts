@@ -1,13 +1,9 @@
 import { z } from "zod";
 
+import { resolutionSchema } from "../decisions/schemas.ts";
 import { FRAMEWORK_IDS } from "../frameworks/frameworks.ts";
 import { frameworkMatchSchema, matchTypeSchema } from "../frameworks/schemas.ts";
 import { itemSummarySchema } from "../items/item-summary.ts";
-import { RESOLUTIONS } from "./tables.ts";
-
-export const resolutionSchema = z.enum(RESOLUTIONS).meta({ id: "Resolution" });
-
-export type Resolution = z.infer<typeof resolutionSchema>;
 
 export const periodQuerySchema = z.object({
   days: z.coerce

@@ -2,10 +2,9 @@ import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 import { timestampColumn } from "../../db/columns.ts";
 import { users } from "../auth/tables.ts";
+import { RESOLUTIONS } from "../decisions/schemas.ts";
 import { items } from "../items/tables.ts";
 import { organisations } from "../orgs/tables.ts";
-
-export const RESOLUTIONS = ["reviewed", "remediated", "not_applicable", "risk_accepted"] as const;
 
 /** One row covers every framework that the item matches. */
 export const acknowledgements = pgTable(

@@ -18,8 +18,10 @@ export const versionSchema = z
   .trim()
   .max(MAX_VERSION_LENGTH, `A version can have up to ${MAX_VERSION_LENGTH} characters.`);
 
+export const VERSION_STATUSES = ["affected", "not_listed", "unknown"] as const;
+
 export const versionStatusSchema = z
-  .enum(["affected", "not_listed", "unknown"])
+  .enum(VERSION_STATUSES)
   .meta({ id: "VersionStatus" });
 
 export type VersionStatus = z.infer<typeof versionStatusSchema>;

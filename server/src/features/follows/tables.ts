@@ -71,6 +71,11 @@ export const followedProducts = pgTable(
       .generatedAlwaysAs(sql`coalesce(org_id, user_id)`),
     productId: text().notNull(),
     version: text(),
+    /** The undoable write that set `version`, and the version that it replaced. */
+    versionChangeId: uuid(),
+    previousVersion: text(),
+    /** The row was added or changed, and its tasks do not reflect that yet. */
+    areTasksOutdated: boolean().notNull().default(true),
     /** On an organisation's list, the member who added the row. */
     addedById: uuid().references(() => users.id, { onDelete: "set null" }),
     createdAt: timestampColumn().notNull(),
@@ -82,6 +87,8 @@ export const followedProducts = pgTable(
     index().on(table.userId),
     index().on(table.orgId),
     index().on(table.addedById),
+    index().on(table.productId),
+    index("followed_products_outdated_index").on(table.listId).where(sql`${table.areTasksOutdated}`),
     check("followed_products_one_owner", sql`num_nonnulls(user_id, org_id) = 1`),
   ],
 );

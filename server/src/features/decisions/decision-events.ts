@@ -1,4 +1,4 @@
-import { and, desc, eq } from "drizzle-orm";
+import { and, desc, eq, getTableColumns } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
 import { equalsAny, insertRows } from "../../db/bulk-rows.ts";
@@ -28,13 +28,11 @@ export type StoredDecisionEvent = DecisionEvent & Pick<EventRow, "taskId" | "ite
 const authors = alias(users, "authors");
 const assignees = alias(users, "assignees");
 
-/** Appends `events`, in their order. Call it in the transaction that makes `change`. */
-export function recordDecisionEvents(
-  executor: Executor,
+export function buildEventRow(
   { listId, authorId, at, changeId }: Change,
-  events: NewDecisionEvent[],
-): Promise<void> {
-  const rows = events.map((event) => ({
+  event: NewDecisionEvent,
+): typeof decisionEvents.$inferInsert {
+  return {
     listId,
     taskId: "taskId" in event ? event.taskId : null,
     orgId: "itemId" in event ? listId : null,
@@ -49,7 +47,16 @@ export function recordDecisionEvents(
     authorId,
     isAutomatic: authorId === null,
     at,
-  }));
+  };
+}
+
+/** Appends `events`, in their order. Call it in the transaction that makes `change`. */
+export function recordDecisionEvents(
+  executor: Executor,
+  change: Change,
+  events: NewDecisionEvent[],
+): Promise<void> {
+  const rows = events.map((event) => buildEventRow(change, event));
   return insertRows(executor, decisionEvents, rows);
 }
 
@@ -59,11 +66,9 @@ export function listDecisionEvents(
   listId: string,
   subjects: { taskIds: string[] } | { itemIds: string[] },
 ): Promise<StoredDecisionEvent[]> {
-  const { id, taskId, itemId, changeId, type, reason, resolution, note, version, isAutomatic, at } =
-    decisionEvents;
   return executor
     .select({
-      ...{ id, taskId, itemId, changeId, type, reason, resolution, note, version, isAutomatic, at },
+      ...getTableColumns(decisionEvents),
       assignee: { id: assignees.id, email: assignees.email },
       author: { id: authors.id, email: authors.email },
     })
@@ -74,9 +79,9 @@ export function listDecisionEvents(
       and(
         eq(decisionEvents.listId, listId),
         "taskIds" in subjects
-          ? equalsAny(taskId, subjects.taskIds)
-          : equalsAny(itemId, subjects.itemIds),
+          ? equalsAny(decisionEvents.taskId, subjects.taskIds)
+          : equalsAny(decisionEvents.itemId, subjects.itemIds),
       ),
     )
-    .orderBy(desc(id));
+    .orderBy(desc(decisionEvents.id));
 }

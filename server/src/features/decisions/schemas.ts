@@ -36,12 +36,11 @@ export const resolutionSchema = z.enum(RESOLUTIONS).meta({ id: "Resolution" });
 
 export type Resolution = z.infer<typeof resolutionSchema>;
 
-export const noteSchema = z
-  .string()
-  .trim()
-  .max(MAX_NOTE_LENGTH, "Use at most 1,000 characters.");
+export const noteSchema = z.string().trim().max(MAX_NOTE_LENGTH, "Use at most 1,000 characters.");
 
-export const userRefSchema = z.object({ id: z.string(), email: z.string() }).meta({ id: "UserRef" });
+export const userRefSchema = z
+  .object({ id: z.string(), email: z.string() })
+  .meta({ id: "UserRef" });
 
 export const decisionEventSchema = z
   .object({

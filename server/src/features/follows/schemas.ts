@@ -20,9 +20,7 @@ export const versionSchema = z
 
 export const VERSION_STATUSES = ["affected", "not_listed", "unknown"] as const;
 
-export const versionStatusSchema = z
-  .enum(VERSION_STATUSES)
-  .meta({ id: "VersionStatus" });
+export const versionStatusSchema = z.enum(VERSION_STATUSES).meta({ id: "VersionStatus" });
 
 export type VersionStatus = z.infer<typeof versionStatusSchema>;
 

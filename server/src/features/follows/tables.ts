@@ -88,7 +88,9 @@ export const followedProducts = pgTable(
     index().on(table.orgId),
     index().on(table.addedById),
     index().on(table.productId),
-    index("followed_products_outdated_index").on(table.listId).where(sql`${table.areTasksOutdated}`),
+    index("followed_products_outdated_index")
+      .on(table.listId)
+      .where(sql`${table.areTasksOutdated}`),
     check("followed_products_one_owner", sql`num_nonnulls(user_id, org_id) = 1`),
   ],
 );

@@ -115,7 +115,12 @@ export const taskGroupSchema = z
 export type TaskGroup = z.infer<typeof taskGroupSchema>;
 
 const productTaskCountsSchema = z
-  .object({ productId: z.string(), openCount: z.int(), actNowCount: z.int(), notListedCount: z.int() })
+  .object({
+    productId: z.string(),
+    openCount: z.int(),
+    actNowCount: z.int(),
+    notListedCount: z.int(),
+  })
   .meta({ id: "ProductTaskCounts" });
 
 export const taskSummarySchema = z

@@ -16,6 +16,7 @@ import { ruleRoutes } from "./features/rules/routes.ts";
 import { searchRoutes } from "./features/search/routes.ts";
 import { shareRoutes } from "./features/share/routes.ts";
 import { sourceRoutes } from "./features/sources/routes.ts";
+import { storyRoutes } from "./features/stories/routes.ts";
 import { healthRoute } from "./http/health-route.ts";
 import type { Route } from "./http/route.ts";
 
@@ -31,6 +32,7 @@ export const routes: Route[] = [
   ...frameworkRoutes,
   ...searchRoutes,
   ...itemRoutes,
+  ...storyRoutes,
   ...bookmarkRoutes,
   ...ruleRoutes,
   ...alertRoutes,

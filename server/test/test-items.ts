@@ -3,9 +3,11 @@ import { randomUUID } from "node:crypto";
 import { upsertRows } from "../src/db/bulk-rows.ts";
 import { getOnlyRow } from "../src/db/database.ts";
 import { matchItemsJob } from "../src/features/alerts/jobs.ts";
+import { refreshStories } from "../src/features/items/cards/refresh-stories.ts";
 import type { Entry } from "../src/features/items/entry.ts";
 import { indexItems } from "../src/features/items/index-items.ts";
 import type { ItemChange } from "../src/features/items/item-change.ts";
+import { withItemWriteLock } from "../src/features/items/item-lock.ts";
 import { storeEntries } from "../src/features/items/store-entries.ts";
 import { itemCves, items } from "../src/features/items/tables.ts";
 import type { TestServer } from "./test-server.ts";
@@ -38,19 +40,20 @@ export async function insertItem(
     .returning();
   await indexItems(context.db, rows, context.clock.now());
   const item = getOnlyRow(rows);
+  await withItemWriteLock(context, (tx) => refreshStories(context, tx, [item.storyId]));
   const links = item.cveIds.map((cveId) => ({ cveId, itemId: item.id }));
   await upsertRows(context.db, itemCves, ["cveId", "itemId"], links);
   return item;
 }
 
-/** By default every entry is a different story, dated at its fetch time. */
+/** By default every entry is a different article, dated at its fetch time. */
 export function buildEntry(fields: Partial<Entry> = {}): Entry {
   const externalId = fields.externalId ?? randomUUID();
   return {
     externalId,
     kind: "article",
     title: "Gateway firmware update released",
-    summary: `Story ${externalId}.`,
+    summary: `Article ${externalId}.`,
     url: `https://news.example/${externalId}`,
     publishedAt: null,
     cveIds: [],

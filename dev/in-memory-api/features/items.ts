@@ -8,7 +8,10 @@ export function buildItem(overrides: Partial<ItemDetail> = {}): ItemDetail {
   const publishedAt = new Date(Date.now() - 12 * 60_000).toISOString();
   return {
     id: "item-1",
+    storyId: overrides.id ?? "item-1",
+    story: null,
     kind: "article",
+    isPromotional: false,
     sourceId: "cert-eu",
     sources: [{ id: "cert-eu", name: "CERT-EU", url }],
     title: "Command injection in a VPN gateway",

@@ -39,6 +39,13 @@ export const COMPLIANCE_LIMIT = defineUsageLimit({
   perProcess: { maxRunning: 4, maxWaiting: 100 },
 });
 
+export const BRIEFING_LIMIT = defineUsageLimit({
+  pluralName: "briefing requests",
+  maxPerUserPerMinute: 300,
+  perUser: { maxRunning: 2, maxWaiting: 30 },
+  perProcess: { maxRunning: 3, maxWaiting: 300 },
+});
+
 export const PRODUCT_LIST_LIMIT = defineUsageLimit({
   pluralName: "pasted lists",
   maxPerUserPerMinute: 120,

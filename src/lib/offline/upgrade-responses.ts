@@ -32,7 +32,10 @@ const ADDED_FIELDS: FieldDefaults = {
     includesFollowedProducts: false,
     minExploitation: null,
   }),
-  ItemSummary: ({ kev, kevDueDate }) => ({
+  ItemSummary: ({ id, kev, kevDueDate }) => ({
+    storyId: id,
+    story: null,
+    isPromotional: false,
     headline: null,
     titleCveId: null,
     publishedDate: null,

@@ -7,6 +7,7 @@ import { listDataFiles, readDataFile } from "../../lib/data-file.ts";
 const DATA_FILE_NAMES = [
   "severity-terms.json",
   "change-notes.json",
+  "promotional-terms.json",
   "tags.json",
   "frameworks.json",
   ...listDataFiles("products"),

@@ -4,6 +4,7 @@ import { findHighestExploitation } from "../../lib/exploitation.ts";
 import { truncateText } from "../../lib/plain-text.ts";
 import { decideRating, type Rating, UNRATED } from "../cves/rating.ts";
 import { matchFrameworks } from "../frameworks/match-frameworks.ts";
+import { findCuratedProduct } from "../products/curated-products.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
 import { deriveArticleSummary } from "./change-notes.ts";
 import type { CveFacts } from "./cve-facts.ts";
@@ -12,6 +13,7 @@ import { estimateSeverity } from "./estimate-severity.ts";
 import { STORED_FEED_VIEWS, type StoredFeedView } from "./feed-views.ts";
 import { buildIncreaseText, type ItemText } from "./increase-text.ts";
 import { listItemProducts } from "./item-products.ts";
+import { isPromotionalItem } from "./promotional.ts";
 import type { ItemRow } from "./tables.ts";
 import { findTags } from "./tags.ts";
 
@@ -19,7 +21,9 @@ import { findTags } from "./tags.ts";
  * Increase it with every change to `deriveItem`'s results, the classifiers' data files or the search
  * tokeniser. Stored items are then updated, and never by a worker of a lower revision.
  */
-export const DERIVATION_REVISION = 4;
+export const DERIVATION_REVISION = 5;
+
+export const ESTIMATED_BASIS = "Estimated from the text";
 
 export type DerivedFields = Pick<
   ItemRow,
@@ -37,6 +41,7 @@ export type DerivedFields = Pick<
   | "tags"
   | "frameworks"
   | "frameworkMatches"
+  | "isPromotional"
   | "feedViews"
   | "isHidden"
 >;
@@ -44,7 +49,7 @@ export type DerivedFields = Pick<
 type ItemContent = Pick<ItemRow, "kind" | "title" | "summary" | "cveIds" | "statedSeverity"> &
   Partial<Pick<ItemRow, "statingSourceId" | "epssChange" | "flawStatements">>;
 
-function findHighest(values: (number | null)[]): number | null {
+export function findHighest(values: (number | null)[]): number | null {
   const numbers = values.filter((value) => value !== null);
   return numbers.length === 0 ? null : Math.max(...numbers);
 }
@@ -77,7 +82,7 @@ function getUnscoredRating(item: ItemContent, sources: SourceDefinition[]): Rati
     return { severity: statedSeverity, severityBasis: `Stated by ${publisher}` };
   }
   const severity = estimateSeverity({ title, summary, sourceType: source.type });
-  return severity === "unknown" ? UNRATED : { severity, severityBasis: "Estimated from the text" };
+  return severity === "unknown" ? UNRATED : { severity, severityBasis: ESTIMATED_BASIS };
 }
 
 function isItemHidden({ kind }: ItemContent, cves: CveFacts[]): boolean {
@@ -107,11 +112,15 @@ function findRegulator(
 function listFeedViews(
   { kind }: ItemContent,
   sources: SourceDefinition[],
-  { severity, tags }: Pick<DerivedFields, "severity" | "tags">,
+  fields: Pick<DerivedFields, "severity" | "tags" | "products" | "exploitation" | "isPromotional">,
 ): StoredFeedView[] {
+  const { severity, tags, products, exploitation, isPromotional } = fields;
+  const isNotableRecord =
+    exploitation === "active" ||
+    (severity === "critical" && products.some(({ id }) => findCuratedProduct(id) !== undefined));
   const isPerCveOnly = sources.every((source) => source.isPerCveFeed);
   const isInView: Record<StoredFeedView, boolean> = {
-    latest: !isPerCveOnly || severity === "critical",
+    latest: isPerCveOnly ? isNotableRecord : kind !== "epss_increase" && !isPromotional,
     all_cves: kind === "cve_record" || sources.some((source) => source.isPerCveFeed),
     exploited: kind === "kev_listing",
     rising_epss: kind === "epss_increase",
@@ -154,6 +163,12 @@ export function deriveItem(
     isKevListing,
   });
   const kevDueDates = uniq(cves.flatMap((cve) => cve.kevDueDate ?? [])).toSorted();
+  const products = listItemProducts(item, sources, cves);
+  const exploitation = kev
+    ? "active"
+    : findHighestExploitation(cves.map((cve) => cve.exploitation));
+  const isPromotional = isPromotionalItem(item);
+  const viewFields = { severity, tags, products, exploitation, isPromotional };
 
   return {
     severity,
@@ -161,16 +176,17 @@ export function deriveItem(
     cvssScore,
     epss: findHighest(cves.map((cve) => cve.epss)),
     fixedVersion: cves.length === 1 ? (cves[0]?.fixedVersion ?? null) : null,
-    exploitation: kev ? "active" : findHighestExploitation(cves.map((cve) => cve.exploitation)),
+    exploitation,
     kev,
     kevDueDates,
     kevDueDate: kevDueDates.at(-1) ?? null,
     productNames,
-    products: listItemProducts(item, sources, cves),
+    products,
     tags,
     frameworks: frameworkMatches.map((match) => match.id),
     frameworkMatches,
-    feedViews: isHidden ? [] : listFeedViews(item, sources, { severity, tags }),
+    isPromotional,
+    feedViews: isHidden ? [] : listFeedViews(item, sources, viewFields),
     isHidden,
     ...text,
   };

@@ -57,7 +57,6 @@ function toProductRows(item: ItemRow): (typeof itemProducts.$inferInsert)[] {
     itemId: item.id,
     productId: id,
     publishedAt: item.publishedAt,
-    severity: item.severity,
     isNews: item.kind !== "epss_increase" && !item.feedViews.includes("all_cves"),
   }));
 }

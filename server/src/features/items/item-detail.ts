@@ -10,6 +10,7 @@ import { type Cve, cveSchema } from "../cves/schemas.ts";
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
 import { frameworkMatchSchema } from "../frameworks/schemas.ts";
 import { sourceTypeSchema } from "../sources/source-definition.ts";
+import { findStory } from "./cards/card-summary.ts";
 import { feedViewSchema } from "./feed-views.ts";
 import { itemSummarySchema, toItemSummary } from "./item-summary.ts";
 import { listItemsForCves } from "./list-items.ts";
@@ -32,7 +33,9 @@ export const itemDetailSchema = z
     cves: z.array(cveSchema).describe(`The worst ${DETAIL_CVE_COUNT} of the item's CVEs.`),
     cveCount: z.int(),
     cvesNextCursor: z.string().nullable().describe("Continues `cves` at `/items/{id}/cves`."),
-    relatedItems: z.array(itemSummarySchema).describe("The newest other items that share a CVE."),
+    relatedItems: z
+      .array(itemSummarySchema)
+      .describe("The newest items of other stories that share a CVE."),
     feedViews: z.array(feedViewSchema),
     sourceTypes: z.array(sourceTypeSchema),
     productNames: z.array(z.string()),
@@ -64,9 +67,13 @@ export async function listItemCves(
 
 export async function getItemDetail(context: Context, itemId: string): Promise<ItemDetail> {
   const item = await getItem(context, itemId);
-  const [cvePage, relatedPage, links] = await Promise.all([
+  const [story, cvePage, relatedPage, links] = await Promise.all([
+    findStory(context, item.storyId),
     listItemCves(context, item, { limit: DETAIL_CVE_COUNT }),
-    listItemsForCves(context, item.cveIds, { limit: RELATED_ITEM_COUNT + 1 }),
+    listItemsForCves(context, item.cveIds, {
+      limit: RELATED_ITEM_COUNT,
+      excludedStoryId: item.storyId,
+    }),
     context.db
       .select({ sourceId: itemEntries.sourceId, url: itemEntries.url })
       .from(itemEntries)
@@ -77,6 +84,7 @@ export async function getItemDetail(context: Context, itemId: string): Promise<I
 
   return {
     ...summary,
+    story,
     sources: summary.sources.map((source) => ({
       ...source,
       url: links.find((link) => link.sourceId === source.id)?.url ?? item.url,
@@ -90,7 +98,7 @@ export async function getItemDetail(context: Context, itemId: string): Promise<I
     cves: cvePage.items,
     cveCount: item.cveIds.length,
     cvesNextCursor: cvePage.nextCursor,
-    relatedItems: relatedPage.items.filter(({ id }) => id !== itemId).slice(0, RELATED_ITEM_COUNT),
+    relatedItems: relatedPage.items,
     feedViews: item.feedViews,
     sourceTypes: uniq(item.sourceIds.flatMap((id) => context.sources.get(id)?.type ?? [])),
     productNames: item.productNames,

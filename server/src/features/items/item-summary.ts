@@ -6,6 +6,7 @@ import { severitySchema } from "../../lib/severity.ts";
 import { toUtcDate } from "../../lib/utc-date.ts";
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
 import { productRefsSchema } from "../products/schemas.ts";
+import { storySchema } from "./cards/schemas.ts";
 import { ITEM_KINDS } from "./entry.ts";
 import { type ItemRow, items } from "./tables.ts";
 
@@ -13,7 +14,12 @@ import { type ItemRow, items } from "./tables.ts";
 export const itemSummarySchema = z
   .object({
     id: z.string(),
+    storyId: z.string().describe("It can change while the item is new."),
+    story: storySchema
+      .nullable()
+      .describe("Set in Latest, My products, the briefing and item detail."),
     kind: z.enum(ITEM_KINDS),
+    isPromotional: z.boolean(),
     sourceId: z.string(),
     sources: z.array(z.object({ id: z.string(), name: z.string() })),
     title: z.string(),
@@ -57,7 +63,9 @@ export type ItemSummary = z.infer<typeof itemSummarySchema>;
 
 export const itemSummaryColumns = {
   id: items.id,
+  storyId: items.storyId,
   kind: items.kind,
+  isPromotional: items.isPromotional,
   sourceId: items.sourceId,
   sourceIds: items.sourceIds,
   title: items.title,
@@ -87,16 +95,18 @@ function selectDueDate(dueDates: string[], now: Date): string | null {
   return dueDates.find((dueDate) => dueDate >= toUtcDate(now)) ?? dueDates.at(-1) ?? null;
 }
 
+export function toSourceRef(context: Context, id: string): ItemSummary["sources"][number] {
+  const source = context.sources.get(id);
+  return { id, name: source?.shortName ?? source?.name ?? id };
+}
+
 export function toItemSummary(context: Context, row: ItemSummaryRow): ItemSummary {
-  const sources = row.sourceIds.map((id) => {
-    const source = context.sources.get(id);
-    return { id, name: source?.shortName ?? source?.name ?? id };
-  });
+  const sources = row.sourceIds.map((id) => toSourceRef(context, id));
   const frameworkNames = row.frameworks.map(
     (id) => FRAMEWORKS.find((framework) => framework.id === id)?.shortName ?? id,
   );
   const titleCveId = row.headline === null ? null : (row.cveIds[0] ?? null);
   const kevDueDate = selectDueDate(row.kevDueDates, context.clock.now());
   // V8 is several times slower when new keys follow a leading spread.
-  return { sources, frameworkNames, titleCveId, ...row, kevDueDate };
+  return { story: null, sources, frameworkNames, titleCveId, ...row, kevDueDate };
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, not, type Placeholder, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, ne, not, type Placeholder, type SQL, sql } from "drizzle-orm";
 import { uniq } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
@@ -12,18 +12,16 @@ import {
   timeKeySchema,
 } from "../../http/pagination.ts";
 import { SEVERITIES, type Severity } from "../../lib/severity.ts";
-import type { StoredFeedView } from "./feed-views.ts";
+import type { ItemFeedView } from "./feed-views.ts";
 import {
   type ItemSummary,
   type ItemSummaryRow,
   itemSummaryColumns,
   toItemSummary,
 } from "./item-summary.ts";
-import { itemCves, itemProducts, items } from "./tables.ts";
+import { itemCves, itemProducts, type ItemRow, items } from "./tables.ts";
 
-type FeedQuery = PageQuery & { feedView: StoredFeedView; severity: Severity[] };
-
-type ProductItemQuery = PageQuery & { severity?: Severity[]; isNewsOnly?: boolean };
+type FeedQuery = PageQuery & { feedView: ItemFeedView; severity: Severity[] };
 
 const NEWEST_FIRST = [desc(items.publishedAt), desc(items.id)];
 
@@ -89,67 +87,64 @@ export async function listFeedItems(
   return buildItemPage(context, rows, limit);
 }
 
-/**
- * Lists the visible items that affect one of `productIds`, newest first. It merges a page of each
- * product and requested severity, so its cost does not depend on how many items they have.
- */
-export async function listItemsForProducts(
+async function listVisibleItems(
   context: Context,
-  productIds: string[],
-  { severity = [], isNewsOnly = false, cursor, limit }: ProductItemQuery,
+  condition: SQL | undefined,
+  { cursor, limit }: PageQuery,
 ): Promise<Page<ItemSummary>> {
-  const { db } = context;
+  const rows = await context.db
+    .select(itemSummaryColumns)
+    .from(items)
+    .where(and(condition, not(items.isHidden), isOlderThan(decodeItemCursor(cursor))))
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit + 1);
+  return buildItemPage(context, rows, limit);
+}
+
+/** Lists the articles and KEV listings about a product, newest first. */
+export function listProductNews(
+  context: Context,
+  productId: string,
+  query: PageQuery,
+): Promise<Page<ItemSummary>> {
   const { itemId, publishedAt } = itemProducts;
-  const key = decodeItemCursor(cursor);
-  const productPage = db
-    .select({ itemId, publishedAt })
+  const key = decodeItemCursor(query.cursor);
+  const pageIds = context.db
+    .select({ itemId })
     .from(itemProducts)
     .where(
       and(
-        eq(itemProducts.productId, sql`requested.id`),
+        eq(itemProducts.productId, productId),
+        eq(itemProducts.isNews, true),
         sql`${[publishedAt, itemId]} < ${[key.publishedAt, key.id]}`,
-        severity.length > 0 ? eq(itemProducts.severity, sql`requested.severity`) : undefined,
-        isNewsOnly ? eq(itemProducts.isNews, true) : undefined,
       ),
     )
     .orderBy(desc(publishedAt), desc(itemId))
-    .limit(limit + 1)
-    .as("product_page");
-  const pageIds = db
-    .selectDistinctOn([productPage.publishedAt, productPage.itemId], { id: productPage.itemId })
-    .from(
-      sql`(select * from unnest(${sql.param(productIds)}::text[]) as id
-        left join unnest(${sql.param(uniq(severity))}::text[]) as severity on true) as requested`,
-    )
-    .crossJoinLateral(productPage)
-    .orderBy(desc(productPage.publishedAt), desc(productPage.itemId))
-    .limit(limit + 1);
-  const rows = await db
-    .select(itemSummaryColumns)
-    .from(items)
-    .where(sql`${items.id} = any(array(${pageIds}))`)
-    .orderBy(...NEWEST_FIRST);
-  return buildItemPage(context, rows, limit);
+    .limit(query.limit + 1);
+  return listVisibleItems(context, sql`${items.id} = any(array(${pageIds}))`, query);
 }
 
 /** Lists the visible items that name one of `cveIds`, newest first. */
 export async function listItemsForCves(
   context: Context,
   cveIds: string[],
-  { cursor, limit }: PageQuery,
+  { excludedStoryId, ...query }: PageQuery & { excludedStoryId?: string },
 ): Promise<Page<ItemSummary>> {
   if (cveIds.length === 0) return { items: [], nextCursor: null };
   const itemIds = context.db
     .select({ itemId: itemCves.itemId })
     .from(itemCves)
     .where(equalsAny(itemCves.cveId, cveIds));
-  const rows = await context.db
-    .select(itemSummaryColumns)
-    .from(items)
-    .where(
-      and(inArray(items.id, itemIds), not(items.isHidden), isOlderThan(decodeItemCursor(cursor))),
-    )
-    .orderBy(...NEWEST_FIRST)
-    .limit(limit + 1);
-  return buildItemPage(context, rows, limit);
+  const isOtherStory = excludedStoryId ? ne(items.storyId, excludedStoryId) : undefined;
+  return listVisibleItems(context, and(inArray(items.id, itemIds), isOtherStory), query);
+}
+
+/** Lists the other visible items of the story of `item`, newest first. */
+export function listCoverage(
+  context: Context,
+  item: Pick<ItemRow, "id" | "storyId">,
+  query: PageQuery,
+): Promise<Page<ItemSummary>> {
+  const isOtherMember = and(eq(items.storyId, item.storyId), ne(items.id, item.id));
+  return listVisibleItems(context, isOtherMember, query);
 }

@@ -9,10 +9,11 @@ import { requireFeature } from "../entitlements/require-feature.ts";
 import { loadEffectiveFollows } from "../follows/effective-follows.ts";
 import { getProduct } from "../follows/load-products.ts";
 import { productParamsSchema } from "../follows/schemas.ts";
+import { listLatestCards, listProductCards } from "./cards/list-cards.ts";
 import { feedViewSchema } from "./feed-views.ts";
 import { getItem, getItemDetail, itemDetailSchema, listItemCves } from "./item-detail.ts";
 import { itemSummarySchema } from "./item-summary.ts";
-import { listFeedItems, listItemsForCves, listItemsForProducts } from "./list-items.ts";
+import { listFeedItems, listItemsForCves, listProductNews } from "./list-items.ts";
 import { getOfflineItems, OFFLINE_ITEM_COUNT, offlineItemsSchema } from "./offline-items.ts";
 import { TAGS } from "./tags.ts";
 
@@ -20,7 +21,7 @@ const listItemsRoute = defineRoute({
   method: "get",
   path: "/items",
   operationId: "listItems",
-  summary: "List a view of the feed, newest first",
+  summary: "List a view of the feed, newest first; Latest and My products have one item a story",
   query: pageQuerySchema.extend({
     feedView: feedViewSchema.default("latest"),
     severity: createRepeatedParamSchema(severitySchema),
@@ -28,10 +29,11 @@ const listItemsRoute = defineRoute({
   response: createPageSchema(itemSummarySchema),
   async handle({ context, user, query: { feedView, ...query } }) {
     if (new Set(query.severity).size > 1) requireFeature(user.tier, "multiple_severities");
+    if (feedView === "latest") return listLatestCards(context, query);
     if (feedView !== "my_products") return listFeedItems(context, { feedView, ...query });
     const follows = await loadEffectiveFollows(context.db, user);
     const productIds = follows.map(({ productId }) => productId);
-    return listItemsForProducts(context, productIds, query);
+    return listProductCards(context, productIds, query);
   },
 });
 
@@ -78,7 +80,7 @@ const listProductItemsRoute = defineRoute({
   response: createPageSchema(itemSummarySchema),
   async handle({ context, params, query }) {
     const product = await getProduct(context.db, params.id);
-    return listItemsForProducts(context, [product.id], { isNewsOnly: true, ...query });
+    return listProductNews(context, product.id, query);
   },
 });
 
@@ -86,7 +88,7 @@ const syncOfflineItemsRoute = defineRoute({
   method: "post",
   path: "/items/offline",
   operationId: "syncOfflineItems",
-  summary: `Get the details that a device lacks of the ${OFFLINE_ITEM_COUNT} newest items`,
+  summary: `Get the details that a device lacks of the newest stories and KEV listings`,
   body: z.object({ storedVersions: z.array(z.string()).max(OFFLINE_ITEM_COUNT) }),
   response: offlineItemsSchema,
   handle: ({ context, body }) => getOfflineItems(context, body.storedVersions),

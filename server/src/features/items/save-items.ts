@@ -9,6 +9,7 @@ import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { mapInSlices } from "../../lib/map-in-slices.ts";
 import { isBurst, matchItemsJob, PRIORITIES } from "../alerts/jobs.ts";
 import { isRescoringItems } from "../epss/imported-days.ts";
+import { refreshStories } from "./cards/refresh-stories.ts";
 import { loadCveFacts } from "./cve-facts.ts";
 import { type DerivedFields, deriveItem } from "./derive-item.ts";
 import { indexItems, unindexItems } from "./index-items.ts";
@@ -108,6 +109,11 @@ async function saveBatch(
   await unindexItems(tx, updatedIds);
   await indexItems(tx, rows, context.clock.now());
   await updateCveLinks(tx, writes);
+  await refreshStories(
+    context,
+    tx,
+    rows.map((row) => row.storyId),
+  );
   if (shouldAlert) await enqueueMatching(context, tx, writes);
 }
 

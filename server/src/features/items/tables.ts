@@ -19,7 +19,7 @@ import type { FrameworkMatch } from "../frameworks/schemas.ts";
 import type { ProductRef } from "../products/schemas.ts";
 import { sources } from "../sources/tables.ts";
 import { type EpssChange, ITEM_KINDS } from "./entry.ts";
-import { STORED_FEED_VIEWS } from "./feed-views.ts";
+import { ITEM_FEED_VIEWS, STORED_FEED_VIEWS } from "./feed-views.ts";
 
 export const items = pgTable(
   "items",
@@ -71,7 +71,8 @@ export const items = pgTable(
     tags: text().array().notNull().default([]),
     frameworks: text().array().notNull().default([]),
     frameworkMatches: jsonb().$type<FrameworkMatch[]>().notNull().default([]),
-    /** Empty for a hidden item. */
+    isPromotional: boolean().notNull().default(false),
+    /** Empty for a hidden item. With `latest`, the item brings its story into Latest. */
     feedViews: text({ enum: STORED_FEED_VIEWS }).array().notNull().default([]),
     /** True for the item of a rejected CVE or of a withdrawn KEV listing. */
     isHidden: boolean().notNull().default(false),
@@ -82,7 +83,7 @@ export const items = pgTable(
     index("items_compliance_index")
       .on(table.publishedAt, table.id, table.frameworks, table.kevDueDate)
       .where(sql`${table.frameworks} <> '{}' and not ${table.isHidden}`),
-    ...STORED_FEED_VIEWS.map((feedView) =>
+    ...ITEM_FEED_VIEWS.map((feedView) =>
       index(`items_${feedView}_index`)
         .on(table.severity, table.publishedAt, table.id)
         .where(sql.raw(`'${feedView}' = any(feed_views)`)),
@@ -147,7 +148,6 @@ export const itemProducts = pgTable(
       .references(() => items.id, { onDelete: "cascade" }),
     productId: text().notNull(),
     publishedAt: timestampColumn().notNull(),
-    severity: text({ enum: SEVERITIES }).notNull(),
     /** An article or a KEV listing, and not the record of a single CVE. */
     isNews: boolean().notNull(),
   },
@@ -158,12 +158,6 @@ export const itemProducts = pgTable(
       table.publishedAt,
       table.itemId,
       table.isNews,
-    ),
-    index("item_products_severity_index").on(
-      table.productId,
-      table.severity,
-      table.publishedAt,
-      table.itemId,
     ),
   ],
 );

@@ -1,5 +1,6 @@
 import { defineWorker, type Worker } from "../../jobs/worker.ts";
-import { reclassifyItemsJob } from "./jobs.ts";
+import { pruneStoryCards } from "./cards/snapshots.ts";
+import { pruneStoryCardsJob, reclassifyItemsJob } from "./jobs.ts";
 import { reclassifyItems, requestReclassification } from "./reclassify-items.ts";
 
 export const itemWorkers: Worker[] = [
@@ -9,4 +10,5 @@ export const itemWorkers: Worker[] = [
     prepare: requestReclassification,
     handle: (context, _data, { signal }) => reclassifyItems(context, signal),
   }),
+  defineWorker({ job: pruneStoryCardsJob, cron: "41 */6 * * *", handle: pruneStoryCards }),
 ];

@@ -10,7 +10,7 @@ export const productRefSchema = z
 
 export type ProductRef = z.infer<typeof productRefSchema>;
 
-const MAX_LISTED_PRODUCT_COUNT = 20;
+export const MAX_LISTED_PRODUCT_COUNT = 20;
 
 /** The products of an item or a CVE in a response. */
 export const productRefsSchema = z

@@ -1,0 +1,148 @@
+import { orderBy, uniq, uniqBy } from "es-toolkit";
+
+import { findHighestExploitation } from "../../../lib/exploitation.ts";
+import { SEVERITIES, type Severity } from "../../../lib/severity.ts";
+import { findCuratedProduct } from "../../products/curated-products.ts";
+import { MAX_LISTED_PRODUCT_COUNT, type ProductRef } from "../../products/schemas.ts";
+import { ESTIMATED_BASIS, findHighest } from "../derive-item.ts";
+import type { ItemRow } from "../tables.ts";
+import type { StorySignals, StoryTotals } from "./schemas.ts";
+import type { StoryCardRow } from "./tables.ts";
+
+export const TOTALS_FIELD_NAMES = [
+  "sourceIds",
+  "cveIds",
+  "severity",
+  "feedViews",
+  "kev",
+  "kevDueDates",
+  "exploitation",
+  "cvssScore",
+  "epss",
+  "products",
+] as const;
+
+export const MEMBER_FIELD_NAMES = [
+  ...TOTALS_FIELD_NAMES,
+  "id",
+  "storyId",
+  "kind",
+  "publishedAt",
+  "severityBasis",
+  "isPromotional",
+  "tags",
+  "frameworks",
+] as const;
+
+type TotalsFields = Pick<ItemRow, (typeof TOTALS_FIELD_NAMES)[number]>;
+
+/** A visible item of a story. */
+export type Member = Pick<ItemRow, (typeof MEMBER_FIELD_NAMES)[number]>;
+
+export type CardContent = Omit<StoryCardRow, "validFrom" | "validTo"> & { productIds: string[] };
+
+const LEAD_KINDS: ItemRow["kind"][] = ["article", "kev_listing", "cve_record", "epss_increase"];
+
+function isRecord(member: Pick<Member, "feedViews">): boolean {
+  return member.feedViews.includes("all_cves");
+}
+
+function isInLatest(member: Member): boolean {
+  return member.feedViews.includes("latest");
+}
+
+/** Returns the members that satisfy `predicate`, or all of them if none does. */
+function preferMembers(members: Member[], predicate: (member: Member) => boolean): Member[] {
+  return members.some(predicate) ? members.filter(predicate) : members;
+}
+
+/** The worst scored or stated severity, else the worst estimate. */
+function decideSeverity(members: Member[]): Severity {
+  const ratedMembers = preferMembers(
+    members,
+    ({ severity, severityBasis }) => severity !== "unknown" && severityBasis !== ESTIMATED_BASIS,
+  );
+  const severities = new Set(ratedMembers.map((member) => member.severity));
+  return SEVERITIES.find((severity) => severities.has(severity)) ?? "unknown";
+}
+
+/** The first is the lead item. It has the story's severity, so its card and its detail agree. */
+function sortLeadFirst(members: Member[], severity: Severity): Member[] {
+  return orderBy(
+    members,
+    [
+      (member) => member.severity === severity,
+      (member) => !member.isPromotional,
+      (member) => !isRecord(member) && member.kind !== "epss_increase",
+      (member) => -LEAD_KINDS.indexOf(member.kind),
+      (member) => (isRecord(member) ? (member.cvssScore ?? 0) : 0),
+      (member) => member.publishedAt.getTime(),
+      "id",
+    ],
+    ["desc"],
+  );
+}
+
+function listProducts(members: TotalsFields[]): ProductRef[] {
+  const products = uniqBy(
+    members.flatMap((member) => member.products),
+    ({ id }) => id,
+  );
+  return orderBy(products, [({ id }) => findCuratedProduct(id) === undefined], ["asc"]);
+}
+
+/** `members` starts with the lead item. */
+export function computeTotals(members: TotalsFields[]): StoryTotals {
+  const criticalRecords = members.filter((item) => isRecord(item) && item.severity === "critical");
+  return {
+    itemCount: members.length,
+    sourceIds: uniq(members.flatMap((member) => member.sourceIds)),
+    cveCount: uniq(members.flatMap((member) => member.cveIds)).length,
+    criticalCveCount: uniq(criticalRecords.flatMap((record) => record.cveIds)).length,
+    isRecordGroup: members.length > 1 && members.every(isRecord),
+    kev: members.some((member) => member.kev),
+    kevDueDates: uniq(members.flatMap((member) => member.kevDueDates)).toSorted(),
+    exploitation: findHighestExploitation(members.map((member) => member.exploitation)),
+    cvssScore: findHighest(members.map((member) => member.cvssScore)),
+    epss: findHighest(members.map((member) => member.epss)),
+    products: listProducts(members).slice(0, MAX_LISTED_PRODUCT_COUNT),
+  };
+}
+
+function computeSignals(members: Member[]): StorySignals | null {
+  const news = members.filter((item) => !item.isPromotional && item.kind !== "epss_increase");
+  if (news.length === 0) return null;
+  const listings = news.filter((item) => item.kind === "kev_listing");
+  // Every KEV listing matches the same frameworks, which says nothing about its story.
+  const otherItems = news.filter((item) => item.kind !== "kev_listing");
+  return {
+    exploitation: findHighestExploitation(news.map((item) => item.exploitation)),
+    kev: news.some((item) => item.kev),
+    kevListedAtMs: findHighest(listings.map((listing) => listing.publishedAt.getTime())),
+    isReportedExploited: news.some(
+      (item) => item.cveIds.length > 0 && item.tags.includes("exploited"),
+    ),
+    publisherCount: uniq(news.flatMap((item) => (isRecord(item) ? [] : item.sourceIds))).length,
+    frameworks: uniq(otherItems.flatMap((item) => item.frameworks)),
+  };
+}
+
+/** Builds the card of the story whose visible items are `members`; null if there are none. */
+export function buildCard(members: Member[]): CardContent | null {
+  const severity = decideSeverity(members);
+  const sortedMembers = sortLeadFirst(members, severity);
+  const [lead] = sortedMembers;
+  if (lead === undefined) return null;
+  // An item that Latest leaves out does not bring its story back to the top.
+  const times = preferMembers(members, isInLatest).map((member) => member.publishedAt.getTime());
+  return {
+    storyId: lead.storyId,
+    leadItemId: lead.id,
+    severity,
+    updatedAt: new Date(Math.max(...times)),
+    isInLatest: members.some(isInLatest),
+    totals: members.length > 1 ? computeTotals(sortedMembers) : null,
+    signals: computeSignals(sortedMembers),
+    productIds: uniq(members.flatMap(({ products }) => products.map(({ id }) => id))).toSorted(),
+  };
+}

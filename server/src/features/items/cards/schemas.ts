@@ -1,0 +1,42 @@
+import { z } from "zod";
+
+import { type Exploitation, exploitationSchema } from "../../../lib/exploitation.ts";
+import { productRefsSchema } from "../../products/schemas.ts";
+
+export const storySchema = z
+  .object({
+    itemCount: z.int(),
+    sources: z
+      .array(z.object({ id: z.string(), name: z.string() }))
+      .describe("Of all its items, starting with the lead item's."),
+    cveCount: z.int(),
+    criticalCveCount: z.int().describe("How many of its per-CVE records are Critical."),
+    isRecordGroup: z.boolean().describe("It has several items, and all are per-CVE records."),
+    updatedAt: z.date().describe("Lists are ordered by it and then by `storyId`, descending."),
+    kev: z.boolean(),
+    kevDueDates: z.array(z.string()),
+    exploitation: exploitationSchema,
+    cvssScore: z.number().nullable(),
+    epss: z.number().nullable(),
+    products: productRefsSchema,
+  })
+  .describe("The items about one event, with the worst of their values.")
+  .meta({ id: "Story" });
+
+export type Story = z.infer<typeof storySchema>;
+
+/** The stored form of a `Story`. */
+export type StoryTotals = Omit<Story, "sources" | "updatedAt"> & { sourceIds: string[] };
+
+/** What the briefing ranks a story by, apart from its severity and its products. */
+export interface StorySignals {
+  exploitation: Exploitation;
+  kev: boolean;
+  /** The publication time of its newest KEV listing, in milliseconds since the epoch. */
+  kevListedAtMs: number | null;
+  /** An item names a CVE and its text says that attackers exploit it. */
+  isReportedExploited: boolean;
+  /** Per-CVE feeds do not count. */
+  publisherCount: number;
+  frameworks: string[];
+}

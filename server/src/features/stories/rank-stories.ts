@@ -1,0 +1,131 @@
+import { compact, orderBy } from "es-toolkit";
+import { z } from "zod";
+
+import { SEVERITY_LABELS, type Severity } from "../../lib/severity.ts";
+import { FRAMEWORKS } from "../frameworks/frameworks.ts";
+import type { StorySignals } from "../items/cards/schemas.ts";
+
+export const reasonSchema = z
+  .object({
+    kind: z.enum([
+      "followed_product",
+      "kev",
+      "exploitation",
+      "severity",
+      "framework",
+      "topic",
+      "publishers",
+    ]),
+    label: z.string(),
+  })
+  .meta({ id: "BriefingReason" });
+
+export type Reason = z.infer<typeof reasonSchema>;
+
+export interface Candidate {
+  storyId: string;
+  severity: Severity;
+  updatedAt: Date;
+  signals: StorySignals;
+  /** It affects a product that the reader follows. */
+  isFollowed: boolean;
+}
+
+export interface RankingOptions {
+  periodStart: Date;
+  pinnedFrameworkIds: string[];
+}
+
+type Factor = Reason & { points: number };
+
+const SEVERITY_POINTS = { critical: 20, high: 12, medium: 5, low: 1 };
+
+/** A minor flaw in a followed product ranks above other news, and below a new attack. */
+const FOLLOWED_POINTS = { critical: 80, high: 80, medium: 45, low: 45, unknown: 45 };
+
+const EXPLOITATION_FACTORS = {
+  newListing: { kind: "kev", label: "KEV", points: 45 },
+  attacks: { kind: "exploitation", label: "Exploited", points: 40 },
+  // Coverage that mentions an old listing is not news of an attack.
+  oldListing: { kind: "kev", label: "KEV", points: 20 },
+  weaponized: { kind: "exploitation", label: "Weaponized", points: 12 },
+  poc: { kind: "exploitation", label: "Proof of concept", points: 4 },
+} satisfies Record<string, Factor>;
+
+const POINTS_PER_FURTHER_PUBLISHER = 7;
+const MAX_PUBLISHER_POINTS = 35;
+const FRAMEWORK_POINTS = 15;
+
+function findExploitationFactor(signals: StorySignals, periodStart: Date): Factor | null {
+  const { kev, kevListedAtMs, exploitation, isReportedExploited } = signals;
+  if (kev) {
+    const isNew = kevListedAtMs !== null && kevListedAtMs >= periodStart.getTime();
+    return isNew ? EXPLOITATION_FACTORS.newListing : EXPLOITATION_FACTORS.oldListing;
+  }
+  if (exploitation === "active" || isReportedExploited) return EXPLOITATION_FACTORS.attacks;
+  return exploitation === "none" ? null : EXPLOITATION_FACTORS[exploitation];
+}
+
+/** KEV listed the story's flaw within the period, or it is under attack and not listed yet. */
+export function isNewlyExploited(signals: StorySignals, periodStart: Date): boolean {
+  const factor = findExploitationFactor(signals, periodStart);
+  return factor === EXPLOITATION_FACTORS.newListing || factor === EXPLOITATION_FACTORS.attacks;
+}
+
+function findFrameworkFactor({ frameworks }: StorySignals, pinnedIds: string[]): Factor | null {
+  const pinnedId = frameworks.find((id) => pinnedIds.includes(id));
+  const framework = pinnedId && FRAMEWORKS.find(({ id }) => id === pinnedId);
+  if (!framework) return null;
+  return { kind: "framework", label: framework.shortName, points: FRAMEWORK_POINTS };
+}
+
+function buildPublisherFactor({ publisherCount }: StorySignals): Factor {
+  const furtherCount = Math.max(publisherCount - 1, 0);
+  return {
+    kind: "publishers",
+    label: furtherCount === 0 ? "1 source" : `${publisherCount} sources`,
+    points: Math.min(furtherCount * POINTS_PER_FURTHER_PUBLISHER, MAX_PUBLISHER_POINTS),
+  };
+}
+
+function listFactors(
+  { severity, signals, isFollowed }: Candidate,
+  { periodStart, pinnedFrameworkIds }: RankingOptions,
+): Factor[] {
+  const optionalFactors: (Factor | false | null)[] = [
+    isFollowed && {
+      kind: "followed_product",
+      label: "You run this",
+      points: FOLLOWED_POINTS[severity],
+    },
+    findExploitationFactor(signals, periodStart),
+    severity !== "unknown" && {
+      kind: "severity",
+      label: SEVERITY_LABELS[severity],
+      points: SEVERITY_POINTS[severity],
+    },
+    findFrameworkFactor(signals, pinnedFrameworkIds),
+  ];
+  const factors = compact(optionalFactors);
+  const isPublisherCountShown = signals.publisherCount > 1 || factors.length === 0;
+  return isPublisherCountShown ? [...factors, buildPublisherFactor(signals)] : factors;
+}
+
+/** Why the story has its rank, the most personal reason first. There is always at least one. */
+export function listReasons(candidate: Candidate, options: RankingOptions): Reason[] {
+  return listFactors(candidate, options).map(({ kind, label }) => ({ kind, label }));
+}
+
+/** Orders by the sum of each story's points, and equal sums newest first. */
+export function rankStories<Story extends Candidate>(
+  candidates: Story[],
+  options: RankingOptions,
+): Story[] {
+  const scoredStories = candidates.map((story) => ({
+    story,
+    points: listFactors(story, options).reduce((total, { points }) => total + points, 0),
+    time: story.updatedAt.getTime(),
+    storyId: story.storyId,
+  }));
+  return orderBy(scoredStories, ["points", "time", "storyId"], ["desc"]).map(({ story }) => story);
+}

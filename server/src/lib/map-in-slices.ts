@@ -1,6 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 
-const SLICE_DURATION_MS = 5;
+const SLICE_DURATION_MS = 1;
 
 /** Like `Array.map`, but lets the event loop serve requests every `SLICE_DURATION_MS`. */
 export async function mapInSlices<Value, Result>(

@@ -1,7 +1,7 @@
 /** One occurrence of a term: `start` and `end` are offsets into the searched text. */
 export type TermMatch = { groupName: string; start: number; end: number };
 
-type Word = { text: string; key: string; start: number };
+type Word = { text: string; key: string; prefixKey: string; start: number };
 
 /** `casedWords[i]` is the exact spelling that word `i` needs, or "" when any case matches. */
 type Term = { groupName: string; casedWords: string[] };
@@ -21,7 +21,9 @@ const WORD_PATTERN = /[A-Za-zÀ-ÖØ-öø-ɏ]+|[0-9]+/g;
 function splitWords(text: string): Word[] {
   const words: Word[] = [];
   for (let match = WORD_PATTERN.exec(text); match; match = WORD_PATTERN.exec(text)) {
-    words.push({ text: match[0], key: match[0].toLowerCase(), start: match.index });
+    const key = match[0].toLowerCase();
+    const prefixKey = key.slice(0, MIN_PREFIX_LENGTH);
+    words.push({ text: match[0], key, prefixKey, start: match.index });
   }
   return words;
 }
@@ -94,7 +96,7 @@ export function findTermMatches(index: TermIndex, text: string): TermMatch[] {
     const wordNode = node.wordNodes.get(word.key);
     if (wordNode) visitNode(wordNode, firstIndex, wordIndex);
     if (node.prefixNodes.size === 0) return;
-    const prefixNodes = node.prefixNodes.get(word.key.slice(0, MIN_PREFIX_LENGTH));
+    const prefixNodes = node.prefixNodes.get(word.prefixKey);
     if (!prefixNodes) return;
     for (const [prefix, prefixNode] of prefixNodes) {
       if (word.key.startsWith(prefix)) visitNode(prefixNode, firstIndex, wordIndex);

@@ -2,7 +2,7 @@ import { chunk, isEqual, partition } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
-import type { Transaction } from "../../db/database.ts";
+import type { Executor, Transaction } from "../../db/database.ts";
 import { mapInSlices } from "../../lib/map-in-slices.ts";
 import type { CveRecord, RecordCopies, RecordOrigin } from "../cves/cve-record.ts";
 import { buildEmptyCve, deriveCve } from "../cves/derive-cve.ts";
@@ -13,6 +13,7 @@ import { cveRecords, type CveRow, cves } from "../cves/tables.ts";
 import { type CveWrite, linkCveProducts, type LinkOptions } from "../follows/link-cve-products.ts";
 import { splitIntoBatches } from "../items/item-batches.ts";
 import { withItemWriteLock } from "../items/item-lock.ts";
+import { runPlannedWrite } from "../items/planned-write.ts";
 import { refreshItemsForCves } from "../items/refresh-items.ts";
 import type { AlertOptions } from "../items/save-items.ts";
 
@@ -30,14 +31,16 @@ interface CveDraft {
   copies: RecordCopies;
 }
 
-async function loadDrafts(tx: Transaction, cveIds: string[]): Promise<(id: string) => CveDraft> {
-  const rows = await tx.select().from(cves).where(equalsAny(cves.id, cveIds));
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
-  const copiesById = await loadRecordCopies(tx, cveIds);
-  return (id) => {
-    const previous = rowsById.get(id) ?? null;
-    return { previous, cve: previous ?? buildEmptyCve(id), copies: copiesById.get(id) ?? {} };
-  };
+async function loadDrafts(executor: Executor, cveIds: string[]): Promise<Map<string, CveDraft>> {
+  const rows = await executor.select().from(cves).where(equalsAny(cves.id, cveIds));
+  const copiesById = await loadRecordCopies(executor, cveIds);
+  return new Map(
+    rows.map((row) => [row.id, { previous: row, cve: row, copies: copiesById.get(row.id) ?? {} }]),
+  );
+}
+
+function getDraft(storedDrafts: Map<string, CveDraft>, id: string): CveDraft {
+  return storedDrafts.get(id) ?? { previous: null, cve: buildEmptyCve(id), copies: {} };
 }
 
 function deriveWrites(drafts: CveDraft[], { defersFixes }: WriteOptions): Promise<CveWrite[]> {
@@ -90,8 +93,9 @@ export async function refreshCves(
   options: WriteOptions,
 ): Promise<void> {
   for (const batchIds of chunk(cveIds, BATCH_SIZE)) {
-    const getDraft = await loadDrafts(tx, batchIds);
-    await writeCves(context, tx, await deriveWrites(batchIds.map(getDraft), options), options);
+    const storedDrafts = await loadDrafts(tx, batchIds);
+    const drafts = batchIds.map((id) => getDraft(storedDrafts, id));
+    await writeCves(context, tx, await deriveWrites(drafts, options), options);
   }
 }
 
@@ -104,10 +108,10 @@ export async function saveCves(
   for (const batch of chunk(updates, BATCH_SIZE)) {
     await withItemWriteLock(context, async (tx) => {
       const cveIds = batch.map(({ id }) => id);
-      const getDraft = await loadDrafts(tx, cveIds);
+      const storedDrafts = await loadDrafts(tx, cveIds);
       const drafts = batch
         .map((update) => {
-          const draft = getDraft(update.id);
+          const draft = getDraft(storedDrafts, update.id);
           return { ...draft, cve: { ...draft.cve, ...update } };
         })
         .filter(({ previous, cve }) => !isEqual(previous, cve));
@@ -126,39 +130,50 @@ function isNewerCopy(record: CveRecord, storedCopy: CveRecord | undefined): bool
   return record.modifiedAt >= storedCopy.modifiedAt && !isEqual(record, storedCopy);
 }
 
+function applyRecord(
+  { previous, cve, copies }: CveDraft,
+  copy: { origin: RecordOrigin; record: CveRecord },
+  observedAt: Date | null,
+): CveDraft {
+  const isAwaitingNvdCopy = cve.isAwaitingNvdCopy && copy.origin !== "nvd";
+  const observedEvents = observedAt
+    ? addObservedEvents(cve.observedEvents, copies, copy, observedAt)
+    : cve.observedEvents;
+  return {
+    previous,
+    cve: { ...cve, isAwaitingNvdCopy, observedEvents },
+    copies: { ...copies, [copy.origin]: copy.record },
+  };
+}
+
 async function saveRecordBatch(
   context: Context,
-  tx: Transaction,
-  { origin, records }: { origin: RecordOrigin; records: CveRecord[] },
+  origin: RecordOrigin,
+  records: CveRecord[],
   options: WriteOptions,
 ): Promise<CveRow[]> {
   const cveIds = records.map(({ id }) => id);
-  const getDraft = await loadDrafts(tx, cveIds);
-  const newRecords = records.filter((record) =>
-    isNewerCopy(record, getDraft(record.id).copies[origin]),
-  );
-  const recordRows = newRecords.map((content) => ({ cveId: content.id, origin, content }));
-  const drafts = newRecords.map((record) => {
-    const { previous, cve, copies } = getDraft(record.id);
-    const isAwaitingNvdCopy = cve.isAwaitingNvdCopy && origin !== "nvd";
-    // A silent import cannot tell when a record changed.
-    const observedEvents = options.shouldAlert
-      ? addObservedEvents(cve.observedEvents, copies, { origin, record }, context.clock.now())
-      : cve.observedEvents;
-    return {
-      previous,
-      cve: { ...cve, isAwaitingNvdCopy, observedEvents },
-      copies: { ...copies, [origin]: record },
-    };
+  // A silent import cannot tell when a record changed.
+  const observedAt = options.shouldAlert ? context.clock.now() : null;
+  const plan = await runPlannedWrite(context, {
+    loadInputs: (executor) => loadDrafts(executor, cveIds),
+    async buildPlan(storedDrafts) {
+      const newRecords = records.filter((record) =>
+        isNewerCopy(record, storedDrafts.get(record.id)?.copies[origin]),
+      );
+      const drafts = newRecords.map((record) =>
+        applyRecord(getDraft(storedDrafts, record.id), { origin, record }, observedAt),
+      );
+      return { storedDrafts, newRecords, writes: await deriveWrites(drafts, options) };
+    },
+    async applyPlan(tx, { newRecords, writes }) {
+      const recordRows = newRecords.map((content) => ({ cveId: content.id, origin, content }));
+      await upsertRows(tx, cveRecords, ["cveId", "origin"], recordRows);
+      await writeCves(context, tx, writes, options);
+    },
   });
-  // The database stores the records while the rows are derived.
-  const [, writes] = await Promise.all([
-    upsertRows(tx, cveRecords, ["cveId", "origin"], recordRows),
-    deriveWrites(drafts, options),
-  ]);
-  await writeCves(context, tx, writes, options);
-  const writtenRowsById = new Map(writes.map(({ current }) => [current.id, current]));
-  return cveIds.map((id) => writtenRowsById.get(id) ?? getDraft(id).cve);
+  const writtenRowsById = new Map(plan.writes.map(({ current }) => [current.id, current]));
+  return cveIds.map((id) => writtenRowsById.get(id) ?? getDraft(plan.storedDrafts, id).cve);
 }
 
 /**
@@ -173,10 +188,7 @@ export async function saveRecords(
 ): Promise<CveRow[]> {
   const rows: CveRow[] = [];
   for (const batch of splitIntoBatches(records, listRecordParts)) {
-    const batchRows = await withItemWriteLock(context, (tx) =>
-      saveRecordBatch(context, tx, { origin, records: batch }, options),
-    );
-    rows.push(...batchRows);
+    rows.push(...(await saveRecordBatch(context, origin, batch, options)));
   }
   return rows;
 }

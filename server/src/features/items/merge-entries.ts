@@ -143,13 +143,13 @@ function applyEntry(
 
 /**
  * Decides for each entry whether it edits an item, merges into one or creates one. `storedTargets`
- * are the stored items that share an id, a content hash or a URL with an entry; they are modified.
+ * are the stored items that share an id, a content hash or a URL with an entry.
  */
 export async function mergeEntries(
   entries: IncomingEntry[],
   storedTargets: MergeTarget[],
 ): Promise<MergeResult> {
-  const targets = [...storedTargets];
+  const targets = storedTargets.map((target) => ({ ...target }));
   const changedTargets = new Set<MergeTarget>();
   const entryRows: ItemEntryRow[] = [];
 

@@ -10,7 +10,7 @@ import { mapInSlices } from "../../lib/map-in-slices.ts";
 import { isBurst, matchItemsJob, PRIORITIES } from "../alerts/jobs.ts";
 import { isRescoringItems } from "../epss/imported-days.ts";
 import { refreshStories } from "./cards/refresh-stories.ts";
-import { loadCveFacts } from "./cve-facts.ts";
+import { type CveFacts, loadCveFacts } from "./cve-facts.ts";
 import { type DerivedFields, deriveItem } from "./derive-item.ts";
 import { indexItems, unindexItems } from "./index-items.ts";
 import { splitIntoBatches } from "./item-batches.ts";
@@ -87,22 +87,27 @@ async function updateCveLinks(tx: Transaction, writes: ItemWrite[]): Promise<voi
   }
 }
 
-async function saveBatch(
+/** Returns the items that differ from their stored row once they are derived. */
+export async function deriveItemWrites(
   context: Context,
-  tx: Transaction,
   drafts: ItemDraft[],
-  { shouldAlert }: AlertOptions,
-): Promise<void> {
-  const factsByCveId = await loadCveFacts(
-    tx,
-    uniq(drafts.flatMap(({ content }) => content.cveIds)),
-  );
-  const derivedWrites = await mapInSlices(drafts, ({ previous, content }) => {
+  factsByCveId: Map<string, CveFacts>,
+): Promise<ItemWrite[]> {
+  const writes = await mapInSlices(drafts, ({ previous, content }) => {
     const sources = content.sourceIds.flatMap((id) => context.sources.get(id) ?? []);
     const cves = content.cveIds.flatMap((id) => factsByCveId.get(id) ?? []);
     return { previous, current: { ...content, ...deriveItem(content, sources, cves) } };
   });
-  const writes = derivedWrites.filter(({ previous, current }) => !isEqual(previous, current));
+  return writes.filter(({ previous, current }) => !isEqual(previous, current));
+}
+
+/** Stores items and enqueues them for rule matching. Call it inside `withItemWriteLock`. */
+export async function writeItems(
+  context: Context,
+  tx: Transaction,
+  writes: ItemWrite[],
+  { shouldAlert }: AlertOptions,
+): Promise<void> {
   const rows = writes.map((write) => write.current);
   await upsertRows(tx, items, ["id"], rows);
   const updatedIds = writes.flatMap(({ previous }) => previous?.id ?? []);
@@ -117,10 +122,7 @@ async function saveBatch(
   if (shouldAlert) await enqueueMatching(context, tx, writes);
 }
 
-/**
- * Derives each draft, writes the items that differ from their stored row, and enqueues them for
- * rule matching. Call it inside `withItemWriteLock`.
- */
+/** Derives and writes any number of drafts. Call it inside `withItemWriteLock`. */
 export async function saveItems(
   context: Context,
   tx: Transaction,
@@ -128,6 +130,10 @@ export async function saveItems(
   options: AlertOptions,
 ): Promise<void> {
   for (const batch of splitIntoBatches(drafts, ({ content }) => content.cveIds)) {
-    await saveBatch(context, tx, batch, options);
+    const factsByCveId = await loadCveFacts(
+      tx,
+      uniq(batch.flatMap(({ content }) => content.cveIds)),
+    );
+    await writeItems(context, tx, await deriveItemWrites(context, batch, factsByCveId), options);
   }
 }

@@ -1,15 +1,15 @@
 import { and, eq, inArray, ne, or } from "drizzle-orm";
-import { groupBy, sum, uniqBy } from "es-toolkit";
+import { groupBy, sum, uniq, uniqBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
-import type { Executor, Transaction } from "../../db/database.ts";
+import type { Executor } from "../../db/database.ts";
 import { mapInSlices } from "../../lib/map-in-slices.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
+import { loadCveFacts } from "./cve-facts.ts";
 import { hashEntry, hashExternalId } from "./entry-hashes.ts";
 import type { Entry } from "./entry.ts";
 import { splitIntoBatches } from "./item-batches.ts";
-import { withItemWriteLock } from "./item-lock.ts";
 import {
   type EntryOutcome,
   type IncomingEntry,
@@ -17,8 +17,9 @@ import {
   type MergeTarget,
   toIncomingEntry,
 } from "./merge-entries.ts";
+import { runPlannedWrite } from "./planned-write.ts";
 import { replaceEntryIds } from "./replace-entry-ids.ts";
-import { type AlertOptions, saveItems } from "./save-items.ts";
+import { type AlertOptions, deriveItemWrites, writeItems } from "./save-items.ts";
 import { itemEntries, items } from "./tables.ts";
 
 /** The four counts add up to the number of entries. */
@@ -42,7 +43,7 @@ async function loadFingerprints(
 }
 
 async function loadMergeTargets(
-  tx: Transaction,
+  executor: Executor,
   sourceId: string,
   entries: IncomingEntry[],
 ): Promise<MergeTarget[]> {
@@ -52,7 +53,7 @@ async function loadMergeTargets(
       entries.map((entry) => entry[key]),
     );
   const urlHashes = entries.flatMap((entry) => entry.mergeUrlHashes);
-  const matchingItemIds = tx
+  const matchingItemIds = executor
     .select({ itemId: itemEntries.itemId })
     .from(itemEntries)
     .where(
@@ -62,7 +63,7 @@ async function loadMergeTargets(
         and(equalsAny(itemEntries.urlHash, urlHashes), ne(itemEntries.sourceId, sourceId)),
       ),
     );
-  const entryRows = await tx
+  const entryRows = await executor
     .select()
     .from(itemEntries)
     .where(inArray(itemEntries.itemId, matchingItemIds))
@@ -70,7 +71,7 @@ async function loadMergeTargets(
   if (entryRows.length === 0) return [];
 
   const entryRowsByItemId = groupBy(entryRows, (row) => row.itemId);
-  const itemRows = await tx
+  const itemRows = await executor
     .select()
     .from(items)
     .where(equalsAny(items.id, Object.keys(entryRowsByItemId)))
@@ -82,18 +83,29 @@ async function loadMergeTargets(
   }));
 }
 
-function writeEntries(
+async function writeEntries(
   context: Context,
   sourceId: string,
   entries: IncomingEntry[],
   options: AlertOptions,
 ): Promise<EntryOutcome[]> {
-  return withItemWriteLock(context, async (tx) => {
-    const result = await mergeEntries(entries, await loadMergeTargets(tx, sourceId, entries));
-    await saveItems(context, tx, result.drafts, options);
-    await upsertRows(tx, itemEntries, ["externalIdHash", "sourceId"], result.entryRows);
-    return result.outcomes;
+  const { outcomes } = await runPlannedWrite(context, {
+    async loadInputs(executor) {
+      const targets = await loadMergeTargets(executor, sourceId, entries);
+      const allEntries = [...entries, ...targets.flatMap(({ entryRows }) => entryRows)];
+      const cveIds = uniq(allEntries.flatMap((entry) => entry.cveIds));
+      return { targets, factsByCveId: await loadCveFacts(executor, cveIds) };
+    },
+    async buildPlan({ targets, factsByCveId }) {
+      const { drafts, ...result } = await mergeEntries(entries, targets);
+      return { ...result, writes: await deriveItemWrites(context, drafts, factsByCveId) };
+    },
+    async applyPlan(tx, { writes, entryRows }) {
+      await writeItems(context, tx, writes, options);
+      await upsertRows(tx, itemEntries, ["externalIdHash", "sourceId"], entryRows);
+    },
   });
+  return outcomes;
 }
 
 /**

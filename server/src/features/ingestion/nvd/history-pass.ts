@@ -12,7 +12,8 @@ import { saveWindow } from "./window-pass.ts";
 import { MODIFICATIONS, VISIBILITY_DELAY_HOURS } from "./window-plans.ts";
 
 const PASS_ID = "history";
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 200;
+const MAX_PENDING_WRITE_COUNT = 2;
 
 interface HistoryPage extends NvdPageCounts {
   validRecordCount: number;
@@ -30,26 +31,34 @@ async function storeHistoryRecords(poll: NvdPoll, records: CveRecord[]): Promise
   await saveRecords(context, "nvd", recentRecords, { shouldAlert: !isFirstImport });
 }
 
-/** Parses each batch while the database stores the previous one. */
+/** Parses one batch while the previous ones are derived and stored. */
 async function importHistoryPage(poll: NvdPoll, startIndex: number): Promise<HistoryPage> {
   const batch: CveRecord[] = [];
+  const writes: Promise<void>[] = [];
   let validRecordCount = 0;
-  let previousWrite = Promise.resolve();
+
+  function startWrite(): void {
+    const write = storeHistoryRecords(poll, batch.splice(0));
+    // A later `await` throws its error, which must not count as unhandled until then.
+    write.catch(noop);
+    writes.push(write);
+  }
 
   async function addRecord(record: CveRecord): Promise<void> {
     validRecordCount += 1;
     if (batch.push(record) < BATCH_SIZE) return;
-    await previousWrite;
-    previousWrite = storeHistoryRecords(poll, batch.splice(0));
-    // The next `await` throws its error, which must not count as unhandled until then.
-    previousWrite.catch(noop);
+    await writes.at(-MAX_PENDING_WRITE_COUNT);
+    startWrite();
   }
 
-  const page = await poll.client
-    .streamPage({ startIndex: String(startIndex) }, addRecord)
-    .finally(() => previousWrite);
-  await storeHistoryRecords(poll, batch);
-  return { ...page, validRecordCount };
+  try {
+    const page = await poll.client.streamPage({ startIndex: String(startIndex) }, addRecord);
+    startWrite();
+    await Promise.all(writes);
+    return { ...page, validRecordCount };
+  } finally {
+    await Promise.allSettled(writes);
+  }
 }
 
 /** Reads every record once, oldest first, and creates no item. */

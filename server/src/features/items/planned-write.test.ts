@@ -1,0 +1,31 @@
+import { describe, expect, it, vi } from "vitest";
+
+import { setUpTestServer } from "../../../test/test-server.ts";
+import { cves } from "../cves/tables.ts";
+import { runPlannedWrite } from "./planned-write.ts";
+
+const server = setUpTestServer();
+
+const loadInputs = (executor) => executor.$count(cves);
+
+describe("runPlannedWrite", () => {
+  it("plans once while the inputs are unchanged", async () => {
+    const buildPlan = vi.fn(async (cveCount) => ({ cveCount }));
+
+    await runPlannedWrite(server.context, { loadInputs, buildPlan, applyPlan: async () => {} });
+
+    expect(buildPlan).toHaveBeenCalledOnce();
+  });
+
+  it("applies a new plan when another write commits during planning", async () => {
+    const applyPlan = vi.fn();
+    async function buildPlan(cveCount) {
+      if (cveCount === 0) await server.context.db.insert(cves).values({ id: "CVE-2027-0001" });
+      return { cveCount };
+    }
+
+    await runPlannedWrite(server.context, { loadInputs, buildPlan, applyPlan });
+
+    expect(applyPlan).toHaveBeenCalledExactlyOnceWith(expect.anything(), { cveCount: 1 });
+  });
+});

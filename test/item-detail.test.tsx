@@ -68,11 +68,11 @@ test("a tag is shown by name and opens its search", async () => {
 });
 
 test.each(["Read the original", "Open in browser"])("%s opens the item's link", async (name) => {
-  const { user, services } = await renderItem({ url: "https://example.com/story" });
+  const { user, services } = await renderItem({ url: "https://example.com/article" });
 
   await user.press(await screen.findByRole("button", { name }));
 
-  expect(services.openLink).toHaveBeenCalledWith("https://example.com/story");
+  expect(services.openLink).toHaveBeenCalledWith("https://example.com/article");
 });
 
 test("each source opens its own link", async () => {

@@ -7,7 +7,7 @@ import { items } from "../../src/features/items/tables.ts";
 import { TEST_START_TIME } from "../../test/test-clock.ts";
 import { insertItem } from "../../test/test-items.ts";
 import { setUpTestServer } from "../../test/test-server.ts";
-import { CAMPAIGN_STORY_COUNT, CAMPAIGN_WORD } from "./data/campaign-stories.ts";
+import { CAMPAIGN_ARTICLE_COUNT, CAMPAIGN_WORD } from "./data/campaign-articles.ts";
 import { loadSamples } from "./load-samples.ts";
 import { SAMPLE_MARKER_SCHEMA } from "./sample-database.ts";
 import { type SampleHost, startSampleHost } from "./sample-host.ts";
@@ -44,7 +44,7 @@ test(
     await server.setSources(laterHost.catalogue);
     await loadSamples(server.context).finally(() => laterHost.close());
 
-    expect(await countCampaignItems()).toBe(CAMPAIGN_STORY_COUNT);
+    expect(await countCampaignItems()).toBe(CAMPAIGN_ARTICLE_COUNT);
     expect(await server.context.db.$count(epssDays)).toBe(91);
   },
 );

@@ -11,6 +11,7 @@ import { epssDays, epssHistory, epssScores } from "../../src/features/epss/table
 import { fetchDatedFile, importEpssFile } from "../../src/features/ingestion/import-epss.ts";
 import { pollSource } from "../../src/features/ingestion/poll-source.ts";
 import { updateEpssItemsWorker } from "../../src/features/ingestion/update-epss-items.ts";
+import { storyCardProducts, storyCards } from "../../src/features/items/cards/tables.ts";
 import { items } from "../../src/features/items/tables.ts";
 import { sources } from "../../src/features/sources/tables.ts";
 import { rewindCveList } from "../rewind-cve-list.ts";
@@ -24,13 +25,22 @@ import { getSampleDate, getSampleTime } from "./sample-time.ts";
 const EPSS_SOURCE_ID = "first-epss";
 /** The newest days are imported as a running server would have, so they create increase items. */
 const LIVE_DAY_COUNT = 4;
-/** Places each day's increase items below the day's first stories. */
+/** Places each day's increase items below the day's first articles. */
 const IMPORT_AGE_DAYS = 0.1;
 const DELAYED_FAILURE_COUNT = 3;
 
 async function deleteSamples({ db }: Context): Promise<void> {
   await db.transaction(async (tx) => {
-    for (const table of [items, cves, cveRecords, epssScores, epssHistory, epssDays])
+    for (const table of [
+      storyCards,
+      storyCardProducts,
+      items,
+      cves,
+      cveRecords,
+      epssScores,
+      epssHistory,
+      epssDays,
+    ])
       await tx.delete(table);
     await tx
       .update(sources)

@@ -2,7 +2,7 @@ import { range, upperFirst } from "es-toolkit";
 
 import { formatProductName } from "../../src/features/cves/products.ts";
 import { FEATURED_CVES, type SampleCve } from "./data/featured-cves.ts";
-import { PRODUCTS } from "./data/products.ts";
+import { PRODUCTS, RECORD_GROUP_PRODUCT } from "./data/products.ts";
 import { WEAKNESSES } from "./data/weaknesses.ts";
 import { pickElement } from "./pick-element.ts";
 
@@ -20,7 +20,7 @@ function generateEpssSteps(index: number, ageDays: number): SampleCve["epssSteps
   if (index < FIRST_RISING_INDEX) return [firstStep];
 
   const increaseAge = pickElement(INCREASE_AGES, index);
-  // Today's stay below 20 points, so that increase items do not crowd the top of the feed.
+  // Today's stay below 20 points, so that they create no increase items.
   const increase = pickElement(INCREASES, index) * (increaseAge === 0 ? 0.6 : 1);
   return [
     firstStep,
@@ -68,10 +68,21 @@ export const BULLETIN_CVES = range(120).map((index): SampleCve => {
   };
 });
 
+/** One product's records of one day, which are one story. */
+const RECORD_GROUP_CVES = range(12).map((index): SampleCve => ({
+  id: `CVE-2026-${920_001 + 12 * index}`,
+  product: RECORD_GROUP_PRODUCT,
+  component: pickElement(RECORD_GROUP_PRODUCT.components, index),
+  weakness: pickElement(Object.values(WEAKNESSES), index),
+  ageDays: 0.045,
+  epssSteps: [],
+}));
+
 export const SAMPLE_CVES: SampleCve[] = [
   ...Object.values(FEATURED_CVES),
   ...GENERATED_CVES,
   ...BULLETIN_CVES,
+  ...RECORD_GROUP_CVES,
 ];
 
 export function getFixedVersion({ id, product }: SampleCve): string {

@@ -9,14 +9,14 @@ import type { SourceDefinition } from "../../src/features/sources/source-definit
 import { getListeningPort } from "../../src/http/listening-port.ts";
 import type { Severity } from "../../src/lib/severity.ts";
 import { answerNvdQuery } from "../nvd-api.ts";
-import type { SampleStory } from "./data/featured-stories.ts";
+import type { SampleArticle } from "./data/featured-articles.ts";
 import { buildSampleEpssFile, EPSS_HISTORY_DAY_COUNT } from "./epss-files.ts";
 import { buildFeedDocument, type FeedEntry } from "./feed-documents.ts";
 import { buildSampleKevCatalogue } from "./kev-catalogue.ts";
 import { buildSampleModuleIndex } from "./module-index.ts";
 import { listSampleNvdRecords } from "./nvd-records.ts";
+import { SAMPLE_ARTICLES } from "./sample-articles.ts";
 import { createSampleCveList, type SampleCveList } from "./sample-cve-list.ts";
-import { SAMPLE_STORIES } from "./sample-stories.ts";
 import { getSampleDate, getSampleTime } from "./sample-time.ts";
 
 /** Always answers 500, so that the Sources screen has a delayed source. */
@@ -49,16 +49,16 @@ export interface SampleHost {
 
 type SourcedEntry = FeedEntry & { sourceIds: string[] };
 
-function buildEntry(story: SampleStory, slug: string, now: Date): SourcedEntry {
-  const { sourceIds, title, cveIds = [], severity } = story;
-  const summary = `${story.summary} Sample data.`.trim();
+function buildEntry(article: SampleArticle, slug: string, now: Date): SourcedEntry {
+  const { sourceIds, title, cveIds = [], severity } = article;
+  const summary = `${article.summary} Sample data.`.trim();
   return {
     sourceIds,
     title,
     summary,
     url: `https://samples.example/${slug}`,
     content: [summary, ...cveIds, severity ? `Stated severity: ${severity}` : ""].join(" "),
-    publishedAt: getSampleTime(now, story.ageDays),
+    publishedAt: getSampleTime(now, article.ageDays),
   };
 }
 
@@ -116,7 +116,9 @@ function createApp(sources: SourceDefinition[], entries: SourcedEntry[], now: Da
 /** Serves every source of the catalogue on 127.0.0.1, with samples dated relative to `now`. */
 export async function startSampleHost({ port = 0, now = new Date() } = {}): Promise<SampleHost> {
   const sources = loadCatalogue(undefined);
-  const entries = SAMPLE_STORIES.map((story) => buildEntry(story, kebabCase(story.title), now));
+  const entries = SAMPLE_ARTICLES.map((article) =>
+    buildEntry(article, kebabCase(article.title), now),
+  );
   const { router, publishCve } = createSampleCveList(now);
   const server = createApp(sources, entries, now)
     .use("/cve-list", router)
@@ -131,8 +133,8 @@ export async function startSampleHost({ port = 0, now = new Date() } = {}): Prom
       if (!isFeed || sourceId === FAILING_SOURCE_ID) {
         throw new Error(`sourceId "${sourceId}" is not a working feed`);
       }
-      const story = { sourceIds: [sourceId], title, summary, severity, ageDays: 0 };
-      const entry = buildEntry(story, randomUUID(), new Date());
+      const article = { sourceIds: [sourceId], title, summary, severity, ageDays: 0 };
+      const entry = buildEntry(article, randomUUID(), new Date());
       entries.push(entry);
       return { sourceId, url: entry.url };
     },

@@ -10,20 +10,23 @@ const { server } = setUpUpgradedServer(`
   select 'cert', 'merged', item_id, false, 'fingerprint', 'other text', url_hash, url, cve_ids, null
   from item_entries where url = '${URL}'`);
 
-async function republishStory(sourceId: string, title?: string) {
+async function republishArticle(sourceId: string, title?: string) {
   const item = (await listStoredItems(server)).find(({ url }) => url === URL)!;
   const entry = buildEntry({ url: URL, title: title ?? item.title, summary: "Follow us." });
   return storeTestEntries(server, [entry], { sourceId });
 }
 
 test("a stored entry is recognised under a new guid", async () => {
-  expect(await republishStory("news")).toMatchObject({ stored: 0, updated: 1 });
+  expect(await republishArticle("news")).toMatchObject({ stored: 0, updated: 1 });
 });
 
-test("another story at a stored entry's link is a new item", async () => {
-  expect(await republishStory("news", "Another story")).toMatchObject({ stored: 1 });
+test("another article at a stored entry's link is a new item", async () => {
+  expect(await republishArticle("news", "Another article")).toMatchObject({ stored: 1 });
 });
 
 test("a merged entry, whose title was not stored, is recognised by its link", async () => {
-  expect(await republishStory("cert", "Another headline")).toMatchObject({ stored: 0, updated: 1 });
+  expect(await republishArticle("cert", "Another headline")).toMatchObject({
+    stored: 0,
+    updated: 1,
+  });
 });

@@ -20,7 +20,7 @@ export interface SampleCve {
   epssSteps: [ageDays: number, score: number][];
 }
 
-/** The CVEs that the hand-picked stories name, one for each state that a screen can show. */
+/** The CVEs that the hand-picked articles name, one for each state that a screen can show. */
 export const FEATURED_CVES = {
   spikeThenKevToday: {
     id: "CVE-2026-900101",

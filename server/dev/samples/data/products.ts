@@ -16,6 +16,14 @@ function defineProduct(
   return { vendor, product, branch, components: components.split(", ") };
 }
 
+/** A curated product, because Latest takes no record of another. */
+export const RECORD_GROUP_PRODUCT = defineProduct(
+  "Grafana",
+  "Grafana",
+  "12.4",
+  "alert editor, data source proxy, image renderer",
+);
+
 /** Invented vendors, then open-source projects that keyword rules commonly name. */
 export const PRODUCTS = {
   gateway: defineProduct("Norvane", "VPN Gateway", "10.2", "web portal, session broker"),

@@ -19,7 +19,7 @@ import { devices } from "./tables.ts";
 const { server, pushGateway } = setUpAlertServer();
 
 const CVE_ID = "CVE-2027-1001";
-const CVE_STORY = { cveIds: [CVE_ID] };
+const CVE_ARTICLE = { cveIds: [CVE_ID] };
 
 const buildEntries = (count: number, fields: Partial<Entry> = {}) => range(count).map(() => fields);
 const listPushTitles = () => pushGateway.sends.map(({ payload }) => payload.title);
@@ -39,7 +39,7 @@ describe("grouping", () => {
   it("sends no second push when another rule matches the item days later", async () => {
     const user = await createSubscriber(server);
     await createTestRule(user, { severities: ["critical"] });
-    await publishEntries(server, [CVE_STORY]);
+    await publishEntries(server, [CVE_ARTICLE]);
     server.clock.advance({ days: 3 });
     await changeCve(server, { id: CVE_ID, cvssScore: 9.8 });
 
@@ -50,16 +50,16 @@ describe("grouping", () => {
   });
 
   it.each<[string, number, Partial<Entry>, number]>([
-    ["skips the same CVE within 24 hours", 23, CVE_STORY, 1],
-    ["pushes the same CVE after 24 hours", 25, CVE_STORY, 2],
+    ["skips the same CVE within 24 hours", 23, CVE_ARTICLE, 1],
+    ["pushes the same CVE after 24 hours", 25, CVE_ARTICLE, 2],
     ["pushes an item that adds a CVE", 1, { cveIds: [CVE_ID, "CVE-2027-1002"] }, 2],
     ["pushes an item without CVEs", 1, {}, 2],
-    ["pushes a KEV listing of the same CVE", 1, { ...CVE_STORY, kind: "kev_listing" }, 2],
-    ["pushes an EPSS increase of the same CVE", 1, { ...CVE_STORY, kind: "epss_increase" }, 2],
+    ["pushes a KEV listing of the same CVE", 1, { ...CVE_ARTICLE, kind: "kev_listing" }, 2],
+    ["pushes an EPSS increase of the same CVE", 1, { ...CVE_ARTICLE, kind: "epss_increase" }, 2],
   ])("%s", async (_, hours, entry, expectedPushCount) => {
     const user = await createSubscriber(server);
     await changeCve(server, { id: CVE_ID, kev: true });
-    await publishEntries(server, [CVE_STORY]);
+    await publishEntries(server, [CVE_ARTICLE]);
     server.clock.advance({ hours });
     await publishEntries(server, [entry]);
 
@@ -90,7 +90,7 @@ describe("grouping", () => {
   it("never folds a KEV listing into the summary", async () => {
     await createSubscriber(server, { name: "All" });
     await changeCve(server, { id: CVE_ID, kev: true });
-    await publishEntries(server, [...buildEntries(6), { ...CVE_STORY, kind: "kev_listing" }]);
+    await publishEntries(server, [...buildEntries(6), { ...CVE_ARTICLE, kind: "kev_listing" }]);
 
     expect(listPushTitles()).toEqual(["Known exploited · All", "6 new alerts"]);
   });
@@ -173,7 +173,7 @@ describe("failures", () => {
   it("does not call an item a duplicate of a push that failed", async () => {
     const user = await createSubscriber(server);
     pushGateway.isFailing = true;
-    await storeTestEntries(server, buildEntries(2, CVE_STORY));
+    await storeTestEntries(server, buildEntries(2, CVE_ARTICLE));
     await server.runJobs({ withRetries: true });
 
     expect(await listInbox(user)).toMatchObject(

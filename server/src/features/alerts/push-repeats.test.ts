@@ -16,7 +16,7 @@ import { acquireLease } from "./push-leases.ts";
 
 const { server, pushGateway } = setUpAlertServer();
 
-const CVE_STORY = { cveIds: ["CVE-2027-1001"] };
+const CVE_ARTICLE = { cveIds: ["CVE-2027-1001"] };
 
 afterEach(() => {
   vi.restoreAllMocks();
@@ -115,8 +115,8 @@ describe("a push job", () => {
   it("waits for another job that is sending the same CVE to the user", async () => {
     await createSubscriber(server);
     const [firstRequest, secondRequest] = [
-      await preparePushJob(CVE_STORY),
-      await preparePushJob(CVE_STORY),
+      await preparePushJob(CVE_ARTICLE),
+      await preparePushJob(CVE_ARTICLE),
     ];
     interceptSend(() => runPushJob(secondRequest));
     await runPushJob(firstRequest);

@@ -12,7 +12,7 @@ export interface EpssChange {
 /** Far above any real advisory, and low enough for a search document, which is limited to 1 MB. */
 export const MAX_CVE_ID_COUNT = 5000;
 
-/** One story as a source published it, cleaned and ready to be stored as or merged into an item. */
+/** One article as a source published it, cleaned and ready to be stored as or merged into an item. */
 export interface Entry {
   /** Identifies the entry within its source, across polls and edits. */
   externalId: string;
@@ -24,7 +24,7 @@ export interface Entry {
   /** Plain text, cut to about 600 characters. */
   summary: string;
   url: string;
-  /** Where other sources publish the same story. The entry merges on these as on `url`. */
+  /** Where other sources publish the same article. The entry merges on these as on `url`. */
   alternateUrls?: string[];
   /** Null when the date is missing, unreadable or in the future; the item gets its fetch time. */
   publishedAt: Date | null;

@@ -2,21 +2,21 @@ import { describe, expect, it } from "vitest";
 
 import { normalizeUrl, removeTrackingParameters } from "./item-url.ts";
 
-const URL_TEXT = "https://news.example/story?id=7&page=2";
+const URL_TEXT = "https://news.example/article?id=7&page=2";
 
 describe("normalizeUrl", () => {
   it.each([
-    "http://www.NEWS.example/story/?id=7&page=2",
-    "https://news.example/story?page=2&id=7#comments",
-    "https://news.example/story?utm_source=rss&id=7&pk_campaign=feed&page=2",
+    "http://www.NEWS.example/article/?id=7&page=2",
+    "https://news.example/article?page=2&id=7#comments",
+    "https://news.example/article?utm_source=rss&id=7&pk_campaign=feed&page=2",
   ])("treats %s as the same page", (url) => {
     expect(normalizeUrl(url)).toBe(normalizeUrl(URL_TEXT));
   });
 
   it.each([
-    "https://news.example/story?id=8&page=2",
-    "https://news.example/Story?id=7&page=2",
-    "https://news.example/story?id=7&page=2#/advisory/9",
+    "https://news.example/article?id=8&page=2",
+    "https://news.example/Article?id=7&page=2",
+    "https://news.example/article?id=7&page=2#/advisory/9",
   ])("treats %s as another page", (url) => {
     expect(normalizeUrl(url)).not.toBe(normalizeUrl(URL_TEXT));
   });

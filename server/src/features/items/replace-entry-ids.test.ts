@@ -12,7 +12,7 @@ import type { Entry } from "./entry.ts";
 
 const server = setUpTestServer();
 
-const STORY = buildEntry({ externalId: "story" });
+const ARTICLE = buildEntry({ externalId: "article" });
 
 function republishEntry(entry: Entry) {
   return {
@@ -32,25 +32,25 @@ test("new ids with the same links and titles edit the stored items", async () =>
 });
 
 test("rules see an entry with a new id as an edit, not as a new item", async () => {
-  await storeTestEntries(server, [STORY], { shouldAlert: false });
+  await storeTestEntries(server, [ARTICLE], { shouldAlert: false });
 
-  await storeTestEntries(server, [republishEntry(STORY)]);
+  await storeTestEntries(server, [republishEntry(ARTICLE)]);
 
-  expect(await takeItemChanges(server)).toMatchObject([{ previous: { title: STORY.title } }]);
+  expect(await takeItemChanges(server)).toMatchObject([{ previous: { title: ARTICLE.title } }]);
 });
 
 test("a later edit under the new id reaches the item", async () => {
-  await storeTestEntries(server, [STORY]);
-  await storeTestEntries(server, [republishEntry(STORY)]);
+  await storeTestEntries(server, [ARTICLE]);
+  await storeTestEntries(server, [republishEntry(ARTICLE)]);
 
-  await storeTestEntries(server, [{ ...republishEntry(STORY), title: "Update 1" }]);
+  await storeTestEntries(server, [{ ...republishEntry(ARTICLE), title: "Update 1" }]);
 
   expect(await listStoredItems(server)).toMatchObject([{ title: "Update 1" }]);
 });
 
 test("an entry that merged under another title keeps its item", async () => {
-  const duplicate = { ...STORY, title: "Another headline" };
-  await storeTestEntries(server, [STORY]);
+  const duplicate = { ...ARTICLE, title: "Another headline" };
+  await storeTestEntries(server, [ARTICLE]);
   await storeTestEntries(server, [duplicate], { sourceId: "cert" });
 
   await storeTestEntries(server, [republishEntry(duplicate)], { sourceId: "cert" });
@@ -59,20 +59,20 @@ test("an entry that merged under another title keeps its item", async () => {
 });
 
 test.each([
-  ["title", { title: "Another story" }],
+  ["title", { title: "Another article" }],
   ["link", { url: "https://news.example/another" }],
-])("a new id with another %s is another story", async (_name, fields) => {
-  await storeTestEntries(server, [STORY]);
+])("a new id with another %s is another article", async (_name, fields) => {
+  await storeTestEntries(server, [ARTICLE]);
 
-  const counts = await storeTestEntries(server, [{ ...republishEntry(STORY), ...fields }]);
+  const counts = await storeTestEntries(server, [{ ...republishEntry(ARTICLE), ...fields }]);
 
   expect(counts).toMatchObject({ stored: 1 });
 });
 
 test("a new id does not replace one that the document still lists", async () => {
-  await storeTestEntries(server, [STORY]);
+  await storeTestEntries(server, [ARTICLE]);
 
-  const counts = await storeTestEntries(server, [republishEntry(STORY), STORY]);
+  const counts = await storeTestEntries(server, [republishEntry(ARTICLE), ARTICLE]);
 
   expect(counts).toMatchObject({ stored: 1, unchanged: 1 });
 });

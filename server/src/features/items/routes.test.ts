@@ -49,10 +49,10 @@ describe("GET /items", () => {
   });
 
   it("lists only the requested view", async () => {
-    await storeTestEntries(server, [{ title: "Story" }]);
+    await storeTestEntries(server, [{ title: "Article" }]);
     await storeTestEntries(server, [{ title: "Record", kind: "cve_record" }], { sourceId: "nvd" });
 
-    expect(await listTitles("/items")).toEqual(["Story"]);
+    expect(await listTitles("/items")).toEqual(["Article"]);
     expect(await listTitles("/items?feedView=all_cves")).toEqual(["Record"]);
   });
 

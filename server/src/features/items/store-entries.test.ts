@@ -10,7 +10,10 @@ import { itemCves, itemEntries } from "./tables.ts";
 
 const server = setUpTestServer();
 
-const STORY = buildEntry({ externalId: "story", publishedAt: new Date("2027-01-09T08:00:00Z") });
+const ARTICLE = buildEntry({
+  externalId: "article",
+  publishedAt: new Date("2027-01-09T08:00:00Z"),
+});
 
 async function listRowVersions() {
   const query = sql`select xmin::text from items union all select xmin::text from item_entries`;
@@ -25,16 +28,16 @@ async function countLockWaiters() {
 
 describe("identity within a source", () => {
   it("stores a new entry as an item", async () => {
-    const counts = await storeTestEntries(server, [STORY]);
+    const counts = await storeTestEntries(server, [ARTICLE]);
 
     expect(counts).toEqual({ stored: 1, updated: 0, merged: 0, unchanged: 0 });
     expect(await listStoredItems(server)).toMatchObject([
-      { url: STORY.url, sourceIds: ["news"], publishedAt: STORY.publishedAt },
+      { url: ARTICLE.url, sourceIds: ["news"], publishedAt: ARTICLE.publishedAt },
     ]);
   });
 
   it("writes nothing on a second poll", async () => {
-    const entries = [STORY, buildEntry({ publishedAt: null })];
+    const entries = [ARTICLE, buildEntry({ publishedAt: null })];
     await storeTestEntries(server, entries);
     const rowVersions = await listRowVersions();
     server.clock.advance({ days: 2 });
@@ -44,8 +47,8 @@ describe("identity within a source", () => {
   });
 
   it("updates the item of an edited entry", async () => {
-    await storeTestEntries(server, [STORY]);
-    const counts = await storeTestEntries(server, [{ ...STORY, title: "Update 1" }]);
+    await storeTestEntries(server, [ARTICLE]);
+    const counts = await storeTestEntries(server, [{ ...ARTICLE, title: "Update 1" }]);
 
     expect(counts).toMatchObject({ updated: 1 });
     expect(await listStoredItems(server)).toMatchObject([{ title: "Update 1" }]);
@@ -53,31 +56,31 @@ describe("identity within a source", () => {
 
   it("keeps the first fetch time as the date of an undated entry that is edited", async () => {
     const firstFetchTime = server.clock.now();
-    await storeTestEntries(server, [{ ...STORY, publishedAt: null }]);
+    await storeTestEntries(server, [{ ...ARTICLE, publishedAt: null }]);
     server.clock.advance({ days: 1 });
-    await storeTestEntries(server, [{ ...STORY, publishedAt: null, title: "Update 1" }]);
+    await storeTestEntries(server, [{ ...ARTICLE, publishedAt: null, title: "Update 1" }]);
 
     expect(await listStoredItems(server)).toMatchObject([{ publishedAt: firstFetchTime }]);
   });
 
   it("keeps the summary when a revision carries a change note", async () => {
-    await storeTestEntries(server, [STORY]);
-    await storeTestEntries(server, [{ ...STORY, summary: "Fixed a typo.", isChangeNote: true }]);
+    await storeTestEntries(server, [ARTICLE]);
+    await storeTestEntries(server, [{ ...ARTICLE, summary: "Fixed a typo.", isChangeNote: true }]);
 
-    expect(await listStoredItems(server)).toMatchObject([{ summary: STORY.summary }]);
+    expect(await listStoredItems(server)).toMatchObject([{ summary: ARTICLE.summary }]);
   });
 
   it("unlinks a CVE that an edit removes", async () => {
-    await storeTestEntries(server, [{ ...STORY, cveIds: ["CVE-2027-0001"] }]);
-    await storeTestEntries(server, [{ ...STORY, cveIds: ["CVE-2027-0002"] }]);
+    await storeTestEntries(server, [{ ...ARTICLE, cveIds: ["CVE-2027-0001"] }]);
+    await storeTestEntries(server, [{ ...ARTICLE, cveIds: ["CVE-2027-0002"] }]);
 
     const links = await server.context.db.select().from(itemCves);
     expect(links).toMatchObject([{ cveId: "CVE-2027-0002" }]);
   });
 
   it("keeps apart two sources' entries that share an id", async () => {
-    await storeTestEntries(server, [STORY]);
-    const other = { ...STORY, title: "Other", url: "https://cert.example/1" };
+    await storeTestEntries(server, [ARTICLE]);
+    const other = { ...ARTICLE, title: "Other", url: "https://cert.example/1" };
 
     const counts = await storeTestEntries(server, [other], { sourceId: "cert" });
 
@@ -85,7 +88,7 @@ describe("identity within a source", () => {
   });
 
   it("counts every entry of a document that spans batches and repeats an id", async () => {
-    const entries = [...Array.from({ length: 300 }, () => buildEntry()), STORY, STORY];
+    const entries = [...Array.from({ length: 300 }, () => buildEntry()), ARTICLE, ARTICLE];
 
     const counts = await storeTestEntries(server, entries);
 
@@ -107,8 +110,8 @@ describe("identity within a source", () => {
 
 describe("merging", () => {
   it("merges another source's entry with the same normalised URL", async () => {
-    await storeTestEntries(server, [{ ...STORY, cveIds: ["CVE-2027-0001"] }]);
-    const duplicate = { url: `${STORY.url}/?utm_source=rss`, cveIds: ["CVE-2027-0002"] };
+    await storeTestEntries(server, [{ ...ARTICLE, cveIds: ["CVE-2027-0001"] }]);
+    const duplicate = { url: `${ARTICLE.url}/?utm_source=rss`, cveIds: ["CVE-2027-0002"] };
 
     const counts = await storeTestEntries(server, [duplicate], { sourceId: "cert" });
 
@@ -119,10 +122,10 @@ describe("merging", () => {
   });
 
   it("merges equal content within one document, ignoring case and white space", async () => {
-    const title = ` ${STORY.title.toUpperCase()}`;
-    const duplicate = { ...STORY, externalId: "copy", url: "https://news.example/copy", title };
+    const title = ` ${ARTICLE.title.toUpperCase()}`;
+    const duplicate = { ...ARTICLE, externalId: "copy", url: "https://news.example/copy", title };
 
-    const counts = await storeTestEntries(server, [STORY, duplicate]);
+    const counts = await storeTestEntries(server, [ARTICLE, duplicate]);
 
     expect(counts).toMatchObject({ stored: 1, merged: 1 });
   });
@@ -131,14 +134,14 @@ describe("merging", () => {
     ["CVE ids", { cveIds: ["CVE-2027-0001"] }],
     ["dates", { publishedAt: new Date("2027-01-08T08:00:00Z") }],
   ])("keeps apart equal text with different %s", async (_name, fields) => {
-    const other = { ...STORY, externalId: "other", ...fields };
+    const other = { ...ARTICLE, externalId: "other", ...fields };
 
-    expect(await storeTestEntries(server, [STORY, other])).toMatchObject({ stored: 2 });
+    expect(await storeTestEntries(server, [ARTICLE, other])).toMatchObject({ stored: 2 });
   });
 
-  it("records at most 100 copies of one story", async () => {
+  it("records at most 100 copies of one article", async () => {
     const copies = Array.from({ length: 150 }, (_, index) => ({
-      ...STORY,
+      ...ARTICLE,
       externalId: `${index}`,
     }));
 
@@ -146,9 +149,9 @@ describe("merging", () => {
     expect(await server.context.db.$count(itemEntries)).toBe(100);
   });
 
-  it("merges only one of a source's stories that share another source's URL", async () => {
-    await storeTestEntries(server, [STORY]);
-    const entries = [{ url: STORY.url }, { url: STORY.url }];
+  it("merges only one of a source's articles that share another source's URL", async () => {
+    await storeTestEntries(server, [ARTICLE]);
+    const entries = [{ url: ARTICLE.url }, { url: ARTICLE.url }];
 
     const counts = await storeTestEntries(server, entries, { sourceId: "cert" });
 
@@ -156,16 +159,18 @@ describe("merging", () => {
   });
 
   it("keeps the first source's text when a later source edits its entry", async () => {
-    await storeTestEntries(server, [STORY]);
-    await storeTestEntries(server, [STORY], { sourceId: "cert" });
-    await storeTestEntries(server, [{ ...STORY, title: "Edited" }], { sourceId: "cert" });
+    await storeTestEntries(server, [ARTICLE]);
+    await storeTestEntries(server, [ARTICLE], { sourceId: "cert" });
+    await storeTestEntries(server, [{ ...ARTICLE, title: "Edited" }], { sourceId: "cert" });
 
-    expect(await listStoredItems(server)).toMatchObject([{ title: STORY.title }]);
+    expect(await listStoredItems(server)).toMatchObject([{ title: ARTICLE.title }]);
   });
 
   it("takes the worst severity that a source states", async () => {
-    await storeTestEntries(server, [{ ...STORY, statedSeverity: "low" }]);
-    await storeTestEntries(server, [{ ...STORY, statedSeverity: "high" }], { sourceId: "vendor" });
+    await storeTestEntries(server, [{ ...ARTICLE, statedSeverity: "low" }]);
+    await storeTestEntries(server, [{ ...ARTICLE, statedSeverity: "high" }], {
+      sourceId: "vendor",
+    });
 
     expect(await listStoredItems(server)).toMatchObject([
       { severity: "high", severityBasis: "Stated by Acme" },
@@ -175,7 +180,7 @@ describe("merging", () => {
   it("makes one item when sources store the same URL concurrently", async () => {
     const pendingWrites = await withItemWriteLock(server.context, async () => {
       const writes = ["news", "cert", "vendor"].map((sourceId) =>
-        storeTestEntries(server, [{ url: STORY.url }], { sourceId }),
+        storeTestEntries(server, [{ url: ARTICLE.url }], { sourceId }),
       );
       await expect.poll(countLockWaiters, { timeout: 30_000 }).toBe(3);
       return writes;

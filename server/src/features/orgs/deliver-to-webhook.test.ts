@@ -40,7 +40,7 @@ async function setUpTeam(channel: WebhookChannel = "slack") {
     buildPost,
     async routeItems(itemCount = 1) {
       const items = await Promise.all(
-        range(itemCount).map((index) => insertItem(server, { title: `Story ${index}.` })),
+        range(itemCount).map((index) => insertItem(server, { title: `Article ${index}.` })),
       );
       await routeToWebhooks(
         server.context,
@@ -115,7 +115,7 @@ describe("rate limits", () => {
     expect(chat.posts).toHaveLength(1);
     await runJobsAfter({ seconds: 1 });
 
-    const titles = chat.posts.map(({ text }) => text.match(/Story \d+\./g)!);
+    const titles = chat.posts.map(({ text }) => text.match(/Article \d+\./g)!);
     expect(titles.map(({ length }) => length)).toEqual([12, 8]);
     expect(new Set(titles.flat()).size).toBe(20);
   });
@@ -156,7 +156,7 @@ describe("failures", () => {
     await server.runJobs();
     expect(await listFailures()).toMatchObject([
       {
-        itemTitle: "Story 0.",
+        itemTitle: "Article 0.",
         error: "Slack is unavailable (HTTP 503).",
         nextAttemptAt: expect.any(String),
       },

@@ -37,16 +37,16 @@ async function setUpTeam() {
   return { admin, otherAdmin, member, teamPath, webhookPath, routing, rule, setUrl, getWebhook };
 }
 
-async function publishStory(storyName: string) {
+async function publishArticle(articleName: string) {
   server.clock.advance({ minutes: 1 });
-  await publishEntries(server, [{ title: `Gateway story ${storyName}.` }]);
+  await publishEntries(server, [{ title: `Gateway article ${articleName}.` }]);
 }
 
 async function setUpStoppedTeam() {
   const team = await setUpTeam();
   chat.scriptedResponses.slack.push({ status: 410, body: "channel_is_archived" });
-  await publishStory("A");
-  await publishStory("B");
+  await publishArticle("A");
+  await publishArticle("B");
   return { ...team, missedPath: `${team.webhookPath}/missed-posts` };
 }
 
@@ -82,7 +82,7 @@ describe("a webhook that stops", () => {
   test("is also one whose delivery runs out of retries", async () => {
     const { getWebhook } = await setUpTeam();
     chat.scriptedResponses.slack.push(...range(2).map(() => ({ status: 503 })));
-    await publishStory("A");
+    await publishArticle("A");
     expect(listRecipients()).toEqual([]);
 
     await server.context.db.update(webhookDeliveries).set({ attemptCount: 119 });
@@ -122,8 +122,8 @@ describe("missed posts", () => {
       server.clock.advance({ minutes: 1 });
     }
 
-    expect(chat.posts.map(({ text }) => text.match(/story \w\./g))).toEqual([
-      ["story A.", "story B."],
+    expect(chat.posts.map(({ text }) => text.match(/article \w\./g))).toEqual([
+      ["article A.", "article B."],
     ]);
   });
 
@@ -150,7 +150,7 @@ test("an alert lists a post only if its own rule has that channel", async () => 
   await createTestRule(admin, { ...routing, name: "Also Slack", channels: ["slack"] });
   await createTestRule(admin, { ...routing, name: "Inbox only", channels: [] });
 
-  await publishStory("A");
+  await publishArticle("A");
 
   const inbox = await listInbox(member);
   expect(
@@ -167,7 +167,7 @@ describe("a rule that was routed and is personal again", () => {
     "leaves no name or keyword with colleagues when %s is deleted",
     async (deletedName) => {
       const { admin, member, rule } = await setUpTeam();
-      await publishStory("A");
+      await publishArticle("A");
       await admin.api.patch(`/rules/${rule.id}`).send({ orgTeamId: null }).expect(200);
 
       await (

@@ -17,7 +17,7 @@ async function createCachedSubscriber() {
   return user;
 }
 
-function publishStory(title: string) {
+function publishArticle(title: string) {
   return publishEntries(server, [{ title, statedSeverity: "high" }]);
 }
 
@@ -28,7 +28,7 @@ describe("a cached rule", () => {
       .patch(`/rules/${user.rule.id}`)
       .send({ keywords: ["router"] })
       .expect(200);
-    await publishStory("Router flaw");
+    await publishArticle("Router flaw");
 
     expect(await listInbox(user)).toHaveLength(1);
   });
@@ -36,7 +36,7 @@ describe("a cached rule", () => {
   it("still matches after another owner adds a rule", async () => {
     const user = await createCachedSubscriber();
     await createSubscriber(server);
-    await publishStory("VPN flaw");
+    await publishArticle("VPN flaw");
 
     expect(await listInbox(user)).toHaveLength(1);
   });
@@ -44,7 +44,7 @@ describe("a cached rule", () => {
   it("stops matching when it is disabled", async () => {
     const user = await createCachedSubscriber();
     await user.api.patch(`/rules/${user.rule.id}`).send({ enabled: false }).expect(200);
-    await publishStory("VPN flaw");
+    await publishArticle("VPN flaw");
 
     expect(await listInbox(user)).toEqual([]);
   });
@@ -52,7 +52,7 @@ describe("a cached rule", () => {
   it("is restricted to critical items when its owner loses Pro", async () => {
     const user = await createCachedSubscriber();
     await setTier(server, user.id, "free");
-    await publishStory("VPN flaw");
+    await publishArticle("VPN flaw");
 
     expect(await listInbox(user)).toEqual([]);
   });

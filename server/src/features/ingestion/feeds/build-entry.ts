@@ -28,7 +28,7 @@ export interface FeedContext {
   now: Date;
 }
 
-/** One listed version of a story. `externalId` is not yet unique within the document. */
+/** One listed version of an article. `externalId` is not yet unique within the document. */
 export interface Revision extends Entry {
   flawStatements: string[];
   revision?: number;

@@ -11,7 +11,7 @@ test("an XML feed with too many entries is refused", () => {
 });
 
 test("a JSON feed with too many entries is refused", () => {
-  const items = Array.from({ length: 20_001 }, () => ({ title: "Story" }));
+  const items = Array.from({ length: 20_001 }, () => ({ title: "Article" }));
 
   expect(() => readJsonFeed(JSON.stringify({ items }))).toThrow(EXPECTED_ERROR);
 });

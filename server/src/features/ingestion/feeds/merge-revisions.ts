@@ -9,7 +9,7 @@ const REVISION_SUFFIX_PATTERN = /\W{1,4}(?:updated?|revised|revision|rev)\b\W{0,
 
 export interface MergedRevisions {
   entries: Entry[];
-  /** The listed ids that name, or have named, more than one story. */
+  /** The listed ids that name, or have named, more than one article. */
   ambiguousIds: string[];
 }
 
@@ -28,8 +28,8 @@ function groupRevisions(
   return groups;
 }
 
-/** Tells apart the stories that share an id. Numbered revisions are always one story. */
-function getStoryKey({ url, title, revision }: Revision): string {
+/** Tells apart the articles that share an id. Numbered revisions are always one article. */
+function getArticleKey({ url, title, revision }: Revision): string {
   return revision === undefined
     ? `${normalizeUrl(url)} ${title.replace(REVISION_SUFFIX_PATTERN, "")}`
     : "";
@@ -55,8 +55,8 @@ function mergeRevisionGroup(revisions: Revision[]): Entry {
 }
 
 /**
- * Returns one entry for each story, with an id that is unique within its source. An id in
- * `knownAmbiguousIds` is qualified even when one story has it now, so that this story does not
+ * Returns one entry for each article, with an id that is unique within its source. An id in
+ * `knownAmbiguousIds` is qualified even when one article has it now, so that this article does not
  * overwrite another that has left the feed.
  */
 export function mergeRevisions(
@@ -65,13 +65,13 @@ export function mergeRevisions(
 ): MergedRevisions {
   const result: MergedRevisions = { entries: [], ambiguousIds: [] };
   for (const [id, group] of groupRevisions(revisions, ({ externalId }) => externalId)) {
-    const stories = groupRevisions(group, getStoryKey);
-    const isAmbiguous = stories.size > 1 || knownAmbiguousIds.includes(id);
+    const articles = groupRevisions(group, getArticleKey);
+    const isAmbiguous = articles.size > 1 || knownAmbiguousIds.includes(id);
     if (isAmbiguous) result.ambiguousIds.push(id);
 
-    for (const [storyKey, story] of stories) {
-      const externalId = isAmbiguous ? `${id} ${storyKey}` : id;
-      result.entries.push({ ...mergeRevisionGroup(story), externalId });
+    for (const [articleKey, article] of articles) {
+      const externalId = isAmbiguous ? `${id} ${articleKey}` : id;
+      result.entries.push({ ...mergeRevisionGroup(article), externalId });
     }
   }
   return result;

@@ -132,7 +132,7 @@ describe("links and dates", () => {
 });
 
 describe("identity", () => {
-  it("keeps different stories with one guid distinct", () => {
+  it("keeps different articles with one guid distinct", () => {
     const { entries } = parseDocument(
       buildRss(
         buildRssItem({ guid: "1", title: "First" }),

@@ -70,8 +70,8 @@ export function parseFeedDocument(
     );
   }
 
-  const { entries: stories, ambiguousIds } = mergeRevisions(revisions, knownAmbiguousIds);
-  const entries = stories
+  const { entries: articles, ambiguousIds } = mergeRevisions(revisions, knownAmbiguousIds);
+  const entries = articles
     .filter(createTopicFilter(source))
     .map((entry) => limitCveIds(entry, warnings));
   return {
@@ -83,8 +83,8 @@ export function parseFeedDocument(
     ),
     counts: {
       rejected: rawEntries.length - revisions.length,
-      merged: revisions.length - stories.length,
-      filtered: stories.length - entries.length,
+      merged: revisions.length - articles.length,
+      filtered: articles.length - entries.length,
     },
   };
 }

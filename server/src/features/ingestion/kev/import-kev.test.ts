@@ -133,12 +133,12 @@ describe("a later KEV import", () => {
   });
 
   it("raises an article that names the newly listed CVE", async () => {
-    await storeTestEntries(server, [{ title: "Story", cveIds: [SECOND.cveID] }]);
+    await storeTestEntries(server, [{ title: "Article", cveIds: [SECOND.cveID] }]);
 
     await importListings(FIRST, SECOND);
 
     expect((await listStoredItems(server)).at(-1)).toMatchObject({
-      title: "Story",
+      title: "Article",
       severity: "high",
     });
   });

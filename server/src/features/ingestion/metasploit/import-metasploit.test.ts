@@ -47,7 +47,7 @@ async function getCve() {
   return (await listCves(server.context.db, [CVE_ID], { limit: 1 }))[0]!;
 }
 
-async function subscribeToStory() {
+async function subscribeToArticle() {
   const user = await createSubscriber(server, { minExploitation: "weaponized" });
   await publishEntries(server, [{ cveIds: [CVE_ID] }]);
   return user;
@@ -82,7 +82,7 @@ it("a module whose path leaves the repository is rejected", async () => {
 
 describe("the first import", () => {
   it("alerts no one", async () => {
-    const user = await subscribeToStory();
+    const user = await subscribeToArticle();
     await pollModules(MODULE);
 
     expect(await listInbox(user)).toEqual([]);
@@ -97,7 +97,7 @@ describe("the first import", () => {
 
 describe("a later import", () => {
   it("fires a rule that the item now matches", async () => {
-    const user = await subscribeToStory();
+    const user = await subscribeToArticle();
     await pollModules();
     await pollModules(MODULE);
 
@@ -123,7 +123,7 @@ describe("a later import", () => {
   });
 
   it("alerts no one when it completes a partial first copy", async () => {
-    const user = await subscribeToStory();
+    const user = await subscribeToArticle();
     await pollModules();
     await pollModules(MODULE, ...buildOtherModules(300));
 

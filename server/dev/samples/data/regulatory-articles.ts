@@ -1,5 +1,5 @@
 /** Titles and summaries by source id. Each names a framework, which is a direct match. */
-export const REGULATORY_STORIES: Record<string, Record<string, string>> = {
+export const REGULATORY_ARTICLES: Record<string, Record<string, string>> = {
   "nist-cybersecurity-insights": {
     "Building a ransomware recovery profile with NIST CSF 2.0":
       "Maps backup tests and restoration drills to the Recover function.",

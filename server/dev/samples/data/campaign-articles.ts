@@ -1,7 +1,7 @@
 import { pickElement } from "../pick-element.ts";
-import type { SampleStory } from "./featured-stories.ts";
+import type { SampleArticle } from "./featured-articles.ts";
 
-/** Exactly `CAMPAIGN_STORY_COUNT` items contain this word, all from the last 30 days. */
+/** Exactly `CAMPAIGN_ARTICLE_COUNT` items contain this word, all from the last 30 days. */
 export const CAMPAIGN_WORD = "Glassmoth";
 
 const SOURCE_IDS = ["cisco-talos", "palo-alto-unit42", "eset", "sentinelone", "proofpoint"];
@@ -17,10 +17,10 @@ const TECHNIQUES: [headline: string, summary: string][] = [
   ["ransomware affiliate extorts", "Files are copied to cloud storage before any are encrypted."],
 ];
 
-export const CAMPAIGN_STORY_COUNT = TARGETS.length * TECHNIQUES.length;
+export const CAMPAIGN_ARTICLE_COUNT = TARGETS.length * TECHNIQUES.length;
 
-export const CAMPAIGN_STORIES = TARGETS.flatMap((_, round) =>
-  TECHNIQUES.map(([headline, summary], index): SampleStory => ({
+export const CAMPAIGN_ARTICLES = TARGETS.flatMap((_, round) =>
+  TECHNIQUES.map(([headline, summary], index): SampleArticle => ({
     sourceIds: [pickElement(SOURCE_IDS, index + 2 * round)],
     ageDays: 1.3 + 1.07 * (round * TECHNIQUES.length + index),
     title: `${CAMPAIGN_WORD} ${headline} ${pickElement(TARGETS, index + round)}`,

@@ -1,7 +1,7 @@
 import type { Severity } from "../../../src/lib/severity.ts";
 import { ACCESS_MANAGER_CVE, FEATURED_CVES } from "./featured-cves.ts";
 
-export interface SampleStory {
+export interface SampleArticle {
   /** Each source publishes the same link, so the pipeline merges them into one item. */
   sourceIds: string[];
   ageDays: number;
@@ -12,7 +12,7 @@ export interface SampleStory {
 }
 
 /** The top of the feed. */
-export const FEATURED_STORIES: SampleStory[] = [
+export const FEATURED_ARTICLES: SampleArticle[] = [
   {
     sourceIds: ["cisa-alerts"],
     ageDays: 0.008,

@@ -1,5 +1,5 @@
 /** Summaries by title. These concern a regulated sector, which is a scope match. */
-export const SECTOR_STORIES: Record<string, string> = {
+export const SECTOR_ARTICLES: Record<string, string> = {
   "Web skimmer hides in a fake consent banner":
     "The script copies payment card data from the checkout pages of online stores.",
   "Point-of-sale malware returns with a memory scraper":
@@ -42,8 +42,8 @@ export const SECTOR_STORIES: Record<string, string> = {
     "The attack reached an engineering workstation but no control system.",
 };
 
-/** Summaries by title, for stories that concern no framework. */
-export const GENERAL_STORIES: Record<string, string> = {
+/** Summaries by title, for articles that concern no framework. */
+export const GENERAL_ARTICLES: Record<string, string> = {
   "QR codes in parking fines lead to phishing pages":
     "The letters copy a city's layout and ask for a small payment.",
   "Browser extension sold to a new owner turns into spyware":

@@ -1,11 +1,12 @@
 import { upperFirst } from "es-toolkit";
 
 import { formatProductName } from "../../src/features/cves/products.ts";
-import { CAMPAIGN_STORIES } from "./data/campaign-stories.ts";
+import { CAMPAIGN_ARTICLES } from "./data/campaign-articles.ts";
+import { COVERAGE_ARTICLES, PROMOTIONAL_ARTICLES } from "./data/coverage-articles.ts";
+import { FEATURED_ARTICLES, type SampleArticle } from "./data/featured-articles.ts";
 import type { SampleCve } from "./data/featured-cves.ts";
-import { FEATURED_STORIES, type SampleStory } from "./data/featured-stories.ts";
-import { GENERAL_STORIES, SECTOR_STORIES } from "./data/news-stories.ts";
-import { REGULATORY_STORIES } from "./data/regulatory-stories.ts";
+import { GENERAL_ARTICLES, SECTOR_ARTICLES } from "./data/news-articles.ts";
+import { REGULATORY_ARTICLES } from "./data/regulatory-articles.ts";
 import { pickElement } from "./pick-element.ts";
 import { BULLETIN_CVES, describeCve, GENERATED_CVES, getFixedVersion } from "./sample-cves.ts";
 
@@ -25,7 +26,7 @@ function getAgeDays(index: number): number {
   return 1 + 84 * (((index + 1) * GOLDEN_RATIO_FRACTION) % 1) ** 2;
 }
 
-function generateAdvisory(cve: SampleCve, index: number): SampleStory {
+function generateAdvisory(cve: SampleCve, index: number): SampleArticle {
   const productName = formatProductName(cve.product);
   const { component, weakness } = cve;
   const titles = [
@@ -44,7 +45,7 @@ function generateAdvisory(cve: SampleCve, index: number): SampleStory {
   };
 }
 
-const bulletin: SampleStory = {
+const bulletin: SampleArticle = {
   sourceIds: ["ms-isac-advisories"],
   ageDays: 0.55,
   title: `Quarterly roll-up fixes ${BULLETIN_CVES.length} flaws in Harrowen Hypervisor and Nimbrel Container Registry`,
@@ -53,11 +54,11 @@ const bulletin: SampleStory = {
   cveIds: BULLETIN_CVES.map(({ id }) => id),
 };
 
-const regulatoryStories = Object.entries(REGULATORY_STORIES).flatMap(([sourceId, stories]) =>
-  Object.entries(stories).map(([title, summary]) => ({ sourceIds: [sourceId], title, summary })),
+const regulatoryArticles = Object.entries(REGULATORY_ARTICLES).flatMap(([sourceId, articles]) =>
+  Object.entries(articles).map(([title, summary]) => ({ sourceIds: [sourceId], title, summary })),
 );
 
-const newsStories = Object.entries({ ...SECTOR_STORIES, ...GENERAL_STORIES }).map(
+const newsArticles = Object.entries({ ...SECTOR_ARTICLES, ...GENERAL_ARTICLES }).map(
   ([title, summary], index) => ({
     sourceIds: [pickElement(NEWS_SOURCE_IDS, index)],
     title,
@@ -65,13 +66,15 @@ const newsStories = Object.entries({ ...SECTOR_STORIES, ...GENERAL_STORIES }).ma
   }),
 );
 
-export const SAMPLE_STORIES: SampleStory[] = [
-  ...FEATURED_STORIES,
+export const SAMPLE_ARTICLES: SampleArticle[] = [
+  ...FEATURED_ARTICLES,
+  ...COVERAGE_ARTICLES,
+  ...PROMOTIONAL_ARTICLES,
   bulletin,
-  ...CAMPAIGN_STORIES,
+  ...CAMPAIGN_ARTICLES,
   ...GENERATED_CVES.filter((_, index) => index % 3 !== 2).map(generateAdvisory),
-  ...[...regulatoryStories, ...newsStories].map((story, index) => ({
-    ...story,
+  ...[...regulatoryArticles, ...newsArticles].map((article, index) => ({
+    ...article,
     ageDays: getAgeDays(index),
   })),
 ];

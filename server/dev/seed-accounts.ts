@@ -9,7 +9,7 @@ import { users } from "../src/features/auth/tables.ts";
 import { applyBillingEvent } from "../src/features/billing/apply-event.ts";
 import { updateDigest } from "../src/features/digests/settings.ts";
 import type { Tier } from "../src/features/entitlements/tier-limits.ts";
-import { frameworkPins } from "../src/features/frameworks/tables.ts";
+import { pinFramework } from "../src/features/frameworks/pins.ts";
 import type { RuleInput } from "../src/features/rules/schemas.ts";
 import { createRule } from "../src/features/rules/write-rules.ts";
 import { createSavedSearch } from "../src/features/search/saved-searches.ts";
@@ -57,9 +57,7 @@ async function createTestLogin(context: Context, label: string, tier: Tier): Pro
       expiresAt: addYears(context.clock.now(), 1),
       seats: tier === "enterprise" ? 10 : null,
     });
-    await context.db
-      .insert(frameworkPins)
-      .values(PINNED_FRAMEWORK_IDS.map((frameworkId) => ({ userId: id, frameworkId })));
+    for (const frameworkId of PINNED_FRAMEWORK_IDS) await pinFramework(context.db, id, frameworkId);
   }
   return { id, tier, sessionId: randomUUID() };
 }

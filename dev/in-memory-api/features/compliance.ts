@@ -75,6 +75,7 @@ export const complianceHandlers: Handlers<State> = {
       ...framework,
       last30Days: countEntries(state, framework.id),
       last90Days: countEntries(state, framework.id),
+      overdueCount: listEntries(state, framework.id, "overdue").length,
     })),
   }),
   "GET /compliance/items": ({ state, query }) =>

@@ -12,6 +12,7 @@ function buildFramework(overrides: Partial<Framework> = {}): Framework {
     bodies: ["PCI Security Standards Council"],
     description: "Applies to anyone who stores, processes or transmits payment card data.",
     controls: [{ id: "6.3.3", title: "Security patches are installed", topic: "vulnerability" }],
+    matchTypes: ["direct", "scope", "control"],
     isPinned: false,
     itemCounts: {
       total: { last30Days: 6, last90Days: 15 },

@@ -47,6 +47,7 @@ const ADDED_FIELDS: FieldDefaults = {
   }),
   ItemDetail: () => ({ productIds: [] }),
   TierLimits: ({ featureIds }) => ({ maxFollowedProducts: featureIds.length === 0 ? 10 : 200 }),
+  Framework: () => ({ matchTypes: ["direct", "scope", "control"] }),
   CoveredRule: () => ({ teamName: null }),
   Me: () => ({ isEmailConfirmed: true, hasSeenProductPicker: true }),
   Source: ({ status }) => ({

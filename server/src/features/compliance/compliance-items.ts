@@ -1,33 +1,26 @@
-import { and, between, desc, eq, inArray, isNotNull, isNull, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, not, type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import { users } from "../auth/tables.ts";
-import { FRAMEWORK_IDS } from "../frameworks/frameworks.ts";
-import { itemFrameworks } from "../frameworks/tables.ts";
+import { hasAnyMatch, isPublishedWithin, listMatchKeys } from "../frameworks/framework-items.ts";
+import { frameworkItems } from "../frameworks/tables.ts";
 import { itemSummaryColumns, toItemSummary } from "../items/item-summary.ts";
 import { items } from "../items/tables.ts";
-import { getPeriodStart, isAcknowledgementOf, isOverdue } from "./conditions.ts";
+import type { ComplianceView } from "./compliance-view.ts";
+import { isAcknowledged, isPastDueDate, listCoveredFrameworkIds } from "./conditions.ts";
 import type { ComplianceFilter, ComplianceItem } from "./schemas.ts";
 import { acknowledgements } from "./tables.ts";
 
-function buildMatchCondition(
-  { days, framework, matchType }: ComplianceFilter,
-  now: Date,
+function buildStatusCondition(
+  view: ComplianceView,
+  { status, days }: ComplianceFilter,
 ): SQL | undefined {
-  const { frameworkId } = itemFrameworks;
-  return and(
-    framework === undefined ? inArray(frameworkId, FRAMEWORK_IDS) : eq(frameworkId, framework),
-    between(itemFrameworks.publishedAt, getPeriodStart(now, days), now),
-    matchType === undefined ? undefined : eq(itemFrameworks.matchType, matchType),
-  );
-}
-
-function buildStatusCondition(status: ComplianceFilter["status"], now: Date): SQL | undefined {
+  const isInPeriod = isPublishedWithin(days, view.now);
   const conditions = {
-    all: undefined,
-    open: isNull(acknowledgements.itemId),
-    acknowledged: isNotNull(acknowledgements.itemId),
-    overdue: isOverdue(now),
+    all: isInPeriod,
+    open: and(isInPeriod, not(isAcknowledged(view))),
+    acknowledged: and(isInPeriod, isAcknowledged(view)),
+    overdue: and(isPastDueDate(view), not(isAcknowledged(view))),
   };
   return conditions[status];
 }
@@ -35,24 +28,12 @@ function buildStatusCondition(status: ComplianceFilter["status"], now: Date): SQ
 /** Lists matched items, newest first. `after` is the sort key of the previous page's last item. */
 export async function listComplianceItems(
   context: Context,
-  orgId: string,
+  view: ComplianceView,
   filter: ComplianceFilter,
   { limit, after }: { limit: number; after: [Date, string] | null },
 ): Promise<ComplianceItem[]> {
-  const now = context.clock.now();
-  const { publishedAt, itemId } = itemFrameworks;
-  const matchedItems = context.db
-    .selectDistinct({ publishedAt, itemId })
-    .from(itemFrameworks)
-    .where(
-      and(
-        buildMatchCondition(filter, now),
-        after === null ? undefined : sql`(${publishedAt}, ${itemId}) < (${after[0]}, ${after[1]})`,
-      ),
-    )
-    .orderBy(desc(publishedAt), desc(itemId))
-    .as("matched_items");
-
+  const { publishedAt, itemId } = frameworkItems;
+  const frameworkIds = filter.framework ? [filter.framework] : listCoveredFrameworkIds(view);
   const rows = await context.db
     .select({
       item: itemSummaryColumns,
@@ -60,18 +41,28 @@ export async function listComplianceItems(
       acknowledgement: acknowledgements,
       userEmail: users.email,
     })
-    .from(matchedItems)
-    .innerJoin(items, eq(items.id, matchedItems.itemId))
-    .leftJoin(acknowledgements, isAcknowledgementOf(orgId, matchedItems.itemId))
+    .from(frameworkItems)
+    .innerJoin(items, eq(items.id, itemId))
+    .leftJoin(
+      acknowledgements,
+      and(eq(acknowledgements.orgId, view.orgId), eq(acknowledgements.itemId, itemId)),
+    )
     .leftJoin(users, eq(users.id, acknowledgements.userId))
-    .where(buildStatusCondition(filter.status, now))
-    .orderBy(desc(matchedItems.publishedAt), desc(matchedItems.itemId))
+    .where(
+      and(
+        hasAnyMatch(listMatchKeys(frameworkIds, filter.matchType && [filter.matchType])),
+        view.scopeCondition,
+        buildStatusCondition(view, filter),
+        after === null ? undefined : sql`(${publishedAt}, ${itemId}) < (${after[0]}, ${after[1]})`,
+      ),
+    )
+    .orderBy(desc(publishedAt), desc(itemId))
     .limit(limit);
 
   return rows.map(({ item, matches, acknowledgement, userEmail }) => ({
     item: toItemSummary(context, item),
     matches: matches
-      .filter((match) => filter.framework === undefined || match.id === filter.framework)
+      .filter((match) => frameworkIds.includes(match.id))
       .filter((match) => filter.matchType === undefined || match.matchType === filter.matchType),
     acknowledgement: acknowledgement && { ...acknowledgement, userEmail },
   }));

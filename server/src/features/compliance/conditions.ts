@@ -1,19 +1,22 @@
-import { subHours } from "date-fns/subHours";
-import { and, type Column, eq, isNull, lt, type SQL } from "drizzle-orm";
+import { lt, type SQL, sql } from "drizzle-orm";
 
 import { toUtcDate } from "../../lib/utc-date.ts";
-import { items } from "../items/tables.ts";
+import { FRAMEWORK_IDS } from "../frameworks/frameworks.ts";
+import { frameworkItems } from "../frameworks/tables.ts";
+import type { ComplianceView } from "./compliance-view.ts";
 import { acknowledgements } from "./tables.ts";
 
-export function getPeriodStart(now: Date, days: number): Date {
-  return subHours(now, days * 24);
+/** The frameworks that totals cover: the pinned ones, or all while none is pinned. */
+export function listCoveredFrameworkIds({ pinnedIds }: ComplianceView): string[] {
+  return pinnedIds.length > 0 ? pinnedIds : FRAMEWORK_IDS;
 }
 
-export function isAcknowledgementOf(orgId: string, itemIdColumn: Column): SQL | undefined {
-  return and(eq(acknowledgements.orgId, orgId), eq(acknowledgements.itemId, itemIdColumn));
+export function isAcknowledged({ orgId }: ComplianceView): SQL {
+  return sql`exists (select from ${acknowledgements}
+    where ${acknowledgements.orgId} = ${orgId} and ${acknowledgements.itemId} = ${frameworkItems.itemId})`;
 }
 
-/** For `items` left-joined with `acknowledgements`: open, and due before the current UTC day. */
-export function isOverdue(now: Date): SQL | undefined {
-  return and(isNull(acknowledgements.itemId), lt(items.kevDueDate, toUtcDate(now)));
+/** Due before the current UTC day. */
+export function isPastDueDate({ now }: ComplianceView): SQL {
+  return lt(frameworkItems.kevDueDate, toUtcDate(now));
 }

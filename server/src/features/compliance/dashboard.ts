@@ -1,83 +1,80 @@
-import { and, between, count, eq, gte, sql } from "drizzle-orm";
+import { and, count, or, sql } from "drizzle-orm";
 import { partition, sumBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
+import { isPublishedWithin, listMatchKeys } from "../frameworks/framework-items.ts";
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
-import { frameworkPins } from "../frameworks/tables.ts";
-import { items } from "../items/tables.ts";
-import type { Membership } from "../orgs/membership.ts";
-import { getPeriodStart, isAcknowledgementOf, isOverdue } from "./conditions.ts";
+import { frameworkItems } from "../frameworks/tables.ts";
+import type { ComplianceView } from "./compliance-view.ts";
+import { isAcknowledged, isPastDueDate, listCoveredFrameworkIds } from "./conditions.ts";
 import type { ComplianceCounts, Dashboard } from "./schemas.ts";
-import { acknowledgements } from "./tables.ts";
 
-/** The items of the last 90 days that have the same frameworks and are in the same period. */
+/** The items that have the same values. Each is within 90 days or past its due date. */
 interface ItemGroup {
-  frameworks: string[];
+  matchKeys: string[];
   isWithin30Days: boolean;
+  isWithin90Days: boolean;
+  isPastDue: boolean | null;
+  isAcknowledged: boolean;
   itemCount: number;
-  acknowledgedCount: number;
-  overdueCount: number;
 }
 
-/** One scan of `items_compliance_index`, whose predicate the `where` clause must repeat. */
-function listItemGroups(context: Context, orgId: string): Promise<ItemGroup[]> {
-  const now = context.clock.now();
-  return context.db
-    .select({
-      frameworks: items.frameworks,
-      isWithin30Days: sql<boolean>`${gte(items.publishedAt, getPeriodStart(now, 30))}`.as(
-        "is_within_30_days",
-      ),
-      itemCount: count(),
-      acknowledgedCount: count(acknowledgements.itemId),
-      overdueCount: sql`count(*) filter (where ${isOverdue(now)})`.mapWith(Number),
-    })
-    .from(items)
-    .leftJoin(acknowledgements, isAcknowledgementOf(orgId, items.id))
-    .where(
-      and(
-        sql`${items.frameworks} <> '{}' and not ${items.isHidden}`,
-        between(items.publishedAt, getPeriodStart(now, 90), now),
-      ),
-    )
-    .groupBy(({ frameworks, isWithin30Days }) => [frameworks, isWithin30Days]);
+function listItemGroups({ db }: Context, view: ComplianceView): Promise<ItemGroup[]> {
+  const isWithin90Days = isPublishedWithin(90, view.now);
+  const keyColumns = {
+    matchKeys: frameworkItems.matchKeys,
+    isWithin30Days: sql<boolean>`${isPublishedWithin(30, view.now)}`.as("is_within_30_days"),
+    isWithin90Days: sql<boolean>`${isWithin90Days}`.as("is_within_90_days"),
+    isPastDue: sql<boolean | null>`${isPastDueDate(view)}`.as("is_past_due"),
+    isAcknowledged: sql<boolean>`${isAcknowledged(view)}`.as("is_acknowledged"),
+  };
+  return db
+    .select({ ...keyColumns, itemCount: count() })
+    .from(frameworkItems)
+    .where(and(or(isWithin90Days, isPastDueDate(view)), view.scopeCondition))
+    .groupBy(...Object.values(keyColumns));
 }
 
-function filterByPeriod(groups: ItemGroup[], days: 30 | 90): ItemGroup[] {
-  return days === 30 ? groups.filter((group) => group.isWithin30Days) : groups;
+function filterByFramework(groups: ItemGroup[], frameworkIds: string[]): ItemGroup[] {
+  const matchKeys = new Set(listMatchKeys(frameworkIds));
+  return groups.filter((group) => group.matchKeys.some((key) => matchKeys.has(key)));
 }
 
-function sumCounts(groups: ItemGroup[]): ComplianceCounts {
-  const total = sumBy(groups, (group) => group.itemCount);
-  const acknowledged = sumBy(groups, (group) => group.acknowledgedCount);
+function countPeriodItems(groups: ItemGroup[], days: 30 | 90): ComplianceCounts {
+  const periodGroups = groups.filter((group) =>
+    days === 30 ? group.isWithin30Days : group.isWithin90Days,
+  );
+  const total = sumBy(periodGroups, (group) => group.itemCount);
+  const acknowledged = sumBy(periodGroups, (group) => (group.isAcknowledged ? group.itemCount : 0));
   return { total, acknowledged, open: total - acknowledged };
+}
+
+function countOverdueItems(groups: ItemGroup[]): number {
+  return sumBy(groups, (group) => (group.isPastDue && !group.isAcknowledged ? group.itemCount : 0));
 }
 
 export async function getDashboard(
   context: Context,
-  { orgId, userId }: Membership,
+  view: ComplianceView,
   days: 30 | 90,
 ): Promise<Dashboard> {
-  const [groups, pins] = await Promise.all([
-    listItemGroups(context, orgId),
-    context.db.select().from(frameworkPins).where(eq(frameworkPins.userId, userId)),
-  ]);
-
+  const groups = await listItemGroups(context, view);
   const frameworks = FRAMEWORKS.map((framework) => {
-    const frameworkGroups = groups.filter((group) => group.frameworks.includes(framework.id));
+    const frameworkGroups = filterByFramework(groups, [framework.id]);
     return {
       ...framework,
-      isPinned: pins.some(({ frameworkId }) => frameworkId === framework.id),
-      last30Days: sumCounts(filterByPeriod(frameworkGroups, 30)),
-      last90Days: sumCounts(frameworkGroups),
+      isPinned: view.pinnedIds.includes(framework.id),
+      last30Days: countPeriodItems(frameworkGroups, 30),
+      last90Days: countPeriodItems(frameworkGroups, 90),
+      overdueCount: countOverdueItems(frameworkGroups),
     };
   });
   const [pinned, unpinned] = partition(frameworks, (framework) => framework.isPinned);
-  const periodGroups = filterByPeriod(groups, days);
+  const coveredGroups = filterByFramework(groups, listCoveredFrameworkIds(view));
   return {
     days,
-    totals: sumCounts(periodGroups),
-    overdueCount: sumBy(periodGroups, (group) => group.overdueCount),
+    totals: countPeriodItems(coveredGroups, days),
+    overdueCount: countOverdueItems(coveredGroups),
     frameworks: [...pinned, ...unpinned],
   };
 }

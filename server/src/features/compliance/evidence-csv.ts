@@ -3,6 +3,7 @@ import { buildCsvExport, MAX_EXPORT_ROW_COUNT, type CsvExport } from "../../lib/
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
 import type { FrameworkMatch } from "../frameworks/schemas.ts";
 import { listComplianceItems } from "./compliance-items.ts";
+import type { ComplianceView } from "./compliance-view.ts";
 import type { ComplianceFilter, ComplianceItem } from "./schemas.ts";
 
 const CSV_COLUMNS = [
@@ -49,10 +50,10 @@ function toRecord({
 /** Returns one row for each of the first 5,000 items of the drill-down. */
 export async function exportEvidence(
   context: Context,
-  orgId: string,
+  view: ComplianceView,
   filter: ComplianceFilter,
 ): Promise<CsvExport> {
-  const rows = await listComplianceItems(context, orgId, filter, {
+  const rows = await listComplianceItems(context, view, filter, {
     limit: MAX_EXPORT_ROW_COUNT + 1,
     after: null,
   });

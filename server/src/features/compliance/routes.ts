@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-import type { Context } from "../../context.ts";
 import { prepareCsvDownload } from "../../http/csv-download.ts";
 import { expectedValuesSchema } from "../../http/edit-conflict.ts";
 import {
@@ -13,10 +12,7 @@ import {
 import { idParamsSchema, timestampSchema } from "../../http/request-schemas.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { COMPLIANCE_LIMIT, EXPORT_LIMIT } from "../../http/usage-limits.ts";
-import type { CurrentUser } from "../auth/current-user.ts";
 import { noteSchema, resolutionSchema } from "../decisions/schemas.ts";
-import { requireFeature } from "../entitlements/require-feature.ts";
-import { type Membership, requireMembership } from "../orgs/membership.ts";
 import {
   acknowledgeOpenItems,
   findAcknowledgement,
@@ -24,6 +20,7 @@ import {
   setAcknowledgement,
 } from "./acknowledgements.ts";
 import { listComplianceItems } from "./compliance-items.ts";
+import { loadComplianceView, requireDashboardAccess } from "./compliance-view.ts";
 import { getDashboard } from "./dashboard.ts";
 import { exportEvidence } from "./evidence-csv.ts";
 import {
@@ -31,7 +28,7 @@ import {
   complianceFilterSchema,
   complianceItemSchema,
   dashboardSchema,
-  periodQuerySchema,
+  dashboardQuerySchema,
 } from "./schemas.ts";
 
 const decisionSchema = z.object({
@@ -44,11 +41,6 @@ const itemIdsSchema = z
   .min(1, "Select at least one item.")
   .max(500, "Select at most 500 items at a time.");
 
-function requireDashboardAccess(context: Context, user: CurrentUser): Promise<Membership> {
-  requireFeature(user.tier, "compliance_dashboard");
-  return requireMembership(context.db, user.id);
-}
-
 const getDashboardRoute = defineRoute({
   method: "get",
   path: "/compliance/dashboard",
@@ -56,10 +48,11 @@ const getDashboardRoute = defineRoute({
   summary:
     "Count the organisation's open and acknowledged items; 404 `no_organisation` without one",
   usageLimit: COMPLIANCE_LIMIT,
-  query: periodQuerySchema,
+  query: dashboardQuerySchema,
   response: dashboardSchema,
   async handle({ context, user, query }) {
-    return getDashboard(context, await requireDashboardAccess(context, user), query.days);
+    const view = await loadComplianceView(context, user, query.productScope);
+    return getDashboard(context, view, query.days);
   },
 });
 
@@ -72,9 +65,9 @@ const listItemsRoute = defineRoute({
   query: complianceFilterSchema.extend(pageQuerySchema.shape),
   response: createPageSchema(complianceItemSchema),
   async handle({ context, user, query }) {
-    const { orgId } = await requireDashboardAccess(context, user);
+    const view = await loadComplianceView(context, user, query.productScope);
     const after = decodeCursor(query.cursor, timeKeySchema);
-    const rows = await listComplianceItems(context, orgId, query, {
+    const rows = await listComplianceItems(context, view, query, {
       limit: query.limit + 1,
       after,
     });
@@ -92,8 +85,8 @@ const exportEvidenceRoute = defineRoute({
   response: z.string(),
   contentType: "text/csv",
   async handle({ context, user, query, response }) {
-    const { orgId } = await requireDashboardAccess(context, user);
-    const csvExport = await exportEvidence(context, orgId, query);
+    const view = await loadComplianceView(context, user, query.productScope);
+    const csvExport = await exportEvidence(context, view, query);
     return prepareCsvDownload(response, csvExport, "sevline-evidence", context.clock.now());
   },
 });

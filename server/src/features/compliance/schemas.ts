@@ -2,10 +2,10 @@ import { z } from "zod";
 
 import { resolutionSchema } from "../decisions/schemas.ts";
 import { FRAMEWORK_IDS } from "../frameworks/frameworks.ts";
-import { frameworkMatchSchema, matchTypeSchema } from "../frameworks/schemas.ts";
+import { frameworkMatchSchema, matchTypeSchema, scopeQuerySchema } from "../frameworks/schemas.ts";
 import { itemSummarySchema } from "../items/item-summary.ts";
 
-export const periodQuerySchema = z.object({
+export const dashboardQuerySchema = scopeQuerySchema.extend({
   days: z.coerce
     .number()
     .refine((days) => days === 30 || days === 90, "Choose 30 or 90 days.")
@@ -13,16 +13,16 @@ export const periodQuerySchema = z.object({
     .describe("30 or 90."),
 });
 
-export const complianceFilterSchema = periodQuerySchema.extend({
+export const complianceFilterSchema = dashboardQuerySchema.extend({
   framework: z
     .string()
     .refine((id) => FRAMEWORK_IDS.includes(id), "Choose a known framework.")
     .optional()
-    .describe("Without it, the items of every framework, each once."),
+    .describe("Without it, the pinned frameworks, or all while none is pinned."),
   status: z
     .enum(["all", "open", "acknowledged", "overdue"])
     .default("all")
-    .describe("`overdue` is open and past CISA's due date."),
+    .describe("`overdue` is open and past CISA's due date, whatever `days` is."),
   matchType: matchTypeSchema.optional(),
 });
 
@@ -68,17 +68,22 @@ const frameworkCountsSchema = z
     isPinned: z.boolean(),
     last30Days: countsSchema,
     last90Days: countsSchema,
+    overdueCount: z.int(),
   })
   .meta({ id: "ComplianceFramework" });
 
 export const dashboardSchema = z
   .object({
     days: z.int(),
-    totals: countsSchema.describe("Distinct items of the last `days` days."),
-    overdueCount: z.int().describe("The open items among them that are past CISA's due date."),
+    totals: countsSchema.describe(
+      "Distinct items of the last `days` days, in the pinned frameworks if there are any.",
+    ),
+    overdueCount: z
+      .int()
+      .describe("The open items of those frameworks that are past CISA's due date, of any age."),
     frameworks: z
       .array(frameworkCountsSchema)
-      .describe("The caller's pinned frameworks come first."),
+      .describe("The organisation's pinned frameworks come first."),
   })
   .meta({ id: "ComplianceDashboard" });
 

@@ -1,14 +1,16 @@
-import { subHours } from "date-fns/subHours";
-import { and, between, count, eq, gte, inArray, sql } from "drizzle-orm";
+import { and, count, type SQL, sql } from "drizzle-orm";
 import { sumBy } from "es-toolkit";
 import { z } from "zod";
 
 import type { Context } from "../../context.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
 import { hasFeature } from "../entitlements/tier-limits.ts";
+import { formatMatchKey, isPublishedWithin } from "./framework-items.ts";
 import type { FRAMEWORKS } from "./frameworks.ts";
-import type { FrameworkMatch } from "./schemas.ts";
-import { frameworkPins, itemFrameworks } from "./tables.ts";
+import { loadPinnedFrameworkIds } from "./pins.ts";
+import { loadScopeCondition } from "./product-scope.ts";
+import { type FrameworkMatch, matchTypeSchema, type ProductScope } from "./schemas.ts";
+import { frameworkItems } from "./tables.ts";
 
 const periodCountsSchema = z
   .object({ last30Days: z.int(), last90Days: z.int() })
@@ -24,7 +26,10 @@ export const frameworkSchema = z
     bodies: z.array(z.string()),
     description: z.string(),
     controls: z.array(z.object({ id: z.string(), title: z.string(), topic: z.string() })),
-    isPinned: z.boolean(),
+    matchTypes: z
+      .array(matchTypeSchema)
+      .describe("The kinds of match that the framework can have."),
+    isPinned: z.boolean().describe("In an organisation, pins are shared."),
     itemCounts: z
       .object({
         total: periodCountsSchema,
@@ -40,43 +45,42 @@ export const frameworkSchema = z
 type Framework = z.infer<typeof frameworkSchema>;
 type PeriodCounts = z.infer<typeof periodCountsSchema>;
 
+/** The items that have the same matches. */
 interface CountRow extends PeriodCounts {
-  frameworkId: string;
-  matchType: FrameworkMatch["matchType"];
+  matchKeys: string[];
 }
 
-function countItems(context: Context, frameworkIds: string[]): Promise<CountRow[]> {
-  const now = context.clock.now();
-  const { frameworkId, matchType, publishedAt } = itemFrameworks;
-  const isWithin30Days = gte(publishedAt, subHours(now, 30 * 24));
-  return context.db
+function countItems({ db, clock }: Context, scopeCondition: SQL | undefined): Promise<CountRow[]> {
+  const now = clock.now();
+  return db
     .select({
-      frameworkId,
-      matchType,
-      last30Days: sql`count(*) filter (where ${isWithin30Days})`.mapWith(Number),
+      matchKeys: frameworkItems.matchKeys,
+      last30Days: sql`count(*) filter (where ${isPublishedWithin(30, now)})`.mapWith(Number),
       last90Days: count(),
     })
-    .from(itemFrameworks)
-    .where(
-      and(inArray(frameworkId, frameworkIds), between(publishedAt, subHours(now, 90 * 24), now)),
-    )
-    .groupBy(frameworkId, matchType);
+    .from(frameworkItems)
+    .where(and(isPublishedWithin(90, now), scopeCondition))
+    .groupBy(frameworkItems.matchKeys);
 }
 
-function sumCounts(rows: CountRow[]): PeriodCounts {
+function sumCounts(rows: PeriodCounts[]): PeriodCounts {
   return {
     last30Days: sumBy(rows, (row) => row.last30Days),
     last90Days: sumBy(rows, (row) => row.last90Days),
   };
 }
 
-function toItemCounts(rows: CountRow[]): Framework["itemCounts"] {
-  return {
-    total: sumCounts(rows),
-    direct: sumCounts(rows.filter((row) => row.matchType === "direct")),
-    scope: sumCounts(rows.filter((row) => row.matchType === "scope")),
-    control: sumCounts(rows.filter((row) => row.matchType === "control")),
+function toItemCounts(rows: CountRow[], id: string): Framework["itemCounts"] {
+  function countMatches(matchType: FrameworkMatch["matchType"]): PeriodCounts {
+    const matchKey = formatMatchKey({ id, matchType });
+    return sumCounts(rows.filter(({ matchKeys }) => matchKeys.includes(matchKey)));
+  }
+  const counts = {
+    direct: countMatches("direct"),
+    scope: countMatches("scope"),
+    control: countMatches("control"),
   };
+  return { total: sumCounts(Object.values(counts)), ...counts };
 }
 
 /** Adds the user's pins and, if the tier has the `frameworks` feature, the item counts. */
@@ -84,16 +88,15 @@ export async function listFrameworks(
   context: Context,
   user: CurrentUser,
   frameworks: typeof FRAMEWORKS,
+  productScope: ProductScope,
 ): Promise<Framework[]> {
-  const frameworkIds = frameworks.map((framework) => framework.id);
-  const [pins, countRows] = await Promise.all([
-    context.db.select().from(frameworkPins).where(eq(frameworkPins.userId, user.id)),
-    hasFeature(user.tier, "frameworks") ? countItems(context, frameworkIds) : null,
-  ]);
+  const pinnedIds = await loadPinnedFrameworkIds(context.db, user.id);
+  const countRows = hasFeature(user.tier, "frameworks")
+    ? await countItems(context, await loadScopeCondition(context.db, user, productScope))
+    : null;
   return frameworks.map((framework) => ({
     ...framework,
-    isPinned: pins.some((pin) => pin.frameworkId === framework.id),
-    itemCounts:
-      countRows && toItemCounts(countRows.filter((row) => row.frameworkId === framework.id)),
+    isPinned: pinnedIds.includes(framework.id),
+    itemCounts: countRows && toItemCounts(countRows, framework.id),
   }));
 }

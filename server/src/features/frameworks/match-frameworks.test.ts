@@ -32,7 +32,7 @@ describe("direct matches", () => {
 
   it("prefers a direct match to a scope match", () => {
     expect(matchItem("Patient records stolen despite HIPAA audit")).toMatchObject([
-      { id: "hipaa", matchType: "direct", evidence: "“HIPAA”" },
+      { id: "hipaa", matchType: "direct", evidence: "Names “HIPAA”" },
     ]);
   });
 });
@@ -54,14 +54,26 @@ describe("scope matches", () => {
     expect(matchItem(title)).toMatchObject([{ id, matchType: "scope" }]);
   });
 
-  it("quotes the item's own words as evidence", () => {
-    const [match] = matchItem("Patient Records locked", { summary: "Staff blame ransomware." });
-    expect(match?.evidence).toBe("“Patient Records” and “ransomware”");
+  it.each([
+    ["Patient Records locked by ransomware", "Ransomware involving health data: “Patient Records”"],
+    [
+      "Substation relay: improper validation",
+      "Vulnerability involving grid equipment: “Substation”",
+    ],
+    ["Acme ERP (CVE-2027-1001)", "Vulnerability involving financial software: “ERP”"],
+    ["Dutch gym chain reports data breach", "Data breach in Europe: “Dutch”"],
+  ])("gives %j a reason that quotes its own words", (title, evidence) => {
+    expect(matchItem(title)[0]?.evidence).toBe(evidence);
+  });
+
+  it("finds an ERP system that only the summary names", () => {
+    const summary = "Authenticated ERP users can inject scripts.";
+    expect(matchItem("Cross-site scripting", { summary })).toMatchObject([{ id: "sox" }]);
   });
 
   it("reads the affected product's name", () => {
     expect(matchItem("SQL injection", { productNames: ["sap netweaver"] })).toMatchObject([
-      { id: "sox", evidence: "“netweaver” and “injection”" },
+      { id: "sox", evidence: "Vulnerability involving financial software: “netweaver”" },
     ]);
   });
 
@@ -87,7 +99,7 @@ describe("controls", () => {
     expect(matchItem("GDPR turns ten")[0]?.control).toBeNull();
   });
 
-  it("links a KEV listing to ten vulnerability controls, whatever its text", () => {
+  it("links a KEV listing to eleven vulnerability controls, whatever its text", () => {
     const matches = matchItem("Authentication bypass used by ransomware", { isKevListing: true });
     expect(
       matches.map(({ id, matchType, control }) => `${id} ${matchType} ${control?.id}`),
@@ -97,6 +109,7 @@ describe("controls", () => {
       "iso-27001 control A.8.8",
       "soc-2 control CC7.1",
       "pci-dss control 6.3.3",
+      "hipaa control 164.308(a)(1)(ii)(B)",
       "nis2 control Art. 21(2)(e)",
       "dora control Art. 9(4)(f)",
       "cmmc control RA.L2-3.11.3",
@@ -144,9 +157,21 @@ describe("items that match nothing", () => {
     "Crafted Common Industrial Protocol (CIP) packets trigger controller flaw",
     "SendGrid accounts hacked",
     "NERC warns of winter strain on the power grid",
+    "Flaw in the ERP exchange of hostapd",
+    "Flaw in Bluetooth SAP handling",
+    "Crafted 8K video lets a remote attack crash the decoder",
+    "Compiler flaw corrupts PHI nodes",
+    "Flaw lets PoS validators halt the network",
+    "Flaw in a PACS door controller",
+    "Flaw can compromise a phone's card information (CVE-2027-1001)",
     "Linux kernel flaw: PCI/DPC: fix leak in CSF, CIP and ico handling on SoC 2",
   ])("a name with another meaning: %s", (title) => {
     expect(matchItem(title)).toEqual([]);
+  });
+
+  it("a bare ERP in the summary of another product's flaw", () => {
+    const summary = "A rejected ERP message frees the state machine.";
+    expect(matchItem("Daemon: use after free (CVE-2027-1001)", { summary })).toEqual([]);
   });
 
   it.each([

@@ -3,9 +3,14 @@ import {
   type FoundTerms,
   indexTermGroups,
   isRuleSatisfied,
-  type TermRule,
 } from "../../lib/term-rules.ts";
-import { type ControlTopic, FRAMEWORK_DATA, type FrameworkDefinition } from "./framework-data.ts";
+import { formatEvidence } from "./format-evidence.ts";
+import {
+  type ControlTopic,
+  FRAMEWORK_DATA,
+  type FrameworkDefinition,
+  type MatchRule,
+} from "./framework-data.ts";
 import type { FrameworkMatch } from "./schemas.ts";
 
 type FrameworkInput = {
@@ -23,28 +28,15 @@ const KEV_EVIDENCE = "Listed in CISA’s Known Exploited Vulnerabilities catalog
 // in a sector's scope because one of those is an ERP system.
 const MAX_PRODUCT_COUNT = 3;
 
-const { frameworks, topics, groups } = FRAMEWORK_DATA;
+const { frameworks, topics, events, groups } = FRAMEWORK_DATA;
 
 const termIndex = indexTermGroups(groups, [
   ...frameworks.flatMap(({ direct, scope }) => [...direct, ...scope]),
   ...frameworks.flatMap(({ controls }) => controls.flatMap((control) => control.rules)),
-  ...topics.map(({ rule }) => rule),
+  ...[...topics, ...events].map(({ rule }) => rule),
 ]);
 
-const listFormat = new Intl.ListFormat("en-GB");
-
-/** Quotes the item's words for each group of `rule`, except those inside another quotation. */
-function formatEvidence(rule: TermRule, { inText }: FoundTerms): string {
-  const phrases = [
-    ...new Set([...rule.inTitle, ...rule.inText].flatMap((name) => inText.get(name) ?? [])),
-  ];
-  const distinctPhrases = phrases.filter(
-    (phrase) => !phrases.some((other) => other !== phrase && other.includes(phrase)),
-  );
-  return listFormat.format(distinctPhrases.map((phrase) => `“${phrase}”`));
-}
-
-function findEvidence(rules: TermRule[], foundTerms: FoundTerms): string | undefined {
+function findEvidence(rules: MatchRule[], foundTerms: FoundTerms): string | undefined {
   const rule = rules.find((candidate) => isRuleSatisfied(candidate, foundTerms));
   return rule && formatEvidence(rule, foundTerms);
 }

@@ -1,4 +1,3 @@
-import { and, eq } from "drizzle-orm";
 import { z } from "zod";
 
 import { getOnlyRow } from "../../db/database.ts";
@@ -9,7 +8,8 @@ import { COMPLIANCE_LIMIT } from "../../http/usage-limits.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
 import { FRAMEWORKS } from "./frameworks.ts";
 import { frameworkSchema, listFrameworks } from "./list-frameworks.ts";
-import { frameworkPins } from "./tables.ts";
+import { pinFramework, unpinFramework } from "./pins.ts";
+import { scopeQuerySchema } from "./schemas.ts";
 
 const frameworkParamsSchema = z.object({ id: z.string() });
 
@@ -25,9 +25,11 @@ const listFrameworksRoute = defineRoute({
   operationId: "listFrameworks",
   summary: "List all compliance frameworks, in display order",
   usageLimit: COMPLIANCE_LIMIT,
+  query: scopeQuerySchema,
   response: createPageSchema(frameworkSchema),
-  async handle({ context, user }) {
-    return { items: await listFrameworks(context, user, FRAMEWORKS), nextCursor: null };
+  async handle({ context, user, query }) {
+    const items = await listFrameworks(context, user, FRAMEWORKS, query.productScope);
+    return { items, nextCursor: null };
   },
 });
 
@@ -38,9 +40,11 @@ const getFrameworkRoute = defineRoute({
   summary: "Get a framework; its items come from /items/search",
   usageLimit: COMPLIANCE_LIMIT,
   params: frameworkParamsSchema,
+  query: scopeQuerySchema,
   response: frameworkSchema,
-  async handle({ context, user, params }) {
-    return getOnlyRow(await listFrameworks(context, user, [requireFramework(params.id)]));
+  async handle({ context, user, params, query }) {
+    const frameworks = [requireFramework(params.id)];
+    return getOnlyRow(await listFrameworks(context, user, frameworks, query.productScope));
   },
 });
 
@@ -48,14 +52,11 @@ const pinFrameworkRoute = defineRoute({
   method: "put",
   path: "/frameworks/{id}/pin",
   operationId: "pinFramework",
-  summary: "Pin a framework",
+  summary: "Pin a framework, for the whole organisation if the caller is in one",
   params: frameworkParamsSchema,
   async handle({ context, user, params }) {
     requireFeature(user.tier, "frameworks");
-    await context.db
-      .insert(frameworkPins)
-      .values({ userId: user.id, frameworkId: requireFramework(params.id).id })
-      .onConflictDoNothing();
+    await pinFramework(context.db, user.id, requireFramework(params.id).id);
   },
 });
 
@@ -67,10 +68,7 @@ const unpinFrameworkRoute = defineRoute({
   params: frameworkParamsSchema,
   async handle({ context, user, params }) {
     requireFeature(user.tier, "frameworks");
-    const { id } = requireFramework(params.id);
-    await context.db
-      .delete(frameworkPins)
-      .where(and(eq(frameworkPins.userId, user.id), eq(frameworkPins.frameworkId, id)));
+    await unpinFramework(context.db, user.id, requireFramework(params.id).id);
   },
 });
 

@@ -1,39 +1,45 @@
-import { index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import { boolean, check, date, index, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 
 import { timestampColumn } from "../../db/columns.ts";
 import { users } from "../auth/tables.ts";
 import { items } from "../items/tables.ts";
-import type { FrameworkMatch } from "./schemas.ts";
+import { organisations } from "../orgs/tables.ts";
 
-/** The framework matches of visible items, narrow enough to be counted from the index alone. */
-export const itemFrameworks = pgTable(
-  "item_frameworks",
+/** The visible items that match a framework, narrow enough to be counted on every request. */
+export const frameworkItems = pgTable(
+  "framework_items",
   {
     itemId: uuid()
-      .notNull()
+      .primaryKey()
       .references(() => items.id, { onDelete: "cascade" }),
-    frameworkId: text().notNull(),
-    matchType: text().$type<FrameworkMatch["matchType"]>().notNull(),
     publishedAt: timestampColumn().notNull(),
+    /** See `formatMatchKey`. */
+    matchKeys: text().array().notNull(),
+    kevDueDate: date(),
+    /** False for news of an incident or of regulation, which no product scope leaves out. */
+    isFlaw: boolean().notNull(),
+    productIds: text().array().notNull(),
+    cveIds: text().array().notNull(),
   },
-  (table) => [
-    primaryKey({ columns: [table.itemId, table.frameworkId] }),
-    index("item_frameworks_list_index").on(
-      table.frameworkId,
-      table.publishedAt,
-      table.itemId,
-      table.matchType,
-    ),
-  ],
+  (table) => [index().on(table.publishedAt, table.itemId), index().on(table.kevDueDate)],
 );
 
+/** A row belongs to either a user or an organisation, like a followed product. */
 export const frameworkPins = pgTable(
   "framework_pins",
   {
-    userId: uuid()
+    userId: uuid().references(() => users.id, { onDelete: "cascade" }),
+    orgId: uuid().references(() => organisations.id, { onDelete: "cascade" }),
+    listId: uuid()
       .notNull()
-      .references(() => users.id, { onDelete: "cascade" }),
+      .generatedAlwaysAs(sql`coalesce(org_id, user_id)`),
     frameworkId: text().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.frameworkId] })],
+  (table) => [
+    unique().on(table.listId, table.frameworkId),
+    index().on(table.userId),
+    index().on(table.orgId),
+    check("framework_pins_one_owner", sql`num_nonnulls(user_id, org_id) = 1`),
+  ],
 );

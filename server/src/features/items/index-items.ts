@@ -6,7 +6,8 @@ import type { Executor } from "../../db/database.ts";
 import { mapInSlices } from "../../lib/map-in-slices.ts";
 import { SEVERITIES, type Severity } from "../../lib/severity.ts";
 import { TIER_LIMITS } from "../entitlements/tier-limits.ts";
-import { itemFrameworks } from "../frameworks/tables.ts";
+import { formatMatchKey, toFrameworkItemRow } from "../frameworks/framework-items.ts";
+import { frameworkItems } from "../frameworks/tables.ts";
 import { searchDocuments } from "../search/tables.ts";
 import { buildSearchVector } from "./search-text.ts";
 import { itemProducts, type ItemRow } from "./tables.ts";
@@ -37,19 +38,10 @@ function toSearchDocument(item: ItemRow): typeof searchDocuments.$inferInsert {
         exploitation: item.exploitation === "none" ? [] : [item.exploitation],
         source: item.sourceIds,
         tag: item.tags,
-        framework: item.frameworkMatches.map((match) => `${match.id}/${match.matchType}`),
+        framework: item.frameworkMatches.map(formatMatchKey),
       },
     ),
   };
-}
-
-function toFrameworkRows(item: ItemRow): (typeof itemFrameworks.$inferInsert)[] {
-  return item.frameworkMatches.map((match) => ({
-    itemId: item.id,
-    frameworkId: match.id,
-    matchType: match.matchType,
-    publishedAt: item.publishedAt,
-  }));
 }
 
 function toProductRows(item: ItemRow): (typeof itemProducts.$inferInsert)[] {
@@ -65,7 +57,7 @@ function toProductRows(item: ItemRow): (typeof itemProducts.$inferInsert)[] {
 export async function unindexItems(executor: Executor, itemIds: string[]): Promise<void> {
   if (itemIds.length === 0) return;
   await executor.delete(searchDocuments).where(equalsAny(searchDocuments.itemId, itemIds));
-  await executor.delete(itemFrameworks).where(equalsAny(itemFrameworks.itemId, itemIds));
+  await executor.delete(frameworkItems).where(equalsAny(frameworkItems.itemId, itemIds));
   await executor.delete(itemProducts).where(equalsAny(itemProducts.itemId, itemIds));
 }
 
@@ -76,8 +68,10 @@ export async function indexItems(executor: Executor, rows: ItemRow[], now: Date)
   const searchableRows = visibleRows.filter((row) => row.publishedAt >= indexStart);
   const documents = await mapInSlices(searchableRows, toSearchDocument);
   await upsertRows(executor, searchDocuments, ["itemId"], documents);
-  const frameworkRows = visibleRows.flatMap(toFrameworkRows);
-  await upsertRows(executor, itemFrameworks, ["itemId", "frameworkId"], frameworkRows);
+  const frameworkRows = visibleRows
+    .filter((row) => row.frameworkMatches.length > 0)
+    .map(toFrameworkItemRow);
+  await upsertRows(executor, frameworkItems, ["itemId"], frameworkRows);
   const productRows = visibleRows.flatMap(toProductRows);
   await upsertRows(executor, itemProducts, ["itemId", "productId"], productRows);
 }

@@ -80,9 +80,6 @@ export const items = pgTable(
   (table) => [
     index().on(table.publishedAt, table.id),
     index().on(table.storyId),
-    index("items_compliance_index")
-      .on(table.publishedAt, table.id, table.frameworks, table.kevDueDate)
-      .where(sql`${table.frameworks} <> '{}' and not ${table.isHidden}`),
     ...ITEM_FEED_VIEWS.map((feedView) =>
       index(`items_${feedView}_index`)
         .on(table.severity, table.publishedAt, table.id)

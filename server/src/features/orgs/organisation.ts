@@ -6,6 +6,7 @@ import { type ExpectedValues, requireExpectedValues } from "../../http/edit-conf
 import type { CurrentUser } from "../auth/current-user.ts";
 import { users } from "../auth/tables.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
+import { copyPinsToOrganisation } from "../frameworks/pins.ts";
 import { enqueueRuleLimitCheck } from "../rules/enforce-limits.ts";
 import { MAX_TEAM_RULES, unrouteRules } from "../rules/team-routing.ts";
 import {
@@ -81,6 +82,7 @@ export async function createOrganisation(
     );
     await addMember(context, tx, { orgId, userId: user.id, role: "admin" });
     await adoptAdminEntitlements(tx, now, orgId);
+    await copyPinsToOrganisation(tx, user.id, orgId);
   });
 }
 

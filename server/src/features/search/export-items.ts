@@ -1,13 +1,13 @@
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import { buildCsvExport, MAX_EXPORT_ROW_COUNT, type CsvExport } from "../../lib/csv.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
-import type { Tier } from "../entitlements/tier-limits.ts";
+import type { Follower } from "../follows/effective-follows.ts";
 import { items } from "../items/tables.ts";
 import { checkFilters } from "./check-filters.ts";
-import type { SearchCriteria } from "./schemas.ts";
-import { buildSearchCondition } from "./search-condition.ts";
+import type { SearchRequest } from "./schemas.ts";
+import { buildSearchCondition, loadSearchScopeCondition } from "./search-condition.ts";
 import { getSortOrder } from "./search-queries.ts";
 import { resolveSearchRange } from "./search-range.ts";
 import { searchDocuments } from "./tables.ts";
@@ -27,12 +27,13 @@ const CSV_COLUMNS = [
 /** Returns the first 5,000 results of a search, in its order. */
 export async function exportItems(
   context: Context,
-  tier: Tier,
-  criteria: SearchCriteria,
+  user: Follower,
+  { productScope, ...criteria }: SearchRequest,
 ): Promise<CsvExport> {
-  requireFeature(tier, "csv_export");
-  checkFilters(criteria, tier);
-  const { range } = resolveSearchRange(criteria, tier, context.clock.now());
+  requireFeature(user.tier, "csv_export");
+  checkFilters(criteria, user.tier);
+  const { range } = resolveSearchRange(criteria, user.tier, context.clock.now());
+  const scopeCondition = await loadSearchScopeCondition(context, user, productScope);
 
   const rows = await context.db
     .select({
@@ -48,7 +49,7 @@ export async function exportItems(
     })
     .from(searchDocuments)
     .innerJoin(items, eq(items.id, searchDocuments.itemId))
-    .where(buildSearchCondition(context, criteria, range))
+    .where(and(buildSearchCondition(context, criteria, range), scopeCondition))
     .orderBy(...getSortOrder(criteria.sort))
     .limit(MAX_EXPORT_ROW_COUNT + 1);
 

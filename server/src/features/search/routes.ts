@@ -6,7 +6,7 @@ import { defineRoute, type Route } from "../../http/route.ts";
 import { EXPORT_LIMIT, SEARCH_LIMIT } from "../../http/usage-limits.ts";
 import { exportItems } from "./export-items.ts";
 import { savedSearchRoutes } from "./saved-search-routes.ts";
-import { searchCriteriaSchema } from "./schemas.ts";
+import { searchRequestSchema } from "./schemas.ts";
 import { searchItems, searchPageSchema } from "./search-items.ts";
 
 const searchItemsRoute = defineRoute({
@@ -15,9 +15,9 @@ const searchItemsRoute = defineRoute({
   operationId: "searchItems",
   summary: "Search the items within the tier's window",
   usageLimit: SEARCH_LIMIT,
-  query: searchCriteriaSchema.extend(pageQuerySchema.shape),
+  query: searchRequestSchema.extend(pageQuerySchema.shape),
   response: searchPageSchema,
-  handle: ({ context, user, query }) => searchItems(context, user.tier, query),
+  handle: ({ context, user, query }) => searchItems(context, user, query),
 });
 
 const exportItemsRoute = defineRoute({
@@ -26,11 +26,11 @@ const exportItemsRoute = defineRoute({
   operationId: "exportItems",
   summary: "Export up to 5,000 results; the X-Row-Count and X-Truncated headers describe the file",
   usageLimit: EXPORT_LIMIT,
-  query: searchCriteriaSchema,
+  query: searchRequestSchema,
   response: z.string(),
   contentType: "text/csv",
   async handle({ context, user, query, response }) {
-    const csvExport = await exportItems(context, user.tier, query);
+    const csvExport = await exportItems(context, user, query);
     return prepareCsvDownload(response, csvExport, "sevline", context.clock.now());
   },
 });

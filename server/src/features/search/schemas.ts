@@ -3,7 +3,7 @@ import { z } from "zod";
 import { createRepeatedParamSchema } from "../../http/request-schemas.ts";
 import { minExploitationSchema } from "../../lib/exploitation.ts";
 import { severitySchema } from "../../lib/severity.ts";
-import { matchTypeSchema } from "../frameworks/schemas.ts";
+import { matchTypeSchema, productScopeSchema } from "../frameworks/schemas.ts";
 import { productIdSchema } from "../products/schemas.ts";
 import { sourceTypeSchema } from "../sources/source-definition.ts";
 
@@ -52,3 +52,10 @@ export type SearchFilters = z.output<typeof searchFiltersSchema>;
 export const searchCriteriaSchema = searchFiltersSchema.extend({ q: queryTextSchema.default("") });
 
 export type SearchCriteria = z.output<typeof searchCriteriaSchema>;
+
+/** `productScope` serves a framework's own screen. It is not a filter, so no saved search has it. */
+export const searchRequestSchema = searchCriteriaSchema.extend({
+  productScope: productScopeSchema.default("all"),
+});
+
+export type SearchRequest = z.output<typeof searchRequestSchema>;

@@ -2,9 +2,13 @@ import { and, between, gte, lte, not, type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import { listLevelsFrom } from "../../lib/exploitation.ts";
+import type { Follower } from "../follows/effective-follows.ts";
 import { getCurrentProductId } from "../follows/load-products.ts";
+import { listMatchKeys } from "../frameworks/framework-items.ts";
 import { FRAMEWORK_IDS } from "../frameworks/frameworks.ts";
-import { matchTypeSchema } from "../frameworks/schemas.ts";
+import { loadScopeCondition } from "../frameworks/product-scope.ts";
+import type { ProductScope } from "../frameworks/schemas.ts";
+import { frameworkItems } from "../frameworks/tables.ts";
 import { getSeverityRank } from "../items/index-items.ts";
 import { type FacetName, formatFacetLexeme } from "../items/search-text.ts";
 import type { SearchCriteria } from "./schemas.ts";
@@ -25,8 +29,7 @@ function formatFacetQueries(name: FacetName, values: string[]): string[] {
 function listFrameworkValues({ framework, matchType }: SearchCriteria): string[] {
   if (framework.length === 0 && matchType.length === 0) return [];
   const frameworkIds = framework.length > 0 ? framework : FRAMEWORK_IDS;
-  const matchTypes = matchType.length > 0 ? matchType : matchTypeSchema.options;
-  return frameworkIds.flatMap((id) => matchTypes.map((type) => `${id}/${type}`));
+  return listMatchKeys(frameworkIds, matchType.length > 0 ? matchType : undefined);
 }
 
 /** Implied by the severity filter; it lets a scan in severity order skip the higher severities. */
@@ -69,5 +72,19 @@ export function buildSearchCondition(
     excludedQueries.length > 0 ? not(matchesQuery(excludedQueries.join(" | "))) : undefined,
     criteria.minEpss ? gte(searchDocuments.epssRank, criteria.minEpss) : undefined,
     buildSeverityBound(criteria),
+  );
+}
+
+/** Leaves out the framework matches that are outside `productScope`. Other items are unaffected. */
+export async function loadSearchScopeCondition(
+  { db }: Context,
+  user: Follower,
+  productScope: ProductScope,
+): Promise<SQL | undefined> {
+  const isInScope = await loadScopeCondition(db, user, productScope);
+  return (
+    isInScope &&
+    sql`not exists (select from ${frameworkItems}
+      where ${frameworkItems.itemId} = ${searchDocuments.itemId} and not ${isInScope})`
   );
 }

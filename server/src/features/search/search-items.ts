@@ -4,15 +4,15 @@ import { z } from "zod";
 import type { Context } from "../../context.ts";
 import { equalsAny } from "../../db/bulk-rows.ts";
 import { buildPage, createPageSchema, type PageQuery } from "../../http/pagination.ts";
-import type { Tier } from "../entitlements/tier-limits.ts";
+import type { Follower } from "../follows/effective-follows.ts";
 import { type FrameworkMatch, frameworkMatchSchema } from "../frameworks/schemas.ts";
 import { itemSummaryColumns, itemSummarySchema, toItemSummary } from "../items/item-summary.ts";
 import { items } from "../items/tables.ts";
 import { checkFilters } from "./check-filters.ts";
 import { findMatchedProducts } from "./matched-products.ts";
 import { listNamedCves, namedCveSchema } from "./named-cves.ts";
-import type { SearchCriteria, SearchFilters } from "./schemas.ts";
-import { buildSearchCondition } from "./search-condition.ts";
+import type { SearchRequest, SearchFilters } from "./schemas.ts";
+import { buildSearchCondition, loadSearchScopeCondition } from "./search-condition.ts";
 import {
   buildCursorCondition,
   findMatchingIds,
@@ -61,13 +61,14 @@ function filterFrameworkMatches(
 
 export async function searchItems(
   context: Context,
-  tier: Tier,
-  { cursor, limit, ...criteria }: SearchCriteria & PageQuery,
+  user: Follower,
+  { cursor, limit, productScope, ...criteria }: SearchRequest & PageQuery,
 ): Promise<z.infer<typeof searchPageSchema>> {
-  checkFilters(criteria, tier);
-  const { range, isClamped } = resolveSearchRange(criteria, tier, context.clock.now());
+  checkFilters(criteria, user.tier);
+  const { range, isClamped } = resolveSearchRange(criteria, user.tier, context.clock.now());
   const condition = and(
     buildSearchCondition(context, criteria, range),
+    await loadSearchScopeCondition(context, user, productScope),
     buildCursorCondition(criteria.sort, cursor),
   );
 

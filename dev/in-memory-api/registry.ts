@@ -20,9 +20,11 @@ import { createRulesState, ruleHandlers, type RulesState } from "./features/rule
 import { createSearchState, searchHandlers, type SearchState } from "./features/search";
 import { createSessionState, sessionHandlers, type SessionState } from "./features/session";
 import { createSourcesState, sourceHandlers, type SourcesState } from "./features/sources";
+import { createStoriesState, storyHandlers, type StoriesState } from "./features/stories";
 import type { Handlers } from "./handler";
 
 export type ApiState = ItemsState &
+  StoriesState &
   CvesState &
   SessionState &
   OrgsState &
@@ -39,6 +41,7 @@ export type ApiState = ItemsState &
 export function createApiState(): ApiState {
   return {
     ...createItemsState(),
+    ...createStoriesState(),
     ...createCvesState(),
     ...createSessionState(),
     ...createOrgsState(),
@@ -56,6 +59,7 @@ export function createApiState(): ApiState {
 
 export const apiHandlers: Handlers<ApiState> = {
   ...itemHandlers,
+  ...storyHandlers,
   ...cveHandlers,
   ...sessionHandlers,
   ...orgHandlers,

@@ -1,22 +1,31 @@
 import type { IconName } from "@/constants/icons";
 import type { FeedView } from "@/lib/api/types";
+import { ITEM_ORDER, STORY_ORDER, type ListOrder } from "@/lib/items/list-order";
 
 interface FeedViewOption {
   title: string;
   icon: IconName;
   /** Completes "… will appear here" in the empty state. */
   contentLabel: string;
+  /** The view has one card for each story. */
+  isGrouped?: boolean;
   /** For a view of which the phone stores only a few items: the notice above those. */
   partialNotice?: { title: string; message: string };
 }
 
 /** The feed's views in menu order. */
 export const FEED_VIEWS: Record<FeedView, FeedViewOption> = {
-  latest: { title: "Latest", icon: "feed", contentLabel: "Advisories and security news" },
+  latest: {
+    title: "Latest",
+    icon: "feed",
+    contentLabel: "Advisories and security news",
+    isGrouped: true,
+  },
   my_products: {
     title: "My products",
     icon: "product",
     contentLabel: "Flaws in what you run",
+    isGrouped: true,
     partialNotice: {
       title: "Some items may be missing",
       message: "Your phone keeps only the newest items of Latest and the ones you opened.",
@@ -36,4 +45,16 @@ export const FEED_VIEWS: Record<FeedView, FeedViewOption> = {
   regulatory: { title: "Regulatory", icon: "government", contentLabel: "New rules and guidance" },
 };
 
-export const FEED_VIEW_IDS = Object.keys(FEED_VIEWS) as FeedView[];
+/** A view of the Feed tab. The server's feed does not serve bookmarks. */
+export type FeedTabView = FeedView | "bookmarks";
+
+export const FEED_TAB_VIEWS: Record<FeedTabView, Pick<FeedViewOption, "title" | "icon">> = {
+  ...FEED_VIEWS,
+  bookmarks: { title: "Bookmarks", icon: "bookmark" },
+};
+
+export const FEED_TAB_VIEW_IDS = Object.keys(FEED_TAB_VIEWS) as FeedTabView[];
+
+export function getFeedOrder(feedView: FeedView): ListOrder {
+  return FEED_VIEWS[feedView].isGrouped ? STORY_ORDER : ITEM_ORDER;
+}

@@ -14,6 +14,7 @@ export const ICONS = {
   chevronDown: { ios: "chevron.down", android: "expand_more" },
   chevronUp: { ios: "chevron.up", android: "expand_less" },
   arrowRight: { ios: "arrow.right", android: "arrow_forward" },
+  arrowUp: { ios: "arrow.up", android: "arrow_upward" },
   close: { ios: "xmark", android: "close" },
   add: { ios: "plus", android: "add" },
   remove: { ios: "minus", android: "remove" },

@@ -27,6 +27,7 @@ export const TEXT_VARIANTS = {
   display: { fontSize: 34, lineHeight: 41, letterSpacing: -0.8, weight: "bold" },
   headline: { fontSize: 27, lineHeight: 33, letterSpacing: -0.4, weight: "bold" },
   title: { fontSize: 22, lineHeight: 28, letterSpacing: -0.4, weight: "bold" },
+  storyTitle: { fontSize: 19, lineHeight: 24, letterSpacing: -0.2, weight: "bold" },
   subtitle: { fontSize: 16, lineHeight: 21, letterSpacing: -0.2, weight: "semibold" },
   body: { fontSize: 16, lineHeight: 22, letterSpacing: -0.1, weight: "regular" },
   callout: { fontSize: 14, lineHeight: 20, letterSpacing: 0, weight: "regular" },

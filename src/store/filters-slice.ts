@@ -1,10 +1,11 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { FeedView, Severity } from "@/lib/api/types";
+import type { FeedTabView } from "@/constants/feed-views";
+import type { Severity } from "@/lib/api/types";
 import { sessionSlice } from "@/store/session-slice";
 
 interface FiltersState {
-  feedView: FeedView;
+  feedView: FeedTabView;
   /** Empty means all. */
   severities: Severity[];
   /** The window of the Rising EPSS view. */
@@ -17,7 +18,7 @@ export const filtersSlice = createSlice({
   name: "filters",
   initialState,
   reducers: {
-    feedViewSelected(state, action: PayloadAction<FeedView>) {
+    feedViewSelected(state, action: PayloadAction<FeedTabView>) {
       state.feedView = action.payload;
     },
     severitiesSelected(state, action: PayloadAction<Severity[]>) {

@@ -12,6 +12,7 @@ import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { SkeletonGroup } from "@/components/ui/skeleton";
 import { useCachedItemSummary, useItem } from "@/hooks/items/use-item";
+import { useMarkItemRead } from "@/hooks/stories/use-read-state";
 import { getErrorMessage, isUnknownIdError } from "@/lib/api/errors";
 
 export default function ItemScreen(): ReactElement {
@@ -20,6 +21,7 @@ export default function ItemScreen(): ReactElement {
   const cachedSummary = useCachedItemSummary(id);
   const isMissing = isUnknownIdError(error);
   const summary = isMissing ? undefined : (detail ?? cachedSummary);
+  useMarkItemRead(summary);
 
   function renderPlaceholder(): ReactElement {
     if (isMissing) {

@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
@@ -5,36 +6,33 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { ExploitationBadge } from "@/components/items/exploitation-badge";
 import { FollowedBadge } from "@/components/items/followed-badge";
 import { HighlightedText } from "@/components/items/highlighted-text";
+import { ItemByline } from "@/components/items/item-byline";
 import { KevBadge } from "@/components/items/kev-badge";
 import { ProductLinks } from "@/components/items/product-links";
 import { ScorePanel } from "@/components/items/score-panel";
 import { SeverityBadge } from "@/components/items/severity-badge";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
-import { Monogram } from "@/components/ui/monogram";
+import { Icon } from "@/components/ui/icon";
 import type { SwipeRowChildProps } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useOpenItem } from "@/hooks/items/use-open-item";
+import { useItemCard } from "@/hooks/items/use-item-card";
 import { useFollowedProducts } from "@/hooks/products/use-followed-products";
 import { useNow } from "@/hooks/use-now";
-import type { ItemSummary } from "@/lib/api/types";
-import { formatAge } from "@/lib/format/dates";
-import {
-  describeItem,
-  formatFrameworkLabel,
-  formatSourceLabel,
-  getPublicationDate,
-} from "@/lib/items/item-labels";
+import type { ItemSummary, Story } from "@/lib/api/types";
+import { describeItem, formatFrameworkLabel } from "@/lib/items/item-labels";
 import { getItemDeadline } from "@/lib/items/kev-deadline";
 
 interface ItemCardProps extends Partial<SwipeRowChildProps> {
   item: ItemSummary;
+  /** Makes this the card of the whole story, of which `item` is the lead. */
+  story?: Story | null;
   /** Search words or whole queries to mark in the title. */
   highlightTerms?: readonly string[];
   /** Drawn below a separator. It may hold controls; a press beside them acts as one on the card. */
   footer?: ReactNode;
-  /** Shows a dot and starts the accessible name with "Unread". */
+  /** Replaces the device's read state. True shows a dot and starts the name with "Unread". */
   isUnread?: boolean;
   /** For a list of which every item affects a followed product. */
   isFollowedBadgeHidden?: boolean;
@@ -45,21 +43,29 @@ interface ItemCardProps extends Partial<SwipeRowChildProps> {
 /** At the default text size. Larger text gets more lines, to show as many words. */
 const TITLE_LINE_COUNT = 4;
 
-/** An item as every list shows it. Inside a `SwipeRow`, spread the child props on it. */
+/** An item as every list shows it. The child props of a `SwipeRow` replace its menu. */
 export function ItemCard({
-  item,
+  item: leadItem,
+  story = null,
   highlightTerms = [],
   footer,
-  isUnread = false,
+  isUnread,
   isFollowedBadgeHidden = false,
   onPress,
   ...swipeProps
 }: ItemCardProps): ReactElement {
   const now = useNow();
-  const openItem = useOpenItem();
+  const {
+    shownItem: item,
+    isRead,
+    isBookmarked,
+    openCard,
+    menuProps,
+  } = useItemCard(leadItem, story);
+  const actionProps = { ...menuProps, ...swipeProps };
+  const isDimmed = isUnread === undefined ? isRead : !isUnread;
   const titleLineCount = Math.ceil(TITLE_LINE_COUNT * useUnistyles().rt.fontScale);
-  const handlePress = onPress ?? (() => openItem(item));
-  const sourceLabel = formatSourceLabel(item);
+  const handlePress = onPress ?? openCard;
   const frameworkLabel = formatFrameworkLabel(item);
   const deadline = getItemDeadline(item, now);
   const followedProducts = useFollowedProducts(item.products.map(({ id }) => id));
@@ -70,30 +76,35 @@ export function ItemCard({
     role: "none",
     tabIndex: -1,
     onPress: handlePress,
-    onLongPress: swipeProps.onLongPress,
+    onLongPress: actionProps.onLongPress,
   } as const;
 
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={isUnread ? `Unread, ${description}` : description}
+        aria-label={compact([
+          isUnread && "Unread",
+          description,
+          isBookmarked && "bookmarked",
+          isDimmed && "read",
+        ]).join(", ")}
         onPress={handlePress}
         style={styles.body}
-        {...swipeProps}
+        {...actionProps}
       >
         <View style={styles.texts}>
           <View style={styles.byline}>
             {isUnread && <View style={styles.unreadDot} />}
-            <Monogram name={item.sources[0]?.name ?? ""} size={20} />
-            <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.source}>
-              {sourceLabel}
-            </Text>
-            <Text variant="caption" color="secondaryText" isTabular style={styles.age}>
-              · {formatAge(getPublicationDate(item), now)}
-            </Text>
+            <ItemByline item={item} />
+            {isBookmarked && <Icon name="bookmarked" size={15} color="accent" />}
           </View>
           <View style={styles.title}>
-            <Text variant="subtitle" numberOfLines={titleLineCount}>
+            <Text
+              variant="subtitle"
+              weight={isDimmed ? "medium" : "semibold"}
+              color={isDimmed ? "secondaryText" : "text"}
+              numberOfLines={titleLineCount}
+            >
               <HighlightedText text={item.headline ?? item.title} terms={highlightTerms} />
             </Text>
             {item.titleCveId && (
@@ -142,8 +153,6 @@ const styles = StyleSheet.create((theme) => ({
   texts: { flex: 1, justifyContent: "space-between", gap: 7 },
   byline: { flexDirection: "row", alignItems: "center", gap: 6 },
   unreadDot: { width: 9, height: 9, borderRadius: 5, backgroundColor: theme.colors.accent },
-  source: { flexShrink: 1 },
-  age: { flexShrink: 0, marginLeft: -2 },
   title: { gap: 2 },
   badges: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
   // The margins overlap the padding around the links' 44-point targets.

@@ -8,6 +8,7 @@ import { ItemCves } from "@/components/items/item-cves";
 import { ItemFrameworks } from "@/components/items/item-frameworks";
 import { ItemProducts } from "@/components/items/item-products";
 import { ItemTags } from "@/components/items/item-tags";
+import { CoverageSection } from "@/components/stories/coverage-section";
 import { Banner } from "@/components/ui/banner";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
@@ -41,6 +42,7 @@ export function ItemSections({ item }: ItemSectionsProps): ReactElement {
       {item.products.length > 0 && <ItemProducts item={item} />}
       {item.frameworkMatches.length > 0 && <ItemFrameworks matches={item.frameworkMatches} />}
       {hasDashboard && item.frameworkMatches.length > 0 && <ItemAcknowledgement item={item} />}
+      {item.story && item.story.itemCount > 1 && <CoverageSection item={item} story={item.story} />}
       <ItemTags tagIds={item.tags} />
       <ListSection title={item.sources.length === 1 ? "Source" : "Sources"}>
         {item.sources.map(({ id, name, url }) => (

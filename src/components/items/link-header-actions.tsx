@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
 import { HeaderActions } from "@/components/navigation/header-actions";
-import { useToast } from "@/components/ui/toast";
 import { useBookmarkAction } from "@/hooks/bookmarks/use-bookmark-action";
+import { useOpenLink } from "@/hooks/use-open-link";
+import { useShareLink } from "@/hooks/use-share-link";
 import type { Bookmark } from "@/lib/api/types";
-import { buildShareUrl, type ShareTarget } from "@/lib/share-url";
-import { useServices } from "@/services/services";
+import type { ShareTarget } from "@/lib/share-url";
 
 interface LinkHeaderActionsProps {
   title: string;
@@ -21,9 +21,8 @@ export function LinkHeaderActions({
   shareTarget,
   bookmark,
 }: LinkHeaderActionsProps): ReactElement {
-  const { apiUrl, sharing, openLink } = useServices();
-  const shareUrl = buildShareUrl(apiUrl, shareTarget);
-  const { showErrorToast } = useToast();
+  const shareLink = useShareLink();
+  const openLink = useOpenLink();
   const bookmarkAction = useBookmarkAction(bookmark);
   return (
     <HeaderActions
@@ -33,13 +32,13 @@ export function LinkHeaderActions({
           kind: "icon",
           icon: "share",
           label: "Share",
-          onPress: () => void sharing.shareText(`${title}\n${shareUrl}`).catch(showErrorToast),
+          onPress: () => shareLink(title, shareTarget),
         },
         {
           kind: "icon",
           icon: "openLink",
           label: "Open in browser",
-          onPress: () => void openLink(originalUrl).catch(showErrorToast),
+          onPress: () => openLink(originalUrl),
         },
       ]}
     />

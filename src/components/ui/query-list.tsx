@@ -14,7 +14,10 @@ import { useRefreshControl } from "@/components/ui/use-refresh-control";
 import { useStaleDataBanner } from "@/components/ui/use-stale-data-banner";
 import type { ListQuery } from "@/lib/api/list-query";
 
-interface QueryListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" | "extraData"> {
+interface QueryListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  "getItemType" | "extraData" | "onScroll"
+> {
   query: ListQuery;
   /** Undefined until the first load succeeds. Loaded items stay visible when a refresh fails. */
   items: readonly Item[] | undefined;

@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useNavigation } from "expo-router";
 import { useEffect } from "react";
 
-import { FEED_VIEW_IDS } from "@/constants/feed-views";
+import { FEED_TAB_VIEW_IDS } from "@/constants/feed-views";
 import { filtersSlice } from "@/store/filters-slice";
 import { useAppDispatch } from "@/store/store";
 
@@ -14,7 +14,7 @@ export function useFeedLink(): void {
   const { view } = useLocalSearchParams<LinkParams>();
 
   useEffect(() => {
-    const feedView = FEED_VIEW_IDS.find((id) => id === view);
+    const feedView = FEED_TAB_VIEW_IDS.find((id) => id === view);
     if (!feedView) return;
     dispatch(filtersSlice.actions.feedViewSelected(feedView));
     // Unless the parameter is cleared, opening the same link again changes nothing.

@@ -1,10 +1,12 @@
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
+import { uniqBy } from "es-toolkit";
 
 import { useOfflineItems, useSyncedItems } from "@/hooks/items/use-offline-items";
 import { useStoredFallback } from "@/hooks/use-stored-fallback";
 import type { ListQuery } from "@/lib/api/list-query";
 import { flattenPages, type Page } from "@/lib/api/pagination";
 import type { ItemSummary, OfflineItem } from "@/lib/api/types";
+import { ITEM_ORDER, type ListOrder } from "@/lib/items/list-order";
 import { splitStoredItems } from "@/lib/offline/offline-feed";
 
 export interface ItemList {
@@ -18,6 +20,7 @@ interface ItemListOptions {
   isInList: (item: OfflineItem) => boolean;
   /** The device holds only a few of the list's newest items, which a quick load must not flash. */
   isSparse?: boolean;
+  order?: ListOrder;
 }
 
 /**
@@ -27,17 +30,19 @@ interface ItemListOptions {
  */
 export function useItemList(
   query: UseInfiniteQueryResult<InfiniteData<Page<ItemSummary>>>,
-  { isInList, isSparse = false }: ItemListOptions,
+  { isInList, isSparse = false, order = ITEM_ORDER }: ItemListOptions,
 ): ItemList {
   const { needsStoredData, hasNeededStoredData, getListQuery } = useStoredFallback(query);
   const syncedItems = useSyncedItems();
   const offlineItems = useOfflineItems();
-  const loadedItems = flattenPages(query.data);
+  const pageItems = flattenPages(query.data);
+  // A page that is requested after its snapshot has expired can repeat a story that has moved.
+  const loadedItems = pageItems && uniqBy(pageItems, order.getKey);
 
   // An opened item can be months old, and paging towards its row would not end.
   const storedItems = needsStoredData || !loadedItems ? offlineItems : syncedItems;
   const listItems = isSparse && !hasNeededStoredData ? [] : storedItems.filter(isInList);
-  const { newerItems, olderItems } = splitStoredItems(listItems, loadedItems ?? []);
+  const { newerItems, olderItems } = splitStoredItems(listItems, loadedItems ?? [], order);
   const leadingItems = needsStoredData ? newerItems : [];
   const trailingItems = !loadedItems || query.hasNextPage ? olderItems : [];
   const items = [...leadingItems, ...(loadedItems ?? []), ...trailingItems];

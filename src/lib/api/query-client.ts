@@ -12,6 +12,11 @@ interface QueryClientOptions {
 
 export const STALE_TIME_MS = 30_000;
 
+/** A query that never becomes stale is left out of every automatic refetch. */
+export function getStaleTime(isRefreshPaused: boolean): number {
+  return isRefreshPaused ? Infinity : STALE_TIME_MS;
+}
+
 export function createQueryClient({ onTierLimit }: QueryClientOptions): QueryClient {
   /** A `tier_limit` refusal can mean that the cached tier is out of date. */
   function refreshTier(): void {

@@ -49,13 +49,18 @@ export const queryKeys = {
   sources: ["sources"],
   items: {
     feed: (view: FeedView, severities: Severity[]) => ["items", "feed", view, severities],
+    newestPage: (view: FeedView, severities: Severity[]) => ["items", "newest", view, severities],
     myProductsFeeds: ["items", "feed", "my_products"],
     offline: ["items", "offline"],
     opened: ["items", "opened"],
     summary: (itemId: string) => ["items", "summary", itemId],
     detail: (itemId: string) => ["items", "detail", itemId],
     cves: (itemId: string) => ["items", "cves", itemId],
+    coverage: (itemId: string) => ["items", "coverage", itemId],
   },
+  briefings: { all: ["briefing"], period: (hours: number) => ["briefing", hours] },
+  readHistory: ["readHistory"],
+  feedVisits: { all: ["feedVisit"], view: (view: FeedView) => ["feedVisit", view] },
   cves: {
     detail: (cveId: string) => ["cves", "detail", cveId],
     items: (cveId: string) => ["cves", "items", cveId],

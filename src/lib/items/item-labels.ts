@@ -1,6 +1,9 @@
+import { uniq } from "es-toolkit";
+
 import { getExploitationLabel } from "@/constants/exploitation";
 import { SEVERITY_LABELS } from "@/constants/severities";
 import type { ItemSummary, ProductRef } from "@/lib/api/types";
+import { formatCount } from "@/lib/format/counts";
 import { formatRelativeTime } from "@/lib/format/dates";
 import { formatCvss, formatEpss } from "@/lib/format/scores";
 import { getItemDeadline } from "@/lib/items/kev-deadline";
@@ -14,9 +17,24 @@ function formatFirstAndCount([firstName = "", ...otherNames]: string[]): string 
   return otherNames.length === 0 ? firstName : `${firstName} +${otherNames.length}`;
 }
 
-/** Returns "CERT-EU", or "CERT-EU +2" for a merged item. */
+/** Several feeds of one publisher have one name. */
+export function listSourceNames(item: ItemSummary): string[] {
+  return uniq(item.sources.map(({ name }) => name));
+}
+
+/** Returns "CERT-EU", or "CERT-EU and 2 more". */
 export function formatSourceLabel(item: ItemSummary): string {
-  return formatFirstAndCount(item.sources.map((source) => source.name));
+  const [firstName = "", ...otherNames] = listSourceNames(item);
+  return otherNames.length === 0 ? firstName : `${firstName} and ${otherNames.length} more`;
+}
+
+/** Returns "3 new stories", or "20+ new items". */
+export function formatNewItemCount(
+  count: number,
+  { isCountPartial, isGrouped }: { isCountPartial: boolean; isGrouped: boolean },
+): string {
+  const [singular, plural] = isGrouped ? ["new story", "new stories"] : ["new item", "new items"];
+  return isCountPartial ? `${count}+ ${plural}` : formatCount(count, singular, plural);
 }
 
 /** Returns "HIPAA +1". Null for a KEV listing, because every listing matches the same frameworks. */

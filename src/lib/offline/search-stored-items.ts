@@ -3,7 +3,7 @@ import { subHours } from "date-fns";
 import { isExploitationAtLeast } from "@/constants/exploitation";
 import { SEVERITIES } from "@/constants/severities";
 import type { OfflineItem, Schemas } from "@/lib/api/types";
-import { compareNewestFirst } from "@/lib/offline/offline-feed";
+import { compareNewestFirst } from "@/lib/items/list-order";
 import type { SearchCriteria, SearchFilters } from "@/lib/search/filters";
 import {
   createTermPredicate,

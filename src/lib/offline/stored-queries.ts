@@ -2,7 +2,7 @@ import type { InfiniteData, QueryKey } from "@tanstack/react-query";
 
 import { updatePageItems, type Page } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
-import type { Alert, Schemas } from "@/lib/api/types";
+import type { Alert, Briefing, Schemas } from "@/lib/api/types";
 import type { BookmarkChange } from "@/lib/bookmarks/bookmark-changes";
 import {
   addMissingFields,
@@ -55,6 +55,13 @@ export const STORED_QUERIES: StoredQuery[] = [
     upgradeData: (changes: BookmarkChange[]) =>
       changes.map((change) => ({ ...change, bookmark: upgradeBookmark(change.bookmark) })),
   },
+  {
+    queryKey: queryKeys.briefings.all,
+    upgradeData: (pages: InfiniteData<Briefing>) =>
+      updatePageItems(pages, (items) => items.map((item) => addMissingFields("ItemSummary", item))),
+  },
+  { queryKey: queryKeys.readHistory, upgradeData: (history) => history },
+  { queryKey: queryKeys.feedVisits.all, upgradeData: (visit) => visit },
   { queryKey: queryKeys.sources, upgradeData: createListUpgrader("Source") },
   { queryKey: queryKeys.tags, upgradeData: createListUpgrader("Tag") },
   { queryKey: queryKeys.frameworks, upgradeData: createListUpgrader("Framework") },

@@ -1,7 +1,7 @@
 import { unwrapData, type ApiClient } from "@/lib/api/client";
 import type { OfflineItem } from "@/lib/api/types";
+import { compareNewestFirst } from "@/lib/items/list-order";
 import { syncedItemStorage } from "@/lib/offline/item-storage";
-import { compareNewestFirst } from "@/lib/offline/offline-feed";
 
 interface SyncOptions {
   signal: AbortSignal;

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 
+import { BookmarkList } from "@/components/bookmarks/bookmark-list";
 import { RisingEpssList } from "@/components/epss/rising-epss-list";
 import { FeedList } from "@/components/feed/feed-list";
 import { TabHeader } from "@/components/navigation/tab-header";
-import { FEED_VIEW_IDS, FEED_VIEWS } from "@/constants/feed-views";
+import { FEED_TAB_VIEW_IDS, FEED_TAB_VIEWS } from "@/constants/feed-views";
 import { useFeedLink } from "@/hooks/items/use-feed-link";
 import { filtersSlice } from "@/store/filters-slice";
 import { useAppDispatch, useAppSelector } from "@/store/store";
@@ -14,25 +15,27 @@ export default function FeedScreen(): ReactElement {
   useFeedLink();
   const dispatch = useAppDispatch();
   const feedView = useAppSelector((state) => state.filters.feedView);
-  const menuItems = FEED_VIEW_IDS.map((id) => ({
-    label: FEED_VIEWS[id].title,
-    icon: FEED_VIEWS[id].icon,
+  const menuItems = FEED_TAB_VIEW_IDS.map((id) => ({
+    label: FEED_TAB_VIEWS[id].title,
+    icon: FEED_TAB_VIEWS[id].icon,
     isChecked: id === feedView,
     onPress: () => dispatch(feedViewSelected(id)),
   }));
 
+  function renderList(): ReactElement {
+    if (feedView === "rising_epss") return <RisingEpssList />;
+    if (feedView === "bookmarks") return <BookmarkList />;
+    // The key starts each view at the top of its list.
+    return <FeedList key={feedView} feedView={feedView} />;
+  }
+
   return (
     <>
       <TabHeader
-        title={FEED_VIEWS[feedView].title}
+        title={FEED_TAB_VIEWS[feedView].title}
         actions={[{ kind: "menu", label: "Views", items: menuItems }]}
       />
-      {feedView === "rising_epss" ? (
-        <RisingEpssList />
-      ) : (
-        // The key starts each view at the top of its list.
-        <FeedList key={feedView} feedView={feedView} />
-      )}
+      {renderList()}
     </>
   );
 }

@@ -1,0 +1,47 @@
+import { router, Stack, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { ItemCard } from "@/components/items/item-card";
+import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
+import { StoryHeading } from "@/components/stories/story-heading";
+import { EmptyState } from "@/components/ui/empty-state";
+import { QueryList } from "@/components/ui/query-list";
+import { useCachedItemSummary, useItem } from "@/hooks/items/use-item";
+import { useCoverage } from "@/hooks/stories/use-coverage";
+import { isUnknownIdError } from "@/lib/api/errors";
+import { flattenPages } from "@/lib/api/pagination";
+
+/** Every item in the story of the item `id`, that one first. */
+export default function CoverageScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const cachedSummary = useCachedItemSummary(id);
+  const item = useItem(id).data ?? cachedSummary;
+  const query = useCoverage(id);
+  const otherItems = flattenPages(query.data);
+  const isMissing = isUnknownIdError(query.error);
+  const items = item ? [item, ...(otherItems ?? [])] : otherItems;
+
+  return (
+    <>
+      <Stack.Screen options={{ title: item?.story?.isRecordGroup ? "New flaws" : "Coverage" }} />
+      <QueryList
+        // Until the first page arrives, the list ends with its spinner or its error.
+        query={item && !otherItems && !isMissing ? { ...query, storedRowCount: 1 } : query}
+        items={isMissing ? [] : items}
+        renderItem={(row) => <ItemCard item={row} />}
+        getItemKey={(row) => row.id}
+        header={item?.story && !isMissing && <StoryHeading item={item} story={item.story} />}
+        skeleton={<ItemCardSkeleton />}
+        emptyState={
+          <EmptyState
+            icon="document"
+            tone="neutral"
+            title="This story isn't available"
+            message="It may have been merged into another story, or the link is incomplete."
+            action={{ label: "Go to the feed", onPress: () => router.dismissTo("/feed") }}
+          />
+        }
+      />
+    </>
+  );
+}

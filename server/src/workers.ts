@@ -7,12 +7,14 @@ import { itemWorkers } from "./features/items/workers.ts";
 import { orgWorkers } from "./features/orgs/workers.ts";
 import { ruleWorkers } from "./features/rules/workers.ts";
 import { searchWorkers } from "./features/search/workers.ts";
+import { storyWorkers } from "./features/stories/workers.ts";
 import type { Worker } from "./jobs/worker.ts";
 
 export const workers: Worker[] = [
   ...authWorkers,
   ...followWorkers,
   ...itemWorkers,
+  ...storyWorkers,
   ...searchWorkers,
   ...ruleWorkers,
   ...alertWorkers,

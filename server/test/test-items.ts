@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 
 import { upsertRows } from "../src/db/bulk-rows.ts";
 import { getOnlyRow } from "../src/db/database.ts";
-import { matchItemsJob } from "../src/features/alerts/jobs.ts";
 import { refreshStories } from "../src/features/items/cards/refresh-stories.ts";
 import type { Entry } from "../src/features/items/entry.ts";
 import { indexItems } from "../src/features/items/index-items.ts";
@@ -10,6 +9,7 @@ import type { ItemChange } from "../src/features/items/item-change.ts";
 import { withItemWriteLock } from "../src/features/items/item-lock.ts";
 import { storeEntries } from "../src/features/items/store-entries.ts";
 import { itemCves, items } from "../src/features/items/tables.ts";
+import { assignStoriesJob } from "../src/features/stories/jobs.ts";
 import type { TestServer } from "./test-server.ts";
 
 /** Inserts an item row as given, without the pipeline's merging, classification or matching. */
@@ -78,9 +78,9 @@ export function listStoredItems({ context }: TestServer) {
   return context.db.select().from(items).orderBy(items.title);
 }
 
-/** Removes the queued match jobs and returns the changes that they carry. */
+/** Removes the queued assignment jobs and returns the changes that they carry for matching. */
 export async function takeItemChanges({ context }: TestServer) {
-  const jobs = await context.jobQueue.fetch<{ changes: ItemChange[] }>(matchItemsJob.name, {
+  const jobs = await context.jobQueue.fetch<{ changes: ItemChange[] }>(assignStoriesJob.name, {
     batchSize: 100,
   });
   return jobs.flatMap((job) => job.data.changes);

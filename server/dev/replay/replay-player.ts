@@ -5,11 +5,12 @@ import type { Context } from "../../src/context.ts";
 import { getOnlyRow } from "../../src/db/database.ts";
 import { matchItemsJob } from "../../src/features/alerts/jobs.ts";
 import { enqueueDuePollsJob, pollSourceJob } from "../../src/features/ingestion/jobs.ts";
+import { assignStoriesJob } from "../../src/features/stories/jobs.ts";
 import type { ReplayClock } from "./replay-clock.ts";
 
 const CHECK_INTERVAL_MS = 100;
 
-const AWAITED_JOB_NAMES = [enqueueDuePollsJob, pollSourceJob, matchItemsJob].map(
+const AWAITED_JOB_NAMES = [enqueueDuePollsJob, pollSourceJob, assignStoriesJob, matchItemsJob].map(
   ({ name }) => name,
 );
 

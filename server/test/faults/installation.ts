@@ -99,7 +99,7 @@ export async function createInstallation(
       selectValues(`
         select exists (select from alerts) and not exists (
           select from pgboss.job
-          where name in ('match-items', 'create-alerts', 'deliver-pushes') and state < 'completed'
+          where name in ('assign-stories', 'match-items', 'create-alerts', 'deliver-pushes') and state < 'completed'
         )`),
     ).toEqual([true]);
     return {

@@ -4,13 +4,13 @@ import { describe, expect, it } from "vitest";
 import { createSubscriber, publishEntries, setUpAlertServer } from "../../../test/test-alerts.ts";
 import { storeTestEntries, takeItemChanges } from "../../../test/test-items.ts";
 import type { Severity } from "../../lib/severity.ts";
+import { assignStoriesJob } from "../stories/jobs.ts";
 import { createAlerts } from "./create-alerts.ts";
 import { deliverPushes } from "./deliver-pushes.ts";
 import {
   type AlertRequest,
   createAlertsJob,
   deliverPushesJob,
-  matchItemsJob,
   PRIORITIES,
   type PushRequest,
 } from "./jobs.ts";
@@ -145,7 +145,7 @@ describe("a burst", () => {
     await storeTestEntries(server, buildEntries(21, "high"));
     await storeTestEntries(server, buildEntries(1, "low"));
 
-    const [job] = await server.context.jobQueue.fetch<{ changes: [] }>(matchItemsJob.name);
+    const [job] = await server.context.jobQueue.fetch<{ changes: [] }>(assignStoriesJob.name);
     expect(job!.data.changes).toHaveLength(1);
   });
 

@@ -10,23 +10,16 @@ import {
   publishEntries,
   setUpAlertServer,
 } from "../../../test/test-alerts.ts";
-import { storeTestEntries } from "../../../test/test-items.ts";
+import { storeTestEntries, takeItemChanges } from "../../../test/test-items.ts";
 import { epssScores } from "../epss/tables.ts";
-import type { ItemChange } from "../items/item-change.ts";
 import { getActiveRuleMatcher } from "../rules/active-rules.ts";
 import type { RuleChanges } from "../rules/schemas.ts";
-import { matchItemsJob } from "./jobs.ts";
 import { matchItems } from "./match-items.ts";
 
 const { server, pushGateway } = setUpAlertServer();
 
 const CVE_ID = "CVE-2027-1001";
 const STORY = { externalId: "story", title: "OpenSSL advisory", cveIds: [CVE_ID] };
-
-async function fetchChanges() {
-  const [job] = await server.context.jobQueue.fetch<{ changes: ItemChange[] }>(matchItemsJob.name);
-  return job!.data.changes;
-}
 
 describe("a new item", () => {
   it("reaches the inbox and the gateway of a user whose keyword it contains", async () => {
@@ -180,7 +173,7 @@ describe("workers", () => {
   it("create one alert and one push when they race on the same job", async () => {
     const user = await createSubscriber(server);
     await storeTestEntries(server, [STORY]);
-    const changes = await fetchChanges();
+    const changes = await takeItemChanges(server);
     await Promise.all(range(4).map(() => matchItems(server.context, changes)));
     await server.runJobs();
 
@@ -193,7 +186,9 @@ describe("workers", () => {
     await storeTestEntries(server, [STORY]);
     vi.spyOn(server.context.jobQueue, "insert").mockRejectedValueOnce(new Error("Queue is down"));
 
-    await expect(matchItems(server.context, await fetchChanges())).rejects.toThrow("Queue is down");
+    await expect(matchItems(server.context, await takeItemChanges(server))).rejects.toThrow(
+      "Queue is down",
+    );
     expect(await listInbox(user)).toEqual([]);
   });
 

@@ -12,6 +12,10 @@ export function isBurst(changes: ItemChange[]): boolean {
   return changes.length > MAX_IMMEDIATE_CHANGE_COUNT;
 }
 
+export function getBatchPriority(changes: ItemChange[]): Priority {
+  return isBurst(changes) ? PRIORITIES.otherBurst : PRIORITIES.immediate;
+}
+
 export const matchItemsJob = defineJob<{ changes: ItemChange[] }>({ name: "match-items" });
 
 export interface AlertRequest {

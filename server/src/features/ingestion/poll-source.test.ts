@@ -5,9 +5,9 @@ import { beforeEach, describe, expect, it } from "vitest";
 
 import { setUpLoopbackHost } from "../../../test/loopback-host.ts";
 import { buildRss, buildRssItem } from "../../../test/test-feeds.ts";
+import { takeItemChanges } from "../../../test/test-items.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
 import { buildSource } from "../../../test/test-sources.ts";
-import { matchItemsJob } from "../alerts/jobs.ts";
 import { items } from "../items/tables.ts";
 import { sources } from "../sources/tables.ts";
 import { pollSource } from "./poll-source.ts";
@@ -91,10 +91,10 @@ describe("a successful poll", () => {
 
   it("enqueues matching only after the first import", async () => {
     await pollItems(buildRssItem());
-    expect(await server.context.jobQueue.fetch(matchItemsJob.name)).toHaveLength(0);
+    expect(await takeItemChanges(server)).toHaveLength(0);
 
     await pollItems(buildRssItem({ guid: "2", title: "Another story" }));
-    expect(await server.context.jobQueue.fetch(matchItemsJob.name)).toHaveLength(1);
+    expect(await takeItemChanges(server)).toHaveLength(1);
   });
 
   it("keeps the summary when only a later revision is listed", async () => {

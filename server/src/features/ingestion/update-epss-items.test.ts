@@ -1,9 +1,8 @@
 import { expect, test } from "vitest";
 
 import { setUpEpssHost } from "../../../test/epss-host.ts";
-import { insertItem } from "../../../test/test-items.ts";
+import { insertItem, takeItemChanges } from "../../../test/test-items.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
-import { matchItemsJob } from "../alerts/jobs.ts";
 import { cves } from "../cves/tables.ts";
 import { type EpssItemUpdate, updateEpssItemsJob } from "../epss/jobs.ts";
 import { withItemWriteLock } from "../items/item-lock.ts";
@@ -29,7 +28,6 @@ async function importDay(file: Parameters<typeof host.importDay>, runCount = 1) 
 }
 
 const listItems = () => server.context.db.select().from(items);
-const fetchMatchJobs = () => server.context.jobQueue.fetch(matchItemsJob.name);
 
 test("an increase of exactly 20 points gets an item, and a smaller one does not", async () => {
   await importDay(["2027-01-09", { [CVE]: 0.1, [OTHER_CVE]: 0.1 }]);
@@ -92,7 +90,7 @@ test("a changed score sends its item to the rule matcher", async () => {
   await insertItem(server, { cveIds: [CVE] });
   await importDay(["2027-01-09", { [CVE]: 0.05 }]);
   await importDay(["2027-01-10", { [CVE]: 0.15 }]);
-  expect(await fetchMatchJobs()).toHaveLength(1);
+  expect(await takeItemChanges(server)).toHaveLength(1);
 });
 
 test("the first import and a model change update items without matching rules", async () => {
@@ -100,7 +98,7 @@ test("the first import and a model change update items without matching rules", 
   await importDay(["2027-01-09", { [CVE]: 0.05 }, "v4"]);
   await importDay(["2027-01-10", { [CVE]: 0.9 }, "v5"]);
   expect(await listItems()).toMatchObject([{ epss: 0.9 }]);
-  expect(await fetchMatchJobs()).toEqual([]);
+  expect(await takeItemChanges(server)).toEqual([]);
 });
 
 test("a write that applies a new model's score before the job does matches no rule", async () => {
@@ -111,5 +109,5 @@ test("a write that applies a new model's score before the job does matches no ru
     refreshItems(server.context, tx, [item.id], { shouldAlert: true }),
   );
   expect(await listItems()).toMatchObject([{ epss: 0.9 }]);
-  expect(await fetchMatchJobs()).toEqual([]);
+  expect(await takeItemChanges(server)).toEqual([]);
 });

@@ -4,6 +4,11 @@ import type { Context } from "../../context.ts";
 import { ADVISORY_LOCK_KEYS } from "../../db/advisory-locks.ts";
 import type { Transaction } from "../../db/database.ts";
 
+/** Takes the lock of `withItemWriteLock` for the rest of `tx`. */
+export async function lockItemWrites(tx: Transaction): Promise<void> {
+  await tx.execute(sql`select pg_advisory_xact_lock(${ADVISORY_LOCK_KEYS.itemWrites})`);
+}
+
 /**
  * Runs `write` in a transaction that excludes every other write to items, CVEs and EPSS scores.
  * Without it two sources could duplicate a URL, or an item could miss a score that commits beside
@@ -14,7 +19,7 @@ export function withItemWriteLock<Result>(
   write: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return context.db.transaction(async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock(${ADVISORY_LOCK_KEYS.itemWrites})`);
+    await lockItemWrites(tx);
     return write(tx);
   });
 }

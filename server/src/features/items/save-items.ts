@@ -7,8 +7,9 @@ import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
 import type { Transaction } from "../../db/database.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { mapInSlices } from "../../lib/map-in-slices.ts";
-import { isBurst, matchItemsJob, PRIORITIES } from "../alerts/jobs.ts";
+import { getBatchPriority, PRIORITIES } from "../alerts/jobs.ts";
 import { isRescoringItems } from "../epss/imported-days.ts";
+import { assignStoriesJob } from "../stories/jobs.ts";
 import { refreshStories } from "./cards/refresh-stories.ts";
 import { type CveFacts, loadCveFacts } from "./cve-facts.ts";
 import { type DerivedFields, deriveItem } from "./derive-item.ts";
@@ -17,8 +18,10 @@ import { splitIntoBatches } from "./item-batches.ts";
 import { type ItemChange, MATCH_FIELD_NAMES } from "./item-change.ts";
 import { itemCves, type ItemRow, items } from "./tables.ts";
 
-/** A change to an item that was fetched longer ago than this alerts no one. */
-const CHANGE_ALERT_WINDOW_HOURS = 30 * 24;
+/** A change to an item that was fetched longer ago than this alerts no one and keeps its story. */
+const CHANGE_WINDOW_HOURS = 30 * 24;
+
+const STORY_INPUT_NAMES = ["title", "summary", "cveIds", "products", "isHidden"] as const;
 
 export interface AlertOptions {
   /** False for a source's first import and for reclassification. */
@@ -52,21 +55,39 @@ function ignoreEpssChange({ previous, current }: ItemWrite): ItemWrite {
   return { previous: previous && { ...previous, epss: current.epss }, current };
 }
 
-async function enqueueMatching(
+async function listAlertingChanges(tx: Transaction, writes: ItemWrite[]): Promise<ItemChange[]> {
+  // A new EPSS model alerts no one, even where another write is the first to apply its scores.
+  const comparableWrites = (await isRescoringItems(tx)) ? writes.map(ignoreEpssChange) : writes;
+  return comparableWrites
+    .map(toItemChange)
+    .filter(({ previous, current }) => !isEqual(previous, current));
+}
+
+/** An item of the last hour counts too: its first job may still be queued behind this one. */
+function needsAssignment({ previous, current }: ItemWrite, now: Date): boolean {
+  if (previous === null || current.fetchedAt >= subHours(now, 1)) return true;
+  return STORY_INPUT_NAMES.some((name) => !isEqual(previous[name], current[name]));
+}
+
+async function enqueueAssignment(
   context: Context,
   tx: Transaction,
   writes: ItemWrite[],
+  { shouldAlert }: AlertOptions,
 ): Promise<void> {
-  const windowStart = subHours(context.clock.now(), CHANGE_ALERT_WINDOW_HOURS);
-  // A new EPSS model alerts no one, even where another write is the first to apply its scores.
-  const comparableWrites = (await isRescoringItems(tx)) ? writes.map(ignoreEpssChange) : writes;
-  const changes = comparableWrites
-    .filter(({ current }) => !current.isHidden && current.fetchedAt >= windowStart)
-    .map(toItemChange)
-    .filter(({ previous, current }) => !isEqual(previous, current));
-  if (changes.length === 0) return;
-  const priority = isBurst(changes) ? PRIORITIES.otherBurst : PRIORITIES.immediate;
-  await enqueueJobs(context.jobQueue, tx, matchItemsJob, [{ data: { changes }, priority }]);
+  const now = context.clock.now();
+  const windowStart = subHours(now, CHANGE_WINDOW_HOURS);
+  const recentWrites = writes.filter(
+    ({ current }) => !current.isHidden && current.fetchedAt >= windowStart,
+  );
+  const itemIds = recentWrites
+    .filter((write) => needsAssignment(write, now))
+    .map(({ current }) => current.id);
+  const changes = shouldAlert ? await listAlertingChanges(tx, recentWrites) : [];
+  if (itemIds.length === 0 && changes.length === 0) return;
+  const priority = changes.length > 0 ? getBatchPriority(changes) : PRIORITIES.otherBurst;
+  const request = { data: { itemIds, changes }, priority };
+  await enqueueJobs(context.jobQueue, tx, assignStoriesJob, [request]);
 }
 
 async function updateCveLinks(tx: Transaction, writes: ItemWrite[]): Promise<void> {
@@ -101,12 +122,12 @@ export async function deriveItemWrites(
   return writes.filter(({ previous, current }) => !isEqual(previous, current));
 }
 
-/** Stores items and enqueues them for rule matching. Call it inside `withItemWriteLock`. */
+/** Stores items and enqueues them for stories and rules. Call it inside `withItemWriteLock`. */
 export async function writeItems(
   context: Context,
   tx: Transaction,
   writes: ItemWrite[],
-  { shouldAlert }: AlertOptions,
+  options: AlertOptions,
 ): Promise<void> {
   const rows = writes.map((write) => write.current);
   await upsertRows(tx, items, ["id"], rows);
@@ -119,7 +140,7 @@ export async function writeItems(
     tx,
     rows.map((row) => row.storyId),
   );
-  if (shouldAlert) await enqueueMatching(context, tx, writes);
+  await enqueueAssignment(context, tx, writes, options);
 }
 
 /** Derives and writes any number of drafts. Call it inside `withItemWriteLock`. */

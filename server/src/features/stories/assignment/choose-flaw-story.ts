@@ -1,0 +1,34 @@
+import { hash } from "node:crypto";
+
+import { toUtcDate } from "../../../lib/utc-date.ts";
+import { isArticle, type StoryItem } from "./story-item.ts";
+
+/** Equal keys give equal UUIDs (version 8), so no table has to remember them. */
+function buildStoryId(key: string): string {
+  return hash("sha256", key).replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, "$1-$2-8$3-8$4-$5");
+}
+
+/** An article about several CVEs covers only those of its first product, so it joins no two. */
+function findCoveringArticle(items: StoryItem[]): StoryItem | undefined {
+  const articles = items.filter(isArticle);
+  const productIds = items.filter((item) => !isArticle(item)).map(({ productId }) => productId);
+  return (
+    articles.find(({ subjectCveIds }) => subjectCveIds.length === 1) ??
+    articles.find(({ productId }) => productIds.includes(productId))
+  );
+}
+
+/**
+ * The story of a CVE's records, KEV listing and EPSS increases. `items` are all the items about
+ * `cveId`, oldest first.
+ */
+export function chooseFlawStory(cveId: string, items: StoryItem[]): string {
+  const article = findCoveringArticle(items);
+  if (article !== undefined) return article.storyId;
+
+  const record = items.find(({ role, productId }) => role === "record" && productId !== null);
+  if (record === undefined || items.some(({ role }) => role === "event")) {
+    return buildStoryId(cveId);
+  }
+  return buildStoryId(`${record.productId} ${toUtcDate(record.publishedAt)}`);
+}

@@ -1,0 +1,91 @@
+import { hoursToMilliseconds } from "date-fns/hoursToMilliseconds";
+import { intersection, maxBy, mean, sumBy, uniq } from "es-toolkit";
+
+import {
+  type IndexedArticle,
+  listStoryArticles,
+  type StoryDocument,
+  type StoryIndex,
+} from "./story-index.ts";
+
+const MIN_SIMILARITY = 0.22;
+const MAX_GAP_MS = hoursToMilliseconds(120);
+const SAME_SOURCE_FACTOR = 0.6;
+
+/** These three bound the work for one article. */
+const MAX_POSTING_COUNT = 200;
+const MAX_CANDIDATE_COUNT = 5;
+const MAX_COMPARED_ARTICLE_COUNT = 10;
+
+/** A document with its TF-IDF vector of length 1. */
+interface WeightedDocument extends StoryDocument {
+  vector: Map<string, number>;
+}
+
+function getInverseFrequency(index: StoryIndex, term: string): number {
+  const articleCount = index.articlesByTerm.get(term)?.size ?? 0;
+  return Math.log((index.articlesById.size + 100) / (articleCount + 1));
+}
+
+function weighDocument(index: StoryIndex, document: StoryDocument): WeightedDocument {
+  const weights = document.terms.map(([term, weight]) => ({
+    term,
+    weight: weight * getInverseFrequency(index, term),
+  }));
+  const norm = Math.sqrt(sumBy(weights, ({ weight }) => weight ** 2));
+  return { ...document, vector: new Map(weights.map(({ term, weight }) => [term, weight / norm])) };
+}
+
+function weighStory(index: StoryIndex, storyId: string): WeightedDocument[] {
+  return listStoryArticles(index, storyId)
+    .map(({ document }) => document)
+    .toSorted((first, second) => first.publishedAtMs - second.publishedAtMs)
+    .slice(0, MAX_COMPARED_ARTICLE_COUNT)
+    .map((document) => weighDocument(index, document));
+}
+
+function isAboutOtherCves(first: StoryDocument, second: StoryDocument): boolean {
+  if (first.subjectCveIds.length === 0 || second.subjectCveIds.length === 0) return false;
+  return intersection(first.subjectCveIds, second.subjectCveIds).length === 0;
+}
+
+function compareDocuments(first: WeightedDocument, second: WeightedDocument): number {
+  if (isAboutOtherCves(first, second)) return 0;
+  let cosine = 0;
+  for (const [term, weight] of first.vector) cosine += weight * (second.vector.get(term) ?? 0);
+  return first.sourceId === second.sourceId ? cosine * SAME_SOURCE_FACTOR : cosine;
+}
+
+/** The mean over all pairs, so that one article that resembles two stories cannot chain them. */
+function compareStories(firsts: WeightedDocument[], seconds: WeightedDocument[]): number {
+  return mean(firsts.flatMap((first) => seconds.map((second) => compareDocuments(first, second))));
+}
+
+/** The other stories whose articles share the most rare terms with `article`, near its time. */
+function listCandidateStoryIds(index: StoryIndex, article: IndexedArticle): string[] {
+  const { publishedAtMs, terms } = article.document;
+  const overlaps = new Map<IndexedArticle, number>();
+  for (const [term, weight] of terms) {
+    const others = index.articlesByTerm.get(term) ?? new Set();
+    if (others.size > MAX_POSTING_COUNT) continue;
+    const overlap = weight * getInverseFrequency(index, term) ** 2;
+    for (const other of others) {
+      if (other.storyId === article.storyId) continue;
+      if (Math.abs(other.document.publishedAtMs - publishedAtMs) > MAX_GAP_MS) continue;
+      overlaps.set(other, (overlaps.get(other) ?? 0) + overlap);
+    }
+  }
+  const ranking = [...overlaps].toSorted(([, first], [, second]) => second - first);
+  return uniq(ranking.map(([other]) => other.storyId)).slice(0, MAX_CANDIDATE_COUNT);
+}
+
+/** The story that is about the same event as the story of `article`, judged by their text. */
+export function findSimilarStory(index: StoryIndex, article: IndexedArticle): string | undefined {
+  const ownDocuments = weighStory(index, article.storyId);
+  const candidates = listCandidateStoryIds(index, article).map((storyId) => ({
+    storyId,
+    similarity: compareStories(ownDocuments, weighStory(index, storyId)),
+  }));
+  const matches = candidates.filter(({ similarity }) => similarity >= MIN_SIMILARITY);
+  return maxBy(matches, ({ similarity }) => similarity)?.storyId;
+}

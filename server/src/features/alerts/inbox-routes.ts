@@ -3,33 +3,40 @@ import { z } from "zod";
 import { createPageSchema, pageQuerySchema } from "../../http/pagination.ts";
 import { idParamsSchema } from "../../http/request-schemas.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
-import {
-  alertSchema,
-  countUnreadAlerts,
-  listAlerts,
-  markAlertsRead,
-  MAX_UNREAD_COUNT,
-  setAlertRead,
-} from "./inbox.ts";
+import { alertSchema, inboxEntrySchema } from "./inbox-schemas.ts";
+import { markAlertsRead, markAlertUnread, updateStoryAlerts } from "./inbox-state.ts";
+import { getAlertPosition, getInboxEntry, listEarlierAlerts, listInboxEntries } from "./inbox.ts";
+import { countUnreadAlerts, MAX_UNREAD_COUNT } from "./unread-count.ts";
 
 const listAlertsRoute = defineRoute({
   method: "get",
   path: "/alerts",
   operationId: "listAlerts",
-  summary: "List the user's alerts, newest first",
+  summary: "List the newest alert of each story, newest first",
   query: pageQuerySchema.extend({
-    unread: z.enum(["true", "false"]).optional().describe("`true` lists only unread alerts."),
+    unread: z.enum(["true", "false"]).optional().describe("`true` lists only unread stories."),
   }),
-  response: createPageSchema(alertSchema),
+  response: createPageSchema(inboxEntrySchema),
   handle: ({ context, user, query }) =>
-    listAlerts(context, user.id, { ...query, unread: query.unread === "true" }),
+    listInboxEntries(context, { userId: user.id, isUnreadOnly: query.unread === "true" }, query),
+});
+
+const listEarlierAlertsRoute = defineRoute({
+  method: "get",
+  path: "/alerts/{id}/earlier",
+  operationId: "listEarlierAlerts",
+  summary: "List the alerts of an alert's story that are older than it, newest first",
+  params: idParamsSchema,
+  query: pageQuerySchema,
+  response: createPageSchema(alertSchema),
+  handle: ({ context, user, params, query }) => listEarlierAlerts(context, user.id, params.id, query),
 });
 
 const getUnreadCountRoute = defineRoute({
   method: "get",
   path: "/alerts/unread-count",
   operationId: "getUnreadAlertCount",
-  summary: `Count the user's unread alerts, up to ${MAX_UNREAD_COUNT}`,
+  summary: `Count the stories that have an unread alert, up to ${MAX_UNREAD_COUNT}`,
   response: z.object({ count: z.int() }),
   async handle({ context, user }) {
     const unreadCounts = await countUnreadAlerts(context.db, [user.id]);
@@ -41,7 +48,7 @@ const markAlertsReadRoute = defineRoute({
   method: "post",
   path: "/alerts/read-all",
   operationId: "markAlertsRead",
-  summary: "Mark all of the user's alerts as read, or all for one item",
+  summary: "Mark all of the user's alerts as read, or all of one item's story",
   query: z.object({
     itemId: z.uuid().optional(),
     newestAlertId: z.uuid().optional().describe("Alerts created after this one stay unread."),
@@ -53,16 +60,35 @@ const updateAlertRoute = defineRoute({
   method: "patch",
   path: "/alerts/{id}",
   operationId: "updateAlert",
-  summary: "Mark an alert as read or unread",
+  summary: "Mark an alert as unread, or it and its story's earlier alerts as read",
   params: idParamsSchema,
   body: z.object({ read: z.boolean() }),
-  response: alertSchema,
-  handle: ({ context, user, params, body }) => setAlertRead(context, user.id, params.id, body.read),
+  response: inboxEntrySchema,
+  async handle({ context, user, params, body }) {
+    const alert = await getAlertPosition(context.db, user.id, params.id);
+    if (body.read) await updateStoryAlerts(context.db, user.id, alert, { read: true });
+    else await markAlertUnread(context.db, alert.id);
+    return getInboxEntry(context, user.id, alert.storyId);
+  },
+});
+
+const deleteAlertRoute = defineRoute({
+  method: "delete",
+  path: "/alerts/{id}",
+  operationId: "deleteAlert",
+  summary: "Remove an alert and its story's earlier alerts from the inbox",
+  params: idParamsSchema,
+  async handle({ context, user, params }) {
+    const alert = await getAlertPosition(context.db, user.id, params.id);
+    await updateStoryAlerts(context.db, user.id, alert, { read: true, isDeleted: true });
+  },
 });
 
 export const inboxRoutes: Route[] = [
   listAlertsRoute,
   getUnreadCountRoute,
   markAlertsReadRoute,
+  listEarlierAlertsRoute,
   updateAlertRoute,
+  deleteAlertRoute,
 ];

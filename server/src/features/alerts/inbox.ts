@@ -1,7 +1,9 @@
-import { and, desc, eq, getTableColumns, lte, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, not, sql } from "drizzle-orm";
+import { groupBy, uniq } from "es-toolkit";
 import { z } from "zod";
 
 import type { Context } from "../../context.ts";
+import { equalsAny } from "../../db/bulk-rows.ts";
 import type { Executor } from "../../db/database.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import {
@@ -11,119 +13,142 @@ import {
   type PageQuery,
   timeKeySchema,
 } from "../../http/pagination.ts";
-import { itemSummaryColumns, itemSummarySchema, toItemSummary } from "../items/item-summary.ts";
+import { timestampSchema } from "../../http/request-schemas.ts";
 import { items } from "../items/tables.ts";
-import { deliverySchema, listDeliveries } from "./delivery-state.ts";
+import { buildInboxEntries, loadAlerts } from "./inbox-entries.ts";
+import type { Alert, InboxEntry } from "./inbox-schemas.ts";
+import { listStoryAlerts, type StoryAlert } from "./story-alerts.ts";
 import { alerts } from "./tables.ts";
 
-/** The app shows it as "99+". */
-export const MAX_UNREAD_COUNT = 100;
+/** The previous page's last position, then the time of the first page's newest alert. */
+const inboxCursorSchema = z.tuple([timestampSchema, z.uuid(), timestampSchema]);
 
-export const alertSchema = z
-  .object({
-    id: z.string(),
-    ruleId: z.string().nullable().describe("Null once the rule is deleted."),
-    ruleName: z.string().describe("The rule's name when it fired."),
-    orgTeamId: z.string().nullable().describe("Set for an alert that was routed to a team."),
-    itemId: z.string(),
-    item: itemSummarySchema,
-    matchReason: z.string(),
-    isProductMatch: z.boolean().describe("`matchReason` names a chosen or followed product."),
-    read: z.boolean(),
-    createdAt: z.date(),
-    deliveries: z.array(deliverySchema),
-  })
-  .meta({ id: "Alert" });
+type AlertPosition = Pick<StoryAlert, "id" | "createdAt" | "storyId">;
 
-type Alert = z.infer<typeof alertSchema>;
+interface InboxScope {
+  userId: string;
+  isUnreadOnly: boolean;
+}
 
-async function selectAlerts(
-  context: Context,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<Alert[]> {
-  const rows = await context.db
-    .select({ ...getTableColumns(alerts), item: itemSummaryColumns })
+/** Lists the alerts after `lastKey`, newest first, without those of `skippedStoryIds`. */
+function listPositions(
+  executor: Executor,
+  { userId, isUnreadOnly }: InboxScope,
+  options: { lastKey: [Date, string] | null; skippedStoryIds: string[]; limit: number },
+): Promise<AlertPosition[]> {
+  const { lastKey, skippedStoryIds, limit } = options;
+  return executor
+    .select({ id: alerts.id, createdAt: alerts.createdAt, storyId: items.storyId })
     .from(alerts)
     .innerJoin(items, eq(items.id, alerts.itemId))
-    .where(condition)
+    .where(
+      and(
+        eq(alerts.userId, userId),
+        eq(alerts.isDeleted, false),
+        isUnreadOnly ? eq(alerts.read, false) : undefined,
+        lastKey
+          ? sql`(${alerts.createdAt}, ${alerts.id}) < (${lastKey[0]}, ${lastKey[1]})`
+          : undefined,
+        not(equalsAny(items.storyId, skippedStoryIds)),
+      ),
+    )
     .orderBy(desc(alerts.createdAt), desc(alerts.id))
     .limit(limit);
-  const alertIds = rows.map(({ id }) => id);
-  const deliveries = await listDeliveries(context.db, alertIds);
-  return rows.map((row) => ({
-    ...row,
-    item: toItemSummary(context, row.item),
-    deliveries: deliveries.filter(({ alertId }) => alertId === row.id),
-  }));
 }
 
-export async function listAlerts(
+/**
+ * Lists one entry for each story, by the time of its newest alert. Later pages ignore alerts that
+ * fired after the first, so that a story keeps its position.
+ */
+export async function listInboxEntries(
+  context: Context,
+  scope: InboxScope,
+  { cursor, limit }: PageQuery,
+): Promise<Page<InboxEntry>> {
+  const cursorKey = decodeCursor(cursor, inboxCursorSchema);
+  const stories: { position: AlertPosition; storyAlerts: StoryAlert[] }[] = [];
+  const skippedStoryIds: string[] = [];
+  let lastKey: [Date, string] | null = cursorKey && [cursorKey[0], cursorKey[1]];
+  let snapshotTime = cursorKey?.[2];
+
+  // An escalation overwrites an alert's time, so it counts: an earlier page may have shown it.
+  function isInSnapshot({ createdAt, escalation }: StoryAlert): boolean {
+    return snapshotTime === undefined || createdAt <= snapshotTime || escalation !== null;
+  }
+
+  while (stories.length <= limit) {
+    const options = { lastKey, skippedStoryIds, limit: limit + 1 };
+    const positions = await listPositions(context.db, scope, options);
+    const lastPosition = positions.at(-1);
+    if (lastPosition === undefined) break;
+    snapshotTime ??= positions[0]?.createdAt;
+
+    const storyIds = uniq(positions.map(({ storyId }) => storyId));
+    const batchAlerts = await listStoryAlerts(context.db, scope.userId, storyIds);
+    const alertsByStoryId = groupBy(batchAlerts.filter(isInSnapshot), ({ storyId }) => storyId);
+    for (const position of positions) {
+      const storyAlerts = alertsByStoryId[position.storyId] ?? [];
+      const newestAlert = storyAlerts.find(({ read }) => !scope.isUnreadOnly || !read);
+      if (newestAlert?.id === position.id) stories.push({ position, storyAlerts });
+    }
+    if (positions.length <= limit) break;
+    skippedStoryIds.push(...storyIds);
+    lastKey = [lastPosition.createdAt, lastPosition.id];
+  }
+
+  const page = buildPage(stories, limit, ({ position }) => [
+    position.createdAt,
+    position.id,
+    snapshotTime,
+  ]);
+  const pageStories = page.items.map(({ storyAlerts }) => storyAlerts);
+  return { ...page, items: await buildInboxEntries(context, pageStories) };
+}
+
+/** Throws a 404 error unless the alert is the user's. */
+export async function getAlertPosition(
+  executor: Executor,
+  userId: string,
+  alertId: string,
+): Promise<AlertPosition> {
+  const [position] = await executor
+    .select({ id: alerts.id, createdAt: alerts.createdAt, storyId: items.storyId })
+    .from(alerts)
+    .innerJoin(items, eq(items.id, alerts.itemId))
+    .where(and(eq(alerts.id, alertId), eq(alerts.userId, userId)));
+  if (position === undefined) throw createNotFoundError("alert");
+  return position;
+}
+
+export async function getInboxEntry(
   context: Context,
   userId: string,
-  { cursor, limit, unread }: PageQuery & { unread: boolean },
-): Promise<Page<Alert>> {
-  const lastKey = decodeCursor(cursor, timeKeySchema);
-  const condition = and(
-    eq(alerts.userId, userId),
-    unread ? eq(alerts.read, false) : undefined,
-    lastKey ? sql`(${alerts.createdAt}, ${alerts.id}) < (${lastKey[0]}, ${lastKey[1]})` : undefined,
-  );
-  const rows = await selectAlerts(context, condition, limit + 1);
-  return buildPage(rows, limit, (alert) => [alert.createdAt, alert.id]);
+  storyId: string,
+): Promise<InboxEntry> {
+  const storyAlerts = await listStoryAlerts(context.db, userId, [storyId]);
+  const [entry] = await buildInboxEntries(context, [storyAlerts]);
+  if (entry === undefined) throw createNotFoundError("alert");
+  return entry;
 }
 
-export async function setAlertRead(
+/** Lists the alerts of the same story that are older than the alert `alertId`, newest first. */
+export async function listEarlierAlerts(
   context: Context,
   userId: string,
   alertId: string,
-  read: boolean,
-): Promise<Alert> {
-  const condition = and(eq(alerts.id, alertId), eq(alerts.userId, userId));
-  await context.db.update(alerts).set({ read }).where(condition);
-  const [alert] = await selectAlerts(context, condition, 1);
-  if (alert === undefined) throw createNotFoundError("alert");
-  return alert;
-}
-
-export async function markAlertsRead(
-  executor: Executor,
-  userId: string,
-  { itemId, newestAlertId }: { itemId?: string; newestAlertId?: string },
-): Promise<void> {
-  const isOwn = eq(alerts.userId, userId);
-  const selectCreatedAt = (alertId: string) =>
-    executor
-      .select({ createdAt: alerts.createdAt })
-      .from(alerts)
-      .where(and(isOwn, eq(alerts.id, alertId)));
-  await executor
-    .update(alerts)
-    .set({ read: true })
-    .where(
-      and(
-        isOwn,
-        eq(alerts.read, false),
-        itemId === undefined ? undefined : eq(alerts.itemId, itemId),
-        newestAlertId === undefined
-          ? undefined
-          : lte(alerts.createdAt, selectCreatedAt(newestAlertId)),
-      ),
-    );
-}
-
-/** Counts each user's unread alerts, up to `MAX_UNREAD_COUNT`. */
-export async function countUnreadAlerts(
-  executor: Executor,
-  userIds: string[],
-): Promise<Map<string, number>> {
-  const { rows } = await executor.execute<{ id: string; unreadCount: number }>(sql`
-    select recipients.id, (
-      select count(*)::int from (
-        select from ${alerts} where ${alerts.userId} = recipients.id and not ${alerts.read}
-        limit ${MAX_UNREAD_COUNT}
-      ) as unread_alerts
-    ) as "unreadCount"
-    from unnest(${sql.param(userIds)}::uuid[]) as recipients(id)`);
-  return new Map(rows.map(({ id, unreadCount }) => [id, unreadCount]));
+  { cursor, limit }: PageQuery,
+): Promise<Page<Alert>> {
+  const position = await getAlertPosition(context.db, userId, alertId);
+  const [lastTime, lastId] = decodeCursor(cursor, timeKeySchema) ?? [
+    position.createdAt,
+    position.id,
+  ];
+  const storyAlerts = await listStoryAlerts(context.db, userId, [position.storyId]);
+  const earlierAlerts = storyAlerts.filter(
+    ({ createdAt, id }) =>
+      createdAt < lastTime || (createdAt.getTime() === lastTime.getTime() && id < lastId),
+  );
+  const page = buildPage(earlierAlerts, limit, ({ createdAt, id }) => [createdAt, id]);
+  const alertIds = page.items.map(({ id }) => id);
+  return { ...page, items: await loadAlerts(context, alertIds) };
 }

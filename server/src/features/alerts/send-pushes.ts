@@ -5,7 +5,7 @@ import type { Context } from "../../context.ts";
 import { equalsAny } from "../../db/bulk-rows.ts";
 import type { PushMessage, PushPayload, PushResult } from "../../gateways/push-gateway.ts";
 import { sessions, users } from "../auth/tables.ts";
-import { countUnreadAlerts } from "./inbox.ts";
+import { countUnreadAlerts } from "./unread-count.ts";
 import { type DeliveryReasonCode, devices } from "./tables.ts";
 
 export interface Push {

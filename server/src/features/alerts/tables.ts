@@ -70,6 +70,8 @@ export const alerts = pgTable(
     /** Set when `matchReason` describes an escalation of the item. */
     escalation: text({ enum: ESCALATIONS }),
     read: boolean().notNull().default(false),
+    /** Removed from the inbox, and read. The row stays, so that the item does not alert again. */
+    isDeleted: boolean().notNull().default(false),
     /** An escalation renews the alert: it sets this to its own time, and clears `read`. */
     createdAt: timestampColumn().notNull(),
   },

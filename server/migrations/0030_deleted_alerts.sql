@@ -1,0 +1,1 @@
+ALTER TABLE "alerts" ADD COLUMN "is_deleted" boolean DEFAULT false NOT NULL;

@@ -1,0 +1,96 @@
+import { and, desc, eq, sql } from "drizzle-orm";
+
+import { equalsAny } from "../../db/bulk-rows.ts";
+import type { Executor } from "../../db/database.ts";
+import { compareSeverities } from "../../lib/severity.ts";
+import { type ItemRow, items } from "../items/tables.ts";
+import { alertDeliveries, alerts, type Escalation, ESCALATIONS } from "./tables.ts";
+
+type RankedItem = Pick<ItemRow, "severity" | "kev" | "kind" | "cvssScore">;
+
+/** What grouping needs of an alert. A story can have thousands, so it holds no item text. */
+export type StoryAlert = Pick<
+  typeof alerts.$inferSelect,
+  "id" | "itemId" | "ruleId" | "ruleName" | "matchReason" | "escalation" | "read" | "createdAt"
+> & {
+  storyId: string;
+  item: RankedItem;
+  pushStatus: (typeof alertDeliveries.$inferSelect)["status"] | null;
+};
+
+const KIND_RANKS: Record<ItemRow["kind"], number> = {
+  article: 0,
+  kev_listing: 1,
+  cve_record: 2,
+  epss_increase: 3,
+};
+
+/**
+ * Lists the user's alerts of `storyIds`, newest first. The story is read from the item each time,
+ * because an item can move to another story after it has alerted.
+ */
+export function listStoryAlerts(
+  executor: Executor,
+  userId: string,
+  storyIds: string[],
+): Promise<StoryAlert[]> {
+  // The ordering keeps the planner from merging this subquery and scanning all the user's alerts.
+  const itemAlerts = executor
+    .select()
+    .from(alerts)
+    .where(and(eq(alerts.itemId, items.id), eq(alerts.userId, userId), eq(alerts.isDeleted, false)))
+    .orderBy(alerts.ruleId)
+    .as("item_alerts");
+  return executor
+    .select({
+      id: itemAlerts.id,
+      itemId: itemAlerts.itemId,
+      ruleId: itemAlerts.ruleId,
+      ruleName: itemAlerts.ruleName,
+      matchReason: itemAlerts.matchReason,
+      escalation: itemAlerts.escalation,
+      read: itemAlerts.read,
+      createdAt: itemAlerts.createdAt,
+      storyId: items.storyId,
+      item: {
+        severity: items.severity,
+        kev: items.kev,
+        kind: items.kind,
+        cvssScore: items.cvssScore,
+      },
+      pushStatus: alertDeliveries.status,
+    })
+    .from(items)
+    .innerJoinLateral(itemAlerts, sql`true`)
+    .leftJoin(
+      alertDeliveries,
+      and(eq(alertDeliveries.alertId, itemAlerts.id), eq(alertDeliveries.channel, "push")),
+    )
+    .where(equalsAny(items.storyId, storyIds))
+    .orderBy(desc(itemAlerts.createdAt), desc(itemAlerts.id));
+}
+
+/** Sorts first the item that stands for a story: the worst, and of those an article. */
+export function compareLeadItems(first: RankedItem, second: RankedItem): number {
+  return (
+    compareSeverities(first.severity, second.severity) ||
+    Number(second.kev) - Number(first.kev) ||
+    (second.cvssScore ?? 0) - (first.cvssScore ?? 0) ||
+    KIND_RANKS[first.kind] - KIND_RANKS[second.kind]
+  );
+}
+
+/** Lists the escalations of `storyAlerts`, newest first; of simultaneous ones, the most important. */
+export function listEscalations(
+  storyAlerts: Pick<StoryAlert, "escalation" | "matchReason" | "createdAt">[],
+): { code: Escalation; reason: string }[] {
+  return storyAlerts
+    .flatMap(({ escalation, matchReason, createdAt }) =>
+      escalation === null ? [] : [{ code: escalation, reason: matchReason, createdAt }],
+    )
+    .sort(
+      (first, second) =>
+        second.createdAt.getTime() - first.createdAt.getTime() ||
+        ESCALATIONS.indexOf(first.code) - ESCALATIONS.indexOf(second.code),
+    );
+}

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import { InboxList } from "@/components/inbox/inbox-list";
 import { HeaderActions } from "@/components/navigation/header-actions";
 import { useAlerts, type AlertFilter } from "@/hooks/alerts/use-alerts";
-import { useChangeReadState } from "@/hooks/alerts/use-change-read-state";
+import { useChangeInbox } from "@/hooks/alerts/use-change-inbox";
 import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
 import { flattenPages } from "@/lib/api/pagination";
 
@@ -13,7 +13,7 @@ export default function InboxScreen(): ReactElement {
   const query = useAlerts(filter);
   const newestAlert = flattenPages(query.data)?.[0];
   const { data: unreadCount = 0 } = useUnreadCount();
-  const changeReadState = useChangeReadState();
+  const changeInbox = useChangeInbox();
 
   return (
     <>
@@ -26,7 +26,7 @@ export default function InboxScreen(): ReactElement {
             label: "Mark all read",
             isDisabled: unreadCount === 0 || newestAlert === undefined,
             onPress: () =>
-              newestAlert && changeReadState({ scope: "all", newestAlert, read: true }),
+              newestAlert && changeInbox({ type: "readAll", newestAlert }),
           },
         ]}
       />

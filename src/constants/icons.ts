@@ -48,6 +48,7 @@ export const ICONS = {
   exploit: { ios: "bolt", android: "bolt" },
   exploited: { ios: "flame", android: "local_fire_department" },
   vulnerability: { ios: "ladybug", android: "bug_report" },
+  escalation: { ios: "arrow.up.right", android: "north_east" },
   trendUp: { ios: "chart.line.uptrend.xyaxis", android: "trending_up" },
   trendDown: { ios: "chart.line.downtrend.xyaxis", android: "trending_down" },
   chart: { ios: "chart.bar", android: "bar_chart" },

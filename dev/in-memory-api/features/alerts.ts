@@ -1,12 +1,13 @@
-import type { Alert } from "@/lib/api/types";
+import type { Alert, InboxEntry } from "@/lib/api/types";
 
 import { findById, getPage, type Handlers } from "../handler";
 import { buildItem } from "./items";
 
-/** Returns an unread alert whose push was sent. */
-export function buildAlert(overrides: Partial<Alert> = {}): Alert {
+/** Returns an unread alert whose push was sent, and that is the only one of its story. */
+export function buildAlert(overrides: Partial<InboxEntry> = {}): InboxEntry {
   const item = overrides.item ?? buildItem();
   const createdAt = new Date().toISOString();
+  const deliveries = overrides.deliveries ?? [{ channel: "push", status: "sent", reason: null, deliveredAt: createdAt }];
   return {
     id: "alert-1",
     ruleId: "rule-1",
@@ -18,20 +19,31 @@ export function buildAlert(overrides: Partial<Alert> = {}): Alert {
     isProductMatch: false,
     read: false,
     createdAt,
-    deliveries: [{ channel: "push", status: "sent", reason: null, deliveredAt: createdAt }],
+    deliveries,
+    escalation: null,
+    storyId: item.storyId,
+    earlierAlerts: [],
+    alertCount: 1,
+    itemCount: 1,
+    ruleCount: 1,
+    leadAlert: null,
+    latestEscalation: null,
+    push: deliveries.find(({ channel }) => channel === "push") ?? null,
     ...overrides,
   };
 }
 
 export interface AlertsState {
-  alerts: Alert[];
+  alerts: InboxEntry[];
+  /** What `/alerts/{id}/earlier` lists. */
+  earlierAlerts: Alert[];
 }
 
 export function createAlertsState(): AlertsState {
-  return { alerts: [] };
+  return { alerts: [], earlierAlerts: [] };
 }
 
-function getUnreadAlerts({ alerts }: AlertsState): Alert[] {
+function getUnreadAlerts({ alerts }: AlertsState): InboxEntry[] {
   return alerts.filter((alert) => !alert.read);
 }
 
@@ -41,6 +53,10 @@ export const alertHandlers: Handlers<AlertsState> = {
   "GET /alerts/unread-count": ({ state }) => ({ count: getUnreadAlerts(state).length }),
   "PATCH /alerts/{id}": ({ state, params, body }) =>
     Object.assign(findById(state.alerts, params.id), body),
+  "GET /alerts/{id}/earlier": ({ state, query }) => getPage(state.earlierAlerts, query),
+  "DELETE /alerts/{id}": ({ state, params }) => {
+    state.alerts = state.alerts.filter(({ id }) => id !== params.id);
+  },
   "POST /alerts/read-all": ({ state, query }) => {
     const itemId = query.get("itemId");
     const newestIndex = state.alerts.findIndex(({ id }) => id === query.get("newestAlertId"));

@@ -11,6 +11,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { SkeletonGroup } from "@/components/ui/skeleton";
+import { useReadItemAlerts } from "@/hooks/alerts/use-change-inbox";
 import { useCachedItemSummary, useItem } from "@/hooks/items/use-item";
 import { useMarkItemRead } from "@/hooks/stories/use-read-state";
 import { getErrorMessage, isUnknownIdError } from "@/lib/api/errors";
@@ -21,6 +22,7 @@ export default function ItemScreen(): ReactElement {
   const cachedSummary = useCachedItemSummary(id);
   const isMissing = isUnknownIdError(error);
   const summary = isMissing ? undefined : (detail ?? cachedSummary);
+  useReadItemAlerts(summary);
   useMarkItemRead(summary);
 
   function renderPlaceholder(): ReactElement {

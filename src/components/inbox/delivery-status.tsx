@@ -6,35 +6,10 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { IconName } from "@/constants/icons";
 import type { ColorName } from "@/constants/theme";
+import { formatDelivery } from "@/lib/alerts/inbox-labels";
 import type { Schemas } from "@/lib/api/types";
 
 type Delivery = Schemas["AlertDelivery"];
-
-function buildChatLabels(serviceName: string): Record<Delivery["status"], string> {
-  return {
-    pending: `Posting to ${serviceName}`,
-    sent: `Posted to ${serviceName}`,
-    failed: `Not posted to ${serviceName}`,
-    skipped: `Already in ${serviceName}`,
-  };
-}
-
-const LABELS: Record<Delivery["channel"], Record<Delivery["status"], string>> = {
-  push: {
-    pending: "Sending push",
-    sent: "Push sent",
-    failed: "Push not delivered",
-    skipped: "No second push",
-  },
-  email: {
-    pending: "In your next digest",
-    sent: "Sent in a digest",
-    failed: "Digest not delivered",
-    skipped: "Already in a digest",
-  },
-  slack: buildChatLabels("Slack"),
-  teams: buildChatLabels("Teams"),
-};
 
 interface Appearance {
   icon: IconName;
@@ -48,17 +23,9 @@ const APPEARANCES: Record<Delivery["status"], Appearance> = {
   skipped: { icon: "info", color: "secondaryText" },
 };
 
-function describeDelivery({
-  channel,
-  status,
-  isUnconfirmed,
-}: Delivery): Appearance & { label: string } {
-  if (isUnconfirmed) return { icon: "info", color: "secondaryText", label: "Push not confirmed" };
-  return { ...APPEARANCES[status], label: LABELS[channel][status] };
-}
-
 export function DeliveryStatus({ delivery }: { delivery: Delivery }): ReactElement {
-  const { icon, color, label } = describeDelivery(delivery);
+  const { icon, color } = APPEARANCES[delivery.isUnconfirmed ? "skipped" : delivery.status];
+  const label = formatDelivery(delivery);
   return (
     <View style={styles.status}>
       <View style={styles.icon}>
@@ -66,7 +33,7 @@ export function DeliveryStatus({ delivery }: { delivery: Delivery }): ReactEleme
       </View>
       <Text variant="footnote" color={color} style={styles.label}>
         {label}
-        {delivery.reason && (
+        {delivery.reason && delivery.reason !== label && (
           <Text variant="footnote" color="secondaryText">
             . {delivery.reason}
           </Text>

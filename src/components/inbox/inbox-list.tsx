@@ -4,14 +4,14 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { AlertCard } from "@/components/inbox/alert-card";
+import { InboxCard } from "@/components/inbox/inbox-card";
 import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
 import { PermissionBanner } from "@/components/notifications/permission-banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import type { AlertFilter, AlertPages } from "@/hooks/alerts/use-alerts";
+import type { AlertFilter, InboxPages } from "@/hooks/alerts/use-alerts";
 import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
 import { useNow } from "@/hooks/use-now";
 import { buildInboxRows, type InboxRow } from "@/lib/alerts/inbox-rows";
@@ -19,7 +19,7 @@ import { flattenPages } from "@/lib/api/pagination";
 import { formatBadgeCount } from "@/lib/format/counts";
 
 function renderRow(row: InboxRow): ReactElement {
-  if (row.type === "alert") return <AlertCard alert={row.alert} />;
+  if (row.type === "entry") return <InboxCard entry={row.entry} />;
   return (
     <View style={styles.day}>
       <SectionHeading title={row.label} />
@@ -28,7 +28,7 @@ function renderRow(row: InboxRow): ReactElement {
 }
 
 interface InboxListProps {
-  query: UseInfiniteQueryResult<AlertPages>;
+  query: UseInfiniteQueryResult<InboxPages>;
   filter: AlertFilter;
   onFilterChange: (filter: AlertFilter) => void;
 }
@@ -36,7 +36,7 @@ interface InboxListProps {
 export function InboxList({ query, filter, onFilterChange }: InboxListProps): ReactElement {
   const now = useNow();
   const { data: unreadCount = 0 } = useUnreadCount();
-  const alerts = flattenPages(query.data);
+  const entries = flattenPages(query.data);
   const unreadLabel = unreadCount > 0 ? `Unread (${formatBadgeCount(unreadCount)})` : "Unread";
 
   const emptyState =
@@ -59,7 +59,7 @@ export function InboxList({ query, filter, onFilterChange }: InboxListProps): Re
   return (
     <QueryList
       query={query}
-      items={alerts && buildInboxRows(alerts, now)}
+      items={entries && buildInboxRows(entries, now)}
       renderItem={renderRow}
       getItemKey={(row) => row.key}
       getItemType={(row) => row.type}

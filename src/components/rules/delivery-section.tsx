@@ -7,12 +7,13 @@ import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { useAlerts } from "@/hooks/alerts/use-alerts";
 import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
+import { getLeadAlert } from "@/lib/alerts/inbox-labels";
 import { formatBadgeCount } from "@/lib/format/counts";
 
 function useInboxSubtitle(unreadCount: number): string {
   const { data: alertPages, error, isFetchedAfterMount } = useAlerts();
-  const newestAlert = alertPages?.pages[0]?.items[0];
-  if (newestAlert) return newestAlert.item.title;
+  const newestEntry = alertPages?.pages[0]?.items[0];
+  if (newestEntry) return getLeadAlert(newestEntry).item.title;
   if (error) return "Couldn't check for alerts";
   // An empty list may predate the count, or this start of the app.
   return unreadCount > 0 || !isFetchedAfterMount ? "Checking for alerts…" : "No alerts yet";

@@ -2,8 +2,9 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useRef } from "react";
 
 import { useAlerts } from "@/hooks/alerts/use-alerts";
+import { INBOX_QUEUE_NAME } from "@/hooks/alerts/use-change-inbox";
 import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
-import { MAX_UNREAD_COUNT } from "@/lib/alerts/read-state";
+import { MAX_UNREAD_COUNT } from "@/lib/alerts/inbox-changes";
 import { queryKeys } from "@/lib/api/query-keys";
 
 /**
@@ -21,7 +22,7 @@ export function useAlertSync(): void {
       unreadCount === MAX_UNREAD_COUNT || (unreadCount ?? 0) > (previousCount.current ?? Infinity);
     previousCount.current = unreadCount;
     // "Mark unread" raises the count too, and a refetch would overwrite its pending change.
-    if (!mayHaveRisen || queryClient.isMutating({ mutationKey: ["changeReadState"] })) return;
+    if (!mayHaveRisen || queryClient.isMutating({ mutationKey: [INBOX_QUEUE_NAME] })) return;
     void queryClient.invalidateQueries({ queryKey: queryKeys.alerts.lists });
     void queryClient.invalidateQueries({ queryKey: queryKeys.rules.list });
   }, [unreadCount, dataUpdatedAt, queryClient]);

@@ -2,17 +2,15 @@ import { useQueryClient } from "@tanstack/react-query";
 import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
-import { useChangeReadState } from "@/hooks/alerts/use-change-read-state";
 import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
 import { getPushItemId } from "@/lib/alerts/push-data";
 import { queryKeys } from "@/lib/api/query-keys";
 import { useServices } from "@/services/services";
 
-/** Opens a tapped notification's item and marks its alerts read; any other tap opens the inbox. */
+/** Opens a tapped notification's item; any other tap opens the inbox. */
 export function useNotificationTaps(): void {
   const { notifications } = useServices();
   const queryClient = useQueryClient();
-  const changeReadState = useChangeReadState();
   // "/" forwards to the feed by dismissing every screen above it, which would include the item.
   const isLaunching = usePathname() === "/";
 
@@ -23,7 +21,6 @@ export function useNotificationTaps(): void {
       router.navigate("/inbox");
       return;
     }
-    changeReadState({ scope: "item", itemId, read: true });
     router.push({ pathname: "/items/[id]", params: { id: itemId } });
   });
 

@@ -1,12 +1,13 @@
 import { differenceInCalendarDays, format, isSameDay } from "date-fns";
 import { daysInWeek } from "date-fns/constants";
+import { uniqBy } from "es-toolkit";
 
-import type { Alert } from "@/lib/api/types";
+import type { InboxEntry } from "@/lib/api/types";
 import { formatShortDate } from "@/lib/format/dates";
 
 export type InboxRow =
   | { type: "day"; key: string; label: string }
-  | { type: "alert"; key: string; alert: Alert };
+  | { type: "entry"; key: string; entry: InboxEntry };
 
 function formatDay(timestamp: string, now: Date): string {
   const dayCount = differenceInCalendarDays(now, timestamp);
@@ -15,13 +16,21 @@ function formatDay(timestamp: string, now: Date): string {
   return dayCount < daysInWeek ? format(timestamp, "EEEE") : formatShortDate(timestamp, now);
 }
 
-/** Inserts a heading before the first alert of each local day. `alerts` is ordered newest first. */
-export function buildInboxRows(alerts: Alert[], now: Date): InboxRow[] {
-  return alerts.flatMap((alert, index): InboxRow[] => {
-    const alertRow: InboxRow = { type: "alert", key: alert.id, alert };
-    const previousAlert = alerts[index - 1];
-    if (previousAlert && isSameDay(previousAlert.createdAt, alert.createdAt)) return [alertRow];
-    const key = format(alert.createdAt, "yyyy-MM-dd");
-    return [{ type: "day", key, label: formatDay(alert.createdAt, now) }, alertRow];
+/** Returns "06:40" for today, and otherwise "13 Jan, 06:40". */
+export function formatAlertTime(timestamp: string, now: Date): string {
+  const time = format(timestamp, "HH:mm");
+  return isSameDay(timestamp, now) ? time : `${formatShortDate(timestamp, now)}, ${time}`;
+}
+
+/** Inserts a heading before the first entry of each local day. `entries` is ordered newest first. */
+export function buildInboxRows(entries: InboxEntry[], now: Date): InboxRow[] {
+  // A story can repeat when one of its items moved to it between two pages.
+  const uniqueEntries = uniqBy(entries, ({ storyId }) => storyId);
+  return uniqueEntries.flatMap((entry, index): InboxRow[] => {
+    const entryRow: InboxRow = { type: "entry", key: entry.storyId, entry };
+    const previousEntry = uniqueEntries[index - 1];
+    if (previousEntry && isSameDay(previousEntry.createdAt, entry.createdAt)) return [entryRow];
+    const label = formatDay(entry.createdAt, now);
+    return [{ type: "day", key: `day.${entry.storyId}`, label }, entryRow];
   });
 }

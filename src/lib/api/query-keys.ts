@@ -7,6 +7,7 @@ export const queryKeys = {
     all: ["alerts"],
     lists: ["alerts", "list"],
     list: (filter: string) => ["alerts", "list", filter],
+    earlier: (alertId: string) => ["alerts", "earlier", alertId],
     unreadCount: ["alerts", "unreadCount"],
   },
   bookmarks: {

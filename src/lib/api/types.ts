@@ -7,6 +7,7 @@ export type Me = Schemas["Me"];
 export type Tier = Schemas["Tier"];
 export type FeatureId = Schemas["FeatureId"];
 export type Alert = Schemas["Alert"];
+export type InboxEntry = Schemas["InboxEntry"];
 export type Bookmark = Schemas["Bookmark"];
 export type Problem = Schemas["Problem"];
 export type Organisation = Schemas["Organisation"];

@@ -1,3 +1,4 @@
+import { getLeadAlert } from "@/lib/alerts/inbox-labels";
 import { unwrapData } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { OfflineItem } from "@/lib/api/types";
@@ -19,13 +20,15 @@ export async function downloadAlertedItems({
 }: Runtime): Promise<number> {
   if (!(await services.tokenStore.loadTokens())) return 0;
 
-  const [storedItems, { items: alerts }] = await Promise.all([
+  const [storedItems, { items: entries }] = await Promise.all([
     openedItemStorage.loadItems(),
     unwrapData(
       api.GET("/alerts", { params: { query: { unread: "true", limit: MAX_ALERT_COUNT } } }),
     ),
   ]);
-  const missingIds = [...new Set(alerts.map(({ itemId }) => itemId))].filter((itemId) =>
+  // A push opens the item that it announced, and a card opens its story's lead item.
+  const itemIds = entries.flatMap((entry) => [entry.itemId, getLeadAlert(entry).itemId]);
+  const missingIds = [...new Set(itemIds)].filter((itemId) =>
     storedItems.every(({ id }) => id !== itemId),
   );
 

@@ -2,11 +2,11 @@ import type { InfiniteData, QueryKey } from "@tanstack/react-query";
 
 import { updatePageItems, type Page } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
-import type { Alert, Briefing, Schemas } from "@/lib/api/types";
+import type { InboxEntry, Briefing, Schemas } from "@/lib/api/types";
 import type { BookmarkChange } from "@/lib/bookmarks/bookmark-changes";
 import {
   addMissingFields,
-  upgradeAlert,
+  upgradeInboxEntry,
   upgradeBookmark,
   upgradeDigest,
   upgradeMe,
@@ -33,8 +33,8 @@ export const STORED_QUERIES: StoredQuery[] = [
   { queryKey: queryKeys.alerts.unreadCount, upgradeData: (count) => count },
   {
     queryKey: queryKeys.alerts.list("all"),
-    upgradeData: (pages: InfiniteData<Page<Alert>>) =>
-      updatePageItems(pages, (alerts) => alerts.map(upgradeAlert)),
+    upgradeData: (pages: InfiniteData<Page<InboxEntry>>) =>
+      updatePageItems(pages, (entries) => entries.map(upgradeInboxEntry)),
   },
   {
     queryKey: queryKeys.products.followed,

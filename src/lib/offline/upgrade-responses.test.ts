@@ -62,7 +62,7 @@ test.each([
 
 test("stored alerts are restored with every field of their current schema", () => {
   const { upgradeData } = STORED_QUERIES.find(({ queryKey }) => queryKey.includes("all"))!;
-  const pageSchema = { properties: { items: { items: { $ref: "Alert" } } } };
+  const pageSchema = { properties: { items: { items: { $ref: "InboxEntry" } } } };
 
   const data = upgradeData(storedAlerts);
 

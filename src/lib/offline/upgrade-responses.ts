@@ -1,6 +1,6 @@
 import { compact } from "es-toolkit";
 
-import type { Alert, Bookmark, Me, OfflineItem, Schemas } from "@/lib/api/types";
+import type { Alert, Bookmark, InboxEntry, Me, OfflineItem, Schemas } from "@/lib/api/types";
 import { formatProductName } from "@/lib/cves/cve-labels";
 
 type FieldDefaults = {
@@ -24,7 +24,17 @@ function toFixRows(product: Schemas["AffectedProduct"]): Schemas["Fix"][] {
  * shown until the response is refreshed. `upgrade-responses.test.ts` names any field missing here.
  */
 const ADDED_FIELDS: FieldDefaults = {
-  Alert: () => ({ isProductMatch: false }),
+  Alert: () => ({ isProductMatch: false, escalation: null }),
+  InboxEntry: ({ itemId, deliveries }) => ({
+    storyId: itemId,
+    earlierAlerts: [],
+    alertCount: 1,
+    itemCount: 1,
+    ruleCount: 1,
+    leadAlert: null,
+    latestEscalation: null,
+    push: deliveries.find(({ channel }) => channel === "push") ?? null,
+  }),
   AlertRule: () => ({
     isPausedByPlan: false,
     productIds: [],
@@ -84,8 +94,18 @@ export function upgradeMe(me: Me): Me {
   return { ...addMissingFields("Me", me), limits: addMissingFields("TierLimits", me.limits) };
 }
 
-export function upgradeAlert(alert: Alert): Alert {
+function upgradeAlert(alert: Alert): Alert {
   return { ...addMissingFields("Alert", alert), item: addMissingFields("ItemSummary", alert.item) };
+}
+
+export function upgradeInboxEntry(stored: InboxEntry): InboxEntry {
+  const entry = addMissingFields("InboxEntry", stored);
+  return {
+    ...entry,
+    ...upgradeAlert(entry),
+    earlierAlerts: entry.earlierAlerts.map(upgradeAlert),
+    leadAlert: entry.leadAlert && upgradeAlert(entry.leadAlert),
+  };
 }
 
 export function upgradeBookmark(bookmark: Bookmark): Bookmark {

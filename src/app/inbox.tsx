@@ -25,8 +25,7 @@ export default function InboxScreen(): ReactElement {
             icon: "checkAll",
             label: "Mark all read",
             isDisabled: unreadCount === 0 || newestAlert === undefined,
-            onPress: () =>
-              newestAlert && changeInbox({ type: "readAll", newestAlert }),
+            onPress: () => newestAlert && changeInbox({ type: "readAll", newestAlert }),
           },
         ]}
       />

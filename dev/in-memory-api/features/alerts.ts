@@ -7,7 +7,9 @@ import { buildItem } from "./items";
 export function buildAlert(overrides: Partial<InboxEntry> = {}): InboxEntry {
   const item = overrides.item ?? buildItem();
   const createdAt = new Date().toISOString();
-  const deliveries = overrides.deliveries ?? [{ channel: "push", status: "sent", reason: null, deliveredAt: createdAt }];
+  const deliveries = overrides.deliveries ?? [
+    { channel: "push", status: "sent", reason: null, deliveredAt: createdAt },
+  ];
   return {
     id: "alert-1",
     ruleId: "rule-1",

@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -6,7 +7,7 @@ import { StoryAlertList } from "@/components/inbox/story-alert-list";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { describeOutcome, describeReason } from "@/lib/alerts/inbox-labels";
+import { describeOutcome, describeReason, formatUpdateCount } from "@/lib/alerts/inbox-labels";
 import type { InboxEntry } from "@/lib/api/types";
 
 /** The reason and the delivery in one row, which expands to every alert of the story. */
@@ -18,7 +19,7 @@ export function InboxCardFooter({ entry }: { entry: InboxEntry }): ReactElement 
   return (
     <>
       <Touchable
-        aria-label={`${reason.text}, ${outcome.text}`}
+        aria-label={compact([formatUpdateCount(entry), reason.text, outcome.text]).join(", ")}
         aria-expanded={isExpanded}
         accessibilityHint="Shows each alert and its rule"
         onPress={() => setIsExpanded(!isExpanded)}

@@ -1,13 +1,33 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 
 import { InboxCardFooter } from "@/components/inbox/inbox-card-footer";
 import { ItemCard } from "@/components/items/item-card";
 import { SwipeRow } from "@/components/ui/swipe-row";
+import { Text } from "@/components/ui/text";
 import { useChangeInbox } from "@/hooks/alerts/use-change-inbox";
-import { getLeadAlert } from "@/lib/alerts/inbox-labels";
+import { useNow } from "@/hooks/use-now";
+import { formatUpdateCount, getLeadAlert } from "@/lib/alerts/inbox-labels";
+import { formatEntryTime } from "@/lib/alerts/inbox-rows";
 import type { InboxEntry } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/counts";
+import { formatSourceLabel } from "@/lib/items/item-labels";
 import { useServices } from "@/services/services";
+
+function EntryByline({ entry }: { entry: InboxEntry }): ReactElement {
+  const now = useNow();
+  return (
+    <View style={styles.byline}>
+      <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.origin}>
+        {formatUpdateCount(entry) ?? formatSourceLabel(entry.item)}
+      </Text>
+      <Text variant="caption" color="secondaryText" isTabular>
+        · {formatEntryTime(entry.createdAt, now)}
+      </Text>
+    </View>
+  );
+}
 
 /** A story's worst alerted item, with why it alerted and how the user was told. */
 export function InboxCard({ entry }: { entry: InboxEntry }): ReactElement {
@@ -40,6 +60,7 @@ export function InboxCard({ entry }: { entry: InboxEntry }): ReactElement {
         <ItemCard
           item={getLeadAlert(entry).item}
           isUnread={!entry.read}
+          byline={<EntryByline entry={entry} />}
           // The key collapses the footer when the list recycles this card for another story.
           footer={<InboxCardFooter key={entry.storyId} entry={entry} />}
           {...childProps}
@@ -48,3 +69,8 @@ export function InboxCard({ entry }: { entry: InboxEntry }): ReactElement {
     </SwipeRow>
   );
 }
+
+const styles = StyleSheet.create({
+  byline: { flexShrink: 1, flexDirection: "row", gap: 4 },
+  origin: { flexShrink: 1 },
+});

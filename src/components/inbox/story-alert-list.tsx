@@ -21,7 +21,11 @@ import { formatSourceLabel } from "@/lib/items/item-labels";
 function ItemLink({ item }: { item: ItemSummary }): ReactElement {
   const openItem = useOpenItem();
   return (
-    <Touchable accessibilityHint="Opens the item" onPress={() => openItem(item)} style={styles.item}>
+    <Touchable
+      accessibilityHint="Opens the item"
+      onPress={() => openItem(item)}
+      style={styles.item}
+    >
       <Text variant="footnote" color="secondaryText" numberOfLines={1}>
         {formatSourceLabel(item)}
       </Text>
@@ -59,7 +63,12 @@ function AlertRow({ alert }: { alert: Alert }): ReactElement {
       {ruleId && <Icon name="chevronRight" size={16} color="secondaryText" />}
     </>
   );
-  if (!ruleId) return <View accessible style={styles.alert}>{content}</View>;
+  if (!ruleId)
+    return (
+      <View accessible style={styles.alert}>
+        {content}
+      </View>
+    );
   return (
     <Touchable
       accessibilityHint="Opens the rule"

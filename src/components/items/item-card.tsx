@@ -30,6 +30,8 @@ interface ItemCardProps extends Partial<SwipeRowChildProps> {
   story?: Story | null;
   /** Search words or whole queries to mark in the title. */
   highlightTerms?: readonly string[];
+  /** Replaces the sources and the age above the title. */
+  byline?: ReactNode;
   /** Drawn below a separator. It may hold controls; a press beside them acts as one on the card. */
   footer?: ReactNode;
   /** Replaces the device's read state. True shows a dot and starts the name with "Unread". */
@@ -48,6 +50,7 @@ export function ItemCard({
   item: leadItem,
   story = null,
   highlightTerms = [],
+  byline,
   footer,
   isUnread,
   isFollowedBadgeHidden = false,
@@ -95,7 +98,7 @@ export function ItemCard({
         <View style={styles.texts}>
           <View style={styles.byline}>
             {isUnread && <View style={styles.unreadDot} />}
-            <ItemByline item={item} />
+            {byline ?? <ItemByline item={item} />}
             {isBookmarked && <Icon name="bookmarked" size={15} color="accent" />}
           </View>
           <View style={styles.title}>

@@ -44,6 +44,11 @@ export function getLeadAlert(entry: InboxEntry): Alert {
   return entry.leadAlert ?? entry;
 }
 
+/** Returns "3 updates", or null for a story of which one item alerted. */
+export function formatUpdateCount({ itemCount }: InboxEntry): string | null {
+  return itemCount > 1 ? formatCount(itemCount, "update") : null;
+}
+
 interface Reason {
   text: string;
   icon: IconName;

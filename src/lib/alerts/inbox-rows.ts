@@ -1,9 +1,9 @@
-import { differenceInCalendarDays, format, isSameDay } from "date-fns";
+import { differenceInCalendarDays, differenceInHours, format, isSameDay } from "date-fns";
 import { daysInWeek } from "date-fns/constants";
 import { uniqBy } from "es-toolkit";
 
 import type { InboxEntry } from "@/lib/api/types";
-import { formatShortDate } from "@/lib/format/dates";
+import { formatAge, formatShortDate } from "@/lib/format/dates";
 
 export type InboxRow =
   | { type: "day"; key: string; label: string }
@@ -14,6 +14,13 @@ function formatDay(timestamp: string, now: Date): string {
   if (dayCount <= 0) return "Today";
   if (dayCount === 1) return "Yesterday";
   return dayCount < daysInWeek ? format(timestamp, "EEEE") : formatShortDate(timestamp, now);
+}
+
+/** Returns "19m" within the hour, and otherwise "06:40", since the heading names the day. */
+export function formatEntryTime(timestamp: string, now: Date): string {
+  return differenceInHours(now, timestamp) < 1
+    ? formatAge(timestamp, now)
+    : format(timestamp, "HH:mm");
 }
 
 /** Returns "06:40" for today, and otherwise "13 Jan, 06:40". */

@@ -29,7 +29,8 @@ const listEarlierAlertsRoute = defineRoute({
   params: idParamsSchema,
   query: pageQuerySchema,
   response: createPageSchema(alertSchema),
-  handle: ({ context, user, params, query }) => listEarlierAlerts(context, user.id, params.id, query),
+  handle: ({ context, user, params, query }) =>
+    listEarlierAlerts(context, user.id, params.id, query),
 });
 
 const getUnreadCountRoute = defineRoute({

@@ -5,8 +5,8 @@ import type { Context } from "../../context.ts";
 import { equalsAny } from "../../db/bulk-rows.ts";
 import type { PushMessage, PushPayload, PushResult } from "../../gateways/push-gateway.ts";
 import { sessions, users } from "../auth/tables.ts";
-import { countUnreadAlerts } from "./unread-count.ts";
 import { type DeliveryReasonCode, devices } from "./tables.ts";
+import { countUnreadAlerts } from "./unread-count.ts";
 
 export interface Push {
   userId: string;

@@ -23,7 +23,11 @@ export async function countUnreadAlerts(
 ): Promise<Map<string, number>> {
   if (userIds.length === 0) return new Map();
   // The recipients of a push share most items, so each item's story is looked up once.
-  const { rows } = await executor.execute<{ id: string; alertCount: number; storyCount: number }>(sql`
+  const { rows } = await executor.execute<{
+    id: string;
+    alertCount: number;
+    storyCount: number;
+  }>(sql`
     with unread_alerts as materialized (
       select recipients.id as user_id, sample.item_id
       from unnest(${toUuidArray(userIds)}) as recipients(id), lateral (
@@ -38,7 +42,9 @@ export async function countUnreadAlerts(
     from unread_alerts join item_stories using (item_id) group by user_id`);
 
   const undecidedIds = rows
-    .filter(({ alertCount, storyCount }) => alertCount === sampleSize && storyCount < MAX_UNREAD_COUNT)
+    .filter(
+      ({ alertCount, storyCount }) => alertCount === sampleSize && storyCount < MAX_UNREAD_COUNT,
+    )
     .map(({ id }) => id);
   return new Map([
     ...userIds.map((id) => [id, 0] as const),

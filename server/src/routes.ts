@@ -17,6 +17,7 @@ import { searchRoutes } from "./features/search/routes.ts";
 import { shareRoutes } from "./features/share/routes.ts";
 import { sourceRoutes } from "./features/sources/routes.ts";
 import { storyRoutes } from "./features/stories/routes.ts";
+import { taskRoutes } from "./features/tasks/routes.ts";
 import { healthRoute } from "./http/health-route.ts";
 import type { Route } from "./http/route.ts";
 
@@ -38,6 +39,7 @@ export const routes: Route[] = [
   ...alertRoutes,
   ...digestRoutes,
   ...orgRoutes,
+  ...taskRoutes,
   ...complianceRoutes,
   ...billingRoutes,
   ...legalRoutes,

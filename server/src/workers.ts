@@ -8,6 +8,7 @@ import { orgWorkers } from "./features/orgs/workers.ts";
 import { ruleWorkers } from "./features/rules/workers.ts";
 import { searchWorkers } from "./features/search/workers.ts";
 import { storyWorkers } from "./features/stories/workers.ts";
+import { taskWorkers } from "./features/tasks/workers.ts";
 import type { Worker } from "./jobs/worker.ts";
 
 export const workers: Worker[] = [
@@ -20,5 +21,6 @@ export const workers: Worker[] = [
   ...alertWorkers,
   ...digestWorkers,
   ...orgWorkers,
+  ...taskWorkers,
   ...ingestionWorkers,
 ];

@@ -26,7 +26,6 @@ export const EVENT_REASONS = [
   "cve_rejected",
   "product_not_affected",
   "low_score",
-  "product_merged",
   "assignee_left",
 ] as const;
 

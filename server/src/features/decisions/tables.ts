@@ -41,6 +41,7 @@ export const decisionEvents = pgTable(
     index().on(table.itemId).where(isNotNull(table.itemId)),
     index().on(table.orgId).where(isNotNull(table.orgId)),
     index().on(table.listId, table.at),
+    index().on(table.changeId).where(isNotNull(table.changeId)),
     index().on(table.assigneeId).where(isNotNull(table.assigneeId)),
     index().on(table.authorId).where(isNotNull(table.authorId)),
     check("decision_events_one_subject", sql`num_nonnulls(task_id, item_id) = 1`),

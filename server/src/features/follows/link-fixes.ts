@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { uniq } from "es-toolkit";
 
 import { equalsAny } from "../../db/bulk-rows.ts";
@@ -7,6 +8,7 @@ import { loadMergedRecords } from "../cves/load-records.ts";
 import { cves } from "../cves/tables.ts";
 import type { Fix } from "../cves/versions/fix.ts";
 import { listCveFixes } from "../cves/versions/list-cve-fixes.ts";
+import { cveProducts } from "./tables.ts";
 
 interface StoredLink {
   cveId: string;
@@ -36,4 +38,26 @@ export async function completeLinkFixes<Link extends StoredLink>(
       link.fixes ??
       (fixesByCveId.get(link.cveId) ?? []).filter(({ productId }) => productId === link.productId),
   }));
+}
+
+export type LinkKey = Pick<StoredLink, "cveId" | "productId">;
+
+/** Returns a lookup of the fixes of `keys`. It gives null where the CVE does not name the product. */
+export async function loadLinkFixes(
+  executor: Executor,
+  keys: LinkKey[],
+): Promise<(key: LinkKey) => Fix[] | null> {
+  const formatKey = ({ cveId, productId }: LinkKey): string => `${cveId} ${productId}`;
+  const { cveId, productId, fixes } = cveProducts;
+  const storedLinks = await executor
+    .select({ cveId, productId, fixes })
+    .from(cveProducts)
+    .where(
+      sql`(${cveId}, ${productId}) in (select * from unnest(
+        ${sql.param(keys.map((key) => key.cveId))}::text[],
+        ${sql.param(keys.map((key) => key.productId))}::text[]))`,
+    );
+  const links = await completeLinkFixes(executor, storedLinks);
+  const fixesByKey = new Map(links.map((link) => [formatKey(link), link.fixes]));
+  return (key) => fixesByKey.get(formatKey(key)) ?? null;
 }

@@ -5,9 +5,11 @@ import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
 import { ApiError, createNotFoundError } from "../../http/api-error.ts";
 import { type ExpectedValues, requireExpectedValues } from "../../http/edit-conflict.ts";
+import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { users } from "../auth/tables.ts";
 import { lockOrganisationOfUser } from "../entitlements/organisation-lock.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
+import { syncFollowTasksJob } from "../tasks/jobs.ts";
 import type { Follower } from "./effective-follows.ts";
 import {
   canRemoveFollow,
@@ -25,15 +27,15 @@ interface FollowInput {
 }
 
 /** Runs `write` with the user's list, and excludes every other write to that list. */
-function withFollowList(
+export function withFollowList<Result>(
   { db }: Context,
   user: Follower,
-  write: (tx: Transaction, list: FollowList) => Promise<void>,
-): Promise<void> {
+  write: (tx: Transaction, list: FollowList) => Promise<Result>,
+): Promise<Result> {
   return db.transaction(async (tx) => {
     await lockOrganisationOfUser(tx, user.id);
     await tx.select({ id: users.id }).from(users).where(eq(users.id, user.id)).for("no key update");
-    await write(tx, await loadFollowList(tx, user));
+    return write(tx, await loadFollowList(tx, user));
   });
 }
 
@@ -75,8 +77,12 @@ async function saveFollows(
   for (const follow of list.follows) {
     const version = versionsById.get(follow.productId);
     if (version === undefined || version === follow.version) continue;
-    await tx.update(followedProducts).set({ version }).where(isFollowOf(list, follow.productId));
+    await tx
+      .update(followedProducts)
+      .set({ version, versionChangeId: null, areTasksOutdated: true })
+      .where(isFollowOf(list, follow.productId));
   }
+  await enqueueJobs(context.jobQueue, tx, syncFollowTasksJob, [{ data: {} }]);
 }
 
 /** With `expected`, it edits an existing follow only, so that it cannot undo a removal. */

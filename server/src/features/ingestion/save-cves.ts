@@ -16,6 +16,7 @@ import { withItemWriteLock } from "../items/item-lock.ts";
 import { runPlannedWrite } from "../items/planned-write.ts";
 import { refreshItemsForCves } from "../items/refresh-items.ts";
 import type { AlertOptions } from "../items/save-items.ts";
+import { enqueueTaskSync } from "../tasks/jobs.ts";
 
 const BATCH_SIZE = 250;
 
@@ -83,6 +84,7 @@ async function writeCves(
   // In this order, an item that names a CVE of each kind still alerts.
   await refreshItemsForCves(context, tx, listIds(updates), options);
   await refreshItemsForCves(context, tx, listIds(backfills), { shouldAlert: false });
+  await enqueueTaskSync(context, tx, listIds(writes));
 }
 
 /** Derives the CVEs again from their stored inputs. Call it inside `withItemWriteLock`. */

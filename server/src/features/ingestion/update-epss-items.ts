@@ -2,6 +2,7 @@ import { and, eq, lte, sql } from "drizzle-orm";
 import { chunk } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
+import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { defineWorker } from "../../jobs/worker.ts";
 import { type EpssItemUpdate, type LargeIncrease, updateEpssItemsJob } from "../epss/jobs.ts";
 import { epssDays } from "../epss/tables.ts";
@@ -10,6 +11,7 @@ import { buildIncreaseText } from "../items/increase-text.ts";
 import { withItemWriteLock } from "../items/item-lock.ts";
 import { refreshItems } from "../items/refresh-items.ts";
 import { storeEntries } from "../items/store-entries.ts";
+import { syncTaskEpssJob } from "../tasks/jobs.ts";
 
 const BATCH_SIZE = 200;
 
@@ -61,6 +63,7 @@ async function refreshOutdatedItems(context: Context, shouldAlert: boolean): Pro
 export const updateEpssItemsWorker = defineWorker({
   job: updateEpssItemsJob,
   async handle(context, update) {
+    await enqueueJobs(context.jobQueue, context.db, syncTaskEpssJob, [{ data: {} }]);
     await storeIncreaseItems(context, update);
     await refreshOutdatedItems(context, update.shouldAlert);
     await context.db

@@ -3,10 +3,12 @@ import { and, eq, inArray, ne } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
 import { ApiError, createNotFoundError } from "../../http/api-error.ts";
+import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { users } from "../auth/tables.ts";
 import { lockOrganisationOfUser } from "../entitlements/organisation-lock.ts";
 import { enqueueRuleLimitCheck } from "../rules/enforce-limits.ts";
 import { releaseRoutedRules } from "../rules/team-routing.ts";
+import { releaseAssignmentsJob } from "../tasks/jobs.ts";
 import { notifyOfPromotion } from "./admin-notices.ts";
 import { changeAsAdmin, findMembership, type Membership, requireMembership } from "./membership.ts";
 import { releaseEntitlements } from "./org-entitlement.ts";
@@ -52,6 +54,7 @@ async function deleteMember(context: Context, tx: Transaction, member: Membershi
   await releaseEntitlements(context, tx, member);
   await tx.delete(orgMembers).where(eq(orgMembers.userId, userId));
   await enqueueRuleLimitCheck(context, tx);
+  await enqueueJobs(context.jobQueue, tx, releaseAssignmentsJob, [{ data: { orgId, userId } }]);
   if (hasAdmin(otherMembers)) return;
   await tx
     .update(orgMembers)

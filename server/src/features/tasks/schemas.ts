@@ -4,7 +4,7 @@ import { exploitationSchema } from "../../lib/exploitation.ts";
 import { severitySchema } from "../../lib/severity.ts";
 import { cveIdSchema } from "../cves/schemas.ts";
 import { decisionEventSchema, TASK_RESOLUTIONS, userRefSchema } from "../decisions/schemas.ts";
-import { versionStatusSchema } from "../follows/schemas.ts";
+import { versionSchema, versionStatusSchema } from "../follows/schemas.ts";
 import { productIdSchema } from "../products/schemas.ts";
 
 export const TASK_STATUSES = ["open", "resolved", "not_listed", "withdrawn"] as const;
@@ -175,3 +175,8 @@ export const versionPreviewSchema = z
   .meta({ id: "VersionUpdatePreview" });
 
 export type VersionPreview = z.infer<typeof versionPreviewSchema>;
+
+export const productVersionSchema = z.object({
+  productId: productIdSchema,
+  version: versionSchema.min(1, "Enter a version."),
+});

@@ -64,7 +64,7 @@ export const tasks = pgTable(
   },
   (table) => [
     unique().on(table.listId, table.productId, table.cveId),
-    index().on(table.cveId, table.listId),
+    index().on(table.cveId, table.listId, table.status),
     index("tasks_rank_index").on(table.listId, table.status, table.rank, table.cveId),
     index().on(table.listId, table.resolvedAt).where(isNotNull(table.resolvedAt)),
     index().on(table.changeId).where(isNotNull(table.changeId)),

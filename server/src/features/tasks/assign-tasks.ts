@@ -1,0 +1,80 @@
+import { and, eq } from "drizzle-orm";
+
+import type { Context } from "../../context.ts";
+import { equalsAny } from "../../db/bulk-rows.ts";
+import { ApiError, createFieldError } from "../../http/api-error.ts";
+import { type ExpectedValues, requireExpectedValues } from "../../http/edit-conflict.ts";
+import { enqueueJobs } from "../../jobs/job-queue.ts";
+import { type NewDecisionEvent, recordDecisionEvents } from "../decisions/decision-events.ts";
+import type { Follower } from "../follows/effective-follows.ts";
+import { findMembership } from "../orgs/membership.ts";
+import { type Departure, notifyAssigneeJob } from "./jobs.ts";
+import { lockLists } from "./sync-follows.ts";
+import { tasks } from "./tables.ts";
+import { changeTaskList, requireTaskRows } from "./task-list.ts";
+
+interface Assignment {
+  taskIds: string[];
+  /** Null removes the assignee. */
+  assigneeId: string | null;
+  expected?: ExpectedValues;
+}
+
+export function assignTasks(
+  context: Context,
+  user: Follower,
+  { taskIds, assigneeId, expected }: Assignment,
+): Promise<void> {
+  return changeTaskList(context, user, async (tx, list) => {
+    const rows = await requireTaskRows(tx, list, taskIds);
+    if (list.membership === null) {
+      throw new ApiError(404, "no_organisation", "You are not in an organisation.");
+    }
+    if (assigneeId !== null && (await findMembership(tx, assigneeId))?.orgId !== list.id) {
+      throw createFieldError("assigneeId", "Choose a member of your organisation.");
+    }
+    for (const row of rows) {
+      requireExpectedValues({ assigneeId: row.assigneeId }, { assigneeId }, expected);
+    }
+
+    const changedRows = rows.filter((row) => row.assigneeId !== assigneeId);
+    const changedIds = changedRows.map(({ id }) => id);
+    await tx.update(tasks).set({ assigneeId }).where(equalsAny(tasks.id, changedIds));
+    const events = changedRows.map((row): NewDecisionEvent =>
+      assigneeId === null
+        ? { taskId: row.id, type: "unassigned", assigneeId: row.assigneeId }
+        : { taskId: row.id, type: "assigned", assigneeId },
+    );
+    const change = { listId: list.id, authorId: user.id, at: context.clock.now() };
+    await recordDecisionEvents(tx, change, events);
+    if (assigneeId === null || assigneeId === user.id || changedIds.length === 0) return;
+    await enqueueJobs(context.jobQueue, tx, notifyAssigneeJob, [
+      { data: { assigneeId, assignerId: user.id, taskIds: changedIds } },
+    ]);
+  });
+}
+
+/** Takes a former member off the organisation's tasks. Their histories keep the assignments. */
+export async function releaseAssignments(
+  { db, clock }: Context,
+  { orgId, userId }: Departure,
+): Promise<void> {
+  await db.transaction(async (tx) => {
+    await lockLists(tx, [orgId]);
+    if ((await findMembership(tx, userId))?.orgId === orgId) return;
+    const rows = await tx
+      .update(tasks)
+      .set({ assigneeId: null })
+      .where(and(eq(tasks.listId, orgId), eq(tasks.assigneeId, userId)))
+      .returning({ id: tasks.id, status: tasks.status });
+    const events = rows
+      .filter(({ status }) => status !== "resolved")
+      .map(({ id }): NewDecisionEvent => ({
+        taskId: id,
+        type: "unassigned",
+        reason: "assignee_left",
+        assigneeId: userId,
+      }));
+    await recordDecisionEvents(tx, { listId: orgId, authorId: null, at: clock.now() }, events);
+  });
+}

@@ -1,0 +1,107 @@
+import { and, eq, type SQL, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import { uniq, upperFirst } from "es-toolkit";
+import { z } from "zod";
+
+import type { Executor } from "../../db/database.ts";
+import { createNotFoundError } from "../../http/api-error.ts";
+import { buildPage, decodeCursor, type Page, type PageQuery } from "../../http/pagination.ts";
+import { users } from "../auth/tables.ts";
+import { cveIdSchema } from "../cves/schemas.ts";
+import { cves } from "../cves/tables.ts";
+import { listDecisionEvents } from "../decisions/decision-events.ts";
+import { loadProducts } from "../follows/load-products.ts";
+import type { Task, TaskDetail, TaskFilter } from "./schemas.ts";
+import { type TaskRow, tasks } from "./tables.ts";
+import { buildTaskCondition, type TaskList } from "./task-list.ts";
+import { formatPriorityReason } from "./task-rules.ts";
+
+const assignees = alias(users, "assignees");
+const resolvers = alias(users, "resolvers");
+
+const taskKeySchema = z.tuple([z.int(), cveIdSchema, z.uuid()]);
+
+/** Resolved tasks are listed newest decision first, and all others by `rank`. */
+export function getSortValue(status: TaskFilter["status"]): SQL<number> {
+  const resolvedValue = sql`-(extract(epoch from ${tasks.resolvedAt}) * 1000)::bigint`;
+  return sql`${status === "resolved" ? resolvedValue : tasks.rank}`.mapWith(Number);
+}
+
+/** A task names its product apart, so "OpenSSL: buffer overflow" becomes "Buffer overflow". */
+export function removeProductLabel(title: string, productName: string): string {
+  const [, label = "", rest = ""] = /^(.+?): (.+)$/.exec(title) ?? [];
+  const isProductLabel =
+    label !== "" &&
+    (productName.toLowerCase().endsWith(label.toLowerCase()) ||
+      label.toLowerCase().endsWith(productName.toLowerCase()));
+  if (!isProductLabel) return title;
+  // A kernel title starts with a subsystem, such as "net/sched: ", whose case must stay.
+  return rest.includes(": ") ? rest : upperFirst(rest);
+}
+
+function toDecision(row: TaskRow, author: Task["assignee"]): Task["decision"] {
+  const { changeId, resolution, note, resolvedVersion: version, resolvedAt: at } = row;
+  return changeId && resolution && at ? { changeId, resolution, note, version, author, at } : null;
+}
+
+/** The first `rowCount` tasks that pass `condition`, in the order of `sortValue`. */
+export async function loadTasks(
+  executor: Executor,
+  condition: SQL | undefined,
+  rowCount: number,
+  sortValue: SQL<number> = getSortValue("open"),
+): Promise<(Task & { sortValue: number })[]> {
+  const rows = await executor
+    .select({
+      row: tasks,
+      sortValue,
+      title: sql<string>`coalesce(${cves.headline}, ${cves.kevDescription}, ${tasks.cveId})`,
+      assignee: { id: assignees.id, email: assignees.email },
+      resolver: { id: resolvers.id, email: resolvers.email },
+    })
+    .from(tasks)
+    .leftJoin(cves, eq(cves.id, tasks.cveId))
+    .leftJoin(assignees, eq(assignees.id, tasks.assigneeId))
+    .leftJoin(resolvers, eq(resolvers.id, tasks.resolvedById))
+    .where(condition)
+    .orderBy(sortValue, tasks.cveId, tasks.id)
+    .limit(rowCount);
+  const productsById = await loadProducts(executor, uniq(rows.map(({ row }) => row.productId)));
+  return rows.map(({ row, sortValue, title, assignee, resolver }) => {
+    const productName = productsById.get(row.productId)?.name ?? row.productId;
+    return {
+      productName,
+      title: removeProductLabel(title, productName),
+      reason: formatPriorityReason(row),
+      assignee,
+      decision: toDecision(row, resolver),
+      sortValue,
+      ...row,
+    };
+  });
+}
+
+export async function listTasks(
+  executor: Executor,
+  list: TaskList,
+  query: TaskFilter & PageQuery,
+): Promise<Page<Task>> {
+  const sortValue = getSortValue(query.status);
+  const afterKey = decodeCursor(query.cursor, taskKeySchema);
+  const condition = and(
+    buildTaskCondition(list, query),
+    afterKey ? sql`${[sortValue, tasks.cveId, tasks.id]} > ${afterKey}` : undefined,
+  );
+  const rows = await loadTasks(executor, condition, query.limit + 1, sortValue);
+  return buildPage(rows, query.limit, (task) => [task.sortValue, task.cveId, task.id]);
+}
+
+export async function getTaskDetail(
+  executor: Executor,
+  list: TaskList,
+  taskId: string,
+): Promise<TaskDetail> {
+  const [task] = await loadTasks(executor, and(eq(tasks.listId, list.id), eq(tasks.id, taskId)), 1);
+  if (task === undefined) throw createNotFoundError("task");
+  return { ...task, history: await listDecisionEvents(executor, list.id, { taskIds: [taskId] }) };
+}

@@ -1,0 +1,101 @@
+import { and, eq, sql } from "drizzle-orm";
+import { union } from "drizzle-orm/pg-core";
+import { chunk } from "es-toolkit";
+
+import type { Context } from "../../context.ts";
+import { equalsAny } from "../../db/bulk-rows.ts";
+import type { Transaction } from "../../db/database.ts";
+import { users } from "../auth/tables.ts";
+import { epssScores } from "../epss/tables.ts";
+import { cveProducts, followedProducts } from "../follows/tables.ts";
+import { organisations } from "../orgs/tables.ts";
+import { isCandidateLink, isTaskOfFollow, syncTasks } from "./sync-tasks.ts";
+import { tasks } from "./tables.ts";
+
+/** These bound how long a transaction keeps the owners of its lists waiting. */
+const FOLLOW_BATCH_SIZE = 25;
+const CVE_BATCH_SIZE = 250;
+
+interface FollowKey {
+  id: string;
+  listId: string;
+}
+
+const FOLLOW_KEY = { id: followedProducts.id, listId: followedProducts.listId };
+
+/** Takes the locks of `withFollowList`, in its order: organisations before users. */
+export async function lockLists(tx: Transaction, listIds: string[]): Promise<void> {
+  for (const owners of [organisations, users]) {
+    await tx
+      .select({ id: owners.id })
+      .from(owners)
+      .where(equalsAny(owners.id, listIds))
+      .orderBy(owners.id)
+      .for("no key update");
+  }
+}
+
+async function runInLockedBatches(
+  { db }: Context,
+  follows: FollowKey[],
+  run: (tx: Transaction, followIds: string[]) => Promise<void>,
+): Promise<void> {
+  for (const batch of chunk(follows, FOLLOW_BATCH_SIZE)) {
+    const listIds = batch.map(({ listId }) => listId);
+    const followIds = batch.map(({ id }) => id);
+    await db.transaction(async (tx) => {
+      await lockLists(tx, listIds);
+      await run(tx, followIds);
+    });
+  }
+}
+
+/** Gives added and changed follows their tasks: those of `listId`, or else of every list. */
+export async function syncOutdatedFollows(context: Context, listId?: string): Promise<void> {
+  const isOutdated = sql`${followedProducts.areTasksOutdated}`;
+  const follows = await context.db
+    .select(FOLLOW_KEY)
+    .from(followedProducts)
+    .where(and(isOutdated, listId ? eq(followedProducts.listId, listId) : undefined))
+    .orderBy(followedProducts.listId);
+  await runInLockedBatches(context, follows, async (tx, batchIds) => {
+    const claimedRows = await tx
+      .update(followedProducts)
+      .set({ areTasksOutdated: false })
+      .where(and(isOutdated, equalsAny(followedProducts.id, batchIds)))
+      .returning({ id: followedProducts.id });
+    await syncTasks(tx, { followIds: claimedRows.map(({ id }) => id) }, context.clock.now());
+  });
+}
+
+/** Applies the stored state of `cveIds` to every follow that has, or may get, a task for one. */
+export async function syncCveTasks(context: Context, cveIds: string[]): Promise<void> {
+  const { db, clock } = context;
+  const follows = await union(
+    db
+      .select(FOLLOW_KEY)
+      .from(followedProducts)
+      .innerJoin(cveProducts, isCandidateLink)
+      .where(equalsAny(cveProducts.cveId, cveIds)),
+    db
+      .select(FOLLOW_KEY)
+      .from(followedProducts)
+      .innerJoin(tasks, isTaskOfFollow)
+      .where(equalsAny(tasks.cveId, cveIds)),
+  ).orderBy(sql`list_id`);
+  await runInLockedBatches(context, follows, (tx, followIds) =>
+    syncTasks(tx, { followIds, cveIds }, clock.now()),
+  );
+}
+
+/** It compares state, so that a retry resumes and a missed import is repaired. */
+export async function syncTaskEpss(context: Context): Promise<void> {
+  const rows = await context.db
+    .selectDistinct({ cveId: tasks.cveId })
+    .from(tasks)
+    .innerJoin(followedProducts, isTaskOfFollow)
+    .leftJoin(epssScores, eq(epssScores.cveId, tasks.cveId))
+    .where(sql`${tasks.epss} is distinct from ${epssScores.score}`);
+  const cveIds = rows.map(({ cveId }) => cveId);
+  for (const batchIds of chunk(cveIds, CVE_BATCH_SIZE)) await syncCveTasks(context, batchIds);
+}

@@ -5,8 +5,11 @@ export interface PushPayload {
   collapseId: string;
   /** The user's unread alert count. */
   badge: number;
-  /** What a tap opens: the item, or else the inbox. */
-  data: { type: "item"; itemId: string } | { type: "summary" | "test" };
+  /** What a tap opens: the item, the assigned CVE or the to-do list, or else the inbox. */
+  data:
+    | { type: "item"; itemId: string }
+    | { type: "assignment"; cveId?: string }
+    | { type: "summary" | "test" };
 }
 
 export interface PushMessage {

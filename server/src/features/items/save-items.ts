@@ -10,6 +10,7 @@ import { mapInSlices } from "../../lib/map-in-slices.ts";
 import { getBatchPriority, PRIORITIES } from "../alerts/jobs.ts";
 import { isRescoringItems } from "../epss/imported-days.ts";
 import { assignStoriesJob } from "../stories/jobs.ts";
+import { enqueueTaskSync } from "../tasks/jobs.ts";
 import { refreshStories } from "./cards/refresh-stories.ts";
 import { type CveFacts, loadCveFacts } from "./cve-facts.ts";
 import { type DerivedFields, deriveItem } from "./derive-item.ts";
@@ -108,6 +109,15 @@ async function updateCveLinks(tx: Transaction, writes: ItemWrite[]): Promise<voi
   }
 }
 
+/** A CVE without a score takes its severity from the items that name no other CVE. */
+function listRatedCveIds(writes: ItemWrite[]): string[] {
+  return writes.flatMap(({ previous, current }) =>
+    current.cveIds.length === 1 && !current.cvssScore && current.severity !== previous?.severity
+      ? current.cveIds
+      : [],
+  );
+}
+
 /** Returns the items that differ from their stored row once they are derived. */
 export async function deriveItemWrites(
   context: Context,
@@ -141,6 +151,7 @@ export async function writeItems(
     rows.map((row) => row.storyId),
   );
   await enqueueAssignment(context, tx, writes, options);
+  await enqueueTaskSync(context, tx, listRatedCveIds(writes));
 }
 
 /** Derives and writes any number of drafts. Call it inside `withItemWriteLock`. */

@@ -1,13 +1,13 @@
+import { subHours } from "date-fns/subHours";
 import { and, eq, gte, inArray, type SQL, sql } from "drizzle-orm";
 import { sumBy } from "es-toolkit";
-import { DateTime } from "luxon";
 
 import type { Context } from "../../context.ts";
 import type { TaskSummary } from "./schemas.ts";
 import { tasks } from "./tables.ts";
 import { buildTaskCondition, type TaskList } from "./task-list.ts";
 
-const CLOSED_PERIOD_DAYS = 30;
+const CLOSED_PERIOD_HOURS = 30 * 24;
 
 function countWhere(condition: SQL | undefined): SQL<number> {
   return sql`count(*) filter (where ${condition})`.mapWith(Number);
@@ -15,10 +15,7 @@ function countWhere(condition: SQL | undefined): SQL<number> {
 
 export async function getTaskSummary({ db, clock }: Context, list: TaskList): Promise<TaskSummary> {
   const isOpen = eq(tasks.status, "open");
-  const periodStart = DateTime.fromJSDate(clock.now())
-    .toUTC()
-    .minus({ days: CLOSED_PERIOD_DAYS })
-    .toJSDate();
+  const periodStart = subHours(clock.now(), CLOSED_PERIOD_HOURS);
   const [products, closedCount] = await Promise.all([
     db
       .select({

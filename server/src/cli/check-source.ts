@@ -25,17 +25,19 @@ function describeEntry(
   source: SourceDefinition,
   now: Date,
 ): object {
-  const { severity, tags, frameworkMatches, products } = deriveItem(entry, [source], cves);
+  const item = deriveItem(entry, [source], cves);
+  const { severity, tags, frameworkMatches, products, isPromotional } = item;
   return {
     title: entry.title,
     url: removeTrackingParameters(entry.url),
     publishedAt: entry.publishedAt ?? now,
-    summary: entry.summary,
+    summary: item.summary ?? entry.summary,
     cveIds: entry.cveIds,
     severity,
     tags,
     frameworks: frameworkMatches.map(({ id, matchType }) => ({ id, matchType })),
     productIds: products.map(({ id }) => id),
+    isPromotional,
   };
 }
 

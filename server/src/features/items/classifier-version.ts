@@ -8,6 +8,7 @@ const DATA_FILE_NAMES = [
   "severity-terms.json",
   "change-notes.json",
   "promotional-terms.json",
+  "boilerplate.json",
   "tags.json",
   "frameworks.json",
   ...listDataFiles("products"),

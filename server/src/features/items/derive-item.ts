@@ -6,6 +6,7 @@ import { decideRating, type Rating, UNRATED } from "../cves/rating.ts";
 import { matchFrameworks } from "../frameworks/match-frameworks.ts";
 import { findCuratedProduct } from "../products/curated-products.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
+import { stripBoilerplate } from "./boilerplate.ts";
 import { deriveArticleSummary } from "./change-notes.ts";
 import type { CveFacts } from "./cve-facts.ts";
 import { buildCveTitle } from "./entry.ts";
@@ -63,7 +64,7 @@ function deriveText(
   { kind, summary, cveIds: [cveId], epssChange }: ItemContent,
   cves: CveFacts[],
 ): Partial<ItemText> | null {
-  if (kind === "article") return { summary: deriveArticleSummary(summary, cves) };
+  if (kind === "article") return { summary: deriveArticleSummary(stripBoilerplate(summary), cves) };
   const [cve] = cves;
   if (cveId === undefined) return null;
   if (epssChange) return buildIncreaseText(cveId, epssChange, cve?.productNames[0]);
@@ -167,7 +168,7 @@ export function deriveItem(
   const exploitation = kev
     ? "active"
     : findHighestExploitation(cves.map((cve) => cve.exploitation));
-  const isPromotional = isPromotionalItem(item);
+  const isPromotional = isPromotionalItem(item, sources);
   const viewFields = { severity, tags, products, exploitation, isPromotional };
 
   return {

@@ -8,6 +8,7 @@ import {
   termGroupsSchema,
   termRuleSchema,
 } from "../../lib/term-rules.ts";
+import type { SourceDefinition } from "../sources/source-definition.ts";
 import type { Entry } from "./entry.ts";
 
 const { rules, groups } = readDataFile(
@@ -20,8 +21,11 @@ const termIndex = indexTermGroups(groups, rules);
 /** Whether the item sells a product, an event or its publisher, and reports no security event. */
 export function isPromotionalItem(
   item: Pick<Entry, "kind" | "title" | "summary" | "cveIds">,
+  sources: Pick<SourceDefinition, "type">[],
 ): boolean {
   if (item.kind !== "article" || item.cveIds.length > 0) return false;
+  // An agency's or a regulator's announcements read like a company's, and its readers need them.
+  if (sources.some(({ type }) => type !== "vendor" && type !== "industry")) return false;
   const foundTerms = findTerms(termIndex, item.title, [item.summary]);
   return rules.some((rule) => isRuleSatisfied(rule, foundTerms));
 }

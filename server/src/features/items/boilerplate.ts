@@ -7,7 +7,8 @@ const FOOTER_PATTERNS = readDataFile(
   z.array(z.strictObject({ pattern: z.string(), example: z.string() })),
 ).map(({ pattern }) => new RegExp(pattern));
 
-const HEADING_PATTERN = /^(?:Overview|Executive Summary|Summary|Introduction):? (?=[A-Z])(?!Of |To )/;
+const HEADING_PATTERN =
+  /^(?:Overview|Executive Summary|Summary|Introduction):? (?=[A-Z])(?!Of |To )/;
 
 /** Marks an excerpt that ends inside a sentence. */
 const EXCERPT_MARK_PATTERN = /[\s,;:]*\[(?:…|\.\.\.)\]$/;

@@ -3,7 +3,7 @@ import { groupBy, isEqual, omit, pick, uniq } from "es-toolkit";
 
 import type { Context } from "../../../context.ts";
 import { equalsAny, upsertRows } from "../../../db/bulk-rows.ts";
-import type { Transaction } from "../../../db/database.ts";
+import type { Executor, Transaction } from "../../../db/database.ts";
 import { items } from "../tables.ts";
 import { buildCard, type CardContent, MEMBER_FIELD_NAMES } from "./build-card.ts";
 import { advanceSnapshot } from "./snapshots.ts";
@@ -44,16 +44,16 @@ async function closeCards(tx: Transaction, storyIds: string[], validTo: Date): P
 
 /** Writes `cards` as the current versions of their stories, which must have none. */
 export async function insertCards(
-  tx: Transaction,
+  executor: Executor,
   cards: CardContent[],
   validFrom: Date,
 ): Promise<void> {
   const cardRows = cards.map((card) => ({ validFrom, ...omit(card, ["productIds"]) }));
-  await upsertRows(tx, storyCards, ["storyId", "validFrom"], cardRows);
+  await upsertRows(executor, storyCards, ["storyId", "validFrom"], cardRows);
   const productRows = cards.flatMap(({ storyId, severity, updatedAt, productIds }) =>
     productIds.map((productId) => ({ storyId, validFrom, severity, updatedAt, productId })),
   );
-  await upsertRows(tx, storyCardProducts, ["storyId", "validFrom", "productId"], productRows);
+  await upsertRows(executor, storyCardProducts, ["storyId", "validFrom", "productId"], productRows);
 }
 
 /**

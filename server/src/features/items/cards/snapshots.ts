@@ -2,7 +2,7 @@ import { subHours } from "date-fns/subHours";
 import { lte, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 
 import type { Context } from "../../../context.ts";
-import { getOnlyRow, type Transaction } from "../../../db/database.ts";
+import { getOnlyRow, type Executor } from "../../../db/database.ts";
 import { storyCardProducts, storyCards, storySnapshots } from "./tables.ts";
 
 /** How long a list can be paged from one snapshot. */
@@ -12,10 +12,10 @@ function getRetentionStart({ clock }: Context): Date {
   return subHours(clock.now(), RETENTION_HOURS);
 }
 
-/** Starts a snapshot. Its row stays locked until `tx` ends, so snapshots commit in order. */
-export async function advanceSnapshot(tx: Transaction, now: Date): Promise<Date> {
+/** Starts a snapshot. Its row stays locked until the transaction ends, so snapshots commit in order. */
+export async function advanceSnapshot(executor: Executor, now: Date): Promise<Date> {
   const { takenAt } = storySnapshots;
-  const rows = await tx
+  const rows = await executor
     .insert(storySnapshots)
     .values({ takenAt: now })
     .onConflictDoUpdate({

@@ -7,6 +7,9 @@ import { consumeRateLimit } from "./rate-limit.ts";
 /** High enough for an office behind one IP address. */
 const REQUESTS_PER_ADDRESS = { name: "address", maxAttempts: 300, windowSeconds: 5 * 60 };
 
+/** The total for all clients of an untrusted proxy, which may be one client that forges the header. */
+const REQUESTS_PER_PROXY = { name: "proxy", maxAttempts: 6000, windowSeconds: 5 * 60 };
+
 const IPV6_PREFIX_BYTE_COUNT = 8;
 
 /** Returns an IPv4 address, or the /64 of an IPv6 address, since one client holds all of a /64. */
@@ -17,7 +20,22 @@ export function getClientNetwork(ip: string): string {
   return Buffer.from(address.toByteArray().slice(0, IPV6_PREFIX_BYTE_COUNT)).toString("hex");
 }
 
+/** The address that the nearest proxy appended, unless `TRUST_PROXY` decides whom to believe. */
+function getForwardedAddress({ config }: Context, request: Request): string | undefined {
+  if (config.TRUST_PROXY !== undefined) return undefined;
+  return request.get("x-forwarded-for")?.split(",").at(-1)?.trim();
+}
+
 /** Limits the unauthenticated requests of one client network that hash a password or send mail. */
-export function limitRequestsByAddress(context: Context, request: Request): Promise<void> {
-  return consumeRateLimit(context, REQUESTS_PER_ADDRESS, getClientNetwork(request.ip ?? "unknown"));
+export async function limitRequestsByAddress(context: Context, request: Request): Promise<void> {
+  const network = getClientNetwork(request.ip ?? "unknown");
+  const forwardedAddress = getForwardedAddress(context, request);
+  if (forwardedAddress === undefined) {
+    await consumeRateLimit(context, REQUESTS_PER_ADDRESS, network);
+    return;
+  }
+  // In this order, one client uses at most its own limit of the proxy's total.
+  const client = `${network} ${getClientNetwork(forwardedAddress)}`;
+  await consumeRateLimit(context, REQUESTS_PER_ADDRESS, client);
+  await consumeRateLimit(context, REQUESTS_PER_PROXY, network);
 }

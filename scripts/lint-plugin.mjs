@@ -27,6 +27,8 @@ const FEATURE_ORDER = [
   "account",
   "legal",
   "ingestion",
+  "secrets",
+  "metrics",
 ];
 
 /** Declarations without logic, which any feature may import. */

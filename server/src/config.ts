@@ -2,6 +2,8 @@ import { z } from "zod";
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+
 const commaSeparatedSchema = z
   .string()
   .transform((text) => text.split(",").map((value) => value.trim()))
@@ -15,9 +17,12 @@ const fingerprintSchema = z
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   APP_SECRET: z.string().min(32),
+  PREVIOUS_APP_SECRET: z.string().min(32).optional(),
   PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, "")),
   CONTACT_EMAIL: z.email(),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PORT: portSchema.default(4000),
+  METRICS_PORT: portSchema.optional(),
+  METRICS_HOST: z.string().default("127.0.0.1"),
   SERVER_ROLE: z.enum(["all", "api", "worker"]).default("all"),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),

@@ -1,10 +1,11 @@
 import type { Context } from "./context.ts";
 import { connectDatabase } from "./db/database.ts";
 import { migrateDatabase } from "./db/migrate.ts";
+import { loadKeys } from "./features/secrets/load-keys.ts";
 import type { SourceDefinition } from "./features/sources/source-definition.ts";
 import { syncCatalogue } from "./features/sources/sync-catalogue.ts";
 import { startJobQueue } from "./jobs/job-queue.ts";
-import { deriveKeys } from "./lib/secrets.ts";
+import { createMetrics } from "./lib/metrics.ts";
 import { workers } from "./workers.ts";
 
 const JOB_DRAIN_TIMEOUT_MS = 20_000;
@@ -23,7 +24,8 @@ export async function openContext({ catalogue, ...options }: ContextOptions): Pr
   return {
     ...options,
     db,
-    keys: await deriveKeys(config.APP_SECRET),
+    keys: await loadKeys(db, config),
+    metrics: createMetrics(),
     sources: await syncCatalogue(db, catalogue),
     jobQueue: await startJobQueue(config.DATABASE_URL, jobs, logger),
   };

@@ -41,6 +41,10 @@ export function createApp(context: Context, routes: Route[]): Express {
   for (const route of routes) {
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ":$1");
     app[route.method](expressPath, (request, response) => {
+      const stopTimer = context.metrics.requestDuration.startTimer();
+      response.once("finish", () =>
+        stopTimer({ method: route.method, route: route.path, status: response.statusCode }),
+      );
       response.set("Cache-Control", "no-store");
       return withRequestDeadline(route.respond(context, request, response));
     });

@@ -15,7 +15,12 @@ interface HttpServer {
   drain(): Promise<void>;
 }
 
-export async function startHttpServer(app: RequestListener, port: number): Promise<HttpServer> {
+/** Without `host`, it listens on all interfaces. */
+export async function startHttpServer(
+  app: RequestListener,
+  port: number,
+  host?: string,
+): Promise<HttpServer> {
   const openResponses = new Set<ServerResponse>();
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, (request, response) => {
     openResponses.add(response);
@@ -31,7 +36,7 @@ export async function startHttpServer(app: RequestListener, port: number): Promi
     if (!server.listening && openResponses.size === 0) server.closeAllConnections();
   }
 
-  await once(server.listen(port), "listening");
+  await once(server.listen(port, host), "listening");
   return {
     port: getListeningPort(server),
     async drain() {

@@ -14,6 +14,8 @@ export interface Keys {
   signing: webcrypto.CryptoKey;
   encryption: Uint8Array;
   hashing: Uint8Array;
+  /** The keys of `PREVIOUS_APP_SECRET`, which only verify and decrypt. */
+  previous?: Keys;
 }
 
 export async function deriveKeys(appSecret: string): Promise<Keys> {
@@ -45,13 +47,22 @@ export function encryptSecret(keys: Keys, plaintext: string): string {
   return Buffer.concat([iv, cipher.getAuthTag(), ciphertext]).toString("base64");
 }
 
-export function decryptSecret(keys: Keys, encrypted: string): string {
+function decryptWithKey(key: Uint8Array, encrypted: string): string {
   const bytes = Buffer.from(encrypted, "base64");
   const ciphertextStart = IV_BYTES + AUTH_TAG_BYTES;
-  const decipher = createDecipheriv("aes-256-gcm", keys.encryption, bytes.subarray(0, IV_BYTES));
+  const decipher = createDecipheriv("aes-256-gcm", key, bytes.subarray(0, IV_BYTES));
   decipher.setAuthTag(bytes.subarray(IV_BYTES, ciphertextStart));
   return Buffer.concat([
     decipher.update(bytes.subarray(ciphertextStart)),
     decipher.final(),
   ]).toString();
+}
+
+export function decryptSecret({ encryption, previous }: Keys, encrypted: string): string {
+  try {
+    return decryptWithKey(encryption, encrypted);
+  } catch (error) {
+    if (previous === undefined) throw error;
+    return decryptWithKey(previous.encryption, encrypted);
+  }
 }

@@ -1,4 +1,5 @@
 import { addSeconds } from "date-fns/addSeconds";
+import { compact } from "es-toolkit";
 import { errors, type JWTPayload, jwtVerify, SignJWT } from "jose";
 import type { z } from "zod";
 
@@ -30,15 +31,14 @@ export async function verifyToken<Claims>(
   kind: TokenKind<Claims>,
   token: string,
 ): Promise<Claims | null> {
-  try {
-    const { payload } = await jwtVerify(token, keys.signing, {
-      algorithms: ["HS256"],
-      audience: kind.audience,
-      currentDate: clock.now(),
-    });
-    return kind.claimsSchema.parse(payload);
-  } catch (error) {
-    if (error instanceof errors.JOSEError) return null;
-    throw error;
+  const options = { algorithms: ["HS256"], audience: kind.audience, currentDate: clock.now() };
+  for (const { signing } of compact([keys, keys.previous])) {
+    try {
+      const { payload } = await jwtVerify(token, signing, options);
+      return kind.claimsSchema.parse(payload);
+    } catch (error) {
+      if (!(error instanceof errors.JOSEError)) throw error;
+    }
   }
+  return null;
 }

@@ -1,0 +1,7 @@
+import { pgTable, text } from "drizzle-orm/pg-core";
+
+/** Keys that outlast `APP_SECRET`, because a hash cannot be computed again under another key. */
+export const storedKeys = pgTable("stored_keys", {
+  purpose: text({ enum: ["hashing"] }).primaryKey(),
+  encryptedKey: text().notNull(),
+});

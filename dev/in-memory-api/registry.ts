@@ -21,6 +21,7 @@ import { createSearchState, searchHandlers, type SearchState } from "./features/
 import { createSessionState, sessionHandlers, type SessionState } from "./features/session";
 import { createSourcesState, sourceHandlers, type SourcesState } from "./features/sources";
 import { createStoriesState, storyHandlers, type StoriesState } from "./features/stories";
+import { createTasksState, taskHandlers, type TasksState } from "./features/tasks";
 import type { Handlers } from "./handler";
 
 export type ApiState = ItemsState &
@@ -31,6 +32,7 @@ export type ApiState = ItemsState &
   FrameworksState &
   ComplianceState &
   ProductsState &
+  TasksState &
   RulesState &
   SearchState &
   AlertsState &
@@ -48,6 +50,7 @@ export function createApiState(): ApiState {
     ...createFrameworksState(),
     ...createComplianceState(),
     ...createProductsState(),
+    ...createTasksState(),
     ...createRulesState(),
     ...createSearchState(),
     ...createAlertsState(),
@@ -66,6 +69,7 @@ export const apiHandlers: Handlers<ApiState> = {
   ...frameworkHandlers,
   ...complianceHandlers,
   ...productHandlers,
+  ...taskHandlers,
   ...ruleHandlers,
   ...searchHandlers,
   ...alertHandlers,

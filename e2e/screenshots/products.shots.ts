@@ -69,14 +69,14 @@ test("the Products tab of an organisation", async ({ page, signInAs }) => {
 
 test("a followed product", async ({ page, signInAs }) => {
   const { api } = await signInAs("Pro", "/products");
-  await captureWithText(page, /affected/, "products");
+  await captureWithText(page, / open$/, "products", 1200);
 
   const { items } = await unwrapData(api.GET("/me/products"));
   await page.goto(`/products/${items.find(({ version }) => version)!.id}`);
   await captureWithText(page, /in 12 months$/, "product", 1100);
   await page.getByRole("radio", { name: "News" }).click();
   await captureScreen(page, "product-news");
-  await clickButton(page, "Change version");
+  await clickButton(page, "I've updated");
   await captureWithText(page, /^Enter it in full/, "product-version");
 });
 

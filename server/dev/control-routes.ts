@@ -5,6 +5,7 @@ import { z } from "zod";
 import type { Context } from "../src/context.ts";
 import { emailSchema } from "../src/features/auth/schemas.ts";
 import { users } from "../src/features/auth/tables.ts";
+import { cveIdSchema } from "../src/features/cves/schemas.ts";
 import { enqueueDueDigests } from "../src/features/digests/enqueue-due-digests.ts";
 import { ENTITLEMENT_STATES, PRODUCTS } from "../src/features/entitlements/tables.ts";
 import { pollSource } from "../src/features/ingestion/poll-source.ts";
@@ -18,6 +19,8 @@ import { assertLocalRequest } from "./local-requests.ts";
 import { CVE_LIST_SOURCE_ID } from "./samples/sample-cve-list.ts";
 import type { SampleHost } from "./samples/sample-host.ts";
 import type { StandIns } from "./stand-ins.ts";
+
+const KEV_SOURCE_ID = "cisa-kev";
 
 function authorize(_context: Context, request: Request): void {
   assertLocalRequest(request);
@@ -94,6 +97,19 @@ export function createControlRoutes(standIns: StandIns): Route[] {
       (context, cve) => {
         getSampleHost(standIns).publishCve(cve);
         return pollSource(context, CVE_LIST_SOURCE_ID);
+      },
+    ),
+    defineControl(
+      "/dev/kev-listings",
+      z.object({
+        cveId: cveIdSchema,
+        vendor: z.string(),
+        product: z.string(),
+        daysUntilDue: z.coerce.number().int(),
+      }),
+      (context, listing) => {
+        getSampleHost(standIns).publishKevListing(listing);
+        return pollSource(context, KEV_SOURCE_ID);
       },
     ),
     defineControl(

@@ -61,6 +61,12 @@ export function renderDevPage(standIns: StandIns): string {
       renderInput("Fixed version", "fixedVersion", "7.6.9"),
       renderInput("CVSS score", "score", "9.8"),
     ]),
+    renderForm("/dev/kev-listings", "List a CVE in KEV", [
+      renderInput("CVE", "cveId", ""),
+      renderInput("Vendor", "vendor", "Fortinet"),
+      renderInput("Product", "product", "FortiOS"),
+      renderInput("Days until due", "daysUntilDue", "3"),
+    ]),
     renderForm("/dev/subscriptions", "Send a billing event", [
       renderInput("Email", "email", "free@example.com"),
       renderSelect("Product", "product", PRODUCTS),

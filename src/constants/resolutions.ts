@@ -1,13 +1,14 @@
 import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/constants/theme";
-import type { Resolution } from "@/lib/api/types";
+import type { Resolution, TaskResolution } from "@/lib/api/types";
 
-export const RESOLUTIONS: readonly Resolution[] = [
-  "reviewed",
+export const TASK_RESOLUTIONS: readonly TaskResolution[] = [
   "remediated",
   "not_applicable",
   "risk_accepted",
 ];
+
+export const RESOLUTIONS: readonly Resolution[] = ["reviewed", ...TASK_RESOLUTIONS];
 
 export const RESOLUTION_DETAILS: Record<
   Resolution,

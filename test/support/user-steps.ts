@@ -19,6 +19,11 @@ export async function pressCheckbox(name: string | RegExp): Promise<void> {
   await advanceTime();
 }
 
+export async function pressRadio(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole("radio", { name }));
+  await advanceTime();
+}
+
 export async function pressDialogButton(name: string): Promise<void> {
   fireEvent.press(getDialog().getByRole("button", { name }));
   await advanceTime();

@@ -39,10 +39,33 @@ function buildListing(cve: SampleCve, kev: NonNullable<SampleCve["kev"]>, now: D
   };
 }
 
+export interface PublishedListing {
+  cveId: string;
+  vendor: string;
+  product: string;
+  daysUntilDue: number;
+}
+
+export function buildPublishedListing(listing: PublishedListing, now: Date): KevListing {
+  const { cveId, vendor, product, daysUntilDue } = listing;
+  return {
+    cveID: cveId,
+    vendorProject: vendor,
+    product,
+    vulnerabilityName: `${vendor} ${product} Vulnerability`,
+    dateAdded: getSampleDate(now, 0),
+    dueDate: getSampleDate(now, -daysUntilDue),
+    shortDescription: `${cveId} in ${product} is being exploited. Sample data.`,
+    requiredAction: REQUIRED_ACTION,
+    knownRansomwareCampaignUse: "Unknown",
+  };
+}
+
 /** Builds CISA's Known Exploited Vulnerabilities file. */
-export function buildSampleKevCatalogue(now: Date): object {
+export function buildSampleKevCatalogue(now: Date, addedListings: KevListing[]): object {
   return buildKevCatalogue([
     ...SAMPLE_CVES.flatMap((cve) => (cve.kev ? [buildListing(cve, cve.kev, now)] : [])),
     ACCESS_MANAGER_LISTING,
+    ...addedListings,
   ]);
 }

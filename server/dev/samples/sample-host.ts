@@ -8,11 +8,16 @@ import { loadCatalogue } from "../../src/features/sources/catalogue.ts";
 import type { SourceDefinition } from "../../src/features/sources/source-definition.ts";
 import { getListeningPort } from "../../src/http/listening-port.ts";
 import type { Severity } from "../../src/lib/severity.ts";
+import type { KevListing } from "../kev-catalogue.ts";
 import { answerNvdQuery } from "../nvd-api.ts";
 import type { SampleArticle } from "./data/featured-articles.ts";
 import { buildSampleEpssFile, EPSS_HISTORY_DAY_COUNT } from "./epss-files.ts";
 import { buildFeedDocument, type FeedEntry } from "./feed-documents.ts";
-import { buildSampleKevCatalogue } from "./kev-catalogue.ts";
+import {
+  buildPublishedListing,
+  buildSampleKevCatalogue,
+  type PublishedListing,
+} from "./kev-catalogue.ts";
 import { buildSampleModuleIndex } from "./module-index.ts";
 import { listSampleNvdRecords } from "./nvd-records.ts";
 import { SAMPLE_ARTICLES } from "./sample-articles.ts";
@@ -44,6 +49,8 @@ export interface SampleHost {
   /** Adds an entry to a feed, which that source's next poll ingests. */
   publishItem(item: PublishedItem): { sourceId: string; url: string };
   publishCve: SampleCveList["publishCve"];
+  /** Adds a listing to the KEV catalogue, which its next poll ingests. */
+  publishKevListing(listing: PublishedListing): void;
   close(): Promise<void>;
 }
 
@@ -96,9 +103,6 @@ function createApp(sources: SourceDefinition[], entries: SourcedEntry[], now: Da
       answerNvdQuery(listSampleNvdRecords(now), new URLSearchParams(request.url.split("?")[1])),
     ),
   );
-  app.get(PATHS_BY_PARSER_ID.kev, (_request, response) =>
-    response.json(buildSampleKevCatalogue(now)),
-  );
   app.get(PATHS_BY_PARSER_ID.metasploit, (_request, response) =>
     response.json(buildSampleModuleIndex()),
   );
@@ -120,7 +124,11 @@ export async function startSampleHost({ port = 0, now = new Date() } = {}): Prom
     buildEntry(article, kebabCase(article.title), now),
   );
   const { router, publishCve } = createSampleCveList(now);
+  const addedListings: KevListing[] = [];
   const server = createApp(sources, entries, now)
+    .get(PATHS_BY_PARSER_ID.kev, (_request, response) =>
+      response.json(buildSampleKevCatalogue(now, addedListings)),
+    )
     .use("/cve-list", router)
     .listen(port, "127.0.0.1");
   await once(server, "listening");
@@ -139,6 +147,8 @@ export async function startSampleHost({ port = 0, now = new Date() } = {}): Prom
       return { sourceId, url: entry.url };
     },
     publishCve,
+    publishKevListing: (listing) =>
+      void addedListings.push(buildPublishedListing(listing, new Date())),
     async close() {
       server.closeAllConnections();
       await once(server.close(), "close");

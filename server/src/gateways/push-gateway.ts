@@ -8,7 +8,7 @@ export interface PushPayload {
   /** What a tap opens: the item, the assigned CVE or the to-do list, or else the inbox. */
   data:
     | { type: "item"; itemId: string }
-    | { type: "assignment"; cveId?: string }
+    | { type: "assignment"; taskId?: string }
     | { type: "summary" | "test" };
 }
 

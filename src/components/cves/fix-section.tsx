@@ -3,53 +3,33 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { FixTable } from "@/components/cves/fix-table";
+import { StatusLine } from "@/components/cves/status-line";
+import { AddTaskButton, ResolveTasksButton } from "@/components/tasks/cve-task-buttons";
 import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
 import { FoldedText } from "@/components/ui/folded-text";
-import { Icon } from "@/components/ui/icon";
 import { SectionHeading } from "@/components/ui/section-heading";
-import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { getToneColorName } from "@/constants/theme";
 import { useCveFollows } from "@/hooks/cves/use-cve-follows";
 import { openProduct } from "@/hooks/products/open-product";
+import { openTask } from "@/hooks/tasks/open-task";
+import { useCveTaskStatus } from "@/hooks/tasks/use-cve-task-status";
 import { useNow } from "@/hooks/use-now";
 import { useOpenLink } from "@/hooks/use-open-link";
-import type { Cve } from "@/lib/api/types";
+import type { Cve, Task } from "@/lib/api/types";
 import { listFixRows } from "@/lib/cves/fix-rows";
-import { describeFixStatus, describeFollowStatus, type FixStatus } from "@/lib/cves/fix-status";
+import { describeFixStatus, describeFollowStatus } from "@/lib/cves/fix-status";
 import { getKevDeadline } from "@/lib/items/kev-deadline";
+import { describeTaskStatus } from "@/lib/tasks/task-labels";
 
-interface CveProps {
+interface FixSectionProps {
   cve: Cve;
+  /** Offers a task even if the CVE names no followed product. */
+  canAddToAnyProduct?: boolean;
 }
 
 /** Further followed products are the first in the table. */
 const MAX_STATUS_COUNT = 3;
-
-function StatusLine({ status, deadline }: { status: FixStatus; deadline?: string }): ReactElement {
-  return (
-    <View style={styles.status}>
-      <Icon name={status.icon} size={21} color={getToneColorName(status.tone)} />
-      <View style={styles.statusTexts}>
-        <View style={styles.statusTitle}>
-          <Text role="heading" variant="subtitle" style={styles.shrinkable}>
-            {status.title}
-          </Text>
-          {deadline && (
-            <Text variant="caption" weight="semibold" color="critical">
-              {deadline}
-            </Text>
-          )}
-        </View>
-        {status.detail && (
-          <Text variant="caption" color="secondaryText">
-            {status.detail}
-          </Text>
-        )}
-      </View>
-    </View>
-  );
-}
 
 function Guidance({ title, text }: { title: string; text: string }): ReactElement {
   return (
@@ -60,11 +40,8 @@ function Guidance({ title, text }: { title: string; text: string }): ReactElemen
   );
 }
 
-/** Opens the vendor's advisory, or the patch when there is none. */
-function AdvisoryButton({ cve }: CveProps): ReactElement | null {
+function AdvisoryButton({ link }: { link: Cve["references"][number] }): ReactElement {
   const openLink = useOpenLink();
-  const link = cve.references.find(({ kind }) => kind === "advisory" || kind === "patch");
-  if (link === undefined) return null;
   const label = link.kind === "advisory" ? "Vendor advisory" : "View the patch";
   return (
     <Button
@@ -77,28 +54,61 @@ function AdvisoryButton({ cve }: CveProps): ReactElement | null {
   );
 }
 
+function TaskStatus({ task }: { task: Task }): ReactElement {
+  return (
+    <Touchable onPress={() => openTask(task.id)} style={styles.follow}>
+      <StatusLine status={describeTaskStatus(task)} />
+    </Touchable>
+  );
+}
+
 /** What to do about a CVE: whether the user's version is affected, what fixes it, and where to read on. */
-export function FixSection({ cve }: CveProps): ReactElement {
+export function FixSection({ cve, canAddToAnyProduct = false }: FixSectionProps): ReactElement {
   const follows = useCveFollows(cve);
   const deadline = getKevDeadline(cve.kevDueDate, useNow())?.label;
+  const { tasks, addableProducts } = useCveTaskStatus(
+    cve.id,
+    follows,
+    canAddToAnyProduct && cve.publishedAt !== null,
+  );
+  const openTasks = tasks.filter(({ decision }) => !decision);
+  // A decision replaces its product's status and deadline. A task added by hand can have neither.
+  const shownTasks = tasks.filter(
+    ({ decision, productId }) => decision || !follows.some(({ id }) => id === productId),
+  );
+  const shownFollows = follows.filter(
+    ({ id }) => !shownTasks.some(({ productId }) => productId === id),
+  );
+  const dueFollow = shownFollows.find(({ versionStatus }) => versionStatus !== "not_listed");
+  const isDueWithoutFollow = follows.length === 0 && (tasks.length === 0 || openTasks.length > 0);
+  const advisoryLink = cve.references.find(({ kind }) => kind === "advisory" || kind === "patch");
   return (
     <View style={styles.section}>
-      {follows.slice(0, MAX_STATUS_COUNT).map((follow, index) => (
+      {shownFollows.slice(0, MAX_STATUS_COUNT).map((follow) => (
         <Touchable key={follow.id} onPress={() => openProduct(follow.id)} style={styles.follow}>
           <StatusLine
             status={describeFollowStatus(follow)}
-            deadline={index === 0 && follow.versionStatus !== "not_listed" ? deadline : undefined}
+            deadline={follow === dueFollow ? deadline : undefined}
           />
         </Touchable>
+      ))}
+      {shownTasks.map((task) => (
+        <TaskStatus key={task.id} task={task} />
       ))}
       {(follows.length === 0 || cve.publishedAt === null) && (
         <StatusLine
           status={describeFixStatus(cve)}
-          deadline={follows.length === 0 ? deadline : undefined}
+          deadline={isDueWithoutFollow ? deadline : undefined}
         />
       )}
       {cve.fixes.length > 0 && <FixTable rows={listFixRows(cve.fixes, follows)} />}
-      <AdvisoryButton cve={cve} />
+      <ButtonRow>
+        {openTasks.length > 0 && <ResolveTasksButton tasks={openTasks} />}
+        {addableProducts.length > 0 && (follows.length > 0 || tasks.length === 0) && (
+          <AddTaskButton cveId={cve.id} products={addableProducts} />
+        )}
+        {advisoryLink && <AdvisoryButton link={advisoryLink} />}
+      </ButtonRow>
       {cve.solution !== null && <Guidance title="Solution" text={cve.solution} />}
       {cve.workaround !== null && <Guidance title="Workaround" text={cve.workaround} />}
     </View>
@@ -108,15 +118,5 @@ export function FixSection({ cve }: CveProps): ReactElement {
 const styles = StyleSheet.create((theme) => ({
   section: { gap: 14 },
   follow: { minHeight: theme.minTouchSize, marginBottom: -4 },
-  status: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
-  statusTexts: { flex: 1, gap: 1 },
-  statusTitle: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "space-between",
-    columnGap: 8,
-  },
-  shrinkable: { flexShrink: 1 },
   guidance: { gap: 2 },
 }));

@@ -14,10 +14,10 @@ import { getErrorMessage } from "@/lib/api/errors";
 import type { Resolution } from "@/lib/api/types";
 import { decisionSchema, type Decision } from "@/lib/decisions/decision-form";
 
-interface DecisionSheetProps extends DecisionTarget, SheetState {
-  resolutions: readonly Resolution[];
+interface DecisionSheetProps<Option extends Resolution> extends DecisionTarget<Option>, SheetState {
+  resolutions: readonly Option[];
   /** Replaces the standard descriptions of some resolutions. */
-  descriptions?: Partial<Record<Resolution, string>>;
+  descriptions?: Partial<Record<Option, string>>;
   submitLabel?: string;
   /** Shown between the resolutions and the note, such as the assignee. */
   details?: ReactNode;
@@ -27,7 +27,7 @@ interface DecisionSheetProps extends DecisionTarget, SheetState {
 }
 
 /** Records a resolution and a note, for tasks and acknowledgements alike. */
-export function DecisionSheet({
+export function DecisionSheet<Option extends Resolution>({
   isOpen,
   draftKey,
   title,
@@ -41,10 +41,10 @@ export function DecisionSheet({
   history,
   onSubmit,
   onClose,
-}: DecisionSheetProps): ReactElement {
+}: DecisionSheetProps<Option>): ReactElement {
   async function submitForm(
-    { resolution, note }: Decision,
-    { setStatus }: FormikHelpers<Decision>,
+    { resolution, note }: Decision<Option>,
+    { setStatus }: FormikHelpers<Decision<Option>>,
   ): Promise<void> {
     setStatus(undefined);
     await onSubmit({ resolution, note: note.trim() }).catch((error: unknown) =>

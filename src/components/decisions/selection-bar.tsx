@@ -10,16 +10,18 @@ interface SelectionBarProps {
   selection: Selection<unknown>;
   /** The verb on the main button, which the selection's size follows. */
   actionLabel: string;
+  /** Defaults to the number of selected items. */
+  selectedCount?: number;
   onAction: () => void;
 }
 
 export function SelectionBar({
   selection,
   actionLabel,
+  selectedCount = selection.selectedItems.length,
   onAction,
 }: SelectionBarProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const selectedCount = selection.selectedItems.length;
   return (
     <View style={styles.bar(insets.bottom)}>
       <Button

@@ -19,6 +19,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useItemCard } from "@/hooks/items/use-item-card";
 import { useFollowedProducts } from "@/hooks/products/use-followed-products";
+import { useItemTaskBadge } from "@/hooks/tasks/use-item-task-badge";
 import { useNow } from "@/hooks/use-now";
 import type { ItemSummary, Story } from "@/lib/api/types";
 import { describeItem, formatFrameworkLabel } from "@/lib/items/item-labels";
@@ -70,9 +71,19 @@ export function ItemCard({
   const titleLineCount = Math.ceil(TITLE_LINE_COUNT * useUnistyles().rt.fontScale);
   const handlePress = onPress ?? openCard;
   const frameworkLabel = formatFrameworkLabel(item);
-  const deadline = getItemDeadline(item, now);
   const followedProducts = useFollowedProducts(item.products.map(({ id }) => id));
-  const description = describeItem(item, followedProducts, now);
+  const taskBadge = useItemTaskBadge(
+    item.id,
+    story ? "story" : "item",
+    followedProducts.length > 0,
+  );
+  const deadline = taskBadge?.hasOpenTasks === false ? null : getItemDeadline(item, now);
+  const description = describeItem(
+    item,
+    followedProducts,
+    [taskBadge?.label, deadline?.label],
+    now,
+  );
   // Beside the body's button, so that screen readers reach the controls inside.
   const containerProps = {
     accessible: false,
@@ -121,6 +132,7 @@ export function ItemCard({
             {item.kev && <KevBadge />}
             <ExploitationBadge exploitation={item.exploitation} kev={item.kev} />
             {followedProducts.length > 0 && !isFollowedBadgeHidden && <FollowedBadge />}
+            {taskBadge && <Badge {...taskBadge} />}
             {deadline && (
               <Text variant="footnote" color={deadline.isUrgent ? "critical" : "secondaryText"}>
                 {deadline.label}

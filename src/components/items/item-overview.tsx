@@ -7,9 +7,11 @@ import { FollowedBadge } from "@/components/items/followed-badge";
 import { KevBadge } from "@/components/items/kev-badge";
 import { SeverityBadge } from "@/components/items/severity-badge";
 import { SeverityBasis } from "@/components/items/severity-basis";
+import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useFollowedProducts } from "@/hooks/products/use-followed-products";
+import { useItemTaskBadge } from "@/hooks/tasks/use-item-task-badge";
 import { useNow } from "@/hooks/use-now";
 import type { ItemSummary } from "@/lib/api/types";
 import { formatRelativeTime } from "@/lib/format/dates";
@@ -32,6 +34,7 @@ export function ItemOverview({ item, severityBasis, productIds }: ItemOverviewPr
   const now = useNow();
   const { openLink } = useServices();
   const followedProducts = useFollowedProducts(productIds ?? item.products.map(({ id }) => id));
+  const taskBadge = useItemTaskBadge(item.id, "item", followedProducts.length > 0);
   const headline = item.headline ?? item.title;
   return (
     <View style={styles.overview}>
@@ -40,6 +43,7 @@ export function ItemOverview({ item, severityBasis, productIds }: ItemOverviewPr
         {item.kev && <KevBadge />}
         <ExploitationBadge exploitation={item.exploitation} kev={item.kev} />
         {followedProducts.length > 0 && <FollowedBadge />}
+        {taskBadge && <Badge {...taskBadge} />}
         <Text variant="caption" color="secondaryText" style={styles.text}>
           {formatSourceLabel(item)} · {formatRelativeTime(getPublicationDate(item), now)}
         </Text>

@@ -3,27 +3,25 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { FollowListNotices } from "@/components/products/follow-list-notices";
-import { FollowSummaryCard } from "@/components/products/follow-summary-card";
 import { FollowedProductRow } from "@/components/products/followed-product-row";
-import { LatestProductItem } from "@/components/products/latest-product-item";
 import { ProductsEmptyState } from "@/components/products/products-empty-state";
 import { ListSkeleton } from "@/components/settings/list-skeleton";
+import { TaskOverview } from "@/components/tasks/task-overview";
 import { QueryList } from "@/components/ui/query-list";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useFollowList } from "@/hooks/products/use-follow-list";
 import { useConfirmUnfollow } from "@/hooks/products/use-follow-mutations";
+import { useTaskSummary } from "@/hooks/tasks/use-tasks";
 import type { FollowList } from "@/lib/api/types";
-import { listActiveFollows } from "@/lib/products/active-follows";
-import { sortFollows } from "@/lib/products/follow-summary";
+import { listFollowRows } from "@/lib/products/follow-rows";
 
 function FollowListOverview({ list }: { list: FollowList }): ReactElement {
   const counter = [list.items.length, list.limit].map((count) => count.toLocaleString("en"));
   return (
     <>
-      <FollowSummaryCard follows={listActiveFollows(list)} />
-      <LatestProductItem />
+      <TaskOverview />
       <View style={styles.heading}>
         <SectionHeading
           title="Following"
@@ -38,6 +36,7 @@ function FollowListOverview({ list }: { list: FollowList }): ReactElement {
 export function FollowedProductList(): ReactElement {
   const query = useFollowList();
   const list = query.data;
+  const { data: summary } = useTaskSummary();
   const isShared = list?.isShared ?? false;
   const confirmUnfollow = useConfirmUnfollow(isShared);
   const hasFollows = list !== undefined && list.items.length > 0;
@@ -45,9 +44,9 @@ export function FollowedProductList(): ReactElement {
     <QueryList
       isGrouped
       query={query}
-      items={list && sortFollows(list.items)}
-      renderItem={(follow) => <FollowedProductRow follow={follow} onUnfollow={confirmUnfollow} />}
-      getItemKey={(follow) => follow.id}
+      items={list && listFollowRows(list.items, summary)}
+      renderItem={(row) => <FollowedProductRow {...row} onUnfollow={confirmUnfollow} />}
+      getItemKey={({ follow }) => follow.id}
       header={
         list && (
           <>
@@ -59,14 +58,14 @@ export function FollowedProductList(): ReactElement {
       footer={
         hasFollows && (
           <Text variant="caption" color="secondaryText" style={styles.footer}>
-            {isShared && "Everyone in your organisation shares this list. "}
-            Totals cover the last 12 months. A version is checked against CVEs of any age.
+            {isShared && "Everyone in your organisation shares this list and its tasks. "}
+            CVE totals cover the last 12 months.
           </Text>
         )
       }
       skeleton={
         <>
-          <Skeleton height={112} radius={24} />
+          <Skeleton height={80} radius={24} />
           <ListSkeleton rowCount={5} />
         </>
       }

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Badge } from "@/components/ui/badge";
@@ -8,29 +8,36 @@ import { ListRow } from "@/components/ui/list-row";
 import { Monogram } from "@/components/ui/monogram";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { openProduct } from "@/hooks/products/open-product";
-import { useVersionCheck } from "@/hooks/products/use-product";
 import type { FollowedProduct } from "@/lib/api/types";
+import { formatCount } from "@/lib/format/counts";
+import type { FollowRow } from "@/lib/products/follow-rows";
 import { describeFollow } from "@/lib/products/product-labels";
 
-/** Each row's check is a request of its own, so it is not repeated on every visit to the tab. */
-const CHECK_STALE_TIME_MS = 5 * 60_000;
-
-/** Below this width, in points at the default text size, the badge has a flame for its word. */
-const MIN_WIDE_WIDTH = 360;
-
-interface FollowedProductRowProps {
-  follow: FollowedProduct;
+interface FollowedProductRowProps extends FollowRow {
   onUnfollow: (follow: FollowedProduct) => void;
 }
 
-export function FollowedProductRow({ follow, onUnfollow }: FollowedProductRowProps): ReactElement {
-  const { id, name, version, isBeyondLimit, recentExploitedCount } = follow;
-  const { data: check } = useVersionCheck(id, isBeyondLimit ? null : version, CHECK_STALE_TIME_MS);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDE_WIDTH;
-  const subtitle = describeFollow(follow, check);
-  const exploitedLabel =
-    recentExploitedCount > 0 && !isBeyondLimit ? `${recentExploitedCount} exploited` : null;
+function describeCounts({ follow, counts }: FollowRow): string | null {
+  if (follow.isBeyondLimit || !counts) return null;
+  return counts.openCount > 0 ? formatCount(counts.openCount, "open", "open") : "nothing open";
+}
+
+export function FollowedProductRow({
+  follow,
+  counts,
+  onUnfollow,
+}: FollowedProductRowProps): ReactElement {
+  const { id, name, isBeyondLimit } = follow;
+  const subtitle = describeFollow(follow);
+  const countText = describeCounts({ follow, counts });
+
+  function renderStatus(): ReactElement | null {
+    if (isBeyondLimit) return <Icon name="lock" size={18} color="secondaryText" />;
+    if (!counts || !countText) return null;
+    if (counts.openCount === 0) return <Icon name="checkCircle" color="accent" />;
+    return <Badge tone={counts.actNowCount > 0 ? "critical" : "high"} label={countText} />;
+  }
+
   return (
     <SwipeRow
       actions={[
@@ -50,20 +57,9 @@ export function FollowedProductRow({ follow, onUnfollow }: FollowedProductRowPro
             titleLineCount={2}
             subtitle={subtitle}
             subtitleLineCount={2}
-            accessibilityLabel={[name, subtitle, exploitedLabel].filter(Boolean).join(", ")}
+            accessibilityLabel={[name, subtitle, countText].filter(Boolean).join(", ")}
             leading={<Monogram name={name} size={34} />}
-            trailing={
-              <View style={styles.trailing}>
-                {isBeyondLimit && <Icon name="lock" size={18} color="secondaryText" />}
-                {exploitedLabel && (
-                  <Badge
-                    tone="critical"
-                    icon={isNarrow ? "exploited" : undefined}
-                    label={isNarrow ? String(recentExploitedCount) : exploitedLabel}
-                  />
-                )}
-              </View>
-            }
+            trailing={<View style={styles.trailing}>{renderStatus()}</View>}
             onPress={() => openProduct(id)}
           />
         </View>

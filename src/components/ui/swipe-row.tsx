@@ -12,7 +12,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useActionMenu, type ActionMenuProps } from "@/components/ui/use-action-menu";
 import type { IconName } from "@/constants/icons";
 
-interface SwipeAction {
+export interface SwipeAction {
   label: string;
   icon: IconName;
   onPress: () => void;

@@ -1,16 +1,17 @@
 import { useState } from "react";
 
+import type { Resolution } from "@/lib/api/types";
 import type { Decision } from "@/lib/decisions/decision-form";
 
-export interface DecisionTarget {
+export interface DecisionTarget<Option extends Resolution = Resolution> {
   /** The form resets when this changes, and otherwise keeps its values while closed. */
   draftKey: string;
   title: string;
   /** Names what is decided, below the title. */
   subject: string;
-  initialDecision: Decision;
+  initialDecision: Decision<Option>;
   /** A rejection is shown in the sheet, which keeps its values. */
-  onSubmit: (decision: Decision) => Promise<void>;
+  onSubmit: (decision: Decision<Option>) => Promise<void>;
 }
 
 export interface SheetState {
@@ -25,7 +26,10 @@ interface DecisionSheetControls<Target> {
 }
 
 /** Holds a `DecisionSheet`'s target, and discards it once `onSubmit` succeeds. */
-export function useDecisionSheet<Target extends DecisionTarget>(): DecisionSheetControls<Target> {
+export function useDecisionSheet<
+  Option extends Resolution,
+  Target extends DecisionTarget<Option>,
+>(): DecisionSheetControls<Target> {
   // The target outlives a dismissal, so that reopening the sheet restores the draft.
   const [target, setTarget] = useState<Target | null>(null);
   const [isOpen, setIsOpen] = useState(false);

@@ -3,11 +3,12 @@ import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { useUnreadCount } from "@/hooks/alerts/use-unread-count";
-import { getPushItemId } from "@/lib/alerts/push-data";
+import { openTask, openTaskList } from "@/hooks/tasks/open-task";
+import { getPushItemId, parseAssignmentPush } from "@/lib/alerts/push-data";
 import { queryKeys } from "@/lib/api/query-keys";
 import { useServices } from "@/services/services";
 
-/** Opens a tapped notification's item; any other tap opens the inbox. */
+/** Opens a tapped notification's task or item; any other tap opens the inbox. */
 export function useNotificationTaps(): void {
   const { notifications } = useServices();
   const queryClient = useQueryClient();
@@ -15,6 +16,13 @@ export function useNotificationTaps(): void {
   const isLaunching = usePathname() === "/";
 
   const handleTap = useEffectEvent((data: unknown) => {
+    const assignment = parseAssignmentPush(data);
+    if (assignment) {
+      void queryClient.invalidateQueries({ queryKey: queryKeys.tasks.all });
+      if (assignment.taskId) openTask(assignment.taskId);
+      else openTaskList({ status: "open", assignee: "me" });
+      return;
+    }
     const itemId = getPushItemId(data);
     if (itemId === null) {
       void queryClient.invalidateQueries({ queryKey: queryKeys.alerts.all });
@@ -30,7 +38,7 @@ export function useNotificationTaps(): void {
   }, [isLaunching, notifications]);
 }
 
-/** Refreshes the inbox and the rules' last matches when a push arrives in the foreground. */
+/** Refreshes the inbox, tasks and the rules' last matches when a push arrives in the foreground. */
 export function useNotificationReceipts(): void {
   const { notifications } = useServices();
   const queryClient = useQueryClient();
@@ -39,6 +47,7 @@ export function useNotificationReceipts(): void {
       notifications.addReceiptListener(() => {
         void queryClient.invalidateQueries({ queryKey: queryKeys.alerts.all });
         void queryClient.invalidateQueries({ queryKey: queryKeys.rules.list });
+        void queryClient.invalidateQueries({ queryKey: queryKeys.tasks.all });
       }),
     [notifications, queryClient],
   );

@@ -26,7 +26,7 @@ async function fetchOrganisation(
  * The user's organisation with its members and teams, or null without one. It is stale at once,
  * because other admins, rule edits and webhook deliveries all change it.
  */
-export function useOrganisation(): UseQueryResult<Organisation | null> {
+export function useOrganisation({ enabled = true } = {}): UseQueryResult<Organisation | null> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useQuery({
@@ -40,6 +40,7 @@ export function useOrganisation(): UseQueryResult<Organisation | null> {
       }
       return organisation;
     },
+    enabled,
     staleTime: 0,
     refetchInterval: ({ state }) =>
       state.data?.invites.some(({ mailStatus }) => mailStatus === "pending")

@@ -14,11 +14,16 @@ import { unwrapData } from "@/lib/api/client";
 import { hasErrorCode } from "@/lib/api/errors";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { FollowedProduct, FollowList } from "@/lib/api/types";
+import { describeVersion } from "@/lib/products/product-labels";
 
 type FollowInput = Pick<FollowedProduct, "id" | "version">;
 
 /** The responses that the server computes from the follow list. */
-const DEPENDENT_QUERY_KEYS = [queryKeys.items.myProductsFeeds, queryKeys.rules.previews];
+const DEPENDENT_QUERY_KEYS = [
+  queryKeys.items.myProductsFeeds,
+  queryKeys.rules.previews,
+  queryKeys.tasks.all,
+];
 
 function updateCachedFollows(
   queryClient: QueryClient,
@@ -80,13 +85,16 @@ export function useSaveVersion(
         original: { version: follow.version },
         edited: { version },
         sendChanges: (body) => unwrapData(api.PUT("/me/products/{id}", { params, body })),
-        describeValues: (values) => [values.version ? `Version ${values.version}` : "No version"],
+        describeValues: (values) => [describeVersion(values.version)],
       }),
     onSuccess: (saved) =>
       updateCachedFollows(queryClient, (follows) =>
         follows.map((other) => (other.id === saved.id ? saved : other)),
       ),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.products.followed }),
+    onSettled() {
+      void queryClient.invalidateQueries({ queryKey: queryKeys.products.followed });
+      void queryClient.invalidateQueries({ queryKey: queryKeys.tasks.all });
+    },
   });
 }
 

@@ -10,12 +10,11 @@ import {
 import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
 import { cursorPagination, type Page } from "@/lib/api/pagination";
-import { STALE_TIME_MS } from "@/lib/api/query-client";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { ItemSummary, ProductCve, ProductDetail, VersionCheck } from "@/lib/api/types";
 
-/** "relevant" lists the CVEs that affect the user's version, or cannot be compared with it. */
-export type ProductView = "relevant" | "cves" | "news";
+/** "open" lists tasks. "relevant" lists the CVEs that affect the user's version, or cannot be compared with it. */
+export type ProductView = "open" | "relevant" | "cves" | "news";
 
 export type ProductRow = ProductCve | ItemSummary;
 
@@ -29,11 +28,7 @@ export function useProduct(id: string): UseQueryResult<ProductDetail> {
 }
 
 /** Counts a product's CVEs by their status for `version`. Without one, it fetches nothing. */
-export function useVersionCheck(
-  id: string,
-  version: string | null,
-  staleTime: number = STALE_TIME_MS,
-): UseQueryResult<VersionCheck> {
+export function useVersionCheck(id: string, version: string | null): UseQueryResult<VersionCheck> {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.products.versionCheck(id, version),
@@ -43,11 +38,10 @@ export function useVersionCheck(
           return unwrapData(api.GET("/products/{id}/version-check", { params, signal }));
         }
       : skipToken,
-    staleTime,
   });
 }
 
-/** A product's CVEs or its news, newest first. */
+/** A product's CVEs or its news, newest first. For the "open" view it fetches nothing. */
 export function useProductRows(
   id: string,
   view: ProductView,
@@ -70,6 +64,7 @@ export function useProductRows(
   return useInfiniteQuery({
     queryKey: queryKeys.products.rows(id, { view, version }),
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+    enabled: view !== "open",
     ...cursorPagination,
   });
 }

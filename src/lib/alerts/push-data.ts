@@ -9,3 +9,13 @@ const itemPushSchema = object({
 export function getPushItemId(data: unknown): string | null {
   return itemPushSchema.isValidSync(data, { strict: true }) ? data.itemId : null;
 }
+
+const assignmentPushSchema = object({
+  type: string().oneOf(["assignment"]).required(),
+  taskId: string().uuid(),
+}).required();
+
+/** Reads an assignment's `data`, in which `taskId` is absent for several tasks. Null for other data. */
+export function parseAssignmentPush(data: unknown): { taskId?: string } | null {
+  return assignmentPushSchema.isValidSync(data, { strict: true }) ? data : null;
+}

@@ -1,4 +1,5 @@
 import type { FeedView, Severity } from "@/lib/api/types";
+import type { TaskFilter } from "@/lib/tasks/task-filter";
 
 /** Every query key. A key starts with its resource, so that a prefix invalidates related queries. */
 export const queryKeys = {
@@ -87,6 +88,26 @@ export const queryKeys = {
       productId,
       version,
     ],
+  },
+  tasks: {
+    all: ["tasks"],
+    summary: ["tasks", "summary"],
+    lists: ["tasks", "list"],
+    listsByStatus: (status: string) => ["tasks", "list", status],
+    list: ({ status, priority, productId, assignee }: TaskFilter) => [
+      "tasks",
+      "list",
+      status,
+      priority ?? "any",
+      productId ?? "any",
+      assignee ?? "any",
+    ],
+    offline: ["tasks", "offline"],
+    detail: (taskId?: string) => ["tasks", "detail", taskId],
+    cve: (cveId: string) => ["tasks", "cve", cveId],
+    itemState: (scope: string, itemId: string) => ["tasks", "itemState", scope, itemId],
+    allOfflineStates: ["tasks", "offlineStates"],
+    offlineStates: (scope: string) => ["tasks", "offlineStates", scope],
   },
   tags: ["tags"],
 } as const;

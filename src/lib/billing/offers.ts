@@ -78,8 +78,8 @@ const FEATURE_OFFERS: Record<FeatureId, Offer> = {
   },
   csv_export: {
     tier: "pro",
-    headline: "Export results to CSV",
-    message: "Take up to 5,000 rows with you with Sevline Pro.",
+    headline: "Export to CSV",
+    message: "Take search results and your to-do list with you with Sevline Pro.",
   },
   digests: {
     tier: "pro",

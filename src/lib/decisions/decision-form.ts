@@ -2,8 +2,9 @@ import { object, string } from "yup";
 
 import type { Resolution } from "@/lib/api/types";
 
-export interface Decision {
-  resolution: Resolution;
+/** `Option` is the set of resolutions that the subject allows. */
+export interface Decision<Option extends Resolution = Resolution> {
+  resolution: Option;
   note: string;
 }
 
@@ -16,5 +17,5 @@ export interface DecisionRecord extends Decision {
 const MAX_NOTE_LENGTH = 1000;
 
 export const decisionSchema = object({
-  note: string().trim().max(MAX_NOTE_LENGTH, "Use at most 1,000 characters."),
+  note: string().trim().max(MAX_NOTE_LENGTH, "Use at most 1,000 characters.").default(""),
 });

@@ -6,7 +6,6 @@ import type { ItemSummary, ProductRef } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/counts";
 import { formatRelativeTime } from "@/lib/format/dates";
 import { formatCvss, formatEpss } from "@/lib/format/scores";
-import { getItemDeadline } from "@/lib/items/kev-deadline";
 
 /** Returns the source's calendar date if it gave no time, since that is the same in every zone. */
 export function getPublicationDate({ publishedDate, publishedAt }: ItemSummary): string {
@@ -44,14 +43,19 @@ export function formatFrameworkLabel(item: ItemSummary): string | null {
 }
 
 /** Returns everything on an item's card as one phrase for screen readers, the title first. */
-export function describeItem(item: ItemSummary, followedProducts: ProductRef[], now: Date): string {
+export function describeItem(
+  item: ItemSummary,
+  followedProducts: ProductRef[],
+  statusLabels: (string | undefined)[],
+  now: Date,
+): string {
   return [
     item.title,
     SEVERITY_LABELS[item.severity],
     item.kev && "known exploited",
     getExploitationLabel(item),
     followedProducts[0] && `you run ${followedProducts[0].name}`,
-    getItemDeadline(item, now)?.label,
+    ...statusLabels,
     item.fixedVersion && `fixed in ${item.fixedVersion}`,
     item.cvssScore !== null && `CVSS ${formatCvss(item.cvssScore)}`,
     item.epss !== null && `EPSS ${formatEpss(item.epss)}`,

@@ -2,7 +2,7 @@ import type { InfiniteData, QueryKey } from "@tanstack/react-query";
 
 import { updatePageItems, type Page } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
-import type { InboxEntry, Briefing, Schemas } from "@/lib/api/types";
+import type { InboxEntry, Briefing, Schemas, TaskSummary } from "@/lib/api/types";
 import type { BookmarkChange } from "@/lib/bookmarks/bookmark-changes";
 import {
   addMissingFields,
@@ -11,6 +11,8 @@ import {
   upgradeDigest,
   upgradeMe,
 } from "@/lib/offline/upgrade-responses";
+import { OPEN_TASKS_FILTER } from "@/lib/tasks/task-filter";
+import type { TaskRow } from "@/lib/tasks/task-rows";
 
 export interface StoredQuery {
   queryKey: QueryKey;
@@ -62,6 +64,19 @@ export const STORED_QUERIES: StoredQuery[] = [
   },
   { queryKey: queryKeys.readHistory, upgradeData: (history) => history },
   { queryKey: queryKeys.feedVisits.all, upgradeData: (visit) => visit },
+  {
+    queryKey: queryKeys.tasks.summary,
+    upgradeData: (summary: TaskSummary) => addMissingFields("TaskSummary", summary),
+  },
+  {
+    queryKey: queryKeys.tasks.list(OPEN_TASKS_FILTER),
+    upgradeData: (pages: InfiniteData<Page<TaskRow>>) =>
+      updatePageItems(pages, (rows) =>
+        rows.map((row) => ({ ...row, leadingTask: addMissingFields("Task", row.leadingTask) })),
+      ),
+  },
+  { queryKey: queryKeys.tasks.offline, upgradeData: createListUpgrader("Task") },
+  { queryKey: queryKeys.tasks.allOfflineStates, upgradeData: createListUpgrader("TaskState") },
   { queryKey: queryKeys.sources, upgradeData: createListUpgrader("Source") },
   { queryKey: queryKeys.tags, upgradeData: createListUpgrader("Tag") },
   { queryKey: queryKeys.frameworks, upgradeData: createListUpgrader("Framework") },

@@ -46,13 +46,19 @@ export function describeVersionCheck(check: VersionCheck): string {
   return uncheckedCount > 0 ? "not in recent CVEs" : "not listed as affected";
 }
 
-/** Returns "7.4.2 · affected by 3 CVEs" or "No version · 30 CVEs". */
-export function describeFollow(follow: FollowedProduct, check: VersionCheck | undefined): string {
-  if (follow.isBeyondLimit) return "Paused by your plan";
-  if (follow.version === null) {
-    return `No version · ${formatCount(follow.recentCveCount, "CVE")}`;
-  }
-  return check ? `${follow.version} · ${describeVersionCheck(check)}` : follow.version;
+/** Returns "7.4.2 · 2 exploited" or "No version · 30 CVEs". */
+export function describeFollow(follow: FollowedProduct): string {
+  const { isBeyondLimit, version, recentExploitedCount, recentCveCount } = follow;
+  if (isBeyondLimit) return "Paused by your plan";
+  const countText =
+    recentExploitedCount > 0
+      ? `${recentExploitedCount} exploited`
+      : formatCount(recentCveCount, "CVE");
+  return `${version ?? "No version"} · ${countText}`;
+}
+
+export function describeVersion(version: string | null | undefined): string {
+  return version ? `Version ${version}` : "No version";
 }
 
 /** Returns "Fixes all 3 flaws" or "Fixes 2 of 3 flaws". */
@@ -73,18 +79,11 @@ export function describeUndecidedCves(check: VersionCheck): string | null {
   return sentences.filter(Boolean).join(" ") || null;
 }
 
-/** Returns "4 more don't list 10.2.6 as affected." */
-export function describeNotListedCves(check: VersionCheck, version: string): string {
-  const { affectedCount, unknownCount, notListedCount } = check;
-  const subject =
-    affectedCount + unknownCount > 0
-      ? formatCount(notListedCount, "more doesn't", "more don't")
-      : formatCount(notListedCount, "CVE doesn't", "CVEs don't");
-  return `${subject} list ${version} as affected.`;
-}
-
 /** Returns a CVE's status for the user's version, or null without a version. */
-export function describeVersionStatus({ versionStatus, fixedVersion }: ProductCve): string | null {
+export function describeVersionStatus({
+  versionStatus,
+  fixedVersion,
+}: Pick<ProductCve, "versionStatus" | "fixedVersion">): string | null {
   if (versionStatus === null) return null;
   if (versionStatus === "not_listed") return "Doesn't list your version";
   if (versionStatus === "unknown") return "May affect your version";

@@ -47,7 +47,7 @@ export async function notifyAssignee(
 
   const data = {
     type: "assignment",
-    cveId: taskCount === 1 ? firstTask.cveId : undefined,
+    taskId: taskCount === 1 ? firstTask.id : undefined,
   } as const;
   const [outcome] = await sendPushes(context, [
     { userId: assigneeId, payload: { title, body, collapseId: `task-${firstTask.id}`, data } },

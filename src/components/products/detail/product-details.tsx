@@ -1,7 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 
 import { ItemCard } from "@/components/items/item-card";
 import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
@@ -9,20 +7,31 @@ import { MonthlyChart } from "@/components/products/detail/monthly-chart";
 import { ProductActions } from "@/components/products/detail/product-actions";
 import { ProductCveRow } from "@/components/products/detail/product-cve-row";
 import { ProductHeading } from "@/components/products/detail/product-heading";
+import { ProductTaskFooter } from "@/components/products/detail/product-task-footer";
+import { ProductTaskRow } from "@/components/products/detail/product-task-row";
 import { VersionCard } from "@/components/products/detail/version-card";
 import { VersionSheet } from "@/components/products/detail/version-sheet";
 import { ListSkeleton } from "@/components/settings/list-skeleton";
-import { Button } from "@/components/ui/button";
+import { TaskSheet } from "@/components/tasks/task-sheet";
+import { Chip, ChipGroup } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Skeleton } from "@/components/ui/skeleton";
-import { Text } from "@/components/ui/text";
 import type { IconName } from "@/constants/icons";
-import { useProductRows, useVersionCheck, type ProductView } from "@/hooks/products/use-product";
+import {
+  useProductRows,
+  useVersionCheck,
+  type ProductRow,
+  type ProductView,
+} from "@/hooks/products/use-product";
+import { useTaskActions } from "@/hooks/tasks/use-task-actions";
+import { useTaskRows } from "@/hooks/tasks/use-task-rows";
+import { useTaskSummary } from "@/hooks/tasks/use-tasks";
 import { flattenPages } from "@/lib/api/pagination";
 import type { FollowedProduct, Product, ProductDetail } from "@/lib/api/types";
-import { describeNotListedCves } from "@/lib/products/product-labels";
+import { formatShortDate } from "@/lib/format/dates";
+import type { TaskRow } from "@/lib/tasks/task-rows";
 
 interface ProductDetailsProps {
   /** From the follow list until `productQuery` has data. */
@@ -32,13 +41,12 @@ interface ProductDetailsProps {
   isShared: boolean;
 }
 
-const VIEW_OPTIONS: { value: ProductView; label: string }[] = [
-  { value: "relevant", label: "Relevant" },
-  { value: "cves", label: "All CVEs" },
-  { value: "news", label: "News" },
-];
-
 const EMPTY_STATES: Record<ProductView, { icon: IconName; title: string; message: string }> = {
+  open: {
+    icon: "checkCircle",
+    title: "Nothing to do",
+    message: "A new Critical, High or exploited flaw will appear here.",
+  },
   relevant: {
     icon: "checkCircle",
     title: "No CVE lists your version",
@@ -63,13 +71,40 @@ export function ProductDetails({
   isShared,
 }: ProductDetailsProps): ReactElement {
   const version = follow?.version ?? null;
-  const [chosenView, setChosenView] = useState<ProductView>("relevant");
+  const hasTaskList = follow !== null && !follow.isBeyondLimit;
+  const [chosenView, setChosenView] = useState<ProductView>("open");
   const [isEditingVersion, setIsEditingVersion] = useState(false);
-  const view = chosenView === "relevant" && version === null ? "cves" : chosenView;
+  const isViewAvailable = { open: hasTaskList, relevant: version !== null, cves: true, news: true };
+  const view = isViewAvailable[chosenView] ? chosenView : "cves";
   const rowsQuery = useProductRows(product.id, view, version);
+  const tasks = useTaskRows({ status: "open", productId: product.id }, view === "open");
+  const taskActions = useTaskActions();
+  const taskCounts = useTaskSummary().data?.products.find(
+    ({ productId }) => productId === product.id,
+  );
   const checkQuery = useVersionCheck(product.id, version);
-  const check = checkQuery.data;
   const editVersion = (): void => setIsEditingVersion(true);
+  const openLabel = taskCounts?.openCount
+    ? `Open ${taskCounts.openCount.toLocaleString("en")}`
+    : "Open";
+  const viewOptions: { value: ProductView; label: string }[] = [
+    { value: "open", label: openLabel },
+    { value: "cves", label: "All CVEs" },
+    { value: "news", label: "News" },
+  ];
+  const segment = view === "relevant" ? "cves" : view;
+
+  function renderRow(row: ProductRow | TaskRow): ReactElement {
+    if ("leadingTask" in row) return <ProductTaskRow row={row} actions={taskActions} />;
+    if ("sources" in row) return <ItemCard item={row} />;
+    return (
+      <ProductCveRow
+        cve={row}
+        productName={product.name}
+        detailText={formatShortDate(row.publishedAt)}
+      />
+    );
+  }
 
   return (
     <>
@@ -79,18 +114,12 @@ export function ProductDetails({
         isShared={isShared}
         onEditVersion={editVersion}
       />
-      <QueryList
+      <QueryList<ProductRow | TaskRow>
         isGrouped={view !== "news"}
         hasServerData
-        query={rowsQuery}
-        items={flattenPages(rowsQuery.data)}
-        renderItem={(row) =>
-          "sources" in row ? (
-            <ItemCard item={row} />
-          ) : (
-            <ProductCveRow cve={row} productName={product.name} />
-          )
-        }
+        query={view === "open" ? tasks.listQuery : rowsQuery}
+        items={view === "open" ? tasks.rows : flattenPages(rowsQuery.data)}
+        renderItem={renderRow}
         getItemKey={(row) => row.id}
         header={
           <>
@@ -105,47 +134,41 @@ export function ProductDetails({
             {productQuery.isPending && <Skeleton height={142} radius={24} />}
             <SegmentedControl
               label="Show"
-              options={VIEW_OPTIONS.filter(({ value }) => version !== null || value !== "relevant")}
-              value={view}
+              options={viewOptions.filter(({ value }) => isViewAvailable[value])}
+              value={segment}
               onChange={setChosenView}
             />
+            {segment === "cves" && version !== null && (
+              <ChipGroup>
+                <Chip
+                  label={`May affect ${version}`}
+                  icon="filter"
+                  isSelected={view === "relevant"}
+                  onPress={() => setChosenView(view === "relevant" ? "cves" : "relevant")}
+                />
+              </ChipGroup>
+            )}
           </>
         }
         footer={
-          view === "relevant" &&
-          version &&
-          check !== undefined &&
-          check.notListedCount > 0 &&
-          !rowsQuery.hasNextPage && (
-            <View style={styles.footer}>
-              <Text variant="caption" color="secondaryText">
-                {describeNotListedCves(check, version)}
-              </Text>
-              <Button
-                variant="plain"
-                size="small"
-                label="Show them"
-                onPress={() => setChosenView("cves")}
-              />
-            </View>
+          view === "open" &&
+          follow &&
+          tasks.rows &&
+          !tasks.query.hasNextPage && (
+            <ProductTaskFooter follow={follow} notListedCount={taskCounts?.notListedCount ?? 0} />
           )
         }
         skeleton={view === "news" ? <ItemCardSkeleton /> : <ListSkeleton rowCount={4} />}
         emptyState={<EmptyState {...EMPTY_STATES[view]} />}
       />
+      {taskActions.sheetProps && <TaskSheet {...taskActions.sheetProps} />}
       {follow && isEditingVersion && (
-        <VersionSheet follow={follow} onClose={() => setIsEditingVersion(false)} />
+        <VersionSheet
+          follow={follow}
+          fixedVersion={checkQuery.data?.fixedVersion}
+          onClose={() => setIsEditingVersion(false)}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  footer: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    columnGap: 2,
-    paddingHorizontal: theme.spacing.gutter,
-  },
-}));

@@ -59,7 +59,7 @@ export function VersionCard({
         )}
         <Button
           variant="secondary"
-          label={follow.version ? "Change version" : "Add your version"}
+          label={follow.version ? "I've updated" : "Add your version"}
           onPress={onEditVersion}
         />
       </Card>

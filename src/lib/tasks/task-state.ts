@@ -1,0 +1,37 @@
+import type { IconName } from "@/constants/icons";
+import { RESOLUTION_DETAILS } from "@/constants/resolutions";
+import type { Tone } from "@/constants/theme";
+import type { TaskState } from "@/lib/api/types";
+
+export interface TaskStateBadge {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  /** False once nothing is left to do, when the badge replaces the item's deadline. */
+  hasOpenTasks: boolean;
+}
+
+/** Sums up the tasks of an item's CVEs. */
+export function describeTaskState({
+  openCount,
+  resolvedCount,
+  resolution,
+}: TaskState): TaskStateBadge {
+  if (openCount > 0) {
+    const label =
+      resolvedCount > 0 ? `${resolvedCount} of ${resolvedCount + openCount} resolved` : "To do";
+    return { label, icon: "checkAll", tone: "neutral", hasOpenTasks: true };
+  }
+  if (resolvedCount === 0) {
+    return {
+      label: "Your version isn't listed",
+      icon: "check",
+      tone: "neutral",
+      hasOpenTasks: false,
+    };
+  }
+  if (resolution === null)
+    return { label: "Resolved", icon: "checkCircle", tone: "accent", hasOpenTasks: false };
+  const { label, icon, tone } = RESOLUTION_DETAILS[resolution];
+  return { label, icon, tone, hasOpenTasks: false };
+}

@@ -18,6 +18,7 @@ import { loadSamples } from "./samples/load-samples.ts";
 import { seedAccounts } from "./seed-accounts.ts";
 import { seedAlerts } from "./seed-alerts.ts";
 import { seedAcknowledgements } from "./seed-organisation.ts";
+import { seedTasks } from "./seed-tasks.ts";
 import { startSmtpSink } from "./smtp-sink.ts";
 import { startSourceMode } from "./source-mode.ts";
 import testLogins from "./test-logins.json" with { type: "json" };
@@ -64,6 +65,7 @@ const hasNewSamples = sampleHost !== null && (await loadSamples(context));
 await seedAccounts(context, chatMocks);
 if (hasNewSamples) {
   await seedAlerts(context);
+  await seedTasks(context);
   await seedAcknowledgements(context);
 }
 await startServer(context, [...createControlRoutes(standIns), ...createDeviceRoutes(standIns)]);

@@ -2,6 +2,7 @@ import { findCveIds } from "../../../lib/cve-id.ts";
 import { findTerms } from "../../../lib/term-rules.ts";
 import type { ItemRow } from "../../items/tables.ts";
 import { publishesAdvisories } from "../../products/flaw-statements.ts";
+import { isCuratedVendor } from "../../products/name-index.ts";
 import type { SourceDefinition } from "../../sources/source-definition.ts";
 import { STORY_TERM_INDEX } from "./story-terms.ts";
 
@@ -36,6 +37,14 @@ function limitSubject(cveIds: string[]): string[] {
   return cveIds.length > MAX_SUBJECT_CVE_COUNT ? [] : cveIds.toSorted();
 }
 
+/** True for a title such as "Citrix, Fortinet and Ivanti patch 29 flaws". */
+function startsWithVendorList(title: string): boolean {
+  const [firstPart = "", secondPart = ""] = title.split(/, | and | & /, 2);
+  const words = secondPart.split(" ");
+  const secondNames = [1, 2].map((wordCount) => words.slice(0, wordCount).join(" "));
+  return isCuratedVendor(firstPart) && secondNames.some(isCuratedVendor);
+}
+
 /** Decides how an item takes part in stories. `publisher` is the item's first source. */
 export function classifyItem(item: ItemContent, publisher: Publisher | undefined): Classification {
   const { kind, title, summary, cveIds } = item;
@@ -46,7 +55,8 @@ export function classifyItem(item: ItemContent, publisher: Publisher | undefined
   }
 
   const { inTitle, inText } = findTerms(STORY_TERM_INDEX, title, [summary]);
-  if (item.isPromotional || inTitle.has("roundUp"))
+  const isRoundUp = inTitle.has("roundUp") || (inTitle.has("flaw") && startsWithVendorList(title));
+  if (item.isPromotional || isRoundUp)
     return { role: "standalone", subjectCveIds: [] };
 
   const mentionsFlaw = cveIds.length > 0 || inText.has("flaw");

@@ -1,12 +1,19 @@
-import { deburr } from "es-toolkit";
+import { deburr, uniq } from "es-toolkit";
 import { stemmer } from "stemmer";
 
 import { STOP_WORDS } from "./story-terms.ts";
 
-const TITLE_WEIGHT = 1.5;
+const TITLE_FACTOR = 1.25;
+const NAME_FACTOR = 1.4;
 
 /** A number keeps its separators, so that "30,000" and "7.1.1" are one word each. */
 const WORD_PATTERN = /\p{N}+(?:[.,]\p{N}+)+|[\p{L}\p{N}]+/gu;
+
+/** Capitalised words inside a sentence. Many titles are in Title Case, so only summaries count. */
+const CAPITALISED_PATTERN = /(?<=[\p{Ll},])(?: \p{Lu}[\p{L}\p{N}]*)+/gu;
+
+/** A name that shows in any text, such as "NetScaler" or "Log4Shell". */
+const MIXED_CASE_PATTERN = /\p{Lu}\p{Ll}+[\p{Lu}\p{N}][\p{L}\p{N}]*/gu;
 
 /** A stemmed word and its weight in one text. */
 export type TermWeight = [term: string, weight: number];
@@ -17,8 +24,19 @@ function listStems(text: string): string[] {
     .map(stemmer);
 }
 
+function listNames(title: string, summary: string): string[] {
+  return [
+    ...(summary.match(CAPITALISED_PATTERN) ?? []),
+    ...(`${title} ${summary}`.match(MIXED_CASE_PATTERN) ?? []),
+  ];
+}
+
+/** The distinct stems of an article. Those of its title and of names weigh more. */
 export function extractTerms(title: string, summary: string): TermWeight[] {
-  const weights = new Map(listStems(summary).map((stem) => [stem, 1]));
-  for (const stem of listStems(title)) weights.set(stem, TITLE_WEIGHT);
-  return [...weights];
+  const titleStems = new Set(listStems(title));
+  const nameStems = new Set(listStems(listNames(title, summary).join(" ")));
+  return uniq([...titleStems, ...listStems(summary)]).map((stem) => [
+    stem,
+    (titleStems.has(stem) ? TITLE_FACTOR : 1) * (nameStems.has(stem) ? NAME_FACTOR : 1),
+  ]);
 }

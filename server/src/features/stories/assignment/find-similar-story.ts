@@ -7,10 +7,19 @@ import {
   type StoryDocument,
   type StoryIndex,
 } from "./story-index.ts";
+import { COMMON_STEM_SHARES } from "./story-terms.ts";
 
-const MIN_SIMILARITY = 0.22;
+const MIN_SIMILARITY = 0.2;
 const MAX_GAP_MS = hoursToMilliseconds(120);
+
+/** The share of their similarity that two articles lose when they are `MAX_GAP_MS` apart. */
+const MAX_GAP_PENALTY = 0.4;
+
+/** A publisher repeats its own phrases more often than its own stories. */
 const SAME_SOURCE_FACTOR = 0.6;
+
+/** `COMMON_STEM_SHARES` counts as this many articles, which stand in for a missing history. */
+const PRIOR_ARTICLE_COUNT = 2000;
 
 /** These three bound the work for one article. */
 const MAX_POSTING_COUNT = 200;
@@ -24,7 +33,8 @@ interface WeightedDocument extends StoryDocument {
 
 function getInverseFrequency(index: StoryIndex, term: string): number {
   const articleCount = index.articlesByTerm.get(term)?.size ?? 0;
-  return Math.log((index.articlesById.size + 100) / (articleCount + 1));
+  const priorCount = PRIOR_ARTICLE_COUNT * (COMMON_STEM_SHARES.get(term) ?? 0);
+  return Math.log((index.articlesById.size + PRIOR_ARTICLE_COUNT) / (articleCount + priorCount + 1));
 }
 
 function weighDocument(index: StoryIndex, document: StoryDocument): WeightedDocument {
@@ -49,11 +59,16 @@ function isAboutOtherCves(first: StoryDocument, second: StoryDocument): boolean 
   return intersection(first.subjectCveIds, second.subjectCveIds).length === 0;
 }
 
+function getGapMs(first: StoryDocument, second: StoryDocument): number {
+  return Math.abs(first.publishedAtMs - second.publishedAtMs);
+}
+
 function compareDocuments(first: WeightedDocument, second: WeightedDocument): number {
   if (isAboutOtherCves(first, second)) return 0;
   let cosine = 0;
   for (const [term, weight] of first.vector) cosine += weight * (second.vector.get(term) ?? 0);
-  return first.sourceId === second.sourceId ? cosine * SAME_SOURCE_FACTOR : cosine;
+  const gapFactor = 1 - MAX_GAP_PENALTY * Math.min(getGapMs(first, second) / MAX_GAP_MS, 1);
+  return cosine * gapFactor * (first.sourceId === second.sourceId ? SAME_SOURCE_FACTOR : 1);
 }
 
 /** The mean over all pairs, so that one article that resembles two stories cannot chain them. */
@@ -63,15 +78,14 @@ function compareStories(firsts: WeightedDocument[], seconds: WeightedDocument[])
 
 /** The other stories whose articles share the most rare terms with `article`, near its time. */
 function listCandidateStoryIds(index: StoryIndex, article: IndexedArticle): string[] {
-  const { publishedAtMs, terms } = article.document;
   const overlaps = new Map<IndexedArticle, number>();
-  for (const [term, weight] of terms) {
+  for (const [term, weight] of article.document.terms) {
     const others = index.articlesByTerm.get(term) ?? new Set();
     if (others.size > MAX_POSTING_COUNT) continue;
     const overlap = weight * getInverseFrequency(index, term) ** 2;
     for (const other of others) {
       if (other.storyId === article.storyId) continue;
-      if (Math.abs(other.document.publishedAtMs - publishedAtMs) > MAX_GAP_MS) continue;
+      if (getGapMs(other.document, article.document) > MAX_GAP_MS) continue;
       overlaps.set(other, (overlaps.get(other) ?? 0) + overlap);
     }
   }

@@ -9,6 +9,8 @@ const NAME_FACTOR = 1.4;
 /** A number keeps its separators, so that "30,000" and "7.1.1" are one word each. */
 const WORD_PATTERN = /\p{N}+(?:[.,]\p{N}+)+|[\p{L}\p{N}]+/gu;
 
+const YEAR_PATTERN = /^20\d\d$/;
+
 /** Capitalised words inside a sentence. Many titles are in Title Case, so only summaries count. */
 const CAPITALISED_PATTERN = /(?<=[\p{Ll},])(?: \p{Lu}[\p{L}\p{N}]*)+/gu;
 
@@ -20,7 +22,7 @@ export type TermWeight = [term: string, weight: number];
 
 function listStems(text: string): string[] {
   return (deburr(text).toLowerCase().match(WORD_PATTERN) ?? [])
-    .filter((word) => word.length > 1 && !STOP_WORDS.has(word))
+    .filter((word) => word.length > 1 && !STOP_WORDS.has(word) && !YEAR_PATTERN.test(word))
     .map(stemmer);
 }
 

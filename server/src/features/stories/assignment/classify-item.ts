@@ -56,8 +56,7 @@ export function classifyItem(item: ItemContent, publisher: Publisher | undefined
 
   const { inTitle, inText } = findTerms(STORY_TERM_INDEX, title, [summary]);
   const isRoundUp = inTitle.has("roundUp") || (inTitle.has("flaw") && startsWithVendorList(title));
-  if (item.isPromotional || isRoundUp)
-    return { role: "standalone", subjectCveIds: [] };
+  if (item.isPromotional || isRoundUp) return { role: "standalone", subjectCveIds: [] };
 
   const mentionsFlaw = cveIds.length > 0 || inText.has("flaw");
   const isAdvisory = mentionsFlaw && publisher !== undefined && publishesAdvisories(publisher);

@@ -1,10 +1,13 @@
-import { deburr, uniq } from "es-toolkit";
+import { deburr, round } from "es-toolkit";
 import { stemmer } from "stemmer";
 
 import { STOP_WORDS } from "./story-terms.ts";
 
-const TITLE_FACTOR = 1.25;
+const TITLE_WEIGHT = 1.25;
 const NAME_FACTOR = 1.4;
+
+/** A summary states the event first, and its background later. */
+const HALF_WEIGHT_POSITION = 30;
 
 /** A number keeps its separators, so that "30,000" and "7.1.1" are one word each. */
 const WORD_PATTERN = /\p{N}+(?:[.,]\p{N}+)+|[\p{L}\p{N}]+/gu;
@@ -33,12 +36,15 @@ function listNames(title: string, summary: string): string[] {
   ];
 }
 
-/** The distinct stems of an article. Those of its title and of names weigh more. */
+/** The distinct stems of an article. Names, the title and the summary's start weigh more. */
 export function extractTerms(title: string, summary: string): TermWeight[] {
-  const titleStems = new Set(listStems(title));
+  const weights = new Map(listStems(title).map((stem) => [stem, TITLE_WEIGHT]));
+  for (const [position, stem] of listStems(summary).entries()) {
+    if (!weights.has(stem)) weights.set(stem, 1 / (1 + position / HALF_WEIGHT_POSITION));
+  }
   const nameStems = new Set(listStems(listNames(title, summary).join(" ")));
-  return uniq([...titleStems, ...listStems(summary)]).map((stem) => [
+  return [...weights].map(([stem, weight]) => [
     stem,
-    (titleStems.has(stem) ? TITLE_FACTOR : 1) * (nameStems.has(stem) ? NAME_FACTOR : 1),
+    round(nameStems.has(stem) ? weight * NAME_FACTOR : weight, 2),
   ]);
 }

@@ -9,8 +9,11 @@ import {
 } from "./story-index.ts";
 import { COMMON_STEM_SHARES } from "./story-terms.ts";
 
-const MIN_SIMILARITY = 0.2;
+const MIN_SIMILARITY = 0.175;
 const MAX_GAP_MS = hoursToMilliseconds(120);
+
+/** One shared name is often an actor or a vendor in two events, so the strongest term is reduced. */
+const STRONGEST_TERM_PENALTY = 0.5;
 
 /** The share of their similarity that two articles lose when they are `MAX_GAP_MS` apart. */
 const MAX_GAP_PENALTY = 0.4;
@@ -34,7 +37,9 @@ interface WeightedDocument extends StoryDocument {
 function getInverseFrequency(index: StoryIndex, term: string): number {
   const articleCount = index.articlesByTerm.get(term)?.size ?? 0;
   const priorCount = PRIOR_ARTICLE_COUNT * (COMMON_STEM_SHARES.get(term) ?? 0);
-  return Math.log((index.articlesById.size + PRIOR_ARTICLE_COUNT) / (articleCount + priorCount + 1));
+  return Math.log(
+    (index.articlesById.size + PRIOR_ARTICLE_COUNT) / (articleCount + priorCount + 1),
+  );
 }
 
 function weighDocument(index: StoryIndex, document: StoryDocument): WeightedDocument {
@@ -63,12 +68,22 @@ function getGapMs(first: StoryDocument, second: StoryDocument): number {
   return Math.abs(first.publishedAtMs - second.publishedAtMs);
 }
 
+function compareTexts(first: WeightedDocument, second: WeightedDocument): number {
+  let cosine = 0;
+  let highestProduct = 0;
+  for (const [term, weight] of first.vector) {
+    const product = weight * (second.vector.get(term) ?? 0);
+    cosine += product;
+    highestProduct = Math.max(highestProduct, product);
+  }
+  return cosine - STRONGEST_TERM_PENALTY * highestProduct;
+}
+
 function compareDocuments(first: WeightedDocument, second: WeightedDocument): number {
   if (isAboutOtherCves(first, second)) return 0;
-  let cosine = 0;
-  for (const [term, weight] of first.vector) cosine += weight * (second.vector.get(term) ?? 0);
   const gapFactor = 1 - MAX_GAP_PENALTY * Math.min(getGapMs(first, second) / MAX_GAP_MS, 1);
-  return cosine * gapFactor * (first.sourceId === second.sourceId ? SAME_SOURCE_FACTOR : 1);
+  const sourceFactor = first.sourceId === second.sourceId ? SAME_SOURCE_FACTOR : 1;
+  return compareTexts(first, second) * gapFactor * sourceFactor;
 }
 
 /** The mean over all pairs, so that one article that resembles two stories cannot chain them. */

@@ -43,7 +43,8 @@ function mergeBySubject(state: GroupingState, article: StoryItem, items: StoryIt
     (item) => isArticle(item) && isEqual(item.subjectCveIds, article.subjectCveIds),
   );
   // One publisher's advisories about a shared component are each about another product.
-  if (matches.every(({ role, sourceId }) => role === "advisory" && sourceId === article.sourceId)) return;
+  if (matches.every(({ role, sourceId }) => role === "advisory" && sourceId === article.sourceId))
+    return;
   const [oldest = article] = matches;
   for (const { storyId } of matches) {
     mergeStories(state, resolveStoryId(state, storyId), resolveStoryId(state, oldest.storyId));

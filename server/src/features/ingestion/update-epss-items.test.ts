@@ -6,8 +6,9 @@ import { setUpTestServer } from "../../../test/test-server.ts";
 import { cves } from "../cves/tables.ts";
 import { type EpssItemUpdate, updateEpssItemsJob } from "../epss/jobs.ts";
 import { withItemWriteLock } from "../items/item-lock.ts";
-import { refreshItems } from "../items/refresh-items.ts";
+import { refreshItemsForCves } from "../items/refresh-items.ts";
 import { items } from "../items/tables.ts";
+import { searchDocuments } from "../search/tables.ts";
 import { saveCves } from "./save-cves.ts";
 import { updateEpssItemsWorker } from "./update-epss-items.ts";
 
@@ -106,8 +107,14 @@ test("a write that applies a new model's score before the job does matches no ru
   await importDay(["2027-01-09", { [CVE]: 0.05 }, "v4"]);
   await host.importDay("2027-01-10", { [CVE]: 0.9 }, "v5");
   await withItemWriteLock(server.context, (tx) =>
-    refreshItems(server.context, tx, [item.id], { shouldAlert: true }),
+    refreshItemsForCves(server.context, tx, item.cveIds, { shouldAlert: true }),
   );
   expect(await listItems()).toMatchObject([{ epss: 0.9 }]);
   expect(await takeItemChanges(server)).toEqual([]);
+});
+
+test("a changed score reaches the order of search results", async () => {
+  await insertItem(server, { cveIds: [CVE] });
+  await importDay(["2027-01-10", { [CVE]: 0.4 }]);
+  expect(await server.context.db.select().from(searchDocuments)).toMatchObject([{ epssRank: 0.4 }]);
 });

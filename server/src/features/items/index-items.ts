@@ -1,5 +1,5 @@
 import { subHours } from "date-fns/subHours";
-import { sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
 import type { Executor } from "../../db/database.ts";
@@ -10,7 +10,9 @@ import { formatMatchKey, toFrameworkItemRow } from "../frameworks/framework-item
 import { frameworkItems } from "../frameworks/tables.ts";
 import { searchDocuments } from "../search/tables.ts";
 import { buildSearchVector } from "./search-text.ts";
-import { itemProducts, type ItemRow } from "./tables.ts";
+import { itemProducts, type ItemRow, items } from "./tables.ts";
+
+const UNSCORED_EPSS_RANK = -1;
 
 /** The earliest publication time that any tier can search. */
 export function getSearchIndexStart(now: Date): Date {
@@ -27,7 +29,7 @@ function toSearchDocument(item: ItemRow): typeof searchDocuments.$inferInsert {
     itemId: item.id,
     publishedAt: item.publishedAt,
     fetchedAt: item.fetchedAt,
-    epssRank: item.epss ?? -1,
+    epssRank: item.epss ?? UNSCORED_EPSS_RANK,
     severityRank: getSeverityRank(item.severity),
     searchVector: buildSearchVector(
       [item.title, item.summary, ...item.productNames, ...item.cveIds],
@@ -74,6 +76,14 @@ export async function indexItems(executor: Executor, rows: ItemRow[], now: Date)
   await upsertRows(executor, frameworkItems, ["itemId"], frameworkRows);
   const productRows = visibleRows.flatMap(toProductRows);
   await upsertRows(executor, itemProducts, ["itemId", "productId"], productRows);
+}
+
+export async function updateEpssRanks(executor: Executor, itemIds: string[]): Promise<void> {
+  await executor
+    .update(searchDocuments)
+    .set({ epssRank: sql`coalesce(${items.epss}, ${UNSCORED_EPSS_RANK})` })
+    .from(items)
+    .where(and(eq(items.id, searchDocuments.itemId), equalsAny(searchDocuments.itemId, itemIds)));
 }
 
 /** Rewrites the search vectors that differ from what the current tokeniser builds for `rows`. */

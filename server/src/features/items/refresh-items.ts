@@ -9,8 +9,8 @@ import { itemCves, items } from "./tables.ts";
 
 const BATCH_SIZE = 500;
 
-/** Derives the items again from their stored content. Call it inside `withItemWriteLock`. */
-export async function refreshItems(
+/** Derives the items again from their stored content. */
+async function refreshItems(
   context: Context,
   tx: Transaction,
   itemIds: string[],

@@ -132,7 +132,20 @@ export async function deriveItemWrites(
   return writes.filter(({ previous, current }) => !isEqual(previous, current));
 }
 
-/** Stores items and enqueues them for stories and rules. Call it inside `withItemWriteLock`. */
+/** Updates the story cards of stored items, and enqueues the jobs that follow. */
+export async function propagateWrites(
+  context: Context,
+  tx: Transaction,
+  writes: ItemWrite[],
+  options: AlertOptions,
+): Promise<void> {
+  const storyIds = writes.map(({ current }) => current.storyId);
+  await refreshStories(context, tx, storyIds);
+  await enqueueAssignment(context, tx, writes, options);
+  await enqueueTaskSync(context, tx, listRatedCveIds(writes));
+}
+
+/** Stores items with all that follows from them. Call it inside `withItemWriteLock`. */
 export async function writeItems(
   context: Context,
   tx: Transaction,
@@ -145,13 +158,7 @@ export async function writeItems(
   await unindexItems(tx, updatedIds);
   await indexItems(tx, rows, context.clock.now());
   await updateCveLinks(tx, writes);
-  await refreshStories(
-    context,
-    tx,
-    rows.map((row) => row.storyId),
-  );
-  await enqueueAssignment(context, tx, writes, options);
-  await enqueueTaskSync(context, tx, listRatedCveIds(writes));
+  await propagateWrites(context, tx, writes, options);
 }
 
 /** Derives and writes any number of drafts. Call it inside `withItemWriteLock`. */

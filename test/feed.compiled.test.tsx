@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
 import { buildItem } from "../dev/in-memory-api/features/items";
+import { scrollToRow } from "./support/feed-steps";
 import { renderApp } from "./support/render-app";
 import { advanceTime } from "./support/user-steps";
 
@@ -17,9 +17,6 @@ jest.mock("@/components/items/item-card", () => {
     },
   };
 });
-
-/** The row height that `native-mocks.ts` reports to FlashList. */
-const ROW_HEIGHT = 100;
 
 async function renderFeed() {
   const app = await renderApp({
@@ -36,14 +33,6 @@ function takeRenderedIds(): string[] {
   const ids = mockRecordRender.mock.calls.map(([id]) => id);
   mockRecordRender.mockClear();
   return ids;
-}
-
-async function scrollToRow(rowIndex: number) {
-  const scrollView = screen.UNSAFE_getByType(FlashList).findByType("RCTScrollView" as never);
-  fireEvent.scroll(scrollView, {
-    nativeEvent: { contentOffset: { x: 0, y: rowIndex * ROW_HEIGHT } },
-  });
-  await advanceTime();
 }
 
 beforeEach(() => mockRecordRender.mockClear());

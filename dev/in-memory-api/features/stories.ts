@@ -1,7 +1,7 @@
 import type { Briefing, BriefingItem, ItemDetail, ItemSummary, Story } from "@/lib/api/types";
 
-import { getPage, type Handlers } from "../handler";
-import { buildItem } from "./items";
+import { findById, getPage, type Handlers } from "../handler";
+import { buildItem, type ItemsState } from "./items";
 
 /** Returns the lead item of a story of two articles. */
 export function buildLeadItem(
@@ -46,11 +46,11 @@ export function createStoriesState(): StoriesState {
   };
 }
 
-export const storyHandlers: Handlers<StoriesState> = {
+export const storyHandlers: Handlers<StoriesState & ItemsState> = {
   "GET /briefing": ({ state, query }) => ({
     ...getPage(state.briefingItems[query.get("hours") ?? "24"] ?? [], query),
     totals: state.briefingTotals,
   }),
   "GET /items/{id}/coverage": ({ state, params, query }) =>
-    getPage(state.coverage[params.id] ?? [], query),
+    getPage(state.coverage[findById(state.items, params.id).id] ?? [], query),
 };

@@ -53,7 +53,7 @@ test("a merged item counts its other sources", async () => {
   const sources = ["NCSC", "Cisco", "CCCS"].map((name) => ({ id: name, name, url: "" }));
   await renderCard({ sources });
 
-  expect(screen.getByText("NCSC +2")).toBeOnTheScreen();
+  expect(screen.getByText(/^NCSC and 2 more/)).toBeOnTheScreen();
 });
 
 test("the CVE id of a title gets its own line", async () => {

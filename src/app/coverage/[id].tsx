@@ -30,7 +30,7 @@ export default function CoverageScreen(): ReactElement {
         items={isMissing ? [] : items}
         renderItem={(row) => <ItemCard item={row} />}
         getItemKey={(row) => row.id}
-        header={item?.story && !isMissing && <StoryHeading item={item} story={item.story} />}
+        header={item?.story && !isMissing && <StoryHeading story={item.story} />}
         skeleton={<ItemCardSkeleton />}
         emptyState={
           <EmptyState

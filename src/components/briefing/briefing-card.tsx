@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
@@ -25,6 +26,8 @@ const SUMMARY_LINE_COUNT = 3;
 export function BriefingCard({ item, rank }: BriefingCardProps): ReactElement {
   const { shownItem, isRead, openCard, menuProps } = useItemCard(item, item.story);
   const { fontScale } = useUnistyles().rt;
+  const [[publisherReason], badgeReasons] = partition(item.reasons, ({ kind }) => kind === "publishers");
+  const hasSeveralSources = shownItem.sources.length > 1;
   return (
     <TouchableCard
       aria-label={describeBriefingItem(item, rank, isRead)}
@@ -37,7 +40,7 @@ export function BriefingCard({ item, rank }: BriefingCardProps): ReactElement {
         <View style={styles.rank}>
           <StoryRank rank={rank} severity={item.severity} />
         </View>
-        {item.reasons.map((reason) => (
+        {badgeReasons.map((reason) => (
           <ReasonBadge key={reason.label} reason={reason} severity={item.severity} />
         ))}
       </View>
@@ -58,7 +61,7 @@ export function BriefingCard({ item, rank }: BriefingCardProps): ReactElement {
           {shownItem.summary}
         </Text>
       )}
-      <ItemByline item={shownItem} />
+      <ItemByline item={shownItem} label={hasSeveralSources ? publisherReason?.label : undefined} />
     </TouchableCard>
   );
 }

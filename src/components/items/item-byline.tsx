@@ -9,17 +9,20 @@ import type { ItemSummary } from "@/lib/api/types";
 import { formatAge } from "@/lib/format/dates";
 import { formatSourceLabel, getPublicationDate, listSourceNames } from "@/lib/items/item-labels";
 
-/** Who published `item` and when: "CISA and 6 more · 19m". */
-export function ItemByline({ item }: { item: ItemSummary }): ReactElement {
+interface ItemBylineProps {
+  item: ItemSummary;
+  /** Replaces the sources' names. */
+  label?: string;
+}
+
+/** Who published `item` and when: "CISA and 6 more · 19m". It wraps beside a score panel. */
+export function ItemByline({ item, label = formatSourceLabel(item) }: ItemBylineProps): ReactElement {
   const now = useNow();
   return (
     <View style={styles.byline}>
       <SourceMonograms sourceNames={listSourceNames(item)} />
-      <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.source}>
-        {formatSourceLabel(item)}
-      </Text>
-      <Text variant="caption" color="secondaryText" isTabular style={styles.age}>
-        · {formatAge(getPublicationDate(item), now)}
+      <Text variant="caption" color="secondaryText" style={styles.text}>
+        {label} · {formatAge(getPublicationDate(item), now)}
       </Text>
     </View>
   );
@@ -27,6 +30,5 @@ export function ItemByline({ item }: { item: ItemSummary }): ReactElement {
 
 const styles = StyleSheet.create({
   byline: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 6 },
-  source: { flexShrink: 1 },
-  age: { flexShrink: 0, marginLeft: -2 },
+  text: { flexShrink: 1 },
 });

@@ -3,27 +3,25 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Text } from "@/components/ui/text";
-import type { ItemSummary, Story } from "@/lib/api/types";
+import type { Story } from "@/lib/api/types";
 import { formatCount } from "@/lib/format/counts";
-import { formatDate } from "@/lib/format/dates";
-import { applyStory } from "@/lib/stories/story-labels";
+import { formatDateTime } from "@/lib/format/dates";
+import { listSourceNames } from "@/lib/items/item-labels";
+import { formatRecordGroupTitle } from "@/lib/stories/story-labels";
 
-interface StoryHeadingProps {
-  item: ItemSummary;
-  story: Story;
+function formatCoverageTitle(story: Story): string {
+  const sourceCount = listSourceNames(story).length;
+  return `${formatCount(story.itemCount, "item")} from ${formatCount(sourceCount, "source")}`;
 }
 
-export function StoryHeading({ item, story }: StoryHeadingProps): ReactElement {
-  const { headline, title } = applyStory(item, story);
+export function StoryHeading({ story }: { story: Story }): ReactElement {
   return (
     <View style={styles.heading}>
       <Text role="heading" variant="title" typeface="serif">
-        {headline ?? title}
+        {story.isRecordGroup ? formatRecordGroupTitle(story) : formatCoverageTitle(story)}
       </Text>
       <Text variant="callout" color="secondaryText">
-        {story.isRecordGroup
-          ? `Published on ${formatDate(item.publishedAt)}`
-          : `${formatCount(story.itemCount, "item")} from ${formatCount(story.sources.length, "source")}`}
+        Updated {formatDateTime(story.updatedAt)}
       </Text>
     </View>
   );

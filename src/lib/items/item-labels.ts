@@ -17,8 +17,8 @@ function formatFirstAndCount([firstName = "", ...otherNames]: string[]): string 
 }
 
 /** Several feeds of one publisher have one name. */
-export function listSourceNames(item: ItemSummary): string[] {
-  return uniq(item.sources.map(({ name }) => name));
+export function listSourceNames({ sources }: Pick<ItemSummary, "sources">): string[] {
+  return uniq(sources.map(({ name }) => name));
 }
 
 /** Returns "CERT-EU", or "CERT-EU and 2 more". */

@@ -20,7 +20,9 @@ function buildItems(prefix: string, count: number, minutesAgo: number) {
 
 /** Shows the feed, then gives the server `newItemCount` newer items. */
 async function renderOutdatedFeed(newItemCount: number) {
-  const app = await renderApp({ seed: (api) => void (api.state.items = buildItems("Old", 10, 90)) });
+  const app = await renderApp({
+    seed: (api) => void (api.state.items = buildItems("Old", 10, 90)),
+  });
   app.api.state.items.unshift(...buildItems("New", newItemCount, 1));
   return app;
 }

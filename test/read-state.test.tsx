@@ -84,7 +84,11 @@ test("an opened record leaves the other records of its story unread in All CVEs"
 });
 
 describe("the line of the previous visit", () => {
-  const seenItem = buildItem({ id: "seen", title: "Seen flaw", publishedAt: getTimeMinutesAgo(90) });
+  const seenItem = buildItem({
+    id: "seen",
+    title: "Seen flaw",
+    publishedAt: getTimeMinutesAgo(90),
+  });
   const newItem = buildItem({ id: "new", title: "New flaw", publishedAt: getTimeMinutesAgo(5) });
 
   beforeEach(async () => {

@@ -26,7 +26,10 @@ const SUMMARY_LINE_COUNT = 3;
 export function BriefingCard({ item, rank }: BriefingCardProps): ReactElement {
   const { shownItem, isRead, openCard, menuProps } = useItemCard(item, item.story);
   const { fontScale } = useUnistyles().rt;
-  const [[publisherReason], badgeReasons] = partition(item.reasons, ({ kind }) => kind === "publishers");
+  const [[publisherReason], badgeReasons] = partition(
+    item.reasons,
+    ({ kind }) => kind === "publishers",
+  );
   const hasSeveralSources = shownItem.sources.length > 1;
   return (
     <TouchableCard

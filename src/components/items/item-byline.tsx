@@ -16,7 +16,10 @@ interface ItemBylineProps {
 }
 
 /** Who published `item` and when: "CISA and 6 more · 19m". It wraps beside a score panel. */
-export function ItemByline({ item, label = formatSourceLabel(item) }: ItemBylineProps): ReactElement {
+export function ItemByline({
+  item,
+  label = formatSourceLabel(item),
+}: ItemBylineProps): ReactElement {
   const now = useNow();
   return (
     <View style={styles.byline}>

@@ -22,8 +22,16 @@ test("before a page has loaded, every stored item follows, newest first", () => 
 });
 
 test("a stored lead item does not repeat a loaded story that another item now leads", () => {
-  const storedLead = buildItem({ id: "old", storyId: "story", publishedAt: "2027-01-01T00:00:00Z" });
-  const loadedLead = buildItem({ id: "new", storyId: "story", publishedAt: "2027-01-02T00:00:00Z" });
+  const storedLead = buildItem({
+    id: "old",
+    storyId: "story",
+    publishedAt: "2027-01-01T00:00:00Z",
+  });
+  const loadedLead = buildItem({
+    id: "new",
+    storyId: "story",
+    publishedAt: "2027-01-02T00:00:00Z",
+  });
 
   expect(splitStoredItems([storedLead], [loadedLead], STORY_ORDER).olderItems).toEqual([]);
 });

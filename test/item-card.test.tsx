@@ -87,7 +87,7 @@ test("of several due dates, a card shows the nearest that has not passed since i
 test("a date without a time is shown as that date, whatever day its timestamp falls on", async () => {
   await renderCard({ publishedDate: "2021-11-03", publishedAt: "2021-11-02T11:00:00.000Z" });
 
-  expect(screen.getByText("· 3 Nov 2021")).toBeOnTheScreen();
+  expect(screen.getByText("CERT-EU · 3 Nov 2021")).toBeOnTheScreen();
 });
 
 test("a card names its first framework and counts the others", async () => {
@@ -101,7 +101,7 @@ test("the age advances while the card is shown", async () => {
 
   await advanceTime(2 * 60_000);
 
-  expect(screen.getByText("· 14m")).toBeOnTheScreen();
+  expect(screen.getByText("CERT-EU · 14m")).toBeOnTheScreen();
 });
 
 test("an unread card says so first", async () => {

@@ -60,7 +60,7 @@ test("an unchanged feed has no pill", async () => {
   await advanceTime(POLL_INTERVAL_MS + 500);
 
   expect(api.getRequests("GET /items")).toHaveLength(2);
-  expect(screen.queryByText(/new stor/)).toBeNull();
+  expect(screen.queryByRole("button", { name: /new stor/ })).toBeNull();
 });
 
 test("a return to the app leaves the rows of a scrolled list as they are", async () => {

@@ -1,4 +1,4 @@
-import { isSameDay } from "date-fns";
+import { differenceInCalendarDays } from "date-fns";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -36,7 +36,7 @@ export function BriefingPreview({ isRefreshPaused }: { isRefreshPaused: boolean 
   const now = useNow();
   const { data, dataUpdatedAt, errorUpdateCount } = useBriefing(24, isRefreshPaused);
   const items = flattenPages(data)?.slice(0, STORY_COUNT);
-  const isOutdated = items !== undefined && dataUpdatedAt < +now && !isSameDay(dataUpdatedAt, now);
+  const isOutdated = items !== undefined && differenceInCalendarDays(now, dataUpdatedAt) > 0;
   const title = isOutdated
     ? `Briefing of ${formatShortDate(new Date(dataUpdatedAt), now)}`
     : "Today's briefing";

@@ -1,6 +1,6 @@
-import { beforeEach, expect, test } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
 
-import { listInbox } from "./test-alerts.ts";
+import { changeCve, listInbox } from "./test-alerts.ts";
 import { storeTestEntries } from "./test-items.ts";
 import {
   createTestOrg,
@@ -91,4 +91,56 @@ test("a lapsed organisation gets no team alert and no post", async () => {
 
   expect(await listInbox(member)).toEqual([]);
   expect(chat.posts).toEqual([]);
+});
+
+describe("a team's channel", () => {
+  const CVE_ID = "CVE-2027-1001";
+  const ARTICLE = { title: "Flaw in a PCI DSS scanner", cveIds: [CVE_ID] };
+
+  /** Runs the jobs after the rate limit, and returns the Slack posts so far. */
+  async function listSlackTexts() {
+    server.clock.advance({ minutes: 1 });
+    await server.runJobs({ withRetries: true });
+    return chat.posts.filter(({ channel }) => channel === "slack").map(({ text }) => text);
+  }
+
+  async function publishArticle({ shouldAlert = true } = {}) {
+    await storeTestEntries(server, [ARTICLE], { shouldAlert });
+    await listSlackTexts();
+  }
+
+  test("gets one post for two articles of a story", async () => {
+    await publishArticle();
+    await publishArticle();
+
+    expect(chat.posts.map(({ channel }) => channel).toSorted()).toEqual(["slack", "teams"]);
+  });
+
+  test("shows a second article's post as skipped", async () => {
+    await publishArticle();
+    await publishArticle();
+
+    expect((await listInbox(member))[0].deliveries).toMatchObject([
+      { channel: "slack", status: "skipped", reason: expect.stringContaining("this story") },
+      { channel: "teams", status: "skipped" },
+    ]);
+  });
+
+  test("gets one more post when the story escalates", async () => {
+    await publishArticle();
+    await publishArticle();
+    await changeCve(server, { id: CVE_ID, cvssScore: 9.8 });
+
+    expect(await listSlackTexts()).toEqual([
+      expect.stringContaining("in the title"),
+      expect.stringContaining("Now Critical: CVSS 9.8"),
+    ]);
+  });
+
+  test("gets no post when an item that never alerted escalates", async () => {
+    await publishArticle({ shouldAlert: false });
+    await changeCve(server, { id: CVE_ID, cvssScore: 9.8 });
+
+    expect(await listSlackTexts()).toEqual([]);
+  });
 });

@@ -42,6 +42,16 @@ export async function insertRows<Table extends PgTable>(
   if (rows.length > 0) await executor.execute(buildInsert(table, rows).statement);
 }
 
+/** Like `insertRows`, but leaves out the rows whose key exists. */
+export async function insertMissingRows<Table extends PgTable>(
+  executor: Executor,
+  table: Table,
+  rows: Table["$inferInsert"][],
+): Promise<void> {
+  if (rows.length === 0) return;
+  await executor.execute(sql`${buildInsert(table, rows).statement} on conflict do nothing`);
+}
+
 /** Like `insertRows`, but updates the rows that have the same `conflictKeys`. */
 export async function upsertRows<Table extends PgTable>(
   executor: Executor,

@@ -1,8 +1,6 @@
-import { type SQL, sql } from "drizzle-orm";
-import { groupBy, uniq } from "es-toolkit";
+import { groupBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
-import { toUuidArray } from "../../db/bulk-rows.ts";
 import type { Transaction } from "../../db/database.ts";
 import { lockAgainstDeletion } from "../../db/lock-rows.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
@@ -12,6 +10,7 @@ import { users } from "../auth/tables.ts";
 import { teams } from "../orgs/tables.ts";
 import { getActiveRuleMatcher } from "../rules/active-rules.ts";
 import { alertRules } from "../rules/tables.ts";
+import { findEscalatedRules } from "./find-escalated-rules.ts";
 import { findFiredRules, type FiredRule } from "./find-fired-rules.ts";
 import { type AlertRequest, createAlertsJob, PRIORITIES } from "./jobs.ts";
 import { addRecipients, type NewAlert, scheduleTeamPosts } from "./recipients.ts";
@@ -21,7 +20,7 @@ import {
   schedulePushes,
   type UserAlerts,
 } from "./schedule-pushes.ts";
-import { alertDeliveries, alerts } from "./tables.ts";
+import { storeAlerts } from "./store-alerts.ts";
 
 const MAX_ALERTS_PER_TRANSACTION = 5000;
 const REPEAT_DELAY_SECONDS = 2;
@@ -49,48 +48,6 @@ async function lockReferences(tx: Transaction, batch: NewAlert[]): Promise<NewAl
   );
 }
 
-/** A UUIDv7 for each row. Time-ordered ids keep the writes to both primary keys on few pages. */
-function generateAlertId(now: Date): SQL {
-  const prefix = `${now.getTime().toString(16).padStart(12, "0")}7`;
-  // The last 21 characters of a UUID follow its version digit.
-  return sql`(${prefix}::text || right(gen_random_uuid()::text, 21))::uuid`;
-}
-
-/** Inserts the alerts that do not exist yet, with a pending push where the rule asks for one. */
-async function insertAlerts(tx: Transaction, batch: NewAlert[], now: Date): Promise<UserAlerts[]> {
-  const rows = batch.map(({ rule, itemId, userId, matchReason, isProductMatch }) => ({
-    ruleId: rule.id,
-    itemId,
-    userId,
-    teamId: rule.orgTeamId,
-    name: rule.name,
-    reason: matchReason,
-    isProductMatch,
-  }));
-  const pushRules = uniq(batch.map(({ rule }) => rule)).filter(({ channels }) =>
-    channels.includes("push"),
-  );
-  const result = await tx.execute<UserAlerts>(sql`
-    with new_alerts as (
-      insert into ${alerts}
-        (rule_id, item_id, user_id, org_team_id, rule_name, match_reason, is_product_match,
-         id, created_at)
-      select *, ${generateAlertId(now)}, ${now}::timestamptz
-      from json_to_recordset(${JSON.stringify(rows)})
-        as input("ruleId" uuid, "itemId" uuid, "userId" uuid, "teamId" uuid, name text, reason text,
-                 "isProductMatch" boolean)
-      on conflict (item_id, user_id, rule_id) do nothing
-      returning id, rule_id, item_id, user_id
-    ), new_pushes as (
-      insert into ${alertDeliveries} (alert_id, user_id, item_id, channel)
-      select id, user_id, item_id, 'push' from new_alerts
-      where rule_id = any(${toUuidArray(pushRules.map(({ id }) => id))})
-      returning alert_id, user_id
-    )
-    select user_id as "userId", json_agg(alert_id) as "alertIds" from new_pushes group by user_id`);
-  return result.rows;
-}
-
 /** In the order of user ids, so that a batch writes to few pages of the indexes on `userId`. */
 function groupByUser(newAlerts: NewAlert[]): NewAlert[][] {
   const alertsByUserId = groupBy(newAlerts, ({ userId }) => userId);
@@ -115,7 +72,7 @@ async function commitAlerts(
     await db.transaction(async (tx) => {
       const lockedAlerts = await lockReferences(tx, batch);
       skippedCount += batch.length - lockedAlerts.length;
-      await handlePushAlerts(tx, await insertAlerts(tx, lockedAlerts, clock.now()));
+      await handlePushAlerts(tx, await storeAlerts(tx, lockedAlerts, clock.now()));
     });
   }
   return skippedCount;
@@ -138,13 +95,15 @@ export async function createFirstAlerts(context: Context, firedRules: FiredRule[
   );
 }
 
-/** Commits the alerts that `changes` fire, each together with its delivery. It is idempotent. */
+/** Commits the alerts that `changes` fire or renew, each with its delivery. It is idempotent. */
 export async function createAlerts(context: Context, request: AlertRequest): Promise<void> {
   const { changes, priority } = request;
   const matchRules = await getActiveRuleMatcher(context);
-  const firedRules = (
-    await mapInSlices(changes, (change) => findFiredRules(context.sources, matchRules, change))
-  ).flat();
+  const firstMatches = await mapInSlices(changes, (change) =>
+    findFiredRules(context.sources, matchRules, change),
+  );
+  const renewals = await findEscalatedRules(context.db, matchRules, changes);
+  const firedRules = firstMatches.flat().concat(renewals);
   if (firedRules.length === 0) return;
 
   const newAlerts = await context.db.transaction(async (tx) => {

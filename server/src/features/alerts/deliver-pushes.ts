@@ -4,24 +4,21 @@ import type { Context } from "../../context.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import type { JobAttempt } from "../../jobs/worker.ts";
 import { deliverPushesJob, PRIORITIES, type PushRequest } from "./jobs.ts";
-import {
-  addToHistory,
-  type DueItem,
-  getSkipCode,
-  planPushes,
-  type PushHistory,
-} from "./plan-pushes.ts";
+import { type DueItem, planPushes } from "./plan-pushes.ts";
 import { acquireLease, type PushLease, releaseLease } from "./push-leases.ts";
 import { buildPushPayload } from "./push-payload.ts";
 import {
   type DeliveryResult,
+  type DeliveryState,
   type DueAlert,
   loadAlerts,
   loadDueItems,
   loadPushHistories,
   saveDeliveryResults,
 } from "./push-queries.ts";
+import { loadQuietPeriods, type QuietPeriod } from "./quiet-hours.ts";
 import { type Push, type PushOutcome, sendPushes } from "./send-pushes.ts";
+import { addReport, getSkipCode, type StoryHistory } from "./story-history.ts";
 
 /** The queue's own limit is higher, so that a job can still record its result after a crash. */
 const MAX_RETRY_COUNT = 3;
@@ -31,52 +28,82 @@ const SAVE_RETRY_OPTIONS = { retries: 300, delay: 1000 };
 
 type GroupPush = Push & { group: DueItem[] };
 
-/** The result of each of one user's due items, given the `outcomes` of that user's pushes. */
+/** One user's part of a push job. */
+interface Recipient {
+  userId: string;
+  dueItems: DueItem[];
+  history: StoryHistory;
+  quietPeriod: QuietPeriod | undefined;
+}
+
+function isHeld({ quietPeriod }: Recipient, { item }: DueItem): boolean {
+  if (quietPeriod === undefined) return false;
+  return !(quietPeriod.allowsExploited && item.snapshot.exploitedCveIds.length > 0);
+}
+
+function buildPushes(recipient: Recipient, isQuietHoursSummary: boolean): GroupPush[] {
+  const { userId, dueItems, history } = recipient;
+  const sendableItems = dueItems.filter((dueItem) => !isHeld(recipient, dueItem));
+  return planPushes(sendableItems, history, isQuietHoursSummary).map((group) => ({
+    userId,
+    group,
+    payload: buildPushPayload(group, isQuietHoursSummary),
+  }));
+}
+
+/** The result of each of the recipient's due items, given the `outcomes` of their pushes. */
 function getDeliveryResults(
-  userId: string,
-  dueItems: DueItem[],
-  history: PushHistory,
+  recipient: Recipient,
   outcomes: PushOutcome<GroupPush>[],
 ): DeliveryResult[] {
-  const states = new Map<DueItem, Pick<DeliveryResult, "status" | "reasonCode">>();
+  const { userId, dueItems, history } = recipient;
+  const states = new Map<DueItem, DeliveryState>();
   for (const { push, status, reasonCode } of outcomes) {
     const summaryCode = push.group.length > 1 ? "summarised" : null;
     for (const dueItem of push.group) {
       states.set(dueItem, { status, reasonCode: reasonCode ?? summaryCode });
-      if (status === "sent") addToHistory(history, dueItem.item);
+      if (status === "sent")
+        addReport(history, { snapshot: dueItem.item.snapshot, isRecent: true });
     }
   }
 
-  // An item that the plan left out as a duplicate of a push that then failed shares its failure.
   const failureCode = outcomes.find(({ status }) => status === "failed")?.reasonCode ?? null;
-  function getDuplicateState({ item }: DueItem): Pick<DeliveryResult, "status" | "reasonCode"> {
-    const skipCode = getSkipCode(history, item);
-    return skipCode === null
-      ? { status: "failed", reasonCode: failureCode }
-      : { status: "skipped", reasonCode: skipCode };
+  function getUnsentState(dueItem: DueItem): DeliveryState {
+    const skipCode = getSkipCode(history, dueItem.item);
+    if (skipCode !== null) return { status: "skipped", reasonCode: skipCode };
+    if (isHeld(recipient, dueItem)) return { status: "pending", reasonCode: "quiet_hours" };
+    // The plan left it out as a duplicate of a push that then failed.
+    return { status: "failed", reasonCode: failureCode };
   }
 
   return dueItems.map((dueItem) => {
-    const { status, reasonCode } = states.get(dueItem) ?? getDuplicateState(dueItem);
-    return { userId, alertIds: dueItem.alertIds, status, reasonCode };
+    const { status, reasonCode } = states.get(dueItem) ?? getUnsentState(dueItem);
+    return { userId, dueItem, status, reasonCode };
   });
 }
 
-async function attemptPushes(context: Context, dueAlerts: DueAlert[]): Promise<DeliveryResult[]> {
-  const dueItemsByUserId = await loadDueItems(context.db, dueAlerts);
-  const getHistory = await loadPushHistories(context.db, dueItemsByUserId, context.clock.now());
-  const userEntries = Object.entries(dueItemsByUserId);
-  const pushes = userEntries.flatMap(([userId, dueItems]) =>
-    planPushes(dueItems, getHistory(userId)).map((group) => ({
-      userId,
-      group,
-      payload: buildPushPayload(group),
-    })),
-  );
+async function loadRecipients({ db, clock }: Context, dueAlerts: DueAlert[]): Promise<Recipient[]> {
+  const dueItemsByUserId = await loadDueItems(db, dueAlerts);
+  const getHistory = await loadPushHistories(db, dueItemsByUserId, clock.now());
+  const quietPeriods = await loadQuietPeriods(db, Object.keys(dueItemsByUserId), clock.now());
+  return Object.entries(dueItemsByUserId).map(([userId, dueItems]) => ({
+    userId,
+    dueItems,
+    history: getHistory(userId),
+    quietPeriod: quietPeriods.get(userId),
+  }));
+}
 
+async function attemptPushes(
+  context: Context,
+  dueAlerts: DueAlert[],
+  { isQuietHoursSummary = false }: PushRequest,
+): Promise<DeliveryResult[]> {
+  const recipients = await loadRecipients(context, dueAlerts);
+  const pushes = recipients.flatMap((recipient) => buildPushes(recipient, isQuietHoursSummary));
   const outcomesByUserId = groupBy(await sendPushes(context, pushes), ({ push }) => push.userId);
-  return userEntries.flatMap(([userId, dueItems]) =>
-    getDeliveryResults(userId, dueItems, getHistory(userId), outcomesByUserId[userId] ?? []),
+  return recipients.flatMap((recipient) =>
+    getDeliveryResults(recipient, outcomesByUserId[recipient.userId] ?? []),
   );
 }
 
@@ -97,15 +124,16 @@ async function saveResults(
 }
 
 /**
- * Sends the pending pushes of `alertIds`, with no transaction open. Throws if the gateway refused
- * some, so that pg-boss retries those.
+ * Pushes what `alertIds` add to each user's history, with no transaction open. Throws if the gateway
+ * refused some pushes, so that pg-boss retries those.
  */
 export async function deliverPushes(
   context: Context,
-  { alertIds, priority = PRIORITIES.immediate }: PushRequest,
+  request: PushRequest,
   { retryCount }: Pick<JobAttempt, "retryCount">,
 ): Promise<void> {
   const { db, jobQueue } = context;
+  const { alertIds, priority = PRIORITIES.immediate } = request;
   const dueAlerts = await loadAlerts(db, alertIds);
   const lease = await acquireLease(context, uniq(dueAlerts.map(({ userId }) => userId)));
   const leasedUserIds = new Set(lease.userIds);
@@ -113,7 +141,7 @@ export async function deliverPushes(
     leasedUserIds.has(userId),
   );
   if (waitingAlerts.length > 0) {
-    const data = { alertIds: waitingAlerts.map(({ id }) => id), priority };
+    const data = { ...request, alertIds: waitingAlerts.map(({ id }) => id) };
     await enqueueJobs(jobQueue, db, deliverPushesJob, [
       { data, priority, startAfter: LEASE_WAIT_SECONDS },
     ]);
@@ -121,7 +149,7 @@ export async function deliverPushes(
   if (leasedAlerts.length === 0) return;
 
   const [retriedResults, finalResults] = partition(
-    await attemptPushes(context, leasedAlerts),
+    await attemptPushes(context, leasedAlerts, request),
     ({ reasonCode }) => reasonCode === "gateway_error" && retryCount < MAX_RETRY_COUNT,
   );
   await retry(() => saveResults(context, finalResults, lease), SAVE_RETRY_OPTIONS);

@@ -1,9 +1,10 @@
 import { and, desc, eq, inArray, sql } from "drizzle-orm";
 import { z } from "zod";
 
-import type { Executor } from "../../db/database.ts";
+import type { Context } from "../../context.ts";
 import { webhookDeliveries } from "../orgs/tables.ts";
 import { channelSchema } from "../rules/schemas.ts";
+import { loadQuietPeriods } from "./quiet-hours.ts";
 import { alertDeliveries, alerts, DELIVERY_STATUSES, type DeliveryReasonCode } from "./tables.ts";
 
 export const DELIVERY_REASONS: Record<DeliveryReasonCode, string> = {
@@ -21,6 +22,8 @@ export const DELIVERY_REASONS: Record<DeliveryReasonCode, string> = {
   mail_not_configured: "Email is not set up on this server.",
   mail_refused: "The mail server did not accept the digest.",
 };
+
+const SKIPPED_POST_REASON = "The channel already has a post about this story.";
 
 /** The reasons of a push that left the server with an unknown result. */
 const UNCONFIRMED_CODES = new Set<DeliveryReasonCode | null>([
@@ -55,13 +58,16 @@ const isPostOfAlertRule = sql`case
 end`;
 
 /** The alerts' own deliveries, then the Slack and Teams posts that their rules asked for. */
-export async function listDeliveries(executor: Executor, alertIds: string[]): Promise<Delivery[]> {
-  const ownRows = await executor
+export async function listDeliveries(
+  { db, clock }: Context,
+  alertIds: string[],
+): Promise<Delivery[]> {
+  const ownRows = await db
     .select()
     .from(alertDeliveries)
     .where(inArray(alertDeliveries.alertId, alertIds))
     .orderBy(desc(alertDeliveries.channel));
-  const webhookRows = await executor
+  const webhookRows = await db
     .select({
       alertId: alerts.id,
       channel: webhookDeliveries.channel,
@@ -80,12 +86,26 @@ export async function listDeliveries(executor: Executor, alertIds: string[]): Pr
     .where(inArray(alerts.id, alertIds))
     .orderBy(webhookDeliveries.channel);
 
+  const heldUserIds = ownRows.flatMap((row) =>
+    row.reasonCode === "quiet_hours" ? row.userId : [],
+  );
+  const quietPeriods = await loadQuietPeriods(db, heldUserIds, clock.now());
+
   return [
-    ...ownRows.map((row) => ({
+    ...ownRows.map((row) => {
+      const period = row.reasonCode === "quiet_hours" ? quietPeriods.get(row.userId) : undefined;
+      const reason = row.reasonCode && DELIVERY_REASONS[row.reasonCode];
+      return {
+        ...row,
+        isUnconfirmed: UNCONFIRMED_CODES.has(row.reasonCode),
+        heldUntil: period?.endsAt,
+        reason: period ? `Held until ${period.endTime}` : reason,
+      };
+    }),
+    ...webhookRows.map((row) => ({
       ...row,
-      isUnconfirmed: UNCONFIRMED_CODES.has(row.reasonCode),
-      reason: row.reasonCode === null ? null : DELIVERY_REASONS[row.reasonCode],
+      reason: row.status === "skipped" ? SKIPPED_POST_REASON : row.reason,
+      deliveredAt: null,
     })),
-    ...webhookRows.map((row) => ({ ...row, deliveredAt: null })),
   ];
 }

@@ -4,7 +4,9 @@ import type { Context } from "../../context.ts";
 import type { ItemChange } from "../items/item-change.ts";
 import type { ActiveRule } from "../rules/active-rules.ts";
 import type { RuleMatcher } from "../rules/rule-matcher.ts";
+import { findChangeEscalation } from "./escalation.ts";
 import { describeMatch } from "./match-reason.ts";
+import type { Escalation } from "./tables.ts";
 
 const MAX_PUBLICATION_DELAY_MS = milliseconds({ days: 7 });
 /** Publishers' times are often placeholders, such as midnight. */
@@ -15,6 +17,9 @@ export interface FiredRule {
   itemId: string;
   matchReason: string;
   isProductMatch: boolean;
+  escalation: Escalation | null;
+  /** False for a rule that matched before. It renews its alerts of the item, and creates none. */
+  isFirstMatch: boolean;
 }
 
 /** The rules that the item matches now and did not before, by no rule or follow newer than it. */
@@ -30,6 +35,7 @@ export function findFiredRules(
 
   const latestRuleTime = Math.min(fetchedTime, publishedTime + PUBLICATION_TOLERANCE_MS);
   const previousMatches = previous && matchRules(previous, latestRuleTime);
+  const escalation = findChangeEscalation(change, []);
   return [...matchRules(current, latestRuleTime)]
     .filter(([rule]) => rule.createdAt.getTime() <= latestRuleTime && !previousMatches?.has(rule))
     .map(([rule, match]) => ({
@@ -37,5 +43,7 @@ export function findFiredRules(
       itemId,
       matchReason: describeMatch(sources, rule, match, change),
       isProductMatch: match.product !== null,
+      escalation,
+      isFirstMatch: true,
     }));
 }

@@ -18,7 +18,7 @@ export async function loadAlerts(context: Context, alertIds: string[]): Promise<
       .from(alerts)
       .innerJoin(items, eq(items.id, alerts.itemId))
       .where(equalsAny(alerts.id, alertIds)),
-    listDeliveries(context.db, alertIds),
+    listDeliveries(context, alertIds),
   ]);
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   const deliveriesByAlertId = groupBy(deliveries, ({ alertId }) => alertId);

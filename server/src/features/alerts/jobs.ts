@@ -36,6 +36,8 @@ export interface PushRequest {
   alertIds: string[];
   /** The default is `immediate`. */
   priority?: Priority;
+  /** The alerts were held in quiet hours, so each user gets one push for all of them. */
+  isQuietHoursSummary?: boolean;
 }
 
 /** The retries come after 15 to 30, 30 to 60 and 60 to 120 seconds. */
@@ -44,5 +46,7 @@ export const deliverPushesJob = defineJob<PushRequest>({
   retryDelay: 15,
   retryDelayMax: 120,
 });
+
+export const endQuietHoursJob = defineJob({ name: "end-quiet-hours", policy: "stately" });
 
 export const pruneAlertsJob = defineJob({ name: "prune-alerts", policy: "stately" });

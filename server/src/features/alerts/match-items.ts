@@ -7,6 +7,7 @@ import { mapInSlices } from "../../lib/map-in-slices.ts";
 import type { ItemChange } from "../items/item-change.ts";
 import { type ActiveRule, getActiveRuleMatcher } from "../rules/active-rules.ts";
 import { createAlerts, createFirstAlerts } from "./create-alerts.ts";
+import { listEscalationCandidates } from "./find-escalated-rules.ts";
 import { findFiredRules, type FiredRule } from "./find-fired-rules.ts";
 import { type AlertRequest, createAlertsJob, isBurst, PRIORITIES, type Priority } from "./jobs.ts";
 import { scheduleRelease } from "./schedule-pushes.ts";
@@ -40,7 +41,10 @@ async function matchBurst(context: Context, changes: ItemChange[]): Promise<Burs
     for (const firedRule of isUrgent(change) ? firedRules : []) {
       if (!firstFiredRules.has(firedRule.rule)) firstFiredRules.set(firedRule.rule, firedRule);
     }
-    return { change, ruleCount: firedRules.length };
+    return {
+      change,
+      ruleCount: firedRules.length + listEscalationCandidates(matchRules, change).length,
+    };
   });
   return {
     firingChanges: countedChanges.filter(({ ruleCount }) => ruleCount > 0),

@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit";
+import { compact, difference } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import type { Exploitation } from "../../lib/exploitation.ts";
@@ -6,10 +6,12 @@ import { formatEpss } from "../../lib/format-epss.ts";
 import { getCvssSeverity, SEVERITY_LABELS } from "../../lib/severity.ts";
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
 import type { ItemChange, MatchFields } from "../items/item-change.ts";
+import type { ProductRef } from "../products/schemas.ts";
 import type { KeywordField } from "../rules/keyword-index.ts";
 import type { ProductMatch } from "../rules/product-condition.ts";
 import { FIELD_CONDITIONS, type RuleConditions, type RuleMatch } from "../rules/rule-matcher.ts";
 import type { RuleRow } from "../rules/tables.ts";
+import type { Escalation } from "./tables.ts";
 
 type Sources = Context["sources"];
 
@@ -107,4 +109,30 @@ export function describeMatch(
   const keywordReason = keyword && `“${keyword.label}” ${FIELD_PHRASES[keyword.field]}`;
   if (previous === null) return keywordReason ?? describeConditions(sources, rule, current);
   return fieldChange ?? `Updated: ${keywordReason ?? "no longer mentions an excluded keyword"}`;
+}
+
+function describeNewCves({ previous, current }: ItemChange): string {
+  const [firstId, ...otherIds] = difference(current.cveIds, previous?.cveIds ?? []);
+  return `Now includes ${firstId}${otherIds.length > 0 ? ` and ${otherIds.length} more` : ""}`;
+}
+
+/** Says why an alert was renewed. `product` is a followed product that the item gained. */
+export function describeEscalation(
+  escalation: Escalation,
+  change: ItemChange,
+  product: ProductRef | undefined,
+): string {
+  const { current } = change;
+  switch (escalation) {
+    case "exploited":
+      return current.kev ? "Now known exploited" : EXPLOITATION_REASONS.active.changed;
+    case "severity":
+      return `Now ${describeSeverity(current)}`;
+    case "epss_increase":
+      return `EPSS rose to ${formatEpss(current.epss ?? 0)}`;
+    case "followed_product":
+      return `Now affects ${product?.name}`;
+    case "new_cve":
+      return describeNewCves(change);
+  }
 }

@@ -1,6 +1,6 @@
 import { truncateText } from "../../lib/plain-text.ts";
 import { SEVERITY_LABELS } from "../../lib/severity.ts";
-import type { DueItem, PushItem } from "./plan-pushes.ts";
+import { type DueItem, isNewKevListing } from "./plan-pushes.ts";
 import type { Push } from "./send-pushes.ts";
 
 /** With the 60-character rule name, these keep a payload under the 4,096-byte limit of APNs. */
@@ -14,9 +14,13 @@ export const TEST_PAYLOAD: Push["payload"] = {
   data: { type: "test" },
 };
 
-function getHeadline({ item }: DueItem): string {
-  if (item.kind === "kev_listing") return "Known exploited";
-  return item.kind === "epss_increase" ? "Rising EPSS" : SEVERITY_LABELS[item.severity];
+/** It names exploitation, because a KEV listing that follows is not pushed. */
+function getHeadline(dueItem: DueItem): string {
+  const { kind, snapshot } = dueItem.item;
+  if (isNewKevListing(dueItem)) return "Known exploited";
+  if (kind === "epss_increase" || dueItem.escalation === "epss_increase") return "Rising EPSS";
+  const label = SEVERITY_LABELS[snapshot.severity];
+  return snapshot.exploitedCveIds.length > 0 ? `${label}, exploited` : label;
 }
 
 function buildItemPayload(dueItem: DueItem): Push["payload"] {
@@ -29,21 +33,27 @@ function buildItemPayload(dueItem: DueItem): Push["payload"] {
   };
 }
 
-function buildSummaryPayload(worstItem: PushItem, dueItems: DueItem[]): Push["payload"] {
-  const criticalCount = dueItems.filter(({ item }) => item.severity === "critical").length;
-  const subject = worstItem.kind === "kev_listing" ? "newly known exploited" : "new alerts";
-  const worstTitle = truncateText(worstItem.title, MAX_ITEM_TITLE_LENGTH);
+function buildSummaryPayload(
+  worst: DueItem,
+  dueItems: DueItem[],
+  isQuietHoursSummary: boolean,
+): Push["payload"] {
+  const criticalCount = dueItems.filter(({ item }) => item.snapshot.severity === "critical").length;
+  const newSubject = isNewKevListing(worst) ? "newly known exploited" : "new alerts";
+  const subject = isQuietHoursSummary ? "alerts during quiet hours" : newSubject;
+  const worstTitle = truncateText(worst.item.title, MAX_ITEM_TITLE_LENGTH);
   return {
     title: `${dueItems.length} ${subject}${criticalCount > 0 ? `, ${criticalCount} Critical` : ""}`,
     body: `${worstTitle}\nand ${dueItems.length - 1} more`,
-    collapseId: `summary-${worstItem.id}`,
+    collapseId: `summary-${worst.item.id}`,
     data: { type: "summary" },
   };
 }
 
 /** `group` is ordered worst first. */
-export function buildPushPayload(group: DueItem[]): Push["payload"] {
+export function buildPushPayload(group: DueItem[], isQuietHoursSummary: boolean): Push["payload"] {
   const [worst] = group;
   if (worst === undefined) throw new Error("Expected at least one due item in group, received 0");
-  return group.length === 1 ? buildItemPayload(worst) : buildSummaryPayload(worst.item, group);
+  if (group.length === 1) return buildItemPayload(worst);
+  return buildSummaryPayload(worst, group, isQuietHoursSummary);
 }

@@ -1,149 +1,102 @@
 // No query here joins two large tables. A burst of alerts outdates the planner's statistics, and a
 // join then becomes a nested loop that is quadratic in the size of the burst.
-import { subHours } from "date-fns/subHours";
 import { and, eq, ne, type SQL, sql } from "drizzle-orm";
-import { groupBy, mapValues, memoize, uniq } from "es-toolkit";
+import { groupBy, mapValues, uniq } from "es-toolkit";
 
-import { equalsAny, toUuidArray } from "../../db/bulk-rows.ts";
+import { toUuidArray } from "../../db/bulk-rows.ts";
 import { type Executor, getOnlyRow, type Transaction } from "../../db/database.ts";
 import { selectJsonObject } from "../../db/json-object.ts";
 import { lockAgainstDeletion } from "../../db/lock-rows.ts";
 import { users } from "../auth/tables.ts";
-import { itemCves, items } from "../items/tables.ts";
-import type { DueItem, PushHistory, PushItem } from "./plan-pushes.ts";
+import type { DueItem } from "./plan-pushes.ts";
+import type { DeliverableItem, StoryHistory } from "./story-history.ts";
+import {
+  listRelatedItemIds,
+  loadStoryHistories,
+  type SentSnapshot,
+  snapshotItems,
+} from "./story-queries.ts";
 import { alertDeliveries, alerts } from "./tables.ts";
-
-const CVE_SUPPRESSION_HOURS = 24;
 
 export type DueAlert = Pick<
   typeof alerts.$inferSelect,
-  "id" | "userId" | "itemId" | "ruleName" | "matchReason"
+  "id" | "userId" | "itemId" | "ruleName" | "matchReason" | "escalation"
 >;
 
-export type DeliveryResult = Pick<typeof alertDeliveries.$inferSelect, "status" | "reasonCode"> & {
-  userId: string;
-  alertIds: string[];
-};
+export type DeliveryState = Pick<typeof alertDeliveries.$inferSelect, "status" | "reasonCode">;
+
+export type DeliveryResult = DeliveryState & { userId: string; dueItem: DueItem };
 
 const isPush = eq(alertDeliveries.channel, "push");
 
-const hasAlertId = (alertIds: string[]): SQL =>
-  sql`${alertDeliveries.alertId} = any(${toUuidArray(alertIds)})`;
-
 /** The order is repeatable, so that a retry builds the same pushes. */
 export async function loadAlerts(executor: Executor, alertIds: string[]): Promise<DueAlert[]> {
-  const { id, userId, itemId, ruleName, matchReason } = alerts;
-  const dueAlert = selectJsonObject({ id, userId, itemId, ruleName, matchReason });
+  const { id, userId, itemId, ruleName, matchReason, escalation } = alerts;
+  const dueAlert = selectJsonObject({ id, userId, itemId, ruleName, matchReason, escalation });
   const { rows } = await executor.execute<{ dueAlerts: DueAlert[] | null }>(sql`
     select json_agg(${dueAlert} order by ${alerts.createdAt}, ${ruleName}, ${id}) as "dueAlerts"
     from ${alerts} where ${id} = any(${toUuidArray(alertIds)})`);
   return getOnlyRow(rows).dueAlerts ?? [];
 }
 
-async function filterPending(executor: Executor, dueAlerts: DueAlert[]): Promise<DueAlert[]> {
-  const alertIds = dueAlerts.map(({ id }) => id);
-  const settledRows = await executor
-    .select({ alertId: alertDeliveries.alertId })
-    .from(alertDeliveries)
-    .where(and(hasAlertId(alertIds), isPush, ne(alertDeliveries.status, "pending")));
-  const settledIds = new Set(settledRows.map(({ alertId }) => alertId));
-  return dueAlerts.filter(({ id }) => !settledIds.has(id));
-}
-
-function groupByItem(userAlerts: DueAlert[], itemsById: Map<string, PushItem>): DueItem[] {
-  const dueItems = new Map<PushItem, DueItem>();
-  for (const { id, itemId, ruleName, matchReason } of userAlerts) {
+function groupByItem(userAlerts: DueAlert[], itemsById: Map<string, DeliverableItem>): DueItem[] {
+  const dueItems = new Map<DeliverableItem, DueItem>();
+  for (const { id, itemId, ruleName, matchReason, escalation } of userAlerts) {
     const item = itemsById.get(itemId);
     if (item === undefined) continue;
-    const dueItem = dueItems.get(item) ?? { item, ruleName, matchReason, alertIds: [] };
+    const dueItem = dueItems.get(item) ?? { item, ruleName, matchReason, escalation, alertIds: [] };
     dueItem.alertIds.push(id);
     dueItems.set(item, dueItem);
   }
   return [...dueItems.values()];
 }
 
-/** Groups those of `dueAlerts` whose push is pending by user id, then by item. */
+/** Groups `dueAlerts` by user id, then by item. */
 export async function loadDueItems(
   executor: Executor,
   dueAlerts: DueAlert[],
 ): Promise<Record<string, DueItem[]>> {
-  const rows = await filterPending(executor, dueAlerts);
-  const { id, kind, title, severity, cveIds } = items;
-  const pushItems = await executor
-    .select({ id, kind, title, severity, cveIds })
-    .from(items)
-    .where(equalsAny(id, uniq(rows.map(({ itemId }) => itemId))));
-  const itemsById = new Map(pushItems.map((item) => [item.id, item]));
-
+  const itemsById = await snapshotItems(
+    executor,
+    dueAlerts.map(({ itemId }) => itemId),
+  );
   return mapValues(
-    groupBy(rows, (row) => row.userId),
-    (userRows) => groupByItem(userRows, itemsById),
+    groupBy(dueAlerts, ({ userId }) => userId),
+    (userAlerts) => groupByItem(userAlerts, itemsById),
   );
 }
 
-/** Returns the pairs of `candidates` that were pushed, and whether that was after `recentTime`. */
-async function findSentPushes(
-  executor: Executor,
-  candidates: { userId: string; itemId: string }[],
-  recentTime: Date,
-): Promise<{ userId: string; itemId: string; isRecent: boolean }[]> {
-  const { rows } = await executor.execute<{
-    userId: string;
-    itemId: string;
-    isRecent: boolean;
-  }>(sql`
-    select * from unnest(
-      ${toUuidArray(candidates.map(({ userId }) => userId))},
-      ${toUuidArray(candidates.map(({ itemId }) => itemId))}
-    ) as candidates("userId", "itemId"), lateral (
-      select bool_or(delivered_at > ${recentTime}) as "isRecent" from ${alertDeliveries}
-      where item_id = "itemId" and user_id = "userId" and status = 'sent' and channel = 'push'
-    ) as pushes where "isRecent" is not null`);
-  return rows;
-}
-
 /**
- * Returns a function that gives each user's history. It reads only the due items and the items that
- * share a CVE with one, so its cost does not grow with the number of earlier pushes.
+ * Returns a function that gives each user's history. It reads only the pushes of related items, so
+ * its cost does not grow with the number of earlier pushes.
  */
 export async function loadPushHistories(
   executor: Executor,
   dueItemsByUserId: Record<string, DueItem[]>,
   now: Date,
-): Promise<(userId: string) => PushHistory> {
-  const dueItems = uniq(
-    Object.values(dueItemsByUserId).flatMap((list) => list.map(({ item }) => item)),
+): Promise<(userId: string) => StoryHistory> {
+  const itemsByUserId = mapValues(dueItemsByUserId, (list) => list.map(({ item }) => item));
+  const candidates = Object.entries(itemsByUserId).flatMap(([userId, userItems]) =>
+    listRelatedItemIds(userItems).map((itemId) => ({ userId, itemId })),
   );
-  const cveLinks = await executor
-    .select()
-    .from(itemCves)
-    .where(equalsAny(itemCves.cveId, uniq(dueItems.flatMap(({ cveIds }) => cveIds))));
-  const linksByCveId = groupBy(cveLinks, ({ cveId }) => cveId);
-  const linksByItemId = groupBy(cveLinks, ({ itemId }) => itemId);
+  // `distinct` keeps the subquery lateral, which makes it one index probe for each candidate.
+  const { rows } = await executor.execute<SentSnapshot>(sql`
+    select "recipientId", pushes.* from unnest(
+      ${toUuidArray(candidates.map(({ userId }) => userId))},
+      ${toUuidArray(candidates.map(({ itemId }) => itemId))}
+    ) as candidates("recipientId", "itemId"), lateral (
+      select distinct snapshot_id as "snapshotId", date_part('epoch', delivered_at) * 1000 as "sentTime"
+      from ${alertDeliveries}
+      where item_id = "itemId" and user_id = "recipientId" and snapshot_id is not null
+    ) as pushes`);
+  return loadStoryHistories(executor, rows, uniq(Object.values(itemsByUserId).flat()), now);
+}
 
-  const listRelatedIds = memoize(({ id, cveIds }: PushItem): string[] =>
-    uniq([id, ...cveIds.flatMap((cveId) => linksByCveId[cveId] ?? []).map(({ itemId }) => itemId)]),
-  );
-  const candidates = Object.entries(dueItemsByUserId).flatMap(([userId, list]) =>
-    uniq(list.flatMap(({ item }) => listRelatedIds(item))).map((itemId) => ({ userId, itemId })),
-  );
-  const sentPushes = await findSentPushes(
-    executor,
-    candidates,
-    subHours(now, CVE_SUPPRESSION_HOURS),
-  );
-  const pushesByUserId = groupBy(sentPushes, ({ userId }) => userId);
-
-  return (userId) => {
-    const pushes = pushesByUserId[userId] ?? [];
-    const recentLinks = pushes.flatMap(
-      ({ itemId, isRecent }) => (isRecent && linksByItemId[itemId]) || [],
-    );
-    return {
-      itemIds: new Set(pushes.map(({ itemId }) => itemId)),
-      cveIds: new Set(recentLinks.map(({ cveId }) => cveId)),
-    };
-  };
+/** For each delivery, the id of the snapshot that `results` has of its item. */
+function selectSnapshotId(results: DeliveryResult[]): SQL<string> {
+  const snapshots = uniq(results.map(({ dueItem }) => dueItem.item.snapshot));
+  const idsByItemId = Object.fromEntries(snapshots.map(({ itemId, id }) => [itemId, id]));
+  return sql`(${JSON.stringify(idsByItemId)}::jsonb ->> ${alertDeliveries.itemId}::text)::uuid`;
 }
 
 /** Leaves out an account that is being deleted, which would block the update or deadlock with it. */
@@ -163,10 +116,18 @@ export async function saveDeliveryResults(
   );
   for (const group of Object.values(groups)) {
     const { status, reasonCode } = getOnlyRow(group);
-    const alertIds = group.flatMap((result) => result.alertIds);
+    const alertIds = group.flatMap(({ dueItem }) => dueItem.alertIds);
+    const sentFields = { deliveredAt: now, snapshotId: selectSnapshotId(group) };
     await tx
       .update(alertDeliveries)
-      .set({ status, reasonCode, deliveredAt: status === "sent" ? now : null })
-      .where(and(hasAlertId(alertIds), isPush));
+      .set({ status, reasonCode, ...(status === "sent" ? sentFields : { deliveredAt: null }) })
+      .where(
+        and(
+          sql`${alertDeliveries.alertId} = any(${toUuidArray(alertIds)})`,
+          isPush,
+          // A repeated job finds its own pushes in the history.
+          status === "skipped" ? ne(alertDeliveries.status, "sent") : undefined,
+        ),
+      );
   }
 }

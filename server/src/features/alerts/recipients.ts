@@ -28,25 +28,23 @@ export async function addRecipients(
     return uniq(compact([ownerId, ...memberIds]));
   });
 
-  const alertsOfEachRule = await mapInSlices(
-    firedRules,
-    ({ rule, itemId, matchReason, isProductMatch }) =>
-      listUserIds(rule).map((userId) => ({ userId, rule, itemId, matchReason, isProductMatch })),
+  const alertsOfEachRule = await mapInSlices(firedRules, (firedRule) =>
+    listUserIds(firedRule.rule).map((userId) => ({ userId, ...firedRule })),
   );
   return alertsOfEachRule.flat();
 }
 
 function buildTeamPosts(firedRules: FiredRule[]): TeamPost[] {
-  return firedRules.flatMap(({ rule, itemId, matchReason }) => {
+  return firedRules.flatMap(({ rule, itemId, matchReason, isFirstMatch }) => {
     if (rule.orgTeamId === null) return [];
     const channels = WEBHOOK_CHANNELS.filter((channel) => rule.channels.includes(channel));
     if (channels.length === 0) return [];
     const { orgTeamId: teamId, id: ruleId, name: ruleName } = rule;
-    return [{ teamId, itemId, ruleId, ruleName, matchReason, channels }];
+    return [{ teamId, itemId, ruleId, ruleName, matchReason, channels, isRenewal: !isFirstMatch }];
   });
 }
 
-/** A rule posts even if its team has no members. The job drops a post that exists already. */
+/** A rule posts even if its team has no members. The job drops a post that would be a duplicate. */
 export async function scheduleTeamPosts(
   context: Context,
   tx: Transaction,

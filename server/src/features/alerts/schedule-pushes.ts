@@ -11,12 +11,13 @@ import {
   deliverPushesJob,
   PRIORITIES,
   type Priority,
+  type PushRequest,
   type ReleaseRequest,
   releasePushesJob,
 } from "./jobs.ts";
 import { heldPushes } from "./tables.ts";
 
-const MAX_USERS_PER_JOB = 200;
+export const MAX_USERS_PER_JOB = 200;
 const MAX_ALERTS_PER_JOB = 5000;
 /** Covers the gap between two batches of one import. */
 const RELEASE_DELAY_SECONDS = 1;
@@ -24,17 +25,17 @@ const RELEASE_DELAY_SECONDS = 1;
 /** One user's alerts that await a push. They stay in one job, which groups them. */
 export type UserAlerts = Pick<typeof heldPushes.$inferSelect, "userId" | "alertIds">;
 
-function enqueuePushJobs(
+export function enqueuePushJobs(
   context: Context,
   tx: Transaction,
   pushAlerts: UserAlerts[],
-  priority: Priority,
+  options: Omit<PushRequest, "alertIds">,
 ): Promise<void> {
   const requests = chunk(pushAlerts, MAX_USERS_PER_JOB)
     .flatMap((batch) => chunkBySize(batch, ({ alertIds }) => alertIds.length, MAX_ALERTS_PER_JOB))
     .map((batch) => ({
-      data: { alertIds: batch.flatMap(({ alertIds }) => alertIds), priority },
-      priority,
+      data: { ...options, alertIds: batch.flatMap(({ alertIds }) => alertIds) },
+      priority: options.priority,
     }));
   return enqueueJobs(context.jobQueue, tx, deliverPushesJob, requests);
 }
@@ -83,7 +84,7 @@ export async function scheduleFirstPushes(
 ): Promise<void> {
   const markers = pushAlerts.map(({ userId }) => ({ userId, alertIds: [] }));
   await holdPushes(tx, markers, PRIORITIES.urgentBurst);
-  await enqueuePushJobs(context, tx, pushAlerts, PRIORITIES.urgentBurst);
+  await enqueuePushJobs(context, tx, pushAlerts, { priority: PRIORITIES.urgentBurst });
 }
 
 /** Enqueues the pushes of `pushAlerts`, or holds them if they are part of a burst. */
@@ -94,7 +95,9 @@ export async function schedulePushes(
   priority: Priority,
 ): Promise<void> {
   if (pushAlerts.length === 0) return;
-  if (priority === PRIORITIES.immediate) return enqueuePushJobs(context, tx, pushAlerts, priority);
+  if (priority === PRIORITIES.immediate) {
+    return enqueuePushJobs(context, tx, pushAlerts, { priority });
+  }
   await holdPushes(tx, pushAlerts, priority);
   await scheduleRelease(context, tx, priority);
 }
@@ -116,7 +119,7 @@ export async function releasePushes(context: Context, { priority }: ReleaseReque
         )
         select user_id as "userId", json_agg(alert_id) as "alertIds"
         from released, unnest(alert_ids) as alert_id group by user_id`);
-      await enqueuePushJobs(context, tx, rows, priority);
+      await enqueuePushJobs(context, tx, rows, { priority });
     });
   }
 }

@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import {
   boolean,
+  doublePrecision,
   index,
   pgTable,
   primaryKey,
@@ -126,6 +127,7 @@ export const itemSnapshots = pgTable(
       .notNull()
       .references(() => items.id, { onDelete: "cascade" }),
     severity: text({ enum: SEVERITIES }).notNull(),
+    epss: doublePrecision(),
     cveIds: text().array().notNull(),
     exploitedCveIds: text().array().notNull(),
     productIds: text().array().notNull(),

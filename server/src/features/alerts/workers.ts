@@ -6,12 +6,14 @@ import { deliverPushes } from "./deliver-pushes.ts";
 import {
   deliverPushesJob,
   createAlertsJob,
+  endQuietHoursJob,
   matchItemsJob,
   pruneAlertsJob,
   releasePushesJob,
 } from "./jobs.ts";
 import { matchItems } from "./match-items.ts";
 import { pruneAlerts } from "./prune-alerts.ts";
+import { endQuietHours } from "./quiet-hours.ts";
 import { releasePushes } from "./schedule-pushes.ts";
 
 export const alertWorkers: Worker[] = [
@@ -40,5 +42,6 @@ export const alertWorkers: Worker[] = [
     concurrency: 4,
     handle: deliverPushes,
   }),
+  defineWorker({ job: endQuietHoursJob, cron: "* * * * *", handle: endQuietHours }),
   defineWorker({ job: pruneAlertsJob, cron: "17 * * * *", handle: pruneAlerts }),
 ];

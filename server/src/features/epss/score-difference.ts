@@ -1,6 +1,8 @@
 import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { round } from "es-toolkit";
 
+export const MIN_LARGE_INCREASE = 0.2;
+
 /** FIRST publishes five decimals. Rounding to them makes 0.3 - 0.1 equal 0.2. */
 const SCORE_DECIMAL_COUNT = 5;
 

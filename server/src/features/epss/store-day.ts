@@ -5,12 +5,11 @@ import { ADVISORY_LOCK_KEYS } from "../../db/advisory-locks.ts";
 import { getOnlyRow, type Transaction } from "../../db/database.ts";
 import type { LargeIncrease } from "./jobs.ts";
 import { shiftScoreDate } from "./score-date.ts";
-import { selectScoreDifference } from "./score-difference.ts";
+import { MIN_LARGE_INCREASE, selectScoreDifference } from "./score-difference.ts";
 import { type EpssDay, epssDays } from "./tables.ts";
 
 /** A file with fewer rows than this share of the nearest imported day's counts as truncated. */
 const MIN_ROW_COUNT_RATIO = 0.9;
-const MIN_LARGE_INCREASE = 0.2;
 
 export interface StoredDay {
   /** False for a day that only extended the history. */

@@ -9,7 +9,7 @@ import { followedProducts, type FollowRow } from "./tables.ts";
 export type Follower = Pick<CurrentUser, "id" | "tier">;
 
 /** The id of the list that applies to a user: their organisation's, else their own. */
-export function selectListId(userId: string | Column): SQL<string> {
+export function selectListId(userId: string | Column | SQL): SQL<string> {
   return sql`coalesce(
     (select ${orgMembers.orgId} from ${orgMembers} where ${orgMembers.userId} = ${userId}),
     ${userId})`;

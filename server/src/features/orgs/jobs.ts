@@ -9,6 +9,8 @@ export interface TeamPost {
   ruleName: string;
   matchReason: string;
   channels: WebhookChannel[];
+  /** True for the escalation of an item that the rule already matched. */
+  isRenewal?: boolean;
 }
 
 export const routeToWebhooksJob = defineJob<{ posts: TeamPost[] }>({ name: "route-to-webhooks" });

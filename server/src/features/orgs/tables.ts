@@ -121,15 +121,17 @@ export const webhookDeliveries = pgTable(
       .notNull()
       .references(() => items.id, { onDelete: "cascade" }),
     channel: text({ enum: WEBHOOK_CHANNELS }).notNull(),
-    /** The matching rules that have this channel, deleted ones included, in order of matching. */
+    /** The matching rules that have this channel, deleted ones included. */
     ruleIds: uuid().array().notNull().default([]),
-    /** The first rule that matched. */
+    /** The first of `ruleIds`. */
     ruleName: text().notNull(),
     matchReason: text().notNull(),
     /** The row of `itemSnapshots` that the post reports. Null for a `skipped` delivery. */
     snapshotId: uuid(),
     /** A delivery that awaits a retry is `failed` and has a `nextAttemptAt`. */
-    status: text({ enum: SEND_STATUSES }).notNull().default("pending"),
+    status: text({ enum: [...SEND_STATUSES, "skipped"] })
+      .notNull()
+      .default("pending"),
     error: text(),
     attemptCount: integer().notNull().default(0),
     /** Null once the delivery is sent or has failed permanently. */

@@ -1,0 +1,85 @@
+import { isSubset } from "es-toolkit";
+
+import { compareSeverities } from "../../lib/severity.ts";
+import { MIN_LARGE_INCREASE, subtractScores } from "../epss/score-difference.ts";
+import type { ItemChange, MatchFields } from "../items/item-change.ts";
+import type { ItemRow } from "../items/tables.ts";
+import { type Escalation, ESCALATIONS, type ItemSnapshot } from "./tables.ts";
+
+export type ItemFacts = Omit<ItemSnapshot, "id">;
+
+type CurrentFacts = ItemFacts & Pick<ItemRow, "kind">;
+
+function hasNewValue(values: string[], earlierValues: string[]): boolean {
+  return !isSubset(earlierValues, values);
+}
+
+/** A story can hold several flaws. The severity or EPSS of one must not hide that of another. */
+function filterSameFlaw(earlier: ItemFacts[], { cveIds }: ItemFacts): ItemFacts[] {
+  if (cveIds.length === 0) return earlier;
+  return earlier.filter((facts) => facts.cveIds.some((cveId) => cveIds.includes(cveId)));
+}
+
+function hasHigherSeverity(earlier: ItemFacts[], { severity }: ItemFacts): boolean {
+  const isSevere = severity === "critical" || severity === "high";
+  return isSevere && earlier.every((facts) => compareSeverities(severity, facts.severity) < 0);
+}
+
+function hasEpssIncrease(earlier: ItemFacts[], { itemId, kind, epss }: CurrentFacts): boolean {
+  if (kind === "epss_increase" && earlier.every((facts) => facts.itemId !== itemId)) {
+    return epss === null || earlier.every((facts) => facts.epss !== epss);
+  }
+  return (
+    epss !== null &&
+    earlier.length > 0 &&
+    earlier.every((facts) => subtractScores(epss, facts.epss ?? 0) >= MIN_LARGE_INCREASE)
+  );
+}
+
+/**
+ * Returns the most important way in which `current` goes beyond all of `earlier`, or null. It
+ * decides whether an alert is renewed, and whether a story is pushed or posted again.
+ */
+export function findEscalation(
+  earlier: ItemFacts[],
+  current: CurrentFacts,
+  followedProductIds: string[],
+): Escalation | null {
+  const sameFlaw = filterSameFlaw(earlier, current);
+  const isEscalation: Record<Escalation, boolean> = {
+    exploited: hasNewValue(
+      current.exploitedCveIds,
+      earlier.flatMap((facts) => facts.exploitedCveIds),
+    ),
+    severity: hasHigherSeverity(sameFlaw, current),
+    epss_increase: hasEpssIncrease(sameFlaw, current),
+    followed_product: hasNewValue(
+      current.productIds.filter((productId) => followedProductIds.includes(productId)),
+      earlier.flatMap((facts) => facts.productIds),
+    ),
+    new_cve: hasNewValue(
+      current.cveIds,
+      earlier.flatMap((facts) => facts.cveIds),
+    ),
+  };
+  return ESCALATIONS.find((escalation) => isEscalation[escalation]) ?? null;
+}
+
+function toItemFacts(itemId: string, fields: MatchFields): ItemFacts {
+  const { severity, epss, cveIds, products, kev, exploitation } = fields;
+  // A change does not say which CVE is exploited, so `itemId` represents all of them.
+  const exploitedCveIds = kev || exploitation === "active" ? [itemId] : [];
+  const productIds = products.map(({ id }) => id);
+  return { itemId, severity, epss, cveIds, exploitedCveIds, productIds };
+}
+
+/** Returns how `change` escalates its item for someone who follows `followedProductIds`. */
+export function findChangeEscalation(
+  { itemId, kind, previous, current }: ItemChange,
+  followedProductIds: string[],
+): Escalation | null {
+  if (previous === null) return null;
+  // A first EPSS score is not an increase.
+  const earlier = toItemFacts(itemId, { ...previous, epss: previous.epss ?? current.epss });
+  return findEscalation([earlier], { ...toItemFacts(itemId, current), kind }, followedProductIds);
+}

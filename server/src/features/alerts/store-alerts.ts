@@ -1,0 +1,70 @@
+import { type SQL, sql } from "drizzle-orm";
+import { uniq } from "es-toolkit";
+
+import { toUuidArray } from "../../db/bulk-rows.ts";
+import type { Transaction } from "../../db/database.ts";
+import type { NewAlert } from "./recipients.ts";
+import type { UserAlerts } from "./schedule-pushes.ts";
+import { alertDeliveries, alerts } from "./tables.ts";
+
+/** A UUIDv7 for each row. Time-ordered ids keep the writes to both primary keys on few pages. */
+function generateAlertId(now: Date): SQL {
+  const prefix = `${now.getTime().toString(16).padStart(12, "0")}7`;
+  // The last 21 characters of a UUID follow its version digit.
+  return sql`(${prefix}::text || right(gen_random_uuid()::text, 21))::uuid`;
+}
+
+function toInputTable(batch: NewAlert[]): SQL {
+  const rows = batch.map(({ rule, itemId, userId, matchReason, isProductMatch, escalation }) => ({
+    ruleId: rule.id,
+    itemId,
+    userId,
+    teamId: rule.orgTeamId,
+    name: rule.name,
+    reason: matchReason,
+    isProductMatch,
+    escalation,
+  }));
+  return sql`json_to_recordset(${JSON.stringify(rows)})
+    as input("ruleId" uuid, "itemId" uuid, "userId" uuid, "teamId" uuid, name text, reason text,
+             "isProductMatch" boolean, escalation text)`;
+}
+
+/**
+ * Inserts the first matches that have no alert yet, and renews the alerts that escalate. Returns
+ * those that their rule pushes. Storing `batch` again changes nothing.
+ */
+export async function storeAlerts(
+  tx: Transaction,
+  batch: NewAlert[],
+  now: Date,
+): Promise<UserAlerts[]> {
+  const pushRuleIds = uniq(batch.map(({ rule }) => rule))
+    .filter(({ channels }) => channels.includes("push"))
+    .map(({ id }) => id);
+  const { rows } = await tx.execute<UserAlerts>(sql`
+    with inserted as (
+      insert into ${alerts}
+        (rule_id, item_id, user_id, org_team_id, rule_name, match_reason, is_product_match,
+         escalation, id, created_at)
+      select *, ${generateAlertId(now)}, ${now}::timestamptz
+      from ${toInputTable(batch.filter(({ isFirstMatch }) => isFirstMatch))}
+      on conflict (item_id, user_id, rule_id) do nothing
+      returning id, rule_id, item_id, user_id
+    ), renewed as (
+      update ${alerts}
+      set match_reason = reason, is_product_match = "isProductMatch", escalation = input.escalation,
+          read = false, is_deleted = false, created_at = ${now}
+      from ${toInputTable(batch.filter(({ escalation }) => escalation !== null))}
+      where (item_id, user_id, rule_id) = ("itemId", "userId", "ruleId") and match_reason <> reason
+      returning id, rule_id, item_id, user_id
+    ), pushed as (
+      select * from (table inserted union all table renewed) as stored
+      where rule_id = any(${toUuidArray(pushRuleIds)})
+    ), new_deliveries as (
+      insert into ${alertDeliveries} (alert_id, user_id, item_id, channel)
+      select id, user_id, item_id, 'push' from pushed on conflict do nothing
+    )
+    select user_id as "userId", json_agg(id) as "alertIds" from pushed group by user_id`);
+  return rows;
+}

@@ -1,0 +1,121 @@
+import { hash } from "node:crypto";
+
+import { subHours } from "date-fns/subHours";
+import { and, eq, or } from "drizzle-orm";
+import { groupBy, sortBy, uniq } from "es-toolkit";
+
+import { equalsAny, insertMissingRows } from "../../db/bulk-rows.ts";
+import type { Executor } from "../../db/database.ts";
+import { cves } from "../cves/tables.ts";
+import { itemCves, items } from "../items/tables.ts";
+import type { ItemFacts } from "./escalation.ts";
+import { loadFollowedProductIds } from "./followed-products.ts";
+import { addReport, type DeliverableItem, type StoryHistory } from "./story-history.ts";
+import { type ItemSnapshot, itemSnapshots } from "./tables.ts";
+
+const RECENT_HOURS = 24;
+
+/** A stored push to a user, or post to a team. */
+export type SentSnapshot = {
+  recipientId: string;
+  snapshotId: string;
+  /** In epoch ms. */
+  sentTime: number | null;
+};
+
+function buildSnapshot(facts: ItemFacts): ItemSnapshot {
+  return { id: hash("sha256", JSON.stringify(facts)).slice(0, 32), ...facts };
+}
+
+async function loadExploitedCveIds(executor: Executor, cveIds: string[]): Promise<Set<string>> {
+  if (cveIds.length === 0) return new Set();
+  const rows = await executor
+    .select({ id: cves.id })
+    .from(cves)
+    .where(and(equalsAny(cves.id, cveIds), or(cves.kev, eq(cves.exploitation, "active"))));
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** Loads the items with `itemIds` as they are now, and stores a snapshot of each. */
+export async function snapshotItems(
+  executor: Executor,
+  itemIds: string[],
+): Promise<Map<string, DeliverableItem>> {
+  const { id, storyId, kind, title, kev, severity, epss, cveIds, products } = items;
+  const rows = await executor
+    .select({ id, storyId, kind, title, kev, severity, epss, cveIds, products })
+    .from(items)
+    .where(equalsAny(id, uniq(itemIds)));
+  const storyItems = await executor
+    .select({ id, storyId })
+    .from(items)
+    .where(equalsAny(storyId, uniq(rows.map((row) => row.storyId))));
+  const allCveIds = uniq(rows.flatMap((row) => row.cveIds));
+  const exploitedIds = await loadExploitedCveIds(executor, allCveIds);
+  const cveLinks = await executor
+    .select()
+    .from(itemCves)
+    .where(equalsAny(itemCves.cveId, allCveIds));
+  const itemsByStoryId = groupBy(storyItems, (item) => item.storyId);
+  const linksByCveId = groupBy(cveLinks, ({ cveId }) => cveId);
+
+  const deliverableItems = rows.map((row) => ({
+    ...row,
+    snapshot: buildSnapshot({
+      itemId: row.id,
+      severity: row.severity,
+      epss: row.epss,
+      cveIds: row.cveIds,
+      exploitedCveIds: row.cveIds.filter((cveId) => exploitedIds.has(cveId)),
+      productIds: row.products.map((product) => product.id),
+    }),
+    // The item can have moved to another story between the two queries.
+    storyItemIds: uniq([row, ...(itemsByStoryId[row.storyId] ?? [])].map((item) => item.id)),
+    sharedCveItemIds: uniq(
+      row.cveIds.flatMap((cveId) => linksByCveId[cveId] ?? []).map(({ itemId }) => itemId),
+    ),
+  }));
+  const snapshots = deliverableItems.map(({ snapshot }) => snapshot);
+  // The order prevents a deadlock between two jobs.
+  await insertMissingRows(executor, itemSnapshots, sortBy(snapshots, ["id"]));
+  return new Map(deliverableItems.map((item) => [item.id, item]));
+}
+
+/** The items whose earlier pushes and posts decide whether `deliverableItems` are due. */
+export function listRelatedItemIds(deliverableItems: DeliverableItem[]): string[] {
+  return uniq(deliverableItems.flatMap((item) => item.storyItemIds.concat(item.sharedCveItemIds)));
+}
+
+/** Returns a function that gives each recipient's history, for deciding on `deliverableItems`. */
+export async function loadStoryHistories(
+  executor: Executor,
+  sentSnapshots: SentSnapshot[],
+  deliverableItems: DeliverableItem[],
+  now: Date,
+): Promise<(recipientId: string) => StoryHistory> {
+  if (sentSnapshots.length === 0) {
+    return () => ({ reportsByItemId: new Map(), followedProductIds: [] });
+  }
+  const sentByRecipientId = groupBy(sentSnapshots, ({ recipientId }) => recipientId);
+  const snapshots = await executor
+    .select()
+    .from(itemSnapshots)
+    .where(equalsAny(itemSnapshots.id, uniq(sentSnapshots.map(({ snapshotId }) => snapshotId))));
+  const snapshotsById = new Map(snapshots.map((snapshot) => [snapshot.id, snapshot]));
+  const followedIdsByRecipientId = await loadFollowedProductIds(
+    executor,
+    Object.keys(sentByRecipientId),
+    deliverableItems.flatMap(({ snapshot }) => snapshot.productIds),
+  );
+  const recentTime = subHours(now, RECENT_HOURS).getTime();
+
+  return (recipientId) => {
+    const followedProductIds = followedIdsByRecipientId.get(recipientId) ?? [];
+    const history: StoryHistory = { reportsByItemId: new Map(), followedProductIds };
+    for (const { snapshotId, sentTime } of sentByRecipientId[recipientId] ?? []) {
+      const snapshot = snapshotsById.get(snapshotId);
+      if (snapshot) addReport(history, { snapshot, isRecent: (sentTime ?? 0) > recentTime });
+    }
+    return history;
+  };
+}

@@ -16,6 +16,11 @@ import {
 import { createItemsState, itemHandlers, type ItemsState } from "./features/items";
 import { createOrgsState, orgHandlers, type OrgsState } from "./features/orgs";
 import { createProductsState, productHandlers, type ProductsState } from "./features/products";
+import {
+  createQuietHoursState,
+  quietHoursHandlers,
+  type QuietHoursState,
+} from "./features/quiet-hours";
 import { createRulesState, ruleHandlers, type RulesState } from "./features/rules";
 import { createSearchState, searchHandlers, type SearchState } from "./features/search";
 import { createSessionState, sessionHandlers, type SessionState } from "./features/session";
@@ -38,6 +43,7 @@ export type ApiState = ItemsState &
   AlertsState &
   BookmarksState &
   DigestState &
+  QuietHoursState &
   SourcesState;
 
 export function createApiState(): ApiState {
@@ -56,6 +62,7 @@ export function createApiState(): ApiState {
     ...createAlertsState(),
     ...createBookmarksState(),
     ...createDigestState(),
+    ...createQuietHoursState(),
     ...createSourcesState(),
   };
 }
@@ -76,5 +83,6 @@ export const apiHandlers: Handlers<ApiState> = {
   ...bookmarkHandlers,
   ...accountHandlers,
   ...digestHandlers,
+  ...quietHoursHandlers,
   ...sourceHandlers,
 };

@@ -68,6 +68,8 @@ export const ICONS = {
   tag: { ios: "tag", android: "sell" },
   product: { ios: "cube", android: "deployed_code" },
   calendar: { ios: "calendar", android: "calendar_today" },
+  quietHours: { ios: "moon", android: "bedtime" },
+  sunrise: { ios: "sunrise", android: "wb_twilight" },
   clock: { ios: "clock", android: "schedule" },
   history: { ios: "clock.arrow.circlepath", android: "history" },
   pause: { ios: "pause.circle", android: "pause_circle" },

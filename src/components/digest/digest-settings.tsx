@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { ChoiceRow } from "@/components/digest/choice-row";
 import { CoveredRules } from "@/components/digest/covered-rules";
 import { NextDigestCard } from "@/components/digest/next-digest-card";
+import { ChoiceRow } from "@/components/settings/choice-row";
 import { TimeZoneRow } from "@/components/settings/time-zone-row";
 import { ListSection } from "@/components/ui/list-section";
 import { SegmentedControl } from "@/components/ui/segmented-control";

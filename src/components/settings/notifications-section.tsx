@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { DigestRow } from "@/components/digest/digest-row";
+import { QuietHoursRow } from "@/components/quiet-hours/quiet-hours-row";
 import { PermissionRow } from "@/components/settings/permission-row";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
@@ -31,6 +32,7 @@ export function NotificationsSection({ me }: { me: Me }): ReactElement {
         isDisabled={!me.pushEnabled || sendTestNotification.isPending}
         onPress={() => sendTestNotification.mutate()}
       />
+      <QuietHoursRow />
       <DigestRow />
     </ListSection>
   );

@@ -25,6 +25,7 @@ export const queryKeys = {
     failedDeliveries: (teamId: string) => ["organisation", "failedDeliveries", teamId],
   },
   digest: ["digest"],
+  quietHours: ["quiet-hours"],
   frameworks: ["frameworks"],
   frameworkItems: (filter: object) => ["frameworkItems", filter],
   compliance: {

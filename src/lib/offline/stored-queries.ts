@@ -32,6 +32,10 @@ export const STORED_QUERIES: StoredQuery[] = [
     queryKey: queryKeys.digest,
     upgradeData: upgradeDigest,
   },
+  {
+    queryKey: queryKeys.quietHours,
+    upgradeData: (setting: Schemas["QuietHours"]) => addMissingFields("QuietHours", setting),
+  },
   { queryKey: queryKeys.alerts.unreadCount, upgradeData: (count) => count },
   {
     queryKey: queryKeys.alerts.list("all"),

@@ -15,7 +15,8 @@ export function renderPrivacyPage(contactEmail: string): string {
         <li>A new address that you have not confirmed, for up to three hours.</li>
         <li>With two-factor sign-in, its secret (encrypted) and hashes of your backup codes.</li>
         <li>
-          Your rules, alerts, bookmarks, saved searches, pinned frameworks and digest settings.
+          Your rules, alerts, bookmarks, saved searches, pinned frameworks, quiet hours and digest
+          settings.
         </li>
         <li>The products you follow, and the versions you enter for them.</li>
         <li>A push token for each device on which you allow notifications.</li>

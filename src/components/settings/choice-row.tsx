@@ -11,6 +11,7 @@ interface ChoiceRowProps extends Pick<ListRowProps, "title" | "icon" | "iconTone
   labels: string[];
   selectedIndex: number;
   columnCount: number;
+  sheetHeight?: `${number}%`;
   onSelect: (index: number) => void;
 }
 
@@ -19,6 +20,7 @@ export function ChoiceRow({
   labels,
   selectedIndex,
   columnCount,
+  sheetHeight = "58%",
   onSelect,
   ...rowProps
 }: ChoiceRowProps): ReactElement {
@@ -36,7 +38,7 @@ export function ChoiceRow({
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={rowProps.title}
-        height="58%"
+        height={sheetHeight}
       >
         <View role="radiogroup" aria-label={rowProps.title} style={styles.grid}>
           {labels.map((label, index) => (

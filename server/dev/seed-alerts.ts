@@ -3,7 +3,7 @@ import { and, eq, gt, lt, sql } from "drizzle-orm";
 
 import type { Context } from "../src/context.ts";
 import { createAlerts } from "../src/features/alerts/create-alerts.ts";
-import { PRIORITIES } from "../src/features/alerts/jobs.ts";
+import { deliverPushesJob, PRIORITIES } from "../src/features/alerts/jobs.ts";
 import { alertDeliveries, alerts } from "../src/features/alerts/tables.ts";
 import { toItemChange } from "../src/features/items/save-items.ts";
 import { items } from "../src/features/items/tables.ts";
@@ -39,6 +39,7 @@ export async function seedAlerts(context: Context): Promise<void> {
     .set({ read: true })
     .where(lt(alerts.createdAt, subDays(now, UNREAD_DAYS)));
   // No device is registered yet, so every replayed push would otherwise be shown as failed.
+  await context.jobQueue.deleteQueuedJobs(deliverPushesJob.name);
   await context.db
     .update(alertDeliveries)
     .set({ status: "sent", reasonCode: null, deliveredAt: sql`${alerts.createdAt}` })

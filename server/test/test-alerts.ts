@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { range } from "es-toolkit";
 import { beforeEach } from "vitest";
 
 import { createFakePushGateway } from "../dev/fake-push-gateway.ts";
@@ -51,6 +52,16 @@ export async function listInbox(user: TestUser) {
   return (await user.api.get("/alerts?limit=100").expect(200)).body.items;
 }
 
+/** Every alert in the inbox, also the earlier ones of a story. */
+export async function listAllAlerts(user: TestUser) {
+  return (await listInbox(user)).flatMap((entry) => [entry, ...entry.earlierAlerts]);
+}
+
+/** Entries that share no word, so that each is a story of its own. */
+export function buildUnrelatedEntries(count: number, fields: Partial<Entry> = {}) {
+  return range(count).map(() => ({ title: randomUUID(), summary: "", ...fields }));
+}
+
 /** Stores entries through the real pipeline and runs the jobs that follow. */
 export async function publishEntries(
   server: TestServer,
@@ -61,11 +72,14 @@ export async function publishEntries(
   await server.runJobs();
 }
 
-/** Changes a CVE the way an importer does and runs the jobs that follow. */
-export async function changeCve(server: TestServer, fields: typeof cves.$inferInsert) {
+/** Changes CVEs the way an importer does and runs the jobs that follow. */
+export async function changeCve(server: TestServer, ...changes: (typeof cves.$inferInsert)[]) {
   await withItemWriteLock(server.context, async (tx) => {
-    await tx.insert(cves).values(fields).onConflictDoUpdate({ target: cves.id, set: fields });
-    await refreshItemsForCves(server.context, tx, [fields.id], { shouldAlert: true });
+    for (const fields of changes) {
+      await tx.insert(cves).values(fields).onConflictDoUpdate({ target: cves.id, set: fields });
+    }
+    const cveIds = changes.map(({ id }) => id);
+    await refreshItemsForCves(server.context, tx, cveIds, { shouldAlert: true });
   });
   await server.runJobs();
 }

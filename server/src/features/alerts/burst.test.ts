@@ -1,7 +1,12 @@
 import { range } from "es-toolkit";
 import { describe, expect, it } from "vitest";
 
-import { createSubscriber, publishEntries, setUpAlertServer } from "../../../test/test-alerts.ts";
+import {
+  buildUnrelatedEntries,
+  createSubscriber,
+  publishEntries,
+  setUpAlertServer,
+} from "../../../test/test-alerts.ts";
 import { storeTestEntries, takeItemChanges } from "../../../test/test-items.ts";
 import type { Severity } from "../../lib/severity.ts";
 import { assignStoriesJob } from "../stories/jobs.ts";
@@ -21,7 +26,7 @@ import { alertDeliveries } from "./tables.ts";
 const { server, pushGateway } = setUpAlertServer();
 
 const buildEntries = (count: number, statedSeverity: Severity) =>
-  range(count).map(() => ({ statedSeverity }));
+  buildUnrelatedEntries(count, { statedSeverity });
 const listPushTitles = () => pushGateway.sends.map(({ payload }) => payload.title);
 
 /** Imports three batches of 20 High and 3 Critical items, and splits each into jobs. */

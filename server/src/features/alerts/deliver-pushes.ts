@@ -4,13 +4,14 @@ import type { Context } from "../../context.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import type { JobAttempt } from "../../jobs/worker.ts";
 import { deliverPushesJob, PRIORITIES, type PushRequest } from "./jobs.ts";
-import { type DueItem, planPushes } from "./plan-pushes.ts";
+import { planPushes } from "./plan-pushes.ts";
 import { acquireLease, type PushLease, releaseLease } from "./push-leases.ts";
 import { buildPushPayload } from "./push-payload.ts";
 import {
   type DeliveryResult,
   type DeliveryState,
   type DueAlert,
+  type DueItem,
   loadAlerts,
   loadDueItems,
   loadPushHistories,
@@ -94,6 +95,16 @@ async function loadRecipients({ db, clock }: Context, dueAlerts: DueAlert[]): Pr
   }));
 }
 
+/** A summary counts once, from the change of its worst item. */
+function recordLatencies({ metrics, clock }: Context, outcomes: PushOutcome<GroupPush>[]): void {
+  for (const { status, push } of outcomes) {
+    const changeTime = push.group[0]?.alert.changeTime;
+    if (status === "sent" && changeTime) {
+      metrics.fetchToPushDuration.observe((clock.now().getTime() - changeTime) / 1000);
+    }
+  }
+}
+
 async function attemptPushes(
   context: Context,
   dueAlerts: DueAlert[],
@@ -101,7 +112,9 @@ async function attemptPushes(
 ): Promise<DeliveryResult[]> {
   const recipients = await loadRecipients(context, dueAlerts);
   const pushes = recipients.flatMap((recipient) => buildPushes(recipient, isQuietHoursSummary));
-  const outcomesByUserId = groupBy(await sendPushes(context, pushes), ({ push }) => push.userId);
+  const outcomes = await sendPushes(context, pushes);
+  if (!isQuietHoursSummary) recordLatencies(context, outcomes);
+  const outcomesByUserId = groupBy(outcomes, ({ push }) => push.userId);
   return recipients.flatMap((recipient) =>
     getDeliveryResults(recipient, outcomesByUserId[recipient.userId] ?? []),
   );

@@ -61,6 +61,7 @@ export async function findEscalatedRules(
         {
           rule,
           itemId: change.itemId,
+          changedAt: change.changedAt,
           matchReason: describeEscalation(escalation, change, product),
           isProductMatch: escalation === "followed_product",
           escalation,

@@ -15,6 +15,7 @@ const PUBLICATION_TOLERANCE_MS = milliseconds({ hours: 24 });
 export interface FiredRule {
   rule: ActiveRule;
   itemId: string;
+  changedAt: string | undefined;
   matchReason: string;
   isProductMatch: boolean;
   escalation: Escalation | null;
@@ -28,7 +29,7 @@ export function findFiredRules(
   matchRules: RuleMatcher<ActiveRule>,
   change: ItemChange,
 ): FiredRule[] {
-  const { itemId, previous, current } = change;
+  const { itemId, changedAt, previous, current } = change;
   const fetchedTime = Date.parse(change.fetchedAt);
   const publishedTime = Date.parse(change.publishedAt);
   if (fetchedTime - publishedTime > MAX_PUBLICATION_DELAY_MS) return [];
@@ -41,6 +42,7 @@ export function findFiredRules(
     .map(([rule, match]) => ({
       rule,
       itemId,
+      changedAt,
       matchReason: describeMatch(sources, rule, match, change),
       isProductMatch: match.product !== null,
       escalation,

@@ -1,27 +1,13 @@
 import { partition } from "es-toolkit";
 
-import {
-  type DeliverableItem,
-  filterDue,
-  sortWorstFirst,
-  type StoryHistory,
-} from "./story-history.ts";
-import type { Escalation } from "./tables.ts";
+import type { DueItem } from "./push-queries.ts";
+import { filterDue, sortWorstFirst, type StoryHistory } from "./story-history.ts";
 
 const MAX_SEPARATE_PUSH_COUNT = 5;
 
-/** An item that is due to be pushed to one user, with the first rule that matched it. */
-export interface DueItem {
-  item: DeliverableItem;
-  alertIds: string[];
-  ruleName: string;
-  matchReason: string;
-  escalation: Escalation | null;
-}
-
 /** True for a KEV listing, and for an item that a listing escalated, which is pushed in its place. */
-export function isNewKevListing({ item, escalation }: DueItem): boolean {
-  return item.kind === "kev_listing" || (item.kev && escalation === "exploited");
+export function isNewKevListing({ item, alert }: DueItem): boolean {
+  return item.kind === "kev_listing" || (item.kev && alert.escalation === "exploited");
 }
 
 /**

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from "vitest";
 
 import {
   createTestRule,
+  listAllAlerts,
   listInbox,
   publishEntries,
   setUpAlertServer,
@@ -71,7 +72,10 @@ describe("a rule with chosen products", () => {
 
     await publishFlaw();
 
-    const flags = (await listInbox(user)).map((alert) => [alert.ruleName, alert.isProductMatch]);
+    const flags = (await listAllAlerts(user)).map((alert) => [
+      alert.ruleName,
+      alert.isProductMatch,
+    ]);
     expect(Object.fromEntries(flags)).toEqual({ "By product": true, "By keyword": false });
   });
 

@@ -1,6 +1,7 @@
 import { truncateText } from "../../lib/plain-text.ts";
 import { SEVERITY_LABELS } from "../../lib/severity.ts";
-import { type DueItem, isNewKevListing } from "./plan-pushes.ts";
+import { isNewKevListing } from "./plan-pushes.ts";
+import type { DueItem } from "./push-queries.ts";
 import type { Push } from "./send-pushes.ts";
 
 /** With the 60-character rule name, these keep a payload under the 4,096-byte limit of APNs. */
@@ -18,13 +19,15 @@ export const TEST_PAYLOAD: Push["payload"] = {
 function getHeadline(dueItem: DueItem): string {
   const { kind, snapshot } = dueItem.item;
   if (isNewKevListing(dueItem)) return "Known exploited";
-  if (kind === "epss_increase" || dueItem.escalation === "epss_increase") return "Rising EPSS";
+  if (kind === "epss_increase" || dueItem.alert.escalation === "epss_increase")
+    return "Rising EPSS";
   const label = SEVERITY_LABELS[snapshot.severity];
   return snapshot.exploitedCveIds.length > 0 ? `${label}, exploited` : label;
 }
 
 function buildItemPayload(dueItem: DueItem): Push["payload"] {
-  const { item, ruleName, matchReason } = dueItem;
+  const { item } = dueItem;
+  const { ruleName, matchReason } = dueItem.alert;
   return {
     title: `${getHeadline(dueItem)} · ${ruleName}`,
     body: `${truncateText(item.title, MAX_ITEM_TITLE_LENGTH)}\n${truncateText(matchReason, MAX_REASON_LENGTH)}`,

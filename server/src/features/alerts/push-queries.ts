@@ -1,14 +1,13 @@
 // No query here joins two large tables. A burst of alerts outdates the planner's statistics, and a
 // join then becomes a nested loop that is quadratic in the size of the burst.
-import { and, eq, ne, type SQL, sql } from "drizzle-orm";
-import { groupBy, mapValues, uniq } from "es-toolkit";
+import { and, eq, getTableColumns, ne, type SQL, sql } from "drizzle-orm";
+import { groupBy, mapValues, pick, uniq } from "es-toolkit";
 
 import { toUuidArray } from "../../db/bulk-rows.ts";
 import { type Executor, getOnlyRow, type Transaction } from "../../db/database.ts";
-import { selectJsonObject } from "../../db/json-object.ts";
+import { type FieldValues, selectJsonObject } from "../../db/json-object.ts";
 import { lockAgainstDeletion } from "../../db/lock-rows.ts";
 import { users } from "../auth/tables.ts";
-import type { DueItem } from "./plan-pushes.ts";
 import type { DeliverableItem, StoryHistory } from "./story-history.ts";
 import {
   listRelatedItemIds,
@@ -18,10 +17,26 @@ import {
 } from "./story-queries.ts";
 import { alertDeliveries, alerts } from "./tables.ts";
 
-export type DueAlert = Pick<
-  typeof alerts.$inferSelect,
-  "id" | "userId" | "itemId" | "ruleName" | "matchReason" | "escalation"
->;
+const DUE_ALERT_FIELDS = {
+  ...pick(getTableColumns(alerts), [
+    "id",
+    "userId",
+    "itemId",
+    "ruleName",
+    "matchReason",
+    "escalation",
+  ]),
+  changeTime: sql<number | null>`date_part('epoch', ${alerts.changedAt}) * 1000`,
+};
+
+export type DueAlert = FieldValues<typeof DUE_ALERT_FIELDS>;
+
+/** An item that is due to be pushed to one user. The first of its alerts provides the text. */
+export interface DueItem {
+  item: DeliverableItem;
+  alert: DueAlert;
+  alertIds: string[];
+}
 
 export type DeliveryState = Pick<typeof alertDeliveries.$inferSelect, "status" | "reasonCode">;
 
@@ -31,21 +46,21 @@ const isPush = eq(alertDeliveries.channel, "push");
 
 /** The order is repeatable, so that a retry builds the same pushes. */
 export async function loadAlerts(executor: Executor, alertIds: string[]): Promise<DueAlert[]> {
-  const { id, userId, itemId, ruleName, matchReason, escalation } = alerts;
-  const dueAlert = selectJsonObject({ id, userId, itemId, ruleName, matchReason, escalation });
   const { rows } = await executor.execute<{ dueAlerts: DueAlert[] | null }>(sql`
-    select json_agg(${dueAlert} order by ${alerts.createdAt}, ${ruleName}, ${id}) as "dueAlerts"
-    from ${alerts} where ${id} = any(${toUuidArray(alertIds)})`);
+    select json_agg(
+      ${selectJsonObject(DUE_ALERT_FIELDS)} order by ${alerts.createdAt}, ${alerts.ruleName}, ${alerts.id}
+    ) as "dueAlerts"
+    from ${alerts} where ${alerts.id} = any(${toUuidArray(alertIds)})`);
   return getOnlyRow(rows).dueAlerts ?? [];
 }
 
 function groupByItem(userAlerts: DueAlert[], itemsById: Map<string, DeliverableItem>): DueItem[] {
   const dueItems = new Map<DeliverableItem, DueItem>();
-  for (const { id, itemId, ruleName, matchReason, escalation } of userAlerts) {
-    const item = itemsById.get(itemId);
+  for (const alert of userAlerts) {
+    const item = itemsById.get(alert.itemId);
     if (item === undefined) continue;
-    const dueItem = dueItems.get(item) ?? { item, ruleName, matchReason, escalation, alertIds: [] };
-    dueItem.alertIds.push(id);
+    const dueItem = dueItems.get(item) ?? { item, alert, alertIds: [] };
+    dueItem.alertIds.push(alert.id);
     dueItems.set(item, dueItem);
   }
   return [...dueItems.values()];

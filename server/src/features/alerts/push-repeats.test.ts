@@ -2,6 +2,7 @@ import { range } from "es-toolkit";
 import { afterEach, describe, expect, it, vi } from "vitest";
 
 import {
+  buildUnrelatedEntries,
   createSubscriber,
   listInbox,
   publishEntries,
@@ -81,10 +82,7 @@ describe("a push job", () => {
     await createSubscriber(server);
     pushGateway.isFailing = true;
     const send = vi.spyOn(pushGateway, "send");
-    await storeTestEntries(
-      server,
-      range(6).map(() => ({})),
-    );
+    await storeTestEntries(server, buildUnrelatedEntries(6));
     await server.runJobs({ withRetries: true });
 
     const collapseIds = send.mock.calls.map(([[message]]) => message!.payload.collapseId);

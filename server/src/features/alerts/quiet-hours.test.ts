@@ -1,7 +1,7 @@
-import { range } from "es-toolkit";
 import { describe, expect, it } from "vitest";
 
 import {
+  buildUnrelatedEntries,
   changeCve,
   createSubscriber,
   listInbox,
@@ -93,7 +93,7 @@ describe("a push in quiet hours", () => {
   it("joins one summary, which is sent once", async () => {
     await createQuietUser();
     await publishEntries(server, [{}]);
-    await publishEntries(server, [{ statedSeverity: "critical" }]);
+    await publishEntries(server, buildUnrelatedEntries(1, { statedSeverity: "critical" }));
     await runSchedule(END);
     await runSchedule();
 
@@ -102,7 +102,11 @@ describe("a push in quiet hours", () => {
 
   it("counts once for its story", async () => {
     await createQuietUser();
-    await publishEntries(server, [{}, { cveIds: [CVE_ID] }, { cveIds: [CVE_ID] }]);
+    await publishEntries(server, [
+      ...buildUnrelatedEntries(1),
+      { cveIds: [CVE_ID] },
+      { cveIds: [CVE_ID] },
+    ]);
     await runSchedule(END);
 
     expect(listPushTitles()).toEqual(["2 alerts during quiet hours"]);
@@ -110,10 +114,7 @@ describe("a push in quiet hours", () => {
 
   it("is held if it is part of a burst", async () => {
     await createQuietUser();
-    await publishEntries(
-      server,
-      range(25).map(() => ({ statedSeverity: "critical" })),
-    );
+    await publishEntries(server, buildUnrelatedEntries(25, { statedSeverity: "critical" }));
     await runSchedule();
     await runSchedule(END);
 

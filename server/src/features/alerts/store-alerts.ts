@@ -1,5 +1,5 @@
 import { type SQL, sql } from "drizzle-orm";
-import { uniq } from "es-toolkit";
+import { partition, uniq } from "es-toolkit";
 
 import { toUuidArray } from "../../db/bulk-rows.ts";
 import type { Transaction } from "../../db/database.ts";
@@ -15,19 +15,20 @@ function generateAlertId(now: Date): SQL {
 }
 
 function toInputTable(batch: NewAlert[]): SQL {
-  const rows = batch.map(({ rule, itemId, userId, matchReason, isProductMatch, escalation }) => ({
-    ruleId: rule.id,
-    itemId,
-    userId,
-    teamId: rule.orgTeamId,
-    name: rule.name,
-    reason: matchReason,
-    isProductMatch,
-    escalation,
+  const rows = batch.map((alert) => ({
+    ruleId: alert.rule.id,
+    itemId: alert.itemId,
+    userId: alert.userId,
+    teamId: alert.rule.orgTeamId,
+    name: alert.rule.name,
+    reason: alert.matchReason,
+    isProductMatch: alert.isProductMatch,
+    escalation: alert.escalation,
+    changedAt: alert.changedAt,
   }));
   return sql`json_to_recordset(${JSON.stringify(rows)})
     as input("ruleId" uuid, "itemId" uuid, "userId" uuid, "teamId" uuid, name text, reason text,
-             "isProductMatch" boolean, escalation text)`;
+             "isProductMatch" boolean, escalation text, "changedAt" timestamptz)`;
 }
 
 /**
@@ -39,6 +40,7 @@ export async function storeAlerts(
   batch: NewAlert[],
   now: Date,
 ): Promise<UserAlerts[]> {
+  const [firstMatches, renewals] = partition(batch, ({ isFirstMatch }) => isFirstMatch);
   const pushRuleIds = uniq(batch.map(({ rule }) => rule))
     .filter(({ channels }) => channels.includes("push"))
     .map(({ id }) => id);
@@ -46,16 +48,16 @@ export async function storeAlerts(
     with inserted as (
       insert into ${alerts}
         (rule_id, item_id, user_id, org_team_id, rule_name, match_reason, is_product_match,
-         escalation, id, created_at)
+         escalation, changed_at, id, created_at)
       select *, ${generateAlertId(now)}, ${now}::timestamptz
-      from ${toInputTable(batch.filter(({ isFirstMatch }) => isFirstMatch))}
+      from ${toInputTable(firstMatches)}
       on conflict (item_id, user_id, rule_id) do nothing
       returning id, rule_id, item_id, user_id
     ), renewed as (
       update ${alerts}
       set match_reason = reason, is_product_match = "isProductMatch", escalation = input.escalation,
-          read = false, is_deleted = false, created_at = ${now}
-      from ${toInputTable(batch.filter(({ escalation }) => escalation !== null))}
+          changed_at = "changedAt", read = false, is_deleted = false, created_at = ${now}
+      from ${toInputTable(renewals)}
       where (item_id, user_id, rule_id) = ("itemId", "userId", "ruleId") and match_reason <> reason
       returning id, rule_id, item_id, user_id
     ), pushed as (

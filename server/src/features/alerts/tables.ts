@@ -75,6 +75,8 @@ export const alerts = pgTable(
     isDeleted: boolean().notNull().default(false),
     /** An escalation renews the alert: it sets this to its own time, and clears `read`. */
     createdAt: timestampColumn().notNull(),
+    /** When the item was stored with the values that fired or renewed the alert. */
+    changedAt: timestampColumn(),
   },
   (table) => [
     unique().on(table.itemId, table.userId, table.ruleId),

@@ -24,6 +24,8 @@ export interface ItemChange {
   kind: ItemRow["kind"];
   publishedAt: string;
   fetchedAt: string;
+  /** Absent from a job that an earlier release queued. */
+  changedAt?: string;
   /** Null for a new item. */
   previous: MatchFields | null;
   current: MatchFields;

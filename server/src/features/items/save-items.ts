@@ -56,11 +56,15 @@ function ignoreEpssChange({ previous, current }: ItemWrite): ItemWrite {
   return { previous: previous && { ...previous, epss: current.epss }, current };
 }
 
-async function listAlertingChanges(tx: Transaction, writes: ItemWrite[]): Promise<ItemChange[]> {
+async function listAlertingChanges(
+  tx: Transaction,
+  writes: ItemWrite[],
+  now: Date,
+): Promise<ItemChange[]> {
   // A new EPSS model alerts no one, even where another write is the first to apply its scores.
   const comparableWrites = (await isRescoringItems(tx)) ? writes.map(ignoreEpssChange) : writes;
   return comparableWrites
-    .map(toItemChange)
+    .map((write) => ({ ...toItemChange(write), changedAt: now.toISOString() }))
     .filter(({ previous, current }) => !isEqual(previous, current));
 }
 
@@ -84,7 +88,7 @@ async function enqueueAssignment(
   const itemIds = recentWrites
     .filter((write) => needsAssignment(write, now))
     .map(({ current }) => current.id);
-  const changes = shouldAlert ? await listAlertingChanges(tx, recentWrites) : [];
+  const changes = shouldAlert ? await listAlertingChanges(tx, recentWrites, now) : [];
   if (itemIds.length === 0 && changes.length === 0) return;
   const priority = changes.length > 0 ? getBatchPriority(changes) : PRIORITIES.otherBurst;
   const request = { data: { itemIds, changes }, priority };

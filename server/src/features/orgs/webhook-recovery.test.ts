@@ -1,7 +1,12 @@
 import { range } from "es-toolkit";
 import { describe, expect, test } from "vitest";
 
-import { createTestRule, listInbox, publishEntries } from "../../../test/test-alerts.ts";
+import {
+  createTestRule,
+  listAllAlerts,
+  listInbox,
+  publishEntries,
+} from "../../../test/test-alerts.ts";
 import {
   addTestMember,
   createTestOrg,
@@ -152,7 +157,7 @@ test("an alert lists a post only if its own rule has that channel", async () => 
 
   await publishArticle("A");
 
-  const inbox = await listInbox(member);
+  const inbox = await listAllAlerts(member);
   expect(
     Object.fromEntries(inbox.map((alert) => [alert.ruleName, alert.deliveries.length])),
   ).toEqual({

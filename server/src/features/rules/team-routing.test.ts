@@ -1,7 +1,12 @@
 import { range } from "es-toolkit";
 import { describe, expect, it } from "vitest";
 
-import { createTestRule, listInbox, publishEntries } from "../../../test/test-alerts.ts";
+import {
+  createTestRule,
+  listAllAlerts,
+  listInbox,
+  publishEntries,
+} from "../../../test/test-alerts.ts";
 import {
   addTestMember,
   createTestOrg,
@@ -191,7 +196,7 @@ describe("limits", () => {
     await createRules(admin, 10);
     await publishMatch();
 
-    expect(await listInbox(admin)).toHaveLength(11);
+    expect(await listAllAlerts(admin)).toHaveLength(11);
   });
 
   it("refuses to make a rule personal beyond the admin's limit", async () => {
@@ -244,6 +249,6 @@ describe("in a lapsed organisation", () => {
     await runLimitJob();
     await publishMatch();
 
-    expect(await listInbox(member)).toHaveLength(4);
+    expect(await listAllAlerts(member)).toHaveLength(4);
   });
 });

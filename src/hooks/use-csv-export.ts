@@ -15,11 +15,12 @@ export interface CsvExport<Filter> {
 
 /**
  * Downloads a CSV with `requestCsv` and opens the share sheet with it, as
- * `sevline-<name>-<date>.csv`. Asks first when the server's row limit truncated the file.
+ * `sevline-<name>-<date>.csv`. When the server's row limit cuts the file, it offers the rest in
+ * further parts if the response has a cursor, and otherwise asks before sharing.
  */
 export function useCsvExport<Filter>(
   name: string,
-  requestCsv: (filter: Filter) => Promise<{ data?: string; error?: unknown; response: Response }>,
+  requestCsv: (filter: Filter, cursor?: string) => Promise<{ data?: string; error?: unknown; response: Response }>,
 ): CsvExport<Filter> {
   const queryClient = useQueryClient();
   const mutationKey = ["csvExport", name];
@@ -34,22 +35,39 @@ export function useCsvExport<Filter>(
     });
   }
 
+  function confirmNextPart(partNumber: number, rowCount: number): Promise<boolean> {
+    return dialogs.confirm({
+      title: "There is more to export",
+      message: `Part ${partNumber} stops at ${formatCount(rowCount, "row")}. The next file continues from there.`,
+      confirmLabel: `Export part ${partNumber + 1}`,
+      cancelLabel: "Stop here",
+    });
+  }
+
+  async function exportPart(filter: Filter, partNumber: number, cursor?: string): Promise<void> {
+    const call = requestCsv(filter, cursor);
+    const csvText = await unwrapData(call);
+    const { headers } = (await call).response;
+    const rowCount = Number(headers.get("X-Row-Count"));
+    const nextCursor = headers.get("X-Next-Cursor");
+    const isIncomplete = headers.get("X-Truncated") === "true" && nextCursor === null;
+    if (isIncomplete && !(await confirmTruncatedFile(rowCount))) return;
+
+    const partSuffix = nextCursor !== null || partNumber > 1 ? `-part-${partNumber}` : "";
+    await sharing.shareFile({
+      fileName: `sevline-${name}-${format(new Date(), "yyyy-MM-dd")}${partSuffix}.csv`,
+      mimeType: "text/csv",
+      // Excel needs the byte order mark, which some text decoders drop and others keep.
+      content: csvText.replace(/^\uFEFF*/, "\uFEFF"),
+    });
+    if (nextCursor !== null && (await confirmNextPart(partNumber, rowCount))) {
+      await exportPart(filter, partNumber + 1, nextCursor);
+    }
+  }
+
   const { mutate, isPending } = useMutation({
     mutationKey,
-    mutationFn: async (filter: Filter) => {
-      const call = requestCsv(filter);
-      const csvText = await unwrapData(call);
-      const { headers } = (await call).response;
-      const isTruncated = headers.get("X-Truncated") === "true";
-      if (isTruncated && !(await confirmTruncatedFile(Number(headers.get("X-Row-Count"))))) return;
-
-      await sharing.shareFile({
-        fileName: `sevline-${name}-${format(new Date(), "yyyy-MM-dd")}.csv`,
-        mimeType: "text/csv",
-        // Excel needs the byte order mark, which some text decoders drop and others keep.
-        content: csvText.replace(/^\uFEFF*/, "\uFEFF"),
-      });
-    },
+    mutationFn: (filter: Filter) => exportPart(filter, 1),
     onError: (error) => {
       const hasOpenedPaywall = hasErrorCode(error, "tier_limit");
       if (!hasOpenedPaywall) showErrorToast(error);

@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { ComplianceDashboard } from "@/lib/api/types";
 import { getAcknowledgedPercent } from "@/lib/compliance/dashboard-counts";
-import { formatOpenCount, formatProgress } from "@/lib/compliance/labels";
+import { formatCoverage, formatOpenCount, formatProgress } from "@/lib/compliance/labels";
 import type { ReviewStatus } from "@/lib/compliance/review-filter";
 
 interface DashboardSummaryProps {
@@ -19,13 +19,14 @@ interface DashboardSummaryProps {
 
 export function DashboardSummary({ dashboard, onOpenItems }: DashboardSummaryProps): ReactElement {
   const { totals, overdueCount, days } = dashboard;
+  const coverageLabel = formatCoverage(dashboard);
   const openLabel = formatOpenCount(totals);
   const progressLabel =
     totals.total > 0 ? formatProgress(totals) : `Nothing matched in ${days} days`;
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={`All frameworks, ${openLabel}, ${progressLabel}`}
+        aria-label={`${coverageLabel}, ${openLabel}, ${progressLabel}`}
         onPress={() => onOpenItems("open")}
         style={styles.totals}
       >
@@ -37,6 +38,7 @@ export function DashboardSummary({ dashboard, onOpenItems }: DashboardSummaryPro
           <Text variant="caption" color="secondaryText">
             {progressLabel}
           </Text>
+          <Text variant="caption" color="secondaryText">{coverageLabel}</Text>
         </View>
         <Icon name="chevronRight" size={18} color="secondaryText" />
       </Touchable>

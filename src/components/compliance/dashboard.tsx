@@ -1,8 +1,13 @@
+import { partition } from "es-toolkit";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { ScopeRow } from "@/components/frameworks/scope-row";
+import { ListSection } from "@/components/ui/list-section";
+import { EvidenceSheet } from "@/components/compliance/evidence-sheet";
+import type { Schemas } from "@/lib/api/types";
 import { DashboardFrameworkCard } from "@/components/compliance/dashboard-framework-card";
 import { DashboardSummary } from "@/components/compliance/dashboard-summary";
 import { FrameworkCardSkeleton } from "@/components/frameworks/framework-card-skeleton";
@@ -15,31 +20,39 @@ import { ScrollPage } from "@/components/ui/scroll-page";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useDashboard } from "@/hooks/compliance/use-compliance";
-import { useExportEvidence } from "@/hooks/compliance/use-export-evidence";
 import type { PeriodDays } from "@/lib/compliance/periods";
-import { sortPinnedFirst } from "@/lib/compliance/pins";
 
 /** The Compliance tab for the members of an Enterprise organisation. */
 export function Dashboard(): ReactElement {
   const [days, setDays] = useState<PeriodDays>(30);
   const query = useDashboard(days);
-  const exportEvidence = useExportEvidence();
+  const [isExportOpen, setIsExportOpen] = useState(false);
   const dashboard = query.data;
+
+  function renderFrameworks(title: string, hint: string, frameworks: Schemas["ComplianceFramework"][]): ReactElement | null {
+    if (frameworks.length === 0) return null;
+    return (
+      <View style={styles.frameworks}>
+        <SectionHeading title={title} accessory={hint} />
+        {frameworks.map((framework) => (
+          <DashboardFrameworkCard key={framework.id} framework={framework} days={days} />
+        ))}
+      </View>
+    );
+  }
 
   function renderContent(): ReactElement {
     if (dashboard) {
+      const [pinned, unpinned] = partition(dashboard.frameworks, ({ isPinned }) => isPinned);
       return (
         <>
           <DashboardSummary
             dashboard={dashboard}
             onOpenItems={(status) => router.push({ pathname: "/review", params: { status, days } })}
           />
-          <View style={styles.frameworks}>
-            <SectionHeading title="Frameworks" accessory="Swipe to pin" />
-            {sortPinnedFirst(dashboard.frameworks).map((framework) => (
-              <DashboardFrameworkCard key={framework.id} framework={framework} days={days} />
-            ))}
-          </View>
+<ListSection><ScopeRow /></ListSection>
+{renderFrameworks("Pinned", "Shared with your team", pinned)}
+{pinned.length > 0 ? renderFrameworks("Not in the totals", "Swipe to pin", unpinned) : renderFrameworks("Frameworks", "Swipe to pin yours", unpinned)}
           <RelevanceNotice />
         </>
       );
@@ -67,8 +80,8 @@ export function Dashboard(): ReactElement {
             kind: "icon",
             icon: "share",
             label: "Export evidence",
-            isDisabled: !dashboard?.totals.total || exportEvidence.isPending,
-            onPress: () => exportEvidence.mutate({ days, status: "all" }),
+            isDisabled: !dashboard,
+            onPress: () => setIsExportOpen(true),
           },
         ]}
       />
@@ -80,6 +93,7 @@ export function Dashboard(): ReactElement {
         <PeriodControl days={days} onChange={setDays} />
         {renderContent()}
       </ScrollPage>
+{dashboard && <EvidenceSheet dashboard={dashboard} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />}
     </>
   );
 }

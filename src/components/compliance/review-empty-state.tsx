@@ -20,10 +20,11 @@ export function ReviewEmptyState({
   onChange,
 }: ReviewEmptyStateProps): ReactElement {
   const { title, message } = EMPTY_TEXTS[status];
+  const hasPeriod = status !== "overdue";
   const isDone = status === "open" || status === "overdue";
 
   function getAction(): { label: string; onPress: () => void } | undefined {
-    if (days === 30) return { label: "Show 90 days", onPress: () => onChange({ days: 90 }) };
+    if (hasPeriod && days === 30) return { label: "Show 90 days", onPress: () => onChange({ days: 90 }) };
     if (status === "all") return undefined;
     return { label: "Show all items", onPress: () => onChange({ status: "all" }) };
   }
@@ -32,7 +33,7 @@ export function ReviewEmptyState({
     <EmptyState
       icon={isDone ? "checkCircle" : "compliance"}
       title={title}
-      message={`No item of the last ${days} days ${message}`}
+      message={hasPeriod ? `No item of the last ${days} days ${message}` : `No item ${message}`}
       action={getAction()}
     />
   );

@@ -1,5 +1,9 @@
 import type { ReactElement } from "react";
 
+import { Text } from "@/components/ui/text";
+import { ScopeRow } from "@/components/frameworks/scope-row";
+import { ListSection } from "@/components/ui/list-section";
+import { formatCoverage } from "@/lib/compliance/labels";
 import { FrameworkProgress } from "@/components/compliance/framework-progress";
 import { PeriodControl } from "@/components/frameworks/period-control";
 import { Card } from "@/components/ui/card";
@@ -18,8 +22,7 @@ interface ReviewFiltersProps {
 export function ReviewFilters({ filter, dashboard, onChange }: ReviewFiltersProps): ReactElement {
   const framework = dashboard?.frameworks.find(({ id }) => id === filter.framework);
   const counts = dashboard && findCounts(dashboard, filter.framework);
-  // The server counts overdue items only across all frameworks.
-  const overdueCount = filter.framework ? undefined : dashboard?.overdueCount;
+  const overdueCount = (framework ?? dashboard)?.overdueCount;
 
   function renderChip(
     status: ReviewStatus,
@@ -39,16 +42,17 @@ export function ReviewFilters({ filter, dashboard, onChange }: ReviewFiltersProp
   return (
     <>
       <PeriodControl days={filter.days} onChange={(days) => onChange({ days })} />
-      {counts && (
+      {dashboard && counts && (
         <Card>
           <FrameworkProgress
-            name={framework?.name ?? "All frameworks"}
+            name={framework?.name ?? formatCoverage(dashboard)}
             subject={framework?.subject ?? "Each item counts once"}
             counts={counts}
             isPinned={framework?.isPinned}
           />
         </Card>
       )}
+<ListSection><ScopeRow /></ListSection>
       <ChipGroup isScrollable>
         {renderChip("open", "Open", counts?.open)}
         {(Boolean(overdueCount) || filter.status === "overdue") &&
@@ -56,6 +60,7 @@ export function ReviewFilters({ filter, dashboard, onChange }: ReviewFiltersProp
         {renderChip("acknowledged", "Acknowledged", counts?.acknowledged)}
         {renderChip("all", "All", counts?.total)}
       </ChipGroup>
+{filter.status === "overdue" && <Text variant="caption" color="secondaryText">Items of any age, whatever the period.</Text>}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { router, Stack } from "expo-router";
 import { useState, type ReactElement } from "react";
 
+import { EvidenceSheet } from "@/components/compliance/evidence-sheet";
 import { AcknowledgementSheet } from "@/components/compliance/acknowledgement-sheet";
 import { ReviewCard } from "@/components/compliance/review-card";
 import { ReviewEmptyState } from "@/components/compliance/review-empty-state";
@@ -26,6 +27,7 @@ interface ReviewListProps {
 /** The dashboard's drill-down: the items behind a count, to acknowledge or reopen. */
 export function ReviewList({ initialFilter }: ReviewListProps): ReactElement {
   const [filter, setFilter] = useState(initialFilter);
+  const [isExportOpen, setIsExportOpen] = useState(false);
   const dashboardQuery = useDashboard(filter.days);
   const query = useComplianceItems(filter);
   const selection = useItemSelection(query);
@@ -41,12 +43,11 @@ export function ReviewList({ initialFilter }: ReviewListProps): ReactElement {
   }
 
   function listMenuItems(): MenuItem[] {
-    const exportItem: MenuItem = {
-      label: "Export this list",
-      icon: "share",
-      onPress: () => exportEvidence.mutate(filter),
-    };
-    if (!framework) return [exportItem];
+    const exportItems: MenuItem[] = [
+      { label: "Export this list", icon: "share", onPress: () => exportEvidence.mutate(filter) },
+      { label: "Export other dates", icon: "calendar", onPress: () => setIsExportOpen(true) },
+    ];
+    if (!framework) return exportItems;
     const { id, shortName, isPinned } = framework;
     return [
       {
@@ -59,7 +60,7 @@ export function ReviewList({ initialFilter }: ReviewListProps): ReactElement {
         icon: isPinned ? "unpin" : "pin",
         onPress: () => togglePin(framework),
       },
-      exportItem,
+      ...exportItems,
     ];
   }
 
@@ -105,6 +106,7 @@ export function ReviewList({ initialFilter }: ReviewListProps): ReactElement {
           onAction={() => actions.openBulkSheet(selection.selectedItems, selection.endSelection)}
         />
       )}
+{dashboardQuery.data && <EvidenceSheet dashboard={dashboardQuery.data} frameworkId={filter.framework} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />}
       {actions.sheetProps && <AcknowledgementSheet {...actions.sheetProps} />}
     </>
   );

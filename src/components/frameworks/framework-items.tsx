@@ -2,6 +2,9 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { ScopeRow } from "@/components/frameworks/scope-row";
+import { ListSection } from "@/components/ui/list-section";
+import { useProductScope } from "@/hooks/frameworks/use-product-scope";
 import { FrameworkOverview } from "@/components/frameworks/framework-overview";
 import { MatchReason } from "@/components/frameworks/match-reason";
 import { MatchTypeFilter } from "@/components/frameworks/match-type-filter";
@@ -28,7 +31,8 @@ interface FrameworkItemsProps {
 export function FrameworkItems({ framework, onRefresh }: FrameworkItemsProps): ReactElement {
   const [days, setDays] = useState<PeriodDays>(30);
   const [matchType, setMatchType] = useState<MatchType | null>(null);
-  const filter = { framework: [framework.id], matchType: matchType ? [matchType] : [], days };
+  const productScope = useProductScope();
+  const filter = { framework: [framework.id], matchType: matchType ? [matchType] : [], days, productScope };
   const query = useFrameworkItems(filter);
   const items = flattenPages(query.data);
   const togglePin = useTogglePin();
@@ -89,9 +93,10 @@ export function FrameworkItems({ framework, onRefresh }: FrameworkItemsProps): R
             <RelevanceNotice />
             <View style={styles.filters}>
               <SectionHeading title="Matching items" />
-              <PeriodControl days={days} onChange={setDays} />
+<View style={styles.scope}><ListSection><ScopeRow /></ListSection>
+<PeriodControl days={days} onChange={setDays} /></View>
               <MatchTypeFilter
-                itemCounts={framework.itemCounts}
+                framework={framework}
                 days={days}
                 value={matchType}
                 onChange={setMatchType}
@@ -104,4 +109,5 @@ export function FrameworkItems({ framework, onRefresh }: FrameworkItemsProps): R
   );
 }
 
-const styles = StyleSheet.create({ filters: { gap: 2, marginTop: 12 } });
+const styles = StyleSheet.create((theme) => ({
+ filters: { gap: 2, marginTop: 12 }, scope: { gap: theme.spacing.cardGap } }));

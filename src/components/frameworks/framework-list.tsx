@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { ScopeRow } from "@/components/frameworks/scope-row";
 import { LoadingScreen } from "@/components/compliance/loading-screen";
 import { FrameworkCard } from "@/components/frameworks/framework-card";
 import { RelevanceNotice } from "@/components/frameworks/relevance-notice";
@@ -25,16 +26,16 @@ export function FrameworkList(): ReactElement {
   const pinnedCount = query.data.filter(({ isPinned }) => isPinned).length;
   return (
     <ScrollPage hasServerData onRefresh={query.refetch}>
-      {!isDashboardLocked && (
-        <ListSection>
+<ListSection>
+{!isDashboardLocked && (
           <ListRow
             icon="organisation"
             title="Create your organisation"
             subtitle="It turns on the dashboard, where your team acknowledges items."
             onPress={() => router.push("/organisation")}
-          />
-        </ListSection>
-      )}
+          />)}
+<ScopeRow />
+</ListSection>
       <View style={styles.frameworks}>
         <SectionHeading
           title="Frameworks"

@@ -9,12 +9,12 @@ import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { MATCH_TYPE_DETAILS, MATCH_TYPES } from "@/constants/match-types";
+import { MATCH_TYPE_DETAILS } from "@/constants/match-types";
 import type { Framework, MatchType } from "@/lib/api/types";
 import { selectPeriod, type PeriodDays } from "@/lib/compliance/periods";
 
 interface MatchTypeFilterProps {
-  itemCounts: Framework["itemCounts"];
+  framework: Framework;
   days: PeriodDays;
   /** Null selects every kind of match. */
   value: MatchType | null;
@@ -22,7 +22,7 @@ interface MatchTypeFilterProps {
 }
 
 export function MatchTypeFilter({
-  itemCounts,
+  framework: { itemCounts, matchTypes },
   days,
   value,
   onChange,
@@ -42,7 +42,7 @@ export function MatchTypeFilter({
           isSelected={value === null}
           onPress={() => onChange(null)}
         />
-        {MATCH_TYPES.map((matchType) => (
+        {matchTypes.map((matchType) => (
           <Chip
             key={matchType}
             label={formatLabel(MATCH_TYPE_DETAILS[matchType].label, matchType)}
@@ -60,11 +60,11 @@ export function MatchTypeFilter({
       <BottomSheet
         isOpen={isHelpOpen}
         onClose={() => setIsHelpOpen(false)}
-        title="Three kinds of match"
+        title="Kinds of match"
         height="55%"
       >
         <View style={styles.explanations}>
-          {MATCH_TYPES.map((matchType) => {
+          {matchTypes.map((matchType) => {
             const { icon, label, explanation } = MATCH_TYPE_DETAILS[matchType];
             return <ListRow key={matchType} icon={icon} title={label} subtitle={explanation} />;
           })}

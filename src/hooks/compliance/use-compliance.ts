@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
+import { useProductScope } from "@/hooks/frameworks/use-product-scope";
 import { useMe } from "@/hooks/session/use-me";
 import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
@@ -31,10 +32,11 @@ export function useHasDashboard(): boolean {
 /** Keeps the previous period's data while `days` loads; `data.days` says which it is. */
 export function useDashboard(days: PeriodDays): UseQueryResult<ComplianceDashboard> {
   const api = useApi();
+  const query = { days, productScope: useProductScope() };
   return useQuery({
-    queryKey: queryKeys.compliance.dashboard(days),
+    queryKey: queryKeys.compliance.dashboard(query),
     queryFn: ({ signal }) =>
-      unwrapData(api.GET("/compliance/dashboard", { params: { query: { days } }, signal })),
+      unwrapData(api.GET("/compliance/dashboard", { params: { query }, signal })),
     placeholderData: keepPreviousData,
   });
 }
@@ -43,13 +45,14 @@ export function useComplianceItems(
   filter: ReviewFilter,
 ): UseInfiniteQueryResult<ComplianceItemPages> {
   const api = useApi();
+  const query = { ...filter, productScope: useProductScope() };
   return useInfiniteQuery({
     ...cursorPagination,
-    queryKey: queryKeys.compliance.list(filter),
+    queryKey: queryKeys.compliance.list(query),
     queryFn: ({ pageParam, signal }) =>
       unwrapData(
         api.GET("/compliance/items", {
-          params: { query: { ...filter, limit: PAGE_SIZE, cursor: pageParam } },
+          params: { query: { ...query, limit: PAGE_SIZE, cursor: pageParam } },
           signal,
         }),
       ),

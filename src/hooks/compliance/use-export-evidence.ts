@@ -1,11 +1,15 @@
+import { useProductScope } from "@/hooks/frameworks/use-product-scope";
 import { useApi } from "@/hooks/use-api";
 import { useCsvExport, type CsvExport } from "@/hooks/use-csv-export";
-import type { ReviewFilter } from "@/lib/compliance/review-filter";
+import type { operations } from "@/lib/api/schema";
 
-/** Shares the matching items as CSV, with their matches and acknowledgements. */
-export function useExportEvidence(): CsvExport<ReviewFilter> {
+type EvidenceFilter = NonNullable<operations["exportComplianceEvidence"]["parameters"]["query"]>;
+
+/** Shares the matching items as CSV, with their matches, acknowledgements and history. */
+export function useExportEvidence(): CsvExport<EvidenceFilter> {
   const api = useApi();
-  return useCsvExport("evidence", (query: ReviewFilter) =>
-    api.GET("/compliance/export", { params: { query }, parseAs: "text" }),
+  const productScope = useProductScope();
+  return useCsvExport("evidence", (filter: EvidenceFilter, cursor) =>
+    api.GET("/compliance/export", { params: { query: { ...filter, productScope, cursor } }, parseAs: "text" }),
   );
 }

@@ -16,6 +16,7 @@ interface FrameworkItemFilter {
   framework: string[];
   matchType: MatchType[];
   days: PeriodDays;
+  productScope: Schemas["ProductScope"];
 }
 
 /** The items that match a framework, newest first, each with the reason for its match. */

@@ -17,8 +17,8 @@ export function useTogglePin(): (framework: Pin) => void {
   const { showErrorToast } = useToast();
 
   function cachePin(pin: Pin): void {
-    queryClient.setQueryData<Framework[]>(
-      queryKeys.frameworks,
+    queryClient.setQueriesData<Framework[]>(
+      { queryKey: queryKeys.frameworks },
       (frameworks) => frameworks && applyPin(frameworks, pin),
     );
     queryClient.setQueriesData<ComplianceDashboard>(
@@ -30,6 +30,7 @@ export function useTogglePin(): (framework: Pin) => void {
   const { mutate } = useOptimisticMutation({
     queueName: "pinFramework",
     queryKeys: [queryKeys.frameworks, queryKeys.compliance.dashboards],
+    dependentQueryKeys: [queryKeys.compliance.lists],
     sendChange: ({ id, isPinned }: Pin) => {
       const options = { params: { path: { id } } };
       return unwrapData(

@@ -27,14 +27,17 @@ export const queryKeys = {
   digest: ["digest"],
   quietHours: ["quiet-hours"],
   frameworks: ["frameworks"],
+  unscopedFrameworks: ["frameworks", "allProducts"],
   frameworkItems: (filter: object) => ["frameworkItems", filter],
   compliance: {
     all: ["compliance"],
     dashboards: ["compliance", "dashboard"],
-    dashboard: (days: number) => ["compliance", "dashboard", days],
+    dashboard: (filter: object) => ["compliance", "dashboard", filter],
     lists: ["compliance", "list"],
     list: (filter: object) => ["compliance", "list", filter],
     acknowledgement: (itemId: string) => ["compliance", "acknowledgement", itemId],
+    history: (itemId: string) => ["compliance", "history", itemId],
+    closures: (taskIds: string[]) => ["compliance", "closures", taskIds],
   },
   rules: {
     list: ["rules", "list"],

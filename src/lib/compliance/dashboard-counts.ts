@@ -28,18 +28,25 @@ export function applyStatusChange(
     return { ...counts, acknowledged: counts.acknowledged + delta, open: counts.open - delta };
   }
 
-  const periodItems = filterByPeriod(items, dashboard.days, now);
-  const pastDueItems = periodItems.filter((item) => isPastDue(item, now));
+  function updateOverdueCount(overdueCount: number, changedItems: CountedItem[]): number {
+    return overdueCount - sign * changedItems.filter((item) => isPastDue(item, now)).length;
+  }
+
+  const pinnedIds = dashboard.frameworks.filter(({ isPinned }) => isPinned).map(({ id }) => id);
+  const coveredItems = items.filter(
+    (item) => pinnedIds.length === 0 || item.frameworks.some((id) => pinnedIds.includes(id)),
+  );
   return {
     ...dashboard,
-    totals: updateCounts(dashboard.totals, periodItems),
-    overdueCount: dashboard.overdueCount - sign * pastDueItems.length,
+    totals: updateCounts(dashboard.totals, filterByPeriod(coveredItems, dashboard.days, now)),
+    overdueCount: updateOverdueCount(dashboard.overdueCount, coveredItems),
     frameworks: dashboard.frameworks.map((framework) => {
       const matchedItems = items.filter((item) => item.frameworks.includes(framework.id));
       return {
         ...framework,
         last30Days: updateCounts(framework.last30Days, filterByPeriod(matchedItems, 30, now)),
         last90Days: updateCounts(framework.last90Days, filterByPeriod(matchedItems, 90, now)),
+        overdueCount: updateOverdueCount(framework.overdueCount, matchedItems),
       };
     }),
   };

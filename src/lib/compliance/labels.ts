@@ -1,5 +1,5 @@
 import { RESOLUTION_DETAILS } from "@/constants/resolutions";
-import type { ComplianceCounts } from "@/lib/api/types";
+import type { ComplianceCounts, ComplianceDashboard } from "@/lib/api/types";
 import type { Decision } from "@/lib/decisions/decision-form";
 import { formatCount } from "@/lib/format/counts";
 
@@ -26,4 +26,17 @@ export function formatAcknowledgedMessage(savedCount: number, requestedCount: nu
   const message = `${formatCount(savedCount, "item")} acknowledged`;
   if (savedCount === requestedCount) return message;
   return `${message}. A colleague had already done ${requestedCount - savedCount}.`;
+}
+
+/** Returns "PCI DSS", "PCI DSS and GDPR" or "PCI DSS, GDPR and 3 more". */
+export function formatFrameworkNames(frameworks: { shortName: string }[]): string {
+  const names = frameworks.map(({ shortName }) => shortName);
+  if (names.length <= 2) return names.join(" and ");
+  const remainder = names.length === 3 ? names[2] : `${names.length - 2} more`;
+  return `${names[0]}, ${names[1]} and ${remainder}`;
+}
+
+/** Names the frameworks that the dashboard's totals cover. */
+export function formatCoverage({ frameworks }: ComplianceDashboard): string {
+  return formatFrameworkNames(frameworks.filter(({ isPinned }) => isPinned)) || "All frameworks";
 }

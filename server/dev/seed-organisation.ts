@@ -69,6 +69,11 @@ export async function seedAcknowledgements(context: Context): Promise<void> {
 
   for (const [decisionIndex, decision] of DECISIONS.entries()) {
     const itemIds = rows.filter((_, index) => index % 4 === decisionIndex).map(({ id }) => id);
-    await acknowledgeOpenItems(context, membership, itemIds, decision);
+    await acknowledgeOpenItems(
+      context,
+      { id: membership.userId, tier: "enterprise" },
+      itemIds,
+      decision,
+    );
   }
 }

@@ -20,7 +20,10 @@ export interface CsvExport<Filter> {
  */
 export function useCsvExport<Filter>(
   name: string,
-  requestCsv: (filter: Filter, cursor?: string) => Promise<{ data?: string; error?: unknown; response: Response }>,
+  requestCsv: (
+    filter: Filter,
+    cursor?: string,
+  ) => Promise<{ data?: string; error?: unknown; response: Response }>,
 ): CsvExport<Filter> {
   const queryClient = useQueryClient();
   const mutationKey = ["csvExport", name];

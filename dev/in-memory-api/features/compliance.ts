@@ -3,6 +3,7 @@ import type {
   ComplianceCounts,
   ComplianceItem,
   Resolution,
+  Schemas,
 } from "@/lib/api/types";
 
 import { findById, getPage, type Handlers } from "../handler";
@@ -12,12 +13,19 @@ import type { SessionState } from "./session";
 
 export interface ComplianceState {
   acknowledgements: Acknowledgement[];
+  /** Of every item. */
+  itemHistory: Schemas["ItemHistory"];
+  taskClosures: Schemas["TaskClosures"];
 }
 
 type State = ComplianceState & FrameworksState & ItemsState & SessionState;
 
 export function createComplianceState(): ComplianceState {
-  return { acknowledgements: [] };
+  return {
+    acknowledgements: [],
+    itemHistory: { events: [], linkedTaskCount: 0 },
+    taskClosures: { itemCount: 0, frameworks: [] },
+  };
 }
 
 function findAcknowledgement(state: State, itemId: string): Acknowledgement | null {
@@ -34,7 +42,15 @@ function saveAcknowledgement(
   { resolution, note = "" }: { resolution: Resolution; note?: string },
 ): Acknowledgement {
   const author = { userId: state.me.id, userEmail: state.me.email };
-  const acknowledgement = { itemId, resolution, note, at: new Date().toISOString(), ...author };
+  const acknowledgement = {
+    itemId,
+    resolution,
+    note,
+    at: new Date().toISOString(),
+    taskCount: 0,
+    canReopen: true,
+    ...author,
+  };
   deleteAcknowledgement(state, itemId);
   state.acknowledgements.push(acknowledgement);
   return acknowledgement;
@@ -89,6 +105,11 @@ export const complianceHandlers: Handlers<State> = {
     saveAcknowledgement(state, params.id, body),
   "DELETE /compliance/items/{id}/acknowledgement": ({ state, params }) =>
     deleteAcknowledgement(state, params.id),
+  "GET /compliance/items/{id}/history": ({ state }) => state.itemHistory,
+  "POST /compliance/closure-preview": ({ state }) => state.taskClosures,
+  "POST /compliance/undo": ({ state, body }) => {
+    for (const itemId of body.itemIds) deleteAcknowledgement(state, itemId);
+  },
   "POST /compliance/acknowledgements": ({ state, body }) => {
     const openItemIds = body.itemIds.filter((itemId) => !findAcknowledgement(state, itemId));
     for (const itemId of openItemIds) saveAcknowledgement(state, itemId, body);

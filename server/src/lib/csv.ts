@@ -6,6 +6,8 @@ export interface CsvExport {
   csvText: string;
   rowCount: number;
   isTruncated: boolean;
+  /** Continues a truncated export, where the route can. */
+  nextCursor?: string | null;
 }
 
 export const MAX_EXPORT_ROW_COUNT = 5000;

@@ -38,7 +38,9 @@ export function DashboardSummary({ dashboard, onOpenItems }: DashboardSummaryPro
           <Text variant="caption" color="secondaryText">
             {progressLabel}
           </Text>
-          <Text variant="caption" color="secondaryText">{coverageLabel}</Text>
+          <Text variant="caption" color="secondaryText">
+            {coverageLabel}
+          </Text>
         </View>
         <Icon name="chevronRight" size={18} color="secondaryText" />
       </Touchable>

@@ -4,22 +4,22 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { ScopeRow } from "@/components/frameworks/scope-row";
-import { ListSection } from "@/components/ui/list-section";
-import { EvidenceSheet } from "@/components/compliance/evidence-sheet";
-import type { Schemas } from "@/lib/api/types";
 import { DashboardFrameworkCard } from "@/components/compliance/dashboard-framework-card";
 import { DashboardSummary } from "@/components/compliance/dashboard-summary";
+import { EvidenceSheet } from "@/components/compliance/evidence-sheet";
 import { FrameworkCardSkeleton } from "@/components/frameworks/framework-card-skeleton";
 import { PeriodControl } from "@/components/frameworks/period-control";
 import { RelevanceNotice } from "@/components/frameworks/relevance-notice";
+import { ScopeRow } from "@/components/frameworks/scope-row";
 import { HeaderActions } from "@/components/navigation/header-actions";
 import { Card } from "@/components/ui/card";
+import { ListSection } from "@/components/ui/list-section";
 import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { ScrollPage } from "@/components/ui/scroll-page";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { useDashboard } from "@/hooks/compliance/use-compliance";
+import type { Schemas } from "@/lib/api/types";
 import type { PeriodDays } from "@/lib/compliance/periods";
 
 /** The Compliance tab for the members of an Enterprise organisation. */
@@ -29,7 +29,11 @@ export function Dashboard(): ReactElement {
   const [isExportOpen, setIsExportOpen] = useState(false);
   const dashboard = query.data;
 
-  function renderFrameworks(title: string, hint: string, frameworks: Schemas["ComplianceFramework"][]): ReactElement | null {
+  function renderFrameworks(
+    title: string,
+    hint: string,
+    frameworks: Schemas["ComplianceFramework"][],
+  ): ReactElement | null {
     if (frameworks.length === 0) return null;
     return (
       <View style={styles.frameworks}>
@@ -50,9 +54,13 @@ export function Dashboard(): ReactElement {
             dashboard={dashboard}
             onOpenItems={(status) => router.push({ pathname: "/review", params: { status, days } })}
           />
-<ListSection><ScopeRow /></ListSection>
-{renderFrameworks("Pinned", "Shared with your team", pinned)}
-{pinned.length > 0 ? renderFrameworks("Not in the totals", "Swipe to pin", unpinned) : renderFrameworks("Frameworks", "Swipe to pin yours", unpinned)}
+          <ListSection>
+            <ScopeRow />
+          </ListSection>
+          {renderFrameworks("Pinned", "Shared with your team", pinned)}
+          {pinned.length > 0
+            ? renderFrameworks("Not in the totals", "Swipe to pin", unpinned)
+            : renderFrameworks("Frameworks", "Swipe to pin yours", unpinned)}
           <RelevanceNotice />
         </>
       );
@@ -93,7 +101,13 @@ export function Dashboard(): ReactElement {
         <PeriodControl days={days} onChange={setDays} />
         {renderContent()}
       </ScrollPage>
-{dashboard && <EvidenceSheet dashboard={dashboard} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />}
+      {dashboard && (
+        <EvidenceSheet
+          dashboard={dashboard}
+          isOpen={isExportOpen}
+          onClose={() => setIsExportOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -11,6 +11,7 @@ import { ListSection } from "@/components/ui/list-section";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { useExportEvidence } from "@/hooks/compliance/use-export-evidence";
 import { useScopeSwitch } from "@/hooks/frameworks/use-product-scope";
+import { useNow } from "@/hooks/use-now";
 import type { ComplianceDashboard } from "@/lib/api/types";
 import { getRecentDays, listRangePresets } from "@/lib/compliance/evidence-ranges";
 import { formatFrameworkNames } from "@/lib/compliance/labels";
@@ -30,8 +31,13 @@ const DATE_FIELDS = [
 ] as const;
 
 /** Exports the evidence of any range of days, which starts as the dashboard's period. */
-export function EvidenceSheet({ dashboard, frameworkId, isOpen, onClose }: EvidenceSheetProps): ReactElement {
-  const now = new Date();
+export function EvidenceSheet({
+  dashboard,
+  frameworkId,
+  isOpen,
+  onClose,
+}: EvidenceSheetProps): ReactElement {
+  const now = useNow();
   const [chosenRange, setChosenRange] = useState<DateRange | null>(null);
   const [isPinnedOnly, setIsPinnedOnly] = useState(true);
   const { followedCount } = useScopeSwitch();
@@ -58,7 +64,14 @@ export function EvidenceSheet({ dashboard, frameworkId, isOpen, onClose }: Evide
       subtitle={framework?.name}
       surface="page"
       height="75%"
-      footer={<Button label="Export CSV" icon="share" isLoading={exportEvidence.isPending} onPress={exportRange} />}
+      footer={
+        <Button
+          label="Export CSV"
+          icon="share"
+          isLoading={exportEvidence.isPending}
+          onPress={exportRange}
+        />
+      }
     >
       <ChipGroup>
         {listRangePresets(now).map(({ label, range: preset }) => (

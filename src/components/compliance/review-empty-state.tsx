@@ -24,7 +24,8 @@ export function ReviewEmptyState({
   const isDone = status === "open" || status === "overdue";
 
   function getAction(): { label: string; onPress: () => void } | undefined {
-    if (hasPeriod && days === 30) return { label: "Show 90 days", onPress: () => onChange({ days: 90 }) };
+    if (hasPeriod && days === 30)
+      return { label: "Show 90 days", onPress: () => onChange({ days: 90 }) };
     if (status === "all") return undefined;
     return { label: "Show all items", onPress: () => onChange({ status: "all" }) };
   }

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 
-import { Text } from "@/components/ui/text";
-import { ScopeRow } from "@/components/frameworks/scope-row";
-import { ListSection } from "@/components/ui/list-section";
-import { formatCoverage } from "@/lib/compliance/labels";
 import { FrameworkProgress } from "@/components/compliance/framework-progress";
 import { PeriodControl } from "@/components/frameworks/period-control";
+import { ScopeRow } from "@/components/frameworks/scope-row";
 import { Card } from "@/components/ui/card";
 import { Chip, ChipGroup } from "@/components/ui/chip";
+import { ListSection } from "@/components/ui/list-section";
+import { Text } from "@/components/ui/text";
 import type { ComplianceDashboard } from "@/lib/api/types";
 import { findCounts } from "@/lib/compliance/dashboard-counts";
+import { formatCoverage } from "@/lib/compliance/labels";
 import type { ReviewFilter, ReviewStatus } from "@/lib/compliance/review-filter";
 
 interface ReviewFiltersProps {
@@ -52,7 +52,9 @@ export function ReviewFilters({ filter, dashboard, onChange }: ReviewFiltersProp
           />
         </Card>
       )}
-<ListSection><ScopeRow /></ListSection>
+      <ListSection>
+        <ScopeRow />
+      </ListSection>
       <ChipGroup isScrollable>
         {renderChip("open", "Open", counts?.open)}
         {(Boolean(overdueCount) || filter.status === "overdue") &&
@@ -60,7 +62,11 @@ export function ReviewFilters({ filter, dashboard, onChange }: ReviewFiltersProp
         {renderChip("acknowledged", "Acknowledged", counts?.acknowledged)}
         {renderChip("all", "All", counts?.total)}
       </ChipGroup>
-{filter.status === "overdue" && <Text variant="caption" color="secondaryText">Items of any age, whatever the period.</Text>}
+      {filter.status === "overdue" && (
+        <Text variant="caption" color="secondaryText">
+          Items of any age, whatever the period.
+        </Text>
+      )}
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { router, Stack } from "expo-router";
 import { useState, type ReactElement } from "react";
 
-import { EvidenceSheet } from "@/components/compliance/evidence-sheet";
 import { AcknowledgementSheet } from "@/components/compliance/acknowledgement-sheet";
+import { EvidenceSheet } from "@/components/compliance/evidence-sheet";
 import { ReviewCard } from "@/components/compliance/review-card";
 import { ReviewEmptyState } from "@/components/compliance/review-empty-state";
 import { ReviewFilters } from "@/components/compliance/review-filters";
@@ -106,7 +106,14 @@ export function ReviewList({ initialFilter }: ReviewListProps): ReactElement {
           onAction={() => actions.openBulkSheet(selection.selectedItems, selection.endSelection)}
         />
       )}
-{dashboardQuery.data && <EvidenceSheet dashboard={dashboardQuery.data} frameworkId={filter.framework} isOpen={isExportOpen} onClose={() => setIsExportOpen(false)} />}
+      {dashboardQuery.data && (
+        <EvidenceSheet
+          dashboard={dashboardQuery.data}
+          frameworkId={filter.framework}
+          isOpen={isExportOpen}
+          onClose={() => setIsExportOpen(false)}
+        />
+      )}
       {actions.sheetProps && <AcknowledgementSheet {...actions.sheetProps} />}
     </>
   );

@@ -2,21 +2,21 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { ScopeRow } from "@/components/frameworks/scope-row";
-import { ListSection } from "@/components/ui/list-section";
-import { useProductScope } from "@/hooks/frameworks/use-product-scope";
 import { FrameworkOverview } from "@/components/frameworks/framework-overview";
 import { MatchReason } from "@/components/frameworks/match-reason";
 import { MatchTypeFilter } from "@/components/frameworks/match-type-filter";
 import { PeriodControl } from "@/components/frameworks/period-control";
 import { RelevanceNotice } from "@/components/frameworks/relevance-notice";
+import { ScopeRow } from "@/components/frameworks/scope-row";
 import { ItemCard } from "@/components/items/item-card";
 import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
 import { HeaderActions } from "@/components/navigation/header-actions";
 import { EmptyState } from "@/components/ui/empty-state";
+import { ListSection } from "@/components/ui/list-section";
 import { QueryList } from "@/components/ui/query-list";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { useExportFrameworkItems, useFrameworkItems } from "@/hooks/frameworks/use-framework-items";
+import { useProductScope } from "@/hooks/frameworks/use-product-scope";
 import { useTogglePin } from "@/hooks/frameworks/use-toggle-pin";
 import { flattenPages } from "@/lib/api/pagination";
 import type { Framework, MatchType } from "@/lib/api/types";
@@ -32,7 +32,12 @@ export function FrameworkItems({ framework, onRefresh }: FrameworkItemsProps): R
   const [days, setDays] = useState<PeriodDays>(30);
   const [matchType, setMatchType] = useState<MatchType | null>(null);
   const productScope = useProductScope();
-  const filter = { framework: [framework.id], matchType: matchType ? [matchType] : [], days, productScope };
+  const filter = {
+    framework: [framework.id],
+    matchType: matchType ? [matchType] : [],
+    days,
+    productScope,
+  };
   const query = useFrameworkItems(filter);
   const items = flattenPages(query.data);
   const togglePin = useTogglePin();
@@ -93,8 +98,12 @@ export function FrameworkItems({ framework, onRefresh }: FrameworkItemsProps): R
             <RelevanceNotice />
             <View style={styles.filters}>
               <SectionHeading title="Matching items" />
-<View style={styles.scope}><ListSection><ScopeRow /></ListSection>
-<PeriodControl days={days} onChange={setDays} /></View>
+              <View style={styles.scope}>
+                <ListSection>
+                  <ScopeRow />
+                </ListSection>
+                <PeriodControl days={days} onChange={setDays} />
+              </View>
               <MatchTypeFilter
                 framework={framework}
                 days={days}
@@ -110,4 +119,6 @@ export function FrameworkItems({ framework, onRefresh }: FrameworkItemsProps): R
 }
 
 const styles = StyleSheet.create((theme) => ({
- filters: { gap: 2, marginTop: 12 }, scope: { gap: theme.spacing.cardGap } }));
+  filters: { gap: 2, marginTop: 12 },
+  scope: { gap: theme.spacing.cardGap },
+}));

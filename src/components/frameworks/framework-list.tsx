@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { ScopeRow } from "@/components/frameworks/scope-row";
 import { LoadingScreen } from "@/components/compliance/loading-screen";
 import { FrameworkCard } from "@/components/frameworks/framework-card";
 import { RelevanceNotice } from "@/components/frameworks/relevance-notice";
+import { ScopeRow } from "@/components/frameworks/scope-row";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { ScrollPage } from "@/components/ui/scroll-page";
@@ -26,16 +26,17 @@ export function FrameworkList(): ReactElement {
   const pinnedCount = query.data.filter(({ isPinned }) => isPinned).length;
   return (
     <ScrollPage hasServerData onRefresh={query.refetch}>
-<ListSection>
-{!isDashboardLocked && (
+      <ListSection>
+        {!isDashboardLocked && (
           <ListRow
             icon="organisation"
             title="Create your organisation"
             subtitle="It turns on the dashboard, where your team acknowledges items."
             onPress={() => router.push("/organisation")}
-          />)}
-<ScopeRow />
-</ListSection>
+          />
+        )}
+        <ScopeRow />
+      </ListSection>
       <View style={styles.frameworks}>
         <SectionHeading
           title="Frameworks"

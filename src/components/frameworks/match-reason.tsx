@@ -22,7 +22,7 @@ export function MatchReason({
       <View style={styles.texts}>
         <Text variant="caption">
           <Text variant="caption" weight="semibold" color="accent">
-            {label} ·
+            {label}:
           </Text>{" "}
           {evidence}
         </Text>

@@ -12,7 +12,7 @@ import type { Schemas } from "@/lib/api/types";
 const SAMPLE_MATCH: Schemas["FrameworkMatch"] = {
   id: "pci-dss",
   matchType: "scope",
-  evidence: "Card skimming: “card skimmer”",
+  evidence: "Card skimming (“card skimmer”)",
   control: { id: "6.4.3", title: "Control payment-page scripts" },
 };
 

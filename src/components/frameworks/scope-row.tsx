@@ -25,7 +25,11 @@ export function ScopeRow(): ReactElement {
     <SwitchRow
       icon="product"
       title="Only my products"
-      subtitle={isScoped ? `Flaws in ${products}, plus incidents and regulation` : "Flaws in every product count, plus incidents and regulation"}
+      subtitle={
+        isScoped
+          ? `Flaws in ${products}, plus incidents and regulation`
+          : "Flaws in every product count, plus incidents and regulation"
+      }
       isOn={isScoped}
       onChange={setIsScoped}
     />

@@ -51,7 +51,13 @@ function buildNextRecord(
 ): AcknowledgementRecord | null {
   if (change.kind === "reopen") return null;
   const author = { userId: me?.id ?? null, userEmail: me?.email ?? null };
-  return { ...change.decision, ...author, at: new Date().toISOString() };
+  return {
+    ...change.decision,
+    ...author,
+    taskCount: 0,
+    canReopen: true,
+    at: new Date().toISOString(),
+  };
 }
 
 function updateCache(queryClient: QueryClient, change: AcknowledgementChange): void {

@@ -10,6 +10,9 @@ export function useExportEvidence(): CsvExport<EvidenceFilter> {
   const api = useApi();
   const productScope = useProductScope();
   return useCsvExport("evidence", (filter: EvidenceFilter, cursor) =>
-    api.GET("/compliance/export", { params: { query: { ...filter, productScope, cursor } }, parseAs: "text" }),
+    api.GET("/compliance/export", {
+      params: { query: { ...filter, productScope, cursor } },
+      parseAs: "text",
+    }),
   );
 }

@@ -19,7 +19,9 @@ interface ScopeSwitch {
 export function useScopeSwitch(): ScopeSwitch {
   const dispatch = useAppDispatch();
   const productScope = useProductScope();
-  const { data: followedCount } = useFollowList({ select: (list) => listActiveFollows(list).length });
+  const { data: followedCount } = useFollowList({
+    select: (list) => listActiveFollows(list).length,
+  });
   return {
     followedCount,
     isScoped: productScope === "followed" && followedCount !== 0,

@@ -6,6 +6,7 @@ import type { paths } from "@/lib/api/schema";
 
 /** These are POST requests only because of the size of their input. */
 const READ_ONLY_PATHS: string[] = [
+  "/compliance/closure-preview",
   "/items/offline",
   "/products/resolve",
   "/rules/preview",

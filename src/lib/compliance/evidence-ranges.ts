@@ -1,4 +1,12 @@
-import { endOfQuarter, endOfYear, startOfQuarter, startOfYear, subDays, subQuarters, subYears } from "date-fns";
+import {
+  endOfQuarter,
+  endOfYear,
+  startOfQuarter,
+  startOfYear,
+  subDays,
+  subQuarters,
+  subYears,
+} from "date-fns";
 
 import type { DateRange } from "@/lib/search/date-range";
 
@@ -18,7 +26,10 @@ export function listRangePresets(now: Date): RangePreset[] {
   return [
     { label: "30 days", range: getRecentDays(30, now) },
     { label: "90 days", range: getRecentDays(90, now) },
-    { label: "Last quarter", range: { start: startOfQuarter(lastQuarter), end: endOfQuarter(lastQuarter) } },
+    {
+      label: "Last quarter",
+      range: { start: startOfQuarter(lastQuarter), end: endOfQuarter(lastQuarter) },
+    },
     { label: "12 months", range: { start: lastYear, end: now } },
     { label: "Last year", range: { start: startOfYear(lastYear), end: endOfYear(lastYear) } },
   ];

@@ -1,125 +1,239 @@
-import { and, eq, getTableColumns, inArray, type SQL, sql } from "drizzle-orm";
-import { uniq } from "es-toolkit";
+import { and, eq } from "drizzle-orm";
+import { partition, pick, uniq, uniqBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
+import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
 import { type Executor, getOnlyRow, type Transaction } from "../../db/database.ts";
-import { createNotFoundError } from "../../http/api-error.ts";
+import { ApiError, createNotFoundError } from "../../http/api-error.ts";
 import { type ExpectedValues, requireExpectedValues } from "../../http/edit-conflict.ts";
-import { users } from "../auth/tables.ts";
-import type { Resolution } from "../decisions/schemas.ts";
+import { recordDecisionEvents } from "../decisions/decision-events.ts";
+import type { EventReason, Resolution } from "../decisions/schemas.ts";
+import type { Follower } from "../follows/effective-follows.ts";
 import { items } from "../items/tables.ts";
-import type { Membership } from "../orgs/membership.ts";
-import { organisations } from "../orgs/tables.ts";
+import { createNoOrganisationError } from "../orgs/membership.ts";
+import {
+  createChange,
+  markReopenedByHand,
+  reopenTaskRows,
+  resolveTaskRows,
+  type UndoableChange,
+} from "../tasks/resolve-tasks.ts";
+import type { TaskRow } from "../tasks/tables.ts";
+import { changeTaskList, type TaskList } from "../tasks/task-list.ts";
+import {
+  deriveAcknowledgement,
+  type ItemDecisions,
+  listLinkedTasks,
+  loadItemDecisions,
+} from "./item-decisions.ts";
 import type { Acknowledgement } from "./schemas.ts";
 import { acknowledgements } from "./tables.ts";
-
-const PRIMARY_KEY_COLUMNS = [acknowledgements.orgId, acknowledgements.itemId];
 
 interface Decision {
   resolution: Resolution;
   note?: string;
 }
 
-function isForItem(orgId: string, itemId: string): SQL | undefined {
-  return and(eq(acknowledgements.orgId, orgId), eq(acknowledgements.itemId, itemId));
+/** A write in progress, under the lock of the organisation's list. */
+interface Write {
+  tx: Transaction;
+  list: TaskList;
+  change: UndoableChange;
 }
 
-export async function findAcknowledgement(
+/** Throws a 404 error unless all of `itemIds` exist. */
+async function requireItemDecisions(
   executor: Executor,
-  orgId: string,
+  list: TaskList,
+  itemIds: string[],
+): Promise<ItemDecisions[]> {
+  const rows = await executor
+    .select({ id: items.id, cveIds: items.cveIds })
+    .from(items)
+    .where(equalsAny(items.id, itemIds));
+  if (rows.length < uniq(itemIds).length) throw createNotFoundError("item");
+  return loadItemDecisions(executor, list, rows);
+}
+
+export async function getAcknowledgement(
+  executor: Executor,
+  list: TaskList,
   itemId: string,
 ): Promise<Acknowledgement | null> {
-  const [acknowledgement] = await executor
-    .select({ ...getTableColumns(acknowledgements), userEmail: users.email })
-    .from(acknowledgements)
-    .leftJoin(users, eq(users.id, acknowledgements.userId))
-    .where(isForItem(orgId, itemId));
-  return acknowledgement ?? null;
+  return deriveAcknowledgement(getOnlyRow(await requireItemDecisions(executor, list, [itemId])));
 }
 
-async function requireItems(context: Context, itemIds: string[]): Promise<void> {
-  const itemCount = await context.db.$count(items, inArray(items.id, itemIds));
-  if (itemCount < uniq(itemIds).length) throw createNotFoundError("item");
-}
-
-/** Serialises an organisation's acknowledgement writes, including those of items without a row. */
-function withOrganisationLock<Result>(
-  { db }: Context,
-  orgId: string,
-  write: (tx: Transaction) => Promise<Result>,
+function changeItems<Result>(
+  context: Context,
+  user: Follower,
+  itemIds: string[],
+  run: (write: Write, itemDecisions: ItemDecisions[]) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction(async (tx) => {
-    await tx.select().from(organisations).where(eq(organisations.id, orgId)).for("no key update");
-    return write(tx);
+  return changeTaskList(context, user, async (tx, list) => {
+    // The user can have left since the route checked, and `list` is then their own.
+    if (list.membership === null) throw createNoOrganisationError();
+    const write = { tx, list, change: createChange(context, list) };
+    return run(write, await requireItemDecisions(tx, list, itemIds));
   });
 }
 
-/** Replaces the item's acknowledgement, author and time included. */
-export async function setAcknowledgement(
+async function deleteStoredRows({ tx, list }: Write, itemIds: string[]): Promise<void> {
+  await tx
+    .delete(acknowledgements)
+    .where(and(eq(acknowledgements.orgId, list.id), equalsAny(acknowledgements.itemId, itemIds)));
+}
+
+/**
+ * A decision that resolves an item's tasks is stored with them alone, so that whatever reopens one
+ * of them reopens the item.
+ */
+async function saveDecision(
+  write: Write,
+  itemDecisions: ItemDecisions[],
+  { resolution, note = "" }: Decision,
+): Promise<void> {
+  const { tx, list, change } = write;
+  const [linked, unlinked] = partition(
+    itemDecisions,
+    (decisions) => resolution !== "reviewed" && listLinkedTasks(decisions).length > 0,
+  );
+  if (resolution !== "reviewed") {
+    const taskRows = uniqBy(linked.flatMap(listLinkedTasks), ({ id }) => id);
+    await resolveTaskRows(tx, change, taskRows, { resolution, note, reason: "acknowledgement" });
+    await deleteStoredRows(
+      write,
+      linked.map(({ item }) => item.id),
+    );
+  }
+
+  const decisions = unlinked.map(({ item }) => ({ itemId: item.id, resolution, note }));
+  const authorship = { orgId: list.id, userId: change.authorId, at: change.at };
+  await upsertRows(
+    tx,
+    acknowledgements,
+    ["orgId", "itemId"],
+    decisions.map((decision) => ({ ...decision, ...authorship })),
+  );
+  await recordDecisionEvents(
+    tx,
+    change,
+    decisions.map((decision) => ({ ...decision, type: "resolved" })),
+  );
+}
+
+async function removeDecisions(
+  write: Write,
+  { itemIds, taskRows }: { itemIds: string[]; taskRows: TaskRow[] },
+  reason: EventReason | null,
+): Promise<void> {
+  const { tx, change } = write;
+  await deleteStoredRows(write, itemIds);
+  await recordDecisionEvents(
+    tx,
+    change,
+    itemIds.map((itemId) => ({ itemId, type: "reopened", reason })),
+  );
+  await reopenTaskRows(
+    tx,
+    change,
+    uniqBy(taskRows, ({ id }) => id),
+    reason,
+  );
+}
+
+/** Replaces the item's acknowledgement. The earlier one remains in its history. */
+export function setAcknowledgement(
   context: Context,
-  { orgId, userId }: Membership,
+  user: Follower,
   itemId: string,
   { resolution, note = "" }: Decision,
   expected: ExpectedValues,
 ): Promise<Acknowledgement> {
-  await requireItems(context, [itemId]);
-  const fields = { userId, resolution, note, at: context.clock.now() };
-  return withOrganisationLock(context, orgId, async (tx) => {
-    const stored = await findAcknowledgement(tx, orgId, itemId);
-    const storedDecision = stored && { resolution: stored.resolution, note: stored.note };
+  return changeItems(context, user, [itemId], async (write, itemDecisions) => {
+    const current = deriveAcknowledgement(getOnlyRow(itemDecisions));
+    const decision = { resolution, note };
     requireExpectedValues(
-      { decision: storedDecision },
-      { decision: { resolution, note } },
+      { decision: current && pick(current, ["resolution", "note"]) },
+      { decision },
       expected,
     );
-    await tx
-      .insert(acknowledgements)
-      .values({ orgId, itemId, ...fields })
-      .onConflictDoUpdate({ target: PRIMARY_KEY_COLUMNS, set: fields });
-    const author = getOnlyRow(
-      await tx.select({ email: users.email }).from(users).where(eq(users.id, userId)),
-    );
-    return { itemId, ...fields, userEmail: author.email };
+    await saveDecision(write, itemDecisions, decision);
+    const saved = await getAcknowledgement(write.tx, write.list, itemId);
+    if (saved === null)
+      throw new Error(`Item ${itemId} is open after its acknowledgement was saved`);
+    return saved;
   });
+}
+
+function isDecidedBy(
+  userId: string,
+  at: Date | undefined,
+  record: { userId: string | null; at: Date | null },
+): boolean {
+  return record.userId === userId && record.at?.getTime() === at?.getTime();
 }
 
 /**
  * Keeps existing acknowledgements, so that a stale selection overwrites no note, except those that
  * the caller made at `replacesAt`.
  */
-export async function acknowledgeOpenItems(
+export function acknowledgeOpenItems(
   context: Context,
-  { orgId, userId }: Membership,
+  user: Follower,
   itemIds: string[],
-  { resolution, note = "", replacesAt }: Decision & { replacesAt?: Date },
+  { replacesAt, ...decision }: Decision & { replacesAt?: Date },
 ): Promise<{ acknowledgedCount: number; at: Date }> {
-  await requireItems(context, itemIds);
-  const fields = { userId, resolution, note, at: context.clock.now() };
-  const isReplaced =
-    replacesAt && and(eq(acknowledgements.userId, userId), eq(acknowledgements.at, replacesAt));
-  const { rowCount } = await withOrganisationLock(context, orgId, (tx) =>
-    tx
-      .insert(acknowledgements)
-      .values(uniq(itemIds).map((itemId) => ({ orgId, itemId, ...fields })))
-      .onConflictDoUpdate({
-        target: PRIMARY_KEY_COLUMNS,
-        set: fields,
-        setWhere: isReplaced ?? sql`false`,
-      }),
-  );
-  return { acknowledgedCount: rowCount ?? 0, at: fields.at };
+  return changeItems(context, user, itemIds, async (write, itemDecisions) => {
+    const changeable = itemDecisions.filter((decisions) => {
+      const current = deriveAcknowledgement(decisions);
+      return current === null || isDecidedBy(user.id, replacesAt, current);
+    });
+    await saveDecision(write, changeable, decision);
+    return { acknowledgedCount: changeable.length, at: write.change.at };
+  });
+}
+
+/** Takes back what the caller decided at `at`, and nothing that anyone has decided since. */
+export function undoAcknowledgements(
+  context: Context,
+  user: Follower,
+  itemIds: string[],
+  at: Date,
+): Promise<void> {
+  return changeItems(context, user, itemIds, (write, itemDecisions) => {
+    const undoneItemIds = itemDecisions
+      .filter(({ stored }) => stored && isDecidedBy(user.id, at, stored))
+      .map(({ item }) => item.id);
+    const taskRows = itemDecisions
+      .flatMap(({ tasks }) => tasks)
+      .filter((task) =>
+        isDecidedBy(user.id, at, { userId: task.resolvedById, at: task.resolvedAt }),
+      );
+    return removeDecisions(write, { itemIds: undoneItemIds, taskRows }, "undo");
+  });
 }
 
 /** Throws an edit conflict if `expectedAt` is given and the acknowledgement has another time. */
 export function reopenItem(
   context: Context,
-  orgId: string,
+  user: Follower,
   itemId: string,
   expectedAt: Date | undefined,
 ): Promise<void> {
-  return withOrganisationLock(context, orgId, async (tx) => {
-    const stored = await findAcknowledgement(tx, orgId, itemId);
-    requireExpectedValues({ at: stored?.at ?? null }, { at: null }, { at: expectedAt });
-    await tx.delete(acknowledgements).where(isForItem(orgId, itemId));
+  return changeItems(context, user, [itemId], (write, itemDecisions) => {
+    const decisions = getOnlyRow(itemDecisions);
+    const current = deriveAcknowledgement(decisions);
+    requireExpectedValues({ at: current?.at ?? null }, { at: null }, { at: expectedAt });
+    if (current?.canReopen === false) {
+      throw new ApiError(
+        409,
+        "resolved_by_tasks",
+        "All of this item's tasks are resolved. Reopen one of them to reopen it.",
+      );
+    }
+    const taskRows = listLinkedTasks(decisions)
+      .filter(({ status }) => status === "resolved")
+      .map(markReopenedByHand);
+    return removeDecisions(write, { itemIds: decisions.stored ? [itemId] : [], taskRows }, null);
   });
 }

@@ -1,69 +1,87 @@
-import { and, desc, eq, not, type SQL, sql } from "drizzle-orm";
+import { and, type Column, desc, type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
-import { users } from "../auth/tables.ts";
+import { equalsAny } from "../../db/bulk-rows.ts";
 import { hasAnyMatch, isPublishedWithin, listMatchKeys } from "../frameworks/framework-items.ts";
 import { frameworkItems } from "../frameworks/tables.ts";
 import { itemSummaryColumns, toItemSummary } from "../items/item-summary.ts";
 import { items } from "../items/tables.ts";
 import type { ComplianceView } from "./compliance-view.ts";
-import { isAcknowledged, isPastDueDate, listCoveredFrameworkIds } from "./conditions.ts";
+import { buildStatusCondition, listCoveredFrameworkIds } from "./conditions.ts";
+import { deriveAcknowledgement, type ItemTask, loadItemDecisions } from "./item-decisions.ts";
 import type { ComplianceFilter, ComplianceItem } from "./schemas.ts";
-import { acknowledgements } from "./tables.ts";
 
-function buildStatusCondition(
-  view: ComplianceView,
-  { status, days }: ComplianceFilter,
-): SQL | undefined {
-  const isInPeriod = isPublishedWithin(days, view.now);
-  const conditions = {
-    all: isInPeriod,
-    open: and(isInPeriod, not(isAcknowledged(view))),
-    acknowledged: and(isInPeriod, isAcknowledged(view)),
-    overdue: and(isPastDueDate(view), not(isAcknowledged(view))),
-  };
-  return conditions[status];
+/** `after` is the sort key of the previous page's last item. */
+export interface PageBounds {
+  limit: number;
+  after: [publishedAt: Date, itemId: string] | null;
 }
 
-/** Lists matched items, newest first. `after` is the sort key of the previous page's last item. */
-export async function listComplianceItems(
-  context: Context,
+export function isAfterKey(
+  publishedAt: Column,
+  itemId: Column,
+  { after }: PageBounds,
+): SQL | undefined {
+  return after === null ? undefined : sql`(${publishedAt}, ${itemId}) < (${after[0]}, ${after[1]})`;
+}
+
+export function listFilteredFrameworkIds(
+  view: ComplianceView,
+  { framework }: ComplianceFilter,
+): string[] {
+  return framework === undefined ? listCoveredFrameworkIds(view) : [framework];
+}
+
+export function buildMatchCondition(view: ComplianceView, filter: ComplianceFilter): SQL {
+  const matchTypes = filter.matchType && [filter.matchType];
+  return hasAnyMatch(listMatchKeys(listFilteredFrameworkIds(view, filter), matchTypes));
+}
+
+/** The items behind a dashboard count, newest first. */
+export async function listCountedItemIds(
+  { db }: Context,
   view: ComplianceView,
   filter: ComplianceFilter,
-  { limit, after }: { limit: number; after: [Date, string] | null },
-): Promise<ComplianceItem[]> {
+  bounds: PageBounds,
+): Promise<string[]> {
   const { publishedAt, itemId } = frameworkItems;
-  const frameworkIds = filter.framework ? [filter.framework] : listCoveredFrameworkIds(view);
-  const rows = await context.db
-    .select({
-      item: itemSummaryColumns,
-      matches: items.frameworkMatches,
-      acknowledgement: acknowledgements,
-      userEmail: users.email,
-    })
+  const rows = await db
+    .select({ itemId })
     .from(frameworkItems)
-    .innerJoin(items, eq(items.id, itemId))
-    .leftJoin(
-      acknowledgements,
-      and(eq(acknowledgements.orgId, view.orgId), eq(acknowledgements.itemId, itemId)),
-    )
-    .leftJoin(users, eq(users.id, acknowledgements.userId))
     .where(
       and(
-        hasAnyMatch(listMatchKeys(frameworkIds, filter.matchType && [filter.matchType])),
+        buildMatchCondition(view, filter),
         view.scopeCondition,
-        buildStatusCondition(view, filter),
-        after === null ? undefined : sql`(${publishedAt}, ${itemId}) < (${after[0]}, ${after[1]})`,
+        filter.status === "overdue" ? undefined : isPublishedWithin(filter.days, view.now),
+        buildStatusCondition(view, filter.status),
+        isAfterKey(publishedAt, itemId, bounds),
       ),
     )
     .orderBy(desc(publishedAt), desc(itemId))
-    .limit(limit);
+    .limit(bounds.limit);
+  return rows.map((row) => row.itemId);
+}
 
-  return rows.map(({ item, matches, acknowledgement, userEmail }) => ({
-    item: toItemSummary(context, item),
-    matches: matches
+/** Loads `itemIds`, newest first, with those of their matches that pass `filter`. */
+export async function loadComplianceItems(
+  context: Context,
+  view: ComplianceView,
+  filter: ComplianceFilter,
+  itemIds: string[],
+): Promise<(ComplianceItem & { tasks: ItemTask[] })[]> {
+  const frameworkIds = listFilteredFrameworkIds(view, filter);
+  const rows = await context.db
+    .select({ ...itemSummaryColumns, matches: items.frameworkMatches })
+    .from(items)
+    .where(equalsAny(items.id, itemIds))
+    .orderBy(desc(items.publishedAt), desc(items.id));
+
+  return (await loadItemDecisions(context.db, view.list, rows)).map((decisions) => ({
+    item: toItemSummary(context, decisions.item),
+    matches: decisions.item.matches
       .filter((match) => frameworkIds.includes(match.id))
       .filter((match) => filter.matchType === undefined || match.matchType === filter.matchType),
-    acknowledgement: acknowledgement && { ...acknowledgement, userEmail },
+    acknowledgement: deriveAcknowledgement(decisions),
+    tasks: decisions.tasks,
   }));
 }

@@ -6,19 +6,21 @@ import { requireFeature } from "../entitlements/require-feature.ts";
 import { loadPinnedFrameworkIds } from "../frameworks/pins.ts";
 import { loadScopeCondition } from "../frameworks/product-scope.ts";
 import type { ProductScope } from "../frameworks/schemas.ts";
-import { type Membership, requireMembership } from "../orgs/membership.ts";
+import { requireMembership } from "../orgs/membership.ts";
+import { openTaskList, type TaskList } from "../tasks/task-list.ts";
 
 /** What decides which items an organisation's counts, lists and exports cover. */
 export interface ComplianceView {
-  orgId: string;
+  /** Its id is the organisation's. */
+  list: TaskList;
   now: Date;
   pinnedIds: string[];
   scopeCondition: SQL | undefined;
 }
 
-export function requireDashboardAccess(context: Context, user: CurrentUser): Promise<Membership> {
+export async function requireDashboardAccess(context: Context, user: CurrentUser): Promise<void> {
   requireFeature(user.tier, "compliance_dashboard");
-  return requireMembership(context.db, user.id);
+  await requireMembership(context.db, user.id);
 }
 
 export async function loadComplianceView(
@@ -26,10 +28,11 @@ export async function loadComplianceView(
   user: CurrentUser,
   productScope: ProductScope,
 ): Promise<ComplianceView> {
-  const { orgId } = await requireDashboardAccess(context, user);
-  const [pinnedIds, scopeCondition] = await Promise.all([
+  await requireDashboardAccess(context, user);
+  const [list, pinnedIds, scopeCondition] = await Promise.all([
+    openTaskList(context, user),
     loadPinnedFrameworkIds(context.db, user.id),
     loadScopeCondition(context.db, user, productScope),
   ]);
-  return { orgId, now: context.clock.now(), pinnedIds, scopeCondition };
+  return { list, now: context.clock.now(), pinnedIds, scopeCondition };
 }

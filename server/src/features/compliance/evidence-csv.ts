@@ -1,62 +1,58 @@
 import type { Context } from "../../context.ts";
-import { buildCsvExport, MAX_EXPORT_ROW_COUNT, type CsvExport } from "../../lib/csv.ts";
-import { FRAMEWORKS } from "../frameworks/frameworks.ts";
-import type { FrameworkMatch } from "../frameworks/schemas.ts";
-import { listComplianceItems } from "./compliance-items.ts";
+import { createFieldError } from "../../http/api-error.ts";
+import { buildPage, decodeCursor, timeKeySchema } from "../../http/pagination.ts";
+import { type CsvExport, formatCsv, MAX_EXPORT_ROW_COUNT } from "../../lib/csv.ts";
+import { mapInSlices } from "../../lib/map-in-slices.ts";
+import { parseDateBounds, type SearchRange } from "../search/search-range.ts";
+import { listCountedItemIds, loadComplianceItems } from "./compliance-items.ts";
 import type { ComplianceView } from "./compliance-view.ts";
-import type { ComplianceFilter, ComplianceItem } from "./schemas.ts";
+import { listEvidenceItemIds } from "./evidence-items.ts";
+import { EVIDENCE_COLUMNS, toEvidenceRecords } from "./evidence-record.ts";
+import { loadHistoryLookup } from "./item-history.ts";
+import type { EvidenceQuery } from "./schemas.ts";
 
-const CSV_COLUMNS = [
-  "publishedAt",
-  "severity",
-  "title",
-  "source",
-  "cveIds",
-  "kevDueDate",
-  "url",
-  "frameworks",
-  "status",
-  "resolution",
-  "note",
-  "acknowledgedBy",
-  "acknowledgedAt",
-] as const;
-
-/** For example: `PCI DSS 4.0.1, control 6.3.3 (scope: cardholder data)`. */
-function formatMatch({ id, control, matchType, evidence }: FrameworkMatch): string {
-  const name = FRAMEWORKS.find((framework) => framework.id === id)?.name ?? id;
-  const reference = control === null ? name : `${name}, control ${control.id}`;
-  return `${reference} (${matchType}: ${evidence})`;
+/** Null without `from` and `to`. */
+function parseRange(query: EvidenceQuery, now: Date): SearchRange | null {
+  const { from, to } = parseDateBounds(query);
+  if (from === undefined && to === undefined) return null;
+  if (from && to && from > to)
+    throw createFieldError("from", "Choose a start that is not after the end.");
+  return { from: from ?? new Date(0), to: to ?? now };
 }
 
-function toRecord({
-  item,
-  matches,
-  acknowledgement,
-}: ComplianceItem): Record<(typeof CSV_COLUMNS)[number], string | Date | null> {
-  return {
-    source: item.sources.map((source) => source.name).join(", "),
-    ...item,
-    cveIds: item.cveIds.join(" "),
-    frameworks: matches.map(formatMatch).join("; "),
-    status: acknowledgement === null ? "open" : "acknowledged",
-    resolution: acknowledgement?.resolution ?? null,
-    note: acknowledgement?.note ?? null,
-    acknowledgedBy: acknowledgement && (acknowledgement.userEmail ?? "Deleted account"),
-    acknowledgedAt: acknowledgement?.at ?? null,
-  };
-}
-
-/** Returns one row for each of the first 5,000 items of the drill-down. */
+/** Exports up to 5,000 items of a range of dates, or else of a dashboard count, with a cursor for the rest. */
 export async function exportEvidence(
   context: Context,
-  view: ComplianceView,
-  filter: ComplianceFilter,
+  pinnedView: ComplianceView,
+  query: EvidenceQuery,
 ): Promise<CsvExport> {
-  const rows = await listComplianceItems(context, view, filter, {
+  const view = query.frameworkScope === "all" ? { ...pinnedView, pinnedIds: [] } : pinnedView;
+  const range = parseRange(query, view.now);
+  const bounds = {
     limit: MAX_EXPORT_ROW_COUNT + 1,
-    after: null,
-  });
-  const records = rows.map(toRecord);
-  return buildCsvExport(CSV_COLUMNS, records);
+    after: decodeCursor(query.cursor, timeKeySchema),
+  };
+  const itemIds = range
+    ? await listEvidenceItemIds(context, view, query, range, bounds)
+    : await listCountedItemIds(context, view, query, bounds);
+  const { items: entries, nextCursor } = buildPage(
+    await loadComplianceItems(context, view, query, itemIds),
+    MAX_EXPORT_ROW_COUNT,
+    ({ item }) => [item.publishedAt, item.id],
+  );
+
+  const getHistory = await loadHistoryLookup(
+    context.db,
+    view.list.id,
+    entries.map(({ item }) => item),
+  );
+  const records = (
+    await mapInSlices(entries, (entry) => toEvidenceRecords(entry, getHistory(entry.item)))
+  ).flat();
+  return {
+    csvText: formatCsv(EVIDENCE_COLUMNS, records),
+    rowCount: records.length,
+    isTruncated: nextCursor !== null,
+    nextCursor,
+  };
 }

@@ -1,9 +1,11 @@
 import { z } from "zod";
 
-import { resolutionSchema } from "../decisions/schemas.ts";
+import { pageQuerySchema } from "../../http/pagination.ts";
+import { decisionEventSchema, resolutionSchema } from "../decisions/schemas.ts";
 import { FRAMEWORK_IDS } from "../frameworks/frameworks.ts";
 import { frameworkMatchSchema, matchTypeSchema, scopeQuerySchema } from "../frameworks/schemas.ts";
 import { itemSummarySchema } from "../items/item-summary.ts";
+import { dateBoundSchema } from "../search/schemas.ts";
 
 export const dashboardQuerySchema = scopeQuerySchema.extend({
   days: z.coerce
@@ -28,6 +30,15 @@ export const complianceFilterSchema = dashboardQuerySchema.extend({
 
 export type ComplianceFilter = z.output<typeof complianceFilterSchema>;
 
+export const evidenceQuerySchema = complianceFilterSchema.extend({
+  from: dateBoundSchema.optional(),
+  to: dateBoundSchema.optional(),
+  frameworkScope: z.enum(["pinned", "all"]).default("pinned").describe("`all` ignores the pins."),
+  cursor: pageQuerySchema.shape.cursor.describe("The previous file's X-Next-Cursor header."),
+});
+
+export type EvidenceQuery = z.output<typeof evidenceQuerySchema>;
+
 export const acknowledgementSchema = z
   .object({
     itemId: z.string(),
@@ -36,10 +47,45 @@ export const acknowledgementSchema = z
     at: z.date(),
     userId: z.string().nullable().describe("Null once the author's account is deleted."),
     userEmail: z.string().nullable(),
+    taskCount: z
+      .int()
+      .describe("Above 0 when it is the decision that resolved the last of the item's tasks."),
+    canReopen: z
+      .boolean()
+      .describe("False for an item of several CVEs whose tasks are all resolved."),
   })
   .meta({ id: "Acknowledgement" });
 
 export type Acknowledgement = z.infer<typeof acknowledgementSchema>;
+
+export const itemEventSchema = z
+  .object({
+    ...decisionEventSchema.shape,
+    tasks: z
+      .array(z.object({ cveId: z.string(), productName: z.string() }))
+      .describe("Empty for an event of the item itself."),
+  })
+  .meta({ id: "ItemEvent" });
+
+export type ItemEvent = z.infer<typeof itemEventSchema>;
+
+export const itemHistorySchema = z
+  .object({
+    events: z.array(itemEventSchema).describe("Newest first."),
+    linkedTaskCount: z.int().describe("The tasks that any resolution but `reviewed` applies to."),
+  })
+  .meta({ id: "ItemHistory" });
+
+export type ItemHistory = z.infer<typeof itemHistorySchema>;
+
+export const taskClosuresSchema = z
+  .object({
+    itemCount: z.int(),
+    frameworks: z.array(z.object({ id: z.string(), shortName: z.string() })),
+  })
+  .meta({ id: "TaskClosures" });
+
+export type TaskClosures = z.infer<typeof taskClosuresSchema>;
 
 export const complianceItemSchema = z
   .object({

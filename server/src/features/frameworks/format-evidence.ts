@@ -7,7 +7,7 @@ function findEventName(foundTerms: FoundTerms): string {
   );
 }
 
-/** Fills in the `reason` of a satisfied rule: "Vulnerability involving grid equipment: “Substation”". */
+/** Fills in the `reason` of a satisfied rule: "Vulnerability involving grid equipment (“Substation”)". */
 export function formatEvidence({ reason }: MatchRule, foundTerms: FoundTerms): string {
   return reason.replaceAll(PLACEHOLDER_PATTERN, (_placeholder, name: string) =>
     name === "event" ? findEventName(foundTerms) : `“${foundTerms.inText.get(name)}”`,

@@ -55,13 +55,16 @@ describe("scope matches", () => {
   });
 
   it.each([
-    ["Patient Records locked by ransomware", "Ransomware involving health data: “Patient Records”"],
+    [
+      "Patient Records locked by ransomware",
+      "Ransomware involving health data (“Patient Records”)",
+    ],
     [
       "Substation relay: improper validation",
-      "Vulnerability involving grid equipment: “Substation”",
+      "Vulnerability involving grid equipment (“Substation”)",
     ],
-    ["Acme ERP (CVE-2027-1001)", "Vulnerability involving financial software: “ERP”"],
-    ["Dutch gym chain reports data breach", "Data breach in Europe: “Dutch”"],
+    ["Acme ERP (CVE-2027-1001)", "Vulnerability involving financial software (“ERP”)"],
+    ["Dutch gym chain reports data breach", "Data breach in Europe (“Dutch”)"],
   ])("gives %j a reason that quotes its own words", (title, evidence) => {
     expect(matchItem(title)[0]?.evidence).toBe(evidence);
   });
@@ -73,7 +76,7 @@ describe("scope matches", () => {
 
   it("reads the affected product's name", () => {
     expect(matchItem("SQL injection", { productNames: ["sap netweaver"] })).toMatchObject([
-      { id: "sox", evidence: "Vulnerability involving financial software: “netweaver”" },
+      { id: "sox", evidence: "Vulnerability involving financial software (“netweaver”)" },
     ]);
   });
 

@@ -15,11 +15,13 @@ export async function findMembership(db: Executor, userId: string): Promise<Memb
   return membership ?? null;
 }
 
+export function createNoOrganisationError(): ApiError {
+  return new ApiError(404, "no_organisation", "You are not in an organisation.");
+}
+
 export async function requireMembership(db: Executor, userId: string): Promise<Membership> {
   const membership = await findMembership(db, userId);
-  if (membership === null) {
-    throw new ApiError(404, "no_organisation", "You are not in an organisation.");
-  }
+  if (membership === null) throw createNoOrganisationError();
   return membership;
 }
 

@@ -26,7 +26,7 @@ const keywordSchema = z
   // `jsonb` rejects an unpaired surrogate, which cutting an emoji in half leaves behind.
   .overwrite((keyword) => keyword.replaceAll(/\p{Cs}/gu, ""));
 
-const dateBoundSchema = z
+export const dateBoundSchema = z
   .union([z.iso.date(), z.iso.datetime({ offset: true })], "Use a date such as 2027-01-31.")
   .describe("An inclusive bound: a timestamp with an offset, or a date, which is a whole UTC day.");
 

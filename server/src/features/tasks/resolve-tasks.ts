@@ -120,6 +120,11 @@ export function resolveTasks(
   });
 }
 
+/** A task that a user reopens stays open, even if its CVE does not list their version. */
+export function markReopenedByHand(row: TaskRow): TaskRow {
+  return { ...row, isManual: row.isManual || row.versionStatus === "not_listed" };
+}
+
 /** Without `seenChangeIds` it reopens whatever decision a task has. */
 export function reopenTasks(
   context: Context,
@@ -130,9 +135,7 @@ export function reopenTasks(
     const { rows, skippedCount } = selection.seenChangeIds
       ? await loadChangeableRows(tx, list, selection)
       : { rows: await requireTaskRows(tx, list, selection.taskIds), skippedCount: 0 };
-    const changedRows = rows
-      .filter(({ status }) => status === "resolved")
-      .map((row) => ({ ...row, isManual: row.isManual || row.versionStatus === "not_listed" }));
+    const changedRows = rows.filter(({ status }) => status === "resolved").map(markReopenedByHand);
     const change = createChange(context, list);
     await reopenTaskRows(tx, change, changedRows, null);
     return { changeId: change.changeId, changedCount: changedRows.length, skippedCount };

@@ -16,7 +16,7 @@ import { timestampSchema } from "../../http/request-schemas.ts";
 import { SEVERITIES } from "../../lib/severity.ts";
 import type { CurrentUser } from "../auth/current-user.ts";
 import { loadEffectiveFollows } from "../follows/effective-follows.ts";
-import { frameworkPins } from "../frameworks/tables.ts";
+import { loadPinnedFrameworkIds } from "../frameworks/pins.ts";
 import { cardColumns, toCardSummary } from "../items/cards/card-summary.ts";
 import type { StorySignals } from "../items/cards/schemas.ts";
 import { getRetainedSnapshot, isInSnapshot, selectSnapshot } from "../items/cards/snapshots.ts";
@@ -118,11 +118,6 @@ async function countNewCves({ db }: Context, periodStart: Date): Promise<number>
   return getOnlyRow(rows).cveCount;
 }
 
-async function loadPinnedFrameworkIds({ db }: Context, user: CurrentUser): Promise<string[]> {
-  const pins = await db.select().from(frameworkPins).where(eq(frameworkPins.userId, user.id));
-  return pins.map((pin) => pin.frameworkId);
-}
-
 function addTopicReason(reasons: Reason[], tagIds: string[]): Reason[] {
   const topicId = TOPIC_TAG_IDS.find((tagId) => tagIds.includes(tagId));
   const topic = TAGS.find(({ id }) => id === topicId);
@@ -175,7 +170,7 @@ export async function getBriefing(
   const snapshot = selectSnapshot(takenAt);
   const [candidates, pinnedFrameworkIds, newCveCount] = await Promise.all([
     loadCandidates(context, user, periodStart, snapshot),
-    loadPinnedFrameworkIds(context, user),
+    loadPinnedFrameworkIds(context.db, user.id),
     countNewCves(context, periodStart),
   ]);
   const options = { periodStart, pinnedFrameworkIds };

@@ -6,7 +6,7 @@ import { z } from "zod";
 import { loadCatalogue } from "../src/features/sources/catalogue.ts";
 import type { SourceDefinition } from "../src/features/sources/source-definition.ts";
 import { DATABASE_URL, dropDatabase, ensureDatabase, getDatabaseName } from "./databases.ts";
-import { type ReplayHost, startReplayHost } from "./replay/replay-host.ts";
+import { type ReplayHost, type ReplayOptions, startReplayHost } from "./replay/replay-host.ts";
 import { claimSampleDatabase } from "./samples/sample-database.ts";
 import { type SampleHost, startSampleHost } from "./samples/sample-host.ts";
 
@@ -54,10 +54,10 @@ async function startLiveMode(): Promise<SourceMode> {
 }
 
 /** Every replay starts on an empty database. */
-async function startReplayMode(directory: string, dayCount: number): Promise<SourceMode> {
+async function startReplayMode(directory: string, options: ReplayOptions): Promise<SourceMode> {
   // npm changes the working directory, and keeps the caller's in INIT_CWD.
   const resolvedDirectory = path.resolve(process.env.INIT_CWD ?? "", directory);
-  const replayHost = await startReplayHost(resolvedDirectory, dayCount);
+  const replayHost = await startReplayHost(resolvedDirectory, options);
   const { catalogue, ignoredPaths } = replayHost;
   for (const ignoredPath of ignoredPaths) console.log(`Not a capture: ${ignoredPath}`);
 
@@ -81,6 +81,7 @@ export async function startSourceMode(args: string[]): Promise<SourceMode> {
       live: { type: "boolean" },
       replay: { type: "string" },
       days: { type: "string", default: "0" },
+      until: { type: "string" },
     },
   });
   if (values.live) return startLiveMode();
@@ -88,5 +89,9 @@ export async function startSourceMode(args: string[]): Promise<SourceMode> {
   const dayCount = z.coerce.number().int().min(0).safeParse(values.days).data;
   if (dayCount === undefined)
     throw new Error(`--days must be a whole number, not "${values.days}"`);
-  return startReplayMode(values.replay, dayCount);
+  const { until } = values;
+  if (until !== undefined && !z.iso.date().safeParse(until).success)
+    throw new Error(`--until must be a date such as 2026-11-24, not "${until}"`);
+  const capturedEndTime = until === undefined ? undefined : new Date(`${until}T23:00Z`);
+  return startReplayMode(values.replay, { dayCount, capturedEndTime });
 }

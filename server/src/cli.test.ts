@@ -55,6 +55,7 @@ it("prints a line for each entry of a file in the caller's directory", async () 
       tags: expect.arrayContaining(["ransomware"]),
       frameworks: [{ id: "pci-dss", matchType: "direct" }],
       productIds: ["fortios"],
+      isPromotional: false,
     },
   ]);
 });

@@ -37,19 +37,21 @@ function splitXmlFeed(text: string): SplitFeed {
 }
 
 /**
- * Shifts a captured feed so that its newest entry falls in the day before `endTime`. Returns a
- * function that gives the document as of a time. An undated entry is always listed.
+ * Shifts a captured feed by `fixedShiftMs`, else so that its newest entry falls in the day before
+ * `endTime`. Returns a function that gives the document as of a time. An undated entry is always
+ * listed.
  */
 export function createFeedReplay(
   body: Buffer,
   timeZone: string,
   endTime: Date,
+  fixedShiftMs: number | null,
 ): (time: Date) => string {
   const text = decodeBuffer(body, { defaultEncoding: "utf-8" }).trim();
   const { entryTexts, buildDocument } = (text.startsWith("{") ? splitJsonFeed : splitXmlFeed)(text);
   const listDates = (entryText: string): Date[] =>
     (entryText.match(DATE_PATTERN) ?? []).flatMap((date) => parseFeedDate(date, timeZone) ?? []);
-  const shiftMs = getShiftMs(max(entryTexts.flatMap(listDates)), endTime);
+  const shiftMs = fixedShiftMs ?? getShiftMs(max(entryTexts.flatMap(listDates)), endTime);
 
   function shiftDateText(dateText: string): string {
     const date = parseFeedDate(dateText, timeZone);

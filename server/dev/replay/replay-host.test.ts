@@ -12,7 +12,7 @@ import { listStoredItems } from "../../test/test-items.ts";
 import { setUpTestServer } from "../../test/test-server.ts";
 import { buildKevCatalogue } from "../kev-catalogue.ts";
 import { buildNvdPage, buildNvdRecord } from "../nvd-api.ts";
-import { startReplayHost } from "./replay-host.ts";
+import { type ReplayOptions, startReplayHost } from "./replay-host.ts";
 
 const server = setUpTestServer();
 
@@ -36,12 +36,12 @@ const CAPTURES = {
   ),
 };
 
-async function startReplay(dayCount: number, files: Record<string, string> = CAPTURES) {
+async function startReplay(options: ReplayOptions, files: Record<string, string> = CAPTURES) {
   const directory = await mkdtemp(path.join(tmpdir(), "sevline-"));
   onTestFinished(() => rm(directory, { recursive: true }));
   for (const [name, text] of Object.entries(files))
     await writeFile(path.join(directory, name), text);
-  const host = await startReplayHost(directory, dayCount);
+  const host = await startReplayHost(directory, options);
   onTestFinished(() => host.close());
   await server.setSources(host.catalogue);
 
@@ -54,7 +54,7 @@ async function startReplay(dayCount: number, files: Record<string, string> = CAP
 }
 
 test("only the sources with a capture are served, all on loopback", async () => {
-  const { host } = await startReplay(0);
+  const { host } = await startReplay({ dayCount: 0 });
   expect(host.catalogue.map(({ id, url }) => [id, new URL(url).hostname])).toEqual([
     ["cisa-kev", "127.0.0.1"],
     ["nvd", "127.0.0.1"],
@@ -63,24 +63,39 @@ test("only the sources with a capture are served, all on loopback", async () => 
 });
 
 test("the newest record and the newest article are shifted to the last two days", async () => {
-  const items = await (await startReplay(0)).pollItems();
+  const items = await (await startReplay({ dayCount: 0 })).pollItems();
   const recentItems = items.filter((item) => differenceInHours(new Date(), item.publishedAt) < 48);
   expect(recentItems.map(({ kind }) => kind).toSorted()).toEqual(["article", "cve_record"]);
 });
 
 test("a KEV listing keeps the days to its due date", async () => {
-  const items = await (await startReplay(0)).pollItems();
+  const items = await (await startReplay({ dayCount: 0 })).pollItems();
   const { publishedAt, kevDueDate } = items.find(({ kind }) => kind === "kev_listing");
   expect(differenceInHours(new Date(kevDueDate), publishedAt)).toBe(14 * 24);
 });
 
 test("what was published during the replayed days arrives as the clock advances", async () => {
-  const { host, pollItems } = await startReplay(2);
+  const { host, pollItems } = await startReplay({ dayCount: 2 });
   const itemCountAtStart = (await pollItems()).length;
   for (const _hour of range(host.clock.getRemainingHours())) host.clock.advanceOneHour();
   expect([itemCountAtStart, (await pollItems()).length]).toEqual([3, 5]);
 });
 
 test("a directory without a capture is refused", async () => {
-  await expect(startReplay(0, { "notes.txt": "" })).rejects.toThrow("holds no capture");
+  await expect(startReplay({ dayCount: 0 }, { "notes.txt": "" })).rejects.toThrow(
+    "holds no capture",
+  );
+});
+
+test("with an end time, every source ends at that captured time", async () => {
+  const capturedEndTime = new Date("2024-06-02T10:00:00Z");
+  const { host, pollItems } = await startReplay({ dayCount: 0, capturedEndTime });
+
+  const items = await pollItems();
+
+  expect(items).toMatchObject([{ title: "Older article" }]);
+  const ageHours = differenceInHours(host.clock.now(), items[0].publishedAt, {
+    roundingMethod: "round",
+  });
+  expect(ageHours).toBe(24);
 });

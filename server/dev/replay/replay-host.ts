@@ -28,29 +28,39 @@ export interface ReplayHost {
   close(): Promise<void>;
 }
 
-/** NVD, KEV and the CVE List share one shift, which ends their captures in the day before `now`. */
-function shiftRecords(captures: Captures, now: Date): { captures: Captures; endTime: Date } {
-  const { nvdElements, kevListings, listDocuments } = captures;
+export interface ReplayOptions {
+  /** The clock starts this many days before the end. */
+  dayCount: number;
+  /** The captured time at which the replay ends. Every source then keeps its distance from it. */
+  capturedEndTime?: Date;
+}
+
+interface Timeline {
+  /** Where the shifted captures end: in the day before the real time. */
+  endTime: Date;
+  /** Null when each feed ends at `endTime`. */
+  feedShiftMs: number | null;
+}
+
+function findLastRecordTime({ nvdElements, kevListings }: Captures): Date | undefined {
   const times = [
     ...nvdElements.map(({ cve }) => cve.published),
     ...kevListings.map(({ dateAdded }) => dateAdded),
   ].map(parseUtcTime);
-  const capturedEndTime = times.length === 0 ? now : max(times);
-  const shiftMs = getShiftMs(capturedEndTime, now);
-  return {
-    captures: {
-      ...captures,
-      ...shiftJsonDates({ nvdElements, kevListings, listDocuments }, shiftMs),
-    },
-    endTime: addMilliseconds(capturedEndTime, shiftMs),
-  };
+  return times.length === 0 ? undefined : max(times);
+}
+
+/** NVD, KEV and the CVE List share one shift. */
+function shiftRecords(captures: Captures, shiftMs: number): Captures {
+  const { nvdElements, kevListings, listDocuments } = captures;
+  return { ...captures, ...shiftJsonDates({ nvdElements, kevListings, listDocuments }, shiftMs) };
 }
 
 /** Returns null for a source without a capture. */
 function createHandler(
   source: SourceDefinition,
   captures: Captures,
-  endTime: Date,
+  { endTime, feedShiftMs }: Timeline,
   clock: Clock,
 ): RequestHandler | null {
   const { nvdElements, kevListings, listDocuments, epssFilesByDate, metasploitIndex } = captures;
@@ -66,7 +76,7 @@ function createHandler(
     case "feed": {
       const body = captures.feedsBySourceId.get(source.id);
       if (body === undefined) return null;
-      const getDocument = createFeedReplay(body, source.timeZone, endTime);
+      const getDocument = createFeedReplay(body, source.timeZone, endTime, feedShiftMs);
       return (_request, response) => void response.type("text").send(getDocument(clock.now()));
     }
     case "metasploit":
@@ -74,17 +84,26 @@ function createHandler(
   }
 }
 
-/** Serves `directory` on 127.0.0.1. The clock starts `dayCount` days before the captures end. */
-export async function startReplayHost(directory: string, dayCount: number): Promise<ReplayHost> {
+/** Serves `directory` on 127.0.0.1. */
+export async function startReplayHost(
+  directory: string,
+  { dayCount, capturedEndTime }: ReplayOptions,
+): Promise<ReplayHost> {
   const sources = loadCatalogue(undefined);
   const feedIds = sources.filter(({ parserId }) => parserId === "feed").map(({ id }) => id);
   const now = new Date();
-  const { captures, endTime } = shiftRecords(readCaptures(directory, feedIds), now);
-  const clock = createReplayClock(dayCount === 0 ? now : subHours(endTime, dayCount * 24));
+  const originalCaptures = readCaptures(directory, feedIds);
+  const lastTime = capturedEndTime ?? findLastRecordTime(originalCaptures) ?? now;
+  const shiftMs = getShiftMs(lastTime, now);
+  const captures = shiftRecords(originalCaptures, shiftMs);
+  const endTime = addMilliseconds(lastTime, shiftMs);
+  const timeline = { endTime, feedShiftMs: capturedEndTime ? shiftMs : null };
+  const isAtRealTime = dayCount === 0 && capturedEndTime === undefined;
+  const clock = createReplayClock(isAtRealTime ? now : subHours(endTime, dayCount * 24));
 
   const app = express();
   const capturedSources = sources.filter((source) => {
-    const handler = createHandler(source, captures, endTime, clock);
+    const handler = createHandler(source, captures, timeline, clock);
     if (handler !== null) app.use(`/${source.id}`, handler);
     return handler !== null;
   });

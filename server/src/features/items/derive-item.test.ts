@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { buildEntry } from "../../../test/test-items.ts";
+import { FORTIOS } from "../../../test/test-products.ts";
 import { TEST_SOURCES } from "../../../test/test-sources.ts";
 import type { CveFacts } from "./cve-facts.ts";
 import { deriveItem } from "./derive-item.ts";
@@ -115,13 +116,24 @@ describe("an item's feed views", () => {
     ["article", 5, ["news"], ["latest"]],
     ["article", 5, ["regulator"], ["latest", "regulatory"]],
     ["cve_record", 8.9, ["nvd"], ["all_cves"]],
-    ["cve_record", 9, ["nvd"], ["latest", "all_cves"]],
+    ["cve_record", 9, ["nvd"], ["all_cves"]],
     ["cve_record", 5, ["nvd", "news"], ["latest", "all_cves"]],
     ["kev_listing", 5, ["cisa-kev"], ["latest", "exploited"]],
-    ["epss_increase", 5, ["first-epss"], ["latest", "rising_epss"]],
+    ["epss_increase", 5, ["first-epss"], ["rising_epss"]],
   ] as const)("for a %s with CVSS %s from %j are %j", (kind, cvssScore, sourceIds, feedViews) => {
     const cve = { cvssScore, kev: kind === "kev_listing" };
 
     expect(deriveFromEntry({ kind }, [cve], [...sourceIds]).feedViews).toEqual(feedViews);
+  });
+
+  it.each([
+    ["Critical in a curated product", { cvssScore: 9, products: [FORTIOS] }, true],
+    ["High in a curated product", { cvssScore: 8.9, products: [FORTIOS] }, false],
+    ["Critical in another product", { cvssScore: 9, products: [{ id: "a.b", name: "B" }] }, false],
+    ["exploited", { cvssScore: 5, exploitation: "active" }, true],
+  ] as const)("decide whether Latest takes a record that is %s", (_name, cve, isTaken) => {
+    const { feedViews } = deriveFromEntry({ kind: "cve_record" }, [cve], ["nvd"]);
+
+    expect(feedViews.includes("latest")).toBe(isTaken);
   });
 });

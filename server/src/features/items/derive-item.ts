@@ -19,7 +19,7 @@ import type { ItemRow } from "./tables.ts";
 import { findTags } from "./tags.ts";
 
 /**
- * Increase it with every change to `deriveItem`'s results, the classifiers' data files or the search
+ * Increase it with every change to the results of `deriveItem` or `buildCard`, the classifiers' data files or the search
  * tokeniser. Stored items are then updated, and never by a worker of a lower revision.
  */
 export const DERIVATION_REVISION = 5;

@@ -54,3 +54,19 @@ test("an edited item is sent again", async () => {
 
   expect((await syncItems(versions)).items).toMatchObject([{ title: "Edited title" }]);
 });
+
+test("a story is sent again when it gains an item", async () => {
+  const { id, storyId } = await insertItem(server);
+  const { versions } = await syncItems();
+
+  await insertItem(server, { storyId, sourceId: "cert" });
+
+  expect((await syncItems(versions)).items).toMatchObject([{ id, story: { itemCount: 2 } }]);
+});
+
+test("a KEV listing is kept after the article that leads its story", async () => {
+  const { storyId } = await insertItem(server);
+  await insertItem(server, { storyId, kind: "kev_listing", feedViews: ["latest", "exploited"] });
+
+  expect((await syncItems()).items).toMatchObject([{ kind: "article" }, { kind: "kev_listing" }]);
+});

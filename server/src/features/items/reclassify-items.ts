@@ -5,6 +5,7 @@ import { pick } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
+import { refreshStories } from "./cards/refresh-stories.ts";
 import { CLASSIFIER_VERSION } from "./classifier-version.ts";
 import { DERIVATION_REVISION } from "./derive-item.ts";
 import { updateSearchVectors } from "./index-items.ts";
@@ -48,6 +49,12 @@ async function reclassifyNextItems(
     await updateSearchVectors(tx, batch);
   const drafts = rows.map((row) => ({ previous: row, content: row }));
   await saveItems(context, tx, drafts, { shouldAlert: false });
+  // It also applies a change in how cards are built, which changes no item.
+  await refreshStories(
+    context,
+    tx,
+    rows.map((row) => row.storyId),
+  );
   return rows.at(-1)?.id ?? null;
 }
 

@@ -109,11 +109,12 @@ describe("GET /items/{id}", () => {
     ]);
   });
 
-  it("lists the other visible items that share a CVE", async () => {
+  it("lists the visible items of other stories that share a CVE", async () => {
     const item = await insertItem(server, { cveIds: ["CVE-2027-0001", "CVE-2027-0002"] });
     await insertItem(server, { title: "Related", cveIds: item.cveIds });
     await insertItem(server, { cveIds: ["CVE-2027-0001"], isHidden: true });
     await insertItem(server, { cveIds: ["CVE-2027-0003"] });
+    await insertItem(server, { cveIds: item.cveIds, storyId: item.storyId });
 
     const { body } = await user.api.get(`/items/${item.id}`);
 

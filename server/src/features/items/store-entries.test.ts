@@ -139,6 +139,14 @@ describe("merging", () => {
     expect(await storeTestEntries(server, [ARTICLE, other])).toMatchObject({ stored: 2 });
   });
 
+  it("changes nothing when an entry whose boilerplate was removed is polled again", async () => {
+    const entry = { ...ARTICLE, summary: "It was fixed. [...]" };
+    await storeTestEntries(server, [entry]);
+
+    expect(await storeTestEntries(server, [entry])).toMatchObject({ unchanged: 1 });
+    expect(await listStoredItems(server)).toMatchObject([{ summary: "It was fixed." }]);
+  });
+
   it("records at most 100 copies of one article", async () => {
     const copies = Array.from({ length: 150 }, (_, index) => ({
       ...ARTICLE,

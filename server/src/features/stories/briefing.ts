@@ -21,7 +21,7 @@ import { cardColumns, toCardSummary } from "../items/cards/card-summary.ts";
 import type { StorySignals } from "../items/cards/schemas.ts";
 import { getRetainedSnapshot, isInSnapshot, selectSnapshot } from "../items/cards/snapshots.ts";
 import { storyCardProducts, storyCards, storySnapshots } from "../items/cards/tables.ts";
-import { itemSummarySchema } from "../items/item-summary.ts";
+import { type ItemSummaryRow, itemSummarySchema } from "../items/item-summary.ts";
 import { items } from "../items/tables.ts";
 import { TAGS } from "../items/tags.ts";
 import {
@@ -118,8 +118,9 @@ async function countNewCves({ db }: Context, periodStart: Date): Promise<number>
   return getOnlyRow(rows).cveCount;
 }
 
-function addTopicReason(reasons: Reason[], tagIds: string[]): Reason[] {
-  const topicId = TOPIC_TAG_IDS.find((tagId) => tagIds.includes(tagId));
+function addTopicReason(reasons: Reason[], { tags, cveIds }: ItemSummaryRow): Reason[] {
+  if (cveIds.length > 0) return reasons;
+  const topicId = TOPIC_TAG_IDS.find((tagId) => tags.includes(tagId));
   const topic = TAGS.find(({ id }) => id === topicId);
   if (topic === undefined) return reasons;
   const index = reasons.at(-1)?.kind === "publishers" ? -1 : reasons.length;
@@ -142,7 +143,7 @@ async function loadBriefingItems(
   return stories.flatMap((story) => {
     const row = rowsByStoryId[story.storyId];
     if (row === undefined) return [];
-    const reasons = addTopicReason(listReasons(story, options), row.lead.tags);
+    const reasons = addTopicReason(listReasons(story, options), row.lead);
     return { reasons, ...toCardSummary(context, row) };
   });
 }

@@ -46,6 +46,7 @@ const FOLLOWED_POINTS = { critical: 80, high: 80, medium: 45, low: 45, unknown: 
 const EXPLOITATION_FACTORS = {
   newListing: { kind: "kev", label: "KEV", points: 45 },
   attacks: { kind: "exploitation", label: "Exploited", points: 40 },
+  reportedAttacks: { kind: "exploitation", label: "Attacks reported", points: 40 },
   // Coverage that mentions an old listing is not news of an attack.
   oldListing: { kind: "kev", label: "KEV", points: 20 },
   weaponized: { kind: "exploitation", label: "Weaponized", points: 12 },
@@ -62,14 +63,15 @@ function findExploitationFactor(signals: StorySignals, periodStart: Date): Facto
     const isNew = kevListedAtMs !== null && kevListedAtMs >= periodStart.getTime();
     return isNew ? EXPLOITATION_FACTORS.newListing : EXPLOITATION_FACTORS.oldListing;
   }
-  if (exploitation === "active" || isReportedExploited) return EXPLOITATION_FACTORS.attacks;
+  if (exploitation === "active") return EXPLOITATION_FACTORS.attacks;
+  if (isReportedExploited) return EXPLOITATION_FACTORS.reportedAttacks;
   return exploitation === "none" ? null : EXPLOITATION_FACTORS[exploitation];
 }
 
 /** KEV listed the story's flaw within the period, or it is under attack and not listed yet. */
 export function isNewlyExploited(signals: StorySignals, periodStart: Date): boolean {
   const factor = findExploitationFactor(signals, periodStart);
-  return factor === EXPLOITATION_FACTORS.newListing || factor === EXPLOITATION_FACTORS.attacks;
+  return factor !== null && factor.points >= EXPLOITATION_FACTORS.reportedAttacks.points;
 }
 
 function findFrameworkFactor({ frameworks }: StorySignals, pinnedIds: string[]): Factor | null {
@@ -83,7 +85,7 @@ function buildPublisherFactor({ publisherCount }: StorySignals): Factor {
   const furtherCount = Math.max(publisherCount - 1, 0);
   return {
     kind: "publishers",
-    label: furtherCount === 0 ? "1 source" : `${publisherCount} sources`,
+    label: furtherCount === 0 ? "1 publisher" : `${publisherCount} publishers`,
     points: Math.min(furtherCount * POINTS_PER_FURTHER_PUBLISHER, MAX_PUBLISHER_POINTS),
   };
 }

@@ -1,9 +1,10 @@
-import { orderBy, uniq, uniqBy } from "es-toolkit";
+import { orderBy, uniq, uniqBy, words } from "es-toolkit";
 
 import { findHighestExploitation } from "../../../lib/exploitation.ts";
 import { SEVERITIES, type Severity } from "../../../lib/severity.ts";
 import { findCuratedProduct } from "../../products/curated-products.ts";
 import { MAX_LISTED_PRODUCT_COUNT, type ProductRef } from "../../products/schemas.ts";
+import type { SourceDefinition } from "../../sources/source-definition.ts";
 import { ESTIMATED_BASIS, findHighest } from "../derive-item.ts";
 import type { ItemRow } from "../tables.ts";
 import type { StorySignals, StoryTotals } from "./schemas.ts";
@@ -27,6 +28,8 @@ export const MEMBER_FIELD_NAMES = [
   "id",
   "storyId",
   "kind",
+  "sourceId",
+  "title",
   "publishedAt",
   "severityBasis",
   "isPromotional",
@@ -41,7 +44,19 @@ export type Member = Pick<ItemRow, (typeof MEMBER_FIELD_NAMES)[number]>;
 
 export type CardContent = Omit<StoryCardRow, "validFrom" | "validTo"> & { productIds: string[] };
 
-const LEAD_KINDS: ItemRow["kind"][] = ["article", "kev_listing", "cve_record", "epss_increase"];
+type Sources = ReadonlyMap<string, Pick<SourceDefinition, "type">>;
+
+/** From the best headline for a card to the worst. */
+const LEAD_ORDER = [
+  "news",
+  "advisory",
+  "kev_listing",
+  "generic_advisory",
+  "cve_record",
+  "epss_increase",
+] as const;
+
+const ATTACK_TAG_IDS = ["exploited", "zero-day"];
 
 function isRecord(member: Pick<Member, "feedViews">): boolean {
   return member.feedViews.includes("all_cves");
@@ -66,15 +81,28 @@ function decideSeverity(members: Member[]): Severity {
   return SEVERITIES.find((severity) => severities.has(severity)) ?? "unknown";
 }
 
+/** "Agency adds one flaw to its catalogue" does not say what the story is about. */
+function hasSpecificTitle({ title, products }: Member): boolean {
+  const titleWords = new Set(words(title.toLowerCase()));
+  const nameWords = products.flatMap(({ name }) => words(name.toLowerCase()));
+  return products.length === 0 || nameWords.some((word) => titleWords.has(word));
+}
+
+function classifyLead(member: Member, sources: Sources): (typeof LEAD_ORDER)[number] {
+  if (isRecord(member)) return "cve_record";
+  if (member.kind !== "article") return member.kind;
+  if (sources.get(member.sourceId)?.type === "industry") return "news";
+  return hasSpecificTitle(member) ? "advisory" : "generic_advisory";
+}
+
 /** The first is the lead item. It has the story's severity, so its card and its detail agree. */
-function sortLeadFirst(members: Member[], severity: Severity): Member[] {
+function sortLeadFirst(members: Member[], severity: Severity, sources: Sources): Member[] {
   return orderBy(
     members,
     [
       (member) => member.severity === severity,
       (member) => !member.isPromotional,
-      (member) => !isRecord(member) && member.kind !== "epss_increase",
-      (member) => -LEAD_KINDS.indexOf(member.kind),
+      (member) => -LEAD_ORDER.indexOf(classifyLead(member, sources)),
       (member) => (isRecord(member) ? (member.cvssScore ?? 0) : 0),
       (member) => member.publishedAt.getTime(),
       "id",
@@ -120,17 +148,18 @@ function computeSignals(members: Member[]): StorySignals | null {
     kev: news.some((item) => item.kev),
     kevListedAtMs: findHighest(listings.map((listing) => listing.publishedAt.getTime())),
     isReportedExploited: news.some(
-      (item) => item.cveIds.length > 0 && item.tags.includes("exploited"),
+      (item) => item.cveIds.length > 0 && item.tags.some((tag) => ATTACK_TAG_IDS.includes(tag)),
     ),
-    publisherCount: uniq(news.flatMap((item) => (isRecord(item) ? [] : item.sourceIds))).length,
+    publisherCount: uniq(otherItems.flatMap((item) => (isRecord(item) ? [] : item.sourceIds)))
+      .length,
     frameworks: uniq(otherItems.flatMap((item) => item.frameworks)),
   };
 }
 
 /** Builds the card of the story whose visible items are `members`; null if there are none. */
-export function buildCard(members: Member[]): CardContent | null {
+export function buildCard(members: Member[], sources: Sources): CardContent | null {
   const severity = decideSeverity(members);
-  const sortedMembers = sortLeadFirst(members, severity);
+  const sortedMembers = sortLeadFirst(members, severity, sources);
   const [lead] = sortedMembers;
   if (lead === undefined) return null;
   // An item that Latest leaves out does not bring its story back to the top.

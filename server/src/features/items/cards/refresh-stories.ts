@@ -75,7 +75,7 @@ export async function refreshStories(
   const changes = uniq(storyIds)
     .map((storyId) => ({
       previous: storedCards.get(storyId) ?? null,
-      current: buildCard(membersByStoryId[storyId] ?? []),
+      current: buildCard(membersByStoryId[storyId] ?? [], context.sources),
     }))
     .filter(({ previous, current }) => !isEqual(previous, current));
   if (changes.length === 0) return;

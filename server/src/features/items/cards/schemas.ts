@@ -34,9 +34,9 @@ export interface StorySignals {
   kev: boolean;
   /** The publication time of its newest KEV listing, in milliseconds since the epoch. */
   kevListedAtMs: number | null;
-  /** An item names a CVE and its text says that attackers exploit it. */
+  /** An item names a CVE and its text speaks of exploitation or a zero-day. */
   isReportedExploited: boolean;
-  /** Per-CVE feeds do not count. */
+  /** KEV and per-CVE feeds do not count. */
   publisherCount: number;
   frameworks: string[];
 }

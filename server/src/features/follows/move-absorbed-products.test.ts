@@ -3,10 +3,12 @@ import { beforeEach, expect, test } from "vitest";
 import { createTestRule } from "../../../test/test-alerts.ts";
 import { getFollowList } from "../../../test/test-products.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
+import { followProduct, getFirstTask, listTasks, publishCve, resolveTasks } from "../../../test/test-tasks.ts";
 import { createTestUser, type TestUser } from "../../../test/test-users.ts";
 import { alertRules } from "../rules/tables.ts";
 import { searchFiltersSchema } from "../search/schemas.ts";
 import { savedSearches } from "../search/tables.ts";
+import { tasks } from "../tasks/tables.ts";
 import { moveAbsorbedProducts } from "./move-absorbed-products.ts";
 import { followedProducts } from "./tables.ts";
 
@@ -75,4 +77,31 @@ test("a request with the old id reaches the curated product", async () => {
   expect(await createTestRule(user, { productIds: [OLD_ID] })).toMatchObject({
     productIds: ["fortios"],
   });
+});
+
+/** Leaves a follow of `OLD_ID` with a resolved task, as an earlier data file would have. */
+async function insertResolvedTask() {
+  await publishCve(server);
+  await followProduct(user);
+  await resolveTasks(user, { note: "Change 4417" });
+  await server.context.db.update(followedProducts).set({ productId: OLD_ID });
+  await server.context.db.update(tasks).set({ productId: OLD_ID });
+}
+
+test("a task moves with its history", async () => {
+  await insertResolvedTask();
+
+  await moveAbsorbedProducts(server.context.db);
+
+  expect(await getFirstTask(user)).toMatchObject({ productId: "fortios", history: [{ note: "Change 4417" }, { type: "opened" }] });
+});
+
+test("of two tasks for one CVE, the decided one moves", async () => {
+  await insertResolvedTask();
+  await followProduct(user);
+  await server.runJobs();
+
+  await moveAbsorbedProducts(server.context.db);
+
+  expect(await listTasks(user, { status: "all" })).toMatchObject([{ productId: "fortios", status: "resolved" }]);
 });

@@ -3,6 +3,7 @@ import { arrayContains, eq, type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import type { Database, Transaction } from "../../db/database.ts";
 import { alertRules } from "../rules/tables.ts";
 import { savedSearches } from "../search/tables.ts";
+import { tasks } from "../tasks/tables.ts";
 import { getCurrentProductId } from "./load-products.ts";
 import { followedProducts } from "./tables.ts";
 
@@ -28,7 +29,8 @@ async function moveFollows(tx: Transaction, { oldId, newId }: Move): Promise<voi
         and newer.product_id in (${oldId}, ${newId}) and older.product_id in (${oldId}, ${newId})
       returning older.id as kept_id, newer.version
     )
-    update ${followedProducts} as kept set version = coalesce(kept.version, removed.version)
+    update ${followedProducts} as kept
+    set version = coalesce(kept.version, removed.version), are_tasks_outdated = true
     from removed where kept.id = removed.kept_id`);
   await tx
     .update(followedProducts)
@@ -36,8 +38,27 @@ async function moveFollows(tx: Transaction, { oldId, newId }: Move): Promise<voi
     .where(eq(followedProducts.productId, oldId));
 }
 
+/**
+ * Where a list has a task for one CVE in both products, the one under `newId` remains unless only
+ * the other has a decision or an assignee. The one that gives way keeps its history under `oldId`.
+ */
+async function moveTasks(tx: Transaction, { oldId, newId }: Move): Promise<void> {
+  const temporaryId = "";
+  const isTwin = sql`twin.list_id = ${tasks.listId} and twin.cve_id = ${tasks.cveId}`;
+  await tx.execute(sql`
+    update ${tasks} set product_id = ${temporaryId} from ${tasks} as twin
+    where ${tasks.productId} = ${newId} and twin.product_id = ${oldId} and ${isTwin}
+      and ${tasks.changeId} is null and ${tasks.assigneeId} is null
+      and (twin.change_id is not null or twin.assignee_id is not null)`);
+  await tx.execute(sql`
+    update ${tasks} set product_id = ${newId} where product_id = ${oldId}
+      and not exists (select from ${tasks} as twin where twin.product_id = ${newId} and ${isTwin})`);
+  await tx.update(tasks).set({ productId: oldId }).where(eq(tasks.productId, temporaryId));
+}
+
 async function moveProduct(tx: Transaction, move: Move): Promise<void> {
   await moveFollows(tx, move);
+  await moveTasks(tx, move);
   await tx
     .update(alertRules)
     .set({ productIds: replaceProductId(alertRules.productIds, move) })
@@ -51,10 +72,11 @@ async function moveProduct(tx: Transaction, move: Move): Promise<void> {
     .where(sql`${move.oldId} = any(${SEARCH_PRODUCT_IDS})`);
 }
 
-/** Moves follows, rules and saved searches from absorbed ids to the curated ones. */
+/** Moves follows, tasks, rules and saved searches from absorbed ids to the curated ones. */
 export async function moveAbsorbedProducts(db: Database): Promise<void> {
   const { rows } = await db.execute<{ id: string }>(sql`
     select ${followedProducts.productId} as id from ${followedProducts}
+    union select ${tasks.productId} from ${tasks}
     union select unnest(${alertRules.productIds}) from ${alertRules}
     union select unnest(${SEARCH_PRODUCT_IDS}) from ${savedSearches}`);
   for (const { id: oldId } of rows) {

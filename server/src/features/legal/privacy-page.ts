@@ -18,11 +18,11 @@ export function renderPrivacyPage(contactEmail: string): string {
           Your rules, alerts, bookmarks, saved searches, pinned frameworks, quiet hours and digest
           settings.
         </li>
-        <li>The products you follow, and the versions you enter for them.</li>
+        <li>The products you follow, the versions you enter for them, and your tasks with their notes and history.</li>
         <li>A push token for each device on which you allow notifications.</li>
         <li>The state of your subscription. Your payment details stay with the app store.</li>
         <li>
-          In an organisation, your role, teams, routed rules, acknowledgements and the products you
+          In an organisation, your role, teams, routed rules, decisions, assignments and the products you
           add to its list. Its members see these and your address.
         </li>
       </ul>
@@ -42,7 +42,7 @@ export function renderPrivacyPage(contactEmail: string): string {
         Delete your account in Settings or <a href="account/delete">on the web</a>. That takes
         effect at once. Two things remain, neither with your address: a hash that records that a
         store account has used its free trial, and what belongs to an organisation. That is its
-        plan, the products on its list, the acknowledgements you made for it, and the rules you
+        plan, the products on its list, the decisions and notes you made for it, and the rules you
         routed to its teams, with their names and alerts.
       </p>
       <h2>Questions</h2>

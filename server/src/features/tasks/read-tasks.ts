@@ -7,10 +7,12 @@ import type { Executor } from "../../db/database.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import { buildPage, decodeCursor, type Page, type PageQuery } from "../../http/pagination.ts";
 import { users } from "../auth/tables.ts";
+import { formatProductName } from "../cves/products.ts";
 import { cveIdSchema } from "../cves/schemas.ts";
 import { cves } from "../cves/tables.ts";
 import { listDecisionEvents } from "../decisions/decision-events.ts";
 import { loadProducts } from "../follows/load-products.ts";
+import type { Product } from "../follows/schemas.ts";
 import type { Task, TaskDetail, TaskFilter } from "./schemas.ts";
 import { type TaskRow, tasks } from "./tables.ts";
 import { buildTaskCondition, type TaskList } from "./task-list.ts";
@@ -28,7 +30,7 @@ export function getSortValue(status: TaskFilter["status"]): SQL<number> {
 }
 
 /** A task names its product apart, so "OpenSSL: buffer overflow" becomes "Buffer overflow". */
-export function removeProductLabel(title: string, productName: string): string {
+function removeProductLabel(title: string, productName: string): string {
   const [, label = "", rest = ""] = /^(.+?): (.+)$/.exec(title) ?? [];
   const isProductLabel =
     label !== "" &&
@@ -37,6 +39,11 @@ export function removeProductLabel(title: string, productName: string): string {
   if (!isProductLabel) return title;
   // A kernel title starts with a subsystem, such as "net/sched: ", whose case must stay.
   return rest.includes(": ") ? rest : upperFirst(rest);
+}
+
+/** An uncurated name, such as "Mail Server", means little without its vendor. */
+function getFullName({ name, vendor, isCurated }: Product): string {
+  return isCurated ? name : formatProductName({ vendor, product: name });
 }
 
 function toDecision(row: TaskRow, author: Task["assignee"]): Task["decision"] {
@@ -68,7 +75,8 @@ export async function loadTasks(
     .limit(rowCount);
   const productsById = await loadProducts(executor, uniq(rows.map(({ row }) => row.productId)));
   return rows.map(({ row, sortValue, title, assignee, resolver }) => {
-    const productName = productsById.get(row.productId)?.name ?? row.productId;
+    const product = productsById.get(row.productId);
+    const productName = product ? getFullName(product) : row.productId;
     return {
       productName,
       title: removeProductLabel(title, productName),

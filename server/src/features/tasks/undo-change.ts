@@ -26,7 +26,15 @@ function findReplacedDecision(
   const previous = history.find(
     (event) => ["resolved", "reopened"].includes(event.type) && event.changeId !== changeId,
   );
-  return previous?.type === "resolved" ? previous : undefined;
+  if (previous?.type !== "resolved") return undefined;
+  // An earlier undo only repeated a decision, whose own event has its author and time.
+  return history.find(
+    (event) =>
+      event.id <= previous.id &&
+      event.reason !== "undo" &&
+      event.resolution === previous.resolution &&
+      event.note === previous.note,
+  );
 }
 
 /** Each task gets its decision back with the original author and time. */

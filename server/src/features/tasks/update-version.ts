@@ -14,6 +14,7 @@ import { followedProducts } from "../follows/tables.ts";
 import { loadTasks } from "./read-tasks.ts";
 import { createChange, resolveTaskRows } from "./resolve-tasks.ts";
 import { MAX_BULK_TASK_COUNT, type TaskChange, type VersionPreview } from "./schemas.ts";
+import { syncTasks } from "./sync-tasks.ts";
 import { tasks } from "./tables.ts";
 import { buildTaskCondition, changeTaskList, type TaskList } from "./task-list.ts";
 
@@ -96,15 +97,15 @@ export function updateVersion(
       note,
       version,
     });
-    await tx
+    const followRows = await tx
       .update(followedProducts)
       .set({
         version,
         previousVersion: follow.version,
         versionChangeId: change.changeId,
-        areTasksOutdated: true,
       })
-      .where(and(eq(followedProducts.listId, list.id), eq(followedProducts.productId, productId)));
+      .where(and(eq(followedProducts.listId, list.id), eq(followedProducts.productId, productId))).returning({ id: followedProducts.id });
+    await syncTasks(tx, { followIds: followRows.map(({ id }) => id) }, change.at);
     return {
       changeId: change.changeId,
       changedCount: closedRows.length,

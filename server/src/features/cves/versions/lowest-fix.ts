@@ -25,7 +25,7 @@ export function findLowestFixForAll(fixesByCve: Fix[][], version?: string | null
   const ownFixes = fixesByCve.map((fixes) =>
     version ? getVersionStatus(fixes, version).fixedVersion : null,
   );
-  const minimums = compact([version, ...ownFixes]);
+  const minimums = uniq(compact([version, ...ownFixes]));
   const hasReleases = uniq(rows.map(({ release }) => release)).length > 1;
   // Each release has its own builds, so another release's fix is no upgrade.
   const candidates = hasReleases ? uniq(compact(ownFixes)) : listFixedVersions(rows);

@@ -20,6 +20,8 @@ export const BUILD_TAG = "build";
 
 const MAX_TEXT_LENGTH = 64;
 
+const MAX_CACHED_VERSION_COUNT = 5000;
+
 const TAGS_BY_WORD = new Map(
   Object.entries({
     dev: ["dev", "snapshot", "nightly", "canary", "next"],
@@ -107,9 +109,7 @@ function joinDottedBuild(segments: Version["segments"]): Version["segments"] {
   return [{ tag: "", numbers: [...release.numbers, ...build.numbers] }, ...others];
 }
 
-/** Returns null unless all of `text` is one version. A date, a commit and prose are not. */
-export function parseVersion(text: string): Version | null {
-  if (text.length > MAX_TEXT_LENGTH) return null;
+function readVersion(text: string): Version | null {
   const bareText = text
     .trim()
     .toLowerCase()
@@ -126,4 +126,21 @@ export function parseVersion(text: string): Version | null {
     segments: joinDottedBuild(segments),
     isBranch: fixedPart !== bareText,
   };
+}
+
+/** A check of one version parses it, and the same few fixes, thousands of times. */
+const versionsByText = new Map<string, Version | null>();
+
+/**
+ * Returns null unless all of `text` is one version. A date, a commit and prose are not. The result
+ * is shared, so it must not be changed.
+ */
+export function parseVersion(text: string): Version | null {
+  if (text.length > MAX_TEXT_LENGTH) return null;
+  const cachedVersion = versionsByText.get(text);
+  if (cachedVersion !== undefined) return cachedVersion;
+  if (versionsByText.size >= MAX_CACHED_VERSION_COUNT) versionsByText.clear();
+  const version = readVersion(text);
+  versionsByText.set(text, version);
+  return version;
 }

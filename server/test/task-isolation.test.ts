@@ -4,7 +4,15 @@ import { insertItem } from "./test-items.ts";
 import { createTestOrg } from "./test-orgs.ts";
 import { listAllPages } from "./test-products.ts";
 import { setUpTestServer } from "./test-server.ts";
-import { followProduct, getFirstTask, getTaskSummary, listTasks, postTaskChange, publishCve, TASK_CVE_ID } from "./test-tasks.ts";
+import {
+  followProduct,
+  getFirstTask,
+  getTaskSummary,
+  listTasks,
+  postTaskChange,
+  publishCve,
+  TASK_CVE_ID,
+} from "./test-tasks.ts";
 import { createTestUser, type TestUser } from "./test-users.ts";
 
 const server = setUpTestServer();
@@ -15,7 +23,8 @@ describe.each(["a user's", "an organisation's"])("%s task", (listOwner) => {
   let changeId: string;
 
   beforeEach(async () => {
-    owner = listOwner === "a user's" ? await createTestUser(server) : (await createTestOrg(server)).admin;
+    owner =
+      listOwner === "a user's" ? await createTestUser(server) : (await createTestOrg(server)).admin;
     ({ admin: outsider } = await createTestOrg(server, { name: "Other Bank" }));
     await publishCve(server);
     await followProduct(owner, "7.4.2");
@@ -31,7 +40,9 @@ describe.each(["a user's", "an organisation's"])("%s task", (listOwner) => {
     expect(await listAllPages(outsider, "/tasks/groups", { status: "all" })).toEqual([]);
     expect(await listAllPages(outsider, "/tasks/states", { itemId: item.id })).toEqual([]);
     expect((await getTaskSummary(outsider)).closedCount).toBe(0);
-    expect((await outsider.api.get("/tasks/export?status=all").expect(200)).text).not.toContain(TASK_CVE_ID);
+    expect((await outsider.api.get("/tasks/export?status=all").expect(200)).text).not.toContain(
+      TASK_CVE_ID,
+    );
   });
 
   test("cannot be changed by an outsider who follows the product", async () => {
@@ -39,11 +50,21 @@ describe.each(["a user's", "an organisation's"])("%s task", (listOwner) => {
     const body = { taskIds: [expected.id], seenChangeIds: [changeId], changeId };
     await followProduct(outsider);
 
-    await outsider.api.post("/tasks/resolutions").send({ ...body, resolution: "risk_accepted" }).expect(404);
+    await outsider.api
+      .post("/tasks/resolutions")
+      .send({ ...body, resolution: "risk_accepted" })
+      .expect(404);
     await outsider.api.post("/tasks/reopenings").send(body).expect(404);
-    await outsider.api.post("/tasks/assignments").send({ ...body, assigneeId: outsider.id }).expect(404);
+    await outsider.api
+      .post("/tasks/assignments")
+      .send({ ...body, assigneeId: outsider.id })
+      .expect(404);
     await outsider.api.post("/tasks/undo").send(body).expect(404);
-    await postTaskChange(outsider, "version-updates", { ...body, productId: "fortios", version: "7.4.1" });
+    await postTaskChange(outsider, "version-updates", {
+      ...body,
+      productId: "fortios",
+      version: "7.4.1",
+    });
 
     expect(await getFirstTask(owner)).toEqual(expected);
   });

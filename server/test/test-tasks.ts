@@ -10,8 +10,7 @@ type CveFields = NonNullable<Parameters<typeof saveProductCve>[1]> & { score?: n
 
 /** Stores a CVE and runs its jobs. By default it is Critical, in FortiOS 7.4.0 before 7.4.3. */
 export async function publishCve(server: TestServer, { score = 9.8, ...fields }: CveFields = {}) {
-  const metrics =
-    score === null ? [] : [{ scorer: "nvd", version: "3.1", score, vector: "" }];
+  const metrics = score === null ? [] : [{ scorer: "nvd", version: "3.1", score, vector: "" }];
   await saveProductCve(server, { metrics, ...fields });
   await server.runJobs();
 }

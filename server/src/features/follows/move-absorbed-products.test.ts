@@ -3,7 +3,13 @@ import { beforeEach, expect, test } from "vitest";
 import { createTestRule } from "../../../test/test-alerts.ts";
 import { getFollowList } from "../../../test/test-products.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
-import { followProduct, getFirstTask, listTasks, publishCve, resolveTasks } from "../../../test/test-tasks.ts";
+import {
+  followProduct,
+  getFirstTask,
+  listTasks,
+  publishCve,
+  resolveTasks,
+} from "../../../test/test-tasks.ts";
 import { createTestUser, type TestUser } from "../../../test/test-users.ts";
 import { alertRules } from "../rules/tables.ts";
 import { searchFiltersSchema } from "../search/schemas.ts";
@@ -93,7 +99,10 @@ test("a task moves with its history", async () => {
 
   await moveAbsorbedProducts(server.context.db);
 
-  expect(await getFirstTask(user)).toMatchObject({ productId: "fortios", history: [{ note: "Change 4417" }, { type: "opened" }] });
+  expect(await getFirstTask(user)).toMatchObject({
+    productId: "fortios",
+    history: [{ note: "Change 4417" }, { type: "opened" }],
+  });
 });
 
 test("of two tasks for one CVE, the decided one moves", async () => {
@@ -103,5 +112,7 @@ test("of two tasks for one CVE, the decided one moves", async () => {
 
   await moveAbsorbedProducts(server.context.db);
 
-  expect(await listTasks(user, { status: "all" })).toMatchObject([{ productId: "fortios", status: "resolved" }]);
+  expect(await listTasks(user, { status: "all" })).toMatchObject([
+    { productId: "fortios", status: "resolved" },
+  ]);
 });

@@ -18,12 +18,15 @@ export function renderPrivacyPage(contactEmail: string): string {
           Your rules, alerts, bookmarks, saved searches, pinned frameworks, quiet hours and digest
           settings.
         </li>
-        <li>The products you follow, the versions you enter for them, and your tasks with their notes and history.</li>
+        <li>
+          The products you follow, the versions you enter for them, and your tasks with their notes
+          and history.
+        </li>
         <li>A push token for each device on which you allow notifications.</li>
         <li>The state of your subscription. Your payment details stay with the app store.</li>
         <li>
-          In an organisation, your role, teams, routed rules, decisions, assignments and the products you
-          add to its list. Its members see these and your address.
+          In an organisation, your role, teams, routed rules, decisions, assignments and the
+          products you add to its list. Its members see these and your address.
         </li>
       </ul>
       <p>

@@ -3,7 +3,14 @@ import { beforeEach, expect, test } from "vitest";
 
 import { registerTestDevice, setUpAlertServer } from "../../../test/test-alerts.ts";
 import { addTestMember, createTestOrg } from "../../../test/test-orgs.ts";
-import { followProduct, getFirstTask, listTaskIds, listTasks, publishCve, resolveTasks } from "../../../test/test-tasks.ts";
+import {
+  followProduct,
+  getFirstTask,
+  listTaskIds,
+  listTasks,
+  publishCve,
+  resolveTasks,
+} from "../../../test/test-tasks.ts";
 import { createTestUser, type TestUser } from "../../../test/test-users.ts";
 import { deleteAccount } from "../account/delete-account.ts";
 import { decisionEvents } from "../decisions/tables.ts";
@@ -32,7 +39,9 @@ async function assignTasks(assigneeId: string | null, expected?: object) {
 test("an assigned task is the member's own", async () => {
   await assignTasks(member.id);
 
-  expect(await listTasks(member, { assignee: "me" })).toMatchObject([{ assignee: { email: member.email } }]);
+  expect(await listTasks(member, { assignee: "me" })).toMatchObject([
+    { assignee: { email: member.email } },
+  ]);
   expect(await listTasks(admin, { assignee: "me" })).toEqual([]);
 });
 
@@ -41,7 +50,9 @@ test("the assignee gets one push for several tasks, and no mail", async () => {
   await registerTestDevice(member);
   await assignTasks(member.id);
 
-  expect(pushGateway.sends).toMatchObject([{ userId: member.id, payload: { title: `${admin.email} assigned you 2 tasks` } }]);
+  expect(pushGateway.sends).toMatchObject([
+    { userId: member.id, payload: { title: `${admin.email} assigned you 2 tasks` } },
+  ]);
   expect(server.smtpSink.messages).toEqual([]);
 });
 
@@ -49,7 +60,9 @@ test("an assignee without a device gets one mail, also after a repeat", async ()
   await assignTasks(member.id);
   await assignTasks(member.id);
 
-  expect(server.smtpSink.messages).toMatchObject([{ to: { text: member.email }, text: expect.stringContaining("CVE-2027-0001") }]);
+  expect(server.smtpSink.messages).toMatchObject([
+    { to: { text: member.email }, text: expect.stringContaining("CVE-2027-0001") },
+  ]);
 });
 
 test("taking a task notifies no one", async () => {
@@ -95,12 +108,17 @@ test("a member who leaves gets their own decisions back, and the organisation ke
   const user = await createTestUser(server);
   await followProduct(user);
   await resolveTasks(user, { note: "Personal" });
-  await server.context.db.insert(orgMembers).values({ orgId, userId: user.id, role: "member", joinedAt: server.clock.now() });
+  await server.context.db
+    .insert(orgMembers)
+    .values({ orgId, userId: user.id, role: "member", joinedAt: server.clock.now() });
   await resolveTasks(user, { note: "Shared" });
   await user.api.post("/orgs/current/leave").expect(204);
 
   expect((await getFirstTask(user)).decision.note).toBe("Personal");
-  expect((await getFirstTask(admin)).decision).toMatchObject({ note: "Shared", author: { id: user.id } });
+  expect((await getFirstTask(admin)).decision).toMatchObject({
+    note: "Shared",
+    author: { id: user.id },
+  });
 });
 
 test("a deleted member's decision stays without their address", async () => {
@@ -122,5 +140,19 @@ test("deleting an account deletes its own tasks and their history", async () => 
   await deleteAccount(server.context, user.id);
 
   expect(await server.context.db.$count(tasks, eq(tasks.listId, user.id))).toBe(0);
-  expect(await server.context.db.$count(decisionEvents, eq(decisionEvents.listId, user.id))).toBe(0);
+  expect(await server.context.db.$count(decisionEvents, eq(decisionEvents.listId, user.id))).toBe(
+    0,
+  );
+});
+
+test("an assignee's quiet hours hold the notice", async () => {
+  await registerTestDevice(member);
+  const quietHours = { enabled: true, startTime: "11:00", endTime: "13:00", allowsExploited: true };
+  await member.api.put("/me/quiet-hours").send(quietHours).expect(200);
+
+  await assignTasks(member.id);
+  expect(pushGateway.sends).toEqual([]);
+
+  await server.runJobs({ withRetries: true });
+  expect(pushGateway.sends).toHaveLength(1);
 });

@@ -1,16 +1,19 @@
+import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { and, eq } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
 import { equalsAny } from "../../db/bulk-rows.ts";
+import type { Transaction } from "../../db/database.ts";
 import { ApiError, createFieldError } from "../../http/api-error.ts";
 import { type ExpectedValues, requireExpectedValues } from "../../http/edit-conflict.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
+import { loadQuietPeriods } from "../alerts/quiet-hours.ts";
 import { type NewDecisionEvent, recordDecisionEvents } from "../decisions/decision-events.ts";
 import type { Follower } from "../follows/effective-follows.ts";
 import { findMembership } from "../orgs/membership.ts";
 import { type Departure, notifyAssigneeJob } from "./jobs.ts";
 import { lockLists } from "./sync-follows.ts";
-import { tasks } from "./tables.ts";
+import { type TaskRow, tasks } from "./tables.ts";
 import { changeTaskList, requireTaskRows } from "./task-list.ts";
 
 interface Assignment {
@@ -18,6 +21,19 @@ interface Assignment {
   /** Null removes the assignee. */
   assigneeId: string | null;
   expected?: ExpectedValues;
+}
+
+/** A notice waits for the end of quiet hours, as an alert does. */
+async function getNoticeDelaySeconds(
+  tx: Transaction,
+  assigneeId: string,
+  rows: TaskRow[],
+  now: Date,
+): Promise<number> {
+  const period = (await loadQuietPeriods(tx, [assigneeId], now)).get(assigneeId);
+  const isExploited = rows.some(({ exploitation }) => exploitation === "active");
+  if (period === undefined || (isExploited && period.allowsExploited)) return 0;
+  return differenceInSeconds(period.endsAt, now);
 }
 
 export function assignTasks(
@@ -48,8 +64,9 @@ export function assignTasks(
     const change = { listId: list.id, authorId: user.id, at: context.clock.now() };
     await recordDecisionEvents(tx, change, events);
     if (assigneeId === null || assigneeId === user.id || changedIds.length === 0) return;
+    const startAfter = await getNoticeDelaySeconds(tx, assigneeId, changedRows, change.at);
     await enqueueJobs(context.jobQueue, tx, notifyAssigneeJob, [
-      { data: { assigneeId, assignerId: user.id, taskIds: changedIds } },
+      { data: { assigneeId, assignerId: user.id, taskIds: changedIds }, startAfter },
     ]);
   });
 }

@@ -1,5 +1,5 @@
 import type { Executor } from "../../db/database.ts";
-import { buildCsvExport, type CsvExport, MAX_EXPORT_ROW_COUNT } from "../../lib/csv.ts";
+import { type CsvExport, formatCsv, MAX_EXPORT_ROW_COUNT } from "../../lib/csv.ts";
 import { listTasks } from "./read-tasks.ts";
 import type { TaskFilter } from "./schemas.ts";
 import type { TaskList } from "./task-list.ts";
@@ -30,7 +30,7 @@ export async function exportTasks(
   list: TaskList,
   query: TaskFilter & { cursor?: string },
 ): Promise<CsvExport> {
-  const page = await listTasks(executor, list, { ...query, limit: MAX_EXPORT_ROW_COUNT + 1 });
+  const page = await listTasks(executor, list, { ...query, limit: MAX_EXPORT_ROW_COUNT });
   const rows = page.items.map(({ assignee, decision, ...task }) => ({
     assignee: assignee?.email ?? null,
     resolution: decision?.resolution ?? null,
@@ -39,5 +39,11 @@ export async function exportTasks(
     resolvedAt: decision?.at ?? null,
     ...task,
   }));
-  return buildCsvExport(COLUMNS, rows);
+  const { nextCursor } = page;
+  return {
+    csvText: formatCsv(COLUMNS, rows),
+    rowCount: rows.length,
+    isTruncated: nextCursor !== null,
+    nextCursor,
+  };
 }

@@ -3,8 +3,16 @@ import { beforeEach, describe, expect, test } from "vitest";
 
 import { insertItem } from "../../../test/test-items.ts";
 import { CURATED_IDS, followProducts, listAllPages } from "../../../test/test-products.ts";
-import { followProduct, getTaskSummary, listCveInKev, listTaskIds, listTasks, publishCve, resolveTasks } from "../../../test/test-tasks.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
+import {
+  followProduct,
+  getTaskSummary,
+  listCveInKev,
+  listTaskIds,
+  listTasks,
+  publishCve,
+  resolveTasks,
+} from "../../../test/test-tasks.ts";
 import { createTestUser, setTier, type TestUser } from "../../../test/test-users.ts";
 
 const [FIRST_ID, SECOND_ID, JENKINS_ID] = ["CVE-2027-0001", "CVE-2027-0002", "CVE-2027-0003"];
@@ -54,7 +62,13 @@ test.each([
 test("a product's tasks fold into one row with the version that fixes them all", async () => {
   expect(await listAllPages(user, "/tasks/groups", { limit: 1 })).toMatchObject([
     { productId: "jenkins", taskCount: 1, actNowCount: 1, exploitedCount: 1 },
-    { productId: "fortios", taskCount: 2, severity: "critical", fixedVersion: "7.4.9", leadingTask: { cveId: SECOND_ID } },
+    {
+      productId: "fortios",
+      taskCount: 2,
+      severity: "critical",
+      fixedVersion: "7.4.9",
+      leadingTask: { cveId: SECOND_ID },
+    },
   ]);
 });
 
@@ -63,14 +77,18 @@ test("a row's fix follows its open tasks", async () => {
   await listAllPages(user, "/tasks/groups");
   await resolveCve(FIRST_ID);
 
-  expect(await listAllPages(user, "/tasks/groups", { productId: "fortios" })).toMatchObject([{ fixedVersion: "7.4.5" }]);
+  expect(await listAllPages(user, "/tasks/groups", { productId: "fortios" })).toMatchObject([
+    { fixedVersion: "7.4.5" },
+  ]);
 });
 
 test("a row's fix follows a corrected record", async () => {
   await listAllPages(user, "/tasks/groups");
   await publishCve(server, { id: SECOND_ID, fixedIn: "7.4.11" });
 
-  expect(await listAllPages(user, "/tasks/groups", { productId: "fortios" })).toMatchObject([{ fixedVersion: "7.4.11" }]);
+  expect(await listAllPages(user, "/tasks/groups", { productId: "fortios" })).toMatchObject([
+    { fixedVersion: "7.4.11" },
+  ]);
 });
 
 test("a row names no version when one task has no fix", async () => {
@@ -78,7 +96,9 @@ test("a row names no version when one task has no fix", async () => {
   const affected = [{ vendor: "Fortinet", product: "FortiOS", versions }];
   await publishCve(server, { id: "CVE-2027-0004", affected });
 
-  expect(await listAllPages(user, "/tasks/groups", { productId: "fortios" })).toMatchObject([{ taskCount: 3, fixedVersion: null }]);
+  expect(await listAllPages(user, "/tasks/groups", { productId: "fortios" })).toMatchObject([
+    { taskCount: 3, fixedVersion: null },
+  ]);
 });
 
 test("the summary counts by priority and by product", async () => {
@@ -87,7 +107,12 @@ test("the summary counts by priority and by product", async () => {
   const summary = await getTaskSummary(user);
 
   expect(summary).toMatchObject({ actNowCount: 1, plannedCount: 1, closedCount: 1 });
-  expect(summary.products).toContainEqual({ productId: "fortios", openCount: 1, actNowCount: 0, notListedCount: 0 });
+  expect(summary.products).toContainEqual({
+    productId: "fortios",
+    openCount: 1,
+    actNowCount: 0,
+    notListedCount: 0,
+  });
 });
 
 test("a decision leaves the closed count after 30 days", async () => {
@@ -131,8 +156,16 @@ describe("states", () => {
     const otherItem = await insertItem(server, { cveIds: ["CVE-2027-9999"] });
     await resolveCve(FIRST_ID, { resolution: "not_applicable" });
 
-    expect(await listAllPages(user, "/tasks/states", { itemId: [item.id, otherItem.id] })).toMatchObject([
-      { itemId: item.id, openCount: 1, resolvedCount: 1, resolution: "not_applicable", resolvedBy: { id: user.id } },
+    expect(
+      await listAllPages(user, "/tasks/states", { itemId: [item.id, otherItem.id] }),
+    ).toMatchObject([
+      {
+        itemId: item.id,
+        openCount: 1,
+        resolvedCount: 1,
+        resolution: "not_applicable",
+        resolvedBy: { id: user.id },
+      },
     ]);
   });
 
@@ -140,7 +173,9 @@ describe("states", () => {
     const { id, storyId } = await insertItem(server, {});
     for (const _ of range(2)) await insertItem(server, { storyId, cveIds: [FIRST_ID] });
 
-    expect(await listAllPages(user, "/tasks/states", { itemId: id, scope: "story" })).toMatchObject([{ itemId: id, openCount: 1 }]);
+    expect(await listAllPages(user, "/tasks/states", { itemId: id, scope: "story" })).toMatchObject(
+      [{ itemId: id, openCount: 1 }],
+    );
   });
 });
 

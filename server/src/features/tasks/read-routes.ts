@@ -95,7 +95,7 @@ const exportTasksRoute = defineRoute({
   method: "get",
   path: "/tasks/export",
   operationId: "exportTasks",
-  summary: "Export tasks as CSV (Pro), with `X-Row-Count` and `X-Truncated` headers",
+  summary: "Export tasks as CSV (Pro), with `X-Row-Count`, `X-Truncated` and `X-Next-Cursor`",
   usageLimit: EXPORT_LIMIT,
   query: taskQuerySchema.omit({ limit: true }),
   response: z.string(),

@@ -4,8 +4,16 @@ import { beforeEach, describe, expect, test } from "vitest";
 
 import { addTestMember, createTestOrg } from "../../../test/test-orgs.ts";
 import { getFollowList } from "../../../test/test-products.ts";
-import { followProduct, getFirstTask, listTaskIds, listTasks, postTaskChange, publishCve, resolveTasks } from "../../../test/test-tasks.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
+import {
+  followProduct,
+  getFirstTask,
+  listTaskIds,
+  listTasks,
+  postTaskChange,
+  publishCve,
+  resolveTasks,
+} from "../../../test/test-tasks.ts";
 import type { TestUser } from "../../../test/test-users.ts";
 
 const server = setUpTestServer();
@@ -24,7 +32,8 @@ beforeEach(async () => {
   taskIds = await listTaskIds(admin);
 });
 
-const undoChange = (user: TestUser, { changeId }: { changeId: string }) => postTaskChange(user, "undo", { changeId });
+const undoChange = (user: TestUser, { changeId }: { changeId: string }) =>
+  postTaskChange(user, "undo", { changeId });
 
 test("a decision shows who made it and when", async () => {
   await resolveTasks(member, { note: " Change 4417 " });
@@ -51,13 +60,19 @@ test("an unknown task among others resolves none", async () => {
 test("repeating a decision adds no history", async () => {
   await resolveTasks(admin);
 
-  expect(await resolveTasks(admin, { taskIds })).toMatchObject({ changedCount: 0, skippedCount: 0 });
+  expect(await resolveTasks(admin, { taskIds })).toMatchObject({
+    changedCount: 0,
+    skippedCount: 0,
+  });
 });
 
 test("a stale selection keeps a colleague's decision", async () => {
   await resolveTasks(member, { taskIds: [taskIds[0]], resolution: "risk_accepted" });
 
-  expect(await resolveTasks(admin, { taskIds })).toMatchObject({ changedCount: 1, skippedCount: 1 });
+  expect(await resolveTasks(admin, { taskIds })).toMatchObject({
+    changedCount: 1,
+    skippedCount: 1,
+  });
   expect((await getFirstTask(admin)).decision.resolution).toBe("risk_accepted");
 });
 
@@ -84,7 +99,10 @@ test("a decision that the caller has seen is replaced, and stays in the history"
 test("reopening keeps a colleague's unseen decision", async () => {
   await resolveTasks(member);
 
-  expect(await postTaskChange(admin, "reopenings", { taskIds, seenChangeIds: [] })).toMatchObject({ changedCount: 0, skippedCount: 2 });
+  expect(await postTaskChange(admin, "reopenings", { taskIds, seenChangeIds: [] })).toMatchObject({
+    changedCount: 0,
+    skippedCount: 2,
+  });
 });
 
 test("reopening the task of a rejected CVE withdraws it", async () => {
@@ -100,7 +118,11 @@ describe("undo", () => {
     await undoChange(admin, await resolveTasks(admin));
 
     expect(await listTaskIds(admin)).toEqual(taskIds);
-    expect((await getFirstTask(admin)).history).toMatchObject([{ type: "reopened", reason: "undo" }, { type: "resolved" }, { type: "opened" }]);
+    expect((await getFirstTask(admin)).history).toMatchObject([
+      { type: "reopened", reason: "undo" },
+      { type: "resolved" },
+      { type: "opened" },
+    ]);
   });
 
   test("of a reopening restores the decision with its author and time", async () => {
@@ -114,15 +136,25 @@ describe("undo", () => {
 
   test("of a second edit restores the first decision's author too", async () => {
     const { changeId } = await resolveTasks(member, { resolution: "risk_accepted" });
-    const undo = await undoChange(admin, await resolveTasks(admin, { taskIds, seenChangeIds: [changeId] }));
+    const undo = await undoChange(
+      admin,
+      await resolveTasks(admin, { taskIds, seenChangeIds: [changeId] }),
+    );
     await undoChange(admin, await resolveTasks(admin, { taskIds, seenChangeIds: [undo.changeId] }));
 
-    expect((await getFirstTask(admin)).decision).toMatchObject({ resolution: "risk_accepted", author: { id: member.id } });
+    expect((await getFirstTask(admin)).decision).toMatchObject({
+      resolution: "risk_accepted",
+      author: { id: member.id },
+    });
   });
 
   test("skips a task that was decided again", async () => {
     const change = await resolveTasks(admin);
-    await resolveTasks(member, { taskIds: [taskIds[0]], note: "Checked", seenChangeIds: [change.changeId] });
+    await resolveTasks(member, {
+      taskIds: [taskIds[0]],
+      note: "Checked",
+      seenChangeIds: [change.changeId],
+    });
 
     expect(await undoChange(admin, change)).toMatchObject({ changedCount: 1, skippedCount: 1 });
   });
@@ -140,7 +172,9 @@ describe("a new version", () => {
   });
 
   test("closes nothing if it cannot be compared", async () => {
-    const { body } = await member.api.get("/tasks/version-preview").query({ ...update, version: "the latest" });
+    const { body } = await member.api
+      .get("/tasks/version-preview")
+      .query({ ...update, version: "the latest" });
 
     expect(body).toMatchObject({ closedTaskIds: [], unknownCount: 2 });
   });
@@ -150,12 +184,20 @@ describe("a new version", () => {
 
     expect(await getVersion()).toBe("7.4.3");
     expect(await listTasks(admin, { status: "resolved" })).toMatchObject([
-      { id: taskIds[0], fixedVersion: "7.4.3", decision: { resolution: "remediated", version: "7.4.3", author: { id: member.id } } },
+      {
+        id: taskIds[0],
+        fixedVersion: "7.4.3",
+        decision: { resolution: "remediated", version: "7.4.3", author: { id: member.id } },
+      },
     ]);
   });
 
   test("resolves only the tasks that the user agreed to", async () => {
-    await postTaskChange(member, "version-updates", { ...update, version: "7.4.9", taskIds: [taskIds[1]] });
+    await postTaskChange(member, "version-updates", {
+      ...update,
+      version: "7.4.9",
+      taskIds: [taskIds[1]],
+    });
 
     expect(await listTaskIds(admin, { status: "not_listed" })).toEqual([taskIds[0]]);
   });
@@ -163,7 +205,9 @@ describe("a new version", () => {
   test("does not overwrite a version that the user has not seen", async () => {
     await followProduct(admin, "7.4.1");
 
-    const response = await member.api.post("/tasks/version-updates").send({ ...update, expected: { version: "7.4.2" } });
+    const response = await member.api
+      .post("/tasks/version-updates")
+      .send({ ...update, expected: { version: "7.4.2" } });
 
     expect(response.body.currentValues).toEqual({ version: "7.4.1" });
   });

@@ -1,10 +1,11 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, count, eq, sql } from "drizzle-orm";
 import { union } from "drizzle-orm/pg-core";
 import { chunk } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import { equalsAny } from "../../db/bulk-rows.ts";
 import type { Transaction } from "../../db/database.ts";
+import { chunkBySize } from "../../lib/chunk-by-size.ts";
 import { users } from "../auth/tables.ts";
 import { epssScores } from "../epss/tables.ts";
 import { cveProducts, followedProducts } from "../follows/tables.ts";
@@ -14,6 +15,8 @@ import { tasks } from "./tables.ts";
 
 /** These bound how long a transaction keeps the owners of its lists waiting. */
 const FOLLOW_BATCH_SIZE = 25;
+const TASK_BATCH_SIZE = 1000;
+
 const CVE_BATCH_SIZE = 250;
 
 interface FollowKey {
@@ -37,10 +40,10 @@ export async function lockLists(tx: Transaction, listIds: string[]): Promise<voi
 
 async function runInLockedBatches(
   { db }: Context,
-  follows: FollowKey[],
+  batches: FollowKey[][],
   run: (tx: Transaction, followIds: string[]) => Promise<void>,
 ): Promise<void> {
-  for (const batch of chunk(follows, FOLLOW_BATCH_SIZE)) {
+  for (const batch of batches) {
     const listIds = batch.map(({ listId }) => listId);
     const followIds = batch.map(({ id }) => id);
     await db.transaction(async (tx) => {
@@ -58,7 +61,7 @@ export async function syncOutdatedFollows(context: Context, listId?: string): Pr
     .from(followedProducts)
     .where(and(isOutdated, listId ? eq(followedProducts.listId, listId) : undefined))
     .orderBy(followedProducts.listId);
-  await runInLockedBatches(context, follows, async (tx, batchIds) => {
+  await runInLockedBatches(context, chunk(follows, FOLLOW_BATCH_SIZE), async (tx, batchIds) => {
     const claimedRows = await tx
       .update(followedProducts)
       .set({ areTasksOutdated: false })
@@ -71,19 +74,25 @@ export async function syncOutdatedFollows(context: Context, listId?: string): Pr
 /** Applies the stored state of `cveIds` to every follow that has, or may get, a task for one. */
 export async function syncCveTasks(context: Context, cveIds: string[]): Promise<void> {
   const { db, clock } = context;
-  const follows = await union(
+  const pairs = union(
     db
-      .select(FOLLOW_KEY)
+      .select({ ...FOLLOW_KEY, cveId: cveProducts.cveId })
       .from(followedProducts)
       .innerJoin(cveProducts, isCandidateLink)
       .where(equalsAny(cveProducts.cveId, cveIds)),
     db
-      .select(FOLLOW_KEY)
+      .select({ ...FOLLOW_KEY, cveId: tasks.cveId })
       .from(followedProducts)
       .innerJoin(tasks, isTaskOfFollow)
       .where(equalsAny(tasks.cveId, cveIds)),
-  ).orderBy(sql`list_id`);
-  await runInLockedBatches(context, follows, (tx, followIds) =>
+  ).as("pairs");
+  const follows = await db
+    .select({ id: pairs.id, listId: pairs.listId, taskCount: count() })
+    .from(pairs)
+    .groupBy(pairs.listId, pairs.id)
+    .orderBy(pairs.listId);
+  const batches = chunkBySize(follows, ({ taskCount }) => taskCount, TASK_BATCH_SIZE);
+  await runInLockedBatches(context, batches, (tx, followIds) =>
     syncTasks(tx, { followIds, cveIds }, clock.now()),
   );
 }

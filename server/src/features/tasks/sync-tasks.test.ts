@@ -2,8 +2,17 @@ import { beforeEach, describe, expect, test } from "vitest";
 
 import { setUpEpssHost } from "../../../test/epss-host.ts";
 import { storeTestEntries } from "../../../test/test-items.ts";
-import { followProduct, getFirstTask, getTaskSummary, listCveInKev, listTasks, publishCve, resolveTasks, TASK_CVE_ID } from "../../../test/test-tasks.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
+import {
+  followProduct,
+  getFirstTask,
+  getTaskSummary,
+  listCveInKev,
+  listTasks,
+  publishCve,
+  resolveTasks,
+  TASK_CVE_ID,
+} from "../../../test/test-tasks.ts";
 import { createTestUser, type TestUser } from "../../../test/test-users.ts";
 import { tasks } from "./tables.ts";
 
@@ -28,7 +37,13 @@ test("a follow lists its tasks before any job has run", async () => {
   await followProduct(user, "7.4.2");
 
   expect(await listTasks(user)).toMatchObject([
-    { cveId: TASK_CVE_ID, productId: "fortios", priority: "planned", versionStatus: "affected", fixedVersion: "7.4.3" },
+    {
+      cveId: TASK_CVE_ID,
+      productId: "fortios",
+      priority: "planned",
+      versionStatus: "affected",
+      fixedVersion: "7.4.3",
+    },
   ]);
 });
 
@@ -87,7 +102,10 @@ describe("with an affected version", () => {
     await publishUnscoredHighCve();
     await publishCve(server, { score: 5 });
 
-    expect((await getFirstTask(user)).history[0]).toMatchObject({ type: "withdrawn", reason: "low_score" });
+    expect((await getFirstTask(user)).history[0]).toMatchObject({
+      type: "withdrawn",
+      reason: "low_score",
+    });
   });
 
   test("a CVE of any age that was listed long ago opens a task", async () => {
@@ -135,7 +153,9 @@ describe("with an affected version", () => {
     await resolveTasks(user, { note: "Change 4417" });
     await publishCve(server, { isRejected: true });
 
-    expect(await listTasks(user, { status: "resolved" })).toMatchObject([{ decision: { note: "Change 4417" } }]);
+    expect(await listTasks(user, { status: "resolved" })).toMatchObject([
+      { decision: { note: "Change 4417" } },
+    ]);
   });
 
   test("an accepted risk reopens when the CVE becomes exploited", async () => {

@@ -61,6 +61,8 @@ export const tasks = pgTable(
     kevDueDate: date(),
     versionStatus: text({ enum: VERSION_STATUSES }),
     fixedVersion: text(),
+    /** Changes with the CVE's fixes for the product. */
+    fixesChecksum: bigint({ mode: "number" }).notNull().default(0),
   },
   (table) => [
     unique().on(table.listId, table.productId, table.cveId),

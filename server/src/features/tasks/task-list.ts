@@ -91,3 +91,7 @@ export function buildTaskCondition(list: TaskList, filter: TaskFilter): SQL | un
     assignee && eq(tasks.assigneeId, list.user.id),
   );
 }
+
+export function countWhere(condition: SQL | undefined): SQL<number> {
+  return sql`count(*) filter (where ${condition})`.mapWith(Number);
+}

@@ -51,10 +51,13 @@ test.each([
   ["active", "affected", "exploited"],
   ["active", "unknown", null],
   ["none", "affected", null],
-] as const)("an old CVE with exploitation %s and status %s: %s", (exploitation, status, expected) => {
-  const cve = buildCve({ publishedAt: OLD_DATE, exploitation });
-  expect(findOpeningReason(cve, FOLLOWED_AT, status)).toBe(expected);
-});
+] as const)(
+  "an old CVE with exploitation %s and status %s: %s",
+  (exploitation, status, expected) => {
+    const cve = buildCve({ publishedAt: OLD_DATE, exploitation });
+    expect(findOpeningReason(cve, FOLLOWED_AT, status)).toBe(expected);
+  },
+);
 
 test.each<[Partial<TaskCve>, string, string]>([
   [{ kev: true, exploitation: "active" }, "now", "Known exploited: in CISA’s catalogue"],
@@ -68,7 +71,10 @@ test.each<[Partial<TaskCve>, string, string]>([
   const cve = buildCve(fields);
   const result = decidePriority(cve);
 
-  expect([result.priority, formatPriorityReason({ ...cve, ...result })]).toEqual([priority, reason]);
+  expect([result.priority, formatPriorityReason({ ...cve, ...result })]).toEqual([
+    priority,
+    reason,
+  ]);
 });
 
 test("the order is priority, due date, EPSS and CVSS", () => {

@@ -1,3 +1,5 @@
+import { hash } from "node:crypto";
+
 import { formatEpss } from "../../lib/format-epss.ts";
 import { SEVERITY_LABELS } from "../../lib/severity.ts";
 import type { Fix } from "../cves/versions/fix.ts";
@@ -27,7 +29,10 @@ export type TaskCve = CveRating & {
 };
 
 export type TaskFacts = CveRating &
-  Pick<TaskRow, "priority" | "priorityReason" | "rank" | "versionStatus" | "fixedVersion">;
+  Pick<
+    TaskRow,
+    "priority" | "priorityReason" | "rank" | "versionStatus" | "fixedVersion" | "fixesChecksum"
+  >;
 
 function isRecent({ publishedAt, kevDateAdded }: TaskCve, followedAt: Date): boolean {
   const earliestTime = followedAt.getTime() - LOOKBACK_DAYS * DAY_MS;
@@ -83,6 +88,11 @@ export function computeRank(cve: CveRating): number {
   return fields.reduce((rank, { value, digitCount }) => rank * 10 ** digitCount + value, 0);
 }
 
+/** 48 bits, which a JavaScript number holds exactly. */
+export function computeChecksum(fixes: Fix[]): number {
+  return hash("sha1", JSON.stringify(fixes), "buffer").readUIntBE(0, 6);
+}
+
 /** `fixes` are the CVE's rows for the task's product, and `version` is the followed one. */
 export function deriveTaskFacts(cve: TaskCve, fixes: Fix[], version: string | null): TaskFacts {
   const { severity, cvssScore, epss, exploitation, kev, kevDueDate } = cve;
@@ -102,5 +112,6 @@ export function deriveTaskFacts(cve: TaskCve, fixes: Fix[], version: string | nu
     rank: computeRank(cve),
     versionStatus: result?.status ?? null,
     fixedVersion,
+    fixesChecksum: computeChecksum(fixes),
   };
 }

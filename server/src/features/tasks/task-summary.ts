@@ -1,17 +1,13 @@
 import { subHours } from "date-fns/subHours";
-import { and, eq, gte, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, gte, inArray } from "drizzle-orm";
 import { sumBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import type { TaskSummary } from "./schemas.ts";
 import { tasks } from "./tables.ts";
-import { buildTaskCondition, type TaskList } from "./task-list.ts";
+import { buildTaskCondition, countWhere, type TaskList } from "./task-list.ts";
 
 const CLOSED_PERIOD_HOURS = 30 * 24;
-
-function countWhere(condition: SQL | undefined): SQL<number> {
-  return sql`count(*) filter (where ${condition})`.mapWith(Number);
-}
 
 export async function getTaskSummary({ db, clock }: Context, list: TaskList): Promise<TaskSummary> {
   const isOpen = eq(tasks.status, "open");

@@ -104,7 +104,8 @@ export function updateVersion(
         previousVersion: follow.version,
         versionChangeId: change.changeId,
       })
-      .where(and(eq(followedProducts.listId, list.id), eq(followedProducts.productId, productId))).returning({ id: followedProducts.id });
+      .where(and(eq(followedProducts.listId, list.id), eq(followedProducts.productId, productId)))
+      .returning({ id: followedProducts.id });
     await syncTasks(tx, { followIds: followRows.map(({ id }) => id) }, change.at);
     return {
       changeId: change.changeId,

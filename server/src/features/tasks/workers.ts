@@ -19,7 +19,6 @@ export const taskWorkers: Worker[] = [
   }),
   defineWorker({
     job: syncCveTasksJob,
-    concurrency: 2,
     handle: (context, { cveIds }) => syncCveTasks(context, cveIds),
   }),
   defineWorker({ job: syncTaskEpssJob, handle: syncTaskEpss }),

@@ -1,0 +1,1 @@
+ALTER TABLE "tasks" ADD COLUMN "fixes_checksum" bigint DEFAULT 0 NOT NULL;

@@ -59,10 +59,22 @@ describe.each(["another organisation's admin", "an admin colleague"])("%s", (rel
     const [alert] = await listItems(owner, "/alerts");
 
     await otherUser.api.patch(`/alerts/${alert.id}`).send({ read: true }).expect(404);
+    await otherUser.api.get(`/alerts/${alert.id}/earlier`).expect(404);
+    await otherUser.api.delete(`/alerts/${alert.id}`).expect(404);
     await otherUser.api.post("/alerts/read-all").expect(204);
 
     expect(await listItems(otherUser, "/alerts")).toEqual([]);
     expect(await listItems(owner, "/alerts")).toMatchObject([{ read: false }]);
+  });
+
+  test("cannot read or remove a bookmark", async () => {
+    const path = `/me/bookmarks/items/${(await insertItem(server)).id}`;
+    await owner.api.put(path).expect(204);
+
+    await otherUser.api.delete(path).expect(204);
+
+    expect(await listItems(otherUser, "/me/bookmarks")).toEqual([]);
+    expect(await listItems(owner, "/me/bookmarks")).toHaveLength(1);
   });
 
   test("cannot read or change a saved search", async () => {

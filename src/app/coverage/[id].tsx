@@ -6,6 +6,7 @@ import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
 import { StoryHeading } from "@/components/stories/story-heading";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryList } from "@/components/ui/query-list";
+import { useReadItemAlerts } from "@/hooks/alerts/use-change-inbox";
 import { useCachedItemSummary, useItem } from "@/hooks/items/use-item";
 import { useCoverage } from "@/hooks/stories/use-coverage";
 import { isUnknownIdError } from "@/lib/api/errors";
@@ -16,6 +17,7 @@ export default function CoverageScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const cachedSummary = useCachedItemSummary(id);
   const item = useItem(id).data ?? cachedSummary;
+  useReadItemAlerts(item);
   const query = useCoverage(id);
   const otherItems = flattenPages(query.data);
   const isMissing = isUnknownIdError(query.error);

@@ -1,6 +1,6 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import { countBy } from "es-toolkit";
+import { compact, countBy, uniqBy } from "es-toolkit";
 
 import { BRAND_COLORS as colors } from "../../lib/brand-colors.ts";
 import { type EmailBody, renderEmailLayout } from "../../lib/email-layout.ts";
@@ -41,9 +41,19 @@ function listScores({ item }: DigestEntry): { label: string; value: string }[] {
   return scores.filter((score) => score !== false);
 }
 
-function describeOrigin({ item, ruleNames }: DigestEntry): string {
-  const quotedNames = ruleNames.map((name) => `“${name}”`);
-  return `${item.sources.map((source) => source.name).join(", ")} · Matched ${quotedNames.join(", ")}`;
+/** Returns "CISA and 6 more sources · 3 updates · Matched “Edge devices”". */
+function describeOrigin({ item, sourceCount, ruleNames, alerts }: DigestEntry): string {
+  const sourceNames = item.sources.map((source) => source.name).join(", ");
+  const otherCount = sourceCount - item.sources.length;
+  const itemCount = uniqBy(alerts, ({ itemId }) => itemId).length;
+  const parts = [
+    otherCount > 0
+      ? `${sourceNames} and ${otherCount} more ${otherCount === 1 ? "source" : "sources"}`
+      : sourceNames,
+    itemCount > 1 && `${itemCount} updates`,
+    `Matched ${ruleNames.map((name) => `“${name}”`).join(", ")}`,
+  ];
+  return compact(parts).join(" · ");
 }
 
 function describeFix({ item }: DigestEntry): string | null {
@@ -85,6 +95,12 @@ function renderFix(entry: DigestEntry): Html | null {
   return html`<div style="margin:6px 0;font-size:15px;font-weight:600">${text}</div>`;
 }
 
+function renderEscalations({ escalationReasons }: DigestEntry): Html | null {
+  if (escalationReasons.length === 0) return null;
+  const style = `margin:6px 0;color:${colors.critical};font-size:15px;font-weight:600`;
+  return html`<div style="${style}">${escalationReasons.join(" · ")}</div>`;
+}
+
 function renderCard(entry: DigestEntry): Html {
   const { severity, kev, title, summary } = entry.item;
   return html`<div
@@ -97,6 +113,7 @@ function renderCard(entry: DigestEntry): Html {
       style="display:block;margin:10px 0 4px;color:${colors.text};font-size:18px;font-weight:600;line-height:1.3;text-decoration:none"
       >${title}</a
     >
+    ${renderEscalations(entry)}
     <div style="margin:6px 0;color:${colors.secondaryText};font-size:15px">${summary}</div>
     ${renderFix(entry)} ${renderScores(entry)}
     <div style="color:${colors.accent};font-size:13px">${describeOrigin(entry)}</div>
@@ -131,6 +148,7 @@ function formatEntryText(entry: DigestEntry): string {
   const { severity, title } = entry.item;
   const lines = [
     `[${SEVERITY_LABELS[severity]}] ${title}`,
+    entry.escalationReasons.join(" · "),
     describeFix(entry),
     listScores(entry)
       .map(({ label, value }) => `${label} ${value}`)
@@ -148,7 +166,7 @@ export function renderDigestEmail({
 }: DigestContent): EmailBody & { subject: string } {
   const heading = `Your ${frequency} digest`;
   const counts = describeCounts(entries);
-  const introduction = `${entries.length} ${entries.length === 1 ? "item" : "items"} matched your rules: ${counts}.`;
+  const introduction = `${entries.length} ${entries.length === 1 ? "story" : "stories"} matched your rules: ${counts}.`;
   const listedEntries = entries.slice(0, MAX_ENTRY_COUNT);
   const unlistedCount = entries.length - listedEntries.length;
   const unlistedNote = unlistedCount > 0 ? `${unlistedCount} more are in your Sevline inbox.` : "";

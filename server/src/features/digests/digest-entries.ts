@@ -1,18 +1,27 @@
-import { and, eq, gt, inArray, lte, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, gt, inArray, lte } from "drizzle-orm";
+import { groupBy, uniq, uniqBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
+import { equalsAny } from "../../db/bulk-rows.ts";
 import { compareSeverities } from "../../lib/severity.ts";
 import { buildShareUrl } from "../../lib/share-url.ts";
+import { compareLeadItems, listEscalations } from "../alerts/story-alerts.ts";
 import { alerts } from "../alerts/tables.ts";
 import { type ItemSummary, itemSummaryColumns, toItemSummary } from "../items/item-summary.ts";
 import { items } from "../items/tables.ts";
 import { getCoveredRules } from "./covered-rules.ts";
 
+/** A story's alerts in one digest. */
 export interface DigestEntry {
+  /** The worst of the items that alerted. */
   item: ItemSummary;
   shareUrl: string;
+  /** Counts the sources of all of the story's items, as its card in the feed does. */
+  sourceCount: number;
   ruleNames: string[];
-  alertIds: string[];
+  /** The latest reason of each kind of escalation, newest first. */
+  escalationReasons: string[];
+  alerts: { id: string; itemId: string }[];
 }
 
 function compareWorstFirst({ item: first }: DigestEntry, { item: second }: DigestEntry): number {
@@ -24,7 +33,23 @@ function compareWorstFirst({ item: first }: DigestEntry, { item: second }: Diges
   );
 }
 
-/** Lists each item for which a covered rule alerted the user in the period once, worst first. */
+async function countSources(context: Context, storyIds: string[]): Promise<Map<string, number>> {
+  const members = await context.db
+    .select({ storyId: items.storyId, sourceIds: items.sourceIds })
+    .from(items)
+    .where(and(equalsAny(items.storyId, storyIds), eq(items.isHidden, false)));
+  return new Map(
+    Object.entries(groupBy(members, ({ storyId }) => storyId)).map(([storyId, storyMembers]) => [
+      storyId,
+      uniq(storyMembers.flatMap(({ sourceIds }) => sourceIds)).length,
+    ]),
+  );
+}
+
+/**
+ * Lists each story for which a covered rule alerted the user in the period once, worst first. An
+ * escalation renews its alert's time, so that alert is in a digest again.
+ */
 export async function listDigestEntries(
   context: Context,
   userId: string,
@@ -32,11 +57,7 @@ export async function listDigestEntries(
 ): Promise<DigestEntry[]> {
   const { coveredRules } = await getCoveredRules(context, userId);
   const rows = await context.db
-    .select({
-      item: itemSummaryColumns,
-      ruleNames: sql<string[]>`array_agg(distinct ${alerts.ruleName})`,
-      alertIds: sql<string[]>`array_agg(${alerts.id})`,
-    })
+    .select({ ...getTableColumns(alerts), item: itemSummaryColumns })
     .from(alerts)
     .innerJoin(items, eq(items.id, alerts.itemId))
     .where(
@@ -51,12 +72,26 @@ export async function listDigestEntries(
         ),
       ),
     )
-    .groupBy(items.id);
-  return rows
-    .map((row) => ({
-      ...row,
-      item: toItemSummary(context, row.item),
-      shareUrl: buildShareUrl(context.config.PUBLIC_URL, { collection: "items", id: row.item.id }),
-    }))
+    .orderBy(desc(alerts.createdAt), desc(alerts.id));
+  const alertsByStoryId = groupBy(rows, ({ item }) => item.storyId);
+  const sourceCounts = await countSources(context, Object.keys(alertsByStoryId));
+
+  return Object.values(alertsByStoryId)
+    .flatMap((storyAlerts) => {
+      const [leadItem] = storyAlerts.map(({ item }) => item).sort(compareLeadItems);
+      if (leadItem === undefined) return [];
+      const escalations = uniqBy(listEscalations(storyAlerts), ({ code }) => code);
+      return {
+        item: toItemSummary(context, leadItem),
+        shareUrl: buildShareUrl(context.config.PUBLIC_URL, {
+          collection: "items",
+          id: leadItem.id,
+        }),
+        sourceCount: sourceCounts.get(leadItem.storyId) ?? leadItem.sourceIds.length,
+        ruleNames: uniq(storyAlerts.map(({ ruleName }) => ruleName)).sort(),
+        escalationReasons: escalations.map(({ reason }) => reason),
+        alerts: storyAlerts,
+      };
+    })
     .sort(compareWorstFirst);
 }

@@ -14,12 +14,12 @@ export async function recordDigestDeliveries(
   const state = isSent
     ? ({ status: "sent", reasonCode: null, deliveredAt: clock.now() } as const)
     : ({ status: "failed", reasonCode: failureCode, deliveredAt: null } as const);
-  const rows = entries.flatMap(({ item, alertIds }) =>
-    alertIds.map((alertId) => ({
+  const rows = entries.flatMap(({ alerts }) =>
+    alerts.map(({ id: alertId, itemId }) => ({
       ...state,
       alertId,
       userId,
-      itemId: item.id,
+      itemId,
       channel: "email" as const,
     })),
   );

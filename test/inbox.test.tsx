@@ -1,17 +1,18 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
-import type { Alert } from "@/lib/api/types";
+import type { InboxEntry } from "@/lib/api/types";
 
 import { buildAlert } from "../dev/in-memory-api/features/alerts";
 import { buildItem } from "../dev/in-memory-api/features/items";
 import type { InMemoryApi } from "../dev/in-memory-api/in-memory-api";
 import { renderApp } from "./support/render-app";
 import { getDialog } from "./support/screen-queries";
+import { pressButton } from "./support/user-steps";
 
 const UNREAD_CARD = { name: /^Unread, / };
 const READ_CARD = { name: /^(?!Unread, ).*Command injection/ };
 
-function renderInbox(alerts: Alert[], scriptApi?: (api: InMemoryApi) => void) {
+function renderInbox(alerts: InboxEntry[], scriptApi?: (api: InMemoryApi) => void) {
   return renderApp({
     route: "/inbox",
     seed: (api) => {
@@ -22,25 +23,27 @@ function renderInbox(alerts: Alert[], scriptApi?: (api: InMemoryApi) => void) {
   });
 }
 
-function buildSecondAlert(overrides: Partial<Alert> = {}): Alert {
+function buildSecondAlert(overrides: Partial<InboxEntry> = {}): InboxEntry {
   const item = buildItem({ id: "item-2", title: "Path traversal in a mail server" });
   return buildAlert({ id: "alert-2", item, ...overrides });
 }
 
-test("an alert shows its day, rule and reason", async () => {
+test("a card shows its day, reason and push", async () => {
   await renderInbox([buildAlert()]);
 
   expect(await screen.findByRole("heading", { name: "Today" })).toBeOnTheScreen();
-  expect(screen.getByText("Edge devices")).toBeOnTheScreen();
+  expect(screen.getByText("Pushed")).toBeOnTheScreen();
   expect(screen.getByText("“vpn” in the title")).toBeOnTheScreen();
 });
 
 test("each channel shows its delivery state and the cause of a failure", async () => {
-  const deliveries: Alert["deliveries"] = [
+  const deliveries: InboxEntry["deliveries"] = [
     { channel: "push", status: "failed", reason: "Push is switched off.", deliveredAt: null },
     { channel: "slack", status: "sent", reason: null, deliveredAt: null },
   ];
   await renderInbox([buildAlert({ deliveries })]);
+
+  await pressButton(/in the title, Push not delivered/);
 
   expect(await screen.findByText("Push not delivered. Push is switched off.")).toBeOnTheScreen();
   expect(screen.getByText("Posted to Slack")).toBeOnTheScreen();
@@ -50,7 +53,7 @@ test("a push with an unknown result does not read as sent", async () => {
   const delivery = { ...buildAlert().deliveries[0]!, isUnconfirmed: true, reason: "No answer." };
   await renderInbox([buildAlert({ deliveries: [delivery] })]);
 
-  expect(await screen.findByText("Push not confirmed. No answer.")).toBeOnTheScreen();
+  expect(await screen.findByText("Push not confirmed")).toBeOnTheScreen();
 });
 
 test("the Unread filter hides read alerts", async () => {
@@ -68,7 +71,7 @@ test("opening an alert shows its item and marks only that item's alerts read", a
   await user.press(await screen.findByRole("button", { name: /Command injection/ }));
 
   expect(getPathname()).toBe("/items/item-1");
-  expect(api.state.alerts.map(({ read }) => read)).toEqual([true, false]);
+  await waitFor(() => expect(api.state.alerts.map(({ read }) => read)).toEqual([true, false]));
 });
 
 test("a read alert can be marked unread", async () => {

@@ -8,11 +8,19 @@ import { createTestUser, type TestUser } from "../../../test/test-users.ts";
 
 const server = setUpTestServer();
 
+/** Entries about different CVEs are different stories. */
+function buildStoryEntries(storyCount: number) {
+  return range(storyCount).map((index) => {
+    const cveId = `CVE-2027-${1000 + index}`;
+    return { kind: "kev_listing" as const, title: cveId, cveIds: [cveId] };
+  });
+}
+
 async function createInbox(alertCount: number) {
   const user = await createSubscriber(server);
   await publishEntries(
     server,
-    range(alertCount).map(() => ({})),
+    buildStoryEntries(alertCount),
   );
   return { user, alerts: await listInbox(user) };
 }
@@ -90,11 +98,11 @@ describe("read state", () => {
     ]);
   });
 
-  it("counts at most 100 unread alerts", async () => {
+  it("counts at most 100 unread stories", async () => {
     const user = await createSubscriber(server);
     await storeTestEntries(
       server,
-      range(101).map(() => ({})),
+      buildStoryEntries(101),
     );
     await server.runJobs({ withRetries: true });
 

@@ -1,3 +1,4 @@
+import { max } from "date-fns/max";
 import { and, desc, eq, not, sql } from "drizzle-orm";
 import { groupBy, uniq } from "es-toolkit";
 import { z } from "zod";
@@ -20,7 +21,7 @@ import type { Alert, InboxEntry } from "./inbox-schemas.ts";
 import { listStoryAlerts, type StoryAlert } from "./story-alerts.ts";
 import { alerts } from "./tables.ts";
 
-/** The previous page's last position, then the time of the first page's newest alert. */
+/** The previous page's last position, then the time of the first page. */
 const inboxCursorSchema = z.tuple([timestampSchema, z.uuid(), timestampSchema]);
 
 type AlertPosition = Pick<StoryAlert, "id" | "createdAt" | "storyId">;
@@ -69,7 +70,7 @@ export async function listInboxEntries(
   const stories: { position: AlertPosition; storyAlerts: StoryAlert[] }[] = [];
   const skippedStoryIds: string[] = [];
   let lastKey: [Date, string] | null = cursorKey && [cursorKey[0], cursorKey[1]];
-  let snapshotTime = cursorKey?.[2];
+  const snapshotTime = cursorKey?.[2];
 
   // An escalation overwrites an alert's time, so it counts: an earlier page may have shown it.
   function isInSnapshot({ createdAt, escalation }: StoryAlert): boolean {
@@ -81,7 +82,6 @@ export async function listInboxEntries(
     const positions = await listPositions(context.db, scope, options);
     const lastPosition = positions.at(-1);
     if (lastPosition === undefined) break;
-    snapshotTime ??= positions[0]?.createdAt;
 
     const storyIds = uniq(positions.map(({ storyId }) => storyId));
     const batchAlerts = await listStoryAlerts(context.db, scope.userId, storyIds);
@@ -96,10 +96,12 @@ export async function listInboxEntries(
     lastKey = [lastPosition.createdAt, lastPosition.id];
   }
 
+  // Another server's clock may have dated the newest alert ahead of this one's.
+  const firstPageTime = snapshotTime ?? max([context.clock.now(), stories[0]?.position.createdAt ?? 0]);
   const page = buildPage(stories, limit, ({ position }) => [
     position.createdAt,
     position.id,
-    snapshotTime,
+    firstPageTime,
   ]);
   const pageStories = page.items.map(({ storyAlerts }) => storyAlerts);
   return { ...page, items: await buildInboxEntries(context, pageStories) };

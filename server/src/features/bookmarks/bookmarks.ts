@@ -12,7 +12,7 @@ import { itemSummaryColumns, itemSummarySchema, toItemSummary } from "../items/i
 import { items } from "../items/tables.ts";
 import { bookmarks } from "./tables.ts";
 
-/** A device stores the details of every bookmark, and Android limits that storage to 6 MB. */
+/** A device stores the details of every bookmark, and renews them daily. */
 export const MAX_BOOKMARK_COUNT = 200;
 
 export const bookmarkSchema = z

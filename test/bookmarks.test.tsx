@@ -40,11 +40,14 @@ describe("the header button", () => {
   });
 
   test("states the limit instead of passing it", async () => {
-    const { api } = await renderApp({ route: "/items/old", seed: (seededApi) => {
-      seedRecords(seededApi);
-      seededApi.state.bookmarks = [CVE, buildCve()].map((cve) => ({ kind: "cve", cve }));
-      seededApi.state.maxBookmarkCount = 2;
-    } });
+    const { api } = await renderApp({
+      route: "/items/old",
+      seed: (seededApi) => {
+        seedRecords(seededApi);
+        seededApi.state.bookmarks = [CVE, buildCve()].map((cve) => ({ kind: "cve", cve }));
+        seededApi.state.maxBookmarkCount = 2;
+      },
+    });
 
     await pressButton("Bookmark");
 

@@ -130,6 +130,14 @@ test("a change that fails is rolled back and explained", async () => {
   expect(screen.getByRole("radio", { name: "Unread (1)" })).toBeOnTheScreen();
 });
 
+test("the list ends with a link to quiet hours", async () => {
+  const { getPathname } = await renderInbox([buildAlert()]);
+
+  await pressButton(/^Quiet hours/);
+
+  expect(getPathname()).toBe("/quiet-hours");
+});
+
 test("an empty inbox leads to the rules", async () => {
   const { user, getPathname } = await renderInbox([]);
 

@@ -35,7 +35,7 @@ export default function DeleteAccountScreen(): ReactElement {
         icon="delete"
         tone="critical"
         title="Delete account"
-        message="Your account, rules, alerts, saved searches and digest are removed at once and can't be recovered."
+        message="Your account, rules, alerts, bookmarks, saved searches and digest are removed at once and can't be recovered."
       />
       <ListSection>
         <ListRow

@@ -7,7 +7,9 @@ import { StyleSheet } from "react-native-unistyles";
 import { InboxCard } from "@/components/inbox/inbox-card";
 import { ItemCardSkeleton } from "@/components/items/item-card-skeleton";
 import { PermissionBanner } from "@/components/notifications/permission-banner";
+import { QuietHoursRow } from "@/components/quiet-hours/quiet-hours-row";
 import { EmptyState } from "@/components/ui/empty-state";
+import { ListSection } from "@/components/ui/list-section";
 import { QueryList } from "@/components/ui/query-list";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { SegmentedControl } from "@/components/ui/segmented-control";
@@ -65,6 +67,14 @@ export function InboxList({ query, filter, onFilterChange }: InboxListProps): Re
       getItemType={(row) => row.type}
       skeleton={<ItemCardSkeleton />}
       emptyState={emptyState}
+      footer={
+        entries &&
+        !query.hasNextPage && (
+          <ListSection>
+            <QuietHoursRow />
+          </ListSection>
+        )
+      }
       header={
         <>
           <SegmentedControl<AlertFilter>

@@ -5,7 +5,9 @@ import { buildAlert } from "../../../dev/in-memory-api/features/alerts";
 const NOW = new Date("2026-03-12T09:00");
 
 function listRowLabels(localTimes: string[]): string[] {
-  const alerts = localTimes.map((time) => buildAlert({ storyId: time, createdAt: new Date(time).toISOString() }));
+  const alerts = localTimes.map((time) =>
+    buildAlert({ storyId: time, createdAt: new Date(time).toISOString() }),
+  );
   return buildInboxRows(alerts, NOW).map((row) => (row.type === "day" ? row.label : row.type));
 }
 

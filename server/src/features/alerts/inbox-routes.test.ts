@@ -1,27 +1,20 @@
-import { range } from "es-toolkit";
 import { describe, expect, it } from "vitest";
 
-import { createSubscriber, listInbox, publishEntries } from "../../../test/test-alerts.ts";
+import {
+  buildUnrelatedEntries,
+  createSubscriber,
+  listInbox,
+  publishEntries,
+} from "../../../test/test-alerts.ts";
 import { storeTestEntries } from "../../../test/test-items.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
 import { createTestUser, type TestUser } from "../../../test/test-users.ts";
 
 const server = setUpTestServer();
 
-/** Entries about different CVEs are different stories. */
-function buildStoryEntries(storyCount: number) {
-  return range(storyCount).map((index) => {
-    const cveId = `CVE-2027-${1000 + index}`;
-    return { kind: "kev_listing" as const, title: cveId, cveIds: [cveId] };
-  });
-}
-
 async function createInbox(alertCount: number) {
   const user = await createSubscriber(server);
-  await publishEntries(
-    server,
-    buildStoryEntries(alertCount),
-  );
+  await publishEntries(server, buildUnrelatedEntries(alertCount));
   return { user, alerts: await listInbox(user) };
 }
 
@@ -100,10 +93,7 @@ describe("read state", () => {
 
   it("counts at most 100 unread stories", async () => {
     const user = await createSubscriber(server);
-    await storeTestEntries(
-      server,
-      buildStoryEntries(101),
-    );
+    await storeTestEntries(server, buildUnrelatedEntries(101));
     await server.runJobs({ withRetries: true });
 
     expect(await getUnreadCount(user)).toBe(100);

@@ -97,7 +97,8 @@ export async function listInboxEntries(
   }
 
   // Another server's clock may have dated the newest alert ahead of this one's.
-  const firstPageTime = snapshotTime ?? max([context.clock.now(), stories[0]?.position.createdAt ?? 0]);
+  const firstPageTime =
+    snapshotTime ?? max([context.clock.now(), stories[0]?.position.createdAt ?? 0]);
   const page = buildPage(stories, limit, ({ position }) => [
     position.createdAt,
     position.id,

@@ -85,6 +85,7 @@ test("a saved version shows the one that fixes it", async ({ page, signUp }) => 
 
   await clickButton(page, "Save");
 
+  await page.getByRole("radio", { name: "All CVEs" }).click();
   await expect(getButton(page, /Affected · fixed in 2\.999/)).toBeVisible();
 });
 

@@ -45,6 +45,16 @@ export function publishCve(cve: {
   return postControl("cves", cve);
 }
 
+/** Adds a listing to the sample KEV catalogue and polls it. */
+export function publishKevListing(listing: {
+  cveId: string;
+  vendor: string;
+  product: string;
+  daysUntilDue: number;
+}): Promise<void> {
+  return postControl("kev-listings", listing);
+}
+
 export function setSubscription(
   email: string,
   product: StoreEntitlement["product"],

@@ -20,7 +20,7 @@ interface Account {
 interface Fixtures {
   /** Signs in as the test login with `label` and opens `route`. Test logins are shared by all tests. */
   signInAs(label: string, route?: string): Promise<Account>;
-  /** Creates a Free account that no other test uses, skips the product picker and opens `route`. */
+  /** Signs in as a new account from `createAccount` and opens `route`. */
   signUp(route?: string): Promise<Account>;
   failOnPageError: void;
 }
@@ -34,7 +34,7 @@ function createApiClient(tokens: Tokens): ApiClient {
   });
 }
 
-async function openSession(page: Page, tokens: Tokens, route: string): Promise<ApiClient> {
+export async function openSession(page: Page, tokens: Tokens, route: string): Promise<ApiClient> {
   // Any document on the preview's origin gives access to its local storage.
   await page.goto("/metadata.json");
   await page.evaluate(
@@ -43,6 +43,20 @@ async function openSession(page: Page, tokens: Tokens, route: string): Promise<A
   );
   await page.goto(route);
   return createApiClient(tokens);
+}
+
+/** Creates a Free account that no other test uses, and skips its product picker. */
+export async function createAccount(): Promise<Account & { tokens: Tokens }> {
+  const credentials = {
+    email: `user-${randomUUID().slice(0, 8)}@example.com`,
+    password: randomUUID(),
+  };
+  const tokens = await unwrapData(
+    anonymousApi.POST("/auth/signup", { body: { ...credentials, timezone: "UTC" } }),
+  );
+  const api = createApiClient(tokens);
+  await unwrapData(api.PATCH("/me", { body: { hasSeenProductPicker: true } }));
+  return { ...credentials, api, tokens };
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -58,16 +72,9 @@ export const test = baseTest.extend<Fixtures>({
     }),
   signUp: ({ page }, provide) =>
     provide(async (route = "/feed") => {
-      const credentials = {
-        email: `user-${randomUUID().slice(0, 8)}@example.com`,
-        password: randomUUID(),
-      };
-      const tokens = await unwrapData(
-        anonymousApi.POST("/auth/signup", { body: { ...credentials, timezone: "UTC" } }),
-      );
-      const body = { hasSeenProductPicker: true };
-      await unwrapData(createApiClient(tokens).PATCH("/me", { body }));
-      return { ...credentials, api: await openSession(page, tokens, route) };
+      const account = await createAccount();
+      await openSession(page, account.tokens, route);
+      return account;
     }),
   failOnPageError: [
     async ({ page }, provide) => {

@@ -21,7 +21,7 @@ export function TaskSheet({ rows, ...sheetProps }: TaskSheetProps): ReactElement
     <DecisionSheet
       {...sheetProps}
       resolutions={TASK_RESOLUTIONS}
-      descriptions={DESCRIPTIONS}
+      descriptions={task?.exploitation === "active" ? undefined : DESCRIPTIONS}
       submitLabel={listedTask?.decision ? "Save" : "Resolve"}
       details={
         isShared && (

@@ -99,6 +99,7 @@ export function TaskStatusCard({ task, follow }: TaskStatusCardProps): ReactElem
       {actions.sheetProps && <TaskSheet {...actions.sheetProps} />}
       {follow && isEditingVersion && (
         <VersionSheet
+          isUpdate
           follow={follow}
           fixedVersion={task.fixedVersion}
           onClose={() => setIsEditingVersion(false)}

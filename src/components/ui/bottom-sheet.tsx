@@ -107,7 +107,12 @@ export function BottomSheet({
                       {title}
                     </Text>
                     {subtitle && (
-                      <Text variant="caption" color="secondaryText" numberOfLines={2}>
+                      <Text
+                        variant="caption"
+                        color="secondaryText"
+                        numberOfLines={2}
+                        style={styles.subtitle}
+                      >
                         {subtitle}
                       </Text>
                     )}
@@ -136,6 +141,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingRight: 6,
   },
   titles: { flex: 1 },
+  subtitle: { paddingBottom: 4 },
   footer: (bottomInset: number) => ({
     gap: 8,
     paddingHorizontal: theme.spacing.gutter,

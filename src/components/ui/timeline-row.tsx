@@ -41,7 +41,7 @@ export function TimelineRow({
         <Text variant="callout" weight="medium">
           {title}
         </Text>
-        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+        <Text variant="caption" color="secondaryText" numberOfLines={3}>
           {detail}
         </Text>
         {note ? <Text variant="caption">“{note}”</Text> : null}

@@ -122,8 +122,8 @@ export function useConfirmUnfollow(isShared: boolean): (follow: FollowedProduct)
       confirmation: {
         title: `Unfollow ${name}?`,
         message: isShared
-          ? "It leaves the list for everyone in your organisation."
-          : "It leaves My products, and rules for everything you follow stop covering it.",
+          ? "It leaves the list for everyone in your organisation, with its open tasks. Their history is kept."
+          : "It leaves My products and your to-do list, and rules for everything you follow stop covering it.",
         confirmLabel: "Unfollow",
         isDestructive: true,
       },

@@ -51,7 +51,7 @@ export function useChooseAssignee(): (assignment: Assignment) => void {
     function buildMenuItem(member: OrgMember | null): MenuItem {
       return {
         label: member?.id === userId ? "Me" : (member?.email ?? "No one"),
-        isChecked: assignee !== undefined && assignee?.id === member?.id,
+        isChecked: assignee === undefined ? undefined : assignee?.id === member?.id,
         onPress: () => void assignTasks(member).catch(showErrorToast),
       };
     }

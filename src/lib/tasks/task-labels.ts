@@ -48,6 +48,7 @@ export function formatRowTitle(row: TaskRow): string {
   if (taskCount === 1) return leadingTask.title;
   const flawText = formatCount(taskCount, "flaw");
   if (leadingTask.status === "resolved") return `${flawText} resolved`;
+  if (exploitedCount === taskCount) return formatCount(taskCount, "exploited flaw");
   if (exploitedCount > 0) return `${flawText}, ${exploitedCount} exploited`;
   return actNowCount > 0 ? `${flawText}, ${actNowCount} likely to be exploited` : flawText;
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { HeaderActions } from "@/components/navigation/header-actions";
 import { useConfirmUnfollow } from "@/hooks/products/use-follow-mutations";
 import { useOpenNewRule } from "@/hooks/rules/use-open-new-rule";
+import { openTaskList } from "@/hooks/tasks/open-task";
 import type { FollowedProduct, Product } from "@/lib/api/types";
 import type { HeaderAction } from "@/services/navigation-chrome";
 
@@ -34,6 +35,11 @@ export function ProductActions({
     icon: "more",
     label: "More actions",
     items: [
+      {
+        label: "Show in the to-do list",
+        icon: "checkAll",
+        onPress: () => openTaskList({ status: "open", productId: follow.id }),
+      },
       { label: "Edit version", icon: "edit", onPress: onEditVersion },
       {
         label: "Unfollow",

@@ -164,6 +164,7 @@ export function ProductDetails({
       {taskActions.sheetProps && <TaskSheet {...taskActions.sheetProps} />}
       {follow && isEditingVersion && (
         <VersionSheet
+          isUpdate={version !== null}
           follow={follow}
           fixedVersion={checkQuery.data?.fixedVersion}
           onClose={() => setIsEditingVersion(false)}

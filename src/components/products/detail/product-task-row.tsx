@@ -23,7 +23,7 @@ export function ProductTaskRow({ row, actions }: ProductTaskRowProps): ReactElem
           {...swipeProps}
           cve={{ ...task, id: task.cveId }}
           productName={task.productName}
-          detailText={deadline ?? task.reason}
+          detailText={deadline ?? (task.priority === "now" ? task.reason : null)}
           isUrgent={deadline !== null}
           onPress={() => openTask(task.id)}
         />

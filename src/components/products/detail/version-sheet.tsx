@@ -26,6 +26,8 @@ const versionFormSchema = decisionSchema.shape({
 
 interface VersionSheetProps {
   follow: FollowedProduct;
+  /** The user has installed an update, as opposed to stating the version for the first time. */
+  isUpdate: boolean;
   /** Offered as the new version. */
   fixedVersion?: string | null;
   onClose: () => void;
@@ -56,7 +58,12 @@ function VersionFields({ fixedVersion }: Pick<VersionSheetProps, "fixedVersion">
 }
 
 /** Saves a product's version. If it closes open tasks, the sheet lists them and asks first. */
-export function VersionSheet({ follow, fixedVersion, onClose }: VersionSheetProps): ReactElement {
+export function VersionSheet({
+  follow,
+  isUpdate,
+  fixedVersion,
+  onClose,
+}: VersionSheetProps): ReactElement {
   const { showToast, showErrorToast } = useToast();
   // A refetch must not change the version that the edit is based on.
   const [originalFollow] = useState(follow);
@@ -64,6 +71,7 @@ export function VersionSheet({ follow, fixedVersion, onClose }: VersionSheetProp
   const { mutateAsync: saveVersion, isPending } = useSaveVersion(originalFollow);
   const { fetchPreview, saveUpdate } = useVersionUpdate(originalFollow);
   const taskText = preview && formatCount(preview.closedTaskIds.length, "task");
+  const confirmLabel = isUpdate ? `Mark ${taskText} remediated` : "Save and set them aside";
 
   async function saveVersionOnly(version: string | null): Promise<void> {
     await saveVersion(version);
@@ -72,6 +80,7 @@ export function VersionSheet({ follow, fixedVersion, onClose }: VersionSheetProp
   }
 
   async function submitForm(values: { version: string; note: string }): Promise<void> {
+    if (preview && !isUpdate) return saveVersionOnly(preview.version);
     if (preview) {
       await saveUpdate(preview, values.note.trim());
       return onClose();
@@ -104,19 +113,21 @@ export function VersionSheet({ follow, fixedVersion, onClose }: VersionSheetProp
       <Form
         initialValues={{ version: originalFollow.version ?? "", note: "" }}
         schema={versionFormSchema}
-        submitLabel={preview ? `Mark ${taskText} remediated` : "Save"}
+        submitLabel={preview ? confirmLabel : "Save"}
         onSubmit={submitForm}
       >
         {preview ? (
           <>
             <VersionPreviewList preview={preview} />
-            <FormTextField name="note" label="Note" placeholder="Optional: a change number" />
+            {isUpdate && (
+              <FormTextField name="note" label="Note" placeholder="Optional: a change number" />
+            )}
           </>
         ) : (
           <VersionFields fixedVersion={fixedVersion} />
         )}
       </Form>
-      {preview && (
+      {preview && isUpdate && (
         <Button
           variant="plain"
           label="Only correct the version"

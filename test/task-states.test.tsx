@@ -1,0 +1,148 @@
+import { screen } from "@testing-library/react-native";
+
+import type { ProductRef, TaskDetail, TaskState } from "@/lib/api/types";
+
+import { buildCve } from "../dev/in-memory-api/features/cves";
+import { buildItem } from "../dev/in-memory-api/features/items";
+import { buildTaskDecision, buildTaskState } from "../dev/in-memory-api/features/tasks";
+import type { InMemoryApi } from "../dev/in-memory-api/in-memory-api";
+import { startOffline } from "./support/offline-steps";
+import { FORTIOS, OPENSSL, toProductFields } from "./support/product-samples";
+import { KEV_TASK, renderTasks } from "./support/task-samples";
+import { advanceTime, pressButton, pressDialogButton } from "./support/user-steps";
+
+const { cveId, kevDueDate } = KEV_TASK;
+
+describe("a card", () => {
+  const REMEDIATED = { resolvedCount: 1, resolution: "remediated" } as const;
+
+  async function renderFeed(states: Partial<TaskState>[], product = FORTIOS) {
+    function seedItems({ state }: InMemoryApi): void {
+      const fields = { kev: true, kevDueDates: [kevDueDate!], ...toProductFields([product]) };
+      state.items = states.map((_, index) => buildItem({ ...fields, id: `item-${index}` }));
+      state.taskStates = states.map((overrides, index) =>
+        buildTaskState(`item-${index}`, overrides),
+      );
+    }
+    const app = await renderTasks("/feed", { seed: seedItems });
+    await advanceTime();
+    return app;
+  }
+
+  test.each([
+    [REMEDIATED, "Remediated"],
+    [{ resolvedCount: 2 }, "Resolved"],
+    [{ notListedCount: 1 }, "Your version isn't listed"],
+  ])("with the state %j reads %s in place of its deadline", async (state, expectedText) => {
+    await renderFeed([state]);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByText("Due in 3 days")).toBeNull();
+  });
+
+  test("keeps its deadline while a task is open", async () => {
+    await renderFeed([{ ...REMEDIATED, openCount: 2 }]);
+
+    expect(
+      screen.getByRole("button", { name: /1 of 3 resolved, Due in 3 days/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test("shares one request with the other cards", async () => {
+    const { api } = await renderFeed([REMEDIATED, REMEDIATED]);
+
+    const requests = api.getRequests("GET /tasks/states");
+    expect(requests.map(({ query }) => query.getAll("itemId").length)).toEqual([2]);
+  });
+
+  test("of a product that is not followed makes no request", async () => {
+    const { api } = await renderFeed([REMEDIATED], OPENSSL);
+
+    expect(api.getRequests("GET /tasks/states")).toEqual([]);
+  });
+
+  test("keeps its state offline after a restart", async () => {
+    await renderFeed([REMEDIATED]);
+    await advanceTime(1500);
+    screen.unmount();
+
+    await startOffline();
+
+    expect(await screen.findByText("Remediated")).toBeOnTheScreen();
+  });
+});
+
+describe("the CVE screen", () => {
+  function renderCve(task: Partial<TaskDetail> | null, product: ProductRef = FORTIOS) {
+    return renderTasks(`/cves/${cveId}`, {
+      seed({ state }) {
+        state.cves = [buildCve({ id: cveId, kevDueDate, products: [product], fixes: [] })];
+        state.tasks = task ? [{ ...KEV_TASK, ...task }] : [];
+      },
+    });
+  }
+
+  test("opens the sheet of an open task", async () => {
+    await renderCve({});
+
+    await pressButton("Resolve");
+
+    expect(screen.getByText(`${cveId} · FortiOS`)).toBeOnTheScreen();
+  });
+
+  test("shows a decision in place of the deadline", async () => {
+    await renderCve({ status: "resolved", decision: buildTaskDecision() });
+
+    expect(screen.getByText("Remediated · FortiOS")).toBeOnTheScreen();
+    expect(screen.queryByText("Due in 3 days")).toBeNull();
+  });
+
+  test("adds a task for the product that it names", async () => {
+    await renderCve(null);
+    await pressButton("Add task");
+
+    await pressDialogButton("FortiOS");
+
+    expect(screen.getByRole("button", { name: "Resolve" })).toBeOnTheScreen();
+  });
+
+  test("adds a task for any followed product when it names none", async () => {
+    const { api } = await renderCve(null, OPENSSL);
+    await pressButton("Add task");
+
+    await pressDialogButton("Jenkins");
+
+    expect(api.state.tasks).toMatchObject([{ cveId, productId: "jenkins" }]);
+  });
+});
+
+describe("a followed product's screen", () => {
+  function renderProduct() {
+    const counts = { productId: FORTIOS.id, openCount: 3, actNowCount: 1, notListedCount: 4 };
+    return renderTasks("/products/fortios", {
+      seed: ({ state }) => void (state.taskSummary.products = [counts]),
+    });
+  }
+
+  test("starts on its open tasks", async () => {
+    await renderProduct();
+
+    expect(screen.getByRole("radio", { name: "Open 3" })).toBeChecked();
+  });
+
+  test("opens a task", async () => {
+    const { getPathname } = await renderProduct();
+
+    await pressButton(/Due in 3 days$/);
+
+    expect(getPathname()).toBe(`/tasks/${KEV_TASK.id}`);
+  });
+
+  test("leads to the flaws that do not list its version", async () => {
+    const { getSearchParams } = await renderProduct();
+
+    await pressButton("Show them");
+
+    expect(getSearchParams()).toEqual({ status: "not_listed", productId: FORTIOS.id });
+  });
+});

@@ -34,6 +34,9 @@ test("compliance dashboard and drill-down", async ({ page, signInAs }) => {
   await signInAs("Enterprise admin", "/compliance");
   await expect(page.getByText("PCI DSS 4.0.1")).toBeVisible();
   await captureScreen(page, "compliance-dashboard");
+  await page.getByRole("button", { name: "Export evidence" }).click();
+  await captureScreen(page, "compliance-evidence");
+  await page.reload();
 
   await page.getByRole("button", { name: /^PCI DSS 4\.0\.1/ }).click();
   await expect(
@@ -60,6 +63,9 @@ test("acknowledged items", async ({ page, signInAs }) => {
     .getByRole("heading", { name: "Acknowledgement" })
     .evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, "item-acknowledgement");
+  await page.getByRole("button", { name: "Edit", exact: true }).click();
+  await expect(page.getByRole("heading", { name: "History" })).toBeAttached();
+  await captureScreen(page, "review-sheet-history", 1200);
 });
 
 test("compliance while empty, failing and loading", async ({ page, signInAs }) => {

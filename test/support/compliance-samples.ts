@@ -33,6 +33,8 @@ export function buildAcknowledgement(
     at: "2026-03-02T09:30:00.000Z",
     userId: "user-2",
     userEmail: "auditor@example.com",
+    taskCount: 0,
+    canReopen: true,
     ...overrides,
   };
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { AcknowledgementDetails } from "@/components/compliance/acknowledgement-details";
 import { AcknowledgementSheet } from "@/components/compliance/acknowledgement-sheet";
-import { DecisionDetails } from "@/components/decisions/decision-details";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -28,7 +28,7 @@ export function ItemAcknowledgement({ item }: ItemAcknowledgementProps): ReactEl
     if (acknowledgement) {
       return (
         <>
-          <DecisionDetails record={acknowledgement} />
+          <AcknowledgementDetails acknowledgement={acknowledgement} />
           <View style={styles.actions}>
             <Button
               label="Edit"
@@ -37,13 +37,15 @@ export function ItemAcknowledgement({ item }: ItemAcknowledgementProps): ReactEl
               size="small"
               onPress={() => openItemSheet({ item, acknowledgement })}
             />
-            <Button
-              label="Reopen"
-              icon="undo"
-              variant="secondary"
-              size="small"
-              onPress={() => reopenItem(item, acknowledgement)}
-            />
+            {acknowledgement.canReopen && (
+              <Button
+                label="Reopen"
+                icon="undo"
+                variant="secondary"
+                size="small"
+                onPress={() => reopenItem(item, acknowledgement)}
+              />
+            )}
           </View>
         </>
       );

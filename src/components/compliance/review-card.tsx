@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { DecisionDetails } from "@/components/decisions/decision-details";
+import { AcknowledgementDetails } from "@/components/compliance/acknowledgement-details";
 import { MatchReason } from "@/components/frameworks/match-reason";
 import { ItemCard } from "@/components/items/item-card";
 import { Button } from "@/components/ui/button";
@@ -46,7 +46,9 @@ function AcknowledgedCard({
       key={item.id}
       actions={[
         { label: "Edit", icon: "edit", onPress: openSheet },
-        { label: "Reopen", icon: "undo", onPress: reopenItem, isDestructive: true },
+        ...(acknowledgement.canReopen
+          ? [{ label: "Reopen", icon: "undo", onPress: reopenItem, isDestructive: true } as const]
+          : []),
       ]}
     >
       {(childProps) => (
@@ -55,16 +57,18 @@ function AcknowledgedCard({
           item={item}
           footer={
             <CardFooter entry={entry}>
-              <DecisionDetails record={acknowledgement} noteLineCount={3} />
+              <AcknowledgementDetails acknowledgement={acknowledgement} noteLineCount={3} />
               <View style={styles.buttons}>
                 <Button label="Edit" icon="edit" variant="plain" size="small" onPress={openSheet} />
-                <Button
-                  label="Reopen"
-                  icon="undo"
-                  variant="plain"
-                  size="small"
-                  onPress={reopenItem}
-                />
+                {acknowledgement.canReopen && (
+                  <Button
+                    label="Reopen"
+                    icon="undo"
+                    variant="plain"
+                    size="small"
+                    onPress={reopenItem}
+                  />
+                )}
               </View>
             </CardFooter>
           }

@@ -12,15 +12,18 @@ import { getErrorMessage } from "@/lib/api/errors";
 import type { DecisionEvent } from "@/lib/api/types";
 import { describeDecisionEvent } from "@/lib/decisions/decision-events";
 
+/** `subject` names the task, in a history that covers several. */
+type HistoryEvent = DecisionEvent & { subject?: string };
+
 interface DecisionHistoryProps {
   /** Newest first. Undefined until `query` has loaded. */
-  events: DecisionEvent[] | undefined;
+  events: HistoryEvent[] | undefined;
   query: { error: unknown; refetch: () => Promise<unknown> };
 }
 
 const FOLDED_EVENT_COUNT = 5;
 
-function EventList({ events }: { events: DecisionEvent[] }): ReactElement {
+function EventList({ events }: { events: HistoryEvent[] }): ReactElement {
   const { visibleItems, disclosure } = useFoldedList(
     events,
     FOLDED_EVENT_COUNT,
@@ -31,7 +34,7 @@ function EventList({ events }: { events: DecisionEvent[] }): ReactElement {
       {visibleItems.map((event, index) => (
         <TimelineRow
           key={event.id}
-          {...describeDecisionEvent(event)}
+          {...describeDecisionEvent(event, event.subject)}
           note={event.note}
           isConnected={index < visibleItems.length - 1}
         />

@@ -5,6 +5,7 @@ import { DecisionSheet } from "@/components/decisions/decision-sheet";
 import { AssigneeRow } from "@/components/tasks/assignee-row";
 import { ListSection } from "@/components/ui/list-section";
 import { TASK_RESOLUTIONS } from "@/constants/resolutions";
+import { useClosureNote } from "@/hooks/compliance/use-closure-note";
 import type { TaskSheetProps } from "@/hooks/tasks/use-task-actions";
 import { useIsTaskListShared, useTask } from "@/hooks/tasks/use-tasks";
 import { findOnlyTask, listTaskIds } from "@/lib/tasks/task-rows";
@@ -16,6 +17,7 @@ export function TaskSheet({ rows, ...sheetProps }: TaskSheetProps): ReactElement
   const listedTask = findOnlyTask(rows);
   const query = useTask(listedTask?.id);
   const isShared = useIsTaskListShared();
+  const closureNote = useClosureNote(listTaskIds(rows));
   const task = query.data ?? listedTask;
   return (
     <DecisionSheet
@@ -30,7 +32,7 @@ export function TaskSheet({ rows, ...sheetProps }: TaskSheetProps): ReactElement
           </ListSection>
         )
       }
-      footnote="Recorded with your email address and the time."
+      footnote={closureNote ?? "Recorded with your email address and the time."}
       history={task && <DecisionHistory events={query.data?.history} query={query} />}
     />
   );

@@ -13,34 +13,40 @@ import type { Decision } from "@/lib/decisions/decision-form";
 type AcknowledgementChange =
   | { kind: "acknowledge"; items: ItemSummary[]; decision: Decision; replacesAt?: string }
   | { kind: "set"; items: [ItemSummary]; decision: Decision; expected: Decision | null }
-  | { kind: "reopen"; items: [ItemSummary]; expectedAt: string };
+  | { kind: "reopen"; items: [ItemSummary]; expectedAt: string }
+  | { kind: "undo"; items: ItemSummary[]; at: string };
 
 type AcknowledgementRecord = Omit<Acknowledgement, "itemId">;
 
-export interface BulkResult {
+export interface SaveResult {
   acknowledgedCount: number;
   at: string;
 }
 
-/** Only "acknowledge" has a result. It never replaces another member's record. */
+/** Only a new decision has a result. "acknowledge" never replaces another member's record. */
 async function sendChange(
   api: ApiClient,
   change: AcknowledgementChange,
-): Promise<BulkResult | null> {
+): Promise<SaveResult | null> {
   if (change.kind === "acknowledge") {
     const { decision, items, replacesAt } = change;
     const body = { ...decision, itemIds: items.map(({ id }) => id), replacesAt };
     return unwrapData(api.POST("/compliance/acknowledgements", { body }));
   }
+  if (change.kind === "undo") {
+    const body = { itemIds: change.items.map(({ id }) => id), at: change.at };
+    await unwrapData(api.POST("/compliance/undo", { body }));
+    return null;
+  }
   const route = "/compliance/items/{id}/acknowledgement";
   const path = { id: change.items[0].id };
   if (change.kind === "set") {
     const body = { ...change.decision, expected: { decision: change.expected } };
-    await unwrapData(api.PUT(route, { params: { path }, body }));
-  } else {
-    const query = { expectedAt: change.expectedAt };
-    await unwrapData(api.DELETE(route, { params: { path, query } }));
+    const { at } = await unwrapData(api.PUT(route, { params: { path }, body }));
+    return { acknowledgedCount: 1, at };
   }
+  const query = { expectedAt: change.expectedAt };
+  await unwrapData(api.DELETE(route, { params: { path, query } }));
   return null;
 }
 
@@ -49,7 +55,7 @@ function buildNextRecord(
   change: AcknowledgementChange,
   me: Me | undefined,
 ): AcknowledgementRecord | null {
-  if (change.kind === "reopen") return null;
+  if (change.kind === "reopen" || change.kind === "undo") return null;
   const author = { userId: me?.id ?? null, userEmail: me?.email ?? null };
   return {
     ...change.decision,
@@ -92,7 +98,7 @@ function updateCache(queryClient: QueryClient, change: AcknowledgementChange): v
 
 /** Updates lists and counts at once, and restores them if the server refuses. */
 export function useChangeAcknowledgements(): UseMutationResult<
-  BulkResult | null,
+  SaveResult | null,
   Error,
   AcknowledgementChange
 > {
@@ -101,6 +107,7 @@ export function useChangeAcknowledgements(): UseMutationResult<
   return useOptimisticMutation({
     queueName: "changeAcknowledgements",
     queryKeys: [queryKeys.compliance.all],
+    dependentQueryKeys: [queryKeys.tasks.all],
     sendChange: (change: AcknowledgementChange) => sendChange(api, change),
     updateCache: (change) => updateCache(queryClient, change),
   });

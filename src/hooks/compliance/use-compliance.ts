@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  skipToken,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
@@ -13,7 +14,12 @@ import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
 import { cursorPagination, type Page } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
-import type { Acknowledgement, ComplianceDashboard, ComplianceItem } from "@/lib/api/types";
+import type {
+  Acknowledgement,
+  ComplianceDashboard,
+  ComplianceItem,
+  Schemas,
+} from "@/lib/api/types";
 import type { PeriodDays } from "@/lib/compliance/periods";
 import type { ReviewFilter } from "@/lib/compliance/review-filter";
 
@@ -73,5 +79,22 @@ export function useAcknowledgement(itemId: string): UseQueryResult<Acknowledgeme
       );
       return acknowledgement;
     },
+  });
+}
+
+export function useItemHistory(itemId: string | undefined): UseQueryResult<Schemas["ItemHistory"]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.compliance.history(itemId),
+    queryFn:
+      itemId === undefined
+        ? skipToken
+        : ({ signal }) =>
+            unwrapData(
+              api.GET("/compliance/items/{id}/history", {
+                params: { path: { id: itemId } },
+                signal,
+              }),
+            ),
   });
 }

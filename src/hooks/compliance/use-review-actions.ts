@@ -3,7 +3,7 @@ import { pick } from "es-toolkit";
 import { useToast } from "@/components/ui/toast";
 import {
   useChangeAcknowledgements,
-  type BulkResult,
+  type SaveResult,
 } from "@/hooks/compliance/use-change-acknowledgements";
 import {
   useDecisionSheet,
@@ -13,13 +13,18 @@ import {
 import { useRunAction } from "@/hooks/use-run-action";
 import { useSaveChanges } from "@/hooks/use-save-changes";
 import { createRetrySafeSave } from "@/lib/api/retry-safe-save";
-import type { Acknowledgement, ItemSummary } from "@/lib/api/types";
+import type { Acknowledgement, ItemSummary, Resolution } from "@/lib/api/types";
 import { describeDecision, formatAcknowledgedMessage } from "@/lib/compliance/labels";
 import type { ReviewEntry } from "@/lib/compliance/review-filter";
 import type { Decision } from "@/lib/decisions/decision-form";
 import { formatCount } from "@/lib/format/counts";
 
 const DEFAULT_DECISION: Decision = { resolution: "reviewed", note: "" };
+
+export interface AcknowledgementTarget extends DecisionTarget {
+  /** Undefined for a selection. */
+  itemId?: string;
+}
 
 export interface ReviewActions {
   markReviewed: (item: ItemSummary) => void;
@@ -28,59 +33,68 @@ export interface ReviewActions {
   openItemSheet: (entry: ReviewEntry) => void;
   openBulkSheet: (items: ItemSummary[], onSaved: () => void) => void;
   /** Render an `AcknowledgementSheet` with these while they are not null. */
-  sheetProps: (DecisionTarget & SheetState) | null;
+  sheetProps: (AcknowledgementTarget & SheetState) | null;
 }
 
 export function useReviewActions(): ReviewActions {
   const runAction = useRunAction();
   const saveChanges = useSaveChanges();
-  const { showToast, showErrorToast } = useToast();
+  const { showToast, showUndoToast, showErrorToast } = useToast();
   const { mutateAsync: sendChange } = useChangeAcknowledgements();
-  const { openSheet, sheetProps } = useDecisionSheet();
+  const { openSheet, sheetProps } = useDecisionSheet<Resolution, AcknowledgementTarget>();
 
   function acknowledgeItems(
     items: ItemSummary[],
     decision: Decision,
-    earlierResult?: BulkResult | null,
-  ): Promise<BulkResult | null> {
+    earlierResult?: SaveResult | null,
+  ): Promise<SaveResult | null> {
     return sendChange({ kind: "acknowledge", items, decision, replacesAt: earlierResult?.at });
   }
 
-  function reportBulkResult(items: ItemSummary[], result: BulkResult | null): void {
-    showToast(formatAcknowledgedMessage(result?.acknowledgedCount ?? 0, items.length));
+  function reportResult(items: ItemSummary[], result: SaveResult | null): void {
+    const message = formatAcknowledgedMessage(result?.acknowledgedCount ?? 0, items.length);
+    if (!result?.acknowledgedCount) return showToast(message);
+    showUndoToast(
+      message,
+      () => void sendChange({ kind: "undo", items, at: result.at }).catch(showErrorToast),
+    );
   }
 
   function openItemSheet({ item, acknowledgement }: ReviewEntry): void {
     const previous = acknowledgement && pick(acknowledgement, ["resolution", "note"]);
+    let result: SaveResult | null = null;
     const saveDecision = createRetrySafeSave<Decision, Decision>(async (decision, earlier) => {
       await saveChanges<{ decision: Decision | null }, unknown>({
         original: { decision: earlier ?? previous },
         edited: { decision },
-        sendChanges: ({ expected }) =>
-          sendChange({
+        sendChanges: async ({ expected }) => {
+          result = await sendChange({
             kind: "set",
             items: [item],
             decision,
             expected: expected.decision ?? null,
-          }),
+          });
+        },
         describeValues: (values) => [describeDecision(values.decision ?? null)],
       });
       return decision;
     });
     openSheet({
+      itemId: item.id,
       draftKey: `${item.id} ${acknowledgement?.at}`,
       title: previous ? "Edit acknowledgement" : "Acknowledge",
       subject: item.title,
       initialDecision: previous ?? DEFAULT_DECISION,
       onSubmit: async (decision) => {
         await saveDecision(decision);
-        showToast(previous ? "Acknowledgement updated" : formatAcknowledgedMessage(1, 1));
+        if (previous) showToast("Acknowledgement updated");
+        else reportResult([item], result);
       },
     });
   }
 
   function openBulkSheet(items: ItemSummary[], onSaved: () => void): void {
-    const saveDecision = createRetrySafeSave<Decision, BulkResult | null>((decision, earlier) =>
+    const saveDecision = createRetrySafeSave<Decision, SaveResult | null>((decision, earlier) =>
       acknowledgeItems(items, decision, earlier),
     );
     openSheet({
@@ -89,17 +103,17 @@ export function useReviewActions(): ReviewActions {
       subject: `${formatCount(items.length, "item")} selected`,
       initialDecision: DEFAULT_DECISION,
       onSubmit: async (decision) => {
-        reportBulkResult(items, await saveDecision(decision));
+        reportResult(items, await saveDecision(decision));
         onSaved();
       },
     });
   }
 
-  function reopenItem(item: ItemSummary, { at }: Acknowledgement): void {
+  function reopenItem(item: ItemSummary, { at, taskCount }: Acknowledgement): void {
     void runAction({
       confirmation: {
         title: "Reopen this item?",
-        message: "Its resolution and note are removed for everyone in your organisation.",
+        message: `It becomes open for everyone in your organisation${taskCount > 0 ? ", and so do the tasks that closed it" : ""}. Its history is kept.`,
         confirmLabel: "Reopen",
         isDestructive: true,
       },
@@ -111,7 +125,7 @@ export function useReviewActions(): ReviewActions {
   return {
     markReviewed: (item) =>
       void acknowledgeItems([item], DEFAULT_DECISION)
-        .then((result) => reportBulkResult([item], result))
+        .then((result) => reportResult([item], result))
         .catch(showErrorToast),
     reopenItem,
     openItemSheet,

@@ -36,7 +36,7 @@ export const queryKeys = {
     lists: ["compliance", "list"],
     list: (filter: object) => ["compliance", "list", filter],
     acknowledgement: (itemId: string) => ["compliance", "acknowledgement", itemId],
-    history: (itemId: string) => ["compliance", "history", itemId],
+    history: (itemId?: string) => ["compliance", "history", itemId],
     closures: (taskIds: string[]) => ["compliance", "closures", taskIds],
   },
   rules: {

@@ -1,5 +1,6 @@
 import type { ComplianceDashboard } from "@/lib/api/types";
 import { applyStatusChange, getAcknowledgedPercent } from "@/lib/compliance/dashboard-counts";
+import { applyPin } from "@/lib/compliance/pins";
 
 const NOW = new Date("2026-06-30T12:00:00Z");
 const COUNTS = { total: 10, acknowledged: 4, open: 6 };
@@ -17,6 +18,7 @@ const DASHBOARD: ComplianceDashboard = {
     isPinned: false,
     last30Days: COUNTS,
     last90Days: COUNTS,
+    overdueCount: 1,
   })),
 };
 
@@ -37,6 +39,22 @@ describe("applyStatusChange", () => {
 
     expect(totals).toEqual(COUNTS);
     expect(frameworks[0]).toMatchObject({ last30Days: { open: 6 }, last90Days: { open: 5 } });
+  });
+
+  it("takes an overdue item of any age off the past-due counts", () => {
+    const item = { ...ITEM, publishedAt: "2025-01-01T12:00:00Z", kevDueDates: ["2025-01-22"] };
+
+    const { overdueCount, frameworks } = applyStatusChange(DASHBOARD, [item], "acknowledged", NOW);
+
+    expect([overdueCount, frameworks[0]?.overdueCount]).toEqual([1, 0]);
+  });
+
+  it("keeps the totals for an item outside the pinned frameworks", () => {
+    const frameworks = applyPin(DASHBOARD.frameworks, { id: "hipaa", isPinned: true });
+
+    const { totals } = applyStatusChange({ ...DASHBOARD, frameworks }, [ITEM], "acknowledged", NOW);
+
+    expect(totals).toEqual(COUNTS);
   });
 
   it("adds a reopened item to overdueCount only from the day after its due date", () => {

@@ -1,5 +1,5 @@
 import { RESOLUTION_DETAILS } from "@/constants/resolutions";
-import type { ComplianceCounts, ComplianceDashboard } from "@/lib/api/types";
+import type { ComplianceCounts, ComplianceDashboard, Schemas } from "@/lib/api/types";
 import type { Decision } from "@/lib/decisions/decision-form";
 import { formatCount } from "@/lib/format/counts";
 
@@ -39,4 +39,18 @@ export function formatFrameworkNames(frameworks: { shortName: string }[]): strin
 /** Names the frameworks that the dashboard's totals cover. */
 export function formatCoverage({ frameworks }: ComplianceDashboard): string {
   return formatFrameworkNames(frameworks.filter(({ isPinned }) => isPinned)) || "All frameworks";
+}
+
+export function describeTaskEffect(linkedTaskCount: number): string {
+  if (linkedTaskCount === 0) return "";
+  return `Anything but Reviewed also resolves ${formatCount(linkedTaskCount, "task")} on your to-do list.`;
+}
+
+/** Returns "CVE-2027-1001 in FortiOS" or "3 tasks". Undefined for an event of the item itself. */
+export function formatEventSubject({ tasks }: Schemas["ItemEvent"]): string | undefined {
+  const [task] = tasks;
+  if (task === undefined) return undefined;
+  return tasks.length === 1
+    ? `${task.cveId} in ${task.productName}`
+    : formatCount(tasks.length, "task");
 }

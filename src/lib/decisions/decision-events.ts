@@ -61,7 +61,7 @@ function describeReason({ reason, version }: DecisionEvent): string | null {
 }
 
 /** Returns a row of the history, such as "Remediated: updated to 7.4.5", with who and when. */
-export function describeDecisionEvent(event: DecisionEvent): EventDescription {
+export function describeDecisionEvent(event: DecisionEvent, subject?: string): EventDescription {
   const { type, resolution, reason, assignee, author, isAutomatic, at } = event;
   const { label, icon, tone } = resolution
     ? RESOLUTION_DETAILS[resolution]
@@ -72,6 +72,6 @@ export function describeDecisionEvent(event: DecisionEvent): EventDescription {
   return {
     ...(reason === "exploited" ? { icon: "exploited", tone: "critical" } : { icon, tone }),
     title: [action, describeReason(event)].filter(Boolean).join(": "),
-    detail: `${upperFirst(actor)} · ${formatDateTime(at)}`,
+    detail: [subject, upperFirst(actor), formatDateTime(at)].filter(Boolean).join(" · "),
   };
 }

@@ -74,6 +74,14 @@ describe("resolving tasks", () => {
     ]);
   });
 
+  test("counts an item once that also has a stored acknowledgement", async () => {
+    await acknowledgeItem(admin, listingId, "reviewed");
+
+    await resolveTasks(member, [firstTaskId]);
+
+    expect((await getDashboard(admin)).totals).toEqual({ total: 2, acknowledged: 1, open: 1 });
+  });
+
   test("covers an item that arrives later", async () => {
     await resolveTasks(member, [firstTaskId]);
 

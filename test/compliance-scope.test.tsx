@@ -1,0 +1,63 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import type { Tier } from "@/lib/api/types";
+
+import { buildFollowedProduct } from "../dev/in-memory-api/features/products";
+import type { InMemoryApi } from "../dev/in-memory-api/in-memory-api";
+import { buildMatchedItem } from "./support/compliance-samples";
+import { renderApp } from "./support/render-app";
+import { findButton, findChip } from "./support/screen-queries";
+
+function renderAsFollower(route: string, tier: Tier, seed?: (api: InMemoryApi) => void) {
+  return renderApp({
+    route,
+    tier,
+    seed: (api) => {
+      api.state.me.orgId = tier === "enterprise" ? "org-1" : null;
+      api.state.followList.items = [buildFollowedProduct()];
+      api.state.items = [buildMatchedItem("a")];
+      seed?.(api);
+    },
+  });
+}
+
+test.each([
+  ["/compliance", "pro", "GET /frameworks"],
+  ["/frameworks/pci-dss", "pro", "GET /items/search"],
+  ["/compliance", "enterprise", "GET /compliance/dashboard"],
+  ["/review", "enterprise", "GET /compliance/items"],
+] as const)("the switch on %s (%s) widens %s to all products", async (route, tier, routeKey) => {
+  const { api } = await renderAsFollower(route, tier);
+  const getScope = () => api.getRequests(routeKey).at(-1)?.query.get("productScope");
+  await screen.findByText("Flaws in 1 product, plus incidents and regulation");
+  await waitFor(() => expect(getScope()).toBe("followed"));
+
+  await fireEvent(screen.getByLabelText("Only my products"), "valueChange", false);
+
+  await waitFor(() => expect(getScope()).toBe("all"));
+});
+
+test("someone who follows nothing is prompted to add products", async () => {
+  const { user, getPathname } = await renderApp({ route: "/compliance", tier: "pro" });
+
+  await user.press(await findButton(/^Add the products you run/));
+
+  expect(getPathname()).toBe("/add-products");
+});
+
+test("the totals name the pinned frameworks that they cover", async () => {
+  await renderAsFollower("/compliance", "enterprise", ({ state }) => {
+    for (const framework of state.frameworks) framework.isPinned = framework.id !== "hipaa";
+  });
+
+  expect(await findButton(/^PCI DSS and GDPR, 1 open/)).toBeOnTheScreen();
+});
+
+test("a framework offers only the kinds of match that it can have", async () => {
+  await renderAsFollower("/frameworks/gdpr", "pro", ({ state }) => {
+    for (const framework of state.frameworks) framework.matchTypes = ["direct", "scope"];
+  });
+
+  expect(await findChip(/^In scope/)).toBeOnTheScreen();
+  expect(screen.queryByRole("checkbox", { name: /^Control/ })).toBeNull();
+});

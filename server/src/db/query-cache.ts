@@ -1,4 +1,4 @@
-import { type SQL, sql } from "drizzle-orm";
+import { type SQL, sql, type SQLWrapper } from "drizzle-orm";
 import { groupBy } from "es-toolkit";
 
 import type { Database } from "./database.ts";
@@ -6,6 +6,8 @@ import { type Fields, type FieldValues, selectJsonObject } from "./json-object.t
 
 export interface CachedQuery<Selection extends Fields> {
   fields: Selection;
+  /** Values that change whenever one of `fields` does. The default is `fields`. */
+  digestFields?: SQLWrapper[];
   /** Everything after `from`: tables, joins and the `where` clause. */
   source: SQL;
   /** A UUID. Rows with an equal `partitionKey` are in one of the 256 partitions. */
@@ -16,17 +18,17 @@ export type Partitions<Value> = ReadonlyMap<number, { digest: string; values: Va
 
 /**
  * Returns the result of `query`, with the rows of each partition passed through `transformRows`.
- * The database computes a digest of the result itself, so no input of `query` can be overlooked,
+ * The database computes a digest of the result itself, so no writer has to invalidate the cache,
  * and only partitions that differ from `cached` are read. Returns `cached` if none differs.
  */
 export function refreshPartitions<Selection extends Fields, Value>(
   db: Database,
-  { fields, source, partitionKey }: CachedQuery<Selection>,
+  { fields, digestFields = Object.values(fields), source, partitionKey }: CachedQuery<Selection>,
   transformRows: (rows: FieldValues<Selection>[]) => Value[],
   cached: Partitions<Value>,
 ): Promise<Partitions<Value>> {
   const partitionIndex = sql`get_byte(uuid_send(${partitionKey}), 0)`;
-  const rowHash = sql`hash_record_extended(row(${sql.join(Object.values(fields), sql`, `)}), 0)`;
+  const rowHash = sql`hash_record_extended(row(${sql.join(digestFields, sql`, `)}), 0)`;
 
   return db.transaction(
     async (tx) => {

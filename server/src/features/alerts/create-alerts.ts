@@ -1,4 +1,4 @@
-import { groupBy } from "es-toolkit";
+import { groupBy, limitAsync, sum } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
@@ -12,7 +12,7 @@ import { getActiveRuleMatcher } from "../rules/active-rules.ts";
 import { alertRules } from "../rules/tables.ts";
 import { findEscalatedRules } from "./find-escalated-rules.ts";
 import { findFiredRules, type FiredRule } from "./find-fired-rules.ts";
-import { type AlertRequest, createAlertsJob, PRIORITIES } from "./jobs.ts";
+import { type AlertRequest, createAlertsJob, PRIORITIES, type Priority } from "./jobs.ts";
 import { addRecipients, type NewAlert, scheduleTeamPosts } from "./recipients.ts";
 import {
   listHeldUserIds,
@@ -22,7 +22,10 @@ import {
 } from "./schedule-pushes.ts";
 import { storeAlerts } from "./store-alerts.ts";
 
-const MAX_ALERTS_PER_TRANSACTION = 5000;
+/** Small, concurrent batches let the first pushes leave while later alerts are still being stored. */
+const IMMEDIATE_BATCHING = { batchSize: 1000, concurrency: 3 };
+/** A burst's jobs already run concurrently, and their pushes wait for the last one. */
+const BURST_BATCHING = { batchSize: 5000, concurrency: 1 };
 const REPEAT_DELAY_SECONDS = 2;
 
 /** Returns the alerts whose user, rule and team exist and cannot be deleted during `tx`. */
@@ -63,19 +66,22 @@ function groupByUser(newAlerts: NewAlert[]): NewAlert[][] {
 async function commitAlerts(
   { db, clock }: Context,
   alertsOfEachUser: NewAlert[][],
+  priority: Priority,
   handlePushAlerts: (tx: Transaction, pushAlerts: UserAlerts[]) => Promise<void>,
 ): Promise<number> {
-  const batches = chunkBySize(alertsOfEachUser, ({ length }) => length, MAX_ALERTS_PER_TRANSACTION);
-  let skippedCount = 0;
-  for (const alertsOfUsers of batches) {
-    const batch = alertsOfUsers.flat();
-    await db.transaction(async (tx) => {
-      const lockedAlerts = await lockReferences(tx, batch);
-      skippedCount += batch.length - lockedAlerts.length;
-      await handlePushAlerts(tx, await storeAlerts(tx, lockedAlerts, clock.now()));
-    });
-  }
-  return skippedCount;
+  const { batchSize, concurrency } =
+    priority === PRIORITIES.immediate ? IMMEDIATE_BATCHING : BURST_BATCHING;
+  const commitBatch = limitAsync(
+    (batch: NewAlert[]) =>
+      db.transaction(async (tx) => {
+        const lockedAlerts = await lockReferences(tx, batch);
+        await handlePushAlerts(tx, await storeAlerts(tx, lockedAlerts, clock.now()));
+        return batch.length - lockedAlerts.length;
+      }),
+    concurrency,
+  );
+  const batches = chunkBySize(alertsOfEachUser, ({ length }) => length, batchSize);
+  return sum(await Promise.all(batches.map((batch) => commitBatch(batch.flat()))));
 }
 
 /**
@@ -90,7 +96,7 @@ export async function createFirstAlerts(context: Context, firedRules: FiredRule[
   const firstAlertsOfEachUser = groupByUser(newAlerts).map((userAlerts) =>
     userAlerts.filter(({ itemId }) => itemId === userAlerts[0]?.itemId),
   );
-  await commitAlerts(context, firstAlertsOfEachUser, (tx, pushAlerts) =>
+  await commitAlerts(context, firstAlertsOfEachUser, PRIORITIES.urgentBurst, (tx, pushAlerts) =>
     scheduleFirstPushes(context, tx, pushAlerts),
   );
 }
@@ -110,7 +116,7 @@ export async function createAlerts(context: Context, request: AlertRequest): Pro
     await scheduleTeamPosts(context, tx, firedRules);
     return addRecipients(tx, firedRules);
   });
-  const skippedCount = await commitAlerts(context, groupByUser(newAlerts), (tx, pushAlerts) =>
+  const skippedCount = await commitAlerts(context, groupByUser(newAlerts), priority, (tx, pushAlerts) =>
     schedulePushes(context, tx, pushAlerts, priority),
   );
 

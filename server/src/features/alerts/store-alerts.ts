@@ -44,6 +44,7 @@ export async function storeAlerts(
   const pushRuleIds = uniq(batch.map(({ rule }) => rule))
     .filter(({ channels }) => channels.includes("push"))
     .map(({ id }) => id);
+  const hasPushRule = sql`rule_id = any(${toUuidArray(pushRuleIds)})`;
   const { rows } = await tx.execute<UserAlerts>(sql`
     with inserted as (
       insert into ${alerts}
@@ -60,13 +61,15 @@ export async function storeAlerts(
       from ${toInputTable(renewals)}
       where (item_id, user_id, rule_id) = ("itemId", "userId", "ruleId") and match_reason <> reason
       returning id, rule_id, item_id, user_id
-    ), pushed as (
-      select * from (table inserted union all table renewed) as stored
-      where rule_id = any(${toUuidArray(pushRuleIds)})
-    ), new_deliveries as (
+    ), first_pushes as (
       insert into ${alertDeliveries} (alert_id, user_id, item_id, channel)
-      select id, user_id, item_id, 'push' from pushed on conflict do nothing
+      select id, user_id, item_id, 'push' from inserted where ${hasPushRule}
+    ), missing_pushes as (
+      -- The rule can have gained the push channel since the alert was created.
+      insert into ${alertDeliveries} (alert_id, user_id, item_id, channel)
+      select id, user_id, item_id, 'push' from renewed where ${hasPushRule} on conflict do nothing
     )
-    select user_id as "userId", json_agg(id) as "alertIds" from pushed group by user_id`);
+    select user_id as "userId", json_agg(id) as "alertIds"
+    from (table inserted union all table renewed) as stored where ${hasPushRule} group by user_id`);
   return rows;
 }

@@ -11,7 +11,7 @@ import { type CachedLists, type FollowTimes, refreshCachedLists } from "../follo
 import { selectListId } from "../follows/effective-follows.ts";
 import { teams } from "../orgs/tables.ts";
 import type { ProductCondition } from "./product-condition.ts";
-import { createRuleMatcher, type RuleMatcher } from "./rule-matcher.ts";
+import { combineRuleIndexes, indexRules, type RuleIndex, type RuleMatcher } from "./rule-matcher.ts";
 import { alertRules, type RuleRow } from "./tables.ts";
 import { restrictRule } from "./tier-restrictions.ts";
 
@@ -24,12 +24,15 @@ type CachedRule = ActiveRule & Pick<FieldValues<typeof RULE_INPUTS>, "tier" | "f
 interface RuleCache {
   partitions: Partitions<CachedRule>;
   lists: CachedLists;
+  listsById: Map<string, FollowTimes>;
+  /** By the rules of a partition, which stay the same array while the partition is unchanged. */
+  indexes: Map<CachedRule[], RuleIndex<ActiveRule>>;
   matcher: RuleMatcher<ActiveRule>;
 }
 
 const ruleCaches = new WeakMap<Database, RuleCache>();
 
-/** Everything that an active rule depends on. The cache is validated against these values. */
+/** Everything that an active rule depends on. */
 const RULE_INPUTS = {
   ...omit(getTableColumns(alertRules), ["enabled", "isPausedByPlan", "createdAt"]),
   createdTime: sql<number>`date_part('epoch', ${alertRules.createdAt}) * 1000`,
@@ -43,6 +46,8 @@ const RULE_INPUTS = {
 function buildRuleQuery(now: Date): CachedQuery<typeof RULE_INPUTS> {
   return {
     fields: RULE_INPUTS,
+    // Every write to a row changes its `xmin`, which is far cheaper to hash than its arrays.
+    digestFields: [alertRules.id, sql`${alertRules}.xmin`, RULE_INPUTS.tier, RULE_INPUTS.followListId],
     // An owner is a user, or a team with an entitlement. Its tier is computed once, not per rule.
     source: sql`${alertRules} join (
         select ${alertRules.ownerId} as id, ${selectTier(alertRules.ownerId, now)} as tier
@@ -78,8 +83,18 @@ function addFollows(rule: CachedRule, listsById: Map<string, FollowTimes>): Acti
   return { followTimes: list.size <= limit ? list : new Map([...list].slice(0, limit)), ...rule };
 }
 
-function listValues<Value>(partitions: Partitions<Value>): Value[] {
-  return [...partitions.values()].flatMap(({ values }) => values);
+/** Reuses the index in `cached` unless `rules` or the follows that they use have changed. */
+function indexPartition(
+  rules: CachedRule[],
+  listsById: Map<string, FollowTimes>,
+  cached: RuleCache | undefined,
+): RuleIndex<ActiveRule> {
+  const cachedIndex = cached?.indexes.get(rules);
+  const hasSameFollows = rules.every(
+    ({ followListId: id }) => id === null || listsById.get(id) === cached?.listsById.get(id),
+  );
+  if (cachedIndex !== undefined && hasSameFollows) return cachedIndex;
+  return indexRules(rules.map((rule) => addFollows(rule, listsById)));
 }
 
 /**
@@ -98,10 +113,11 @@ export async function getActiveRuleMatcher({
   ]);
   if (partitions === cached?.partitions && lists === cached.lists) return cached.matcher;
 
-  const listsById = new Map(listValues(lists));
-  const matcher = createRuleMatcher(
-    listValues(partitions).map((rule) => addFollows(rule, listsById)),
+  const listsById = new Map([...lists.values()].flatMap(({ values }) => values));
+  const indexes = new Map(
+    [...partitions.values()].map(({ values }) => [values, indexPartition(values, listsById, cached)]),
   );
-  ruleCaches.set(db, { partitions, lists, matcher });
+  const matcher = combineRuleIndexes([...indexes.values()]);
+  ruleCaches.set(db, { partitions, lists, listsById, indexes, matcher });
   return matcher;
 }

@@ -65,6 +65,14 @@ interface ParsedRule<Rule> {
   exclusions: Keyword[];
 }
 
+/** Rules by product or keyword, so that an item is tested only against likely ones. */
+export interface RuleIndex<Rule> {
+  keywords: Keyword[];
+  rulesByProductId: Map<string, ParsedRule<Rule>[]>;
+  rulesByKey: Map<string, ParsedRule<Rule>[]>;
+  unindexedRules: ParsedRule<Rule>[];
+}
+
 function allowsAny<Value>(allowedValues: Value[], values: Value[]): boolean {
   return allowedValues.length === 0 || values.some((value) => allowedValues.includes(value));
 }
@@ -130,10 +138,9 @@ function matchRule(
   return product && { keyword, product };
 }
 
-/** Indexes `rules` by product or keyword, so that an item is tested only against likely ones. */
-export function createRuleMatcher<Rule extends RuleConditions & ProductCondition>(
+export function indexRules<Rule extends RuleConditions & ProductCondition>(
   rules: Rule[],
-): RuleMatcher<Rule> {
+): RuleIndex<Rule> {
   const keywordCache = new Map<string, Keyword>();
   const parseKeywordOnce = memoize(parseKeyword, { cache: keywordCache });
   const parsedRules = rules.map((rule) => ({
@@ -141,21 +148,35 @@ export function createRuleMatcher<Rule extends RuleConditions & ProductCondition
     keywords: rule.keywords.map((keyword) => parseKeywordOnce(keyword)),
     exclusions: rule.excludeKeywords.map((keyword) => parseKeywordOnce(keyword)),
   }));
-  const findKeywordHits = createKeywordIndex([...keywordCache.values()]);
   const [productRules, otherRules] = partition(parsedRules, ({ rule }) =>
     hasProductCondition(rule),
   );
-  const rulesByProductId = groupByKeys(productRules, ({ rule }) => listRuleProductIds(rule));
-  const rulesByKey = groupByKeys(otherRules, ({ keywords }) => keywords.map(({ key }) => key));
-  const unindexedRules = otherRules.filter(({ keywords }) => keywords.length === 0);
+  return {
+    keywords: [...keywordCache.values()],
+    rulesByProductId: groupByKeys(productRules, ({ rule }) => listRuleProductIds(rule)),
+    rulesByKey: groupByKeys(otherRules, ({ keywords }) => keywords.map(({ key }) => key)),
+    unindexedRules: otherRules.filter(({ keywords }) => keywords.length === 0),
+  };
+}
+
+/** Matches the rules of all `indexes`, with one pass over an item's text. */
+export function combineRuleIndexes<Rule extends RuleConditions & ProductCondition>(
+  indexes: RuleIndex<Rule>[],
+): RuleMatcher<Rule> {
+  const keywordsByKey = new Map<string, Keyword>();
+  for (const { keywords } of indexes) {
+    for (const keyword of keywords) keywordsByKey.set(keyword.key, keyword);
+  }
+  const findKeywordHits = createKeywordIndex([...keywordsByKey.values()]);
 
   return (item, latestFollowTime = Infinity) => {
     const hits = findKeywordHits(item);
-    const candidateGroups = [
+    const keys = [...hits.keys()];
+    const candidateGroups = indexes.flatMap(({ unindexedRules, rulesByKey, rulesByProductId }) => [
       unindexedRules,
-      ...[...hits.keys()].map((key) => rulesByKey.get(key) ?? []),
+      ...keys.map((key) => rulesByKey.get(key) ?? []),
       ...item.products.map(({ id }) => rulesByProductId.get(id) ?? []),
-    ];
+    ]);
     const matches = new Map<Rule, RuleMatch>();
     for (const candidates of candidateGroups) {
       for (const parsedRule of candidates) {
@@ -166,4 +187,10 @@ export function createRuleMatcher<Rule extends RuleConditions & ProductCondition
     }
     return matches;
   };
+}
+
+export function createRuleMatcher<Rule extends RuleConditions & ProductCondition>(
+  rules: Rule[],
+): RuleMatcher<Rule> {
+  return combineRuleIndexes([indexRules(rules)]);
 }

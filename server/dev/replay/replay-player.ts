@@ -3,16 +3,25 @@ import { delay } from "es-toolkit";
 
 import type { Context } from "../../src/context.ts";
 import { getOnlyRow } from "../../src/db/database.ts";
-import { matchItemsJob } from "../../src/features/alerts/jobs.ts";
+import {
+  deliverPushesJob,
+  endQuietHoursJob,
+  matchItemsJob,
+} from "../../src/features/alerts/jobs.ts";
 import { enqueueDuePollsJob, pollSourceJob } from "../../src/features/ingestion/jobs.ts";
 import { assignStoriesJob } from "../../src/features/stories/jobs.ts";
 import type { ReplayClock } from "./replay-clock.ts";
 
 const CHECK_INTERVAL_MS = 100;
 
-const AWAITED_JOB_NAMES = [enqueueDuePollsJob, pollSourceJob, assignStoriesJob, matchItemsJob].map(
-  ({ name }) => name,
-);
+const AWAITED_JOB_NAMES = [
+  enqueueDuePollsJob,
+  pollSourceJob,
+  assignStoriesJob,
+  matchItemsJob,
+  endQuietHoursJob,
+  deliverPushesJob,
+].map(({ name }) => name);
 
 export interface ReplayPlayer {
   getStatus(): { time: Date; remainingHours: number; queuedHours: number };
@@ -29,7 +38,7 @@ async function hasDueJobs({ db }: Context): Promise<boolean> {
   return getOnlyRow(rows).exists;
 }
 
-/** Has the workers poll what is due, and waits until its items are matched to the rules. */
+/** Has the workers poll what is due, and waits until its items are matched and pushed. */
 export async function pollDueSources(context: Context): Promise<void> {
   const singletonKey = context.clock.now().toISOString();
   await context.jobQueue.send(enqueueDuePollsJob.name, {}, { singletonKey });
@@ -42,6 +51,7 @@ export function createReplayPlayer(context: Context, clock: ReplayClock): Replay
   async function playQueuedHours(): Promise<void> {
     for (; queuedHours > 0; queuedHours -= 1) {
       clock.advanceOneHour();
+      await context.jobQueue.send(endQuietHoursJob.name, {});
       await pollDueSources(context);
     }
   }

@@ -116,8 +116,11 @@ export async function createAlerts(context: Context, request: AlertRequest): Pro
     await scheduleTeamPosts(context, tx, firedRules);
     return addRecipients(tx, firedRules);
   });
-  const skippedCount = await commitAlerts(context, groupByUser(newAlerts), priority, (tx, pushAlerts) =>
-    schedulePushes(context, tx, pushAlerts, priority),
+  const skippedCount = await commitAlerts(
+    context,
+    groupByUser(newAlerts),
+    priority,
+    (tx, pushAlerts) => schedulePushes(context, tx, pushAlerts, priority),
   );
 
   // A deletion can roll back, and a rule can outlive its team. The repeat reads the rules again.

@@ -19,7 +19,7 @@ import {
 } from "./push-queries.ts";
 import { loadQuietPeriods, type QuietPeriod } from "./quiet-hours.ts";
 import { type Push, type PushOutcome, sendPushes } from "./send-pushes.ts";
-import { addReport, getSkipCode, type StoryHistory } from "./story-history.ts";
+import { indexHistory, type StoryHistory } from "./story-history.ts";
 
 /** The queue's own limit is higher, so that a job can still record its result after a crash. */
 const MAX_RETRY_COUNT = 3;
@@ -58,19 +58,19 @@ function getDeliveryResults(
   outcomes: PushOutcome<GroupPush>[],
 ): DeliveryResult[] {
   const { userId, dueItems, history } = recipient;
+  const index = indexHistory(history);
   const states = new Map<DueItem, DeliveryState>();
   for (const { push, status, reasonCode } of outcomes) {
     const summaryCode = push.group.length > 1 ? "summarised" : null;
     for (const dueItem of push.group) {
       states.set(dueItem, { status, reasonCode: reasonCode ?? summaryCode });
-      if (status === "sent")
-        addReport(history, { snapshot: dueItem.item.snapshot, isRecent: true });
+      if (status === "sent") index.addItem(dueItem.item);
     }
   }
 
   const failureCode = outcomes.find(({ status }) => status === "failed")?.reasonCode ?? null;
   function getUnsentState(dueItem: DueItem): DeliveryState {
-    const skipCode = getSkipCode(history, dueItem.item);
+    const skipCode = index.getSkipCode(dueItem.item);
     if (skipCode !== null) return { status: "skipped", reasonCode: skipCode };
     if (isHeld(recipient, dueItem)) return { status: "pending", reasonCode: "quiet_hours" };
     // The plan left it out as a duplicate of a push that then failed.

@@ -1,23 +1,33 @@
-import { isSubset } from "es-toolkit";
-
 import { compareSeverities } from "../../lib/severity.ts";
 import { MIN_LARGE_INCREASE, subtractScores } from "../epss/score-difference.ts";
 import type { ItemChange, MatchFields } from "../items/item-change.ts";
 import type { ItemRow } from "../items/tables.ts";
-import { type Escalation, ESCALATIONS, type ItemSnapshot } from "./tables.ts";
+import type { Escalation, ItemSnapshot } from "./tables.ts";
 
 export type ItemFacts = Omit<ItemSnapshot, "id">;
 
 type CurrentFacts = ItemFacts & Pick<ItemRow, "kind">;
 
-function hasNewValue(values: string[], earlierValues: string[]): boolean {
-  return !isSubset(earlierValues, values);
+const idSets = new WeakMap<string[], Set<string>>();
+
+/** An item can have 5,000 CVE ids, and thousands of recipients share its array of them. */
+export function includesId(ids: string[], id: string): boolean {
+  if (!idSets.has(ids)) idSets.set(ids, new Set(ids));
+  return idSets.get(ids)?.has(id) === true;
+}
+
+function hasNewId(
+  ids: string[],
+  earlier: ItemFacts[],
+  field: "cveIds" | "exploitedCveIds" | "productIds",
+): boolean {
+  return ids.some((id) => earlier.every((facts) => !includesId(facts[field], id)));
 }
 
 /** A story can hold several flaws. The severity or EPSS of one must not hide that of another. */
 function filterSameFlaw(earlier: ItemFacts[], { cveIds }: ItemFacts): ItemFacts[] {
   if (cveIds.length === 0) return earlier;
-  return earlier.filter((facts) => facts.cveIds.some((cveId) => cveIds.includes(cveId)));
+  return earlier.filter((facts) => facts.cveIds.some((cveId) => includesId(cveIds, cveId)));
 }
 
 function hasHigherSeverity(earlier: ItemFacts[], { severity }: ItemFacts): boolean {
@@ -46,23 +56,12 @@ export function findEscalation(
   followedProductIds: string[],
 ): Escalation | null {
   const sameFlaw = filterSameFlaw(earlier, current);
-  const isEscalation: Record<Escalation, boolean> = {
-    exploited: hasNewValue(
-      current.exploitedCveIds,
-      earlier.flatMap((facts) => facts.exploitedCveIds),
-    ),
-    severity: hasHigherSeverity(sameFlaw, current),
-    epss_increase: hasEpssIncrease(sameFlaw, current),
-    followed_product: hasNewValue(
-      current.productIds.filter((productId) => followedProductIds.includes(productId)),
-      earlier.flatMap((facts) => facts.productIds),
-    ),
-    new_cve: hasNewValue(
-      current.cveIds,
-      earlier.flatMap((facts) => facts.cveIds),
-    ),
-  };
-  return ESCALATIONS.find((escalation) => isEscalation[escalation]) ?? null;
+  const followedIds = current.productIds.filter((id) => followedProductIds.includes(id));
+  if (hasNewId(current.exploitedCveIds, earlier, "exploitedCveIds")) return "exploited";
+  if (hasHigherSeverity(sameFlaw, current)) return "severity";
+  if (hasEpssIncrease(sameFlaw, current)) return "epss_increase";
+  if (hasNewId(followedIds, earlier, "productIds")) return "followed_product";
+  return hasNewId(current.cveIds, earlier, "cveIds") ? "new_cve" : null;
 }
 
 function toItemFacts(itemId: string, fields: MatchFields): ItemFacts {

@@ -1,4 +1,4 @@
-import { differenceBy } from "es-toolkit";
+import { differenceBy, memoize } from "es-toolkit";
 
 import type { Executor } from "../../db/database.ts";
 import { mapInSlices } from "../../lib/map-in-slices.ts";
@@ -32,6 +32,23 @@ function getRecipientId({ orgTeamId, ownerId }: ActiveRule): string {
   return `${orgTeamId ?? ownerId}`;
 }
 
+/** `product` is a product that the item gained and the recipient follows. */
+function describeRenewal(
+  change: ItemChange,
+  product: ProductRef | undefined,
+): Omit<FiredRule, "rule"> | null {
+  const escalation = findChangeEscalation(change, product ? [product.id] : []);
+  if (escalation === null) return null;
+  return {
+    itemId: change.itemId,
+    changedAt: change.changedAt,
+    matchReason: describeEscalation(escalation, change, product),
+    isProductMatch: escalation === "followed_product",
+    escalation,
+    isFirstMatch: false,
+  };
+}
+
 /** The rules whose existing alerts `changes` renew. */
 export async function findEscalatedRules(
   executor: Executor,
@@ -51,24 +68,13 @@ export async function findEscalatedRules(
     changes.flatMap(listGainedProductIds),
   );
 
-  const rulesOfEachChange = await mapInSlices(candidates, ({ change, gainedProducts, rules }) =>
-    rules.flatMap((rule): FiredRule[] => {
+  const rulesOfEachChange = await mapInSlices(candidates, ({ change, gainedProducts, rules }) => {
+    const describe = memoize((product: ProductRef | undefined) => describeRenewal(change, product));
+    return rules.flatMap((rule) => {
       const followedIds = followedIdsByRecipientId.get(getRecipientId(rule)) ?? [];
-      const escalation = findChangeEscalation(change, followedIds);
-      if (escalation === null) return [];
-      const product = gainedProducts.find(({ id }) => followedIds.includes(id));
-      return [
-        {
-          rule,
-          itemId: change.itemId,
-          changedAt: change.changedAt,
-          matchReason: describeEscalation(escalation, change, product),
-          isProductMatch: escalation === "followed_product",
-          escalation,
-          isFirstMatch: false,
-        },
-      ];
-    }),
-  );
+      const renewal = describe(gainedProducts.find(({ id }) => followedIds.includes(id)));
+      return renewal === null ? [] : [{ rule, ...renewal }];
+    });
+  });
   return rulesOfEachChange.flat();
 }

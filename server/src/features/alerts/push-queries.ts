@@ -94,15 +94,15 @@ export async function loadPushHistories(
   const candidates = Object.entries(itemsByUserId).flatMap(([userId, userItems]) =>
     listRelatedItemIds(userItems).map((itemId) => ({ userId, itemId })),
   );
-  // `distinct` keeps the subquery lateral, which makes it one index probe for each candidate.
+  // `offset 0` keeps the subquery lateral, which makes it one index probe for each candidate.
   const { rows } = await executor.execute<SentSnapshot>(sql`
     select "recipientId", pushes.* from unnest(
       ${toUuidArray(candidates.map(({ userId }) => userId))},
       ${toUuidArray(candidates.map(({ itemId }) => itemId))}
     ) as candidates("recipientId", "itemId"), lateral (
-      select distinct snapshot_id as "snapshotId", date_part('epoch', delivered_at) * 1000 as "sentTime"
+      select snapshot_id as "snapshotId", date_part('epoch', delivered_at) * 1000 as "sentTime"
       from ${alertDeliveries}
-      where item_id = "itemId" and user_id = "recipientId" and snapshot_id is not null
+      where item_id = "itemId" and user_id = "recipientId" and snapshot_id is not null offset 0
     ) as pushes`);
   return loadStoryHistories(executor, rows, uniq(Object.values(itemsByUserId).flat()), now);
 }

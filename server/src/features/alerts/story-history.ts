@@ -1,54 +1,86 @@
-import { isSubset } from "es-toolkit";
-
 import { compareSeverities } from "../../lib/severity.ts";
 import type { ItemRow } from "../items/tables.ts";
-import { findEscalation } from "./escalation.ts";
+import { findEscalation, includesId } from "./escalation.ts";
 import type { DeliveryReasonCode, ItemSnapshot } from "./tables.ts";
 
 /** An item that is about to be pushed or posted. */
-export interface DeliverableItem extends Pick<ItemRow, "id" | "kind" | "title" | "kev"> {
+export interface DeliverableItem extends Pick<
+  ItemRow,
+  "id" | "storyId" | "kind" | "title" | "kev"
+> {
   snapshot: ItemSnapshot;
-  /** The items of its story, itself included. */
+  /** The items of its story, itself included. Items of one story share the array. */
   storyItemIds: string[];
   /** The items of any story that share a CVE with it. */
   sharedCveItemIds: string[];
 }
 
-/** An earlier push or post. It is recent for 24 hours. */
+/** An earlier push or post. */
 export interface Report {
   snapshot: ItemSnapshot;
+  /** The item's present story, where it is that of a deliverable item. */
+  storyId: string | undefined;
+  /** It was sent in the last 24 hours. */
   isRecent: boolean;
 }
 
 /** What one user, or one team's channel, has been told. */
 export interface StoryHistory {
-  reportsByItemId: Map<string, Report[]>;
+  reports: Report[];
   followedProductIds: string[];
 }
 
-export function addReport({ reportsByItemId }: StoryHistory, report: Report): void {
-  const { itemId } = report.snapshot;
-  reportsByItemId.set(itemId, [...(reportsByItemId.get(itemId) ?? []), report]);
+interface HistoryIndex {
+  /** Records that `item` has just been sent. */
+  addItem(item: DeliverableItem): void;
+  /** Returns null if `item` is due: its story is new, or has escalated. */
+  getSkipCode(item: DeliverableItem): DeliveryReasonCode | null;
 }
 
-/** Returns null if `item` is due: its story is new to `history`, or has escalated. */
-export function getSkipCode(
-  { reportsByItemId, followedProductIds }: StoryHistory,
-  { id, kind, snapshot, storyItemIds, sharedCveItemIds }: DeliverableItem,
-): DeliveryReasonCode | null {
-  const listReports = (itemIds: string[]): Report[] =>
-    itemIds.flatMap((itemId) => reportsByItemId.get(itemId) ?? []);
-  const storyReports = listReports(storyItemIds);
-  // One flaw can be split into two stories. A round-up, which has other CVEs too, does not count.
-  const sameCveReports = listReports(sharedCveItemIds).filter(
-    (report) => report.isRecent && isSubset(snapshot.cveIds, report.snapshot.cveIds),
-  );
-  const earlier = [...storyReports, ...sameCveReports].map((report) => report.snapshot);
-  if (earlier.length === 0) return null;
-  if (findEscalation(earlier, { ...snapshot, kind }, followedProductIds) !== null) return null;
+function appendValue<Value>(
+  lists: Map<string, Value[]>,
+  key: string | undefined,
+  value: Value,
+): void {
+  if (key === undefined) return;
+  const list = lists.get(key) ?? [];
+  list.push(value);
+  lists.set(key, list);
+}
 
-  if (reportsByItemId.has(id)) return "item_already_pushed";
-  return storyReports.length > 0 ? "story_already_pushed" : "cves_already_pushed";
+export function indexHistory({ reports, followedProductIds }: StoryHistory): HistoryIndex {
+  const snapshotsByStoryId = new Map<string, ItemSnapshot[]>();
+  const recentSnapshotsByFirstCveId = new Map<string, ItemSnapshot[]>();
+
+  function addReport({ snapshot, storyId, isRecent }: Report): void {
+    appendValue(snapshotsByStoryId, storyId, snapshot);
+    if (isRecent) appendValue(recentSnapshotsByFirstCveId, snapshot.cveIds[0], snapshot);
+  }
+
+  function getSkipCode({
+    id,
+    storyId,
+    kind,
+    snapshot,
+  }: DeliverableItem): DeliveryReasonCode | null {
+    const sameStory = snapshotsByStoryId.get(storyId) ?? [];
+    // One flaw can be split into two stories. A round-up, which has other CVEs too, does not count.
+    const sameCves = snapshot.cveIds
+      .flatMap((cveId) => recentSnapshotsByFirstCveId.get(cveId) ?? [])
+      .filter(({ cveIds }) => cveIds.every((cveId) => includesId(snapshot.cveIds, cveId)));
+    const earlier = sameStory.concat(sameCves);
+    if (earlier.length === 0) return null;
+    if (findEscalation(earlier, { kind, ...snapshot }, followedProductIds) !== null) return null;
+
+    if (earlier.some(({ itemId }) => itemId === id)) return "item_already_pushed";
+    return sameStory.length > 0 ? "story_already_pushed" : "cves_already_pushed";
+  }
+
+  for (const report of reports) addReport(report);
+  return {
+    addItem: ({ snapshot, storyId }) => addReport({ snapshot, storyId, isRecent: true }),
+    getSkipCode,
+  };
 }
 
 /** Orders items so that the first of a story leaves the least for the others to add. */
@@ -61,18 +93,15 @@ export function sortWorstFirst<Entry extends { item: DeliverableItem }>(entries:
   );
 }
 
-/**
- * Returns those of `entries` that are due, each given `history` and the due entries before it.
- * `history` is not modified.
- */
+/** Returns those of `entries` that are due, each given `history` and the due entries before it. */
 export function filterDue<Entry extends { item: DeliverableItem }>(
   history: StoryHistory,
   entries: Entry[],
 ): Entry[] {
-  const plannedHistory = { ...history, reportsByItemId: new Map(history.reportsByItemId) };
+  const index = indexHistory(history);
   return entries.filter(({ item }) => {
-    const isDue = getSkipCode(plannedHistory, item) === null;
-    if (isDue) addReport(plannedHistory, { snapshot: item.snapshot, isRecent: true });
+    const isDue = index.getSkipCode(item) === null;
+    if (isDue) index.addItem(item);
     return isDue;
   });
 }

@@ -2,7 +2,7 @@ import { hash } from "node:crypto";
 
 import { subHours } from "date-fns/subHours";
 import { and, eq, or } from "drizzle-orm";
-import { groupBy, sortBy, uniq } from "es-toolkit";
+import { groupBy, mapValues, sortBy, uniq, uniqBy } from "es-toolkit";
 
 import { equalsAny, insertMissingRows } from "../../db/bulk-rows.ts";
 import type { Executor } from "../../db/database.ts";
@@ -10,7 +10,7 @@ import { cves } from "../cves/tables.ts";
 import { itemCves, items } from "../items/tables.ts";
 import type { ItemFacts } from "./escalation.ts";
 import { loadFollowedProductIds } from "./followed-products.ts";
-import { addReport, type DeliverableItem, type StoryHistory } from "./story-history.ts";
+import type { DeliverableItem, StoryHistory } from "./story-history.ts";
 import { type ItemSnapshot, itemSnapshots } from "./tables.ts";
 
 const RECENT_HOURS = 24;
@@ -56,7 +56,11 @@ export async function snapshotItems(
     .select()
     .from(itemCves)
     .where(equalsAny(itemCves.cveId, allCveIds));
-  const itemsByStoryId = groupBy(storyItems, (item) => item.storyId);
+  // `rows` is included, because an item can move to another story between the two queries.
+  const itemIdsByStoryId = mapValues(
+    groupBy([...rows, ...storyItems], (item) => item.storyId),
+    (members) => uniq(members.map((item) => item.id)),
+  );
   const linksByCveId = groupBy(cveLinks, ({ cveId }) => cveId);
 
   const deliverableItems = rows.map((row) => ({
@@ -69,8 +73,7 @@ export async function snapshotItems(
       exploitedCveIds: row.cveIds.filter((cveId) => exploitedIds.has(cveId)),
       productIds: row.products.map((product) => product.id),
     }),
-    // The item can have moved to another story between the two queries.
-    storyItemIds: uniq([row, ...(itemsByStoryId[row.storyId] ?? [])].map((item) => item.id)),
+    storyItemIds: itemIdsByStoryId[row.storyId] ?? [],
     sharedCveItemIds: uniq(
       row.cveIds.flatMap((cveId) => linksByCveId[cveId] ?? []).map(({ itemId }) => itemId),
     ),
@@ -83,7 +86,13 @@ export async function snapshotItems(
 
 /** The items whose earlier pushes and posts decide whether `deliverableItems` are due. */
 export function listRelatedItemIds(deliverableItems: DeliverableItem[]): string[] {
-  return uniq(deliverableItems.flatMap((item) => item.storyItemIds.concat(item.sharedCveItemIds)));
+  const itemIds = new Set<string>();
+  const idLists = new Set(deliverableItems.map(({ storyItemIds }) => storyItemIds));
+  for (const { sharedCveItemIds } of deliverableItems) idLists.add(sharedCveItemIds);
+  for (const idList of idLists) {
+    for (const id of idList) itemIds.add(id);
+  }
+  return [...itemIds];
 }
 
 /** Returns a function that gives each recipient's history, for deciding on `deliverableItems`. */
@@ -94,7 +103,7 @@ export async function loadStoryHistories(
   now: Date,
 ): Promise<(recipientId: string) => StoryHistory> {
   if (sentSnapshots.length === 0) {
-    return () => ({ reportsByItemId: new Map(), followedProductIds: [] });
+    return () => ({ reports: [], followedProductIds: [] });
   }
   const sentByRecipientId = groupBy(sentSnapshots, ({ recipientId }) => recipientId);
   const snapshots = await executor
@@ -108,14 +117,19 @@ export async function loadStoryHistories(
     deliverableItems.flatMap(({ snapshot }) => snapshot.productIds),
   );
   const recentTime = subHours(now, RECENT_HOURS).getTime();
+  const storyIdsByItemId = new Map(
+    uniqBy(deliverableItems, ({ storyId }) => storyId).flatMap(({ storyId, storyItemIds }) =>
+      storyItemIds.map((itemId) => [itemId, storyId]),
+    ),
+  );
 
-  return (recipientId) => {
-    const followedProductIds = followedIdsByRecipientId.get(recipientId) ?? [];
-    const history: StoryHistory = { reportsByItemId: new Map(), followedProductIds };
-    for (const { snapshotId, sentTime } of sentByRecipientId[recipientId] ?? []) {
+  return (recipientId) => ({
+    reports: (sentByRecipientId[recipientId] ?? []).flatMap(({ snapshotId, sentTime }) => {
       const snapshot = snapshotsById.get(snapshotId);
-      if (snapshot) addReport(history, { snapshot, isRecent: (sentTime ?? 0) > recentTime });
-    }
-    return history;
-  };
+      if (snapshot === undefined) return [];
+      const storyId = storyIdsByItemId.get(snapshot.itemId);
+      return [{ snapshot, storyId, isRecent: (sentTime ?? 0) > recentTime }];
+    }),
+    followedProductIds: followedIdsByRecipientId.get(recipientId) ?? [],
+  });
 }

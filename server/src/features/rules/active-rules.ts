@@ -11,7 +11,12 @@ import { type CachedLists, type FollowTimes, refreshCachedLists } from "../follo
 import { selectListId } from "../follows/effective-follows.ts";
 import { teams } from "../orgs/tables.ts";
 import type { ProductCondition } from "./product-condition.ts";
-import { combineRuleIndexes, indexRules, type RuleIndex, type RuleMatcher } from "./rule-matcher.ts";
+import {
+  combineRuleIndexes,
+  indexRules,
+  type RuleIndex,
+  type RuleMatcher,
+} from "./rule-matcher.ts";
 import { alertRules, type RuleRow } from "./tables.ts";
 import { restrictRule } from "./tier-restrictions.ts";
 
@@ -47,7 +52,12 @@ function buildRuleQuery(now: Date): CachedQuery<typeof RULE_INPUTS> {
   return {
     fields: RULE_INPUTS,
     // Every write to a row changes its `xmin`, which is far cheaper to hash than its arrays.
-    digestFields: [alertRules.id, sql`${alertRules}.xmin`, RULE_INPUTS.tier, RULE_INPUTS.followListId],
+    digestFields: [
+      alertRules.id,
+      sql`${alertRules}.xmin`,
+      RULE_INPUTS.tier,
+      RULE_INPUTS.followListId,
+    ],
     // An owner is a user, or a team with an entitlement. Its tier is computed once, not per rule.
     source: sql`${alertRules} join (
         select ${alertRules.ownerId} as id, ${selectTier(alertRules.ownerId, now)} as tier
@@ -115,7 +125,10 @@ export async function getActiveRuleMatcher({
 
   const listsById = new Map([...lists.values()].flatMap(({ values }) => values));
   const indexes = new Map(
-    [...partitions.values()].map(({ values }) => [values, indexPartition(values, listsById, cached)]),
+    [...partitions.values()].map(({ values }) => [
+      values,
+      indexPartition(values, listsById, cached),
+    ]),
   );
   const matcher = combineRuleIndexes([...indexes.values()]);
   ruleCaches.set(db, { partitions, lists, listsById, indexes, matcher });

@@ -21,7 +21,7 @@ export function isPerlRecord({
   );
 }
 
-function readDecimal({ text }: Version): string | undefined {
+export function readDecimal({ text }: Version): string | undefined {
   return DECIMAL_PATTERN.exec(text.replace(/^\D+/, ""))?.[0];
 }
 

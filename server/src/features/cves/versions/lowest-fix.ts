@@ -25,7 +25,11 @@ export function findLowestFixForAll(fixesByCve: Fix[][], version?: string | null
   const ownFixes = fixesByCve.map((fixes) =>
     version ? getVersionStatus(fixes, version).fixedVersion : null,
   );
-  const minimums = uniq(compact([version, ...ownFixes]));
+  const firstFixes = fixesByCve.map((fixes) => listFixedVersions(fixes).sort(compareVersions)[0]);
+  // Only the highest of these bounds matters, and it spares most candidates the check of each CVE.
+  const minimums = uniq(compact([version, ...ownFixes, ...firstFixes]))
+    .sort(compareVersions)
+    .slice(-1);
   const hasReleases = uniq(rows.map(({ release }) => release)).length > 1;
   // Each release has its own builds, so another release's fix is no upgrade.
   const candidates = hasReleases ? uniq(compact(ownFixes)) : listFixedVersions(rows);

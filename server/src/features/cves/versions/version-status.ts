@@ -6,7 +6,7 @@ import {
   getBranch,
   startsWithVersion,
 } from "./compare-versions.ts";
-import { hasAmbiguousOrder } from "./decimal-versions.ts";
+import { hasAmbiguousOrder, readDecimal } from "./decimal-versions.ts";
 import type { Fix } from "./fix.ts";
 import { parseVersion, type Version } from "./parse-version.ts";
 import { listReleaseWords } from "./releases.ts";
@@ -44,6 +44,7 @@ function toAffectedStatus(matches: Fix[]): VersionStatus {
 
 /** The status of a release such as `2019` or `11 23H2`, or null when `text` is none. */
 function getReleaseStatus(fixes: Fix[], text: string): VersionStatus | null {
+  if (fixes.every(({ release }) => release === undefined)) return null;
   const words = listReleaseWords(text);
   if (words.length === 0) return null;
   const releases = fixes.map((fix) => ({ fix, words: listReleaseWords(fix.release ?? "") }));
@@ -117,7 +118,8 @@ function hasAmbiguousBound(fix: Fix, version: Version): boolean {
 
 /** Whether the rows are precise enough to rule out a `version` that none of them covers. */
 function canRuleOut(fixes: Fix[], version: Version): boolean {
-  if (fixes.some((fix) => hasAmbiguousBound(fix, version))) return false;
+  const isDecimal = readDecimal(version) !== undefined;
+  if (fixes.some((fix) => (isDecimal || fix.isPerl) && hasAmbiguousBound(fix, version))) return false;
   const fixedVersions = compact(
     uniq(fixes.map(({ fixedVersion }) => fixedVersion ?? "")).map(parseVersion),
   );

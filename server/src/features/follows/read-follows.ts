@@ -21,13 +21,14 @@ async function describeFollows(
     loadProducts(db, productIds),
     countRecentCves(db, productIds, clock.now()),
   ]);
+  const excessFollows = new Set(list.follows.slice(list.limit));
   return follows.flatMap((follow) => {
     const product = productsById.get(follow.productId);
     if (product === undefined) return [];
     return {
       version: follow.version,
       followedAt: follow.createdAt,
-      isBeyondLimit: list.follows.indexOf(follow) >= list.limit,
+      isBeyondLimit: excessFollows.has(follow),
       canRemove: canRemoveFollow(list, follow),
       recentCveCount: countsById.get(product.id)?.cveCount ?? 0,
       recentExploitedCount: countsById.get(product.id)?.exploitedCount ?? 0,

@@ -119,7 +119,8 @@ function hasAmbiguousBound(fix: Fix, version: Version): boolean {
 /** Whether the rows are precise enough to rule out a `version` that none of them covers. */
 function canRuleOut(fixes: Fix[], version: Version): boolean {
   const isDecimal = readDecimal(version) !== undefined;
-  if (fixes.some((fix) => (isDecimal || fix.isPerl) && hasAmbiguousBound(fix, version))) return false;
+  if (fixes.some((fix) => (isDecimal || fix.isPerl) && hasAmbiguousBound(fix, version)))
+    return false;
   const fixedVersions = compact(
     uniq(fixes.map(({ fixedVersion }) => fixedVersion ?? "")).map(parseVersion),
   );

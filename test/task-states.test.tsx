@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import type { ProductRef, TaskDetail, TaskState } from "@/lib/api/types";
 
 import { buildCve } from "../dev/in-memory-api/features/cves";
-import { buildItem } from "../dev/in-memory-api/features/items";
+import { buildItem, buildOfflineItem } from "../dev/in-memory-api/features/items";
 import { buildTaskDecision, buildTaskState } from "../dev/in-memory-api/features/tasks";
 import type { InMemoryApi } from "../dev/in-memory-api/in-memory-api";
 import { startOffline } from "./support/offline-steps";
@@ -20,6 +20,7 @@ describe("a card", () => {
     function seedItems({ state }: InMemoryApi): void {
       const fields = { kev: true, kevDueDates: [kevDueDate!], ...toProductFields([product]) };
       state.items = states.map((_, index) => buildItem({ ...fields, id: `item-${index}` }));
+      state.offlineItems = state.items.map(buildOfflineItem);
       state.taskStates = states.map((overrides, index) =>
         buildTaskState(`item-${index}`, overrides),
       );

@@ -12,8 +12,6 @@ import { useHasHeaderId } from "@/hooks/cves/use-has-header-id";
 import { useOfflineItems } from "@/hooks/items/use-offline-items";
 import { isUnknownIdError } from "@/lib/api/errors";
 
-const RECORD_URL = "https://www.cve.org/CVERecord?id=";
-
 export default function CveScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: cve, error, refetch } = useCve(id);
@@ -52,7 +50,6 @@ export default function CveScreen(): ReactElement {
       {cve && (
         <LinkHeaderActions
           title={cve.id}
-          originalUrl={RECORD_URL + cve.id}
           shareTarget={{ collection: "cves", id: cve.id }}
           bookmark={{ kind: "cve", cve }}
         />

@@ -118,5 +118,5 @@ it("the inbox shows a product reason with the product icon", async () => {
   });
 
   expect(await screen.findByText("You follow FortiOS")).toBeOnTheScreen();
-  expect(screen.UNSAFE_getByProps({ icon: "product", tone: "accent" })).toBeDefined();
+  expect(screen.UNSAFE_getByProps({ name: "product", color: "accent", size: 18 })).toBeDefined();
 });

@@ -127,22 +127,23 @@ describe("an expanded card", () => {
   });
 });
 
-describe("opening an item outside the inbox", () => {
-  test("reads its alerts", async () => {
+describe("opening an item", () => {
+  test("from a link reads its alerts", async () => {
     const { api } = await renderStory({}, "/items/newest");
 
     await waitFor(() => expect(api.state.alerts[0]?.read).toBe(true));
   });
 
   test("offline reads its alerts once the connection returns", async () => {
-    const { api } = await renderStory({}, "/feed");
+    const { api } = await renderStory();
     api.setOffline(true);
     await setOnline(false);
-    await pressButton(/Vendor confirms flaw/);
+    await pressButton(/Gateway under attack/);
 
     api.setOffline(false);
     await advanceTime(6000);
 
-    expect(api.state.alerts[0]?.read).toBe(true);
+    const requests = api.getRequests("POST /alerts/read-all");
+    expect(requests.map(({ query }) => query.get("itemId"))).toEqual(["lead"]);
   });
 });

@@ -181,7 +181,9 @@ describe("a tap", () => {
 test("a push that arrives in the foreground refreshes the inbox", async () => {
   const { api, notifications } = await renderWithNotifications({ route: "/inbox" });
 
-  api.state.alerts.unshift(buildAlert({ id: "alert-2", item: buildItem({ id: "item-2", title: "Mail servers" }) }));
+  api.state.alerts.unshift(
+    buildAlert({ id: "alert-2", item: buildItem({ id: "item-2", title: "Mail servers" }) }),
+  );
   act(() => notifications.emitReceipt());
 
   expect(await screen.findByText("Mail servers")).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import type { Context } from "../../../context.ts";
 import { equalsAny } from "../../../db/bulk-rows.ts";
 import type { Transaction } from "../../../db/database.ts";
 import { mapInSlices } from "../../../lib/map-in-slices.ts";
+import { stripBoilerplate } from "../../items/boilerplate.ts";
 import { itemCves, items } from "../../items/tables.ts";
 import { classifyItem, MAX_SUBJECT_CVE_COUNT } from "./classify-item.ts";
 import type { StoryItem } from "./story-item.ts";
@@ -30,7 +31,11 @@ async function selectStoryItems(
     })
     .from(items)
     .where(and(condition, not(items.isHidden)));
-  return mapInSlices(rows, (row) => ({ ...row, ...classifyItem(row, sources.get(row.sourceId)) }));
+  return mapInSlices(rows, (row) => {
+    // The backlog is assigned before reclassification has cleaned its summaries.
+    const item = row.kind === "article" ? { ...row, summary: stripBoilerplate(row.summary) } : row;
+    return { ...item, ...classifyItem(item, sources.get(item.sourceId)) };
+  });
 }
 
 export function loadStoryItems(

@@ -8,13 +8,13 @@ function buildStoryId(key: string): string {
   return hash("sha256", key).replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, "$1-$2-8$3-8$4-$5");
 }
 
-/** An article about several CVEs covers only those of its first product, so it joins no two. */
+/** The newest. One about several CVEs covers only those of its first product, so it chains none. */
 function findCoveringArticle(items: StoryItem[]): StoryItem | undefined {
   const articles = items.filter(isArticle);
   const productIds = items.filter((item) => !isArticle(item)).map(({ productId }) => productId);
   return (
-    articles.find(({ subjectCveIds }) => subjectCveIds.length === 1) ??
-    articles.find(({ productId }) => productIds.includes(productId))
+    articles.findLast(({ subjectCveIds }) => subjectCveIds.length === 1) ??
+    articles.findLast(({ productId }) => productIds.includes(productId))
   );
 }
 

@@ -58,6 +58,16 @@ describe("the subject", () => {
     expect(classify({ title: "Gateway flaws fixed", cveIds: CVE_IDS }).subjectCveIds).toEqual([]);
   });
 
+  it("is the only CVE of an article whose summary is about a flaw", () => {
+    const item = { summary: "The bug is in its parser.", cveIds: CVE_IDS.slice(0, 1) };
+    expect(classify(item).subjectCveIds).toEqual(item.cveIds);
+  });
+
+  it("leaves out a CVE that only the body of an article on another topic names", () => {
+    const item = { title: "Our year in threat hunting", cveIds: CVE_IDS.slice(0, 1) };
+    expect(classify(item).subjectCveIds).toEqual([]);
+  });
+
   it("leaves out the CVEs that a report on a campaign mentions", () => {
     const item = { title: "A gang returns", cveIds: CVE_IDS.slice(0, 2) };
     expect(classify(item).subjectCveIds).toEqual([]);

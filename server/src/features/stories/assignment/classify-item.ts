@@ -60,7 +60,9 @@ export function classifyItem(item: ItemContent, publisher: Publisher | undefined
 
   const mentionsFlaw = cveIds.length > 0 || inText.has("flaw");
   const isAdvisory = mentionsFlaw && publisher !== undefined && publishesAdvisories(publisher);
-  const isAboutFlaw = isAdvisory || inTitle.has("flaw") || cveIds.length === 1;
+  // `cveIds` come from the whole text, where a report may name one flaw in passing.
+  const leadsWithFlaw = inText.has("flaw") || findCveIds(summary).length > 0;
+  const isAboutFlaw = isAdvisory || inTitle.has("flaw") || (leadsWithFlaw && cveIds.length === 1);
   return {
     role: isAdvisory ? "advisory" : "news",
     subjectCveIds: limitSubject(listSubjectCveIds(item, isAboutFlaw)),

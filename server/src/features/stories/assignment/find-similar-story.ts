@@ -9,7 +9,7 @@ import {
 } from "./story-index.ts";
 import { COMMON_STEM_SHARES } from "./story-terms.ts";
 
-const MIN_SIMILARITY = 0.175;
+const MIN_SIMILARITY = 0.17;
 const MAX_GAP_MS = hoursToMilliseconds(120);
 
 /** One shared name is often an actor or a vendor in two events, so the strongest term is reduced. */
@@ -18,7 +18,7 @@ const STRONGEST_TERM_PENALTY = 0.5;
 /** The share of their similarity that two articles lose when they are `MAX_GAP_MS` apart. */
 const MAX_GAP_PENALTY = 0.4;
 
-/** A publisher repeats its own phrases more often than its own stories. */
+/** A news outlet repeats its own phrases more often than its own stories. */
 const SAME_SOURCE_FACTOR = 0.6;
 
 /** `COMMON_STEM_SHARES` counts as this many articles, which stand in for a missing history. */
@@ -68,6 +68,12 @@ function getGapMs(first: StoryDocument, second: StoryDocument): number {
   return Math.abs(first.publishedAtMs - second.publishedAtMs);
 }
 
+/** A first party announces an event once, so its similar texts only share a template. */
+function getSourceFactor(first: StoryDocument, second: StoryDocument): number {
+  if (first.sourceId !== second.sourceId) return 1;
+  return first.isFirstParty ? 0 : SAME_SOURCE_FACTOR;
+}
+
 function compareTexts(first: WeightedDocument, second: WeightedDocument): number {
   let cosine = 0;
   let highestProduct = 0;
@@ -82,8 +88,7 @@ function compareTexts(first: WeightedDocument, second: WeightedDocument): number
 function compareDocuments(first: WeightedDocument, second: WeightedDocument): number {
   if (isAboutOtherCves(first, second)) return 0;
   const gapFactor = 1 - MAX_GAP_PENALTY * Math.min(getGapMs(first, second) / MAX_GAP_MS, 1);
-  const sourceFactor = first.sourceId === second.sourceId ? SAME_SOURCE_FACTOR : 1;
-  return compareTexts(first, second) * gapFactor * sourceFactor;
+  return compareTexts(first, second) * gapFactor * getSourceFactor(first, second);
 }
 
 /** The mean over all pairs, so that one article that resembles two stories cannot chain them. */

@@ -17,6 +17,7 @@ function buildItem(id: string, fields: Partial<StoryItem> = {}): StoryItem {
     storyId: id,
     role: "news",
     sourceId: id,
+    isFirstParty: false,
     publishedAt: START_TIME,
     title: id,
     summary: "",
@@ -92,6 +93,11 @@ describe("news", () => {
     ).toHaveLength(2);
   });
 
+  it("of one regulator stays apart despite equal text", async () => {
+    const fields = { ...first, sourceId: "regulator", isFirstParty: true };
+    expect(await groupInOrder(buildItem("a", fields), buildItem("b", fields))).toHaveLength(2);
+  });
+
   it.each(["advisory", "standalone"] as const)("never joins %s text", async (role) => {
     const groups = await groupInOrder(buildItem("a", { ...first, role }), buildItem("b", first));
     expect(groups).toHaveLength(2);
@@ -118,6 +124,13 @@ describe("one flaw", () => {
     const publishedAt = addHours(START_TIME, 2000);
     const listing = buildItem("b", { role: "event", subjectCveIds, publishedAt });
     expect(await groupInOrder(buildItem("a", { subjectCveIds }), listing)).toHaveLength(1);
+  });
+
+  it("starts a new story with an article after a month's pause, and its record follows", async () => {
+    const later = buildItem("later", { subjectCveIds, publishedAt: addHours(START_TIME, 721) });
+    expect(
+      await groupInOrder(buildItem("first", { subjectCveIds }), buildRecord("record", FIRST_CVE), later),
+    ).toEqual([["first"], ["later", "record"]]);
   });
 
   it("does not join one publisher's advisories for different products", async () => {

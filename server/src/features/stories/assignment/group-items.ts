@@ -1,3 +1,4 @@
+import { differenceInHours } from "date-fns/differenceInHours";
 import { groupBy, isEqual, uniq, uniqBy } from "es-toolkit";
 
 import { mapInSlices } from "../../../lib/map-in-slices.ts";
@@ -6,6 +7,9 @@ import { extractTerms } from "./extract-terms.ts";
 import { findSimilarStory } from "./find-similar-story.ts";
 import { moveArticles, putArticle, type StoryIndex } from "./story-index.ts";
 import { compareByPublication, isArticle, type StoryItem } from "./story-item.ts";
+
+/** After a longer pause, an article about a known flaw reports a new event. */
+const MAX_SUBJECT_GAP_HOURS = 30 * 24;
 
 /** Apply `mergedStoryIds` first. */
 export interface Grouping {
@@ -40,7 +44,7 @@ function mergeStories(state: GroupingState, fromStoryId: string, toStoryId: stri
 /** `items` are the items about one of the article's CVEs, oldest first. */
 function mergeBySubject(state: GroupingState, article: StoryItem, items: StoryItem[]): void {
   const matches = items.filter(
-    (item) => isArticle(item) && isEqual(item.subjectCveIds, article.subjectCveIds),
+    (item) => isArticle(item) && isEqual(item.subjectCveIds, article.subjectCveIds) && Math.abs(differenceInHours(item.publishedAt, article.publishedAt)) <= MAX_SUBJECT_GAP_HOURS,
   );
   // One publisher's advisories about a shared component are each about another product.
   if (matches.every(({ role, sourceId }) => role === "advisory" && sourceId === article.sourceId))
@@ -52,9 +56,10 @@ function mergeBySubject(state: GroupingState, article: StoryItem, items: StoryIt
 }
 
 function mergeByText(state: GroupingState, item: StoryItem): void {
-  const { id: itemId, sourceId, subjectCveIds, publishedAt } = item;
+  const { id: itemId, sourceId, isFirstParty, subjectCveIds } = item;
   const terms = extractTerms(item.title, item.summary);
-  const document = { sourceId, publishedAtMs: publishedAt.getTime(), subjectCveIds, terms };
+  const publishedAtMs = item.publishedAt.getTime();
+  const document = { sourceId, isFirstParty, publishedAtMs, subjectCveIds, terms };
   if (isEqual(state.index.articlesById.get(itemId)?.document, document)) return;
 
   const article = { itemId, storyId: resolveStoryId(state, item.storyId), document };

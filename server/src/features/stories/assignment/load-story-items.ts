@@ -34,7 +34,8 @@ async function selectStoryItems(
   return mapInSlices(rows, (row) => {
     // The backlog is assigned before reclassification has cleaned its summaries.
     const item = row.kind === "article" ? { ...row, summary: stripBoilerplate(row.summary) } : row;
-    return { ...item, ...classifyItem(item, sources.get(item.sourceId)) };
+    const source = sources.get(item.sourceId);
+    return { ...item, ...classifyItem(item, source), isFirstParty: source?.type !== "industry" };
   });
 }
 

@@ -3,6 +3,7 @@ import type { TermWeight } from "./extract-terms.ts";
 /** What the comparison reads of a news article. It is stored as JSON. */
 export interface StoryDocument {
   sourceId: string;
+  isFirstParty: boolean;
   publishedAtMs: number;
   subjectCveIds: string[];
   terms: TermWeight[];

@@ -6,6 +6,8 @@ export interface StoryItem
   extends
     Classification,
     Pick<ItemRow, "id" | "storyId" | "sourceId" | "publishedAt" | "title" | "summary"> {
+  /** False for a news outlet, true for a vendor, an agency or a regulator. */
+  isFirstParty: boolean;
   /** The first of its products. */
   productId: string | null;
 }

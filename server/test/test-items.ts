@@ -46,14 +46,15 @@ export async function insertItem(
   return item;
 }
 
-/** By default every entry is a different article, dated at its fetch time. */
+/** By default every entry is a different article, dated at its fetch time, about its only CVE. */
 export function buildEntry(fields: Partial<Entry> = {}): Entry {
   const externalId = fields.externalId ?? randomUUID();
+  const namedCveIds = fields.cveIds?.length === 1 ? fields.cveIds : [];
   return {
     externalId,
     kind: "article",
     title: "Gateway firmware update released",
-    summary: `Article ${externalId}.`,
+    summary: [`Article ${externalId}.`, ...namedCveIds].join(" "),
     url: `https://news.example/${externalId}`,
     publishedAt: null,
     cveIds: [],

@@ -18,13 +18,17 @@ const cachedIndexes = new WeakMap<Database, CachedIndex>();
 
 async function readChanges(tx: Transaction, cached?: CachedIndex): Promise<CachedIndex> {
   const { index, revision } = cached ?? { index: createStoryIndex(), revision: 0 };
+  // Unlike a join, a subquery is never planned as a scan of all items.
+  const storyId = tx
+    .select({ storyId: items.storyId })
+    .from(items)
+    .where(eq(items.id, storyDocuments.itemId));
   const rows = await tx
     .select({
       revision: storyDocuments.revision,
-      article: { itemId: items.id, storyId: items.storyId, document: storyDocuments.document },
+      article: { itemId: storyDocuments.itemId, storyId: sql<string>`(${storyId})`, document: storyDocuments.document },
     })
     .from(storyDocuments)
-    .innerJoin(items, eq(items.id, storyDocuments.itemId))
     .where(gt(storyDocuments.revision, revision))
     .orderBy(storyDocuments.revision);
   await mapInSlices(rows, ({ article }) => putArticle(index, article));

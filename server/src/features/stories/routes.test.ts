@@ -133,7 +133,9 @@ describe("GET /items/{id}/coverage", () => {
 
 it("three publishers' articles about one flaw become one card", async () => {
   for (const sourceId of ["news", "cert", "vendor"])
-    await storeTestEntries(server, [{ cveIds: ["CVE-2027-1001"] }], { sourceId });
+    await storeTestEntries(server, [{ title: "Gateway flaw", cveIds: ["CVE-2027-1001"] }], {
+      sourceId,
+    });
 
   await server.runJobs();
 

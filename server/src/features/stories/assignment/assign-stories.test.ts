@@ -105,7 +105,9 @@ describe("several workers", () => {
     for (const index of range(3)) await storeReport(index);
     const requests = [await takeRequest(), await takeRequest(), await takeRequest()];
 
-    await Promise.all(requests.map((request) => assignAndMatchItems(createWorkerContext(), request)));
+    await Promise.all(
+      requests.map((request) => assignAndMatchItems(createWorkerContext(), request)),
+    );
 
     expect(await countStories()).toBe(1);
   });

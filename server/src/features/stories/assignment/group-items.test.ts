@@ -80,7 +80,10 @@ describe("news", () => {
       summary: `Hackers are exploiting a flaw in ${name}.`,
     });
     expect(
-      await groupInOrder(buildItem("a", buildReport("Zephyr")), buildItem("b", buildReport("Quill"))),
+      await groupInOrder(
+        buildItem("a", buildReport("Zephyr")),
+        buildItem("b", buildReport("Quill")),
+      ),
     ).toHaveLength(2);
   });
 
@@ -129,7 +132,11 @@ describe("one flaw", () => {
   it("starts a new story with an article after a month's pause, and its record follows", async () => {
     const later = buildItem("later", { subjectCveIds, publishedAt: addHours(START_TIME, 721) });
     expect(
-      await groupInOrder(buildItem("first", { subjectCveIds }), buildRecord("record", FIRST_CVE), later),
+      await groupInOrder(
+        buildItem("first", { subjectCveIds }),
+        buildRecord("record", FIRST_CVE),
+        later,
+      ),
     ).toEqual([["first"], ["later", "record"]]);
   });
 

@@ -44,7 +44,10 @@ function mergeStories(state: GroupingState, fromStoryId: string, toStoryId: stri
 /** `items` are the items about one of the article's CVEs, oldest first. */
 function mergeBySubject(state: GroupingState, article: StoryItem, items: StoryItem[]): void {
   const matches = items.filter(
-    (item) => isArticle(item) && isEqual(item.subjectCveIds, article.subjectCveIds) && Math.abs(differenceInHours(item.publishedAt, article.publishedAt)) <= MAX_SUBJECT_GAP_HOURS,
+    (item) =>
+      isArticle(item) &&
+      isEqual(item.subjectCveIds, article.subjectCveIds) &&
+      Math.abs(differenceInHours(item.publishedAt, article.publishedAt)) <= MAX_SUBJECT_GAP_HOURS,
   );
   // One publisher's advisories about a shared component are each about another product.
   if (matches.every(({ role, sourceId }) => role === "advisory" && sourceId === article.sourceId))

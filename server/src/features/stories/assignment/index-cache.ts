@@ -26,7 +26,11 @@ async function readChanges(tx: Transaction, cached?: CachedIndex): Promise<Cache
   const rows = await tx
     .select({
       revision: storyDocuments.revision,
-      article: { itemId: storyDocuments.itemId, storyId: sql<string>`(${storyId})`, document: storyDocuments.document },
+      article: {
+        itemId: storyDocuments.itemId,
+        storyId: sql<string>`(${storyId})`,
+        document: storyDocuments.document,
+      },
     })
     .from(storyDocuments)
     .where(gt(storyDocuments.revision, revision))

@@ -23,6 +23,8 @@ async function renderOutdatedFeed(newItemCount: number) {
   const app = await renderApp({
     seed: (api) => void (api.state.items = buildItems("Old", 10, 90)),
   });
+  await screen.findByText("Old flaw 0");
+  await advanceTime();
   app.api.state.items.unshift(...buildItems("New", newItemCount, 1));
   return app;
 }

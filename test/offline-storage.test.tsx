@@ -69,7 +69,7 @@ describe("an item that was opened", () => {
 
 describe("the inbox after an offline restart", () => {
   const alerts = [
-    buildAlert({ id: "unread", item: buildItem({ title: "Unread flaw" }) }),
+    buildAlert({ id: "unread", item: buildItem({ id: "gateway", title: "Unread flaw" }) }),
     buildAlert({ id: "read", item: buildItem({ title: "Read flaw" }), read: true }),
   ];
 

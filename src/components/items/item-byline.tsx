@@ -15,17 +15,19 @@ interface ItemBylineProps {
   label?: string;
 }
 
+const NO_BREAK_SPACE = "\u00A0";
+
 /** Who published `item` and when: "CISA and 6 more · 19m". It wraps beside a score panel. */
 export function ItemByline({
   item,
-  label = formatSourceLabel(item),
+  label = formatSourceLabel(item, NO_BREAK_SPACE),
 }: ItemBylineProps): ReactElement {
   const now = useNow();
   return (
     <View style={styles.byline}>
       <SourceMonograms sourceNames={listSourceNames(item)} />
       <Text variant="caption" color="secondaryText" style={styles.text}>
-        {label} · {formatAge(getPublicationDate(item), now)}
+        {[label, "·", formatAge(getPublicationDate(item), now)].join(NO_BREAK_SPACE)}
       </Text>
     </View>
   );

@@ -21,10 +21,11 @@ export function listSourceNames({ sources }: Pick<ItemSummary, "sources">): stri
   return uniq(sources.map(({ name }) => name));
 }
 
-/** Returns "CERT-EU", or "CERT-EU and 2 more". */
-export function formatSourceLabel(item: ItemSummary): string {
+/** Returns "CERT-EU", or "CERT-EU and 2 more" with `countSpace` between the last three words. */
+export function formatSourceLabel(item: ItemSummary, countSpace = " "): string {
   const [firstName = "", ...otherNames] = listSourceNames(item);
-  return otherNames.length === 0 ? firstName : `${firstName} and ${otherNames.length} more`;
+  if (otherNames.length === 0) return firstName;
+  return `${firstName} ${["and", otherNames.length, "more"].join(countSpace)}`;
 }
 
 /** Returns "3 new stories", or "20+ new items". */

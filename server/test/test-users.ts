@@ -45,8 +45,8 @@ export async function createTestUser(
   const { id } = await createUser(context, { email, timezone, password: TEST_PASSWORD });
   await setTier(server, id, tier);
   const { accessToken, refreshToken } = await startSession(context, id);
-  const claims = await verifyToken(context, ACCESS_TOKEN, accessToken);
-  const token = await signToken(context, LONG_LIVED_ACCESS_TOKEN, claims!);
+  const claims = verifyToken(context, ACCESS_TOKEN, accessToken);
+  const token = signToken(context, LONG_LIVED_ACCESS_TOKEN, claims!);
   const api = supertest.agent(server.httpServer).auth(token, { type: "bearer" });
   return { id, email, refreshToken, api };
 }

@@ -2,33 +2,28 @@ import {
   createCipheriv,
   createDecipheriv,
   createHmac,
+  createSecretKey,
   hkdfSync,
+  type KeyObject,
   randomBytes,
-  webcrypto,
 } from "node:crypto";
 
 const IV_BYTES = 12;
 const AUTH_TAG_BYTES = 16;
 
 export interface Keys {
-  signing: webcrypto.CryptoKey;
+  signing: KeyObject;
   encryption: Uint8Array;
   hashing: Uint8Array;
   /** The keys of `PREVIOUS_APP_SECRET`, which only verify and decrypt. */
   previous?: Keys;
 }
 
-export async function deriveKeys(appSecret: string): Promise<Keys> {
+export function deriveKeys(appSecret: string): Keys {
   const deriveKey = (purpose: string): Uint8Array<ArrayBuffer> =>
     new Uint8Array(hkdfSync("sha256", appSecret, "sevline", purpose, 32));
   return {
-    signing: await webcrypto.subtle.importKey(
-      "raw",
-      deriveKey("signing"),
-      { name: "HMAC", hash: "SHA-256" },
-      false,
-      ["sign", "verify"],
-    ),
+    signing: createSecretKey(deriveKey("signing")),
     encryption: deriveKey("encryption"),
     hashing: deriveKey("hashing"),
   };

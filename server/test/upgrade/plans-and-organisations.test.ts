@@ -16,7 +16,7 @@ const MEMBER_ID = "497c56cf-6488-4b51-a6bb-9ad2f2fe2162";
 const TEAM_ID = "6a158a57-c305-4ddf-a2d3-7924cff72a5a";
 const POSTED_ITEM_ID = "73f4538d-1327-481a-851c-e94fdf0a69d6";
 const OTHER_ITEM_ID = "9f56e395-d40d-4cf4-be5b-01884abf43e1";
-const KEYS = await deriveKeys("test-secret-test-secret-test-secret");
+const KEYS = deriveKeys("test-secret-test-secret-test-secret");
 
 const { server, signInAs } = setUpUpgradedServer(`
   insert into alert_rules (owner_id, org_team_id, name, channels, enabled, created_at) values

@@ -32,14 +32,14 @@ export async function continueSignIn(context: Context, user: UserRow): Promise<S
     userId: user.id,
     passwordFingerprint: hashSecret(context.keys, user.passwordHash),
   };
-  return { challengeToken: await signToken(context, CHALLENGE_TOKEN, claims) };
+  return { challengeToken: signToken(context, CHALLENGE_TOKEN, claims) };
 }
 
 async function findChallengedUser(
   context: Context,
   challengeToken: string,
 ): Promise<UserRow | null> {
-  const claims = await verifyToken(context, CHALLENGE_TOKEN, challengeToken);
+  const claims = verifyToken(context, CHALLENGE_TOKEN, challengeToken);
   if (claims === null) return null;
   const [user] = await context.db.select().from(users).where(eq(users.id, claims.userId));
   if (user === undefined) return null;

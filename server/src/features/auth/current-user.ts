@@ -33,7 +33,7 @@ export async function authenticateRequest(
   context: Context,
   request: Request,
 ): Promise<CurrentUser> {
-  const claims = await verifyToken(context, ACCESS_TOKEN, getBearerToken(request));
+  const claims = verifyToken(context, ACCESS_TOKEN, getBearerToken(request));
   if (claims === null) throw createSessionEndedError();
 
   const [user] = await getSessionUserQuery(context.db).execute({

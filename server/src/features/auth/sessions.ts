@@ -60,14 +60,14 @@ function getSessionExpiry(context: Context): Date {
   return addSeconds(context.clock.now(), REFRESH_TOKEN.lifetimeSeconds);
 }
 
-async function issueTokens(
+function issueTokens(
   context: Context,
   { id: sessionId, userId }: typeof sessions.$inferSelect,
   generation: number,
-): Promise<Tokens> {
+): Tokens {
   return {
-    accessToken: await signToken(context, ACCESS_TOKEN, { sessionId }),
-    refreshToken: await signToken(context, REFRESH_TOKEN, { sessionId, generation, userId }),
+    accessToken: signToken(context, ACCESS_TOKEN, { sessionId }),
+    refreshToken: signToken(context, REFRESH_TOKEN, { sessionId, generation, userId }),
   };
 }
 
@@ -87,7 +87,7 @@ export async function startSession(context: Context, userId: string): Promise<To
  * hold the session, which is then revoked.
  */
 export async function refreshSession(context: Context, refreshToken: string): Promise<Tokens> {
-  const claims = await verifyToken(context, REFRESH_TOKEN, refreshToken);
+  const claims = verifyToken(context, REFRESH_TOKEN, refreshToken);
   if (claims === null) throw createSessionEndedError("expired");
 
   const { sessionId, generation } = claims;
@@ -105,7 +105,7 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
 
 /** Does nothing for an invalid token, so that signing out always succeeds. */
 export async function endSession(context: Context, refreshToken: string): Promise<void> {
-  const claims = await verifyToken(context, REFRESH_TOKEN, refreshToken);
+  const claims = verifyToken(context, REFRESH_TOKEN, refreshToken);
   if (claims === null) return;
   await context.db.delete(sessions).where(eq(sessions.id, claims.sessionId));
 }

@@ -22,7 +22,7 @@ async function mailDigest(
   email: string,
   content: Omit<DigestContent, "unsubscribeUrl">,
 ): Promise<boolean> {
-  const unsubscribeUrl = await buildUnsubscribeUrl(context, userId);
+  const unsubscribeUrl = buildUnsubscribeUrl(context, userId);
   return sendMailFromJob(context, {
     ...renderDigestEmail({ ...content, unsubscribeUrl }),
     to: email,

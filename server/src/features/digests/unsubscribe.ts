@@ -13,14 +13,14 @@ const UNSUBSCRIBE_TOKEN = {
   claimsSchema: z.object({ userId: z.uuid() }),
 };
 
-export async function buildUnsubscribeUrl(context: Context, userId: string): Promise<string> {
-  const token = await signToken(context, UNSUBSCRIBE_TOKEN, { userId });
+export function buildUnsubscribeUrl(context: Context, userId: string): string {
+  const token = signToken(context, UNSUBSCRIBE_TOKEN, { userId });
   return `${context.config.PUBLIC_URL}${UNSUBSCRIBE_PATH}?token=${token}`;
 }
 
 /** Turns the digest off. Returns false for an invalid token. */
 export async function unsubscribeUser(context: Context, token: string): Promise<boolean> {
-  const claims = await verifyToken(context, UNSUBSCRIBE_TOKEN, token);
+  const claims = verifyToken(context, UNSUBSCRIBE_TOKEN, token);
   if (claims === null) return false;
   await context.db
     .update(digestSettings)

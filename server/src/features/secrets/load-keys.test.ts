@@ -91,7 +91,7 @@ test("a rotation during the upgrade keeps the hashing key of release 1.0.0", asy
   await completeRotation();
 
   expect(new Uint8Array(server.context.keys.hashing)).toEqual(
-    (await deriveKeys(OLD_SECRET)).hashing,
+    deriveKeys(OLD_SECRET).hashing,
   );
 });
 

@@ -25,8 +25,8 @@ export async function loadKeys(
   db: Database,
   { APP_SECRET, PREVIOUS_APP_SECRET }: Pick<Config, "APP_SECRET" | "PREVIOUS_APP_SECRET">,
 ): Promise<Keys> {
-  const previous = PREVIOUS_APP_SECRET ? await deriveKeys(PREVIOUS_APP_SECRET) : undefined;
-  const keys = { ...(await deriveKeys(APP_SECRET)), previous };
+  const previous = PREVIOUS_APP_SECRET ? deriveKeys(PREVIOUS_APP_SECRET) : undefined;
+  const keys = { ...deriveKeys(APP_SECRET), previous };
   const hashing = await loadHashingKey(db, keys, (previous ?? keys).hashing);
   if (previous) await reencryptSecrets(db, previous, keys);
   return { ...keys, hashing };

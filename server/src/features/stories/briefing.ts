@@ -18,7 +18,6 @@ import type { CurrentUser } from "../auth/current-user.ts";
 import { loadEffectiveFollows } from "../follows/effective-follows.ts";
 import { loadPinnedFrameworkIds } from "../frameworks/pins.ts";
 import { cardColumns, toCardSummary } from "../items/cards/card-summary.ts";
-import type { StorySignals } from "../items/cards/schemas.ts";
 import { getRetainedSnapshot, isInSnapshot, selectSnapshot } from "../items/cards/snapshots.ts";
 import { storyCardProducts, storyCards, storySnapshots } from "../items/cards/tables.ts";
 import { type ItemSummaryRow, itemSummarySchema } from "../items/item-summary.ts";
@@ -58,11 +57,12 @@ const cursorSchema = z.tuple([z.int().min(0), timestampSchema, timestampSchema])
 /** Tags that name the kind of event. A story about a flaw has more specific reasons. */
 const TOPIC_TAG_IDS = ["supply-chain", "ransomware", "data-breach", "nation-state", "regulation"];
 
+/** Each has its field's name, because the rows are read without the query builder. */
 const candidateColumns = {
-  storyId: storyCards.storyId,
+  storyId: sql`${storyCards.storyId}`.as("storyId"),
+  updatedAtMs: sql`date_part('epoch', ${storyCards.updatedAt}) * 1000`.as("updatedAtMs"),
   severity: storyCards.severity,
-  updatedAt: storyCards.updatedAt,
-  signals: sql<StorySignals>`${storyCards.signals}`,
+  signals: storyCards.signals,
 };
 
 /** The stories of the period that are in Latest or affect a product that `user` follows. */
@@ -83,11 +83,14 @@ async function loadCandidates(
         isInSnapshot(storyCardProducts, snapshot),
       ),
     );
-  const loadCards = (isFollowed: boolean, condition: SQL | undefined) =>
-    db
-      .select({ ...candidateColumns, isFollowed: sql<boolean>`${isFollowed}::boolean` })
+  // A week has thousands of candidates, and mapping them would cost more than ranking them.
+  async function loadCards(isFollowed: boolean, condition: SQL | undefined): Promise<Candidate[]> {
+    const query = db
+      .select({ ...candidateColumns, isFollowed: sql`${isFollowed}::boolean`.as("isFollowed") })
       .from(storyCards)
       .where(and(isNotNull(storyCards.signals), condition));
+    return (await db.execute<Pick<Candidate, keyof Candidate>>(query)).rows;
+  }
   const cardLists = await Promise.all([
     loadCards(true, sql`${[storyCards.storyId, storyCards.validFrom]} in ${followedKeys}`),
     loadCards(

@@ -12,7 +12,7 @@ function buildCandidate(
   {
     severity = "high",
     isFollowed = false,
-    updatedAt = PERIOD_START,
+    updatedAtMs = 0,
     ...signals
   }: Record<string, unknown> = {},
 ): Candidate {
@@ -20,7 +20,7 @@ function buildCandidate(
     storyId,
     severity,
     isFollowed,
-    updatedAt,
+    updatedAtMs,
     signals: {
       exploitation: "none",
       kev: false,
@@ -49,7 +49,7 @@ describe("the ranking puts", () => {
     ["more publishers before fewer", { publisherCount: 3 }, { publisherCount: 2 }],
     ["attacks before any number of publishers", { exploitation: "active" }, { publisherCount: 40 }],
     ["a pinned framework before another", { frameworks: ["hipaa"] }, { frameworks: ["gdpr"] }],
-    ["the newer of equals first", { updatedAt: new Date("2027-01-10T00:00:00Z") }, {}],
+    ["the newer of equals first", { updatedAtMs: 1 }, {}],
   ])("%s", (_name, higher, lower) => {
     const stories = rankStories([buildCandidate("b", lower), buildCandidate("a", higher)], OPTIONS);
 

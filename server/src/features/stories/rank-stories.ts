@@ -1,4 +1,4 @@
-import { compact, orderBy } from "es-toolkit";
+import { compact, sumBy } from "es-toolkit";
 import { z } from "zod";
 
 import { SEVERITY_LABELS, type Severity } from "../../lib/severity.ts";
@@ -25,7 +25,7 @@ export type Reason = z.infer<typeof reasonSchema>;
 export interface Candidate {
   storyId: string;
   severity: Severity;
-  updatedAt: Date;
+  updatedAtMs: number;
   signals: StorySignals;
   /** It affects a product that the reader follows. */
   isFollowed: boolean;
@@ -119,15 +119,17 @@ export function listReasons(candidate: Candidate, options: RankingOptions): Reas
 }
 
 /** Orders by the sum of each story's points, and equal sums newest first. */
-export function rankStories<Story extends Candidate>(
-  candidates: Story[],
+export function rankStories(
+  candidates: Candidate[],
   options: RankingOptions,
-): Story[] {
-  const scoredStories = candidates.map((story) => ({
-    story,
-    points: listFactors(story, options).reduce((total, { points }) => total + points, 0),
-    time: story.updatedAt.getTime(),
-    storyId: story.storyId,
-  }));
-  return orderBy(scoredStories, ["points", "time", "storyId"], ["desc"]).map(({ story }) => story);
+): Candidate[] {
+  return candidates
+    .map((story) => ({ story, total: sumBy(listFactors(story, options), ({ points }) => points) }))
+    .toSorted(
+      (first, second) =>
+        second.total - first.total ||
+        second.story.updatedAtMs - first.story.updatedAtMs ||
+        (first.story.storyId < second.story.storyId ? 1 : -1),
+    )
+    .map(({ story }) => story);
 }

@@ -29,7 +29,7 @@ test("a named CVE opens its screen", async () => {
 test("a named CVE replaces the count of 0 and the advice on spelling", async () => {
   await renderSearch("log4shell", { ...LOG4SHELL, hasRecord: true });
 
-  expect(await screen.findByText("No stories match in the last 30 days.")).toBeOnTheScreen();
+  expect(await screen.findByText("Nothing matches in the last 30 days.")).toBeOnTheScreen();
   expect(screen.queryByText(/0 results|spelling/)).toBeNull();
 });
 

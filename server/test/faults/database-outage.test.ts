@@ -26,7 +26,7 @@ test.each([
 ])("a server that loses the database while %s loses and repeats nothing", async (_, tableName) => {
   const { installation, proxy, server } = await startBehindProxy();
   const lock = await installation.database.lockTable(tableName);
-  installation.publishStories();
+  installation.publishArticles();
   await lock.waitForWriters();
 
   proxy.disconnect();
@@ -90,7 +90,7 @@ test("a server that loses the database while the relay answers sends each push o
   const { installation, proxy, server } = await startBehindProxy();
   const relayGate = new EventEmitter();
   installation.serveRelay(once(relayGate, "open"));
-  installation.publishStories();
+  installation.publishArticles();
   await waitUntil(installation.countRelayRequests).toBe(1);
 
   proxy.disconnect();

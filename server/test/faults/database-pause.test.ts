@@ -20,7 +20,7 @@ test("a push that the relay accepts during a 90-second database pause is sent on
   await installation.createSubscriber(await installation.startServer({ DATABASE_URL: proxy.url }));
   const relayGate = new EventEmitter();
   installation.serveRelay(once(relayGate, "open"));
-  installation.publishStories();
+  installation.publishArticles();
   await waitUntil(installation.countRelayRequests).toBe(1);
 
   proxy.pause();

@@ -23,7 +23,7 @@ async function startOutage() {
   const server = await installation.startServer({ SMTP_URL: smtp.url, PUSH_RELAY_URL: relay.url });
   await installation.createSubscriber(server);
 
-  installation.publishStories();
+  installation.publishArticles();
   await server.waitForLog("Push failed");
   await server.api.post("/auth/reset/request").send({ email: ACCOUNT.email }).expect(204);
   await server.waitForLog("SMTP error");
@@ -43,7 +43,7 @@ test("a relay that answers after 20 seconds gets each push once", async () => {
   await installation.createSubscriber(await installation.startServer());
   const relayGate = new EventEmitter();
   installation.serveRelay(once(relayGate, "open"));
-  installation.publishStories();
+  installation.publishArticles();
   await waitUntil(installation.countRelayRequests).toBe(1);
 
   await setTimeout(20_000);

@@ -16,7 +16,7 @@ export const DEVICE_TOKEN = "analyst-device-token";
 
 const TITLES = ["OpenSSL advisory A", "OpenSSL advisory B", "OpenSSL advisory C"];
 
-/** The result of `waitForOutcome` when each story was stored, alerted and pushed exactly once. */
+/** The result of `waitForOutcome` when each article was stored, alerted and pushed exactly once. */
 export const DELIVERED_ONCE = {
   itemTitles: TITLES,
   alertTitles: TITLES,
@@ -32,14 +32,14 @@ async function writeSourcesFile(sources: object[]) {
   return filePath;
 }
 
-function buildStory(title: string) {
+function buildArticle(title: string) {
   const link = `https://news.example/${encodeURI(title)}`;
   return buildRssItem({ title, link, description: "Severity: Critical", pubDate: undefined });
 }
 
 /**
  * A database, a Gorush-format relay and sources that are polled each second, for one test. Each
- * element of `sourceFields` is a source; without a `url` it reads the feed of `publishStories`.
+ * element of `sourceFields` is a source; without a `url` it reads the feed of `publishArticles`.
  */
 export async function createInstallation(
   host: ReturnType<typeof setUpLoopbackHost>,
@@ -79,7 +79,7 @@ export async function createInstallation(
     OUTBOUND_ALLOWED_HOSTS: "127.0.0.1",
   };
 
-  /** Signs up a user whose rule matches the stories, once first imports no longer mute alerts. */
+  /** Signs up a user whose rule matches the articles, once first imports no longer mute alerts. */
   async function createSubscriber({ api }: ServerProcess) {
     const { body } = await api.post("/auth/signup").send(ACCOUNT).expect(201);
     const post = (route: string) => api.post(route).auth(body.accessToken, { type: "bearer" });
@@ -118,7 +118,7 @@ export async function createInstallation(
     createSubscriber,
     waitForOutcome,
     countRelayRequests: () => host.requests.filter(({ method }) => method === "POST").length,
-    publishStories: () => host.serve("/feed", { body: buildRss(...TITLES.map(buildStory)) }),
+    publishArticles: () => host.serve("/feed", { body: buildRss(...TITLES.map(buildArticle)) }),
     startServer: (overrides: Record<string, string> = {}) =>
       startServerProcess({ ...environment, ...overrides }),
   };

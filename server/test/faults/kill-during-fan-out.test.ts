@@ -11,7 +11,7 @@ test("a worker killed while it creates alerts loses and repeats nothing", async 
   await installation.createSubscriber(server);
   // The alerts are written before this table, in the same transaction.
   const lock = await installation.database.lockTable("alert_deliveries");
-  installation.publishStories();
+  installation.publishArticles();
   await lock.waitForWriters();
 
   await server.stop("SIGKILL");

@@ -11,7 +11,7 @@ test("a worker killed while it stores items loses and repeats nothing", async ()
   await installation.createSubscriber(server);
   // The items and their match job are written before this table, in the same transaction.
   const lock = await installation.database.lockTable("item_entries");
-  installation.publishStories();
+  installation.publishArticles();
   await lock.waitForWriters();
 
   await server.stop("SIGKILL");

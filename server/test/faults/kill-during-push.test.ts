@@ -11,7 +11,7 @@ test("pushes that a killed worker was sending are sent by the next worker", asyn
   const server = await installation.startServer();
   await installation.createSubscriber(server);
   installation.serveRelay(new Promise(() => {}));
-  installation.publishStories();
+  installation.publishArticles();
   await waitUntil(installation.countRelayRequests).toBe(1);
 
   await server.stop("SIGKILL");

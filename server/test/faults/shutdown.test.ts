@@ -32,7 +32,7 @@ test("SIGTERM lets a push in progress finish", async () => {
   await installation.createSubscriber(server);
   const relayGate = new EventEmitter();
   installation.serveRelay(once(relayGate, "open"));
-  installation.publishStories();
+  installation.publishArticles();
   await waitUntil(installation.countRelayRequests).toBe(1);
 
   const exitCode = server.stop("SIGTERM");

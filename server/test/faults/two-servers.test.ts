@@ -6,12 +6,12 @@ import { createInstallation, DELIVERED_ONCE } from "./installation.ts";
 const host = setUpLoopbackHost();
 
 test("two servers that start together on an empty database do everything once", async () => {
-  // Both sources publish the same stories, so the servers also race to merge them.
+  // Both sources publish the same articles, so the servers also race to merge them.
   const installation = await createInstallation(host, [{}, {}]);
   const [server] = await Promise.all([installation.startServer(), installation.startServer()]);
   await installation.createSubscriber(server);
 
-  installation.publishStories();
+  installation.publishArticles();
 
   expect(await installation.waitForOutcome()).toEqual(DELIVERED_ONCE);
 });
@@ -24,7 +24,7 @@ test("an API server and a worker deliver together", async () => {
   ]);
   await installation.createSubscriber(apiServer);
 
-  installation.publishStories();
+  installation.publishArticles();
 
   expect(await installation.waitForOutcome()).toEqual(DELIVERED_ONCE);
 });

@@ -33,7 +33,7 @@ export function NoResults({ hasNamedCves }: NoResultsProps): ReactElement {
   if (hasNamedCves && !isFiltered) {
     return (
       <Text variant="callout" color="secondaryText" align="center" style={styles.note}>
-        No stories match in the last {windowDays} days.
+        Nothing matches in the last {windowDays} days.
       </Text>
     );
   }

@@ -19,12 +19,12 @@ import { matchItems } from "./match-items.ts";
 const { server, pushGateway } = setUpAlertServer();
 
 const CVE_ID = "CVE-2027-1001";
-const STORY = { externalId: "story", title: "OpenSSL advisory", cveIds: [CVE_ID] };
+const ARTICLE = { externalId: "article", title: "OpenSSL advisory", cveIds: [CVE_ID] };
 
 describe("a new item", () => {
   it("reaches the inbox and the gateway of a user whose keyword it contains", async () => {
     const user = await createSubscriber(server, { name: "TLS", keywords: ["openssl"] });
-    await publishEntries(server, [{ ...STORY, statedSeverity: "critical" }, { title: "Other" }]);
+    await publishEntries(server, [{ ...ARTICLE, statedSeverity: "critical" }, { title: "Other" }]);
 
     const inbox = await listInbox(user);
     expect(inbox).toMatchObject([
@@ -55,7 +55,7 @@ describe("a new item", () => {
   ])("explains a match of %j as “%s”", async (fields, matchReason) => {
     const user = await createSubscriber(server, fields);
     await changeCve(server, { id: CVE_ID, cvssScore: 9.8, kev: true });
-    await publishEntries(server, [{ ...STORY, title: "GDPR notice" }], { sourceId: "vendor" });
+    await publishEntries(server, [{ ...ARTICLE, title: "GDPR notice" }], { sourceId: "vendor" });
 
     expect(await listInbox(user)).toMatchObject([{ matchReason }]);
   });
@@ -64,7 +64,7 @@ describe("a new item", () => {
 describe("a later change", () => {
   it("fires a critical rule once when an unscored CVE scores 9.8", async () => {
     const user = await createSubscriber(server, { severities: ["critical"] }, "free");
-    await publishEntries(server, [STORY]);
+    await publishEntries(server, [ARTICLE]);
     expect(await listInbox(user)).toEqual([]);
 
     server.clock.advance({ days: 10 });
@@ -76,7 +76,7 @@ describe("a later change", () => {
 
   it("fires when the EPSS passes the minimum", async () => {
     const user = await createSubscriber(server, { minEpss: 0.1 });
-    await publishEntries(server, [STORY]);
+    await publishEntries(server, [ARTICLE]);
     const score = { cveId: CVE_ID, score: 0.3, percentile: 0.9, scoreDate: "2027-01-10" };
     await server.context.db.insert(epssScores).values(score);
     await changeCve(server, { id: CVE_ID });
@@ -90,7 +90,7 @@ describe("a later change", () => {
     [{ keywords: ["router"] }, "Updated: “router” in the affected products"],
   ])("explains a KEV listing to %j as “%s”", async (fields, matchReason) => {
     const user = await createSubscriber(server, fields);
-    await publishEntries(server, [STORY]);
+    await publishEntries(server, [ARTICLE]);
     const kevProduct = { vendor: "Acme", product: "Router", versions: [] };
     await changeCve(server, { id: CVE_ID, cvssScore: 5, kev: true, kevProduct });
 
@@ -99,7 +99,7 @@ describe("a later change", () => {
 
   it("fires nothing for an item fetched more than 30 days ago", async () => {
     const user = await createSubscriber(server, { severities: ["critical"] });
-    await publishEntries(server, [STORY]);
+    await publishEntries(server, [ARTICLE]);
     server.clock.advance({ days: 31 });
     await changeCve(server, { id: CVE_ID, cvssScore: 9.8 });
 
@@ -107,7 +107,7 @@ describe("a later change", () => {
   });
 
   it("fires nothing for an item fetched before the rule was created", async () => {
-    await publishEntries(server, [STORY]);
+    await publishEntries(server, [ARTICLE]);
     server.clock.advance({ minutes: 1 });
     const user = await createSubscriber(server, { severities: ["critical"] });
     await changeCve(server, { id: CVE_ID, cvssScore: 9.8 });
@@ -119,15 +119,15 @@ describe("a later change", () => {
 describe("suppression", () => {
   it("fires nothing for a first import, then or when it is polled again", async () => {
     const user = await createSubscriber(server);
-    await publishEntries(server, [STORY], { shouldAlert: false });
-    await publishEntries(server, [STORY]);
+    await publishEntries(server, [ARTICLE], { shouldAlert: false });
+    await publishEntries(server, [ARTICLE]);
 
     expect(await listInbox(user)).toEqual([]);
   });
 
   it("fires once across repeated polls and an edited entry", async () => {
     const user = await createSubscriber(server);
-    for (const entry of [STORY, STORY, { ...STORY, title: "Update" }])
+    for (const entry of [ARTICLE, ARTICLE, { ...ARTICLE, title: "Update" }])
       await publishEntries(server, [entry]);
 
     expect(await listInbox(user)).toHaveLength(1);
@@ -138,7 +138,7 @@ describe("suppression", () => {
     ["re-enabling", { enabled: false }],
   ])("fires nothing after %s a rule, even when the item changes", async (_, fields) => {
     const user = await createSubscriber(server, fields);
-    await publishEntries(server, [STORY]);
+    await publishEntries(server, [ARTICLE]);
     await user.api.patch(`/rules/${user.rule.id}`).send({ keywords: ["openssl"], enabled: true });
     await changeCve(server, { id: CVE_ID, cvssScore: 9.8 });
 
@@ -172,7 +172,7 @@ describe("suppression", () => {
 describe("workers", () => {
   it("create one alert and one push when they race on the same job", async () => {
     const user = await createSubscriber(server);
-    await storeTestEntries(server, [STORY]);
+    await storeTestEntries(server, [ARTICLE]);
     const changes = await takeItemChanges(server);
     await Promise.all(range(4).map(() => matchItems(server.context, changes)));
     await server.runJobs();
@@ -183,7 +183,7 @@ describe("workers", () => {
 
   it("store no alert when its delivery cannot be enqueued", async () => {
     const user = await createSubscriber(server);
-    await storeTestEntries(server, [STORY]);
+    await storeTestEntries(server, [ARTICLE]);
     vi.spyOn(server.context.jobQueue, "insert").mockRejectedValueOnce(new Error("Queue is down"));
 
     await expect(matchItems(server.context, await takeItemChanges(server))).rejects.toThrow(
@@ -195,7 +195,7 @@ describe("workers", () => {
   it("reuse the matcher until a rule changes", async () => {
     const user = await createSubscriber(server);
     const matcher = await getActiveRuleMatcher(server.context);
-    await publishEntries(server, [STORY]);
+    await publishEntries(server, [ARTICLE]);
     await user.api.get("/rules");
     expect(await getActiveRuleMatcher(server.context)).toBe(matcher);
 

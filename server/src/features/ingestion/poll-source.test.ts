@@ -93,7 +93,7 @@ describe("a successful poll", () => {
     await pollItems(buildRssItem());
     expect(await takeItemChanges(server)).toHaveLength(0);
 
-    await pollItems(buildRssItem({ guid: "2", title: "Another story" }));
+    await pollItems(buildRssItem({ guid: "2", title: "Another article" }));
     expect(await takeItemChanges(server)).toHaveLength(1);
   });
 
@@ -104,7 +104,7 @@ describe("a successful poll", () => {
     expect(await listItems()).toMatchObject([{ summary: "An overflow." }]);
   });
 
-  it("keeps stories with one guid distinct as they enter and leave the feed", async () => {
+  it("keeps articles with one guid distinct as they enter and leave the feed", async () => {
     const [first, second] = ["First", "Second"].map((title) => buildRssItem({ guid: "1", title }));
     await pollItems(first!);
     await pollItems(second!, first!);

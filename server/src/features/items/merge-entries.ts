@@ -46,7 +46,7 @@ export function toIncomingEntry(
   return { ...entry, sourceId, fetchedAt, contentHash, urlHash, mergeUrlHashes };
 }
 
-/** Different stories of one source can share a URL, so a URL merges only across sources. */
+/** Different articles of one source can share a URL, so a URL merges only across sources. */
 function findDuplicate(
   targets: MergeTarget[],
   { sourceId, contentHash, mergeUrlHashes }: IncomingEntry,

@@ -90,9 +90,7 @@ test("a rotation during the upgrade keeps the hashing key of release 1.0.0", asy
 
   await completeRotation();
 
-  expect(new Uint8Array(server.context.keys.hashing)).toEqual(
-    deriveKeys(OLD_SECRET).hashing,
-  );
+  expect(new Uint8Array(server.context.keys.hashing)).toEqual(deriveKeys(OLD_SECRET).hashing);
 });
 
 test("another APP_SECRET without PREVIOUS_APP_SECRET is refused", async () => {

@@ -119,10 +119,7 @@ export function listReasons(candidate: Candidate, options: RankingOptions): Reas
 }
 
 /** Orders by the sum of each story's points, and equal sums newest first. */
-export function rankStories(
-  candidates: Candidate[],
-  options: RankingOptions,
-): Candidate[] {
+export function rankStories(candidates: Candidate[], options: RankingOptions): Candidate[] {
   return candidates
     .map((story) => ({ story, total: sumBy(listFactors(story, options), ({ points }) => points) }))
     .toSorted(

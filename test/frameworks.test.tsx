@@ -26,7 +26,7 @@ describe("the Compliance tab on Free", () => {
   it("explains an example match", async () => {
     await renderApp({ route: "/compliance" });
 
-    expect(await screen.findByText("In scope: “card skimmer”")).toBeOnTheScreen();
+    expect(await screen.findByText("In scope: Card skimming (“card skimmer”)")).toBeOnTheScreen();
   });
 
   it("opens the paywall from a locked framework", async () => {
@@ -112,7 +112,7 @@ describe("the framework screen", () => {
     await user.press(screen.getByRole("checkbox", { name: "Direct 4" }));
 
     const query = api.getRequests("GET /items/search").at(-1)?.query;
-    expect(String(query)).toBe("framework=pci-dss&matchType=direct&days=90");
+    expect(String(query)).toBe("framework=pci-dss&matchType=direct&days=90&productScope=followed");
   });
 
   it("starts a rule for the framework at any severity", async () => {

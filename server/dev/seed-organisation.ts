@@ -1,5 +1,5 @@
 import { subDays } from "date-fns";
-import { and, lt, ne } from "drizzle-orm";
+import { and, lt, ne, sql } from "drizzle-orm";
 
 import type { Context } from "../src/context.ts";
 import type { CurrentUser } from "../src/features/auth/current-user.ts";
@@ -11,6 +11,7 @@ import { orgMembers } from "../src/features/orgs/tables.ts";
 import { createTeam } from "../src/features/orgs/teams.ts";
 import { setWebhook } from "../src/features/orgs/webhooks.ts";
 import { createRule } from "../src/features/rules/write-rules.ts";
+import { tasks } from "../src/features/tasks/tables.ts";
 import type { ChatMocks } from "./chat-mocks.ts";
 
 const DECISIONS = [
@@ -53,7 +54,10 @@ export async function seedOrganisation(
   });
 }
 
-/** Acknowledges three in four of the framework items that are more than two days old. */
+/**
+ * Acknowledges three in four of the framework items that are more than two days old. Items with
+ * tasks are left out, because acknowledging them would change the sample tasks.
+ */
 export async function seedAcknowledgements(context: Context): Promise<void> {
   const [membership] = await context.db
     .select()
@@ -61,10 +65,18 @@ export async function seedAcknowledgements(context: Context): Promise<void> {
     .orderBy(orgMembers.joinedAt, orgMembers.role);
   if (membership === undefined) return;
 
+  const hasNoTask = sql`not exists (select from ${tasks}
+    where ${tasks.listId} = ${membership.orgId} and ${tasks.cveId} = any(${items.cveIds}))`;
   const rows = await context.db
     .select({ id: items.id })
     .from(items)
-    .where(and(ne(items.frameworks, []), lt(items.publishedAt, subDays(context.clock.now(), 2))))
+    .where(
+      and(
+        ne(items.frameworks, []),
+        hasNoTask,
+        lt(items.publishedAt, subDays(context.clock.now(), 2)),
+      ),
+    )
     .orderBy(items.publishedAt);
 
   for (const [decisionIndex, decision] of DECISIONS.entries()) {

@@ -13,9 +13,9 @@ import { useExportEvidence } from "@/hooks/compliance/use-export-evidence";
 import { useScopeSwitch } from "@/hooks/frameworks/use-product-scope";
 import { useNow } from "@/hooks/use-now";
 import type { ComplianceDashboard } from "@/lib/api/types";
-import { getRecentDays, listRangePresets } from "@/lib/compliance/evidence-ranges";
+import { listRangePresets } from "@/lib/compliance/evidence-ranges";
 import { formatFrameworkNames } from "@/lib/compliance/labels";
-import { type DateRange, moveRangeBound } from "@/lib/search/date-range";
+import { type DateRange, getRecentRange, moveRangeBound } from "@/lib/search/date-range";
 
 interface EvidenceSheetProps {
   dashboard: ComplianceDashboard;
@@ -42,7 +42,7 @@ export function EvidenceSheet({
   const [isPinnedOnly, setIsPinnedOnly] = useState(true);
   const { followedCount } = useScopeSwitch();
   const exportEvidence = useExportEvidence();
-  const range = chosenRange ?? getRecentDays(dashboard.days, now);
+  const range = chosenRange ?? getRecentRange(dashboard.days, now);
   const framework = dashboard.frameworks.find(({ id }) => id === frameworkId);
   const pinnedFrameworks = dashboard.frameworks.filter(({ isPinned }) => isPinned);
   const hasPinSwitch = !framework && pinnedFrameworks.length > 0;

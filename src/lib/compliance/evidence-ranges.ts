@@ -3,20 +3,15 @@ import {
   endOfYear,
   startOfQuarter,
   startOfYear,
-  subDays,
   subQuarters,
   subYears,
 } from "date-fns";
 
-import type { DateRange } from "@/lib/search/date-range";
+import { type DateRange, getRecentRange } from "@/lib/search/date-range";
 
 interface RangePreset {
   label: string;
   range: DateRange;
-}
-
-export function getRecentDays(dayCount: number, now: Date): DateRange {
-  return { start: subDays(now, dayCount), end: now };
 }
 
 /** The periods that audits usually cover. */
@@ -24,8 +19,8 @@ export function listRangePresets(now: Date): RangePreset[] {
   const lastQuarter = subQuarters(now, 1);
   const lastYear = subYears(now, 1);
   return [
-    { label: "30 days", range: getRecentDays(30, now) },
-    { label: "90 days", range: getRecentDays(90, now) },
+    { label: "30 days", range: getRecentRange(30, now) },
+    { label: "90 days", range: getRecentRange(90, now) },
     {
       label: "Last quarter",
       range: { start: startOfQuarter(lastQuarter), end: endOfQuarter(lastQuarter) },

@@ -20,7 +20,7 @@ export function listCoveredFrameworkIds({ pinnedIds }: ComplianceView): string[]
 }
 
 /** The item has a stored acknowledgement, or it has tasks and all of them are resolved. */
-export function isAcknowledged(
+function isAcknowledged(
   { list }: ComplianceView,
   { itemId, cveIds }: ItemColumns = frameworkItems,
 ): SQL {

@@ -18,6 +18,13 @@ export function FrameworkFilter({ filters, onChange }: FilterProps): ReactElemen
   const pinnedFirstOptions = frameworks.data
     ?.map(({ id, shortName, isPinned }) => ({ id, name: shortName, isPinned }))
     .sort((first, second) => Number(second.isPinned) - Number(first.isPinned));
+  const chosenFrameworks = frameworks.data?.filter(({ id }) => filters.framework.includes(id));
+  // A checked kind stays, so that it can be unchecked.
+  const offeredMatchTypes = MATCH_TYPES.filter(
+    (matchType) =>
+      filters.matchType.includes(matchType) ||
+      (chosenFrameworks?.some(({ matchTypes }) => matchTypes.includes(matchType)) ?? true),
+  );
 
   function toggleFramework(frameworkId: string): void {
     onChange(setFrameworks(filters, toggleValue(filters.framework, frameworkId)));
@@ -38,7 +45,7 @@ export function FrameworkFilter({ filters, onChange }: FilterProps): ReactElemen
       {filters.framework.length > 0 && !isLocked && (
         <FilterSection title="Kind of match">
           <View style={styles.rows}>
-            {MATCH_TYPES.map((matchType) => {
+            {offeredMatchTypes.map((matchType) => {
               const { label, icon, explanation } = MATCH_TYPE_DETAILS[matchType];
               const isChecked = filters.matchType.includes(matchType);
               return (

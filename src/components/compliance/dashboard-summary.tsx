@@ -32,14 +32,14 @@ export function DashboardSummary({ dashboard, onOpenItems }: DashboardSummaryPro
       >
         <ProgressRing percent={getAcknowledgedPercent(totals)} />
         <View style={styles.texts}>
+          <Text variant="footnote" weight="semibold" color="accent">
+            {coverageLabel}
+          </Text>
           <Text variant="headline" weight="bold">
             {openLabel}
           </Text>
           <Text variant="caption" color="secondaryText">
             {progressLabel}
-          </Text>
-          <Text variant="caption" color="secondaryText">
-            {coverageLabel}
           </Text>
         </View>
         <Icon name="chevronRight" size={18} color="secondaryText" />

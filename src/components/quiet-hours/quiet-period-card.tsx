@@ -39,7 +39,7 @@ export function QuietPeriodCard({ setting }: { setting: QuietHoursSetting }): Re
           </Text>
           <Text variant="caption" color="secondaryText">
             {setting.enabled
-              ? `One summary at ${setting.endTime}, every day`
+              ? `One summary at ${setting.endTime}`
               : "Pushes arrive at any hour"}
           </Text>
         </View>

@@ -16,7 +16,7 @@ export interface DeliverableItem extends Pick<
 }
 
 /** An earlier push or post. */
-export interface Report {
+interface Report {
   snapshot: ItemSnapshot;
   /** The item's present story, where it is that of a deliverable item. */
   storyId: string | undefined;

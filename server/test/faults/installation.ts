@@ -14,7 +14,8 @@ import { waitUntil } from "./wait-until.ts";
 export const ACCOUNT = { email: "analyst@example.com", password: "correct horse", timezone: "UTC" };
 export const DEVICE_TOKEN = "analyst-device-token";
 
-const TITLES = ["OpenSSL advisory A", "OpenSSL advisory B", "OpenSSL advisory C"];
+/** Each has its own CVE, so each is pushed however the stories are grouped. */
+const TITLES = [1001, 1002, 1003].map((number) => `OpenSSL advisory CVE-2027-${number}`);
 
 /** The result of `waitForOutcome` when each article was stored, alerted and pushed exactly once. */
 export const DELIVERED_ONCE = {

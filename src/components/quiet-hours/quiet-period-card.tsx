@@ -38,9 +38,7 @@ export function QuietPeriodCard({ setting }: { setting: QuietHoursSetting }): Re
             {formatQuietPeriod(setting)}
           </Text>
           <Text variant="caption" color="secondaryText">
-            {setting.enabled
-              ? `One summary at ${setting.endTime}`
-              : "Pushes arrive at any hour"}
+            {setting.enabled ? `One summary at ${setting.endTime}` : "Pushes arrive at any hour"}
           </Text>
         </View>
       </View>

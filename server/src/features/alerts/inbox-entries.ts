@@ -36,9 +36,9 @@ interface ShownAlertIds {
   pushId: string | undefined;
 }
 
-function selectShownAlerts(storyAlerts: StoryAlert[]): ShownAlertIds {
+function selectShownAlerts({ sources }: Context, storyAlerts: StoryAlert[]): ShownAlertIds {
   const [leadAlert] = storyAlerts.toSorted((first, second) =>
-    compareLeadItems(first.item, second.item),
+    compareLeadItems(first.item, second.item, sources),
   );
   const pushAlert =
     storyAlerts.find(({ pushStatus }) => pushStatus === "pending") ??
@@ -58,7 +58,7 @@ export async function buildInboxEntries(
 ): Promise<InboxEntry[]> {
   const selections = stories.map((storyAlerts) => ({
     storyAlerts,
-    ...selectShownAlerts(storyAlerts),
+    ...selectShownAlerts(context, storyAlerts),
   }));
   const loadedAlerts = await loadAlerts(
     context,

@@ -80,6 +80,14 @@ describe("a story's entry", () => {
     expect(await listInbox(user)).toMatchObject([{ leadAlert: { id: critical.id } }]);
   });
 
+  it("is led by a KEV listing before a newer advisory whose title names no product", async () => {
+    const listing = await insertAlert({ storyId: STORY_A, kind: "kev_listing" });
+    const products = [{ id: "fortios", name: "FortiOS" }];
+    await insertAlert({ storyId: STORY_A, sourceId: "nvd", title: "One flaw added", products });
+
+    expect(await listInbox(user)).toMatchObject([{ leadAlert: { id: listing.id } }]);
+  });
+
   it("names an escalation that a later alert followed", async () => {
     const matchReason = "Now known exploited";
     await insertAlert({ storyId: STORY_A }, { escalation: "exploited", matchReason });

@@ -3,12 +3,13 @@ import { and, desc, eq, sql } from "drizzle-orm";
 import { equalsAny } from "../../db/bulk-rows.ts";
 import type { Executor } from "../../db/database.ts";
 import { compareSeverities } from "../../lib/severity.ts";
+import { type HeadlineFields, rankHeadline, type Sources } from "../items/cards/build-card.ts";
 import { type ItemRow, items } from "../items/tables.ts";
 import { alertDeliveries, alerts, type Escalation, ESCALATIONS } from "./tables.ts";
 
-type RankedItem = Pick<ItemRow, "severity" | "kev" | "kind" | "cvssScore">;
+type RankedItem = Pick<ItemRow, "severity" | "kev" | "cvssScore"> & HeadlineFields;
 
-/** What grouping needs of an alert. A story can have thousands, so it holds no item text. */
+/** What grouping needs of an alert. A story can have thousands, so it holds no summary. */
 export type StoryAlert = Pick<
   typeof alerts.$inferSelect,
   "id" | "itemId" | "ruleId" | "ruleName" | "matchReason" | "escalation" | "read" | "createdAt"
@@ -16,13 +17,6 @@ export type StoryAlert = Pick<
   storyId: string;
   item: RankedItem;
   pushStatus: (typeof alertDeliveries.$inferSelect)["status"] | null;
-};
-
-const KIND_RANKS: Record<ItemRow["kind"], number> = {
-  article: 0,
-  kev_listing: 1,
-  cve_record: 2,
-  epss_increase: 3,
 };
 
 /**
@@ -56,6 +50,10 @@ export function listStoryAlerts(
         severity: items.severity,
         kev: items.kev,
         kind: items.kind,
+        sourceId: items.sourceId,
+        title: items.title,
+        products: items.products,
+        feedViews: items.feedViews,
         cvssScore: items.cvssScore,
       },
       pushStatus: alertDeliveries.status,
@@ -70,13 +68,13 @@ export function listStoryAlerts(
     .orderBy(desc(itemAlerts.createdAt), desc(itemAlerts.id));
 }
 
-/** Sorts first the item that stands for a story: the worst, and of those an article. */
-export function compareLeadItems(first: RankedItem, second: RankedItem): number {
+/** Sorts first the item that stands for a story: the worst, and of those the best headline. */
+export function compareLeadItems(first: RankedItem, second: RankedItem, sources: Sources): number {
   return (
     compareSeverities(first.severity, second.severity) ||
     Number(second.kev) - Number(first.kev) ||
     (second.cvssScore ?? 0) - (first.cvssScore ?? 0) ||
-    KIND_RANKS[first.kind] - KIND_RANKS[second.kind]
+    rankHeadline(first, sources) - rankHeadline(second, sources)
   );
 }
 

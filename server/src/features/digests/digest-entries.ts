@@ -57,7 +57,10 @@ export async function listDigestEntries(
 ): Promise<DigestEntry[]> {
   const { coveredRules } = await getCoveredRules(context, userId);
   const rows = await context.db
-    .select({ ...getTableColumns(alerts), item: itemSummaryColumns })
+    .select({
+      ...getTableColumns(alerts),
+      item: { ...itemSummaryColumns, feedViews: items.feedViews },
+    })
     .from(alerts)
     .innerJoin(items, eq(items.id, alerts.itemId))
     .where(
@@ -78,7 +81,9 @@ export async function listDigestEntries(
 
   return Object.values(alertsByStoryId)
     .flatMap((storyAlerts) => {
-      const [leadItem] = storyAlerts.map(({ item }) => item).sort(compareLeadItems);
+      const [leadItem] = storyAlerts
+        .map(({ item }) => item)
+        .sort((first, second) => compareLeadItems(first, second, context.sources));
       if (leadItem === undefined) return [];
       const escalations = uniqBy(listEscalations(storyAlerts), ({ code }) => code);
       return {

@@ -44,7 +44,9 @@ export type Member = Pick<ItemRow, (typeof MEMBER_FIELD_NAMES)[number]>;
 
 export type CardContent = Omit<StoryCardRow, "validFrom" | "validTo"> & { productIds: string[] };
 
-type Sources = ReadonlyMap<string, Pick<SourceDefinition, "type">>;
+export type HeadlineFields = Pick<Member, "kind" | "sourceId" | "title" | "products" | "feedViews">;
+
+export type Sources = ReadonlyMap<string, Pick<SourceDefinition, "type">>;
 
 /** From the best headline for a card to the worst. */
 const LEAD_ORDER = [
@@ -82,17 +84,22 @@ function decideSeverity(members: Member[]): Severity {
 }
 
 /** "Agency adds one flaw to its catalogue" does not say what the story is about. */
-function hasSpecificTitle({ title, products }: Member): boolean {
+function hasSpecificTitle({ title, products }: HeadlineFields): boolean {
   const titleWords = new Set(words(title.toLowerCase()));
   const nameWords = products.flatMap(({ name }) => words(name.toLowerCase()));
   return products.length === 0 || nameWords.some((word) => titleWords.has(word));
 }
 
-function classifyLead(member: Member, sources: Sources): (typeof LEAD_ORDER)[number] {
+function classifyLead(member: HeadlineFields, sources: Sources): (typeof LEAD_ORDER)[number] {
   if (isRecord(member)) return "cve_record";
   if (member.kind !== "article") return member.kind;
   if (sources.get(member.sourceId)?.type === "industry") return "news";
   return hasSpecificTitle(member) ? "advisory" : "generic_advisory";
+}
+
+/** A lower rank is a better headline for a story. */
+export function rankHeadline(member: HeadlineFields, sources: Sources): number {
+  return LEAD_ORDER.indexOf(classifyLead(member, sources));
 }
 
 /** The first is the lead item. It has the story's severity, so its card and its detail agree. */
@@ -102,7 +109,7 @@ function sortLeadFirst(members: Member[], severity: Severity, sources: Sources):
     [
       (member) => member.severity === severity,
       (member) => !member.isPromotional,
-      (member) => -LEAD_ORDER.indexOf(classifyLead(member, sources)),
+      (member) => -rankHeadline(member, sources),
       (member) => (isRecord(member) ? (member.cvssScore ?? 0) : 0),
       (member) => member.publishedAt.getTime(),
       "id",

@@ -10,7 +10,7 @@ import type { ItemRow } from "../tables.ts";
 import type { StorySignals, StoryTotals } from "./schemas.ts";
 import type { StoryCardRow } from "./tables.ts";
 
-export const TOTALS_FIELD_NAMES = [
+const TOTALS_FIELD_NAMES = [
   "sourceIds",
   "cveIds",
   "severity",

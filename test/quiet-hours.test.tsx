@@ -3,9 +3,18 @@ import { screen, waitFor } from "@testing-library/react-native";
 import type { Schemas } from "@/lib/api/types";
 
 import { renderApp } from "./support/render-app";
+import { setSwitch } from "./support/user-steps";
 
-function renderQuietHours(fields: Partial<Schemas["QuietHours"]> = {}, route = "/quiet-hours") {
-  return renderApp({ route, seed: (api) => Object.assign(api.state.quietHours, fields) });
+async function renderQuietHours(
+  fields: Partial<Schemas["QuietHours"]> = {},
+  route = "/quiet-hours",
+) {
+  const app = await renderApp({
+    route,
+    seed: (api) => Object.assign(api.state.quietHours, fields),
+  });
+  await screen.findAllByRole("switch");
+  return app;
 }
 
 test("Settings shows the hours and opens their screen", async () => {
@@ -17,9 +26,9 @@ test("Settings shows the hours and opens their screen", async () => {
 });
 
 test("switching quiet hours on saves them and shows the schedule", async () => {
-  const { api, user } = await renderQuietHours();
+  const { api } = await renderQuietHours();
 
-  await user.press(await screen.findByRole("switch", { name: "Quiet hours" }));
+  await setSwitch("Quiet hours", true);
 
   expect(await screen.findByRole("button", { name: "From, 22:00" })).toBeOnTheScreen();
   await waitFor(() => expect(api.state.quietHours.enabled).toBe(true));
@@ -45,20 +54,19 @@ test("a time between two half hours is shown", async () => {
 });
 
 test("exploited flaws can be held too", async () => {
-  const { api, user } = await renderQuietHours({ enabled: true });
+  const { api } = await renderQuietHours({ enabled: true });
 
-  await user.press(await screen.findByRole("switch", { name: "Allow exploited flaws" }));
+  await setSwitch("Allow exploited flaws", false);
 
   expect(await screen.findByText(/used in attacks waits until 07:00/)).toBeOnTheScreen();
   await waitFor(() => expect(api.state.quietHours.allowsExploited).toBe(false));
 });
 
 test("a change that cannot be saved rolls back", async () => {
-  const { api, user } = await renderQuietHours();
-  const toggle = await screen.findByRole("switch", { name: "Quiet hours" });
+  const { api } = await renderQuietHours();
   api.setOffline(true);
 
-  await user.press(toggle);
+  await setSwitch("Quiet hours", true);
 
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
   expect(await screen.findByText("Pushes arrive at any hour")).toBeOnTheScreen();

@@ -63,7 +63,7 @@ test("the list", async ({ page, signInAs }) => {
   await signInAs("Enterprise admin", "/tasks");
   await captureLoadedScreen(page, "tasks");
   await clickButton(page, "Select tasks");
-  await page.getByRole("checkbox", { name: /^VPN Gateway/ }).click();
+  await page.getByRole("checkbox", { name: /VPN Gateway/ }).click();
   await captureScreen(page, "tasks-selection");
   await clickButton(page, "Done");
   await goOffline(page);

@@ -56,10 +56,10 @@ export function FollowedProductList(): ReactElement {
         )
       }
       footer={
-        hasFollows && (
+        hasFollows &&
+        isShared && (
           <Text variant="caption" color="secondaryText" style={styles.footer}>
-            {isShared && "Everyone in your organisation shares this list and its tasks. "}
-            CVE totals cover the last 12 months.
+            Everyone in your organisation shares this list and its tasks.
           </Text>
         )
       }

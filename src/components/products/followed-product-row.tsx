@@ -28,7 +28,7 @@ export function FollowedProductRow({
   onUnfollow,
 }: FollowedProductRowProps): ReactElement {
   const { id, name, isBeyondLimit } = follow;
-  const subtitle = describeFollow(follow);
+  const subtitle = describeFollow(follow, counts?.actNowCount ?? 0);
   const countText = describeCounts({ follow, counts });
 
   function renderStatus(): ReactElement | null {

@@ -46,15 +46,11 @@ export function describeVersionCheck(check: VersionCheck): string {
   return uncheckedCount > 0 ? "not in recent CVEs" : "not listed as affected";
 }
 
-/** Returns "7.4.2 · 2 exploited" or "No version · 30 CVEs". */
-export function describeFollow(follow: FollowedProduct): string {
-  const { isBeyondLimit, version, recentExploitedCount, recentCveCount } = follow;
-  if (isBeyondLimit) return "Paused by your plan";
-  const countText =
-    recentExploitedCount > 0
-      ? `${recentExploitedCount} exploited`
-      : formatCount(recentCveCount, "CVE");
-  return `${version ?? "No version"} · ${countText}`;
+/** Returns "7.4.2 · 2 to act on now" or "No version set". */
+export function describeFollow(follow: FollowedProduct, actNowCount: number): string {
+  if (follow.isBeyondLimit) return "Paused by your plan";
+  const versionText = follow.version ?? "No version set";
+  return actNowCount > 0 ? `${versionText} · ${actNowCount} to act on now` : versionText;
 }
 
 export function describeVersion(version: string | null | undefined): string {

@@ -72,9 +72,10 @@ test("the list", async ({ page, signInAs }) => {
 });
 
 test("the list without tasks", async ({ page, signUp }) => {
-  await page.route(`${API_URL}/tasks/groups*`, () => {}, { times: 1 });
+  await page.route(`${API_URL}/tasks/groups*`, () => {});
   await signUp("/tasks");
   await captureScreen(page, "tasks-loading");
+  await page.unrouteAll();
   await page.reload();
   await captureWithText(page, "Nothing to do", "tasks-empty");
   await injectFault(page, "a 500");

@@ -39,7 +39,7 @@ export default function CoverageScreen(): ReactElement {
             icon="document"
             tone="neutral"
             title="This story isn't available"
-            message="It may have been merged into another story, or the link is incomplete."
+            message="The link may be incomplete. Try searching for its title or CVE id."
             action={{ label: "Go to the feed", onPress: () => router.dismissTo("/feed") }}
           />
         }

@@ -32,7 +32,7 @@ export default function ItemScreen(): ReactElement {
           icon="document"
           tone="neutral"
           title="This item isn't available"
-          message="It may have been merged into another item, or the link is incomplete."
+          message="The link may be incomplete. Try searching for its title or CVE id."
           action={{ label: "Go to the feed", onPress: () => router.dismissTo("/feed") }}
         />
       );

@@ -10,9 +10,10 @@ export async function lockItemWrites(tx: Transaction): Promise<void> {
 }
 
 /**
- * Runs `write` in a transaction that excludes every other write to items, CVEs and EPSS scores.
- * Without it two sources could duplicate a URL, or an item could miss a score that commits beside
- * it. Keep `write` short, and fetch before calling.
+ * Runs `write` in a transaction that excludes every other write to items and CVEs. Without it two
+ * sources could duplicate a URL, or an item could miss a CVSS score that commits concurrently.
+ * Keep `write` short, and fetch before calling. An EPSS import takes the `epssImports` lock
+ * instead; `applyEpssScores` then copies its scores to items under this one.
  */
 export function withItemWriteLock<Result>(
   context: Context,

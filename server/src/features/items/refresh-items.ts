@@ -25,7 +25,7 @@ async function refreshItems(
 
 /**
  * Updates the items that name one of `cveIds`. Call it inside `withItemWriteLock`, in the
- * transaction that changed those CVEs or their EPSS scores.
+ * transaction that changed those CVEs.
  */
 export async function refreshItemsForCves(
   context: Context,

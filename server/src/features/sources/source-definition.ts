@@ -91,7 +91,7 @@ export const sourceDefinitionSchema = z
     frameworks: z.array(z.string()).default([]),
     /** The vendor whose advisories the source carries; it counts as a product of each item. */
     vendor: z.string().optional(),
-    /** The source has an entry for each CVE, so Latest shows only its critical items. */
+    /** The source has an entry for each CVE, so Latest shows only its notable items. */
     isPerCveFeed: z.boolean().optional(),
   })
   .transform((source) => ({

@@ -1,7 +1,9 @@
 import type { ConfigContext, ExpoConfig } from "expo/config";
 import { AndroidConfig, withGradleProperties } from "expo/config-plugins";
 
-/** AsyncStorage on Android refuses writes past 6 MB by default, which the stored items can exceed. */
+/**
+ * AsyncStorage on Android rejects writes past 6 MB by default, which the stored items can exceed.
+ */
 const ASYNC_STORAGE_SIZE_MB = 50;
 
 function raiseStorageLimit(config: ExpoConfig): ExpoConfig {

@@ -45,7 +45,10 @@ const EXPECTED_SETTINGS = [
   },
 ];
 
-/** Prebuild needs no SDK. It runs on a copy, which spares the developer's own native projects. */
+/**
+ * Prebuild needs no SDK. It runs on a copy, so that the developer's native projects are not
+ * overwritten.
+ */
 function generateNativeProjects(outputDirectory: string): void {
   for (const name of ["app.json", "app.config.ts", "package.json", "assets"]) {
     cpSync(name, path.join(outputDirectory, name), { recursive: true });

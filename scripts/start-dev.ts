@@ -8,7 +8,7 @@ if (!existsSync("server/node_modules")) {
   process.exit(1);
 }
 
-// The check prints its own one-line remedy, which Metro's output would otherwise bury.
+// Runs first, so that its error message is not lost in Metro's output.
 const databaseCheck = spawnSync(process.execPath, ["--import", "tsx", "dev/check-database.ts"], {
   cwd: "server",
   stdio: "inherit",

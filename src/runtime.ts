@@ -8,7 +8,9 @@ import type { Services } from "@/services/services";
 import { endSession } from "@/store/session-slice";
 import { createStore } from "@/store/store";
 
-/** What the screens share with the background task, so that one client refreshes the tokens. */
+/**
+ * The state shared by the screens and the background task, so that one client refreshes the tokens.
+ */
 export interface Runtime {
   services: Services;
   queryClient: QueryClient;

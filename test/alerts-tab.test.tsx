@@ -70,19 +70,19 @@ describe("a rule's card", () => {
     );
   });
 
-  it("says when the Free tier limits the rule", async () => {
+  it("shows when the Free tier limits the rule", async () => {
     await renderAlertsTab([buildRule({ isLimited: true })]);
 
     expect(screen.getByText("On Free: Critical items and push only")).toBeOnTheScreen();
   });
 
-  it("does not promise a push for a limited rule without that channel", async () => {
+  it("does not mention a push for a limited rule without that channel", async () => {
     await renderAlertsTab([buildRule({ isLimited: true, channels: ["email"] })]);
 
     expect(screen.getByText(/in your inbox only\. Switch on Push/)).toBeOnTheScreen();
   });
 
-  it("tells a rule that the plan paused from one that the user switched off", async () => {
+  it("distinguishes a rule that the plan paused from one that the user switched off", async () => {
     await renderAlertsTab([...buildRules(3, 2), buildRule({ id: "rule-4", enabled: false })]);
 
     expect(screen.getByRole("button", { name: /^Rule 3/ })).toHaveTextContent(
@@ -99,7 +99,7 @@ describe("a rule's card", () => {
     expect(screen.getByText("0/10 used · 1 team rule")).toBeOnTheScreen();
   });
 
-  it("names the team that receives the rule", async () => {
+  it("shows the team that receives the rule", async () => {
     await renderAlertsTab([buildRule({ orgTeamId: "team-1", isRouted: true })], {
       seed: (api) => setOrganisation(api.state, buildOrganisation()),
     });
@@ -109,7 +109,7 @@ describe("a rule's card", () => {
 });
 
 describe("a rule's toggle", () => {
-  it("changes before the server answers", async () => {
+  it("changes before the server responds", async () => {
     const { api } = await renderAlertsTab(buildRules(1));
     api.setHandler("PATCH /rules/{id}", () => new Promise(() => {}));
     await setSwitch("Rule 1", false);
@@ -117,7 +117,7 @@ describe("a rule's toggle", () => {
     expect(screen.getByRole("switch", { name: "Rule 1" })).not.toBeChecked();
   });
 
-  it("rolls back and says why when the request fails", async () => {
+  it("rolls back and shows the cause when the request fails", async () => {
     const { api } = await renderAlertsTab(buildRules(1));
     api.setOffline(true);
     await setSwitch("Rule 1", false);

@@ -22,27 +22,27 @@ const STORED_ITEMS = [
   buildOfflineItem({ id: "record", title: "Critical record", feedViews: ["latest", "all_cves"] }),
 ];
 
-const hang: Fetch = (_url, { signal }) =>
+const waitUntilAborted: Fetch = (_url, { signal }) =>
   new Promise((_resolve, reject) => signal?.addEventListener("abort", reject));
 
-const answerWithError: Fetch = async () => new Response("{}", { status: 500 });
+const respondWithError: Fetch = async () => new Response("{}", { status: 500 });
 
-const answerWithLoginPage: Fetch = async () => new Response("<html>Log in to Wi-Fi</html>");
+const respondWithLoginPage: Fetch = async () => new Response("<html>Log in to Wi-Fi</html>");
 
 beforeEach(() => runAndCloseApp({ seed: (api) => void (api.state.offlineItems = STORED_ITEMS) }));
 
 describe.each([
-  ["a hanging server", hang],
-  ["a 500", answerWithError],
-  ["a login page", answerWithLoginPage],
+  ["a hanging server", waitUntilAborted],
+  ["a 500", respondWithError],
+  ["a login page", respondWithLoginPage],
 ])("against %s", (_name, fetch) => {
-  test("the feed shows the stored items at once", async () => {
+  test("the feed shows the stored items immediately", async () => {
     await renderApp({ services: { fetch } });
 
     expect(screen.getByText("Gateway flaw")).toBeOnTheScreen();
   });
 
-  test("search answers from the stored items after a second", async () => {
+  test("search falls back to the stored items after a second", async () => {
     await renderApp({ route: "/search?q=gateway", services: { fetch } });
 
     await advanceTime(1100);
@@ -51,14 +51,14 @@ describe.each([
   });
 });
 
-test("a login page counts as being offline", async () => {
-  await renderApp({ services: { fetch: answerWithLoginPage } });
+test("a login page sets the offline state", async () => {
+  await renderApp({ services: { fetch: respondWithLoginPage } });
 
   expect(await screen.findByText(OFFLINE_TITLE)).toBeOnTheScreen();
 });
 
 test("a timeout is reported above the stored items", async () => {
-  await renderApp({ services: { fetch: hang } });
+  await renderApp({ services: { fetch: waitUntilAborted } });
 
   await advanceTime(8100);
   await advanceTime(1100);
@@ -66,15 +66,15 @@ test("a timeout is reported above the stored items", async () => {
   expect(screen.getByText(STALE_TITLE)).toBeOnTheScreen();
 });
 
-test("a server that leaves its health route unanswered counts as being offline", async () => {
-  await renderApp({ services: { fetch: hang } });
+test("a health request that times out sets the offline state", async () => {
+  await renderApp({ services: { fetch: waitUntilAborted } });
 
   await advanceTime(16_100);
 
   expect(screen.getByText(OFFLINE_TITLE)).toBeOnTheScreen();
 });
 
-test("a reconnection does not report the failures of the time offline", async () => {
+test("a reconnection does not report failures that occurred while offline", async () => {
   const { api } = await startOffline();
   await screen.findByText(OFFLINE_TITLE);
   api.setHandler("GET /items", () => new Promise(() => {}));
@@ -88,7 +88,7 @@ test("a reconnection does not report the failures of the time offline", async ()
 test("a background request that keeps timing out shows no banner", async () => {
   const api = createInMemoryApi();
   const fetch: Fetch = (url, init) =>
-    (url.endsWith("/items/offline") ? hang : api.fetch)(url, init);
+    (url.endsWith("/items/offline") ? waitUntilAborted : api.fetch)(url, init);
   await renderApp({ services: { fetch } });
 
   for (let second = 0; second < 25; second += 1) {
@@ -97,7 +97,7 @@ test("a background request that keeps timing out shows no banner", async () => {
   }
 });
 
-test("the stored items end with a notice, not like the end of the list", async () => {
+test("the stored items end with a notice that more items exist", async () => {
   await startOffline();
 
   expect(
@@ -112,15 +112,18 @@ describe("the CVE screen offline", () => {
     expect(await screen.findByText(OFFLINE_TITLE)).toBeOnTheScreen();
   });
 
-  test.each(["CVE-2027-1000", "CVE-2027-1006"])("lists the items that name %s", async (cveId) => {
-    await startOffline(`/cves/${cveId}`);
+  test.each(["CVE-2027-1000", "CVE-2027-1006"])(
+    "lists the items that reference %s",
+    async (cveId) => {
+      await startOffline(`/cves/${cveId}`);
 
-    expect(await screen.findByText("Gateway flaw")).toBeOnTheScreen();
-    expect(screen.queryByText("Critical record")).toBeNull();
-  });
+      expect(await screen.findByText("Gateway flaw")).toBeOnTheScreen();
+      expect(screen.queryByText("Critical record")).toBeNull();
+    },
+  );
 });
 
-test("All CVEs offline says which records it holds", async () => {
+test("All CVEs shows a notice about its stored records while offline", async () => {
   const { user } = await startOffline();
 
   await user.press(screen.getByRole("button", { name: "Views" }));

@@ -39,7 +39,7 @@ describe("the header button", () => {
     await waitFor(() => expect(api.state.bookmarks).toMatchObject([expectedBookmark]));
   });
 
-  test("states the limit instead of passing it", async () => {
+  test("shows the limit instead of exceeding it", async () => {
     const { api } = await renderApp({
       route: "/items/old",
       seed: (seededApi) => {
@@ -55,7 +55,7 @@ describe("the header button", () => {
     expect(api.getRequests("PUT /me/bookmarks/items/{id}")).toEqual([]);
   });
 
-  test("takes back a bookmark that the server refuses, and says why", async () => {
+  test("rolls back a bookmark that the server rejects, and shows the cause", async () => {
     const { api } = await renderApp({ route: "/items/old", seed: seedRecords });
     const problem = { status: 409, code: "bookmark_limit", detail: "No room." };
     api.failNext("PUT /me/bookmarks/items/{id}", problem);
@@ -135,14 +135,14 @@ describe("after an offline restart", () => {
       screen.unmount();
     });
 
-    test("survives another offline restart", async () => {
+    test("persists across another offline restart", async () => {
       await startOffline(LIST_ROUTE);
 
       expect(await screen.findByText("Old flaw")).toBeOnTheScreen();
       expect(screen.queryByText("Old advisory")).toBeNull();
     });
 
-    test("reaches the server at the next start with a connection", async () => {
+    test("is sent at the next start with a connection", async () => {
       const { api } = await renderApp({ seed: seedBookmarks });
 
       await waitFor(() => expect(api.state.bookmarks).toMatchObject([{ kind: "cve" }]));

@@ -30,7 +30,7 @@ test("a toast is drawn in the window of an open sheet", async () => {
   expect(within(screen.UNSAFE_getByType(Modal)).getByText("Copied")).toBeOnTheScreen();
 });
 
-test("a sheet returns after the paywall that covered it closes", async () => {
+test("a sheet reopens after the paywall that covered it closes", async () => {
   await renderScreen(SheetScreen);
   act(() => router.push("/paywall"));
   await act(() => jest.advanceTimersByTimeAsync(50));

@@ -43,7 +43,7 @@ describe("Latest", () => {
     expect(getPathname()).toBe("/items/b");
   });
 
-  test("leads to the whole briefing", async () => {
+  test("links to the full briefing", async () => {
     await renderApp({ seed: seedBriefing });
 
     await pressButton("Today's briefing, see all");
@@ -59,7 +59,7 @@ describe("Latest", () => {
     expect(screen.queryByText("Today's briefing")).toBeNull();
   });
 
-  test("says that the briefing failed to load", async () => {
+  test("shows an error when the briefing fails to load", async () => {
     await renderApp({ seed: (api) => api.failNext("GET /briefing") });
 
     expect(await screen.findByText("The briefing didn't load.")).toBeOnTheScreen();
@@ -96,7 +96,7 @@ describe("the briefing screen", () => {
     expect(await findButton(/^1\. Story week/)).toBeOnTheScreen();
   });
 
-  test("shares each story with its link, and not what the user runs", async () => {
+  test("shares each story with its link, without the followed products", async () => {
     const { services } = await renderBriefing();
 
     await pressButton("Share");

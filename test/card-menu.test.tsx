@@ -31,7 +31,7 @@ test("Read the original opens the publisher's page", async () => {
   expect(services.openLink).toHaveBeenCalledWith(ITEM.url);
 });
 
-test("a bookmarked card says so", async () => {
+test("a bookmarked card is labelled as bookmarked", async () => {
   await renderFeed();
 
   await chooseCardMenuItem(CARD_NAME, "Bookmark");

@@ -66,7 +66,7 @@ describe("the evidence sheet", () => {
 });
 
 describe("the acknowledgement sheet", () => {
-  it("shows the history, naming the task of an event", async () => {
+  it("shows the history, with the task of each event", async () => {
     const tasks = [{ cveId: "CVE-2027-1001", productName: "FortiOS" }];
     const { user } = await renderAsMember("/review", ({ state }) => {
       state.itemHistory.events = [{ ...buildDecisionEvent({ isAutomatic: true }), tasks }];
@@ -77,7 +77,7 @@ describe("the acknowledgement sheet", () => {
     expect(await screen.findByText(/^CVE-2027-1001 in FortiOS · Automatically/)).toBeOnTheScreen();
   });
 
-  it("says that the decision resolves tasks", async () => {
+  it("shows that the decision resolves tasks", async () => {
     const { user } = await renderAsMember("/review", ({ state }) => {
       state.itemHistory.linkedTaskCount = 2;
     });
@@ -87,7 +87,7 @@ describe("the acknowledgement sheet", () => {
     expect(await screen.findByText(/also resolves 2 tasks/)).toBeOnTheScreen();
   });
 
-  it("offers to undo what it saved", async () => {
+  it("offers to undo the saved decision", async () => {
     const { api, user } = await renderAsMember("/review");
     await user.press(await findButton("Acknowledge"));
     await user.press(await findButton("Save"));
@@ -99,7 +99,7 @@ describe("the acknowledgement sheet", () => {
   });
 });
 
-test("an item that only a task can reopen says so, in place of Reopen", async () => {
+test("an item that only a task can reopen shows a notice instead of Reopen", async () => {
   await renderAsMember("/review?status=acknowledged", ({ state }) => {
     state.acknowledgements = [buildAcknowledgement("a", { taskCount: 3, canReopen: false })];
   });
@@ -108,7 +108,7 @@ test("an item that only a task can reopen says so, in place of Reopen", async ()
   expect(screen.queryByRole("button", { name: "Reopen" })).toBeNull();
 });
 
-test("a task's sheet says which items it also closes", async () => {
+test("a task's sheet shows which items it also closes", async () => {
   const task = buildTask();
   const { user } = await renderAsMember(`/tasks/${task.id}`, ({ state }) => {
     state.tasks = [task];

@@ -37,7 +37,7 @@ test.each([
   await waitFor(() => expect(getScope()).toBe("all"));
 });
 
-test("someone who follows nothing is prompted to add products", async () => {
+test("a user without followed products is prompted to add products", async () => {
   const { user, getPathname } = await renderApp({ route: "/compliance", tier: "pro" });
 
   await user.press(await findButton(/^Add the products you run/));
@@ -45,7 +45,7 @@ test("someone who follows nothing is prompted to add products", async () => {
   expect(getPathname()).toBe("/add-products");
 });
 
-test("the totals name the pinned frameworks that they cover", async () => {
+test("the totals list the pinned frameworks that they cover", async () => {
   await renderAsFollower("/compliance", "enterprise", ({ state }) => {
     for (const framework of state.frameworks) framework.isPinned = framework.id !== "hipaa";
   });
@@ -53,7 +53,7 @@ test("the totals name the pinned frameworks that they cover", async () => {
   expect(await findButton(/^PCI DSS and GDPR, 1 open/)).toBeOnTheScreen();
 });
 
-test("a framework offers only the kinds of match that it can have", async () => {
+test("a framework offers only the match types that it supports", async () => {
   await renderAsFollower("/frameworks/gdpr", "pro", ({ state }) => {
     for (const framework of state.frameworks) framework.matchTypes = ["direct", "scope"];
   });

@@ -39,7 +39,7 @@ async function markReviewed(itemId: string) {
 }
 
 describe("the dashboard", () => {
-  it("states the ring's figures in words", async () => {
+  it("has the ring's counts in its accessible name", async () => {
     await renderAsMember("/compliance");
 
     const name = "All frameworks, 2 open, 1 of 3 acknowledged";
@@ -75,7 +75,7 @@ describe("the dashboard", () => {
 });
 
 describe("the drill-down", () => {
-  it("moves the list and the counts before the server answers", async () => {
+  it("updates the list and the counts before the server responds", async () => {
     const { api } = await renderAsMember("/review");
     api.setHandler("POST /compliance/acknowledgements", () => new Promise(() => {}));
 
@@ -98,7 +98,7 @@ describe("the drill-down", () => {
     expect(screen.getByRole("checkbox", { name: "Open 2" })).toBeOnTheScreen();
   });
 
-  it("says when a colleague acknowledged the item first", async () => {
+  it("shows a notice when another member acknowledged the item first", async () => {
     const { api } = await renderAsMember("/review");
     await findCard("a");
     api.state.acknowledgements.push(buildAcknowledgement("a"));
@@ -157,7 +157,7 @@ describe("the drill-down", () => {
     expect(getPathname()).toBe("/review");
   });
 
-  it("names a deleted author as a former member", async () => {
+  it("labels a deleted author as a former member", async () => {
     const acknowledgements = [buildAcknowledgement("c", { userId: null, userEmail: null })];
     await renderAsMember("/review?status=acknowledged", { acknowledgements });
 
@@ -210,7 +210,7 @@ describe("the acknowledgement on Item detail", () => {
     expect(screen.getByLabelText("Note")).toHaveDisplayValue("Vendor contacted");
   });
 
-  it("refuses a note of more than 1,000 characters", async () => {
+  it("rejects a note of more than 1,000 characters", async () => {
     const { api, user } = await typeNote("x".repeat(1001));
 
     await user.press(screen.getByRole("button", { name: "Save" }));

@@ -22,7 +22,7 @@ function renderCve(overrides: Partial<Cve> = {}) {
   });
 }
 
-test("the CVSS score comes with its version, scorer, reading and vector", async () => {
+test("the CVSS score is shown with its version, scorer, summary and vector", async () => {
   await renderCve();
 
   for (const text of ["9.8", "CVSS 3.1", "Scored by NVD", "Network · No login", /^CVSS:3.1\/AV/]) {
@@ -30,7 +30,7 @@ test("the CVSS score comes with its version, scorer, reading and vector", async 
   }
 });
 
-test("a severity that the score does not give comes with its basis", async () => {
+test("a severity that differs from the score's is shown with its basis", async () => {
   const severityBasis = "Raised to High: known exploited";
   await renderCve({ cvssScore: 5.3, cvssSeverity: "medium", severity: "high", severityBasis });
 
@@ -50,13 +50,13 @@ test("the id can be copied", async () => {
 test.each([
   [3, /^EPSS 84.2%, 99th percentile, Scored/],
   [4, /^EPSS 84.2%, 99th percentile, Stale/],
-])("a score that is %d days old reads %s", async (dayCount, name) => {
+])("a score that is %d days old is shown as %s", async (dayCount, name) => {
   await renderCve({ epssDate: getDateDaysAgo(dayCount) });
 
   expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
 });
 
-test("a CVE without an EPSS score says so and requests no trend", async () => {
+test("a CVE without an EPSS score shows a notice and requests no trend", async () => {
   const { api } = await renderCve({ epss: null, epssPercentile: null, epssDate: null });
 
   expect(await screen.findByText("Not scored yet")).toBeOnTheScreen();
@@ -84,7 +84,7 @@ test("a due date years past is stated without an overdue count", async () => {
   expect(screen.queryByText(/overdue/)).toBeNull();
 });
 
-test("KEV's standard wording is folded under its links", async () => {
+test("KEV's standard text is collapsed under its links", async () => {
   const kevRequiredAction = "Follow the directive (see URL in Notes). ".repeat(4).trim();
   const kevLinks = [{ url: "https://agency.example/1", label: "Directive" }];
   const { user } = await renderCve({
@@ -101,7 +101,7 @@ test("KEV's standard wording is folded under its links", async () => {
   expect(screen.getByText(kevRequiredAction)).toBeOnTheScreen();
 });
 
-test("the exploitation level comes with its evidence", async () => {
+test("the exploitation level is shown with its evidence", async () => {
   const url = "https://modules.example/1";
   await renderCve({
     exploitation: "weaponized",
@@ -151,14 +151,14 @@ test("a rejected CVE shows no scores", async () => {
   expect(screen.queryByText("84.2%")).toBeNull();
 });
 
-test("a CVE without a record says so, and claims nothing about a fix", async () => {
+test("a CVE without a record shows a notice and no fix status", async () => {
   await renderCve({ publishedAt: null, fixes: [] });
 
   expect(await screen.findByText("No record yet")).toBeOnTheScreen();
   expect(screen.queryByText("No fixed version stated")).toBeNull();
 });
 
-test("the items that name the CVE are listed", async () => {
+test("the items that reference the CVE are listed", async () => {
   await renderCve();
 
   expect(await screen.findByRole("button", { name: /^Gateway advisory/ })).toBeOnTheScreen();

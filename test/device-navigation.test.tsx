@@ -29,7 +29,7 @@ const IS_IOS = Platform.OS === "ios";
 const INSETS = { top: 59, bottom: 34, left: 0, right: 0 };
 const item = buildItem({ id: "0b9d6f0e-5a53-4c55-9d0c-6f5b1f6f2a10", title: "Gateway advisory" });
 
-/** Starts the app with the phone's own bars, dialogs and share sheet, and one unread alert. */
+/** Starts the app with the native bars, dialogs and share sheet, and one unread alert. */
 async function renderOnDevice(options: RenderAppOptions = {}) {
   const { chrome, dialogs, sharing } = createDeviceServices("http://api.test");
   const notifications = createMemoryNotifications();
@@ -89,7 +89,7 @@ describe("tabs", () => {
     expect(getTab("Alerts").props.badgeValue).toBe("1");
   });
 
-  test("signing in leads to the feed", async () => {
+  test("signing in navigates to the feed", async () => {
     await renderOnDevice({ isSignedIn: false, route: "/sign-in" });
     await enterText("Email", "reader@example.com");
     await enterText("Password", "correct horse battery");
@@ -161,14 +161,17 @@ describe("the rule editor", () => {
   test.each([
     ["Keep editing", "/rule"],
     ["Discard", "/alerts"],
-  ])("asks before Close, and %s leads to %s", async (answer, expectedPathname) => {
-    const { getPathname } = await startRule();
-    await pressHeaderButton("Close");
+  ])(
+    "requests confirmation on Close, and %s navigates to %s",
+    async (buttonName, expectedPathname) => {
+      const { getPathname } = await startRule();
+      await pressHeaderButton("Close");
 
-    await pressAlertButton(answer);
+      await pressAlertButton(buttonName);
 
-    expect(getPathname()).toBe(expectedPathname);
-  });
+      expect(getPathname()).toBe(expectedPathname);
+    },
+  );
 
   test.each([{ type: "item", itemId: item.id }, { type: "summary" }])(
     "keeps its text when the push %j is opened over it and closed",
@@ -196,7 +199,7 @@ describe("the rule editor", () => {
 });
 
 describe("search", () => {
-  test("runs what is typed into the bar", async () => {
+  test("searches for the text typed into the bar", async () => {
     const { api } = await renderOnDevice({ route: "/search" });
 
     await typeInSearchBar("gateway");
@@ -226,7 +229,7 @@ describe("search", () => {
 });
 
 describe("the bottom inset", () => {
-  test("is left to the tab bar on a tab", async () => {
+  test("is applied by the tab bar on a tab", async () => {
     await renderOnDevice();
 
     expect(getTopList().props.contentContainerStyle.paddingBottom).toBe(CONTENT_END_PADDING);

@@ -58,7 +58,7 @@ test("a change that cannot be saved rolls back", async () => {
   expect(await screen.findByRole("radio", { name: "Off", checked: true })).toBeOnTheScreen();
 });
 
-test("a digest limited to the rules with the email channel says so", async () => {
+test("a digest limited to the rules with the email channel shows a notice", async () => {
   await renderDigest({
     coversAllRules: false,
     coveredRules: [{ id: "rule-1", name: "OpenSSL", teamName: null }],
@@ -68,7 +68,7 @@ test("a digest limited to the rules with the email channel says so", async () =>
   expect(screen.getByText(/^Only the rules that have Email digest/)).toBeOnTheScreen();
 });
 
-test("a team's rule names its team and does not open the editor", async () => {
+test("a team's rule shows its team and does not open the editor", async () => {
   await renderDigest({ coveredRules: [{ id: "rule-1", name: "OpenSSL", teamName: "SOC" }] });
 
   expect(await screen.findByText("Team: SOC")).toBeOnTheScreen();
@@ -100,13 +100,13 @@ describe("a stale screen", () => {
     expect(api.getRequests("PUT /digest")[0]?.body).toEqual({ hour: 18, expected: { hour: 8 } });
   });
 
-  test("shows the unseen value before replacing it", async () => {
+  test("shows the conflicting value before replacing it", async () => {
     await chooseHourAfterChange({ hour: 6 });
 
     expect(getDialog().getByText(/Time: 06:00/)).toBeOnTheScreen();
   });
 
-  test("takes the unseen value when the user declines", async () => {
+  test("applies the conflicting value when the user declines", async () => {
     await chooseHourAfterChange({ hour: 6 });
 
     await pressDialogButton("Keep editing");

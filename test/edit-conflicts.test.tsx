@@ -19,7 +19,7 @@ async function saveConflictingName() {
   return app;
 }
 
-it("sends only the edited field, with the value that the user saw", async () => {
+it("sends only the edited field, with the value that was displayed", async () => {
   const { api } = await saveConflictingName();
 
   expect(api.getRequests("PATCH /rules/{id}").map(({ body }) => body)).toEqual([

@@ -6,7 +6,7 @@ import { enterText, pressButton } from "./support/user-steps";
 const CODE = "7KQ2M-X9TPD";
 const CHANGE = { email: "new@example.com", password: "correct horse" };
 
-function renderUnconfirmed(route: string) {
+function renderWithUnconfirmedEmail(route: string) {
   return renderApp({
     route,
     tier: "pro",
@@ -31,15 +31,15 @@ async function renderChangeForm(email = CHANGE.email) {
 }
 
 describe("confirmation", () => {
-  test("the digest promises no date until the address is confirmed", async () => {
-    await renderUnconfirmed("/digest");
+  test("the digest shows no date until the address is confirmed", async () => {
+    await renderWithUnconfirmedEmail("/digest");
 
     expect(screen.getByText("Confirm your address first")).toBeOnTheScreen();
     expect(screen.queryByText("Mon 11 Jan, 08:00")).toBeNull();
   });
 
-  test("the code returns to the digest, with its date", async () => {
-    await renderUnconfirmed("/digest");
+  test("submitting the code returns to the digest, which shows its date", async () => {
+    await renderWithUnconfirmedEmail("/digest");
     await pressButton("Confirm email address");
     await pressButton("Send code");
 
@@ -48,7 +48,7 @@ describe("confirmation", () => {
     expect(screen.getByText("Mon 11 Jan, 08:00")).toBeOnTheScreen();
   });
 
-  test("Settings offers none for a confirmed address", async () => {
+  test("Settings offers no confirmation for a confirmed address", async () => {
     await renderApp({ route: "/settings" });
 
     expect(screen.getByText("Change email address")).toBeOnTheScreen();
@@ -56,7 +56,7 @@ describe("confirmation", () => {
   });
 
   test("an existing code is accepted without sending another", async () => {
-    const { api } = await renderUnconfirmed("/confirm-email");
+    const { api } = await renderWithUnconfirmedEmail("/confirm-email");
     await pressButton("I already have a code");
 
     await submitCode();
@@ -65,8 +65,8 @@ describe("confirmation", () => {
     expect(api.state.me.isEmailConfirmed).toBe(true);
   });
 
-  test("a code that could not be sent says why", async () => {
-    const { api } = await renderUnconfirmed("/confirm-email");
+  test("a code that could not be sent shows the cause", async () => {
+    const { api } = await renderWithUnconfirmedEmail("/confirm-email");
     api.setOffline(true);
 
     await pressButton("Send code");
@@ -74,8 +74,8 @@ describe("confirmation", () => {
     expect(screen.getByText(/Check your connection/)).toBeOnTheScreen();
   });
 
-  test("a mistyped address leads to the change", async () => {
-    const { getPathname } = await renderUnconfirmed("/confirm-email");
+  test("the code form links to the change form for a mistyped address", async () => {
+    const { getPathname } = await renderWithUnconfirmedEmail("/confirm-email");
 
     await pressButton("Use another address");
 
@@ -96,7 +96,7 @@ describe("change", () => {
     expect(screen.getByText(CHANGE.email)).toBeOnTheScreen();
   });
 
-  test("an address without an ending is refused", async () => {
+  test("an address without a top-level domain is rejected", async () => {
     await renderChangeForm("someone@gmail");
 
     await pressButton("Send code");

@@ -66,7 +66,7 @@ describe("the chart", () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
-  test("names only the markers inside its range", async () => {
+  test("lists only the markers inside its range", async () => {
     const markers: EpssTrend["markers"] = [
       { kind: "model_change", date: getDateDaysAgo(45) },
       { kind: "kev_listing", date: getDateDaysAgo(2) },
@@ -82,7 +82,7 @@ describe("the chart", () => {
     [-0.05, "−5.0 points in 7 days"],
     [0.0004, "No change in 7 days"],
     [null, "No 7-day change yet"],
-  ])("gives the 7-day change %s as %s", async (sevenDayChange, expected) => {
+  ])("formats the 7-day change %s as %s", async (sevenDayChange, expected) => {
     await renderTrend(buildEpssTrend(RISING_SCORES, { sevenDayChange }));
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();

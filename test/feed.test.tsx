@@ -69,7 +69,7 @@ test("a Pro user combines severities", async () => {
   await waitFor(() => expect(listTitles()).toEqual(["Gateway flaw", "Mail flaw"]));
 });
 
-test("an expired subscription keeps the worst of several severities", async () => {
+test("an expired subscription keeps the highest of several severities", async () => {
   const { api, user } = await renderFeed(ITEMS, "pro");
   await user.press(getChip("High"));
   api.state.me.limits.featureIds = [];

@@ -47,7 +47,7 @@ describe("the Compliance tab on Pro", () => {
     expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
   });
 
-  it("moves a pinned framework to the top before the server answers", async () => {
+  it("moves a pinned framework to the top before the server responds", async () => {
     const { api, user } = await renderApp({ route: "/compliance", tier: "pro" });
     api.setHandler("PUT /frameworks/{id}/pin", () => new Promise(() => {}));
 
@@ -105,7 +105,7 @@ describe("the framework screen", () => {
     expect(screen.getByText("Security patches are installed")).toBeOnTheScreen();
   });
 
-  it("narrows the items by period and kind of match", async () => {
+  it("filters the items by period and match type", async () => {
     const { api, user } = await renderFramework();
 
     await user.press(screen.getByRole("radio", { name: "90 days" }));
@@ -146,7 +146,7 @@ describe("the framework screen", () => {
     expect(api.getRequests("GET /items/search")).toEqual([]);
   });
 
-  it("says when the framework is unknown", async () => {
+  it("shows a not-found state for an unknown framework", async () => {
     await renderApp({ route: "/frameworks/unknown", tier: "pro" });
 
     expect(await screen.findByText("Framework not found")).toBeOnTheScreen();

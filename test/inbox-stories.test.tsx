@@ -54,14 +54,14 @@ describe("a story's card", () => {
     expect(screen.getByText("2 rules · pushed")).toBeOnTheScreen();
   });
 
-  test("gives an escalation in place of the reason", async () => {
+  test("shows an escalation in place of the reason", async () => {
     await renderStory({ latestEscalation: { code: "severity", reason: "Now Critical" } });
 
     expect(await screen.findByText("Now Critical")).toBeOnTheScreen();
     expect(screen.queryByText("Known exploited")).toBeNull();
   });
 
-  test("says until when its push is held", async () => {
+  test("shows when its deferred push is due", async () => {
     const heldUntil = new Date().toISOString();
     const push = { ...LEAD_ALERT.push!, status: "pending", heldUntil } as const;
     await renderStory({ ruleCount: 1, push: { ...push, reason: "Held until 07:00" } });
@@ -115,7 +115,7 @@ describe("an expanded card", () => {
     expect(screen.getByText("Edge devices (deleted)")).toBeOnTheScreen();
   });
 
-  test("loads the alerts that the entry does not hold", async () => {
+  test("loads the alerts that the entry does not contain", async () => {
     const { api } = await renderStory({ alertCount: 3 });
     api.state.earlierAlerts = [buildAlert({ id: "oldest", ruleName: "Oldest rule" })];
 
@@ -128,13 +128,13 @@ describe("an expanded card", () => {
 });
 
 describe("opening an item", () => {
-  test("from a link reads its alerts", async () => {
+  test("from a link marks its alerts read", async () => {
     const { api } = await renderStory({}, "/items/newest");
 
     await waitFor(() => expect(api.state.alerts[0]?.read).toBe(true));
   });
 
-  test("offline reads its alerts once the connection returns", async () => {
+  test("offline marks its alerts read once the connection returns", async () => {
     const { api } = await renderStory();
     api.setOffline(true);
     await setOnline(false);

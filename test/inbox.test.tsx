@@ -49,7 +49,7 @@ test("each channel shows its delivery state and the cause of a failure", async (
   expect(screen.getByText("Posted to Slack")).toBeOnTheScreen();
 });
 
-test("a push with an unknown result does not read as sent", async () => {
+test("a push with an unknown result is not shown as sent", async () => {
   const delivery = { ...buildAlert().deliveries[0]!, isUnconfirmed: true, reason: "No answer." };
   await renderInbox([buildAlert({ deliveries: [delivery] })]);
 
@@ -84,7 +84,7 @@ test("a read alert can be marked unread", async () => {
   expect(api.state.alerts[0]?.read).toBe(false);
 });
 
-test("the card and the count change before the server answers", async () => {
+test("the card and the count change before the server responds", async () => {
   const { user } = await renderInbox([buildAlert(), buildSecondAlert()], (api) =>
     api.setHandler("PATCH /alerts/{id}", () => new Promise(() => {})),
   );
@@ -106,7 +106,7 @@ test("Mark all read clears every alert", async () => {
   expect(api.state.alerts.map(({ read }) => read)).toEqual([true, true]);
 });
 
-test("Mark all read leaves an alert that arrived after the list was loaded", async () => {
+test("Mark all read skips an alert that arrived after the list was loaded", async () => {
   const { api, user } = await renderInbox([buildAlert()]);
   await screen.findByRole("button", UNREAD_CARD);
   api.state.alerts.unshift(buildSecondAlert());
@@ -138,7 +138,7 @@ test("the list ends with a link to quiet hours", async () => {
   expect(getPathname()).toBe("/quiet-hours");
 });
 
-test("an empty inbox leads to the rules", async () => {
+test("an empty inbox navigates to the rules", async () => {
   const { user, getPathname } = await renderInbox([]);
 
   await user.press(await screen.findByRole("button", { name: "Review your rules" }));
@@ -146,7 +146,7 @@ test("an empty inbox leads to the rules", async () => {
   expect(getPathname()).toBe("/alerts");
 });
 
-test("the Unread filter says when everything is read", async () => {
+test("the Unread filter shows an empty state when every alert is read", async () => {
   const { user } = await renderInbox([buildAlert({ read: true })]);
 
   await user.press(await screen.findByRole("radio", { name: "Unread" }));

@@ -18,7 +18,7 @@ function renderCard(
   return renderScreen(() => <ItemCard item={item} {...props} />);
 }
 
-test("a card speaks its title, severity, deadline, scores, source and age", async () => {
+test("a card's accessible name has its title, severity, deadline, scores, source and age", async () => {
   const kevDueDates = [getDateDaysAgo(-3)];
   await renderCard({ title: "Flaw", kev: true, kevDueDates, cvssScore: 9.8, epss: 0.842 });
 
@@ -27,7 +27,7 @@ test("a card speaks its title, severity, deadline, scores, source and age", asyn
   expect(screen.getByRole("button", { name })).toBeOnTheScreen();
 });
 
-test("a card shows and speaks a public exploit", async () => {
+test("a card's text and accessible name include a public exploit", async () => {
   await renderCard({ exploitation: "weaponized" });
 
   expect(screen.getByRole("button", { name: /Public exploit/ })).toHaveTextContent(
@@ -35,13 +35,13 @@ test("a card shows and speaks a public exploit", async () => {
   );
 });
 
-test("the KEV badge stands for active exploitation", async () => {
+test("the KEV badge replaces the active exploitation badge", async () => {
   await renderCard({ exploitation: "active", kev: true });
 
   expect(screen.queryByText("Actively exploited")).toBeNull();
 });
 
-test("a card shows and speaks its fixed version", async () => {
+test("a card's text and accessible name include its fixed version", async () => {
   await renderCard({ fixedVersion: "7.4.3" });
 
   expect(screen.getByRole("button", { name: /fixed in 7.4.3/ })).toHaveTextContent(
@@ -63,7 +63,7 @@ test("the CVE id of a title gets its own line", async () => {
   expect(screen.getByText("CVE-2027-1000")).toBeOnTheScreen();
 });
 
-test("a card leaves out a score that it lacks", async () => {
+test("a card omits a null score", async () => {
   await renderCard({ cvssScore: 7.5, epss: null });
 
   expect(screen.getByText("7.5")).toBeOnTheScreen();
@@ -84,13 +84,13 @@ test("of several due dates, a card shows the nearest that has not passed since i
   expect(screen.getByText("Due in 2 days")).toBeOnTheScreen();
 });
 
-test("a date without a time is shown as that date, whatever day its timestamp falls on", async () => {
+test("a date without a time is shown as that date, regardless of its timestamp's local day", async () => {
   await renderCard({ publishedDate: "2021-11-03", publishedAt: "2021-11-02T11:00:00.000Z" });
 
   expect(screen.getByText("CERT-EU · 3 Nov 2021")).toBeOnTheScreen();
 });
 
-test("a card names its first framework and counts the others", async () => {
+test("a card shows its first framework and counts the others", async () => {
   await renderCard({ frameworkNames: ["HIPAA", "GDPR"] });
 
   expect(screen.getByText("HIPAA +1")).toBeOnTheScreen();
@@ -104,7 +104,7 @@ test("the age advances while the card is shown", async () => {
   expect(screen.getByText("CERT-EU · 14m")).toBeOnTheScreen();
 });
 
-test("an unread card says so first", async () => {
+test("an unread card's accessible name starts with Unread", async () => {
   await renderCard({ title: "Flaw" }, { isUnread: true });
 
   expect(screen.getByRole("button", { name: /^Unread, Flaw/ })).toBeOnTheScreen();

@@ -110,7 +110,7 @@ test("further CVEs load a page at a time on request", async () => {
   expect(screen.queryByText(/^Show more CVEs/)).toBeNull();
 });
 
-test("only the worst CVE loads its trend unasked", async () => {
+test("only the most severe CVE loads its trend automatically", async () => {
   const { api, user } = await renderItem({ cves: CVES.slice(0, 2), cveCount: 2 });
   const showTrendButton = await screen.findByRole("button", { name: "Show EPSS trend" });
   expect(api.getRequests("GET /cves/{id}/epss")).toHaveLength(1);
@@ -128,7 +128,7 @@ test("a CVE's id opens its screen", async () => {
   expect(getPathname()).toBe("/cves/CVE-2027-1000");
 });
 
-test("a framework match shows its control, its kind and the words that caused it", async () => {
+test("a framework match shows its control, its type and the words that caused it", async () => {
   await renderItem({ frameworkMatches: [PCI_MATCH] });
 
   expect(await screen.findByRole("button", { name: /^PCI DSS · 6.3.3/ })).toHaveTextContent(
@@ -162,13 +162,13 @@ test("a related item opens", async () => {
   expect(getPathname()).toBe("/items/item-2");
 });
 
-test("an item that left the feed is marked as withdrawn", async () => {
+test("an item that is hidden from the feed is marked as withdrawn", async () => {
   await renderItem({ isHidden: true });
 
   expect(await screen.findByText("Withdrawn")).toBeOnTheScreen();
 });
 
-test("a missing item leads back to the feed", async () => {
+test("a missing item navigates back to the feed", async () => {
   const { user, getPathname } = await renderApp({ route: "/items/missing" });
 
   await user.press(await screen.findByRole("button", { name: "Go to the feed" }));

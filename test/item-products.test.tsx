@@ -41,7 +41,7 @@ async function renderItem(route: string, fields: Partial<ItemDetail>, follows: P
 }
 
 describe("a card", () => {
-  it("says that the user runs a followed product", async () => {
+  it("has a badge for a followed product", async () => {
     await renderItem("/feed", toProductFields([FORTIOS]), [FORTIOS]);
 
     expect(screen.getByText(BADGE_LABEL)).toBeOnTheScreen();
@@ -92,14 +92,14 @@ describe("item detail", () => {
     expect(getPathname()).toBe("/products/jenkins");
   });
 
-  it("shows a followed product that is far down a long list", async () => {
+  it("shows a followed product that is near the end of a long list", async () => {
     await renderItem("/items/item-1", MANY_PRODUCT_FIELDS, [OPENSSL]);
 
     expect(screen.getByRole("button", { name: "OpenSSL" })).toBeOnTheScreen();
     expect(screen.getByText(BADGE_LABEL)).toBeOnTheScreen();
   });
 
-  it("folds a long list", async () => {
+  it("collapses a long list", async () => {
     await renderItem("/items/item-1", MANY_PRODUCT_FIELDS, []);
     expect(screen.getByText("4 of 301")).toBeOnTheScreen();
 

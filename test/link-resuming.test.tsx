@@ -95,7 +95,7 @@ test("a push that was tapped while signed out opens after the sign-in", async ()
   expect(getPathname()).toBe(`/items/${itemId}`);
 });
 
-test("a link that finds the session ended continues after the sign-in", async () => {
+test("a link opened with an expired session continues after the sign-in", async () => {
   const { getPathname } = await renderApp({
     route: "/share/items/item-1",
     seed(api) {

@@ -29,13 +29,13 @@ test("without follows it offers the picker", async () => {
   expect(getPathname()).toBe("/add-products");
 });
 
-test("with follows and no items it says that nothing has come yet", async () => {
+test("with follows and no items it shows an empty state", async () => {
   await renderApp({ route: ROUTE, seed: (api) => seedProducts(api, [FORTIOS]) });
 
   expect(await screen.findByText("Nothing here yet")).toBeOnTheScreen();
 });
 
-test("its cards name the product without the badge, which all would have", async () => {
+test("its cards show the product without the followed badge", async () => {
   await renderApp({
     route: ROUTE,
     seed(api) {

@@ -56,13 +56,13 @@ test("closing a deep-linked modal returns to the feed", async () => {
   await waitFor(() => expect(getPathname()).toBe("/feed"));
 });
 
-test("an unknown link says that nothing is there", async () => {
+test("an unknown link shows the not-found screen", async () => {
   await renderApp({ route: "/no/such/route" });
 
   expect(screen.getByText("Nothing at this link")).toBeOnTheScreen();
 });
 
-test("a screen that throws offers another try", async () => {
+test("a screen that throws offers a retry", async () => {
   const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
 
   await renderScreen(() => {

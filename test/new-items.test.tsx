@@ -19,7 +19,7 @@ function buildItems(prefix: string, count: number, minutesAgo: number) {
   );
 }
 
-/** Shows the feed, then gives the server `newItemCount` newer items. */
+/** Shows the feed, then seeds `newItemCount` newer items. */
 async function renderOutdatedFeed(newItemCount: number) {
   const app = await renderApp({
     seed: (api) => void (api.state.items = buildItems("Old", 10, 90)),
@@ -28,7 +28,7 @@ async function renderOutdatedFeed(newItemCount: number) {
   return app;
 }
 
-test("newer stories are announced and not inserted", async () => {
+test("newer stories are counted in the pill and not inserted", async () => {
   await renderOutdatedFeed(2);
 
   await advanceTime(POLL_INTERVAL_MS);
@@ -47,7 +47,7 @@ test("the pill shows the newer stories and disappears", async () => {
   expect(screen.queryByText("1 new story")).toBeNull();
 });
 
-test("more than a page of newer stories is an open count", async () => {
+test("more than a page of newer stories is shown as a lower bound", async () => {
   await renderOutdatedFeed(25);
 
   await advanceTime(POLL_INTERVAL_MS);
@@ -64,7 +64,7 @@ test("an unchanged feed has no pill", async () => {
   expect(screen.queryByRole("button", { name: /new stor/ })).toBeNull();
 });
 
-test("a return to the app leaves the rows of a scrolled list as they are", async () => {
+test("a return to the app leaves the rows of a scrolled list unchanged", async () => {
   await renderOutdatedFeed(2);
   await scrollToRow(2);
   await advanceTime(POLL_INTERVAL_MS);

@@ -58,7 +58,7 @@ describe("registration", () => {
     await waitFor(() => expect(getRegistrations().at(-1)).toMatchObject({ token: "new-token" }));
   });
 
-  test("a device that was never asked is not registered", async () => {
+  test("a device with an undetermined permission is not registered", async () => {
     const { getRegistrations } = await renderWithNotifications({ status: "undetermined" });
 
     await returnToForeground();
@@ -113,7 +113,7 @@ describe("the permission banner", () => {
     expect(screen.queryByText("Notifications are off")).toBeNull();
   });
 
-  test("asks on a new device whose account already has a push rule", async () => {
+  test("prompts on a new device whose account already has a push rule", async () => {
     const { user, getRegistrations } = await renderWithNotifications({
       route: "/inbox",
       status: "undetermined",
@@ -125,7 +125,7 @@ describe("the permission banner", () => {
     await waitFor(() => expect(getRegistrations()).toHaveLength(1));
   });
 
-  test("does not ask before the first rule", async () => {
+  test("does not prompt before the first rule", async () => {
     await renderWithNotifications({ route: "/inbox", status: "undetermined" });
     await returnToForeground();
 

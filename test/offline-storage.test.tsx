@@ -14,7 +14,7 @@ async function listStoredVersions() {
   return keys.flatMap((key) => /^sevline\.offlineItem\.1\.(.+)/.exec(key)?.[1] ?? []).sort();
 }
 
-/** Serves one item a response, and loses the connection after `batchCount` responses. */
+/** Serves one item per response, and fails with a network error after `batchCount` responses. */
 function serveBatches(api: InMemoryApi, versions: string[], batchCount = Infinity) {
   const items = versions.map((version) => buildOfflineItem({ id: version[0], version }));
   api.setHandler("POST /items/offline", ({ body }) => {
@@ -27,7 +27,7 @@ function serveBatches(api: InMemoryApi, versions: string[], batchCount = Infinit
 }
 
 describe("the download of the newest items", () => {
-  test("keeps the batches that arrived before a cut", async () => {
+  test("keeps the batches that arrived before a connection failure", async () => {
     await runAndCloseApp({ seed: (api) => serveBatches(api, ["a1", "b1", "c1", "d1"], 3) });
 
     expect(await listStoredVersions()).toEqual(["a1", "b1", "c1"]);
@@ -41,7 +41,7 @@ describe("the download of the newest items", () => {
     expect(await listStoredVersions()).toEqual(["a2", "b1"]);
   });
 
-  test("removes the items that have left the newest", async () => {
+  test("removes the items that are no longer among the newest", async () => {
     await runAndCloseApp({ seed: (api) => serveBatches(api, ["a1", "b1"]) });
 
     await runAndCloseApp({ seed: (api) => serveBatches(api, ["c1", "a1"]) });

@@ -60,7 +60,7 @@ test("search runs on the stored items", async () => {
   expect(screen.queryByText("Gateway flaw")).toBeNull();
 });
 
-test("the feed recovers by itself when the server is back", async () => {
+test("the feed reloads automatically when the server is reachable again", async () => {
   const { api } = await startOffline();
   api.state.items = [buildItem({ title: "Published meanwhile" })];
 
@@ -71,7 +71,7 @@ test("the feed recovers by itself when the server is back", async () => {
   expect(screen.queryByText(BANNER_TITLE)).toBeNull();
 });
 
-test("a second start asks only for the items that it lacks", async () => {
+test("a second start requests only the missing items", async () => {
   const { api } = await renderApp();
 
   expect(api.getRequests("POST /items/offline")[0]?.body).toEqual({

@@ -43,7 +43,7 @@ describe("without an organisation", () => {
     expect(app.api.getRequests("GET /me").length).toBeGreaterThan(requestCount);
   });
 
-  test("a refused code keeps its text and shows the reason", async () => {
+  test("a rejected code keeps its text and shows the reason", async () => {
     const app = await renderApp({ route: "/organisation" });
     app.api.failNext("POST /orgs/join", {
       status: 400,
@@ -165,7 +165,7 @@ describe("invites", () => {
     ).toBeOnTheScreen();
   });
 
-  test("closing a half-written invite asks first", async () => {
+  test("closing a partly filled invite form requests confirmation", async () => {
     await renderOrganisation();
 
     await pressButton("Invite someone");
@@ -176,7 +176,7 @@ describe("invites", () => {
     expect(screen.getByDisplayValue("auditor@")).toBeOnTheScreen();
   });
 
-  test("a refusal for lack of seats appears in the form", async () => {
+  test("a rejection for lack of seats appears in the form", async () => {
     const app = await renderOrganisation();
     app.api.failNext("POST /orgs/current/invites", {
       status: 409,
@@ -201,7 +201,7 @@ describe("invites", () => {
     expect(app.services.openLink).toHaveBeenCalledWith(expect.stringMatching(/^mailto:/));
   });
 
-  test("an invite that bounces says so without a reload", async () => {
+  test("an invite that bounces shows its failure without a reload", async () => {
     const invite = buildInvite({ mailStatus: "pending" });
     await renderOrganisation({ invites: [invite] });
     expect(screen.getByText("Member · Sending the email…")).toBeOnTheScreen();
@@ -221,7 +221,7 @@ describe("invites", () => {
     expect(await screen.findByText("Sending a new code")).toBeOnTheScreen();
   });
 
-  test("a revoked invite leaves the list", async () => {
+  test("a revoked invite is removed from the list", async () => {
     await renderOrganisation({ invites: [buildInvite()] });
 
     await pressButton(/^auditor@example.com/);
@@ -281,7 +281,7 @@ describe("managing the organisation", () => {
     ).toBeOnTheScreen();
   });
 
-  test("the last admin is told why they cannot leave, before any confirmation", async () => {
+  test("the last admin sees why leaving is blocked, before any confirmation", async () => {
     await renderOrganisation();
 
     await pressButton("Leave organisation");

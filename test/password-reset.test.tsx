@@ -49,7 +49,7 @@ test("a reset sends the address, the code and the new password", async () => {
   });
 });
 
-test("a reset that signs in says that the password changed", async () => {
+test("a reset that signs in shows that the password changed", async () => {
   await renderNewPasswordForm();
 
   await pressButton("Set new password");
@@ -57,7 +57,7 @@ test("a reset that signs in says that the password changed", async () => {
   expect(screen.getByText("Password changed")).toBeOnTheScreen();
 });
 
-test("with two-factor on, the challenge says that the password changed", async () => {
+test("with two-factor on, the challenge shows that the password changed", async () => {
   const { api, getPathname } = await renderNewPasswordForm();
   api.setHandler("POST /auth/reset/confirm", () => CHALLENGE);
 
@@ -75,7 +75,7 @@ describe("during a lock", () => {
     return app;
   }
 
-  test("the lock screen says that the password changed", async () => {
+  test("the lock screen shows that the password changed", async () => {
     await resetWhileLocked();
 
     expect(screen.getByText("Your password was changed")).toBeOnTheScreen();
@@ -111,7 +111,7 @@ describe("I already have a code", () => {
   });
 });
 
-describe("a refused code", () => {
+describe("a rejected code", () => {
   async function retryAfterUnknownOutcome() {
     const app = await renderNewPasswordForm();
     app.api.setOffline(true);
@@ -130,7 +130,7 @@ describe("a refused code", () => {
     expect(screen.getByText(WRONG_CODE.detail)).toBeOnTheScreen();
   });
 
-  test("that an unanswered attempt used continues with the new password", async () => {
+  test("that an attempt without a response consumed continues with the new password", async () => {
     const { getPathname } = await retryAfterUnknownOutcome();
 
     await pressButton("Set new password");
@@ -138,7 +138,7 @@ describe("a refused code", () => {
     expect(getPathname()).toBe("/feed");
   });
 
-  test("is shown if the unanswered attempt set no password", async () => {
+  test("is shown if the attempt without a response set no password", async () => {
     const { api } = await retryAfterUnknownOutcome();
     api.failNext("POST /auth/signin", { status: 401, code: "invalid_credentials", detail: "No." });
 

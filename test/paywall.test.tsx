@@ -40,7 +40,7 @@ describe("the offer", () => {
     ["rule_severities", "Alert on every severity"],
     [undefined, "Know what affects you"],
     ["constructor", "Know what affects you"],
-  ])("for the feature %s is headed “%s”", async (featureId, headline) => {
+  ])("for the feature %s has the headline “%s”", async (featureId, headline) => {
     await renderPaywall({ featureId });
 
     expect(await screen.findByRole("heading", { name: headline })).toBeOnTheScreen();
@@ -78,20 +78,20 @@ describe("the offer", () => {
     expect(await screen.findByRole("button", TRIAL_BUTTON)).toBeOnTheScreen();
   });
 
-  test("says that purchases are unavailable in a build with no plans", async () => {
+  test("shows that purchases are unavailable in a build with no plans", async () => {
     await renderPaywall({ getPlans: async () => [] });
 
     expect(await screen.findByText("Purchases are unavailable")).toBeOnTheScreen();
   });
 
-  test("is not made to a subscriber", async () => {
+  test("is not shown to a subscriber", async () => {
     await renderPaywall({ tier: "pro" });
 
     expect(await screen.findByRole("heading", { name: "You have Sevline Pro" })).toBeOnTheScreen();
     expect(screen.queryByRole("button", TRIAL_BUTTON)).toBeNull();
   });
 
-  test("for an Enterprise feature leads to sales", async () => {
+  test("for an Enterprise feature navigates to sales", async () => {
     const { services, user } = await renderPaywall({
       featureId: "team_routing",
       tier: "pro",
@@ -128,7 +128,7 @@ describe("a purchase", () => {
     expect(getPathname()).toBe("/feed");
   });
 
-  test("that cannot be confirmed yet is on its way and cannot be repeated", async () => {
+  test("that cannot be confirmed yet is shown as delayed and cannot be repeated", async () => {
     const { api, user } = await renderPaywall();
     api.setOffline(true);
 
@@ -153,7 +153,7 @@ describe("a purchase", () => {
   test.each<[string, BillingService["purchase"], string]>([
     ["is cancelled", async () => "cancelled", "Purchase cancelled. You weren't charged."],
     ["fails", () => Promise.reject(new Error()), "The purchase didn't go through"],
-  ])("that %s says so and can be repeated", async (_outcome, purchase, message) => {
+  ])("that %s shows a message and can be repeated", async (_outcome, purchase, message) => {
     const { user } = await renderPaywall({ purchase });
 
     await user.press(await screen.findByRole("button", TRIAL_BUTTON));
@@ -173,7 +173,7 @@ describe("restoring", () => {
     expect(await screen.findByText("Welcome to Sevline Pro")).toBeOnTheScreen();
   });
 
-  test("an expired subscription finds nothing", async () => {
+  test("an expired subscription shows that nothing was restored", async () => {
     const { user } = await renderPaywall({
       getEntitlement: async () => ({ ...ENTITLEMENT, state: "expired" }),
     });
@@ -183,7 +183,7 @@ describe("restoring", () => {
     expect(await screen.findByText(/no active Sevline subscription/)).toBeOnTheScreen();
   });
 
-  test("says when the store fails", async () => {
+  test("shows an error when the store fails", async () => {
     const { user } = await renderPaywall({ restore: () => Promise.reject(new Error()) });
 
     await user.press(await findButton("Restore purchases"));
@@ -204,7 +204,7 @@ describe("a tier change", () => {
     expect(api.getRequests("GET /rules")).toHaveLength(2);
   });
 
-  test("is noticed when the server refuses a query", async () => {
+  test("is detected when the server rejects a query", async () => {
     const { api } = await renderApp({ route: "/inbox", tier: "pro" });
     await returnToForeground();
     const requestCount = api.getRequests("GET /me").length;

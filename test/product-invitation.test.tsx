@@ -6,7 +6,7 @@ import { renderWithCatalogue } from "./support/render-picker";
 import { enterText, pressButton, pressCheckbox } from "./support/user-steps";
 
 describe("the invitation", () => {
-  function renderUninvited(options: RenderAppOptions = {}) {
+  function renderBeforeInvitation(options: RenderAppOptions = {}) {
     return renderWithCatalogue({
       route: "/feed",
       ...options,
@@ -18,7 +18,7 @@ describe("the invitation", () => {
   }
 
   test("follows a sign-up", async () => {
-    await renderUninvited({ route: "/sign-up", isSignedIn: false });
+    await renderBeforeInvitation({ route: "/sign-up", isSignedIn: false });
     await enterText("Email", "reader@example.com");
     await enterText("Password", "correct horse battery");
 
@@ -27,14 +27,14 @@ describe("the invitation", () => {
     expect(await screen.findByText("What do you run?")).toBeOnTheScreen();
   });
 
-  test("is recorded, so that it is made once", async () => {
-    const { api } = await renderUninvited();
+  test("is recorded, so that it is shown once", async () => {
+    const { api } = await renderBeforeInvitation();
 
     expect(api.state.me.hasSeenProductPicker).toBe(true);
   });
 
   test("is skipped to the feed with no rule, even if recording it failed", async () => {
-    const { api, getPathname } = await renderUninvited({
+    const { api, getPathname } = await renderBeforeInvitation({
       seed: (api) => api.failNext("PATCH /me"),
     });
 
@@ -43,8 +43,8 @@ describe("the invitation", () => {
     expect([getPathname(), api.state.rules]).toEqual(["/feed", []]);
   });
 
-  test("ends on the Products tab", async () => {
-    const { getPathname } = await renderUninvited();
+  test("finishes on the Products tab", async () => {
+    const { getPathname } = await renderBeforeInvitation();
     await pressCheckbox("FortiOS");
 
     await pressButton("Follow 1 product");
@@ -52,8 +52,8 @@ describe("the invitation", () => {
     expect(getPathname()).toBe("/products");
   });
 
-  test("is not made to someone whose list has products", async () => {
-    const { getPathname } = await renderUninvited({
+  test("is not shown to a user whose list has products", async () => {
+    const { getPathname } = await renderBeforeInvitation({
       seed: (api) => void (api.state.followList.items = [buildFollowedProduct()]),
     });
 

@@ -66,7 +66,7 @@ describe("choosing", () => {
     expect(getChip("FortiOS")).toBeDisabled();
   });
 
-  test("asks before it discards the choices", async () => {
+  test("requests confirmation before it discards the choices", async () => {
     await chooseFortiOs();
 
     await pressButton("Close");
@@ -106,13 +106,13 @@ describe("a pasted list", () => {
     expect(getFollows(api)).toEqual([["fortios", "7.4.2"]]);
   });
 
-  test("shows what each product was read from", async () => {
+  test("shows the source text of each product", async () => {
     await pasteList();
 
     expect(screen.getByText("Version 7.4.2 · from “fortigate 7.4.2”")).toBeOnTheScreen();
   });
 
-  test("gives an unrecognised entry's version to the suggestion that is chosen", async () => {
+  test("applies an unrecognised entry's version to the suggestion that is chosen", async () => {
     const { api } = await pasteList();
     await pressButton("SonicOS");
 
@@ -146,13 +146,13 @@ describe("beyond the limit", () => {
     return app;
   }
 
-  test("it names the product that does not fit", async () => {
+  test("shows the product that exceeds the limit", async () => {
     await exceedLimit();
 
     expect(screen.getByText("NetScaler won't fit.")).toBeOnTheScreen();
   });
 
-  test("it follows those that fit", async () => {
+  test("follows the products within the limit", async () => {
     const { api } = await exceedLimit();
 
     await pressButton("Follow 1 of 2 products");
@@ -160,7 +160,7 @@ describe("beyond the limit", () => {
     expect(getFollows(api)).toEqual([["fortios", null]]);
   });
 
-  test("it opens a paywall that names the limit", async () => {
+  test("opens a paywall that shows the limit", async () => {
     await exceedLimit();
 
     await pressButton("See Pro");
@@ -194,7 +194,7 @@ describe("the offered rule", () => {
     });
   });
 
-  test("asks for the notification permission", async () => {
+  test("requests the notification permission", async () => {
     const notifications = createMemoryNotifications("undetermined");
     const requestPermission = jest.spyOn(notifications, "requestPermission");
     await chooseFortiOs({ services: { notifications } });

@@ -44,7 +44,7 @@ async function renderProduct(follow?: Partial<FollowedProduct>, check?: Partial<
   return app;
 }
 
-test("it names the category and the aliases", async () => {
+test("the screen shows the category and the aliases", async () => {
   await renderProduct();
 
   expect(screen.getByText("Network edge\nAlso called FortiGate")).toBeOnTheScreen();
@@ -89,7 +89,7 @@ test("the bell starts a rule for the product", async () => {
   expect(getSearchParams()).toEqual({ product: "fortios" });
 });
 
-test("an unknown id says so", async () => {
+test("an unknown id shows a not-found state", async () => {
   await renderApp({ route: "/products/no.such" });
 
   expect(await screen.findByText("No such product")).toBeOnTheScreen();
@@ -107,7 +107,7 @@ test("offline, a followed product shows its version", async () => {
 });
 
 describe("following", () => {
-  test("leads to the question of the version", async () => {
+  test("prompts for the version", async () => {
     await renderProduct();
 
     await pressButton("Follow");
@@ -129,7 +129,7 @@ describe("following", () => {
     expect(getSearchParams()).toEqual({ featureId: "more_products" });
   });
 
-  test("ends from the menu", async () => {
+  test("is ended from the menu", async () => {
     await renderProduct({});
     await pressButton("More actions");
     await pressDialogButton("Unfollow");
@@ -148,13 +148,13 @@ describe("the version", () => {
     [{ unknownCount: 1, notListedCount: 4 }, "May be affected"],
     [{ notListedCount: 500, uncheckedCount: 9 }, "Not in recent CVEs"],
     [{ notListedCount: 4 }, "Not listed as affected"],
-  ])("with the check %j reads %s", async (check, expectedText) => {
+  ])("with the check %j is shown as %s", async (check, expectedText) => {
     await renderProduct({ version: "7.4.2" }, check);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test("narrows the CVEs to those that may affect it", async () => {
+  test("filters the CVEs to those that may affect it", async () => {
     const { api } = await renderProduct({ version: "7.4.2" });
     await pressRadio("All CVEs");
 
@@ -177,15 +177,18 @@ describe("the version", () => {
   test.each([
     [" 7.4.9 ", "7.4.9"],
     ["", null],
-  ])("typed as %j is saved as %j over the one that was shown", async (text, version) => {
-    const { api } = await editVersion(text);
+  ])(
+    "typed as %j is saved as %j with the displayed version as the expected value",
+    async (text, version) => {
+      const { api } = await editVersion(text);
 
-    await pressButton("Save");
+      await pressButton("Save");
 
-    expect(api.getRequests("PUT /me/products/{id}").map(({ body }) => body)).toEqual([
-      { version, expected: { version: "7.4.2" } },
-    ]);
-  });
+      expect(api.getRequests("PUT /me/products/{id}").map(({ body }) => body)).toEqual([
+        { version, expected: { version: "7.4.2" } },
+      ]);
+    },
+  );
 
   test("that someone else saved first is shown before it is replaced", async () => {
     const { api } = await editVersion("7.4.9");

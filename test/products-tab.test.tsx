@@ -92,7 +92,7 @@ describe("a product beyond the limit", () => {
     expect(screen.getByRole("button", { name: "Jenkins, Paused by your plan" })).toBeOnTheScreen();
   });
 
-  test("leads to a paywall that names the limit", async () => {
+  test("navigates to a paywall that shows the limit", async () => {
     await renderTab({ items, limit: 1 });
 
     await pressButton("See Pro");
@@ -133,7 +133,7 @@ describe("unfollowing", () => {
     expect(screen.getByText(/leaves the list for everyone/)).toBeOnTheScreen();
   });
 
-  test("says who can remove another member's product", async () => {
+  test("shows who can remove another member's product", async () => {
     await openRowMenu({ items: [{ ...JENKINS, canRemove: false }], isShared: true });
 
     expect(screen.getByText(/^Only an admin/)).toBeOnTheScreen();

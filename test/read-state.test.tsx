@@ -53,7 +53,7 @@ test("Mark unread undoes the read state", async () => {
   expect(queryReadCard()).toBeNull();
 });
 
-test("a story stays read when another item leads it", async () => {
+test("a story stays read when another item becomes its lead item", async () => {
   const { api } = await renderItems([LEAD]);
   await chooseCardMenuItem(CARD_NAME, "Mark read");
   api.state.items = [buildLeadItem({ id: "later", storyId: "story", title: "Later report" })];

@@ -107,7 +107,7 @@ describe("the sources picker", () => {
     expect(api.state.rules[0]?.sourceIds).toEqual(["cisco-psirt", "msrc"]);
   });
 
-  it("leaves out a source that publishes no items", async () => {
+  it("omits a source that publishes no items", async () => {
     const metasploit = buildSource({ id: "metasploit", name: "Metasploit", publishesItems: false });
     await renderEditor({ seed: (api) => api.state.sources.push(metasploit) });
     await pressButton("Sources, All 5");

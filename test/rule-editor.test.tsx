@@ -25,7 +25,7 @@ describe("saving", () => {
   it.each([
     ["   ", "Give the rule a name."],
     ["x".repeat(61), "A name can have up to 60 characters."],
-  ])("refuses the name %j", async (name, expectedMessage) => {
+  ])("rejects the name %j", async (name, expectedMessage) => {
     const { api } = await renderEditor();
     await enterText("Rule name", name);
     await pressButton("Save");
@@ -69,7 +69,7 @@ describe("saving", () => {
     expect(api.getRequests("POST /rules")).toHaveLength(0);
   });
 
-  it("asks for notification permission after the first rule, not before", async () => {
+  it("requests notification permission after the first rule, not before", async () => {
     const notifications = createMemoryNotifications("undetermined");
     await renderEditor({ services: { notifications } });
     await enterText("Rule name", "Web servers");
@@ -109,7 +109,7 @@ describe("leaving", () => {
   });
 });
 
-it("deletes an edited rule without asking about the edits", async () => {
+it("deletes an edited rule without a discard confirmation", async () => {
   const { api, getPathname } = await renderEditor({ rule: buildRule() });
   await enterText("Rule name", "Renamed");
   await pressButton("Delete rule");
@@ -119,7 +119,7 @@ it("deletes an edited rule without asking about the edits", async () => {
   expect(api.state.rules).toHaveLength(0);
 });
 
-it("says so when a link names a rule that is gone", async () => {
+it("shows a not-found state when a link has the id of a deleted rule", async () => {
   await renderAlertsTab([], { route: "/rule?id=deleted-rule" });
 
   expect(screen.getByText("This could not be found.")).toBeOnTheScreen();

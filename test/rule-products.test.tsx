@@ -84,7 +84,7 @@ describe("the product condition", () => {
     expect(screen.getByRole("switch", { name: "All your organisation follows" })).toBeOnTheScreen();
   });
 
-  it("shows the server's refusal of a product", async () => {
+  it("shows the server's rejection of a product", async () => {
     const { api } = await renderEditor({ rule: FORTIOS_RULE });
     const detail = "A rule can have up to 200 products.";
     api.failNext("PATCH /rules/{id}", { status: 400, detail, fieldErrors: { productIds: detail } });
@@ -93,7 +93,7 @@ describe("the product condition", () => {
     expect(screen.getAllByRole("alert")[0]).toHaveTextContent(detail);
   });
 
-  it("an edit conflict names the other writer's products", async () => {
+  it("an edit conflict lists the other writer's products", async () => {
     const { api } = await renderEditor({ rule: FORTIOS_RULE });
     api.state.rules = [{ ...FORTIOS_RULE, ...toProductFields([JENKINS]) }];
     const currentValues = { productIds: ["jenkins"] };
@@ -127,7 +127,7 @@ describe("keywords beside products", () => {
     expect(api.state.rules).toMatchObject([{ productIds: [], keywords: ["fortigate"] }]);
   });
 
-  it("the keywords of a pasted list that name products are replaced together", async () => {
+  it("the keywords of a pasted list that are product names are replaced together", async () => {
     const { api } = await renderEditor({
       seed: (api) => seedProductNames(api, { "fortigate, fortios": FORTIOS, jenkins: JENKINS }),
     });
@@ -140,7 +140,7 @@ describe("keywords beside products", () => {
     ]);
   });
 
-  it("says that both must match once the rule has both", async () => {
+  it("shows that both must match once the rule has both", async () => {
     await renderEditor({ rule: FORTIOS_RULE });
     expect(screen.queryByText(BOTH_MATCH_TITLE)).toBeNull();
 
@@ -151,7 +151,7 @@ describe("keywords beside products", () => {
 });
 
 describe("a prefilled editor", () => {
-  it("the products template is open to Free", async () => {
+  it("the products template is available on Free", async () => {
     const { api } = await renderAlertsTab([]);
     await pressButton(/^Critical flaws in my products/);
     await pressButton("Save");

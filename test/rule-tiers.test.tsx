@@ -87,13 +87,13 @@ describe("on the Free tier", () => {
     expect(getDialog().getByText("Alert on every Critical item?")).toBeOnTheScreen();
   });
 
-  it("an email-only rule is not said to push", async () => {
+  it("an email-only rule is not described as sending pushes", async () => {
     await renderEditor({ rule: buildRule({ channels: ["email"] }) });
 
     expect(screen.getByText(/only reach your inbox\. Switch on Push/)).toBeOnTheScreen();
   });
 
-  it("removing an email-only rule's paid options gives it push", async () => {
+  it("removing an email-only rule's paid options adds the push channel", async () => {
     const { api } = await renderEditor({ rule: buildRule({ channels: ["email"] }) });
     await pressButton("Remove");
     await pressButton("Save");
@@ -134,7 +134,7 @@ describe("when the plan ends while the editor is open", () => {
     expect(api.state.rules).toMatchObject([{ name: "Web servers", severities: ["low"] }]);
   });
 
-  it("saving asks before it drops a condition", async () => {
+  it("saving requests confirmation before it drops a condition", async () => {
     await editAndDowngrade(() => setSwitch("Affected products only", true));
 
     expect(getDialog().getByText(/Without “Affected products only”/)).toBeOnTheScreen();
@@ -153,7 +153,7 @@ describe("on the Enterprise tier", () => {
     expect(api.state.rules[0]).toMatchObject({ orgTeamId: "team-1", channels: ["push", "slack"] });
   });
 
-  it("a channel says when the team has no webhook for it", async () => {
+  it("a channel shows a notice when the team has no webhook for it", async () => {
     await renderEnterpriseEditor("admin", { orgTeamId: "team-1" });
 
     expect(screen.getByText("Security operations has no Slack webhook yet")).toBeOnTheScreen();
@@ -172,7 +172,7 @@ describe("on the Enterprise tier", () => {
     expect(api.state.rules[0]).toMatchObject({ orgTeamId: null, channels: ["push"] });
   });
 
-  it("a member is told that only admins send to teams", async () => {
+  it("a member sees that only admins send to teams", async () => {
     await renderEnterpriseEditor("member");
 
     expect(screen.getByText(/Only an admin can send alerts to a team/)).toBeOnTheScreen();

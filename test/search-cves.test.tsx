@@ -33,7 +33,7 @@ test("a named CVE replaces the count of 0 and the advice on spelling", async () 
   expect(screen.queryByText(/0 results|spelling/)).toBeNull();
 });
 
-test("an id without a record says so, and links to cve.org", async () => {
+test("an id without a record shows a notice, and links to cve.org", async () => {
   await renderSearch("CVE-2027-9999", { ...buildCve({ id: "CVE-2027-9999" }), hasRecord: false });
 
   expect(await screen.findByText("Sevline has no record of this CVE")).toBeOnTheScreen();

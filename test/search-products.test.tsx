@@ -49,7 +49,7 @@ test("removing a linked product's chip removes its filter", async () => {
   expect(getLastSearch(api)?.has("productId")).toBe(false);
 });
 
-test("a saved search names its products", async () => {
+test("a saved search shows its products", async () => {
   const filters = { ...EMPTY_FILTERS, productId: ["fortios", "openssl"] };
   await renderSearch("/search/saved", {
     tier: "pro",
@@ -66,7 +66,7 @@ test("the export keeps the product filter", async () => {
   expect(api.getRequests("GET /items/export")[0]?.query.getAll("productId")).toEqual(["fortios"]);
 });
 
-test("a query that names a product opens it", async () => {
+test("a query that is a product's name opens it", async () => {
   const { getPathname } = await renderSearch("/search?q=fortigate");
   await pressButton(/^FortiOS, /);
 

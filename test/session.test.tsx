@@ -56,7 +56,7 @@ test("a session that cannot be refreshed returns to the welcome screen", async (
   await waitFor(() => expect(getPathname()).toBe("/welcome"));
 });
 
-test("the welcome screen says why the server ended the session", async () => {
+test("the welcome screen shows why the server ended the session", async () => {
   const { api, user } = await renderScreen(SaveScreen);
   api.failNext("PATCH /me", UNAUTHORIZED);
   api.failNext("POST /auth/refresh", { ...UNAUTHORIZED, detail: "Your password was changed." });
@@ -66,7 +66,7 @@ test("the welcome screen says why the server ended the session", async () => {
   expect(await screen.findByText("Your password was changed.")).toBeOnTheScreen();
 });
 
-test("a mutation refused by a tier limit opens the paywall for that feature", async () => {
+test("a mutation rejected by a tier limit opens the paywall for that feature", async () => {
   const { api, user, getPathname, getSearchParams } = await renderScreen(SaveScreen);
   api.failNext("PATCH /me", {
     status: 403,

@@ -26,7 +26,7 @@ describe("settings", () => {
     expect(app.getPathname()).toBe("/paywall");
   });
 
-  test("the push switch changes before the server answers", async () => {
+  test("the push switch changes before the server responds", async () => {
     const { api } = await renderApp({ route: "/settings" });
     api.setHandler("PATCH /me", () => new Promise(() => {}));
 
@@ -45,7 +45,7 @@ describe("settings", () => {
     await waitFor(() => expect(getPushSwitch()).toBeChecked());
   });
 
-  test("the permission row asks the system when it has not been asked yet", async () => {
+  test("the permission row shows the system prompt while the permission is undetermined", async () => {
     const notifications = createMemoryNotifications("undetermined");
     const app = await renderApp({ route: "/settings", services: { notifications } });
 
@@ -54,7 +54,7 @@ describe("settings", () => {
     expect(await screen.findByText("Allowed")).toBeOnTheScreen();
   });
 
-  test("a denied permission leads to the system's settings", async () => {
+  test("a denied permission navigates to the system's settings", async () => {
     const notifications = { ...createMemoryNotifications("denied"), openSettings: jest.fn() };
     const app = await renderApp({ route: "/settings", services: { notifications } });
 

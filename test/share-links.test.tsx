@@ -28,7 +28,7 @@ describe.each([
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  test("leads back to the feed", async () => {
+  test("navigates back to the feed", async () => {
     const { getPathname } = await openLink(path);
 
     await pressButton("Back");

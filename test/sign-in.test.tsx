@@ -95,7 +95,7 @@ describe("sign-up", () => {
 });
 
 describe("sign-in", () => {
-  test("a rate limit names the wait", async () => {
+  test("a rate limit shows the retry delay", async () => {
     const app = await renderSignedOut("/sign-in");
     const retryAt = addMinutes(new Date(), 12).toISOString();
     app.api.failNext("POST /auth/signin", {
@@ -112,7 +112,7 @@ describe("sign-in", () => {
     ).toBeOnTheScreen();
   });
 
-  test("an attempt while offline explains itself and keeps what was typed", async () => {
+  test("an attempt while offline shows the cause and keeps the input", async () => {
     const app = await renderSignedOut("/sign-in");
     app.api.setOffline(true);
 
@@ -133,7 +133,7 @@ describe("sign-in", () => {
 });
 
 describe("challenge", () => {
-  test("the challenge token stays out of the URL", async () => {
+  test("the challenge token is not in the URL", async () => {
     const { getPathname, getSearchParams } = await renderChallenge();
 
     expect([getPathname(), getSearchParams()]).toEqual(["/challenge", {}]);
@@ -150,7 +150,7 @@ describe("challenge", () => {
     ]);
   });
 
-  test("a wrong code shows the tries left and clears the field", async () => {
+  test("a wrong code shows the remaining attempts and clears the field", async () => {
     const { api } = await renderChallenge();
     api.failNext("POST /auth/totp", { status: 401, code: "invalid_code", detail: "4 tries left." });
 
@@ -174,7 +174,7 @@ describe("challenge", () => {
     });
   });
 
-  test("an expired challenge leads back to sign-in", async () => {
+  test("an expired challenge navigates back to sign-in", async () => {
     const { api, user, getPathname } = await renderChallenge();
     api.failNext("POST /auth/totp", { status: 401, code: "challenge_expired", detail: "" });
 
@@ -198,7 +198,7 @@ describe("challenge", () => {
   });
 });
 
-test("an address without an ending is refused at sign-up", async () => {
+test("an address without a top-level domain is rejected at sign-up", async () => {
   const app = await renderSignedOut("/sign-up");
 
   await submitCredentials(app, "Create account", { ...CREDENTIALS, email: "someone@gmail" });
@@ -206,7 +206,7 @@ test("an address without an ending is refused at sign-up", async () => {
   expect(await screen.findByText(/^Enter the whole address/)).toBeOnTheScreen();
 });
 
-test("an address without an ending can sign in", async () => {
+test("an address without a top-level domain can sign in", async () => {
   const app = await renderSignedOut("/sign-in");
 
   await submitCredentials(app, "Sign in", { ...CREDENTIALS, email: "someone@gmail" });

@@ -84,7 +84,7 @@ describe("signing out while offline", () => {
     expect(services.sharing.deleteSharedFiles).toHaveBeenCalled();
   });
 
-  test("reaches the server when the connection returns", async () => {
+  test("is sent when the connection returns", async () => {
     const { api } = await signOutOffline();
 
     api.setOffline(false);
@@ -93,7 +93,7 @@ describe("signing out while offline", () => {
     expect(api.getRequests("POST /auth/signout")).toMatchObject([SIGN_OUT_REQUEST]);
   });
 
-  test("reaches the server after a restart", async () => {
+  test("is sent after a restart", async () => {
     const { tokenStore } = (await signOutOffline()).services;
     screen.unmount();
 

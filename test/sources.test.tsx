@@ -18,7 +18,7 @@ test("a delayed source is listed as delayed, with its cause", async () => {
   ).toBeOnTheScreen();
 });
 
-test("a silent source says when it was checked, not updated", async () => {
+test("a source without recent items shows its last check, not an update", async () => {
   const lastError = "Nothing new for 200 days.";
   await renderApp({
     route: "/sources",

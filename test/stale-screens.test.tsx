@@ -11,7 +11,7 @@ import { advanceTime, pressButton, pullToRefresh } from "./support/user-steps";
 
 const STALE_TITLE = "This may be out of date";
 
-async function visit(route: Href) {
+async function navigateTo(route: Href) {
   act(() => router.navigate(route));
   await advanceTime(2000);
 }
@@ -24,17 +24,17 @@ function renderFeed() {
 describe("a screen that regains focus", () => {
   test("shows what changed while another tab was open", async () => {
     const { api } = await renderFeed();
-    await visit("/settings");
+    await navigateTo("/settings");
     api.state.items = [buildItem({ title: "Published meanwhile" })];
 
-    await visit("/feed");
+    await navigateTo("/feed");
 
     expect(screen.getByText("Published meanwhile")).toBeOnTheScreen();
   });
 
   test("shows what changed while a screen covered it", async () => {
     const { api } = await renderFeed();
-    await visit("/sources");
+    await navigateTo("/sources");
     api.state.items = [buildItem({ title: "Published meanwhile" })];
 
     act(() => router.back());
@@ -45,8 +45,8 @@ describe("a screen that regains focus", () => {
   test("does not refetch the queries of other screens", async () => {
     const { api } = await renderFeed();
 
-    await visit("/settings");
-    await visit("/alerts");
+    await navigateTo("/settings");
+    await navigateTo("/alerts");
 
     expect(api.getRequests("GET /items")).toHaveLength(1);
   });
@@ -57,7 +57,7 @@ test("Organisation opens unlocked when the plan was granted a moment ago", async
   await advanceTime(2000);
   api.state.me = createMe("enterprise");
 
-  await visit("/organisation");
+  await navigateTo("/organisation");
 
   expect(await screen.findByRole("button", { name: "Create organisation" })).toBeOnTheScreen();
 });
@@ -121,7 +121,7 @@ describe("a refresh that gets a 500", () => {
   test("is not reported on another screen", async () => {
     await failRefresh(5);
 
-    await visit("/settings");
+    await navigateTo("/settings");
 
     expect(screen.queryByText(STALE_TITLE)).toBeNull();
   });
@@ -136,7 +136,7 @@ describe("a refresh that gets a 500", () => {
   });
 });
 
-test("a refused request is not repeated", async () => {
+test("a rejected request is not repeated", async () => {
   const { api } = await renderApp({ route: "/items/unknown" });
 
   await advanceTime(10_000);
@@ -145,7 +145,7 @@ test("a refused request is not repeated", async () => {
 });
 
 describe("the Inbox row", () => {
-  test("shows an alert that only the polled count announced", async () => {
+  test("shows an alert that only the polled count reported", async () => {
     const { api } = await renderApp({ route: "/alerts" });
     api.state.alerts = [buildAlert({ item: buildItem({ title: "Gateway flaw" }) })];
 
@@ -154,7 +154,7 @@ describe("the Inbox row", () => {
     expect(await screen.findByRole("button", { name: "Inbox, 1 new, Gateway flaw" })).toBeTruthy();
   });
 
-  test("does not claim an empty inbox while it loads", async () => {
+  test("does not show the empty text while it loads", async () => {
     await renderApp({
       route: "/alerts",
       seed: (api) => api.setHandler("GET /alerts", () => new Promise(() => {})),
@@ -163,7 +163,7 @@ describe("the Inbox row", () => {
     expect(screen.getByText("Checking for alerts…")).toBeOnTheScreen();
   });
 
-  test("does not claim an empty inbox after a failed refresh", async () => {
+  test("does not show the empty text after a failed refresh", async () => {
     const { api } = await renderApp({ route: "/alerts" });
     api.failNext("GET /alerts");
 

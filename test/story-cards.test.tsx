@@ -92,7 +92,7 @@ describe("a product's records of one day", () => {
     ]);
   });
 
-  test("say so when only the lead record has loaded", async () => {
+  test("show a notice when only the lead record has loaded", async () => {
     const { api } = await renderStory(RECORD_GROUP, buildReports(1));
     api.failNext("GET /items/{id}/coverage");
 
@@ -111,7 +111,7 @@ describe("item detail", () => {
     expect(getPathname()).toBe("/items/report-0");
   });
 
-  test("leads to the coverage that it has no room for", async () => {
+  test("links to the full coverage when the section is truncated", async () => {
     await renderStory(buildLeadItem(LEAD, { itemCount: 6 }), buildReports(5), "/items/lead");
     expect(screen.queryByText("Report 4")).toBeNull();
 
@@ -120,7 +120,7 @@ describe("item detail", () => {
     expect(screen.getByText("Report 4")).toBeOnTheScreen();
   });
 
-  test("asks for no coverage of a story of one item", async () => {
+  test("requests no coverage of a story of one item", async () => {
     const { api } = await renderStory(buildLeadItem(LEAD, { itemCount: 1 }), [], "/items/lead");
 
     await screen.findByText(LEAD.title);
@@ -139,7 +139,7 @@ describe("item detail", () => {
   });
 });
 
-test("the coverage of an unknown item says that the story is unavailable", async () => {
+test("the coverage of an unknown item shows that the story is unavailable", async () => {
   await renderApp({ route: "/coverage/missing" });
 
   expect(await screen.findByText("This story isn't available")).toBeOnTheScreen();
@@ -158,7 +158,7 @@ describe("offline, a stored KEV listing of an article's story", () => {
     return runAndCloseApp({ seed: (api) => void (api.state.offlineItems = items) });
   });
 
-  test("is no second card in Latest", async () => {
+  test("adds no second card in Latest", async () => {
     await startOffline();
 
     expect(await screen.findByText(LEAD.title)).toBeOnTheScreen();

@@ -12,7 +12,7 @@ import {
 } from "./support/user-steps";
 
 const KEV_ROW = /^FortiOS, Command injection/;
-const FOLDED_ROW = /^Jenkins, 2 flaws/;
+const GROUPED_ROW_NAME = /^Jenkins, 2 flaws/;
 
 async function runRowAction(name: RegExp, actionName: string): Promise<void> {
   fireEvent(screen.getByRole("button", { name }), "accessibilityAction", {
@@ -31,7 +31,7 @@ describe("the Products tab", () => {
     },
   );
 
-  test("gives a task's reason, due date and fix", async () => {
+  test("shows a task's reason, due date and fix", async () => {
     await renderTasks("/products");
 
     expect(
@@ -39,13 +39,13 @@ describe("the Products tab", () => {
     ).toBeOnTheScreen();
   });
 
-  test("names the version that fixes all of a folded row", async () => {
+  test("shows the version that fixes every task of a grouped row", async () => {
     await renderTasks("/products");
 
     expect(screen.getByText("All fixed in 2.541")).toBeOnTheScreen();
   });
 
-  test("opens a figure's tasks", async () => {
+  test("opens a count's tasks", async () => {
     const { getSearchParams } = await renderTasks("/products");
 
     await pressButton("Act now: 1");
@@ -53,7 +53,7 @@ describe("the Products tab", () => {
     expect(getSearchParams()).toEqual({ status: "open", priority: "now" });
   });
 
-  test("says when nothing is open", async () => {
+  test("shows an empty state without open tasks", async () => {
     await renderTasks("/products", { seed: ({ state }) => void (state.taskGroups = []) });
 
     expect(screen.getByText("Nothing to do")).toBeOnTheScreen();
@@ -61,7 +61,7 @@ describe("the Products tab", () => {
 });
 
 describe("the list", () => {
-  test("heads each priority", async () => {
+  test("has a heading for each priority", async () => {
     await renderTasks("/tasks");
 
     expect(screen.getAllByRole("heading", { name: /^(Act now|Plan a fix)$/ })).toHaveLength(2);
@@ -75,10 +75,10 @@ describe("the list", () => {
     expect(getPathname()).toBe(`/tasks/${KEV_TASK.id}`);
   });
 
-  test("unfolds a product's row", async () => {
+  test("expands a product's row", async () => {
     await renderTasks("/tasks");
 
-    await pressButton(FOLDED_ROW);
+    await pressButton(GROUPED_ROW_NAME);
 
     expect(screen.getByText("CVE-2027-20002")).toBeOnTheScreen();
   });
@@ -86,7 +86,7 @@ describe("the list", () => {
   test.each([
     ["Act now", "priority", "now"],
     ["Mine", "assignee", "me"],
-  ])("with the chip %s asks for %s=%s", async (label, name, value) => {
+  ])("with the chip %s requests %s=%s", async (label, name, value) => {
     const { api } = await renderTasks("/tasks", { seed: seedSharedList });
 
     await pressCheckbox(label);
@@ -94,7 +94,7 @@ describe("the list", () => {
     expect(api.getRequests("GET /tasks/groups").at(-1)?.query.get(name)).toBe(value);
   });
 
-  test("narrows to a chosen product", async () => {
+  test("filters by a chosen product", async () => {
     const { api } = await renderTasks("/tasks");
     await pressButton("Product");
 
@@ -109,7 +109,7 @@ describe("the list", () => {
     expect(screen.queryByRole("checkbox", { name: "Mine" })).toBeNull();
   });
 
-  test("says who resolved a task", async () => {
+  test("shows who resolved a task", async () => {
     await renderTasks("/tasks", { task: { status: "resolved", decision: buildTaskDecision() } });
 
     await pressRadio("Resolved");
@@ -133,15 +133,15 @@ describe("the list", () => {
 });
 
 describe("a row action", () => {
-  test("remediates every task of a folded row", async () => {
+  test("remediates every task of a grouped row", async () => {
     const { api } = await renderTasks("/tasks");
 
-    await runRowAction(FOLDED_ROW, "Remediated");
+    await runRowAction(GROUPED_ROW_NAME, "Remediated");
 
     expect(api.state.tasks.map(({ status }) => status)).toEqual(["open", "resolved", "resolved"]);
   });
 
-  test("removes the row before the server answers", async () => {
+  test("removes the row before the server responds", async () => {
     const { api } = await renderTasks("/tasks");
     api.setHandler("POST /tasks/resolutions", () => new Promise(() => {}));
 
@@ -168,7 +168,7 @@ describe("a row action", () => {
     expect(api.getRequests("POST /tasks/undo")[0]?.body).toEqual({ changeId: SAMPLE_CHANGE_ID });
   });
 
-  test("says that a colleague decided first", async () => {
+  test("shows a notice when another member resolved the task first", async () => {
     const { api } = await renderTasks("/tasks");
     api.setHandler("POST /tasks/resolutions", () => ({
       changeId: SAMPLE_CHANGE_ID,
@@ -224,10 +224,10 @@ describe("offline after a restart", () => {
   test("the list has its rows", async () => {
     await startOffline("/tasks");
 
-    expect(await screen.findByRole("button", { name: FOLDED_ROW })).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: GROUPED_ROW_NAME })).toBeOnTheScreen();
   });
 
-  test("a row that was never opened unfolds to its own tasks", async () => {
+  test("a row that was never opened expands to its own tasks", async () => {
     await startOffline("/tasks?productId=jenkins");
 
     expect(await screen.findAllByText(/^CVE-/)).toHaveLength(2);
@@ -249,7 +249,7 @@ describe("the export", () => {
     expect(String(api.getRequests("GET /tasks/export")[0]?.query)).toBe("status=open&priority=now");
   });
 
-  test("leads Free to a paywall that names it", async () => {
+  test("opens the export paywall on Free", async () => {
     await renderTasks("/tasks");
 
     await pressButton("Export CSV, locked");

@@ -30,13 +30,13 @@ test.each([
   [{ author: ADMIN }, /^By admin@example\.com · 5 Jan 2027/],
   [{ isAutomatic: true }, /^Automatically · /],
   [{ author: null }, /^By a former member · /],
-] as const)("the history event %j reads %s", async (event, expectedText) => {
+] as const)("the history event %j is shown as %s", async (event, expectedText) => {
   await renderTasks(ROUTE, { task: { history: [buildDecisionEvent(event)] } });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test("another account's task says so", async () => {
+test("another account's task shows a not-found state", async () => {
   await renderTasks("/tasks/unknown");
 
   expect(screen.getByText("This task isn't on your list")).toBeOnTheScreen();
@@ -69,7 +69,7 @@ describe("resolving", () => {
     expect(screen.getByLabelText("Note")).toHaveDisplayValue("Isolated");
   });
 
-  test("again names the decision that it replaces", async () => {
+  test("again sends the decision that it replaces", async () => {
     const { api } = await renderTasks(ROUTE, { task: RESOLVED_TASK });
     await pressButton("Edit");
 
@@ -91,7 +91,7 @@ describe("resolving", () => {
 });
 
 describe("assignment", () => {
-  test("names the assignee that it replaces", async () => {
+  test("sends the assignee that it replaces", async () => {
     const { api } = await renderTasks(ROUTE, { task: { assignee: ADMIN }, seed: seedSharedList });
     await pressButton("Assigned to, admin@example.com");
 
@@ -142,14 +142,14 @@ describe("a new version that closes a task", () => {
     return app;
   }
 
-  test("asks before it writes", async () => {
+  test("requests confirmation before the write", async () => {
     const { api } = await enterVersion();
 
     expect(screen.getByRole("heading", { name: "7.4.9 closes 1 task" })).toBeOnTheScreen();
     expect(api.state.followList.items[0]?.version).toBeNull();
   });
 
-  test("says what stays open", async () => {
+  test("shows how many tasks stay open", async () => {
     await enterVersion();
 
     expect(

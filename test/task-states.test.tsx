@@ -34,7 +34,7 @@ describe("a card", () => {
     [REMEDIATED, "Remediated"],
     [{ resolvedCount: 2 }, "Resolved"],
     [{ notListedCount: 1 }, "Your version isn't listed"],
-  ])("with the state %j reads %s in place of its deadline", async (state, expectedText) => {
+  ])("with the state %j is shown as %s in place of its deadline", async (state, expectedText) => {
     await renderFeed([state]);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -98,7 +98,7 @@ describe("the CVE screen", () => {
     expect(screen.queryByText("Due in 3 days")).toBeNull();
   });
 
-  test("adds a task for the product that it names", async () => {
+  test("adds a task for the product that the CVE lists", async () => {
     await renderCve(null);
     await pressButton("Add task");
 
@@ -107,7 +107,7 @@ describe("the CVE screen", () => {
     expect(screen.getByRole("button", { name: "Resolve" })).toBeOnTheScreen();
   });
 
-  test("adds a task for any followed product when it names none", async () => {
+  test("adds a task for any followed product when the CVE lists none", async () => {
     const { api } = await renderCve(null, OPENSSL);
     await pressButton("Add task");
 
@@ -139,7 +139,7 @@ describe("a followed product's screen", () => {
     expect(getPathname()).toBe(`/tasks/${KEV_TASK.id}`);
   });
 
-  test("leads to the flaws that do not list its version", async () => {
+  test("navigates to the flaws that do not list its version", async () => {
     const { getSearchParams } = await renderProduct();
 
     await pressButton("Show them");

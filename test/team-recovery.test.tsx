@@ -11,7 +11,10 @@ import { enterText, pressButton, pressCheckbox, pressDialogButton } from "./supp
 const TEAM_ROUTE = "/organisation/teams/team-1";
 const MISSED_POSTS_PATH = "/orgs/current/teams/{id}/webhooks/{channel}/missed-posts";
 const SLACK_RULE = buildRule({ orgTeamId: "team-1", isRouted: true, channels: ["slack"] });
-const STOPPED = { state: "disabled", stoppedAt: "2026-01-05T09:00:00.000Z" } as const;
+const STOPPED_WEBHOOK_FIELDS = {
+  state: "disabled",
+  stoppedAt: "2026-01-05T09:00:00.000Z",
+} as const;
 
 function renderSlackTeam(slack: Partial<TeamWebhook>, route = TEAM_ROUTE, fields?: Partial<Team>) {
   const webhooks = [buildWebhook({ state: "active", ...slack })];
@@ -22,8 +25,8 @@ function renderSlackTeam(slack: Partial<TeamWebhook>, route = TEAM_ROUTE, fields
 }
 
 describe("a stopped webhook", () => {
-  test("is shown in Settings, which leads to its team", async () => {
-    const app = await renderSlackTeam(STOPPED, "/settings");
+  test("is shown in Settings, which navigates to its team", async () => {
+    const app = await renderSlackTeam(STOPPED_WEBHOOK_FIELDS, "/settings");
     expect(await screen.findByText("Slack alerts have stopped")).toBeOnTheScreen();
 
     await pressButton("Fix");
@@ -32,13 +35,13 @@ describe("a stopped webhook", () => {
   });
 
   test.each(["/alerts", TEAM_ROUTE])("is shown on its rule at %s", async (route) => {
-    await renderSlackTeam(STOPPED, route);
+    await renderSlackTeam(STOPPED_WEBHOOK_FIELDS, route);
 
     expect(await screen.findByText(/Posts to Slack have stopped/)).toBeOnTheScreen();
   });
 
-  test("offers its missed posts only after the repair", async () => {
-    await renderSlackTeam({ ...STOPPED, missedPostCount: 3 });
+  test("offers its missed posts only after it is reconnected", async () => {
+    await renderSlackTeam({ ...STOPPED_WEBHOOK_FIELDS, missedPostCount: 3 });
     expect(screen.queryByText("Slack missed 3 alerts")).toBeNull();
 
     await pressButton("Send test to Slack");
@@ -63,7 +66,7 @@ test.each([
   ["no rule", []],
   ["a rule without it", [{ ...SLACK_RULE, channels: ["push"] }]],
   ["only a rule that is off", [{ ...SLACK_RULE, enabled: false }]],
-])("a connected channel with %s says that nothing posts to it", async (_, rules) => {
+])("a connected channel with %s shows that no rule routes to it", async (_, rules) => {
   await renderSlackTeam({}, TEAM_ROUTE, { rules });
 
   expect(await screen.findByText("No rule posts here")).toBeOnTheScreen();
@@ -86,7 +89,7 @@ describe("choosing a member who has been removed", () => {
     return app;
   }
 
-  test("says why it was refused", async () => {
+  test("shows the cause of the rejection", async () => {
     await saveRemovedMember();
 
     expect(await screen.findByText("Someone has left.")).toBeOnTheScreen();
@@ -127,7 +130,7 @@ describe("an edit from a stale screen", () => {
     });
   });
 
-  test("a webhook URL asks before it replaces a colleague's", async () => {
+  test("a webhook URL requires confirmation to replace another admin's", async () => {
     const app = await renderSlackTeam({ state: "not_configured" });
     app.api.failNext("PUT /orgs/current/teams/{id}/webhooks/{channel}", {
       ...CONFLICT,
@@ -141,7 +144,7 @@ describe("an edit from a stale screen", () => {
     expect(getDialog().getByText(/Another URL, saved just now/)).toBeOnTheScreen();
   });
 
-  test("stopping a rule's routing names the team that the user saw", async () => {
+  test("stopping a rule's routing sends the displayed team as the expected value", async () => {
     const app = await renderSlackTeam({});
     app.api.state.rules = [{ ...SLACK_RULE, orgTeamId: "team-2" }];
 

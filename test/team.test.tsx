@@ -49,7 +49,7 @@ describe("webhooks", () => {
     expect(await screen.findByLabelText("Webhook URL")).toHaveDisplayValue("");
   });
 
-  test("a refused URL shows the reason beside the field", async () => {
+  test("a rejected URL shows the reason beside the field", async () => {
     const app = await renderTeam();
     app.api.failNext("PUT /orgs/current/teams/{id}/webhooks/{channel}", {
       status: 400,
@@ -73,7 +73,7 @@ describe("webhooks", () => {
     expect(await screen.findByText("Last posted just now")).toBeOnTheScreen();
   });
 
-  test("a test that the service refuses is reported as a failure", async () => {
+  test("a test that the service rejects is reported as a failure", async () => {
     const app = await renderTeam({ webhooks: buildWebhooks({}) });
     app.api.setHandler("POST /orgs/current/teams/{id}/webhooks/{channel}/test", () =>
       buildTeam({ webhooks: DISABLED_WEBHOOKS }),
@@ -84,7 +84,7 @@ describe("webhooks", () => {
     expect(await screen.findByText("The test didn't reach Slack.")).toBeOnTheScreen();
   });
 
-  test("a disabled webhook shows its cause and the remedy", async () => {
+  test("a disabled webhook shows its cause and how to reconnect it", async () => {
     await renderTeam({ webhooks: DISABLED_WEBHOOKS });
 
     expect(
@@ -154,7 +154,7 @@ describe("routing", () => {
     expect(await screen.findByLabelText("Rule name")).toHaveDisplayValue("OpenSSL");
   });
 
-  test("a team with 10 rules says so instead of opening the editor", async () => {
+  test("a team with 10 rules shows the limit instead of opening the editor", async () => {
     const rules = Array.from({ length: 10 }, (_, index) => ({ ...ROUTED_RULE, id: `${index}` }));
     await renderTeam({ rules });
 

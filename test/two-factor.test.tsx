@@ -37,7 +37,7 @@ test("the key is copied without its display spaces", async () => {
   expect(setStringAsync).toHaveBeenLastCalledWith(SAMPLE_TOTP_SETUP.secret);
 });
 
-test("a phone without an authenticator app is told so", async () => {
+test("a phone without an authenticator app shows an error", async () => {
   const { user, services } = await renderSetup();
   jest.mocked(services.openLink).mockRejectedValue(new Error("No activity handles the URL."));
 
@@ -47,7 +47,7 @@ test("a phone without an authenticator app is told so", async () => {
   expect(await screen.findByText(/No authenticator app was found/)).toBeOnTheScreen();
 });
 
-test("sharing hands over every backup code", async () => {
+test("sharing includes every backup code", async () => {
   const { user, services } = await renderBackupCodes();
 
   await user.press(screen.getByRole("button", { name: "Share" }));
@@ -64,7 +64,7 @@ test("unsaved backup codes stay on screen when the user declines to leave", asyn
   expect(getPathname()).toBe("/two-factor-setup");
 });
 
-test("copied backup codes close without a question", async () => {
+test("copied backup codes close without a confirmation", async () => {
   const { user } = await renderBackupCodes();
 
   await user.press(screen.getByRole("button", { name: "Copy" }));

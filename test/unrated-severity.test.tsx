@@ -7,7 +7,7 @@ import { findButton, findChip } from "./support/screen-queries";
 import { getLastSearch } from "./support/search-screen";
 import { pressButton, pressCheckbox } from "./support/user-steps";
 
-test("the feed can be narrowed to unrated items", async () => {
+test("the feed can be filtered to unrated items", async () => {
   const { api, user } = await renderApp({ route: "/feed" });
 
   await user.press(await findChip("Unrated"));
@@ -17,7 +17,7 @@ test("the feed can be narrowed to unrated items", async () => {
   );
 });
 
-test("a search can be narrowed to unrated items", async () => {
+test("a search can be filtered to unrated items", async () => {
   const { api, user } = await renderApp({ route: "/search" });
   await user.press(await findButton("Filters"));
 

@@ -47,7 +47,7 @@ export type Handlers<State> = { [Key in RouteKey]?: Handler<Key, State> };
 
 export type ScriptedProblem = Omit<Problem, "title">;
 
-/** Thrown by a handler to answer with problem details. */
+/** Thrown by a handler to respond with problem details. */
 export class ProblemError extends Error {
   readonly problem: ScriptedProblem;
 
@@ -57,7 +57,7 @@ export class ProblemError extends Error {
   }
 }
 
-/** Returns the row with `id`, or answers 404. */
+/** Returns the row with `id`, or throws a 404 problem. */
 export function findById<Row extends { id: string }>(rows: Row[], id: string): Row {
   const row = rows.find((candidate) => candidate.id === id);
   if (row) return row;

@@ -25,7 +25,7 @@ export interface InMemoryApi {
   state: ApiState;
   /** Returns the requests that reached the route, oldest first. */
   getRequests(routeKey: RouteKey): LoggedRequest[];
-  /** Answers the route's next request with `problem`, by default a 500. Repeated calls queue up. */
+  /** Fails the route's next request with `problem`, by default a 500. Repeated calls are queued. */
   failNext(routeKey: RouteKey, problem?: ScriptedProblem): void;
   setHandler<Key extends RouteKey>(routeKey: Key, handler: Handler<Key, ApiState>): void;
   /** While offline, `fetch` rejects as it does without a connection. */

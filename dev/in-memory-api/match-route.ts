@@ -3,7 +3,7 @@ interface RouteMatch<Key> {
   params: Record<string, string>;
 }
 
-/** Finds the key that matches a line such as "GET /items/7". A literal segment beats a parameter. */
+/** Finds the key that matches a line such as "GET /items/7". Literal segments take precedence. */
 export function matchRoute<Key extends string>(
   routeKeys: Key[],
   requestLine: string,

@@ -41,7 +41,7 @@ export const browserNotifications: NotificationService = {
   openSettings: promptForPermission,
 };
 
-/** Draws `payload` above the app, outside React, as a phone draws a notification. */
+/** Draws `payload` above the app, outside React, in place of a system notification. */
 export function presentBrowserNotification({ title, body, data }: PushPayload): void {
   if (getPermissionStatus() !== "granted") return;
   const heading = document.createElement("strong");

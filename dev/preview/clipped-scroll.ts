@@ -1,6 +1,6 @@
 /**
- * A browser scrolls even `overflow: hidden` views to reveal a focused field, which would leave a
- * sheet that is still sliding in too high.
+ * A browser scrolls even `overflow: hidden` views to reveal a focused field, which would offset a
+ * sheet during its opening animation.
  */
 export function preventClippedScroll(): void {
   addEventListener(

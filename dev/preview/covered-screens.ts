@@ -1,6 +1,6 @@
 /**
  * The web stack hides a covered screen with `display: none`, where a list measures its rows as
- * empty and loses its scroll position. A phone keeps the screen laid out, and so does this.
+ * empty and loses its scroll position. This preserves the layout, as the native stack does.
  */
 export function keepCoveredScreensLaidOut(): void {
   const style = document.createElement("style");

@@ -5,7 +5,9 @@ import type { NavigationChrome } from "@/services/navigation-chrome";
 import { FloatingTabs } from "./floating-tabs";
 import { StackHeader } from "./stack-header";
 
-/** Bars drawn with views, for the browser preview and screen tests, where native bars draw nothing. */
+/**
+ * Bars drawn with views, for the browser preview and screen tests, where native bars do not render.
+ */
 export const previewChrome: NavigationChrome = {
   Tabs: FloatingTabs,
   Toolbar: ViewToolbar,

@@ -3,7 +3,7 @@ import { UnistylesRuntime } from "react-native-unistyles";
 /** Gives the style sheets' CSS variables and every `useUnistyles` caller the same theme. */
 export function syncPreviewTheme(): void {
   const { themeName = "light" } = UnistylesRuntime;
-  // Unistyles selects the CSS variables by this class, and leaves it behind after a fixed theme.
+  // Unistyles selects the CSS variables by this class, and does not remove it after a fixed theme.
   document.documentElement.className = themeName;
   UnistylesRuntime.updateTheme(themeName, (theme) => theme);
 }

@@ -4,7 +4,7 @@ import type { Services } from "@/services/services";
 /** Calls one of the dev server's `/dev` routes: a POST when `body` is given, and else a GET. */
 export type CallDevServer = <Result>(path: string, body?: object) => Promise<Result>;
 
-/** Leaves refreshing the access token to the app, whose unread-count poll does so each minute. */
+/** Does not refresh the access token; the app's unread-count poll does so each minute. */
 export function createDevServerClient({ apiUrl, fetch, tokenStore }: Services): CallDevServer {
   return async (path, body) => {
     const tokens = await tokenStore.loadTokens();

@@ -39,7 +39,7 @@ export function createFakePush(
     createPushRegistry(api) {
       if (!gateway) {
         gateway = createFakePushGateway(createServerPushRegistry(api), presentPush);
-        // A poll fails while signed out or offline; the next one forwards what it missed.
+        // A poll fails while signed out or offline; the next one forwards the missed pushes.
         setInterval(() => forwardNewPushes().catch(() => {}), POLL_INTERVAL_MS);
       }
       return gateway;

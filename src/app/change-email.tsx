@@ -14,7 +14,7 @@ import { emailChangeSchema } from "@/lib/auth/form-schemas";
 export default function ChangeEmailScreen(): ReactElement {
   const requestChange = useRequestEmailChange();
   const passwordRef = useRef<TextInput>(null);
-  // The password is missing when the user already had a code.
+  // The password is undefined when the user entered an existing code.
   const [change, setChange] = useState<{ email: string; password?: string } | null>(null);
 
   async function sendCode(values: EmailChange): Promise<void> {

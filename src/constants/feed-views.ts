@@ -9,7 +9,7 @@ interface FeedViewOption {
   contentLabel: string;
   /** The view has one card for each story. */
   isGrouped?: boolean;
-  /** For a view of which the phone stores only a few items: the notice above those. */
+  /** The notice above the stored items, for a view that the device stores only partly. */
   partialNotice?: { title: string; message: string };
 }
 

@@ -18,7 +18,7 @@ const FRAMEWORK_ICONS: Record<string, IconName> = {
   "nerc-cip": "power",
 };
 
-/** The server owns the list of frameworks, so an id without an icon gets the tab's shield. */
+/** The server defines the list of frameworks, so an id without an icon gets the tab's shield. */
 export function getFrameworkIcon(frameworkId: string): IconName {
   return FRAMEWORK_ICONS[frameworkId] ?? "compliance";
 }

@@ -1,7 +1,7 @@
 import type { ColorName, Tone } from "@/constants/theme";
 import type { Severity } from "@/lib/api/types";
 
-/** Worst first. */
+/** In descending severity. */
 export const SEVERITIES: readonly Severity[] = ["critical", "high", "medium", "low", "unknown"];
 
 export const SEVERITY_LABELS: Record<Severity, string> = {

@@ -36,7 +36,7 @@ const darkColors: Record<ColorName, string> = {
   scrim: "#00000099",
 };
 
-/** The colours that carry a meaning in badges, tiles, banners and bars. */
+/** The semantic colours of badges, tiles, banners and bars. */
 export type Tone = "neutral" | "accent" | "critical" | "high" | "medium" | "low";
 
 export function getToneColorName(tone: Tone): ColorName {

@@ -38,5 +38,5 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** From this system font scale on, rows stack or drop content that would squeeze their text. */
+/** From this system font scale on, rows stack or drop content that would truncate their text. */
 export const LARGE_FONT_SCALE = 1.4;

@@ -3,7 +3,7 @@ import { useAppDispatch, useAppSelector } from "@/store/store";
 
 interface AppearancePreference {
   appearance: Appearance;
-  /** Applies the appearance at once and stores it for the next launch. */
+  /** Applies the appearance immediately and stores it for the next launch. */
   setAppearance: (appearance: Appearance) => void;
 }
 

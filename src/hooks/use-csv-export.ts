@@ -15,8 +15,9 @@ export interface CsvExport<Filter> {
 
 /**
  * Downloads a CSV with `requestCsv` and opens the share sheet with it, as
- * `sevline-<name>-<date>.csv`. When the server's row limit cuts the file, it offers the rest in
- * further parts if the response has a cursor, and otherwise asks before sharing.
+ * `sevline-<name>-<date>.csv`. When the server's row limit truncates the file, it offers the rest
+ * in further parts if the response has a cursor, and otherwise requests confirmation before
+ * sharing.
  */
 export function useCsvExport<Filter>(
   name: string,

@@ -3,7 +3,10 @@ import { usePreventRemove } from "expo-router/react-navigation";
 
 import { useServices } from "@/services/services";
 
-/** Asks, with `message`, before Close, a swipe down or Android's Back removes the screen. */
+/**
+ * Requests confirmation with `message` before Close, a swipe down or Android's Back removes the
+ * screen.
+ */
 export function useDiscardGuard(hasUnsavedChanges: boolean, message: string): void {
   const navigation = useNavigation();
   const { dialogs } = useServices();

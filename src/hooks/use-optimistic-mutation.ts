@@ -9,7 +9,7 @@ import { useToast } from "@/components/ui/toast";
 import { useSaveChanges } from "@/hooks/use-save-changes";
 import { buildOptimisticOptions, type OptimisticMutation } from "@/lib/api/optimistic-mutation";
 
-/** A mutation that updates the cache at once and rolls its change back if the request fails. */
+/** A mutation that updates the cache immediately and rolls its change back if the request fails. */
 export function useOptimisticMutation<Change, Result>(
   mutation: OptimisticMutation<Change, Result>,
 ): UseMutationResult<Result, Error, Change> {
@@ -29,8 +29,9 @@ interface SettingsUpdate<Fields> {
 }
 
 /**
- * Merges an edit into the object cached at `queryKey`, and saves only the edited fields. It asks
- * before replacing a value that the screen did not show, and shows the cause of a failure.
+ * Merges an edit into the object cached at `queryKey`, and saves only the edited fields. It
+ * requests confirmation before replacing a value that the screen did not show, and shows the cause
+ * of a failure.
  */
 export function useOptimisticUpdate<Fields extends object>({
   queryKey,

@@ -4,12 +4,12 @@ import { hasErrorCode } from "@/lib/api/errors";
 import { useServices } from "@/services/services";
 
 interface Edit<Fields extends object, Result> {
-  /** The stored values as the user saw them. */
+  /** The stored values as last displayed. */
   original: NoInfer<Fields>;
   edited: Fields;
   /** Receives the fields that differ, with their original values in `expected`. */
   sendChanges: (body: Partial<Fields> & { expected: Partial<Fields> }) => Promise<Result>;
-  /** Returns one line for each of `values`, in the user's words. */
+  /** Returns one user-facing line for each of `values`. */
   describeValues: (values: Partial<Fields>) => string[] | Promise<string[]>;
 }
 
@@ -17,7 +17,8 @@ type SaveChanges = <Fields extends object, Result>(edit: Edit<Fields, Result>) =
 
 /**
  * Returns a function that saves only the edited fields. If someone else changed one of them first,
- * it shows their value and asks. It rejects when the user declines, so that the form keeps its text.
+ * it shows their value and requests confirmation. It rejects when the user declines, so that the
+ * form keeps its text.
  */
 export function useSaveChanges(): SaveChanges {
   const { dialogs } = useServices();
@@ -29,7 +30,7 @@ export function useSaveChanges(): SaveChanges {
     const fieldNames = Object.keys(edited) as (keyof Fields)[];
     const changedNames = fieldNames.filter((name) => !isEqual(edited[name], original[name]));
 
-    async function sendExpecting(expected: Partial<Fields>): Promise<Result> {
+    async function sendWithExpectedValues(expected: Partial<Fields>): Promise<Result> {
       try {
         return await sendChanges({ ...(pick(edited, changedNames) as Partial<Fields>), expected });
       } catch (error) {
@@ -43,10 +44,10 @@ export function useSaveChanges(): SaveChanges {
           isDestructive: true,
         });
         if (!shouldReplace) throw error;
-        return sendExpecting({ ...expected, ...currentValues });
+        return sendWithExpectedValues({ ...expected, ...currentValues });
       }
     }
 
-    return sendExpecting(pick(original, changedNames) as Partial<Fields>);
+    return sendWithExpectedValues(pick(original, changedNames) as Partial<Fields>);
   };
 }

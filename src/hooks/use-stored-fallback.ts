@@ -6,7 +6,7 @@ import { useIsOnline } from "@/hooks/use-is-online";
 import { isTransientError } from "@/lib/api/errors";
 import type { ListQuery } from "@/lib/api/list-query";
 
-/** A first page that takes longer than this is not worth a skeleton. */
+/** The stored items replace the skeleton when the first page takes longer than this. */
 const SLOW_LOAD_MS = 1000;
 
 interface StoredFallback {
@@ -18,7 +18,7 @@ interface StoredFallback {
   getListQuery: (storedRowCount: number) => ListQuery;
 }
 
-/** Decides when the items on the device stand in for the pages of `query`. */
+/** Determines when the stored items are the fallback for the pages of `query`. */
 export function useStoredFallback(query: UseInfiniteQueryResult): StoredFallback {
   const isOnline = useIsOnline();
   const isLoading = query.isPending || query.isPlaceholderData;

@@ -19,7 +19,7 @@ test.each([
   expect(getMonogramLetters(name)).toBe(expectedLetters);
 });
 
-test("no two sources of the catalogue share their letters, whatever the case", () => {
+test("no two sources of the catalogue share their letters, ignoring case", () => {
   const names = [...new Set(sources.map(({ name, shortName }) => shortName ?? name))];
   const letters = names.map((name) => getMonogramLetters(name).toUpperCase());
 

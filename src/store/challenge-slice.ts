@@ -4,7 +4,7 @@ import { sessionSlice } from "@/store/session-slice";
 
 interface ChallengeState {
   challengeToken: string | null;
-  /** The lower-case address whose password was reset on the way to this sign-in. */
+  /** The lower-case address whose password was reset before this sign-in. */
   resetEmail: string | null;
 }
 

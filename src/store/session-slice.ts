@@ -8,7 +8,7 @@ import type { AppThunk } from "@/store/thunk";
 
 interface SessionState {
   isSignedIn: boolean;
-  /** Why the server ended the last session, in the user's words. Null after a sign-out. */
+  /** Why the server ended the last session, as user-facing text. Null after a sign-out. */
   endReason: string | null;
 }
 
@@ -47,7 +47,10 @@ export function startSession({ accessToken, refreshToken }: Tokens): AppThunk {
   };
 }
 
-/** Removes the session and the account's data from this device. One failed step stops no other. */
+/**
+ * Removes the session and the account's data from this device. A failed step does not abort the
+ * others.
+ */
 export function endSession(endReason: string | null = null): AppThunk {
   return async (dispatch, _getState, { services, queryClient }) => {
     await services.tokenStore.clearTokens();
@@ -63,7 +66,7 @@ export function endSession(endReason: string | null = null): AppThunk {
   };
 }
 
-/** Ends the session on this device at once, and on the server as soon as it can be reached. */
+/** Ends the session on this device immediately, and on the server as soon as it can be reached. */
 export function signOut(): AppThunk {
   return async (dispatch, _getState, { services }) => {
     // A keychain that cannot be written must not keep the user signed in.

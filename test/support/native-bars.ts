@@ -95,7 +95,10 @@ export async function typeInSearchBar(text: string): Promise<void> {
   await advanceTime();
 }
 
-/** The header's back button or the swipe, which the native stack reports after the fact. */
+/**
+ * The header's back button or the swipe, which the native stack reports after the screen is
+ * dismissed.
+ */
 export function goBackNatively(): Promise<void> {
   return emitEvent(getTopScreen(), "onDismissed", { dismissCount: 1 });
 }

@@ -37,7 +37,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-// The hidden native header would duplicate the buttons of the header that tests hand in.
+// The hidden native header would duplicate the buttons of the header that tests inject.
 jest.mock("react-native-screens", () => ({
   ...jest.requireActual("react-native-screens"),
   __esModule: true,
@@ -56,5 +56,5 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
-// On Android the import needs a native module. Screen tests hand in their own notification service.
+// On Android the import needs a native module. Screen tests inject their own notification service.
 jest.mock("expo-notifications", () => ({}));

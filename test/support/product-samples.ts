@@ -13,7 +13,7 @@ export function seedProducts(api: InMemoryApi, followedProducts: ProductRef[] = 
   api.state.followList.items = followedProducts.map((product) => buildFollowedProduct(product));
 }
 
-/** Makes the server recognise each key of `productsByText` as that product. */
+/** Seeds each key of `productsByText` as a name of its product. */
 export function seedProductNames(
   api: InMemoryApi,
   productsByText: Record<string, ProductRef>,

@@ -41,7 +41,7 @@ export async function enterText(label: string, text: string): Promise<void> {
   await advanceTime();
 }
 
-/** Pulls the topmost screen. */
+/** Triggers pull to refresh on the topmost screen. */
 export async function pullToRefresh(): Promise<void> {
   fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1)!, "refresh");
   await advanceTime();

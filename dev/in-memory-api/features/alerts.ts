@@ -3,7 +3,7 @@ import type { Alert, InboxEntry } from "@/lib/api/types";
 import { findById, getPage, type Handlers } from "../handler";
 import { buildItem } from "./items";
 
-/** Returns an unread alert whose push was sent, and that is the only one of its story. */
+/** Returns an unread alert whose push was sent and whose story has no other alert. */
 export function buildAlert(overrides: Partial<InboxEntry> = {}): InboxEntry {
   const item = overrides.item ?? buildItem();
   const createdAt = new Date().toISOString();
@@ -37,7 +37,7 @@ export function buildAlert(overrides: Partial<InboxEntry> = {}): InboxEntry {
 
 export interface AlertsState {
   alerts: InboxEntry[];
-  /** What `/alerts/{id}/earlier` lists. */
+  /** The rows of `GET /alerts/{id}/earlier`. */
   earlierAlerts: Alert[];
 }
 

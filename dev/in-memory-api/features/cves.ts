@@ -4,7 +4,7 @@ import type { Cve, EpssTrend, Schemas } from "@/lib/api/types";
 
 import { findById, getPage, type Handlers } from "../handler";
 
-/** Returns the ISO date `dayCount` days before today; a negative count lies in the future. */
+/** Returns the ISO date `dayCount` days before today; a negative count gives a future date. */
 export function getDateDaysAgo(dayCount: number): string {
   return format(subDays(new Date(), dayCount), "yyyy-MM-dd");
 }
@@ -55,7 +55,7 @@ export function buildCve(overrides: Partial<Cve> = {}): Cve {
   };
 }
 
-/** Returns a trend with one point a day for `scores`, the last of them today. */
+/** Returns a trend with one daily point for each of `scores`, ending today. */
 export function buildEpssTrend(scores: number[], overrides: Partial<EpssTrend> = {}): EpssTrend {
   return {
     cveId: "CVE-2027-10001",

@@ -2,7 +2,7 @@ import type { ItemDetail, ItemSummary, OfflineItem, Schemas } from "@/lib/api/ty
 
 import { findById, getPage, type Handlers } from "../handler";
 
-/** Returns an unscored article. It also serves wherever an `ItemSummary` is expected. */
+/** Returns an unscored article, which is also a valid `ItemSummary`. */
 export function buildItem(overrides: Partial<ItemDetail> = {}): ItemDetail {
   const url = "https://advisories.example.com/gateway";
   const publishedAt = new Date(Date.now() - 12 * 60_000).toISOString();

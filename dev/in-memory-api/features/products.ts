@@ -12,10 +12,10 @@ import type {
 
 import { findById, getPage, type Handlers } from "../handler";
 
-/** One stored product answers every route, so it has the fields of all of them. */
+/** Every product route returns the stored product, so it has the fields of all their responses. */
 type StoredProduct = ProductDetail & ProductSuggestion;
 
-/** Returns the 12 months of 2026, of which the last have `recentCounts` and the others nothing. */
+/** Returns counts for the 12 months of 2026: zeros, followed by `recentCounts`. */
 export function buildMonthlyCounts(
   recentCounts: { cveCount: number; exploitedCount: number }[] = [],
 ): ProductDetail["monthlyCounts"] {
@@ -83,7 +83,7 @@ export function buildVersionCheck(overrides: Partial<VersionCheck> = {}): Versio
 }
 
 export interface ProductsState {
-  /** Every search and every category lists all of them. */
+  /** Returned for every query and category. */
   products: StoredProduct[];
   productCategories: ProductCategory[];
   productCves: ProductCve[];
@@ -91,7 +91,7 @@ export interface ProductsState {
   versionCheck: VersionCheck;
   resolvedList: Schemas["ResolvedProductList"];
   followList: Schemas["FollowList"];
-  /** Every CVE has the same. */
+  /** Returned for every CVE id. */
   cveFollows: CveFollow[];
 }
 

@@ -35,7 +35,7 @@ export function buildRule(overrides: Partial<AlertRule> = {}): AlertRule {
   };
 }
 
-/** Returns a preview whose most recent days have `recentCounts` matches, and earlier days none. */
+/** Returns a preview whose daily counts are zeros, followed by `recentCounts`. */
 export function buildRulePreview(recentCounts: number[] = []): Schemas["RulePreview"] {
   const counts = [...Array(PREVIEW_DAY_COUNT - recentCounts.length).fill(0), ...recentCounts];
   return {

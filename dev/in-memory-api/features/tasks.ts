@@ -101,9 +101,9 @@ export function buildTaskState(itemId: string, overrides: Partial<TaskState> = {
 }
 
 export interface TasksState {
-  /** A list has those of its status, whatever its other filters. */
+  /** Filtered only by the `status` parameter. */
   tasks: TaskDetail[];
-  /** A list has those whose leading task has its status. */
+  /** Filtered only by the `status` of `leadingTask`. */
   taskGroups: Schemas["TaskGroup"][];
   taskSummary: TaskSummary;
   taskStates: TaskState[];

@@ -8,14 +8,14 @@ import { ScreenIntro } from "@/components/forms/screen-intro";
 import { TotpField } from "@/components/two-factor/totp-field";
 import { Button } from "@/components/ui/button";
 import { ScrollPage } from "@/components/ui/scroll-page";
-import { useAnswerChallenge } from "@/hooks/auth/use-sign-in";
+import { useSubmitChallengeCode } from "@/hooks/auth/use-sign-in";
 import { hasErrorCode } from "@/lib/api/errors";
 import { oneTimeCodeSchema } from "@/lib/auth/form-schemas";
 import { useAppSelector } from "@/store/store";
 
 export default function ChallengeScreen(): ReactElement {
   const challengeToken = useAppSelector((state) => state.challenge.challengeToken);
-  const { mutateAsync: answerChallenge, error } = useAnswerChallenge();
+  const { mutateAsync: submitChallengeCode, error } = useSubmitChallengeCode();
   const [isUsingBackupCode, setIsUsingBackupCode] = useState(false);
 
   if (challengeToken === null || hasErrorCode(error, "challenge_expired")) {
@@ -45,7 +45,9 @@ export default function ChallengeScreen(): ReactElement {
           <Form
             initialValues={{ code: "" }}
             schema={oneTimeCodeSchema}
-            onSubmit={({ code }) => answerChallenge({ path: "/auth/backup", challengeToken, code })}
+            onSubmit={({ code }) =>
+              submitChallengeCode({ path: "/auth/backup", challengeToken, code })
+            }
             submitLabel="Continue"
           >
             <OneTimeCodeField label="Backup code" autoFocus />
@@ -60,7 +62,7 @@ export default function ChallengeScreen(): ReactElement {
           />
           <TotpField
             autoFocus
-            onSubmit={(code) => answerChallenge({ path: "/auth/totp", challengeToken, code })}
+            onSubmit={(code) => submitChallengeCode({ path: "/auth/totp", challengeToken, code })}
           />
         </>
       )}

@@ -16,7 +16,7 @@ export default function CveScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: cve, error, refetch } = useCve(id);
   const hasHeaderId = useHasHeaderId();
-  // A stored item holds the records of only its worst CVEs.
+  // A stored item contains the records of only its most severe CVEs.
   const isNamedByStoredItem = useOfflineItems().some((item) => item.cveIds.includes(id));
 
   function renderPlaceholder(): ReactElement {

@@ -15,7 +15,7 @@ export default function ProductScreen(): ReactElement {
   const productQuery = useProduct(id);
   const { data: followList } = useFollowList();
   const detail = productQuery.data;
-  // The server answers an id that a curated product has absorbed with that product.
+  // For an id that was merged into a curated product, the server returns that product.
   const productId = detail?.id ?? id;
   const follow = followList?.items.find((other) => other.id === productId);
   const product = detail ?? follow;

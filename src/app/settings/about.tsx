@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { ScreenIntro } from "@/components/forms/screen-intro";
 import { LinkRow } from "@/components/settings/link-row";
-import { FoldedText } from "@/components/ui/folded-text";
+import { CollapsedText } from "@/components/ui/collapsed-text";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { ScrollPage } from "@/components/ui/scroll-page";
@@ -86,10 +86,10 @@ export default function AboutScreen(): ReactElement {
         <LinkRow title="Terms of use" icon="document" iconTone="neutral" url={`${apiUrl}/terms`} />
       </ListSection>
       <TitledCard title="CVE licence">
-        <FoldedText text={CVE_NOTICE} lineCount={3} label="Show the CVE licence" />
+        <CollapsedText text={CVE_NOTICE} lineCount={3} label="Show the CVE licence" />
       </TitledCard>
       <TitledCard title="Metasploit licence">
-        <FoldedText text={METASPLOIT_NOTICE} lineCount={3} label="Show the Metasploit licence" />
+        <CollapsedText text={METASPLOIT_NOTICE} lineCount={3} label="Show the Metasploit licence" />
       </TitledCard>
     </ScrollPage>
   );

@@ -6,12 +6,12 @@ import { Button } from "@/components/ui/button";
 import { useToast } from "@/components/ui/toast";
 
 interface CodeActionsProps {
-  /** Without it, no new code is offered. */
+  /** When undefined, the resend action is hidden. */
   resendCode?: () => Promise<unknown>;
   onChangeEmail: () => void;
 }
 
-/** What to do when an emailed code does not arrive. */
+/** The actions for an emailed code that was not delivered. */
 export function CodeActions({ resendCode, onChangeEmail }: CodeActionsProps): ReactElement {
   const { showToast, showErrorToast } = useToast();
   const resend = useMutation({

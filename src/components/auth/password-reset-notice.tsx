@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/ui/banner";
 import { useHasResetPassword } from "@/hooks/auth/use-password-reset";
 
-/** Confirms a reset on the screens that stand between it and the session. */
+/** Confirms a password reset on the challenge and lock screens. */
 export function PasswordResetNotice({ message }: { message: string }): ReactElement | null {
   if (!useHasResetPassword()) return null;
   return <Banner icon="checkCircle" title="Your password was changed" message={message} />;

@@ -22,7 +22,7 @@ interface BriefingCardProps {
 const TITLE_LINE_COUNT = 4;
 const SUMMARY_LINE_COUNT = 3;
 
-/** A ranked story with its reasons, in the words of its lead item's publisher. */
+/** A ranked story with its reasons and the text of its lead item. */
 export function BriefingCard({ item, rank }: BriefingCardProps): ReactElement {
   const { shownItem, isRead, openCard, menuProps } = useItemCard(item, item.story);
   const { fontScale } = useUnistyles().rt;

@@ -31,7 +31,7 @@ function PreviewSkeleton(): ReactElement {
   );
 }
 
-/** The top of the day's briefing, which heads Latest. */
+/** The first stories of the daily briefing, as the header of the Latest view. */
 export function BriefingPreview({ isRefreshPaused }: { isRefreshPaused: boolean }): ReactElement {
   const now = useNow();
   const { data, dataUpdatedAt, errorUpdateCount } = useBriefing(24, isRefreshPaused);
@@ -42,7 +42,7 @@ export function BriefingPreview({ isRefreshPaused }: { isRefreshPaused: boolean 
     : "Today's briefing";
 
   function renderContent(): ReactElement | ReactElement[] {
-    // A retry clears the error, and the skeleton's return would move the cards below.
+    // A retry clears the error, and rendering the skeleton again would shift the cards below.
     if (!items && errorUpdateCount === 0) return <PreviewSkeleton />;
     if (!items?.length) {
       return (

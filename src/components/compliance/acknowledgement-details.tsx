@@ -10,7 +10,7 @@ interface AcknowledgementDetailsProps {
   noteLineCount?: number;
 }
 
-/** The decision, and its link to the to-do list where tasks hold it. */
+/** The decision, with a link to the task list when it is stored on tasks. */
 export function AcknowledgementDetails({
   acknowledgement,
   noteLineCount,

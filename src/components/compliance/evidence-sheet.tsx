@@ -30,7 +30,7 @@ const DATE_FIELDS = [
   { bound: "end", label: "To" },
 ] as const;
 
-/** Exports the evidence of any range of days, which starts as the dashboard's period. */
+/** Exports the evidence of any range of days, which defaults to the dashboard's period. */
 export function EvidenceSheet({
   dashboard,
   frameworkId,

@@ -10,7 +10,7 @@ interface LoadingScreenProps {
   query: UseQueryResult;
 }
 
-/** Stands in for a compliance screen until `query` has data: a skeleton, or the query's error. */
+/** Replaces a compliance screen until `query` has data: a skeleton, or the query's error. */
 export function LoadingScreen({ query }: LoadingScreenProps): ReactElement {
   return (
     <ScrollPage>

@@ -17,7 +17,7 @@ const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: "none" };
 
-/** Hidden from screen readers: the parent states the same figure in words. */
+/** Hidden from screen readers: the parent has the same value as text. */
 export function ProgressRing({ percent }: ProgressRingProps): ReactElement {
   const { theme } = useUnistyles();
   return (

@@ -165,7 +165,7 @@ export function ReviewCard({ entry, actions, selection }: ReviewCardProps): Reac
 
 const styles = StyleSheet.create((theme) => ({
   footer: { gap: 10 },
-  // The buttons' 44-point targets already hold the space above and below their labels.
+  // The buttons' 44-point targets already include the space above and below their labels.
   buttons: {
     flexDirection: "row",
     flexWrap: "wrap",

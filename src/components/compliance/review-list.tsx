@@ -24,7 +24,7 @@ interface ReviewListProps {
   initialFilter: ReviewFilter;
 }
 
-/** The dashboard's drill-down: the items behind a count, to acknowledge or reopen. */
+/** The dashboard's drill-down: the items included in a count, to acknowledge or reopen. */
 export function ReviewList({ initialFilter }: ReviewListProps): ReactElement {
   const [filter, setFilter] = useState(initialFilter);
   const [isExportOpen, setIsExportOpen] = useState(false);
@@ -84,7 +84,7 @@ export function ReviewList({ initialFilter }: ReviewListProps): ReactElement {
       <QueryList
         query={{
           ...query,
-          // Acknowledging every loaded item empties the list while later pages still hold more.
+          // Acknowledging every loaded item empties the list although further pages exist.
           isPending: query.isPending || (query.hasNextPage && !query.error),
           refetch: () => Promise.all([query.refetch(), dashboardQuery.refetch()]),
         }}

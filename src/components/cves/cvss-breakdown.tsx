@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { Text } from "@/components/ui/text";
 import { TitledCard } from "@/components/ui/titled-card";
-import { listCvssReadings } from "@/lib/cves/cvss-vector";
+import { listCvssMetricLabels } from "@/lib/cves/cvss-vector";
 
 interface CvssBreakdownProps {
   vector: string;
@@ -14,12 +14,12 @@ export function CvssBreakdown({ vector }: CvssBreakdownProps): ReactElement {
   return (
     <TitledCard title="CVSS in plain words">
       <View style={styles.grid}>
-        {listCvssReadings(vector).map(({ label, reading }) => (
+        {listCvssMetricLabels(vector).map(({ label, valueLabel }) => (
           <View key={label} accessible style={styles.cell}>
             <Text variant="footnote" color="secondaryText">
               {label}
             </Text>
-            <Text weight="medium">{reading}</Text>
+            <Text weight="medium">{valueLabel}</Text>
           </View>
         ))}
       </View>

@@ -7,7 +7,7 @@ import { StatusLine } from "@/components/cves/status-line";
 import { AddTaskButton, ResolveTasksButton } from "@/components/tasks/cve-task-buttons";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
-import { FoldedText } from "@/components/ui/folded-text";
+import { CollapsedText } from "@/components/ui/collapsed-text";
 import { SectionHeading } from "@/components/ui/section-heading";
 import { Touchable } from "@/components/ui/touchable";
 import { useCveFollows } from "@/hooks/cves/use-cve-follows";
@@ -24,18 +24,18 @@ import { describeTaskStatus } from "@/lib/tasks/task-labels";
 
 interface FixSectionProps {
   cve: Cve;
-  /** Offers a task even if the CVE names no followed product. */
+  /** Offers a task even if the CVE lists no followed product. */
   canAddToAnyProduct?: boolean;
 }
 
-/** Further followed products are the first in the table. */
+/** Further followed products are sorted first in the table. */
 const MAX_STATUS_COUNT = 3;
 
 function Guidance({ title, text }: { title: string; text: string }): ReactElement {
   return (
     <View style={styles.guidance}>
       <SectionHeading title={title} isFlush />
-      <FoldedText text={text} lineCount={3} label={`Show full ${title.toLowerCase()}`} />
+      <CollapsedText text={text} lineCount={3} label={`Show full ${title.toLowerCase()}`} />
     </View>
   );
 }
@@ -62,7 +62,7 @@ function TaskStatus({ task }: { task: Task }): ReactElement {
   );
 }
 
-/** What to do about a CVE: whether the user's version is affected, what fixes it, and where to read on. */
+/** A CVE's remediation: the status of the user's version, the fix and the advisory link. */
 export function FixSection({ cve, canAddToAnyProduct = false }: FixSectionProps): ReactElement {
   const follows = useCveFollows(cve);
   const deadline = getKevDeadline(cve.kevDueDate, useNow())?.label;
@@ -72,7 +72,7 @@ export function FixSection({ cve, canAddToAnyProduct = false }: FixSectionProps)
     canAddToAnyProduct && cve.publishedAt !== null,
   );
   const openTasks = tasks.filter(({ decision }) => !decision);
-  // A decision replaces its product's status and deadline. A task added by hand can have neither.
+  // A decision replaces its product's status and deadline. A task added manually can have neither.
   const shownTasks = tasks.filter(
     ({ decision, productId }) => decision || !follows.some(({ id }) => id === productId),
   );

@@ -6,12 +6,12 @@ import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useFoldedList } from "@/components/ui/use-folded-list";
+import { useCollapsedList } from "@/components/ui/use-collapsed-list";
 import { openProduct } from "@/hooks/products/open-product";
-import { countFoldedRows, groupFixRows, type FixGroup, type FixRow } from "@/lib/cves/fix-rows";
+import { countCollapsedRows, groupFixRows, type FixGroup, type FixRow } from "@/lib/cves/fix-rows";
 
 /** With more products than this, the button counts products instead of rows. */
-const FEW_PRODUCTS_COUNT = 4;
+const MAX_PRODUCTS_FOR_ROW_COUNT = 4;
 const ROW_INSET = 8;
 
 function describeRow({ affectedRange, fixedVersion, isMatch }: FixRow): string {
@@ -85,10 +85,10 @@ function ProductRows({
 /** "Affected / Fixed in" rows under their products, each of which opens its screen. */
 export function FixTable({ rows }: { rows: FixRow[] }): ReactElement {
   const productCount = uniqBy(rows, ({ productId }) => productId).length;
-  const { visibleItems, disclosure } = useFoldedList(
+  const { visibleItems, disclosure } = useCollapsedList(
     rows,
-    countFoldedRows(rows),
-    productCount > FEW_PRODUCTS_COUNT
+    countCollapsedRows(rows),
+    productCount > MAX_PRODUCTS_FOR_ROW_COUNT
       ? `Show all ${productCount} products`
       : `Show all ${rows.length} version ranges`,
   );
@@ -113,7 +113,7 @@ export function FixTable({ rows }: { rows: FixRow[] }): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  // The highlight reaches into the card's padding, so that the text stays aligned with the rest.
+  // The highlight extends into the card's padding, so that the text stays aligned with the rest.
   table: { marginHorizontal: -ROW_INSET },
   row: { flexDirection: "row", justifyContent: "space-between", gap: 12 },
   headings: {

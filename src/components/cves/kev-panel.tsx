@@ -17,7 +17,7 @@ interface KevPanelProps {
 }
 
 /** A longer instruction is CISA's standard wording, which is the same for most listings. */
-const MAX_UNFOLDED_LENGTH = 110;
+const MAX_UNCOLLAPSED_LENGTH = 110;
 
 function KevLinks({ links }: { links: Cve["kevLinks"] }): ReactElement {
   const openLink = useOpenLink();
@@ -46,7 +46,7 @@ export function KevPanel({ cve }: KevPanelProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const { kevDueDate, kevDateAdded, kevLinks } = cve;
   const instruction = compact([cve.kevRequiredAction, cve.kevRemark]).join("\n\n");
-  const isLong = instruction.length > MAX_UNFOLDED_LENGTH;
+  const isLong = instruction.length > MAX_UNCOLLAPSED_LENGTH;
   const isUsedByRansomware = cve.kevRansomware === "known";
   const facts = [
     { label: "Due", value: kevDueDate && formatShortDate(kevDueDate, now) },
@@ -54,7 +54,7 @@ export function KevPanel({ cve }: KevPanelProps): ReactElement {
     {
       label: "Ransomware",
       value: isUsedByRansomware ? "Known use" : "Unknown",
-      isAlarming: isUsedByRansomware,
+      isHighlighted: isUsedByRansomware,
     },
   ].filter((fact) => fact.value);
 
@@ -67,12 +67,12 @@ export function KevPanel({ cve }: KevPanelProps): ReactElement {
         </Text>
       </View>
       <View style={styles.facts}>
-        {facts.map(({ label, value, isAlarming }) => (
+        {facts.map(({ label, value, isHighlighted }) => (
           <View key={label} accessible role="group" aria-label={`${label}: ${value}`}>
             <Text variant="footnote" color="secondaryText">
               {label}
             </Text>
-            <Text variant="caption" weight="semibold" color={isAlarming ? "critical" : "text"}>
+            <Text variant="caption" weight="semibold" color={isHighlighted ? "critical" : "text"}>
               {value}
             </Text>
           </View>

@@ -6,7 +6,7 @@ import { Banner } from "@/components/ui/banner";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { TimelineRow } from "@/components/ui/timeline-row";
 import { TitledCard } from "@/components/ui/titled-card";
-import { useFoldedList } from "@/components/ui/use-folded-list";
+import { useCollapsedList } from "@/components/ui/use-collapsed-list";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { getErrorMessage } from "@/lib/api/errors";
 import type { DecisionEvent } from "@/lib/api/types";
@@ -21,12 +21,12 @@ interface DecisionHistoryProps {
   query: { error: unknown; refetch: () => Promise<unknown> };
 }
 
-const FOLDED_EVENT_COUNT = 5;
+const COLLAPSED_EVENT_COUNT = 5;
 
 function EventList({ events }: { events: HistoryEvent[] }): ReactElement {
-  const { visibleItems, disclosure } = useFoldedList(
+  const { visibleItems, disclosure } = useCollapsedList(
     events,
-    FOLDED_EVENT_COUNT,
+    COLLAPSED_EVENT_COUNT,
     `Show all ${events.length} changes`,
   );
   return (

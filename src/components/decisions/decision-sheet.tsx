@@ -16,12 +16,12 @@ import { decisionSchema, type Decision } from "@/lib/decisions/decision-form";
 
 interface DecisionSheetProps<Option extends Resolution> extends DecisionTarget<Option>, SheetState {
   resolutions: readonly Option[];
-  /** Replaces the standard descriptions of some resolutions. */
+  /** Replaces the default descriptions of some resolutions. */
   descriptions?: Partial<Record<Option, string>>;
   submitLabel?: string;
   /** Shown between the resolutions and the note, such as the assignee. */
   details?: ReactNode;
-  /** Says what saving does, below the note. */
+  /** Describes the effect of saving, below the note. */
   footnote: string;
   history?: ReactNode;
 }

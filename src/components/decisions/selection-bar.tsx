@@ -8,7 +8,7 @@ import type { Selection } from "@/hooks/decisions/use-selection";
 
 interface SelectionBarProps {
   selection: Selection<unknown>;
-  /** The verb on the main button, which the selection's size follows. */
+  /** The verb in the main button's label, before the selection count. */
   actionLabel: string;
   /** Defaults to the number of selected items. */
   selectedCount?: number;

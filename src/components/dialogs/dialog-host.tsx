@@ -11,7 +11,7 @@ export function DialogHost(): ReactElement | null {
   useEffect(() => subscribeToDialogRequests(setRequest), []);
   if (!request) return null;
 
-  function closeBefore<Result>(resolve: (result: Result) => void): (result: Result) => void {
+  function createCloseHandler<Result>(resolve: (result: Result) => void): (result: Result) => void {
     return (result) => {
       setRequest(null);
       resolve(result);
@@ -20,9 +20,9 @@ export function DialogHost(): ReactElement | null {
 
   switch (request.kind) {
     case "confirm":
-      return <ConfirmDialog {...request.options} onClose={closeBefore(request.resolve)} />;
+      return <ConfirmDialog {...request.options} onClose={createCloseHandler(request.resolve)} />;
     case "prompt":
-      return <PromptDialog {...request.options} onClose={closeBefore(request.resolve)} />;
+      return <PromptDialog {...request.options} onClose={createCloseHandler(request.resolve)} />;
     case "menu":
       return <MenuDialog {...request.options} onClose={() => setRequest(null)} />;
   }

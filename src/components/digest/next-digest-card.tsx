@@ -14,7 +14,7 @@ import { formatHour } from "@/lib/format/digest";
 interface NextDigestCardProps {
   digest: Schemas["Digest"];
   me: Me | undefined;
-  /** The next send date comes from the server, so it is out of date until a save has finished. */
+  /** The next send date comes from the server, so it is stale until a save has finished. */
   isSaving: boolean;
 }
 

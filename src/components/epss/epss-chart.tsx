@@ -113,7 +113,7 @@ export function EpssChart({ history, selectedIndex, onSelect }: EpssChartProps):
 const styles = StyleSheet.create({
   chart: { flexDirection: "row", gap: 6 },
   plot: { flex: 1, height: CHART_HEIGHT },
-  // Out of the layout flow, so that the measured width can shrink again.
+  // Positioned absolutely, so that the measured width can shrink again.
   drawing: { position: "absolute" },
   axis: { justifyContent: "space-between", marginVertical: -2 },
 });

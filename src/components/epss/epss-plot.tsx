@@ -10,7 +10,9 @@ interface EpssPlotProps {
   height: number;
   coordinates: Coordinate[];
   markers: { x: number; color: ColorName; dashPattern: string }[];
-  /** Gets the dot and a cursor line. By default the last coordinate gets the dot. */
+  /**
+   * The index of the point with the dot and the cursor line. By default the last point has the dot.
+   */
   selectedIndex: number | null;
 }
 

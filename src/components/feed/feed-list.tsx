@@ -45,7 +45,7 @@ export function FeedList({ feedView }: FeedListProps): ReactElement {
 
   function restartAtNewItems(): void {
     showNewItems();
-    // Mounting the list again starts it at the top; a scroll would race FlashList's anchoring.
+    // Mounting the list again starts it at the top; a scroll would race with FlashList's anchoring.
     setListKey(listKey + 1);
     setIsRefreshPaused(false);
   }

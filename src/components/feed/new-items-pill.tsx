@@ -16,7 +16,7 @@ interface NewItemsPillProps {
 const MARGIN = 8;
 const CHIP_ROW_HEIGHT = 44;
 
-/** Floats over the feed, so that its arrival moves nothing. */
+/** Overlays the feed, so that showing it causes no layout shift. */
 export function NewItemsPill({ label, isBelowChips, onPress }: NewItemsPillProps): ReactElement {
   const top = MARGIN + (isBelowChips ? CHIP_ROW_HEIGHT : 0) - useTopScrollOffset();
   return (

@@ -8,7 +8,7 @@ import { MIN_PASSWORD_LENGTH } from "@/lib/auth/form-schemas";
 type FieldRef = RefObject<TextInput | null>;
 
 interface FieldProps {
-  /** The field that the return key moves to. Without it, the return key submits the form. */
+  /** The field that the return key focuses. Without it, the return key submits the form. */
   nextFieldRef?: FieldRef;
   autoFocus?: boolean;
 }

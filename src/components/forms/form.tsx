@@ -13,7 +13,7 @@ import { getSubmitErrorMessage } from "@/lib/auth/submit-error-message";
 interface FormProps<Values extends object> {
   initialValues: Values;
   schema: ObjectSchema<Values>;
-  /** A rejection appears beside the field that it names, or else above the submit button. */
+  /** A rejection appears beside the field that it identifies, or else above the submit button. */
   onSubmit: (values: Values) => Promise<unknown>;
   submitLabel: string;
   isDestructive?: boolean;

@@ -17,7 +17,7 @@ interface FrameworkOverviewProps {
   framework: Framework;
 }
 
-/** What a framework is, who oversees it, and the controls that items are mapped to. */
+/** A framework's description, regulatory bodies and mapped controls. */
 export function FrameworkOverview({ framework }: FrameworkOverviewProps): ReactElement {
   const { id, name, shortName, subject, region, description, bodies, controls } = framework;
   const { isLocked, guardAction } = useFeatureGate("frameworks");

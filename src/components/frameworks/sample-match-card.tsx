@@ -16,7 +16,7 @@ const SAMPLE_MATCH: Schemas["FrameworkMatch"] = {
   control: { id: "6.4.3", title: "Control payment-page scripts" },
 };
 
-/** An invented item, labelled as an example, that shows how a match is explained. */
+/** A sample item, labelled as an example, that shows how a match is explained. */
 export function SampleMatchCard(): ReactElement {
   return (
     <Card style={styles.card}>

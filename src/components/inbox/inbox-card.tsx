@@ -29,7 +29,7 @@ function EntryByline({ entry }: { entry: InboxEntry }): ReactElement {
   );
 }
 
-/** A story's worst alerted item, with why it alerted and how the user was told. */
+/** A story's most severe alerted item, with the match reason and the delivery status. */
 export function InboxCard({ entry }: { entry: InboxEntry }): ReactElement {
   const { dialogs } = useServices();
   const changeInbox = useChangeInbox();

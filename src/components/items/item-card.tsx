@@ -33,7 +33,10 @@ interface ItemCardProps extends Partial<SwipeRowChildProps> {
   highlightTerms?: readonly string[];
   /** Replaces the sources and the age above the title. */
   byline?: ReactNode;
-  /** Drawn below a separator. It may hold controls; a press beside them acts as one on the card. */
+  /**
+   * Drawn below a separator. It may contain controls; a press outside them triggers the card's
+   * press.
+   */
   footer?: ReactNode;
   /** Replaces the device's read state. True shows a dot and starts the name with "Unread". */
   isUnread?: boolean;
@@ -84,7 +87,7 @@ export function ItemCard({
     [taskBadge?.label, deadline?.label],
     now,
   );
-  // Beside the body's button, so that screen readers reach the controls inside.
+  // A sibling of the body's button, so that screen readers can focus the controls inside.
   const containerProps = {
     accessible: false,
     role: "none",

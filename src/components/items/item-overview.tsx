@@ -22,11 +22,11 @@ interface ItemOverviewProps {
   item: ItemSummary;
   /** Undefined until the item's detail has loaded. */
   severityBasis: string | undefined;
-  /** All of them, of which the summary names only the first. Undefined like `severityBasis`. */
+  /** Every product; the summary has only the first ones. Undefined until the detail has loaded. */
   productIds: string[] | undefined;
 }
 
-/** A longer title is set one size smaller. */
+/** A longer title uses the next smaller font size. */
 const MAX_HEADLINE_LENGTH = 110;
 
 /** The top of the detail screen, drawn from a summary so that it shows before the detail loads. */

@@ -11,7 +11,7 @@ import type { ItemDetail } from "@/lib/api/types";
 
 const COLLAPSED_PRODUCT_COUNT = 4;
 
-/** The item's products, followed ones first. Of a long list, the server names only the start. */
+/** The item's products, followed ones first. The server truncates a long list. */
 export function ItemProducts({ item }: { item: ItemDetail }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const followedProducts = useFollowedProducts(item.productIds);

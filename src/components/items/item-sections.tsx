@@ -25,7 +25,7 @@ interface ItemSectionsProps {
 
 const URL_SCHEME_PATTERN = /^https?:\/\/(www\.)?/;
 
-/** Everything on the detail screen that a list's summary does not hold. */
+/** The sections of the detail screen that need fields beyond the item's summary. */
 export function ItemSections({ item }: ItemSectionsProps): ReactElement {
   const { openLink } = useServices();
   const hasDashboard = useHasDashboard();

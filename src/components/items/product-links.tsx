@@ -61,7 +61,7 @@ const styles = StyleSheet.create((theme) => ({
     minWidth: theme.minTouchSize,
     minHeight: theme.minTouchSize,
   },
-  // The first name matters most, so the second is truncated before it.
+  // The first name has priority, so the second is truncated first.
   leadingLink: { flexShrink: 0, maxWidth: "50%" },
   name: { flexShrink: 1 },
   more: { flexShrink: 0 },

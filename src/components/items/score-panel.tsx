@@ -15,7 +15,7 @@ interface ScorePanelProps {
 /** Keeps the panel narrow enough for the title beside it at large text sizes. */
 const MAX_FONT_SCALE = 1.3;
 
-/** An item's highest CVSS and EPSS scores. A score that it lacks is left out. */
+/** An item's highest CVSS and EPSS scores. A null score is omitted. */
 export function ScorePanel({ item }: ScorePanelProps): ReactElement | null {
   const { cvssScore, epss } = item;
   if (cvssScore === null && epss === null) return null;

@@ -13,7 +13,7 @@ interface SeverityBasisProps {
   basis: string;
 }
 
-/** The line that says why an item or a CVE has its severity. */
+/** Shows the basis of an item's or a CVE's severity. */
 export function SeverityBasis({ severity, basis }: SeverityBasisProps): ReactElement {
   return (
     <View accessible style={styles.row}>

@@ -4,7 +4,9 @@ import { useEffect, useRef } from "react";
 
 import { useAppSelector } from "@/store/store";
 
-/** The routes that pushes and shared links open. They only show data, so any account may. */
+/**
+ * The routes that pushes and shared links open. They are read-only, so any account may resume them.
+ */
 const DETAIL_PATH_PATTERN = /^\/(share|items|cves)\//;
 
 /** Returns "/items/1" for "sevline://items/1" and for "https://sevline.example/items/1". */
@@ -46,7 +48,7 @@ export function LinkResumer(): null {
   useEffect(() => {
     if (!isSignedIn) return;
     lastPathname.current = pathname;
-    // A sign-in ends on the feed. A screen opened before that would be dismissed.
+    // A sign-in navigates to the feed. A screen opened before that would be dismissed.
     if (pathname !== "/feed") return;
     const path = pendingPath.current;
     pendingPath.current = "/";

@@ -15,7 +15,7 @@ export function NativeSearchBar({
   const searchBarRef = useRef<SearchBarCommands>(null);
   const nativeTextRef = useRef("");
 
-  // The native bar is uncontrolled, so a value that was not typed into it is set by command.
+  // The native bar is uncontrolled, so a value that was not typed into it is set through its ref.
   useEffect(() => {
     if (value === nativeTextRef.current) return;
     nativeTextRef.current = value;

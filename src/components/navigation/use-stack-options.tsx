@@ -46,7 +46,7 @@ export function useStackOptions(): HeaderOptions {
       presentation: "modal",
       headerTitleAlign: "center",
       headerLeft: () => <IconButton icon="close" label="Close" isFilled onPress={router.back} />,
-      // iOS prefers these items to `headerLeft`.
+      // iOS gives these items precedence over `headerLeft`.
       unstable_headerLeftItems: () => [
         {
           type: "button",

@@ -4,7 +4,7 @@ import { Banner } from "@/components/ui/banner";
 import { useNotificationPermission } from "@/hooks/notifications/use-notification-permission";
 import { useRules } from "@/hooks/rules/use-rules";
 
-/** Saving a rule shows the prompt, which an account with rules from another device never reaches. */
+/** The prompt is shown when a rule is saved, which may have happened only on another device. */
 function PromptBanner(): ReactElement | null {
   const { requestPermission } = useNotificationPermission();
   const { data: hasPushRule } = useRules((rules) =>
@@ -21,7 +21,7 @@ function PromptBanner(): ReactElement | null {
   );
 }
 
-/** Says that pushes cannot reach this device, and offers the way to allow them. */
+/** Warns that pushes are disabled on this device, with an action to enable them. */
 export function PermissionBanner(): ReactElement | null {
   const { status, openSettings } = useNotificationPermission();
   if (status === "undetermined") return <PromptBanner />;

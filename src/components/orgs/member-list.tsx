@@ -14,7 +14,7 @@ interface MemberListProps {
   children?: ReactNode;
 }
 
-/** Collapses a long list, so that the sections below it stay within reach. */
+/** Collapses a long list, so that the sections below it need little scrolling. */
 export function MemberList({ members, renderMember, children }: MemberListProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleMembers = isExpanded ? members : members.slice(0, COLLAPSED_ROW_COUNT);

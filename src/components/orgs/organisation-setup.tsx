@@ -113,7 +113,7 @@ function EnterpriseOffer(): ReactElement {
   );
 }
 
-/** What a user without an organisation sees. */
+/** The create and join forms for a user without an organisation. */
 export function OrganisationSetup(): ReactElement {
   const { isLocked } = useFeatureGate("organisation");
   return (

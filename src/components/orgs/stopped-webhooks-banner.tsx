@@ -6,7 +6,7 @@ import { useOrganisation } from "@/hooks/orgs/use-organisation";
 import { formatCount } from "@/lib/format/counts";
 import { getServiceNames, getStoppedChannels } from "@/lib/orgs/routing";
 
-/** Tells an admin which teams' posts have stopped, and leads to the repair. */
+/** Shows an admin the teams with stopped webhooks, and links to their settings. */
 export function StoppedWebhooksBanner(): ReactElement | null {
   const allTeams = useOrganisation().data?.teams ?? [];
   const teams = allTeams.filter((team) => getStoppedChannels(team).length > 0);

@@ -23,7 +23,7 @@ export function PlansSkeleton(): ReactElement {
   );
 }
 
-/** The plans and the purchase, or the reason that there is nothing to buy. */
+/** The plans and the purchase, or the reason that no plan is available. */
 export function ProCheckout({ checkout }: { checkout: Checkout }): ReactElement {
   const { data: plans, isPending, refetch } = usePlans();
   const { status } = checkout;

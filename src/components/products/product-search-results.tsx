@@ -13,7 +13,7 @@ interface ProductSearchResultsProps extends ProductSelectionProps {
   footer?: ReactNode;
 }
 
-/** The products that `text` could mean, as checkboxes. Place it below a `SearchField`. */
+/** The products that match `text`, as checkboxes. Place it below a `SearchField`. */
 export function ProductSearchResults({
   text,
   emptyAction,

@@ -15,7 +15,7 @@ function useInboxSubtitle(unreadCount: number): string {
   const newestEntry = alertPages?.pages[0]?.items[0];
   if (newestEntry) return getLeadAlert(newestEntry).item.title;
   if (error) return "Couldn't check for alerts";
-  // An empty list may predate the count, or this start of the app.
+  // An empty list may be older than the unread count, or restored from an earlier launch.
   return unreadCount > 0 || !isFetchedAfterMount ? "Checking for alerts…" : "No alerts yet";
 }
 

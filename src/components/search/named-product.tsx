@@ -9,7 +9,7 @@ import { useCacheProductName } from "@/hooks/products/use-product-names";
 import { useSearch } from "@/hooks/search/use-search";
 import { describeOption } from "@/lib/products/product-labels";
 
-/** Offers the product that the query names: its screen, or its filter in place of the query. */
+/** Offers the product whose name is the query: its screen, or its filter in place of the query. */
 export function NamedProduct(): ReactElement | null {
   const { criteria, requestedFilters, replaceSearch } = useSearch();
   const cacheProductName = useCacheProductName();

@@ -9,7 +9,7 @@ import { openPaywall, useFeatureGate } from "@/hooks/session/use-feature-gate";
 import { hasFilters, resetFilters } from "@/lib/search/filters";
 
 interface NoResultsProps {
-  /** The query names a CVE, which is shown above, so its spelling is not in doubt. */
+  /** The query matches a CVE, which is shown above, so no spelling advice is needed. */
   hasNamedCves: boolean;
 }
 

@@ -29,7 +29,7 @@ interface ResultCardProps {
   onPress: () => void;
 }
 
-/** An item with whatever explains its match beyond the title. */
+/** An item with a snippet of any match outside its title. */
 export function ResultCard({ result, words, onPress }: ResultCardProps): ReactElement {
   const snippet = getMatchSnippet(result, words);
   const hasFooter = snippet !== null || result.frameworkMatches.length > 0;

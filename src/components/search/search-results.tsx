@@ -60,7 +60,7 @@ export function SearchResults(): ReactElement {
       ref={listRef}
       query={isInvalid ? { ...request, error: null } : request}
       items={items}
-      // The list must not hold a result of the previous search in place.
+      // The list must not anchor its scroll position to a result of the previous search.
       getItemKey={(result) => criteriaKey + result.id}
       renderItem={(result) => (
         <ResultCard result={result} words={words} onPress={() => openResult(result)} />

@@ -5,7 +5,7 @@ import { useSearchWindowDays } from "@/hooks/search/use-search-window-days";
 import { openPaywall, useFeatureGate } from "@/hooks/session/use-feature-gate";
 import { formatShortDate } from "@/lib/format/dates";
 
-/** Says that a date was moved forward to `start`, the beginning of the tier's window. */
+/** Reports that a date was clamped to `start`, the beginning of the tier's window. */
 export function SearchWindowBanner({ start }: { start: Date | string }): ReactElement {
   const windowDays = useSearchWindowDays();
   const { isLocked } = useFeatureGate("search_history");

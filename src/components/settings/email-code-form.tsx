@@ -8,7 +8,10 @@ import { useToast } from "@/components/ui/toast";
 import { useConfirmEmail } from "@/hooks/account/use-email-address";
 import { oneTimeCodeSchema } from "@/lib/auth/form-schemas";
 
-/** Takes the code that was mailed to `email`, and closes its screen once that address is confirmed. */
+/**
+ * Submits the code that was mailed to `email`, and closes its screen once that address is
+ * confirmed.
+ */
 export function EmailCodeForm({ email }: { email: string }): ReactElement {
   const confirmEmail = useConfirmEmail();
   const { showToast } = useToast();

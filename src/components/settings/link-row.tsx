@@ -10,7 +10,7 @@ interface LinkRowProps extends ListRowProps {
   failureMessage?: string;
 }
 
-/** A row that leaves the app. */
+/** A row that opens an external URL. */
 export function LinkRow({ url, failureMessage, ...rowProps }: LinkRowProps): ReactElement {
   const openLink = useOpenLink();
   return (

@@ -5,7 +5,7 @@ import { ListSkeleton } from "@/components/settings/list-skeleton";
 import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { SkeletonGroup } from "@/components/ui/skeleton";
 
-/** Stands in for grouped lists while `query` has no data: their skeleton, or the error. */
+/** Replaces grouped lists while `query` has no data: their skeleton, or the error. */
 export function SettingsPlaceholder({ query }: { query: UseQueryResult }): ReactElement {
   return (
     <QueryPlaceholder query={query}>

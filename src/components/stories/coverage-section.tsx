@@ -38,7 +38,7 @@ function CoverageRow({ item, isRecord }: { item: ItemSummary; isRecord: boolean 
   );
 }
 
-/** The first of the other items in the story of `item`, and the way to all of them. */
+/** The first of the other items in the story of `item`, and a link to the full list. */
 export function CoverageSection({ item, story }: CoverageSectionProps): ReactElement | null {
   const openCoverage = useOpenCoverage();
   const { data, error, refetch } = useCoverage(item.id);

@@ -11,7 +11,7 @@ interface AssigneeRowProps {
   assignee: Task["assignee"] | undefined;
 }
 
-/** Assigns at once, without resolving. Render it only for an organisation's tasks. */
+/** Assigns immediately, without resolving. Render it only for an organisation's tasks. */
 export function AssigneeRow({ taskIds, assignee }: AssigneeRowProps): ReactElement {
   const chooseAssignee = useChooseAssignee();
   const unassignedTitle =

@@ -7,7 +7,7 @@ import { Badge } from "@/components/ui/badge";
 import type { Severity, Task } from "@/lib/api/types";
 import { formatEpss } from "@/lib/format/scores";
 
-/** The facts behind a task's priority. `severity` is its own, or the worst of its row. */
+/** The inputs of a task's priority. `severity` is its own, or the highest in its row. */
 export function TaskBadges({ task, severity }: { task: Task; severity: Severity }): ReactElement {
   return (
     <>

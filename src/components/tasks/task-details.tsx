@@ -18,12 +18,12 @@ import { useIsTaskListShared } from "@/hooks/tasks/use-tasks";
 import type { Task, TaskDetail } from "@/lib/api/types";
 
 interface TaskDetailsProps {
-  /** From a list until `query` has data. */
+  /** The task from a cached list, until `query` has data. */
   task: Task;
   query: UseQueryResult<TaskDetail>;
 }
 
-/** A longer title is set smaller, so that the actions stay on the first screen. */
+/** A longer title uses a smaller font, so that the actions stay on the first screen. */
 const MAX_LARGE_TITLE_LENGTH = 60;
 
 export function TaskDetails({ task, query }: TaskDetailsProps): ReactElement {

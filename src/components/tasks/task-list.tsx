@@ -29,7 +29,7 @@ import type { HeaderAction } from "@/services/navigation-chrome";
 
 const MAX_SELECTED_ROW_COUNT = 500;
 
-/** The whole to-do list. A product's tasks are one row, unless the filter names the product. */
+/** The full task list. A product's tasks are one row, unless the filter has a `productId`. */
 export function TaskList({ initialFilter }: { initialFilter: TaskFilter }): ReactElement {
   const [filter, setFilter] = useState(initialFilter);
   const { query, listQuery, rows } = useTaskRows(filter);

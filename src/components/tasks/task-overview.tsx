@@ -21,7 +21,7 @@ import { OPEN_TASKS_FILTER } from "@/lib/tasks/task-filter";
 
 const VISIBLE_ROW_COUNT = 3;
 
-/** The top of the Products tab: the counts and the most urgent rows of the to-do list. */
+/** The top of the Products tab: the counts and the most urgent rows of the task list. */
 export function TaskOverview(): ReactElement {
   const summaryQuery = useTaskSummary();
   const { query, rows } = useTaskRows(OPEN_TASKS_FILTER);

@@ -43,7 +43,7 @@ function describeUnresolvedStatus({ status, priority, reason }: Task): FixStatus
   return { ...appearance, title: PRIORITY_LABELS[priority], detail: reason };
 }
 
-/** Why a task matters and what fixes it, or how it was resolved, with the next steps. */
+/** A task's priority reason and fix, or its resolution, with its actions. */
 export function TaskStatusCard({ task, follow }: TaskStatusCardProps): ReactElement {
   const now = useNow();
   const actions = useTaskActions();

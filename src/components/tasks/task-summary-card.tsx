@@ -10,14 +10,14 @@ import type { TaskSummary } from "@/lib/api/types";
 import type { TaskFilter } from "@/lib/tasks/task-filter";
 import { PRIORITY_LABELS } from "@/lib/tasks/task-labels";
 
-interface Figure {
+interface TaskCounter {
   key: "actNowCount" | "plannedCount" | "closedCount";
   label: string;
   color: ColorName;
   filter: TaskFilter;
 }
 
-const FIGURES: Figure[] = [
+const TASK_COUNTERS: TaskCounter[] = [
   {
     key: "actNowCount",
     label: PRIORITY_LABELS.now,
@@ -33,16 +33,16 @@ const FIGURES: Figure[] = [
   { key: "closedCount", label: "Closed in 30d", color: "accent", filter: { status: "resolved" } },
 ];
 
-/** Each figure opens the list of its tasks. */
+/** Each count opens the list of its tasks. */
 export function TaskSummaryCard({ summary }: { summary: TaskSummary }): ReactElement {
   return (
     <Card style={styles.card}>
-      {FIGURES.map(({ key, label, color, filter }, index) => (
+      {TASK_COUNTERS.map(({ key, label, color, filter }, index) => (
         <Touchable
           key={key}
           aria-label={`${label}: ${summary[key]}`}
           onPress={() => openTaskList(filter)}
-          style={[styles.figure, index > 0 && styles.divider]}
+          style={[styles.counter, index > 0 && styles.divider]}
         >
           <Text
             variant="headline"
@@ -63,6 +63,6 @@ export function TaskSummaryCard({ summary }: { summary: TaskSummary }): ReactEle
 
 const styles = StyleSheet.create((theme) => ({
   card: { flexDirection: "row", paddingHorizontal: 2, paddingVertical: 14 },
-  figure: { flex: 1, alignItems: "center", paddingHorizontal: 2 },
+  counter: { flex: 1, alignItems: "center", paddingHorizontal: 2 },
   divider: { borderLeftWidth: StyleSheet.hairlineWidth, borderLeftColor: theme.colors.separator },
 }));

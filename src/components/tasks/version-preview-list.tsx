@@ -5,11 +5,11 @@ import { StyleSheet } from "react-native-unistyles";
 import { KevBadge } from "@/components/items/kev-badge";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useFoldedList } from "@/components/ui/use-folded-list";
+import { useCollapsedList } from "@/components/ui/use-collapsed-list";
 import type { VersionPreview } from "@/hooks/tasks/use-version-update";
 import { formatCount } from "@/lib/format/counts";
 
-const FOLDED_TASK_COUNT = 4;
+const COLLAPSED_TASK_COUNT = 4;
 
 function describeRemainder({ remainingCount, unknownCount, version }: VersionPreview): string {
   if (remainingCount === 0) return "Nothing else is open for this product.";
@@ -21,7 +21,11 @@ function describeRemainder({ remainingCount, unknownCount, version }: VersionPre
 /** The tasks that a new version closes, for the user to confirm. */
 export function VersionPreviewList({ preview }: { preview: VersionPreview }): ReactElement {
   const { closedTasks, closedTaskIds } = preview;
-  const { visibleItems, disclosure } = useFoldedList(closedTasks, FOLDED_TASK_COUNT, "Show more");
+  const { visibleItems, disclosure } = useCollapsedList(
+    closedTasks,
+    COLLAPSED_TASK_COUNT,
+    "Show more",
+  );
   const hiddenCount = closedTaskIds.length - visibleItems.length;
   return (
     <View style={styles.list}>

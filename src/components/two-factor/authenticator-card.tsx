@@ -13,10 +13,10 @@ import { themes } from "@/constants/theme";
 import type { TotpSetup } from "@/hooks/account/use-two-factor";
 import { useOpenLink } from "@/hooks/use-open-link";
 
-/** Scanners need dark modules on a light ground, so the code ignores the theme. */
+/** Scanners need dark modules on a light background, so the code ignores the theme. */
 const QR_COLORS = themes.light.colors;
 
-/** The three ways to hand the secret to an authenticator app: QR code, key and link. */
+/** The three ways to transfer the secret to an authenticator app: QR code, key and link. */
 export function AuthenticatorCard({ secret, uri }: TotpSetup): ReactElement {
   const openLink = useOpenLink();
   const { showToast, showErrorToast } = useToast();

@@ -8,7 +8,7 @@ import type { ColorName } from "@/constants/theme";
 import { getSubmitErrorMessage } from "@/lib/auth/submit-error-message";
 
 interface TotpFieldProps {
-  /** Called once the last digit is in. A rejection clears the field and appears below it. */
+  /** Called once the last digit is entered. A rejection clears the field and appears below it. */
   onSubmit: (code: string) => Promise<unknown>;
   autoFocus?: boolean;
 }

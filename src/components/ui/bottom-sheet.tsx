@@ -27,7 +27,7 @@ interface BottomSheetProps {
   accessory?: ReactNode;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
-  /** The share of the screen that the sheet covers. */
+  /** The fraction of the screen height that the sheet covers. */
   height?: `${number}%`;
   /** When false, a swipe down or a press on the backdrop leaves the sheet open. */
   canDismissByGesture?: boolean;
@@ -72,7 +72,7 @@ export function BottomSheet({
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { height: windowHeight } = useWindowDimensions();
   const isVisible = useCanPresent() && isOpen;
-  // In points, so that the sheet takes all the room above the keyboard and not a share of it.
+  // In points, so that the sheet fills the height above the keyboard instead of a percentage of it.
   const snapPoint = ((windowHeight - insets.top) * Number.parseFloat(height)) / 100;
   return (
     <Modal

@@ -2,7 +2,10 @@ import { Children, isValidElement, type ReactElement, type ReactNode } from "rea
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-/** Sets buttons side by side across the full width, and stacks them when their labels do not fit. */
+/**
+ * Lays out buttons side by side across the full width, and stacks them when their labels do not
+ * fit.
+ */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement | null {
   const buttons = Children.toArray(children).filter(isValidElement);
   if (buttons.length === 0) return null;

@@ -35,7 +35,7 @@ test("a password field reveals its text on request", async () => {
   expect(screen.getByLabelText("Password")).toHaveProp("secureTextEntry", false);
 });
 
-test("a form field shows its error only after it is left", async () => {
+test("a form field shows its error only after it loses focus", async () => {
   const { user } = await renderScreen(() => (
     <Formik
       initialValues={{ name: "" }}
@@ -71,7 +71,7 @@ test("a locked switch row offers the upgrade instead of a switch", async () => {
   expect(screen.queryByRole("switch")).toBeNull();
 });
 
-test("a progress bar for 0 of 0 reads as 0", async () => {
+test("a progress bar for 0 of 0 has the value 0", async () => {
   await renderScreen(() => <ProgressBar label="Acknowledged" fraction={NaN} />);
 
   expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 0 });
@@ -121,7 +121,7 @@ test("closing a sheet removes its content", async () => {
   expect(screen.queryByText("Content")).toBeNull();
 });
 
-test("a toast disappears by itself", async () => {
+test("a toast is dismissed after its timeout", async () => {
   const { user } = await renderScreen(function ToastScreen() {
     const { showToast } = useToast();
     return <Button label="Copy" onPress={() => showToast("Copied")} />;

@@ -11,7 +11,10 @@ interface FormTextFieldProps extends Omit<
   name: string;
 }
 
-/** A `TextField` bound to Formik. Its error appears once the field is left or the form is submitted. */
+/**
+ * A `TextField` bound to Formik. Its error appears once the field loses focus or the form is
+ * submitted.
+ */
 export function FormTextField({ name, ...fieldProps }: FormTextFieldProps): ReactElement {
   const [field, meta, helpers] = useField<string>(name);
   return (

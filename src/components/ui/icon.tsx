@@ -13,7 +13,7 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** A decorative glyph. The control or text beside it carries the accessible name. */
+/** A decorative glyph. The control or text beside it has the accessible name. */
 export function Icon({ name, size = 20, color = "text" }: IconProps): ReactElement {
   const { theme, rt } = useUnistyles();
   const { ios, android } = ICONS[name];

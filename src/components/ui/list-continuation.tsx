@@ -8,7 +8,7 @@ import { useIsOnline } from "@/hooks/use-is-online";
 import { getErrorMessage } from "@/lib/api/errors";
 import type { ListQuery } from "@/lib/api/list-query";
 
-/** Ends a list of which the server has more, so that a cut is not taken for the last row. */
+/** The footer of a list with unloaded pages, so that it does not appear complete. */
 export function ListContinuation({ query }: { query: ListQuery }): ReactElement | null {
   const isOnline = useIsOnline();
   if (!query.hasNextPage && !query.storedRowCount) return null;

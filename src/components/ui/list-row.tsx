@@ -33,7 +33,7 @@ export interface ListRowProps extends Pick<
   isLocked?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
-  /** Defaults to the title, subtitle and value. Set it when `trailing` carries information. */
+  /** Defaults to the title, subtitle and value. Set it when `trailing` contains information. */
   accessibilityLabel?: string;
 }
 

@@ -5,7 +5,9 @@ import { StyleSheet } from "react-native-unistyles";
 import type { ColorName } from "@/constants/theme";
 
 interface ProgressBarProps {
-  /** The filled share from 0 to 1. Other values are clamped, and NaN (0 of 0) reads as 0. */
+  /**
+   * The filled fraction from 0 to 1. Other values are clamped, and NaN (0 of 0) is treated as 0.
+   */
   fraction: number;
   /** The accessible name. */
   label: string;

@@ -44,7 +44,7 @@ test("a list without items shows its empty state", async () => {
   expect(await screen.findByText("No rows")).toBeOnTheScreen();
 });
 
-test("a failed first load names the cause and can be retried", async () => {
+test("a failed first load shows the cause and can be retried", async () => {
   const fetchPage = jest
     .fn()
     .mockRejectedValueOnce(new NetworkError("unreachable"))

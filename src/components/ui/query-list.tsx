@@ -27,7 +27,7 @@ interface QueryListProps<Item> extends Pick<
   skeleton: ReactElement;
   emptyState: ReactElement;
   header?: ReactNode;
-  /** A banner says when the data may be out of date. By default, a list with `items` has one. */
+  /** Enables the stale-data banner. By default, a list with `items` has one. */
   hasServerData?: boolean;
   footer?: ReactNode;
   /** Joins the rows into one grouped list. By default each row is a card of its own. */
@@ -38,8 +38,8 @@ interface QueryListProps<Item> extends Pick<
 const SKELETON_ROW_COUNT = 6;
 
 /**
- * FlashList holds the first visible row in place by its key when rows arrive above it. With a
- * constant key for the first row, a reader at the top sees new rows instead.
+ * FlashList anchors the first visible row by its key when rows arrive above it. With a constant key
+ * for the first row, a list scrolled to the top shows new rows instead.
  */
 const FIRST_ROW_KEY = "firstRow";
 
@@ -76,7 +76,7 @@ export function QueryList<Item>({
         </SkeletonGroup>
       );
     }
-    // A list that is known to be empty stays so, and the banner reports its failed refresh.
+    // An empty list keeps its empty state, and the banner reports the failed refresh.
     if (query.error && (items === undefined || query.hasNextPage)) {
       return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
     }

@@ -8,7 +8,7 @@ import { useServices } from "@/services/services";
 /** The padding that a tab's content needs to clear the tab bar, or null outside the tabs. */
 export const TabBarInsetContext = createContext<number | null>(null);
 
-/** Leaves room for a field's error message between the field and the keyboard. */
+/** Reserves space for a field's error message between the field and the keyboard. */
 export const KEYBOARD_OFFSET = 56;
 
 export const CONTENT_END_PADDING = 24;

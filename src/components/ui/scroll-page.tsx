@@ -14,7 +14,7 @@ import { useStaleDataBanner } from "@/components/ui/use-stale-data-banner";
 
 interface ScrollPageProps {
   children: ReactNode;
-  /** A banner says when the data may be out of date. By default, a refreshable page has one. */
+  /** Enables the stale-data banner. By default, a refreshable page has one. */
   hasServerData?: boolean;
   /** The page has no header or tab bar, and its content fills the safe area. */
   isFullScreen?: boolean;

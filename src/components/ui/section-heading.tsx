@@ -9,7 +9,7 @@ interface SectionHeadingProps {
   title: string;
   /** A small badge beside the title, such as "Pro". */
   badge?: string;
-  /** Content at the trailing edge. A string, such as "4/10 used", is set as a caption. */
+  /** Content at the trailing edge. A string, such as "4/10 used", is rendered as a caption. */
   accessory?: ReactNode;
   /** Aligns the title with the parent's edge; by default it aligns with the text inside a card. */
   isFlush?: boolean;

@@ -15,9 +15,9 @@ interface ToastControls {
   showToast: (message: string) => void;
   /** Confirms a change and offers to revert it. */
   showUndoToast: (message: string, onUndo: () => void) => void;
-  /** Says why an action was not carried out. */
+  /** Shows why an action was not performed. */
   showWarningToast: (message: string) => void;
-  /** Shows the reader's wording of a caught error. */
+  /** Shows the user-facing message of a caught error. */
   showErrorToast: (error: unknown) => void;
 }
 

@@ -10,7 +10,7 @@ export interface TouchableProps extends Omit<PressableProps, "children" | "onPre
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every pressable primitive: button role, haptic, and pressed and disabled looks. */
+/** The base of every pressable primitive: button role, haptic, and pressed and disabled styles. */
 export function Touchable({
   onPress,
   disabled,

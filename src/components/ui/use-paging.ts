@@ -11,8 +11,9 @@ type PagingProps<Item> = Pick<FlashListProps<Item>, "onViewableItemsChanged" | "
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 /**
- * Returns the list props that load pages until they reach past the viewport. Unlike `onEndReached`,
- * this also resumes after a reconnection, and catches up with a reader who is among stored rows.
+ * Returns the list props that load pages until the rows extend past the viewport. Unlike
+ * `onEndReached`, this also resumes after a reconnection, and loads the pages up to a scroll
+ * position within the stored rows.
  */
 export function usePaging<Item>(query: ListQuery, rowCount: number): PagingProps<Item> {
   const lastVisibleIndex = useRef(0);

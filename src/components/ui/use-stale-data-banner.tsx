@@ -6,7 +6,7 @@ import { useIsOnline } from "@/hooks/use-is-online";
 import { useRefetchScreen, useScreenRefreshError } from "@/hooks/use-screen-queries";
 import { getErrorMessage, isConnectionError } from "@/lib/api/errors";
 
-/** A connection error precedes the offline state and outlasts it, each time by one request. */
+/** A connection error starts one request before the offline state and ends one request after it. */
 const CONNECTION_ERROR_DELAY_MS = 1000;
 
 function FailedRefreshBanner({ error }: { error: unknown }): ReactElement {
@@ -30,16 +30,16 @@ function FailedRefreshBanner({ error }: { error: unknown }): ReactElement {
 }
 
 /**
- * Returns the banner that says why the screen's data may be out of date, or null. `loadError` is
- * the failure of a first load for which stored data stands in.
+ * Returns the stale-data banner with its cause, or null. `loadError` is the failure of a first load
+ * that fell back to stored data.
  */
 export function useStaleDataBanner(loadError?: unknown): ReactElement | null {
   const isOnline = useIsOnline();
   const error = useScreenRefreshError() ?? loadError;
   const hasFailed = isOnline && Boolean(error);
-  const hasLasted = useDebouncedValue(hasFailed, CONNECTION_ERROR_DELAY_MS, false);
+  const isErrorPersistent = useDebouncedValue(hasFailed, CONNECTION_ERROR_DELAY_MS, false);
 
-  if (hasFailed && (hasLasted || !isConnectionError(error))) {
+  if (hasFailed && (isErrorPersistent || !isConnectionError(error))) {
     return <FailedRefreshBanner error={error} />;
   }
   if (isOnline) return null;

@@ -18,7 +18,9 @@ interface PasswordBody {
   password: string;
 }
 
-/** Secrets and codes are mutation results, so that they never enter the stored query cache. */
+/**
+ * Secrets and codes are mutation results, so that they are never written to the stored query cache.
+ */
 function useTwoFactorMutation<Data, Variables>(
   mutationFn: (variables: Variables) => Promise<Data>,
 ): UseMutationResult<Data, Error, Variables> {

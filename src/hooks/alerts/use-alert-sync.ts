@@ -9,7 +9,7 @@ import { queryKeys } from "@/lib/api/query-keys";
 
 /**
  * Keeps the inbox loaded, so that it is stored on the device before it is opened, and refetches it
- * when the polled count shows an alert that no push announced.
+ * when the polled count shows an alert for which no push was received.
  */
 export function useAlertSync(): void {
   const queryClient = useQueryClient();
@@ -18,11 +18,11 @@ export function useAlertSync(): void {
   const previousCount = useRef(unreadCount);
 
   useEffect(() => {
-    const mayHaveRisen =
+    const mayHaveIncreased =
       unreadCount === MAX_UNREAD_COUNT || (unreadCount ?? 0) > (previousCount.current ?? Infinity);
     previousCount.current = unreadCount;
     // "Mark unread" raises the count too, and a refetch would overwrite its pending change.
-    if (!mayHaveRisen || queryClient.isMutating({ mutationKey: [INBOX_QUEUE_NAME] })) return;
+    if (!mayHaveIncreased || queryClient.isMutating({ mutationKey: [INBOX_QUEUE_NAME] })) return;
     void queryClient.invalidateQueries({ queryKey: queryKeys.alerts.lists });
     void queryClient.invalidateQueries({ queryKey: queryKeys.rules.list });
   }, [unreadCount, dataUpdatedAt, queryClient]);

@@ -25,7 +25,7 @@ export function useAlerts(filter: AlertFilter = "all"): UseInfiniteQueryResult<I
     queryKey: queryKeys.alerts.list(filter),
     queryFn: ({ pageParam, signal }) =>
       unwrapData(api.GET("/alerts", { params: { query: { cursor: pageParam, unread } }, signal })),
-    // Only the full list is stored on the device, so the unread list starts from it.
+    // Only the full list is stored on the device, so the unread list uses it as initial data.
     initialData: () =>
       updatePageItems(
         queryClient.getQueryData<InboxPages>(queryKeys.alerts.list("all")),
@@ -40,7 +40,7 @@ export function useAlerts(filter: AlertFilter = "all"): UseInfiniteQueryResult<I
 interface StoryAlerts {
   alerts: Alert[];
   remainingCount: number;
-  /** Only its `fetchNextPage` loads the alerts that `entry` does not hold. */
+  /** Only its `fetchNextPage` loads the alerts that `entry` does not contain. */
   query: UseInfiniteQueryResult;
 }
 

@@ -60,7 +60,10 @@ export function useChangeInbox(): (change: InboxChange) => void {
   return useInboxMutation(useToast().showErrorToast);
 }
 
-/** Reads the alerts of `item`'s story. A failure shows no error, since the story stays unread. */
+/**
+ * Marks the alerts of `item`'s story as read. A failure shows no error, since the story stays
+ * unread.
+ */
 export function useReadItemAlerts(item: Pick<ItemSummary, "id" | "storyId"> | undefined): void {
   const api = useApi();
   const queryClient = useQueryClient();

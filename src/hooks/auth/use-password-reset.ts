@@ -28,7 +28,7 @@ export function useRequestPasswordReset(): UseMutationResult<unknown, Error, str
   });
 }
 
-/** The next screen replaces the form, because the reset code works only once. */
+/** The next screen replaces the form, because the reset code is single-use. */
 export function useConfirmPasswordReset(): SignInStep<ResetConfirmation> {
   const api = useApi();
   const dispatch = useAppDispatch();
@@ -59,7 +59,7 @@ export function useConfirmPasswordReset(): SignInStep<ResetConfirmation> {
       else dispatch(passwordReset);
       return result;
     } catch (error) {
-      // A lock refuses only the sign-in that follows the reset.
+      // An account lock rejects only the sign-in that follows the reset, not the reset.
       if (hasErrorCode(error, "account_locked")) dispatch(passwordReset);
       throw error;
     }

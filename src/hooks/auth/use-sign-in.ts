@@ -62,16 +62,16 @@ export function useSignUp(): SignInStep<Credentials> {
   );
 }
 
-interface ChallengeAnswer {
+interface ChallengeSubmission {
   path: "/auth/totp" | "/auth/backup";
   challengeToken: string;
   code: string;
 }
 
-export function useAnswerChallenge(): SignInStep<ChallengeAnswer> {
+export function useSubmitChallengeCode(): SignInStep<ChallengeSubmission> {
   const api = useApi();
   return useSignInStep(
-    ({ path, ...body }: ChallengeAnswer) => unwrapData(api.POST(path, { body })),
+    ({ path, ...body }: ChallengeSubmission) => unwrapData(api.POST(path, { body })),
     router.replace,
   );
 }

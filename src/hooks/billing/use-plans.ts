@@ -4,7 +4,7 @@ import { queryKeys } from "@/lib/api/query-keys";
 import type { Plan } from "@/services/billing-service";
 import { useServices } from "@/services/services";
 
-/** The store's plans, longest period first. Empty when this build cannot sell. */
+/** The store's plans, longest period first. Empty when this build has no store adapter. */
 export function usePlans(): UseQueryResult<Plan[]> {
   const { billing } = useServices();
   return useQuery({

@@ -26,7 +26,7 @@ function useDetailDownload<Detail extends { id: string }>(
       return null;
     },
     enabled: bookmarks !== undefined,
-    // The same `ids` need another run after the list has been different in between.
+    // Equal `ids` need another run if the list has changed in between.
     gcTime: 0,
   });
 }

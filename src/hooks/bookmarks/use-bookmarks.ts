@@ -9,7 +9,9 @@ import { syncBookmarks } from "@/lib/bookmarks/sync-bookmarks";
 
 interface Bookmarks {
   query: UseQueryResult<Schemas["BookmarkList"]>;
-  /** Newest first, with the unsent changes applied. Undefined while none is known. */
+  /**
+   * Newest first, with the unsent changes applied. Undefined until the list has loaded or changed.
+   */
   bookmarks: Bookmark[] | undefined;
   unsentChangeCount: number;
 }
@@ -21,7 +23,7 @@ export function useBookmarks({ isFetching }: { isFetching: boolean }): Bookmarks
   const query = useQuery({
     queryKey: queryKeys.bookmarks.list,
     queryFn: ({ client, signal }) =>
-      syncBookmarks({ api, queryClient: client, signal, onRefusal: showErrorToast }),
+      syncBookmarks({ api, queryClient: client, signal, onRejection: showErrorToast }),
     enabled: isFetching,
   });
   const { data: changes = [] } = useQuery<BookmarkChange[]>({
@@ -37,14 +39,14 @@ export function useBookmarks({ isFetching }: { isFetching: boolean }): Bookmarks
   };
 }
 
-/** Returns a function that applies changes at once, and sends them when it can. */
+/** Returns a function that applies changes immediately, and queues them for sending. */
 export function useChangeBookmarks(): (changes: BookmarkChange[]) => void {
   const queryClient = useQueryClient();
   return (changes) => {
-    queryClient.setQueryData<BookmarkChange[]>(queryKeys.bookmarks.changes, (queued = []) => [
-      ...queued,
-      ...changes,
-    ]);
+    queryClient.setQueryData<BookmarkChange[]>(
+      queryKeys.bookmarks.changes,
+      (queuedChanges = []) => [...queuedChanges, ...changes],
+    );
     // A synchronisation in progress sends the new changes too.
     void queryClient.invalidateQueries(
       { queryKey: queryKeys.bookmarks.list },

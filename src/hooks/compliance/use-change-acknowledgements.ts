@@ -96,7 +96,7 @@ function updateCache(queryClient: QueryClient, change: AcknowledgementChange): v
   );
 }
 
-/** Updates lists and counts at once, and restores them if the server refuses. */
+/** Updates lists and counts immediately, and restores them if the server rejects. */
 export function useChangeAcknowledgements(): UseMutationResult<
   SaveResult | null,
   Error,

@@ -7,7 +7,10 @@ import { queryKeys } from "@/lib/api/query-keys";
 import { formatFrameworkNames } from "@/lib/compliance/labels";
 import { formatCount } from "@/lib/format/counts";
 
-/** Says which dashboard items resolving `taskIds` closes. Undefined if none, or while unknown. */
+/**
+ * Describes the dashboard items that resolving `taskIds` closes. Undefined if none, or while
+ * unknown.
+ */
 export function useClosureNote(taskIds: string[]): string | undefined {
   const api = useApi();
   const { data } = useQuery({
@@ -15,7 +18,7 @@ export function useClosureNote(taskIds: string[]): string | undefined {
     queryFn: ({ signal }) =>
       unwrapData(api.POST("/compliance/closure-preview", { body: { taskIds }, signal })),
     enabled: useHasDashboard(),
-    // A colleague can have changed the answer since the sheet was last open.
+    // Another member's changes can have invalidated the preview since the sheet was last open.
     gcTime: 0,
   });
   if (!data?.itemCount) return undefined;

@@ -35,7 +35,7 @@ export function useHasDashboard(): boolean {
   );
 }
 
-/** Keeps the previous period's data while `days` loads; `data.days` says which it is. */
+/** Keeps the previous period's data while `days` loads; `data.days` identifies the period. */
 export function useDashboard(days: PeriodDays): UseQueryResult<ComplianceDashboard> {
   const api = useApi();
   const query = { days, productScope: useProductScope() };

@@ -25,7 +25,7 @@ export function useCve(cveId: string): UseQueryResult<Cve> {
   });
 }
 
-/** What has happened to the CVE, newest first. */
+/** The CVE's events, newest first. */
 export function useCveTimeline(cveId: string): UseQueryResult<Schemas["TimelineEvent"][]> {
   const api = useApi();
   return useQuery({
@@ -36,7 +36,7 @@ export function useCveTimeline(cveId: string): UseQueryResult<Schemas["TimelineE
   });
 }
 
-/** The items that name the CVE, newest first. */
+/** The items that reference the CVE, newest first. */
 export function useCveItems(cveId: string): ItemList {
   const api = useApi();
   const query = useInfiniteQuery({

@@ -7,7 +7,7 @@ export interface DecisionTarget<Option extends Resolution = Resolution> {
   /** The form resets when this changes, and otherwise keeps its values while closed. */
   draftKey: string;
   title: string;
-  /** Names what is decided, below the title. */
+  /** The decision's subject, shown below the title. */
   subject: string;
   initialDecision: Decision<Option>;
   /** A rejection is shown in the sheet, which keeps its values. */

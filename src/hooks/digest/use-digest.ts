@@ -5,7 +5,7 @@ import { unwrapData } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { Schemas } from "@/lib/api/types";
 
-/** Stale at once, because editing any rule or the time zone changes the result. */
+/** Stale immediately, because editing any rule or the time zone changes the result. */
 export function useDigest(): UseQueryResult<Schemas["Digest"]> {
   const api = useApi();
   return useQuery({

@@ -12,7 +12,7 @@ import { cursorPagination } from "@/lib/api/pagination";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { EpssTrend, Schemas } from "@/lib/api/types";
 
-/** The longest chart range. Shorter ranges are cut from it without another request. */
+/** The longest chart range. Shorter ranges are sliced from it without another request. */
 const TREND_DAY_COUNT = 90;
 
 export function useEpssTrend(cveId: string): UseQueryResult<EpssTrend> {

@@ -11,7 +11,7 @@ export function useProductScope(): Schemas["ProductScope"] {
 interface ScopeSwitch {
   /** Undefined until the follow list has loaded. */
   followedCount: number | undefined;
-  /** Whether flaws in other products are left out, which needs at least one followed product. */
+  /** Whether flaws in other products are excluded, which needs at least one followed product. */
   isScoped: boolean;
   setIsScoped: (isScoped: boolean) => void;
 }

@@ -10,7 +10,7 @@ import { applyPin } from "@/lib/compliance/pins";
 
 type Pin = Pick<Framework, "id" | "isPinned">;
 
-/** Returns a function that inverts a framework's pin at once, and restores it on failure. */
+/** Returns a function that inverts a framework's pin immediately, and restores it on failure. */
 export function useTogglePin(): (framework: Pin) => void {
   const api = useApi();
   const queryClient = useQueryClient();

@@ -19,7 +19,7 @@ interface Feed extends ItemList {
 
 interface NewItems {
   count: number;
-  /** The newest page holds nothing else, so there can be more than `count`. */
+  /** The newest page contains only new rows, so `count` is a lower bound. */
   isCountPartial: boolean;
   /** Replaces the feed's pages with the newest one. */
   showNewItems: () => void;
@@ -39,7 +39,7 @@ function fetchFeedPage(
 
 /**
  * A view of the feed, continued by the stored items of the same view. While `isRefreshPaused`, the
- * loaded pages stay as they are, because a refresh can move a story from under the reader.
+ * loaded pages stay as they are, because a refresh can shift the visible rows.
  */
 export function useFeed(feedView: FeedView, severities: Severity[], isRefreshPaused = false): Feed {
   const api = useApi();

@@ -18,15 +18,15 @@ export interface ItemList {
 
 interface ItemListOptions {
   isInList: (item: OfflineItem) => boolean;
-  /** The device holds only a few of the list's newest items, which a quick load must not flash. */
+  /** The device stores only a few of the list's items, which would flicker during a fast load. */
   isSparse?: boolean;
   order?: ListOrder;
 }
 
 /**
  * A newest-first list of items: the loaded pages of `query`, continued by the stored items that
- * pass `isInList`. Those show at once, and each page replaces only the rows that it covers, so a
- * reader among the stored rows keeps their position.
+ * pass `isInList`. Those show immediately, and each page replaces only the rows that it covers, so
+ * the scroll position is preserved.
  */
 export function useItemList(
   query: UseInfiniteQueryResult<InfiniteData<Page<ItemSummary>>>,

@@ -20,7 +20,7 @@ function getSyncOptions(api: ApiClient) {
         onBatch: (items) => client.setQueryData(queryKey, items),
       }),
     staleTime: SYNC_INTERVAL_MS,
-    // Unchanged items keep their identity already, and comparing 200 details is slow.
+    // Unchanged items already keep their references, and comparing 200 details is slow.
     structuralSharing: false,
   });
 }
@@ -45,7 +45,7 @@ function useStoredItems(queryKey: QueryKey): OfflineItem[] {
 export function useOfflineItems(): OfflineItem[] {
   const syncedItems = useSyncedItems();
   const openedItems = useStoredItems(queryKeys.items.opened);
-  // A hidden item belongs in no list, and the stored items stand in for lists.
+  // The stored items are the fallback for lists, which exclude hidden items.
   const bookmarkedItems = useStoredItems(queryKeys.bookmarks.items).filter(
     (item) => !item.isHidden,
   );

@@ -10,8 +10,8 @@ import { advanceVisit, type FeedVisit, type SeenPosition } from "@/lib/stories/f
 const LAUNCHED_AT = new Date().toISOString();
 
 /**
- * Returns where the user's previous visit to `feedView` ended, and records `newestPosition` as
- * seen for as long as the screen is visible.
+ * Returns the newest position of the user's previous visit to `feedView`, and records
+ * `newestPosition` as seen for as long as the screen is visible.
  */
 export function usePreviousVisit(
   feedView: FeedView,

@@ -5,7 +5,7 @@ import { filtersSlice } from "@/store/filters-slice";
 import { useAppDispatch, useAppSelector } from "@/store/store";
 
 interface SeverityFilter {
-  /** Worst first; empty means all. */
+  /** In descending severity; empty means all. */
   severities: Severity[];
   isMultipleLocked: boolean;
   /** Deselects a selected severity. Otherwise adds it, or switches to it while locked. */
@@ -19,11 +19,11 @@ export function useSeverityFilter(): SeverityFilter {
   const dispatch = useAppDispatch();
   const { isLocked } = useFeatureGate("multiple_severities");
   const storedSeverities = useAppSelector((state) => state.filters.severities);
-  // A selection made before a downgrade can hold several severities, which the server refuses.
+  // A selection made before a downgrade can hold several severities, which the server rejects.
   const severities = isLocked ? storedSeverities.slice(0, 1) : storedSeverities;
 
-  function toggleSeverity(toggled: Severity): void {
-    dispatch(severitiesSelected(toggleSeverityIn(severities, toggled, isLocked)));
+  function toggleSeverity(toggledSeverity: Severity): void {
+    dispatch(severitiesSelected(toggleSeverityIn(severities, toggledSeverity, isLocked)));
   }
 
   return {

@@ -6,7 +6,7 @@ import { queryKeys } from "@/lib/api/query-keys";
 
 /**
  * Returns a function that runs `sendRequest` as a mutation and resolves once the organisation has
- * been refetched. It also refetches after a refusal, which can mean that the cache is stale.
+ * been refetched. It also refetches after a rejection, which can mean that the cache is stale.
  */
 export function useOrgRequest<Result, Variables = void>(
   sendRequest: (api: ApiClient, variables: Variables) => Promise<Result>,

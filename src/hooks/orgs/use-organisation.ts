@@ -23,7 +23,7 @@ async function fetchOrganisation(
 }
 
 /**
- * The user's organisation with its members and teams, or null without one. It is stale at once,
+ * The user's organisation with its members and teams, or null without one. It is stale immediately,
  * because other admins, rule edits and webhook deliveries all change it.
  */
 export function useOrganisation({ enabled = true } = {}): UseQueryResult<Organisation | null> {

@@ -16,14 +16,13 @@ import { describeRuleFields } from "@/lib/rules/describe-rule-fields";
 type TeamFields = Pick<Team, "name" | "memberIds">;
 
 interface WebhookKey {
-  /** The team's id. */
   id: string;
   channel: WebhookChannel;
 }
 
 interface RoutingChange {
   ruleId: string;
-  /** The rule's team as the user saw it. */
+  /** The rule's team as last displayed. */
   originalTeamId: string | null;
   /** Null stops routing the rule. */
   teamId: string | null;
@@ -95,7 +94,10 @@ export function useDeleteTeam(id: string, onDeleted: () => void): () => Promise<
   });
 }
 
-/** `connectedAt` is the webhook's as the user saw it, and stands for its secret URL. */
+/**
+ * `connectedAt` is the last displayed value. It identifies the webhook's version, since the URL is
+ * secret.
+ */
 export function useSetWebhook(
   path: WebhookKey,
 ): (change: { url: string; connectedAt: string | null }) => Promise<Team> {
@@ -144,7 +146,7 @@ export function useTestWebhook(path: WebhookKey): () => Promise<boolean> {
   });
 }
 
-/** Reads the rule first, because its push and email channels must survive the change. */
+/** Reads the rule first, because its push and email channels must be preserved. */
 export function useChangeRouting(): (change: RoutingChange) => Promise<void> {
   const queryClient = useQueryClient();
   const saveChanges = useSaveChanges();

@@ -35,7 +35,7 @@ function updateCachedFollows(
   );
 }
 
-/** A write that the server answers with the whole list. It shows the cause of a failure. */
+/** A write whose response is the whole list. It shows the cause of a failure. */
 function useListMutation<Variables>(
   sendRequest: (variables: Variables) => Promise<FollowList>,
 ): UseMutationResult<FollowList, Error, Variables> {
@@ -50,7 +50,7 @@ function useListMutation<Variables>(
     },
     onError(error) {
       void queryClient.invalidateQueries({ queryKey: queryKeys.products.followed });
-      // The query client answers `tier_limit` with the paywall.
+      // The query client opens the paywall on `tier_limit`.
       if (!hasErrorCode(error, "tier_limit")) showErrorToast(error);
     },
   });
@@ -71,7 +71,7 @@ export function useCopyOwnFollows(): UseMutationResult<FollowList, Error, void> 
   return useListMutation(() => unwrapData(api.POST("/me/products/copy")));
 }
 
-/** Saves a version over the one in `follow`, and asks if someone else has changed that. */
+/** Saves a version with the one in `follow` as the expected value, and prompts on a conflict. */
 export function useSaveVersion(
   follow: FollowInput,
 ): UseMutationResult<FollowedProduct, Error, string | null> {
@@ -98,7 +98,10 @@ export function useSaveVersion(
   });
 }
 
-/** Returns a function that asks, then removes the product at once, and restores it on a failure. */
+/**
+ * Returns a function that requests confirmation, then removes the product immediately, and restores
+ * it on a failure.
+ */
 export function useConfirmUnfollow(isShared: boolean): (follow: FollowedProduct) => void {
   const api = useApi();
   const queryClient = useQueryClient();

@@ -7,7 +7,7 @@ import type { Schemas } from "@/lib/api/types";
 
 interface NamedProduct {
   product: Schemas["Product"];
-  /** Those of the given texts that name it. */
+  /** The members of `texts` that equal its name or an alias. */
   texts: string[];
 }
 

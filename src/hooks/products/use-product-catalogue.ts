@@ -16,7 +16,7 @@ import type { ProductCategory, ProductSuggestion, Schemas } from "@/lib/api/type
 const SUGGESTION_DELAY_MS = 150;
 const SUGGESTION_COUNT = 12;
 
-/** The products that `text` could mean. The previous result stays while the next loads. */
+/** The products that match `text`. The previous result stays while the next loads. */
 export function useProductSuggestions(text: string): UseQueryResult<ProductSuggestion[]> {
   const api = useApi();
   const q = useDebouncedValue(text.trim(), SUGGESTION_DELAY_MS);

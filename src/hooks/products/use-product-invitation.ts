@@ -9,8 +9,8 @@ import { unwrapData } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
 
 /**
- * Opens the picker once for an account that follows nothing. It waits for the feed and for the
- * server's answers, so that it never covers a link or a push and never opens offline.
+ * Opens the picker once for an account without followed products. It waits for the feed and for the
+ * server's responses, so that it never covers a link or a push and never opens offline.
  */
 export function useProductInvitation(): void {
   const api = useApi();

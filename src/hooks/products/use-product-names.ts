@@ -6,7 +6,9 @@ import { unwrapData } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { ProductRef } from "@/lib/api/types";
 
-/** Returns a lookup of the names of `productIds`. An id stands in for a name that has not loaded. */
+/**
+ * Returns a lookup of the names of `productIds`. The id is the fallback until a name has loaded.
+ */
 export function useProductNames(productIds: string[]): (productId: string) => string {
   const api = useApi();
   const followedProducts = useFollowedProducts(productIds);
@@ -25,7 +27,10 @@ export function useProductNames(productIds: string[]): (productId: string) => st
     productId;
 }
 
-/** Returns a function that spares `useProductNames` the request for a product at hand. */
+/**
+ * Returns a function that caches a loaded product's name, so that `useProductNames` skips its
+ * request.
+ */
 export function useCacheProductName(): (product: ProductRef) => void {
   const queryClient = useQueryClient();
   return ({ id, name }) => void queryClient.setQueryData(queryKeys.products.name(id), name);

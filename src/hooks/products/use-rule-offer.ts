@@ -11,13 +11,15 @@ import { DEFAULT_FIELDS, type RuleFields } from "@/lib/rules/rule-form";
 
 export interface RuleOffer {
   fields: RuleFields;
-  /** A rule of the user's that covers what they follow. It replaces the offer. */
+  /** A rule of the user's that covers the followed products. It replaces the offer. */
   existingRule: AlertRule | undefined;
   isAtRuleLimit: boolean;
   isAccepted: boolean;
   setIsAccepted: (isAccepted: boolean) => void;
   isSaving: boolean;
-  /** Creates the rule and asks for the notification permission, if the offer stands and is on. */
+  /**
+   * Creates the rule and asks for the notification permission, if the offer is shown and accepted.
+   */
   saveIfAccepted: () => Promise<void>;
 }
 

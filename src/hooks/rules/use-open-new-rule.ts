@@ -9,7 +9,10 @@ import { countRules } from "@/lib/rules/rule-counts";
 /** What a new rule starts from: a template's id, a product's id or keywords. */
 export type NewRuleParams = Partial<Record<"template" | "product" | "keyword", string>>;
 
-/** Returns a function that opens the editor on a new rule or, at the tier's limit, says what to do. */
+/**
+ * Returns a function that opens the editor on a new rule or, at the tier's limit, explains the
+ * limit.
+ */
 export function useOpenNewRule(): (params?: NewRuleParams) => void {
   const { data: ruleCount = 0 } = useRules((rules) => countRules(rules).personalCount);
   const maxRules = useMe().data?.limits.maxRules ?? Infinity;

@@ -14,7 +14,10 @@ export function useCheckOnline(): () => boolean {
   };
 }
 
-/** Returns a function that asks before it deletes a rule, and resolves to whether it did. */
+/**
+ * Returns a function that requests confirmation before it deletes a rule, and resolves to whether
+ * it did.
+ */
 export function useConfirmDeleteRule(): (rule: AlertRule) => Promise<boolean> {
   const runAction = useRunAction();
   const checkOnline = useCheckOnline();

@@ -54,7 +54,7 @@ export function useRuleEditor(
       await sendRule(fields);
     } catch (error) {
       if (error instanceof ApiError) setErrors(error.fieldErrors);
-      // The query client answers `tier_limit` with the paywall.
+      // The query client opens the paywall on `tier_limit`.
       if (!hasErrorCode(error, "tier_limit")) showErrorToast(error);
       return;
     }
@@ -71,7 +71,7 @@ export function useRuleEditor(
   });
 
   useDiscardGuard(form.dirty && !isFinished, "This rule has changes that aren't saved.");
-  // An effect, because the guard must be off before the screen is removed.
+  // An effect, because the guard must be disabled before the screen is removed.
   useEffect(() => {
     if (isFinished) router.back();
   }, [isFinished]);

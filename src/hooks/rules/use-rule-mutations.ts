@@ -62,7 +62,7 @@ export function useSaveRule(rule?: AlertRule): UseMutationResult<AlertRule, Erro
           : [...rules, savedRule],
       );
     },
-    // Also after a failure: a lost response or an edit conflict leaves the list out of date.
+    // Also after a failure: a lost response or an edit conflict leaves the list stale.
     onSettled: () => invalidateRules(queryClient),
   });
 }
@@ -79,7 +79,7 @@ export function useDeleteRule(): UseMutationResult<unknown, Error, string> {
   });
 }
 
-/** Returns a function that switches a rule on or off at once, and back if the request fails. */
+/** Returns a function that switches a rule on or off immediately, and back if the request fails. */
 export function useToggleRule(): (toggle: RuleToggle) => void {
   const api = useApi();
   const queryClient = useQueryClient();

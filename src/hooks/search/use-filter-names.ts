@@ -3,7 +3,10 @@ import { useTags } from "@/hooks/items/use-tags";
 import { useProductNames } from "@/hooks/products/use-product-names";
 import type { FilterNames } from "@/lib/search/active-filters";
 
-/** Names every tag and framework, and `productIds`. An id stands in for a name until it loads. */
+/**
+ * Returns the names of tags, frameworks and `productIds`. The id is the fallback until a name has
+ * loaded.
+ */
 export function useFilterNames(productIds: string[] = []): FilterNames {
   const getProductName = useProductNames(productIds);
   const { data: tags } = useTags();

@@ -12,7 +12,10 @@ type PromptForName = (
 /** These open their own screen or dialog, and another attempt would fail the same way. */
 const LIMIT_ERROR_CODES = ["tier_limit", "saved_search_limit"];
 
-/** Asks for a saved search's name. If saving fails, asks again with the cause and the typed name. */
+/**
+ * Prompts for a saved search's name. If saving fails, prompts again with the cause and the typed
+ * name.
+ */
 export function useNamePrompt(): PromptForName {
   const { dialogs } = useServices();
 

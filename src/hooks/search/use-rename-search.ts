@@ -6,7 +6,10 @@ import { useSaveChanges } from "@/hooks/use-save-changes";
 import { unwrapData } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
 
-/** Returns a function that renames `original`, and asks first if its stored name has changed. */
+/**
+ * Returns a function that renames `original`, and requests confirmation if its stored name has
+ * changed.
+ */
 export function useRenameSearch(): (original: SavedSearch, name: string) => Promise<SavedSearch> {
   const api = useApi();
   const queryClient = useQueryClient();

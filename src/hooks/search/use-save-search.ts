@@ -15,7 +15,7 @@ import type { SearchCriteria } from "@/lib/search/filters";
 import { suggestSearchName } from "@/lib/search/saved-search-labels";
 import { useServices } from "@/services/services";
 
-/** `saveSearch` asks for a name and saves `criteria` under it. */
+/** `saveSearch` prompts for a name and saves `criteria` under it. */
 export function useSaveSearch(criteria: SearchCriteria): {
   saveSearch: () => void;
   isSaving: boolean;

@@ -45,7 +45,7 @@ export function useSavedSearchActions(savedSearch: SavedSearch): SavedSearchActi
   });
 
   function runSavedSearch(): void {
-    // Cached results could lack the matches that the count announced.
+    // Cached results could lack the matches that the count includes.
     void queryClient.invalidateQueries({ queryKey: queryKeys.search.allResults });
     replaceSearch({ query: savedSearch.query, filters: savedSearch.filters });
     runMutation.mutate();

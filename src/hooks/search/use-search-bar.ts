@@ -11,7 +11,7 @@ export const TYPING_DEBOUNCE_MS = 300;
 
 const { textChanged, textCommitted } = searchSlice.actions;
 
-/** Binds the search bar to the store. Typing is debounced; submitting searches at once. */
+/** Binds the search bar to the store. Typing is debounced; submitting searches immediately. */
 export function useSearchBar(): Omit<SearchBarProps, "placeholder"> {
   const dispatch = useAppDispatch();
   const queryClient = useQueryClient();

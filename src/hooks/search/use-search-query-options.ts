@@ -26,7 +26,7 @@ export function useSearchQueryOptions(criteria: SearchCriteria): SearchQueryOpti
     queryFn: async ({ pageParam, signal }) => {
       const query = { ...params, cursor: pageParam };
       const call = api.GET("/items/search", { params: { query }, signal });
-      // A 403 means that the cached tier is out of date. Reloading it removes the locked filters.
+      // A 403 means that the cached tier is stale. Reloading it removes the locked filters.
       if ((await call).response.status === 403) {
         await queryClient.invalidateQueries({ queryKey: queryKeys.me });
       }

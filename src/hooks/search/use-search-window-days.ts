@@ -1,9 +1,9 @@
 import { useMe } from "@/hooks/session/use-me";
 
-/** Free's window, which every tier covers. */
+/** The Free tier's window, the minimum of all tiers. */
 const MIN_WINDOW_DAYS = 30;
 
-/** Returns how many days back the tier searches. */
+/** Returns the tier's search window in days. */
 export function useSearchWindowDays(): number {
   return useMe().data?.limits.searchWindowDays ?? MIN_WINDOW_DAYS;
 }

@@ -15,7 +15,7 @@ interface Search {
 
 const { filtersChanged, searchReplaced } = searchSlice.actions;
 
-/** Returns `criteria` without the filters that the tier lacks, which the server would refuse. */
+/** Returns `criteria` without the filters that the tier lacks, which the server would reject. */
 export function useAllowedCriteria({ query, filters }: SearchCriteria): SearchCriteria {
   const { data: me } = useMe();
   return { query, filters: me ? removeLockedFilters(filters, me.limits.featureIds) : filters };

@@ -4,7 +4,7 @@ import { useMe } from "@/hooks/session/use-me";
 import type { FeatureId } from "@/lib/api/types";
 
 interface FeatureGate {
-  /** False until the limits have loaded; the server enforces them regardless. */
+  /** False until the limits have loaded; the server enforces them independently. */
   isLocked: boolean;
   /** Returns a handler that opens the paywall while the feature is locked, and else runs `action`. */
   guardAction: (action: () => void) => () => void;

@@ -33,7 +33,7 @@ export function useReadState(entry: ReadEntry): ReadState {
   return { isRead, setIsRead: (value) => storeReadState(queryClient, entry, value) };
 }
 
-/** Marks `item` and its story read, once the screen that shows it has it. */
+/** Marks `item` and its story read, once `item` is defined. */
 export function useMarkItemRead(item: ItemSummary | undefined): void {
   const queryClient = useQueryClient();
   useEffect(() => {

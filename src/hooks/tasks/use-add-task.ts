@@ -8,7 +8,7 @@ import type { Task, TaskDetail } from "@/lib/api/types";
 
 type NewTask = Pick<Task, "cveId" | "productId">;
 
-/** Adds a CVE of a followed product to the list by hand, and shows the outcome. */
+/** Adds a CVE of a followed product to the list manually, and shows the outcome. */
 export function useAddTask(): UseMutationResult<TaskDetail, Error, NewTask> {
   const api = useApi();
   const queryClient = useQueryClient();

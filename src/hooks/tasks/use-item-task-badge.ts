@@ -7,7 +7,7 @@ import { queryKeys } from "@/lib/api/query-keys";
 import type { TaskState } from "@/lib/api/types";
 import { describeTaskState, type TaskStateBadge } from "@/lib/tasks/task-state";
 
-/** Whose CVEs count: the item's own, or those of its whole story. */
+/** Selects the CVEs: the item's own, or those of its whole story. */
 type StateScope = "item" | "story";
 
 type StateLoader = DataLoader<string, TaskState | null>;
@@ -60,7 +60,7 @@ function getStateLoaders(
 
 /**
  * The state of an item's tasks, or null without any. The cards of a screen share one request, and
- * the last known state stands in offline. Enable it only for an item of a followed product.
+ * the cached state is the offline fallback. Enable it only for an item of a followed product.
  */
 export function useItemTaskBadge(
   itemId: string,

@@ -40,8 +40,8 @@ async function fetchRows(
 }
 
 /**
- * One row for each product, or for each task if `filter` names the product. Stored tasks stand in
- * for a list that cannot load.
+ * One row for each product, or for each task if `filter` has a `productId`. Stored tasks are the
+ * fallback when the list cannot load.
  */
 export function useTaskRows(filter: TaskFilter, isEnabled = true): TaskRows {
   const api = useApi();
@@ -65,7 +65,7 @@ export function useTaskRows(filter: TaskFilter, isEnabled = true): TaskRows {
   };
 }
 
-/** The task as a list has it, to show while its own request is pending or failing. */
+/** The task from a cached list, to show while its own request is pending or failing. */
 export function useListedTask(taskId: string): Task | undefined {
   const offlineTasks = useOfflineTasks();
   const listedTasks = useQueryClient()

@@ -36,7 +36,7 @@ export function useTask(taskId: string | undefined): UseQueryResult<TaskDetail> 
   });
 }
 
-/** The most urgent open tasks, which are kept on the device for the screens that cannot load. */
+/** The most urgent open tasks, which are stored on the device as the offline fallback. */
 export function useOfflineTasks(): Task[] {
   const api = useApi();
   const { data } = useQuery({

@@ -19,21 +19,21 @@ test("a trial counts its remaining days", () => {
   expect(getDetail({ state: "trial" })).toBe("5 days left, until 15 Jan 2027");
 });
 
-test("a trial on its last day ends today", () => {
+test("a trial on its last day shows that it ends today", () => {
   const expiresAt = new Date(2027, 0, 10, 18).toISOString();
 
   expect(getDetail({ state: "trial", expiresAt })).toBe("Ends today");
 });
 
-test("a grace period names the payment deadline", () => {
+test("a grace period shows the payment deadline", () => {
   expect(getDetail({ state: "grace" })).toContain("Update it by 15 Jan 2027");
 });
 
-test("an active subscription names its renewal date", () => {
+test("an active subscription shows its renewal date", () => {
   expect(getDetail({})).toBe("Renews 15 Jan 2027 unless cancelled");
 });
 
-test("a subscription past its date is waiting for its renewal", () => {
+test("a subscription past its date shows a pending renewal", () => {
   const expiresAt = new Date(2027, 0, 9, 18).toISOString();
 
   expect(getDetail({ expiresAt })).toBe("Waiting for the renewal due on 9 Jan 2027");

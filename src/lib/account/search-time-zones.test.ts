@@ -50,7 +50,7 @@ test.each(["USA", "US", "United States"])("%s lists that country's zones by popu
   ]);
 });
 
-test("a result names the city that matched", () => {
+test("a result includes the city that matched", () => {
   expect(searchTimeZones("Boston")[0]?.description).toBe("Boston, United States · Eastern Time");
 });
 
@@ -61,6 +61,6 @@ test("an empty query lists UTC and then every zone", () => {
   expect(otherNames).toHaveLength(rawTimeZones.length);
 });
 
-test("a query that names no zone finds nothing", () => {
+test("a query that matches no zone returns no results", () => {
   expect(searchTimeZones("atlantis")).toEqual([]);
 });

@@ -50,7 +50,10 @@ function scoreEntry(
   return words.some((word) => nameText.includes(word)) ? 1 : 0;
 }
 
-/** Returns the zones that `text` names, by closeness and then population; all for an empty one. */
+/**
+ * Returns the zones that match `text`, by match score and then population; all zones for an empty
+ * `text`.
+ */
 export function searchTimeZones(text: string): TimeZoneOption[] {
   const query = normalizeName(text);
   if (query === "") {

@@ -7,11 +7,11 @@ import { formatTimeZone } from "@/lib/account/time-zones";
 
 type City = (typeof cityMapping)[number];
 
-/** A city, region or country, as far as it lies in one time zone. */
+/** The part of a city, region or country that is in one time zone. */
 export interface ZoneLocation {
   /** The zone's IANA name. */
   zoneName: string;
-  /** Says why the zone was found: "Boston, United States · Eastern Time". */
+  /** Describes the match: "Boston, United States · Eastern Time". */
   description: string;
   names: string[];
   /** Words that may accompany a name in a query, as in "Portland, Maine". */
@@ -19,7 +19,7 @@ export interface ZoneLocation {
   population: number;
 }
 
-/** Everyday names that the data packages lack. */
+/** Common aliases that the data packages lack. */
 const EXTRA_NAMES: Record<string, string[]> = {
   "America/Los_Angeles": ["Bay Area", "LA", "SF", "Silicon Valley", "West Coast"],
   "America/New_York": ["East Coast", "New England", "NYC"],
@@ -94,7 +94,7 @@ function listZoneLocations(zone: RawTimeZone, cities: City[]): ZoneLocation[] {
 export function listLocations(): ZoneLocation[] {
   const citiesByZoneName = groupBy(cityMapping, ({ timezone }) => timezone);
   const zoneLocations = rawTimeZones.flatMap((zone) => {
-    // A group can also name other countries' zones that keep the same time.
+    // A group can also include other countries' zones with the same UTC offsets.
     const cities = zone.group
       .flatMap((name) => citiesByZoneName[name] ?? [])
       .filter(({ iso2, timezone }) => iso2 === zone.countryCode || timezone === zone.name);

@@ -7,7 +7,7 @@ export type InboxChange =
   | { type: "itemOpened"; storyId: string; itemId: string }
   | { type: "readAll"; newestAlert: Pick<InboxEntry, "id" | "createdAt"> };
 
-/** The server stops counting here, so this count stands for any larger one. */
+/** The server caps the unread count at this value. */
 export const MAX_UNREAD_COUNT = 100;
 
 function isAffected(entry: InboxEntry, change: InboxChange): boolean {
@@ -27,7 +27,7 @@ function countUnreadStories(entries: InboxEntry[]): number {
   return uniqBy(unreadEntries, ({ storyId }) => storyId).length;
 }
 
-/** Predicts the count after `change`. `loadedEntries` may hold a story more than once. */
+/** Predicts the count after `change`. `loadedEntries` may contain a story more than once. */
 export function predictUnreadCount(
   unreadCount: number,
   loadedEntries: InboxEntry[],

@@ -60,7 +60,7 @@ function getReasonIcon({ isProductMatch, orgTeamId }: Alert): IconName {
   return orgTeamId ? "team" : "alerts";
 }
 
-/** The story's latest escalation, else why its lead item alerted. */
+/** The story's latest escalation, or else its lead alert's match reason. */
 export function describeReason(entry: InboxEntry): Reason {
   if (entry.latestEscalation) {
     return { text: entry.latestEscalation.reason, icon: "escalation", color: "critical" };

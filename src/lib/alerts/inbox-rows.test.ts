@@ -17,12 +17,12 @@ test("alerts are grouped at local midnight", () => {
   expect(labels).toEqual(["Today", "entry", "entry", "Yesterday", "entry"]);
 });
 
-test("a day is named by its weekday for a week, and then by its date", () => {
+test("a day is labelled with its weekday for a week, and then by its date", () => {
   const labels = listRowLabels(["2026-03-06T12:00", "2026-03-05T12:00"]);
 
   expect(labels).toEqual(["Friday", "entry", "5 Mar", "entry"]);
 });
 
-test("a story that two pages hold gets one row", () => {
+test("a story that is in two pages gets one row", () => {
   expect(listRowLabels(["2026-03-12T08:00", "2026-03-12T08:00"])).toEqual(["Today", "entry"]);
 });

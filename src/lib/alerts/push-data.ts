@@ -5,7 +5,7 @@ const itemPushSchema = object({
   itemId: string().uuid().required(),
 }).required();
 
-/** Returns the item that a notification's `data` names, or null for any other or malformed data. */
+/** Returns the item id in a notification's `data`, or null for any other or malformed data. */
 export function getPushItemId(data: unknown): string | null {
   return itemPushSchema.isValidSync(data, { strict: true }) ? data.itemId : null;
 }

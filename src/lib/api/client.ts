@@ -14,7 +14,7 @@ interface ApiClientOptions {
   baseUrl: string;
   fetch: Fetch;
   tokenStore: TokenStore;
-  /** Called when the server rejects the session for good. `reason` is a sentence for the user. */
+  /** Called when the server rejects the session permanently. `reason` is user-facing text. */
   onSessionExpired: (reason: string) => Promise<void>;
 }
 
@@ -62,7 +62,9 @@ export function createApiClient({
     });
   }
 
-  /** Resolves to null when the session is over. A network or server failure throws and keeps it. */
+  /**
+   * Resolves to null when the session has ended. A network or server failure throws and keeps it.
+   */
   async function refreshTokens({ accessToken, refreshToken }: Tokens): Promise<Tokens | null> {
     const storedTokens = await tokenStore.loadTokens();
     // An earlier refresh or a sign-out finished while the rejected request was in flight.
@@ -71,7 +73,7 @@ export function createApiClient({
     const { data, error, response } = await anonymousClient.POST("/auth/refresh", {
       body: { refreshToken },
     });
-    // A sign-out during the refresh must not be undone by its result.
+    // A sign-out during the refresh must not be reverted by its result.
     if ((await tokenStore.loadTokens())?.refreshToken !== refreshToken) return null;
     if (response.status === 401) {
       await onSessionExpired(error?.detail ?? SESSION_ENDED_MESSAGE);

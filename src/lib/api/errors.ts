@@ -8,16 +8,16 @@ const NETWORK_ERROR_MESSAGES = {
   intercepted: "Sevline can't be reached. This network may need you to log in first.",
 };
 
-/** What a proxy answers while the server behind it is down. */
+/** The statuses that a proxy returns while its upstream server is down. */
 const UNAVAILABLE_STATUSES = [502, 503, 504];
 
 type NetworkErrorReason = keyof typeof NETWORK_ERROR_MESSAGES;
 
-/** A response outside 2xx. Its body is RFC 9457 problem details unless a proxy answered. */
+/** A response outside 2xx. Its body is RFC 9457 problem details unless a proxy sent it. */
 export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
-  /** A sentence for the user. */
+  /** User-facing text. */
   readonly detail: string;
   readonly featureId: FeatureId | undefined;
   /** An ISO timestamp. */
@@ -78,7 +78,7 @@ export function isOutcomeUnknown(error: unknown): boolean {
   return error.status >= 500 || error.code === "request_in_progress";
 }
 
-/** Returns the cause of any caught error in the user's words. */
+/** Returns the user-facing message for any caught error. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return error.detail;
   if (error instanceof NetworkError) return NETWORK_ERROR_MESSAGES[error.reason];

@@ -3,11 +3,11 @@ import createClient from "openapi-fetch";
 import { createIdempotencyMiddleware } from "@/lib/api/idempotency-keys";
 import type { paths } from "@/lib/api/schema";
 
-const loseResponse = () => Promise.reject(new TypeError("Network request failed"));
+const rejectWithNetworkError = () => Promise.reject(new TypeError("Network request failed"));
 const respondWith = (status: number, code?: string) => async () =>
   new Response(JSON.stringify({ code }), { status });
 
-/** Answers the first request with `respondFirst` and the others with 200. */
+/** Responds to the first request with `respondFirst` and the others with 200. */
 function createRecordingClient(respondFirst: () => Promise<Response>) {
   const keys: (string | null)[] = [];
   const api = createClient<paths>({
@@ -23,7 +23,7 @@ function createRecordingClient(respondFirst: () => Promise<Response>) {
 }
 
 test.each([
-  ["a lost response", loseResponse],
+  ["a lost response", rejectWithNetworkError],
   ["a proxy's 504", respondWith(504)],
   ["request_in_progress", respondWith(409, "request_in_progress")],
 ])("a write that is repeated after %s keeps its key", async (_name, respondFirst) => {
@@ -44,7 +44,7 @@ test.each([
 });
 
 test("another write to the resource discards the key", async () => {
-  const { api, keys, postRule } = createRecordingClient(loseResponse);
+  const { api, keys, postRule } = createRecordingClient(rejectWithNetworkError);
   await postRule("OpenSSL");
   await api.DELETE("/rules/{id}", { params: { path: { id: "rule-1" } } });
   await postRule("OpenSSL");
@@ -52,7 +52,7 @@ test("another write to the resource discards the key", async () => {
 });
 
 test("a preview between two attempts keeps the key", async () => {
-  const { api, keys, postRule } = createRecordingClient(loseResponse);
+  const { api, keys, postRule } = createRecordingClient(rejectWithNetworkError);
   await postRule("OpenSSL");
   await api.POST("/rules/preview", { body: {} });
   await postRule("OpenSSL");

@@ -34,13 +34,13 @@ async function readError(response: Response): Promise<ApiError> {
 /**
  * Sends an `Idempotency-Key` with every write. A write whose outcome is unknown keeps its key when
  * it is repeated, so the server applies it once. Another write to the resource discards that key,
- * because the user may then mean the same request as a new one.
+ * because an identical request is then a new operation.
  */
 export function createIdempotencyMiddleware(): Middleware {
   const writesByRequest = new WeakMap<Request, Write>();
   const unconfirmedWrites = new Map<string, Write>();
 
-  function keepKey(request: Request, schemaPath: string): void {
+  function retainIdempotencyKey(request: Request, schemaPath: string): void {
     const write = writesByRequest.get(request);
     if (write) unconfirmedWrites.set(getResourceName(schemaPath), write);
   }
@@ -59,8 +59,9 @@ export function createIdempotencyMiddleware(): Middleware {
       request.headers.set("idempotency-key", write.idempotencyKey);
     },
     async onResponse({ request, response, schemaPath }) {
-      if (!response.ok && isOutcomeUnknown(await readError(response))) keepKey(request, schemaPath);
+      if (!response.ok && isOutcomeUnknown(await readError(response)))
+        retainIdempotencyKey(request, schemaPath);
     },
-    onError: ({ request, schemaPath }) => keepKey(request, schemaPath),
+    onError: ({ request, schemaPath }) => retainIdempotencyKey(request, schemaPath),
   };
 }

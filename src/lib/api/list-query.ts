@@ -7,6 +7,6 @@ export interface ListQuery {
   hasNextPage?: boolean;
   isFetchNextPageError?: boolean;
   fetchNextPage?: () => Promise<unknown>;
-  /** How many rows at the end of the list are stored items that stand in for unloaded pages. */
+  /** The number of trailing rows that are stored items in place of unloaded pages. */
   storedRowCount?: number;
 }

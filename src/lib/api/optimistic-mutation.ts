@@ -21,8 +21,8 @@ interface CachedChange {
 }
 
 /**
- * Returns the options of a mutation that updates the cache at once. A failure rolls back only its
- * own change. The queries are refetched when the queue is empty.
+ * Returns the options of a mutation that updates the cache immediately. A failure rolls back only
+ * its own change. The queries are refetched when the queue is empty.
  */
 export function buildOptimisticOptions<Change, Result>(
   queryClient: QueryClient,

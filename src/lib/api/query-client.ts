@@ -6,19 +6,19 @@ import { queryKeys } from "@/lib/api/query-keys";
 import type { FeatureId } from "@/lib/api/types";
 
 interface QueryClientOptions {
-  /** Called when the server refuses any mutation with `tier_limit`. */
+  /** Called when the server rejects any mutation with `tier_limit`. */
   onTierLimit: (featureId?: FeatureId) => void;
 }
 
 export const STALE_TIME_MS = 30_000;
 
-/** A query that never becomes stale is left out of every automatic refetch. */
+/** A query that never becomes stale is excluded from every automatic refetch. */
 export function getStaleTime(isRefreshPaused: boolean): number {
   return isRefreshPaused ? Infinity : STALE_TIME_MS;
 }
 
 export function createQueryClient({ onTierLimit }: QueryClientOptions): QueryClient {
-  /** A `tier_limit` refusal can mean that the cached tier is out of date. */
+  /** A `tier_limit` rejection can mean that the cached tier is stale. */
   function refreshTier(): void {
     void queryClient.invalidateQueries({ queryKey: queryKeys.me });
   }

@@ -2,7 +2,7 @@ import { ApiError, NetworkError } from "@/lib/api/errors";
 import { createRetrySafeSave } from "@/lib/api/retry-safe-save";
 
 /** The first calls reject with `errors`, and the others resolve to "stored <values>". */
-async function saveInTurn(valuesOfEachSave: string[], ...errors: Error[]) {
+async function saveSequentially(valuesOfEachSave: string[], ...errors: Error[]) {
   const sendValues = jest.fn(async (values: string) => `stored ${values}`);
   for (const error of errors) sendValues.mockRejectedValueOnce(error);
   const saveValues = createRetrySafeSave(sendValues);
@@ -11,10 +11,10 @@ async function saveInTurn(valuesOfEachSave: string[], ...errors: Error[]) {
 }
 
 const TIMEOUT = new NetworkError("timeout");
-const REFUSAL = new ApiError(400, {});
+const VALIDATION_ERROR = new ApiError(400, {});
 
-test("edited values build on the result of the unconfirmed attempt", async () => {
-  expect(await saveInTurn(["a", "b"], TIMEOUT)).toEqual([
+test("edited values are sent with the result of the unconfirmed attempt", async () => {
+  expect(await saveSequentially(["a", "b"], TIMEOUT)).toEqual([
     ["a", undefined],
     ["a", undefined],
     ["b", "stored a"],
@@ -22,22 +22,28 @@ test("edited values build on the result of the unconfirmed attempt", async () =>
 });
 
 test("unchanged values are sent once more", async () => {
-  expect(await saveInTurn(["a", "a"], TIMEOUT)).toHaveLength(2);
+  expect(await saveSequentially(["a", "a"], TIMEOUT)).toHaveLength(2);
 });
 
-test("a refused attempt is not repeated", async () => {
-  expect((await saveInTurn(["a", "b"], REFUSAL)).map(([values]) => values)).toEqual(["a", "b"]);
+test("a rejected attempt is not repeated", async () => {
+  expect((await saveSequentially(["a", "b"], VALIDATION_ERROR)).map(([values]) => values)).toEqual([
+    "a",
+    "b",
+  ]);
 });
 
-test("edited values are sent when the repeated attempt is refused", async () => {
-  expect((await saveInTurn(["a", "b"], TIMEOUT, REFUSAL)).at(-1)).toEqual(["b", undefined]);
+test("edited values are sent when the repeated attempt is rejected", async () => {
+  expect((await saveSequentially(["a", "b"], TIMEOUT, VALIDATION_ERROR)).at(-1)).toEqual([
+    "b",
+    undefined,
+  ]);
 });
 
-test("edited values wait while the earlier attempt stays unconfirmed", async () => {
-  const calls = await saveInTurn(["a", "b"], TIMEOUT, TIMEOUT);
+test("edited values are not sent while the earlier attempt stays unconfirmed", async () => {
+  const calls = await saveSequentially(["a", "b"], TIMEOUT, TIMEOUT);
   expect(calls.map(([values]) => values)).toEqual(["a", "a"]);
 });
 
-test("a save after a successful one builds on nothing", async () => {
-  expect((await saveInTurn(["a", "b", "c"], TIMEOUT)).at(-1)).toEqual(["c", undefined]);
+test("a save after a successful one has no earlier result", async () => {
+  expect((await saveSequentially(["a", "b", "c"], TIMEOUT)).at(-1)).toEqual(["c", undefined]);
 });

@@ -2,7 +2,7 @@ import { isEqual } from "es-toolkit";
 
 import { isOutcomeUnknown } from "@/lib/api/errors";
 
-/** `earlierResult` is what an earlier attempt of the same save turned out to have stored. */
+/** `earlierResult` is the result of an earlier attempt of the same save, if it was applied. */
 export type SendValues<Values, Result> = (
   values: Values,
   earlierResult?: Result,
@@ -10,7 +10,7 @@ export type SendValues<Values, Result> = (
 
 /**
  * For a form that the user can edit between attempts. If the outcome of an attempt is unknown, the
- * next one first repeats it, which its idempotency key makes safe, and builds on its result.
+ * next one first repeats it, which its idempotency key makes safe, and passes on its result.
  */
 export function createRetrySafeSave<Values, Result>(
   sendValues: SendValues<Values, Result>,
@@ -32,7 +32,7 @@ export function createRetrySafeSave<Values, Result>(
     try {
       earlierResult = await sendAttempt(values);
     } catch (error) {
-      // A refusal shows that the attempt stored nothing.
+      // A rejection means that the attempt stored nothing.
       if (isOutcomeUnknown(error)) throw error;
     }
   }

@@ -23,7 +23,7 @@ export function createScreenClient(parentClient: QueryClient, screenId: string):
   return screenClient;
 }
 
-/** A query with a `staleTime` above the default has its own schedule, and is left to it. */
+/** A query with a `staleTime` above the default has its own refetch schedule. */
 function isRefreshedWithScreen(screenClient: QueryClient, query: Query): boolean {
   const screenId = screenClient.getDefaultOptions().queries?.meta?.screenId;
   return query.observers.some(

@@ -15,7 +15,7 @@ const REQUEST_TIMEOUT_MS = 8000;
 /** The statuses besides 2xx with which a captive portal serves its login page. */
 const PORTAL_STATUSES = [401, 403, 407, 511];
 
-/** The API answers only with JSON or CSV, so markup comes from whatever intercepted the request. */
+/** The API returns only JSON or CSV, so markup means that the request was intercepted. */
 function isCaptivePortalPage({ ok, status, headers }: Response, text: string): boolean {
   const isMarkup = headers.get("content-type")?.includes("html") || /^\s*</.test(text);
   return isMarkup && (ok || PORTAL_STATUSES.includes(status));

@@ -3,7 +3,7 @@ import { differenceInMinutes } from "date-fns";
 import { getErrorMessage, hasErrorCode } from "@/lib/api/errors";
 import { formatCount } from "@/lib/format/counts";
 
-/** Like `getErrorMessage`, and names the wait when the error is a rate limit. */
+/** Like `getErrorMessage`, and includes the retry delay when the error is a rate limit. */
 export function getSubmitErrorMessage(error: unknown): string {
   if (!hasErrorCode(error, "rate_limited") || !error.retryAt) {
     return getErrorMessage(error);

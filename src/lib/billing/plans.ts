@@ -20,7 +20,7 @@ export function formatPurchaseLabel({ trialDays }: Plan): string {
 
 export function formatRenewalTerms({ id, displayPrice, trialDays }: Plan): string {
   const price = `${displayPrice} ${PLAN_LABELS[id].period}`;
-  const charge =
+  const chargeText =
     trialDays > 0 ? `Free for ${trialDays} days, then ${price}` : `${price}, billed today`;
-  return `${charge}. Renews until you cancel in your store account.`;
+  return `${chargeText}. Renews until you cancel in your store account.`;
 }

@@ -12,7 +12,7 @@ import {
 } from "@/lib/offline/item-storage";
 
 export interface DetailCollection<Detail> {
-  /** The query that holds the stored details. */
+  /** The query that contains the stored details. */
   queryKey: QueryKey;
   storage: ItemStorage<Versioned<Detail>>;
   /** The query of the screen that shows one detail. */
@@ -36,7 +36,7 @@ export const BOOKMARKED_CVES: DetailCollection<Cve> = {
     unwrapData(api.GET("/cves/{id}", { params: { path: { id } }, signal })),
 };
 
-/** The date renews each stored detail daily. */
+/** The date in the version expires each stored detail daily. */
 function getCurrentVersion(id: string): string {
   return `${new Date().toISOString().slice(0, 10)}.${id}`;
 }
@@ -67,7 +67,7 @@ export async function downloadDetails<Detail extends { id: string }>(
 
   for (const id of ids) {
     const storedDetail = storedDetails.find((detail) => detail.id === id);
-    // What a screen has loaded needs no request, so a bookmark made offline has its details too.
+    // A detail in the query cache needs no request, so a bookmark made offline has its details too.
     const loadedDetail = queryClient.getQueryData<Detail>(getScreenQueryKey(id));
     if (storedDetail) detailsById.set(id, storedDetail);
     else if (loadedDetail) addDetail(loadedDetail);

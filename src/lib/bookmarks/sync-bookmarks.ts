@@ -16,13 +16,13 @@ interface SyncOptions {
   api: ApiClient;
   queryClient: QueryClient;
   signal: AbortSignal;
-  /** Receives the error of a change that the server refused, and that is therefore discarded. */
-  onRefusal: (error: ApiError) => void;
+  /** Receives the error of a change that the server rejected, and that is therefore discarded. */
+  onRejection: (error: ApiError) => void;
 }
 
 const PATHS = { item: "/me/bookmarks/items/{id}", cve: "/me/bookmarks/cves/{id}" } as const;
 
-function isRefusal(error: unknown): error is ApiError {
+function isRejection(error: unknown): error is ApiError {
   return error instanceof ApiError && !isTransientError(error) && !isOutcomeUnknown(error);
 }
 
@@ -31,7 +31,7 @@ function getOldestChange(queryClient: QueryClient): BookmarkChange | undefined {
 }
 
 async function sendChange(change: BookmarkChange, options: SyncOptions): Promise<void> {
-  const { api, queryClient, signal, onRefusal } = options;
+  const { api, queryClient, signal, onRejection } = options;
   const path = PATHS[change.bookmark.kind];
   const request = { params: { path: { id: getBookmarkId(change.bookmark) } }, signal };
   try {
@@ -41,8 +41,8 @@ async function sendChange(change: BookmarkChange, options: SyncOptions): Promise
       (list) => list && { ...list, items: applyBookmarkChanges(list.items, [change]) },
     );
   } catch (error) {
-    if (signal.aborted || !isRefusal(error)) throw error;
-    onRefusal(error);
+    if (signal.aborted || !isRejection(error)) throw error;
+    onRejection(error);
   }
 }
 

@@ -9,7 +9,7 @@ export type BriefingHours = 24 | 168;
 
 export const PERIOD_LABELS: Record<BriefingHours, string> = { 24: "24 hours", 168: "7 days" };
 
-/** Longer messages are cut off by chat apps. */
+/** Longer messages are truncated by chat apps. */
 const SHARED_STORY_COUNT = 10;
 
 /** Returns "You run this · KEV · 7 sources". */
@@ -27,7 +27,7 @@ export function describeBriefingItem(item: BriefingItem, rank: number, isRead: b
 }
 
 function formatSharedStory(item: BriefingItem, rank: number, apiUrl: string): string {
-  // What the user runs and must comply with is not for the recipient.
+  // Followed products and frameworks are private, so they are omitted from the message.
   const reasons = item.reasons.filter(
     ({ kind }) => kind !== "followed_product" && kind !== "framework",
   );

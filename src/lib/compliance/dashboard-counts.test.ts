@@ -41,7 +41,7 @@ describe("applyStatusChange", () => {
     expect(frameworks[0]).toMatchObject({ last30Days: { open: 6 }, last90Days: { open: 5 } });
   });
 
-  it("takes an overdue item of any age off the past-due counts", () => {
+  it("subtracts an overdue item of any age from the past-due counts", () => {
     const item = { ...ITEM, publishedAt: "2025-01-01T12:00:00Z", kevDueDates: ["2025-01-22"] };
 
     const { overdueCount, frameworks } = applyStatusChange(DASHBOARD, [item], "acknowledged", NOW);

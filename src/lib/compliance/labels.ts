@@ -36,7 +36,7 @@ export function formatFrameworkNames(frameworks: { shortName: string }[]): strin
   return `${names[0]}, ${names[1]} and ${remainder}`;
 }
 
-/** Names the frameworks that the dashboard's totals cover. */
+/** Lists the frameworks that the dashboard's totals include. */
 export function formatCoverage({ frameworks }: ComplianceDashboard): string {
   return formatFrameworkNames(frameworks.filter(({ isPinned }) => isPinned)) || "All frameworks";
 }

@@ -1,4 +1,4 @@
-import { listCvssReadings, summarizeCvssVector } from "@/lib/cves/cvss-vector";
+import { listCvssMetricLabels, summarizeCvssVector } from "@/lib/cves/cvss-vector";
 
 test.each([
   ["AV:N/AC:M/Au:S/C:P/I:P/A:N", "Network · Login"],
@@ -8,27 +8,27 @@ test.each([
     "CVSS:4.0/AV:A/AC:L/AT:N/PR:L/UI:P/VC:H/VI:H/VA:H/SC:N/SI:N/SA:N/MAV:N/AU:Y",
     "Adjacent network · User login · Passive user action",
   ],
-])("the vector %s reads %s", (vector, expected) => {
+])("the vector %s is shown as %s", (vector, expected) => {
   expect(summarizeCvssVector(vector)).toBe(expected);
 });
 
-test("a malformed vector has no reading", () => {
+test("a malformed vector has no summary", () => {
   expect(summarizeCvssVector("AV:X/unscored")).toBe("");
 });
 
 test("a v2 vector lists only its own six metrics", () => {
-  expect(listCvssReadings("AV:N/AC:M/Au:N/C:C/I:P/A:N")).toEqual([
-    { label: "Attack from", reading: "Network" },
-    { label: "Access needed", reading: "No login" },
-    { label: "Complexity", reading: "Medium" },
-    { label: "Confidentiality impact", reading: "Complete" },
-    { label: "Integrity impact", reading: "Partial" },
-    { label: "Availability impact", reading: "None" },
+  expect(listCvssMetricLabels("AV:N/AC:M/Au:N/C:C/I:P/A:N")).toEqual([
+    { label: "Attack from", valueLabel: "Network" },
+    { label: "Access needed", valueLabel: "No login" },
+    { label: "Complexity", valueLabel: "Medium" },
+    { label: "Confidentiality impact", valueLabel: "Complete" },
+    { label: "Integrity impact", valueLabel: "Partial" },
+    { label: "Availability impact", valueLabel: "None" },
   ]);
 });
 
-test("the safety metric of v4 is not read as the scope of v3", () => {
-  expect(listCvssReadings("CVSS:4.0/AV:N/S:P")).toEqual([
-    { label: "Attack from", reading: "Network" },
+test("the safety metric of v4 is not parsed as the scope of v3", () => {
+  expect(listCvssMetricLabels("CVSS:4.0/AV:N/S:P")).toEqual([
+    { label: "Attack from", valueLabel: "Network" },
   ]);
 });

@@ -16,7 +16,7 @@ test.each([
   [7.5, 9.8, "CVSS rose from 7.5 to 9.8"],
   [9.8, 7, "CVSS fell from 9.8 to 7.0"],
   [9.8, null, "CVSS score withdrawn"],
-])("a change from %s to %s reads %s", (previousScore, score, expectedTitle) => {
+])("a change from %s to %s is shown as %s", (previousScore, score, expectedTitle) => {
   expect(formatEventTitle({ ...EVENT, previousScore, score })).toBe(expectedTitle);
 });
 
@@ -24,6 +24,6 @@ test.each([
   [{ isFirstSeen: true, label: "NVD" }, "First seen 6 Jan · NVD"],
   [{ date: null }, "Date unknown"],
   [{ kind: "published" as const, label: "Acme", score: 9.8 }, "6 Jan · CVSS 9.8"],
-])("the detail of %j reads %s", (fields, expectedDetail) => {
+])("the detail of %j is shown as %s", (fields, expectedDetail) => {
   expect(formatEventDetail({ ...EVENT, ...fields }, NOW)).toBe(expectedDetail);
 });

@@ -3,7 +3,7 @@ import { sortBy } from "es-toolkit";
 import type { Cve, CveFollow } from "@/lib/api/types";
 
 export type FixRow = Cve["fixes"][number] & {
-  /** The row holds the version that the user runs. */
+  /** The row's range includes the user's version. */
   isMatch: boolean;
 };
 
@@ -13,7 +13,7 @@ export interface FixGroup {
   rows: FixRow[];
 }
 
-const MAX_FOLDED_ROW_COUNT = 4;
+const MAX_COLLAPSED_ROW_COUNT = 4;
 
 function isMatchingFix(fix: Cve["fixes"][number], follow: CveFollow): boolean {
   return (
@@ -34,12 +34,14 @@ export function listFixRows(fixes: Cve["fixes"], follows: CveFollow[]): FixRow[]
   return sortBy(rows, [({ isMatch }) => !isMatch, ({ productId }) => !followedIds.has(productId)]);
 }
 
-/** A folded table has the user's versions, and no second product if the first has several rows. */
-export function countFoldedRows(rows: FixRow[]): number {
+/**
+ * A collapsed table has the user's versions, and no second product if the first has several rows.
+ */
+export function countCollapsedRows(rows: FixRow[]): number {
   const matchCount = rows.filter(({ isMatch }) => isMatch).length;
   const firstProductCount = rows.filter(({ productId }) => productId === rows[0]?.productId).length;
   const rowCount = firstProductCount > 1 ? firstProductCount : rows.length;
-  return Math.max(matchCount, Math.min(rowCount, MAX_FOLDED_ROW_COUNT));
+  return Math.max(matchCount, Math.min(rowCount, MAX_COLLAPSED_ROW_COUNT));
 }
 
 /** Groups by product and release, in order of first appearance. */

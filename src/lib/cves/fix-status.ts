@@ -9,7 +9,7 @@ export interface FixStatus {
   detail?: string;
 }
 
-/** What the CVE means for the user's own version of a product. */
+/** The status of the user's version of a product for the CVE. */
 export function describeFollowStatus(follow: CveFollow): FixStatus {
   const { name, version, versionStatus, fixedVersion } = follow;
   if (version === null) {

@@ -4,7 +4,7 @@ function buildPoints(scores: number[]) {
   return scores.map((score, index) => ({ date: `2021-03-0${index + 1}`, score }));
 }
 
-test("the spoken summary gives the first and last score and the markers", () => {
+test("the accessible summary has the first and last score and the markers", () => {
   const markers = [{ kind: "kev_listing" as const, date: "2021-03-02" }];
 
   expect(describeHistory({ points: buildPoints([0.1, 0.5]), markers })).toBe(
@@ -12,7 +12,7 @@ test("the spoken summary gives the first and last score and the markers", () => 
   );
 });
 
-test("the spoken summary names a peak between the ends", () => {
+test("the accessible summary includes a peak between the ends", () => {
   expect(describeHistory({ points: buildPoints([0.1, 0.9, 0.2]), markers: [] })).toContain(
     "It peaked at 90.0% on 2 Mar 2021.",
   );

@@ -13,7 +13,7 @@ export const MARKER_LABELS: Record<Schemas["EpssMarker"]["kind"], string> = {
   model_change: "New EPSS model",
 };
 
-/** Computed on the device, so that a cached score turns stale as well. */
+/** Computed on the device, so that a cached score becomes stale as well. */
 export function isScoreStale(scoreDate: string, now: Date): boolean {
   return differenceInCalendarDays(now, parseISO(scoreDate)) > MAX_FRESH_DAYS;
 }

@@ -1,6 +1,6 @@
 import { differenceInHours, differenceInMinutes, format, isSameYear, parseISO } from "date-fns";
 
-/** A `Date`, an ISO timestamp, or an ISO date, which names the same day in every time zone. */
+/** A `Date`, an ISO timestamp, or an ISO date, which denotes the same day in every time zone. */
 type DateInput = Date | string;
 
 const MAX_RELATIVE_DAYS = 6;

@@ -6,7 +6,7 @@ test("a CVSS score always has one decimal", () => {
   expect(formatCvss(10)).toBe("10.0");
 });
 
-test.each(epssCases)("the probability %d reads %s", (probability, expected) => {
+test.each(epssCases)("the probability %d is shown as %s", (probability, expected) => {
   expect(formatEpss(probability)).toBe(expected);
 });
 
@@ -21,6 +21,6 @@ test.each([
   [0.53, "53rd"],
   [0.928, "92nd"],
   [1, "99th"],
-])("the percentile %d reads %s", (percentile, expected) => {
+])("the percentile %d is shown as %s", (percentile, expected) => {
   expect(formatPercentile(percentile)).toBe(`${expected} percentile`);
 });

@@ -7,7 +7,8 @@ export function formatCvss(score: number): string {
 
 /** Converts a fraction to percent with one decimal, rounding a half up. */
 function formatPercentNumber(fraction: number): string {
-  // Whole billionths keep a half exact: in binary, 0.5005 * 1000 is just below 500.5.
+  // Rounding to integer billionths keeps a half exact: in binary, 0.5005 * 1000 is just below
+  // 500.5.
   const perMille = Math.round(Math.round(fraction * 1e9) / 1e6);
   return (perMille / 10).toFixed(1);
 }

@@ -7,7 +7,7 @@ import { formatCount } from "@/lib/format/counts";
 import { formatRelativeTime } from "@/lib/format/dates";
 import { formatCvss, formatEpss } from "@/lib/format/scores";
 
-/** Returns the source's calendar date if it gave no time, since that is the same in every zone. */
+/** Returns the source's calendar date if it has no time, since that is the same in every zone. */
 export function getPublicationDate({ publishedDate, publishedAt }: ItemSummary): string {
   return publishedDate ?? publishedAt;
 }

@@ -10,7 +10,7 @@ test.each([
   ["2027-01-10", "Due today"],
   ["2027-01-09", "1 day overdue"],
   ["2026-12-11", "30 days overdue"],
-])("the due date %s reads %s on 10 January", (dueDate, expected) => {
+])("the due date %s is shown as %s on 10 January", (dueDate, expected) => {
   expect(getKevDeadline(dueDate, NOW)?.label).toBe(expected);
 });
 

@@ -5,7 +5,7 @@ import { formatCount } from "@/lib/format/counts";
 
 interface KevDeadline {
   label: string;
-  /** The due date is today or tomorrow, or has passed. */
+  /** The due date is today or tomorrow, or is in the past. */
   isUrgent: boolean;
 }
 

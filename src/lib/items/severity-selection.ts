@@ -1,15 +1,15 @@
 import { SEVERITIES } from "@/constants/severities";
 import type { Severity } from "@/lib/api/types";
 
-/** Returns `selection`, worst first, with `toggled` removed or added. If `isSingle`, adding replaces the rest. */
+/** Returns `selection`, worst first, with `toggledSeverity` removed or added. If `isSingle`, adding replaces the rest. */
 export function toggleSeverityIn(
   selection: readonly Severity[],
-  toggled: Severity,
+  toggledSeverity: Severity,
   isSingle: boolean,
 ): Severity[] {
-  const keepsOthers = !isSingle || selection.includes(toggled);
+  const shouldKeepSelection = !isSingle || selection.includes(toggledSeverity);
   return SEVERITIES.filter((severity) => {
     const isSelected = selection.includes(severity);
-    return severity === toggled ? !isSelected : isSelected && keepsOthers;
+    return severity === toggledSeverity ? !isSelected : isSelected && shouldKeepSelection;
   });
 }

@@ -1,2 +1,2 @@
-/** The storage layout. A response that gains a field keeps it: see `upgrade-responses.ts`. */
+/** The storage layout. Adding a response field needs no new version: see `upgrade-responses.ts`. */
 export const CACHE_VERSION = "1";

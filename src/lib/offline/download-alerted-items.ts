@@ -10,8 +10,8 @@ import type { Runtime } from "@/runtime";
 const MAX_ALERT_COUNT = 5;
 
 /**
- * Stores the items of the newest unread alerts, so that a push opens its item at once and without
- * a connection. Resolves to the number of items that it stored.
+ * Stores the items of the newest unread alerts, so that a push opens its item immediately and
+ * without a connection. Resolves to the number of items that it stored.
  */
 export async function downloadAlertedItems({
   services,
@@ -26,7 +26,7 @@ export async function downloadAlertedItems({
       api.GET("/alerts", { params: { query: { unread: "true", limit: MAX_ALERT_COUNT } } }),
     ),
   ]);
-  // A push opens the item that it announced, and a card opens its story's lead item.
+  // A push opens the item in its payload, and a card opens its story's lead item.
   const itemIds = entries.flatMap((entry) => [entry.itemId, getLeadAlert(entry).itemId]);
   const missingIds = [...new Set(itemIds)].filter((itemId) =>
     storedItems.every(({ id }) => id !== itemId),

@@ -4,7 +4,7 @@ import { syncedItemStorage } from "@/lib/offline/item-storage";
 
 import { buildOfflineItem } from "../../../dev/in-memory-api/features/items";
 
-test("a replacement fits a database that has no room for both versions", async () => {
+test("a replacement fits a database that has no space for both versions", async () => {
   await syncedItemStorage.replaceItems([buildOfflineItem({ version: "old" })]);
   const multiSet = jest.mocked(AsyncStorage.multiSet);
   const writeEntries = multiSet.getMockImplementation()!;

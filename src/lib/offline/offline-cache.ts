@@ -50,7 +50,7 @@ function limitPages(data: unknown): unknown {
   };
 }
 
-/** Stores each query's last data as stale, without the error of a refresh that failed since. */
+/** Stores each query's last data as stale, without the error of a refresh that failed later. */
 function serializeClient(client: PersistedClient): string {
   const queries = client.clientState.queries.map(({ state, ...query }) => ({
     ...query,

@@ -7,7 +7,7 @@ import { buildLeadItem } from "../../../dev/in-memory-api/features/stories";
 const buildItems = (days: number[]) =>
   days.map((day) => buildItem({ id: `${day}`, publishedAt: `2027-01-0${day}T00:00:00.000Z` }));
 
-test("stored items continue the loaded ones, without one that the server has removed", () => {
+test("stored items are appended to the loaded ones, without one that the server has removed", () => {
   expect(splitStoredItems(buildItems([1, 2, 3, 4, 5, 6]), buildItems([5, 3]))).toMatchObject({
     newerItems: [{ id: "6" }],
     olderItems: [{ id: "2" }, { id: "1" }],

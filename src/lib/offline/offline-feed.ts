@@ -4,7 +4,7 @@ import { SEVERITIES } from "@/constants/severities";
 import type { ItemSummary } from "@/lib/api/types";
 import { compareNewestFirst, ITEM_ORDER, type ListOrder } from "@/lib/items/list-order";
 
-/** Sorts as the server chooses a story's lead item: the worst, and of those an article. */
+/** Sorts as the server chooses a story's lead item: the highest severity, then articles first. */
 function sortLeadsFirst<Item extends ItemSummary>(items: Item[]): Item[] {
   return sortBy(items, [
     ({ severity }) => SEVERITIES.indexOf(severity),
@@ -13,9 +13,9 @@ function sortLeadsFirst<Item extends ItemSummary>(items: Item[]): Item[] {
 }
 
 /**
- * Returns the stored rows that sort before and after `loadedItems`, newest first. One in between
- * is left out, because the server has removed it from the list. The stored items of one story are
- * one row when `order` identifies rows by story.
+ * Returns the stored rows that sort before and after `loadedItems`, newest first. One in between is
+ * omitted, because the server has removed it from the list. The stored items of one story are one
+ * row when `order` identifies rows by story.
  */
 export function splitStoredItems<Item extends ItemSummary>(
   storedItems: Item[],

@@ -7,9 +7,9 @@ import type { Services } from "@/services/services";
 const PROBE_INTERVAL_MS = 5000;
 
 /**
- * Keeps `onlineManager` current. A lost network counts at once. Otherwise only the health route
- * decides, so that one slow or failing route does not put the whole app offline. Returns the
- * unsubscriber.
+ * Keeps `onlineManager` current. A network loss sets it offline immediately. Otherwise only the
+ * health route determines the state, so that one slow or failing route does not put the whole app
+ * offline. Returns the unsubscriber.
  */
 export function watchOnlineState(
   api: ApiClient,

@@ -16,7 +16,7 @@ import type { TaskRow } from "@/lib/tasks/task-rows";
 
 export interface StoredQuery {
   queryKey: QueryKey;
-  /** Brings data that an earlier release stored to the current shape. */
+  /** Migrates data that an earlier release stored to the current shape. */
   upgradeData(data: unknown): unknown;
 }
 
@@ -24,7 +24,9 @@ function createListUpgrader<Name extends keyof Schemas>(name: Name): StoredQuery
   return (entries: Schemas[Name][]) => entries.map((entry) => addMissingFields(name, entry));
 }
 
-/** The account's small responses. Items are stored apart, so that these stay cheap to rewrite. */
+/**
+ * The account's small responses. Items are stored separately, so that these stay cheap to rewrite.
+ */
 export const STORED_QUERIES: StoredQuery[] = [
   { queryKey: queryKeys.me, upgradeData: upgradeMe },
   { queryKey: queryKeys.rules.list, upgradeData: createListUpgrader("AlertRule") },

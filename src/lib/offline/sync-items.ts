@@ -10,8 +10,9 @@ interface SyncOptions {
 }
 
 /**
- * Downloads what `storedItems` lacks of the newest items, and stores each batch as it arrives.
- * Outdated items stay until their replacements have arrived, so a failure never leaves fewer items.
+ * Downloads the newest items that are missing from `storedItems`, and stores each batch as it
+ * arrives. Outdated items stay until their replacements have arrived, so a failure never leaves
+ * fewer items.
  */
 export async function syncOfflineItems(
   api: ApiClient,

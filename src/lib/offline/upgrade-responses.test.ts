@@ -69,6 +69,6 @@ test("stored alerts are restored with every field of their current schema", () =
   expect(listMissingFields(data, { properties: { pages: { items: pageSchema } } })).toEqual([]);
 });
 
-test("the check names a field that a nested value lacks", () => {
+test("the check reports a field that a nested value lacks", () => {
   expect(listMissingFields({ cves: [{}] }, { $ref: "OfflineItem" })).toContain("Cve.id");
 });

@@ -7,7 +7,7 @@ type FieldDefaults = {
   [Name in keyof Schemas]?: (stored: Schemas[Name]) => Partial<Schemas[Name]>;
 };
 
-/** A stored product has no id, and its versions name no fix. */
+/** A stored product has no id, and its versions have no fixed version. */
 function toFixRows(product: Schemas["AffectedProduct"]): Schemas["Fix"][] {
   const ranges = product.versions.length > 0 ? product.versions : ["Versions not stated"];
   const productName = formatProductName(product);
@@ -21,7 +21,8 @@ function toFixRows(product: Schemas["AffectedProduct"]): Schemas["Fix"][] {
 
 /**
  * The value of each field that a stored response lacks when an earlier release wrote it. It is
- * shown until the response is refreshed. `upgrade-responses.test.ts` names any field missing here.
+ * shown until the response is refreshed. `upgrade-responses.test.ts` reports any field missing
+ * here.
  */
 const ADDED_FIELDS: FieldDefaults = {
   Alert: () => ({ isProductMatch: false, escalation: null }),
@@ -82,7 +83,7 @@ const ADDED_FIELDS: FieldDefaults = {
   }),
 };
 
-/** Returns `stored` with the fields that the schema `name` has gained since it was written. */
+/** Returns `stored` with the fields that the schema `name` has added since it was written. */
 export function addMissingFields<Name extends keyof Schemas, Stored extends Schemas[Name]>(
   name: Name,
   stored: Stored,

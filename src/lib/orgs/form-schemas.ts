@@ -23,7 +23,7 @@ export const inviteFormSchema = object({
   role: string<OrgRole>().required(),
 });
 
-/** The server checks the URL's host and explains a refusal. */
+/** The server checks the URL's host and explains a rejection. */
 export const webhookFormSchema = object({
   url: string().trim().required("Paste the webhook URL."),
 });

@@ -12,7 +12,7 @@ export function isMembershipStale(me: Me, organisation: Organisation | null): bo
 
 export const LAST_ADMIN_MESSAGE = "You're the only admin. Make someone else an admin first.";
 
-/** True when the user's stepping down would leave the organisation without an admin. */
+/** True when demoting or removing the user would leave the organisation without an admin. */
 export function isLastAdmin({ role, members }: Organisation): boolean {
   return role === "admin" && members.filter((member) => member.role === "admin").length === 1;
 }

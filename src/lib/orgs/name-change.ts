@@ -1,7 +1,7 @@
 /** The rename of an organisation or a team. */
 export interface NameChange {
   name: string;
-  /** The name as the user saw it when the form opened. */
+  /** The name as displayed when the form opened. */
   originalName: string;
 }
 

@@ -5,7 +5,7 @@ import type { FollowList, Product, ProductCategory, Schemas } from "@/lib/api/ty
 /** A product that is chosen in the picker and not yet saved. */
 export interface ProductChoice extends Product {
   version: string | null;
-  /** What the user typed to find it. Null for a product chosen from a category. */
+  /** The search text that matched it. Null for a product chosen from a category. */
   typedText: string | null;
 }
 
@@ -18,7 +18,10 @@ export function addChoices(choices: ProductChoice[], additions: ProductChoice[])
   return [...choicesById.values()];
 }
 
-/** Returns the `choices` that `list` already holds, and the first of the others that it has room for. */
+/**
+ * Returns the `choices` that `list` already contains, and the first of the others that fit its
+ * limit.
+ */
 export function fitChoices(choices: ProductChoice[], list: FollowList): ProductChoice[] {
   const followedIds = new Set(list.items.map(({ id }) => id));
   const freeCount = Math.max(list.limit - list.items.length, 0);

@@ -30,7 +30,7 @@ export function shortenCveTitle(title: string, productName: string): string {
   return title.startsWith(prefix) ? upperFirst(title.slice(prefix.length)) : title;
 }
 
-/** Returns "Fortinet · also called FortiGate", to tell apart the products in a list. */
+/** Returns "Fortinet · also called FortiGate", to distinguish the products in a list. */
 export function describeOption(product: Product, matchedAlias: string | null): string {
   const detail = matchedAlias
     ? `also called ${matchedAlias}`
@@ -64,7 +64,7 @@ export function describeFixCoverage({ fixedCount, affectedCount }: VersionCheck)
   return affectedCount === 1 ? "Fixes the flaw" : `Fixes all ${flawText}`;
 }
 
-/** Says which CVEs `check` could not decide, or returns null. */
+/** Describes the CVEs whose status `check` could not determine, or returns null. */
 export function describeUndecidedCves(check: VersionCheck): string | null {
   const { unknownCount, uncheckedCount } = check;
   const sentences = [
@@ -102,7 +102,7 @@ export function describeMonthlyCounts(monthlyCounts: MonthlyCount[]): string {
   return sentences.join(" ") || "No CVEs in any of the last 12 months.";
 }
 
-/** Returns "Version 7.4.2 · from “fortigate 7.4.2”". The source is left out if it is the name. */
+/** Returns "Version 7.4.2 · from “fortigate 7.4.2”". The source is omitted if it is the name. */
 export function describeChoice(choice: ProductChoice, isFollowed: boolean): string {
   const { name, version, typedText } = choice;
   const isRenamed = typedText !== null && !foldText(typedText).includes(foldText(name));

@@ -60,7 +60,7 @@ function describeField<Name extends keyof RuleTemplateFields>(
   return value === undefined ? [] : [FIELD_FORMATTERS[name](value)];
 }
 
-/** Returns a line such as "Keywords: nginx, “ssh”" for each field that `fields` holds. */
+/** Returns a line such as "Keywords: nginx, “ssh”" for each field that `fields` contains. */
 export function describeRuleFields(fields: Partial<RuleTemplateFields>): string[] {
   const names = Object.keys(FIELD_FORMATTERS) as (keyof RuleTemplateFields)[];
   return names.flatMap((name) => describeField(name, fields[name]));

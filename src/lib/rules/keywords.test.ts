@@ -14,7 +14,7 @@ describe("addKeywords", () => {
     expect(addKeywords([], "tor, java, nginx")).toEqual(['"tor"', '"java"', "nginx"]);
   });
 
-  it("leaves a stored short keyword as it is, also when it is typed again", () => {
+  it("leaves a stored short keyword unchanged, also when it is typed again", () => {
     expect(addKeywords(["ssl"], "SSL")).toEqual(["ssl"]);
   });
 

@@ -64,10 +64,10 @@ export function buildWideningWarning(
 ): ConfirmOptions | null {
   const isUnset = (name: keyof RuleFields): boolean =>
     isEqual(allowedFields[name], DEFAULT_FIELDS[name]);
-  const lostLabels = NARROWING_CONDITIONS.filter(
+  const removedConditionLabels = NARROWING_CONDITIONS.filter(
     ([name]) => !isEqual(fields[name], allowedFields[name]),
   ).map(([, label]) => label);
-  if (lostLabels.length === 0) return null;
+  if (removedConditionLabels.length === 0) return null;
 
   const matchesEverything =
     isUnset("keywords") &&
@@ -75,12 +75,12 @@ export function buildWideningWarning(
     isUnset("includesFollowedProducts") &&
     isUnset("sourceIds") &&
     NARROWING_CONDITIONS.every(([name]) => isUnset(name));
-  const consequence = matchesEverything
+  const effectMessage = matchesEverything
     ? "nothing is left to narrow this rule down. Add a product, a keyword or a source to get fewer alerts."
     : "this rule can match items that it leaves out now.";
   return {
     title: matchesEverything ? "Alert on every Critical item?" : "Alert on more items?",
-    message: `Without ${lostLabels.join(" and ")}, ${consequence}`,
+    message: `Without ${removedConditionLabels.join(" and ")}, ${effectMessage}`,
     confirmLabel,
     cancelLabel: "Keep editing",
     isDestructive: true,

@@ -3,7 +3,7 @@ import type { AlertRule } from "@/lib/api/types";
 export interface RuleCounts {
   /** The user's own rules. Only these count toward the plan's limit. */
   personalCount: number;
-  /** The personal rules that are on. */
+  /** The personal rules that are enabled. */
   enabledCount: number;
   /** The personal rules that the plan's limit paused. */
   pausedCount: number;

@@ -44,7 +44,7 @@ export const DEFAULT_FIELDS: RuleFields = {
   orgTeamId: null,
 };
 
-/** Returns `text` cut to the length of a name, never inside a surrogate pair. */
+/** Returns `text` truncated to the maximum name length, never inside a surrogate pair. */
 export function toRuleName(text: string): string {
   return text
     .trim()

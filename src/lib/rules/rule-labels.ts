@@ -12,8 +12,8 @@ function formatAlternatives(names: string[]): string {
   if (names.length <= 1) return names.join("");
   const isTruncated = names.length > MAX_LISTED_NAME_COUNT;
   const leadingNames = names.slice(0, isTruncated ? MAX_LISTED_NAME_COUNT - 1 : -1);
-  const ending = isTruncated ? `${names.length - leadingNames.length} more` : names.at(-1);
-  return `${leadingNames.join(", ")} or ${ending}`;
+  const lastPart = isTruncated ? `${names.length - leadingNames.length} more` : names.at(-1);
+  return `${leadingNames.join(", ")} or ${lastPart}`;
 }
 
 /** Returns the value of a picker's row: `emptyLabel`, the only name, or a count of `noun`. */

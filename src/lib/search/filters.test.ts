@@ -30,11 +30,11 @@ test("a sort order alone is not a filter", () => {
   expect(hasFilters({ ...EMPTY_FILTERS, sort: "epss", days: undefined })).toBe(false);
 });
 
-test("removing the last framework removes the kind of match", () => {
+test("removing the last framework removes the match type", () => {
   expect(setFrameworks(PRO_FILTERS, []).matchType).toEqual([]);
 });
 
-test("a pasted list of exclusions loses its blanks and repeats", () => {
+test("blank and duplicate entries are removed from a pasted list of exclusions", () => {
   const { excludeKeyword } = addExclusions(PRO_FILTERS, " Webinar, , job offer,");
 
   expect(excludeKeyword).toEqual(["webinar", "job offer"]);

@@ -18,10 +18,10 @@ test("a late match in the summary starts the snippet at a whole word before it",
   );
 });
 
-test("a match in a product names the product", () => {
+test("a match in a product returns the product's name", () => {
   expect(getMatchSnippet(RESULT, ["log4j"])).toBe("Affects Apache Log4j2");
 });
 
-test("a match in the CVE ids names the id with the most words of the query", () => {
+test("a match in the CVE ids returns the id with the most words of the query", () => {
   expect(getMatchSnippet(RESULT, ["cve", "2024", "3094"])).toBe("Covers CVE-2024-3094");
 });

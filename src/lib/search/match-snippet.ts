@@ -40,12 +40,14 @@ export function getMatchSnippet(result: SearchedFields, words: readonly string[]
     { prefix: "Affects ", text: result.matchedProducts.join(", ") },
     ...result.cveIds.map((cveId) => ({ prefix: "Covers ", text: cveId })),
   ];
-  const [best] = candidates
+  const [bestCandidate] = candidates
     .map((candidate) => ({
       ...candidate,
       matchCount: missingWords.filter((word) => containsWord(candidate.text, word)).length,
     }))
     .filter(({ matchCount }) => matchCount > 0)
     .sort((first, second) => second.matchCount - first.matchCount);
-  return best ? best.prefix + trimBeforeMatch(best.text, missingWords) : null;
+  return bestCandidate
+    ? bestCandidate.prefix + trimBeforeMatch(bestCandidate.text, missingWords)
+    : null;
 }

@@ -8,7 +8,7 @@ export interface SeenPosition {
 
 export interface FeedVisit {
   current: SeenPosition;
-  /** Where the previous visit ended. It stays fixed for the whole of the current one. */
+  /** The previous visit's newest position. It is constant during the current visit. */
   previous: SeenPosition;
 }
 

@@ -10,7 +10,7 @@ test("a full history drops its oldest entry", () => {
   expect(addReadEntry(history, entry)).toEqual([entry, ...history.slice(0, -1)]);
 });
 
-test("an older copy of a story does not undo having read its KEV listing", () => {
+test("an older copy of a story does not clear the KEV flag of its read entry", () => {
   const history = [{ key: "story", kev: true }];
 
   expect(addReadEntry(history, { key: "story", kev: false })).toEqual(history);

@@ -8,13 +8,13 @@ export interface ReadEntry {
 
 export const MAX_READ_ENTRY_COUNT = 1000;
 
-/** A story's card is read as a whole; a row of an ungrouped list (`story` null) is read alone. */
+/** A story's card has one read state; a row of an ungrouped list (`story` null) has its own. */
 export function toReadEntry(item: ItemSummary, story: Story | null): ReadEntry {
   if (story) return { key: `story:${item.storyId}`, kev: story.kev };
   return { key: `item:${item.id}`, kev: item.kev };
 }
 
-/** More coverage leaves a story read, but a KEV listing since then makes it unread. */
+/** A story stays read when it gains items, but a KEV listing since then makes it unread. */
 export function hasReadEntry(history: ReadEntry[], entry: ReadEntry): boolean {
   return history.some(({ key, kev }) => key === entry.key && (kev || !entry.kev));
 }

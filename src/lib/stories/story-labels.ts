@@ -12,7 +12,9 @@ export function formatRecordGroupTitle({ products, cveCount, criticalCveCount }:
   return compact([products[0]?.name, counts.join(", ")]).join(": ");
 }
 
-/** Returns `leadItem` as its story's card shows it: with the facts of the whole `story`. */
+/**
+ * Returns `leadItem` as its story's card shows it: with the aggregated fields of the whole `story`.
+ */
 export function applyStory(leadItem: ItemSummary, story: Story | null): ItemSummary {
   if (!story || story.itemCount === 1) return leadItem;
   return {

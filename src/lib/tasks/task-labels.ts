@@ -36,7 +36,7 @@ export function describeTaskStatus({ decision, productName, priority }: Task): F
   return { icon, tone, title: `${label} · ${productName}`, detail };
 }
 
-/** Unlike a card's deadline, an open task's stays however long ago it passed. */
+/** Unlike on a card, an open task's deadline is shown however long it is overdue. */
 export function formatTaskDeadline({ status, kevDueDate }: Task, now: Date): string | null {
   if (status !== "open" || kevDueDate === null) return null;
   return getKevDeadline(kevDueDate, now)?.label ?? `Was due ${formatShortDate(kevDueDate, now)}`;
@@ -80,7 +80,7 @@ export function describeTaskRow(row: TaskRow, now: Date): string {
   ]).join(", ");
 }
 
-/** Names the tasks of `rows` at the top of the resolve sheet. */
+/** Returns the resolve sheet's subtitle for the tasks of `rows`. */
 export function describeSheetRows(rows: TaskRow[]): { title: string; subject: string } {
   const task = findOnlyTask(rows);
   if (task) return { title: task.title, subject: `${task.cveId} · ${task.productName}` };
@@ -94,7 +94,7 @@ export function describeSheetRows(rows: TaskRow[]): { title: string; subject: st
   };
 }
 
-/** Returns "3 tasks resolved", and says how many kept a decision that the user had not seen. */
+/** Returns "3 tasks resolved", with the number skipped because of a concurrent decision. */
 export function formatChangeMessage(
   { changedCount, skippedCount }: TaskChange,
   participle: string,

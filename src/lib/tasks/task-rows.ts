@@ -1,6 +1,6 @@
 import type { Schemas, Task } from "@/lib/api/types";
 
-/** A row of the to-do list: one task, or the tasks of one product. */
+/** A row of the task list: one task, or the tasks of one product. */
 export interface TaskRow extends Omit<Schemas["TaskGroup"], "version"> {
   id: string;
 }

@@ -7,11 +7,11 @@ export interface TaskStateBadge {
   label: string;
   icon: IconName;
   tone: Tone;
-  /** False once nothing is left to do, when the badge replaces the item's deadline. */
+  /** False once no task is open, when the badge replaces the item's deadline. */
   hasOpenTasks: boolean;
 }
 
-/** Sums up the tasks of an item's CVEs. */
+/** Summarises the tasks of an item's CVEs. */
 export function describeTaskState({
   openCount,
   resolvedCount,

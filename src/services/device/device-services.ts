@@ -26,7 +26,7 @@ const unavailableBilling: BillingService = {
   getEntitlement: async () => null,
 };
 
-/** These pages belong in the store's own app, which the in-app browser would bypass. */
+/** These URLs must open in the store's app, which the in-app browser would bypass. */
 const STORE_URL_PATTERN = /^https:\/\/(apps\.apple\.com|play\.google\.com)\//;
 
 async function openLink(url: string): Promise<void> {

@@ -8,7 +8,7 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const CSV_FILE = { fileName: "results.csv", mimeType: "text/csv", content: "title\nØrsted" };
 
-test("a dismissed share sheet is no error", async () => {
+test("a dismissed share sheet does not reject", async () => {
   jest.spyOn(Share, "share").mockResolvedValue({ action: "dismissedAction" });
 
   await expect(deviceSharing.shareText("Flaw")).resolves.toBeUndefined();

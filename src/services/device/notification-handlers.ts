@@ -14,10 +14,9 @@ const PUSH_TASK_NAME = "receive-push";
 
 /**
  * Shows pushes that arrive in the foreground, and downloads the items of those that arrive in the
- * background. Call it at the entry's module scope: a background launch mounts no component.
- *
- * Android cannot unregister offline, so a push can still arrive after a sign-out. It is removed,
- * and the connection that it proves is used to finish that sign-out.
+ * background. Call it at the entry's module scope: a background launch mounts no component. Android
+ * cannot unregister offline, so a push can still arrive after a sign-out. It is removed, and since
+ * the device is then online, the pending sign-out is sent.
  */
 export function registerNotificationHandlers(runtime: Runtime): void {
   const { services } = runtime;

@@ -8,7 +8,7 @@ import {
 
 import type { Tokens, TokenStore } from "@/services/token-store";
 
-/** One entry holds both tokens, so that a rotation is atomic. */
+/** One entry contains both tokens, so that a rotation is atomic. */
 const TOKENS_KEY = "sevline.tokens";
 const PENDING_SIGN_OUTS_KEY = "sevline.pendingSignOuts";
 
@@ -35,7 +35,9 @@ function writeEntry(key: string, value: unknown): Promise<void> {
   });
 }
 
-/** An entry that cannot be decrypted counts as no session, so that the user can sign in again. */
+/**
+ * An entry that cannot be decrypted is treated as no session, so that the user can sign in again.
+ */
 async function readStoredTokens(): Promise<Tokens | null> {
   try {
     await deleteTokensOfPreviousInstallation();

@@ -14,7 +14,7 @@ interface MissedPostsOfferProps {
   webhook: TeamWebhook;
 }
 
-/** Offers an admin to post the alerts that a repaired webhook missed. */
+/** Offers an admin to send the posts that were skipped while a webhook was stopped. */
 export function MissedPostsOffer({ teamId, webhook }: MissedPostsOfferProps): ReactElement {
   const { channel, missedPostCount } = webhook;
   const { dialogs } = useServices();

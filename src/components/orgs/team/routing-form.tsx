@@ -69,7 +69,7 @@ function WebhookChannelsField({ team }: { team: Team }): ReactElement {
 
 interface RoutingFormProps {
   team: Team;
-  /** All of the organisation's teams, to name the one that a rule would move from. */
+  /** All of the organisation's teams, to look up the name of a rule's current team. */
   teams: Team[];
   onDone: () => void;
 }

@@ -29,18 +29,18 @@ function getBadgeProps(webhook: TeamWebhook): ComponentProps<typeof Badge> {
 function WebhookProblem({ webhook, isAdmin }: Omit<WebhookCardProps, "team">): ReactElement {
   const cause = webhook.lastResult?.error ?? "The last post failed.";
   if (webhook.stoppedAt === null) return <Banner tone="high" icon="warning" message={cause} />;
-  const remedy = isAdmin
+  const actionHint = isAdmin
     ? "To repair it, replace the URL or send a test that succeeds. You can then send what it missed."
     : "An admin needs to repair it.";
-  return <Banner tone="critical" message={`${cause} ${remedy}`} />;
+  return <Banner tone="critical" message={`${cause} ${actionHint}`} />;
 }
 
-/** Says so when a connected channel would never get a post. */
+/** Shows a notice when no enabled rule routes to a connected channel. */
 function UnusedChannelNotice({ team, webhook, isAdmin }: WebhookCardProps): ReactElement | null {
   const rules = team.rules.filter(({ channels }) => channels.includes(webhook.channel));
   if (rules.some(({ enabled }) => enabled)) return null;
   const { name } = WEBHOOK_SERVICES[webhook.channel];
-  const remedy = isAdmin
+  const actionHint = isAdmin
     ? `Switch on ${name} in one of this team's rules, or add a rule below.`
     : "An admin can add it to one of this team's rules.";
   return (
@@ -48,7 +48,7 @@ function UnusedChannelNotice({ team, webhook, isAdmin }: WebhookCardProps): Reac
       tone="medium"
       icon="route"
       title="No rule posts here"
-      message={rules.length > 0 ? `Every rule that has ${name} is off.` : remedy}
+      message={rules.length > 0 ? `Every rule that has ${name} is off.` : actionHint}
     />
   );
 }
@@ -57,7 +57,7 @@ export function WebhookCard({ team, webhook, isAdmin }: WebhookCardProps): React
   const now = useNow();
   const { name, tone } = WEBHOOK_SERVICES[webhook.channel];
   const isConfigured = webhook.state !== "not_configured";
-  const isWorking = isConfigured && webhook.stoppedAt === null;
+  const isWebhookActive = isConfigured && webhook.stoppedAt === null;
   return (
     <Card style={styles.card}>
       <View accessible style={styles.summary}>
@@ -71,10 +71,10 @@ export function WebhookCard({ team, webhook, isAdmin }: WebhookCardProps): React
         {isConfigured && <Badge {...getBadgeProps(webhook)} />}
       </View>
       {isWebhookFailing(webhook) && <WebhookProblem webhook={webhook} isAdmin={isAdmin} />}
-      {isWorking && isAdmin && webhook.missedPostCount > 0 && (
+      {isWebhookActive && isAdmin && webhook.missedPostCount > 0 && (
         <MissedPostsOffer teamId={team.id} webhook={webhook} />
       )}
-      {isWorking && <UnusedChannelNotice team={team} webhook={webhook} isAdmin={isAdmin} />}
+      {isWebhookActive && <UnusedChannelNotice team={team} webhook={webhook} isAdmin={isAdmin} />}
       {isAdmin && <WebhookControls teamId={team.id} webhook={webhook} />}
     </Card>
   );

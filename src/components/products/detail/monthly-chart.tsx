@@ -15,7 +15,7 @@ const MIN_BAR_HEIGHT = 6;
 const EMPTY_BAR_HEIGHT = 2;
 const MARKER_HEIGHT = 6;
 
-/** CVEs by month of publication. A marker tops each month that has an exploited one. */
+/** CVEs by month of publication. Months with an exploited CVE have a marker. */
 export function MonthlyChart({
   monthlyCounts,
 }: Pick<ProductDetail, "monthlyCounts">): ReactElement {

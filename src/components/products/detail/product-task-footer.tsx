@@ -13,7 +13,10 @@ interface ProductTaskFooterProps {
   notListedCount: number;
 }
 
-/** Leads from a product's open tasks to those that are counted apart, and to the resolved ones. */
+/**
+ * Links from a product's open tasks to those whose CVE does not list its version, and to the
+ * resolved ones.
+ */
 export function ProductTaskFooter({
   follow,
   notListedCount,

@@ -17,7 +17,7 @@ interface VersionCardProps {
   onEditVersion: () => void;
 }
 
-/** The user's next step with a product: follow it, give its version, or update to the fix. */
+/** The user's next step with a product: follow it, enter its version, or update to the fix. */
 export function VersionCard({
   product,
   follow,

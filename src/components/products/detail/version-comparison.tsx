@@ -21,7 +21,7 @@ interface VersionFigureProps {
   isFix?: boolean;
 }
 
-/** A longer version is set smaller, so that two fit side by side. */
+/** A longer version uses a smaller font, so that two fit side by side. */
 const MAX_LARGE_VERSION_LENGTH = 8;
 
 function VersionFigure({ label, version, isFix = false }: VersionFigureProps): ReactElement {

@@ -26,7 +26,7 @@ const versionFormSchema = decisionSchema.shape({
 
 interface VersionSheetProps {
   follow: FollowedProduct;
-  /** The user has installed an update, as opposed to stating the version for the first time. */
+  /** The user has installed an update, as opposed to entering the version for the first time. */
   isUpdate: boolean;
   /** Offered as the new version. */
   fixedVersion?: string | null;

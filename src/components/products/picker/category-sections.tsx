@@ -60,7 +60,7 @@ function CategoriesSkeleton(): ReactElement {
   );
 }
 
-/** Each category's commonest products as chips, and the others in a sheet. */
+/** Each category's most common products as chips, and the others in a sheet. */
 export function CategorySections({ picker }: { picker: ProductChoices }): ReactElement {
   const query = useProductCategories();
   const [openCategory, setOpenCategory] = useState<ProductCategory | null>(null);
@@ -72,7 +72,7 @@ export function CategorySections({ picker }: { picker: ProductChoices }): ReactE
       <Chip
         key={product.id}
         label={product.name}
-        // Both states have an icon, so that a press moves no chip.
+        // Both states have an icon, so that a press causes no layout shift.
         icon={isChosen || isDisabled ? "check" : "add"}
         isSelected={isChosen || isDisabled}
         isDisabled={isDisabled}

@@ -36,7 +36,7 @@ export function PickerFooter({ choices, followList, onFinish }: PickerFooterProp
     choices.length > 0 && !isFinished,
     "You don't follow the products you chose yet.",
   );
-  // An effect, because the guard must be off before the screen is removed.
+  // An effect, because the guard must be disabled before the screen is removed.
   const finishPicker = useEffectEvent(onFinish);
   useEffect(() => {
     if (isFinished) finishPicker();

@@ -11,7 +11,7 @@ import { useRulePreview } from "@/hooks/rules/use-rule-preview";
 import { formatMatchRate } from "@/lib/rules/preview-labels";
 import { toFormValues, toRuleConditions } from "@/lib/rules/rule-form";
 
-/** The most that a rule, and so a preview, can name. */
+/** The server's limit on `productIds` in a rule or its preview. */
 const MAX_PREVIEW_PRODUCT_COUNT = 200;
 
 interface RuleOfferRowProps {

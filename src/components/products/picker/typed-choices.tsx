@@ -10,9 +10,9 @@ import { Monogram } from "@/components/ui/monogram";
 import type { ProductChoices } from "@/hooks/products/use-product-choices";
 import { describeChoice } from "@/lib/products/product-labels";
 
-const FOLDED_ROW_COUNT = 20;
+const COLLAPSED_ROW_COUNT = 20;
 
-/** The products found by search or in a pasted list, each with the text that it was read from. */
+/** The products found by search or in a pasted list, each with the text that it was parsed from. */
 export function TypedChoices({ picker }: { picker: ProductChoices }): ReactElement | null {
   const [isExpanded, setIsExpanded] = useState(false);
   const choices = picker.choices.filter(({ typedText }) => typedText !== null);
@@ -20,7 +20,7 @@ export function TypedChoices({ picker }: { picker: ProductChoices }): ReactEleme
   return (
     <View style={styles.section}>
       <ListSection title="Your list" accessory={choices.length.toLocaleString("en")}>
-        {choices.slice(0, isExpanded ? undefined : FOLDED_ROW_COUNT).map((choice) => (
+        {choices.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map((choice) => (
           <ListRow
             key={choice.id}
             title={choice.name}
@@ -42,7 +42,7 @@ export function TypedChoices({ picker }: { picker: ProductChoices }): ReactEleme
           />
         ))}
       </ListSection>
-      {choices.length > FOLDED_ROW_COUNT && (
+      {choices.length > COLLAPSED_ROW_COUNT && (
         <DisclosureButton label="Show all" isExpanded={isExpanded} onChange={setIsExpanded} />
       )}
     </View>

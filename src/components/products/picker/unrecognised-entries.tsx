@@ -12,9 +12,9 @@ import type { ProductChoices } from "@/hooks/products/use-product-choices";
 import { useOpenNewRule } from "@/hooks/rules/use-open-new-rule";
 import { getEntryName } from "@/lib/products/product-choices";
 
-const FOLDED_ROW_COUNT = 5;
+const COLLAPSED_ROW_COUNT = 5;
 
-/** The pasted entries that name no product, each with its likely products and a keyword rule. */
+/** The pasted entries that match no product, each with its suggestions and a keyword rule. */
 export function UnrecognisedEntries({ picker }: { picker: ProductChoices }): ReactElement | null {
   const openNewRule = useOpenNewRule();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -27,7 +27,7 @@ export function UnrecognisedEntries({ picker }: { picker: ProductChoices }): Rea
         accessory={entries.length.toLocaleString("en")}
         footer="These won't be followed. A keyword rule can still watch for a name."
       >
-        {entries.slice(0, isExpanded ? undefined : FOLDED_ROW_COUNT).map((entry) => (
+        {entries.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map((entry) => (
           <View key={entry.text} style={styles.entry}>
             <View style={styles.heading}>
               <TintedIcon icon="help" tone="high" />
@@ -60,7 +60,7 @@ export function UnrecognisedEntries({ picker }: { picker: ProductChoices }): Rea
           </View>
         ))}
       </ListSection>
-      {entries.length > FOLDED_ROW_COUNT && (
+      {entries.length > COLLAPSED_ROW_COUNT && (
         <DisclosureButton label="Show all" isExpanded={isExpanded} onChange={setIsExpanded} />
       )}
     </View>

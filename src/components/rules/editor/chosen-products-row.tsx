@@ -14,7 +14,7 @@ import { useProductSuggestions } from "@/hooks/products/use-product-catalogue";
 import { useRuleField } from "@/hooks/rules/use-rule-field";
 import type { ProductRef } from "@/lib/api/types";
 
-/** The sheet is not virtualised; the search reaches the others. */
+/** The sheet is not virtualised; the remaining products are found by search. */
 const MAX_FOLLOWED_OPTION_COUNT = 30;
 
 function ChosenProductChips(): ReactElement {
@@ -86,7 +86,7 @@ function ProductPicker(): ReactElement {
 
 export function ChosenProductsRow(): ReactElement {
   const { value: products, setValue: setProducts } = useRuleField("products");
-  // The server's errors name the request's field.
+  // The server reports errors under the request's field name.
   const [, { error }] = useField("productIds");
   const hasProducts = products.length > 0;
   return (

@@ -33,7 +33,7 @@ function useReplaceKeywords(): (
     }));
 }
 
-/** The products that the text being typed could mean. Choosing one replaces the text. */
+/** The products that match the pending text. Selecting one replaces the text. */
 export function TypedProductOffer({ products }: { products: ProductSuggestion[] }): ReactElement {
   const { value: draft } = useRuleField("keywords");
   const replaceKeywords = useReplaceKeywords();

@@ -51,7 +51,7 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
 
   function applyDraft(): void {
     const filters = addExclusions(draft, exclusionText);
-    // Empty criteria would show the start state instead of the results that the button counted.
+    // Empty criteria would show the initial state instead of the results that the button counted.
     setFilters(hasCriteria({ ...criteria, filters }) ? filters : { ...filters, days: windowDays });
     onClose();
   }

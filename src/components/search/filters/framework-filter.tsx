@@ -19,7 +19,7 @@ export function FrameworkFilter({ filters, onChange }: FilterProps): ReactElemen
     ?.map(({ id, shortName, isPinned }) => ({ id, name: shortName, isPinned }))
     .sort((first, second) => Number(second.isPinned) - Number(first.isPinned));
   const chosenFrameworks = frameworks.data?.filter(({ id }) => filters.framework.includes(id));
-  // A checked kind stays, so that it can be unchecked.
+  // A checked match type stays listed, so that it can be unchecked.
   const offeredMatchTypes = MATCH_TYPES.filter(
     (matchType) =>
       filters.matchType.includes(matchType) ||

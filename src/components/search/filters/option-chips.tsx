@@ -12,7 +12,7 @@ interface OptionChipsProps {
   options: { id: string; name: string }[] | undefined;
   selectedIds: string[];
   onToggle: (id: string) => void;
-  /** Names the options in the chip that expands them: "All 15 frameworks". */
+  /** The options' plural noun in the chip that expands them: "All 15 frameworks". */
   pluralName: string;
   isLocked?: boolean;
 }

@@ -5,29 +5,29 @@ import { StyleSheet } from "react-native-unistyles";
 import { DisclosureButton } from "@/components/ui/disclosure-button";
 import { Text } from "@/components/ui/text";
 
-interface FoldedTextProps {
+interface CollapsedTextProps {
   text: string;
-  /** The lines that a long text shows while it is folded. */
+  /** The number of lines shown while the text is collapsed. */
   lineCount: number;
-  /** Names the button, such as "Show full description". */
+  /** The button's label, such as "Show full description". */
   label: string;
 }
 
-/** More than the widest phone fits on a line, so that a folded text always hides something. */
+/** Exceeds the characters per line of the widest phone, so that collapsing always hides text. */
 const MAX_LINE_LENGTH = 65;
 
-export function FoldedText({ text, lineCount, label }: FoldedTextProps): ReactElement {
+export function CollapsedText({ text, lineCount, label }: CollapsedTextProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const isLong = text.length > lineCount * MAX_LINE_LENGTH || text.split("\n").length > lineCount;
-  const isFolded = isLong && !isExpanded;
+  const isCollapsed = isLong && !isExpanded;
   return (
     <View>
       <Text
         variant="callout"
-        numberOfLines={isFolded ? lineCount : undefined}
-        selectable={!isFolded}
+        numberOfLines={isCollapsed ? lineCount : undefined}
+        selectable={!isCollapsed}
       >
-        {isFolded ? text.replaceAll(/\n+/g, "\n") : text}
+        {isCollapsed ? text.replaceAll(/\n+/g, "\n") : text}
       </Text>
       {isLong && (
         <View style={styles.disclosure}>

@@ -23,8 +23,8 @@ export default defineConfig({
           include: ["test/faults/*.test.ts"],
           globalSetup: "./test/faults/build-server.ts",
           testTimeout: 300_000,
-          // These tests mostly wait, so they run side by side on any number of cores. They run
-          // after the others, because each server takes about 15 of PostgreSQL's 100 connections.
+          // These tests mostly wait, so they run in parallel on any number of cores. They run after
+          // the others, because each server uses about 15 of PostgreSQL's 100 connections.
           maxWorkers: 4,
           sequence: { groupOrder: 1 },
         },

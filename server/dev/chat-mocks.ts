@@ -28,7 +28,10 @@ export interface ChatMocks {
   posts: ChatPost[];
   /** Responses that the next requests get, in order, instead of being accepted. */
   scriptedResponses: Record<WebhookChannel, ChatResponse[]>;
-  /** Any name but "archived" works. The server needs `127.0.0.1` in `OUTBOUND_ALLOWED_HOSTS`. */
+  /**
+   * Every name except "archived" is accepted. The server needs `127.0.0.1` in
+   * `OUTBOUND_ALLOWED_HOSTS`.
+   */
   getWebhookUrl(channel: WebhookChannel, webhookName?: string): string;
   close(): Promise<void>;
 }

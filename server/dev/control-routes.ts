@@ -26,7 +26,7 @@ function authorize(_context: Context, request: Request): void {
   assertLocalRequest(request);
 }
 
-/** A control takes JSON from a test, or a form from the dev page, to which it then returns. */
+/** A control accepts JSON from a test, or a form from the dev page, to which it then redirects. */
 function defineControl<Body>(
   path: string,
   body: z.ZodType<Body>,
@@ -57,7 +57,7 @@ function getSampleHost({ sampleHost }: StandIns): SampleHost {
   return sampleHost;
 }
 
-/** The routes behind the `/dev` page and the end-to-end tests. They answer only this machine. */
+/** The routes behind the `/dev` page and the end-to-end tests. They accept only local requests. */
 export function createControlRoutes(standIns: StandIns): Route[] {
   const { store, pushGateway } = standIns;
   return [

@@ -5,8 +5,8 @@ import { defineRoute, type Route } from "../src/http/route.ts";
 import type { StandIns } from "./stand-ins.ts";
 
 /**
- * The routes that the app's fake billing and fake push call. A phone reaches them, so each acts only
- * on the signed-in user and offers only what a real store or push service would.
+ * The routes that the app's fake billing and fake push call. They are reachable from a phone, so
+ * each acts only on the signed-in user and offers only what a real store or push service would.
  */
 export function createDeviceRoutes({ store, pushGateway }: StandIns): Route[] {
   return [

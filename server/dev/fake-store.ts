@@ -25,7 +25,7 @@ const STATE_DAYS = { trial: 7, grace: 16, expired: 0 };
 
 /** An app store and subscription service in memory. */
 export interface FakeStore {
-  /** How the next purchases end. */
+  /** The outcome of the next purchases. */
   outcome: PurchaseOutcome;
   /** The subscription of the user's store account. */
   getSubscription(userId: string): Subscription | null;
@@ -63,7 +63,7 @@ export function createFakeStore({ config, clock }: Context): FakeStore {
       },
       body: JSON.stringify(event),
     });
-    if (!response.ok) throw new Error(`POST /billing/events answered ${response.status}`);
+    if (!response.ok) throw new Error(`POST /billing/events returned ${response.status}`);
     subscriptionsByStoreAccountId.set(event.storeAccountId, subscription);
     return ((await response.json()) as { outcome: BillingOutcome }).outcome;
   }
@@ -87,7 +87,7 @@ export function createFakeStore({ config, clock }: Context): FakeStore {
       if (store.outcome !== "purchased") return store.outcome;
       const state = store.getSubscription(userId) === null ? "trial" : "active";
       const outcome = await postEvent(userId, buildSubscription(product, state));
-      // The database remembers a trial from before a restart of this store.
+      // The database can hold a trial from before this store restarted.
       if (outcome === "trial_refused") await store.setSubscription(userId, product, "active");
       return "purchased";
     },

@@ -32,14 +32,14 @@ test.each(["192.168.1.20", "::ffff:10.0.0.1", "fe80::1", undefined])(
   },
 );
 
-describe("the controls", () => {
-  test("answer a local request", async () => {
+describe("the dev controls", () => {
+  test("accept a local request", async () => {
     await createClient().post("/dev/push-status").send({ status: "failing" }).expect(204);
 
     expect(pushGateway.isFailing).toBe(true);
   });
 
-  test.each(controlRoutes)("refuse $path under another host name", async ({ method, path }) => {
+  test.each(controlRoutes)("reject $path under another host name", async ({ method, path }) => {
     const response = await createClient()[method](path).set("host", PHONE_HOST);
 
     expect(response.body).toMatchObject({ status: 403, code: "local_only" });
@@ -48,18 +48,18 @@ describe("the controls", () => {
   test.each([
     ["another site's page", { "sec-fetch-site": "cross-site" }],
     ["a tunnel", { "x-forwarded-for": "192.168.1.21" }],
-  ])("refuse %s", async (_name, headers) => {
+  ])("reject %s", async (_name, headers) => {
     expect((await createClient().get("/dev/state").set(headers)).status).toBe(403);
   });
 
-  test("refuse another machine that claims to be localhost", () => {
+  test("reject another machine that sends the Host localhost", () => {
     const request = { socket: { remoteAddress: "192.168.1.21" }, headers: { host: "localhost" } };
 
     expect(() => assertLocalRequest(request as Request)).toThrow("localhost");
   });
 });
 
-describe("a phone's stand-ins", () => {
+describe("the device routes", () => {
   async function signInPhone() {
     const user = await createTestUser(server);
     const { accessToken } = (await signIn(server, user.email)).body;
@@ -75,7 +75,7 @@ describe("a phone's stand-ins", () => {
     expect(response.body.items).toEqual([{ userId: id }]);
   });
 
-  test("sell no Enterprise plan", async () => {
+  test("do not offer the Enterprise plan", async () => {
     const { headers } = await signInPhone();
 
     const response = await createClient()

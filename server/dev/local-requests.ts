@@ -15,8 +15,8 @@ export function isLoopbackAddress(address: string = ""): boolean {
 }
 
 /**
- * Refuses other machines. A tunnel, or another site's page in the developer's browser, connects
- * from loopback too, so the headers that reveal those count as well.
+ * Rejects requests from other machines. A tunnel, or a cross-site request from the developer's
+ * browser, also connects from loopback, so the headers that identify those are checked too.
  */
 export function assertLocalRequest({ socket, headers }: Request): void {
   const isLocal =

@@ -39,7 +39,8 @@ const pushGateway = createFakePushGateway(clock);
 const config = parseConfig({
   DATABASE_URL: databaseUrl,
   APP_SECRET: "development-secret-development-secret",
-  // Only the fake store may know it: the billing webhook changes any account's plan.
+  // Random, so that only the fake store can call the billing webhook, which changes any account's
+  // plan.
   BILLING_WEBHOOK_SECRET: randomUUID(),
   PUBLIC_URL: `http://localhost:${port}`,
   CONTACT_EMAIL: process.env.CONTACT_EMAIL ?? "support@example.com",

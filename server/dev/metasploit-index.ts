@@ -1,6 +1,6 @@
 interface ModuleFields {
   name: string;
-  /** Below `/modules/exploits`, without an extension. */
+  /** The path below `/modules/exploits`, without an extension. */
   slug: string;
   references: string[];
   type?: string;

@@ -15,7 +15,7 @@ export function withClockAt(context: Context, time: Date): Context {
   return { ...context, clock: { now: () => time } };
 }
 
-/** A first import alerts no one, so this replays recent items as if each had just arrived. */
+/** A first import alerts no one, so this replays recent items as new ones. */
 export async function seedAlerts(context: Context): Promise<void> {
   const now = context.clock.now();
   const recentItems = await context.db

@@ -27,7 +27,7 @@ export const ORGANISATION_FOLLOWS: Versions = {
   "windows-server": "2022",
 };
 
-/** The invented products exist only in sample data, so other data leaves them out. */
+/** The invented products exist only in sample data, so they are skipped with other data. */
 export async function seedFollows(
   context: Context,
   user: CurrentUser,

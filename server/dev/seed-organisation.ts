@@ -56,7 +56,7 @@ export async function seedOrganisation(
 
 /**
  * Acknowledges three in four of the framework items that are more than two days old. Items with
- * tasks are left out, because acknowledging them would change the sample tasks.
+ * tasks are omitted, because acknowledging them would change the sample tasks.
  */
 export async function seedAcknowledgements(context: Context): Promise<void> {
   const [membership] = await context.db

@@ -19,7 +19,7 @@ import { withClockAt } from "./seed-alerts.ts";
 const GATEWAY_ID = "norvane.vpngateway";
 const MAIL_SERVER_ID = "halvern.mailserver";
 
-/** These are too old or too mild to open by themselves. */
+/** These CVEs are too old, or their severity too low, to open a task automatically. */
 const MANUAL_TASKS = [
   { productId: GATEWAY_ID, cveId: "CVE-2026-905855" },
   { productId: MAIL_SERVER_ID, cveId: FEATURED_CVES.rising.id },

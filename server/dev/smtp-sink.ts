@@ -8,7 +8,7 @@ import { getListeningPort } from "../src/http/listening-port.ts";
 export interface SmtpSink {
   url: string;
   messages: ParsedMail[];
-  /** While set, the sink refuses each message with this SMTP reply code. */
+  /** While set, the sink rejects each message with this SMTP reply code. */
   failureCode: number | null;
   close(): Promise<void>;
 }

@@ -55,7 +55,7 @@ export type FetchConfig = z.output<typeof fetchConfigSchema>;
 
 type Environment = Record<string, string | undefined>;
 
-/** A variable that is set to the empty string counts as unset. */
+/** A variable that is set to the empty string is treated as unset. */
 function parseEnvironment<Settings>(
   schema: z.ZodType<Settings>,
   environment: Environment,

@@ -10,7 +10,7 @@ import { workers } from "./workers.ts";
 
 const JOB_DRAIN_TIMEOUT_MS = 20_000;
 
-/** What an entry point chooses; the rest of the context is built from it. */
+/** The options that an entry point provides; the rest of the context is built from them. */
 export interface ContextOptions extends Pick<Context, "config" | "clock" | "logger" | "gateways"> {
   catalogue: SourceDefinition[];
 }

@@ -15,7 +15,10 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-/** Starts what `SERVER_ROLE` names. A worker process serves only `/health`. */
+/**
+ * Starts the API, the workers or both, according to `SERVER_ROLE`. A worker process serves only
+ * `/health`.
+ */
 export async function startServer(
   context: Context,
   extraRoutes: Route[] = [],

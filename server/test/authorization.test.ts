@@ -32,7 +32,7 @@ const PUBLIC_ROUTES = [
 
 const MEMBER_ORG_ROUTES = ["get /orgs/current", "post /orgs/current/leave"];
 
-/** Passes the validation of every admin route, so that only the role can cause a refusal. */
+/** Passes the validation of every admin route, so that only the role can cause a rejection. */
 const ADMIN_REQUEST_BODY = {
   name: "Example",
   role: "admin",
@@ -69,7 +69,7 @@ test("the API declares exactly the listed routes as public", () => {
 });
 
 test.each(protectedOperations)(
-  "$name refuses a missing or invalid token",
+  "$name rejects a missing or invalid token",
   async ({ method, url }) => {
     const withoutToken = await server.api[method](url);
     const withInvalidToken = await server.api[method](url).auth("invalid", { type: "bearer" });
@@ -78,7 +78,7 @@ test.each(protectedOperations)(
   },
 );
 
-test.each(adminOperations)("$name refuses a member", async ({ method, url }) => {
+test.each(adminOperations)("$name rejects a member", async ({ method, url }) => {
   const { orgId } = await createTestOrg(server);
   const member = await addTestMember(server, orgId);
 

@@ -23,7 +23,7 @@ describe("a rule whose keywords another device has changed", () => {
     expect(body).toMatchObject({ name: "New", keywords: ["curl"] });
   });
 
-  test("a change of keywords is refused with them", async () => {
+  test("a change of keywords is rejected with them", async () => {
     const { body } = await patchRule({ keywords: ["nginx"], expected: { keywords: ["openssl"] } });
     expect(body).toMatchObject({ code: "edit_conflict", currentValues: { keywords: ["curl"] } });
   });
@@ -55,7 +55,7 @@ describe("an item that a colleague has acknowledged", () => {
   }
 
   test.each([null, { resolution: "reviewed", note: "" }])(
-    "a save from a screen that showed %j is refused with their decision",
+    "a save from a screen that showed %j is rejected with their decision",
     async (decision) => {
       const { body } = await admin.api
         .put(path)

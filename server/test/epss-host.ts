@@ -9,7 +9,7 @@ import { setUpLoopbackHost } from "./loopback-host.ts";
 import type { TestServer } from "./test-server.ts";
 import { buildSource, TEST_SOURCES } from "./test-sources.ts";
 
-/** Unchanging rows, so that dropping a CVE from a test's file does not count as truncation. */
+/** Unchanging rows, so that dropping a CVE from a test's file is not treated as truncation. */
 const FILLER_SCORES = range(40).map((index): [string, number] => [
   `CVE-1999-${1000 + index}`,
   0.001,

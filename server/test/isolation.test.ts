@@ -200,13 +200,13 @@ describe.each(["a user's", "an organisation's"])("%s followed product", (listOwn
     await follower.api.put(path).send({ version: "7.4.2" }).expect(200);
   });
 
-  test("is hidden from an outsider", async () => {
+  test("is hidden from a user of another organisation", async () => {
     expect(await listItems(outsider, "/me/products")).toEqual([]);
     expect(await listItems(outsider, "/cves/CVE-2027-0001/followed-products")).toEqual([]);
     expect((await outsider.api.get("/products/fortios")).body.follow).toBeNull();
   });
 
-  test("cannot be changed or removed by an outsider", async () => {
+  test("cannot be changed or removed by a user of another organisation", async () => {
     await outsider.api.put(path).send({ version: "1.0" }).expect(200);
     await outsider.api.delete(path).expect(204);
 

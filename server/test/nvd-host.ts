@@ -22,7 +22,7 @@ export function isHistoryQuery(query: URLSearchParams) {
 
 /**
  * Gives each test an `nvd` source that serves `records` on loopback, two to a page. Without
- * `hasHistory`, the history load gets an empty page and is left out of `requests`.
+ * `hasHistory`, the history load gets an empty page and is omitted of `requests`.
  */
 export function setUpNvdHost(server: TestServer, { hasHistory = false } = {}) {
   const host = setUpLoopbackHost();

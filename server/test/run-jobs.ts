@@ -23,7 +23,7 @@ async function runNextJobs(context: Context, withRetries: boolean) {
 
 /**
  * Runs due jobs, and the jobs that they enqueue, until none is left. A failing job fails the test,
- * unless `withRetries` is set: then delays are skipped and each job uses up its retries.
+ * unless `withRetries` is set: then delays are skipped and each job exhausts its retries.
  */
 export async function runJobs(context: Context, { withRetries = false } = {}) {
   while ((await runNextJobs(context, withRetries)) > 0);

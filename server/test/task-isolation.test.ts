@@ -32,7 +32,7 @@ describe.each(["a user's", "an organisation's"])("%s task", (listOwner) => {
     ({ changeId } = await postTaskChange(owner, "version-updates", update));
   });
 
-  test("is in no list, count or export of an outsider", async () => {
+  test("is in no list, count or export of a user of another organisation", async () => {
     const item = await insertItem(server, { cveIds: [TASK_CVE_ID] });
 
     await outsider.api.get(`/tasks/${(await getFirstTask(owner)).id}`).expect(404);
@@ -45,7 +45,7 @@ describe.each(["a user's", "an organisation's"])("%s task", (listOwner) => {
     );
   });
 
-  test("cannot be changed by an outsider who follows the product", async () => {
+  test("cannot be changed by a user of another organisation who follows the product", async () => {
     const expected = await getFirstTask(owner);
     const body = { taskIds: [expected.id], seenChangeIds: [changeId], changeId };
     await followProduct(outsider);

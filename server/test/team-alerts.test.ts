@@ -51,7 +51,7 @@ test("one new item gives each member one alert and each webhook one post", async
   expect(chat.posts.map(({ channel }) => channel).toSorted()).toEqual(["slack", "teams"]);
 });
 
-test("a member's acknowledgement of the alerted item moves the admin's counts and lists", async () => {
+test("a member's acknowledgement of the alerted item updates the admin's counts and lists", async () => {
   await publishItem();
   const [{ item }] = await listInbox(member);
   const getTotals = async () => (await admin.api.get("/compliance/dashboard")).body.totals;

@@ -57,12 +57,12 @@ export async function listAllAlerts(user: TestUser) {
   return (await listInbox(user)).flatMap((entry) => [entry, ...entry.earlierAlerts]);
 }
 
-/** Entries that share no word, so that each is a story of its own. */
+/** Entries that share no word, so that each is a separate story. */
 export function buildUnrelatedEntries(count: number, fields: Partial<Entry> = {}) {
   return range(count).map(() => ({ title: randomUUID(), summary: "", ...fields }));
 }
 
-/** Stores entries through the real pipeline and runs the jobs that follow. */
+/** Stores entries through the real pipeline and runs the dependent jobs. */
 export async function publishEntries(
   server: TestServer,
   entries: Partial<Entry>[],
@@ -72,7 +72,7 @@ export async function publishEntries(
   await server.runJobs();
 }
 
-/** Changes CVEs the way an importer does and runs the jobs that follow. */
+/** Changes CVEs the way an importer does and runs the dependent jobs. */
 export async function changeCve(server: TestServer, ...changes: (typeof cves.$inferInsert)[]) {
   await withItemWriteLock(server.context, async (tx) => {
     for (const fields of changes) {

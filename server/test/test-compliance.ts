@@ -48,7 +48,7 @@ export async function getItemHistory(user: TestUser, itemId: string) {
   return (await user.api.get(`/compliance/items/${itemId}/history`).expect(200)).body;
 }
 
-/** Adds a task by hand, and returns its id. The CVE must name the followed product. */
+/** Adds a task manually, and returns its id. The CVE must name the followed product. */
 export async function addTask(user: TestUser, cveId: string, productId: string): Promise<string> {
   return (await user.api.post("/tasks").send({ cveId, productId })).body.id;
 }

@@ -8,7 +8,7 @@ const DEFAULT_FIELDS = {
   pubDate: "Sat, 09 Jan 2027 10:00:00 GMT",
 };
 
-/** Builds an RSS item. Values are XML, and a field that is set to undefined is left out. */
+/** Builds an RSS item. Values are XML, and a field that is set to undefined is omitted. */
 export function buildRssItem(fields: Record<string, string | undefined> = {}, attributes = "") {
   const elements = Object.entries({ ...DEFAULT_FIELDS, ...fields })
     .filter(([, value]) => value !== undefined)

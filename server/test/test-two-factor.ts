@@ -3,7 +3,7 @@ import { TOTP } from "otpauth";
 import type { TestServer } from "./test-server.ts";
 import type { TestUser } from "./test-users.ts";
 
-/** Turns two-factor sign-in on, then moves the clock past the step that confirmed it. */
+/** Enables two-factor sign-in, then moves the clock past the step that confirmed it. */
 export async function enableTwoFactor(server: TestServer, user: TestUser) {
   const { secret } = (await user.api.post("/me/totp/setup")).body;
   const generateCode = () =>

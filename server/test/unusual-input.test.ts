@@ -15,12 +15,12 @@ beforeEach(async () => {
   user = await createTestUser(server, { tier: "pro" });
 });
 
-test.each(["/items", "/items/search", "/alerts"])("%s refuses a cursor in year 0", async (path) => {
+test.each(["/items", "/items/search", "/alerts"])("%s rejects a cursor in year 0", async (path) => {
   const cursor = encodeCursor(["0000-01-01T00:00:00.000Z", user.id]);
   expect((await user.api.get(path).query({ cursor })).status).toBe(400);
 });
 
-test.each(UNSTORABLE_TIMES)("a billing event that expires at %s is refused", async (expiresAt) => {
+test.each(UNSTORABLE_TIMES)("a billing event that expires at %s is rejected", async (expiresAt) => {
   const { body } = await server.api
     .post("/billing/events")
     .auth(BILLING_SECRET, { type: "bearer" })
@@ -37,7 +37,7 @@ test.each(UNSTORABLE_TIMES)("a billing event that expires at %s is refused", asy
 });
 
 test.each(["from=0000-01-01", "to=0000-01-01", "to=9999-12-31", "from=9999-12-31"])(
-  "a search with %s is no server error",
+  "a search with %s causes no server error",
   async (query) => {
     expect((await user.api.get(`/items/search?${query}`)).status).toBeLessThan(500);
   },

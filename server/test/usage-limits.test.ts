@@ -15,7 +15,7 @@ test.each([
   ["get", "/compliance/dashboard"],
   ["get", "/compliance/items"],
   ["get", "/compliance/export"],
-] as const)("a flood of %s %s is refused for its sender only", async (method, path) => {
+] as const)("a flood of %s %s is rejected for its sender only", async (method, path) => {
   const user = await createTestUser(server, { tier: "enterprise" });
   const otherUser = await createTestUser(server, { tier: "enterprise" });
 
@@ -25,7 +25,7 @@ test.each([
   expect((await otherUser.api[method](path)).status).not.toBe(429);
 });
 
-test("aborted requests neither fill the user's queue nor are logged as faults", async () => {
+test("aborted requests neither fill the user's queue nor are logged as server errors", async () => {
   const user = await createTestUser(server, { tier: "pro" });
   const lock = await server.context.db.$client.connect();
   await lock.query("begin; lock table items");
@@ -40,7 +40,7 @@ test("aborted requests neither fill the user's queue nor are logged as faults", 
   expect(server.logLines.filter((line) => line.includes("Request failed"))).toEqual([]);
 });
 
-test("a refusal says what to do and when to retry", async () => {
+test("a 429 explains the limit and has a retry time", async () => {
   const user = await createTestUser(server, { tier: "pro" });
   for (let count = 0; count < 20; count += 1) await user.api.get("/items/export").expect(200);
 

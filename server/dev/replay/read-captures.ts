@@ -23,7 +23,7 @@ export interface Captures {
   nvdElements: NvdElement[];
   kevListings: KevListing[];
   listDocuments: ListDocument[];
-  /** Decompressed. */
+  /** Each file's content is decompressed. */
   epssFilesByDate: Map<string, string>;
   metasploitIndex: Buffer | null;
   ignoredPaths: string[];

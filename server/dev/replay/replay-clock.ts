@@ -5,7 +5,7 @@ import type { Clock } from "../../src/lib/clock.ts";
 /** Runs at the real speed, a number of hours behind the real time. */
 export interface ReplayClock extends Clock {
   getRemainingHours(): number;
-  /** Never passes the real time. */
+  /** Does not advance past the real time. */
   advanceOneHour(): void;
 }
 

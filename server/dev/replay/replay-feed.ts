@@ -11,7 +11,7 @@ const XML_ENTRY_PATTERN = /<(item|entry)[\s>][\s\S]*?<\/\1>/g;
 const DATE_PATTERN =
   /(?<=<(?:pubDate|(?:\w+:)?(?:published|updated|issued|date))>(?:<!\[CDATA\[)?)[^<\]]+|(?<=datetime=(?:"|&quot;))[^"&]+|(?<="(?:published|updated|date_published|date_modified)":")[^"]+/g;
 
-/** A document as its entries' texts, and a function that builds it again from other texts. */
+/** A document as its entries' texts, and a function that rebuilds it from other texts. */
 interface SplitFeed {
   entryTexts: string[];
   buildDocument(entryTexts: string[]): string;
@@ -38,7 +38,7 @@ function splitXmlFeed(text: string): SplitFeed {
 
 /**
  * Shifts a captured feed by `fixedShiftMs`, else so that its newest entry falls in the day before
- * `endTime`. Returns a function that gives the document as of a time. An undated entry is always
+ * `endTime`. Returns a function that returns the document as of a time. An undated entry is always
  * listed.
  */
 export function createFeedReplay(

@@ -68,20 +68,20 @@ test("the newest record and the newest article are shifted to the last two days"
   expect(recentItems.map(({ kind }) => kind).toSorted()).toEqual(["article", "cve_record"]);
 });
 
-test("a KEV listing keeps the days to its due date", async () => {
+test("a KEV listing keeps the interval to its due date", async () => {
   const items = await (await startReplay({ dayCount: 0 })).pollItems();
   const { publishedAt, kevDueDate } = items.find(({ kind }) => kind === "kev_listing");
   expect(differenceInHours(new Date(kevDueDate), publishedAt)).toBe(14 * 24);
 });
 
-test("what was published during the replayed days arrives as the clock advances", async () => {
+test("entries published during the replayed days appear as the clock advances", async () => {
   const { host, pollItems } = await startReplay({ dayCount: 2 });
   const itemCountAtStart = (await pollItems()).length;
   for (const _hour of range(host.clock.getRemainingHours())) host.clock.advanceOneHour();
   expect([itemCountAtStart, (await pollItems()).length]).toEqual([3, 5]);
 });
 
-test("a directory without a capture is refused", async () => {
+test("a directory without a capture is rejected", async () => {
   await expect(startReplay({ dayCount: 0 }, { "notes.txt": "" })).rejects.toThrow(
     "holds no capture",
   );

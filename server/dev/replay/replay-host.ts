@@ -31,12 +31,12 @@ export interface ReplayHost {
 export interface ReplayOptions {
   /** The clock starts this many days before the end. */
   dayCount: number;
-  /** The captured time at which the replay ends. Every source then keeps its distance from it. */
+  /** The captured time at which the replay ends. Every source then keeps its offset from it. */
   capturedEndTime?: Date;
 }
 
 interface Timeline {
-  /** Where the shifted captures end: in the day before the real time. */
+  /** The time at which the shifted captures end, within the day before the real time. */
   endTime: Date;
   /** Null when each feed ends at `endTime`. */
   feedShiftMs: number | null;
@@ -50,7 +50,7 @@ function findLastRecordTime({ nvdElements, kevListings }: Captures): Date | unde
   return times.length === 0 ? undefined : max(times);
 }
 
-/** NVD, KEV and the CVE List share one shift. */
+/** NVD, KEV and the CVE List use the same offset. */
 function shiftRecords(captures: Captures, shiftMs: number): Captures {
   const { nvdElements, kevListings, listDocuments } = captures;
   return { ...captures, ...shiftJsonDates({ nvdElements, kevListings, listDocuments }, shiftMs) };

@@ -25,7 +25,7 @@ const AWAITED_JOB_NAMES = [
 
 export interface ReplayPlayer {
   getStatus(): { time: Date; remainingHours: number; queuedHours: number };
-  /** Plays in the background. A call during a playback does nothing. */
+  /** Runs in the background. A call during a running replay does nothing. */
   playHours(hourCount: number): void;
 }
 
@@ -38,7 +38,7 @@ async function hasDueJobs({ db }: Context): Promise<boolean> {
   return getOnlyRow(rows).exists;
 }
 
-/** Has the workers poll what is due, and waits until its items are matched and pushed. */
+/** Enqueues the due polls, and waits until their items are matched and pushed. */
 export async function pollDueSources(context: Context): Promise<void> {
   const singletonKey = context.clock.now().toISOString();
   await context.jobQueue.send(enqueueDuePollsJob.name, {}, { singletonKey });

@@ -3,7 +3,10 @@ import { millisecondsInDay } from "date-fns/constants";
 
 import { toUtcDate } from "../../src/lib/utc-date.ts";
 
-/** The date fields of NVD, KEV and the CVE List. A version can look like a date, so keys decide. */
+/**
+ * The date fields of NVD, KEV and the CVE List. A version can look like a date, so fields are
+ * selected by key.
+ */
 const DATE_KEYS = new Set([
   "published",
   "lastModified",
@@ -14,7 +17,7 @@ const DATE_KEYS = new Set([
   "dateUpdated",
 ]);
 
-/** Whole days, so that a date without a time stays one. */
+/** Whole days, so that a date without a time keeps that format. */
 export function getShiftMs(capturedTime: Date, targetTime: Date): number {
   const dayCount = Math.floor((targetTime.getTime() - capturedTime.getTime()) / millisecondsInDay);
   return dayCount * millisecondsInDay;

@@ -11,7 +11,7 @@ export const EPSS_HISTORY_DAY_COUNT = 90;
 export const SAMPLE_MODEL_PREFIX = "sample-";
 
 const MODEL_CHANGE_AGE_DAYS = 60;
-/** The earlier model scores every CVE lower by this factor. */
+/** The earlier model's scores are the current ones multiplied by this factor. */
 const EARLIER_MODEL_FACTOR = 0.55;
 const NOISE_PERIOD_DAYS = 3;
 

@@ -56,7 +56,7 @@ test("a second start on the same day loads nothing", async () => {
   expect(await loadSamples(server.context)).toBe(false);
 });
 
-test("a database without the loader's mark keeps its items", async () => {
+test("a database without the marker schema keeps its items", async () => {
   await server.context.db.execute(`drop schema ${SAMPLE_MARKER_SCHEMA}`);
   await insertItem(server);
 

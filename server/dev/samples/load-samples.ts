@@ -25,7 +25,7 @@ import { getSampleDate, getSampleTime } from "./sample-time.ts";
 const EPSS_SOURCE_ID = "first-epss";
 /** The newest days are imported as a running server would have, so they create increase items. */
 const LIVE_DAY_COUNT = 4;
-/** Places each day's increase items below the day's first articles. */
+/** Sorts each day's increase items after the day's first articles. */
 const IMPORT_AGE_DAYS = 0.1;
 const DELAYED_FAILURE_COUNT = 3;
 
@@ -114,7 +114,7 @@ export async function loadSamples(context: Context): Promise<boolean> {
   await deleteSamples(context);
   await rewindCveList(context);
   await pollSources(context, [CVE_LIST_SOURCE_ID]);
-  // NVD comes last, so that its scores reach the items of the other sources.
+  // NVD is imported last, so that its scores are applied to the items of the other sources.
   await Promise.all([
     loadEpssHistory(context, now),
     pollSources(context, [...failingIds, ...feedIds, "cisa-kev", "nvd"]),

@@ -20,7 +20,7 @@ function generateEpssSteps(index: number, ageDays: number): SampleCve["epssSteps
   if (index < FIRST_RISING_INDEX) return [firstStep];
 
   const increaseAge = pickElement(INCREASE_AGES, index);
-  // Today's stay below 20 points, so that they create no increase items.
+  // Today's increases are below 20 points, so that they create no increase items.
   const increase = pickElement(INCREASES, index) * (increaseAge === 0 ? 0.6 : 1);
   return [
     firstStep,

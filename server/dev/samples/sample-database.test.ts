@@ -17,7 +17,7 @@ test("a database that was claimed while empty stays claimed", async () => {
   await expect(claimSampleDatabase(databaseUrl)).resolves.toBeUndefined();
 });
 
-test("another database is refused with the remedy", async () => {
+test("an unmarked database is rejected with the SQL that marks it", async () => {
   const databaseUrl = await ensureDatabase(databaseName);
   await migrateDatabase(databaseUrl);
 

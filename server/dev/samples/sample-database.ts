@@ -2,12 +2,12 @@ import { Client, escapeIdentifier } from "pg";
 
 import { getDatabaseName } from "../databases.ts";
 
-/** An empty schema whose presence says that the sample loader owns the database. */
+/** An empty schema whose presence marks that the sample loader owns the database. */
 export const SAMPLE_MARKER_SCHEMA = "sevline_samples";
 
 /**
  * Marks a database that has no tables as the sample loader's own. Throws, having changed nothing,
- * for any other database without the mark.
+ * for any other database without `SAMPLE_MARKER_SCHEMA`.
  */
 export async function claimSampleDatabase(databaseUrl: string): Promise<void> {
   const client = new Client(databaseUrl);

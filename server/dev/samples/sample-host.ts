@@ -24,7 +24,7 @@ import { SAMPLE_ARTICLES } from "./sample-articles.ts";
 import { createSampleCveList, type SampleCveList } from "./sample-cve-list.ts";
 import { getSampleDate, getSampleTime } from "./sample-time.ts";
 
-/** Always answers 500, so that the Sources screen has a delayed source. */
+/** Always returns 500, so that the Sources screen has a delayed source. */
 export const FAILING_SOURCE_ID = "hkcert";
 
 const DEFAULT_SOURCE_ID = "bleepingcomputer";

@@ -41,7 +41,7 @@ function describeEntry(
   };
 }
 
-/** NVD is asked for the last day, because without a date range it starts at the oldest CVE. */
+/** Requests NVD's last day, because without a date range it starts at the oldest CVE. */
 function getRequestUrl(source: SourceDefinition, now: Date): string {
   if (source.parserId !== "nvd") return source.url;
   const url = new URL(source.url);

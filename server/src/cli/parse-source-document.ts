@@ -18,12 +18,12 @@ import type { SourceDefinition } from "../features/sources/source-definition.ts"
 import { readListRecords, type RelativeReader } from "./read-list-records.ts";
 
 export interface ParsedDocument {
-  /** Each entry with what the document itself says about its CVEs. */
+  /** Each entry with the CVE data that the document contains. */
   entries: { entry: Entry; cves: CveFacts[] }[];
   /** The document's entries that are not in `entries`. */
   counts: Partial<ImportCounts>;
   warnings?: string[];
-  /** Of a Metasploit index, which are printed in place of entries. */
+  /** The modules of a Metasploit index, which are printed instead of entries. */
   modules?: IndexedModule[];
 }
 

@@ -19,8 +19,8 @@ function quoteName(key: string): string {
 }
 
 /**
- * Writes only the columns that the first row names. The rows travel as one JSON parameter, which is
- * several times faster than the query builder's multi-row `VALUES`.
+ * Writes only the columns that the first row names. `rows` are bound as one JSON parameter, which
+ * is several times faster than the query builder's multi-row `VALUES`.
  */
 function buildInsert(table: PgTable, rows: object[]): { statement: SQL; names: string[] } {
   const [firstRow = {}] = rows;
@@ -42,7 +42,7 @@ export async function insertRows<Table extends PgTable>(
   if (rows.length > 0) await executor.execute(buildInsert(table, rows).statement);
 }
 
-/** Like `insertRows`, but leaves out the rows whose key exists. */
+/** Like `insertRows`, but omits the rows whose key exists. */
 export async function insertMissingRows<Table extends PgTable>(
   executor: Executor,
   table: Table,

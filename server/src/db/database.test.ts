@@ -15,7 +15,7 @@ test("a transaction whose connection drops before BEGIN releases the connection"
   expect(db.$client.totalCount).toBe(db.$client.idleCount);
 });
 
-test("session settings apply without start-up options, which PgBouncer refuses", async () => {
+test("session settings apply without start-up options, which PgBouncer rejects", async () => {
   const { rows } = await server.context.db.execute(
     sql`select setting, source from pg_settings where name = 'statement_timeout'`,
   );

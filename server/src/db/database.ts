@@ -15,7 +15,7 @@ const SESSION_SETTINGS = [
   "jit=off",
   "random_page_cost=1.1",
   "statement_timeout='60s'",
-  // Releases the locks of a server that lost its network without closing its connections.
+  // Releases the locks of a server that lost network access without closing its connections.
   "idle_in_transaction_session_timeout='60s'",
   "timezone=UTC",
 ];
@@ -53,7 +53,7 @@ export function connectDatabase(
 ): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
-    // PgBouncer refuses these as start-up options.
+    // PgBouncer rejects these as start-up options.
     onConnect: (client) =>
       client.query(SESSION_SETTINGS.map((setting) => `set ${setting};`).join("")),
     application_name: `sevline-${purpose}`,

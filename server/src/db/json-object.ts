@@ -11,8 +11,9 @@ export type FieldValues<Selection extends Fields> = {
 };
 
 /**
- * Selects `fields` as one object. On large results this is several times faster than parsing
- * array columns in the driver. Timestamp columns do not belong in it: they would arrive as strings.
+ * Selects `fields` as one object. On large results this is several times faster than parsing array
+ * columns in the driver. `fields` must have no timestamp column, which would be returned as a
+ * string.
  */
 export function selectJsonObject<Selection extends Fields>(
   fields: Selection,

@@ -6,8 +6,8 @@ import { equalsAny } from "./bulk-rows.ts";
 import type { Transaction } from "./database.ts";
 
 /**
- * Keeps the rows with `ids` from being deleted until `tx` ends, and returns their ids. It never
- * waits: a row that is deleted, or locked for deletion, is left out.
+ * Prevents the deletion of the rows with `ids` until `tx` ends, and returns their ids. It never
+ * blocks: a row that is deleted, or locked for deletion, is omitted.
  */
 export async function lockAgainstDeletion(
   tx: Transaction,

@@ -4,7 +4,7 @@ import type { PgTable } from "drizzle-orm/pg-core";
 import { type Executor, getOnlyRow } from "./database.ts";
 
 /**
- * Changes with every insert, update and delete in `table`, whoever makes it. It sums a hash of each
+ * Changes with every insert, update and delete in `table`, by any process. It sums a hash of each
  * row's `xmin`, the id of the transaction that wrote the row.
  */
 export async function getTableChecksum(executor: Executor, table: PgTable): Promise<string> {

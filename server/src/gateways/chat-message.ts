@@ -28,7 +28,7 @@ export interface ChatAlert {
 
 export interface ChatMessage {
   payload: object;
-  /** How many of the given alerts, from the first, fit into `payload`. */
+  /** The number of leading alerts that fit into `payload`. */
   alertCount: number;
 }
 

@@ -128,7 +128,7 @@ describe("Teams", () => {
     expect(isTeamsPayload(payload)).toBe(true);
   });
 
-  test("the Adaptive Cards SDK refuses an unknown property value", () => {
+  test("the Adaptive Cards SDK rejects an unknown property value", () => {
     const json = JSON.stringify(buildPayload("teams")).replace("Attention", "Red");
 
     expect(isTeamsPayload(JSON.parse(json))).toBe(false);

@@ -80,7 +80,7 @@ describe("fetchDocument", () => {
     });
   });
 
-  it("refuses a response with 300 KB of headers", async () => {
+  it("rejects a response with 300 KB of headers", async () => {
     const url = host.serve("/feed", {
       headers: { "content-security-policy": "a".repeat(300_000) },
     });
@@ -123,14 +123,14 @@ describe("fetchDocument", () => {
     await expect(client.fetchDocument(url)).rejects.toThrow("Response exceeds 20 MB");
   });
 
-  it("refuses a private address that is not allowed", async () => {
+  it("rejects a private address that is not allowed", async () => {
     const url = host.serve("/feed", {});
 
     await expect(createHttpClient(strictConfig).fetchDocument(url)).rejects.toThrow("Private");
     expect(host.requests).toEqual([]);
   });
 
-  it("refuses a redirect from an allowed host to a private one", async () => {
+  it("rejects a redirect from an allowed host to a private one", async () => {
     const location = host.serve("/internal", {}).replace("127.0.0.1", "localhost");
     const url = host.serve("/feed", { status: 302, headers: { location } });
 
@@ -170,7 +170,7 @@ describe("postJson", () => {
     expect(await client.postJson(url, {})).toMatchObject({ status: 307 });
   });
 
-  it("refuses a private address", async () => {
+  it("rejects a private address", async () => {
     const url = host.serve("/hook", {});
 
     await expect(createHttpClient(strictConfig).postJson(url, {})).rejects.toThrow("Private");

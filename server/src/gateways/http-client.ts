@@ -13,12 +13,12 @@ const DEFAULT_TIMEOUT_MS = 20_000;
 const DEFAULT_MAX_BYTES = 20_000_000;
 /** Node's default of 16 KB is less than some publishers' Content-Security-Policy. */
 const MAX_HEADER_BYTES = 256 * 1024;
-/** Some hosts refuse a request without it. A URL with several formats should answer with its feed. */
+/** Some hosts reject a request without it. A URL with several formats should return its feed. */
 const ACCEPT =
   "application/rss+xml, application/atom+xml, application/xml;q=0.9, application/json;q=0.9, */*;q=0.8";
 const FILTERING_AGENTS = { http: globalHttpAgent, https: globalHttpsAgent };
 
-/** The `ETag` and `Last-Modified` of a response. A `SourceRow` has this shape. */
+/** The `ETag` and `Last-Modified` of a response. A `SourceRow` is assignable to it. */
 export interface Validators {
   etag: string | null;
   lastModified: string | null;

@@ -21,7 +21,7 @@ export class HttpError extends Error {
   }
 }
 
-/** The remote host may have received the request, and may still act on it. */
+/** The request timed out. The remote host may have received it, and may still process it. */
 export class HttpTimeoutError extends HttpError {
   constructor(timeoutMs: number) {
     super(`Timed out after ${timeoutMs / 1000} s`);

@@ -5,7 +5,10 @@ export interface PushPayload {
   collapseId: string;
   /** The user's unread alert count. */
   badge: number;
-  /** What a tap opens: the item, the assigned CVE or the to-do list, or else the inbox. */
+  /**
+   * The notification's navigation target: the item, the assigned CVE or the to-do list, or else the
+   * inbox.
+   */
   data:
     | { type: "item"; itemId: string }
     | { type: "assignment"; taskId?: string }
@@ -20,8 +23,9 @@ export interface PushMessage {
 }
 
 /**
- * `sent` means that APNs or FCM accepted the message, and `queued` that only the relay did. After
- * `timedOut` the relay may still send it. `error` never contains the token, so it can be logged.
+ * `sent` means that APNs or FCM accepted the message, and `queued` that only the relay accepted it.
+ * After `timedOut` the relay may still send it. `error` never contains the token, so it can be
+ * logged.
  */
 export type PushResult = { message: PushMessage } & (
   | { status: "sent" | "queued" | "timedOut" | "unregistered" }

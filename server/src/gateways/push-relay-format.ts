@@ -29,7 +29,10 @@ const synchronousConfigSchema = z.object({
   queue: z.object({ engine: z.literal("local") }),
 });
 
-/** True if a relay with `configYaml` answers only after APNs or FCM has, and reports failures. */
+/**
+ * True if a relay with `configYaml` responds only after APNs or FCM has responded, and reports
+ * failures.
+ */
 export function isSynchronousConfig(configYaml: string): boolean {
   return synchronousConfigSchema.safeParse(parseDocument(configYaml).toJS()).success;
 }
@@ -80,7 +83,7 @@ function findMessageIndex(
   return notif_id ? Number(notif_id) : messages.findIndex((message) => message.token === token);
 }
 
-/** Gorush answers 200 even when a push fails, and reports each failure in `logs`. */
+/** Gorush returns 200 even when a push fails, and reports each failure in `logs`. */
 export function parseResults(
   messages: PushMessage[],
   responseBody: string,

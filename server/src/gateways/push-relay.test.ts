@@ -149,7 +149,7 @@ describe("the relay's settings", () => {
     expect(await sendToRelay([buildMessage("a")], ACCEPTED)).toMatchObject([{ status: "queued" }]);
   });
 
-  it("fail a push, unposted, when the relay does not answer at all", async () => {
+  it("fail a push without posting it when the relay does not respond", async () => {
     host.serve("/api/config", () => {});
 
     expect(await sendToRelay([buildMessage("a")], ACCEPTED, 200)).toMatchObject([

@@ -13,7 +13,10 @@ import {
 
 /** The default of Gorush's `core.max_notification`. */
 const MAX_BATCH_SIZE = 100;
-/** Gorush queues what its workers cannot send yet, so more requests would only time out. */
+/**
+ * Gorush queues the notifications that its workers cannot send yet, so more requests would only
+ * time out.
+ */
 const MAX_REQUESTS_IN_FLIGHT = 8;
 const RELAY_TIMEOUT_MS = 30_000;
 
@@ -30,10 +33,10 @@ export function createPushRelay(
 ): PushGateway | null {
   if (pushUrl === undefined) return null;
   const configUrl = new URL("config", pushUrl);
-  // The relay belongs on a private network, which the shared client refuses.
+  // The relay runs on a private network, which the shared client blocks.
   const http = createHttpClient({ CONTACT_EMAIL, OUTBOUND_ALLOWED_HOSTS: [configUrl.host] });
 
-  /** False if the relay does not serve its settings. Throws if it does not answer at all. */
+  /** False if the relay does not serve its settings. Throws if it does not respond. */
   async function fetchIsSynchronous(): Promise<boolean> {
     try {
       const document = await http.fetchDocument(configUrl.href, { timeoutMs });
@@ -57,7 +60,7 @@ export function createPushRelay(
     try {
       return parseResults(messages, await postNotifications(notifications), isSynchronous);
     } catch (error) {
-      // Gorush goes on sending after its caller, or a proxy in front of it, has timed out.
+      // Gorush continues sending after its caller, or a proxy in front of it, has timed out.
       const isTimeout =
         error instanceof HttpTimeoutError || (error instanceof HttpError && error.status === 504);
       if (!isTimeout) return toFailures(messages, error);
@@ -65,7 +68,9 @@ export function createPushRelay(
     }
   }
 
-  /** A failure is ignored: the visible push to the same device has the result that counts. */
+  /**
+   * A failure is ignored: the result of the visible push to the same device is the one recorded.
+   */
   async function sendBackgroundMessages(messages: PushMessage[]): Promise<void> {
     const backgroundMessages = uniqBy(messages, ({ token }) => token).map(buildBackgroundMessage);
     const batches = chunk(backgroundMessages, MAX_BATCH_SIZE);
@@ -76,7 +81,8 @@ export function createPushRelay(
     messages: PushMessage[],
     isSynchronous: boolean,
   ): Promise<PushResult[]> {
-    // Gorush silently drops a disabled platform; a batch of one platform makes `counts` show it.
+    // Gorush silently drops a disabled platform; a batch of one platform makes that detectable from
+    // `counts`.
     const [iosMessages, androidMessages] = partition(
       messages,
       ({ platform }) => platform === "ios",
@@ -92,7 +98,8 @@ export function createPushRelay(
   return {
     async send(messages) {
       if (messages.length === 0) return [];
-      // This request also tells a relay that is unreachable, and has received nothing, from a slow one.
+      // This request also distinguishes an unreachable relay, which has received nothing, from a
+      // slow one.
       return fetchIsSynchronous().then(
         (isSynchronous) => sendMessages(messages, isSynchronous),
         (error: unknown) => toFailures(messages, error),

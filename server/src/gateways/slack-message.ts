@@ -28,7 +28,7 @@ function escapeText(text: string): string {
   return text.replaceAll("&", "&amp;").replaceAll("<", "&lt;").replaceAll(">", "&gt;");
 }
 
-/** For outside text: mrkdwn has no escape for `*`, `_`, `~` or backticks. */
+/** For untrusted text: mrkdwn has no escape for `*`, `_`, `~` or backticks. */
 function buildPlainText(text: string): PlainTextElement {
   return { type: "plain_text", text: escapeText(text), emoji: false };
 }
@@ -61,7 +61,7 @@ function buildAlertBlocks(alert: ChatAlert): KnownBlock[] {
   ];
 }
 
-/** `text` is what a notification shows. */
+/** `text` is shown in the notification. */
 export function buildSlackNotice(text: string): object {
   return { text: escapeText(text), mrkdwn: false, unfurl_links: false, unfurl_media: false };
 }

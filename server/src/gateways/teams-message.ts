@@ -13,8 +13,8 @@ import {
 } from "./chat-message.ts";
 
 /**
- * Teams answers 202 and then drops a card that exceeds 28 KB by its own count, which is larger than
- * the request. This size stays below that even at two bytes a character.
+ * Teams returns 202 and then drops a card that exceeds 28 KB by its own count, which is larger than
+ * the request. This size stays below that even at two bytes per character.
  */
 const MAX_PAYLOAD_BYTES = 13_000;
 

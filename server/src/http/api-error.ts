@@ -38,7 +38,7 @@ export class ApiError extends Error {
   }
 }
 
-/** Also the answer for another user's resource, so that ids reveal nothing. */
+/** Also returned for another user's resource, so that ids cannot be enumerated. */
 export function createNotFoundError(resourceName: string): ApiError {
   return new ApiError(404, "not_found", `This ${resourceName} could not be found.`);
 }

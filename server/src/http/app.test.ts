@@ -5,13 +5,13 @@ import { createApp } from "./app.ts";
 
 const server = setUpTestServer();
 
-test("health answers 200 without a token", async () => {
+test("health returns 200 without a token", async () => {
   const response = await server.api.get("/health");
 
   expect(response.status).toBe(200);
 });
 
-test("an unknown address answers with problem details", async () => {
+test("an unknown path returns problem details", async () => {
   const response = await server.api.get("/unknown");
 
   expect(response.type).toBe("application/problem+json");
@@ -24,7 +24,7 @@ test("malformed JSON is a client error", async () => {
   expect(response.body).toMatchObject({ status: 400, code: "malformed_request" });
 });
 
-test("a body over the size limit is refused", async () => {
+test("a body over the size limit is rejected", async () => {
   const response = await server.api.post("/auth/signin").send({ email: "a".repeat(200_000) });
 
   expect(response.body).toMatchObject({ status: 413, code: "body_too_large" });

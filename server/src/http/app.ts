@@ -10,7 +10,7 @@ import type { Route } from "./route.ts";
 
 const MAX_BODY_BYTES = 100 * 1024;
 
-/** The body parsers enforce the limit too, but answer only after the whole upload. */
+/** The body parsers enforce the limit too, but respond only after the whole upload. */
 const refuseOversizedBody: RequestHandler = (request, _response, next) => {
   if (Number(request.get("content-length")) > MAX_BODY_BYTES) throw createBodyTooLargeError();
   next();

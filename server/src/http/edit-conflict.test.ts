@@ -17,7 +17,7 @@ test("a change of a value that the caller has seen passes", () => {
   expect(getCurrentValues({ keywords: ["b"] }, { keywords: ["a"] })).toBeNull();
 });
 
-test("a change of an unseen value is refused with that value", () => {
+test("a change of an unseen value is rejected with that value", () => {
   expect(getCurrentValues({ name: "New" }, { name: "Stale" })).toEqual({ name: "Stored" });
 });
 

@@ -8,7 +8,7 @@ import type { Logger } from "pino";
 import { isDatabaseUnavailableError } from "../db/unavailable-error.ts";
 import { ApiError, createBodyTooLargeError, createDatabaseUnavailableError } from "./api-error.ts";
 
-/** PostgreSQL's answers to a NUL character in a `text` and in a `jsonb` value. */
+/** PostgreSQL's error codes for a NUL character in a `text` and in a `jsonb` value. */
 const INVALID_CHARACTER_SQLSTATES = ["22021", "22P05"];
 
 function isInvalidCharacterError(error: unknown): boolean {
@@ -16,7 +16,7 @@ function isInvalidCharacterError(error: unknown): boolean {
   return cause instanceof DatabaseError && INVALID_CHARACTER_SQLSTATES.includes(cause.code ?? "");
 }
 
-/** Returns null for an error that is the server's fault. */
+/** Returns null for a server error. */
 function toClientError(error: unknown): ApiError | null {
   if (error instanceof ApiError) return error.status < 500 ? error : null;
   if (isInvalidCharacterError(error)) {

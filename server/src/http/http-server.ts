@@ -3,10 +3,10 @@ import { createServer, type RequestListener, type ServerResponse } from "node:ht
 
 import { getListeningPort } from "./listening-port.ts";
 
-/** Longer than the usual 60 seconds of a load balancer, which must be the one to close. */
+/** Longer than the usual 60 seconds of a load balancer, which must close the connection first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-/** The app abandons a request after this time. */
+/** The app aborts a request after this time. */
 const REQUEST_DRAIN_TIMEOUT_MS = 8000;
 
 interface HttpServer {

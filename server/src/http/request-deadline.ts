@@ -6,8 +6,9 @@ const REQUEST_TIMEOUT_MS = 9000;
 const TIMEOUT_DETAIL = "Sevline is taking too long to answer. Try again in a moment.";
 
 /**
- * Rejects with a 503 when `handling` is stalled, as on a paused database, whose connections stay
- * open. The handler goes on, so a write may still commit; its idempotency key makes a retry safe.
+ * Rejects with a 503 when `handlerPromise` is stalled, as on a paused database, whose connections
+ * stay open. The handler continues, so a write may still commit; its idempotency key makes a retry
+ * safe.
  */
 export function withRequestDeadline(handling: Promise<void>): Promise<void> {
   return new Promise((resolve, reject) => {

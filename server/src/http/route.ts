@@ -88,7 +88,7 @@ async function runHandler<Params, Query, Body, Result, Extra>(
 /** Defines a route that needs a bearer token. Its handler also receives the `user`. */
 export function defineRoute<Params, Query, Body, Result = void>(
   route: RouteDefinition<Params, Query, Body, Result, { user: CurrentUser }> & {
-    /** For an expensive route: one of `usage-limits.ts`. Past it, the answer is a 429. */
+    /** For an expensive route: one of `usage-limits.ts`. A request above the limit gets a 429. */
     usageLimit?: UsageLimit;
   },
 ): Route {

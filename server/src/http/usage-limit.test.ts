@@ -35,7 +35,7 @@ async function listStates(userIds: string[], overrides = {}) {
   return states;
 }
 
-test("one user's requests run, then wait, then are refused, while another user's run", async () => {
+test("one user's requests run, then wait, then are rejected, while another user's run", async () => {
   expect(await listStates(["a", "a", "a", "b"])).toEqual([
     "running",
     "waiting",
@@ -53,13 +53,13 @@ test("the requests of many users share the limit of the process", async () => {
   ]);
 });
 
-test("a request past the user's rate is refused", async () => {
+test("a request above the user's rate limit is rejected", async () => {
   const states = await listStates(["a", "a", "b"], { maxPerUserPerMinute: 1 });
 
   expect(states).toEqual(["running", "refused", "running"]);
 });
 
-test("aborted requests make room for the latest one, and never run", async () => {
+test("aborted requests free their queue slots, and never run", async () => {
   const sendRequest = createRequestSender();
   const first = await sendRequest("a");
   const aborted = await sendRequest("a");

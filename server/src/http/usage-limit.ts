@@ -5,7 +5,7 @@ import type { Clock } from "../lib/clock.ts";
 import { ConcurrencyGate, type ConcurrencyLimit } from "../lib/concurrency-gate.ts";
 import { ApiError } from "./api-error.ts";
 
-/** The retry time that a refusal for concurrency suggests. */
+/** The retry delay in the 429 for an exceeded concurrency limit. */
 const FULL_GATE_RETRY_MS = 2000;
 
 interface UsageLimitOptions {
@@ -16,7 +16,7 @@ interface UsageLimitOptions {
   perProcess: ConcurrencyLimit;
 }
 
-/** Runs `task` when it is the request's turn, or throws a 429. */
+/** Runs `task` when a slot is free, or throws a 429. */
 export type UsageLimit = (
   request: { userId: string; clock: Clock; signal: AbortSignal },
   task: () => Promise<void>,
@@ -24,7 +24,7 @@ export type UsageLimit = (
 
 /**
  * The routes that name one limit share its counts. These are kept in memory, because they protect
- * this process's heap and connection pool, and a refusal must not cost a query.
+ * this process's heap and connection pool, and a rejection must not require a query.
  */
 export function defineUsageLimit(options: UsageLimitOptions): UsageLimit {
   const rateLimiter = new RateLimiterMemory({ points: options.maxPerUserPerMinute, duration: 60 });
@@ -47,7 +47,7 @@ export function defineUsageLimit(options: UsageLimitOptions): UsageLimit {
 
     gatesByUserId.set(userId, userGate);
     try {
-      // The user's gate comes first, so that one user cannot fill the queue of the process.
+      // The user's gate is acquired first, so that one user cannot fill the queue of the process.
       await userGate.run(signal, async () => {
         if (processGate.isFull) throw createRefusal(processDetail, FULL_GATE_RETRY_MS);
         await processGate.run(signal, task);

@@ -1,7 +1,7 @@
 import { defineUsageLimit } from "./usage-limit.ts";
 
-// Each rate is above what the app sends while a user types without a break. Each `maxRunning` is
-// well below the pool's size, and each process queue should drain within the app's timeout.
+// Each rate is above the app's request rate during continuous typing. Each `maxRunning` is well
+// below the pool's size, and each process queue should drain within the app's timeout.
 
 export const SEARCH_LIMIT = defineUsageLimit({
   pluralName: "searches",

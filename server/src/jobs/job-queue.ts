@@ -62,7 +62,7 @@ export async function debounceJob<Data extends object>(
   });
 }
 
-/** True while a job of at least `minPriority` is queued or running. One that failed does not count. */
+/** True while a job of at least `minPriority` is queued or running. Failed jobs are ignored. */
 export async function hasUnfinishedJobs(
   executor: Executor,
   job: Job<object>,

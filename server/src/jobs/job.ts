@@ -2,7 +2,7 @@ import type { Queue } from "pg-boss";
 
 /** A queue, the type of its jobs' data, and the pg-boss options that differ from the defaults. */
 export interface Job<Data extends object> extends Queue {
-  /** Never set; it carries the type of the job's data. */
+  /** Never set; it only declares the type of the job's data. */
   readonly dataType?: Data;
 }
 

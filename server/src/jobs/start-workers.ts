@@ -1,7 +1,7 @@
 import type { Context } from "../context.ts";
 import type { Worker } from "./worker.ts";
 
-/** A live job can miss three heartbeats before it counts as abandoned. */
+/** A live job can miss three heartbeats before it is treated as abandoned. */
 const HEARTBEAT_REFRESH_SECONDS = 5;
 
 async function startWorker(context: Context, worker: Worker): Promise<void> {

@@ -20,13 +20,16 @@ export class ConcurrencyGate {
     return this.#semaphore.available === this.#limit.maxRunning;
   }
 
-  /** Aborted tasks do not count, because they will not run. */
+  /** Aborted tasks are not counted, because they will not run. */
   get isFull(): boolean {
     const waitingCount = [...this.#waitingSignals].filter((signal) => !signal.aborted).length;
     return this.#semaphore.available === 0 && waitingCount >= this.#limit.maxWaiting;
   }
 
-  /** Skips `task` if `signal` aborts before its turn. A started task holds its slot until it ends. */
+  /**
+   * Skips `task` if `signal` aborts while it is queued. A started task holds its slot until it
+   * ends.
+   */
   async run(signal: AbortSignal, task: () => Promise<void>): Promise<void> {
     this.#waitingSignals.add(signal);
     await this.#semaphore.acquire();

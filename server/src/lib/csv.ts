@@ -6,7 +6,7 @@ export interface CsvExport {
   csvText: string;
   rowCount: number;
   isTruncated: boolean;
-  /** Continues a truncated export, where the route can. */
+  /** The cursor for the rest of a truncated export, if the route supports one. */
   nextCursor?: string | null;
 }
 

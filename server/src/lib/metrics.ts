@@ -1,6 +1,6 @@
 import { Histogram, Registry } from "prom-client";
 
-/** What one process observes. No label may identify a user. */
+/** The metrics that one process records. No label may identify a user. */
 export interface Metrics {
   registry: Registry;
   requestDuration: Histogram<"method" | "route" | "status">;

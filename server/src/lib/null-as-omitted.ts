@@ -3,8 +3,8 @@ import { get, unset } from "es-toolkit/compat";
 import type { z } from "zod";
 
 /**
- * Like `schema.safeParse`, but a null that the schema rejects counts as an omitted field, because
- * many serialisers write null for an unset one.
+ * Like `schema.safeParse`, but a null that the schema rejects is treated as an omitted field,
+ * because many serialisers write null for an unset one.
  */
 export function parseWithNullAsOmitted<Schema extends z.ZodType>(
   schema: Schema,

@@ -21,11 +21,11 @@ describe("truncateText", () => {
     expect(truncateText("one two", 7)).toBe("one two");
   });
 
-  it("cuts at a word boundary", () => {
+  it("truncates at a word boundary", () => {
     expect(truncateText("one two, three", 12)).toBe("one two…");
   });
 
-  it("cuts text without spaces between characters", () => {
+  it("truncates text without spaces between characters", () => {
     expect(truncateText("🔒🔒🔒🔒", 6)).toBe("🔒🔒…");
   });
 });

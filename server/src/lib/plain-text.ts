@@ -8,7 +8,10 @@ const MARK_RUN_PATTERN = /\p{M}+/gu;
 /** Matches unless a text is single-spaced printable ASCII, like most fields of a CVE record. */
 const UNCLEAN_PATTERN = /[^ -~]| {2}|^ | $/;
 
-/** Collapses white space and removes what PostgreSQL rejects or a screen cannot show. */
+/**
+ * Collapses white space and removes the characters that PostgreSQL rejects or that cannot be
+ * displayed.
+ */
 export function cleanText(text: string): string {
   if (!UNCLEAN_PATTERN.test(text)) return text;
   return text
@@ -19,7 +22,7 @@ export function cleanText(text: string): string {
     .normalize();
 }
 
-/** Cuts `text` at a word boundary to at most `maxLength` characters, ellipsis included. */
+/** Truncates `text` at a word boundary to at most `maxLength` characters, ellipsis included. */
 export function truncateText(text: string, maxLength: number = SUMMARY_MAX_LENGTH): string {
   if (text.length <= maxLength) return text;
   const spaceIndex = text.lastIndexOf(" ", maxLength - 1);

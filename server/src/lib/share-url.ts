@@ -1,4 +1,4 @@
-/** The app claims every path under this one; see `app.config.ts`. */
+/** The app handles every path under this URL; see `app.config.ts`. */
 export function buildShareBaseUrl(publicUrl: string): string {
   return `${publicUrl}/share/`;
 }

@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { buildTermIndex, findTermMatches, type TermIndex, type TermMatch } from "./term-index.ts";
 
-/** No other term can start inside a term of this group: "Red Sox" hides "Sox". */
+/** No other term can start inside a term of this group: "Red Sox" suppresses "Sox". */
 const IGNORED_GROUP = "ignored";
 
 const groupNamesSchema = z.array(z.string()).default([]);
@@ -11,7 +11,9 @@ const groupNamesSchema = z.array(z.string()).default([]);
 /** Each line lists comma-separated terms; `@name` includes the terms of another group. */
 export const termGroupsSchema = z.record(z.string(), z.array(z.string().min(1)).min(1));
 
-/** Holds when every `in…` group occurs and no `notIn…` group does. "Text" includes the title. */
+/**
+ * Satisfied when every `in…` group occurs and no `notIn…` group does. "Text" includes the title.
+ */
 export const termRuleSchema = z.strictObject({
   inTitle: groupNamesSchema,
   inText: groupNamesSchema,

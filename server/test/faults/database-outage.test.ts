@@ -37,7 +37,7 @@ test.each([
   expect(await installation.waitForOutcome()).toEqual(DELIVERED_ONCE);
 });
 
-test("health answers 503 during an outage and 200 after it", async () => {
+test("health returns 503 during an outage and 200 after it", async () => {
   const { proxy, server } = await startBehindProxy();
 
   proxy.disconnect();
@@ -86,7 +86,7 @@ test("requests are served while ingestion holds every job connection", async () 
   expect(response.status).toBe(201);
 });
 
-test("a server that loses the database while the relay answers sends each push once", async () => {
+test("a server that loses the database during a relay request sends each push once", async () => {
   const { installation, proxy, server } = await startBehindProxy();
   const relayGate = new EventEmitter();
   installation.serveRelay(once(relayGate, "open"));

@@ -11,7 +11,7 @@ import { waitUntil } from "./wait-until.ts";
 
 const host = setUpLoopbackHost();
 
-/** Starts a server whose relay and SMTP server are down, and has a push and a mail fail. */
+/** Starts a server whose relay and SMTP server are down, and makes a push and a mail fail. */
 async function startOutage() {
   const installation = await createInstallation(host);
   const smtpSink = await startSmtpSink();
@@ -30,7 +30,7 @@ async function startOutage() {
   return { installation, server, relay, smtp, smtpSink };
 }
 
-test("pushes resume when the relay is back, while SMTP is still down", async () => {
+test("pushes resume when the relay recovers, while SMTP is still down", async () => {
   const { installation, relay } = await startOutage();
 
   relay.reconnect();
@@ -38,7 +38,7 @@ test("pushes resume when the relay is back, while SMTP is still down", async () 
   expect(await installation.waitForOutcome()).toEqual(DELIVERED_ONCE);
 });
 
-test("a relay that answers after 20 seconds gets each push once", async () => {
+test("a relay that responds after 20 seconds gets each push once", async () => {
   const installation = await createInstallation(host);
   await installation.createSubscriber(await installation.startServer());
   const relayGate = new EventEmitter();
@@ -52,7 +52,7 @@ test("a relay that answers after 20 seconds gets each push once", async () => {
   expect(await installation.waitForOutcome()).toEqual(DELIVERED_ONCE);
 });
 
-test("mail is sent once when SMTP is back", async () => {
+test("mail is sent once when SMTP recovers", async () => {
   const { installation, smtp, smtpSink } = await startOutage();
 
   smtp.reconnect();

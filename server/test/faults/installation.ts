@@ -80,7 +80,9 @@ export async function createInstallation(
     OUTBOUND_ALLOWED_HOSTS: "127.0.0.1",
   };
 
-  /** Signs up a user whose rule matches the articles, once first imports no longer mute alerts. */
+  /**
+   * Signs up a user whose rule matches the articles, once first imports no longer suppress alerts.
+   */
   async function createSubscriber({ api }: ServerProcess) {
     const { body } = await api.post("/auth/signup").send(ACCOUNT).expect(201);
     const post = (route: string) => api.post(route).auth(body.accessToken, { type: "bearer" });

@@ -39,7 +39,7 @@ test.each([
   ["a gzip bomb as a feed", "feed", GZIP_BOMB, "Response exceeds 20 MB"],
   ["a gzip bomb as an NVD page", "nvd", GZIP_BOMB, "Response exceeds 200 MB"],
   ["a gzip bomb as an EPSS file", "epss", EPSS_BOMB, "EPSS file exceeds 50 MB after decompression"],
-])("%s is refused under a memory cap", async (_name, parserId, reply, expectedError) => {
+])("%s is rejected under a memory cap", async (_name, parserId, reply, expectedError) => {
   const source = { parserId, url: host.serve("/oversized", reply), pollIntervalSeconds: 900 };
   const { database, startServer } = await createInstallation(host, [source]);
 
@@ -53,7 +53,7 @@ test.each([
 test.each([
   ["a gigabyte before it is uploaded", { "content-length": "1000000000" }, Buffer.from("{")],
   ["a gzip bomb", { "content-encoding": "gzip" }, buildGzipBomb(20)],
-])("the API refuses %s", async (_name, headers, body) => {
+])("the API rejects %s", async (_name, headers, body) => {
   const installation = await createInstallation(host);
   const { port } = await installation.startServer({ ...MEMORY_CAP, SERVER_ROLE: "api" });
 

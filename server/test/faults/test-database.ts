@@ -32,7 +32,7 @@ export async function createTestDatabase() {
       where datname = current_database() and pid <> pg_backend_pid() and ${condition}`);
   }
 
-  /** Blocks writes to the table, which holds the server in the middle of a transaction. */
+  /** Blocks writes to the table, which blocks the server in the middle of a transaction. */
   async function lockTable(tableName: string) {
     const lockClient = await connectClient(url);
     await lockClient.query(`begin; lock table ${tableName} in share mode`);

@@ -5,7 +5,7 @@ import { createInstallation, DELIVERED_ONCE } from "./installation.ts";
 
 const host = setUpLoopbackHost();
 
-test("two servers that start together on an empty database do everything once", async () => {
+test("two servers that start together on an empty database store, alert and push each article once", async () => {
   // Both sources publish the same articles, so the servers also race to merge them.
   const installation = await createInstallation(host, [{}, {}]);
   const [server] = await Promise.all([installation.startServer(), installation.startServer()]);

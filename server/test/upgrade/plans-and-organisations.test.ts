@@ -72,7 +72,7 @@ describe("plans", () => {
     expect((await (await signInAs("pro")).getBody("/me")).tier).toBe("free");
   });
 
-  test("an organisation takes its deleted founder's next event", async () => {
+  test("an organisation receives its deleted founder's next event", async () => {
     await deleteFounder();
 
     await sendEvent(ADMIN_ID, "enterprise", "invoice-account");
@@ -85,7 +85,7 @@ describe("plans", () => {
 });
 
 describe("routed rules", () => {
-  test("a routed rule outlives its author", async () => {
+  test("a routed rule is kept after its author is deleted", async () => {
     await deleteFounder();
 
     const { items } = await (await signInAs("member")).getBody("/rules");

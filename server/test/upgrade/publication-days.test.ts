@@ -8,7 +8,7 @@ const { signInAs } = setUpUpgradedServer(`
   from (select id, row_number() over () as index from items where 'news' = any(source_ids)) as news
   where news.id = items.id`);
 
-test("a feed that fell silent before the upgrade is delayed", async () => {
+test("a feed that stopped publishing before the upgrade is delayed", async () => {
   const user = await signInAs("free");
 
   expect((await user.getBody("/sources")).items).toContainEqual(

@@ -24,7 +24,7 @@ test("a stored record, KEV listing and EPSS increase of one CVE become one story
   expect(uniq(storyIds)).toHaveLength(1);
 });
 
-test("an item older than 30 days stays a story of its own", async () => {
+test("an item older than 30 days stays a separate story", async () => {
   await assignBacklog();
 
   const [item] = await listItemsAbout("CVE-2027-1002");

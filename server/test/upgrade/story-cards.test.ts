@@ -27,7 +27,7 @@ async function reclassify() {
   await reclassifyItems(server.context, new AbortController().signal);
 }
 
-test("every stored item of Latest has a card, whatever its age", async () => {
+test("every stored item of Latest has a card, regardless of its age", async () => {
   const rows = await server.context.db.select().from(items).where(not(items.isHidden));
   const expectedIds = rows.filter((row) => row.feedViews.includes("latest")).map(({ id }) => id);
 
@@ -37,7 +37,7 @@ test("every stored item of Latest has a card, whatever its age", async () => {
   expect(cards.at(-1).title).toBe(OLD_TITLE);
 });
 
-test("the briefing ranks stored items at once", async () => {
+test("the briefing ranks stored items immediately", async () => {
   const { getBody } = await signInAs("pro");
 
   const briefing = await getBody("/briefing?hours=168");
@@ -45,7 +45,7 @@ test("the briefing ranks stored items at once", async () => {
   expect(briefing.items[0].reasons).toContainEqual({ kind: "kev", label: "KEV" });
 });
 
-test("a stored promotional piece leaves Latest", async () => {
+test("a stored promotional piece is removed from Latest", async () => {
   await reclassify();
 
   expect((await listLatest()).map(({ title }) => title)).not.toContain("Webinar: the new template");

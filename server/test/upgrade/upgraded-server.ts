@@ -17,7 +17,9 @@ import { signIn } from "../test-users.ts";
 /** One minute after the last write to release-1.sql. */
 const UPGRADE_TIME = "2027-01-10T08:01:00Z";
 
-/** What the users of release-1.sql hold. The database stores only digests and ciphertexts. */
+/**
+ * The credentials of the users in release-1.sql. The database stores only digests and ciphertexts.
+ */
 export const RELEASE_1_SECRETS = {
   totpSecret: "KZEPSERZ36FJ6RPURCED33RKAQRGW467",
   usedBackupCode: "DNQ5P-PE8Z4",

@@ -64,7 +64,7 @@ export const COVERAGE_ARTICLES: SampleArticle[] = [
   },
 ];
 
-/** Latest leaves these out, and search finds them. */
+/** Excluded from Latest, but included in search. */
 export const PROMOTIONAL_ARTICLES: SampleArticle[] = [
   {
     sourceIds: ["the-hacker-news"],

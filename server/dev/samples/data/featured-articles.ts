@@ -11,7 +11,7 @@ export interface SampleArticle {
   severity?: Severity;
 }
 
-/** The top of the feed. */
+/** The first articles in the feed. */
 export const FEATURED_ARTICLES: SampleArticle[] = [
   {
     sourceIds: ["cisa-alerts"],

@@ -16,7 +16,7 @@ export interface SampleCve {
   exploitModule?: { name: string; daysAgo?: number };
   /** Replaces parts of the record that the fields above generate. */
   record?: Partial<CveRecord>;
-  /** Oldest first. Each score holds until the next; the CVE is unscored before the first. */
+  /** Oldest first. Each score applies until the next; the CVE is unscored before the first. */
   epssSteps: [ageDays: number, score: number][];
 }
 

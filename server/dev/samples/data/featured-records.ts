@@ -15,7 +15,7 @@ function buildAffected(
   };
 }
 
-/** What the featured CVEs' records state beyond one range and one advisory. */
+/** The record fields of the featured CVEs, in addition to one version range and one advisory. */
 export const FEATURED_RECORDS = {
   /** A fix for each supported branch, guidance, and a link of every kind. */
   complete: {

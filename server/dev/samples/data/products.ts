@@ -16,7 +16,7 @@ function defineProduct(
   return { vendor, product, branch, components: components.split(", ") };
 }
 
-/** A curated product, because Latest takes no record of another. */
+/** A curated product, because Latest excludes the records of uncurated products. */
 export const RECORD_GROUP_PRODUCT = defineProduct(
   "Grafana",
   "Grafana",

@@ -88,7 +88,7 @@ describe("on the web", () => {
     expect(await hasAccount(user)).toBe(false);
   });
 
-  test("a mistake is shown on the form, with the typed address as text", async () => {
+  test("a validation error is shown on the form, with the typed address as text", async () => {
     const response = await submitForm({ email: '"><b>' });
 
     expect(response.text).toContain("The email address or password is not right.");

@@ -12,7 +12,9 @@ import { deleteAccount } from "./delete-account.ts";
 
 const DELETION_PATH = "/account/delete";
 
-/** Accepts any text, so that a mistake is shown on the page instead of as problem details. */
+/**
+ * Accepts any text, so that a validation error is shown on the page instead of as problem details.
+ */
 const formSchema = z.object({
   email: z.string().trim().toLowerCase().default(""),
   password: z.string().default(""),

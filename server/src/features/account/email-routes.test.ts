@@ -27,7 +27,7 @@ async function receiveConfirmationCode(user: TestUser) {
 
 describe("an incomplete address", () => {
   test.each(["someone@gmail", "someone@gmail.c", "someone@gmail.", "someone@gmail,com"])(
-    "%s is refused at sign-up",
+    "%s is rejected at sign-up",
     async (email) => {
       const response = await server.api
         .post("/auth/signup")
@@ -44,7 +44,7 @@ describe("an incomplete address", () => {
     },
   );
 
-  test("is refused as a new address", async () => {
+  test("is rejected as a new address", async () => {
     const response = await requestChange(await createTestUser(server), "someone@gmail");
 
     expect(response.body.fieldErrors.email).toContain("whole address");
@@ -70,7 +70,7 @@ describe("confirmation", () => {
     expect(await getMe(await createTestUser(server))).toMatchObject({ isEmailConfirmed: false });
   });
 
-  test("the mailed code confirms the address, however it is typed", async () => {
+  test("the mailed code confirms the address, regardless of its formatting", async () => {
     const user = await createTestUser(server);
     const code = await receiveConfirmationCode(user);
 
@@ -167,7 +167,7 @@ describe("change", () => {
     expect(`${notice.text}${notice.html}`).not.toContain(NEW_EMAIL);
   });
 
-  test("another account's address is refused", async () => {
+  test("another account's address is rejected", async () => {
     await createTestUser(server, { email: NEW_EMAIL });
 
     const response = await requestChange(await createTestUser(server), " New@Example.com ");
@@ -175,7 +175,7 @@ describe("change", () => {
     expect(response.body).toMatchObject({ status: 409, code: "email_taken" });
   });
 
-  test("an address that was taken after its code was sent is refused", async () => {
+  test("an address that was taken after its code was sent is rejected", async () => {
     const user = await createTestUser(server);
     const code = await receiveChangeCode(user);
     await createTestUser(server, { email: NEW_EMAIL });
@@ -183,7 +183,7 @@ describe("change", () => {
     expect((await confirmCode(user, code)).body.code).toBe("email_taken");
   });
 
-  test("a request for another address ends the earlier code", async () => {
+  test("a request for another address invalidates the earlier code", async () => {
     const user = await createTestUser(server);
     const earlierCode = await receiveChangeCode(user, "mistyped@example.com");
     await receiveChangeCode(user);
@@ -191,7 +191,7 @@ describe("change", () => {
     expect((await confirmCode(user, earlierCode)).status).toBe(400);
   });
 
-  test("a password change ends the code", async () => {
+  test("a password change invalidates the code", async () => {
     const user = await createTestUser(server);
     const code = await receiveChangeCode(user);
 
@@ -202,7 +202,7 @@ describe("change", () => {
     expect((await confirmCode(user, code)).status).toBe(400);
   });
 
-  test("ends a reset code that the old address received", async () => {
+  test("invalidates a reset code that the old address received", async () => {
     const user = await createTestUser(server);
     await server.api.post("/auth/reset/request").send({ email: user.email });
     const resetCode = await receiveMailedCode(server, user.email);

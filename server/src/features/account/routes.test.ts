@@ -46,7 +46,7 @@ test("the password hash is not in the response", async () => {
   expect(response.text).not.toContain("argon2");
 });
 
-test("changing the time zone leaves the push switch as it was", async () => {
+test("changing the time zone leaves the push setting unchanged", async () => {
   const user = await createTestUser(server);
 
   const response = await user.api.patch("/me").send({ timezone: "Asia/Kolkata" });

@@ -49,7 +49,7 @@ async function runNextAlertJob() {
   return job.data.changes[0]!.current.severity;
 }
 
-/** Runs the queued `deliver-pushes` jobs and no others. */
+/** Runs the queued `deliver-pushes` jobs only. */
 async function runPushJobs() {
   const { jobQueue } = server.context;
   for (const job of await jobQueue.fetch<PushRequest>(deliverPushesJob.name, { batchSize: 10 })) {
@@ -74,7 +74,7 @@ describe("a burst", () => {
     expect(severities).toEqual(["critical", "critical", "critical", "high", "high", "high"]);
   });
 
-  it("reaches a user as one Critical push, a summary of the other Critical items and one of the rest", async () => {
+  it("sends a user one Critical push, a summary of the other Critical items and one of the rest", async () => {
     await createSubscriber(server, { name: "All" });
     await createBurstAlerts();
     await server.runJobs({ withRetries: true });
@@ -138,7 +138,7 @@ describe("a burst", () => {
     expect(listPushTitles().slice(3)).toEqual(["Critical · All"]);
   });
 
-  it("does not hold back or absorb the push of an unrelated item", async () => {
+  it("does not delay or summarise the push of an unrelated item", async () => {
     await createSubscriber(server, { name: "All" });
     await createBurstAlerts();
     await publishEntries(server, [{ statedSeverity: "low" }]);

@@ -22,7 +22,7 @@ const CVE_ID = "CVE-2027-1001";
 const ARTICLE = { externalId: "article", title: "OpenSSL advisory", cveIds: [CVE_ID] };
 
 describe("a new item", () => {
-  it("reaches the inbox and the gateway of a user whose keyword it contains", async () => {
+  it("creates an alert and a push for a user whose keyword it contains", async () => {
     const user = await createSubscriber(server, { name: "TLS", keywords: ["openssl"] });
     await publishEntries(server, [{ ...ARTICLE, statedSeverity: "critical" }, { title: "Other" }]);
 

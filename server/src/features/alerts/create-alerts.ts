@@ -22,7 +22,10 @@ import {
 } from "./schedule-pushes.ts";
 import { storeAlerts } from "./store-alerts.ts";
 
-/** Small, concurrent batches let the first pushes leave while later alerts are still being stored. */
+/**
+ * Small, concurrent batches allow the first pushes to be sent while later alerts are still being
+ * stored.
+ */
 const IMMEDIATE_BATCHING = { batchSize: 1000, concurrency: 3 };
 /** A burst's jobs already run concurrently, and their pushes wait for the last one. */
 const BURST_BATCHING = { batchSize: 5000, concurrency: 1 };
@@ -85,8 +88,8 @@ async function commitAlerts(
 }
 
 /**
- * Alerts and pushes each user's first item of `firedRules`, unless the burst has already reached
- * that user. The burst's `create-alerts` jobs create every alert that this function omits.
+ * Alerts and pushes each user's first item of `firedRules`, unless that user already has a push
+ * from the burst. The burst's `create-alerts` jobs create every alert that this function omits.
  */
 export async function createFirstAlerts(context: Context, firedRules: FiredRule[]): Promise<void> {
   const heldUserIds = new Set(await listHeldUserIds(context.db, PRIORITIES.urgentBurst));
@@ -123,7 +126,8 @@ export async function createAlerts(context: Context, request: AlertRequest): Pro
     (tx, pushAlerts) => schedulePushes(context, tx, pushAlerts, priority),
   );
 
-  // A deletion can roll back, and a rule can outlive its team. The repeat reads the rules again.
+  // A deletion can roll back, and a rule can outlive its team. The repeated job reads the rules
+  // again.
   if (skippedCount > 0) {
     await enqueueJobs(context.jobQueue, context.db, createAlertsJob, [
       { data: request, priority, startAfter: REPEAT_DELAY_SECONDS },

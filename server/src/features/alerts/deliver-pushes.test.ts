@@ -69,7 +69,7 @@ describe("grouping", () => {
     await publishEntries(server, [CVE_ARTICLE]);
     server.clock.advance({ hours });
     await storeTestEntries(server, [entry]);
-    // Without assignment, each item is a story of its own.
+    // Without assignment, each item is a separate story.
     await matchItems(server.context, await takeItemChanges(server));
     await server.runJobs();
 
@@ -96,7 +96,7 @@ describe("grouping", () => {
     expect(await listInbox(user)).toHaveLength(6);
   });
 
-  it("never folds a KEV listing into the summary", async () => {
+  it("never merges a KEV listing into the summary", async () => {
     await createSubscriber(server, { name: "All" });
     await changeCve(server, { id: CVE_ID, kev: true });
     await publishEntries(server, [
@@ -107,7 +107,7 @@ describe("grouping", () => {
     expect(listPushTitles()).toEqual(["Known exploited · All", "6 new alerts"]);
   });
 
-  it("sends KEV listings as a summary of their own", async () => {
+  it("sends KEV listings as a separate summary", async () => {
     await createSubscriber(server);
     const cveIds = range(6).map((index) => `CVE-2027-200${index}`);
     for (const id of cveIds) await changeCve(server, { id, kev: true });
@@ -178,7 +178,7 @@ describe("failures", () => {
     ]);
   });
 
-  it("has the queue back off between the retries", async () => {
+  it("configures a backoff between the retries", async () => {
     expect(await server.context.jobQueue.getQueue(deliverPushesJob.name)).toMatchObject({
       retryDelay: 15,
       retryBackoff: true,
@@ -207,7 +207,7 @@ describe("failures", () => {
     expect(pushGateway.sends).toMatchObject([{ userId: reachableUser.id }]);
   });
 
-  it("does not call an item a duplicate of a push that failed", async () => {
+  it("does not mark an item as a duplicate of a push that failed", async () => {
     const user = await createSubscriber(server);
     pushGateway.isFailing = true;
     await storeTestEntries(server, buildUnrelatedEntries(2, CVE_ARTICLE));
@@ -218,7 +218,7 @@ describe("failures", () => {
     );
   });
 
-  it("removes an unregistered token and still reaches the user's other device", async () => {
+  it("removes an unregistered token and still pushes to the user's other device", async () => {
     const user = await createSubscriber(server);
     const { accessToken } = await startSession(server.context, user.id);
     await server.api
@@ -232,7 +232,7 @@ describe("failures", () => {
     expect(await server.context.db.select().from(devices)).toMatchObject([{ token: "tablet" }]);
   });
 
-  it("fills the inbox of a user who denied the permission", async () => {
+  it("creates an alert for a user who denied the permission", async () => {
     const user = await createTestUser(server, { tier: "pro" });
     await createTestRule(user);
     await publishEntries(server, [{}]);
@@ -244,7 +244,7 @@ describe("failures", () => {
     ]);
   });
 
-  it("fills the inbox of a user who switched push off", async () => {
+  it("creates an alert for a user who disabled push", async () => {
     const user = await createSubscriber(server);
     await user.api.patch("/me").send({ pushEnabled: false });
     await publishEntries(server, [{}]);

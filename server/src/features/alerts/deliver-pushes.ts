@@ -24,7 +24,10 @@ import { indexHistory, type StoryHistory } from "./story-history.ts";
 /** The queue's own limit is higher, so that a job can still record its result after a crash. */
 const MAX_RETRY_COUNT = 3;
 const LEASE_WAIT_SECONDS = 1;
-/** About five minutes. The save is repeated in place, because repeating the job would send again. */
+/**
+ * About five minutes. The save is retried within the job, because retrying the job would resend the
+ * pushes.
+ */
 const SAVE_RETRY_OPTIONS = { retries: 300, delay: 1000 };
 
 type GroupPush = Push & { group: DueItem[] };
@@ -73,7 +76,7 @@ function getDeliveryResults(
     const skipCode = index.getSkipCode(dueItem.item);
     if (skipCode !== null) return { status: "skipped", reasonCode: skipCode };
     if (isHeld(recipient, dueItem)) return { status: "pending", reasonCode: "quiet_hours" };
-    // The plan left it out as a duplicate of a push that then failed.
+    // `planPushes` omitted it as a duplicate of a push that then failed.
     return { status: "failed", reasonCode: failureCode };
   }
 
@@ -95,7 +98,7 @@ async function loadRecipients({ db, clock }: Context, dueAlerts: DueAlert[]): Pr
   }));
 }
 
-/** A summary counts once, from the change of its worst item. */
+/** A summary is recorded once, measured from the change of its worst item. */
 function recordLatencies({ metrics, clock }: Context, outcomes: PushOutcome<GroupPush>[]): void {
   for (const { status, push } of outcomes) {
     const changeTime = push.group[0]?.alert.changeTime;
@@ -137,8 +140,8 @@ async function saveResults(
 }
 
 /**
- * Pushes what `alertIds` add to each user's history, with no transaction open. Throws if the gateway
- * refused some pushes, so that pg-boss retries those.
+ * Pushes those of `alertIds` that are not duplicates in each user's history, with no transaction
+ * open. Throws if the gateway rejected some pushes, so that pg-boss retries those.
  */
 export async function deliverPushes(
   context: Context,

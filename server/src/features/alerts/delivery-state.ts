@@ -25,7 +25,7 @@ export const DELIVERY_REASONS: Record<DeliveryReasonCode, string> = {
 
 const SKIPPED_POST_REASON = "The channel already has a post about this story.";
 
-/** The reasons of a push that left the server with an unknown result. */
+/** The reason codes of a push that was sent to the relay with an unknown result. */
 const UNCONFIRMED_CODES = new Set<DeliveryReasonCode | null>([
   "gateway_timeout",
   "result_not_reported",
@@ -50,14 +50,14 @@ export const deliverySchema = z
 
 type Delivery = z.infer<typeof deliverySchema> & { alertId: string };
 
-/** The name decides when the rule was deleted, or the post's job did not carry the rule's id. */
+/** Compares rule names when the rule was deleted, or the post's job data had no rule id. */
 const isPostOfAlertRule = sql`case
   when ${alerts.ruleId} is null or ${webhookDeliveries.ruleIds} = '{}'
     then ${alerts.ruleName} = ${webhookDeliveries.ruleName}
   else ${alerts.ruleId} = any(${webhookDeliveries.ruleIds})
 end`;
 
-/** The alerts' own deliveries, then the Slack and Teams posts that their rules asked for. */
+/** The alerts' own deliveries, then the Slack and Teams posts of their rules. */
 export async function listDeliveries(
   { db, clock }: Context,
   alertIds: string[],

@@ -62,7 +62,7 @@ describe("POST /devices/test", () => {
     expect(await sendTestPush(user)).toMatchObject({ status: "failed" });
   });
 
-  it("answers when the gateway does not", { timeout: 30_000 }, async () => {
+  it("responds with a timeout reason when the gateway hangs", { timeout: 30_000 }, async () => {
     const user = await createTestUser(server);
     vi.spyOn(pushGateway, "send").mockReturnValueOnce(new Promise(() => {}));
 

@@ -24,7 +24,10 @@ function hasNewId(
   return ids.some((id) => earlier.every((facts) => !includesId(facts[field], id)));
 }
 
-/** A story can hold several flaws. The severity or EPSS of one must not hide that of another. */
+/**
+ * A story can hold several flaws. The severity or EPSS of one must not suppress an escalation of
+ * another.
+ */
 function filterSameFlaw(earlier: ItemFacts[], { cveIds }: ItemFacts): ItemFacts[] {
   if (cveIds.length === 0) return earlier;
   return earlier.filter((facts) => facts.cveIds.some((cveId) => includesId(cveIds, cveId)));
@@ -47,8 +50,8 @@ function hasEpssIncrease(earlier: ItemFacts[], { itemId, kind, epss }: CurrentFa
 }
 
 /**
- * Returns the most important way in which `current` goes beyond all of `earlier`, or null. It
- * decides whether an alert is renewed, and whether a story is pushed or posted again.
+ * Returns the highest-priority escalation of `current` over all of `earlier`, or null. It decides
+ * whether an alert is renewed, and whether a story is pushed or posted again.
  */
 export function findEscalation(
   earlier: ItemFacts[],
@@ -66,13 +69,13 @@ export function findEscalation(
 
 function toItemFacts(itemId: string, fields: MatchFields): ItemFacts {
   const { severity, epss, cveIds, products, kev, exploitation } = fields;
-  // A change does not say which CVE is exploited, so `itemId` represents all of them.
+  // A change does not identify which CVE is exploited, so `itemId` represents all of them.
   const exploitedCveIds = kev || exploitation === "active" ? [itemId] : [];
   const productIds = products.map(({ id }) => id);
   return { itemId, severity, epss, cveIds, exploitedCveIds, productIds };
 }
 
-/** Returns how `change` escalates its item for someone who follows `followedProductIds`. */
+/** Returns how `change` escalates its item for a recipient who follows `followedProductIds`. */
 export function findChangeEscalation(
   { itemId, kind, previous, current }: ItemChange,
   followedProductIds: string[],

@@ -23,7 +23,10 @@ export interface FiredRule {
   isFirstMatch: boolean;
 }
 
-/** The rules that the item matches now and did not before, by no rule or follow newer than it. */
+/**
+ * Returns the rules that match the item now and did not before. Rules and follows newer than the
+ * item are ignored.
+ */
 export function findFiredRules(
   sources: Context["sources"],
   matchRules: RuleMatcher<ActiveRule>,

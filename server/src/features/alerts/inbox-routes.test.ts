@@ -80,7 +80,7 @@ describe("read state", () => {
     expect([await getUnreadCount(user), await getUnreadCount(otherUser)]).toEqual([0, 2]);
   });
 
-  it("leaves unread what arrived after the newest alert that the list showed", async () => {
+  it("does not mark alerts newer than the newest alert that the list showed", async () => {
     const { user, alerts } = await createInbox(2);
     server.clock.advance({ seconds: 1 });
     await publishEntries(server, [{ title: "Later" }]);

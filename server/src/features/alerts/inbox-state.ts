@@ -6,7 +6,10 @@ import { items } from "../items/tables.ts";
 import { listStoryAlerts } from "./story-alerts.ts";
 import { alerts } from "./tables.ts";
 
-/** Changes the story's alerts up to `createdAt`, so that one the user has not seen is left alone. */
+/**
+ * Changes the story's alerts up to `createdAt`, so that a newer alert, which the user has not seen,
+ * is unchanged.
+ */
 export async function updateStoryAlerts(
   executor: Executor,
   userId: string,

@@ -73,14 +73,14 @@ describe("a story's entry", () => {
     expect(await listInbox(user)).toMatchObject([{ alertCount: 6, itemCount: 3, ruleCount: 2 }]);
   });
 
-  it("is led by its worst item", async () => {
+  it("has its worst item as lead item", async () => {
     const critical = await insertAlert({ storyId: STORY_A, severity: "critical" });
     await insertAlert({ storyId: STORY_A, severity: "medium" });
 
     expect(await listInbox(user)).toMatchObject([{ leadAlert: { id: critical.id } }]);
   });
 
-  it("is led by a KEV listing before a newer advisory whose title names no product", async () => {
+  it("prefers a KEV listing as lead item to a newer advisory whose title names no product", async () => {
     const listing = await insertAlert({ storyId: STORY_A, kind: "kev_listing" });
     const products = [{ id: "fortios", name: "FortiOS" }];
     await insertAlert({ storyId: STORY_A, sourceId: "nvd", title: "One flaw added", products });
@@ -109,7 +109,7 @@ describe("a story's entry", () => {
     expect(await listInbox(user)).toMatchObject([{ push: { status: "sent" } }]);
   });
 
-  it("takes in the alerts of an item that moves to the story", async () => {
+  it("includes the alerts of an item that moves to the story", async () => {
     const [moved] = await insertAlerts([STORY_A, STORY_B]);
     await server.context.db
       .update(items)
@@ -200,14 +200,14 @@ describe("read state", () => {
     expect(await getUnreadCount()).toBe(0);
   });
 
-  it("leaves unread an alert that is newer than the one that was marked", async () => {
+  it("does not mark an alert that is newer than the marked one", async () => {
     const [shown] = await insertAlerts([STORY_A, STORY_A]);
     await user.api.patch(`/alerts/${shown!.id}`).send({ read: true }).expect(200);
 
     expect(await getUnreadCount()).toBe(1);
   });
 
-  it("reads a story when any of its items is opened", async () => {
+  it("marks a story read when any of its items is opened", async () => {
     await insertAlerts([STORY_A, STORY_A, STORY_B]);
     const { id: itemId } = await insertItem(server, { storyId: STORY_A });
     await user.api.post("/alerts/read-all").query({ itemId }).expect(204);
@@ -222,15 +222,15 @@ describe("a deleted story", () => {
     await user.api.delete(`/alerts/${newest!.id}`).expect(204);
   });
 
-  it("leaves the list", async () => {
+  it("is removed from the list", async () => {
     expect(listStoryIds(await listInbox(user))).toEqual([STORY_B]);
   });
 
-  it("leaves the unread count", async () => {
+  it("is removed from the unread count", async () => {
     expect(await getUnreadCount()).toBe(1);
   });
 
-  it("returns with only its new alert", async () => {
+  it("reappears with only its new alert", async () => {
     await insertAlert({ storyId: STORY_A });
 
     expect((await listInbox(user))[0]).toMatchObject({ storyId: STORY_A, alertCount: 1 });

@@ -58,8 +58,8 @@ function listPositions(
 }
 
 /**
- * Lists one entry for each story, by the time of its newest alert. Later pages ignore alerts that
- * fired after the first, so that a story keeps its position.
+ * Lists one entry for each story, by the time of its newest alert. Later pages ignore alerts
+ * created after the first page, so that a story keeps its position.
  */
 export async function listInboxEntries(
   context: Context,
@@ -72,7 +72,8 @@ export async function listInboxEntries(
   let lastKey: [Date, string] | null = cursorKey && [cursorKey[0], cursorKey[1]];
   const snapshotTime = cursorKey?.[2];
 
-  // An escalation overwrites an alert's time, so it counts: an earlier page may have shown it.
+  // An escalation overwrites `createdAt`, so an escalated alert is included: an earlier page may
+  // have listed it.
   function isInSnapshot({ createdAt, escalation }: StoryAlert): boolean {
     return snapshotTime === undefined || createdAt <= snapshotTime || escalation !== null;
   }
@@ -96,7 +97,7 @@ export async function listInboxEntries(
     lastKey = [lastPosition.createdAt, lastPosition.id];
   }
 
-  // Another server's clock may have dated the newest alert ahead of this one's.
+  // With clock skew between servers, the newest alert's time can be later than this server's.
   const firstPageTime =
     snapshotTime ?? max([context.clock.now(), stories[0]?.position.createdAt ?? 0]);
   const page = buildPage(stories, limit, ({ position }) => [

@@ -1,7 +1,7 @@
 import { defineJob } from "../../jobs/job.ts";
 import type { ItemChange } from "../items/item-change.ts";
 
-/** pg-boss runs the highest first. A burst is split in two, and anything else goes before it. */
+/** pg-boss runs the highest priority first. A burst uses the two lower values. */
 export const PRIORITIES = { immediate: 2, urgentBurst: 1, otherBurst: 0 } as const;
 
 export type Priority = (typeof PRIORITIES)[keyof typeof PRIORITIES];
@@ -40,7 +40,7 @@ export interface PushRequest {
   isQuietHoursSummary?: boolean;
 }
 
-/** The retries come after 15 to 30, 30 to 60 and 60 to 120 seconds. */
+/** The retries start after 15 to 30, 30 to 60 and 60 to 120 seconds. */
 export const deliverPushesJob = defineJob<PushRequest>({
   name: "deliver-pushes",
   retryDelay: 15,

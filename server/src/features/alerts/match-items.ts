@@ -14,7 +14,10 @@ import { scheduleRelease } from "./schedule-pushes.ts";
 
 /** Each job validates the rule cache, which costs as much as inserting thousands of alerts. */
 const MAX_FIRED_RULES_PER_JOB = 100_000;
-/** An import commits in batches. These delays let the first pushes of its later batches go first. */
+/**
+ * An import commits in batches. These delays allow the first pushes of its later batches to be sent
+ * first.
+ */
 const URGENT_BURST_DELAY_SECONDS = 3;
 const OTHER_BURST_DELAY_SECONDS = 6;
 
@@ -66,7 +69,7 @@ function buildJobs(
   );
 }
 
-/** Creates the alerts of a few changes at once, and splits a burst into bounded jobs. */
+/** Creates the alerts of a few changes immediately, and splits a burst into bounded jobs. */
 export async function matchItems(context: Context, changes: ItemChange[]): Promise<void> {
   if (!isBurst(changes)) {
     return createAlerts(context, { changes, priority: PRIORITIES.immediate });

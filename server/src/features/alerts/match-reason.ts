@@ -66,7 +66,10 @@ function describeConditions(sources: Sources, rule: RuleConditions, item: MatchF
   return rule.severities.length > 0 ? describeSeverity(item) : "New item";
 }
 
-/** Names the condition that `previous` failed. Returns null if only the text changed the result. */
+/**
+ * Names the condition that `previous` did not satisfy. Returns null if only the text changed the
+ * result.
+ */
 function describeFieldChange(
   sources: Sources,
   rule: RuleConditions,
@@ -96,7 +99,7 @@ function describeProduct({ name, isFollowed }: ProductMatch, { orgTeamId }: Desc
   return orgTeamId === null ? `You follow ${name}` : `Your organisation follows ${name}`;
 }
 
-/** Says, in the reader's words, why `change` made `rule` fire. */
+/** Returns the user-facing reason why `change` fired `rule`. */
 export function describeMatch(
   sources: Sources,
   rule: DescribedRule,
@@ -116,7 +119,10 @@ function describeNewCves({ previous, current }: ItemChange): string {
   return `Now includes ${firstId}${otherIds.length > 0 ? ` and ${otherIds.length} more` : ""}`;
 }
 
-/** Says why an alert was renewed. `product` is a followed product that the item gained. */
+/**
+ * Returns the user-facing reason why an alert was renewed. `product` is a followed product that the
+ * item gained.
+ */
 export function describeEscalation(
   escalation: Escalation,
   change: ItemChange,

@@ -5,14 +5,17 @@ import { filterDue, sortWorstFirst, type StoryHistory } from "./story-history.ts
 
 const MAX_SEPARATE_PUSH_COUNT = 5;
 
-/** True for a KEV listing, and for an item that a listing escalated, which is pushed in its place. */
+/**
+ * True for a KEV listing, and for an item that a listing escalated, which is pushed instead of the
+ * listing.
+ */
 export function isNewKevListing({ item, alert }: DueItem): boolean {
   return item.kind === "kev_listing" || (item.kev && alert.escalation === "exploited");
 }
 
 /**
- * Groups one user's due items into pushes, worst first, and leaves out duplicates. A group of
- * several items is a summary. KEV listings get one of their own, unless `isQuietHoursSummary` is set.
+ * Groups one user's due items into pushes, worst first, and omits duplicates. A group of several
+ * items is a summary. KEV listings get a separate summary, unless `isQuietHoursSummary` is set.
  */
 export function planPushes(
   dueItems: DueItem[],

@@ -9,7 +9,7 @@ import { pollSource } from "../ingestion/poll-source.ts";
 const { server, pushGateway } = setUpAlertServer();
 const host = setUpLoopbackHost();
 
-/** Serves a feed with one entry for each title, polls it and runs the jobs that follow. */
+/** Serves a feed with one entry for each title, polls it and runs the dependent jobs. */
 async function pollFeed(...titles: string[]) {
   const entries = titles.map(
     (title) =>
@@ -41,7 +41,7 @@ describe("polling a feed", () => {
 });
 
 describe("polling NVD", () => {
-  /** Serves `records` five minutes later, polls them and runs the jobs that follow. */
+  /** Serves `records` five minutes later, polls them and runs the dependent jobs. */
   async function pollNvd(...records: NvdRecordFields[]) {
     server.clock.advance({ minutes: 5 });
     const url = host.serve("/nvd", ({ url }) => ({

@@ -50,7 +50,7 @@ describe("a rule with chosen products", () => {
     expect(rule.products).toEqual([FORTIOS]);
   });
 
-  it("refuses an unknown product", async () => {
+  it("rejects an unknown product", async () => {
     const rule = { name: "Edge", productIds: ["nobody.nothing"] };
 
     const { body } = await user.api.post("/rules").send(rule).expect(400);
@@ -110,7 +110,7 @@ describe("a rule with followed products", () => {
     expect(await listReasons()).toEqual([]);
   });
 
-  it("applies a follow at once", async () => {
+  it("applies a follow immediately", async () => {
     await publishFlaw();
     await followProducts(user, ["fortios"]);
 
@@ -119,7 +119,7 @@ describe("a rule with followed products", () => {
     expect(await listReasons()).toEqual(["You follow FortiOS"]);
   });
 
-  it("applies an unfollow at once", async () => {
+  it("applies an unfollow immediately", async () => {
     await followProducts(user, ["fortios"]);
     await publishFlaw();
     await user.api.delete("/me/products/fortios");
@@ -147,7 +147,7 @@ describe("a rule with followed products", () => {
     expect(await listReasons()).toEqual(["You follow FortiOS"]);
   });
 
-  it("is silent when a silent write adds the product", async () => {
+  it("does not fire when a write without alerts adds the product", async () => {
     await followProducts(user, ["fortios"]);
     await publishItem();
     const affected = [{ vendor: "Fortinet", product: "FortiOS", versions: [] }];
@@ -160,7 +160,7 @@ describe("a rule with followed products", () => {
     expect(await listReasons()).toEqual([]);
   });
 
-  it("is silent about a change to an item that is older than the follow", async () => {
+  it("does not fire for a change to an item that is older than the follow", async () => {
     await publishItem();
     server.clock.advance({ minutes: 1 });
     await followProducts(user, ["fortios"]);

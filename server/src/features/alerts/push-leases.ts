@@ -6,7 +6,7 @@ import { equalsAny } from "../../db/bulk-rows.ts";
 import type { Executor } from "../../db/database.ts";
 import { pushLeases } from "./tables.ts";
 
-/** Longer than a request to the relay. After a crash, the users' next pushes wait this long. */
+/** Longer than a request to the relay. After a crash, it delays the users' next pushes. */
 const LEASE_SECONDS = 45;
 
 export interface PushLease {
@@ -16,12 +16,12 @@ export interface PushLease {
 
 /**
  * Leases those of `userIds` that no other job holds. One job at a time sends to a user, so each
- * knows what the previous one sent. Unlike a row lock, a lease keeps no transaction open.
+ * reads the previous job's results. Unlike a row lock, a lease keeps no transaction open.
  */
 export async function acquireLease({ db, clock }: Context, userIds: string[]): Promise<PushLease> {
   const now = clock.now();
   const expiresAt = addSeconds(now, LEASE_SECONDS);
-  // The order prevents a deadlock between two jobs.
+  // Sorted, to prevent a deadlock between two jobs.
   const { rows } = await db.execute<{ userId: string }>(sql`
     insert into ${pushLeases} (user_id, expires_at)
     select id, ${expiresAt}::timestamptz from unnest(${sql.param(userIds)}::uuid[]) as id order by id

@@ -44,7 +44,7 @@ export type DeliveryResult = DeliveryState & { userId: string; dueItem: DueItem 
 
 const isPush = eq(alertDeliveries.channel, "push");
 
-/** The order is repeatable, so that a retry builds the same pushes. */
+/** The order is deterministic, so that a retry builds the same pushes. */
 export async function loadAlerts(executor: Executor, alertIds: string[]): Promise<DueAlert[]> {
   const { rows } = await executor.execute<{ dueAlerts: DueAlert[] | null }>(sql`
     select json_agg(
@@ -82,8 +82,8 @@ export async function loadDueItems(
 }
 
 /**
- * Returns a function that gives each user's history. It reads only the pushes of related items, so
- * its cost does not grow with the number of earlier pushes.
+ * Returns a function that returns each user's history. It reads only the pushes of related items,
+ * so its cost does not grow with the number of earlier pushes.
  */
 export async function loadPushHistories(
   executor: Executor,
@@ -114,7 +114,7 @@ function selectSnapshotId(results: DeliveryResult[]): SQL<string> {
   return sql`(${JSON.stringify(idsByItemId)}::jsonb ->> ${alertDeliveries.itemId}::text)::uuid`;
 }
 
-/** Leaves out an account that is being deleted, which would block the update or deadlock with it. */
+/** Skips an account that is being deleted, which would block the update or deadlock with it. */
 export async function saveDeliveryResults(
   tx: Transaction,
   results: DeliveryResult[],
@@ -140,7 +140,7 @@ export async function saveDeliveryResults(
         and(
           sql`${alertDeliveries.alertId} = any(${toUuidArray(alertIds)})`,
           isPush,
-          // A repeated job finds its own pushes in the history.
+          // A retried job finds its own pushes in the history.
           status === "skipped" ? ne(alertDeliveries.status, "sent") : undefined,
         ),
       );

@@ -34,7 +34,7 @@ async function preparePushJob(entry: Partial<Entry> = {}) {
 const runPushJob = (request: PushRequest) =>
   deliverPushes(server.context, request, { retryCount: 0 });
 
-/** Calls `action` after the gateway has accepted the next messages, before it answers. */
+/** Calls `action` after the gateway has accepted the next messages, before it responds. */
 function interceptSend(action: () => unknown) {
   const send = pushGateway.send;
   vi.spyOn(pushGateway, "send").mockImplementationOnce(async (messages) => {
@@ -57,7 +57,7 @@ describe("a push with an unknown result", () => {
   it.each([
     ["timedOut", "did not answer in time"],
     ["queued", "does not report"],
-  ] as const)("reads as unconfirmed when it is %s", async (acceptedStatus, expectedText) => {
+  ] as const)("is reported as unconfirmed when it is %s", async (acceptedStatus, expectedText) => {
     const user = await createSubscriber(server);
     pushGateway.acceptedStatus = acceptedStatus;
     await publishEntries(server, [{}]);
@@ -90,7 +90,7 @@ describe("a push job", () => {
     expect(new Set(collapseIds).size).toBe(1);
   });
 
-  it("holds no database connection while the gateway answers", async () => {
+  it("holds no database connection while it waits for the gateway", async () => {
     await createSubscriber(server);
     const pool = server.context.db.$client;
     let usedConnectionCount;
@@ -132,7 +132,7 @@ describe("a push job", () => {
     expect(pushGateway.sends).toMatchObject([{ userId: otherUser.id }]);
   });
 
-  it("takes over the lease of a worker that died", async () => {
+  it("acquires the lease of a crashed worker", async () => {
     const user = await createSubscriber(server);
     await acquireLease(server.context, [user.id]);
     await publishEntries(server, [{}]);

@@ -53,7 +53,7 @@ describe("the setting", () => {
     expect(body).toMatchObject({ enabled: true, startTime: "23:30", endTime: "06:10" });
   });
 
-  it.each(["24:00", "7", "07:00:00", "22:00"])("refuses the end time %s", async (endTime) => {
+  it.each(["24:00", "7", "07:00:00", "22:00"])("rejects the end time %s", async (endTime) => {
     const user = await createSubscriber(server);
     const { body } = await user.api.put("/me/quiet-hours").send({ endTime }).expect(400);
 
@@ -81,7 +81,7 @@ describe("a push in quiet hours", () => {
     ]);
   });
 
-  it("is sent as itself if it is the only one", async () => {
+  it("is sent individually if it is the only one", async () => {
     const user = await createQuietUser();
     await publishEntries(server, [{ statedSeverity: "high" }]);
     await runSchedule(END);
@@ -144,14 +144,14 @@ describe("an exploited flaw", () => {
     await publishEntries(server, [{ cveIds: [CVE_ID] }]);
   }
 
-  it("is pushed at once", async () => {
+  it("is pushed immediately", async () => {
     await createQuietUser();
     await publishExploitedFlaw();
 
     expect(listPushTitles()).toEqual(["High, exploited · All"]);
   });
 
-  it("is held if the user says so", async () => {
+  it("is held if allowsExploited is false", async () => {
     await createQuietUser({ allowsExploited: false });
     await publishExploitedFlaw();
 
@@ -169,7 +169,7 @@ describe("an exploited flaw", () => {
 });
 
 describe("a change while a push is held", () => {
-  it("sends it when quiet hours are switched off", async () => {
+  it("sends it when quiet hours are disabled", async () => {
     const user = await createQuietUser();
     await publishEntries(server, [{}]);
     await user.api.put("/me/quiet-hours").send({ enabled: false }).expect(200);

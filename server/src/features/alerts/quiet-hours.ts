@@ -52,7 +52,10 @@ export async function loadQuietPeriods(
   );
 }
 
-/** Enqueues the held pushes of `userIds` as summaries. The job holds again what is still not due. */
+/**
+ * Enqueues the held pushes of `userIds` as summaries. The push job holds any that are still not due
+ * again.
+ */
 export async function releaseQuietHoursPushes(
   context: Context,
   tx: Transaction,

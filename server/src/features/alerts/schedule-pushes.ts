@@ -19,10 +19,10 @@ import { heldPushes } from "./tables.ts";
 
 export const MAX_USERS_PER_JOB = 200;
 const MAX_ALERTS_PER_JOB = 5000;
-/** Covers the gap between two batches of one import. */
+/** Longer than the interval between two batches of one import. */
 const RELEASE_DELAY_SECONDS = 1;
 
-/** One user's alerts that await a push. They stay in one job, which groups them. */
+/** One user's alerts that have a pending push. They stay in one job, which groups them. */
 export type UserAlerts = Pick<typeof heldPushes.$inferSelect, "userId" | "alertIds">;
 
 export function enqueuePushJobs(
@@ -75,7 +75,7 @@ export async function listHeldUserIds(executor: Executor, priority: Priority): P
 
 /**
  * Enqueues the users' first urgent pushes of a burst. An empty held row marks each user until the
- * release, so that the burst's later batches send them no other.
+ * release, so that the burst's later batches send that user no further push.
  */
 export async function scheduleFirstPushes(
   context: Context,

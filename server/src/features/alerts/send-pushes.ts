@@ -21,7 +21,9 @@ interface PushState {
 
 export type PushOutcome<Request extends Push> = PushState & { push: Request };
 
-/** The best result among the user's devices counts, so a retry never repeats a push on one. */
+/**
+ * Uses the best result among the user's devices, so a retry never duplicates a push on a device.
+ */
 function getPushState(results: PushResult[]): PushState {
   const statuses = new Set(results.map(({ status }) => status));
   if (statuses.has("sent")) return { status: "sent", reasonCode: null };

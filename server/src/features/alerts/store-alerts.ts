@@ -7,7 +7,10 @@ import type { NewAlert } from "./recipients.ts";
 import type { UserAlerts } from "./schedule-pushes.ts";
 import { alertDeliveries, alerts } from "./tables.ts";
 
-/** A UUIDv7 for each row. Time-ordered ids keep the writes to both primary keys on few pages. */
+/**
+ * A UUIDv7 for each row. Time-ordered ids confine the writes to both primary keys to few index
+ * pages.
+ */
 function generateAlertId(now: Date): SQL {
   const prefix = `${now.getTime().toString(16).padStart(12, "0")}7`;
   // The last 21 characters of a UUID follow its version digit.

@@ -9,7 +9,9 @@ import { alertDeliveries, alerts, type Escalation, ESCALATIONS } from "./tables.
 
 type RankedItem = Pick<ItemRow, "severity" | "kev" | "cvssScore"> & HeadlineFields;
 
-/** What grouping needs of an alert. A story can have thousands, so it holds no summary. */
+/**
+ * The alert fields that grouping uses. A story can have thousands, so the item summary is omitted.
+ */
 export type StoryAlert = Pick<
   typeof alerts.$inferSelect,
   "id" | "itemId" | "ruleId" | "ruleName" | "matchReason" | "escalation" | "read" | "createdAt"
@@ -28,7 +30,8 @@ export function listStoryAlerts(
   userId: string,
   storyIds: string[],
 ): Promise<StoryAlert[]> {
-  // The ordering keeps the planner from merging this subquery and scanning all the user's alerts.
+  // The ordering prevents the planner from merging this subquery and scanning all the user's
+  // alerts.
   const itemAlerts = executor
     .select()
     .from(alerts)
@@ -68,7 +71,7 @@ export function listStoryAlerts(
     .orderBy(desc(itemAlerts.createdAt), desc(itemAlerts.id));
 }
 
-/** Sorts first the item that stands for a story: the worst, and of those the best headline. */
+/** Sorts a story's lead item first: by severity, then by headline rank. */
 export function compareLeadItems(first: RankedItem, second: RankedItem, sources: Sources): number {
   return (
     compareSeverities(first.severity, second.severity) ||
@@ -78,7 +81,7 @@ export function compareLeadItems(first: RankedItem, second: RankedItem, sources:
   );
 }
 
-/** Lists the escalations of `storyAlerts`, newest first; of simultaneous ones, the most important. */
+/** Lists the escalations of `storyAlerts`, newest first; ties are sorted by priority. */
 export function listEscalations(
   storyAlerts: Pick<StoryAlert, "escalation" | "matchReason" | "createdAt">[],
 ): { code: Escalation; reason: string }[] {

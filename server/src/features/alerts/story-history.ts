@@ -18,13 +18,13 @@ export interface DeliverableItem extends Pick<
 /** An earlier push or post. */
 interface Report {
   snapshot: ItemSnapshot;
-  /** The item's present story, where it is that of a deliverable item. */
+  /** The item's current `storyId`, if a deliverable item has the same one. */
   storyId: string | undefined;
   /** It was sent in the last 24 hours. */
   isRecent: boolean;
 }
 
-/** What one user, or one team's channel, has been told. */
+/** The earlier pushes to one user, or posts to one team's channel. */
 export interface StoryHistory {
   reports: Report[];
   followedProductIds: string[];
@@ -64,7 +64,7 @@ export function indexHistory({ reports, followedProductIds }: StoryHistory): His
     snapshot,
   }: DeliverableItem): DeliveryReasonCode | null {
     const sameStory = snapshotsByStoryId.get(storyId) ?? [];
-    // One flaw can be split into two stories. A round-up, which has other CVEs too, does not count.
+    // One flaw can be split into two stories. A round-up, which has other CVEs too, is ignored.
     const sameCves = snapshot.cveIds
       .flatMap((cveId) => recentSnapshotsByFirstCveId.get(cveId) ?? [])
       .filter(({ cveIds }) => cveIds.every((cveId) => includesId(snapshot.cveIds, cveId)));
@@ -83,7 +83,7 @@ export function indexHistory({ reports, followedProductIds }: StoryHistory): His
   };
 }
 
-/** Orders items so that the first of a story leaves the least for the others to add. */
+/** Sorts a story's worst item first, so that the fewest later items are escalations of it. */
 export function sortWorstFirst<Entry extends { item: DeliverableItem }>(entries: Entry[]): Entry[] {
   return entries.toSorted(
     ({ item: first }, { item: second }) =>

@@ -58,7 +58,7 @@ it("pushes one flaw once, then once when it is Critical and once when it is in K
 describe("another item of a pushed story", () => {
   const storyId = randomUUID();
 
-  /** Puts every item in one story, as a wrong merge would. */
+  /** Assigns every item to one story, to simulate an incorrect merge. */
   async function publishIntoStory(entry: Partial<Entry>) {
     await storeTestEntries(server, [entry]);
     await server.context.db.update(items).set({ storyId });
@@ -66,7 +66,7 @@ describe("another item of a pushed story", () => {
     await server.runJobs();
   }
 
-  it("is not pushed, however much later it comes", async () => {
+  it("is not pushed, regardless of its delay", async () => {
     const user = await createSubscriber(server);
     await publishIntoStory({});
     server.clock.advance({ days: 3 });
@@ -156,14 +156,14 @@ describe("an alerted item that escalates", () => {
     expect(pushGateway.sends).toHaveLength(2);
   });
 
-  it("stays read after a change that is no escalation", async () => {
+  it("stays read after a change that is not an escalation", async () => {
     await alertAtMedium();
     await changeCve(server, { id: CVE_ID, cvssScore: 6.5 });
 
     expect(await listAlertRows()).toMatchObject([{ read: true, escalation: null }]);
   });
 
-  it("is not pushed for a rule that was switched off", async () => {
+  it("is not pushed for a rule that was disabled", async () => {
     const user = await alertAtMedium();
     await user.api.patch(`/rules/${user.rule.id}`).send({ enabled: false }).expect(200);
     await changeCve(server, { id: CVE_ID, cvssScore: 9.8 });
@@ -192,7 +192,7 @@ describe("an alerted item that escalates", () => {
     expect(listPushTitles()).toEqual(["Medium · All", "Critical · All"]);
   });
 
-  it("says which CVE it gained", async () => {
+  it("names the added CVE", async () => {
     await createSubscriber(server);
     await publishEntries(server, [{ externalId: "advisory" }]);
     await publishEntries(server, [{ externalId: "advisory", ...FLAW }]);
@@ -200,7 +200,7 @@ describe("an alerted item that escalates", () => {
     expect(await listAlertRows()).toMatchObject([{ matchReason: `Now includes ${CVE_ID}` }]);
   });
 
-  it("says which followed product it gained", async () => {
+  it("names the added followed product", async () => {
     const user = await alertAtMedium();
     await followProducts(user, [FORTIOS.id]);
     await changeCve(server, { id: CVE_ID, products: [FORTIOS] });

@@ -79,12 +79,12 @@ export async function snapshotItems(
     ),
   }));
   const snapshots = deliverableItems.map(({ snapshot }) => snapshot);
-  // The order prevents a deadlock between two jobs.
+  // Sorted, to prevent a deadlock between two jobs.
   await insertMissingRows(executor, itemSnapshots, sortBy(snapshots, ["id"]));
   return new Map(deliverableItems.map((item) => [item.id, item]));
 }
 
-/** The items whose earlier pushes and posts decide whether `deliverableItems` are due. */
+/** The items whose earlier pushes and posts determine whether `deliverableItems` are due. */
 export function listRelatedItemIds(deliverableItems: DeliverableItem[]): string[] {
   const itemIds = new Set<string>();
   const idLists = new Set(deliverableItems.map(({ storyItemIds }) => storyItemIds));
@@ -95,7 +95,10 @@ export function listRelatedItemIds(deliverableItems: DeliverableItem[]): string[
   return [...itemIds];
 }
 
-/** Returns a function that gives each recipient's history, for deciding on `deliverableItems`. */
+/**
+ * Returns a function that returns each recipient's history of the items related to
+ * `deliverableItems`.
+ */
 export async function loadStoryHistories(
   executor: Executor,
   sentSnapshots: SentSnapshot[],

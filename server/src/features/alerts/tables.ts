@@ -20,7 +20,7 @@ import { alertRules, CHANNELS } from "../rules/tables.ts";
 
 export const DELIVERY_STATUSES = ["pending", "sent", "failed", "skipped"] as const;
 export const DEVICE_PLATFORMS = ["ios", "android"] as const;
-/** The ways in which a story becomes worth another push, most important first. */
+/** The changes that cause another push for a story, highest priority first. */
 export const ESCALATIONS = [
   "exploited",
   "severity",
@@ -66,7 +66,7 @@ export const alerts = pgTable(
     /** The rule's name when it fired. */
     ruleName: text().notNull(),
     matchReason: text().notNull(),
-    /** The reason names a product that the rule asked for. */
+    /** The reason names a product in the rule's product condition. */
     isProductMatch: boolean().notNull().default(false),
     /** Set when `matchReason` describes an escalation of the item. */
     escalation: text({ enum: ESCALATIONS }),
@@ -98,7 +98,7 @@ export const alertDeliveries = pgTable(
     alertId: uuid()
       .notNull()
       .references(() => alerts.id, { onDelete: "cascade" }),
-    /** `userId` and `itemId` repeat the alert's, so that the push worker needs no join. */
+    /** `userId` and `itemId` are copied from the alert, so that the push worker needs no join. */
     userId: uuid().notNull(),
     itemId: uuid().notNull(),
     channel: text({ enum: CHANNELS }).notNull(),
@@ -106,7 +106,7 @@ export const alertDeliveries = pgTable(
     reasonCode: text({ enum: DELIVERY_REASON_CODES }),
     /** Set when `status` is `sent`. */
     deliveredAt: timestampColumn(),
-    /** The row of `itemSnapshots` that was last pushed. It outlasts a later change of `status`. */
+    /** The row of `itemSnapshots` that was last pushed. It is kept when `status` changes later. */
     snapshotId: uuid(),
   },
   (table) => [
@@ -171,7 +171,9 @@ export const pushLeases = pgTable("push_leases", {
   expiresAt: timestampColumn().notNull(),
 });
 
-/** A push token belongs to the session that registered it last, and ends with that session. */
+/**
+ * A push token belongs to the session that registered it last, and is deleted with that session.
+ */
 export const devices = pgTable(
   "devices",
   {

@@ -14,7 +14,7 @@ const SAMPLE_GROWTH_FACTOR = 10;
 
 /**
  * Counts each user's stories that have an unread alert, up to `MAX_UNREAD_COUNT`. It reads
- * `sampleSize` alerts of each user, and more only where those do not decide the count.
+ * `sampleSize` alerts of each user, and more only for users whose count is still undetermined.
  */
 export async function countUnreadAlerts(
   executor: Executor,

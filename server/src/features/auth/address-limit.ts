@@ -20,7 +20,9 @@ export function getClientNetwork(ip: string): string {
   return Buffer.from(address.toByteArray().slice(0, IPV6_PREFIX_BYTE_COUNT)).toString("hex");
 }
 
-/** The address that the nearest proxy appended, unless `TRUST_PROXY` decides whom to believe. */
+/**
+ * The address that the nearest proxy appended, unless `TRUST_PROXY` defines the trusted proxies.
+ */
 function getForwardedAddress({ config }: Context, request: Request): string | undefined {
   if (config.TRUST_PROXY !== undefined) return undefined;
   return request.get("x-forwarded-for")?.split(",").at(-1)?.trim();
@@ -34,7 +36,7 @@ export async function limitRequestsByAddress(context: Context, request: Request)
     await consumeRateLimit(context, REQUESTS_PER_ADDRESS, network);
     return;
   }
-  // In this order, one client uses at most its own limit of the proxy's total.
+  // The client's limit is consumed first, so that one client cannot exhaust the proxy's total.
   const client = `${network} ${getClientNetwork(forwardedAddress)}`;
   await consumeRateLimit(context, REQUESTS_PER_ADDRESS, client);
   await consumeRateLimit(context, REQUESTS_PER_PROXY, network);

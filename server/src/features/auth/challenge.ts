@@ -15,14 +15,18 @@ import { startSession } from "./sessions.ts";
 import { signToken, verifyToken } from "./signed-token.ts";
 import { type UserRow, users } from "./tables.ts";
 
-/** Outlasts one lock. The fingerprint ends a challenge when the password changes. */
+/**
+ * Valid for longer than `LOCK_MINUTES`. The fingerprint invalidates it when the password changes.
+ */
 const CHALLENGE_TOKEN = {
   audience: "challenge",
   lifetimeSeconds: 30 * 60,
   claimsSchema: z.object({ userId: z.uuid(), passwordFingerprint: z.string() }),
 };
 
-/** The step after a correct password: a session, or a challenge when two-factor sign-in is on. */
+/**
+ * The step after a correct password: a session, or a challenge when two-factor sign-in is enabled.
+ */
 export async function continueSignIn(context: Context, user: UserRow): Promise<SignInResult> {
   const credential = await findTotpCredential(context, user.id);
   if (credential === undefined) return startSession(context, user.id);

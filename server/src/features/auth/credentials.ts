@@ -32,12 +32,12 @@ export async function createUser(
   throw createEmailTakenError("This email address already has an account. Sign in instead.");
 }
 
-/** Returns null alike for an unknown address and for a wrong password. */
+/** Returns null both for an unknown address and for a wrong password. */
 async function findUserByCredentials(
   context: Context,
   { email, password }: Credentials,
 ): Promise<UserRow | null> {
-  // Consumed before the check, so that concurrent guesses cannot exceed the limit.
+  // Consumed before the check, so that concurrent attempts cannot exceed the limit.
   await consumeRateLimit(context, WRONG_PASSWORDS_PER_EMAIL, email);
   const [user] = await context.db.select().from(users).where(eq(users.email, email));
   const isPasswordCorrect = await verifyPassword(user?.passwordHash, password);
@@ -71,7 +71,7 @@ export async function requirePassword(
   if (user === null) throw createFieldError("password", "This password is not right.");
 }
 
-/** Lifts the limit on wrong passwords, once the owner has proved control of the address. */
+/** Resets the rate limit on wrong passwords, once the owner has proved control of the address. */
 export function clearWrongPasswords(context: Context, email: string): Promise<void> {
   return clearRateLimit(context, WRONG_PASSWORDS_PER_EMAIL, email);
 }

@@ -35,7 +35,7 @@ function buildCodeMail(email: string, code: string): Mail {
   };
 }
 
-/** Omits the new address, because a mistyped `previousEmail` belongs to a stranger. */
+/** Omits the new address, because a mistyped `previousEmail` belongs to someone else. */
 function buildChangeNotice({ config }: Context, previousEmail: string): Mail {
   return {
     to: previousEmail,
@@ -49,7 +49,10 @@ function buildChangeNotice({ config }: Context, previousEmail: string): Mail {
   };
 }
 
-/** Mails a code that makes `email` the user's confirmed address. Codes for other addresses end. */
+/**
+ * Mails a code that makes `email` the user's confirmed address. It invalidates the codes for other
+ * addresses.
+ */
 export async function requestEmailCode(
   context: Context,
   userId: string,

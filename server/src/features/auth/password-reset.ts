@@ -27,7 +27,7 @@ const CODE_LIFETIME_MINUTES = 30;
 const REQUESTS_PER_EMAIL = { name: "reset-request", maxAttempts: 5, windowSeconds: 3600 };
 const CODE_ATTEMPTS_PER_EMAIL = { name: "reset-code", maxAttempts: 10, windowSeconds: 15 * 60 };
 
-/** The job looks the address up, so neither the answer nor its timing reveals an account. */
+/** The job looks the address up, so neither the response nor its timing reveals an account. */
 export async function requestPasswordReset(context: Context, email: string): Promise<void> {
   await consumeRateLimit(context, REQUESTS_PER_EMAIL, email);
   const data = { encryptedEmail: encryptSecret(context.keys, email) };
@@ -58,7 +58,7 @@ export async function sendResetCode(context: Context, request: ResetCodeRequest)
 }
 
 /**
- * Stores the hash, and ends whatever the previous password gave access to: every session but
+ * Stores the hash, and revokes what the previous password authorised: every session except
  * `keptSessionId`, the emailed codes and an unfinished two-factor setup.
  */
 async function replacePassword(

@@ -35,7 +35,7 @@ describe("reset", () => {
     expect(server.smtpSink.messages).toEqual([]);
   });
 
-  test("a wrong code and an unknown address get the same answer", async () => {
+  test("a wrong code and an unknown address get the same response", async () => {
     const user = await createTestUser(server);
     await receiveResetCode(user.email);
 
@@ -71,7 +71,7 @@ describe("reset", () => {
     expect((await confirmReset(user.email, code)).status).toBe(400);
   });
 
-  test("ends the other sessions", async () => {
+  test("revokes the other sessions", async () => {
     const user = await createTestUser(server);
 
     await confirmReset(user.email, await receiveResetCode(user.email));
@@ -88,7 +88,7 @@ describe("reset", () => {
     expect(Object.keys(response.body)).toEqual(["challengeToken"]);
   });
 
-  test("lifts the limit on wrong passwords", async () => {
+  test("resets the rate limit on wrong passwords", async () => {
     const user = await createTestUser(server);
     await Promise.all(
       Array.from({ length: 11 }, () => signIn(server, user.email, "wrong password")),
@@ -111,7 +111,7 @@ describe("change", () => {
     expect((await signIn(server, user.email, NEW_PASSWORD)).status).toBe(401);
   });
 
-  test("ends every session but the current one", async () => {
+  test("revokes every session except the current one", async () => {
     const user = await createTestUser(server);
     const { accessToken } = (await signIn(server, user.email, TEST_PASSWORD)).body;
 

@@ -45,7 +45,7 @@ export async function consumeRateLimit(
   }
 }
 
-/** Returns a consumed attempt, for limits that count only failures. */
+/** Refunds one consumed attempt, for limits that count only failures. */
 export async function refundRateLimit(
   context: Context,
   limit: RateLimit,

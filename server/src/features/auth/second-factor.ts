@@ -17,7 +17,7 @@ export interface SecondFactor {
   code: string;
 }
 
-/** Returns the credential only when two-factor sign-in is on. */
+/** Returns the credential only when two-factor sign-in is enabled. */
 export async function findTotpCredential(
   context: Context,
   userId: string,
@@ -107,7 +107,7 @@ async function recordFailure(
   return new ApiError(401, "invalid_code", detail, { fieldErrors: { code: detail } });
 }
 
-/** Consumes a code or throws. The row lock makes concurrent attempts count one at a time. */
+/** Consumes a code or throws. The row lock serialises concurrent attempts. */
 export async function requireSecondFactor(
   context: Context,
   userId: string,

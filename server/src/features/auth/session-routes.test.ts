@@ -31,7 +31,7 @@ describe("sign-up", () => {
     expect(user!.passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,p=1\$/);
   });
 
-  test("refuses an address that differs from an account's only in case", async () => {
+  test("rejects an address that differs from an account's only in case", async () => {
     await signUp();
 
     const response = await signUp({ email: "Analyst@Example.com" });
@@ -59,7 +59,7 @@ describe("sign-in", () => {
     expect(response.status).toBe(200);
   });
 
-  test("answers an unknown address and a wrong password alike", async () => {
+  test("returns the same response for an unknown address and a wrong password", async () => {
     const user = await createTestUser(server);
 
     const wrongPassword = await signIn(server, user.email, "wrong password");
@@ -137,7 +137,7 @@ describe("tokens", () => {
     expect((await refreshSession(third.refreshToken)).status).toBe(401);
   });
 
-  test("signing out invalidates the access token at once", async () => {
+  test("signing out invalidates the access token immediately", async () => {
     const user = await createTestUser(server);
 
     await server.api.post("/auth/signout").send({ refreshToken: user.refreshToken });
@@ -146,7 +146,7 @@ describe("tokens", () => {
   });
 });
 
-describe("a refused refresh says why the session ended", () => {
+describe("a rejected refresh reports why the session ended", () => {
   const getRefusal = async (refreshToken: string) =>
     (await refreshSession(refreshToken)).body.detail;
 

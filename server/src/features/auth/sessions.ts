@@ -19,7 +19,7 @@ export const ACCESS_TOKEN = {
 const refreshClaimsSchema = z.object({
   sessionId: z.uuid(),
   generation: z.int(),
-  /** With `iat`, it explains the end of a session whose row is gone. Tokens of 1.0 lack it. */
+  /** With `iat`, it determines why a deleted session ended. Tokens of 1.0 lack it. */
   userId: z.uuid().optional(),
   iat: z.int().optional(),
 });

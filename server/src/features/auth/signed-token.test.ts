@@ -25,13 +25,13 @@ test.each([
   expect(verifyToken(server.context, KIND, token)).toEqual(expected);
 });
 
-test("a token of another kind is refused", () => {
+test("a token of another kind is rejected", () => {
   const token = signToken(server.context, { ...KIND, audience: "other" }, CLAIMS);
 
   expect(verifyToken(server.context, KIND, token)).toBeNull();
 });
 
-test("a token of another key is refused", () => {
+test("a token of another key is rejected", () => {
   const token = signToken({ ...server.context, keys: deriveKeys("other secret") }, KIND, CLAIMS);
 
   expect(verifyToken(server.context, KIND, token)).toBeNull();
@@ -41,6 +41,6 @@ test.each([
   ["empty", ""],
   ["unsigned", encodeParts('{"alg":"none"}', '{"id":"a","aud":"test"}', "")],
   ["not JSON", encodeParts('{"alg":"HS256","typ":"JWT"}', "{", "signature")],
-])("a token that is %s is refused", (_name, token) => {
+])("a token that is %s is rejected", (_name, token) => {
   expect(verifyToken(server.context, KIND, token)).toBeNull();
 });

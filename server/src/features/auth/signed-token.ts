@@ -35,7 +35,7 @@ function readPayload(token: string, key: KeyObject, audience: string, now: Date)
       clockTimestamp: getUnixTime(now),
     });
   } catch {
-    // Malformed JSON throws a plain `SyntaxError`, so the error's class says nothing.
+    // Malformed JSON throws a plain `SyntaxError`, so errors cannot be filtered by class.
     return null;
   }
 }

@@ -16,7 +16,7 @@ export const users = pgTable("users", {
   id: uuid().primaryKey().defaultRandom(),
   /** Trimmed and lower-case. */
   email: text().notNull().unique(),
-  /** Whether digests may be sent to `email`. Entering a code that was mailed to it sets this. */
+  /** Whether digests may be sent to `email`. Entering a code that was mailed to it sets it. */
   isEmailConfirmed: boolean().notNull().default(false),
   passwordHash: text().notNull(),
   passwordChangedAt: timestampColumn(),
@@ -29,7 +29,7 @@ export const users = pgTable("users", {
 
 export type UserRow = typeof users.$inferSelect;
 
-/** One sign-in on one device, and the family of refresh tokens that descends from it. */
+/** One sign-in on one device, and the chain of refresh tokens issued for it. */
 export const sessions = pgTable(
   "sessions",
   {

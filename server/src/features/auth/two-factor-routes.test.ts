@@ -92,7 +92,7 @@ describe("setup", () => {
     });
   });
 
-  test("turning it off removes the challenge from sign-in", async () => {
+  test("disabling it removes the challenge from sign-in", async () => {
     const { user } = await startChallenge();
 
     await user.api.post("/me/totp/disable").send({ password: TEST_PASSWORD });
@@ -139,7 +139,7 @@ describe("challenge", () => {
     expect(response.status).toBe(200);
   });
 
-  test("one backup code sent twice at once works once", async () => {
+  test("one backup code sent twice concurrently works once", async () => {
     const { sendBackupCode } = await startChallenge();
 
     const responses = await Promise.all([sendBackupCode(), sendBackupCode()]);
@@ -147,7 +147,7 @@ describe("challenge", () => {
     expect(responses.map((response) => response.status).sort()).toEqual([200, 401]);
   });
 
-  test("a password change ends an open challenge", async () => {
+  test("a password change invalidates an open challenge", async () => {
     const { user, sendTotp, generateCode } = await startChallenge();
 
     await user.api
@@ -159,7 +159,7 @@ describe("challenge", () => {
 });
 
 describe("lock", () => {
-  test("the fifth failure answers 423 with a retry time 15 minutes ahead", async () => {
+  test("the fifth failure returns 423 with a retry time 15 minutes ahead", async () => {
     const { sendWrongCodes, sendBackupCode } = await startChallenge();
     await sendWrongCodes(4);
 
@@ -168,7 +168,7 @@ describe("lock", () => {
     expect(response.body).toMatchObject({ status: 423, retryAt: "2027-01-10T12:15:30.000Z" });
   });
 
-  test("twenty wrong codes sent at once get five tries", async () => {
+  test("twenty wrong codes sent concurrently get five attempts", async () => {
     const { sendWrongCodes } = await startChallenge();
 
     const statuses = (await sendWrongCodes(20)).map((response) => response.status);
@@ -176,14 +176,14 @@ describe("lock", () => {
     expect(statuses.sort()).toEqual([...Array(4).fill(401), ...Array(16).fill(423)]);
   });
 
-  test("a correct code is refused while locked", async () => {
+  test("a correct code is rejected while locked", async () => {
     const { sendWrongCodes, sendTotp, generateCode } = await startChallenge();
     await sendWrongCodes(5);
 
     expect((await sendTotp(generateCode())).status).toBe(423);
   });
 
-  test("signing in again does not lift the lock", async () => {
+  test("signing in again does not clear the lock", async () => {
     const { user, sendWrongCodes } = await startChallenge();
     await sendWrongCodes(5);
 

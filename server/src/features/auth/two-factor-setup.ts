@@ -61,7 +61,7 @@ async function replaceBackupCodes(
   return codes;
 }
 
-/** Turns two-factor sign-in on and returns the backup codes, which cannot be read again. */
+/** Enables two-factor sign-in and returns the backup codes, which cannot be read again. */
 export function confirmTotpSetup(
   context: Context,
   userId: string,

@@ -112,7 +112,7 @@ describe("without an event after `expiresAt`", () => {
     expect(await getTier(user)).toBe(expectedTier);
   });
 
-  test("a renewal that is 3 seconds late finds every rule enabled", async () => {
+  test("a renewal that is 3 seconds late leaves every rule enabled", async () => {
     const user = await createTestUser(server);
     await postEvent(user.id, { expiresAt: "2027-01-11T12:00:00Z" });
     for (const name of ["A", "B", "C"]) await createTestRule(user, { name });
@@ -207,7 +207,7 @@ describe.each([
     expect(await getTier(successor)).toBe("free");
   });
 
-  test("another user of the store account does not take the plan", async () => {
+  test("another user of the store account does not receive the plan", async () => {
     const { successor } = await handOver({ hasStoreAccount: true });
     const outsider = await createTestUser(server);
 
@@ -237,7 +237,7 @@ describe("trial", () => {
     expect((await getMe(firstUser)).tier).toBe("free");
   });
 
-  test("is refused to a second user of the store account after it ended", async () => {
+  test("is denied to a second user of the store account after it ended", async () => {
     await postEvent((await createTestUser(server)).id, { state: "trial" });
     server.clock.advance({ days: 8 });
     const secondUser = await createTestUser(server);
@@ -248,7 +248,7 @@ describe("trial", () => {
     expect((await getMe(secondUser)).tier).toBe("free");
   });
 
-  test("is refused to the same user after the first one ended", async () => {
+  test("is denied to the same user after the first one ended", async () => {
     const user = await createTestUser(server);
     await postEvent(user.id, { state: "trial" });
     server.clock.advance({ days: 8 });

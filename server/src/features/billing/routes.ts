@@ -9,7 +9,7 @@ import { hashSecret } from "../../lib/secrets.ts";
 import { applyBillingEvent } from "./apply-event.ts";
 import { billingEventSchema, billingOutcomeSchema } from "./schemas.ts";
 
-/** Compares keyed hashes, so the time taken says nothing about the secret. */
+/** Compares keyed hashes, so that timing does not leak the secret. */
 function requireWebhookSecret({ config, keys }: Context, request: Request): void {
   const secret = config.BILLING_WEBHOOK_SECRET;
   if (

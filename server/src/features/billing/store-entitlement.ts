@@ -36,7 +36,9 @@ export async function lockEntitlement(
   return entitlement;
 }
 
-/** Gives all personal entitlements of a store account to the user of its latest unexpired one. */
+/**
+ * Transfers all personal entitlements of a store account to the user of its latest unexpired one.
+ */
 async function transferToLatestHolder(
   tx: Transaction,
   { storeAccountHash, userId }: HashedEvent,
@@ -54,7 +56,10 @@ async function transferToLatestHolder(
   if (latest !== undefined) await tx.update(entitlements).set(latest).where(isPersonal);
 }
 
-/** Updates `stored`, or inserts a row. An event never takes an entitlement from an organisation. */
+/**
+ * Updates `stored`, or inserts a row. An event never transfers an entitlement away from an
+ * organisation.
+ */
 export async function storeEntitlement(
   tx: Transaction,
   stored: EntitlementRow | undefined,

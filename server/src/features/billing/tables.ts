@@ -14,7 +14,10 @@ export const billingEvents = pgTable(
   (table) => [index().on(table.userId)],
 );
 
-/** The one trial of each store account. It outlives the user, so deleting an account earns none. */
+/**
+ * The one trial of each store account. It is kept after the user's deletion, so a new account gets
+ * no second trial.
+ */
 export const storeTrials = pgTable("store_trials", {
   storeAccountHash: text().primaryKey(),
   endsAt: timestampColumn().notNull(),

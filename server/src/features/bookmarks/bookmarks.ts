@@ -12,7 +12,7 @@ import { itemSummaryColumns, itemSummarySchema, toItemSummary } from "../items/i
 import { items } from "../items/tables.ts";
 import { bookmarks } from "./tables.ts";
 
-/** A device stores the details of every bookmark, and renews them daily. */
+/** A device stores the details of every bookmark, and refreshes them daily. */
 export const MAX_BOOKMARK_COUNT = 200;
 
 export const bookmarkSchema = z
@@ -54,7 +54,7 @@ export async function listBookmarks(context: Context, userId: string): Promise<B
 /** Does nothing if the bookmark exists, also at the limit. */
 export function addBookmark(db: Database, userId: string, target: BookmarkTarget): Promise<void> {
   return db.transaction(async (tx) => {
-    // The row lock serialises one user's requests, so that together they cannot pass the limit.
+    // The row lock serialises one user's requests, so that concurrent ones cannot exceed the limit.
     await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("no key update");
     if ((await tx.$count(bookmarks, isBookmarkOf(userId, target))) > 0) return;
     if ((await tx.$count(bookmarks, eq(bookmarks.userId, userId))) >= MAX_BOOKMARK_COUNT) {

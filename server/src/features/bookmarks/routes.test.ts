@@ -75,7 +75,7 @@ test.each([`items/${randomUUID()}`, "cves/CVE-2027-9999"])("%s is not found", as
   expect((await user.api.put(`/me/bookmarks/${path}`)).status).toBe(404);
 });
 
-test("a bookmark past the limit is refused", async () => {
+test("a bookmark above the limit is rejected", async () => {
   await insertBookmarks(MAX_BOOKMARK_COUNT);
 
   const { body } = await user.api.put(itemPath).expect(409);
@@ -90,7 +90,7 @@ test("repeating a bookmark succeeds at the limit", async () => {
   expect((await user.api.put(itemPath)).status).toBe(204);
 });
 
-test("concurrent requests do not pass the limit", async () => {
+test("concurrent requests do not exceed the limit", async () => {
   await insertBookmarks(MAX_BOOKMARK_COUNT - 1);
 
   await Promise.all([user.api.put(itemPath), user.api.put(CVE_PATH)]);

@@ -14,7 +14,9 @@ export const bookmarks = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
     itemId: uuid().references(() => items.id, { onDelete: "cascade" }),
-    /** No foreign key, because a CVE that only EPSS or an item knows has no row in `cves`. */
+    /**
+     * No foreign key, because a CVE that occurs only in EPSS or in an item has no row in `cves`.
+     */
     cveId: text(),
   },
   (table) => [

@@ -70,7 +70,8 @@ function changeItems<Result>(
   run: (write: Write, itemDecisions: ItemDecisions[]) => Promise<Result>,
 ): Promise<Result> {
   return changeTaskList(context, user, async (tx, list) => {
-    // The user can have left since the route checked, and `list` is then their own.
+    // The user may have left the organisation since the route's check, and `list` is then their
+    // personal list.
     if (list.membership === null) throw createNoOrganisationError();
     const write = { tx, list, change: createChange(context, list) };
     return run(write, await requireItemDecisions(tx, list, itemIds));
@@ -84,8 +85,8 @@ async function deleteStoredRows({ tx, list }: Write, itemIds: string[]): Promise
 }
 
 /**
- * A decision that resolves an item's tasks is stored with them alone, so that whatever reopens one
- * of them reopens the item.
+ * A decision that resolves an item's tasks is stored only on those tasks, so that reopening any of
+ * them reopens the item.
  */
 async function saveDecision(
   write: Write,
@@ -193,7 +194,9 @@ export function acknowledgeOpenItems(
   });
 }
 
-/** Takes back what the caller decided at `at`, and nothing that anyone has decided since. */
+/**
+ * Reverts the decisions that the caller made at `at`, except those that have been replaced since.
+ */
 export function undoAcknowledgements(
   context: Context,
   user: Follower,

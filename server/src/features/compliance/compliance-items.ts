@@ -37,7 +37,7 @@ export function buildMatchCondition(view: ComplianceView, filter: ComplianceFilt
   return hasAnyMatch(listMatchKeys(listFilteredFrameworkIds(view, filter), matchTypes));
 }
 
-/** The items behind a dashboard count, newest first. */
+/** The ids of the items in a dashboard count, newest first. */
 export async function listCountedItemIds(
   { db }: Context,
   view: ComplianceView,
@@ -62,7 +62,7 @@ export async function listCountedItemIds(
   return rows.map((row) => row.itemId);
 }
 
-/** Loads `itemIds`, newest first, with those of their matches that pass `filter`. */
+/** Loads `itemIds`, newest first, with those of their matches that satisfy `filter`. */
 export async function loadComplianceItems(
   context: Context,
   view: ComplianceView,

@@ -9,7 +9,7 @@ import type { ProductScope } from "../frameworks/schemas.ts";
 import { requireMembership } from "../orgs/membership.ts";
 import { openTaskList, type TaskList } from "../tasks/task-list.ts";
 
-/** What decides which items an organisation's counts, lists and exports cover. */
+/** The inputs that determine which items an organisation's counts, lists and exports cover. */
 export interface ComplianceView {
   /** Its id is the organisation's. */
   list: TaskList;

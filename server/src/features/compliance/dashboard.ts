@@ -53,8 +53,8 @@ function groupItems(
 }
 
 /**
- * Computes `isAcknowledged` for all counted items as joins, in two concurrent queries. The condition
- * itself looks up each item's tasks, which suits a page but takes twice as long here.
+ * Computes `isAcknowledged` for all counted items as joins, in two concurrent queries. The
+ * condition itself looks up each item's tasks, which is faster for one page but twice as slow here.
  */
 async function listItemGroups(context: Context, view: ComplianceView): Promise<ItemGroup[]> {
   const isRecentOrPastDue = or(isPublishedWithin(90, view.now), isPastDueDate(view));

@@ -148,7 +148,7 @@ describe("a range of dates", () => {
     expect(await exportRows({ ...JANUARY, frameworkScope })).toHaveLength(rowCount);
   });
 
-  test("that ends before it starts is refused", async () => {
+  test("that ends before it starts is rejected", async () => {
     await admin.api
       .get("/compliance/export")
       .query({ from: "2027-01-02", to: "2027-01-01" })

@@ -18,8 +18,8 @@ import { buildStatusCondition } from "./conditions.ts";
 import type { ComplianceFilter } from "./schemas.ts";
 
 /**
- * The items that were published or decided within `range`, newest first. One with a decision stays
- * evidence when its product is unfollowed, its CVE is rejected or it stops matching a framework.
+ * The items that were published or decided within `range`, newest first. One with a decision is
+ * included even if its product is unfollowed, its CVE is rejected or it stops matching a framework.
  */
 export async function listEvidenceItemIds(
   { db }: Context,

@@ -65,7 +65,7 @@ function formatEvent(event: ItemEvent): string {
     type === "assigned" && `to ${assignee?.email ?? DELETED_ACCOUNT}`,
     reason && `(${reason})`,
   ]).join(" ");
-  // A note is quoted on one line, so that it cannot pass for another event.
+  // A note is quoted on one line, so that it cannot be mistaken for another event.
   const details = compact([
     action,
     version && `version ${version}`,
@@ -90,7 +90,10 @@ function formatFixedVersion({ item, tasks }: Entry): string | null {
   return uniq(compact(fixes)).join("; ");
 }
 
-/** Names every resolution of the item's tasks, so that the last one hides no accepted risk. */
+/**
+ * Names every resolution of the item's tasks, so that an accepted risk is reported even if it was
+ * not the last.
+ */
 function formatResolutions({ acknowledgement, tasks }: Entry): string | null {
   if (acknowledgement === null) return null;
   const taskResolutions = acknowledgement.taskCount > 0 ? tasks.map((task) => task.resolution) : [];

@@ -18,7 +18,7 @@ export interface ItemRef {
   cveIds: string[];
 }
 
-/** All that an organisation has decided about an item. */
+/** An organisation's acknowledgement and tasks for one item. */
 export interface ItemDecisions {
   item: ItemRef;
   stored: StoredAcknowledgement | undefined;
@@ -70,7 +70,8 @@ function findClosingTask({ tasks: itemTasks }: ItemDecisions): ItemTask | undefi
 
 /**
  * The tasks that a decision about the item changes: the open ones, or else those of the decision
- * that closed it. An item of several CVEs has none, because one decision cannot speak for them all.
+ * that closed it. An item of several CVEs has none, because one decision does not apply to all of
+ * them.
  */
 export function listLinkedTasks(decisions: ItemDecisions): ItemTask[] {
   if (decisions.item.cveIds.length !== 1) return [];

@@ -43,8 +43,8 @@ function foldEvents(item: HistoryItem, events: SubjectEvent[]): ItemEvent[] {
 }
 
 /**
- * Returns a function that lists the history of one of `historyItems`, newest first: its own events, and
- * those of its CVEs' tasks, whatever has become of them.
+ * Returns a function that lists the history of one of `historyItems`, newest first: its own events,
+ * and those of its CVEs' tasks, regardless of their current status.
  */
 export async function loadHistoryLookup(
   executor: Executor,

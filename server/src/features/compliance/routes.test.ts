@@ -152,7 +152,7 @@ describe("drill-down", () => {
     }
   });
 
-  test("an item carries the match of the chosen framework only", async () => {
+  test("an item includes the match of the chosen framework only", async () => {
     await insertMatchedItem(["gdpr", "nis2"]);
 
     expect(await listAllItems({ framework: "nis2" })).toMatchObject([
@@ -228,7 +228,7 @@ describe("acknowledgements", () => {
     expect((await getDashboard()).totals.open).toBe(1);
   });
 
-  test("an acknowledgement outlives its author's account, without the address", async () => {
+  test("an acknowledgement is kept after its author's account is deleted, without the address", async () => {
     const member = await addTestMember(server, orgId);
     const item = await insertMatchedItem(["gdpr"]);
     await acknowledgeItem(member, item.id, "Patched");

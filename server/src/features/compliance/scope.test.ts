@@ -62,7 +62,7 @@ describe("product scope", () => {
       expect(headers["x-row-count"]).toBe("1");
     });
 
-    test("a search is not narrowed unless it asks", async () => {
+    test("a search is not narrowed unless it sets productScope", async () => {
       expect(await listTitles("/items/search", { framework: "gdpr" })).toEqual([
         "Followed",
         "Other",

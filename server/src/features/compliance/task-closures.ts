@@ -12,7 +12,7 @@ import { listCoveredFrameworkIds } from "./conditions.ts";
 import { deriveAcknowledgement, loadItemDecisions } from "./item-decisions.ts";
 import type { TaskClosures } from "./schemas.ts";
 
-/** The open items of the covered frameworks that have no open task beyond `taskIds`. */
+/** The open items of the covered frameworks that have no open task other than `taskIds`. */
 export async function previewTaskClosures(
   { db }: Context,
   view: ComplianceView,

@@ -236,7 +236,7 @@ describe("the preview of what tasks close", () => {
     });
   });
 
-  test("leaves out an item that is acknowledged", async () => {
+  test("omits an item that is acknowledged", async () => {
     await acknowledgeItem(admin, listingId, "reviewed");
 
     expect((await previewClosures(member, [firstTaskId])).itemCount).toBe(0);

@@ -27,14 +27,17 @@ const NVD_COLUMN_NAMES = [
 ] as const;
 
 export interface CveInputs {
-  /** The row with its current KEV columns. Without `record`, it keeps what a record would give. */
+  /**
+   * The row with its current KEV columns. Without `record`, the columns derived from a record are
+   * kept.
+   */
   cve: CveRow;
   record: CveRecord | null;
   /** Keeps the stored `fixedVersion`, which takes as long to compute as all the other columns. */
   defersFixes?: boolean;
 }
 
-/** The row of a CVE that nothing is known about. */
+/** Builds the row of a CVE that has no stored data. */
 export function buildEmptyCve(id: string): CveRow {
   return { ...(COLUMN_DEFAULTS as CveRow), id };
 }
@@ -68,10 +71,7 @@ function deriveRecordColumns(
   };
 }
 
-/**
- * Computes every column that follows from a CVE's inputs. It is the only place that does, whichever
- * input changed.
- */
+/** Computes every derived column of a CVE from its inputs. No other function derives them. */
 export function deriveCve({ cve, record, defersFixes }: CveInputs): CveRow {
   const products = deriveProducts(cve, record);
   const row = { ...cve, ...(record && deriveRecordColumns(cve, record, products)) };

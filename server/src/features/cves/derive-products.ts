@@ -4,7 +4,7 @@ import type { CveRecord } from "./cve-record.ts";
 import { removeWordPressKeyword } from "./read-products.ts";
 import type { CveRow } from "./tables.ts";
 
-/** Until NVD's copy is stored, the names in `affectedProducts` stand in for it. */
+/** Until NVD's copy is stored, the names in `affectedProducts` are used instead. */
 export function deriveProducts(cve: CveRow, record: CveRecord | null): ResolvedProduct[] {
   const storedNames =
     record === null || cve.isAwaitingNvdCopy ? removeWordPressKeyword(cve.affectedProducts) : [];

@@ -31,7 +31,7 @@ function toWeakness(id: string): Cve["weaknesses"][number] {
   return { id, name: name && upperFirst(name) };
 }
 
-/** Leaves out the products that only CPEs or a distribution add, which bundle the flawed one. */
+/** Omits the products that only CPEs or a distribution add, which bundle the vulnerable product. */
 function listOwnProducts(cve: CveRow, record: CveRecord | null): ResolvedProduct[] {
   const products = deriveProducts(cve, record);
   const statedNames = (record?.affected ?? []).filter(({ isThirdParty }) => !isThirdParty);

@@ -15,7 +15,7 @@ async function isKnownCve(db: Database, { id, epss }: Cve): Promise<boolean> {
   );
 }
 
-/** Throws a 404 error unless NVD, KEV, EPSS or an item knows `cveId`. */
+/** Throws a 404 error unless `cveId` occurs in a record, KEV, EPSS or an item. */
 export async function getCve(db: Database, cveId: string): Promise<Cve> {
   const [cve] = await listCves(db, [cveId], { limit: 1 });
   if (!cve || !(await isKnownCve(db, cve))) throw createNotFoundError("CVE");

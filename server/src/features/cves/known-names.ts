@@ -9,10 +9,10 @@ const knownNameSchema = z.strictObject({
   cveIds: z.array(z.string().regex(/^CVE-\d{4}-\d{4,}$/)).min(1),
 });
 
-/** The names by which practitioners know a flaw or an exploit chain. */
+/** The common names of vulnerabilities and exploit chains. */
 const KNOWN_NAMES = readDataFile("cve-names.json", z.array(knownNameSchema));
 
-/** Words that people add to a name, as in "heartbleed bug". */
+/** Words that users append to a name, as in "heartbleed bug". */
 const GENERIC_WORDS = new Set([
   "the",
   "cve",

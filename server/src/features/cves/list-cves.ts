@@ -65,7 +65,7 @@ function toCve(
 
 /**
  * Returns a range of `cveIds`, worst first: known exploited, then by CVSS, then by EPSS. An id
- * that nothing is stored for is returned with empty fields.
+ * without stored data is returned with empty fields.
  */
 export async function listCves(
   executor: Executor,

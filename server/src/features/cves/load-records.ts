@@ -4,7 +4,7 @@ import type { CveRecord, RecordCopies } from "./cve-record.ts";
 import { mergeRecords } from "./merge-records.ts";
 import { cveRecords } from "./tables.ts";
 
-/** Returns each source's copy, by CVE id. An id without any is left out. */
+/** Returns each source's copy, by CVE id. An id without any is omitted. */
 export async function loadRecordCopies(
   executor: Executor,
   cveIds: string[],
@@ -17,7 +17,7 @@ export async function loadRecordCopies(
   return copiesById;
 }
 
-/** Returns the merged records, by CVE id. An id without any is left out. */
+/** Returns the merged records, by CVE id. An id without any is omitted. */
 export async function loadMergedRecords(
   executor: Executor,
   cveIds: string[],

@@ -12,7 +12,7 @@ import {
 /** The span of the CVE List's change log. After a longer gap, only NVD delivers the changes. */
 const CHANGE_LOG_HOURS = 30 * 24;
 
-/** Makes one reference of each URL, with the tags of all its occurrences. */
+/** Merges the references that have the same URL, with the union of their tags. */
 export function mergeReferences(references: RecordReference[]): RecordReference[] {
   const referencesByUrl = new Map<string, RecordReference>();
   for (const reference of references) {
@@ -47,8 +47,8 @@ function isListCopyOutdated(listCopy: CveRecord, nvdCopy: CveRecord): boolean {
 }
 
 /**
- * The CVE List owns what the CNA and CISA state, and NVD adds its own score, CPEs and reference
- * tags. Each fills what the other leaves empty. Returns null when there is no copy.
+ * The CVE List takes precedence for CNA and CISA data, and NVD adds its own score, CPEs and
+ * reference tags. An empty field falls back to the other copy. Returns null when there is no copy.
  */
 export function mergeRecords({ cve_list: listCopy, nvd: nvdCopy }: RecordCopies): CveRecord | null {
   if (listCopy === undefined || nvdCopy === undefined) return listCopy ?? nvdCopy ?? null;
@@ -67,7 +67,7 @@ export function mergeRecords({ cve_list: listCopy, nvd: nvdCopy }: RecordCopies)
     publishedAt: compact([listCopy.publishedAt, nvdCopy.publishedAt]).toSorted()[0] ?? null,
     modifiedAt: nvdCopy.modifiedAt > listCopy.modifiedAt ? nvdCopy.modifiedAt : listCopy.modifiedAt,
     isRejected: owner.isRejected,
-    // An address also gives the CNA's domain.
+    // An email address also contains the CNA's domain.
     assigner: nvdCopy.assigner.includes("@") ? nvdCopy.assigner : listCopy.assigner,
     description: selectNonEmpty(owner.description, other.description),
     metrics: [...nvdMetrics, ...selectNonEmpty(owner.metrics, other.metrics)],

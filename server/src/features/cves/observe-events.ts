@@ -9,7 +9,7 @@ import type { EventFields } from "./timeline-event.ts";
 
 const MAX_SCORE_CHANGE_COUNT = 20;
 
-/** For this long after publication, what a source's first copy adds is news. */
+/** For this long after publication, the content of a source's first copy creates dated events. */
 const NEW_RECORD_HOURS = 7 * 24;
 
 function findScoreChange(previous: CveRecord, current: CveRecord, date: string): EventFields[] {
@@ -45,8 +45,9 @@ function limitEvents(events: EventFields[]): EventFields[] {
 }
 
 /**
- * Returns `events` with what `record` changes in the stored `copies`. A source's first copy of an
- * old CVE adds none, because nothing says when its content was added.
+ * Returns `events` plus those for the differences between `record` and the stored `copies`. A
+ * source's first copy of an old CVE adds none, because the time at which its content was added is
+ * unknown.
  */
 export function addObservedEvents(
   events: EventFields[],

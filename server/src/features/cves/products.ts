@@ -20,7 +20,10 @@ function toComparableName(name: string): string {
   return name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
 }
 
-/** CPE runs a vendor's words together: `vendors` can restore "Microfocus" to "Micro Focus". */
+/**
+ * CPE concatenates the words of a vendor's name: `vendors` can restore "Microfocus" to "Micro
+ * Focus".
+ */
 export function applyVendorSpellings(
   products: AffectedProduct[],
   vendors: string[],

@@ -2,7 +2,7 @@ import { compareSeverities, getCvssSeverity, type Severity } from "../../lib/sev
 
 export interface Rating {
   severity: Severity;
-  /** One line that says why. */
+  /** A one-line, user-facing reason for the severity. */
   severityBasis: string;
 }
 

@@ -9,7 +9,7 @@ import type { AffectedProduct } from "./tables.ts";
 const WORDPRESS: AffectedProduct = { vendor: "WordPress", product: "WordPress", versions: [] };
 const WORDPRESS_COLLECTION_URL = /^https?:\/\/(www\.)?wordpress\.org(\/|$)/i;
 
-/** What records put where they have no value. */
+/** The placeholder text that records use for a missing value. */
 const PLACEHOLDER = /^(n\/a|unknown|unspecified|[*-]|)$/i;
 
 function dropPlaceholder(text: string | undefined): string | undefined {
@@ -21,7 +21,7 @@ function formatBound(operator: string, version: string | undefined): string | un
   return bound === undefined || bound === "0" ? undefined : `${operator} ${bound}`;
 }
 
-/** Makes one element of each vendor and product, in order of first appearance. */
+/** Returns one element for each vendor and product, in order of first appearance. */
 function groupVersions(products: AffectedProduct[]): AffectedProduct[] {
   const groups = new Map<string, { first: AffectedProduct; versions: Set<string> }>();
   for (const product of products) {
@@ -37,7 +37,7 @@ function formatAffectedVersion({ version, lessThan, lessThanOrEqual }: AffectedV
   if (lessThan === undefined && lessThanOrEqual === undefined) {
     return dropPlaceholder(version) ?? "";
   }
-  // Microsoft puts a link where a release has no number.
+  // Microsoft gives a URL as the version when a release has no number.
   const end = lessThan?.startsWith("http") ? undefined : lessThan;
   const start = version === (lessThan ?? lessThanOrEqual) ? undefined : version;
   const bounds = [

@@ -30,7 +30,7 @@ describe("GET /cves/{id}", () => {
     ]);
   });
 
-  it("returns a stored record, whatever the id's case", async () => {
+  it("returns a stored record, regardless of the id's case", async () => {
     const record = { id: CVE_ID, cvssScore: 7.5, cvssScorer: "NVD", weaknessId: "CWE-787" };
     await server.context.db.insert(cves).values(record);
 
@@ -79,7 +79,7 @@ describe("GET /cves/{id}", () => {
     });
   });
 
-  it("does not take a bundling vendor's page for the advisory", async () => {
+  it("does not use a bundling vendor's page as the advisory", async () => {
     await saveTestRecord(server, {
       affected: [{ vendor: "Acme", product: "parser", versions: [] }],
       cpeMatches: [{ criteria: "cpe:2.3:a:globex:suite:1.0:*:*:*:*:*:*:*" }],
@@ -89,7 +89,7 @@ describe("GET /cves/{id}", () => {
     expect((await requestCve(CVE_ID)).body.references).toMatchObject([{ kind: "other" }]);
   });
 
-  it("answers for a CVE that only EPSS knows", async () => {
+  it("returns a CVE that occurs only in EPSS", async () => {
     const score = { cveId: CVE_ID, score: 0.842, percentile: 0.994, scoreDate: "2027-01-09" };
     await server.context.db.insert(epssScores).values(score);
 
@@ -98,7 +98,7 @@ describe("GET /cves/{id}", () => {
     expect(body).toMatchObject({ epss: 0.842, epssPercentile: 0.994, epssDate: "2027-01-09" });
   });
 
-  it("answers for a CVE that only an item knows", async () => {
+  it("returns a CVE that occurs only in an item", async () => {
     await insertItem(server, { cveIds: [CVE_ID] });
 
     const { body } = await requestCve(CVE_ID);
@@ -111,11 +111,11 @@ describe("GET /cves/{id}", () => {
     });
   });
 
-  it("answers 404 for an id that nothing knows", async () => {
+  it("returns 404 for an unknown id", async () => {
     expect((await requestCve(CVE_ID)).status).toBe(404);
   });
 
-  it("answers 400 for text that is not a CVE id", async () => {
+  it("returns 400 for text that is not a CVE id", async () => {
     expect((await requestCve("log4j")).status).toBe(400);
   });
 });

@@ -41,18 +41,18 @@ export const cves = pgTable("cves", {
   cvssScore: doublePrecision(),
   cvssVector: text(),
   cvssVersion: text(),
-  /** The display name of whoever gave the score. */
+  /** The display name of the scoring organisation. */
   cvssScorer: text(),
   /** A CWE id, such as `CWE-787`. */
   weaknessId: text(),
   affectedProducts: jsonb().$type<AffectedProduct[]>().notNull().default([]),
-  /** What the records and KEV name, resolved to product ids. */
+  /** The products in the records and KEV, resolved to product ids. */
   products: jsonb().$type<CveProduct[]>().notNull().default([]),
   /** Null until a record is stored. */
   publishedAt: timestampColumn(),
   /** The columns hold NVD's data, but `cve_records` lacks the copy that they came from. */
   isAwaitingNvdCopy: boolean().notNull().default(false),
-  /** When a lookup last asked NVD for this id. */
+  /** The time of the last NVD lookup of this id. */
   nvdCheckedAt: timestampColumn(),
   /** Null unless the CVE states exactly one. */
   fixedVersion: text(),

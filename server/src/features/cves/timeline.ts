@@ -52,14 +52,17 @@ function listEvidenceEvents(cve: CveRow, record: CveRecord | null): TimelineEven
     events.push(buildEvent({ ...reference, date: null, ...observed }));
   }
   if (cve.kev) events.push(buildEvent({ ...buildKevEvidence(cve.id), date: cve.kevDateAdded }));
-  // CISA also assesses CVEs years after their listing, which says nothing new.
+  // CISA also assesses CVEs years after their listing, which adds no information.
   const ssvcEvents = listSsvcEvents(cve, record).filter(
     ({ date }) => cve.kevDateAdded === null || (date !== null && date < cve.kevDateAdded),
   );
   return [...events, ...ssvcEvents];
 }
 
-/** Newest day first, and undated events last. Some sources give no time, so kinds order a day. */
+/**
+ * Newest day first, and undated events last. Some sources give no time, so events of one day are
+ * sorted by kind.
+ */
 function sortEvents(events: TimelineEvent[]): TimelineEvent[] {
   return orderBy(
     events,

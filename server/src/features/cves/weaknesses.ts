@@ -10,7 +10,7 @@ const BROAD_WEAKNESS_IDS = new Set(
   [20, 74, 119, 189, 200, 264, 266, 284, 400, 404, 664, 693, 703, 707].map((id) => `CWE-${id}`),
 );
 
-/** Other words for a weakness, then outcomes from the worst down. */
+/** Synonyms of weaknesses, then impacts in descending order of severity. */
 const PHRASE_PATTERNS = Object.entries({
   "path traversal": /directory traversal|\(dot dot\)|dot dot \(/i,
   "link following": /symlink attack/i,
@@ -37,7 +37,7 @@ export function getWeaknessName(weaknessId: string): string | null {
   return WEAKNESS_NAMES[weaknessId] ?? null;
 }
 
-/** Returns the id that says most about the flaw. */
+/** Returns the most specific weakness id. */
 export function selectWeaknessId(weaknessIds: string[]): string | null {
   const namedIds = weaknessIds.filter((id) => id in WEAKNESS_NAMES);
   return (

@@ -9,7 +9,7 @@ import { decisionEvents } from "./tables.ts";
 
 type EventRow = typeof decisionEvents.$inferSelect;
 
-/** What the events of one write have in common. */
+/** The fields that all events of one write share. */
 export interface Change {
   listId: string;
   /** Null for an automatic change. */

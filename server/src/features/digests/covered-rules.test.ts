@@ -42,7 +42,7 @@ test("a rule with the email channel excludes the user's other rules", async () =
   expect(await getCoverage(user)).toEqual({ listed: ["email"], mailed: ["email"] });
 });
 
-test("a rule that is switched off is not covered", async () => {
+test("a rule that is disabled is not covered", async () => {
   const user = await createSubscriber();
   const rule = await insertRule(user, ["email"]);
   await user.insertAlert();

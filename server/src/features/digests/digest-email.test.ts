@@ -31,7 +31,7 @@ test("a card names its item's fix", async () => {
   expect(await receiveDigestHtml(1)).toContain("Fixed in 7.4.3");
 });
 
-test("a full digest says how many items it leaves out", async () => {
+test("a full digest reports how many items it omits", async () => {
   expect(await receiveDigestHtml(130)).toContain("10 more are in your Sevline inbox.");
 });
 

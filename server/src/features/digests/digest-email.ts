@@ -132,7 +132,7 @@ function renderLine({ item, shareUrl }: DigestEntry): Html {
   </tr>`;
 }
 
-/** The entries that get no card of their own, and the note about those that are not listed. */
+/** The entries that are not rendered as cards, and the note about those that are not listed. */
 function renderRemainder(entries: DigestEntry[], unlistedNote: string): Html | null {
   if (entries.length === 0) return null;
   return html`<div style="padding:16px;border-radius:24px;background:${colors.card}">

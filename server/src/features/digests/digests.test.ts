@@ -103,7 +103,7 @@ describe("the inbox", () => {
 });
 
 describe("content", () => {
-  test("A Pro user sets the digest to daily at hour 8. At the next 08:00 local time, one email lists the matched items from the last 24 hours.", async () => {
+  test("a daily digest at hour 8 mails the last 24 hours of matches at 08:00 local time", async () => {
     const user = await createSubscriber();
     await user.api.patch("/me").send({ timezone: "America/New_York" });
     await user.insertAlert({ title: "Within the day", fetchedAt: new Date("2027-01-09T13:30Z") });
@@ -175,7 +175,7 @@ describe("content", () => {
 });
 
 describe("one digest per period", () => {
-  test("when two workers claim it at once", async () => {
+  test("when two workers claim it concurrently", async () => {
     await (await createSubscriber()).insertAlert();
     server.clock.set(FIRST_SEND_TIME);
 
@@ -263,7 +263,7 @@ describe("SMTP failures", () => {
     expect(server.smtpSink.messages).toHaveLength(1);
   });
 
-  test("the items of a refused digest go into the next one", async () => {
+  test("the items of a rejected digest are included in the next one", async () => {
     await (await createSubscriber()).insertAlert({ title: "Refused once" });
     server.smtpSink.failureCode = 554;
     await runScheduleAt(FIRST_SEND_TIME);

@@ -9,7 +9,9 @@ import { digestSettings } from "./tables.ts";
 
 const BATCH_SIZE = 200;
 
-/** Advancing the send time and enqueueing the job commit together, so a period is claimed once. */
+/**
+ * Advancing the send time and enqueueing the job are one transaction, so a period is claimed once.
+ */
 function enqueueBatch(context: Context, now: Date): Promise<number> {
   return context.db.transaction(async (tx) => {
     const dueRows = await tx

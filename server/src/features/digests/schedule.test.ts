@@ -27,7 +27,7 @@ test.each([
   expect(listSendTimes({}, timezone, "2027-01-10T00:00Z", 1)).toEqual([expected]);
 });
 
-test("the local hour holds across the start of daylight saving", () => {
+test("the local hour is kept across the start of daylight saving", () => {
   expect(listSendTimes({}, "America/New_York", "2027-03-13T00:00Z", 2)).toEqual([
     "2027-03-13T13:00",
     "2027-03-14T12:00",
@@ -48,7 +48,7 @@ test("an hour that daylight saving repeats gets one digest", () => {
 });
 
 test.each(["America/Santiago", "Australia/Lord_Howe", "Africa/Cairo", "America/Nuuk"])(
-  "a year in %s has one digest a day at the edges of the day",
+  "a year in %s has one digest a day for early and late hours",
   (timezone) => {
     for (const hour of [0, 2, 23]) {
       const sendTimes = listSendTimes({ hour }, timezone, "2027-01-01T00:00Z", 366);

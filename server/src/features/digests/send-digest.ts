@@ -26,13 +26,16 @@ async function mailDigest(
   return sendMailFromJob(context, {
     ...renderDigestEmail({ ...content, unsubscribeUrl }),
     to: email,
-    // The same for each attempt, so that a mailbox can drop a repeat after a crash.
+    // The same for each attempt, so that a mailbox can discard a duplicate after a crash.
     messageId: `<digest.${userId}.${Date.parse(periodEnd)}@${new URL(context.config.PUBLIC_URL).hostname}>`,
     unsubscribeUrl,
   });
 }
 
-/** Mails the alerts since the previous digest. Those of a digest that failed go into the next. */
+/**
+ * Mails the alerts since the previous digest. Those of a digest that failed are included in the
+ * next.
+ */
 export async function sendDigest(context: Context, request: DigestRequest): Promise<void> {
   const isUser = eq(digestSettings.userId, request.userId);
   const [recipient] = await context.db

@@ -52,7 +52,7 @@ export async function updateDigest(
     requireExpectedValues(storedSetting, changes, expected);
     const setting = { ...storedSetting, ...changes };
     const nextSendAt = getNextSendTime(setting, timezone, context.clock.now());
-    // A digest that is switched on again starts with one period, not with everything since.
+    // A digest that is re-enabled covers one period, not the whole time since the last digest.
     const coveredUntil = setting.frequency === "off" ? null : setting.coveredUntil;
     await tx
       .update(digestSettings)
@@ -62,7 +62,7 @@ export async function updateDigest(
 }
 
 /**
- * Frees the day of the digest that ended at `periodEnd` and mailed nothing, so that the user can
+ * Releases the day of the digest that ended at `periodEnd` and mailed nothing, so that the user can
  * still get one by choosing a later hour. Does nothing once a later digest has been enqueued.
  */
 export async function releaseDigestDay(

@@ -42,7 +42,7 @@ test("following the link changes nothing", async () => {
   expect(await getFrequency()).toBe("daily");
 });
 
-test("an altered token is refused", async () => {
+test("an altered token is rejected", async () => {
   const { path } = await receiveUnsubscribePath();
 
   const response = await server.api.post(path.replace("token=ey", "token=ez"));

@@ -18,7 +18,7 @@ export function buildUnsubscribeUrl(context: Context, userId: string): string {
   return `${context.config.PUBLIC_URL}${UNSUBSCRIBE_PATH}?token=${token}`;
 }
 
-/** Turns the digest off. Returns false for an invalid token. */
+/** Disables the digest. Returns false for an invalid token. */
 export async function unsubscribeUser(context: Context, token: string): Promise<boolean> {
   const claims = verifyToken(context, UNSUBSCRIBE_TOKEN, token);
   if (claims === null) return false;

@@ -18,7 +18,10 @@ export const entitlements = pgTable(
     userId: uuid().references(() => users.id, { onDelete: "cascade" }),
     /** The organisation that owns this Enterprise entitlement. */
     orgId: uuid().references(() => organisations.id, { onDelete: "set null" }),
-    /** The keyed hash of a departed buyer's id. It identifies a row without `storeAccountHash`. */
+    /**
+     * The keyed hash of the id of a buyer who has left the organisation. It identifies a row
+     * without `storeAccountHash`.
+     */
     buyerIdHash: text(),
     product: text({ enum: PRODUCTS }).notNull(),
     state: text({ enum: ENTITLEMENT_STATES }).notNull(),

@@ -18,7 +18,7 @@ const ROW_PATTERN = /^CVE-\d{4}-\d{4,19},([\d.eE+-]{1,24}),([\d.eE+-]{1,24})$/;
 export interface EpssFile {
   modelVersion: string;
   scoreDate: string;
-  /** Validated CSV rows, in chunks. Iteration throws at the first defect. */
+  /** Validated CSV rows, in chunks. Iteration throws at the first invalid row. */
   rowChunks: AsyncIterable<string>;
 }
 

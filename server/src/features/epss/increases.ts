@@ -99,7 +99,10 @@ export async function listIncreases(
   };
 }
 
-/** Ranked CVEs that NVD was never asked about and that so lack a product, largest increase first. */
+/**
+ * Ranked CVEs that were never looked up in NVD and therefore lack a product, largest increase
+ * first.
+ */
 export async function listUnresolvedIncreaseIds(
   executor: Executor,
   limit: number,

@@ -10,7 +10,7 @@ export interface EpssItemUpdate {
   largeIncreases: LargeIncrease[];
 }
 
-/** Carries newly imported scores to the items. */
+/** Applies newly imported scores to the items. */
 export const updateEpssItemsJob = defineJob<EpssItemUpdate>({ name: "update-epss-items" });
 
 /** Imports one dated file into the history. */

@@ -171,7 +171,7 @@ describe("GET /epss/increases", () => {
 });
 
 test.each(["/epss/increases?days=2", `/cves/${CVE}/epss?days=7`, "/cves/log4j/epss"])(
-  "refuses %s",
+  "rejects %s",
   async (path) => {
     expect((await user.api.get(path)).status).toBe(400);
   },

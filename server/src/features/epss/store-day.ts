@@ -8,7 +8,7 @@ import { shiftScoreDate } from "./score-date.ts";
 import { MIN_LARGE_INCREASE, selectScoreDifference } from "./score-difference.ts";
 import { type EpssDay, epssDays } from "./tables.ts";
 
-/** A file with fewer rows than this share of the nearest imported day's counts as truncated. */
+/** A file with fewer rows than this share of the nearest imported day's is treated as truncated. */
 const MIN_ROW_COUNT_RATIO = 0.9;
 
 export interface StoredDay {

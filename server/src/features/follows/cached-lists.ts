@@ -26,7 +26,7 @@ function toLists(rows: FieldValues<typeof FOLLOW_INPUTS>[]): [string, FollowTime
   ]);
 }
 
-/** Every list of follows, whatever its limit. Returns `cached` if none has changed. */
+/** Returns all follow lists, without applying tier limits, or `cached` if none has changed. */
 export function refreshCachedLists(db: Database, cached: CachedLists): Promise<CachedLists> {
   const query = {
     fields: FOLLOW_INPUTS,

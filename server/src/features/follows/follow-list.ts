@@ -46,7 +46,7 @@ export async function loadCopyableFollows(executor: Executor, list: FollowList):
   return differenceBy(ownFollows, list.follows, ({ productId }) => productId);
 }
 
-/** A removal silences colleagues' alerts, so a member can remove only what they added. */
+/** A removal disables colleagues' alerts, so a member can remove only what they added. */
 export function canRemoveFollow({ membership, user }: FollowList, follow: Follow): boolean {
   return membership?.role !== "member" || follow.addedById === user.id;
 }

@@ -25,7 +25,7 @@ async function computeFixes(executor: Executor, cveIds: string[]): Promise<Map<s
   );
 }
 
-/** Gives each row of `cve_products` its fixes, computing those that are not stored yet. */
+/** Returns each row of `cve_products` with its fixes, computing those that are not stored yet. */
 export async function completeLinkFixes<Link extends StoredLink>(
   executor: Executor,
   links: Link[],
@@ -42,7 +42,9 @@ export async function completeLinkFixes<Link extends StoredLink>(
 
 export type LinkKey = Pick<StoredLink, "cveId" | "productId">;
 
-/** Returns a lookup of the fixes of `keys`. It gives null where the CVE does not name the product. */
+/**
+ * Returns a lookup of the fixes of `keys`. It returns null if the CVE does not name the product.
+ */
 export async function loadLinkFixes(
   executor: Executor,
   keys: LinkKey[],

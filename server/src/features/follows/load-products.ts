@@ -37,7 +37,7 @@ export function toProduct({ id, name, vendor, cveCount }: StoredProduct): Produc
   };
 }
 
-/** Returns the products by id, in the order of `productIds`. An unknown id is left out. */
+/** Returns the products by id, in the order of `productIds`. An unknown id is omitted. */
 export async function loadProducts(
   executor: Executor,
   productIds: string[],
@@ -57,7 +57,7 @@ export async function loadProducts(
   );
 }
 
-/** Throws a 404 error for an unknown id. An absorbed id gives the product that absorbed it. */
+/** Throws a 404 error for an unknown id. An absorbed id returns the product that absorbed it. */
 export async function getProduct(executor: Executor, productId: string): Promise<Product> {
   const [product] = (await loadProducts(executor, [getCurrentProductId(productId)])).values();
   if (product === undefined) throw createNotFoundError("product");

@@ -12,7 +12,7 @@ import { splitNameWords } from "./product-vector.ts";
 /** Lower is better. */
 export const MATCH_RANKS = { wholeName: 0, nameStart: 1, nameWords: 2, vendorWords: 3 };
 
-/** A name may differ from the typed text by one edit for each this many characters, up to two. */
+/** A name may differ from the typed text by one edit per this many characters, up to two. */
 const CHARACTERS_PER_EDIT = 4;
 const MAX_EDIT_COUNT = 2;
 

@@ -78,7 +78,7 @@ test("a saved search moves", async () => {
   expect(search.filters.productId).toEqual(["fortios", "acme.gateway"]);
 });
 
-test("a request with the old id reaches the curated product", async () => {
+test("a request with the old id resolves to the curated product", async () => {
   expect((await user.api.put(`/me/products/${OLD_ID}`)).body.id).toBe("fortios");
   expect(await createTestRule(user, { productIds: [OLD_ID] })).toMatchObject({
     productIds: ["fortios"],

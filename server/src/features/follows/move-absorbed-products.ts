@@ -40,7 +40,7 @@ async function moveFollows(tx: Transaction, { oldId, newId }: Move): Promise<voi
 
 /**
  * Where a list has a task for one CVE in both products, the one under `newId` remains unless only
- * the other has a decision or an assignee. The one that gives way keeps its history under `oldId`.
+ * the other has a decision or an assignee. The other task keeps its history under `oldId`.
  */
 async function moveTasks(tx: Transaction, { oldId, newId }: Move): Promise<void> {
   const temporaryId = "";

@@ -9,6 +9,6 @@ it("accepts an entry of 500 characters", () => {
 it.each([
   ["in one column", `${":1".repeat(24_000)})x`],
   ["joined from columns of versions", `nginx${",1.2".repeat(200)}`],
-])("refuses a longer entry %s", (_, text) => {
+])("rejects a longer entry %s", (_, text) => {
   expect(() => splitEntries(text)).toThrow("An entry can have up to 500 characters");
 });

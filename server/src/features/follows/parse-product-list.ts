@@ -15,7 +15,7 @@ const LIST_MARKER_PATTERN =
 const VERSION_START_PATTERN = /^(?:v\.?|r|cu|sp)?\d/i;
 const TRAILING_COMMENT_PATTERN = / (?:\(\D|[-–—#] ).*$/;
 const MAX_NAME_WORD_COUNT = 12;
-/** The time to read an entry grows with the square of its length. */
+/** The time to parse an entry is quadratic in its length. */
 const MAX_ENTRY_LENGTH = 500;
 
 function requireShortEntry(text: string): string {
@@ -69,7 +69,7 @@ function readVersion(words: string[]): string {
     .replace(TRAILING_COMMENT_PATTERN, "");
 }
 
-/** Each way to read `text` as a name and a version, the longest name first. */
+/** Each split of `text` into a name and a version, the longest name first. */
 export function listReadings(text: string): NameAndVersion[] {
   const words = text.trim().split(/\s+/);
   const readings = words.slice(0, MAX_NAME_WORD_COUNT + 1).flatMap((word, index) => {
@@ -81,7 +81,7 @@ export function listReadings(text: string): NameAndVersion[] {
   return [{ name: text, version: null }, ...readings.toReversed()];
 }
 
-/** Reads as much of `text` as possible as a version. */
+/** Parses as much of `text` as possible as a version. */
 export function splitVersion(text: string): NameAndVersion {
   return listReadings(text).at(-1) ?? { name: text, version: null };
 }

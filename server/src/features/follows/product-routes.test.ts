@@ -82,7 +82,7 @@ describe("GET /products/{id}", () => {
     expect((await getBody("/products/jenkins")).follow).toBeNull();
   });
 
-  it("answers 404 for an unknown product", async () => {
+  it("returns 404 for an unknown product", async () => {
     await user.api.get("/products/nobody.nothing").expect(404);
   });
 });
@@ -126,7 +126,7 @@ describe("with a version", () => {
     });
   });
 
-  it("a CVE says whether the caller's is affected", async () => {
+  it("a CVE reports whether the caller's version is affected", async () => {
     await user.api.put("/me/products/fortios").send({ version: "7.4.2" });
     await user.api.put("/me/products/jenkins");
 
@@ -157,7 +157,7 @@ describe("with a version", () => {
       expect(await listAllPages(user, "/products/fortios/cves", query)).toHaveLength(2);
     });
 
-    it("the check says how many it left out", async () => {
+    it("the check reports how many it omitted", async () => {
       const { uncheckedCount } = await getBody("/products/fortios/version-check?version=7.4.2");
 
       expect(uncheckedCount).toBe(4);
@@ -198,7 +198,7 @@ describe("items by product", () => {
     expect(items).toHaveLength(9);
   });
 
-  it("My products takes the severity filter", async () => {
+  it("My products applies the severity filter", async () => {
     await followProducts(user, ["fortios", "jenkins"]);
 
     const titles = await listTitles("/items", { ...MY_PRODUCTS, severity: "critical" });

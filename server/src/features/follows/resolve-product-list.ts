@@ -14,7 +14,7 @@ import { products } from "./tables.ts";
 
 const SUGGESTION_COUNT = 3;
 
-/** Each entry with suggestions costs a search. */
+/** Each entry with suggestions requires a search query. */
 const MAX_SUGGESTED_ENTRY_COUNT = 25;
 
 const CONJUNCTION_PATTERN = / (?:and|&|\+) |\//i;
@@ -31,7 +31,9 @@ function findCuratedId(name: string): string | undefined {
   return (findByName("", name) ?? findByName("", removeParentheses(name)))?.id;
 }
 
-/** The longest name decides the product. An alias such as "Windows 11" also holds a version. */
+/**
+ * The longest name determines the product. An alias such as "Windows 11" also contains a version.
+ */
 function recogniseEntry(text: string, findProductId: FindProductId): Recognition | undefined {
   const recognitions = listReadings(text).flatMap(({ name, version }) => {
     const productId = findProductId(name);
@@ -40,7 +42,10 @@ function recogniseEntry(text: string, findProductId: FindProductId): Recognition
   return recognitions.findLast(({ productId }) => productId === recognitions[0]?.productId);
 }
 
-/** "Firewalls: FortiGate" loses its label. "WordPress: Elementor" does not: it names a product. */
+/**
+ * "Firewalls: FortiGate" has its label removed. "WordPress: Elementor" does not, because it names a
+ * product.
+ */
 function removeLabel(text: string): string {
   const [, label = "", rest = ""] = /^([^:]+): (.+)$/.exec(text) ?? [];
   const hasLabel = recogniseEntry(rest, findCuratedId) && !recogniseEntry(label, findCuratedId);
@@ -78,7 +83,7 @@ async function recogniseEntries(executor: Executor, entries: string[]): Promise<
   );
 }
 
-/** One recognition for each product. Of several different versions it keeps none. */
+/** Returns one result for each product. Conflicting versions are dropped. */
 function mergeRecognitions(recognitions: Recognition[]): Recognition[] {
   const groups = groupBy(recognitions, ({ productId }) => productId);
   return uniqBy(recognitions, ({ productId }) => productId).map(({ productId }) => {
@@ -89,7 +94,7 @@ function mergeRecognitions(recognitions: Recognition[]): Recognition[] {
   });
 }
 
-/** Recognises only whole names. Any other entry is returned with what it could mean. */
+/** Recognises only whole names. Any other entry is returned with suggestions. */
 export async function resolveProductList(executor: Executor, list: string): Promise<ResolvedList> {
   const distinctEntries = uniqBy(splitEntries(list), (text) => text.toLowerCase());
   if (distinctEntries.length > MAX_LIST_LENGTH) {

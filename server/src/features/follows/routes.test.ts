@@ -47,7 +47,7 @@ describe("a user's list", () => {
     expect((await getFollowList(user)).items).toMatchObject([{ version }]);
   });
 
-  it("refuses a version edit that would overwrite an unseen one", async () => {
+  it("rejects a version edit that would overwrite an unseen one", async () => {
     await user.api.put(PATH).send({ version: "7.4.3" }).expect(200);
 
     const edit = { version: "7.4.2", expected: { version: null } };
@@ -63,7 +63,7 @@ describe("a user's list", () => {
     expect(await listFollowedIds(user)).toEqual([]);
   });
 
-  it("loses a product on DELETE, which can be repeated", async () => {
+  it("removes a product on DELETE, which can be repeated", async () => {
     await followProducts(user, ["fortios", "jenkins"]).expect(200);
 
     await user.api.delete(PATH).expect(204);
@@ -72,7 +72,7 @@ describe("a user's list", () => {
     expect(await listFollowedIds(user)).toEqual(["jenkins"]);
   });
 
-  it("takes an uncurated product that a CVE names", async () => {
+  it("accepts an uncurated product that a CVE names", async () => {
     const cve = await saveProductCve(server, { vendor: "Exämple", product: "网关" });
     const path = `/me/products/${encodeURIComponent(cve.products[0]!.id)}`;
 
@@ -81,14 +81,14 @@ describe("a user's list", () => {
     expect(body).toMatchObject({ name: "网关", isCurated: false });
   });
 
-  it("refuses an unknown product", async () => {
+  it("rejects an unknown product", async () => {
     await user.api.put("/me/products/nobody.nothing").expect(404);
     await followProducts(user, ["fortios", "nobody.nothing"]).expect(400);
 
     expect(await listFollowedIds(user)).toEqual([]);
   });
 
-  it("keeps a stored version when many are followed at once", async () => {
+  it("keeps a stored version when many are followed in one request", async () => {
     await user.api.put(PATH).send({ version: "7.4.2" }).expect(200);
     const products = [
       { id: "fortios", version: null },
@@ -100,7 +100,7 @@ describe("a user's list", () => {
     expect(body.items).toMatchObject([{ version: "7.4.2" }, { version: "2.4" }]);
   });
 
-  it("does not stop the account's deletion", async () => {
+  it("does not block the account's deletion", async () => {
     await followProducts(user, ["fortios"]).expect(200);
 
     await user.api.post("/me/delete").send({ password: TEST_PASSWORD }).expect(204);
@@ -125,7 +125,7 @@ describe("limits", () => {
     expect(await listFollowedIds(user)).toEqual([]);
   });
 
-  it("stops Pro at 200", async () => {
+  it("limits Pro to 200 products", async () => {
     const user = await createTestUser(server, { tier: "pro" });
     await followProducts(user, CURATED_IDS.slice(0, 200)).expect(200);
 
@@ -134,7 +134,7 @@ describe("limits", () => {
     expect(body.code).toBe("limit_reached");
   });
 
-  it("holds for concurrent requests", async () => {
+  it("are enforced for concurrent requests", async () => {
     const user = await createTestUser(server);
 
     await Promise.all(CURATED_IDS.slice(0, 16).map((id) => user.api.put(`/me/products/${id}`)));
@@ -142,7 +142,7 @@ describe("limits", () => {
     expect(await listFollowedIds(user)).toHaveLength(10);
   });
 
-  it("holds for concurrent requests of different members", async () => {
+  it("are enforced for concurrent requests of different members", async () => {
     const { admin, orgId } = await createTestOrg(server);
     const members = [admin, await addTestMember(server, orgId), await addTestMember(server, orgId)];
     await expireEntitlement(server, admin);
@@ -212,7 +212,7 @@ describe("an organisation's list", () => {
     ]);
   });
 
-  it("gives way to a member's own when they leave", async () => {
+  it("is replaced by a member's personal list when they leave", async () => {
     await member.api.post("/orgs/current/leave").expect(204);
 
     expect(await listFollowedIds(member)).toEqual(["fortios"]);

@@ -44,13 +44,13 @@ describe("GET /products", () => {
     expect((await getSuggestions({ q }))[0]?.id).toBe(id);
   });
 
-  it("starts with a vendor's common products, whatever their names", async () => {
+  it("starts with a vendor's common products, regardless of their names", async () => {
     const products = await getSuggestions({ q: "vmware", limit: 3 });
 
     expect(products.map(({ id }) => id)).toContain("vcenter");
   });
 
-  it("says which alias matched", async () => {
+  it("reports which alias matched", async () => {
     expect((await getSuggestions({ q: "fortigate" }))[0]).toMatchObject({
       name: "FortiOS",
       vendor: "Fortinet",
@@ -152,7 +152,7 @@ describe("POST /products/resolve", () => {
     },
   );
 
-  it("suggests what an unrecognised entry could mean", async () => {
+  it("returns suggestions for an unrecognised entry", async () => {
     const { unrecognised } = await resolveList("fortigat 7.4.2");
 
     expect(unrecognised[0].version).toBe("7.4.2");
@@ -167,7 +167,7 @@ describe("POST /products/resolve", () => {
     expect(await listRecognised("form 7 5.9, acme form 7")).toEqual([["acme.form7", null]]);
   });
 
-  it("refuses more entries than any plan can follow", async () => {
+  it("rejects more entries than any plan can follow", async () => {
     const text = Array.from({ length: 1001 }, (_, index) => `app${index}`).join("\n");
 
     await user.api.post("/products/resolve").send({ text }).expect(400);

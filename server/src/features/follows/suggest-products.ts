@@ -16,7 +16,7 @@ import { formatExactQuery, formatPrefixQuery, splitNameWords } from "./product-v
 import type { ProductCategory, ProductSuggestion } from "./schemas.ts";
 import { products } from "./tables.ts";
 
-/** A shorter prefix matches too many uncurated products to be of use. */
+/** A shorter prefix matches too many uncurated products to be useful. */
 const MIN_UNCURATED_KEY_LENGTH = 2;
 
 const SUGGESTED_IDS = PRODUCT_CATEGORIES.flatMap(({ suggestedProductIds }) => suggestedProductIds);
@@ -76,7 +76,7 @@ async function suggestByName(
   return [...curated, ...(await suggestUncurated(executor, text, limit - curated.length))];
 }
 
-/** The products that `text` could mean, best first. It can end with a version. */
+/** The products that match `text`, best first. `text` can end with a version. */
 export async function suggestProducts(
   executor: Executor,
   text: string,

@@ -5,7 +5,8 @@ import { moveAbsorbedProducts } from "./move-absorbed-products.ts";
 export const followWorkers: Worker[] = [
   defineWorker({
     job: moveAbsorbedProductsJob,
-    // It also runs at start. The repeats move what an outgoing server wrote during a deploy.
+    // It also runs at start. Later runs move the rows that the previous release wrote during a
+    // rolling deploy.
     cron: "*/10 * * * *",
     handle: (context) => moveAbsorbedProducts(context.db),
   }),

@@ -24,7 +24,9 @@ export function listMatchKeys(
   );
 }
 
-/** An article without a CVE or a product counts as news, since nothing says whom it affects. */
+/**
+ * An article without a CVE or a product counts as news, because its affected products are unknown.
+ */
 function isFlaw({ kind, cveIds, products, tags, frameworkMatches }: ItemRow): boolean {
   if (kind !== "article") return true;
   const isRegulation = frameworkMatches.some(({ matchType }) => matchType === "direct");

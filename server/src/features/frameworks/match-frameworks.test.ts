@@ -80,7 +80,7 @@ describe("scope matches", () => {
     ]);
   });
 
-  it("ignores products far down the list, which only bundle the flawed one", () => {
+  it("ignores later products in the list, which only bundle the vulnerable one", () => {
     const productNames = ["xml parser", "web server", "mail server", "oracle peoplesoft"];
     expect(matchItem("Buffer overflow", { productNames })).toEqual([]);
   });
@@ -102,7 +102,7 @@ describe("controls", () => {
     expect(matchItem("GDPR turns ten")[0]?.control).toBeNull();
   });
 
-  it("links a KEV listing to eleven vulnerability controls, whatever its text", () => {
+  it("links a KEV listing to eleven vulnerability controls, regardless of its text", () => {
     const matches = matchItem("Authentication bypass used by ransomware", { isKevListing: true });
     expect(
       matches.map(({ id, matchType, control }) => `${id} ${matchType} ${control?.id}`),
@@ -172,7 +172,7 @@ describe("items that match nothing", () => {
     expect(matchItem(title)).toEqual([]);
   });
 
-  it("a bare ERP in the summary of another product's flaw", () => {
+  it("the word ERP alone in the summary of another product's flaw", () => {
     const summary = "A rejected ERP message frees the state machine.";
     expect(matchItem("Daemon: use after free (CVE-2027-1001)", { summary })).toEqual([]);
   });

@@ -24,8 +24,8 @@ type FrameworkInput = {
 
 const KEV_EVIDENCE = "Listed in CISA’s Known Exploited Vulnerabilities catalogue";
 
-// NVD lists the flawed product first, then products that only bundle it: a library's flaw is not
-// in a sector's scope because one of those is an ERP system.
+// NVD lists the vulnerable product first, then products that only bundle it: a library's flaw is
+// not in a sector's scope because one of those is an ERP system.
 const MAX_PRODUCT_COUNT = 3;
 
 const { frameworks, topics, events, groups } = FRAMEWORK_DATA;
@@ -59,7 +59,7 @@ function findReason(
   return null;
 }
 
-/** `itemTopics` is in order of precedence; the first that has a control decides. */
+/** `itemTopics` is in order of precedence; the first that has a control is used. */
 function findControl(
   { controls }: FrameworkDefinition,
   itemTopics: ControlTopic[],

@@ -48,7 +48,10 @@ export async function unpinFramework(
     );
 }
 
-/** Gives a new organisation the pins of its founder, who keeps their own for when they leave. */
+/**
+ * Copies the founder's pins to a new organisation. The personal pins are kept, and apply again if
+ * the founder leaves.
+ */
 export async function copyPinsToOrganisation(
   executor: Executor,
   userId: string,

@@ -6,7 +6,7 @@ import type { ProductScope } from "./schemas.ts";
 import { frameworkItems } from "./tables.ts";
 
 /**
- * The condition on `framework_items` that leaves out flaws in products that `user` does not follow.
+ * The condition on `framework_items` that omits flaws in products that `user` does not follow.
  * Undefined for the scope `all`, and for a user who follows nothing.
  */
 export async function loadScopeCondition(

@@ -72,7 +72,7 @@ test("unpinning removes only the user's own pin", async () => {
   expect((await getFramework(otherUser, "gdpr")).isPinned).toBe(true);
 });
 
-test("Free is refused a pin", async () => {
+test("a Free user's pin is rejected", async () => {
   const user = await createTestUser(server);
 
   const response = await user.api.put("/frameworks/gdpr/pin").expect(403);

@@ -17,7 +17,7 @@ export const frameworkItems = pgTable(
     /** See `formatMatchKey`. */
     matchKeys: text().array().notNull(),
     kevDueDate: date(),
-    /** False for news of an incident or of regulation, which no product scope leaves out. */
+    /** False for news of an incident or of regulation, which no product scope omits. */
     isFlaw: boolean().notNull(),
     productIds: text().array().notNull(),
     cveIds: text().array().notNull(),

@@ -53,7 +53,7 @@ test("another user's key returns nothing of theirs", async () => {
   expect((await postRule(user, "key")).body.ownerId).toBe(user.id);
 });
 
-test("a refused write runs again", async () => {
+test("a rejected write runs again", async () => {
   await postRule(user, "key", { severities: ["high"] }).expect(403);
   await setTier(server, user.id, "pro");
   expect((await postRule(user, "key", { severities: ["high"] })).status).toBe(201);

@@ -8,7 +8,7 @@ import { ApiError } from "../../http/api-error.ts";
 import { decryptSecret, encryptSecret, hashSecret } from "../../lib/secrets.ts";
 import { idempotentRequests } from "./tables.ts";
 
-/** After this, a request without a response counts as abandoned by a crashed server. */
+/** After this, a request without a response is treated as abandoned by a crashed server. */
 const CLAIM_MINUTES = 2;
 const RETENTION_HOURS = 24;
 
@@ -41,7 +41,10 @@ async function loadResponse({ db, keys }: Context, requestHash: string): Promise
   return JSON.parse(decryptSecret(keys, row.encryptedResponse));
 }
 
-/** A failure is only logged, because the write has committed and its caller must learn that. */
+/**
+ * A failure is only logged, because the write has committed and the client must still get its
+ * response.
+ */
 async function storeResponse(context: Context, requestHash: string, body: unknown): Promise<void> {
   await context.db
     .update(idempotentRequests)
@@ -55,7 +58,8 @@ async function storeResponse(context: Context, requestHash: string, body: unknow
 
 /**
  * Runs `buildResponseBody` once for identical writes with the same `Idempotency-Key` header, and
- * returns its stored result for the repeats. An error is not stored, so a refused write runs again.
+ * returns its stored result for the repeats. An error is not stored, so a rejected write runs
+ * again.
  */
 export async function runIdempotently(
   context: Context,

@@ -86,7 +86,7 @@ test("history is exact and minimal in whatever order the days arrive", async () 
   await fc.assert(property, { numRuns: 25 });
 }, 60_000);
 
-describe("a defective file names its cause and changes nothing", () => {
+describe("an invalid file names its cause and changes nothing", () => {
   const validFile = buildTestEpssFile("2027-01-10", { [CVE]: 0.9 });
   const repeatedRows = `${CVE},0.5,0.5\n`.repeat(50);
 

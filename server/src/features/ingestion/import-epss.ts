@@ -18,14 +18,16 @@ import { type ImportCounts, type Importer, ZERO_COUNTS } from "./importer.ts";
 
 const BACKFILL_DAY_COUNT = 30;
 const DOWNLOAD_LIMITS = { timeoutMs: 120_000, maxBytes: MAX_DECOMPRESSED_BYTES };
-/** The publisher answers 403 for a day that it does not have. */
+/** The publisher returns 403 for a day that it does not have. */
 const MISSING_FILE_STATUSES: (number | null)[] = [403, 404];
 
 async function isDayImported({ db }: Context, scoreDate: string): Promise<boolean> {
   return (await db.$count(epssDays, eq(epssDays.scoreDate, scoreDate))) > 0;
 }
 
-/** Enqueues the missing days before `scoreDate`, newest first, so a gap also closes later. */
+/**
+ * Enqueues the missing days before `scoreDate`, newest first, so a later import also fills a gap.
+ */
 async function enqueueBackfill(
   { jobQueue }: Context,
   tx: Transaction,
@@ -47,14 +49,14 @@ async function enqueueBackfill(
   await enqueueJobs(jobQueue, tx, backfillEpssDayJob, requests);
 }
 
-/** Commits the file's scores together with the jobs that follow from them, or nothing. */
+/** Commits the file's scores together with the jobs that depend on them, in one transaction. */
 export async function importEpssFile(
   context: Context,
   sourceId: string,
   file: EpssFile,
 ): Promise<ImportCounts> {
   const { scoreDate, modelVersion } = file;
-  // A future date would make every later file an older one. One day allows for clock skew.
+  // A future date would make every later file appear outdated. One day allows for clock skew.
   if (scoreDate > shiftScoreDate(toUtcDate(context.clock.now()), 1)) {
     throw new Error(`EPSS file has a score_date in the future: ${scoreDate}`);
   }

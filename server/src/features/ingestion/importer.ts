@@ -7,7 +7,9 @@ import { DownloadCancelledError } from "../../gateways/http-error.ts";
 import type { SourceDefinition } from "../sources/source-definition.ts";
 import type { SourceRow } from "../sources/tables.ts";
 
-/** What became of a document's entries. The counts add up to the number of entries. */
+/**
+ * The number of a document's entries with each outcome. The counts add up to the number of entries.
+ */
 export interface ImportCounts {
   stored: number;
   updated: number;
@@ -37,7 +39,7 @@ export interface ImportResult {
   /** The dates that the document gives its entries, off-topic ones included. */
   publicationDays?: string[];
   syncCursor?: string | null;
-  /** The import stopped with work left, so the next poll starts at once. */
+  /** The import stopped with work remaining, so the next poll starts immediately. */
   hasBacklog?: boolean;
   /** The import made progress and then failed. The poll fails, with its backoff reset. */
   error?: unknown;

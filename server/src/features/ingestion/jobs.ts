@@ -1,6 +1,8 @@
 import { defineJob } from "../../jobs/job.ts";
 
-/** The source id is the singleton key, so a source has one poll across all servers. */
+/**
+ * The source id is the singleton key, so a source has at most one running poll across all servers.
+ */
 export const pollSourceJob = defineJob<{ sourceId: string }>({
   name: "poll-source",
   policy: "exclusive",
@@ -8,7 +10,7 @@ export const pollSourceJob = defineJob<{ sourceId: string }>({
   expireInSeconds: 4 * 3600,
 });
 
-/** Runs when a source falls due, and each minute in case such a job was lost. */
+/** Runs when a source becomes due, and each minute in case such a job was lost. */
 export const enqueueDuePollsJob = defineJob({ name: "enqueue-due-polls", policy: "stately" });
 
 /** Applies changed derivation code or data to the stored CVEs. */

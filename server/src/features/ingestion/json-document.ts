@@ -5,14 +5,14 @@ import { cleanText } from "../../lib/plain-text.ts";
 /** Unlike `Buffer.toString`, it removes a byte order mark. */
 const UTF8_DECODER = new TextDecoder();
 
-/** A string from a publisher, made storable and put on one line. */
+/** A string from a publisher, sanitised for storage and collapsed to one line. */
 export const publishedTextSchema = z.string().transform(cleanText);
 
 export function parseJson(body: Buffer, documentName: string): unknown {
   try {
     return JSON.parse(UTF8_DECODER.decode(body));
   } catch (error) {
-    throw new Error(`${documentName} is not JSON, or is cut off`, { cause: error });
+    throw new Error(`${documentName} is truncated or is not JSON`, { cause: error });
   }
 }
 
@@ -28,7 +28,10 @@ export function parseJsonDocument<Document>(
   throw new Error(`${documentName} is invalid at "${issue?.path.join(".")}": ${issue?.message}`);
 }
 
-/** Returns the elements that match `schema`, so that a malformed one loses nothing else. */
+/**
+ * Returns the elements that match `schema`, so that a malformed element does not discard the
+ * others.
+ */
 export function parseValidElements<Element>(
   elements: unknown[],
   schema: z.ZodType<Element>,

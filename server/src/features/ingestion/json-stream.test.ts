@@ -15,7 +15,7 @@ async function splitText(text: string, chunkSize: number) {
 
 describe("splitJsonDocument", () => {
   it.each([1, 2, 7, 1000])(
-    "gives each element and the envelope from chunks of %i",
+    "yields each element and the envelope from chunks of %i",
     async (size) => {
       const parts = await splitText(DOCUMENT, size);
 
@@ -26,7 +26,7 @@ describe("splitJsonDocument", () => {
     },
   );
 
-  it("gives the complete elements of a cut document, and an envelope that is not JSON", async () => {
+  it("yields the complete elements of a truncated document, and an envelope that is not JSON", async () => {
     expect(await splitText('{"list":[{"a":1},{"b"', 4)).toEqual(['{"a":1}', '{"list":[null,null']);
   });
 });

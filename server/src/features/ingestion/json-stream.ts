@@ -10,7 +10,7 @@ const PLACEHOLDER = Buffer.from("null");
 
 export type ByteStream = AsyncIterable<Buffer> | Iterable<Buffer>;
 
-/** A nested object or array, or, as the last part, the document with `null` in place of each. */
+/** A nested object or array, or, as the last part, the document with `null` instead of each. */
 interface JsonPart {
   kind: "element" | "envelope";
   bytes: Buffer;
@@ -24,7 +24,7 @@ function findClosingQuote(chunk: Buffer, startOffset: number): number {
   return offset;
 }
 
-/** Returns a function that gives, for each chunk, the offsets where an element starts or ends. */
+/** Returns a function that returns, for each chunk, the offsets where an element starts or ends. */
 function createBoundaryScanner(elementDepth: number): (chunk: Buffer) => number[] {
   const state = { depth: 0, isInString: false, startOffset: 0 };
   return (chunk) => {
@@ -51,9 +51,9 @@ function createBoundaryScanner(elementDepth: number): (chunk: Buffer) => number[
 }
 
 /**
- * Cuts a JSON document into the objects and arrays that are nested `elementDepth` deep, so that
- * `JSON.parse` never blocks on a large one. It validates nothing: parse the envelope to learn
- * whether the document was complete.
+ * Splits a JSON document into the objects and arrays that are nested `elementDepth` deep, so that
+ * `JSON.parse` never blocks on a large one. It validates nothing: parse the envelope to check that
+ * the document was complete.
  */
 export async function* splitJsonDocument(
   chunks: ByteStream,

@@ -25,7 +25,7 @@ test.each([
   },
 );
 
-test("a listing that is back loses its absence", () => {
+test("a listing that reappears has its missingSince entry removed", () => {
   const ids = new Set(STORED_IDS);
 
   expect(planWithdrawals(ids, ids, { "CVE-2024-1000": subHours(NOW, 200) }, NOW)).toEqual({

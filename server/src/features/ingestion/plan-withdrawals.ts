@@ -2,19 +2,21 @@ import { differenceInHours } from "date-fns/differenceInHours";
 import { partition } from "es-toolkit";
 import { z } from "zod";
 
-/** A publisher withdraws a few entries a year. A file that lacks more at once may be incomplete. */
+/**
+ * A publisher withdraws a few entries a year. A file that lacks more than this may be incomplete.
+ */
 const MAX_IMMEDIATE_COUNT = 25;
 /** A file that lacks a larger share is almost certainly incomplete. */
 const MAX_PLAUSIBLE_SHARE = 0.1;
 
-/** By id: since when a stored entry has been missing, while its withdrawal is deferred. */
+/** For each id whose withdrawal is deferred, the time since which its entry has been missing. */
 export const missingSinceSchema = z.record(z.string(), z.coerce.date()).default({});
 
 type MissingSince = z.output<typeof missingSinceSchema>;
 
 interface WithdrawalPlan {
   withdrawnIds: string[];
-  /** The entries that stay until they have been missing for longer. */
+  /** The missing entries whose withdrawal is still deferred. */
   missingSince: MissingSince;
 }
 
@@ -23,7 +25,10 @@ function getConfirmationHours(missingCount: number, storedCount: number): number
   return missingCount <= storedCount * MAX_PLAUSIBLE_SHARE ? 24 : 7 * 24;
 }
 
-/** The more of `storedIds` a catalogue lacks, the longer they must stay missing. */
+/**
+ * The more of `storedIds` a catalogue lacks, the longer they must be missing before they are
+ * withdrawn.
+ */
 export function planWithdrawals(
   storedIds: Set<string>,
   listedIds: Set<string>,

@@ -140,11 +140,14 @@ describe("a failed poll", () => {
     [1, 900],
     [2, 1800],
     [5, 3600],
-  ])("after %i in a row is retried in %i seconds", async (failureCount, delaySeconds) => {
-    for (const _ of range(failureCount)) await pollReply({ status: 500 });
+  ])(
+    "after %i consecutive failures is retried in %i seconds",
+    async (failureCount, delaySeconds) => {
+      for (const _ of range(failureCount)) await pollReply({ status: 500 });
 
-    expect((await getState()).nextPollAt).toEqual(addSeconds(server.clock.now(), delaySeconds));
-  });
+      expect((await getState()).nextPollAt).toEqual(addSeconds(server.clock.now(), delaySeconds));
+    },
+  );
 
   it("waits for Retry-After", async () => {
     await pollReply({ status: 429, headers: { "retry-after": "2000" } });

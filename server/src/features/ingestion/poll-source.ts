@@ -41,7 +41,10 @@ async function finishPoll(
   });
 }
 
-/** After the first import, a new or edited entry counts for today, whatever date it states. */
+/**
+ * After the first import, a new or edited entry is recorded under today's date, regardless of its
+ * own.
+ */
 function listPublicationDays(
   state: SourceRow,
   { counts, publicationDays = [] }: ImportResult,
@@ -113,7 +116,8 @@ export async function pollSource(context: Context, sourceId: string): Promise<Po
         ? recordSuccess(context, source, state, result)
         : recordFailure(context, source, 1, result.error),
     (error: unknown) => {
-      // The source is not at fault, so it gets no backoff: the job is retried within seconds.
+      // The error is local to this server, so the source gets no backoff: the job is retried within
+      // seconds.
       if (isInterruption(error)) throw error;
       return recordFailure(context, source, state.consecutiveFailureCount + 1, error);
     },

@@ -63,7 +63,7 @@ it("polls a source once when two servers find it due", async () => {
   expect(host.requests).toHaveLength(1);
 });
 
-it("polls a source at once after its definition changes", async () => {
+it("polls a source immediately after its definition changes", async () => {
   await server.setSources([serveSource({ id: "news" })]);
   await runDuePolls();
 
@@ -73,7 +73,7 @@ it("polls a source at once after its definition changes", async () => {
   expect(host.requests).toHaveLength(2);
 });
 
-it("repeats a poll whose interval is shorter than the per-minute sweep", async () => {
+it("repeats a poll whose interval is shorter than the one-minute schedule", async () => {
   await server.setSources([serveSource({ id: "news", pollIntervalSeconds: 1 })]);
 
   await startWorkers({ ...server.context, clock: systemClock }, pollWorkers);

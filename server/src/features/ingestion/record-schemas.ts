@@ -1,4 +1,4 @@
-/** The parts that NVD's records and the CVE List's have in common. */
+/** The schemas that NVD's records and the CVE List's share. */
 import { uniq } from "es-toolkit";
 import { z } from "zod";
 
@@ -14,7 +14,7 @@ import { publishedTextSchema } from "./json-document.ts";
 
 export const optionalTextSchema = publishedTextSchema.optional();
 
-/** Leaves out a malformed element, so that the rest of its record is kept. */
+/** Omits a malformed element, so that the rest of its record is kept. */
 export function createListSchema<Element>(
   elementSchema: z.ZodType<Element>,
 ): z.ZodDefault<z.ZodType<Element[]>> {
@@ -135,7 +135,7 @@ export function joinAffectedData(
   return [...cnaData, ...thirdPartyData.map((data) => ({ ...data, isThirdParty: true }))];
 }
 
-/** Leaves out what is not a CWE id, such as `NVD-CWE-noinfo`. */
+/** Omits values that are not CWE ids, such as `NVD-CWE-noinfo`. */
 export function listWeaknessIds(values: string[]): string[] {
   return uniq(values.filter((value) => /^CWE-\d+$/.test(value)));
 }

@@ -59,7 +59,10 @@ const MATCHED_COLUMN_NAMES = [
   "affectedProducts",
 ] as const;
 
-/** True when a row of release 1.0.0 gets the record that it came from, and with it a new title. */
+/**
+ * True when a row of release 1.0.0 receives the record that it was derived from, which changes its
+ * title.
+ */
 function isBackfill({ previous, current }: CveWrite): boolean {
   if (!previous?.isAwaitingNvdCopy || previous.headline !== null) return false;
   return (
@@ -68,7 +71,9 @@ function isBackfill({ previous, current }: CveWrite): boolean {
   );
 }
 
-/** Stores the rows with all that follows from them. Every change to a CVE ends here. */
+/**
+ * Stores the rows and updates all data derived from them. Every write of a CVE uses this function.
+ */
 async function writeCves(
   context: Context,
   tx: Transaction,
@@ -81,7 +86,7 @@ async function writeCves(
   await linkCveProducts(tx, writes, options);
   const [backfills, updates] = partition(changes, isBackfill);
   const listIds = (list: CveWrite[]): string[] => list.map(({ current }) => current.id);
-  // In this order, an item that names a CVE of each kind still alerts.
+  // Updates come before backfills, so that an item that names a CVE of each kind still alerts.
   await refreshItemsForCves(context, tx, listIds(updates), options);
   await refreshItemsForCves(context, tx, listIds(backfills), { shouldAlert: false });
   await enqueueTaskSync(context, tx, listIds(writes));
@@ -122,7 +127,7 @@ export async function saveCves(
   }
 }
 
-/** Most records have a few of these, and some have thousands. */
+/** Most records have a few of these parts, and some have thousands. */
 function listRecordParts({ affected, cpeMatches }: CveRecord): object[] {
   return [...cpeMatches, ...affected.flatMap(({ versions }) => versions)];
 }
@@ -155,7 +160,7 @@ async function saveRecordBatch(
   options: WriteOptions,
 ): Promise<CveRow[]> {
   const cveIds = records.map(({ id }) => id);
-  // A silent import cannot tell when a record changed.
+  // An import without alerts cannot determine when a record changed.
   const observedAt = options.shouldAlert ? context.clock.now() : null;
   const plan = await runPlannedWrite(context, {
     loadInputs: (executor) => loadDrafts(executor, cveIds),

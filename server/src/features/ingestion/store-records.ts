@@ -23,7 +23,7 @@ export function getItemRangeStart(importedAt: Date): Date {
   return subHours(importedAt, MAX_ITEM_AGE_HOURS);
 }
 
-/** Stores records with their items. A record that gets no item counts as filtered. */
+/** Stores records with their items. A record that gets no item is counted as filtered. */
 export async function storeRecords(
   context: Context,
   records: CveRecord[],

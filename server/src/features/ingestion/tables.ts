@@ -2,7 +2,7 @@ import { boolean, pgTable, text } from "drizzle-orm/pg-core";
 
 import { timestampColumn } from "../../db/columns.ts";
 
-/** The changes that the CVE List's log has announced, until their records are stored. */
+/** The changes that the CVE List's log has listed, until their records are stored. */
 export const cveListChanges = pgTable("cve_list_changes", {
   cveId: text().primaryKey(),
   /** The log lists the CVE's publication, not only an update. */

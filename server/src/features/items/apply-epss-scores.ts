@@ -27,7 +27,7 @@ async function listOutdatedItemIds(executor: Executor): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-/** No other field of an item follows from its score, so none is derived or indexed again. */
+/** No other field of an item is derived from its score, so none is derived or indexed again. */
 async function applyToBatch(
   context: Context,
   tx: Transaction,
@@ -52,7 +52,8 @@ async function applyToBatch(
 
 /**
  * Updates the items whose stored score differs from the highest current score of their CVEs.
- * Comparing state, not a list of changes, lets a retry resume and repairs a missed day.
+ * Comparing state, not a list of changes, lets a retry resume, and corrects the scores after a
+ * missed import.
  */
 export async function applyEpssScores(context: Context, options: AlertOptions): Promise<void> {
   // Waits for a writer that read the previous scores, so that the query below sees its items.

@@ -14,8 +14,9 @@ const HEADING_PATTERN =
 const EXCERPT_MARK_PATTERN = /[\s,;:]*\[(?:…|\.\.\.)\]$/;
 
 /**
- * Removes what publishers repeat around every summary. It runs when an item is derived, and not when
- * a feed is parsed, so a new pattern reaches stored items and changes no entry's fingerprint.
+ * Removes the text that publishers add before or after every summary. It runs when an item is
+ * derived, and not when a feed is parsed, so a new pattern applies to stored items and changes no
+ * entry's fingerprint.
  */
 export function stripBoilerplate(summary: string): string {
   const body = FOOTER_PATTERNS.reduce((text, pattern) => text.replace(pattern, ""), summary);

@@ -11,7 +11,7 @@ const CHANGE_NOTE_PATTERNS = readDataFile(
 
 /**
  * Drops a summary that only describes an edit of the advisory. An article about one CVE that is
- * left without a summary gets the CVE's description, once that is known.
+ * left without a summary gets the CVE's description, once it is stored.
  */
 export function deriveArticleSummary(summary: string, cves: CveFacts[]): string {
   const isChangeNote = CHANGE_NOTE_PATTERNS.some((pattern) => pattern.test(summary));

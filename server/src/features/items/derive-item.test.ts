@@ -44,7 +44,7 @@ describe("an item's severity", () => {
     expect(deriveFromEntry({}, [{ cvssScore }]).severity).toBe(severity);
   });
 
-  it("comes from the highest CVSS score, whatever the source states", () => {
+  it("comes from the highest CVSS score, regardless of the source's stated severity", () => {
     const item = deriveFromEntry({ statedSeverity: "critical" }, [
       { cvssScore: 5 },
       {},
@@ -131,7 +131,7 @@ describe("an item's feed views", () => {
     ["High in a curated product", { cvssScore: 8.9, products: [FORTIOS] }, false],
     ["Critical in another product", { cvssScore: 9, products: [{ id: "a.b", name: "B" }] }, false],
     ["exploited", { cvssScore: 5, exploitation: "active" }, true],
-  ] as const)("decide whether Latest takes a record that is %s", (_name, cve, isTaken) => {
+  ] as const)("decide whether Latest includes a record that is %s", (_name, cve, isTaken) => {
     const { feedViews } = deriveFromEntry({ kind: "cve_record" }, [cve], ["nvd"]);
 
     expect(feedViews.includes("latest")).toBe(isTaken);

@@ -26,7 +26,7 @@ export function hashUrl(url: string): string {
   return hashValues(normalizeUrl(url));
 }
 
-/** Text alone repeats between different articles, so the CVE ids and the UTC date count too. */
+/** Different articles can have equal text, so the hash also covers the CVE ids and the UTC date. */
 export function hashContent({ title, summary, cveIds }: Entry, publishedAt: Date): string {
   const utcDate = toUtcDate(publishedAt);
   return hashValues(normalizeText(title), normalizeText(summary), cveIds.toSorted(), utcDate);

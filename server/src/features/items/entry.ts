@@ -9,7 +9,10 @@ export interface EpssChange {
   scoreDate: string;
 }
 
-/** Far above any real advisory, and low enough for a search document, which is limited to 1 MB. */
+/**
+ * Far above the count in any real advisory, and low enough for a search document, which is limited
+ * to 1 MB.
+ */
 export const MAX_CVE_ID_COUNT = 5000;
 
 /** One article as a source published it, cleaned and ready to be stored as or merged into an item. */
@@ -21,10 +24,13 @@ export interface Entry {
   title: string;
   /** Set when `title` is this text followed by the first of `cveIds`; see `buildCveTitle`. */
   headline?: string | null;
-  /** Plain text, cut to about 600 characters. */
+  /** Plain text, truncated to about 600 characters. */
   summary: string;
   url: string;
-  /** Where other sources publish the same article. The entry merges on these as on `url`. */
+  /**
+   * The URLs at which other sources publish the same article. The entry merges on these as on
+   * `url`.
+   */
   alternateUrls?: string[];
   /** Null when the date is missing, unreadable or in the future; the item gets its fetch time. */
   publishedAt: Date | null;

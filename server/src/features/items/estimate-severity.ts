@@ -30,7 +30,9 @@ const termIndex = indexTermGroups(
 
 type SeverityInput = { title: string; summary: string; sourceType: SourceType };
 
-/** For items with no CVSS score and no stated severity. The first level that applies decides. */
+/**
+ * For items with no CVSS score and no stated severity. The first level that applies is returned.
+ */
 export function estimateSeverity({ title, summary, sourceType }: SeverityInput): Severity {
   const foundTerms = findTerms(termIndex, title, [summary]);
   const level = levels.find(

@@ -8,7 +8,7 @@ import { frameworkItems } from "../frameworks/tables.ts";
 
 const server = setUpTestServer();
 
-test("a stored entry is searchable at once", async () => {
+test("a stored entry is searchable immediately", async () => {
   const user = await createTestUser(server);
 
   await storeTestEntries(server, [{ title: "Flaw in Apache/Log4j2" }]);

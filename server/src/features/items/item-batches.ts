@@ -3,8 +3,8 @@ import { MAX_CVE_ID_COUNT } from "./entry.ts";
 const MAX_BATCH_SIZE = 250;
 
 /**
- * Splits `values` so that the synchronous work on one batch is short. That work grows with the
- * number of their parts too, such as CVE ids, so a batch has no more of them than one entry may.
+ * Splits `values` so that the synchronous work on one batch is short. That work also grows with the
+ * number of parts, such as CVE ids, so a batch has at most `MAX_CVE_ID_COUNT` of them.
  */
 export function splitIntoBatches<Value>(
   values: Value[],

@@ -58,7 +58,7 @@ describe("an item's products", () => {
     expect(await listProductIds()).toEqual([["fortiweb"]]);
   });
 
-  it("unite the text's and the CVEs'", async () => {
+  it("are the union of those in the text and those of the CVEs", async () => {
     const affected = [{ vendor: "Acme", product: "Widget", versions: [] }];
     await saveTestRecord(server, { id: "CVE-2027-1001", affected });
 

@@ -5,7 +5,9 @@ import type { SourceDefinition } from "../sources/source-definition.ts";
 import type { CveFacts } from "./cve-facts.ts";
 import type { Entry } from "./entry.ts";
 
-/** The curated products that the item's own text says have a flaw, then the products of its CVEs. */
+/**
+ * The curated products that the item's text reports as vulnerable, then the products of its CVEs.
+ */
 export function listItemProducts(
   item: Pick<Entry, "kind" | "title" | "summary" | "flawStatements">,
   sources: SourceDefinition[],

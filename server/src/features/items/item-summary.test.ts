@@ -26,7 +26,7 @@ test.each(dueDateCases)(
   },
 );
 
-test("a title that the server built comes with its two parts", async () => {
+test("a title that the server built is returned with its two parts", async () => {
   const summary = await getSummary({ ...buildCveTitle("Gateway flaw", CVE_ID), cveIds: [CVE_ID] });
 
   expect(summary).toMatchObject({

@@ -1,4 +1,4 @@
-/** Only named parameters are removed: for some publishers the query string is the identity. */
+/** Only named parameters are removed: for some publishers the query string identifies the page. */
 const TRACKING_PARAMETER =
   /^(utm_\w+|pk_\w+|mtm_\w+|vs_(f|cat|type|p|k)|fbclid|gclid|msclkid|mc_[ce]id|mkt_tok|_hsenc|_hsmi)(=|$)/i;
 

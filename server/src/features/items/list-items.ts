@@ -25,7 +25,7 @@ type FeedQuery = PageQuery & { feedView: ItemFeedView; severity: Severity[] };
 
 const NEWEST_FIRST = [desc(items.publishedAt), desc(items.id)];
 
-/** It sorts after every item. */
+/** A key that sorts after every item. */
 const FIRST_PAGE_KEY = { publishedAt: "infinity", id: "ffffffff-ffff-ffff-ffff-ffffffffffff" };
 
 function decodeItemCursor(cursor: string | undefined): { publishedAt: string; id: string } {
@@ -44,7 +44,7 @@ function buildItemPage(context: Context, rows: ItemSummaryRow[], limit: number):
 
 /**
  * Each view has one index, ordered by severity and then by time. Reading a page of each requested
- * severity and merging them costs the same however rare a severity is in the view.
+ * severity and merging them costs the same regardless of how rare a severity is in the view.
  */
 const getFeedPageQuery = definePreparedQuery("feed_page", (db) => {
   const rowCount = sql.placeholder("rowCount");

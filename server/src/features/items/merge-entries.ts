@@ -20,7 +20,7 @@ export interface IncomingEntry extends HashedEntry {
   fetchedAt: Date;
   contentHash: string;
   urlHash: string;
-  /** Of `url` and `alternateUrls`. */
+  /** The hashes of `url` and `alternateUrls`. */
   mergeUrlHashes: string[];
 }
 

@@ -26,7 +26,7 @@ test("lists the 200 newest items and sends the newest 40 of them", async () => {
   );
 });
 
-test("an item carries its detail and the fields that a local search filters by", async () => {
+test("an item includes its detail and the fields that a local search filters by", async () => {
   await storeTestEntries(server, [{ cveIds: ["CVE-2027-1000"] }], { sourceId: "vendor" });
 
   const { items } = await syncItems();
@@ -64,7 +64,7 @@ test("a story is sent again when it gains an item", async () => {
   expect((await syncItems(versions)).items).toMatchObject([{ id, story: { itemCount: 2 } }]);
 });
 
-test("a KEV listing is kept after the article that leads its story", async () => {
+test("a KEV listing is kept after the article that is its story's lead item", async () => {
   const { storyId } = await insertItem(server);
   await insertItem(server, { storyId, kind: "kev_listing", feedViews: ["latest", "exploited"] });
 

@@ -14,7 +14,10 @@ import { items } from "./tables.ts";
 
 const STORY_COUNT = 200;
 
-/** An article leads most exploited stories, so Exploited needs listings of its own. */
+/**
+ * Most exploited stories have an article as lead item, so the Exploited view needs additional
+ * listings.
+ */
 const KEV_LISTING_COUNT = 30;
 
 export const OFFLINE_ITEM_COUNT = STORY_COUNT + KEV_LISTING_COUNT;
@@ -50,7 +53,8 @@ async function listItemVersions(context: Context): Promise<{ id: string; version
     .from(items)
     .where(equalsAny(items.id, itemIds));
   const rowHashes = new Map(rows.map(({ id, rowHash }) => [id, rowHash]));
-  // The date renews each item daily, because its CVE records can change without changing its row.
+  // The date makes each item's version change daily, because its CVE records can change without
+  // changing its row.
   const today = toUtcDate(context.clock.now());
   return summaries.map(({ id, story }) => ({
     id,
@@ -66,7 +70,7 @@ export async function getOfflineItems(
   const rows = await listItemVersions(context);
   const missingRows = rows.filter(({ version }) => !storedVersions.includes(version));
   const offlineItems: z.infer<typeof offlineItemSchema>[] = [];
-  // One at a time, so that a first synchronisation does not take the whole connection pool.
+  // One at a time, so that a first synchronisation does not occupy the whole connection pool.
   for (const row of missingRows.slice(0, ITEMS_PER_RESPONSE)) {
     offlineItems.push({ ...(await getItemDetail(context, row.id)), version: row.version });
   }

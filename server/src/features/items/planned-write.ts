@@ -4,7 +4,9 @@ import type { Context } from "../../context.ts";
 import type { Executor, Transaction } from "../../db/database.ts";
 import { withItemWriteLock } from "./item-lock.ts";
 
-/** More would plan at once, and delay each statement of the write that holds the lock. */
+/**
+ * More writes would plan concurrently, and delay each statement of the write that holds the lock.
+ */
 const MAX_CONCURRENT_WRITE_COUNT = 3;
 
 interface PlannedWrite<Inputs, Plan> {

@@ -18,13 +18,15 @@ const { rules, groups } = readDataFile(
 
 const termIndex = indexTermGroups(groups, rules);
 
-/** Whether the item sells a product, an event or its publisher, and reports no security event. */
+/**
+ * Whether the item advertises a product, an event or its publisher, and reports no security event.
+ */
 export function isPromotionalItem(
   item: Pick<Entry, "kind" | "title" | "summary" | "cveIds">,
   sources: Pick<SourceDefinition, "type">[],
 ): boolean {
   if (item.kind !== "article" || item.cveIds.length > 0) return false;
-  // An agency's or a regulator's announcements read like a company's, and its readers need them.
+  // Announcements of agencies and regulators resemble a company's, but are never promotional.
   if (sources.some(({ type }) => type !== "vendor" && type !== "industry")) return false;
   const foundTerms = findTerms(termIndex, item.title, [item.summary]);
   return rules.some((rule) => isRuleSatisfied(rule, foundTerms));

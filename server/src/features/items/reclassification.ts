@@ -8,7 +8,7 @@ import { DERIVATION_REVISION } from "./derive-item.ts";
 import { withItemWriteLock } from "./item-lock.ts";
 import { reclassifications } from "./tables.ts";
 
-/** The second pass corrects what the outgoing workers of a rolling deploy wrote meanwhile. */
+/** The second pass corrects the rows that old workers wrote during a rolling deploy. */
 const PASS_DELAYS_HOURS = [0, 1];
 
 type ProgressRow = typeof reclassifications.$inferSelect;

@@ -82,7 +82,7 @@ describe("reclassifyItems", () => {
 });
 
 describe("in a rolling deploy", () => {
-  it("an outgoing worker does not apply its settings again", async () => {
+  it("an old worker does not apply its settings again", async () => {
     await storeTestEntries(server, [{}]);
     await startWorker();
     const outgoingContext = { ...server.context };
@@ -108,7 +108,7 @@ describe("in a rolling deploy", () => {
     ]);
   });
 
-  it("an item that an outgoing worker stores is corrected an hour later", async () => {
+  it("an item that an old worker stores is corrected an hour later", async () => {
     await startWorker();
     await insertItem(server, OUTDATED_ITEM);
     server.clock.advance({ hours: 1 });

@@ -31,7 +31,7 @@ test("new ids with the same links and titles edit the stored items", async () =>
   expect(counts).toEqual({ stored: 0, updated: 300, merged: 0, unchanged: 0 });
 });
 
-test("rules see an entry with a new id as an edit, not as a new item", async () => {
+test("an entry with a new id is matched as an edit, not as a new item", async () => {
   await storeTestEntries(server, [ARTICLE], { shouldAlert: false });
 
   await storeTestEntries(server, [republishEntry(ARTICLE)]);
@@ -39,7 +39,7 @@ test("rules see an entry with a new id as an edit, not as a new item", async () 
   expect(await takeItemChanges(server)).toMatchObject([{ previous: { title: ARTICLE.title } }]);
 });
 
-test("a later edit under the new id reaches the item", async () => {
+test("a later edit under the new id updates the item", async () => {
   await storeTestEntries(server, [ARTICLE]);
   await storeTestEntries(server, [republishEntry(ARTICLE)]);
 

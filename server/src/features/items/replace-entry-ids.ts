@@ -37,8 +37,8 @@ function loadFormerEntries(
 }
 
 /**
- * A new id with the link and title of an entry that has left the document is that entry. This
- * stores the new id on it, so that the new version counts as an edit.
+ * A new id with the link and title of an entry that is no longer in the document identifies that
+ * entry. This stores the new id on it, so that the new version is treated as an edit.
  */
 export async function replaceEntryIds(
   executor: Executor,

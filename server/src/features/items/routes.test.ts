@@ -21,7 +21,7 @@ async function listTitles(path: string, { api } = user) {
 }
 
 describe("GET /items", () => {
-  it("needs a token", async () => {
+  it("requires a token", async () => {
     await server.api.get("/items").expect(401);
   });
 
@@ -78,7 +78,7 @@ describe("GET /items", () => {
     expect(titles.toSorted()).toEqual(["high", "low"]);
   });
 
-  it.each(["feedView=popular", "severity=severe", "cursor=abc"])("refuses %s", async (query) => {
+  it.each(["feedView=popular", "severity=severe", "cursor=abc"])("rejects %s", async (query) => {
     await user.api.get(`/items?${query}`).expect(400);
   });
 });
@@ -143,13 +143,13 @@ describe("GET /items/{id}", () => {
     expect(listedIds.toSorted()).toEqual(cveIds);
   });
 
-  it("answers 404 for an unknown id", async () => {
+  it("returns 404 for an unknown id", async () => {
     await user.api.get(`/items/${crypto.randomUUID()}`).expect(404);
   });
 });
 
 describe("GET /cves/{id}/items", () => {
-  it("lists the items that name the CVE, whatever the id's case", async () => {
+  it("lists the items that name the CVE, regardless of the id's case", async () => {
     await insertItem(server, { title: "Named", cveIds: ["CVE-2027-0001"] });
     await insertItem(server, { cveIds: ["CVE-2027-00012"] });
 

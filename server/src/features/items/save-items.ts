@@ -46,7 +46,7 @@ export function toItemChange({ previous, current }: ItemWrite): ItemChange {
     kind: current.kind,
     publishedAt: current.publishedAt.toISOString(),
     fetchedAt: current.fetchedAt.toISOString(),
-    // No rule has seen the values of a hidden item.
+    // No rule has been matched against the values of a hidden item.
     previous: previous && !previous.isHidden ? pick(previous, MATCH_FIELD_NAMES) : null,
     current: pick(current, MATCH_FIELD_NAMES),
   };
@@ -68,7 +68,7 @@ async function listAlertingChanges(
     .filter(({ previous, current }) => !isEqual(previous, current));
 }
 
-/** An item of the last hour counts too: its first job may still be queued behind this one. */
+/** An item of the last hour is included too: its first job may still be queued after this one. */
 function needsAssignment({ previous, current }: ItemWrite, now: Date): boolean {
   if (previous === null || current.fetchedAt >= subHours(now, 1)) return true;
   return STORY_INPUT_NAMES.some((name) => !isEqual(previous[name], current[name]));
@@ -136,7 +136,7 @@ export async function deriveItemWrites(
   return writes.filter(({ previous, current }) => !isEqual(previous, current));
 }
 
-/** Updates the story cards of stored items, and enqueues the jobs that follow. */
+/** Updates the story cards of stored items, and enqueues the dependent jobs. */
 export async function propagateWrites(
   context: Context,
   tx: Transaction,
@@ -149,7 +149,7 @@ export async function propagateWrites(
   await enqueueTaskSync(context, tx, listRatedCveIds(writes));
 }
 
-/** Stores items with all that follows from them. Call it inside `withItemWriteLock`. */
+/** Stores items and updates all data derived from them. Call it inside `withItemWriteLock`. */
 export async function writeItems(
   context: Context,
   tx: Transaction,

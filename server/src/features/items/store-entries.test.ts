@@ -78,7 +78,7 @@ describe("identity within a source", () => {
     expect(links).toMatchObject([{ cveId: "CVE-2027-0002" }]);
   });
 
-  it("keeps apart two sources' entries that share an id", async () => {
+  it("does not merge two sources' entries that share an id", async () => {
     await storeTestEntries(server, [ARTICLE]);
     const other = { ...ARTICLE, title: "Other", url: "https://cert.example/1" };
 
@@ -133,7 +133,7 @@ describe("merging", () => {
   it.each([
     ["CVE ids", { cveIds: ["CVE-2027-0001"] }],
     ["dates", { publishedAt: new Date("2027-01-08T08:00:00Z") }],
-  ])("keeps apart equal text with different %s", async (_name, fields) => {
+  ])("does not merge equal text with different %s", async (_name, fields) => {
     const other = { ...ARTICLE, externalId: "other", ...fields };
 
     expect(await storeTestEntries(server, [ARTICLE, other])).toMatchObject({ stored: 2 });

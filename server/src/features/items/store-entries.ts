@@ -110,7 +110,7 @@ async function writeEntries(
 
 /**
  * Stores new entries as items, merges duplicates and applies edits. Storing the same entries again
- * takes no lock and writes nothing. Of entries that share an `externalId`, the first counts.
+ * takes no lock and writes nothing. Of entries that share an `externalId`, the first is used.
  */
 export async function storeEntries(
   context: Context,

@@ -48,7 +48,7 @@ export const items = pgTable(
     /** The worst severity that one of the item's sources states, and that source. */
     statedSeverity: text({ enum: SEVERITIES }),
     statingSourceId: text(),
-    /** Of an `epss_increase` item, whose text is derived from it. */
+    /** Set for an `epss_increase` item, whose text is derived from it. */
     epssChange: jsonb().$type<EpssChange>(),
     /** Equal for the items about one event. It starts as `id`; `assignStories` can change it. */
     storyId: uuid().notNull(),
@@ -72,7 +72,7 @@ export const items = pgTable(
     frameworks: text().array().notNull().default([]),
     frameworkMatches: jsonb().$type<FrameworkMatch[]>().notNull().default([]),
     isPromotional: boolean().notNull().default(false),
-    /** Empty for a hidden item. With `latest`, the item brings its story into Latest. */
+    /** Empty for a hidden item. With `latest`, the item makes its story appear in Latest. */
     feedViews: text({ enum: STORED_FEED_VIEWS }).array().notNull().default([]),
     /** True for the item of a rejected CVE or of a withdrawn KEV listing. */
     isHidden: boolean().notNull().default(false),
@@ -136,7 +136,10 @@ export const itemCves = pgTable(
   (table) => [primaryKey({ columns: [table.cveId, table.itemId] })],
 );
 
-/** `items.products` of visible items inverted, with all that a list of them filters and sorts by. */
+/**
+ * `items.products` of visible items inverted, with the columns that a product's item list filters
+ * and sorts by.
+ */
 export const itemProducts = pgTable(
   "item_products",
   {

@@ -46,7 +46,7 @@ describe("findTags", () => {
     expect(findTags(item)).toEqual([]);
   });
 
-  it("does not take a router's operating system for a phone's", () => {
+  it("does not tag a router's operating system as mobile", () => {
     expect(findTags({ title: "Cisco iOS XE advisory", summary: "" })).not.toContain("mobile");
   });
 });

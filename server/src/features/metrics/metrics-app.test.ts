@@ -45,7 +45,7 @@ test("a source reports the time of its last successful poll", async () => {
   );
 });
 
-test("a failing source reads as delayed", async () => {
+test("a failing source is reported as delayed", async () => {
   await server.context.db.update(sources).set({ consecutiveFailureCount: 1 });
 
   expect(await scrapeMetrics()).toContain('sevline_source_delayed{source="nvd"} 1');

@@ -5,7 +5,7 @@ import type { Context } from "../../context.ts";
 import { createErrorHandler } from "../../http/error-handler.ts";
 import { collectState } from "./collect-state.ts";
 
-/** It has no authentication, so it gets a port of its own and never the API's. */
+/** It has no authentication, so it listens on a separate port, never the API's. */
 export function createMetricsApp(context: Context): Express {
   const app = express();
   app.get("/metrics", async (_request, response) => {

@@ -133,7 +133,7 @@ describe("rate limits", () => {
     expect(chat.posts).toHaveLength(2);
   });
 
-  test("Retry-After also holds back newer items", async () => {
+  test("Retry-After also delays newer items", async () => {
     const { routeItems } = await setUpTeam();
     chat.scriptedResponses.slack.push({ status: 429, headers: { "Retry-After": "120" } });
     await routeItems();

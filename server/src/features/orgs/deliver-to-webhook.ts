@@ -19,7 +19,7 @@ import {
   releaseWebhook,
 } from "./webhook-posts.ts";
 
-/** More than any one message holds. */
+/** Larger than the number of alerts that fit into any message. */
 const BATCH_SIZE = 40;
 /** With the backoff below, the attempts span about three hours. */
 const MAX_ATTEMPTS = 120;

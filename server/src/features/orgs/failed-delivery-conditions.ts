@@ -13,7 +13,7 @@ export function isRecentFailure(now: Date): SQL | undefined {
   );
 }
 
-/** True for the recent failures that will be retried only if an admin asks for it. */
+/** True for the recent failures that will be retried only if an admin requests it. */
 export function isMissedPost(now: Date): SQL | undefined {
   return and(
     isRecentFailure(now),

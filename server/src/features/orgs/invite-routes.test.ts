@@ -90,7 +90,7 @@ describe("accepting", () => {
     expect((await acceptInvite(invitee, getLastMailedCode(server))).status).toBe(200);
   });
 
-  test("a code refused during a lapse works after renewal", async () => {
+  test("a code rejected during a lapse works after renewal", async () => {
     const { admin, invitee, code } = await setUpInvite();
     await expireEntitlement(server, admin);
     await acceptInvite(invitee, code).expect(409);
@@ -141,7 +141,7 @@ describe("seats", () => {
     expect((await admin.api.post(`${invitePath}/resend`)).status).toBe(200);
   });
 
-  test("a plan with fewer seats than members keeps them and refuses invites", async () => {
+  test("a plan with fewer seats than members keeps them and rejects invites", async () => {
     const { orgId, admin } = await createTestOrg(server);
     const member = await addTestMember(server, orgId);
 
@@ -154,7 +154,7 @@ describe("seats", () => {
 });
 
 describe("sending", () => {
-  test("a member's address is refused", async () => {
+  test("a member's address is rejected", async () => {
     const { admin } = await createTestOrg(server);
 
     expect((await sendInvite(admin, admin.email)).body.fieldErrors).toHaveProperty("email");
@@ -177,7 +177,7 @@ describe("sending", () => {
     expect(storedText).not.toMatch(new RegExp(code.replace("-", "-?")));
   });
 
-  test("the admin sees that the mail was refused", async () => {
+  test("the admin sees that the mail was rejected", async () => {
     const { admin } = await createTestOrg(server);
     server.smtpSink.failureCode = 550;
 

@@ -22,7 +22,7 @@ async function getMember(tx: Transaction, orgId: string, userId: string): Promis
   return member;
 }
 
-/** The longest-standing member comes first. */
+/** Sorted by join time, oldest first. */
 function listOtherMembers(tx: Transaction, { orgId, userId }: Membership): Promise<Membership[]> {
   return tx
     .select()
@@ -43,7 +43,9 @@ function createLastAdminError(): ApiError {
   );
 }
 
-/** Also deletes an organisation that is left empty, and promotes a member if no admin is left. */
+/**
+ * Also deletes an organisation that has no members left, and promotes a member if no admin is left.
+ */
 async function deleteMember(context: Context, tx: Transaction, member: Membership): Promise<void> {
   const { orgId, userId } = member;
   const otherMembers = await listOtherMembers(tx, member);
@@ -63,7 +65,7 @@ async function deleteMember(context: Context, tx: Transaction, member: Membershi
   await notifyOfPromotion(context, tx, orgId);
 }
 
-/** Refuses a removal that would leave the other members without an admin. */
+/** Rejects a removal that would leave the other members without an admin. */
 async function deleteMemberIfAllowed(
   context: Context,
   tx: Transaction,
@@ -107,8 +109,9 @@ export async function leaveOrganisation(context: Context, userId: string): Promi
 }
 
 /**
- * Ends the user's membership and deletes the invites to their address. It never refuses. Call it in
- * the transaction that deletes the account, before the `users` row is deleted.
+ * Ends the user's membership and deletes the invites to their address. It does not check for a
+ * remaining admin. Call it in the transaction that deletes the account, before the `users` row is
+ * deleted.
  */
 export async function releaseMembership(
   context: Context,

@@ -63,8 +63,8 @@ export async function requireOrgEntitlement(
 }
 
 /**
- * Gives each organisation that has no entitlement in force its admins' own Enterprise entitlements.
- * `orgId` limits it to one organisation.
+ * Transfers the admins' personal Enterprise entitlements to each organisation that has no
+ * entitlement in force. `orgId` limits it to one organisation.
  */
 export async function adoptAdminEntitlements(
   db: Executor,
@@ -88,7 +88,10 @@ export async function adoptAdminEntitlements(
     );
 }
 
-/** Leaves the entitlements that a departing member bought with their organisation. */
+/**
+ * Detaches a departing member from the entitlements that they bought, which stay with the
+ * organisation.
+ */
 export async function releaseEntitlements(
   context: Context,
   tx: Transaction,

@@ -159,7 +159,7 @@ describe("leaving", () => {
     expect(await server.context.db.$count(organisations)).toBe(0);
   });
 
-  test("the last admin cannot leave members behind", async () => {
+  test("the last admin cannot leave while other members remain", async () => {
     const { orgId, admin } = await createTestOrg(server);
     await addTestMember(server, orgId);
 
@@ -240,7 +240,7 @@ describe("roles", () => {
     expect((await getOrg(member)).role).toBe("admin");
   });
 
-  test("two admins who step down concurrently leave one admin", async () => {
+  test("two admins who demote themselves concurrently leave one admin", async () => {
     const { orgId, admin } = await createTestOrg(server);
     const otherAdmin = await addTestMember(server, orgId, "admin");
     await expireEntitlement(server, admin);
@@ -254,7 +254,7 @@ describe("roles", () => {
 });
 
 describe("releaseMembership", () => {
-  test("promotes the longest-standing member when the last admin goes", async () => {
+  test("promotes the earliest member when the last admin is removed", async () => {
     const { orgId, admin } = await createTestOrg(server);
     const earlierMember = await addTestMember(server, orgId);
     server.clock.advance({ days: 1 });

@@ -29,7 +29,7 @@ function getKey({ teamId, itemId }: Pick<TeamPost, "teamId" | "itemId">): string
   return `${teamId} ${itemId}`;
 }
 
-/** Leaves out the escalation of an item that was never routed to the channel. */
+/** Omits the escalation of an item that was never routed to the channel. */
 function mergePosts(
   channel: WebhookChannel,
   posts: TeamPost[],
@@ -48,7 +48,10 @@ function mergePosts(
   });
 }
 
-/** Replaces an earlier delivery of the item. Its new `id` is safe from the result of a running post. */
+/**
+ * Replaces an earlier delivery of the item. Its new `id` prevents a running post from overwriting
+ * it with its result.
+ */
 function queuePosts(tx: Transaction, posts: MergedPost[], now: Date): Promise<void> {
   const rows = posts.map(({ item, fields }) => ({
     ...fields,
@@ -64,7 +67,7 @@ function queuePosts(tx: Transaction, posts: MergedPost[], now: Date): Promise<vo
   return upsertRows(tx, webhookDeliveries, ["teamId", "itemId", "channel"], rows);
 }
 
-/** An earlier delivery of the item stays, and only gains the rules. */
+/** An earlier delivery of the item is kept, and the rule ids are added to it. */
 async function skipPosts(tx: Transaction, posts: MergedPost[], now: Date): Promise<void> {
   const { teamId, itemId, channel, ruleIds } = webhookDeliveries;
   for (const batch of chunk(posts, INSERT_BATCH_SIZE)) {
@@ -106,7 +109,7 @@ async function routeToChannel(
         eq(webhookDeliveries.channel, channel),
       ),
     );
-  // A post that is still being attempted counts as sent.
+  // A post that is still being attempted is treated as sent.
   const sentSnapshots = storedDeliveries.flatMap(
     ({ teamId, snapshotId, status, nextAttemptAt, createdAt }) =>
       snapshotId !== null && (status === "sent" || nextAttemptAt !== null)
@@ -132,7 +135,7 @@ async function routeToChannel(
 /** Queues one post for each story and escalation. Posts for a deleted team are dropped. */
 export async function routeToWebhooks(context: Context, posts: TeamPost[]): Promise<void> {
   await context.db.transaction(async (tx) => {
-    // One job at a time decides for a team, so each knows what the previous one queued.
+    // One job at a time routes for a team, so each reads the posts that the previous job queued.
     const teamRows = await tx
       .select({ id: teams.id })
       .from(teams)

@@ -97,7 +97,9 @@ export const teamWebhooks = pgTable(
     connectedAt: timestampColumn().notNull(),
     /** Set when the service rejects the URL itself. A new URL or a successful test clears it. */
     isDisabled: boolean().notNull().default(false),
-    /** Set when it is disabled or a delivery runs out of retries, and cleared like `isDisabled`. */
+    /**
+     * Set when it is disabled or a delivery exhausts its retries, and cleared like `isDisabled`.
+     */
     stoppedAt: timestampColumn(),
     /** No server posts before this time. It is the rate limit, and the lease of a running post. */
     nextPostAt: timestampColumn().notNull(),
@@ -136,7 +138,7 @@ export const webhookDeliveries = pgTable(
     attemptCount: integer().notNull().default(0),
     /** Null once the delivery is sent or has failed permanently. */
     nextAttemptAt: timestampColumn(),
-    /** An admin declined to send it again. */
+    /** True once an admin has dismissed the missed post. */
     isDismissed: boolean().notNull().default(false),
     createdAt: timestampColumn().notNull(),
   },

@@ -14,7 +14,7 @@ import { notifyOfStoppedWebhook } from "./admin-notices.ts";
 import { deliverToWebhookJob, type WebhookKey } from "./jobs.ts";
 import { type TeamWebhookRow, teamWebhooks } from "./tables.ts";
 
-/** Longer than a post can take. If its server crashes, another one posts after this. */
+/** Longer than the timeout of a post. If its server crashes, another one posts after this. */
 const LEASE_SECONDS = 30;
 const MAX_RETRY_AFTER_SECONDS = 24 * 3600;
 /** The database's clock starts a deferred job, which does nothing if it runs before `nextPostAt`. */
@@ -69,9 +69,9 @@ export function getPauseSeconds({ channel }: WebhookKey, result: ChatPostResult)
 }
 
 /**
- * Ends the lease and stores `result`, unless the URL was replaced during the post, and tells the
- * admins if this stops the webhook. It also enqueues the job that delivers whatever accumulates
- * until the next post is allowed.
+ * Ends the lease and stores `result`, unless the URL was replaced during the post, and notifies the
+ * admins if this stops the webhook. It also enqueues the job that delivers the posts that are
+ * queued until the next post is allowed.
  */
 export async function releaseWebhook(
   context: Context,

@@ -84,7 +84,7 @@ describe("a webhook that stops", () => {
     expect(listRecipients()).toHaveLength(2);
   });
 
-  test("is also one whose delivery runs out of retries", async () => {
+  test("is also one whose delivery exhausts its retries", async () => {
     const { getWebhook } = await setUpTeam();
     chat.scriptedResponses.slack.push(...range(2).map(() => ({ status: 503 })));
     await publishArticle("A");
@@ -101,7 +101,7 @@ describe("a webhook that stops", () => {
 });
 
 describe("missed posts", () => {
-  test("are refused until the webhook is repaired", async () => {
+  test("are rejected until the webhook is repaired", async () => {
     const { admin, missedPath } = await setUpStoppedTeam();
 
     expect((await admin.api.post(missedPath)).body.code).toBe("webhook_stopped");

@@ -39,6 +39,6 @@ test.each([
   ["teams", "https://hooks.slack.com/services/a", "Teams workflow"],
   ["teams", "https://a.environment.api.appsplatform.us.example.com/?sig=a", "Teams workflow"],
   ["teams", `${TEAMS_ORIGIN}/invoke`, "signature"],
-] as const)("a %s URL is refused with an explanation: %s", (channel, url, expected) => {
+] as const)("a %s URL is rejected with an explanation: %s", (channel, url, expected) => {
   expect(() => parseWebhookUrl(channel, url, [])).toThrow(expected);
 });

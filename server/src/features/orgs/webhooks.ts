@@ -21,7 +21,7 @@ import {
 } from "./webhook-posts.ts";
 import { parseWebhookUrl } from "./webhook-url.ts";
 
-/** The URL is secret, so `connectedAt` stands for it in `expected`. */
+/** The URL is secret, so `connectedAt` represents it in `expected`. */
 export function setWebhook(
   context: Context,
   adminId: string,

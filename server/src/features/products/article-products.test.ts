@@ -68,7 +68,7 @@ describe("findArticleProducts", () => {
     expect(findIds("A flaw is closed", "The change is in Tomcat 11.0.2.")).toEqual(["tomcat"]);
   });
 
-  it("takes a platform that opens a title with a version", () => {
+  it("takes a platform at the start of a title with a version", () => {
     const ids = findIds("Firefox 150.1 is out", "It closes a flaw in libpng.");
     expect(ids).toEqual(["firefox", "libpng"]);
   });

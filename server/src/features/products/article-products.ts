@@ -31,7 +31,7 @@ const FLAW_OR_FIX_PATTERN = new RegExp(FLAW, "i");
 const THREAT_PATTERN = new RegExp(buildGroupPattern("threat"), "i");
 const NICKNAME_PATTERN = /\b([a-z]+)\d(?:shell|root)\b/gi;
 
-/** A word that can stand between a product's name and the flaw that it has. */
+/** A word that can occur between a product's name and a vulnerability term. */
 const WORD = `(?: (?!${buildGroupPattern("clauseWord")})[^\\s,;:]+)`;
 
 /** "Cisco ISE authentication flaw", "Chrome 153 patches 16 vulnerabilities". */
@@ -52,19 +52,24 @@ function isBesideFlaw({ textBefore, textAfter }: Mention): boolean {
   return FLAW_AFTER_PATTERN.test(textAfter) || FLAW_BEFORE_PATTERN.test(textBefore);
 }
 
-/** In the news, a security update without a flaw, or a bug without a threat, is a malfunction. */
+/**
+ * For news, requires both a flaw term and a threat term: either alone can describe a non-security
+ * bug.
+ */
 function reportsFlaw(text: string, isAdvisory: boolean): boolean {
   if (isAdvisory) return FLAW_OR_FIX_PATTERN.test(text);
   return FLAW_PATTERN.test(text) && THREAT_PATTERN.test(text);
 }
 
-/** Evidence short of `isBesideFlaw`, in the title of a text about a flaw. */
+/** Weaker evidence than `isAdjacentToFlaw`: the title of a text about a flaw. */
 function isImpliedByTitle(mention: Mention): boolean {
   if (!hasPlatform(mention)) return true;
   return mention.textBefore === "" && VERSION_PATTERN.test(mention.textAfter);
 }
 
-/** Evidence short of `isBesideFlaw`: a list ("These are affected: • Windows"), or a version. */
+/**
+ * Weaker evidence than `isAdjacentToFlaw`: a list ("These are affected: • Windows"), or a version.
+ */
 function isImpliedBySentence(mention: Mention, sentence: string): boolean {
   if (mention.textBefore.endsWith("• ") && STATEMENT_PATTERN.test(sentence)) return true;
   if (hasPlatform(mention)) return false;
@@ -93,7 +98,9 @@ function listDistributions(vendors: string[]): CuratedProduct[] {
   return products.filter(({ isDistribution }) => isDistribution);
 }
 
-/** The curated products that an article says have a flaw or a patch, in order of appearance. */
+/**
+ * The curated products that an article reports as vulnerable or patched, in order of appearance.
+ */
 export function findArticleProducts(article: Article, publishers: Publisher[]): CuratedProduct[] {
   const { title, summary, flawStatements = [] } = article;
   const sentences = uniq([...listSentences(summary), ...flawStatements]);
@@ -117,7 +124,7 @@ export function findArticleProducts(article: Article, publishers: Publisher[]): 
     publishers.some(({ vendor }) => vendor === undefined || isMadeBy(product, vendor)),
   );
   const statedProducts = [...titleProducts, ...relevantProducts];
-  // A platform that opens a title can be the reporter ("Cloudflare detects PHP flaw").
+  // A platform at the start of a title can be the reporter ("Cloudflare detects PHP flaw").
   const subjectProducts = selectProducts(
     titleMentions,
     ({ textBefore }) => textBefore === "" && (isAdvisory || FLAW_PATTERN.test(title)),

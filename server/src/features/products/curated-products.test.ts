@@ -16,7 +16,7 @@ describe("the curated products", () => {
     expect(productIds.filter((id, index) => productIds.indexOf(id) !== index)).toEqual([]);
   });
 
-  it("each resolve to themselves alone, by every name", () => {
+  it("each resolve only to their own id, by every name", () => {
     const mismatches = CURATED_PRODUCTS.flatMap(({ id, vendor, name, aliases, recordNames }) =>
       [name, ...aliases, ...recordNames]
         .map((product) => product.replace(/\*$/, ""))
@@ -55,7 +55,7 @@ describe("the curated products", () => {
 });
 
 describe("buildNameIndex", () => {
-  it("rejects a name that stands for two products", () => {
+  it("rejects a name that maps to two products", () => {
     const product = { ...findCuratedProduct("fortios"), id: "other", name: "Forti-Gate" };
     expect(() => buildNameIndex([...CURATED_PRODUCTS, product])).toThrow(
       'The name "fortigate" is ambiguous: fortios or other',

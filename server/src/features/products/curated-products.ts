@@ -12,15 +12,17 @@ const productSchema = z.strictObject({
   vendor: z.string().min(1),
   /** Former and parent owners, and the accounts under which records list it. */
   otherVendors: namesSchema,
-  /** Everyday names, which identify the product without its vendor. */
+  /** Common names, which identify the product without its vendor. */
   aliases: namesSchema,
-  /** Names in CNA, CPE and KEV data, which count only under one of its vendors. `*` ends a prefix. */
+  /**
+   * Names in CNA, CPE and KEV data, which match only under one of its vendors. `*` ends a prefix.
+   */
   recordNames: namesSchema,
   /** Shared by products that KEV lists under one name. */
   family: idSchema.optional(),
   /** Records list it for the flaws of the packages that it ships. */
   isDistribution: z.boolean().default(false),
-  /** Of a plug-in: the product that it extends. */
+  /** Set for a plug-in: the id of the product that it extends. */
   hostId: idSchema.optional(),
 });
 

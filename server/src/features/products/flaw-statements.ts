@@ -16,7 +16,7 @@ export const STATEMENT_PATTERN = new RegExp(
   "i",
 );
 
-/** Leaves out the sentences that say that something is not affected. */
+/** Omits sentences that state that a product is not affected. */
 export function listSentences(text: string): string[] {
   return text.split(SENTENCE_END_PATTERN).filter((sentence) => !DENIAL_PATTERN.test(sentence));
 }
@@ -35,7 +35,7 @@ export function limitStatements(statements: string[]): string[] {
 }
 
 /**
- * The sentences of an advisory that speak of a flaw or of what is affected. They are stored as text,
+ * The sentences of an advisory that mention a flaw or affected products. They are stored as text,
  * not as product ids, so that reclassification finds the products of a later curated file in them.
  */
 export function extractFlawStatements(text: string, publisher: Publisher): string[] {

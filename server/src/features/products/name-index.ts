@@ -41,7 +41,7 @@ function addKey(index: KeyIndex, key: string, product: CuratedProduct): void {
 
 /** Each key of `name` under one of the product's vendors: "vmwarevcenter", "broadcomvcenter". */
 function listQualifiedKeys(product: CuratedProduct, name: string): string[] {
-  // CPE runs a vendor's words together, legal suffix included: "linuxfoundation".
+  // CPE concatenates the words of a vendor's name, legal suffix included: "linuxfoundation".
   const vendorKeys = [product.vendor, ...product.otherVendors].flatMap((vendor) =>
     uniq([toVendorKey(vendor), toNameKey(vendor)]),
   );
@@ -60,7 +60,7 @@ interface NameIndex {
   qualifiedPrefixes: KeyIndex;
 }
 
-/** Throws if one name stands for two of `products`. */
+/** Throws if one name maps to two of `products`. */
 export function buildNameIndex(products: CuratedProduct[]): NameIndex {
   const index: NameIndex = {
     everydayKeys: new Map(),

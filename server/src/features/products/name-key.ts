@@ -1,4 +1,4 @@
-/** What records put where they have no value. */
+/** The placeholder text that records use for a missing value. */
 const PLACEHOLDER_PATTERN = /^(?:n\/?a|unknown|unspecified|not applicable|none)$/i;
 
 const LEGAL_SUFFIX_PATTERN =
@@ -22,7 +22,7 @@ function toKeyText(character: string): string {
 /** Ignores case, accents, spaces and punctuation, except the signs of "C++" and "C#". */
 export function toNameKey(name: string): string {
   const key = name.toLowerCase().replaceAll(" ", "");
-  // Most names end here, and `replace` with a function is slow even without a match.
+  // Most names return here, and `replace` with a function is slow even without a match.
   return /^[a-z\d]*$/.test(key) ? key : key.replace(/[^a-z\d]/gu, toKeyText);
 }
 

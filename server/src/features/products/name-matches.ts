@@ -76,7 +76,10 @@ function isProductName(match: NameMatch, sentence: string, vendorContext: string
   return !NICKNAME_END_PATTERN.test(sentence.slice(end)) && !isEditionName(match, sentence);
 }
 
-/** Of overlapping names, the first and longest counts: "Windows Server" hides "Windows". */
+/**
+ * Of overlapping names, the first and longest is used: "Windows Server" takes precedence over
+ * "Windows".
+ */
 export function findNames(sentence: string, vendorContext: string): NameMatch[] {
   const matches = findTermMatches(termIndex, replacePlusSigns(sentence)).toSorted(
     (first, second) => first.start - second.start || second.end - first.end,

@@ -36,7 +36,7 @@ function buildRolePatterns(
   };
 }
 
-/** `vendorContext` is searched for the vendors that some names need. */
+/** `vendorContext` is searched for the vendors that some names require. */
 export function findMentions(sentence: string, vendorContext: string): Mention[] {
   const lists: { products: CuratedProduct[]; start: number; end: number }[] = [];
   for (const { product, start, end } of findNames(sentence, vendorContext)) {

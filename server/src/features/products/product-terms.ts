@@ -15,13 +15,15 @@ export const PRODUCT_TERMS = readDataFile(
   z.strictObject({
     /** Names and aliases that are also ordinary words or abbreviations. */
     caseSensitiveNames: nameSetSchema,
-    /** These count only in a text that names the vendor, or that the vendor publishes. */
+    /** These match only in a text that names the vendor, or that the vendor publishes. */
     namesThatNeedVendor: nameSetSchema,
-    /** In a text, these count only directly after the vendor. */
+    /** In a text, these match only directly after the vendor. */
     ignoredNames: nameSetSchema,
-    /** Names without their vendor prefix that are too general to count: "Tools" of "VMware Tools". */
+    /**
+     * Names without their vendor prefix that are too general to match: "Tools" of "VMware Tools".
+     */
     ignoredShortNames: nameSetSchema,
-    /** Texts often name these as where something runs or what an attacker uses. */
+    /** Texts often name these as a runtime platform or an attack tool. */
     platformCategories: nameSetSchema,
     platformIds: nameSetSchema,
     pluginHosts: z.array(

@@ -71,7 +71,7 @@ describe("resolveProduct", () => {
     ["Atlassian", "Questions For Confluence", "atlassian.questionsforconfluence"],
     ["acme.com", "Gallery extension for Joomla", "acme.gallery"],
     ["Microsoft", "Azure Storage for WordPress", "wordpress.azurestorageforwordpress"],
-  ])("keeps the plug-in %s / %s apart from its host", (vendor, product, expectedId) => {
+  ])("distinguishes the plug-in %s / %s from its host", (vendor, product, expectedId) => {
     expect(resolveIds(vendor, product)).toEqual([expectedId]);
   });
 
@@ -92,7 +92,7 @@ describe("resolveProduct", () => {
     expect(resolveIds(vendor, product)).toEqual(["acme.widgetpro"]);
   });
 
-  it("tells apart names that differ in a sign", () => {
+  it("distinguishes names that differ in a sign", () => {
     const ids = ["Lib C", "Lib C++", "Lib C#"].flatMap((product) => resolveIds("Acme", product));
     expect(new Set(ids).size).toBe(3);
   });

@@ -12,7 +12,7 @@ import {
 import { isPlaceholder, removeParentheses, removePrefix, toNameKey } from "./name-key.ts";
 import { buildGroupPattern, isPluginHost, PRODUCT_TERMS } from "./product-terms.ts";
 
-/** A product as a record names it. An element of `affected` fits as it is. */
+/** A product as a record names it. An element of `affected` is assignable to it. */
 export interface ProductName {
   vendor?: string;
   product?: string;
@@ -30,7 +30,7 @@ export interface ResolvedProduct {
   release?: string;
 }
 
-/** Bounds the time that the patterns take. The rest of a name is ignored. */
+/** Bounds the run time of the patterns. The rest of a name is ignored. */
 const MAX_NAME_LENGTH = 300;
 const ID_PARTS_PATTERN = /^(.{0,60}).*(\..{0,130}).*$/u;
 
@@ -40,7 +40,7 @@ const VERSION_PATTERN = /^\d\S*$/;
 const LIST_SEPARATOR_PATTERN = /\s*(?:,? and |,(?! version)|[;&/])\s*/i;
 const PLUGIN_PATTERN = new RegExp(buildGroupPattern("plugin"), "i");
 
-/** What a spelling adds to a product's name, in order of removal. */
+/** The qualifiers that can be added to a product's name, in order of removal. */
 const QUALIFIER_PATTERNS = [
   / [–—|] .*$/,
   / (?:for|on|installed on) (?:windows|mac|macos|linux|android|ios|x64|x86|arm64|32-bit|64-bit)\b.*$/i,
@@ -125,7 +125,7 @@ function resolveName(vendorText: string, productText: string, hostName: string):
   const vendor = getVendorName(statedVendor || findLeadingVendor(name));
   const vendorKey = toVendorKey(vendor);
   const products = findListedProducts(vendorKey, name).filter(
-    // "Jenkins 360 FireLine Plugin" is no release of Jenkins.
+    // "Jenkins 360 FireLine Plugin" is not a release of Jenkins.
     ({ release = "" }) => !PLUGIN_PATTERN.test(release),
   );
   if (products.length > 0) return products;
@@ -155,7 +155,7 @@ export function resolveCpe(criteria: string): ResolvedProduct[] {
   return resolveName(capitalizeWords(fields[3]), capitalizeWords(fields[4]), fields[10] ?? "");
 }
 
-/** The curated product that has taken over an uncurated `productId`, if there is one. */
+/** The curated product that has replaced an uncurated `productId`, if there is one. */
 export function findAbsorbingProductId(productId: string): string | undefined {
   const [vendor = "", nameKey] = productId.split(".");
   if (nameKey === undefined) return undefined;

@@ -20,7 +20,7 @@ import {
 import { alertRules, type RuleRow } from "./tables.ts";
 import { restrictRule } from "./tier-restrictions.ts";
 
-/** An enabled rule as its tier leaves it. */
+/** An enabled rule with its tier's restrictions applied. */
 export type ActiveRule = Omit<RuleRow, "enabled" | "isPausedByPlan" | "sequenceNumber"> &
   ProductCondition;
 
@@ -30,7 +30,10 @@ interface RuleCache {
   partitions: Partitions<CachedRule>;
   lists: CachedLists;
   listsById: Map<string, FollowTimes>;
-  /** By the rules of a partition, which stay the same array while the partition is unchanged. */
+  /**
+   * Keyed by a partition's array of rules, which keeps its identity while the partition is
+   * unchanged.
+   */
   indexes: Map<CachedRule[], RuleIndex<ActiveRule>>;
   matcher: RuleMatcher<ActiveRule>;
 }
@@ -109,7 +112,7 @@ function indexPartition(
 
 /**
  * The matcher of all active rules. It is cached per process and validated against the database on
- * every call, so a change made through another server applies at once.
+ * every call, so a change made through another server applies immediately.
  */
 export async function getActiveRuleMatcher({
   db,

@@ -10,7 +10,7 @@ import { enforceRuleLimitsJob } from "./jobs.ts";
 import { alertRules } from "./tables.ts";
 import { selectAdminTeamIds } from "./team-routing.ts";
 
-/** False only for the rules that a user switched off, which no plan changes. */
+/** False only for the rules that a user disabled, which no plan changes. */
 const isSwitchedOn = sql`(${alertRules.enabled} or ${alertRules.isPausedByPlan})`;
 
 /** `decisions` selects the `id` of rules and whether each `should_run`. */

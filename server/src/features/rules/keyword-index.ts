@@ -8,7 +8,7 @@ export type KeywordField = "title" | "summary" | "products" | "cveIds";
 
 export type KeywordFields = Pick<MatchFields, "title" | "summary" | "productNames" | "cveIds">;
 
-/** The fields in which each keyword occurs, title first, by `Keyword.key`. */
+/** The fields in which each keyword occurs, title first, keyed by `Keyword.key`. */
 export type KeywordHits = Map<string, KeywordField[]>;
 
 /** For the terms of one rule, native string search is several times faster than the automaton. */

@@ -17,7 +17,7 @@ type PreviewCandidate = MatchFields & { id: string; publishedAtMs: number };
 /** Matching a batch occupies the event loop for a few milliseconds. */
 const BATCH_SIZE = 1000;
 
-/** SQL scans the text once for each keyword. Past this count, loading all text is faster. */
+/** SQL scans the text once for each keyword. Above this count, loading all text is faster. */
 const MAX_PREFILTER_KEYWORD_COUNT = 5;
 
 const EMPTY_KEYWORD_FIELDS = {
@@ -82,8 +82,8 @@ function buildPrefilter(rule: RuleConditions, from: Date): SQL | undefined {
 }
 
 /**
- * Yields a superset of the items since `from` that match `rule`, newest first, in batches that
- * each take one statement. The text is left empty if the rule has no keyword or exclusion.
+ * Yields a superset of the items since `from` that match `rule`, newest first, in batches that each
+ * use one statement. The text is left empty if the rule has no keyword or exclusion.
  */
 export async function* loadPreviewCandidates(
   executor: Executor,

@@ -11,7 +11,10 @@ import { alertRules } from "./tables.ts";
 import { isRuleEditableBy } from "./team-routing.ts";
 import { isRuleLimited } from "./tier-restrictions.ts";
 
-/** Lists the rules that the user can edit, oldest first, after any plan change that the job missed. */
+/**
+ * Lists the rules that the user can edit, oldest first, after applying any plan change that the job
+ * has not processed.
+ */
 export async function listRules(
   { db, clock }: Context,
   user: CurrentUser,

@@ -51,7 +51,7 @@ describe("POST /rules", () => {
     [{ sourceIds: ["gazette"] }, "“gazette” is not a source that Sevline follows."],
     [{ frameworks: ["iso-1"] }, "“iso-1” is not a framework that Sevline knows."],
     [{ minEpss: 10 }, "The minimum EPSS must be between 0% and 100%."],
-  ])("refuses invalid input %# with a clear error", async (fields, detail) => {
+  ])("rejects invalid input %# with a clear error", async (fields, detail) => {
     const user = await createProUser();
     const response = await user.api.post("/rules").send({ name: "Rule", ...fields });
 
@@ -82,7 +82,7 @@ describe("/rules/{id}", () => {
     await otherUser.api[method](`/rules/${rule.id}`).send({ name: "Taken" }).expect(404);
   });
 
-  it("says when the rule last matched", async () => {
+  it("reports when the rule last matched", async () => {
     const user = await createProUser();
     await createTestRule(user, { keywords: ["vpn"] });
     await createTestRule(user, { keywords: ["kernel"] });

@@ -6,7 +6,8 @@ import { conditionsArbitrary, itemArbitrary } from "../../../test/rule-arbitrari
 import type { MatchFields } from "../items/item-change.ts";
 import { createRuleMatcher, EMPTY_CONDITIONS, type RuleConditions } from "./rule-matcher.ts";
 
-// A plain reading of docs/alerts.md for the generated alphabet. It shares no code with the matcher.
+// A reference implementation of docs/alerts.md for the generated alphabet. It shares no code with
+// the matcher.
 const EQUIVALENTS: Record<string, string> = {
   é: "e",
   É: "E",
@@ -66,19 +67,22 @@ function isReferenceMatch(rule: RuleConditions, item: MatchFields) {
 }
 
 // The number of keywords selects the string search algorithm.
-it.each([0, 200])("matches as a plain reading does, beside %i other keywords", (keywordCount) => {
-  const otherRule = { ...EMPTY_CONDITIONS, keywords: range(keywordCount).map((id) => `x${id}`) };
-  let keywordMatchCount = 0;
-  const rulesArbitrary = fc.array(conditionsArbitrary, { minLength: 10, maxLength: 30 });
+it.each([0, 200])(
+  "matches like the reference implementation, with %i other keywords",
+  (keywordCount) => {
+    const otherRule = { ...EMPTY_CONDITIONS, keywords: range(keywordCount).map((id) => `x${id}`) };
+    let keywordMatchCount = 0;
+    const rulesArbitrary = fc.array(conditionsArbitrary, { minLength: 10, maxLength: 30 });
 
-  fc.assert(
-    fc.property(rulesArbitrary, itemArbitrary, (rules, item) => {
-      const matches = createRuleMatcher([...rules, otherRule])(item);
-      const expectedRules = rules.filter((rule) => isReferenceMatch(rule, item));
-      keywordMatchCount += expectedRules.filter((rule) => rule.keywords.length > 0).length;
-      expect(rules.filter((rule) => matches.has(rule))).toEqual(expectedRules);
-    }),
-    { seed: 20_270_110, numRuns: 1000 },
-  );
-  expect(keywordMatchCount).toBeGreaterThan(500);
-});
+    fc.assert(
+      fc.property(rulesArbitrary, itemArbitrary, (rules, item) => {
+        const matches = createRuleMatcher([...rules, otherRule])(item);
+        const expectedRules = rules.filter((rule) => isReferenceMatch(rule, item));
+        keywordMatchCount += expectedRules.filter((rule) => rule.keywords.length > 0).length;
+        expect(rules.filter((rule) => matches.has(rule))).toEqual(expectedRules);
+      }),
+      { seed: 20_270_110, numRuns: 1000 },
+    );
+    expect(keywordMatchCount).toBeGreaterThan(500);
+  },
+);

@@ -43,7 +43,7 @@ export const alertRules = pgTable(
     frameworks: text().array().notNull().default([]),
     channels: text({ enum: CHANNELS }).array().notNull().default(["push"]),
     enabled: boolean().notNull().default(true),
-    /** The plan's limit disabled the rule, and enables it again when the plan returns. */
+    /** The plan's limit disabled the rule, and enables it again when the plan is restored. */
     isPausedByPlan: boolean().notNull().default(false),
     createdAt: timestampColumn().notNull(),
     /** Orders rules that have the same `createdAt`. */

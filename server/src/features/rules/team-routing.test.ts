@@ -46,7 +46,7 @@ async function runLimitJob() {
 }
 
 describe("setting a rule's team", () => {
-  it("is refused to a member who is not an admin", async () => {
+  it("is rejected for a member who is not an admin", async () => {
     const { member, teamId } = await createTeam();
     const response = await member.api.post("/rules").send({ name: "Rule", orgTeamId: teamId });
 
@@ -119,7 +119,7 @@ describe("a routed rule", () => {
     ]);
   });
 
-  it("is gone for an author who has left", async () => {
+  it("is hidden from an author who has left", async () => {
     const { admin } = await createRoutedTeam();
     await admin.api.post("/orgs/current/leave").expect(204);
     await publishMatch();
@@ -134,7 +134,7 @@ describe("a routed rule", () => {
     expect(response.body).toMatchObject({ keywords: ["router"], isRouted: true });
   });
 
-  it.each(["get", "patch", "delete"] as const)("answers a member's %s with 404", async (method) => {
+  it.each(["get", "patch", "delete"] as const)("returns 404 for a member's %s", async (method) => {
     const { member, rulePath } = await createRoutedTeam();
 
     await member.api[method](rulePath).expect(404);
@@ -191,7 +191,7 @@ describe("limits", () => {
     expect(responses.map(({ status }) => status).toSorted()).toEqual([201, 409]);
   });
 
-  it("runs a team's rule beside its author's 10 personal rules", async () => {
+  it("runs a team's rule in addition to its author's 10 personal rules", async () => {
     const { admin } = await createRoutedTeam();
     await createRules(admin, 10);
     await publishMatch();
@@ -199,7 +199,7 @@ describe("limits", () => {
     expect(await listAllAlerts(admin)).toHaveLength(11);
   });
 
-  it("refuses to make a rule personal beyond the admin's limit", async () => {
+  it("rejects to make a rule personal beyond the admin's limit", async () => {
     const { admin, rulePath } = await createRoutedTeam();
     await createRules(admin, 10);
 
@@ -232,14 +232,14 @@ describe("in a lapsed organisation", () => {
     expect(await listRules(colleague)).toMatchObject([{ enabled: false, isPausedByPlan: true }]);
   });
 
-  it("a team's rule cannot be switched on", async () => {
+  it("a team's rule cannot be enabled", async () => {
     const { admin, rulePath } = await createLapsedTeam();
     const response = await admin.api.patch(rulePath).send({ enabled: true });
 
     expect(response.body).toMatchObject({ code: "tier_limit", featureId: "team_routing" });
   });
 
-  it("the plan's return resumes the team's rule and a member's own", async () => {
+  it("restoring the plan resumes the team's rule and a member's own", async () => {
     const { admin, member } = await createRoutedTeam();
     for (const name of ["A", "B", "C"]) await createTestRule(member, { name });
     await expireEntitlement(server, admin);

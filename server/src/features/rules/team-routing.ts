@@ -26,7 +26,10 @@ export function isRuleEditableBy(userId: string): SQL {
     or ${alertRules.orgTeamId} = any(array${selectAdminTeamIds(userId)}))`;
 }
 
-/** Throws unless `userId` is an admin of the team's organisation and the team can take a rule. */
+/**
+ * Throws unless `userId` is an admin of the team's organisation and the team is below its rule
+ * limit.
+ */
 export async function requireRoutableTeam(
   executor: Executor,
   userId: string,
@@ -71,7 +74,10 @@ export async function unrouteRules(
     .where(inArray(alertRules.orgTeamId, teamIds));
 }
 
-/** Leaves the rules that `userId` routed to their teams, when that user stops being an admin. */
+/**
+ * Clears `ownerId` on the rules that `userId` routed, which stay with their teams, when that user
+ * stops being an admin.
+ */
 export async function releaseRoutedRules(tx: Transaction, userId: string): Promise<void> {
   await tx
     .update(alertRules)

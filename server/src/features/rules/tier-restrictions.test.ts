@@ -66,7 +66,7 @@ describe("limits", () => {
     });
   });
 
-  it("refuses a Pro user's 11th rule without opening the Paywall", async () => {
+  it("rejects a Pro user's 11th rule without opening the Paywall", async () => {
     const user = await createTestUser(server, { tier: "pro" });
     await createRules(user, 10);
     const response = await user.api.post("/rules").send({ name: "Rule" });
@@ -147,7 +147,7 @@ describe("downgrade", () => {
     expect(response.body).toMatchObject({ channels: ["email"] });
   });
 
-  it("switches on only as many rules concurrently as were switched off", async () => {
+  it("switches on only as many rules concurrently as were disabled", async () => {
     const { user, rules } = await createLapsedUser();
     await user.api.patch(`/rules/${rules[0].id}`).send({ enabled: false }).expect(200);
     const responses = await Promise.all(
@@ -157,7 +157,7 @@ describe("downgrade", () => {
     expect(countBy(responses, ({ status }) => status)).toEqual({ 200: 1, 403: 3 });
   });
 
-  it("tells the rules that it paused from one that the user switched off", async () => {
+  it("distinguishes the rules that it paused from one that the user disabled", async () => {
     const { user, rules } = await createLapsedUser();
     await user.api.patch(`/rules/${rules[0].id}`).send({ enabled: false }).expect(200);
     const { body } = await user.api.get("/rules");
@@ -170,7 +170,7 @@ describe("downgrade", () => {
   });
 });
 
-describe("a returning plan", () => {
+describe("a restored plan", () => {
   it("resumes the paused rules in the job, without their restrictions", async () => {
     const { user } = await createLapsedUser({ keywords: ["vpn"] });
     await listEnabledStates(user);
@@ -185,7 +185,7 @@ describe("a returning plan", () => {
   it.each([
     ["a running rule", 0],
     ["a paused rule", 4],
-  ])("leaves off %s that the user switched off", async (_, ruleIndex) => {
+  ])("leaves off %s that the user disabled", async (_, ruleIndex) => {
     const { user, rules } = await createLapsedUser();
     await user.api.patch(`/rules/${rules[ruleIndex].id}`).send({ enabled: false }).expect(200);
     await setTier(server, user.id, "pro");

@@ -111,7 +111,7 @@ function requireAllowedChanges(
   if (changes.enabled && orgTeamId === null) {
     requireRuleCapacity(tier, personalRules.filter(({ enabled }) => enabled).length);
   }
-  // A stored paid channel must not stop a downgraded user from switching push on or off.
+  // A stored paid channel must not prevent a downgraded user from switching push on or off.
   const additions = { ...changes, channels: difference(changes.channels ?? [], rule.channels) };
   requireRuleFeatures(tier, additions);
   requireTeamForWebhooks(additions, orgTeamId);
@@ -130,7 +130,8 @@ export function updateRule(
     requireExpectedValues(rule, input, expected);
     const changes: RuleChanges = pickBy(input, (value, field) => !isEqual(value, rule[field]));
     const hasChanges = Object.keys(changes).length > 0;
-    // `enabled: false` beside other changes only repeats the state of a rule that the plan paused.
+    // `enabled: false` together with other changes only repeats the state of a rule that the plan
+    // paused.
     const isSwitched = "enabled" in changes || (input.enabled === false && !hasChanges);
     if (!hasChanges && !isSwitched) return;
 

@@ -84,7 +84,7 @@ test.each([
   60_000,
 );
 
-test("Free is refused the export", async () => {
+test("a Free user's export is rejected", async () => {
   const freeUser = await createTestUser(server);
 
   const response = await freeUser.api.get("/items/export").expect(403);

@@ -33,7 +33,7 @@ export async function listNamedCves(
   const cveIds = uniq([...typedIds.map(({ id }) => id), ...idsOfName]);
   const cves = await listCves(db, cveIds, { limit: MAX_CVE_COUNT });
 
-  // Without a record, a bare number such as 2025-2026 is unlikely to be an id.
+  // Without a record, an unprefixed number such as 2025-2026 is unlikely to be an id.
   const bareIds = typedIds.filter(({ hasPrefix }) => !hasPrefix).map(({ id }) => id);
   return cves
     .map((cve) => ({ ...cve, hasRecord: hasRecord(cve) }))

@@ -34,19 +34,19 @@ test("a saved search is listed with its query and filters", async () => {
   ]);
 });
 
-test.each(["", "   ", "a".repeat(61)])("the name %j is refused", async (name) => {
+test.each(["", "   ", "a".repeat(61)])("the name %j is rejected", async (name) => {
   const response = await postSearch({ name }).expect(400);
 
   expect(response.body.fieldErrors).toHaveProperty("name");
 });
 
-test("a misspelt filter is refused instead of being dropped", async () => {
+test("a misspelt filter is rejected instead of being dropped", async () => {
   const response = await postSearch({ filters: { severities: ["high"] } }).expect(400);
 
   expect(response.body.detail).toContain("severities");
 });
 
-test("an exclusion that ends in half an emoji is saved without it", async () => {
+test("an exclusion that ends in an unpaired surrogate is saved without it", async () => {
   const search = await saveSearch({ filters: { excludeKeyword: ["php\uD83D"] } });
 
   expect(search.filters.excludeKeyword).toEqual(["php"]);
@@ -136,7 +136,7 @@ test("a rename does not overwrite a name that the caller has not seen", async ()
   expect(response.body).toMatchObject({ code: "edit_conflict", currentValues: { name: "Edge" } });
 });
 
-test("the eleventh search is refused with a message about the limit", async () => {
+test("the eleventh search is rejected with a message about the limit", async () => {
   await Promise.all(range(10).map(() => saveSearch()));
 
   const response = await postSearch().expect(409);
@@ -145,7 +145,7 @@ test("the eleventh search is refused with a message about the limit", async () =
   expect(response.body.detail).toContain("Limit reached");
 });
 
-test("concurrent requests cannot pass the limit", async () => {
+test("concurrent requests cannot exceed the limit", async () => {
   const responses = await Promise.all(range(25).map(() => postSearch()));
 
   expect(countBy(responses, (response) => response.status)).toEqual({ 201: 10, 409: 15 });
@@ -187,7 +187,7 @@ describe("after a downgrade", () => {
     expect(await listSearches()).toEqual([]);
   });
 
-  test("renaming is refused", async () => {
+  test("renaming is rejected", async () => {
     const { id } = await saveAndDowngrade();
 
     const response = await user.api.patch(`/searches/${id}`).send({ name: "Edge" }).expect(403);
@@ -195,13 +195,13 @@ describe("after a downgrade", () => {
     expect(response.body.featureId).toBe("saved_searches");
   });
 
-  test("saving is refused", async () => {
+  test("saving is rejected", async () => {
     await saveAndDowngrade();
 
     expect((await postSearch().expect(403)).body.featureId).toBe("saved_searches");
   });
 
-  test("the new-match count keeps to Free's window", async () => {
+  test("the new-match count is limited to Free's window", async () => {
     await saveAndDowngrade({ filters: { days: 90 } });
     await insertItem(server, { publishedAt: getTimeDaysAgo(10) });
     await insertItem(server, { publishedAt: getTimeDaysAgo(40) });

@@ -66,7 +66,7 @@ export function createSavedSearch(
   const { maxSavedSearches } = TIER_LIMITS[user.tier];
   const now = context.clock.now();
   return context.db.transaction(async (tx) => {
-    // The row lock serialises one user's requests, so that together they cannot pass the limit.
+    // The row lock serialises one user's requests, so that concurrent ones cannot exceed the limit.
     await tx.select({ id: users.id }).from(users).where(eq(users.id, user.id)).for("no key update");
     if ((await tx.$count(savedSearches, eq(savedSearches.userId, user.id))) >= maxSavedSearches) {
       const detail = `Limit reached: you can keep ${maxSavedSearches} saved searches. Delete one to save another.`;

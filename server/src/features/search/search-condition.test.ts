@@ -12,7 +12,7 @@ beforeEach(async () => {
   user = await createTestUser(server, { tier: "pro" });
 });
 
-test("several severities are alternatives", async () => {
+test("several severities are combined with OR", async () => {
   for (const severity of ["critical", "high", "low"] as const) {
     await insertItem(server, { title: severity, severity });
   }
@@ -44,7 +44,7 @@ test("a source type that no source has matches nothing", async () => {
   expect(await searchTitles(user, { sourceType: "vendor" })).toEqual([]);
 });
 
-test("a minimum EPSS is inclusive and leaves out unscored items", async () => {
+test("a minimum EPSS is inclusive and omits unscored items", async () => {
   await insertItem(server, { title: "Equal", epss: 0.1 });
   await insertItem(server, { title: "Lower", epss: 0.099 });
   await insertItem(server, { title: "Unscored" });
@@ -70,7 +70,7 @@ test("the match type narrows the chosen framework, not another one", async () =>
   expect(titles).toEqual(["Names GDPR"]);
 });
 
-test("a result carries the matches of the filtered framework", async () => {
+test("a result includes the matches of the filtered framework", async () => {
   const gdprMatch = buildFrameworkMatch("gdpr", "scope");
   await insertItem(server, {
     frameworkMatches: [buildFrameworkMatch("hipaa", "direct"), gdprMatch],
@@ -94,7 +94,7 @@ test.each([
   [{ matchType: "direct" }, "frameworks"],
   [{ minEpss: 0.5 }, "min_epss"],
   [{ minExploitation: "poc" }, "min_exploitation"],
-])("Free is refused %j", async (query, featureId) => {
+])("a Free user's filter %j is rejected", async (query, featureId) => {
   const freeUser = await createTestUser(server);
 
   const response = await freeUser.api.get("/items/search").query(query).expect(403);
@@ -117,7 +117,7 @@ test.each([
   [{ from: "2027-02-30" }, "from"],
   [{ from: "2027-01-09", to: "2027-01-08" }, "to"],
   [{ cursor: "not-a-cursor" }, "cursor"],
-])("%j is refused with the field's name", async (query, field) => {
+])("%j is rejected with the field's name", async (query, field) => {
   const response = await user.api.get("/items/search").query(query).expect(400);
 
   expect(Object.keys(response.body.fieldErrors)).toEqual([field]);

@@ -69,7 +69,7 @@ test.each(["date", "severity", "epss"])(
   },
 );
 
-test("a cursor of another order is refused", async () => {
+test("a cursor of another order is rejected", async () => {
   await insertManyItems(server, 2);
   const { nextCursor } = await getSearchPage(user, { limit: 1, sort: "date" });
 

@@ -40,7 +40,7 @@ test("a search without dates covers Pro's 90 days and is not clamped", async () 
 });
 
 test.each([{ days: 90 }, { to: "2026-12-01" }, { from: "0000-01-01", to: "9999-12-31" }])(
-  "%j does not reach past Free's window",
+  "%j does not extend beyond Free's window",
   async (query) => {
     const user = await createTestUser(server);
     await insertItemsAged(45);
@@ -49,7 +49,7 @@ test.each([{ days: 90 }, { to: "2026-12-01" }, { from: "0000-01-01", to: "9999-1
   },
 );
 
-test("a cursor from before a downgrade does not reach past Free's window", async () => {
+test("a cursor from before a downgrade does not extend beyond Free's window", async () => {
   const user = await createTestUser(server, { tier: "pro" });
   await insertItemsAged(40, 50);
   const { nextCursor } = await getSearchPage(user, { limit: 1 });
@@ -76,7 +76,7 @@ test("a date as both bounds covers that whole day", async () => {
   expect(titles).toEqual(["05T23:59:59.999", "05T00:00:00"]);
 });
 
-test("a timestamp's offset is honoured", async () => {
+test("a timestamp's offset is applied", async () => {
   const user = await createTestUser(server);
 
   const page = await getSearchPage(user, { to: "2027-01-05T09:00:00+09:00" });

@@ -31,7 +31,7 @@ test("the response lists the normalised terms", async () => {
   ]);
 });
 
-test("a query of 10,000 characters is refused with its limit", async () => {
+test("a query of 10,000 characters is rejected with its limit", async () => {
   const response = await user.api.get("/items/search").query({ q: "a".repeat(10_000) });
 
   expect(response.status).toBe(400);

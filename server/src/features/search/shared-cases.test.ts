@@ -6,7 +6,7 @@ import { getSearchPage } from "../../../test/test-search.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
 import { createTestUser } from "../../../test/test-users.ts";
 
-// The app's offline search runs the same table.
+// The app's offline search is tested with the same cases.
 
 const server = setUpTestServer();
 

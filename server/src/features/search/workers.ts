@@ -6,7 +6,7 @@ import { pruneSearchDocumentsJob, snapshotSavedSearchesJob } from "./jobs.ts";
 import { storeMissingSnapshots } from "./new-matches.ts";
 import { searchDocuments } from "./tables.ts";
 
-/** Keeps the index's size, and so the time of a search, independent of the installation's age. */
+/** Keeps the index's size, and therefore search latency, independent of the installation's age. */
 const pruneSearchDocumentsWorker = defineWorker({
   job: pruneSearchDocumentsJob,
   cron: "17 * * * *",

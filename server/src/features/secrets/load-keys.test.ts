@@ -67,7 +67,7 @@ test("a session continues while PREVIOUS_APP_SECRET is set", async () => {
   await user.api.get("/me").expect(200);
 });
 
-test("a token of the previous secret is refused once that is unset", async () => {
+test("a token of the previous secret is rejected once that is unset", async () => {
   const user = await createTestUser(server);
 
   await completeRotation();
@@ -93,6 +93,6 @@ test("a rotation during the upgrade keeps the hashing key of release 1.0.0", asy
   expect(new Uint8Array(server.context.keys.hashing)).toEqual(deriveKeys(OLD_SECRET).hashing);
 });
 
-test("another APP_SECRET without PREVIOUS_APP_SECRET is refused", async () => {
+test("another APP_SECRET without PREVIOUS_APP_SECRET is rejected", async () => {
   await expect(restartWith(NEW_SECRET)).rejects.toThrow("set PREVIOUS_APP_SECRET");
 });

@@ -6,7 +6,7 @@ import { decryptSecret, deriveKeys, encryptSecret, type Keys } from "../../lib/s
 import { reencryptSecrets } from "./reencrypt-secrets.ts";
 import { storedKeys } from "./tables.ts";
 
-/** Stores the key that has made the database's hashes so far, unless one is stored already. */
+/** Stores the key that has computed the database's hashes so far, unless one is stored already. */
 async function loadHashingKey(db: Database, keys: Keys, initialKey: Uint8Array): Promise<Buffer> {
   const encryptedKey = encryptSecret(keys, Buffer.from(initialKey).toString("base64"));
   await db.insert(storedKeys).values({ purpose: "hashing", encryptedKey }).onConflictDoNothing();

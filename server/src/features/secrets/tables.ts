@@ -1,6 +1,9 @@
 import { pgTable, text } from "drizzle-orm/pg-core";
 
-/** Keys that outlast `APP_SECRET`, because a hash cannot be computed again under another key. */
+/**
+ * Keys that are kept when `APP_SECRET` is rotated, because a hash cannot be computed again under
+ * another key.
+ */
 export const storedKeys = pgTable("stored_keys", {
   purpose: text({ enum: ["hashing"] }).primaryKey(),
   encryptedKey: text().notNull(),

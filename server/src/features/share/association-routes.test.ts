@@ -27,7 +27,7 @@ describe("with the identifiers set", () => {
     });
   });
 
-  test("Android's file names the package and each certificate in capitals", async () => {
+  test("Android's file names the package and each certificate in upper case", async () => {
     const { body } = await server.api.get(ANDROID_PATH);
 
     expect(body).toEqual([
@@ -51,6 +51,6 @@ describe("without the identifiers", () => {
   });
 });
 
-test.each(["IOS_TEAM_ID", "ANDROID_CERT_SHA256"])("a malformed %s is refused", (name) => {
+test.each(["IOS_TEAM_ID", "ANDROID_CERT_SHA256"])("a malformed %s is rejected", (name) => {
   expect(() => parseConfig({ [name]: "abc" })).toThrow(`${name}: must be`);
 });

@@ -75,7 +75,7 @@ describe("an item's page", () => {
     expect(text).toContain("The 5 worst of 300 CVEs");
   });
 
-  test("says that a hidden item was withdrawn", async () => {
+  test("reports that a hidden item was withdrawn", async () => {
     const { text } = await getItemPage({ isHidden: true });
 
     expect(text).toContain("This item was withdrawn");
@@ -107,7 +107,7 @@ describe("a CVE's page", () => {
     expect(text).toMatch(/href="https:\/\/acme.com\/psirt\/1"[^>]*>Vendor advisory/);
   });
 
-  test("carries MITRE's notice and licence", async () => {
+  test("includes MITRE's notice and licence", async () => {
     expect(await getCvePage()).toMatch(/The MITRE Corporation\. CVE Usage: .* any such copy\./);
   });
 

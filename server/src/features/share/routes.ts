@@ -22,7 +22,10 @@ function ignoreNotFound(error: unknown): null {
   throw error;
 }
 
-/** A person follows these links, so a malformed or unknown id gets a page and not a JSON error. */
+/**
+ * These links are opened in a browser, so a malformed or unknown id gets a page and not a JSON
+ * error.
+ */
 function definePageRoute({ idSchema, render, ...contract }: PageRouteDefinition): Route {
   return definePublicRoute({
     ...contract,

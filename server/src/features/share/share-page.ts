@@ -24,7 +24,7 @@ interface SharePage {
   kev: boolean;
   byline: string;
   original: { label: string; url: string };
-  /** Says why the subject is withdrawn, if it is. */
+  /** The reason for the subject's withdrawal, if it is withdrawn. */
   withdrawal: string | null;
   hasCveData: boolean;
   details: Html;

@@ -17,7 +17,7 @@ test.each([
   ["a daily feed with an old pinned post", [...range(200, 215), 2000], 200],
   ["a monthly feed after five months", range(150, 900, 30), 150],
   ["a short feed after 200 days", [200, 201, 202], 200],
-])("the silence of %s is unusual", (_name, ageDays, expected) => {
+])("the publication gap of %s is unusual", (_name, ageDays, expected) => {
   expect(findSilence(ageDays)).toBe(expected);
 });
 
@@ -27,6 +27,6 @@ test.each([
   ["a quarterly feed after 200 days", [200, 290, 380, 470]],
   ["a feed of which one burst is known", [90, 91, 92, 95]],
   ["a feed with one known gap", [400, 401]],
-])("the silence of %s is usual", (_name, ageDays) => {
+])("the publication gap of %s is usual", (_name, ageDays) => {
   expect(findSilence(ageDays)).toBeNull();
 });

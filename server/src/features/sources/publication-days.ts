@@ -2,13 +2,13 @@ import { differenceInHours } from "date-fns/differenceInHours";
 import { uniq, windowed } from "es-toolkit";
 
 const KEPT_DAY_COUNT = 30;
-/** Fewer days show no usual gap. */
+/** With fewer publication days, no usual gap is computed. */
 const MIN_DAY_COUNT = 3;
-/** Fewer days can be one burst of an irregular publisher. */
+/** With fewer publication days, all of them can be from one burst of an irregular publisher. */
 const RELIABLE_DAY_COUNT = 15;
 const MIN_SILENCE_DAYS = { reliable: 30, unreliable: 120 };
 const USUAL_GAP_MULTIPLIER = 4;
-/** The longest tenth of the gaps is ignored: an old pinned post or a past outage is not usual. */
+/** The longest tenth of the gaps is ignored: an old pinned post or a past outage is an outlier. */
 const USUAL_GAP_PERCENTILE = 0.9;
 
 function countDaysBetween(earlier: Date | string, later: Date | string): number {

@@ -85,7 +85,7 @@ function buildDailyItems(ageDays: number) {
   );
 }
 
-it("lists a daily feed that has been silent for 200 days as delayed", async () => {
+it("lists a daily feed without a new entry for 200 days as delayed", async () => {
   await pollReply({ body: buildRss(...buildDailyItems(200)) });
 
   expect(await listSources()).toMatchObject([
@@ -97,7 +97,7 @@ it("lists a daily feed that has been silent for 200 days as delayed", async () =
   ]);
 });
 
-it("lists a silent feed as ok once it publishes, even without a date", async () => {
+it("lists an inactive feed as ok once it publishes, even without a date", async () => {
   const oldItems = buildDailyItems(200);
   await pollReply({ body: buildRss(...oldItems) });
 

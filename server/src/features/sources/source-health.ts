@@ -11,7 +11,10 @@ export const delayKindSchema = z
   .enum(["failing", "unpolled", "silent"])
   .meta({ id: "SourceDelayKind" });
 
-/** How late a poll may be, as during a deploy or a long import, before polls count as stopped. */
+/**
+ * How late a poll may be, as during a deploy or a long import, before polling is reported as
+ * stopped.
+ */
 const POLL_GRACE_SECONDS = 3600;
 
 interface SourceDelay {
@@ -25,7 +28,7 @@ interface SourceHealth {
   delay: SourceDelay | null;
 }
 
-/** The first pattern that matches a stored cause gives the sentence that users read. */
+/** The first pattern that matches a stored cause selects the user-facing message. */
 const FAILURE_DESCRIPTIONS: [RegExp, string][] = [
   [/^HTTP (401|403).*/s, "The publisher refused the request."],
   [/^HTTP (404|410).*/s, "The feed has moved or was removed."],

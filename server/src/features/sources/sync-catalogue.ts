@@ -4,7 +4,7 @@ import type { Database } from "../../db/database.ts";
 import { type SourceDefinition, sourceDefinitionSchema } from "./source-definition.ts";
 import { sources } from "./tables.ts";
 
-/** Clears `column` when the definition changes, so that the source is read again at once. */
+/** Clears `column` when the definition changes, so that the source is polled again immediately. */
 function clearOnDefinitionChange(column: Column): SQL {
   return sql`case when ${sources.definition} = excluded.definition then ${column} end`;
 }

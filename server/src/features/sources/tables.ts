@@ -6,7 +6,7 @@ import type { SourceDefinition } from "./source-definition.ts";
 export const sources = pgTable("sources", {
   id: text().primaryKey(),
   definition: jsonb().$type<SourceDefinition>().notNull(),
-  /** False once the source is switched off in, or removed from, the catalogue. */
+  /** False once the source is disabled in, or removed from, the catalogue. */
   active: boolean().notNull(),
   /** Null means due now. */
   nextPollAt: timestampColumn(),

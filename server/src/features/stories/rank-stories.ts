@@ -40,14 +40,14 @@ type Factor = Reason & { points: number };
 
 const SEVERITY_POINTS = { critical: 20, high: 12, medium: 5, low: 1 };
 
-/** A minor flaw in a followed product ranks above other news, and below a new attack. */
+/** A minor flaw in a followed product ranks above other news, and below a newly exploited flaw. */
 const FOLLOWED_POINTS = { critical: 80, high: 80, medium: 45, low: 45, unknown: 45 };
 
 const EXPLOITATION_FACTORS = {
   newListing: { kind: "kev", label: "KEV", points: 45 },
   attacks: { kind: "exploitation", label: "Exploited", points: 40 },
   reportedAttacks: { kind: "exploitation", label: "Attacks reported", points: 40 },
-  // Coverage that mentions an old listing is not news of an attack.
+  // An article that mentions an old KEV listing does not indicate new exploitation.
   oldListing: { kind: "kev", label: "KEV", points: 20 },
   weaponized: { kind: "exploitation", label: "Weaponized", points: 12 },
   poc: { kind: "exploitation", label: "Proof of concept", points: 4 },
@@ -68,7 +68,9 @@ function findExploitationFactor(signals: StorySignals, periodStart: Date): Facto
   return exploitation === "none" ? null : EXPLOITATION_FACTORS[exploitation];
 }
 
-/** KEV listed the story's flaw within the period, or it is under attack and not listed yet. */
+/**
+ * KEV listed the story's flaw within the period, or it is reported as exploited and not listed yet.
+ */
 export function isNewlyExploited(signals: StorySignals, periodStart: Date): boolean {
   const factor = findExploitationFactor(signals, periodStart);
   return factor !== null && factor.points >= EXPLOITATION_FACTORS.reportedAttacks.points;
@@ -113,7 +115,7 @@ function listFactors(
   return isPublisherCountShown ? [...factors, buildPublisherFactor(signals)] : factors;
 }
 
-/** Why the story has its rank, the most personal reason first. There is always at least one. */
+/** The reasons for the story's rank, the most user-specific first. There is always at least one. */
 export function listReasons(candidate: Candidate, options: RankingOptions): Reason[] {
   return listFactors(candidate, options).map(({ kind, label }) => ({ kind, label }));
 }

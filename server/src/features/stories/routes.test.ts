@@ -46,7 +46,7 @@ describe("GET /briefing", () => {
     expect(await listTitles(`/briefing?hours=${hours}`)).toEqual(titles);
   });
 
-  it.each(["hours=48", "hours=day", "cursor=abc"])("refuses %s", async (query) => {
+  it.each(["hours=48", "hours=day", "cursor=abc"])("rejects %s", async (query) => {
     await user.api.get(`/briefing?${query}`).expect(400);
   });
 
@@ -83,7 +83,7 @@ describe("GET /briefing", () => {
   it.each([
     ["a promotional piece", { isPromotional: true }],
     ["an EPSS increase", { kind: "epss_increase" }],
-  ] as const)("leaves out %s about a followed product", async (_name, fields) => {
+  ] as const)("omits %s about a followed product", async (_name, fields) => {
     await insertAgedItem("Left out", 1, { ...fields, feedViews: [], products: [FORTIOS] });
     await followProducts(user, [FORTIOS.id]);
 
@@ -103,7 +103,7 @@ describe("GET /briefing", () => {
     expect(body.totals).toEqual({ newlyExploitedCount: 1, followedCount: 1, newCveCount: 2 });
   });
 
-  it("keeps the first page's ranking while a story rises", async () => {
+  it("keeps the first page's ranking when a story's rank increases", async () => {
     await insertAgedItem("First", 1);
     const { storyId } = await insertAgedItem("Second", 2);
     const { body: firstPage } = await user.api.get("/briefing?limit=1");
@@ -126,7 +126,7 @@ describe("GET /items/{id}/coverage", () => {
     expect(await listTitles(`/items/${id}/coverage`)).toEqual(["Age 1", "Age 3", "Age 4"]);
   });
 
-  it("answers 404 for an unknown item", async () => {
+  it("returns 404 for an unknown item", async () => {
     await user.api.get(`/items/${randomUUID()}/coverage`).expect(404);
   });
 });
@@ -142,7 +142,7 @@ it("three publishers' articles about one flaw become one card", async () => {
   expect(await listAllPages(user, "/items")).toMatchObject([{ story: { itemCount: 3 } }]);
 });
 
-it("search finds a promotional piece that Latest leaves out", async () => {
+it("search finds a promotional piece that Latest omits", async () => {
   await storeTestEntries(server, [{ title: "Webinar: calm patching" }]);
 
   expect(await listTitles("/items")).toEqual([]);

@@ -19,7 +19,7 @@ import { deriveTaskFacts } from "./task-rules.ts";
 
 /**
  * Opens a task for any CVE in a followed product, even one that the CVE does not name, because
- * products bundle others. An open or resolved task is returned as it is.
+ * products bundle others. An open or resolved task is returned unchanged.
  */
 export function addTask(
   context: Context,

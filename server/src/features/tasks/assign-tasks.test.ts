@@ -65,7 +65,7 @@ test("an assignee without a device gets one mail, also after a repeat", async ()
   ]);
 });
 
-test("taking a task notifies no one", async () => {
+test("assigning a task to oneself notifies no one", async () => {
   await assignTasks(admin.id);
 
   expect(server.smtpSink.messages).toEqual([]);
@@ -87,13 +87,13 @@ test("an unseen assignment is not overwritten", async () => {
   expect((await assignTasks(admin.id, { assigneeId: null })).body.code).toBe("edit_conflict");
 });
 
-test("an outsider cannot be the assignee", async () => {
+test("a non-member cannot be the assignee", async () => {
   const outsider = await createTestUser(server);
 
   expect((await assignTasks(outsider.id)).body.fieldErrors).toHaveProperty("assigneeId");
 });
 
-test("a member who leaves is taken off their tasks", async () => {
+test("a member who leaves is unassigned from their tasks", async () => {
   await assignTasks(member.id);
   await member.api.post("/orgs/current/leave").expect(204);
   await server.runJobs();
@@ -104,7 +104,7 @@ test("a member who leaves is taken off their tasks", async () => {
   });
 });
 
-test("a member who leaves gets their own decisions back, and the organisation keeps its", async () => {
+test("a member who leaves has their personal decisions again, and the organisation keeps its own", async () => {
   const user = await createTestUser(server);
   await followProduct(user);
   await resolveTasks(user, { note: "Personal" });
@@ -145,7 +145,7 @@ test("deleting an account deletes its own tasks and their history", async () => 
   );
 });
 
-test("an assignee's quiet hours hold the notice", async () => {
+test("an assignee's quiet hours delay the notice", async () => {
   await registerTestDevice(member);
   const quietHours = { enabled: true, startTime: "11:00", endTime: "13:00", allowsExploited: true };
   await member.api.put("/me/quiet-hours").send(quietHours).expect(200);

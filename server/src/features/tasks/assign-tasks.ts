@@ -71,7 +71,9 @@ export function assignTasks(
   });
 }
 
-/** Takes a former member off the organisation's tasks. Their histories keep the assignments. */
+/**
+ * Unassigns a former member from the organisation's tasks. Their histories keep the assignments.
+ */
 export async function releaseAssignments(
   { db, clock }: Context,
   { orgId, userId }: Departure,

@@ -8,7 +8,7 @@ import { computeChecksum } from "./task-rules.ts";
 
 const MAX_CACHED_FIX_COUNT = 50_000;
 
-/** The key covers every input, so an entry is never outdated and any list can use it. */
+/** The key covers every input, so an entry is never stale and any list can use it. */
 const fixesByKey = new Map<string, string | null>();
 
 interface TaskSet {
@@ -32,7 +32,7 @@ export async function findGroupFix(
   const getFixes = await loadLinkFixes(executor, rows);
   const fixLists = rows.map((row) => getFixes(row) ?? []);
   const fix = findLowestFixForAll(fixLists, version);
-  // The fixes may be newer than `checksum`, so the result is stored under their own.
+  // The fixes may be newer than `checksum`, so the result is stored under their own checksum.
   const loadedChecksum = fixLists.reduce((sum, fixes) => sum + BigInt(computeChecksum(fixes)), 0n);
   if (fixesByKey.size >= MAX_CACHED_FIX_COUNT) fixesByKey.clear();
   fixesByKey.set(JSON.stringify([String(loadedChecksum), version]), fix);

@@ -25,7 +25,7 @@ export interface Departure {
 export const releaseAssignmentsJob = defineJob<Departure>({ name: "release-assignments" });
 
 /**
- * Call it in the transaction that changes the CVEs. It does not ask whether anyone follows them,
+ * Call it in the transaction that changes the CVEs. It does not check whether anyone follows them,
  * because that would miss a follow that commits concurrently.
  */
 export async function enqueueTaskSync(

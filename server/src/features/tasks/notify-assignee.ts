@@ -13,7 +13,7 @@ import { loadTasks } from "./read-tasks.ts";
 import type { Task } from "./schemas.ts";
 import { tasks } from "./tables.ts";
 
-/** It keeps a payload under the 4,096-byte limit of APNs. */
+/** Keeps a payload under the 4,096-byte limit of APNs. */
 const MAX_SUBJECT_LENGTH = 200;
 
 function describeTasks(firstTask: Task, taskCount: number): string {
@@ -22,7 +22,10 @@ function describeTasks(firstTask: Task, taskCount: number): string {
   return `${subject} (${cveId})\n${taskCount === 1 ? reason : `and ${taskCount - 1} more`}`;
 }
 
-/** Sends one push for the tasks that are still open and theirs, or mail if no push reaches them. */
+/**
+ * Sends one push for the tasks that are still open and assigned to the user, or mail if no push is
+ * delivered.
+ */
 export async function notifyAssignee(
   context: Context,
   { assigneeId, assignerId, taskIds }: AssignmentNotice,

@@ -12,7 +12,7 @@ export type TaskFollow = Pick<
   "id" | "userId" | "orgId" | "listId" | "productId" | "version" | "createdAt"
 >;
 
-/** All that decides the state of one task. */
+/** The inputs that determine the state of one task. */
 export interface TaskInput {
   follow: TaskFollow;
   cveId: string;
@@ -120,7 +120,7 @@ function planUnresolvedTask(
   return { row: { ...row, status }, event };
 }
 
-/** Decides every automatic change of a task. Returns null where none exists or opens. */
+/** Computes every automatic change of a task. Returns null if no task exists and none is opened. */
 export function planTask(input: TaskInput, now: Date): TaskPlan | null {
   const { follow, cve, fixes, stored } = input;
   if (cve.isRejected || (fixes === null && !stored?.isManual)) {

@@ -59,7 +59,7 @@ test.each([
   expect(await listCveIds(query)).toEqual(expected);
 });
 
-test("a product's tasks fold into one row with the version that fixes them all", async () => {
+test("a product's tasks are grouped into one row with the version that fixes them all", async () => {
   expect(await listAllPages(user, "/tasks/groups", { limit: 1 })).toMatchObject([
     { productId: "jenkins", taskCount: 1, actNowCount: 1, exploitedCount: 1 },
     {
@@ -129,7 +129,7 @@ test("unfollowing hides open tasks and keeps decisions", async () => {
   expect(await listCveIds({ status: "all" })).toEqual([JENKINS_ID, FIRST_ID]);
 });
 
-test("following again, months later, brings back the same open tasks", async () => {
+test("following again, months later, restores the same open tasks", async () => {
   const expected = await listTaskIds(user);
   await user.api.delete("/me/products/fortios").expect(204);
   server.clock.advance({ days: 90 });
@@ -138,7 +138,7 @@ test("following again, months later, brings back the same open tasks", async () 
   expect(await listTaskIds(user)).toEqual(expected);
 });
 
-test("a downgrade hides the tasks of products beyond the limit until the plan returns", async () => {
+test("a downgrade hides the tasks of products beyond the limit until the plan is restored", async () => {
   await user.api.delete("/me/products/jenkins").expect(204);
   const otherIds = CURATED_IDS.filter((id) => !["fortios", "jenkins"].includes(id));
   await followProducts(user, [...otherIds.slice(0, 9), "jenkins"]).expect(200);

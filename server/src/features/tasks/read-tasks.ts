@@ -29,7 +29,7 @@ export function getSortValue(status: TaskFilter["status"]): SQL<number> {
   return sql`${status === "resolved" ? resolvedValue : tasks.rank}`.mapWith(Number);
 }
 
-/** A task names its product apart, so "OpenSSL: buffer overflow" becomes "Buffer overflow". */
+/** A task has a separate product field, so "OpenSSL: buffer overflow" becomes "Buffer overflow". */
 function removeProductLabel(title: string, productName: string): string {
   const [, label = "", rest = ""] = /^(.+?): (.+)$/.exec(title) ?? [];
   const isProductLabel =
@@ -41,7 +41,7 @@ function removeProductLabel(title: string, productName: string): string {
   return rest.includes(": ") ? rest : upperFirst(rest);
 }
 
-/** An uncurated name, such as "Mail Server", means little without its vendor. */
+/** An uncurated name, such as "Mail Server", is ambiguous without its vendor. */
 function getFullName({ name, vendor, isCurated }: Product): string {
   return isCurated ? name : formatProductName({ vendor, product: name });
 }
@@ -51,7 +51,7 @@ function toDecision(row: TaskRow, author: Task["assignee"]): Task["decision"] {
   return changeId && resolution && at ? { changeId, resolution, note, version, author, at } : null;
 }
 
-/** The first `rowCount` tasks that pass `condition`, in the order of `sortValue`. */
+/** The first `rowCount` tasks that satisfy `condition`, in the order of `sortValue`. */
 export async function loadTasks(
   executor: Executor,
   condition: SQL | undefined,

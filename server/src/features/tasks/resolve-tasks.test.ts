@@ -227,7 +227,7 @@ describe("a new version", () => {
     expect(await getVersion()).toBe("7.4.4");
   });
 
-  test("has its task reopened when the record says that it is affected after all", async () => {
+  test("has its task reopened when the record later lists it as affected", async () => {
     await postTaskChange(member, "version-updates", update);
     await server.runJobs();
     await publishCve(server, { fixedIn: "7.4.5" });
@@ -242,7 +242,7 @@ describe("a new version", () => {
     expect(await listTaskIds(admin)).toEqual(taskIds);
   });
 
-  test("does not keep a task that was reopened by hand from being open", async () => {
+  test("has its task stay open after a manual reopening", async () => {
     await postTaskChange(member, "version-updates", update);
     await postTaskChange(admin, "reopenings", { taskIds });
 

@@ -91,7 +91,7 @@ export async function reopenTaskRows(
   await syncTasks(tx, { followIds: follows.map(({ id }) => id), cveIds }, at);
 }
 
-/** Splits off the tasks that hold another user's decision which the caller has not seen. */
+/** Separates the tasks that have another user's decision which the caller has not seen. */
 async function loadChangeableRows(
   tx: Transaction,
   list: TaskList,
@@ -125,7 +125,7 @@ export function markReopenedByHand(row: TaskRow): TaskRow {
   return { ...row, isManual: row.isManual || row.versionStatus === "not_listed" };
 }
 
-/** Without `seenChangeIds` it reopens whatever decision a task has. */
+/** Without `seenChangeIds` it reopens a task regardless of its decision. */
 export function reopenTasks(
   context: Context,
   user: Follower,

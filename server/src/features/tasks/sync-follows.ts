@@ -13,7 +13,7 @@ import { organisations } from "../orgs/tables.ts";
 import { isCandidateLink, isTaskOfFollow, syncTasks } from "./sync-tasks.ts";
 import { tasks } from "./tables.ts";
 
-/** These bound how long a transaction keeps the owners of its lists waiting. */
+/** These limits bound how long a transaction holds the locks of its lists. */
 const FOLLOW_BATCH_SIZE = 25;
 const TASK_BATCH_SIZE = 1000;
 
@@ -53,7 +53,7 @@ async function runInLockedBatches(
   }
 }
 
-/** Gives added and changed follows their tasks: those of `listId`, or else of every list. */
+/** Syncs the tasks of added and changed follows: those of `listId`, or else of every list. */
 export async function syncOutdatedFollows(context: Context, listId?: string): Promise<void> {
   const isOutdated = sql`${followedProducts.areTasksOutdated}`;
   const follows = await context.db
@@ -97,7 +97,9 @@ export async function syncCveTasks(context: Context, cveIds: string[]): Promise<
   );
 }
 
-/** It compares state, so that a retry resumes and a missed import is repaired. */
+/**
+ * It compares state, so that a retry resumes and the scores are corrected after a missed import.
+ */
 export async function syncTaskEpss(context: Context): Promise<void> {
   const rows = await context.db
     .selectDistinct({ cveId: tasks.cveId })

@@ -123,7 +123,7 @@ describe("with an affected version", () => {
     expect(await listTasks(user)).toMatchObject([{ priority: "now", priorityReason: "epss" }]);
   });
 
-  test("a corrected range sets a task apart", async () => {
+  test("a corrected range moves a task to not_listed", async () => {
     await publishCve(server);
     await publishCve(server, { fixedIn: "7.4.1" });
 
@@ -188,7 +188,7 @@ describe("with an affected version", () => {
   });
 });
 
-test("a CVE that does not list the version is counted apart", async () => {
+test("a CVE that does not list the version gets a not_listed task", async () => {
   await publishCve(server);
   await followProduct(user, "7.4.3");
 
@@ -196,7 +196,7 @@ test("a CVE that does not list the version is counted apart", async () => {
   expect(await listTasks(user, { status: "not_listed" })).toHaveLength(1);
 });
 
-test("clearing the version opens a task that was counted apart", async () => {
+test("clearing the version opens a not_listed task", async () => {
   await publishCve(server);
   await followProduct(user, "7.4.3");
   await server.runJobs();
@@ -205,14 +205,14 @@ test("clearing the version opens a task that was counted apart", async () => {
   expect(await listTasks(user)).toHaveLength(1);
 });
 
-describe("adding by hand", () => {
+describe("adding manually", () => {
   const body = { cveId: TASK_CVE_ID, productId: "fortios" };
 
   test.each([
     ["is old and Low", { score: 2, publishedAt: OLD_TIME }],
     ["does not list the version", { fixedIn: "7.4.1" }],
     ["names another product", { vendor: "OpenSSL", product: "OpenSSL" }],
-  ])("opens a lasting task for a CVE that %s", async (_name, fields) => {
+  ])("opens a manual task for a CVE that %s", async (_name, fields) => {
     await publishCve(server, fields);
     await followProduct(user, "7.4.2");
     await user.api.post("/tasks").send(body).expect(201);

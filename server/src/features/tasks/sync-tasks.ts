@@ -13,7 +13,7 @@ import { planTask, type TaskFollow, type TaskInput } from "./plan-task.ts";
 import { type TaskRow, tasks } from "./tables.ts";
 import { findOpeningReason, LOOKBACK_DAYS } from "./task-rules.ts";
 
-/** The tasks to bring up to date: those of some follows, and with `cveIds` only of these CVEs. */
+/** The tasks to sync: those of some follows, and with `cveIds` only of these CVEs. */
 interface SyncScope {
   followIds: string[];
   cveIds?: string[];
@@ -57,7 +57,7 @@ async function loadCandidates(
 
   const followsById = new Map(follows.map((follow) => [follow.id, follow]));
   const rows = [...linkRows.map((row) => ({ ...row, stored: undefined })), ...storedRows];
-  // A stored task comes later, so it replaces its link.
+  // A stored task is added later, so it overwrites the candidate from its link.
   const rowsByKey = new Map(rows.map((row) => [`${row.followId} ${row.cveId}`, row]));
   return [...rowsByKey.values()].flatMap(({ followId, cveId, stored }) => {
     const follow = followsById.get(followId);

@@ -34,7 +34,7 @@ export const tasks = pgTable(
     productId: text().notNull(),
     cveId: text().notNull(),
     status: text({ enum: TASK_STATUSES }).notNull(),
-    /** A user added or reopened it, so it stays open whatever the version's status is. */
+    /** A user added or reopened it, so it stays open regardless of the version's status. */
     isManual: boolean().notNull(),
     openedAt: timestampColumn().notNull(),
     assigneeId: uuid().references(() => users.id, { onDelete: "set null" }),
@@ -51,7 +51,7 @@ export const tasks = pgTable(
     // `deriveTaskFacts` computes the remaining columns from the CVE and the followed version.
     priority: text({ enum: PRIORITIES }).notNull(),
     priorityReason: text({ enum: PRIORITY_REASONS }).notNull(),
-    /** The list's order in one number; the lowest comes first. */
+    /** The list's sort key as one number, in ascending order. */
     rank: bigint({ mode: "number" }).notNull(),
     severity: text({ enum: SEVERITIES }).notNull(),
     cvssScore: doublePrecision(),

@@ -21,7 +21,7 @@ type CveRating = Pick<
   "severity" | "cvssScore" | "epss" | "exploitation" | "kev" | "kevDueDate"
 >;
 
-/** What the rules read of a CVE. */
+/** The fields of a CVE that the task rules use. */
 export type TaskCve = CveRating & {
   publishedAt: Date | null;
   kevDateAdded: string | null;
@@ -37,7 +37,7 @@ export type TaskFacts = CveRating &
 function isRecent({ publishedAt, kevDateAdded }: TaskCve, followedAt: Date): boolean {
   const earliestTime = followedAt.getTime() - LOOKBACK_DAYS * DAY_MS;
   const isPublished = publishedAt !== null && publishedAt.getTime() >= earliestTime;
-  // A listing has no time, so any part of its day counts.
+  // A listing has no time, so its whole day is included.
   return isPublished || (kevDateAdded !== null && Date.parse(kevDateAdded) + DAY_MS > earliestTime);
 }
 
@@ -76,7 +76,7 @@ export function formatPriorityReason(task: CveRating & Pick<TaskRow, "priorityRe
   }[task.priorityReason];
 }
 
-/** Joins the sort fields into 15 decimal digits, which a JavaScript number holds exactly. */
+/** Packs the sort fields into 15 decimal digits, which is a safe integer. */
 export function computeRank(cve: CveRating): number {
   const dueDay = cve.kevDueDate === null ? 99_999 : Date.parse(cve.kevDueDate) / DAY_MS;
   const fields = [
@@ -88,7 +88,7 @@ export function computeRank(cve: CveRating): number {
   return fields.reduce((rank, { value, digitCount }) => rank * 10 ** digitCount + value, 0);
 }
 
-/** 48 bits, which a JavaScript number holds exactly. */
+/** Uses 48 bits, so that the result is a safe integer. */
 export function computeChecksum(fixes: Fix[]): number {
   return hash("sha1", JSON.stringify(fixes), "buffer").readUIntBE(0, 6);
 }

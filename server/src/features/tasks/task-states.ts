@@ -12,7 +12,10 @@ import { buildTaskCondition, type TaskList } from "./task-list.ts";
 
 const members = alias(items, "members");
 
-/** The state of each item that has tasks. With the scope `story`, its whole story's CVEs count. */
+/**
+ * The state of each item that has tasks. With the scope `story`, the CVEs of its whole story are
+ * included.
+ */
 export async function listTaskStates(
   executor: Executor,
   list: TaskList,

@@ -37,7 +37,7 @@ function findReplacedDecision(
   );
 }
 
-/** Each task gets its decision back with the original author and time. */
+/** Restores each task's previous decision with its original author and time. */
 async function restoreDecisions(
   tx: Transaction,
   change: UndoableChange,
@@ -65,7 +65,7 @@ async function restoreDecisions(
   await recordDecisionEvents(tx, change, events);
 }
 
-/** Returns whether `changeId` had set a version that is still in place. */
+/** Returns whether `changeId` had set a version that is still the current one. */
 async function restoreVersion(tx: Transaction, listId: string, changeId: string): Promise<boolean> {
   const { rowCount } = await tx
     .update(followedProducts)

@@ -32,7 +32,9 @@ interface VersionUpdate extends ProductVersion {
   expected?: ExpectedValues;
 }
 
-/** The product's open tasks in the list's order, each with what `version` would do to it. */
+/**
+ * The product's open tasks in the list's order, each with its outcome if `version` were installed.
+ */
 async function checkOpenTasks(
   executor: Executor,
   list: TaskList,
@@ -47,7 +49,8 @@ async function checkOpenTasks(
   const getFixes = await loadLinkFixes(executor, rows);
   return mapInSlices(rows, (row) => {
     const { status } = getVersionStatus(getFixes(row) ?? [], version);
-    // The fix that a task names closes it, even where the ranges are too vague to rule it out.
+    // The task's own fixed version closes it, even if the ranges are too imprecise to exclude that
+    // version.
     const isClosed =
       status === "not_listed" || (status === "unknown" && row.fixedVersion === version);
     return { id: row.id, outcome: isClosed ? "closed" : status };

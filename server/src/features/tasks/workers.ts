@@ -13,7 +13,7 @@ import { syncCveTasks, syncOutdatedFollows, syncTaskEpss } from "./sync-follows.
 export const taskWorkers: Worker[] = [
   defineWorker({
     job: syncFollowTasksJob,
-    // It also runs at start, which gives the follows of an earlier release their tasks.
+    // It also runs at start, which creates the tasks for the follows of an earlier release.
     cron: "*/10 * * * *",
     handle: (context) => syncOutdatedFollows(context),
   }),

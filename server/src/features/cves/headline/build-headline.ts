@@ -11,7 +11,10 @@ const MAX_SENTENCE_LENGTH = 110;
 /** Every kernel record starts with this sentence; the commit's subject follows it. */
 const KERNEL_PREAMBLE = /^In the Linux kernel, the following vulnerability has been resolved:\s*/;
 
-/** Microsoft's wording, which names the component where `affected` lists what ships it. */
+/**
+ * Microsoft's wording, which names the component whereas `affected` lists the products that contain
+ * it.
+ */
 const COMPONENT_PATTERN =
   / in (?:[a-z-]+ )*((?:(?! in ).){2,60}) allows an (?:un)?authorized attacker/;
 
@@ -36,7 +39,7 @@ interface HeadlineParts {
   description: string;
   weaknessId: string | null;
   product: ResolvedProduct | undefined;
-  /** The first that `affected` names. */
+  /** The first package name in `affected`. */
   packageName?: string;
   isWordPressExtension: boolean;
 }

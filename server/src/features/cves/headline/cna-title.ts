@@ -1,7 +1,10 @@
 const MIN_TITLE_LENGTH = 12;
 const MAX_TITLE_LENGTH = 100;
 
-/** A bulletin's title, which is the same for all its CVEs, or one that holds an address. */
+/**
+ * A bulletin's title, which is the same for all its CVEs, or a title that contains a URL or a
+ * domain.
+ */
 const UNUSABLE_PATTERN =
   /\b(?:multiple|several) (?:\w+ )?(?:issues|vulnerabilities|products)|security (?:bulletin|advisory|update)|^CVE-\d|https?:|\w\.(?:com|org|net|io) - /i;
 
@@ -9,7 +12,7 @@ const UNUSABLE_PATTERN =
 const VERSION_CLAUSE_PATTERN =
   /\s(?:(?:versions? )?(?:<=?|before|through|prior to) ?v?\d[\w.+-]*(?: - |: | (?=\p{Lu})|$)|v?\d+(?:\.\d+)+(?: - v?\d+(?:\.\d+)+)? - )/u;
 
-/** What a title that is too long can do without. */
+/** A clause that is removed from a title that is too long. */
 const DETAIL_CLAUSE_PATTERN = / (?:via|due to|when) .*/;
 
 /** Returns the CNA's title without versions and filler, or null if it does not describe the flaw. */

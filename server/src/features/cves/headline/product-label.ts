@@ -8,7 +8,7 @@ const MAX_LABEL_LENGTH = 60;
 /** A description names its product at the start. */
 const MAX_SEARCH_LENGTH = 400;
 
-/** Names that say nothing without their vendor. */
+/** Product names that are ambiguous without their vendor. */
 const GENERIC_NAME_PATTERN =
   /^(?:admin|agent|api|app|application|backend|blog|cli|client|cms|community|console|core|crm|dashboard|desktop|engine|erp|firmware|framework|frontend|gateway|kernel|manager|panel|platform|plugin|portal|router|sdk|server|studio|ui|web)$/i;
 
@@ -21,7 +21,7 @@ const URL_PATTERN = /https?:\/\/(?:www\.)?([^\s/]+)\S*/gi;
 
 const WORD_PATTERN = /[\p{L}\p{N}]+[+#]*/gu;
 
-/** Finds `name` in `text` whatever its case and separators: "Craft CMS" for "craftcms". */
+/** Finds `name` in `text` ignoring case and separators: "Craft CMS" for "craftcms". */
 function findSpelling(name: string, text: string): string | undefined {
   const nameKey = name.toLowerCase().match(WORD_PATTERN)?.join("") ?? "";
   let startIndex = 0;
@@ -55,7 +55,7 @@ function formatUncuratedName(name: string, vendor: string, description: string):
   if (vendorKey.includes(nameKey)) {
     return isIdentified ? spelling : (findSpelling(vendor, description) ?? vendor);
   }
-  // An account name in lower case is not how people know the vendor.
+  // A lower-case account name is not the vendor's display name.
   const fullSpelling = findSpelling(`${vendor} ${name}`, description);
   if (isIdentified) return fullSpelling && /^\S*[A-Z]/.test(fullSpelling) ? fullSpelling : spelling;
   return fullSpelling ?? `${findSpelling(vendor, description) ?? vendor} ${spelling ?? name}`;
@@ -63,7 +63,7 @@ function formatUncuratedName(name: string, vendor: string, description: string):
 
 /**
  * Returns the first of `products`, which the description is about. Where that is a whole range,
- * such as "D-Link routers", it takes the name of `firstModel`.
+ * such as "D-Link routers", it uses the name of `firstModel`.
  */
 export function selectHeadlineProduct(
   [product]: ResolvedProduct[],
@@ -79,7 +79,7 @@ export function selectHeadlineProduct(
   };
 }
 
-/** The name by which a reader knows `product`, in the spelling of `description`. */
+/** The display name of `product`, in the spelling of `description`. */
 export function formatProductLabel(
   product: ResolvedProduct,
   description: string,

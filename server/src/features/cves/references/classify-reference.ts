@@ -18,7 +18,7 @@ const HOME_PAGE_PATTERN = /^\/(?:[a-z]{2}(?:[-_][a-z]{2})?\/?)?$/i;
 const FORGE_ADVISORY_PATTERN = /^\/[^/]+\/([^/]+)\/security\/advisories\/GHSA-/i;
 const RESEARCH_REPOSITORY_PATTERN = /research|disclosure|\b(?:pocs?|cves?|vulns?)\b/i;
 
-/** Tags that say what a page is. The others say who wrote it or how to reach it. */
+/** Tags that describe a page's content. The others describe its author or its accessibility. */
 const CONTENT_TAGS = [
   "exploit",
   "patch",
@@ -64,7 +64,7 @@ export function classifyReference(reference: ReferenceFacts): ReferenceKind {
   return tags.includes("mitigation") || /\bmitigation/i.test(name) ? "mitigation" : "other";
 }
 
-/** Lower is likelier to be the page that the product's own vendor wrote about the flaw. */
+/** A lower rank is more likely to be the advisory of the product's own vendor. */
 export function getAdvisoryRank({ url, tags, isOnVendorSite }: ReferenceFacts): number {
   const isFirstParty = isOnVendorSite || isForgeAdvisory(url);
   const isSecurityPage = /secur|advisor|psirt|bulletin|vuln|cve-/i.test(url.href);

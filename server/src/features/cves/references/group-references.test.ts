@@ -27,18 +27,21 @@ describe("groupReferences", () => {
     ["https://git.acme.com/gateway/blob/main/a.c", [], "other"],
     ["https://acme.com.elsewhere.org/1", [], "other"],
     ["https://github.com/lab/security-research/security/advisories/GHSA-1", [], "other"],
-  ])("takes %s with the tags %j as %s", (url, tags, expectedKind) => {
+  ])("classifies %s with the tags %j as %s", (url, tags, expectedKind) => {
     expect(group([{ url, tags }])).toMatchObject([{ kind: expectedKind }]);
   });
 
-  it.each(["vCenter Server", "An Uncurated Tool"])("knows the parent company of %s", (product) => {
-    const references = group([{ url: "https://support.broadcom.com/1" }], {
-      vendor: "VMware",
-      product,
-    });
+  it.each(["vCenter Server", "An Uncurated Tool"])(
+    "recognises the parent company of %s",
+    (product) => {
+      const references = group([{ url: "https://support.broadcom.com/1" }], {
+        vendor: "VMware",
+        product,
+      });
 
-    expect(references).toMatchObject([{ kind: "advisory" }]);
-  });
+      expect(references).toMatchObject([{ kind: "advisory" }]);
+    },
+  );
 
   it("puts the vendor's own advisory first", () => {
     const references = group([

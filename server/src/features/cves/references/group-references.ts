@@ -30,7 +30,7 @@ function getHost({ hostname }: URL): string {
   return hostname.replace(/^www\./, "");
 }
 
-/** Equal for the spellings of one page. */
+/** Equal for equivalent URLs of one page. */
 function getPageKey(url: URL): string {
   return getHost(url) + url.pathname.replace(/\/$/, "") + url.search;
 }

@@ -2,7 +2,7 @@ import { uniqBy } from "es-toolkit";
 
 interface KevLink {
   url: string;
-  /** What CISA calls it, such as "BOD 26-04". */
+  /** CISA's label for the link, such as "BOD 26-04". */
   name?: string;
 }
 

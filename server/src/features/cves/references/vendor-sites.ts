@@ -8,17 +8,19 @@ import { toVendorKey } from "../../products/name-index.ts";
 import { toNameKey } from "../../products/name-key.ts";
 import type { ResolvedProduct } from "../../products/resolve-product.ts";
 
-/** The domains that a vendor's name does not reveal, such as a parent company's. */
+/** The domains that a vendor's name does not match, such as a parent company's. */
 const DOMAINS_BY_VENDOR_KEY = new Map(
   Object.entries(
     readDataFile("vendor-domains.json", z.record(z.string(), z.array(z.string()))),
   ).map(([vendor, domains]) => [toVendorKey(vendor), domains]),
 );
 
-/** A shorter name turns up inside unrelated domains. */
+/** A shorter name occurs as a substring of unrelated domains. */
 const MIN_PARTIAL_KEY_LENGTH = 5;
 
-/** Returns a test of whether a URL is on a domain of one of `products` or of their vendors. */
+/**
+ * Returns a predicate for whether a URL is on a domain of one of `products` or of their vendors.
+ */
 export function createVendorSiteTest(products: ResolvedProduct[]): (url: URL) => boolean {
   const vendors = products.flatMap(({ id, vendor }) => [
     vendor,

@@ -65,7 +65,10 @@ function dropCoveredStatements(statements: Statement[]): Statement[] {
   );
 }
 
-/** Folds single versions with one fix into a row, and so the names that have none. */
+/**
+ * Groups the single versions that have the same fix into one row, and the release names without a
+ * fix into another.
+ */
 function groupStatements(statements: Statement[]): Group[] {
   const groups = groupBy(statements, (statement) => {
     const { range, fixedVersion = "" } = statement;

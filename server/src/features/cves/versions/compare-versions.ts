@@ -1,6 +1,6 @@
 import { parseVersion, PRERELEASE_TAGS, type Segment, type Version } from "./parse-version.ts";
 
-/** From this first number on, a version counts years or builds. */
+/** A first number of at least this value is a year or a build number. */
 const MIN_SERIAL_NUMBER = 1000;
 
 const TEXT_COLLATOR = new Intl.Collator("en", { numeric: true });
@@ -47,7 +47,9 @@ function startsWithNumbers(numbers: number[], prefix: number[]): boolean {
   return prefix.every((number, index) => number === (numbers[index] ?? 0));
 }
 
-/** Whether `version` goes on with a tag where `other` goes on with a number: `8.0 U3`, `8.0.3`. */
+/**
+ * Whether `version` continues with a tag where `other` continues with a number: `8.0 U3`, `8.0.3`.
+ */
 function hasTagForNumber(version: Version, other: Version, index: number): boolean {
   const numbers = version.segments[index]?.numbers ?? [];
   return (
@@ -64,7 +66,7 @@ export function isSerial(version: Version): boolean {
   return getMajor(version) >= MIN_SERIAL_NUMBER;
 }
 
-/** False when the versions use different numbering schemes, so that their order means nothing. */
+/** False when the versions use different numbering schemes, so that their order is undefined. */
 export function areComparable(left: Version, right: Version): boolean {
   if (isSerial(left) !== isSerial(right)) return false;
   const index = findDifferenceIndex(left, right);

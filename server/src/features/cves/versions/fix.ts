@@ -10,9 +10,11 @@ export interface Fix {
   fixedVersion: string | null;
   /** The part of the product's name that is a version: `2019`. */
   release?: string;
-  /** The versions that `affectedRange` stands for. */
+  /** The versions that `affectedRange` represents. */
   ranges: VersionRange[];
-  /** The product's versions that only another source calls affected, or whose status is unknown. */
+  /**
+   * The product's versions that only another source lists as affected, or whose status is unknown.
+   */
   uncertainRanges: VersionRange[];
   /** False when a version outside `ranges` may be affected too. */
   isExhaustive: boolean;

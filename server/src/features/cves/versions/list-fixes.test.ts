@@ -61,7 +61,7 @@ describe("one entry", () => {
     ]);
   });
 
-  it("follows changes back to affected", () => {
+  it("applies a change back to the affected status", () => {
     const changes = [
       { at: "2.15.0", status: "unaffected" },
       { at: "2.3.1", status: "unaffected" },
@@ -94,7 +94,7 @@ describe("several entries", () => {
     expect(formatRows(fixes)).toEqual(["22.7R2 to 22.7R2.4 → 22.7R2.5"]);
   });
 
-  it("reads the kernel's unaffected ranges beside its commits", () => {
+  it("reads the kernel's unaffected ranges in a record with commit ranges", () => {
     const names = { vendor: "Linux", product: "Linux" };
     const commits = [
       { version: COMMIT, lessThan: COMMIT, versionType: "git" },
@@ -119,13 +119,13 @@ describe("several entries", () => {
     ]);
   });
 
-  it("folds enumerated versions", () => {
+  it("groups enumerated versions", () => {
     const fixes = buildFixes(range(400).map((index) => ({ version: `3.${index}.0` })));
 
     expect(formatRows(fixes)).toEqual(["400 versions from 3.0.0 to 3.399.0 → null"]);
   });
 
-  it("leaves out a product that is only unaffected", () => {
+  it("omits a product that is only unaffected", () => {
     const entry = { version: "All", status: "unaffected" };
 
     expect(listRows(buildAffected([entry], { defaultStatus: "unaffected" }))).toEqual([]);
@@ -140,7 +140,7 @@ describe("several entries", () => {
     ).toEqual(["Before 1.3 (macOS) → 1.3", "Before 1.2 (Windows) → 1.2"]);
   });
 
-  it("names a release once, however many elements repeat it", () => {
+  it("names a release once, when several elements repeat it", () => {
     const affected = ["Windows Server 2019", "Windows Server 2019 (Server Core installation)"].map(
       (product) =>
         buildAffected([{ version: "10.0.17763.0", lessThan: "10.0.17763.6293" }], {
@@ -160,7 +160,7 @@ describe("several entries", () => {
     expect(fixes.map(({ productName }) => productName)).toEqual(["Gateway", "Appliance"]);
   });
 
-  it("shows no fix that the description calls affected", () => {
+  it("shows no fix that the description lists as affected", () => {
     const description = "Gateway through 4.2.0 allows path traversal.";
 
     expect(formatRows(buildFixes([{ version: "0", lessThan: "4.2.0" }], { description }))).toEqual([
@@ -181,7 +181,7 @@ describe("with CPEs", () => {
     ).toEqual(["7.4.0 to 7.4.2 → 7.4.3"]);
   });
 
-  it("takes no fix that the CNA calls affected", () => {
+  it("takes no fix that the CNA lists as affected", () => {
     expect(
       listMergedRows({ version: "6.0.0", lessThanOrEqual: "6.0.18" }, "6.0.0", "6.0.18"),
     ).toEqual(["6.0.0 to 6.0.18 → null"]);
@@ -193,7 +193,7 @@ describe("with CPEs", () => {
     ]);
   });
 
-  it("shows no fix that a CPE disputes from another branch", () => {
+  it("shows no fix that a CPE contradicts from another branch", () => {
     expect(listMergedRows({ version: "0", lessThan: "7.4" }, "7.0", "11.3.1")).toEqual([
       "Before 7.4 → null",
     ]);
@@ -206,7 +206,7 @@ describe("with CPEs", () => {
     ]);
   });
 
-  it("uses the CPE in place of prose", () => {
+  it("uses the CPE instead of free text", () => {
     expect(listMergedRows({ version: "See the advisory" }, "2.0", "2.1")).toEqual([
       "2.0 before 2.1 → 2.1",
     ]);

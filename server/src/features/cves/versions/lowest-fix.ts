@@ -8,7 +8,9 @@ function listFixedVersions(fixes: Fix[]): string[] {
   return uniq(compact(fixes.map(({ fixedVersion }) => fixedVersion)));
 }
 
-/** Whether `candidate` is past a stated fix, and not merely older than the affected versions. */
+/**
+ * Whether `candidate` is at or after a stated fix, and not merely older than the affected versions.
+ */
 function isFixedBy(fixes: Fix[], candidate: string): boolean {
   return (
     listFixedVersions(fixes).some((fixed) => compareVersions(fixed, candidate) <= 0) &&
@@ -26,12 +28,13 @@ export function findLowestFixForAll(fixesByCve: Fix[][], version?: string | null
     version ? getVersionStatus(fixes, version).fixedVersion : null,
   );
   const firstFixes = fixesByCve.map((fixes) => listFixedVersions(fixes).sort(compareVersions)[0]);
-  // Only the highest of these bounds matters, and it spares most candidates the check of each CVE.
+  // Only the highest of these bounds matters, and it excludes most candidates before the per-CVE
+  // check.
   const minimums = uniq(compact([version, ...ownFixes, ...firstFixes]))
     .sort(compareVersions)
     .slice(-1);
   const hasReleases = uniq(rows.map(({ release }) => release)).length > 1;
-  // Each release has its own builds, so another release's fix is no upgrade.
+  // Each release has its own builds, so another release's fix is not an upgrade.
   const candidates = hasReleases ? uniq(compact(ownFixes)) : listFixedVersions(rows);
   const lowest = candidates
     .filter((candidate) =>

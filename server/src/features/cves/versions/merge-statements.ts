@@ -40,7 +40,7 @@ function isNamedAffected(statements: Statement[], version: Version): boolean {
   return statements.some(({ range }) => range && !range.before && includesVersion(range, version));
 }
 
-/** Removes each fixed version that another of one source's `statements` calls affected. */
+/** Removes each fixed version that another of one source's `statements` lists as affected. */
 export function dropContradictedFixes(statements: Statement[]): Statement[] {
   const namingStatements = statements.filter(({ range }) => range?.last);
   return statements.map((statement) => {
@@ -52,8 +52,8 @@ export function dropContradictedFixes(statements: Statement[]): Statement[] {
 }
 
 /**
- * Where `reviewer` calls a fix of `listing` affected, takes its later fix on the same branch, or
- * shows none. A range that ends in another of the listing's fixes is only coarser.
+ * If `otherListing` lists a fix of `listing` as affected, uses its later fix on the same branch, or
+ * else no fix. A range that ends in another of the listing's fixes is less precise, not a conflict.
  */
 export function settleDisputedFixes(listing: Listing, reviewer: Listing): Listing {
   const ownFixKeys = listFixKeys(listing.statements);
@@ -76,7 +76,10 @@ export function settleDisputedFixes(listing: Listing, reviewer: Listing): Listin
   return { ...listing, statements };
 }
 
-/** Gives `statement` the fix of the `donors` that cover its last version, if they agree. */
+/**
+ * Sets the fix of `statement` from the `otherStatements` that cover its last version, if they all
+ * have the same fix.
+ */
 function borrowFix(statement: Statement, donors: Statement[]): Statement {
   const last = statement.range?.last;
   if (statement.fixedVersion !== undefined || last === undefined) return statement;
@@ -91,7 +94,7 @@ function borrowFix(statement: Statement, donors: Statement[]): Statement {
 }
 
 /**
- * The ranges of `statements` that may disagree with `primary`. One that ends in a fix of `primary`
+ * The ranges of `statements` that may conflict with `primary`. One that ends in a fix of `primary`
  * and spans a fix that both sources state has only omitted its start.
  */
 function listDissentingRanges(statements: Statement[], primary: Listing): VersionRange[] {
@@ -110,7 +113,7 @@ function listDissentingRanges(statements: Statement[], primary: Listing): Versio
 
 /**
  * Merges two sources' listings of one product. `primary` is shown as stated. `secondary` supplies
- * missing fixes and further branches, and whatever else it calls affected becomes uncertain.
+ * missing fixes and further branches, and its other affected ranges become uncertain.
  */
 export function mergeListings(primary: Listing, secondary: Listing): Listing {
   if (secondary.statements.length === 0) return primary;

@@ -19,7 +19,7 @@ function listPossibleFixes({ version = "", status, lessThan, changes }: Affected
   ]);
 }
 
-/** Spares the history load from reading the ranges of records that state no fix, or many. */
+/** Lets the history load skip parsing the ranges of records that state no fix, or many. */
 function mayHaveOneFix({ affected, cpeMatches }: CveRecord): boolean {
   const spellings = new Set([
     ...affected.flatMap(({ versions }) => versions.flatMap(listPossibleFixes)),

@@ -2,12 +2,15 @@ import { compareParsedVersions } from "./compare-versions.ts";
 import { parseVersion, type Version } from "./parse-version.ts";
 import { isEmptyRange, type VersionRange } from "./version-range.ts";
 
-/** Longer text is prose, and would make the patterns slow. */
+/** Longer text is a free-form description, and would make the patterns slow. */
 const MAX_TEXT_LENGTH = 400;
 
 const FILLER_PATTERN = /\b(?:all|released|versions?|from)\b:?|\(inclusive\)|\.$/gi;
 
-/** The first pattern whose groups are all versions wins. A group's name is its bound. */
+/**
+ * The first pattern whose groups are all versions is used. Each group is named after the bound that
+ * it captures.
+ */
 const RANGE_PATTERNS = [
   /^>= ?(?<first>.+?),? ?<= ?(?<last>.+)$/,
   /^>= ?(?<first>.+?),? ?< ?(?<before>.+)$/,
@@ -59,8 +62,8 @@ function parseSingleVersion(text: string): VersionRange | null {
 }
 
 /**
- * Reads a version, or ranges written as text: `>= 1.0, < 1.2`, `7.x before 7.0.73`. Returns null
- * unless every part of `text` is understood.
+ * Parses a version, or ranges written as text: `>= 1.0, < 1.2`, `7.x before 7.0.73`. Returns null
+ * unless every part of `text` can be parsed.
  */
 export function parseRangeText(text: string): VersionRange[] | null {
   if (text.length > MAX_TEXT_LENGTH) return null;

@@ -132,8 +132,8 @@ function readVersion(text: string): Version | null {
 const versionsByText = new Map<string, Version | null>();
 
 /**
- * Returns null unless all of `text` is one version. A date, a commit and prose are not. The result
- * is shared, so it must not be changed.
+ * Returns null unless all of `text` is one version. A date, a commit hash and free text are not.
+ * The result is cached, so it must not be mutated.
  */
 export function parseVersion(text: string): Version | null {
   if (text.length > MAX_TEXT_LENGTH) return null;

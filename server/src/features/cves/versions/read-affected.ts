@@ -26,7 +26,10 @@ function joinNetScalerBuild(entry: AffectedVersion): AffectedVersion {
   return branch && isBuild ? { ...entry, lessThan: `${branch}-${entry.lessThan}` } : entry;
 }
 
-/** Beside commits, the kernel's "4.19.84 before 4.20" is a stable branch that was never fixed. */
+/**
+ * In a record with commit ranges, the kernel's "4.19.84 before 4.20" is a stable branch that was
+ * never fixed.
+ */
 function closeUnfixedBranch(entry: AffectedVersion): AffectedVersion {
   const { lessThan = "", ...otherFields } = entry;
   const [, branch] = /^(\d+\.\d+)\.\d+/.exec(entry.version ?? "") ?? [];
@@ -76,7 +79,9 @@ function invertRanges(unaffectedRanges: VersionRange[]): Statement[] {
   return gaps.filter((gap) => !isEmptyRange(gap)).map(toStatement);
 }
 
-/** Gives `statement` the lowest of the ascending `unaffectedVersions` that follows it. */
+/**
+ * Sets the fix of `statement` to the lowest of the ascending `unaffectedVersions` that follows it.
+ */
 function addUnaffectedVersion(statement: Statement, unaffectedVersions: Version[]): Statement {
   const { range } = statement;
   const bound = range && (getEnd(range) ?? getStart(range));

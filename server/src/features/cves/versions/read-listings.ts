@@ -37,7 +37,7 @@ function getStatedName(data: AffectedData): string {
   return removeParentheses(selectProductName(data)).replace(/ for \S+ Systems\b/i, "");
 }
 
-/** What can tell apart two elements of `affected` that are one product. */
+/** The qualifiers that can distinguish two elements of `affected` for one product. */
 const QUALIFIER_READERS: ((data: AffectedData) => string)[] = [
   getStatedName,
   ({ packageName = "" }) => packageName,
@@ -128,7 +128,7 @@ function readCpeListings(cpeMatches: CpeMatch[]): ProductListing[] {
 }
 
 /**
- * NVD and a CNA often name one uncurated product's vendor differently. Gives the CNA's product to
+ * NVD and a CNA often name one uncurated product's vendor differently. Assigns the CNA's product to
  * a listing whose product has the same name, or is the only one that its source names.
  */
 function adoptStatedProducts(listings: ProductListing[]): ProductListing[] {

@@ -42,7 +42,7 @@ export function getNextBranchStart(branch: Version): VersionRange {
   return first ? { first } : { after: branch };
 }
 
-/** Each fix ends its branch's exposure. The next branch is affected until its own fix. */
+/** Each fix ends its branch's affected range. The next branch is affected until its own fix. */
 function splitAtFixes(start: VersionRange, fixes: Version[]): Statement[] {
   const sortedFixes = uniqBy(fixes, ({ text }) => text).sort(compareParsedVersions);
   return sortedFixes.flatMap((before, index) => {
@@ -110,7 +110,8 @@ function readBoundedEntry(entry: AffectedVersion): Statement[] {
   const [end = {}] = ends;
   const bound = end.before ?? end.last;
   const start = startText === entry.lessThan ? null : parseVersion(startText ?? "");
-  // A start in another numbering scheme, such as the year in "2019 before 14.0.1", bounds nothing.
+  // A start in another numbering scheme, such as the year in "2019 before 14.0.1", is not a valid
+  // bound.
   const first = start && (!bound || isSerial(start) === isSerial(bound)) ? start : null;
   const range = dropZeroStart({ ...(first && { first }), ...end });
   const statements =
@@ -123,7 +124,9 @@ function readBoundedEntry(entry: AffectedVersion): Statement[] {
   return [{ range: null, label: describeBounds(startText, endText, !end.before) }];
 }
 
-/** `lessThan` sometimes holds more than a version: `< 26.8.3`, `6.2 or later`, `9.18 and below`. */
+/**
+ * `lessThan` sometimes contains more than a version: `< 26.8.3`, `6.2 or later`, `9.18 and below`.
+ */
 function normalizeEnd(entry: AffectedVersion): AffectedVersion {
   const { lessThan, ...otherFields } = entry;
   if (lessThan === undefined) return entry;
@@ -132,7 +135,7 @@ function normalizeEnd(entry: AffectedVersion): AffectedVersion {
   return { ...entry, lessThan: lessThan.replace(/^<(?!=) ?| (?:and|or) (?:later|above)$/gi, "") };
 }
 
-/** Reads the versions of one element of `versions`, whatever its status. */
+/** Reads the versions of one element of `versions`, regardless of its status. */
 export function readVersionEntry(entry: AffectedVersion): Statement[] {
   if (entry.lessThan !== undefined || entry.lessThanOrEqual !== undefined) {
     return readBoundedEntry(normalizeEnd(entry));

@@ -2,11 +2,11 @@ import { compact } from "es-toolkit";
 
 import type { VersionRange } from "./version-range.ts";
 
-/** What one source says about some affected versions of a product. */
+/** One source's statement about some affected versions of a product. */
 export interface Statement {
   /** Null when the versions cannot be compared. */
   range: VersionRange | null;
-  /** Shown in place of a null `range`. Without either, the source names no version. */
+  /** Shown instead of a null `range`. Without either, the source names no version. */
   label?: string;
   fixedVersion?: string;
   /** A platform, an edition or a package. */
@@ -16,7 +16,7 @@ export interface Statement {
 /** One element of `affected`, or one CPE. */
 export interface Listing {
   statements: Statement[];
-  /** Versions that the source neither calls affected nor rules out. */
+  /** Versions that the source lists as neither affected nor unaffected. */
   uncertainRanges: VersionRange[];
   /** False when a version outside the statements may be affected too. */
   isExhaustive: boolean;

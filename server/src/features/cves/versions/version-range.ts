@@ -15,7 +15,7 @@ export interface VersionRange {
 
 type Containment = "inside" | "outside" | "uncertain";
 
-/** People leave these out of a version, so `22.7` may be any `22.7R…`. */
+/** Users omit these from a version, so `22.7` may be any `22.7R…`. */
 const OMITTED_TAGS = new Set([BUILD_TAG, "r", "u"]);
 
 export function getStart(range: VersionRange): Version | undefined {
@@ -50,12 +50,15 @@ function isBeforeEnd({ last, before }: VersionRange, version: Version): boolean 
   return last.isBranch ? startsWithVersion(version, last) : isBuildOf(version, last);
 }
 
-/** Takes `version` as exact and in the range's numbering scheme, as a record's own bounds are. */
+/** Treats `version` as exact and in the range's numbering scheme, as a record's own bounds are. */
 export function includesVersion(range: VersionRange, version: Version): boolean {
   return isAfterStart(range, version) && isBeforeEnd(range, version);
 }
 
-/** Whether `version` stops short of the part that decides its order with `bound`: `7.4`, `7.4.2`. */
+/**
+ * Whether `version` lacks the segment that determines its order relative to `bound`: `7.4`,
+ * `7.4.2`.
+ */
 function isAbbreviationOf(version: Version, bound: Version): boolean {
   if (!startsWithVersion(bound, version)) return false;
   const index = version.segments.length - 1;

@@ -36,7 +36,7 @@ describe("a typed version", () => {
     },
   );
 
-  it("is never ruled out without all its numbers", () => {
+  it("is never excluded without all its numbers", () => {
     const numbers = fc.array(fc.nat(12), { minLength: 1, maxLength: 2 });
     const property = fc.property(numbers, (parts) => {
       expect(getVersionStatus(BRANCH_FIXES, parts.join(".")).status).not.toBe("not_listed");
@@ -68,7 +68,7 @@ describe("a typed version", () => {
   });
 });
 
-describe("a record that cannot rule a version out", () => {
+describe("a record that cannot exclude a version", () => {
   const fixed = { version: "1.0.0", lessThan: "1.2.0" };
 
   it.each<[string, AffectedVersion[]]>([
@@ -95,7 +95,7 @@ describe("a record that cannot rule a version out", () => {
     expect(getVersionStatus(buildFixes([], { affected }), "2.5.0").status).toBe("unknown");
   });
 
-  it("disagrees with a CPE", () => {
+  it("conflicts with a CPE", () => {
     const cpeMatches = [buildCpe({ versionEndExcluding: "1.2.0" })];
 
     expect(getVersionStatus(buildFixes([fixed], { cpeMatches }), "0.9.0").status).toBe("unknown");

@@ -35,7 +35,7 @@ const COMPLETE_NUMBER_COUNT = 3;
 /** A year or a Windows feature update, which names a release on its own. */
 const RELEASE_PATTERNS = [/^20[0-3]\d$/, /^\d\dh[12]$/];
 
-/** Rows that disagree, such as those of two platforms, give no fixed version. */
+/** Conflicting rows, such as those of two platforms, give no fixed version. */
 function toAffectedStatus(matches: Fix[]): VersionStatus {
   const fix = matches[0] ?? null;
   const isAgreed = matches.every(({ fixedVersion }) => fixedVersion === fix?.fixedVersion);
@@ -116,7 +116,7 @@ function hasAmbiguousBound(fix: Fix, version: Version): boolean {
   );
 }
 
-/** Whether the rows are precise enough to rule out a `version` that none of them covers. */
+/** Whether the rows are precise enough to exclude a `version` that none of them covers. */
 function canRuleOut(fixes: Fix[], version: Version): boolean {
   const isDecimal = readDecimal(version) !== undefined;
   if (fixes.some((fix) => (isDecimal || fix.isPerl) && hasAmbiguousBound(fix, version)))
@@ -127,7 +127,8 @@ function canRuleOut(fixes: Fix[], version: Version): boolean {
   const isStatedFix = fixedVersions.some((fixed) => compareParsedVersions(fixed, version) === 0);
   if (!isStatedFix && !fixes.every(({ isExhaustive }) => isExhaustive)) return false;
 
-  // A version between a range's end and its fix, or beside a listed one, has no stated status.
+  // A version between a range's end and its fix, or adjacent to a listed version, has no stated
+  // status.
   const bounds = fixes.flatMap(({ ranges, fixedVersion }) => {
     const fixed = parseVersion(fixedVersion ?? "");
     const ends = ranges.flatMap((range) => {
@@ -148,8 +149,8 @@ function canRuleOut(fixes: Fix[], version: Version): boolean {
 }
 
 /**
- * Checks a version, as a person types it, against the `fixes` of one product in one CVE. It is
- * `not_listed` only when it is complete, comparable and outside what every source states.
+ * Checks a user-entered version against the `fixes` of one product in one CVE. It is `not_listed`
+ * only when it is complete, comparable and outside what every source states.
  */
 export function getVersionStatus(fixes: Fix[], versionText: string): VersionStatus {
   const releaseStatus = getReleaseStatus(fixes, versionText);

@@ -61,7 +61,7 @@ function buildSummary(text: string, { boilerplatePattern }: SourceDefinition): s
   return truncateText(cleanText(body.replace(FOOTER_PATTERN, "")));
 }
 
-/** Why an entry cannot be stored, with text by which an operator finds it in the document. */
+/** Why an entry cannot be stored, with text that identifies it in the document. */
 export interface Rejection {
   reason: string;
   excerpt: string;

@@ -1,4 +1,4 @@
-/** Bounds the memory and the time that one poll takes. */
+/** Bounds the memory and the time of one poll. */
 const MAX_ENTRY_COUNT = 20_000;
 
 export function assertEntryCount(entryCount: number): void {

@@ -2,7 +2,7 @@ import { tzOffset } from "@date-fns/tz";
 import { addMinutes } from "date-fns/addMinutes";
 import { isValid } from "date-fns/isValid";
 
-/** Abbreviations that `Date` does not know. It knows UTC, GMT and those of North America. */
+/** Abbreviations that `Date` does not parse. It parses UTC, GMT and those of North America. */
 const OFFSETS_BY_ABBREVIATION: Record<string, string> = {
   WET: "+0000",
   WEST: "+0100",
@@ -21,7 +21,10 @@ const OFFSETS_BY_ABBREVIATION: Record<string, string> = {
   NZDT: "+1300",
 };
 
-/** `Date` also guesses at "01/02/2027" and "Week 1", so a date must start like one of these. */
+/**
+ * `Date` also accepts the ambiguous "01/02/2027" and "Week 1", so a date must start like one of
+ * these.
+ */
 const UNAMBIGUOUS_DATE_PATTERN =
   /^(?:19|20)\d\d[-/]\d\d[-/]\d\d|^(?:[a-z]+,? )?(?:\d\d?[ -][a-z]{3,9}\.?|[a-z]{3,9}\.? \d\d?),?[ -]\d\d/i;
 const ZONE_PATTERN = /\d:\d\d.*(?:[+-]\d\d:?\d\d|Z$|\b(?:UTC?|GMT|[ECMP][SD]T)\b)/i;

@@ -30,16 +30,16 @@ const convertHtml = compile({
   ],
 });
 
-/** A lone start tag is text, as in the title "XSS through the <svg> element". */
+/** An unpaired start tag is text, as in the title "XSS through the <svg> element". */
 const MARKUP_PATTERN = /<\/[a-z][a-z\d]*>|<(?:br|p)\s*\/?>|<(?:img|p|div)\s+\w+=/i;
 const TWICE_ESCAPED_BREAK_PATTERN = /&lt;(?:br|\/?p)\s*\/?&gt;/gi;
 
 const TAG_PATTERN = /<\/?[a-z][^<>]*>/gi;
 
-/** The HTML parser's time grows with the square of the number of unclosed tags. */
+/** The HTML parser's time is quadratic in the number of unclosed tags. */
 const MAX_TAG_COUNT = 10_000;
 
-/** Keeps the text of a field that has too many tags, at the cost of its structure. */
+/** Discards the structure of a field with more than `MAX_TAG_COUNT` tags, and keeps its text. */
 function limitTags(html: string): string {
   const tagCount = html.match(TAG_PATTERN)?.length ?? 0;
   return tagCount > MAX_TAG_COUNT ? html.replace(TAG_PATTERN, " ") : html;

@@ -48,7 +48,7 @@ describe("a bare less-than sign", () => {
 });
 
 describe("an oversized entry", () => {
-  it("keeps the text behind 390,000 unclosed tags", () => {
+  it("keeps the text after 390,000 unclosed tags", () => {
     const description = `</p>${"<div>".repeat(390_000)}Fixes CVE-2027-1001`;
 
     expect(parseItem({ description }).summary).toBe("Fixes CVE-2027-1001");
@@ -88,7 +88,7 @@ describe("bad input", () => {
     });
   });
 
-  it("keeps the entry after one that is cut off", () => {
+  it("keeps the entry after one that is truncated", () => {
     const body = buildRss("<item><title>Cut", buildRssItem({ title: "Valid" }));
 
     expect(parseDocument(body)).toMatchObject({

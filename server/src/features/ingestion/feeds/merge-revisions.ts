@@ -28,16 +28,16 @@ function groupRevisions(
   return groups;
 }
 
-/** Tells apart the articles that share an id. Numbered revisions are always one article. */
+/** Distinguishes the articles that share an id. Numbered revisions are always one article. */
 function getArticleKey({ url, title, revision }: Revision): string {
   return revision === undefined
     ? `${normalizeUrl(url)} ${title.replace(REVISION_SUFFIX_PATTERN, "")}`
     : "";
 }
 
-/** The first revision gives the summary and the date, and the last gives the rest. */
+/** The first revision provides the summary and the date, and the last provides the rest. */
 function mergeRevisionGroup(revisions: Revision[]): Entry {
-  // Feeds list the newest first, which decides between equal dates.
+  // Feeds list the newest first, which breaks ties between equal dates.
   const { revision = 1, ...entry } = sortBy(revisions.toReversed(), [
     "revision",
     "publishedAt",
@@ -57,7 +57,7 @@ function mergeRevisionGroup(revisions: Revision[]): Entry {
 /**
  * Returns one entry for each article, with an id that is unique within its source. An id in
  * `knownAmbiguousIds` is qualified even when one article has it now, so that this article does not
- * overwrite another that has left the feed.
+ * overwrite another that is no longer in the feed.
  */
 export function mergeRevisions(
   revisions: Revision[],

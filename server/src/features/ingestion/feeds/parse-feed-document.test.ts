@@ -52,7 +52,7 @@ describe("formats", () => {
     expect(parseDocument(Buffer.from(xml, "latin1")).entries[0]?.title).toBe("Sécurité");
   });
 
-  it("does not take tags in CDATA for entries", () => {
+  it("does not parse tags in CDATA as entries", () => {
     const description = "<![CDATA[Crafted </item><item> elements]]>";
 
     expect(parseDocument(buildRss(buildRssItem({ description })))).toMatchObject({
@@ -92,7 +92,7 @@ describe("text", () => {
     expect(entry.summary).toBe("Update now.");
   });
 
-  it("reads CVE ids and the stated severity before it cuts the summary", () => {
+  it("reads CVE ids and the stated severity before it truncates the summary", () => {
     const cveIds = range(1000, 1400).map((sequence) => `CVE-2027-${sequence}`);
     const entry = parseItem({ description: `${cveIds.join(", ")} Severity: High` });
 

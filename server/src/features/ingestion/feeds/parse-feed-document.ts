@@ -23,7 +23,7 @@ export interface ParsedFeed extends MergedRevisions {
   publicationDays: string[];
 }
 
-/** The format comes from the content, because URLs and media types are often wrong about it. */
+/** The format is detected from the content, because URLs and media types are often wrong. */
 function readRawEntries({ body, contentType }: FeedDocument): RawEntry[] {
   const text = decodeBuffer(body, {
     defaultEncoding: "utf-8",

@@ -15,7 +15,7 @@ function parseTitle(title: string, timeoutSeconds?: number) {
 /** The source's pattern backtracks exponentially on this title. */
 const ENDLESS_TITLE = "a".repeat(100);
 
-test("a parse that never ends fails at the timeout", async () => {
+test("a non-terminating parse fails at the timeout", async () => {
   await expect(parseTitle(ENDLESS_TITLE, 1)).rejects.toThrow("Parsing exceeds 1 s");
 });
 

@@ -41,7 +41,7 @@ async function runParser(
 }
 
 /**
- * Runs `parseFeedDocument` off the event loop, and ends the thread at the timeout. Calls wait here
- * and not in the pool's queue, so that waiting does not count toward the timeout.
+ * Runs `parseFeedDocument` off the event loop, and terminates the thread at the timeout. Calls wait
+ * here and not in the pool's queue, so that waiting does not count toward the timeout.
  */
 export const parseFeedInThread = limitAsync(runParser, THREAD_COUNT);

@@ -8,7 +8,9 @@ const CHUNK_ENTRY_COUNT = 100;
 
 export type ParserParameters = Parameters<typeof parseFeedDocument>;
 
-/** Receiving 20,000 entries as objects would deserialize them all at once on the event loop. */
+/**
+ * Receiving 20,000 entries as objects would deserialize them all synchronously on the event loop.
+ */
 export interface SerializedFeed extends Omit<ParsedFeed, "entries"> {
   entryChunks: Uint8Array[];
 }

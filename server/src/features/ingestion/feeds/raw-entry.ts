@@ -12,6 +12,6 @@ export interface RawEntry {
   categories?: (string | undefined)[];
   /** Set by publishers that list each revision as an entry. The original is 1. */
   revision?: number;
-  /** The entry as published, in place of the other fields when it cannot be parsed. */
+  /** The entry as published, instead of the other fields when it cannot be parsed. */
   malformedText?: string;
 }

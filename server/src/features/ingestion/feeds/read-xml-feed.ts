@@ -51,7 +51,7 @@ function listEntries({ format, feed }: AnyFeed): RawEntry[] {
 
 /**
  * Returns one `RawEntry` for each of `entryXmls`, also where the XML is malformed. Such an entry
- * fails the parse or absorbs its successor, so a list with one is bisected until it stands alone.
+ * fails the parse or consumes the next entry, so the list is bisected until that entry is isolated.
  */
 function parseEntries(entryXmls: string[], buildDocument: (body: string) => string): RawEntry[] {
   const [, entries] = attempt(() => listEntries(parseFeed(buildDocument(entryXmls.join("")))));
@@ -67,7 +67,9 @@ function findRevision(entryXml: string = ""): number | undefined {
   return revision === undefined ? undefined : Number(revision);
 }
 
-/** A feed can be empty, but some publishers answer a wrong URL with an empty "Not Found" feed. */
+/**
+ * A feed can be empty, but some publishers respond to a wrong URL with an empty "Not Found" feed.
+ */
 function assertNotErrorNotice({ feed }: AnyFeed): void {
   const title = cleanText(typeof feed.title === "object" ? feed.title.value : (feed.title ?? ""));
   if (ERROR_TITLE_PATTERN.test(title)) {

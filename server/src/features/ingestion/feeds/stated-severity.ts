@@ -14,7 +14,9 @@ const SEVERITIES_BY_LABEL = new Map<string, Severity>([
   ["informational", "low"],
 ]);
 
-/** Labelled values, such as "Severity: High" and "CVSSv3 Score: 7.5". Prose does not count. */
+/**
+ * Labelled values, such as "Severity: High" and "CVSSv3 Score: 7.5". Unlabelled words are ignored.
+ */
 const DEFAULT_PATTERN = [
   String.raw`\b(?:severity|impact rating|security risk) ?: ?(${[...SEVERITIES_BY_LABEL.keys()].join("|")})\b`,
   String.raw`\bCVSS ?(?:v?[234](?:\.\d)? )?(?:(?:base )?score|\(max\)) ?: ?(\d\d?(?:\.\d)?)\b`,

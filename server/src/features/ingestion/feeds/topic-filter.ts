@@ -7,7 +7,7 @@ import type { SourceDefinition } from "../../sources/source-definition.ts";
 
 const SECURITY_TERMS = readDataFile("topic-terms.json", z.array(z.string()));
 
-/** Returns a predicate that is true for the entries of `source` that are worth storing. */
+/** Returns a predicate that is true for the entries of `source` that are on topic. */
 export function createTopicFilter(source: SourceDefinition): (entry: Entry) => boolean {
   if (!source.isGeneralFeed) return () => true;
   const termIndex = buildTermIndex({ topic: [...SECURITY_TERMS, ...source.topicTerms] });

@@ -3,9 +3,14 @@ const COMMENT = String.raw`<!--(?:(?!<!--)[^])*?-->`;
 const QUOTED_VALUE = String.raw`"(?:(?!</)[^"])*"|'(?:(?!</)[^'])*'`;
 const TAG = String.raw`<[/?!]?[\p{L}_][\p{L}\d_:.-]*(?:\s(?:${QUOTED_VALUE}|[^<>"'])*)?/?>`;
 
-/** The elements that hold prose, in which even `<script>` is text. XHTML content is markup. */
+/**
+ * The elements that contain free text, in which even `<script>` is text. XHTML content is markup.
+ */
 const TEXT_START_TAG = String.raw`<(?<name>title|description|summary|content(?::encoded)?|category)(?:\s(?![^<>]*xhtml)[^<>]*)?(?<!/)>`;
-/** An entry's tag ends the search for an end tag, so that an unclosed element absorbs no entry. */
+/**
+ * An entry's tag ends the search for an end tag, so that an unclosed element does not consume the
+ * next entry.
+ */
 const TEXT_LESS_THAN = String.raw`<(?!!\[CDATA\[|/?(?:item|entry)\b[^<>]*>\s*<)`;
 const TEXT = String.raw`[^<]*(?:(?:${CDATA}|${TEXT_LESS_THAN})[^<]*)*?`;
 const TEXT_ELEMENT = String.raw`(?<startTag>${TEXT_START_TAG})(?<text>${TEXT})(?=</\k<name>\s*>)`;
@@ -17,7 +22,7 @@ function escapeLessThan(token: string): string {
   return token === "<" ? "&lt;" : token;
 }
 
-/** Escapes each `<` that a publisher left bare, as in the title "Foo < 2.3 flaw". */
+/** Escapes each `<` that the publisher did not escape, as in the title "Foo < 2.3 flaw". */
 export function escapeBareLessThanSigns(xml: string): string {
   return xml.replace(MARKUP_PATTERN, (token, startTag?: string, _name?: string, text?: string) =>
     text === undefined

@@ -59,7 +59,7 @@ describe("a KEV source with a mirror", () => {
     expect(etags).toEqual([undefined, '"mirror"']);
   });
 
-  it("withdraws nothing when the mirror is behind", async () => {
+  it("withdraws nothing when the mirror is outdated", async () => {
     const newerCatalogue = buildKevCatalogue([FIRST, SECOND]);
     host.serve("/kev", { body: { ...newerCatalogue, dateReleased: "2027-01-09T16:00:17.7836Z" } });
     await pollKev();

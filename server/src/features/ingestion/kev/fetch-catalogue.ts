@@ -7,7 +7,7 @@ import { type KevCatalogue, parseKevCatalogue } from "./parse-kev-catalogue.ts";
 
 const LOOPBACK_HOST_PATTERN = /^(?:127(?:\.\d+){3}|\[::1\]|(?:.+\.)?localhost)$/;
 
-/** Validators with the URL that issued them. They mean nothing to another host. */
+/** Validators with the URL that issued them. They are not valid for another host. */
 interface UrlValidators {
   url: string;
   validators: Validators;
@@ -19,7 +19,7 @@ function isLoopbackUrl(url: string): boolean {
   return LOOPBACK_HOST_PATTERN.test(new URL(url).hostname);
 }
 
-/** A copy of the sources file whose `url` points at a local stand-in must reach no real host. */
+/** A copy of the sources file whose `url` points at a local fake must contact no real host. */
 export function getMirrorUrl({ url, mirrorUrl }: SourceDefinition): string | null {
   if (mirrorUrl === undefined) return null;
   return isLoopbackUrl(url) && !isLoopbackUrl(mirrorUrl) ? null : mirrorUrl;
@@ -37,7 +37,9 @@ async function fetchFromUrl(
   return { url, validators: document.validators, catalogue };
 }
 
-/** Reads the source's `url`, or its mirror when that gives no catalogue. Null means unchanged. */
+/**
+ * Reads the source's `url`, or its mirror when `url` returns no catalogue. Null means unchanged.
+ */
 export async function fetchCatalogue(
   context: Context,
   source: SourceDefinition,

@@ -56,7 +56,7 @@ describe("a stored listing's notes and weaknesses", () => {
     });
   });
 
-  it("raise no alert by arriving", async () => {
+  it("create no alert", async () => {
     await importListings(FIRST);
 
     await importListings(detailedListing);
@@ -89,7 +89,7 @@ describe("the first KEV import", () => {
     expect(await takeItemChanges(server)).toEqual([]);
   });
 
-  it("has its CVEs looked up at once", async () => {
+  it("has its CVEs looked up immediately", async () => {
     serveNvdScore(FIRST.cveID, 7.5);
     await pollSource(server.context, "nvd");
     await importListings({ ...FIRST, dueDate: "2024-03-26" });
@@ -132,7 +132,7 @@ describe("a later KEV import", () => {
     expect(await importListings(FIRST, SECOND)).toMatchObject({ counts: { stored: 1 } });
   });
 
-  it("raises an article that names the newly listed CVE", async () => {
+  it("raises the severity of an article that names the newly listed CVE", async () => {
     await storeTestEntries(server, [{ title: "Article", cveIds: [SECOND.cveID] }]);
 
     await importListings(FIRST, SECOND);
@@ -190,7 +190,7 @@ describe("a later KEV import", () => {
     });
   });
 
-  it("alerts no one for such a listing, or for an article that it raises", async () => {
+  it("alerts no one for such a listing, or for an article whose severity it raises", async () => {
     await storeTestEntries(server, [{ cveIds: [SECOND.cveID] }], { shouldAlert: false });
 
     await importListings(FIRST, { ...SECOND, dateAdded: "2027-01-03" });

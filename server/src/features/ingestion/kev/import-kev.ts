@@ -16,7 +16,7 @@ import { type KevCursor, readKevCursor } from "./kev-cursor.ts";
 import type { KevFields, KevListing } from "./parse-kev-catalogue.ts";
 import { lookUpNewListings, requestNvdPoll } from "./request-lookups.ts";
 
-/** A listing that is first seen later than this after its `dateAdded` is history, not news. */
+/** A listing that is first seen later than this after its `dateAdded` is stored without alerts. */
 const MAX_NEWS_AGE_HOURS = 7 * 24;
 
 const UNLISTED_FIELDS: Omit<KevFields, "id"> = {
@@ -51,7 +51,7 @@ async function saveListings(
   return storeEntries(context, source, entries, options);
 }
 
-/** Stores history under its `dateAdded` without alerts, and news at its fetch time. */
+/** Stores old listings under their `dateAdded` without alerts, and new ones at their fetch time. */
 async function storeListings(
   context: Context,
   source: SourceDefinition,
@@ -90,7 +90,7 @@ export const importKev: Importer = async (context, source, state) => {
   if (fetched === null) return { counts: ZERO_COUNTS };
 
   const { listings, listedIds, rejectedCount, releasedAt } = fetched.catalogue;
-  // The mirror, or a cache, can be behind the copy that was imported last.
+  // The mirror, or a cache, can be older than the copy that was imported last.
   if (releasedAt && cursor.releasedAt && releasedAt < cursor.releasedAt) {
     return { counts: sumCounts({ filtered: listings.length, rejected: rejectedCount }) };
   }
@@ -110,7 +110,7 @@ export const importKev: Importer = async (context, source, state) => {
 
   const nextCursor: KevCursor = {
     validatorUrl: fetched.url,
-    // A doubtful copy must not make a complete one count as outdated.
+    // A possibly incomplete copy must not cause a complete one to be treated as outdated.
     releasedAt: deferredCount > 0 ? cursor.releasedAt : releasedAt,
     missingSince: plan.missingSince,
   };

@@ -31,7 +31,7 @@ const listingSchema = z.object({
   cwes: createListSchema(z.string()),
 });
 
-/** The columns of a CVE that KEV owns. */
+/** The columns of a CVE that only the KEV import writes. */
 export type KevFields = Pick<CveRow, "id" | Extract<keyof CveRow, `kev${string}`>>;
 
 export interface KevListing {
@@ -81,7 +81,7 @@ function convertListing(listing: z.output<typeof listingSchema>, now: Date): Kev
   };
 }
 
-/** Throws unless `body` is a complete catalogue. A malformed listing is left out. */
+/** Throws unless `body` is a complete catalogue. A malformed listing is omitted. */
 export function parseKevCatalogue(body: Buffer, now: Date): KevCatalogue {
   const { count, dateReleased, vulnerabilities } = parseJsonDocument(
     body,

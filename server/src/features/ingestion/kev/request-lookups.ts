@@ -15,7 +15,7 @@ function findNvdSource(context: Context): SourceDefinition | undefined {
   return [...context.sources.values()].find(({ parserId, active }) => parserId === "nvd" && active);
 }
 
-/** Fetches the records that new listings lack, so that their alerts carry score and products. */
+/** Fetches the records that new listings lack, so that their alerts include score and products. */
 export async function lookUpNewListings(context: Context, cveIds: string[]): Promise<void> {
   const nvdSource = findNvdSource(context);
   if (nvdSource === undefined || cveIds.length === 0) return;
@@ -27,7 +27,7 @@ export async function lookUpNewListings(context: Context, cveIds: string[]): Pro
   }
 }
 
-/** Starts the lookups of many listings now, unless NVD is backing off. */
+/** Starts the lookups of many listings now, unless the NVD source is in backoff. */
 export async function requestNvdPoll(context: Context): Promise<void> {
   const nvdSource = findNvdSource(context);
   if (nvdSource === undefined) return;

@@ -74,7 +74,7 @@ it("an auxiliary module is not evidence", async () => {
   expect((await getCve()).exploitation).toBe("none");
 });
 
-it("a module whose path leaves the repository is rejected", async () => {
+it("a module whose path is outside the repository is rejected", async () => {
   const result = await pollModules({ ...MODULE, slug: "../../../../other" });
 
   expect(result).toMatchObject({ counts: { stored: 1, rejected: 1 } });

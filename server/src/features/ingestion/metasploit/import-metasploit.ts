@@ -10,7 +10,9 @@ import { saveCves } from "../save-cves.ts";
 import { type IndexedModule, parseModuleIndex } from "./parse-module-index.ts";
 
 const DOWNLOAD_LIMITS = { timeoutMs: 120_000, maxBytes: 100_000_000 };
-/** A few modules are added each week. More at once were missing from the stored copy. */
+/**
+ * A few modules are added each week. More in one import mean that the stored copy was incomplete.
+ */
 const MAX_NEW_LINK_COUNT = 250;
 
 const cursorSchema = z.object({ missingSince: missingSinceSchema });

@@ -102,7 +102,7 @@ describe("the history load", () => {
       await pollNvd();
     });
 
-    it("lets a version be checked at once", async () => {
+    it("lets a version be checked immediately", async () => {
       const { api } = await createTestUser(server, { tier: "pro" });
 
       const { body } = await api.get("/products/acme.portal/cves?version=1.2").expect(200);

@@ -19,7 +19,10 @@ interface HistoryPage extends NvdPageCounts {
   validRecordCount: number;
 }
 
-/** A change that the sync has yet to read keeps its alert, which storing it silently would lose. */
+/**
+ * A change that the sync has not read yet must still alert, so it is not stored here without
+ * alerts.
+ */
 async function storeHistoryRecords(poll: NvdPoll, records: CveRecord[]): Promise<void> {
   const { context, cursor, isFirstImport } = poll;
   const syncedUntil = subHours(getWindow(cursor, MODIFICATIONS.id).end, VISIBILITY_DELAY_HOURS);
@@ -39,7 +42,8 @@ async function importHistoryPage(poll: NvdPoll, startIndex: number): Promise<His
 
   function startWrite(): void {
     const write = storeHistoryRecords(poll, batch.splice(0));
-    // A later `await` throws its error, which must not count as unhandled until then.
+    // A later `await` throws its error, which must not be reported as an unhandled rejection until
+    // then.
     write.catch(noop);
     writes.push(write);
   }
@@ -75,7 +79,7 @@ export function createHistoryPass(poll: NvdPoll): NvdPass {
       if (window.startIndex === null || isPaused) return null;
 
       const page = await importHistoryPage(poll, window.startIndex);
-      // An empty history is an outage, not the end of the load.
+      // An empty response indicates an outage, not the end of the history.
       isPaused = page.totalResults === 0;
       if (isPaused) return null;
 

@@ -30,7 +30,7 @@ describe("the first NVD sync", () => {
     expect(await listItemCveIds()).toEqual(expectedIds);
   });
 
-  it("alerts no one, not even for a score that reaches an existing item", async () => {
+  it("alerts no one, not even for a score that is applied to an existing item", async () => {
     const { id } = addRecord(1, { scores: [{ baseScore: 9.8 }] });
     await storeTestEntries(server, [{ cveIds: [id] }], { shouldAlert: false });
 
@@ -161,7 +161,7 @@ describe("a later NVD sync", () => {
     expect(readCount).toBe(2);
   });
 
-  it("reads a long outage whole, in windows of at most 120 days", async () => {
+  it("reads all changes of a long outage, in windows of at most 120 days", async () => {
     for (const ageDays of [-10, -130, -245]) addRecord(ageDays);
     server.clock.advance({ days: 250 });
 
@@ -196,7 +196,7 @@ describe("NVD lookups", () => {
     expect(await listStoredItems(server)).toMatchObject([{ sourceId: "news", cvssScore: 7.5 }]);
   });
 
-  it("ask for at most 100 ids at a time", async () => {
+  it("request at most 100 ids at a time", async () => {
     const cveIds = range(1000, 1150).map((sequence) => `CVE-2020-${sequence}`);
     await storeTestEntries(server, [{ cveIds }]);
 
@@ -216,7 +216,7 @@ describe("NVD lookups", () => {
     expect(listParameterValues("cveIds")).toHaveLength(3);
   });
 
-  it("leave the item to the sync when they see a new CVE first", async () => {
+  it("leave the item to the sync when they fetch a new CVE first", async () => {
     const { id } = addRecord(-1);
     await storeTestEntries(server, [{ cveIds: [id] }]);
     await pollNvd();

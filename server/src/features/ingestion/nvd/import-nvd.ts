@@ -21,7 +21,7 @@ export const importNvd: Importer = (context, source, state) => {
   const client = createNvdClient(context, source);
   const poll: NvdPoll = { context, source, client, cursor, startedAt, isFirstImport };
 
-  // In order of priority.
+  // Sorted by priority, highest first.
   return runPasses(poll, [
     createWindowPass(poll, PUBLICATIONS),
     createWindowPass(poll, FIRST_IMPORT),

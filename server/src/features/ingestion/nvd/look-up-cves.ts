@@ -20,8 +20,9 @@ const RETRY_INTERVAL_HOURS = 24;
 
 /**
  * Returns a batch of ids that items name and that have no NVD record, the newest item's first. An
- * id that NVD did not know is returned daily for a week; if it is published later, the sync gets it.
- * When items need none, it returns the ids that Rising EPSS lists without a product.
+ * id that NVD had no record for is returned daily for a week; if it is published later, the sync
+ * imports it. When no item has such an id, it returns the ids that Rising EPSS lists without a
+ * product.
  */
 export async function listUnresolvedCveIds({ db, clock }: Context): Promise<string[]> {
   const isRetryDue = and(
@@ -54,7 +55,10 @@ export async function lookUpCves(
   await withItemWriteLock(context, (tx) => upsertRows(tx, cves, ["id"], checks));
 }
 
-/** Optional, because a source whose new CVEs arrive is not delayed. */
+/**
+ * The pass is optional, because failed lookups must not mark NVD as delayed while new CVEs are
+ * still imported.
+ */
 export function createLookupPass({ context, client, isFirstImport }: NvdPoll): NvdPass {
   return {
     id: "lookups",

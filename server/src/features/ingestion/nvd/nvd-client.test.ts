@@ -34,7 +34,7 @@ test.each([
   expect(new Set(delays)).toEqual(new Set([0, expectedMs, 2 * expectedMs]));
 });
 
-test("NVD's own host is paced to at most 5 requests in 30 seconds by default", () => {
+test("NVD's own host is limited to at most 5 requests in 30 seconds by default", () => {
   const url = "https://services.nvd.nist.gov/rest/json/cves/2.0";
 
   expect(buildSource({ id: "nvd", url }).requestIntervalSeconds).toBeGreaterThanOrEqual(6);

@@ -49,7 +49,7 @@ async function waitForRateLimit(
   await delay(Number(getOnlyRow(rows).nextRequestAt) - intervalMs - now.getTime());
 }
 
-/** NVD refuses an invalid key or parameter with an empty 404 and the reason in `message`. */
+/** NVD rejects an invalid key or parameter with an empty 404 and the reason in `message`. */
 function appendNvdMessage(error: unknown, apiKey: string | undefined): unknown {
   if (!(error instanceof HttpError) || error.responseHeaders.message === undefined) return error;
   const message = String(error.responseHeaders.message);

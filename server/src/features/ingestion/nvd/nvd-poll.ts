@@ -4,7 +4,7 @@ import type { ImportCounts } from "../importer.ts";
 import type { NvdClient } from "./nvd-client.ts";
 import type { SyncCursor } from "./sync-cursor.ts";
 
-/** What the passes of one poll share. */
+/** The state that the passes of one poll share. */
 export interface NvdPoll {
   context: Context;
   source: SourceDefinition;
@@ -15,7 +15,10 @@ export interface NvdPoll {
   isFirstImport: boolean;
 }
 
-/** One kind of work. It keeps its position in the database, so it can pause after any page. */
+/**
+ * One sequence of NVD requests. It stores its position in the database, so it can pause after any
+ * page.
+ */
 export interface NvdPass {
   id: string;
   /** Its failure is logged and does not fail the poll. */

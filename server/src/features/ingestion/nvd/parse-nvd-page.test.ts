@@ -39,7 +39,7 @@ describe("parseNvdPage", () => {
     expect(cve.affectedProducts).toMatchObject([{ vendor: "Acme Labs" }]);
   });
 
-  it("leaves out a malformed record and keeps the rest of its page", async () => {
+  it("omits a malformed record and keeps the rest of its page", async () => {
     const page = await parsePage([{ cve: { id: "CVE-2027-0002" } }, null, buildNvdRecord(RECORD)]);
 
     expect(page).toMatchObject({ recordCount: 3, records: [{ id: RECORD.id }] });

@@ -30,7 +30,7 @@ export interface NvdPage extends NvdPageCounts {
   records: CveRecord[];
 }
 
-/** Parses elements of a response's `vulnerabilities`. A malformed one is left out. */
+/** Parses elements of a response's `vulnerabilities`. A malformed one is omitted. */
 export function parseNvdRecords(elements: unknown[]): CveRecord[] {
   return parseValidElements(elements, elementSchema).map(({ cve }) => cve);
 }

@@ -73,7 +73,7 @@ describe("a backlog of modifications", () => {
     expect(await countCves()).toBe(6);
   });
 
-  it("ends a poll after four minutes, and makes the next one due at once", async () => {
+  it("ends a poll after four minutes, and makes the next one due immediately", async () => {
     addModifiedRecords(20);
     serveRecords(() => server.clock.advance({ minutes: 1 }));
 
@@ -114,7 +114,7 @@ describe("a failed page", () => {
     });
   });
 
-  it("leaves its records to the next successful poll, even days later", async () => {
+  it("has its records read by the next successful poll, even days later", async () => {
     addModifiedRecords(3);
     serveRecords(() => ({ body: buildNvdPage([], 0, 9000) }));
     await pollNvd();
@@ -134,7 +134,7 @@ describe("a failed page", () => {
     expect(requests).toHaveLength(6);
   });
 
-  it("ends the poll at once when it has a Retry-After", async () => {
+  it("ends the poll immediately when it has a Retry-After", async () => {
     serveRecords(() => ({ status: 429, headers: { "retry-after": "900" } }));
 
     await pollNvd();

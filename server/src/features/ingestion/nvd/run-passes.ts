@@ -10,9 +10,9 @@ const MAX_POLL_SECONDS = 240;
 const MAX_PAGE_ATTEMPTS = 3;
 /** Two retries then span more than the 30 seconds over which NVD counts requests. */
 const RETRY_DELAY_INTERVALS = 2;
-/** When this many passes have failed, NVD is down and the poll ends. */
+/** When this many passes have failed, NVD is treated as unavailable and the poll ends. */
 const MAX_FAILED_PASSES = 2;
-/** NVD answers 403 when it throttles. */
+/** NVD returns 403 when it throttles. */
 const TRANSIENT_CLIENT_STATUSES = [403, 408, 429];
 
 type PageResult = { pass: NvdPass } & ({ counts: ImportCounts } | { error: unknown });
@@ -41,8 +41,8 @@ function hasRetryAfter(error: unknown): boolean {
 }
 
 /**
- * Gives each request to the first of `passes` that has a page to read, so a pass waits for at most
- * one request of a later pass. A pass whose page keeps failing stops, and the others continue.
+ * Assigns each request to the first of `passes` that has a page to read, so a pass waits for at
+ * most one request of a later pass. A pass whose page keeps failing stops, and the others continue.
  */
 export async function runPasses(
   { context: { clock, logger }, source, startedAt }: NvdPoll,

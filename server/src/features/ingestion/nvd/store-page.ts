@@ -12,7 +12,7 @@ export async function storePage(poll: NvdPoll, page: NvdPage): Promise<ImportCou
     page.records,
     ({ publishedAt }) => !isFirstImport || new Date(publishedAt ?? 0) > cursor.firstSyncAt,
   );
-  // The pass cannot decide it: a new record that becomes visible late can be read by any of them.
+  // This cannot depend on the pass: any pass can read a new record that becomes visible late.
   const itemRangeStart = getItemRangeStart(cursor.firstSyncAt);
   const options = { source, origin: "nvd", itemRangeStart } as const;
   return sumCounts(

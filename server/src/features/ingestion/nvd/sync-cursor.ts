@@ -6,9 +6,9 @@ import type { NvdPageCounts } from "./parse-nvd-page.ts";
 const windowSchema = z.object({
   start: z.coerce.date(),
   end: z.coerce.date(),
-  /** Of the next page; null once the window is complete. */
+  /** The start index of the next page; null once the window is complete. */
   startIndex: z.int().nullable(),
-  /** As the previous page reported it. */
+  /** The total that the previous page reported. */
   totalResults: z.int(),
   /** When the previous page was stored. */
   readAt: z.coerce.date(),
@@ -19,7 +19,7 @@ export type DateWindow = z.output<typeof windowSchema>;
 
 const syncCursorSchema = z.object({
   firstSyncAt: z.coerce.date(),
-  /** By pass id. */
+  /** Keyed by pass id. */
   windows: z.record(z.string(), windowSchema),
 });
 
@@ -38,7 +38,7 @@ export function readSyncCursor(storedCursor: string | null, now: Date): SyncCurs
   };
 }
 
-/** A pass that has never run counts as having read up to the first sync. */
+/** A pass that has never run is treated as having read up to the first sync. */
 export function getWindow({ firstSyncAt, windows }: SyncCursor, passId: string): DateWindow {
   return (
     windows[passId] ?? { ...openWindow(firstSyncAt, firstSyncAt, firstSyncAt), startIndex: null }
@@ -47,7 +47,7 @@ export function getWindow({ firstSyncAt, windows }: SyncCursor, passId: string):
 
 /**
  * A record that is modified during paging leaves the window and shifts the later ones forward, so
- * the index steps back by as many records as the total has lost.
+ * the index is reduced by the decrease in `totalResults`.
  */
 export function getNextIndex(window: DateWindow, page: NvdPageCounts): number | null {
   const pageIndex = window.startIndex ?? 0;

@@ -8,7 +8,7 @@ import type { NvdPageCounts } from "./parse-nvd-page.ts";
 import { storePage } from "./store-page.ts";
 import { type DateWindow, getNextIndex, getWindow, openWindow } from "./sync-cursor.ts";
 
-/** NVD refuses a longer date range. */
+/** NVD rejects a longer date range. */
 const MAX_WINDOW_HOURS = 120 * 24;
 
 /** Describes a pass that reads one date range after another. */

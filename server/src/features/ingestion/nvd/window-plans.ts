@@ -7,10 +7,10 @@ import type { WindowPlan } from "./window-pass.ts";
 
 /** How long after its timestamp a record may become visible and still be read by the next poll. */
 export const VISIBILITY_DELAY_HOURS = 12;
-/** An older publication alerts no one, so it can wait for the modifications pass. */
+/** An older publication alerts no one, so it is left to the modifications pass. */
 const MAX_PUBLICATION_AGE_HOURS = 7 * 24;
 const PUBLICATION_CHECK_SECONDS = 30;
-/** A larger window holds a mass edit, which is too much to download on every poll. */
+/** A larger window contains a bulk edit, which is too large to download on every poll. */
 const MAX_REREAD_RECORD_COUNT = 10_000;
 const MASS_EDIT_REREAD_SECONDS = 3600;
 const DAILY_REREAD_HOURS = 7 * 24;
@@ -59,7 +59,7 @@ export const LATE_MODIFICATIONS: WindowPlan = {
   },
 };
 
-/** The last days again, for whatever the other passes missed. */
+/** Rereads the last days, for records that the other passes missed. */
 export const DAILY_REREAD: WindowPlan = {
   id: "dailyReread",
   dateField: "lastMod",

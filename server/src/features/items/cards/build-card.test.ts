@@ -87,7 +87,7 @@ describe("a story's position", () => {
     expect(buildCardOf({}, { ...LISTING, publishedAt: LATER }).updatedAt).toEqual(LATER);
   });
 
-  it("ignores an item that Latest leaves out", () => {
+  it("ignores an item that Latest omits", () => {
     expect(buildCardOf({}, { ...RECORD, publishedAt: LATER }).updatedAt).toEqual(EARLIER);
   });
 });

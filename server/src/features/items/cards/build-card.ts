@@ -48,7 +48,7 @@ export type HeadlineFields = Pick<Member, "kind" | "sourceId" | "title" | "produ
 
 export type Sources = ReadonlyMap<string, Pick<SourceDefinition, "type">>;
 
-/** From the best headline for a card to the worst. */
+/** Sorted by how suitable the headline is for a card, best first. */
 const LEAD_ORDER = [
   "news",
   "advisory",
@@ -83,7 +83,7 @@ function decideSeverity(members: Member[]): Severity {
   return SEVERITIES.find((severity) => severities.has(severity)) ?? "unknown";
 }
 
-/** "Agency adds one flaw to its catalogue" does not say what the story is about. */
+/** False for a generic title, such as "Agency adds one flaw to its catalogue". */
 function hasSpecificTitle({ title, products }: HeadlineFields): boolean {
   const titleWords = new Set(words(title.toLowerCase()));
   const nameWords = products.flatMap(({ name }) => words(name.toLowerCase()));
@@ -148,7 +148,7 @@ function computeSignals(members: Member[]): StorySignals | null {
   const news = members.filter((item) => !item.isPromotional && item.kind !== "epss_increase");
   if (news.length === 0) return null;
   const listings = news.filter((item) => item.kind === "kev_listing");
-  // Every KEV listing matches the same frameworks, which says nothing about its story.
+  // Every KEV listing matches the same frameworks, so its matches are not specific to its story.
   const otherItems = news.filter((item) => item.kind !== "kev_listing");
   return {
     exploitation: findHighestExploitation(news.map((item) => item.exploitation)),
@@ -169,7 +169,7 @@ export function buildCard(members: Member[], sources: Sources): CardContent | nu
   const sortedMembers = sortLeadFirst(members, severity, sources);
   const [lead] = sortedMembers;
   if (lead === undefined) return null;
-  // An item that Latest leaves out does not bring its story back to the top.
+  // An item that Latest omits does not change its story's position.
   const times = preferMembers(members, isInLatest).map((member) => member.publishedAt.getTime());
   return {
     storyId: lead.storyId,

@@ -89,7 +89,7 @@ describe.each(["latest", "my_products"])("the %s view", (feedView) => {
     expect((await getPage({ severity: "medium" })).items).toEqual([]);
   });
 
-  it("brings a story to the top when KEV lists its flaw", async () => {
+  it("moves a story to the top when KEV lists its flaw", async () => {
     const { storyId } = (await insertStories())[3];
 
     await insertArticle(0, { storyId, kind: "kev_listing", kev: true });
@@ -148,7 +148,7 @@ describe.each(["latest", "my_products"])("the %s view", (feedView) => {
     expect(storyIds).toEqual(getStoryIds(stories));
   });
 
-  it("reaches stories of any age", async () => {
+  it("lists stories of any age", async () => {
     const stories = [await insertArticle(1), await insertArticle(400 * 24)];
 
     const cards = await listAllPages(user, "/items", { feedView, limit: 1 });
@@ -157,7 +157,7 @@ describe.each(["latest", "my_products"])("the %s view", (feedView) => {
   });
 });
 
-it("My products takes a record that Latest leaves out", async () => {
+it("My products includes a record that Latest omits", async () => {
   await insertArticle(1, { kind: "cve_record", feedViews: ["all_cves"] });
 
   expect(await listAllPages(user, "/items")).toEqual([]);

@@ -19,7 +19,7 @@ type CardQuery = PageQuery & { severity: Severity[] };
 /** The last card's `updatedAt` and `storyId`, and the first page's snapshot. */
 const cursorSchema = z.tuple([timestampSchema, z.uuid(), timestampSchema]);
 
-/** It sorts after every card, and a null snapshot is the newest. */
+/** The key sorts after every card, and a null snapshot selects the newest. */
 const FIRST_PAGE_PARAMETERS = {
   updatedAt: "infinity",
   storyId: "ffffffff-ffff-ffff-ffff-ffffffffffff",

@@ -28,15 +28,15 @@ export type Story = z.infer<typeof storySchema>;
 /** The stored form of a `Story`. */
 export type StoryTotals = Omit<Story, "sources" | "updatedAt"> & { sourceIds: string[] };
 
-/** What the briefing ranks a story by, apart from its severity and its products. */
+/** The inputs of the briefing's ranking, other than severity and products. */
 export interface StorySignals {
   exploitation: Exploitation;
   kev: boolean;
   /** The publication time of its newest KEV listing, in milliseconds since the epoch. */
   kevListedAtMs: number | null;
-  /** An item names a CVE and its text speaks of exploitation or a zero-day. */
+  /** An item names a CVE and its text mentions exploitation or a zero-day. */
   isReportedExploited: boolean;
-  /** KEV and per-CVE feeds do not count. */
+  /** KEV and per-CVE feeds are not counted. */
   publisherCount: number;
   frameworks: string[];
 }

@@ -19,7 +19,7 @@ function createVersionColumns() {
 
 /**
  * The versions of each story's card. A change adds a row, so that every page of a list can be read
- * from its first page's snapshot, however stories move meanwhile.
+ * from its first page's snapshot, even if stories are reordered meanwhile.
  */
 export const storyCards = pgTable(
   "story_cards",
@@ -29,7 +29,7 @@ export const storyCards = pgTable(
     isInLatest: boolean().notNull(),
     /** Null for a story of one item, which holds these values itself. */
     totals: jsonb().$type<StoryTotals>(),
-    /** Null for a story that the briefing leaves out. */
+    /** Null for a story that the briefing omits. */
     signals: jsonb().$type<StorySignals>(),
   },
   (table) => [
@@ -42,7 +42,9 @@ export const storyCards = pgTable(
 
 export type StoryCardRow = typeof storyCards.$inferSelect;
 
-/** The products of each version of a card, with all that My products filters and sorts by. */
+/**
+ * The products of each version of a card, with the columns that My products filters and sorts by.
+ */
 export const storyCardProducts = pgTable(
   "story_card_products",
   { ...createVersionColumns(), productId: text().notNull() },
@@ -58,7 +60,10 @@ export const storyCardProducts = pgTable(
   ],
 );
 
-/** At most one row: the newest snapshot of the cards. A snapshot is named by a strictly increasing time. */
+/**
+ * At most one row: the newest snapshot of the cards. A snapshot is identified by a strictly
+ * increasing time.
+ */
 export const storySnapshots = pgTable("story_snapshots", {
   id: boolean().primaryKey().default(true),
   takenAt: timestampColumn().notNull(),

@@ -3,12 +3,15 @@ import { hash } from "node:crypto";
 import { toUtcDate } from "../../../lib/utc-date.ts";
 import { isArticle, type StoryItem } from "./story-item.ts";
 
-/** Equal keys give equal UUIDs (version 8), so no table has to remember them. */
+/** Equal keys return equal UUIDs (version 8), so the mapping need not be stored. */
 function buildStoryId(key: string): string {
   return hash("sha256", key).replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, "$1-$2-8$3-8$4-$5");
 }
 
-/** The newest. One about several CVEs covers only those of its first product, so it chains none. */
+/**
+ * Returns the newest article about the CVE. An article about several CVEs covers only those of its
+ * first product, so that it does not merge unrelated stories.
+ */
 function findCoveringArticle(items: StoryItem[]): StoryItem | undefined {
   const articles = items.filter(isArticle);
   const productIds = items.filter((item) => !isArticle(item)).map(({ productId }) => productId);

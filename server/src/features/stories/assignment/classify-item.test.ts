@@ -63,12 +63,12 @@ describe("the subject", () => {
     expect(classify(item).subjectCveIds).toEqual(item.cveIds);
   });
 
-  it("leaves out a CVE that only the body of an article on another topic names", () => {
+  it("omits a CVE that only the body of an article on another topic names", () => {
     const item = { title: "Our year in threat hunting", cveIds: CVE_IDS.slice(0, 1) };
     expect(classify(item).subjectCveIds).toEqual([]);
   });
 
-  it("leaves out the CVEs that a report on a campaign mentions", () => {
+  it("omits the CVEs that a report on a campaign mentions", () => {
     const item = { title: "A gang returns", cveIds: CVE_IDS.slice(0, 2) };
     expect(classify(item).subjectCveIds).toEqual([]);
   });

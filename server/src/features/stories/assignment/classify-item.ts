@@ -10,6 +10,8 @@ import { STORY_TERM_INDEX } from "./story-terms.ts";
 export const MAX_SUBJECT_CVE_COUNT = 3;
 
 /**
+ * How an item is compared during grouping.
+ *
  * - `record`: a CVE record, or an entry of a per-CVE feed.
  * - `event`: a KEV listing or an EPSS increase.
  * - `news`: an article that is compared by its CVEs and its text.
@@ -20,7 +22,7 @@ export type StoryRole = "record" | "event" | "news" | "advisory" | "standalone";
 
 export interface Classification {
   role: StoryRole;
-  /** The CVEs that the item is about, sorted. Those that it merely mentions are left out. */
+  /** The CVEs that the item is about, sorted. Those that it merely mentions are omitted. */
   subjectCveIds: string[];
 }
 
@@ -45,7 +47,7 @@ function startsWithVendorList(title: string): boolean {
   return isCuratedVendor(firstPart) && secondNames.some(isCuratedVendor);
 }
 
-/** Decides how an item takes part in stories. `publisher` is the item's first source. */
+/** Returns an item's `StoryRole` and subject CVEs. `publisher` is the item's first source. */
 export function classifyItem(item: ItemContent, publisher: Publisher | undefined): Classification {
   const { kind, title, summary, cveIds } = item;
   if (kind !== "article" || publisher?.isPerCveFeed) {
@@ -60,7 +62,7 @@ export function classifyItem(item: ItemContent, publisher: Publisher | undefined
 
   const mentionsFlaw = cveIds.length > 0 || inText.has("flaw");
   const isAdvisory = mentionsFlaw && publisher !== undefined && publishesAdvisories(publisher);
-  // `cveIds` come from the whole text, where a report may name one flaw in passing.
+  // `cveIds` come from the whole text, where a report may mention a CVE that is not its subject.
   const leadsWithFlaw = inText.has("flaw") || findCveIds(summary).length > 0;
   const isAboutFlaw = isAdvisory || inTitle.has("flaw") || (leadsWithFlaw && cveIds.length === 1);
   return {

@@ -17,7 +17,7 @@ const YEAR_PATTERN = /^20\d\d$/;
 /** Capitalised words inside a sentence. Many titles are in Title Case, so only summaries count. */
 const CAPITALISED_PATTERN = /(?<=[\p{Ll},])(?: \p{Lu}[\p{L}\p{N}]*)+/gu;
 
-/** A name that shows in any text, such as "NetScaler" or "Log4Shell". */
+/** A name that is recognisable by its mixed case, such as "NetScaler" or "Log4Shell". */
 const MIXED_CASE_PATTERN = /\p{Lu}\p{Ll}+[\p{Lu}\p{N}][\p{L}\p{N}]*/gu;
 
 /** A stemmed word and its weight in one text. */
@@ -36,7 +36,9 @@ function listNames(title: string, summary: string): string[] {
   ];
 }
 
-/** The distinct stems of an article. Names, the title and the summary's start weigh more. */
+/**
+ * The distinct stems of an article. Names, the title and the summary's start have higher weights.
+ */
 export function extractTerms(title: string, summary: string): TermWeight[] {
   const weights = new Map(listStems(title).map((stem) => [stem, TITLE_WEIGHT]));
   for (const [position, stem] of listStems(summary).entries()) {

@@ -12,19 +12,22 @@ import { COMMON_STEM_SHARES } from "./story-terms.ts";
 const MIN_SIMILARITY = 0.17;
 const MAX_GAP_MS = hoursToMilliseconds(120);
 
-/** One shared name is often an actor or a vendor in two events, so the strongest term is reduced. */
+/**
+ * One shared name is often an actor or a vendor in two events, so the highest-weighted term is
+ * discounted.
+ */
 const STRONGEST_TERM_PENALTY = 0.5;
 
 /** The share of their similarity that two articles lose when they are `MAX_GAP_MS` apart. */
 const MAX_GAP_PENALTY = 0.4;
 
-/** A news outlet repeats its own phrases more often than its own stories. */
+/** Similar phrases from one news outlet more often indicate its house style than a shared event. */
 const SAME_SOURCE_FACTOR = 0.6;
 
-/** `COMMON_STEM_SHARES` counts as this many articles, which stand in for a missing history. */
+/** `COMMON_STEM_SHARES` is weighted as this many articles, as a prior for a small index. */
 const PRIOR_ARTICLE_COUNT = 2000;
 
-/** These three bound the work for one article. */
+/** This and the next two limits bound the work for one article. */
 const MAX_POSTING_COUNT = 200;
 const MAX_CANDIDATE_COUNT = 5;
 const MAX_COMPARED_ARTICLE_COUNT = 10;
@@ -91,7 +94,7 @@ function compareDocuments(first: WeightedDocument, second: WeightedDocument): nu
   return compareTexts(first, second) * gapFactor * getSourceFactor(first, second);
 }
 
-/** The mean over all pairs, so that one article that resembles two stories cannot chain them. */
+/** The mean over all pairs, so that one article that resembles two stories cannot merge them. */
 function compareStories(firsts: WeightedDocument[], seconds: WeightedDocument[]): number {
   return mean(firsts.flatMap((first) => seconds.map((second) => compareDocuments(first, second))));
 }
@@ -113,7 +116,7 @@ function listCandidateStoryIds(index: StoryIndex, article: IndexedArticle): stri
   return uniq(ranking.map(([other]) => other.storyId)).slice(0, MAX_CANDIDATE_COUNT);
 }
 
-/** The story that is about the same event as the story of `article`, judged by their text. */
+/** The story that is about the same event as the story of `article`, by text similarity. */
 export function findSimilarStory(index: StoryIndex, article: IndexedArticle): string | undefined {
   const ownDocuments = weighStory(index, article.storyId);
   const candidates = listCandidateStoryIds(index, article).map((storyId) => ({

@@ -74,7 +74,7 @@ describe("news", () => {
     expect(await groupInOrder(buildItem("a", first), buildItem("b", other))).toHaveLength(2);
   });
 
-  it("that shares only common words stays apart without any history", async () => {
+  it("that shares only common words is not merged without any history", async () => {
     const buildReport = (name: string) => ({
       title: `Critical ${name} vulnerability exploited in attacks`,
       summary: `Hackers are exploiting a flaw in ${name}.`,
@@ -87,7 +87,7 @@ describe("news", () => {
     ).toHaveLength(2);
   });
 
-  it("about different CVEs stays apart despite equal text", async () => {
+  it("about different CVEs is not merged despite equal text", async () => {
     expect(
       await groupInOrder(
         buildItem("a", { ...first, subjectCveIds: [FIRST_CVE] }),
@@ -96,7 +96,7 @@ describe("news", () => {
     ).toHaveLength(2);
   });
 
-  it("of one regulator stays apart despite equal text", async () => {
+  it("of one regulator is not merged despite equal text", async () => {
     const fields = { ...first, sourceId: "regulator", isFirstParty: true };
     expect(await groupInOrder(buildItem("a", fields), buildItem("b", fields))).toHaveLength(2);
   });
@@ -123,13 +123,13 @@ describe("one flaw", () => {
     expect(await groupInOrder(...arrivals)).toEqual([["advisory", "listing", "news", "record"]]);
   });
 
-  it("takes a listing that comes months later", async () => {
+  it("includes a listing that arrives months later", async () => {
     const publishedAt = addHours(START_TIME, 2000);
     const listing = buildItem("b", { role: "event", subjectCveIds, publishedAt });
     expect(await groupInOrder(buildItem("a", { subjectCveIds }), listing)).toHaveLength(1);
   });
 
-  it("starts a new story with an article after a month's pause, and its record follows", async () => {
+  it("starts a new story with an article after a gap of one month, and its record follows", async () => {
     const later = buildItem("later", { subjectCveIds, publishedAt: addHours(START_TIME, 721) });
     expect(
       await groupInOrder(
@@ -145,7 +145,7 @@ describe("one flaw", () => {
     expect(await groupInOrder(buildItem("a", fields), buildItem("b", fields))).toHaveLength(2);
   });
 
-  it("is not chained to another by an article about both", async () => {
+  it("is not merged with another by an article about both", async () => {
     expect(
       await groupInOrder(
         buildItem("first", { subjectCveIds }),
@@ -174,10 +174,13 @@ describe("records", () => {
     expect(await groupInOrder(...records)).toHaveLength(2);
   });
 
-  it.each(["news", "event"] as const)("leave their day for the %s of their CVE", async (role) => {
-    const item = buildItem("c", { role, subjectCveIds: [FIRST_CVE] });
-    expect(await groupInOrder(first, second, item)).toEqual([["a", "c"], ["b"]]);
-  });
+  it.each(["news", "event"] as const)(
+    "move from their day's story to the %s of their CVE",
+    async (role) => {
+      const item = buildItem("c", { role, subjectCveIds: [FIRST_CVE] });
+      expect(await groupInOrder(first, second, item)).toEqual([["a", "c"], ["b"]]);
+    },
+  );
 
   it("join an article about two CVEs only if it is about their product", async () => {
     const article = buildItem("c", {

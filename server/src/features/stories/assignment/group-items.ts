@@ -8,14 +8,14 @@ import { findSimilarStory } from "./find-similar-story.ts";
 import { moveArticles, putArticle, type StoryIndex } from "./story-index.ts";
 import { compareByPublication, isArticle, type StoryItem } from "./story-item.ts";
 
-/** After a longer pause, an article about a known flaw reports a new event. */
+/** After a longer gap, an article about a known flaw reports a new event. */
 const MAX_SUBJECT_GAP_HOURS = 30 * 24;
 
 /** Apply `mergedStoryIds` first. */
 export interface Grouping {
-  /** From a story that ends to the story that takes all its items. */
+  /** Maps the id of each merged story to the id of the story that receives its items. */
   mergedStoryIds: Map<string, string>;
-  /** Records and events that change their story one by one. */
+  /** The records and events that move to another story individually. */
   moves: { itemId: string; fromStoryId: string; toStoryId: string }[];
   /** The articles that were added to the index or changed in it. */
   indexedItemIds: Set<string>;
@@ -68,7 +68,7 @@ function mergeByText(state: GroupingState, item: StoryItem): void {
   const article = { itemId, storyId: resolveStoryId(state, item.storyId), document };
   putArticle(state.index, article);
   state.indexedItemIds.add(itemId);
-  // The joined story may now resemble a further one.
+  // The merged story may now be similar to another story.
   let similarStoryId = findSimilarStory(state.index, article);
   while (similarStoryId !== undefined) {
     mergeStories(state, article.storyId, similarStoryId);

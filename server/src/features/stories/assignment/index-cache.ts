@@ -10,7 +10,7 @@ import { createStoryIndex, putArticle, type StoryIndex } from "./story-index.ts"
 
 interface CachedIndex {
   index: StoryIndex;
-  /** The highest `storyDocuments.revision` that `index` has read. */
+  /** The highest `storyDocuments.revision` that `index` contains. */
   revision: number;
 }
 
@@ -39,7 +39,9 @@ async function readChanges(tx: Transaction, cached?: CachedIndex): Promise<Cache
   return { index, revision: rows.at(-1)?.revision ?? revision };
 }
 
-/** A deletion has no revision. It shows in the row count, and the index is then read again. */
+/**
+ * A deletion has no revision. It is detected from the row count, and the index is then reloaded.
+ */
 async function refreshIndex(tx: Transaction, cached?: CachedIndex): Promise<CachedIndex> {
   const updated = await readChanges(tx, cached);
   const { rowCount } = getOnlyRow(await tx.select({ rowCount: count() }).from(storyDocuments));

@@ -25,7 +25,8 @@ async function selectStoryItems(
       title,
       summary,
       isPromotional,
-      // An advisory can name thousands, and one above the limit already means "too many".
+      // An advisory can name thousands of CVEs, and one id above the limit is enough to detect
+      // that.
       cveIds: sql<string[]>`${items.cveIds}[:${MAX_SUBJECT_CVE_COUNT + 1}]`,
       productId: sql<string | null>`${items.products} -> 0 ->> 'id'`,
     })

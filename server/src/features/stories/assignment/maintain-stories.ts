@@ -32,6 +32,6 @@ function assignBacklogBatch(context: Context): Promise<number> {
 export async function maintainStories(context: Context, signal: AbortSignal): Promise<void> {
   const retentionStart = subDays(context.clock.now(), DOCUMENT_RETENTION_DAYS);
   await context.db.delete(storyDocuments).where(lt(storyDocuments.savedAt, retentionStart));
-  // The last batch is empty, and so reads the index again before a new item needs it.
+  // The last batch is empty, and therefore reloads the index before a new item needs it.
   while ((await assignBacklogBatch(context)) > 0) signal.throwIfAborted();
 }

@@ -11,7 +11,9 @@ import { storyDocuments } from "../tables.ts";
 import type { Grouping } from "./group-items.ts";
 import type { StoryIndex } from "./story-index.ts";
 
-/** Gives each item whose `keyColumn` is a key of `storyIdsByKey` that key's story. */
+/**
+ * Sets the story of each item whose `keyColumn` is a key of `storyIdsByKey` to that key's value.
+ */
 async function updateStoryIds(
   tx: Transaction,
   keyColumn: Column,

@@ -1,6 +1,6 @@
 import type { TermWeight } from "./extract-terms.ts";
 
-/** What the comparison reads of a news article. It is stored as JSON. */
+/** The fields of a news article that the similarity comparison uses. It is stored as JSON. */
 export interface StoryDocument {
   sourceId: string;
   isFirstParty: boolean;

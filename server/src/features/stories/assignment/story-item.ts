@@ -1,7 +1,7 @@
 import type { ItemRow } from "../../items/tables.ts";
 import type { Classification } from "./classify-item.ts";
 
-/** What the grouping reads of an item. */
+/** The fields of an item that grouping uses. */
 export interface StoryItem
   extends
     Classification,

@@ -48,8 +48,6 @@ export function buildFollowedProduct(overrides: Partial<FollowedProduct> = {}): 
     followedAt: "2026-01-05T09:00:00.000Z",
     isBeyondLimit: false,
     canRemove: true,
-    recentCveCount: 0,
-    recentExploitedCount: 0,
     ...overrides,
   };
 }

@@ -9,7 +9,7 @@ import { checkVersion } from "./check-version.ts";
 import { getProduct } from "./load-products.ts";
 import { listProductCves } from "./product-cves.ts";
 import { findFollowedProduct } from "./read-follows.ts";
-import { countCvesByMonth } from "./recent-counts.ts";
+import { countCvesByMonth } from "./monthly-counts.ts";
 import { resolveProductList } from "./resolve-product-list.ts";
 import {
   productCategorySchema,

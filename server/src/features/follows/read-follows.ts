@@ -8,19 +8,15 @@ import {
   loadFollowList,
 } from "./follow-list.ts";
 import { loadProducts } from "./load-products.ts";
-import { countRecentCves } from "./recent-counts.ts";
 import type { FollowedProduct, FollowListResponse } from "./schemas.ts";
 
 async function describeFollows(
-  { db, clock }: Context,
+  { db }: Context,
   list: FollowList,
   follows: Follow[],
 ): Promise<FollowedProduct[]> {
   const productIds = follows.map(({ productId }) => productId);
-  const [productsById, countsById] = await Promise.all([
-    loadProducts(db, productIds),
-    countRecentCves(db, productIds, clock.now()),
-  ]);
+  const productsById = await loadProducts(db, productIds);
   const excessFollows = new Set(list.follows.slice(list.limit));
   return follows.flatMap((follow) => {
     const product = productsById.get(follow.productId);
@@ -30,8 +26,6 @@ async function describeFollows(
       followedAt: follow.createdAt,
       isBeyondLimit: excessFollows.has(follow),
       canRemove: canRemoveFollow(list, follow),
-      recentCveCount: countsById.get(product.id)?.cveCount ?? 0,
-      recentExploitedCount: countsById.get(product.id)?.exploitedCount ?? 0,
       ...product,
     };
   });

@@ -22,14 +22,14 @@ describe("a user's list", () => {
     user = await createTestUser(server);
   });
 
-  it("has each followed product with its version and counts", async () => {
+  it("has each followed product with its version and CVE count", async () => {
     await saveProductCve(server);
     await saveProductCve(server, { id: "CVE-2020-0001", publishedAt: "2020-01-01T00:00:00.000Z" });
 
     await user.api.put(PATH).send({ version: " 7.4.2\u200b " }).expect(200);
 
     expect(await getFollowList(user)).toMatchObject({
-      items: [{ id: "fortios", name: "FortiOS", version: "7.4.2", cveCount: 2, recentCveCount: 1 }],
+      items: [{ id: "fortios", name: "FortiOS", version: "7.4.2", cveCount: 2 }],
       limit: 10,
       isShared: false,
     });

@@ -89,8 +89,6 @@ export const followedProductSchema = z
     followedAt: z.date(),
     isBeyondLimit: z.boolean().describe("It is kept, but unused until the plan covers it."),
     canRemove: z.boolean().describe("False for a member who did not add it to the shared list."),
-    recentCveCount: z.int().describe("In the 12 months of the product's chart."),
-    recentExploitedCount: z.int().describe("Those of `recentCveCount` that are exploited."),
   })
   .meta({ id: "FollowedProduct" });
 

@@ -7,6 +7,7 @@ import type { InMemoryApi } from "../dev/in-memory-api/in-memory-api";
 import { buildMatchedItem } from "./support/compliance-samples";
 import { renderApp } from "./support/render-app";
 import { findButton, findChip } from "./support/screen-queries";
+import { advanceTime } from "./support/user-steps";
 
 function renderAsFollower(route: string, tier: Tier, seed?: (api: InMemoryApi) => void) {
   return renderApp({
@@ -35,6 +36,17 @@ test.each([
   await fireEvent(screen.getByLabelText("Only my products"), "valueChange", false);
 
   await waitFor(() => expect(getScope()).toBe("all"));
+});
+
+test("the switch keeps its position after a restart", async () => {
+  await renderAsFollower("/compliance", "enterprise");
+  await fireEvent(await screen.findByLabelText("Only my products"), "valueChange", false);
+  await advanceTime(1500);
+  screen.unmount();
+
+  await renderAsFollower("/compliance", "enterprise");
+
+  expect(await screen.findByText(/^Flaws in every product count/)).toBeOnTheScreen();
 });
 
 test("a user without followed products is prompted to add products", async () => {

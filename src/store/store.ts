@@ -11,7 +11,6 @@ import { useDispatch, useSelector } from "react-redux";
 
 import { appearanceSlice } from "@/store/appearance-slice";
 import { challengeSlice } from "@/store/challenge-slice";
-import { complianceSlice } from "@/store/compliance-slice";
 import { filtersSlice } from "@/store/filters-slice";
 import { searchSlice } from "@/store/search-slice";
 import { sessionSlice } from "@/store/session-slice";
@@ -21,7 +20,6 @@ const rootReducer = combineSlices(
   sessionSlice,
   challengeSlice,
   appearanceSlice,
-  complianceSlice,
   filtersSlice,
   searchSlice,
 );

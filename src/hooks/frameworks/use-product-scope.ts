@@ -1,11 +1,17 @@
+import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
+
 import { useFollowList } from "@/hooks/products/use-follow-list";
+import { queryKeys } from "@/lib/api/query-keys";
 import type { Schemas } from "@/lib/api/types";
 import { listActiveFollows } from "@/lib/products/active-follows";
-import { complianceSlice } from "@/store/compliance-slice";
-import { useAppDispatch, useAppSelector } from "@/store/store";
 
+/** Stored on the device and shared by every compliance screen, so that a count and its list agree. */
 export function useProductScope(): Schemas["ProductScope"] {
-  return useAppSelector((state) => state.compliance.productScope);
+  const { data } = useQuery<Schemas["ProductScope"]>({
+    queryKey: queryKeys.productScope,
+    queryFn: skipToken,
+  });
+  return data ?? "followed";
 }
 
 interface ScopeSwitch {
@@ -17,7 +23,7 @@ interface ScopeSwitch {
 }
 
 export function useScopeSwitch(): ScopeSwitch {
-  const dispatch = useAppDispatch();
+  const queryClient = useQueryClient();
   const productScope = useProductScope();
   const { data: followedCount } = useFollowList({
     select: (list) => listActiveFollows(list).length,
@@ -26,6 +32,6 @@ export function useScopeSwitch(): ScopeSwitch {
     followedCount,
     isScoped: productScope === "followed" && followedCount !== 0,
     setIsScoped: (isScoped) =>
-      dispatch(complianceSlice.actions.productScopeSelected(isScoped ? "followed" : "all")),
+      queryClient.setQueryData(queryKeys.productScope, isScoped ? "followed" : "all"),
   };
 }

@@ -28,6 +28,7 @@ export const queryKeys = {
   quietHours: ["quiet-hours"],
   frameworks: ["frameworks"],
   unscopedFrameworks: ["frameworks", "allProducts"],
+  productScope: ["productScope"],
   frameworkItems: (filter: object) => ["frameworkItems", filter],
   compliance: {
     all: ["compliance"],

@@ -68,6 +68,7 @@ export const STORED_QUERIES: StoredQuery[] = [
     upgradeData: (pages: InfiniteData<Briefing>) =>
       updatePageItems(pages, (items) => items.map((item) => addMissingFields("ItemSummary", item))),
   },
+  { queryKey: queryKeys.productScope, upgradeData: (scope) => scope },
   { queryKey: queryKeys.readHistory, upgradeData: (history) => history },
   { queryKey: queryKeys.feedVisits.all, upgradeData: (visit) => visit },
   {

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import type { ProductRef, TaskDetail, TaskState } from "@/lib/api/types";
 
+import { buildAlert } from "../dev/in-memory-api/features/alerts";
 import { buildCve } from "../dev/in-memory-api/features/cves";
 import { buildItem, buildOfflineItem } from "../dev/in-memory-api/features/items";
 import { buildTaskDecision, buildTaskState } from "../dev/in-memory-api/features/tasks";
@@ -70,6 +71,40 @@ describe("a card", () => {
     await startOffline();
 
     expect(await screen.findByText("Remediated")).toBeOnTheScreen();
+  });
+});
+
+describe("an inbox card", () => {
+  const DECISION = {
+    resolvedAt: new Date(2027, 0, 5, 9, 30).toISOString(),
+    resolvedBy: { id: "user-2", email: "member@example.com" },
+  };
+
+  async function renderInbox(taskState: Partial<TaskState>): Promise<void> {
+    const item = buildItem(toProductFields([FORTIOS]));
+    await renderTasks("/inbox", {
+      seed({ state }) {
+        state.alerts = [buildAlert({ item })];
+        state.taskStates = [buildTaskState(item.id, { ...DECISION, ...taskState })];
+      },
+    });
+    await advanceTime();
+  }
+
+  test.each([
+    [1, "By member@example.com · 5 Jan 2027, 09:30"],
+    [2, "Latest by member@example.com · 5 Jan 2027, 09:30"],
+  ])("with %i resolved tasks reads %s", async (resolvedCount, expectedText) => {
+    await renderInbox({ resolvedCount });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("names no author while a task is open", async () => {
+    await renderInbox({ resolvedCount: 1, openCount: 1 });
+
+    expect(screen.getByText("1 of 2 resolved")).toBeOnTheScreen();
+    expect(screen.queryByText(/member@example.com/)).toBeNull();
   });
 });
 

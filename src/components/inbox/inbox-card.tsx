@@ -60,6 +60,7 @@ export function InboxCard({ entry }: { entry: InboxEntry }): ReactElement {
         <ItemCard
           item={getLeadAlert(entry).item}
           isUnread={!entry.read}
+          isAuthorshipShown
           byline={<EntryByline entry={entry} />}
           // The key collapses the footer when the list recycles this card for another story.
           footer={<InboxCardFooter key={entry.storyId} entry={entry} />}

@@ -19,11 +19,12 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useItemCard } from "@/hooks/items/use-item-card";
 import { useFollowedProducts } from "@/hooks/products/use-followed-products";
-import { useItemTaskBadge } from "@/hooks/tasks/use-item-task-badge";
+import { useItemTaskState } from "@/hooks/tasks/use-item-task-state";
 import { useNow } from "@/hooks/use-now";
 import type { ItemSummary, Story } from "@/lib/api/types";
 import { describeItem, formatFrameworkLabel } from "@/lib/items/item-labels";
 import { getItemDeadline } from "@/lib/items/kev-deadline";
+import { describeTaskState, formatStateAuthorship } from "@/lib/tasks/task-state";
 
 interface ItemCardProps extends Partial<SwipeRowChildProps> {
   item: ItemSummary;
@@ -42,6 +43,8 @@ interface ItemCardProps extends Partial<SwipeRowChildProps> {
   isUnread?: boolean;
   /** For a list of which every item affects a followed product. */
   isFollowedBadgeHidden?: boolean;
+  /** Adds who resolved the item's tasks and when. */
+  isAuthorshipShown?: boolean;
   /** Replaces opening the item. Call `useOpenItem` from it to do both. */
   onPress?: () => void;
 }
@@ -58,6 +61,7 @@ export function ItemCard({
   footer,
   isUnread,
   isFollowedBadgeHidden = false,
+  isAuthorshipShown = false,
   onPress,
   ...swipeProps
 }: ItemCardProps): ReactElement {
@@ -75,16 +79,18 @@ export function ItemCard({
   const handlePress = onPress ?? openCard;
   const frameworkLabel = formatFrameworkLabel(item);
   const followedProducts = useFollowedProducts(item.products.map(({ id }) => id));
-  const taskBadge = useItemTaskBadge(
+  const taskState = useItemTaskState(
     item.id,
     story ? "story" : "item",
     followedProducts.length > 0,
   );
+  const taskBadge = taskState && describeTaskState(taskState);
+  const authorship = isAuthorshipShown && taskState ? formatStateAuthorship(taskState) : null;
   const deadline = taskBadge?.hasOpenTasks === false ? null : getItemDeadline(item, now);
   const description = describeItem(
     item,
     followedProducts,
-    [taskBadge?.label, deadline?.label],
+    compact([taskBadge?.label, authorship, deadline?.label]),
     now,
   );
   // A sibling of the body's button, so that screen readers can focus the controls inside.
@@ -148,6 +154,11 @@ export function ItemCard({
               </Text>
             )}
           </View>
+          {authorship && (
+            <Text variant="footnote" color="secondaryText">
+              {authorship}
+            </Text>
+          )}
         </View>
         <ScorePanel item={item} />
       </Touchable>

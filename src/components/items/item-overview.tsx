@@ -11,11 +11,12 @@ import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useFollowedProducts } from "@/hooks/products/use-followed-products";
-import { useItemTaskBadge } from "@/hooks/tasks/use-item-task-badge";
+import { useItemTaskState } from "@/hooks/tasks/use-item-task-state";
 import { useNow } from "@/hooks/use-now";
 import type { ItemSummary } from "@/lib/api/types";
 import { formatRelativeTime } from "@/lib/format/dates";
 import { formatSourceLabel, getPublicationDate } from "@/lib/items/item-labels";
+import { describeTaskState } from "@/lib/tasks/task-state";
 import { useServices } from "@/services/services";
 
 interface ItemOverviewProps {
@@ -34,7 +35,7 @@ export function ItemOverview({ item, severityBasis, productIds }: ItemOverviewPr
   const now = useNow();
   const { openLink } = useServices();
   const followedProducts = useFollowedProducts(productIds ?? item.products.map(({ id }) => id));
-  const taskBadge = useItemTaskBadge(item.id, "item", followedProducts.length > 0);
+  const taskState = useItemTaskState(item.id, "item", followedProducts.length > 0);
   const headline = item.headline ?? item.title;
   return (
     <View style={styles.overview}>
@@ -43,7 +44,7 @@ export function ItemOverview({ item, severityBasis, productIds }: ItemOverviewPr
         {item.kev && <KevBadge />}
         <ExploitationBadge exploitation={item.exploitation} kev={item.kev} />
         {followedProducts.length > 0 && <FollowedBadge />}
-        {taskBadge && <Badge {...taskBadge} />}
+        {taskState && <Badge {...describeTaskState(taskState)} />}
         <Text variant="caption" color="secondaryText" style={styles.text}>
           {formatSourceLabel(item)} · {formatRelativeTime(getPublicationDate(item), now)}
         </Text>

@@ -1,9 +1,12 @@
+import { lowerFirst } from "es-toolkit";
+
 import type { IconName } from "@/constants/icons";
 import { RESOLUTION_DETAILS } from "@/constants/resolutions";
 import type { Tone } from "@/constants/theme";
 import type { TaskState } from "@/lib/api/types";
+import { formatAuthorship } from "@/lib/decisions/decision-labels";
 
-export interface TaskStateBadge {
+interface TaskStateBadge {
   label: string;
   icon: IconName;
   tone: Tone;
@@ -34,4 +37,11 @@ export function describeTaskState({
     return { label: "Resolved", icon: "checkCircle", tone: "accent", hasOpenTasks: false };
   const { label, icon, tone } = RESOLUTION_DETAILS[resolution];
   return { label, icon, tone, hasOpenTasks: false };
+}
+
+/** Returns who made the newest decision and when, or null while a task is open. */
+export function formatStateAuthorship({ openCount, resolvedCount, resolvedAt, resolvedBy }: TaskState): string | null {
+  if (openCount > 0 || resolvedAt === null) return null;
+  const authorship = formatAuthorship({ userEmail: resolvedBy?.email ?? null, at: resolvedAt });
+  return resolvedCount === 1 ? authorship : `Latest ${lowerFirst(authorship)}`;
 }

@@ -5,7 +5,6 @@ import { useApi } from "@/hooks/use-api";
 import { unwrapData, type ApiClient } from "@/lib/api/client";
 import { queryKeys } from "@/lib/api/query-keys";
 import type { TaskState } from "@/lib/api/types";
-import { describeTaskState, type TaskStateBadge } from "@/lib/tasks/task-state";
 
 /** Selects the CVEs: the item's own, or those of its whole story. */
 type StateScope = "item" | "story";
@@ -62,11 +61,11 @@ function getStateLoaders(
  * The state of an item's tasks, or null without any. The cards of a screen share one request, and
  * the cached state is the offline fallback. Enable it only for an item of a followed product.
  */
-export function useItemTaskBadge(
+export function useItemTaskState(
   itemId: string,
   scope: StateScope,
   isEnabled: boolean,
-): TaskStateBadge | null {
+): TaskState | null {
   const api = useApi();
   const queryClient = useQueryClient();
   const { data: storedState } = useQuery<TaskState[], Error, TaskState | undefined>({
@@ -80,5 +79,5 @@ export function useItemTaskBadge(
     queryFn: () => getStateLoaders(api, queryClient)[scope].load(itemId),
     enabled: isEnabled,
   });
-  return isEnabled && state ? describeTaskState(state) : null;
+  return isEnabled && state ? state : null;
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { range } from "es-toolkit";
 
 import { buildTaskDecision, SAMPLE_CHANGE_ID } from "../dev/in-memory-api/features/tasks";
 import { runAndCloseApp, startOffline } from "./support/offline-steps";
@@ -238,6 +239,21 @@ describe("offline after a restart", () => {
 
     expect(await screen.findByRole("heading", { name: "Stored XSS" })).toBeOnTheScreen();
   });
+});
+
+test("a row unfolds offline to tasks beyond the first page", async () => {
+  const urgentTasks = range(100).map((index) => ({ ...KEV_TASK, id: `urgent-${index}` }));
+  await runAndCloseApp({
+    route: "/feed",
+    seed(api) {
+      seedTasks(api);
+      api.state.tasks.unshift(...urgentTasks);
+    },
+  });
+
+  await startOffline("/tasks?productId=jenkins");
+
+  expect(await screen.findAllByText(/^CVE-/)).toHaveLength(2);
 });
 
 describe("the export", () => {

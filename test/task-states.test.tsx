@@ -7,9 +7,9 @@ import { buildCve } from "../dev/in-memory-api/features/cves";
 import { buildItem, buildOfflineItem } from "../dev/in-memory-api/features/items";
 import { buildTaskDecision, buildTaskState } from "../dev/in-memory-api/features/tasks";
 import type { InMemoryApi } from "../dev/in-memory-api/in-memory-api";
-import { startOffline } from "./support/offline-steps";
+import { runAndCloseApp, startOffline } from "./support/offline-steps";
 import { FORTIOS, OPENSSL, toProductFields } from "./support/product-samples";
-import { KEV_TASK, renderTasks } from "./support/task-samples";
+import { KEV_TASK, renderTasks, seedTasks } from "./support/task-samples";
 import { advanceTime, pressButton, pressDialogButton } from "./support/user-steps";
 
 const { cveId, kevDueDate } = KEV_TASK;
@@ -131,6 +131,21 @@ describe("the CVE screen", () => {
 
     expect(screen.getByText("Remediated · FortiOS")).toBeOnTheScreen();
     expect(screen.queryByText("Due in 3 days")).toBeNull();
+  });
+
+  test("keeps a decision offline after a restart", async () => {
+    const cve = buildCve({ id: cveId, kevDueDate, products: [FORTIOS], fixes: [] });
+    await runAndCloseApp({
+      route: "/feed",
+      seed(api) {
+        seedTasks(api, { status: "resolved", decision: buildTaskDecision() });
+        api.state.offlineItems = [{ ...buildOfflineItem(buildItem()), cves: [cve] }];
+      },
+    });
+
+    await startOffline(`/cves/${cveId}`);
+
+    expect(await screen.findByText("Remediated · FortiOS")).toBeOnTheScreen();
   });
 
   test("adds a task for the product that the CVE lists", async () => {

@@ -9,6 +9,7 @@ import {
 import { usePushRegistration } from "@/hooks/notifications/use-push-registration";
 import { useProductInvitation } from "@/hooks/products/use-product-invitation";
 import { useTierRefresh } from "@/hooks/session/use-tier-refresh";
+import { useTaskSync } from "@/hooks/tasks/use-offline-tasks";
 
 /** The effects of a signed-in session, in a component so that their updates render nothing else. */
 export function SessionEffects(): null {
@@ -20,6 +21,7 @@ export function SessionEffects(): null {
   useItemSync();
   useAlertSync();
   useBookmarkSync();
+  useTaskSync();
   useProductInvitation();
   return null;
 }

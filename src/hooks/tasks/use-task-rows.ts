@@ -6,7 +6,7 @@ import {
 } from "@tanstack/react-query";
 
 import { useMe } from "@/hooks/session/use-me";
-import { useOfflineTasks } from "@/hooks/tasks/use-tasks";
+import { useOfflineTasks } from "@/hooks/tasks/use-offline-tasks";
 import { useApi } from "@/hooks/use-api";
 import { useStoredFallback } from "@/hooks/use-stored-fallback";
 import { unwrapData, type ApiClient } from "@/lib/api/client";

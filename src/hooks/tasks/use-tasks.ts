@@ -8,7 +8,6 @@ import type { Task, TaskDetail, TaskSummary } from "@/lib/api/types";
 import type { TaskFilter } from "@/lib/tasks/task-filter";
 
 const MAX_PAGE_SIZE = 100;
-const OFFLINE_TASKS_STALE_TIME_MS = 5 * 60_000;
 
 export function useTaskSummary(): UseQueryResult<TaskSummary> {
   const api = useApi();
@@ -34,20 +33,6 @@ export function useTask(taskId: string | undefined): UseQueryResult<TaskDetail> 
       : skipToken,
     enabled: taskId !== undefined,
   });
-}
-
-/** The most urgent open tasks, which are stored on the device as the offline fallback. */
-export function useOfflineTasks(): Task[] {
-  const api = useApi();
-  const { data } = useQuery({
-    queryKey: queryKeys.tasks.offline,
-    queryFn: async ({ signal }) => {
-      const query = { status: "open", limit: MAX_PAGE_SIZE } as const;
-      return (await unwrapData(api.GET("/tasks", { params: { query }, signal }))).items;
-    },
-    staleTime: OFFLINE_TASKS_STALE_TIME_MS,
-  });
-  return data ?? [];
 }
 
 /** A CVE's tasks of every status, one for each product. Undefined while they are unknown. */

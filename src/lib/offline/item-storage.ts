@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import type { Cve } from "@/lib/api/types";
+import type { Cve, Task } from "@/lib/api/types";
 import { CACHE_VERSION } from "@/lib/offline/cache-version";
 import { addMissingFields, upgradeItem } from "@/lib/offline/upgrade-responses";
 
@@ -80,3 +80,10 @@ export const bookmarkedCveStorage = createItemStorage<Versioned<Cve>>(
   "sevline.bookmarkedCve.",
   (cve) => addMissingFields("Cve", cve),
 );
+
+export type StoredTaskPage = Versioned<{ index: number; tasks: Task[] }>;
+
+export const taskPageStorage = createItemStorage<StoredTaskPage>("sevline.taskPage.", (page) => ({
+  ...page,
+  tasks: page.tasks.map((task) => addMissingFields("Task", task)),
+}));

@@ -21,6 +21,7 @@ import {
   bookmarkedItemStorage,
   openedItemStorage,
   syncedItemStorage,
+  taskPageStorage,
 } from "@/lib/offline/item-storage";
 import { STORED_QUERIES, type StoredQuery } from "@/lib/offline/stored-queries";
 
@@ -32,6 +33,7 @@ const ITEM_COLLECTIONS = [
   { queryKey: queryKeys.items.opened, storage: openedItemStorage },
   { queryKey: queryKeys.bookmarks.items, storage: bookmarkedItemStorage },
   { queryKey: queryKeys.bookmarks.cves, storage: bookmarkedCveStorage },
+  { queryKey: queryKeys.tasks.offline, storage: taskPageStorage },
 ];
 
 function findStoredQuery(queryKey: QueryKey): StoredQuery | undefined {

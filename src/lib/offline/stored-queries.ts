@@ -82,7 +82,6 @@ export const STORED_QUERIES: StoredQuery[] = [
         rows.map((row) => ({ ...row, leadingTask: addMissingFields("Task", row.leadingTask) })),
       ),
   },
-  { queryKey: queryKeys.tasks.offline, upgradeData: createListUpgrader("Task") },
   { queryKey: queryKeys.tasks.allOfflineStates, upgradeData: createListUpgrader("TaskState") },
   { queryKey: queryKeys.sources, upgradeData: createListUpgrader("Source") },
   { queryKey: queryKeys.tags, upgradeData: createListUpgrader("Tag") },

@@ -49,6 +49,36 @@ test("the switch keeps its position after a restart", async () => {
   expect(await screen.findByText(/^Flaws in every product count/)).toBeOnTheScreen();
 });
 
+describe("the past-due count", () => {
+  function seedOverdueItem({ state }: InMemoryApi): void {
+    state.me.orgId = "org-1";
+    state.items = [buildMatchedItem("a", { kev: true, kevDueDates: ["2020-01-01"] })];
+  }
+
+  test("suggests adding products to someone who follows none", async () => {
+    await renderApp({ route: "/compliance", tier: "enterprise", seed: seedOverdueItem });
+
+    expect(await screen.findByText(/in every product\. Add the products/)).toBeOnTheScreen();
+  });
+
+  test("suggests the switch while it is off", async () => {
+    await renderAsFollower("/compliance", "enterprise", seedOverdueItem);
+
+    await fireEvent(await screen.findByLabelText("Only my products"), "valueChange", false);
+
+    expect(await screen.findByText(/in every product\. Turn on/)).toBeOnTheScreen();
+  });
+
+  test("leads a follower to a bulk selection", async () => {
+    const { user } = await renderAsFollower("/compliance", "enterprise", seedOverdueItem);
+    await user.press(await findButton(/of any age in your products/));
+
+    await user.press(await findButton("Select"));
+
+    expect(await screen.findByRole("checkbox", { name: /^Select Skimmer a/ })).toBeOnTheScreen();
+  });
+});
+
 test("a user without followed products is prompted to add products", async () => {
   const { user, getPathname } = await renderApp({ route: "/compliance", tier: "pro" });
 

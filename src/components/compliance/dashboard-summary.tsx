@@ -7,9 +7,15 @@ import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useScopeSwitch } from "@/hooks/frameworks/use-product-scope";
 import type { ComplianceDashboard } from "@/lib/api/types";
 import { getAcknowledgedPercent } from "@/lib/compliance/dashboard-counts";
-import { formatCoverage, formatOpenCount, formatProgress } from "@/lib/compliance/labels";
+import {
+  explainOverdueCount,
+  formatCoverage,
+  formatOpenCount,
+  formatProgress,
+} from "@/lib/compliance/labels";
 import type { ReviewStatus } from "@/lib/compliance/review-filter";
 
 interface DashboardSummaryProps {
@@ -19,6 +25,7 @@ interface DashboardSummaryProps {
 
 export function DashboardSummary({ dashboard, onOpenItems }: DashboardSummaryProps): ReactElement {
   const { totals, overdueCount, days } = dashboard;
+  const { followedCount, isScoped } = useScopeSwitch();
   const coverageLabel = formatCoverage(dashboard);
   const openLabel = formatOpenCount(totals);
   const progressLabel =
@@ -47,9 +54,12 @@ export function DashboardSummary({ dashboard, onOpenItems }: DashboardSummaryPro
       {overdueCount > 0 && (
         <Touchable onPress={() => onOpenItems("overdue")} style={styles.overdue}>
           <Icon name="clock" size={17} color="critical" />
-          <Text variant="callout" weight="semibold" color="critical" style={styles.texts}>
-            {overdueCount.toLocaleString("en")} past CISA&apos;s due date
-          </Text>
+          <View style={styles.texts}>
+            <Text variant="callout" weight="semibold" color="critical">
+              {overdueCount.toLocaleString("en")} past CISA&apos;s due date
+            </Text>
+            <Text variant="footnote">{explainOverdueCount(followedCount, isScoped)}</Text>
+          </View>
           <Icon name="chevronRight" size={18} color="critical" />
         </Touchable>
       )}
@@ -74,7 +84,7 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: theme.minTouchSize,
     marginHorizontal: 8,
     marginBottom: 8,
-    paddingHorizontal: 10,
+    padding: 10,
     borderRadius: 16,
     borderCurve: "continuous",
     backgroundColor: theme.tints.critical,

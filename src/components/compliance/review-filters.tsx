@@ -3,23 +3,32 @@ import type { ReactElement } from "react";
 import { FrameworkProgress } from "@/components/compliance/framework-progress";
 import { PeriodControl } from "@/components/frameworks/period-control";
 import { ScopeRow } from "@/components/frameworks/scope-row";
+import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { ListSection } from "@/components/ui/list-section";
-import { Text } from "@/components/ui/text";
+import { useScopeSwitch } from "@/hooks/frameworks/use-product-scope";
 import type { ComplianceDashboard } from "@/lib/api/types";
 import { findCounts } from "@/lib/compliance/dashboard-counts";
-import { formatCoverage } from "@/lib/compliance/labels";
+import { explainOverdueCount, formatCoverage } from "@/lib/compliance/labels";
 import type { ReviewFilter, ReviewStatus } from "@/lib/compliance/review-filter";
 
 interface ReviewFiltersProps {
   filter: ReviewFilter;
   dashboard: ComplianceDashboard | undefined;
   onChange: (change: Partial<ReviewFilter>) => void;
+  /** Undefined during a selection. */
+  onStartSelection: (() => void) | undefined;
 }
 
 /** The drill-down's period, progress and statuses. Each status shows the length of its list. */
-export function ReviewFilters({ filter, dashboard, onChange }: ReviewFiltersProps): ReactElement {
+export function ReviewFilters({
+  filter,
+  dashboard,
+  onChange,
+  onStartSelection,
+}: ReviewFiltersProps): ReactElement {
+  const { followedCount, isScoped } = useScopeSwitch();
   const framework = dashboard?.frameworks.find(({ id }) => id === filter.framework);
   const counts = dashboard && findCounts(dashboard, filter.framework);
   const overdueCount = (framework ?? dashboard)?.overdueCount;
@@ -62,10 +71,16 @@ export function ReviewFilters({ filter, dashboard, onChange }: ReviewFiltersProp
         {renderChip("acknowledged", "Acknowledged", counts?.acknowledged)}
         {renderChip("all", "All", counts?.total)}
       </ChipGroup>
-      {filter.status === "overdue" && (
-        <Text variant="caption" color="secondaryText">
-          Items of any age, whatever the period.
-        </Text>
+      {filter.status === "overdue" && Boolean(overdueCount) && (
+        <Banner
+          tone="neutral"
+          message={explainOverdueCount(followedCount, isScoped)}
+          action={
+            isScoped && onStartSelection
+              ? { label: "Select", onPress: onStartSelection }
+              : undefined
+          }
+        />
       )}
     </>
   );

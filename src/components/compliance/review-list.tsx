@@ -96,7 +96,12 @@ export function ReviewList({ initialFilter }: ReviewListProps): ReactElement {
         skeleton={<ItemCardSkeleton />}
         emptyState={<ReviewEmptyState filter={filter} onChange={changeFilter} />}
         header={
-          <ReviewFilters filter={filter} dashboard={dashboardQuery.data} onChange={changeFilter} />
+          <ReviewFilters
+            filter={filter}
+            dashboard={dashboardQuery.data}
+            onChange={changeFilter}
+            onStartSelection={selection.isActive ? undefined : selection.startSelection}
+          />
         }
       />
       {selection.isActive && (

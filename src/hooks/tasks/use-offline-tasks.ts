@@ -31,6 +31,10 @@ export function useTaskSync(): void {
 
 /** The tasks of the last synchronisation, in the order of their lists. */
 export function useOfflineTasks(): Task[] {
-  const { data } = useQuery({ ...getSyncOptions(useApi()), enabled: false, select: listStoredTasks });
+  const { data } = useQuery({
+    ...getSyncOptions(useApi()),
+    enabled: false,
+    select: listStoredTasks,
+  });
   return data ?? [];
 }

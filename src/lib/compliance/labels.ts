@@ -54,3 +54,11 @@ export function formatEventSubject({ tasks }: Schemas["ItemEvent"]): string | un
     ? `${task.cveId} in ${task.productName}`
     : formatCount(tasks.length, "task");
 }
+
+/** Says what the past-due count covers, and the step that reduces it. */
+export function explainOverdueCount(followedCount: number | undefined, isScoped: boolean): string {
+  if (isScoped)
+    return "Exploited flaws of any age in your products. Acknowledge those you have already fixed, many at a time.";
+  const nextStep = followedCount === 0 ? "Add the products you run" : "Turn on “Only my products”";
+  return `Exploited flaws of any age, in every product. ${nextStep} to count just yours.`;
+}

@@ -40,7 +40,12 @@ export function describeTaskState({
 }
 
 /** Returns who made the newest decision and when, or null while a task is open. */
-export function formatStateAuthorship({ openCount, resolvedCount, resolvedAt, resolvedBy }: TaskState): string | null {
+export function formatStateAuthorship({
+  openCount,
+  resolvedCount,
+  resolvedAt,
+  resolvedBy,
+}: TaskState): string | null {
   if (openCount > 0 || resolvedAt === null) return null;
   const authorship = formatAuthorship({ userEmail: resolvedBy?.email ?? null, at: resolvedAt });
   return resolvedCount === 1 ? authorship : `Latest ${lowerFirst(authorship)}`;

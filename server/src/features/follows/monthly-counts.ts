@@ -19,7 +19,11 @@ export async function countCvesByMonth(
 ): Promise<ProductDetail["monthlyCounts"]> {
   const monthColumn = sql<string>`to_char(${cveProducts.publishedAt} at time zone 'UTC', 'YYYY-MM')`;
   const rows = await executor
-    .select({ month: monthColumn, cveCount: count(), exploitedCount: sql<number>`(count(*) filter (where ${cveProducts.isExploited}))::int` })
+    .select({
+      month: monthColumn,
+      cveCount: count(),
+      exploitedCount: sql<number>`(count(*) filter (where ${cveProducts.isExploited}))::int`,
+    })
     .from(cveProducts)
     .where(
       and(

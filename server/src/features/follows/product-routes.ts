@@ -7,9 +7,9 @@ import { PRODUCT_CVE_LIMIT, PRODUCT_LIST_LIMIT } from "../../http/usage-limits.t
 import { PRODUCT_CATEGORIES } from "../products/curated-products.ts";
 import { checkVersion } from "./check-version.ts";
 import { getProduct } from "./load-products.ts";
+import { countCvesByMonth } from "./monthly-counts.ts";
 import { listProductCves } from "./product-cves.ts";
 import { findFollowedProduct } from "./read-follows.ts";
-import { countCvesByMonth } from "./monthly-counts.ts";
 import { resolveProductList } from "./resolve-product-list.ts";
 import {
   productCategorySchema,

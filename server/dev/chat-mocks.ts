@@ -80,7 +80,7 @@ export async function startChatMocks({
     return { status: 429, body: "rate_limited", headers: { "Retry-After": String(windowSeconds) } };
   }
 
-  function answerPost(
+  function handlePost(
     channel: WebhookChannel,
     webhookName: string,
     request: Request,
@@ -101,7 +101,7 @@ export async function startChatMocks({
   const app = express().use(express.json({ limit: "1mb" }));
   app.post("/:directory/:webhookName", (request, response) => {
     const channel = request.params.directory === "services" ? "slack" : "teams";
-    const { status, headers = {}, body } = answerPost(channel, request.params.webhookName, request);
+    const { status, headers = {}, body } = handlePost(channel, request.params.webhookName, request);
     response.status(status).set(headers).end(body);
   });
   const server = app.listen(port, "127.0.0.1");

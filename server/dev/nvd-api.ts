@@ -119,7 +119,7 @@ export function selectNvdPage<
   return { page, startIndex, totalResults: matches.length };
 }
 
-export function answerNvdQuery(
+export function buildNvdResponse(
   records: NvdRecordFields[],
   query: URLSearchParams,
   maxPageSize = MAX_PAGE_SIZE,

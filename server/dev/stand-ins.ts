@@ -5,7 +5,7 @@ import type { ReplayPlayer } from "./replay/replay-player.ts";
 import type { SampleHost } from "./samples/sample-host.ts";
 import type { SmtpSink } from "./smtp-sink.ts";
 
-/** The fake of each external system in development. */
+/** The stand-in for each external system in development. */
 export interface StandIns {
   chatMocks: ChatMocks;
   pushGateway: FakePushGateway;

@@ -17,11 +17,11 @@ const server = setUpTestServer();
 const chat = setUpChatMocks(server);
 let owner: TestUser;
 let ownerOrgId: string;
-let outsider: TestUser;
+let otherOrgAdmin: TestUser;
 
 beforeEach(async () => {
   ({ admin: owner, orgId: ownerOrgId } = await createTestOrg(server));
-  ({ admin: outsider } = await createTestOrg(server, { name: "Other Bank" }));
+  ({ admin: otherOrgAdmin } = await createTestOrg(server, { name: "Other Bank" }));
 });
 
 async function listItems(user: TestUser, path: string) {
@@ -35,7 +35,7 @@ describe.each(["another organisation's admin", "an admin colleague"])("%s", (rel
     otherUser =
       relation === "an admin colleague"
         ? await addTestMember(server, ownerOrgId, "admin")
-        : outsider;
+        : otherOrgAdmin;
   });
 
   test("cannot read or change a rule", async () => {
@@ -98,16 +98,16 @@ describe("another organisation's admin", () => {
     const url = chat.getWebhookUrl("slack");
     const { body: team } = await owner.api.put(webhookPath).send({ url }).expect(200);
 
-    await outsider.api.patch(teamPath).send({ name: "Changed" }).expect(404);
-    await outsider.api.get(`${teamPath}/failed-deliveries`).expect(404);
-    await outsider.api.put(webhookPath).send({ url }).expect(404);
-    await outsider.api.post(`${webhookPath}/test`).expect(404);
-    await outsider.api.post(`${webhookPath}/missed-posts`).expect(404);
-    await outsider.api.delete(`${webhookPath}/missed-posts`).expect(404);
-    await outsider.api.delete(webhookPath).expect(404);
-    await outsider.api.delete(teamPath).expect(404);
+    await otherOrgAdmin.api.patch(teamPath).send({ name: "Changed" }).expect(404);
+    await otherOrgAdmin.api.get(`${teamPath}/failed-deliveries`).expect(404);
+    await otherOrgAdmin.api.put(webhookPath).send({ url }).expect(404);
+    await otherOrgAdmin.api.post(`${webhookPath}/test`).expect(404);
+    await otherOrgAdmin.api.post(`${webhookPath}/missed-posts`).expect(404);
+    await otherOrgAdmin.api.delete(`${webhookPath}/missed-posts`).expect(404);
+    await otherOrgAdmin.api.delete(webhookPath).expect(404);
+    await otherOrgAdmin.api.delete(teamPath).expect(404);
 
-    expect((await getOrg(outsider)).teams).toEqual([]);
+    expect((await getOrg(otherOrgAdmin)).teams).toEqual([]);
     expect((await getOrg(owner)).teams).toEqual([team]);
   });
 
@@ -115,21 +115,23 @@ describe("another organisation's admin", () => {
     const { teamId } = await createTestTeam(owner);
     const { body: rule } = await owner.api.post("/rules").send({ name: "Edge", orgTeamId: teamId });
 
-    await outsider.api.get(`/rules/${rule.id}`).expect(404);
-    await outsider.api.patch(`/rules/${rule.id}`).send({ name: "Changed" }).expect(404);
-    await outsider.api.delete(`/rules/${rule.id}`).expect(404);
+    await otherOrgAdmin.api.get(`/rules/${rule.id}`).expect(404);
+    await otherOrgAdmin.api.patch(`/rules/${rule.id}`).send({ name: "Changed" }).expect(404);
+    await otherOrgAdmin.api.delete(`/rules/${rule.id}`).expect(404);
   });
 
   test("cannot route a rule to a team", async () => {
     const { teamId } = await createTestTeam(owner);
 
-    const response = await outsider.api.post("/rules").send({ name: "Edge", orgTeamId: teamId });
+    const response = await otherOrgAdmin.api
+      .post("/rules")
+      .send({ name: "Edge", orgTeamId: teamId });
 
     expect(response.status).toBe(404);
   });
 
   test("cannot put a member in a team of their own", async () => {
-    const response = await outsider.api
+    const response = await otherOrgAdmin.api
       .post("/orgs/current/teams")
       .send({ name: "SOC", memberIds: [owner.id] });
 
@@ -141,10 +143,10 @@ describe("another organisation's admin", () => {
     const { invitePath } = await inviteUser(server, owner, "analyst@example.com");
     const expected = await getOrg(owner);
 
-    await outsider.api.patch(memberPath).send({ role: "admin" }).expect(404);
-    await outsider.api.delete(memberPath).expect(404);
-    await outsider.api.post(`${invitePath}/resend`).expect(404);
-    await outsider.api.delete(invitePath).expect(404);
+    await otherOrgAdmin.api.patch(memberPath).send({ role: "admin" }).expect(404);
+    await otherOrgAdmin.api.delete(memberPath).expect(404);
+    await otherOrgAdmin.api.post(`${invitePath}/resend`).expect(404);
+    await otherOrgAdmin.api.delete(invitePath).expect(404);
 
     expect(await getOrg(owner)).toEqual(expected);
   });
@@ -163,19 +165,19 @@ describe("another organisation's acknowledgement", () => {
   });
 
   test("is in no count, list or export", async () => {
-    expect((await outsider.api.get(path)).body).toEqual({ acknowledgement: null });
-    expect((await outsider.api.get("/compliance/dashboard")).body.totals.open).toBe(1);
-    expect(await listItems(outsider, "/compliance/items")).toMatchObject([
+    expect((await otherOrgAdmin.api.get(path)).body).toEqual({ acknowledgement: null });
+    expect((await otherOrgAdmin.api.get("/compliance/dashboard")).body.totals.open).toBe(1);
+    expect(await listItems(otherOrgAdmin, "/compliance/items")).toMatchObject([
       { acknowledgement: null },
     ]);
-    expect((await outsider.api.get("/compliance/export").expect(200)).text).not.toContain(
+    expect((await otherOrgAdmin.api.get("/compliance/export").expect(200)).text).not.toContain(
       "Internal",
     );
   });
 
   test("cannot be replaced or reopened", async () => {
-    await outsider.api.put(path).send({ resolution: "reviewed" }).expect(200);
-    await outsider.api.delete(path).expect(204);
+    await otherOrgAdmin.api.put(path).send({ resolution: "reviewed" }).expect(200);
+    await otherOrgAdmin.api.delete(path).expect(204);
 
     expect((await owner.api.get(path)).body.acknowledgement.note).toBe("Internal");
   });
@@ -201,14 +203,14 @@ describe.each(["a user's", "an organisation's"])("%s followed product", (listOwn
   });
 
   test("is hidden from a user of another organisation", async () => {
-    expect(await listItems(outsider, "/me/products")).toEqual([]);
-    expect(await listItems(outsider, "/cves/CVE-2027-0001/followed-products")).toEqual([]);
-    expect((await outsider.api.get("/products/fortios")).body.follow).toBeNull();
+    expect(await listItems(otherOrgAdmin, "/me/products")).toEqual([]);
+    expect(await listItems(otherOrgAdmin, "/cves/CVE-2027-0001/followed-products")).toEqual([]);
+    expect((await otherOrgAdmin.api.get("/products/fortios")).body.follow).toBeNull();
   });
 
   test("cannot be changed or removed by a user of another organisation", async () => {
-    await outsider.api.put(path).send({ version: "1.0" }).expect(200);
-    await outsider.api.delete(path).expect(204);
+    await otherOrgAdmin.api.put(path).send({ version: "1.0" }).expect(200);
+    await otherOrgAdmin.api.delete(path).expect(204);
 
     expect(await listItems(follower, "/me/products")).toMatchObject([{ version: "7.4.2" }]);
   });

@@ -1,7 +1,7 @@
 import { subDays } from "date-fns";
 import { beforeEach } from "vitest";
 
-import { answerNvdQuery, buildNvdPage, type NvdRecordFields } from "../dev/nvd-api.ts";
+import { buildNvdResponse, buildNvdPage, type NvdRecordFields } from "../dev/nvd-api.ts";
 import { pollSource } from "../src/features/ingestion/poll-source.ts";
 import { setUpLoopbackHost } from "./loopback-host.ts";
 import { listStoredItems } from "./test-items.ts";
@@ -36,7 +36,7 @@ export function setUpNvdHost(server: TestServer, { hasHistory = false } = {}) {
         return { body: buildNvdPage([]) };
       }
       const reply = await intercept?.(searchParams);
-      return reply ?? { body: answerNvdQuery(records, searchParams, PAGE_SIZE) };
+      return reply ?? { body: buildNvdResponse(records, searchParams, PAGE_SIZE) };
     });
   }
 

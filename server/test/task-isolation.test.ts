@@ -19,13 +19,13 @@ const server = setUpTestServer();
 
 describe.each(["a user's", "an organisation's"])("%s task", (listOwner) => {
   let owner: TestUser;
-  let outsider: TestUser;
+  let otherOrgAdmin: TestUser;
   let changeId: string;
 
   beforeEach(async () => {
     owner =
       listOwner === "a user's" ? await createTestUser(server) : (await createTestOrg(server)).admin;
-    ({ admin: outsider } = await createTestOrg(server, { name: "Other Bank" }));
+    ({ admin: otherOrgAdmin } = await createTestOrg(server, { name: "Other Bank" }));
     await publishCve(server);
     await followProduct(owner, "7.4.2");
     const update = { productId: "fortios", version: "7.4.3" };
@@ -35,32 +35,32 @@ describe.each(["a user's", "an organisation's"])("%s task", (listOwner) => {
   test("is in no list, count or export of a user of another organisation", async () => {
     const item = await insertItem(server, { cveIds: [TASK_CVE_ID] });
 
-    await outsider.api.get(`/tasks/${(await getFirstTask(owner)).id}`).expect(404);
-    expect(await listTasks(outsider, { status: "all" })).toEqual([]);
-    expect(await listAllPages(outsider, "/tasks/groups", { status: "all" })).toEqual([]);
-    expect(await listAllPages(outsider, "/tasks/states", { itemId: item.id })).toEqual([]);
-    expect((await getTaskSummary(outsider)).closedCount).toBe(0);
-    expect((await outsider.api.get("/tasks/export?status=all").expect(200)).text).not.toContain(
-      TASK_CVE_ID,
-    );
+    await otherOrgAdmin.api.get(`/tasks/${(await getFirstTask(owner)).id}`).expect(404);
+    expect(await listTasks(otherOrgAdmin, { status: "all" })).toEqual([]);
+    expect(await listAllPages(otherOrgAdmin, "/tasks/groups", { status: "all" })).toEqual([]);
+    expect(await listAllPages(otherOrgAdmin, "/tasks/states", { itemId: item.id })).toEqual([]);
+    expect((await getTaskSummary(otherOrgAdmin)).closedCount).toBe(0);
+    expect(
+      (await otherOrgAdmin.api.get("/tasks/export?status=all").expect(200)).text,
+    ).not.toContain(TASK_CVE_ID);
   });
 
   test("cannot be changed by a user of another organisation who follows the product", async () => {
     const expected = await getFirstTask(owner);
     const body = { taskIds: [expected.id], seenChangeIds: [changeId], changeId };
-    await followProduct(outsider);
+    await followProduct(otherOrgAdmin);
 
-    await outsider.api
+    await otherOrgAdmin.api
       .post("/tasks/resolutions")
       .send({ ...body, resolution: "risk_accepted" })
       .expect(404);
-    await outsider.api.post("/tasks/reopenings").send(body).expect(404);
-    await outsider.api
+    await otherOrgAdmin.api.post("/tasks/reopenings").send(body).expect(404);
+    await otherOrgAdmin.api
       .post("/tasks/assignments")
-      .send({ ...body, assigneeId: outsider.id })
+      .send({ ...body, assigneeId: otherOrgAdmin.id })
       .expect(404);
-    await outsider.api.post("/tasks/undo").send(body).expect(404);
-    await postTaskChange(outsider, "version-updates", {
+    await otherOrgAdmin.api.post("/tasks/undo").send(body).expect(404);
+    await postTaskChange(otherOrgAdmin, "version-updates", {
       ...body,
       productId: "fortios",
       version: "7.4.1",

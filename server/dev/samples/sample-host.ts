@@ -9,7 +9,7 @@ import type { SourceDefinition } from "../../src/features/sources/source-definit
 import { getListeningPort } from "../../src/http/listening-port.ts";
 import type { Severity } from "../../src/lib/severity.ts";
 import type { KevListing } from "../kev-catalogue.ts";
-import { answerNvdQuery } from "../nvd-api.ts";
+import { buildNvdResponse } from "../nvd-api.ts";
 import type { SampleArticle } from "./data/featured-articles.ts";
 import { buildSampleEpssFile, EPSS_HISTORY_DAY_COUNT } from "./epss-files.ts";
 import { buildFeedDocument, type FeedEntry } from "./feed-documents.ts";
@@ -100,7 +100,7 @@ function createApp(sources: SourceDefinition[], entries: SourcedEntry[], now: Da
 
   app.get(PATHS_BY_PARSER_ID.nvd, (request, response) =>
     response.json(
-      answerNvdQuery(listSampleNvdRecords(now), new URLSearchParams(request.url.split("?")[1])),
+      buildNvdResponse(listSampleNvdRecords(now), new URLSearchParams(request.url.split("?")[1])),
     ),
   );
   app.get(PATHS_BY_PARSER_ID.metasploit, (_request, response) =>

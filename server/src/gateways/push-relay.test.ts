@@ -161,7 +161,7 @@ describe("the relay's settings", () => {
 
 describe("responses", () => {
   it.each([
-    ["no answer", () => {}],
+    ["no response", () => {}],
     ["a proxy's 504", { status: 504 }],
   ])("reports %s as a timeout, not as a failure", async (_, reply) => {
     expect(await sendToRelay([buildMessage("a")], reply, 2000)).toMatchObject([

@@ -49,7 +49,7 @@ export function createPushRelay(
 
   const postNotifications = limitAsync(async (notifications: object[]): Promise<string> => {
     const { status, body } = await http.postJson(pushUrl, { notifications }, { timeoutMs });
-    if (status >= 300) throw new HttpError(`The relay answered HTTP ${status}`, status);
+    if (status >= 300) throw new HttpError(`The relay returned HTTP ${status}`, status);
     return body;
   }, MAX_REQUESTS_IN_FLIGHT);
 

@@ -11,7 +11,7 @@ import type { Route } from "./route.ts";
 const MAX_BODY_BYTES = 100 * 1024;
 
 /** The body parsers enforce the limit too, but respond only after the whole upload. */
-const refuseOversizedBody: RequestHandler = (request, _response, next) => {
+const rejectOversizedBody: RequestHandler = (request, _response, next) => {
   if (Number(request.get("content-length")) > MAX_BODY_BYTES) throw createBodyTooLargeError();
   next();
 };
@@ -35,7 +35,7 @@ export function createApp(context: Context, routes: Route[]): Express {
   if (CORS_ORIGINS.length > 0) {
     app.use(cors({ origin: CORS_ORIGINS.includes("*") ? "*" : CORS_ORIGINS, exposedHeaders: "*" }));
   }
-  app.use(refuseOversizedBody);
+  app.use(rejectOversizedBody);
   app.use(express.json({ limit: MAX_BODY_BYTES }), express.urlencoded({ limit: MAX_BODY_BYTES }));
 
   for (const route of routes) {

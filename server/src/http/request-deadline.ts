@@ -10,10 +10,10 @@ const TIMEOUT_DETAIL = "Sevline is taking too long to answer. Try again in a mom
  * stay open. The handler continues, so a write may still commit; its idempotency key makes a retry
  * safe.
  */
-export function withRequestDeadline(handling: Promise<void>): Promise<void> {
+export function withRequestDeadline(handlerPromise: Promise<void>): Promise<void> {
   return new Promise((resolve, reject) => {
     const rejectRequest = (): void => reject(new ApiError(503, "request_timeout", TIMEOUT_DETAIL));
     const timer = setTimeout(rejectRequest, REQUEST_TIMEOUT_MS);
-    void handling.then(resolve, reject).finally(() => clearTimeout(timer));
+    void handlerPromise.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }

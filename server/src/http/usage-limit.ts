@@ -34,22 +34,22 @@ export function defineUsageLimit(options: UsageLimitOptions): UsageLimit {
   const processDetail = "Sevline is busy right now. Wait a moment, then try again.";
 
   return async ({ userId, clock, signal }, task) => {
-    function createRefusal(detail: string, retryDelayMs: number): ApiError {
+    function createRateLimitError(detail: string, retryDelayMs: number): ApiError {
       const retryAt = addMilliseconds(clock.now(), retryDelayMs);
       return new ApiError(429, "rate_limited", detail, { retryAt });
     }
 
     await rateLimiter.consume(userId).catch(({ msBeforeNext }: RateLimiterRes) => {
-      throw createRefusal(userDetail, msBeforeNext);
+      throw createRateLimitError(userDetail, msBeforeNext);
     });
     const userGate = gatesByUserId.get(userId) ?? new ConcurrencyGate(options.perUser);
-    if (userGate.isFull) throw createRefusal(userDetail, FULL_GATE_RETRY_MS);
+    if (userGate.isFull) throw createRateLimitError(userDetail, FULL_GATE_RETRY_MS);
 
     gatesByUserId.set(userId, userGate);
     try {
       // The user's gate is acquired first, so that one user cannot fill the queue of the process.
       await userGate.run(signal, async () => {
-        if (processGate.isFull) throw createRefusal(processDetail, FULL_GATE_RETRY_MS);
+        if (processGate.isFull) throw createRateLimitError(processDetail, FULL_GATE_RETRY_MS);
         await processGate.run(signal, task);
       });
     } finally {

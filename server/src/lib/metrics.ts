@@ -13,7 +13,7 @@ export function createMetrics(): Metrics {
     registry,
     requestDuration: new Histogram({
       name: "sevline_request_duration_seconds",
-      help: "Time to answer a request, by the route's pattern.",
+      help: "Duration of a request, by the route's pattern.",
       labelNames: ["method", "route", "status"],
       buckets: [0.005, 0.015, 0.05, 0.1, 0.3, 1, 3, 9],
       registers: [registry],

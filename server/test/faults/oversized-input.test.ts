@@ -35,7 +35,7 @@ const EPSS_BOMB = {
 };
 
 test.each([
-  ["an endless feed", "feed", sendEndlessBody, "Response exceeds 20 MB"],
+  ["an unbounded feed", "feed", sendEndlessBody, "Response exceeds 20 MB"],
   ["a gzip bomb as a feed", "feed", GZIP_BOMB, "Response exceeds 20 MB"],
   ["a gzip bomb as an NVD page", "nvd", GZIP_BOMB, "Response exceeds 200 MB"],
   ["a gzip bomb as an EPSS file", "epss", EPSS_BOMB, "EPSS file exceeds 50 MB after decompression"],

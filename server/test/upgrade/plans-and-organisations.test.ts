@@ -64,11 +64,11 @@ describe("plans", () => {
   });
 
   test("a subscription that began with a trial moves to the user who restores it", async () => {
-    const restorer = await createTestUser(server);
+    const restoringUser = await createTestUser(server);
 
-    await sendEvent(restorer.id, "pro_yearly", "pro-store");
+    await sendEvent(restoringUser.id, "pro_yearly", "pro-store");
 
-    expect(await getTier(restorer)).toBe("pro");
+    expect(await getTier(restoringUser)).toBe("pro");
     expect((await (await signInAs("pro")).getBody("/me")).tier).toBe("free");
   });
 

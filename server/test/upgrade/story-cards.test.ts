@@ -22,7 +22,7 @@ async function listLatest() {
   return (await getBody("/items?limit=100")).items;
 }
 
-async function reclassify() {
+async function runReclassification() {
   await requestReclassification(server.context);
   await reclassifyItems(server.context, new AbortController().signal);
 }
@@ -46,7 +46,7 @@ test("the briefing ranks stored items immediately", async () => {
 });
 
 test("a stored promotional piece is removed from Latest", async () => {
-  await reclassify();
+  await runReclassification();
 
   expect((await listLatest()).map(({ title }) => title)).not.toContain("Webinar: the new template");
 });
@@ -54,7 +54,7 @@ test("a stored promotional piece is removed from Latest", async () => {
 test("a stored summary loses its boilerplate, and no one is alerted", async () => {
   await takeItemChanges(server);
 
-  await reclassify();
+  await runReclassification();
 
   expect((await listLatest()).at(-1).summary).toBe("It expired.");
   expect(await takeItemChanges(server)).toEqual([]);

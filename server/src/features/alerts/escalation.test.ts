@@ -3,9 +3,9 @@ import { expect, it } from "vitest";
 import { findEscalation } from "./escalation.ts";
 import type { Escalation } from "./tables.ts";
 
-type Facts = Parameters<typeof findEscalation>[1];
+type EscalationFacts = Parameters<typeof findEscalation>[1];
 
-function buildFacts(fields: Partial<Facts>): Facts {
+function buildFacts(fields: Partial<EscalationFacts>): EscalationFacts {
   return {
     itemId: "item",
     kind: "article",
@@ -22,7 +22,7 @@ const EXPLOITED = { exploitedCveIds: ["CVE-A"] };
 const OTHER_CVE = { cveIds: ["CVE-B"] };
 const EPSS_ITEM = { itemId: "increase", kind: "epss_increase" } as const;
 
-it.each<[string, Partial<Facts>[], Partial<Facts>, Escalation | null]>([
+it.each<[string, Partial<EscalationFacts>[], Partial<EscalationFacts>, Escalation | null]>([
   ["no change", [{}], {}, null],
   ["Medium to High", [{}], { severity: "high" }, "severity"],
   ["High to Critical", [{ severity: "high" }], { severity: "critical" }, "severity"],
@@ -42,7 +42,7 @@ it.each<[string, Partial<Facts>[], Partial<Facts>, Escalation | null]>([
     "severity",
   ],
   ["exploited", [{}], EXPLOITED, "exploited"],
-  ["exploited and High at once", [{}], { ...EXPLOITED, severity: "high" }, "exploited"],
+  ["exploited and High in one change", [{}], { ...EXPLOITED, severity: "high" }, "exploited"],
   ["exploited again", [EXPLOITED], { ...EXPLOITED, kind: "kev_listing" }, null],
   [
     "exploited after another CVE of the item was",
@@ -58,7 +58,7 @@ it.each<[string, Partial<Facts>[], Partial<Facts>, Escalation | null]>([
   ["a product that is not followed", [{}], { productIds: ["other"] }, null],
   ["the same followed product", [{ productIds: ["followed"] }], { productIds: ["followed"] }, null],
   ["a new CVE", [{}], OTHER_CVE, "new_cve"],
-  ["two CVEs that were reported apart", [{}, OTHER_CVE], { cveIds: ["CVE-A", "CVE-B"] }, null],
+  ["two CVEs that were reported separately", [{}, OTHER_CVE], { cveIds: ["CVE-A", "CVE-B"] }, null],
 ])("%s", (_, earlier, current, expected) => {
   expect(findEscalation(earlier.map(buildFacts), buildFacts(current), ["followed"])).toBe(expected);
 });

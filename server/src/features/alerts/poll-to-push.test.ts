@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { answerNvdQuery, type NvdRecordFields } from "../../../dev/nvd-api.ts";
+import { buildNvdResponse, type NvdRecordFields } from "../../../dev/nvd-api.ts";
 import { setUpLoopbackHost } from "../../../test/loopback-host.ts";
 import { createSubscriber, listInbox, setUpAlertServer } from "../../../test/test-alerts.ts";
 import { buildSource } from "../../../test/test-sources.ts";
@@ -45,7 +45,7 @@ describe("polling NVD", () => {
   async function pollNvd(...records: NvdRecordFields[]) {
     server.clock.advance({ minutes: 5 });
     const url = host.serve("/nvd", ({ url }) => ({
-      body: answerNvdQuery(records, url.searchParams),
+      body: buildNvdResponse(records, url.searchParams),
     }));
     await server.setSources([buildSource({ id: "nvd", parserId: "nvd", url })]);
     expect(await pollSource(server.context, "nvd")).toMatchObject({ status: "ok" });

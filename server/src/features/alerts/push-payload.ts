@@ -37,26 +37,27 @@ function buildItemPayload(dueItem: DueItem): Push["payload"] {
 }
 
 function buildSummaryPayload(
-  worst: DueItem,
+  worstItem: DueItem,
   dueItems: DueItem[],
   isQuietHoursSummary: boolean,
 ): Push["payload"] {
   const criticalCount = dueItems.filter(({ item }) => item.snapshot.severity === "critical").length;
-  const newSubject = isNewKevListing(worst) ? "newly known exploited" : "new alerts";
+  const newSubject = isNewKevListing(worstItem) ? "newly known exploited" : "new alerts";
   const subject = isQuietHoursSummary ? "alerts during quiet hours" : newSubject;
-  const worstTitle = truncateText(worst.item.title, MAX_ITEM_TITLE_LENGTH);
+  const worstTitle = truncateText(worstItem.item.title, MAX_ITEM_TITLE_LENGTH);
   return {
     title: `${dueItems.length} ${subject}${criticalCount > 0 ? `, ${criticalCount} Critical` : ""}`,
     body: `${worstTitle}\nand ${dueItems.length - 1} more`,
-    collapseId: `summary-${worst.item.id}`,
+    collapseId: `summary-${worstItem.item.id}`,
     data: { type: "summary" },
   };
 }
 
 /** `group` is ordered worst first. */
 export function buildPushPayload(group: DueItem[], isQuietHoursSummary: boolean): Push["payload"] {
-  const [worst] = group;
-  if (worst === undefined) throw new Error("Expected at least one due item in group, received 0");
-  if (group.length === 1) return buildItemPayload(worst);
-  return buildSummaryPayload(worst, group, isQuietHoursSummary);
+  const [worstItem] = group;
+  if (worstItem === undefined)
+    throw new Error("Expected at least one due item in group, received 0");
+  if (group.length === 1) return buildItemPayload(worstItem);
+  return buildSummaryPayload(worstItem, group, isQuietHoursSummary);
 }

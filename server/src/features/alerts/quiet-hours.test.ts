@@ -18,7 +18,7 @@ const END = "2027-01-10T12:10:00.000Z";
 const listPushTitles = () => pushGateway.sends.map(({ payload }) => payload.title);
 
 /** The clock starts at 12:00 UTC, which is 06:00 in Chicago: ten minutes before the end. */
-async function createQuietUser(fields: object = {}) {
+async function createUserWithQuietHours(fields: object = {}) {
   const user = await createSubscriber(server, { name: "All" });
   await user.api.patch("/me").send({ timezone: "America/Chicago" }).expect(200);
   await user.api
@@ -47,7 +47,7 @@ describe("the setting", () => {
   });
 
   it("keeps the fields that a request omits", async () => {
-    const user = await createQuietUser();
+    const user = await createUserWithQuietHours();
     const { body } = await user.api.put("/me/quiet-hours").send({ startTime: "23:30" });
 
     expect(body).toMatchObject({ enabled: true, startTime: "23:30", endTime: "06:10" });
@@ -61,7 +61,7 @@ describe("the setting", () => {
   });
 
   it("does not overwrite a value that the caller has not seen", async () => {
-    const user = await createQuietUser();
+    const user = await createUserWithQuietHours();
     const changes = { endTime: "08:00", expected: { endTime: "07:00" } };
     const { body } = await user.api.put("/me/quiet-hours").send(changes).expect(409);
 
@@ -71,7 +71,7 @@ describe("the setting", () => {
 
 describe("a push in quiet hours", () => {
   it("is held until their end in the user's time zone", async () => {
-    const user = await createQuietUser();
+    const user = await createUserWithQuietHours();
     await publishEntries(server, [{}]);
     await runSchedule("2027-01-10T12:09:00Z");
 
@@ -82,7 +82,7 @@ describe("a push in quiet hours", () => {
   });
 
   it("is sent individually if it is the only one", async () => {
-    const user = await createQuietUser();
+    const user = await createUserWithQuietHours();
     await publishEntries(server, [{ statedSeverity: "high" }]);
     await runSchedule(END);
 
@@ -91,7 +91,7 @@ describe("a push in quiet hours", () => {
   });
 
   it("joins one summary, which is sent once", async () => {
-    await createQuietUser();
+    await createUserWithQuietHours();
     await publishEntries(server, [{}]);
     await publishEntries(server, buildUnrelatedEntries(1, { statedSeverity: "critical" }));
     await runSchedule(END);
@@ -101,7 +101,7 @@ describe("a push in quiet hours", () => {
   });
 
   it("counts once for its story", async () => {
-    await createQuietUser();
+    await createUserWithQuietHours();
     await publishEntries(server, [
       ...buildUnrelatedEntries(1),
       { cveIds: [CVE_ID] },
@@ -113,7 +113,7 @@ describe("a push in quiet hours", () => {
   });
 
   it("is held if it is part of a burst", async () => {
-    await createQuietUser();
+    await createUserWithQuietHours();
     await publishEntries(server, buildUnrelatedEntries(25, { statedSeverity: "critical" }));
     await runSchedule();
     await runSchedule(END);
@@ -122,7 +122,7 @@ describe("a push in quiet hours", () => {
   });
 
   it("is sent by a server that was down at their end", async () => {
-    await createQuietUser();
+    await createUserWithQuietHours();
     await publishEntries(server, [{}]);
     await runSchedule("2027-01-10T15:00:00Z");
 
@@ -130,7 +130,7 @@ describe("a push in quiet hours", () => {
   });
 
   it("does not delay another user's", async () => {
-    await createQuietUser();
+    await createUserWithQuietHours();
     const otherUser = await createSubscriber(server);
     await publishEntries(server, [{}]);
 
@@ -145,21 +145,21 @@ describe("an exploited flaw", () => {
   }
 
   it("is pushed immediately", async () => {
-    await createQuietUser();
+    await createUserWithQuietHours();
     await publishExploitedFlaw();
 
     expect(listPushTitles()).toEqual(["High, exploited · All"]);
   });
 
   it("is held if allowsExploited is false", async () => {
-    await createQuietUser({ allowsExploited: false });
+    await createUserWithQuietHours({ allowsExploited: false });
     await publishExploitedFlaw();
 
     expect(pushGateway.sends).toEqual([]);
   });
 
   it("is pushed when a held one becomes exploited, and not again at the end", async () => {
-    await createQuietUser();
+    await createUserWithQuietHours();
     await publishEntries(server, [{ cveIds: [CVE_ID] }]);
     await changeCve(server, { id: CVE_ID, kev: true });
     await runSchedule(END);
@@ -170,7 +170,7 @@ describe("an exploited flaw", () => {
 
 describe("a change while a push is held", () => {
   it("sends it when quiet hours are disabled", async () => {
-    const user = await createQuietUser();
+    const user = await createUserWithQuietHours();
     await publishEntries(server, [{}]);
     await user.api.put("/me/quiet-hours").send({ enabled: false }).expect(200);
     await server.runJobs();
@@ -179,7 +179,7 @@ describe("a change while a push is held", () => {
   });
 
   it("holds it until a later end time", async () => {
-    const user = await createQuietUser();
+    const user = await createUserWithQuietHours();
     await publishEntries(server, [{}]);
     await user.api.put("/me/quiet-hours").send({ endTime: "08:00" }).expect(200);
     await runSchedule(END);
@@ -188,7 +188,7 @@ describe("a change while a push is held", () => {
   });
 
   it("sends it when it is daytime in the new time zone", async () => {
-    const user = await createQuietUser();
+    const user = await createUserWithQuietHours();
     await publishEntries(server, [{}]);
     await user.api.patch("/me").send({ timezone: "Europe/London" }).expect(200);
     await runSchedule();

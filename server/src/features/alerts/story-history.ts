@@ -16,7 +16,7 @@ export interface DeliverableItem extends Pick<
 }
 
 /** An earlier push or post. */
-interface Report {
+interface SentItem {
   snapshot: ItemSnapshot;
   /** The item's current `storyId`, if a deliverable item has the same one. */
   storyId: string | undefined;
@@ -26,7 +26,7 @@ interface Report {
 
 /** The earlier pushes to one user, or posts to one team's channel. */
 export interface StoryHistory {
-  reports: Report[];
+  sentItems: SentItem[];
   followedProductIds: string[];
 }
 
@@ -48,11 +48,11 @@ function appendValue<Value>(
   lists.set(key, list);
 }
 
-export function indexHistory({ reports, followedProductIds }: StoryHistory): HistoryIndex {
+export function indexHistory({ sentItems, followedProductIds }: StoryHistory): HistoryIndex {
   const snapshotsByStoryId = new Map<string, ItemSnapshot[]>();
   const recentSnapshotsByFirstCveId = new Map<string, ItemSnapshot[]>();
 
-  function addReport({ snapshot, storyId, isRecent }: Report): void {
+  function addSentItem({ snapshot, storyId, isRecent }: SentItem): void {
     appendValue(snapshotsByStoryId, storyId, snapshot);
     if (isRecent) appendValue(recentSnapshotsByFirstCveId, snapshot.cveIds[0], snapshot);
   }
@@ -76,9 +76,9 @@ export function indexHistory({ reports, followedProductIds }: StoryHistory): His
     return sameStory.length > 0 ? "story_already_pushed" : "cves_already_pushed";
   }
 
-  for (const report of reports) addReport(report);
+  for (const sentItem of sentItems) addSentItem(sentItem);
   return {
-    addItem: ({ snapshot, storyId }) => addReport({ snapshot, storyId, isRecent: true }),
+    addItem: ({ snapshot, storyId }) => addSentItem({ snapshot, storyId, isRecent: true }),
     getSkipCode,
   };
 }

@@ -106,7 +106,7 @@ export async function loadStoryHistories(
   now: Date,
 ): Promise<(recipientId: string) => StoryHistory> {
   if (sentSnapshots.length === 0) {
-    return () => ({ reports: [], followedProductIds: [] });
+    return () => ({ sentItems: [], followedProductIds: [] });
   }
   const sentByRecipientId = groupBy(sentSnapshots, ({ recipientId }) => recipientId);
   const snapshots = await executor
@@ -127,7 +127,7 @@ export async function loadStoryHistories(
   );
 
   return (recipientId) => ({
-    reports: (sentByRecipientId[recipientId] ?? []).flatMap(({ snapshotId, sentTime }) => {
+    sentItems: (sentByRecipientId[recipientId] ?? []).flatMap(({ snapshotId, sentTime }) => {
       const snapshot = snapshotsById.get(snapshotId);
       if (snapshot === undefined) return [];
       const storyId = storyIdsByItemId.get(snapshot.itemId);

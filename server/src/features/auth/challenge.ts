@@ -50,7 +50,7 @@ async function findChallengedUser(
   return hashSecret(context.keys, user.passwordHash) === claims.passwordFingerprint ? user : null;
 }
 
-export async function answerChallenge(
+export async function completeChallenge(
   context: Context,
   challengeToken: string,
   secondFactor: SecondFactor,

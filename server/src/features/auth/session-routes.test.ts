@@ -131,9 +131,9 @@ describe("tokens", () => {
     const { body: second } = await refreshSession(user.refreshToken);
     const { body: third } = await refreshSession(second.refreshToken);
 
-    const reuse = await refreshSession(user.refreshToken);
+    const reuseResponse = await refreshSession(user.refreshToken);
 
-    expect(reuse.status).toBe(401);
+    expect(reuseResponse.status).toBe(401);
     expect((await refreshSession(third.refreshToken)).status).toBe(401);
   });
 
@@ -147,7 +147,7 @@ describe("tokens", () => {
 });
 
 describe("a rejected refresh reports why the session ended", () => {
-  const getRefusal = async (refreshToken: string) =>
+  const getRefreshErrorDetail = async (refreshToken: string) =>
     (await refreshSession(refreshToken)).body.detail;
 
   test("after a password change", async () => {
@@ -158,7 +158,7 @@ describe("a rejected refresh reports why the session ended", () => {
       .post("/me/password")
       .send({ password: TEST_PASSWORD, newPassword: "another password" });
 
-    expect(await getRefusal(refreshToken)).toContain("password was changed");
+    expect(await getRefreshErrorDetail(refreshToken)).toContain("password was changed");
   });
 
   test("after the account's deletion", async () => {
@@ -166,7 +166,7 @@ describe("a rejected refresh reports why the session ended", () => {
 
     await user.api.post("/me/delete").send({ password: TEST_PASSWORD });
 
-    expect(await getRefusal(user.refreshToken)).toContain("account was deleted");
+    expect(await getRefreshErrorDetail(user.refreshToken)).toContain("account was deleted");
   });
 
   test("after 90 days without use", async () => {
@@ -174,7 +174,7 @@ describe("a rejected refresh reports why the session ended", () => {
 
     server.clock.advance({ days: 91 });
 
-    expect(await getRefusal(user.refreshToken)).toContain("expired");
+    expect(await getRefreshErrorDetail(user.refreshToken)).toContain("expired");
   });
 
   test("after the reuse of a token that is newer than the password", async () => {
@@ -187,6 +187,6 @@ describe("a rejected refresh reports why the session ended", () => {
     const { body: second } = await refreshSession(first.refreshToken);
     await refreshSession(second.refreshToken);
 
-    expect(await getRefusal(first.refreshToken)).toContain("used somewhere else");
+    expect(await getRefreshErrorDetail(first.refreshToken)).toContain("used somewhere else");
   });
 });

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { definePublicRoute, defineRoute, type Route } from "../../http/route.ts";
-import { answerChallenge } from "./challenge.ts";
+import { completeChallenge } from "./challenge.ts";
 import { requirePassword } from "./credentials.ts";
 import { codeSchema, passwordSchema, tokensSchema } from "./schemas.ts";
 import {
@@ -11,30 +11,30 @@ import {
   regenerateBackupCodes,
 } from "./two-factor-setup.ts";
 
-const challengeAnswerSchema = z.object({ challengeToken: z.string(), code: codeSchema });
+const challengeResponseSchema = z.object({ challengeToken: z.string(), code: codeSchema });
 const backupCodesSchema = z.object({ backupCodes: z.array(z.string()) });
 const passwordBodySchema = z.object({ password: passwordSchema });
 
-const answerWithTotpRoute = definePublicRoute({
+const completeWithTotpRoute = definePublicRoute({
   method: "post",
   path: "/auth/totp",
   operationId: "answerChallengeWithTotp",
   summary: "Answer a challenge with an authenticator code; the fifth failure is a 423",
-  body: challengeAnswerSchema,
+  body: challengeResponseSchema,
   response: tokensSchema,
   handle: ({ context, body }) =>
-    answerChallenge(context, body.challengeToken, { type: "totp", code: body.code }),
+    completeChallenge(context, body.challengeToken, { type: "totp", code: body.code }),
 });
 
-const answerWithBackupCodeRoute = definePublicRoute({
+const completeWithBackupCodeRoute = definePublicRoute({
   method: "post",
   path: "/auth/backup",
   operationId: "answerChallengeWithBackupCode",
   summary: "Answer a challenge with a backup code; failures count toward the same lock",
-  body: challengeAnswerSchema,
+  body: challengeResponseSchema,
   response: tokensSchema,
   handle: ({ context, body }) =>
-    answerChallenge(context, body.challengeToken, { type: "backup", code: body.code }),
+    completeChallenge(context, body.challengeToken, { type: "backup", code: body.code }),
 });
 
 const beginSetupRoute = defineRoute({
@@ -84,8 +84,8 @@ const regenerateBackupCodesRoute = defineRoute({
 });
 
 export const twoFactorRoutes: Route[] = [
-  answerWithTotpRoute,
-  answerWithBackupCodeRoute,
+  completeWithTotpRoute,
+  completeWithBackupCodeRoute,
   beginSetupRoute,
   confirmSetupRoute,
   disableRoute,

@@ -8,7 +8,7 @@ import { getOnlyRow, type Transaction } from "../../db/database.ts";
 import { createNotFoundError } from "../../http/api-error.ts";
 import { hashSecret } from "../../lib/secrets.ts";
 import { users } from "../auth/tables.ts";
-import { adoptAdminEntitlements } from "../orgs/org-entitlement.ts";
+import { transferAdminEntitlements } from "../orgs/org-entitlement.ts";
 import { enqueueRuleLimitCheck } from "../rules/enforce-limits.ts";
 import type { BillingEvent, BillingOutcome } from "./schemas.ts";
 import { type HashedEvent, lockEntitlement, storeEntitlement } from "./store-entitlement.ts";
@@ -55,7 +55,7 @@ export function applyBillingEvent(context: Context, input: BillingEvent): Promis
     if (stored !== undefined && stored.occurredAt > event.occurredAt) return "superseded";
 
     await storeEntitlement(tx, stored, { ...event, expiresAt });
-    if (event.product === "enterprise") await adoptAdminEntitlements(tx, context.clock.now());
+    if (event.product === "enterprise") await transferAdminEntitlements(tx, context.clock.now());
     await enqueueRuleLimitCheck(context, tx);
     return "applied";
   });

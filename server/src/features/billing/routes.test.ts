@@ -180,7 +180,7 @@ describe.each([
 ])("after an organisation's buyer %s", (_, removeBuyer) => {
   const product = "enterprise";
 
-  async function handOver({ hasStoreAccount }: { hasStoreAccount: boolean }) {
+  async function replaceBuyer({ hasStoreAccount }: { hasStoreAccount: boolean }) {
     const { orgId, admin: buyer } = await createTestOrg(server);
     if (hasStoreAccount) await postEvent(buyer.id, { product });
     const successor = await addTestMember(server, orgId, "admin");
@@ -191,7 +191,7 @@ describe.each([
   test.each([true, false])(
     "an event for the buyer applies to it (store account known: %s)",
     async (hasStoreAccount) => {
-      const { buyer, successor } = await handOver({ hasStoreAccount });
+      const { buyer, successor } = await replaceBuyer({ hasStoreAccount });
 
       await postEvent(buyer.id, { product, seats: 40 }).expect(200);
 
@@ -200,7 +200,7 @@ describe.each([
   );
 
   test("an expiry ends the members' tier", async () => {
-    const { buyer, successor } = await handOver({ hasStoreAccount: true });
+    const { buyer, successor } = await replaceBuyer({ hasStoreAccount: true });
 
     await postEvent(buyer.id, { product, state: "expired" });
 
@@ -208,12 +208,12 @@ describe.each([
   });
 
   test("another user of the store account does not receive the plan", async () => {
-    const { successor } = await handOver({ hasStoreAccount: true });
-    const outsider = await createTestUser(server);
+    const { successor } = await replaceBuyer({ hasStoreAccount: true });
+    const otherUser = await createTestUser(server);
 
-    await postEvent(outsider.id, { product });
+    await postEvent(otherUser.id, { product });
 
-    expect(await Promise.all([successor, outsider].map(getTier))).toEqual(["enterprise", "free"]);
+    expect(await Promise.all([successor, otherUser].map(getTier))).toEqual(["enterprise", "free"]);
   });
 });
 

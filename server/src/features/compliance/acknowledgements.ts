@@ -35,7 +35,7 @@ interface Decision {
 }
 
 /** A write in progress, under the lock of the organisation's list. */
-interface Write {
+interface AcknowledgementWrite {
   tx: Transaction;
   list: TaskList;
   change: UndoableChange;
@@ -67,7 +67,7 @@ function changeItems<Result>(
   context: Context,
   user: Follower,
   itemIds: string[],
-  run: (write: Write, itemDecisions: ItemDecisions[]) => Promise<Result>,
+  run: (write: AcknowledgementWrite, itemDecisions: ItemDecisions[]) => Promise<Result>,
 ): Promise<Result> {
   return changeTaskList(context, user, async (tx, list) => {
     // The user may have left the organisation since the route's check, and `list` is then their
@@ -78,7 +78,10 @@ function changeItems<Result>(
   });
 }
 
-async function deleteStoredRows({ tx, list }: Write, itemIds: string[]): Promise<void> {
+async function deleteStoredRows(
+  { tx, list }: AcknowledgementWrite,
+  itemIds: string[],
+): Promise<void> {
   await tx
     .delete(acknowledgements)
     .where(and(eq(acknowledgements.orgId, list.id), equalsAny(acknowledgements.itemId, itemIds)));
@@ -89,7 +92,7 @@ async function deleteStoredRows({ tx, list }: Write, itemIds: string[]): Promise
  * them reopens the item.
  */
 async function saveDecision(
-  write: Write,
+  write: AcknowledgementWrite,
   itemDecisions: ItemDecisions[],
   { resolution, note = "" }: Decision,
 ): Promise<void> {
@@ -123,7 +126,7 @@ async function saveDecision(
 }
 
 async function removeDecisions(
-  write: Write,
+  write: AcknowledgementWrite,
   { itemIds, taskRows }: { itemIds: string[]; taskRows: TaskRow[] },
   reason: EventReason | null,
 ): Promise<void> {
@@ -185,12 +188,12 @@ export function acknowledgeOpenItems(
   { replacesAt, ...decision }: Decision & { replacesAt?: Date },
 ): Promise<{ acknowledgedCount: number; at: Date }> {
   return changeItems(context, user, itemIds, async (write, itemDecisions) => {
-    const changeable = itemDecisions.filter((decisions) => {
+    const changeableDecisions = itemDecisions.filter((decisions) => {
       const current = deriveAcknowledgement(decisions);
       return current === null || isDecidedBy(user.id, replacesAt, current);
     });
-    await saveDecision(write, changeable, decision);
-    return { acknowledgedCount: changeable.length, at: write.change.at };
+    await saveDecision(write, changeableDecisions, decision);
+    return { acknowledgedCount: changeableDecisions.length, at: write.change.at };
   });
 }
 

@@ -107,9 +107,9 @@ describe("pins", () => {
   test("another organisation does not have them", async () => {
     await admin.api.put("/frameworks/nis2/pin");
 
-    const { admin: outsider } = await createTestOrg(server);
+    const { admin: otherOrgAdmin } = await createTestOrg(server);
 
-    expect((await outsider.api.get("/frameworks/nis2")).body.isPinned).toBe(false);
+    expect((await otherOrgAdmin.api.get("/frameworks/nis2")).body.isPinned).toBe(false);
   });
 
   test("a new organisation starts with its founder's", async () => {

@@ -93,10 +93,10 @@ describe("resolving tasks", () => {
   test("changes nothing for another organisation", async () => {
     await resolveTasks(member, [firstTaskId]);
 
-    const { admin: outsider } = await createTestOrg(server);
+    const { admin: otherOrgAdmin } = await createTestOrg(server);
 
-    expect((await getDashboard(outsider)).totals.acknowledged).toBe(0);
-    expect((await getItemHistory(outsider, listingId)).events).toEqual([]);
+    expect((await getDashboard(otherOrgAdmin)).totals.acknowledged).toBe(0);
+    expect((await getItemHistory(otherOrgAdmin, listingId)).events).toEqual([]);
   });
 
   test("an item of several CVEs is reopened only through a task", async () => {
@@ -243,8 +243,8 @@ describe("the preview of what tasks close", () => {
   });
 
   test("ignores another organisation's tasks", async () => {
-    const { admin: outsider } = await createTestOrg(server);
+    const { admin: otherOrgAdmin } = await createTestOrg(server);
 
-    expect((await previewClosures(outsider, [firstTaskId])).itemCount).toBe(0);
+    expect((await previewClosures(otherOrgAdmin, [firstTaskId])).itemCount).toBe(0);
   });
 });

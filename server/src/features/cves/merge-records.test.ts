@@ -6,7 +6,7 @@ import { mergeRecords } from "./merge-records.ts";
 
 const HOURS_LATER = "2027-01-09T18:00:00.000Z";
 
-function merge(listFields: Partial<CveRecord>, nvdFields: Partial<CveRecord>) {
+function mergeCopies(listFields: Partial<CveRecord>, nvdFields: Partial<CveRecord>) {
   return mergeRecords({ cve_list: buildCveRecord(listFields), nvd: buildCveRecord(nvdFields) });
 }
 
@@ -19,20 +19,22 @@ describe("mergeRecords", () => {
     const listFields = { description: "List", affected: [{ product: "A", versions: [] }] };
     const nvdFields = { description: "NVD", affected: [{ product: "B", versions: [] }] };
 
-    expect(merge(listFields, { ...nvdFields, modifiedAt: HOURS_LATER })).toMatchObject(listFields);
+    expect(mergeCopies(listFields, { ...nvdFields, modifiedAt: HOURS_LATER })).toMatchObject(
+      listFields,
+    );
   });
 
   it("takes them from NVD when its copy is later by more than the change log spans", () => {
     const nvdFields = { description: "NVD", modifiedAt: "2027-03-01T00:00:00.000Z" };
 
-    expect(merge({ description: "List", title: "Title" }, nvdFields)).toMatchObject({
+    expect(mergeCopies({ description: "List", title: "Title" }, nvdFields)).toMatchObject({
       description: "NVD",
       title: "Title",
     });
   });
 
   it("adds only NVD's own score to those of the CVE List", () => {
-    const record = merge(
+    const record = mergeCopies(
       { metrics: [buildMetric("acme", 5)] },
       { metrics: [buildMetric("cna@acme.example", 9), buildMetric(NVD_SCORER, 7)] },
     );
@@ -43,12 +45,12 @@ describe("mergeRecords", () => {
   it("takes the scores that NVD relays when the CVE List's copy has none", () => {
     const metrics = [buildMetric("cna@acme.example", 9)];
 
-    expect(merge({}, { metrics })).toMatchObject({ metrics });
+    expect(mergeCopies({}, { metrics })).toMatchObject({ metrics });
   });
 
   it("adds NVD's tags to a reference", () => {
     const url = "https://acme.example/1";
-    const record = merge(
+    const record = mergeCopies(
       { references: [{ url, name: "Fix", tags: ["patch"] }] },
       { references: [{ url, tags: ["patch", "exploit"] }] },
     );
@@ -60,11 +62,13 @@ describe("mergeRecords", () => {
     const ssvc = { exploitation: "poc", assessedAt: HOURS_LATER } as const;
     const earlierSsvc = { exploitation: "none", assessedAt: "2027-01-09T12:00:00.000Z" } as const;
 
-    expect(merge({ ssvc: earlierSsvc }, { ssvc })).toMatchObject({ ssvc });
+    expect(mergeCopies({ ssvc: earlierSsvc }, { ssvc })).toMatchObject({ ssvc });
   });
 
   it("takes the earlier publication time", () => {
-    expect(merge({ publishedAt: HOURS_LATER }, {})?.publishedAt).toBe("2027-01-09T12:00:00.000Z");
+    expect(mergeCopies({ publishedAt: HOURS_LATER }, {})?.publishedAt).toBe(
+      "2027-01-09T12:00:00.000Z",
+    );
   });
 
   it.each([
@@ -72,6 +76,6 @@ describe("mergeRecords", () => {
     ["NVD rejects it later", {}, { isRejected: true, modifiedAt: HOURS_LATER }, true],
     ["the CVE List restores it later", { modifiedAt: HOURS_LATER }, { isRejected: true }, false],
   ])("decides rejection when %s", (_name, listFields, nvdFields, isRejected) => {
-    expect(merge(listFields, nvdFields)).toMatchObject({ isRejected });
+    expect(mergeCopies(listFields, nvdFields)).toMatchObject({ isRejected });
   });
 });

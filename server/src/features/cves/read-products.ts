@@ -85,15 +85,15 @@ function restoreCase(name: string, recordText: string): string {
 
 function readCpeProducts(record: CveRecord, recordText: string): AffectedProduct[] {
   const products = record.cpeMatches.flatMap(readCpeProduct);
-  const spellName = memoize((name: string) => name && restoreCase(name, recordText));
+  const restoreNameCase = memoize((name: string) => name && restoreCase(name, recordText));
   // NVD often lists the products that embed a library before the library itself.
   const lowerCaseText = recordText.toLowerCase();
   const [namedProducts, otherProducts] = partition(groupVersions(products), ({ product }) =>
     lowerCaseText.includes(` ${product}`),
   );
   return [...namedProducts, ...otherProducts].map(({ vendor, product, versions }) => ({
-    vendor: spellName(vendor),
-    product: spellName(product),
+    vendor: restoreNameCase(vendor),
+    product: restoreNameCase(product),
     versions,
   }));
 }

@@ -5,14 +5,14 @@ import { entitlements } from "./tables.ts";
 import type { Tier } from "./tier-limits.ts";
 
 /** Stores report a renewal up to a day late. A grace period is not extended. */
-const RENEWAL_LEEWAY = sql`interval '48 hours'`;
+const RENEWAL_TOLERANCE = sql`interval '48 hours'`;
 
 /** True for the `entitlements` rows that grant their product at `now`. */
 export function isEntitlementInForce(now: Date | Placeholder): SQL {
   return sql`(case ${entitlements.state}
     when 'expired' then false
     when 'grace' then ${entitlements.expiresAt} > ${now}
-    else ${entitlements.expiresAt} + ${RENEWAL_LEEWAY} > ${now}
+    else ${entitlements.expiresAt} + ${RENEWAL_TOLERANCE} > ${now}
   end)`;
 }
 

@@ -7,7 +7,7 @@ import { tasks } from "../tasks/tables.ts";
 import { getCurrentProductId } from "./load-products.ts";
 import { followedProducts } from "./tables.ts";
 
-interface Move {
+interface ProductMove {
   oldId: string;
   newId: string;
 }
@@ -16,12 +16,12 @@ const SEARCH_PRODUCT_IDS = sql`array(
   select jsonb_array_elements_text(${savedSearches.filters} -> 'productId'))`;
 
 /** `productIds` after `move`, in their order and without a duplicate. */
-function replaceProductId(productIds: SQLWrapper, { oldId, newId }: Move): SQL {
+function replaceProductId(productIds: SQLWrapper, { oldId, newId }: ProductMove): SQL {
   return sql`array_replace(array_remove(${productIds}, ${newId}), ${oldId}, ${newId})`;
 }
 
 /** Where a list has both products, the older follow remains, with whichever version is set. */
-async function moveFollows(tx: Transaction, { oldId, newId }: Move): Promise<void> {
+async function moveFollows(tx: Transaction, { oldId, newId }: ProductMove): Promise<void> {
   await tx.execute(sql`
     with removed as (
       delete from ${followedProducts} as newer using ${followedProducts} as older
@@ -42,21 +42,21 @@ async function moveFollows(tx: Transaction, { oldId, newId }: Move): Promise<voi
  * Where a list has a task for one CVE in both products, the one under `newId` remains unless only
  * the other has a decision or an assignee. The other task keeps its history under `oldId`.
  */
-async function moveTasks(tx: Transaction, { oldId, newId }: Move): Promise<void> {
+async function moveTasks(tx: Transaction, { oldId, newId }: ProductMove): Promise<void> {
   const temporaryId = "";
-  const isTwin = sql`twin.list_id = ${tasks.listId} and twin.cve_id = ${tasks.cveId}`;
+  const isDuplicate = sql`duplicate.list_id = ${tasks.listId} and duplicate.cve_id = ${tasks.cveId}`;
   await tx.execute(sql`
-    update ${tasks} set product_id = ${temporaryId} from ${tasks} as twin
-    where ${tasks.productId} = ${newId} and twin.product_id = ${oldId} and ${isTwin}
+    update ${tasks} set product_id = ${temporaryId} from ${tasks} as duplicate
+    where ${tasks.productId} = ${newId} and duplicate.product_id = ${oldId} and ${isDuplicate}
       and ${tasks.changeId} is null and ${tasks.assigneeId} is null
-      and (twin.change_id is not null or twin.assignee_id is not null)`);
+      and (duplicate.change_id is not null or duplicate.assignee_id is not null)`);
   await tx.execute(sql`
     update ${tasks} set product_id = ${newId} where product_id = ${oldId}
-      and not exists (select from ${tasks} as twin where twin.product_id = ${newId} and ${isTwin})`);
+      and not exists (select from ${tasks} as duplicate where duplicate.product_id = ${newId} and ${isDuplicate})`);
   await tx.update(tasks).set({ productId: oldId }).where(eq(tasks.productId, temporaryId));
 }
 
-async function moveProduct(tx: Transaction, move: Move): Promise<void> {
+async function moveProduct(tx: Transaction, move: ProductMove): Promise<void> {
   await moveFollows(tx, move);
   await moveTasks(tx, move);
   await tx

@@ -70,7 +70,7 @@ function readVersion(words: string[]): string {
 }
 
 /** Each split of `text` into a name and a version, the longest name first. */
-export function listReadings(text: string): NameAndVersion[] {
+export function listNameVersionSplits(text: string): NameAndVersion[] {
   const words = text.trim().split(/\s+/);
   const readings = words.slice(0, MAX_NAME_WORD_COUNT + 1).flatMap((word, index) => {
     if (index === 0 || !VERSION_START_PATTERN.test(word)) return [];
@@ -83,5 +83,5 @@ export function listReadings(text: string): NameAndVersion[] {
 
 /** Parses as much of `text` as possible as a version. */
 export function splitVersion(text: string): NameAndVersion {
-  return listReadings(text).at(-1) ?? { name: text, version: null };
+  return listNameVersionSplits(text).at(-1) ?? { name: text, version: null };
 }

@@ -6,7 +6,7 @@ import { createFieldError } from "../../http/api-error.ts";
 import { findByName } from "../products/name-index.ts";
 import { removeParentheses } from "../products/name-key.ts";
 import { loadProducts } from "./load-products.ts";
-import { listReadings, splitEntries, splitVersion } from "./parse-product-list.ts";
+import { listNameVersionSplits, splitEntries, splitVersion } from "./parse-product-list.ts";
 import { formatExactQuery } from "./product-vector.ts";
 import { MAX_LIST_LENGTH, type ResolvedList } from "./schemas.ts";
 import { isListedUncurated, suggestProducts } from "./suggest-products.ts";
@@ -19,7 +19,7 @@ const MAX_SUGGESTED_ENTRY_COUNT = 25;
 
 const CONJUNCTION_PATTERN = / (?:and|&|\+) |\//i;
 
-interface Recognition {
+interface RecognisedEntry {
   text: string;
   productId: string;
   version: string | null;
@@ -34,12 +34,14 @@ function findCuratedId(name: string): string | undefined {
 /**
  * The longest name determines the product. An alias such as "Windows 11" also contains a version.
  */
-function recogniseEntry(text: string, findProductId: FindProductId): Recognition | undefined {
-  const recognitions = listReadings(text).flatMap(({ name, version }) => {
+function recogniseEntry(text: string, findProductId: FindProductId): RecognisedEntry | undefined {
+  const recognisedEntries = listNameVersionSplits(text).flatMap(({ name, version }) => {
     const productId = findProductId(name);
     return productId === undefined ? [] : [{ text, productId, version }];
   });
-  return recognitions.findLast(({ productId }) => productId === recognitions[0]?.productId);
+  return recognisedEntries.findLast(
+    ({ productId }) => productId === recognisedEntries[0]?.productId,
+  );
 }
 
 /**
@@ -73,10 +75,10 @@ async function createUncuratedFinder(executor: Executor, names: string[]): Promi
   return (name) => idsByQuery.get(formatExactQuery(name));
 }
 
-async function recogniseEntries(executor: Executor, entries: string[]): Promise<Recognition[]> {
+async function recogniseEntries(executor: Executor, entries: string[]): Promise<RecognisedEntry[]> {
   const otherNames = entries
     .filter((text) => !recogniseEntry(text, findCuratedId))
-    .flatMap((text) => listReadings(text).map(({ name }) => name));
+    .flatMap((text) => listNameVersionSplits(text).map(({ name }) => name));
   const findUncuratedId = await createUncuratedFinder(executor, otherNames);
   return entries.flatMap(
     (text) => recogniseEntry(text, findCuratedId) ?? recogniseEntry(text, findUncuratedId) ?? [],
@@ -84,9 +86,9 @@ async function recogniseEntries(executor: Executor, entries: string[]): Promise<
 }
 
 /** Returns one result for each product. Conflicting versions are dropped. */
-function mergeRecognitions(recognitions: Recognition[]): Recognition[] {
-  const groups = groupBy(recognitions, ({ productId }) => productId);
-  return uniqBy(recognitions, ({ productId }) => productId).map(({ productId }) => {
+function mergeRecognisedEntries(recognisedEntries: RecognisedEntry[]): RecognisedEntry[] {
+  const groups = groupBy(recognisedEntries, ({ productId }) => productId);
+  return uniqBy(recognisedEntries, ({ productId }) => productId).map(({ productId }) => {
     const group = groups[productId] ?? [];
     const [version = null, ...otherVersions] = uniq(compact(group.map((entry) => entry.version)));
     const text = group.map((entry) => entry.text).join(", ");
@@ -102,17 +104,19 @@ export async function resolveProductList(executor: Executor, list: string): Prom
     throw createFieldError("text", `Paste up to ${maxLength} products at a time.`);
   }
   const entries = uniq(distinctEntries.flatMap(splitConjunction).map(removeLabel));
-  const recognitions = await recogniseEntries(executor, entries);
+  const recognisedEntries = await recogniseEntries(executor, entries);
   const productsById = await loadProducts(
     executor,
-    recognitions.map(({ productId }) => productId),
+    recognisedEntries.map(({ productId }) => productId),
   );
-  const recognised = mergeRecognitions(recognitions).flatMap(({ productId, ...entry }) => {
-    const product = productsById.get(productId);
-    return product ? [{ product, ...entry }] : [];
-  });
+  const recognised = mergeRecognisedEntries(recognisedEntries).flatMap(
+    ({ productId, ...entry }) => {
+      const product = productsById.get(productId);
+      return product ? [{ product, ...entry }] : [];
+    },
+  );
 
-  const recognisedTexts = new Set(recognitions.map(({ text }) => text));
+  const recognisedTexts = new Set(recognisedEntries.map(({ text }) => text));
   const unrecognised: ResolvedList["unrecognised"] = [];
   for (const text of entries.filter((entry) => !recognisedTexts.has(entry))) {
     const canSuggest = unrecognised.length < MAX_SUGGESTED_ENTRY_COUNT;

@@ -47,9 +47,9 @@ function requireCapacity({ user, follows, limit }: FollowList, addedCount: numbe
   if (follows.length + addedCount <= limit) return;
   requireFeature(user.tier, "more_products");
   const freeCount = Math.max(limit - follows.length, 0);
-  const advice =
+  const hint =
     freeCount === 0 ? "Remove one to add another." : `There is room for ${freeCount} more.`;
-  const detail = `You can follow up to ${limit.toLocaleString("en")} products. ${advice}`;
+  const detail = `You can follow up to ${limit.toLocaleString("en")} products. ${hint}`;
   throw new ApiError(409, "limit_reached", detail);
 }
 

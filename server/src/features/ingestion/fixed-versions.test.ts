@@ -17,7 +17,7 @@ function saveVersions(entry: AffectedVersion) {
   return saveTestRecord(server, { id: CVE_ID, affected: [buildAffected([entry])] });
 }
 
-async function request(path: string) {
+async function getResponseBody(path: string) {
   const { api } = await createTestUser(server);
   return (await api.get(path)).body;
 }
@@ -26,7 +26,7 @@ describe("a CVE's fixes", () => {
   it("come from its record", async () => {
     await saveVersions(FIXED);
 
-    expect((await request(`/cves/${CVE_ID}`)).fixes).toEqual([
+    expect((await getResponseBody(`/cves/${CVE_ID}`)).fixes).toEqual([
       {
         productId: "acme.gateway",
         productName: "Gateway",
@@ -42,7 +42,7 @@ describe("a CVE's fixes", () => {
       .insert(cves)
       .values({ id: CVE_ID, affectedProducts: [{ vendor: "Acme", product: "Gateway", versions }] });
 
-    expect((await request(`/cves/${CVE_ID}`)).fixes).toMatchObject([
+    expect((await getResponseBody(`/cves/${CVE_ID}`)).fixes).toMatchObject([
       { affectedRange: "2.0 before 2.15.0", fixedVersion: "2.15.0" },
       { affectedRange: "1.0 to 1.4", fixedVersion: null },
     ]);
@@ -56,7 +56,7 @@ describe("an item's fixed version", () => {
 
     await saveVersions(FIXED);
 
-    expect((await request("/items")).items).toMatchObject([{ fixedVersion: "7.4.3" }]);
+    expect((await getResponseBody("/items")).items).toMatchObject([{ fixedVersion: "7.4.3" }]);
   });
 
   it("changes without being matched to rules", async () => {
@@ -73,6 +73,6 @@ describe("an item's fixed version", () => {
 
     await storeTestEntries(server, [{ cveIds: [CVE_ID, "CVE-2027-0002"] }]);
 
-    expect((await request("/items")).items).toMatchObject([{ fixedVersion: null }]);
+    expect((await getResponseBody("/items")).items).toMatchObject([{ fixedVersion: null }]);
   });
 });

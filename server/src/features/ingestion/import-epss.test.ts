@@ -99,7 +99,7 @@ describe("an invalid file names its cause and changes nothing", () => {
       Buffer.from("<html>Maintenance</html>"),
       "does not start with a model_version",
     ],
-    ["a cut gzip stream", validFile.subarray(0, -12), "not valid gzip"],
+    ["a truncated gzip stream", validFile.subarray(0, -12), "not valid gzip"],
     ["far fewer rows", buildEpssFile("2027-01-10", "v4", [[CVE, 0.9]]), "1 rows against 41"],
     ["no comment line", gzipSync("cve,epss,percentile\n"), "score_date"],
     ["an impossible date", buildTestEpssFile("2026-02-30", {}), "score_date"],
@@ -108,7 +108,7 @@ describe("an invalid file names its cause and changes nothing", () => {
     ["a score above 1", gzipSync(`${HEADER}${CVE},1.5,0.5\n`), "malformed row"],
     ["a missing field", gzipSync(`${HEADER}${CVE},0.5\n`), "malformed row"],
     ["a repeated CVE", gzipSync(HEADER + repeatedRows), "more than once"],
-    ["an endless line", gzipSync(HEADER + "x".repeat(100_000)), "more than 500 characters"],
+    ["an oversized line", gzipSync(HEADER + "x".repeat(100_000)), "more than 500 characters"],
     ["over 50 MB of text", gzipSync(HEADER + `${" ".repeat(400)}\n`.repeat(130_000)), "50 MB"],
   ])("%s", async (_name, bytes, expectedCause) => {
     await importDay("2027-01-09", { [CVE]: 0.1 });

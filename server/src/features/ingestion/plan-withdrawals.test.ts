@@ -16,10 +16,18 @@ test.each([
 ])(
   "of 2,000 listings, %d that are missing for %d hours give %d withdrawals",
   (missingCount, hours, expectedCount) => {
-    const absences = STORED_IDS.slice(0, missingCount).map((id) => [id, subHours(NOW, hours)]);
+    const missingEntries = STORED_IDS.slice(0, missingCount).map((id) => [
+      id,
+      subHours(NOW, hours),
+    ]);
     const listedIds = new Set(STORED_IDS.slice(missingCount));
 
-    const plan = planWithdrawals(new Set(STORED_IDS), listedIds, Object.fromEntries(absences), NOW);
+    const plan = planWithdrawals(
+      new Set(STORED_IDS),
+      listedIds,
+      Object.fromEntries(missingEntries),
+      NOW,
+    );
 
     expect(plan.withdrawnIds).toHaveLength(expectedCount);
   },

@@ -35,12 +35,12 @@ export function planWithdrawals(
   missingSince: MissingSince,
   now: Date,
 ): WithdrawalPlan {
-  const absences = [...storedIds]
+  const missingEntries = [...storedIds]
     .filter((id) => !listedIds.has(id))
     .map((id) => [id, missingSince[id] ?? now] as const);
-  const confirmationHours = getConfirmationHours(absences.length, storedIds.size);
+  const confirmationHours = getConfirmationHours(missingEntries.length, storedIds.size);
   const [confirmed, deferred] = partition(
-    absences,
+    missingEntries,
     ([, since]) => differenceInHours(now, since) >= confirmationHours,
   );
   return { withdrawnIds: confirmed.map(([id]) => id), missingSince: Object.fromEntries(deferred) };

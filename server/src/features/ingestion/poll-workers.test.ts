@@ -27,10 +27,9 @@ function serveSource(fields: Parameters<typeof buildSource>[0]) {
   return buildSource({ url, ...fields });
 }
 
-async function runDuePolls(sweepCount = 1) {
+async function runDuePolls(runCount = 1) {
   const attempt = { retryCount: 0, signal: new AbortController().signal };
-  for (const _ of range(sweepCount))
-    await enqueueDuePollsWorker.handle(server.context, {}, attempt);
+  for (const _ of range(runCount)) await enqueueDuePollsWorker.handle(server.context, {}, attempt);
   await server.runJobs();
 }
 

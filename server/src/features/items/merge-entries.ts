@@ -61,7 +61,7 @@ function findDuplicate(
   );
 }
 
-function isSurplusCopy({ entryRows, content }: MergeTarget, entry: IncomingEntry): boolean {
+function exceedsCopyLimit({ entryRows, content }: MergeTarget, entry: IncomingEntry): boolean {
   return entryRows.length >= MAX_ENTRY_COUNT_PER_ITEM && content.sourceIds.includes(entry.sourceId);
 }
 
@@ -123,7 +123,7 @@ function applyEntry(
   const primaryFirstRows = target.entryRows.toSorted(
     (first, second) => Number(second.isPrimary) - Number(first.isPrimary),
   );
-  const [statingRow] = primaryFirstRows
+  const [statedSeverityRow] = primaryFirstRows
     .filter((other) => other.statedSeverity !== null)
     .toSorted((first, second) =>
       compareSeverities(first.statedSeverity ?? "unknown", second.statedSeverity ?? "unknown"),
@@ -135,8 +135,8 @@ function applyEntry(
     sourceIds: uniq([...content.sourceIds, sourceId]),
     cveIds: uniq(primaryFirstRows.flatMap((other) => other.cveIds)),
     flawStatements: limitStatements(primaryFirstRows.flatMap((other) => other.flawStatements)),
-    statedSeverity: statingRow?.statedSeverity ?? null,
-    statingSourceId: statingRow?.sourceId ?? null,
+    statedSeverity: statedSeverityRow?.statedSeverity ?? null,
+    statingSourceId: statedSeverityRow?.sourceId ?? null,
   };
   return row;
 }
@@ -161,7 +161,7 @@ export async function mergeEntries(
     if (storedRow?.fingerprint === entry.fingerprint) return "unchanged";
 
     const existingTarget = ownTarget ?? findDuplicate(targets, entry);
-    if (!ownTarget && existingTarget && isSurplusCopy(existingTarget, entry)) return "merged";
+    if (!ownTarget && existingTarget && exceedsCopyLimit(existingTarget, entry)) return "merged";
 
     const target = existingTarget ?? createTarget(entry);
     entryRows.push(applyEntry(target, entry, storedRow));

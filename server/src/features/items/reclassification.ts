@@ -29,14 +29,15 @@ export async function requestVersion(
   context: Context,
   { subject, computeVersion }: Reclassification,
 ): Promise<void> {
-  const own = { version: computeVersion(context), revision: DERIVATION_REVISION };
+  const processVersion = { version: computeVersion(context), revision: DERIVATION_REVISION };
   await withItemWriteLock(context, async (tx) => {
     const [stored] = await tx
       .select()
       .from(reclassifications)
       .where(eq(reclassifications.subject, subject));
-    if (stored?.version === own.version) return;
-    const { version, revision } = stored && stored.revision > own.revision ? stored : own;
+    if (stored?.version === processVersion.version) return;
+    const { version, revision } =
+      stored && stored.revision > processVersion.revision ? stored : processVersion;
     const start = { requestedAt: context.clock.now(), completedPassCount: 0, lastId: null };
     await upsertRows(
       tx,

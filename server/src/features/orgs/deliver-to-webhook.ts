@@ -138,11 +138,13 @@ export async function deliverToWebhook(context: Context, key: WebhookKey): Promi
   if (result.outcome !== "sent")
     context.logger.warn({ ...key, reason: result.error }, "Webhook post failed");
 
-  const attempted = deliveries.slice(0, alertCount);
-  const isLastAttempt = attempted.some(({ attemptCount }) => attemptCount + 1 >= MAX_ATTEMPTS);
+  const attemptedDeliveries = deliveries.slice(0, alertCount);
+  const isLastAttempt = attemptedDeliveries.some(
+    ({ attemptCount }) => attemptCount + 1 >= MAX_ATTEMPTS,
+  );
   await context.db.transaction(async (tx) => {
     await releaseWebhook(context, tx, webhook, result, { isLastAttempt });
-    await recordAttempt(context, tx, key, attempted, result);
+    await recordAttempt(context, tx, key, attemptedDeliveries, result);
   });
 }
 

@@ -12,7 +12,7 @@ import { releaseAssignmentsJob } from "../tasks/jobs.ts";
 import { notifyOfPromotion } from "./admin-notices.ts";
 import { changeAsAdmin, findMembership, type Membership, requireMembership } from "./membership.ts";
 import { releaseEntitlements } from "./org-entitlement.ts";
-import { dissolveOrganisation } from "./organisation.ts";
+import { deleteOrganisationRows } from "./organisation.ts";
 import type { OrgRole } from "./schemas.ts";
 import { orgInvites, orgMembers } from "./tables.ts";
 
@@ -50,7 +50,7 @@ async function deleteMember(context: Context, tx: Transaction, member: Membershi
   const { orgId, userId } = member;
   const otherMembers = await listOtherMembers(tx, member);
   const [longestStanding] = otherMembers;
-  if (longestStanding === undefined) return dissolveOrganisation(context, tx, orgId, userId);
+  if (longestStanding === undefined) return deleteOrganisationRows(context, tx, orgId, userId);
 
   await releaseRoutedRules(tx, userId);
   await releaseEntitlements(context, tx, member);

@@ -10,7 +10,7 @@ import { webhookDeliveries } from "./tables.ts";
 import { requireTeam } from "./teams.ts";
 import { enqueueDeliveries, lockWebhook } from "./webhook-posts.ts";
 
-function isMissedBy({ teamId, channel }: WebhookKey, now: Date): SQL | undefined {
+function isMissedPostOf({ teamId, channel }: WebhookKey, now: Date): SQL | undefined {
   return and(
     eq(webhookDeliveries.teamId, teamId),
     eq(webhookDeliveries.channel, channel),
@@ -33,7 +33,7 @@ export function sendMissedPosts(context: Context, adminId: string, key: WebhookK
     await tx
       .update(webhookDeliveries)
       .set({ status: "pending", error: null, attemptCount: 0, nextAttemptAt: now })
-      .where(isMissedBy(key, now));
+      .where(isMissedPostOf(key, now));
     await enqueueDeliveries(context, tx, [key]);
   });
 }
@@ -49,6 +49,6 @@ export function dismissMissedPosts(
     await tx
       .update(webhookDeliveries)
       .set({ isDismissed: true })
-      .where(isMissedBy(key, context.clock.now()));
+      .where(isMissedPostOf(key, context.clock.now()));
   });
 }

@@ -66,7 +66,7 @@ export async function requireOrgEntitlement(
  * Transfers the admins' personal Enterprise entitlements to each organisation that has no
  * entitlement in force. `orgId` limits it to one organisation.
  */
-export async function adoptAdminEntitlements(
+export async function transferAdminEntitlements(
   db: Executor,
   now: Date,
   orgId?: string,

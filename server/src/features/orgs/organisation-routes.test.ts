@@ -174,17 +174,17 @@ describe("the plan", () => {
   }
 
   test.each<[string, (buyer: TestUser, successor: TestUser) => Promise<{ ok: boolean }>]>([
-    ["steps down", (buyer) => setRole(buyer, buyer, "member")],
+    ["is demoted", (buyer) => setRole(buyer, buyer, "member")],
     ["leaves", (buyer) => buyer.api.post("/orgs/current/leave")],
     ["is removed", (buyer, successor) => successor.api.delete(`/orgs/current/members/${buyer.id}`)],
     [
       "deletes their account",
       (buyer) => buyer.api.post("/me/delete").send({ password: TEST_PASSWORD }),
     ],
-  ])("stays with the organisation when its buyer %s", async (_, handOver) => {
+  ])("stays with the organisation when its buyer %s", async (_, removeBuyer) => {
     const { buyer, successor } = await createOrgWithSuccessor();
 
-    expect((await handOver(buyer, successor)).ok).toBe(true);
+    expect((await removeBuyer(buyer, successor)).ok).toBe(true);
 
     expect(await getOrg(successor)).toMatchObject({
       isEntitlementInForce: true,

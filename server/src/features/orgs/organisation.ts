@@ -17,7 +17,7 @@ import {
   requireMembership,
 } from "./membership.ts";
 import {
-  adoptAdminEntitlements,
+  transferAdminEntitlements,
   getOrgEntitlement,
   returnEntitlements,
 } from "./org-entitlement.ts";
@@ -81,7 +81,7 @@ export async function createOrganisation(
       await tx.insert(organisations).values({ name, createdAt: now }).returning(),
     );
     await addMember(context, tx, { orgId, userId: user.id, role: "admin" });
-    await adoptAdminEntitlements(tx, now, orgId);
+    await transferAdminEntitlements(tx, now, orgId);
     await copyPinsToOrganisation(tx, user.id, orgId);
   });
 }
@@ -100,7 +100,7 @@ export async function renameOrganisation(
 }
 
 /** Deletes the organisation but not its entitlements or rules, of which `adminId` is the fallback owner. */
-export async function dissolveOrganisation(
+export async function deleteOrganisationRows(
   context: Context,
   tx: Transaction,
   orgId: string,
@@ -116,6 +116,6 @@ export async function dissolveOrganisation(
 
 export function deleteOrganisation(context: Context, adminId: string): Promise<void> {
   return changeAsAdmin(context, adminId, (tx, orgId) =>
-    dissolveOrganisation(context, tx, orgId, adminId),
+    deleteOrganisationRows(context, tx, orgId, adminId),
   );
 }

@@ -10,7 +10,7 @@ import {
   routeToWebhooksJob,
   sendInviteMailJob,
 } from "./jobs.ts";
-import { adoptAdminEntitlements } from "./org-entitlement.ts";
+import { transferAdminEntitlements } from "./org-entitlement.ts";
 import { routeToWebhooks } from "./route-to-webhooks.ts";
 import { orgInvites } from "./tables.ts";
 
@@ -30,7 +30,7 @@ export const orgWorkers: Worker[] = [
     job: maintainOrganisationsJob,
     cron: "* * * * *",
     async handle({ db, clock }) {
-      await adoptAdminEntitlements(db, clock.now());
+      await transferAdminEntitlements(db, clock.now());
       await db.delete(orgInvites).where(lte(orgInvites.expiresAt, clock.now()));
     },
   }),

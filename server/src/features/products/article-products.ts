@@ -7,7 +7,7 @@ import {
   publishesAdvisories,
   STATEMENT_PATTERN,
 } from "./flaw-statements.ts";
-import { findByName, isMadeBy } from "./name-index.ts";
+import { findByName, hasVendor } from "./name-index.ts";
 import {
   findMentions,
   FLAW_PATTERN,
@@ -48,7 +48,7 @@ const FLAW_BEFORE_PATTERN = new RegExp(
   "i",
 );
 
-function isBesideFlaw({ textBefore, textAfter }: Mention): boolean {
+function isAdjacentToFlaw({ textBefore, textAfter }: Mention): boolean {
   return FLAW_AFTER_PATTERN.test(textAfter) || FLAW_BEFORE_PATTERN.test(textBefore);
 }
 
@@ -81,7 +81,9 @@ function selectProducts(
   isImplied: (mention: Mention) => boolean,
 ): CuratedProduct[] {
   return mentions
-    .filter((mention) => (isBesideFlaw(mention) || isImplied(mention)) && !isIncidental(mention))
+    .filter(
+      (mention) => (isAdjacentToFlaw(mention) || isImplied(mention)) && !isIncidental(mention),
+    )
     .flatMap(({ products }) => products);
 }
 
@@ -121,7 +123,7 @@ export function findArticleProducts(article: Article, publishers: Publisher[]): 
   );
   // The body of a vendor's advisory names other vendors' products as integrations and platforms.
   const relevantProducts = bodyProducts.filter((product) =>
-    publishers.some(({ vendor }) => vendor === undefined || isMadeBy(product, vendor)),
+    publishers.some(({ vendor }) => vendor === undefined || hasVendor(product, vendor)),
   );
   const statedProducts = [...titleProducts, ...relevantProducts];
   // A platform at the start of a title can be the reporter ("Cloudflare detects PHP flaw").

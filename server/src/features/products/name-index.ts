@@ -54,7 +54,7 @@ function listQualifiedKeys(product: CuratedProduct, name: string): string[] {
 
 interface NameIndex {
   /** Names and aliases, without a vendor. */
-  everydayKeys: KeyIndex;
+  commonNameKeys: KeyIndex;
   /** A vendor's key followed by a name's. */
   qualifiedKeys: KeyIndex;
   qualifiedPrefixes: KeyIndex;
@@ -63,14 +63,14 @@ interface NameIndex {
 /** Throws if one name maps to two of `products`. */
 export function buildNameIndex(products: CuratedProduct[]): NameIndex {
   const index: NameIndex = {
-    everydayKeys: new Map(),
+    commonNameKeys: new Map(),
     qualifiedKeys: new Map(),
     qualifiedPrefixes: new Map(),
   };
   for (const product of products) {
-    const everydayNames = [product.name, ...product.aliases];
-    for (const name of everydayNames) addKey(index.everydayKeys, toNameKey(name), product);
-    for (const name of [...everydayNames, ...product.recordNames]) {
+    const commonNames = [product.name, ...product.aliases];
+    for (const name of commonNames) addKey(index.commonNameKeys, toNameKey(name), product);
+    for (const name of [...commonNames, ...product.recordNames]) {
       const keys = name.endsWith("*") ? index.qualifiedPrefixes : index.qualifiedKeys;
       for (const key of listQualifiedKeys(product, name)) addKey(keys, key, product);
     }
@@ -78,7 +78,7 @@ export function buildNameIndex(products: CuratedProduct[]): NameIndex {
   return index;
 }
 
-const { everydayKeys, qualifiedKeys, qualifiedPrefixes } = buildNameIndex(CURATED_PRODUCTS);
+const { commonNameKeys, qualifiedKeys, qualifiedPrefixes } = buildNameIndex(CURATED_PRODUCTS);
 
 const prefixLengths = uniq([...qualifiedPrefixes.keys()].map((key) => key.length)).toSorted(
   (first, second) => second - first,
@@ -91,7 +91,7 @@ export function findByName(vendorKey: string, name: string): CuratedProduct | un
     qualifiedKeys.get(vendorKey + nameKey) ??
     qualifiedKeys.get(vendorKey + removePrefix(nameKey, vendorKey)) ??
     qualifiedKeys.get(nameKey) ??
-    (vendorKey === "" || vendorKey === nameKey ? everydayKeys.get(nameKey) : undefined)
+    (vendorKey === "" || vendorKey === nameKey ? commonNameKeys.get(nameKey) : undefined)
   );
 }
 
@@ -103,7 +103,7 @@ export function findByPrefix(vendorKey: string, name: string): CuratedProduct | 
 }
 
 /** `vendor` can be a product's name, as a source's "Google Chrome" is. */
-export function isMadeBy(product: CuratedProduct, vendor: string): boolean {
+export function hasVendor(product: CuratedProduct, vendor: string): boolean {
   const vendorKey = toVendorKey(findByName("", vendor)?.vendor ?? vendor);
   return [product.vendor, ...product.otherVendors].map(toVendorKey).includes(vendorKey);
 }

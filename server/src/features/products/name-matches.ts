@@ -1,6 +1,6 @@
 import { buildTermIndex, findTermMatches, type TermMatch } from "../../lib/term-index.ts";
 import { CURATED_PRODUCTS, type CuratedProduct } from "./curated-products.ts";
-import { isCuratedVendor, isMadeBy } from "./name-index.ts";
+import { isCuratedVendor, hasVendor } from "./name-index.ts";
 import { isPlatform, PRODUCT_TERMS } from "./product-terms.ts";
 
 interface ProductTerm {
@@ -64,7 +64,7 @@ function isEditionName({ product, start }: NameMatch, sentence: string): boolean
   return (
     /^\p{Lu}.*\w$/u.test(previousWord) &&
     isCuratedVendor(previousWord) &&
-    !isMadeBy(product, previousWord)
+    !hasVendor(product, previousWord)
   );
 }
 

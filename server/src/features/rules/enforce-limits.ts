@@ -11,14 +11,14 @@ import { alertRules } from "./tables.ts";
 import { selectAdminTeamIds } from "./team-routing.ts";
 
 /** False only for the rules that a user disabled, which no plan changes. */
-const isSwitchedOn = sql`(${alertRules.enabled} or ${alertRules.isPausedByPlan})`;
+const isEnabledOrPaused = sql`(${alertRules.enabled} or ${alertRules.isPausedByPlan})`;
 
 /** `decisions` selects the `id` of rules and whether each `should_run`. */
 async function applyDecisions(executor: Executor, decisions: SQL): Promise<void> {
   await executor.execute(sql`
     update ${alertRules} set enabled = should_run, is_paused_by_plan = not should_run
     from (${decisions}) as decisions
-    where decisions.id = ${alertRules.id} and ${isSwitchedOn}
+    where decisions.id = ${alertRules.id} and ${isEnabledOrPaused}
       and ${alertRules.enabled} <> should_run`);
 }
 
@@ -30,7 +30,7 @@ function selectPersonalDecisions(now: Date, userId: string | undefined): SQL {
   const { ownerId, enabled, isPausedByPlan, createdAt, sequenceNumber } = alertRules;
   const isCandidate = and(
     isNull(alertRules.orgTeamId),
-    isSwitchedOn,
+    isEnabledOrPaused,
     userId === undefined ? undefined : eq(ownerId, userId),
   );
   const maxRules = sql`(${JSON.stringify(TIER_LIMITS)}::jsonb -> tier ->> 'maxRules')::int`;

@@ -9,7 +9,7 @@ describe("normalizeKeywords", () => {
     ["drops blanks", ["", " , ", '""', "_"], []],
     ["keeps the first of equivalent spellings", ["PAN-OS", "pan‑os"], ["PAN-OS"]],
     ["reads curly quotes as quotes", ["“ssh”", "” rce “"], ['"ssh"', '"rce"']],
-    ["keeps a quoted keyword beside its plain form", ['"ssh"', "ssh"], ['"ssh"', "ssh"]],
+    ["keeps a quoted keyword and its plain form", ['"ssh"', "ssh"], ['"ssh"', "ssh"]],
     ["drops an unpaired quote", ['"ssh', 'vpn"'], ["ssh", "vpn"]],
     ["keeps quotes inside a keyword", ['operation "dawn"'], ['operation "dawn"']],
   ])("%s", (_, inputs, expected) => {

@@ -100,7 +100,7 @@ describe("a routed rule", () => {
 
   it.each<[string, (author: TestUser) => Promise<{ ok: boolean }>]>([
     [
-      "steps down",
+      "is demoted",
       ({ id, api }) => api.patch(`/orgs/current/members/${id}`).send({ role: "member" }),
     ],
     ["leaves", ({ api }) => api.post("/orgs/current/leave")],

@@ -47,11 +47,11 @@ describe("limits", () => {
   ])("locks %j on the Free tier", async (fields, featureId) => {
     const user = await createTestUser(server);
     const rule = await createTestRule(user);
-    const creation = await user.api.post("/rules").send({ name: "Rule", ...fields });
+    const createResponse = await user.api.post("/rules").send({ name: "Rule", ...fields });
     const update = await user.api.patch(`/rules/${rule.id}`).send(fields);
 
-    expect(creation.body).toMatchObject({ status: 403, code: "tier_limit", featureId });
-    expect(update.body).toEqual(creation.body);
+    expect(createResponse.body).toMatchObject({ status: 403, code: "tier_limit", featureId });
+    expect(update.body).toEqual(createResponse.body);
   });
 
   it("creates only 2 of a Free user's concurrent rules", async () => {

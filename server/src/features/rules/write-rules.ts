@@ -132,8 +132,8 @@ export function updateRule(
     const hasChanges = Object.keys(changes).length > 0;
     // `enabled: false` together with other changes only repeats the state of a rule that the plan
     // paused.
-    const isSwitched = "enabled" in changes || (input.enabled === false && !hasChanges);
-    if (!hasChanges && !isSwitched) return;
+    const isToggled = "enabled" in changes || (input.enabled === false && !hasChanges);
+    if (!hasChanges && !isToggled) return;
 
     requireKnownSources(context, changes.sourceIds);
     requireAllowedChanges(user.tier, rules, rule, changes);
@@ -144,7 +144,7 @@ export function updateRule(
       .update(alertRules)
       .set({
         ...changes,
-        ...(isSwitched && { isPausedByPlan: false }),
+        ...(isToggled && { isPausedByPlan: false }),
         ...(changes.orgTeamId === null && { ownerId: user.id, channels: personalChannels }),
       })
       .where(eq(alertRules.id, ruleId));

@@ -3,13 +3,13 @@ import { range } from "es-toolkit";
 import { expect, test } from "vitest";
 
 import { toUtcDate } from "../../lib/utc-date.ts";
-import { findUnusualSilenceDays, keepLatestDays } from "./publication-days.ts";
+import { findUnusualPublicationGap, keepLatestDays } from "./publication-days.ts";
 
 const NOW = new Date("2027-01-10T12:00:00Z");
 
-function findSilence(ageDays: number[]) {
+function findUnusualGapDays(ageDays: number[]) {
   const days = keepLatestDays(ageDays.map((dayCount) => toUtcDate(subDays(NOW, dayCount))));
-  return findUnusualSilenceDays(days, NOW);
+  return findUnusualPublicationGap(days, NOW);
 }
 
 test.each([
@@ -18,7 +18,7 @@ test.each([
   ["a monthly feed after five months", range(150, 900, 30), 150],
   ["a short feed after 200 days", [200, 201, 202], 200],
 ])("the publication gap of %s is unusual", (_name, ageDays, expected) => {
-  expect(findSilence(ageDays)).toBe(expected);
+  expect(findUnusualGapDays(ageDays)).toBe(expected);
 });
 
 test.each([
@@ -28,5 +28,5 @@ test.each([
   ["a feed of which one burst is known", [90, 91, 92, 95]],
   ["a feed with one known gap", [400, 401]],
 ])("the publication gap of %s is usual", (_name, ageDays) => {
-  expect(findSilence(ageDays)).toBeNull();
+  expect(findUnusualGapDays(ageDays)).toBeNull();
 });

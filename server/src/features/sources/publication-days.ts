@@ -6,7 +6,7 @@ const KEPT_DAY_COUNT = 30;
 const MIN_DAY_COUNT = 3;
 /** With fewer publication days, all of them can be from one burst of an irregular publisher. */
 const RELIABLE_DAY_COUNT = 15;
-const MIN_SILENCE_DAYS = { reliable: 30, unreliable: 120 };
+const MIN_UNUSUAL_GAP_DAYS = { reliable: 30, unreliable: 120 };
 const USUAL_GAP_MULTIPLIER = 4;
 /** The longest tenth of the gaps is ignored: an old pinned post or a past outage is an outlier. */
 const USUAL_GAP_PERCENTILE = 0.9;
@@ -21,7 +21,7 @@ export function keepLatestDays(days: string[]): string[] {
 }
 
 /** Returns the days since the last of `days` if that is far longer than their usual gap, else null. */
-export function findUnusualSilenceDays(days: string[], now: Date): number | null {
+export function findUnusualPublicationGap(days: string[], now: Date): number | null {
   const lastDay = days.at(-1);
   if (lastDay === undefined || days.length < MIN_DAY_COUNT) return null;
 
@@ -29,7 +29,8 @@ export function findUnusualSilenceDays(days: string[], now: Date): number | null
     .map(([earlier = "", later = ""]) => countDaysBetween(earlier, later))
     .toSorted((first, second) => first - second);
   const usualGap = gaps[Math.ceil(gaps.length * USUAL_GAP_PERCENTILE) - 1] ?? 0;
-  const minDays = MIN_SILENCE_DAYS[days.length >= RELIABLE_DAY_COUNT ? "reliable" : "unreliable"];
-  const silenceDays = countDaysBetween(lastDay, now);
-  return silenceDays > Math.max(minDays, USUAL_GAP_MULTIPLIER * usualGap) ? silenceDays : null;
+  const minDays =
+    MIN_UNUSUAL_GAP_DAYS[days.length >= RELIABLE_DAY_COUNT ? "reliable" : "unreliable"];
+  const gapDays = countDaysBetween(lastDay, now);
+  return gapDays > Math.max(minDays, USUAL_GAP_MULTIPLIER * usualGap) ? gapDays : null;
 }

@@ -2,7 +2,7 @@ import { addSeconds } from "date-fns/addSeconds";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { z } from "zod";
 
-import { findUnusualSilenceDays } from "./publication-days.ts";
+import { findUnusualPublicationGap } from "./publication-days.ts";
 import type { SourceRow } from "./tables.ts";
 
 export const sourceStatusSchema = z.enum(["ok", "delayed", "pending"]).meta({ id: "SourceStatus" });
@@ -63,9 +63,9 @@ function findDelay(row: SourceRow, now: Date): SourceDelay | null {
     const duration = formatDistanceStrict(now, lastFetchedAt, { roundingMethod: "floor" });
     return { kind: "unpolled", reason: `Sevline has not checked this source for ${duration}.` };
   }
-  const silenceDays = findUnusualSilenceDays(row.publicationDays, now);
-  if (silenceDays === null) return null;
-  const reason = `Nothing new for ${silenceDays} days, far longer than usual. The feed may have moved.`;
+  const gapDays = findUnusualPublicationGap(row.publicationDays, now);
+  if (gapDays === null) return null;
+  const reason = `Nothing new for ${gapDays} days, far longer than usual. The feed may have moved.`;
   return { kind: "silent", reason };
 }
 

@@ -49,7 +49,7 @@ describe("the ranking puts", () => {
     ["more publishers before fewer", { publisherCount: 3 }, { publisherCount: 2 }],
     ["attacks before any number of publishers", { exploitation: "active" }, { publisherCount: 40 }],
     ["a pinned framework before another", { frameworks: ["hipaa"] }, { frameworks: ["gdpr"] }],
-    ["the newer of equals first", { updatedAtMs: 1 }, {}],
+    ["the newer story first in a tie", { updatedAtMs: 1 }, {}],
   ])("%s", (_name, higher, lower) => {
     const stories = rankStories([buildCandidate("b", lower), buildCandidate("a", higher)], OPTIONS);
 

@@ -36,7 +36,7 @@ export interface RankingOptions {
   pinnedFrameworkIds: string[];
 }
 
-type Factor = Reason & { points: number };
+type RankingFactor = Reason & { points: number };
 
 const SEVERITY_POINTS = { critical: 20, high: 12, medium: 5, low: 1 };
 
@@ -51,13 +51,13 @@ const EXPLOITATION_FACTORS = {
   oldListing: { kind: "kev", label: "KEV", points: 20 },
   weaponized: { kind: "exploitation", label: "Weaponized", points: 12 },
   poc: { kind: "exploitation", label: "Proof of concept", points: 4 },
-} satisfies Record<string, Factor>;
+} satisfies Record<string, RankingFactor>;
 
 const POINTS_PER_FURTHER_PUBLISHER = 7;
 const MAX_PUBLISHER_POINTS = 35;
 const FRAMEWORK_POINTS = 15;
 
-function findExploitationFactor(signals: StorySignals, periodStart: Date): Factor | null {
+function findExploitationFactor(signals: StorySignals, periodStart: Date): RankingFactor | null {
   const { kev, kevListedAtMs, exploitation, isReportedExploited } = signals;
   if (kev) {
     const isNew = kevListedAtMs !== null && kevListedAtMs >= periodStart.getTime();
@@ -76,14 +76,17 @@ export function isNewlyExploited(signals: StorySignals, periodStart: Date): bool
   return factor !== null && factor.points >= EXPLOITATION_FACTORS.reportedAttacks.points;
 }
 
-function findFrameworkFactor({ frameworks }: StorySignals, pinnedIds: string[]): Factor | null {
+function findFrameworkFactor(
+  { frameworks }: StorySignals,
+  pinnedIds: string[],
+): RankingFactor | null {
   const pinnedId = frameworks.find((id) => pinnedIds.includes(id));
   const framework = pinnedId && FRAMEWORKS.find(({ id }) => id === pinnedId);
   if (!framework) return null;
   return { kind: "framework", label: framework.shortName, points: FRAMEWORK_POINTS };
 }
 
-function buildPublisherFactor({ publisherCount }: StorySignals): Factor {
+function buildPublisherFactor({ publisherCount }: StorySignals): RankingFactor {
   const furtherCount = Math.max(publisherCount - 1, 0);
   return {
     kind: "publishers",
@@ -95,8 +98,8 @@ function buildPublisherFactor({ publisherCount }: StorySignals): Factor {
 function listFactors(
   { severity, signals, isFollowed }: Candidate,
   { periodStart, pinnedFrameworkIds }: RankingOptions,
-): Factor[] {
-  const optionalFactors: (Factor | false | null)[] = [
+): RankingFactor[] {
+  const optionalFactors: (RankingFactor | false | null)[] = [
     isFollowed && {
       kind: "followed_product",
       label: "You run this",

@@ -88,9 +88,9 @@ test("an unseen assignment is not overwritten", async () => {
 });
 
 test("a non-member cannot be the assignee", async () => {
-  const outsider = await createTestUser(server);
+  const nonMember = await createTestUser(server);
 
-  expect((await assignTasks(outsider.id)).body.fieldErrors).toHaveProperty("assigneeId");
+  expect((await assignTasks(nonMember.id)).body.fieldErrors).toHaveProperty("assigneeId");
 });
 
 test("a member who leaves is unassigned from their tasks", async () => {

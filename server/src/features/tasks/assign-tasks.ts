@@ -11,7 +11,7 @@ import { loadQuietPeriods } from "../alerts/quiet-hours.ts";
 import { type NewDecisionEvent, recordDecisionEvents } from "../decisions/decision-events.ts";
 import type { Follower } from "../follows/effective-follows.ts";
 import { findMembership } from "../orgs/membership.ts";
-import { type Departure, notifyAssigneeJob } from "./jobs.ts";
+import { type ReleaseAssignmentsRequest, notifyAssigneeJob } from "./jobs.ts";
 import { lockLists } from "./sync-follows.ts";
 import { type TaskRow, tasks } from "./tables.ts";
 import { changeTaskList, requireTaskRows } from "./task-list.ts";
@@ -76,7 +76,7 @@ export function assignTasks(
  */
 export async function releaseAssignments(
   { db, clock }: Context,
-  { orgId, userId }: Departure,
+  { orgId, userId }: ReleaseAssignmentsRequest,
 ): Promise<void> {
   await db.transaction(async (tx) => {
     await lockLists(tx, [orgId]);

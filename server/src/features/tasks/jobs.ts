@@ -17,12 +17,14 @@ export interface AssignmentNotice {
 
 export const notifyAssigneeJob = defineJob<AssignmentNotice>({ name: "notify-assignee" });
 
-export interface Departure {
+export interface ReleaseAssignmentsRequest {
   orgId: string;
   userId: string;
 }
 
-export const releaseAssignmentsJob = defineJob<Departure>({ name: "release-assignments" });
+export const releaseAssignmentsJob = defineJob<ReleaseAssignmentsRequest>({
+  name: "release-assignments",
+});
 
 /**
  * Call it in the transaction that changes the CVEs. It does not check whether anyone follows them,

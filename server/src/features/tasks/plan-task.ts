@@ -108,8 +108,8 @@ function planUnresolvedTask(
       : { row: { ...row, status }, event: { type: "opened", reason } };
   }
   const isFirstScore = !stored.cvssScore && Boolean(facts.cvssScore);
-  const isUntouched = !stored.isManual && stored.assigneeId === null;
-  if (isFirstScore && isUntouched && openingReason === null && facts.exploitation !== "active") {
+  const isUnedited = !stored.isManual && stored.assigneeId === null;
+  if (isFirstScore && isUnedited && openingReason === null && facts.exploitation !== "active") {
     return planWithdrawal(row, "low_score");
   }
   if (status === stored.status) return { row };

@@ -136,11 +136,14 @@ describe("undo", () => {
 
   test("of a second edit restores the first decision's author too", async () => {
     const { changeId } = await resolveTasks(member, { resolution: "risk_accepted" });
-    const undo = await undoChange(
+    const undoChangeResult = await undoChange(
       admin,
       await resolveTasks(admin, { taskIds, seenChangeIds: [changeId] }),
     );
-    await undoChange(admin, await resolveTasks(admin, { taskIds, seenChangeIds: [undo.changeId] }));
+    await undoChange(
+      admin,
+      await resolveTasks(admin, { taskIds, seenChangeIds: [undoChangeResult.changeId] }),
+    );
 
     expect((await getFirstTask(admin)).decision).toMatchObject({
       resolution: "risk_accepted",

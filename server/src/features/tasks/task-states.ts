@@ -50,13 +50,13 @@ export async function listTaskStates(
     const counts: Partial<Record<TaskStatus, number>> = countBy(itemRows, (row) => row.status);
     const resolvedRows = itemRows.filter((row) => row.status === "resolved");
     const newest = maxBy(resolvedRows, (row) => Number(row.resolvedAt));
-    const isUnanimous = uniq(resolvedRows.map((row) => row.resolution)).length === 1;
+    const hasSingleResolution = uniq(resolvedRows.map((row) => row.resolution)).length === 1;
     return {
       itemId,
       openCount: counts.open ?? 0,
       resolvedCount: resolvedRows.length,
       notListedCount: counts.not_listed ?? 0,
-      resolution: isUnanimous ? (newest?.resolution ?? null) : null,
+      resolution: hasSingleResolution ? (newest?.resolution ?? null) : null,
       resolvedAt: newest?.resolvedAt ?? null,
       resolvedBy: newest?.resolvedBy ?? null,
     };

@@ -88,10 +88,10 @@ export function updateVersion(
     if (follow === undefined) throw createNotFoundError("followed product");
     requireExpectedValues({ version: follow.version }, { version }, expected);
 
-    const agreedIds = taskIds && new Set(taskIds);
+    const confirmedIds = taskIds && new Set(taskIds);
     const results = await checkOpenTasks(tx, list, { productId, version });
     const closedRows = results.filter(
-      ({ id, outcome }) => outcome === "closed" && (agreedIds?.has(id) ?? true),
+      ({ id, outcome }) => outcome === "closed" && (confirmedIds?.has(id) ?? true),
     );
     const change = createChange(context, list);
     await resolveTaskRows(tx, change, closedRows, {
@@ -113,7 +113,7 @@ export function updateVersion(
     return {
       changeId: change.changeId,
       changedCount: closedRows.length,
-      skippedCount: (agreedIds?.size ?? closedRows.length) - closedRows.length,
+      skippedCount: (confirmedIds?.size ?? closedRows.length) - closedRows.length,
     };
   });
 }

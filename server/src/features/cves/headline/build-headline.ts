@@ -75,12 +75,12 @@ function formatWithComponent(
   description: string,
 ): string {
   // The pattern takes quadratic time on a text that lacks its ending.
-  const hasWording = description.includes("authorized attacker");
-  const component = hasWording ? COMPONENT_PATTERN.exec(description)?.[1] : undefined;
+  const hasComponentPhrase = description.includes("authorized attacker");
+  const component = hasComponentPhrase ? COMPONENT_PATTERN.exec(description)?.[1] : undefined;
   if (component === undefined || label.includes(component)) return `${label}: ${flaw}`;
   const names = [...label.split(" "), vendor];
-  const isSelfExplanatory = component.split(" ").some((word) => names.includes(word));
-  return isSelfExplanatory ? `${component}: ${flaw}` : `${label}: ${flaw} in ${component}`;
+  const includesProductName = component.split(" ").some((word) => names.includes(word));
+  return includesProductName ? `${component}: ${flaw}` : `${label}: ${flaw} in ${component}`;
 }
 
 /**

@@ -45,11 +45,11 @@ function formatUncuratedName(name: string, vendor: string, description: string):
   const vendorKey = toNameKey(vendor);
   const spelling = findSpelling(name, description);
   const isGeneric = GENERIC_NAME_PATTERN.test(name);
-  const isVendorNeedless =
+  const shouldOmitVendor =
     nameKey.startsWith(vendorKey) ||
     (DOMAIN_PATTERN.test(vendor) && !isGeneric) ||
     `${vendor} ${name}`.length > MAX_LABEL_LENGTH;
-  if (isVendorNeedless) return spelling ?? name;
+  if (shouldOmitVendor) return spelling ?? name;
 
   const isIdentified = spelling !== undefined && !isGeneric;
   if (vendorKey.includes(nameKey)) {

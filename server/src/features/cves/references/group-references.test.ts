@@ -5,7 +5,10 @@ import { groupReferences } from "./group-references.ts";
 
 const ACME = { vendor: "Acme, Inc.", product: "Gateway" };
 
-function group(references: { url: string; tags?: string[]; name?: string }[], product = ACME) {
+function groupTestReferences(
+  references: { url: string; tags?: string[]; name?: string }[],
+  product = ACME,
+) {
   const taggedReferences = references.map((reference) => ({ tags: [], ...reference }));
   return groupReferences(taggedReferences, resolveProduct(product));
 }
@@ -28,13 +31,13 @@ describe("groupReferences", () => {
     ["https://acme.com.elsewhere.org/1", [], "other"],
     ["https://github.com/lab/security-research/security/advisories/GHSA-1", [], "other"],
   ])("classifies %s with the tags %j as %s", (url, tags, expectedKind) => {
-    expect(group([{ url, tags }])).toMatchObject([{ kind: expectedKind }]);
+    expect(groupTestReferences([{ url, tags }])).toMatchObject([{ kind: expectedKind }]);
   });
 
   it.each(["vCenter Server", "An Uncurated Tool"])(
     "recognises the parent company of %s",
     (product) => {
-      const references = group([{ url: "https://support.broadcom.com/1" }], {
+      const references = groupTestReferences([{ url: "https://support.broadcom.com/1" }], {
         vendor: "VMware",
         product,
       });
@@ -44,7 +47,7 @@ describe("groupReferences", () => {
   );
 
   it("puts the vendor's own advisory first", () => {
-    const references = group([
+    const references = groupTestReferences([
       { url: "https://elsewhere.org/blog" },
       { url: "https://globex.com/security/1", tags: ["vendor-advisory"] },
       { url: "https://acme.com/changelog" },
@@ -60,7 +63,7 @@ describe("groupReferences", () => {
   });
 
   it("lists the spellings of one page once, as https", () => {
-    const references = group([
+    const references = groupTestReferences([
       { url: "http://www.elsewhere.org/1/", tags: ["exploit"] },
       { url: "https://elsewhere.org/1", name: "Write-up" },
     ]);
@@ -73,16 +76,18 @@ describe("groupReferences", () => {
   it("drops a page that any source tags as broken", () => {
     const url = "https://acme.com/psirt/1";
 
-    expect(group([{ url }, { url, tags: ["broken-link"] }])).toEqual([]);
+    expect(groupTestReferences([{ url }, { url, tags: ["broken-link"] }])).toEqual([]);
   });
 
   it("drops the CVE's own catalogue page", () => {
-    expect(group([{ url: "https://www.cve.org/CVERecord?id=CVE-2027-0001" }])).toEqual([]);
+    expect(
+      groupTestReferences([{ url: "https://www.cve.org/CVERecord?id=CVE-2027-0001" }]),
+    ).toEqual([]);
   });
 
   it("labels a link by its host when its name is a URL", () => {
     const url = "https://www.elsewhere.org/1";
 
-    expect(group([{ url, name: url }])).toMatchObject([{ label: "elsewhere.org" }]);
+    expect(groupTestReferences([{ url, name: url }])).toMatchObject([{ label: "elsewhere.org" }]);
   });
 });

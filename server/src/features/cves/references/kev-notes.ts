@@ -16,7 +16,7 @@ interface KevNotes {
 const URL_PATTERN = /(https?:\/\/(?:(?![;,]https?:)[^\s"<>])+)/i;
 const NAME_PATTERN = /^([\p{Lu}][\w -]{1,40}):$/u;
 /** "For more information, please see:" introduces the link that follows a remark. */
-const LEAD_IN_PATTERN = /(?:^|(?<=\. ))(?:(?!\. ).)*(?::|\bsee|\bat|\bvisit)$/i;
+const LINK_INTRODUCTION_PATTERN = /(?:^|(?<=\. ))(?:(?!\. ).)*(?::|\bsee|\bat|\bvisit)$/i;
 const MIN_REMARK_LENGTH = 25;
 
 function trimSeparators(text: string): string {
@@ -35,7 +35,7 @@ export function parseKevNotes(notes: string): KevNotes {
     if (url !== undefined && URL.canParse(url))
       links.push({ url, name: NAME_PATTERN.exec(text)?.[1] });
 
-    const remark = text.replace(LEAD_IN_PATTERN, "").trim();
+    const remark = text.replace(LINK_INTRODUCTION_PATTERN, "").trim();
     if (remark.length >= MIN_REMARK_LENGTH) remarks.push(remark);
   }
   return { links: uniqBy(links, ({ url }) => url), remark: remarks.join(" ") || null };

@@ -13,14 +13,14 @@ import {
   type VersionRange,
 } from "./version-range.ts";
 
-type Row = Omit<Fix, "productId" | "productName" | "release">;
+type FixRow = Omit<Fix, "productId" | "productName" | "release">;
 
 const UNSTATED_RANGE = "Versions not stated";
 
 const MAX_LIST_LENGTH = 4;
 
 /** Statements that are shown as one row. */
-interface Group {
+interface StatementGroup {
   text: string;
   statements: Statement[];
 }
@@ -56,10 +56,10 @@ function isCoveredBy(statement: Statement, other: Statement): boolean {
 }
 
 function dropCoveredStatements(statements: Statement[]): Statement[] {
-  const wideStatements = statements.filter(({ range }) => range && !isSingleVersion(range));
+  const rangeStatements = statements.filter(({ range }) => range && !isSingleVersion(range));
   return statements.filter(
     (statement) =>
-      !wideStatements.some(
+      !rangeStatements.some(
         (other) => isCoveredBy(statement, other) && !isCoveredBy(other, statement),
       ),
   );
@@ -69,7 +69,7 @@ function dropCoveredStatements(statements: Statement[]): Statement[] {
  * Groups the single versions that have the same fix into one row, and the release names without a
  * fix into another.
  */
-function groupStatements(statements: Statement[]): Group[] {
+function groupStatements(statements: Statement[]): StatementGroup[] {
   const groups = groupBy(statements, (statement) => {
     const { range, fixedVersion = "" } = statement;
     if (range && isSingleVersion(range)) return `versions ${fixedVersion}`;
@@ -88,7 +88,7 @@ function findNewestVersion(ranges: VersionRange[]): Version | undefined {
   return bounds.sort(compareParsedVersions).at(-1);
 }
 
-export function compareNewestFirst(left: Row, right: Row): number {
+export function compareNewestFirst(left: FixRow, right: FixRow): number {
   const [leftVersion, rightVersion] = [left, right].map(({ ranges }) => findNewestVersion(ranges));
   if (leftVersion && rightVersion) return compareParsedVersions(rightVersion, leftVersion);
   if (leftVersion || rightVersion) return leftVersion ? -1 : 1;
@@ -121,7 +121,7 @@ function listQualifiers(statements: Statement[]): string[] {
 }
 
 /** Turns one product's merged `listing` into rows, newest branch first. */
-export function buildRows(listing: Listing): Row[] {
+export function buildRows(listing: Listing): FixRow[] {
   const [stated, unstated] = partition(
     listing.statements,
     ({ range, label }) => range !== null || label !== undefined,
@@ -129,7 +129,7 @@ export function buildRows(listing: Listing): Row[] {
   const statements = stated.length > 0 ? dropCoveredStatements(stated) : unstated;
   const statementsByQualifier = groupBy(statements, toQualifierKey);
   const qualifierCount = listQualifiers(statements).length;
-  const rows = groupStatements(statements).map(({ text, statements: members }): Row => {
+  const rows = groupStatements(statements).map(({ text, statements: members }): FixRow => {
     const qualifiers = listQualifiers(members);
     const isQualified = qualifiers.length < qualifierCount && !qualifiers.includes("");
     const ranges = compact(

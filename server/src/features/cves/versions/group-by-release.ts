@@ -19,7 +19,7 @@ function findSameFix(
 }
 
 /** The CNA's listing that `listing` repeats. A CPE names a release less exactly, or not at all. */
-function findCounterpart(
+function findMatchingCnaListing(
   { product, statements: [statement] }: ProductListing,
   cnaListings: ProductListing[],
 ): ProductListing | undefined {
@@ -56,7 +56,7 @@ export function groupByRelease(listings: ProductListing[]): ProductListing[][] {
   if (listings.every(({ product }) => product.release === undefined)) return [listings];
   const cnaListings = listings.filter(({ source }) => source === "cna");
   const alignedListings = listings.map((listing) => {
-    const counterpart = listing.source !== "cna" && findCounterpart(listing, cnaListings);
+    const counterpart = listing.source !== "cna" && findMatchingCnaListing(listing, cnaListings);
     if (!counterpart || counterpart.product.release === undefined) return listing;
     const statements = listing.statements.map((statement) => addStart(statement, counterpart));
     return { ...listing, product: counterpart.product, statements };

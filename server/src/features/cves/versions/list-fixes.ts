@@ -6,7 +6,7 @@ import { isPerlRecord } from "./decimal-versions.ts";
 import { isDescribedAsAffected } from "./described-versions.ts";
 import type { Fix } from "./fix.ts";
 import { groupByRelease } from "./group-by-release.ts";
-import { dropContradictedFixes, mergeListings, settleDisputedFixes } from "./merge-statements.ts";
+import { dropContradictedFixes, mergeListings, resolveFixConflicts } from "./merge-statements.ts";
 import { type ProductListing, readListings, type VersionRecord } from "./read-listings.ts";
 import type { Listing } from "./statement.ts";
 
@@ -39,7 +39,7 @@ function listReleaseFixes(listings: ProductListing[], description: string): Fix[
   const [cna, cpe] = [joinListings(sources.cna), joinListings(sources.cpe)];
   const describedCpe = applyDescription(cpe, cna, description);
   const listing = [
-    settleDisputedFixes(applyDescription(cna, cpe, description), describedCpe),
+    resolveFixConflicts(applyDescription(cna, cpe, description), describedCpe),
     describedCpe,
     applyDescription(joinListings(sources.third_party), cna, description),
   ].reduce(mergeListings);

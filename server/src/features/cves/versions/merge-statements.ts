@@ -42,11 +42,13 @@ function isNamedAffected(statements: Statement[], version: Version): boolean {
 
 /** Removes each fixed version that another of one source's `statements` lists as affected. */
 export function dropContradictedFixes(statements: Statement[]): Statement[] {
-  const namingStatements = statements.filter(({ range }) => range?.last);
+  const inclusiveEndStatements = statements.filter(({ range }) => range?.last);
   return statements.map((statement) => {
     const fix = parseFix(statement);
     if (fix === null) return statement;
-    const others = namingStatements.filter(({ qualifier }) => qualifier === statement.qualifier);
+    const others = inclusiveEndStatements.filter(
+      ({ qualifier }) => qualifier === statement.qualifier,
+    );
     return isNamedAffected(others, fix) ? { ...statement, fixedVersion: undefined } : statement;
   });
 }
@@ -55,21 +57,21 @@ export function dropContradictedFixes(statements: Statement[]): Statement[] {
  * If `otherListing` lists a fix of `listing` as affected, uses its later fix on the same branch, or
  * else no fix. A range that ends in another of the listing's fixes is less precise, not a conflict.
  */
-export function settleDisputedFixes(listing: Listing, reviewer: Listing): Listing {
+export function resolveFixConflicts(listing: Listing, otherListing: Listing): Listing {
   const ownFixKeys = listFixKeys(listing.statements);
-  const confirmedFixKeys = listFixKeys(reviewer.statements);
-  const ranges = listRanges(reviewer.statements).filter(({ last, before }) =>
+  const confirmedFixKeys = listFixKeys(otherListing.statements);
+  const ranges = listRanges(otherListing.statements).filter(({ last, before }) =>
     before ? !ownFixKeys.has(toVersionKey(before)) : last !== undefined,
   );
   const statements = listing.statements.map((statement) => {
     const fix = parseFix(statement);
     if (fix === null || confirmedFixKeys.has(toVersionKey(fix))) return statement;
-    const [dispute, ...otherDisputes] = ranges.filter(
+    const [conflict, ...otherConflicts] = ranges.filter(
       (range) => includesVersion(range, fix) && areComparable(getEnd(range) ?? fix, fix),
     );
-    if (dispute === undefined) return statement;
-    const { before } = dispute;
-    return before && otherDisputes.length === 0 && startsWithVersion(before, getBranch(fix))
+    if (conflict === undefined) return statement;
+    const { before } = conflict;
+    return before && otherConflicts.length === 0 && startsWithVersion(before, getBranch(fix))
       ? { ...statement, ...toStatement({ first: statement.range?.first, before }) }
       : { ...statement, fixedVersion: undefined };
   });
@@ -80,24 +82,24 @@ export function settleDisputedFixes(listing: Listing, reviewer: Listing): Listin
  * Sets the fix of `statement` from the `otherStatements` that cover its last version, if they all
  * have the same fix.
  */
-function borrowFix(statement: Statement, donors: Statement[]): Statement {
+function fillMissingFix(statement: Statement, otherStatements: Statement[]): Statement {
   const last = statement.range?.last;
   if (statement.fixedVersion !== undefined || last === undefined) return statement;
-  const fixedVersions = donors
+  const fixedVersions = otherStatements
     .filter(
       ({ range }) =>
         range?.before && includesVersion(range, last) && areComparable(range.before, last),
     )
     .map(({ fixedVersion }) => fixedVersion);
-  const isAgreed = new Set(fixedVersions).size === 1;
-  return isAgreed ? { ...statement, fixedVersion: fixedVersions[0] } : statement;
+  const hasSingleFix = new Set(fixedVersions).size === 1;
+  return hasSingleFix ? { ...statement, fixedVersion: fixedVersions[0] } : statement;
 }
 
 /**
  * The ranges of `statements` that may conflict with `primary`. One that ends in a fix of `primary`
  * and spans a fix that both sources state has only omitted its start.
  */
-function listDissentingRanges(statements: Statement[], primary: Listing): VersionRange[] {
+function listConflictingRanges(statements: Statement[], primary: Listing): VersionRange[] {
   const primaryFixKeys = listFixKeys(primary.statements);
   const isShared = (fix: Version): boolean => primaryFixKeys.has(toVersionKey(fix));
   const sharedFixes = compact(statements.map(parseFix)).filter(isShared);
@@ -119,13 +121,13 @@ export function mergeListings(primary: Listing, secondary: Listing): Listing {
   if (secondary.statements.length === 0) return primary;
   const uncertainRanges = [...primary.uncertainRanges, ...secondary.uncertainRanges];
   if (!primary.statements.some(isUsable)) {
-    const isInformative =
+    const shouldUseSecondary =
       secondary.statements.some(hasBounds) || primary.statements.every(({ label }) => !label);
-    return { ...(isInformative ? secondary : primary), uncertainRanges };
+    return { ...(shouldUseSecondary ? secondary : primary), uncertainRanges };
   }
 
   const ranges = listRanges(primary.statements);
-  const donors = secondary.statements.filter(
+  const otherStatements = secondary.statements.filter(
     ({ range, fixedVersion }) =>
       fixedVersion && range?.before && !isNamedAffected(primary.statements, range.before),
   );
@@ -137,10 +139,10 @@ export function mergeListings(primary: Listing, secondary: Listing): Listing {
   const [newBranches, repeated] = partition(secondary.statements, isNewBranch);
   return {
     statements: dropContradictedFixes([
-      ...primary.statements.map((statement) => borrowFix(statement, donors)),
+      ...primary.statements.map((statement) => fillMissingFix(statement, otherStatements)),
       ...newBranches,
     ]),
-    uncertainRanges: [...uncertainRanges, ...listDissentingRanges(repeated, primary)],
+    uncertainRanges: [...uncertainRanges, ...listConflictingRanges(repeated, primary)],
     isExhaustive: primary.isExhaustive,
   };
 }

@@ -131,7 +131,7 @@ function readCpeListings(cpeMatches: CpeMatch[]): ProductListing[] {
  * NVD and a CNA often name one uncurated product's vendor differently. Assigns the CNA's product to
  * a listing whose product has the same name, or is the only one that its source names.
  */
-function adoptStatedProducts(listings: ProductListing[]): ProductListing[] {
+function applyStatedProducts(listings: ProductListing[]): ProductListing[] {
   const { cna = [], cpe = [] } = groupBy(listings, ({ source }) => source);
   const statedIds = new Set(cna.map(({ product }) => product.id));
   const isOnePair = statedIds.size === 1 && uniq(cpe.map(({ product }) => product.id)).length === 1;
@@ -154,5 +154,5 @@ function adoptStatedProducts(listings: ProductListing[]): ProductListing[] {
 /** What each source of `record` lists as affected, starting with the CNA. */
 export function readListings({ affected, cpeMatches }: VersionRecord): ProductListing[] {
   const listings = [...readStatedListings(affected), ...readCpeListings(cpeMatches)];
-  return adoptStatedProducts(listings.filter(({ statements }) => statements.length > 0));
+  return applyStatedProducts(listings.filter(({ statements }) => statements.length > 0));
 }

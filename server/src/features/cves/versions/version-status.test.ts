@@ -63,8 +63,10 @@ describe("a typed version", () => {
     ["15.02.0", "15.02.1544.011", "2019", "unknown"],
     ["10.0.17763.0", "10.0.17763.6293", "17763.100", "unknown"],
     ["10.0.17763.0", "10.0.17763.6293", "10.0.17763", "unknown"],
-  ])("from %s before %s: %s is %s", (version, lessThan, typed, expected) => {
-    expect(getVersionStatus(buildFixes([{ version, lessThan }]), typed).status).toBe(expected);
+  ])("from %s before %s: %s is %s", (version, lessThan, typedVersion, expected) => {
+    expect(getVersionStatus(buildFixes([{ version, lessThan }]), typedVersion).status).toBe(
+      expected,
+    );
   });
 });
 
@@ -74,7 +76,7 @@ describe("a record that cannot exclude a version", () => {
   it.each<[string, AffectedVersion[]]>([
     ["no versions", []],
     ["only single versions", [{ version: "1.0.0" }, { version: "3.0.0" }]],
-    ["a range that cannot be read", [fixed, { version: "Builds from last spring" }]],
+    ["an unparseable range", [fixed, { version: "Builds from last spring" }]],
     ["a range without an end", [fixed, { version: "2.0.0", lessThan: "publication" }]],
     ["an unknown status", [fixed, { version: "2.0.0", lessThan: "*", status: "unknown" }]],
     ["one version as both bounds", [{ version: "3.0.0", lessThanOrEqual: "3.0.0" }]],

@@ -38,8 +38,12 @@ const RELEASE_PATTERNS = [/^20[0-3]\d$/, /^\d\dh[12]$/];
 /** Conflicting rows, such as those of two platforms, give no fixed version. */
 function toAffectedStatus(matches: Fix[]): VersionStatus {
   const fix = matches[0] ?? null;
-  const isAgreed = matches.every(({ fixedVersion }) => fixedVersion === fix?.fixedVersion);
-  return { status: "affected", fixedVersion: isAgreed ? (fix?.fixedVersion ?? null) : null, fix };
+  const hasSingleFix = matches.every(({ fixedVersion }) => fixedVersion === fix?.fixedVersion);
+  return {
+    status: "affected",
+    fixedVersion: hasSingleFix ? (fix?.fixedVersion ?? null) : null,
+    fix,
+  };
 }
 
 /** The status of a release such as `2019` or `11 23H2`, or null when `text` is none. */
@@ -73,7 +77,7 @@ function isInFixBranch({ fixedVersion }: Fix, version: Version): boolean {
  * Whether `other` has fixed `version` although the range of `fix` covers it. Ranges overlap when
  * they omit their starts, as "before 5.4.291" and "before 5.10.235" do.
  */
-function isContestedBy(fix: Fix, other: Fix, version: Version): boolean {
+function isContradictedBy(fix: Fix, other: Fix, version: Version): boolean {
   const fixed = parseVersion(other.fixedVersion ?? "");
   if (fixed === null || compareParsedVersions(fixed, version) > 0) return false;
   if (!fix.ranges.some((range) => includesVersion(range, fixed))) return false;
@@ -117,7 +121,7 @@ function hasAmbiguousBound(fix: Fix, version: Version): boolean {
 }
 
 /** Whether the rows are precise enough to exclude a `version` that none of them covers. */
-function canRuleOut(fixes: Fix[], version: Version): boolean {
+function canExcludeVersion(fixes: Fix[], version: Version): boolean {
   const isDecimal = readDecimal(version) !== undefined;
   if (fixes.some((fix) => (isDecimal || fix.isPerl) && hasAmbiguousBound(fix, version)))
     return false;
@@ -140,12 +144,12 @@ function canRuleOut(fixes: Fix[], version: Version): boolean {
   });
   bounds.sort((left, right) => compareParsedVersions(left.version, right.version));
   const previous = bounds.findLast((bound) => compareParsedVersions(bound.version, version) <= 0);
-  const nearest = previous ?? bounds[0];
-  if (nearest === undefined || !areComparable(nearest.version, version)) return false;
+  const nearestBound = previous ?? bounds[0];
+  if (nearestBound === undefined || !areComparable(nearestBound.version, version)) return false;
   const isConclusive = previous
     ? previous.isConclusive
     : fixes.every(({ ranges }) => !ranges.some(isSingleVersion));
-  return isConclusive && isComplete(version, nearest.version);
+  return isConclusive && isComplete(version, nearestBound.version);
 }
 
 /**
@@ -161,14 +165,14 @@ export function getVersionStatus(fixes: Fix[], versionText: string): VersionStat
   const matches = fixes.filter(
     (fix) =>
       fix.ranges.some((range) => getContainment(range, version) === "inside") &&
-      !fixes.some((other) => isContestedBy(fix, other, version)),
+      !fixes.some((other) => isContradictedBy(fix, other, version)),
   );
   const branchMatches = matches.filter((fix) => isInFixBranch(fix, version));
   if (matches.length > 0)
     return toAffectedStatus(branchMatches.length > 0 ? branchMatches : matches);
   if (releaseStatus) return releaseStatus;
 
-  return fixes.every((fix) => isOutside(fix, version)) && canRuleOut(fixes, version)
+  return fixes.every((fix) => isOutside(fix, version)) && canExcludeVersion(fixes, version)
     ? NOT_LISTED
     : UNKNOWN;
 }

@@ -78,10 +78,10 @@ describe("bad input", () => {
       "<item><title>Broken<link>https://news.example/2</link></item>",
       'malformed XML: "<item><title>Broken',
     ],
-  ])("rejects and reports only the entry with %s", (_, badItem, reason) => {
-    const goodItem = buildRssItem({ title: "Valid", description: "<![CDATA[Text]]>" });
+  ])("rejects and reports only the entry with %s", (_, invalidItem, reason) => {
+    const validItem = buildRssItem({ title: "Valid", description: "<![CDATA[Text]]>" });
 
-    expect(parseDocument(buildRss(badItem, goodItem))).toMatchObject({
+    expect(parseDocument(buildRss(invalidItem, validItem))).toMatchObject({
       entries: [{ title: "Valid" }],
       counts: { rejected: 1 },
       warnings: [expect.stringContaining(`Entry 1 is rejected for ${reason}`)],

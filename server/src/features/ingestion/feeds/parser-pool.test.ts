@@ -13,16 +13,16 @@ function parseTitle(title: string, timeoutSeconds?: number) {
 }
 
 /** The source's pattern backtracks exponentially on this title. */
-const ENDLESS_TITLE = "a".repeat(100);
+const BACKTRACKING_TITLE = "a".repeat(100);
 
 test("a non-terminating parse fails at the timeout", async () => {
-  await expect(parseTitle(ENDLESS_TITLE, 1)).rejects.toThrow("Parsing exceeds 1 s");
+  await expect(parseTitle(BACKTRACKING_TITLE, 1)).rejects.toThrow("Parsing exceeds 1 s");
 });
 
 test("a feed is parsed after every thread has timed out", async () => {
-  const endlessParses = [1, 2, 3, 4].map(() => parseTitle(ENDLESS_TITLE, 1));
+  const timedOutParses = [1, 2, 3, 4].map(() => parseTitle(BACKTRACKING_TITLE, 1));
 
-  const results = await Promise.allSettled([...endlessParses, parseTitle("Proxy fix")]);
+  const results = await Promise.allSettled([...timedOutParses, parseTitle("Proxy fix")]);
 
   expect(results.at(-1)).toMatchObject({ value: { entries: [{ title: "Proxy fix" }] } });
 });

@@ -3,7 +3,7 @@ import { range } from "es-toolkit";
 import { beforeEach, describe, expect, it } from "vitest";
 
 import { buildKevCatalogue } from "../../../../dev/kev-catalogue.ts";
-import { answerNvdQuery } from "../../../../dev/nvd-api.ts";
+import { buildNvdResponse } from "../../../../dev/nvd-api.ts";
 import { setUpLoopbackHost } from "../../../../test/loopback-host.ts";
 import { listStoredItems, storeTestEntries, takeItemChanges } from "../../../../test/test-items.ts";
 import { setUpTestServer } from "../../../../test/test-server.ts";
@@ -39,7 +39,7 @@ function importListings(...listings: Parameters<typeof buildKevCatalogue>[0]) {
 
 function serveNvdScore(id: string, baseScore: number) {
   const records = [{ id, published: new Date("2024-02-01"), scores: [{ baseScore }] }];
-  host.serve("/nvd", ({ url }) => ({ body: answerNvdQuery(records, url.searchParams) }));
+  host.serve("/nvd", ({ url }) => ({ body: buildNvdResponse(records, url.searchParams) }));
 }
 
 describe("a stored listing's notes and weaknesses", () => {

@@ -147,11 +147,11 @@ describe("a record's products", () => {
 
   it("come from `affected` without placeholders and unaffected versions", () => {
     const fixed = { version: "2.0", status: "unaffected" };
-    const flawed = { version: "0", lessThan: "2.0", status: "affected" };
+    const affectedVersion = { version: "0", lessThan: "2.0", status: "affected" };
     const { cve } = parseRecord({
       affectedData: [
         { vendor: "n/a", product: "n/a" },
-        { vendor: "n/a", product: "libzip", versions: [flawed, fixed] },
+        { vendor: "n/a", product: "libzip", versions: [affectedVersion, fixed] },
         { vendor: "Acme", product: "Cloud", versions: [fixed] },
       ],
     });

@@ -95,7 +95,7 @@ describe("a failed page", () => {
   it.each([
     ["a 503", { status: 503 }],
     ["a throttling 403", { status: 403 }],
-    ["a cut body", { body: '{"totalResults":' }],
+    ["a truncated body", { body: '{"totalResults":' }],
     ["an empty page before totalResults", { body: buildNvdPage([], 0, 9000) }],
   ])("is retried within the poll after %s", async (_name, reply) => {
     addModifiedRecords(2);

@@ -75,7 +75,7 @@ describe("a story's lead item", () => {
       "listing",
     ],
     ["is not promotional", [{ isPromotional: true }, ADVISORY], "advisory"],
-    ["is the newest of equals", [{ id: "a-newer", publishedAt: LATER }, {}], "a-newer"],
+    ["is the newest in a tie", [{ id: "a-newer", publishedAt: LATER }, {}], "a-newer"],
     ["is the highest scored record", [RECORD, { ...RECORD, id: "a", cvssScore: 8.8 }], "a"],
   ])("%s", (_name, members, leadItemId) => {
     expect(buildCardOf(...members).leadItemId).toBe(leadItemId);

@@ -57,7 +57,7 @@ describe.each(["latest", "my_products"])("the %s view", (feedView) => {
   }
 
   /** Reads two cards, runs `change`, and returns the story ids of both pages. */
-  async function pageAround(change: () => Promise<unknown>, query: object = {}) {
+  async function listPagesAroundChange(change: () => Promise<unknown>, query: object = {}) {
     const firstPage = await getPage({ ...query, limit: 2 });
     await change();
     const secondPage = await getPage({ ...query, cursor: firstPage.nextCursor });
@@ -109,7 +109,9 @@ describe.each(["latest", "my_products"])("the %s view", (feedView) => {
   ])("%s that gains an item", async (_name, index) => {
     const stories = await insertStories();
 
-    const storyIds = await pageAround(() => insertArticle(0, { storyId: stories[index].storyId }));
+    const storyIds = await listPagesAroundChange(() =>
+      insertArticle(0, { storyId: stories[index].storyId }),
+    );
 
     expect(storyIds).toEqual(getStoryIds(stories));
   });
@@ -118,7 +120,9 @@ describe.each(["latest", "my_products"])("the %s view", (feedView) => {
     const stories = await insertStories();
     await insertArticle(9, { storyId: stories[0].storyId });
 
-    const storyIds = await pageAround(() => updateItem(stories[0], { storyId: randomUUID() }));
+    const storyIds = await listPagesAroundChange(() =>
+      updateItem(stories[0], { storyId: randomUUID() }),
+    );
 
     expect(storyIds).toEqual(getStoryIds(stories));
   });
@@ -126,7 +130,7 @@ describe.each(["latest", "my_products"])("the %s view", (feedView) => {
   it("skips no story whose severity leaves the filter", async () => {
     const stories = await insertStories();
 
-    const storyIds = await pageAround(
+    const storyIds = await listPagesAroundChange(
       () => insertArticle(0, { storyId: stories[3].storyId, severity: "high" }),
       { severity: "unknown" },
     );
@@ -137,7 +141,7 @@ describe.each(["latest", "my_products"])("the %s view", (feedView) => {
   it("continues from a cursor whose snapshot was pruned", async () => {
     const stories = await insertStories();
 
-    const storyIds = await pageAround(async () => {
+    const storyIds = await listPagesAroundChange(async () => {
       await insertArticle(9, { storyId: stories[3].storyId });
       server.clock.advance({ hours: 25 });
       await pruneStoryCards(server.context);

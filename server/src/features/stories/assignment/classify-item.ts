@@ -63,8 +63,9 @@ export function classifyItem(item: ItemContent, publisher: Publisher | undefined
   const mentionsFlaw = cveIds.length > 0 || inText.has("flaw");
   const isAdvisory = mentionsFlaw && publisher !== undefined && publishesAdvisories(publisher);
   // `cveIds` come from the whole text, where a report may mention a CVE that is not its subject.
-  const leadsWithFlaw = inText.has("flaw") || findCveIds(summary).length > 0;
-  const isAboutFlaw = isAdvisory || inTitle.has("flaw") || (leadsWithFlaw && cveIds.length === 1);
+  const summaryMentionsFlaw = inText.has("flaw") || findCveIds(summary).length > 0;
+  const isAboutFlaw =
+    isAdvisory || inTitle.has("flaw") || (summaryMentionsFlaw && cveIds.length === 1);
   return {
     role: isAdvisory ? "advisory" : "news",
     subjectCveIds: limitSubject(listSubjectCveIds(item, isAboutFlaw)),

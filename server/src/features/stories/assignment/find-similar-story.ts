@@ -45,7 +45,7 @@ function getInverseFrequency(index: StoryIndex, term: string): number {
   );
 }
 
-function weighDocument(index: StoryIndex, document: StoryDocument): WeightedDocument {
+function computeDocumentWeights(index: StoryIndex, document: StoryDocument): WeightedDocument {
   const weights = document.terms.map(([term, weight]) => ({
     term,
     weight: weight * getInverseFrequency(index, term),
@@ -54,12 +54,12 @@ function weighDocument(index: StoryIndex, document: StoryDocument): WeightedDocu
   return { ...document, vector: new Map(weights.map(({ term, weight }) => [term, weight / norm])) };
 }
 
-function weighStory(index: StoryIndex, storyId: string): WeightedDocument[] {
+function computeStoryWeights(index: StoryIndex, storyId: string): WeightedDocument[] {
   return listStoryArticles(index, storyId)
     .map(({ document }) => document)
     .toSorted((first, second) => first.publishedAtMs - second.publishedAtMs)
     .slice(0, MAX_COMPARED_ARTICLE_COUNT)
-    .map((document) => weighDocument(index, document));
+    .map((document) => computeDocumentWeights(index, document));
 }
 
 function isAboutOtherCves(first: StoryDocument, second: StoryDocument): boolean {
@@ -95,8 +95,15 @@ function compareDocuments(first: WeightedDocument, second: WeightedDocument): nu
 }
 
 /** The mean over all pairs, so that one article that resembles two stories cannot merge them. */
-function compareStories(firsts: WeightedDocument[], seconds: WeightedDocument[]): number {
-  return mean(firsts.flatMap((first) => seconds.map((second) => compareDocuments(first, second))));
+function compareStories(
+  leftDocuments: WeightedDocument[],
+  rightDocuments: WeightedDocument[],
+): number {
+  return mean(
+    leftDocuments.flatMap((first) =>
+      rightDocuments.map((second) => compareDocuments(first, second)),
+    ),
+  );
 }
 
 /** The other stories whose articles share the most rare terms with `article`, near its time. */
@@ -118,10 +125,10 @@ function listCandidateStoryIds(index: StoryIndex, article: IndexedArticle): stri
 
 /** The story that is about the same event as the story of `article`, by text similarity. */
 export function findSimilarStory(index: StoryIndex, article: IndexedArticle): string | undefined {
-  const ownDocuments = weighStory(index, article.storyId);
+  const ownDocuments = computeStoryWeights(index, article.storyId);
   const candidates = listCandidateStoryIds(index, article).map((storyId) => ({
     storyId,
-    similarity: compareStories(ownDocuments, weighStory(index, storyId)),
+    similarity: compareStories(ownDocuments, computeStoryWeights(index, storyId)),
   }));
   const matches = candidates.filter(({ similarity }) => similarity >= MIN_SIMILARITY);
   return maxBy(matches, ({ similarity }) => similarity)?.storyId;

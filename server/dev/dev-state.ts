@@ -2,7 +2,7 @@ import type { AddressObject } from "mailparser";
 
 import type { StandIns } from "./stand-ins.ts";
 
-/** What the stand-ins have received, oldest first. */
+/** The messages that the stand-ins have received, oldest first. */
 export interface DevState {
   pushes: { userId: string; title: string; body: string }[];
   mails: { to: string; subject: string; text: string; html: string }[];

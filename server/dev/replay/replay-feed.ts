@@ -38,7 +38,7 @@ function splitXmlFeed(text: string): SplitFeed {
 
 /**
  * Shifts a captured feed by `fixedShiftMs`, else so that its newest entry falls in the day before
- * `endTime`. Returns a function that returns the document as of a time. An undated entry is always
+ * `endTime`. Returns a function that builds the document as of a time. An undated entry is always
  * listed.
  */
 export function createFeedReplay(

@@ -82,7 +82,7 @@ describe("requests", () => {
     expect(notification.android).toEqual({ notification: { tag: "item-1" } });
   });
 
-  it("asks for the background task in an iOS notification", async () => {
+  it("requests the background task in an iOS notification", async () => {
     await sendToRelay([buildMessage("a")], ACCEPTED);
 
     expect(listBatches().flat()).toMatchObject([{ content_available: true }]);
@@ -143,7 +143,7 @@ describe("the relay's settings", () => {
     ["the queue is not local", { body: buildRelayConfig({ engine: "nsq" }) }],
     ["they are not served", { status: 404 }],
     ["they are not YAML", { body: "<html>: {: ]" }],
-  ])("make an accepted push count as queued when %s", async (_, reply) => {
+  ])("make an accepted push be reported as queued when %s", async (_, reply) => {
     host.serve("/api/config", reply);
 
     expect(await sendToRelay([buildMessage("a")], ACCEPTED)).toMatchObject([{ status: "queued" }]);

@@ -9,7 +9,7 @@ import { ApiError } from "./api-error.ts";
 const FULL_GATE_RETRY_MS = 2000;
 
 interface UsageLimitOptions {
-  /** What the user calls these requests, such as "searches". */
+  /** The user-facing name of these requests, such as "searches". */
   pluralName: string;
   maxPerUserPerMinute: number;
   perUser: ConcurrencyLimit;

@@ -74,8 +74,8 @@ export function listInflections(term: string): string[] {
 }
 
 /**
- * A term matches whole words, whatever punctuation separates them, in the singular or plural.
- * A word with a capital letter is case-sensitive, and a word that ends in `*` is a prefix.
+ * A term matches whole words, regardless of the punctuation between them, in the singular or
+ * plural. A word with a capital letter is case-sensitive, and a word that ends in `*` is a prefix.
  */
 export function buildTermIndex(termsByGroup: Record<string, string[]>): TermIndex {
   const index = createNode();

@@ -122,7 +122,7 @@ describe("routed rules", () => {
   });
 });
 
-test("a disabled webhook is stopped and counts what it missed", async () => {
+test("a disabled webhook is stopped and counts its missed posts", async () => {
   const { teams } = await (await signInAs("admin")).getBody("/orgs/current");
 
   expect(teams[0].webhooks[0]).toMatchObject({

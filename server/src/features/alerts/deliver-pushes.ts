@@ -170,6 +170,6 @@ export async function deliverPushes(
   );
   await retry(() => saveResults(context, finalResults, lease), SAVE_RETRY_OPTIONS);
   if (retriedResults.length > 0) {
-    throw new Error(`The push gateway refused ${retriedResults.length} due items`);
+    throw new Error(`The push gateway rejected ${retriedResults.length} due items`);
   }
 }

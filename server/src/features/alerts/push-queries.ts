@@ -82,8 +82,8 @@ export async function loadDueItems(
 }
 
 /**
- * Returns a function that returns each user's history. It reads only the pushes of related items,
- * so its cost does not grow with the number of earlier pushes.
+ * Returns a lookup of each user's history. It reads only the pushes of related items, so its cost
+ * does not grow with the number of earlier pushes.
  */
 export async function loadPushHistories(
   executor: Executor,

@@ -95,10 +95,7 @@ export function listRelatedItemIds(deliverableItems: DeliverableItem[]): string[
   return [...itemIds];
 }
 
-/**
- * Returns a function that returns each recipient's history of the items related to
- * `deliverableItems`.
- */
+/** Returns a lookup of each recipient's history of the items related to `deliverableItems`. */
 export async function loadStoryHistories(
   executor: Executor,
   sentSnapshots: SentSnapshot[],

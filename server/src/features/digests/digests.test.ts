@@ -16,7 +16,7 @@ const server = setUpTestServer();
 const { createSubscriber, runScheduleAt } = createDigestSteps(server);
 
 describe("settings", () => {
-  test("a Free user cannot turn the digest on", async () => {
+  test("a Free user cannot enable the digest", async () => {
     const user = await createTestUser(server);
 
     const response = await user.api.put("/digest").send({ frequency: "daily" });
@@ -51,7 +51,7 @@ describe("settings", () => {
     expect(response.body).toMatchObject({ code: "edit_conflict", currentValues: { hour: 6 } });
   });
 
-  test("a change of the hour alone does not turn an unsubscribed digest on again", async () => {
+  test("a change of the hour alone does not re-enable an unsubscribed digest", async () => {
     const user = await createSubscriber();
     await user.api.put("/digest").send({ frequency: "off" });
 

@@ -26,7 +26,7 @@ test("each unsubscribe header is one unfolded line", async () => {
   );
 });
 
-test("a one-click POST turns the digest off", async () => {
+test("a one-click POST disables the digest", async () => {
   const { path, getFrequency } = await receiveUnsubscribePath();
 
   await server.api.post(path).field("List-Unsubscribe", "One-Click");

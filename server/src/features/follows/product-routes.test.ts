@@ -135,7 +135,7 @@ describe("with a version", () => {
     ]);
   });
 
-  describe("behind more newer CVEs than one request checks", () => {
+  describe("when the affected CVEs are older than those that one request checks", () => {
     beforeEach(async () => {
       const versions = [{ version: "8.0.0", lessThan: "8.0.1", status: "affected" }];
       const affected = [

@@ -96,7 +96,7 @@ describe("GET /products", () => {
     );
   });
 
-  it("is offered beside keyword suggestions", async () => {
+  it("is offered together with keyword suggestions", async () => {
     const { body } = await user.api.get("/rules/suggestions?q=FortiGate").expect(200);
 
     expect(body.products[0]).toMatchObject({ id: "fortios" });

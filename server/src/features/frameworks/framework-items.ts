@@ -25,7 +25,8 @@ export function listMatchKeys(
 }
 
 /**
- * An article without a CVE or a product counts as news, because its affected products are unknown.
+ * An article without a CVE or a product is treated as news, because its affected products are
+ * unknown.
  */
 function isFlaw({ kind, cveIds, products, tags, frameworkMatches }: ItemRow): boolean {
   if (kind !== "article") return true;

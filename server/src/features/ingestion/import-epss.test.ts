@@ -66,7 +66,7 @@ test("a rising CVE without a record is due for an NVD lookup", async () => {
   expect(await listUnresolvedCveIds(server.context)).toEqual([CVE]);
 });
 
-test("history is exact and minimal in whatever order the days arrive", async () => {
+test("history is exact and minimal for any import order of the days", async () => {
   const dates = ["2027-01-05", "2027-01-06", "2027-01-07", "2027-01-09", "2027-01-10"];
   const scoresArbitrary = fc.tuple(...dates.map(() => fc.constantFrom(undefined, 0.1, 0.2)));
   const orderArbitrary = fc.shuffledSubarray(dates, { minLength: dates.length });

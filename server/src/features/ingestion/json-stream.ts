@@ -24,7 +24,7 @@ function findClosingQuote(chunk: Buffer, startOffset: number): number {
   return offset;
 }
 
-/** Returns a function that returns, for each chunk, the offsets where an element starts or ends. */
+/** Returns a function that finds, in each chunk, the offsets where an element starts or ends. */
 function createBoundaryScanner(elementDepth: number): (chunk: Buffer) => number[] {
   const state = { depth: 0, isInString: false, startOffset: 0 };
   return (chunk) => {

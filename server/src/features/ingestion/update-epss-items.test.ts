@@ -62,7 +62,7 @@ test("an increase item gains the product when its CVE's record arrives", async (
   ]);
 });
 
-test("each increase of one CVE is an item of its own, however often the job runs", async () => {
+test("each increase of one CVE is a separate item, however often the job runs", async () => {
   await importDay(["2027-01-08", { [CVE]: 0.1 }]);
   await importDay(["2027-01-09", { [CVE]: 0.4 }], 2);
   await importDay(["2027-01-10", { [CVE]: 0.7 }], 2);

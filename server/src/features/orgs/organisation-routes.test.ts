@@ -208,7 +208,7 @@ describe("the plan", () => {
     expect([await getTier(buyer), await getTier(successor)]).toEqual(["enterprise", "free"]);
   });
 
-  test("goes to the admin who deletes the organisation after its buyer has left", async () => {
+  test("transfers to the admin who deletes the organisation after its buyer has left", async () => {
     const { buyer, successor } = await createOrgWithSuccessor();
     await buyer.api.post("/orgs/current/leave").expect(204);
 

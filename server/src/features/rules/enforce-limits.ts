@@ -24,7 +24,7 @@ async function applyDecisions(executor: Executor, decisions: SQL): Promise<void>
 
 /**
  * The oldest enabled rules run, up to the tier's limit. Paused rules fill the remaining capacity
- * only on a paid tier, so that a Free user can switch one rule off and choose the next.
+ * only on a paid tier, so that a Free user can disable one rule and choose the next.
  */
 function selectPersonalDecisions(now: Date, userId: string | undefined): SQL {
   const { ownerId, enabled, isPausedByPlan, createdAt, sequenceNumber } = alertRules;

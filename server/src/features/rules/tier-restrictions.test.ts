@@ -140,14 +140,14 @@ describe("downgrade", () => {
     expect(response.body).toMatchObject({ name: "VPN", severities: ["high"] });
   });
 
-  it("lets the user switch push off on a rule that keeps its email channel", async () => {
+  it("lets the user disable push on a rule that keeps its email channel", async () => {
     const { user, rules } = await createLapsedUser({ channels: ["push", "email"] });
     const response = await user.api.patch(`/rules/${rules[0].id}`).send({ channels: ["email"] });
 
     expect(response.body).toMatchObject({ channels: ["email"] });
   });
 
-  it("switches on only as many rules concurrently as were disabled", async () => {
+  it("enables only as many rules concurrently as were disabled", async () => {
     const { user, rules } = await createLapsedUser();
     await user.api.patch(`/rules/${rules[0].id}`).send({ enabled: false }).expect(200);
     const responses = await Promise.all(

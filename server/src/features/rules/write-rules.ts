@@ -111,7 +111,7 @@ function requireAllowedChanges(
   if (changes.enabled && orgTeamId === null) {
     requireRuleCapacity(tier, personalRules.filter(({ enabled }) => enabled).length);
   }
-  // A stored paid channel must not prevent a downgraded user from switching push on or off.
+  // A stored paid channel must not prevent a downgraded user from enabling or disabling push.
   const additions = { ...changes, channels: difference(changes.channels ?? [], rule.channels) };
   requireRuleFeatures(tier, additions);
   requireTeamForWebhooks(additions, orgTeamId);

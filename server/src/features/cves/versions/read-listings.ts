@@ -151,7 +151,7 @@ function applyStatedProducts(listings: ProductListing[]): ProductListing[] {
   });
 }
 
-/** What each source of `record` lists as affected, starting with the CNA. */
+/** The listings of affected versions from each source of `record`, starting with the CNA's. */
 export function readListings({ affected, cpeMatches }: VersionRecord): ProductListing[] {
   const listings = [...readStatedListings(affected), ...readCpeListings(cpeMatches)];
   return applyStatedProducts(listings.filter(({ statements }) => statements.length > 0));

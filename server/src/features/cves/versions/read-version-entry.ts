@@ -34,7 +34,7 @@ function parseFixes(text: string): Version[] | null {
     : null;
 }
 
-/** The start of what follows `branch`: `5.5` after `5.4.x`. */
+/** The start of the branch after `branch`: `5.5` after `5.4.x`. */
 export function getNextBranchStart(branch: Version): VersionRange {
   const [{ numbers }, ...others] = branch.segments;
   if (others.length > 0) return { after: branch };

@@ -2,7 +2,7 @@
 export interface RawEntry {
   guid?: string;
   link?: string;
-  /** What a relative `link` is resolved against, itself relative to the document's URL. */
+  /** The base URL for a relative `link`, itself relative to the document's URL. */
   baseUrl?: string;
   title?: string;
   summary?: string;

@@ -101,7 +101,7 @@ describe("assignment", () => {
 });
 
 describe("several workers", () => {
-  it("that assign three reports at once make one story", async () => {
+  it("that assign three reports immediately make one story", async () => {
     for (const index of range(3)) await storeReport(index);
     const requests = [await takeRequest(), await takeRequest(), await takeRequest()];
 
@@ -112,7 +112,7 @@ describe("several workers", () => {
     expect(await countStories()).toBe(1);
   });
 
-  it("see an article that another added after they cached the index", async () => {
+  it("use an article that another added after they cached the index", async () => {
     await storeTestEntries(server, [{}]);
     await server.runJobs();
     await storeReport(0);

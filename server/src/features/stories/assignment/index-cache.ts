@@ -50,7 +50,7 @@ async function refreshIndex(tx: Transaction, cached?: CachedIndex): Promise<Cach
 
 /**
  * Runs `assign` in a transaction that excludes every other assignment, with an index that equals
- * `storyDocuments`. `assign` must store whatever it changes in the index.
+ * `storyDocuments`. `assign` must store every change that it makes in the index.
  */
 export async function withStoryIndex<Result>(
   { db }: Context,

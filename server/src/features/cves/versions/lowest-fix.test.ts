@@ -27,7 +27,15 @@ describe("findLowestFixForAll", () => {
   ];
 
   it("finds the lowest version that fixes every flaw", () => {
-    expect(findLowestFixForAll(flaws)).toBe("7.2.9");
+    expect(findLowestFixForAll(flaws, "7.2.1")).toBe("7.2.9");
+  });
+
+  it.each([null, "7", "stable"])("skips an old branch's fix for the version %s", (version) => {
+    expect(findLowestFixForAll(flaws, version)).toBe("7.4.5");
+  });
+
+  it("finds none without a version when the newest branch has no fix", () => {
+    expect(findLowestFixForAll([buildFlaw("7.2.0 before 7.2.7", "7.4.x")])).toBeNull();
   });
 
   it("never names a downgrade", () => {

@@ -2,10 +2,15 @@ import { compact, uniq } from "es-toolkit";
 
 import { compareVersions } from "./compare-versions.ts";
 import type { Fix } from "./fix.ts";
+import { getStart } from "./version-range.ts";
 import { getVersionStatus } from "./version-status.ts";
 
 function listFixedVersions(fixes: Fix[]): string[] {
   return uniq(compact(fixes.map(({ fixedVersion }) => fixedVersion)));
+}
+
+function listRangeStarts(fixes: Fix[]): string[] {
+  return fixes.flatMap(({ ranges }) => ranges.flatMap((range) => getStart(range)?.text ?? []));
 }
 
 /**
@@ -20,17 +25,21 @@ function isFixedBy(fixes: Fix[], candidate: string): boolean {
 
 /**
  * The lowest stated version that fixes every CVE, or null. `fixesByCve` has one product's rows for
- * each CVE. The result is an upgrade from `version`, when that is given.
+ * each CVE. The result is an upgrade from `version`, when that is given. Unless `version`
+ * identifies a branch, it is on the newest one, because an old branch's fix would make every later
+ * version look safe.
  */
 export function findLowestFixForAll(fixesByCve: Fix[][], version?: string | null): string | null {
   const rows = fixesByCve.flat();
-  const ownFixes = fixesByCve.map((fixes) =>
-    version ? getVersionStatus(fixes, version).fixedVersion : null,
-  );
-  const firstFixes = fixesByCve.map((fixes) => listFixedVersions(fixes).sort(compareVersions)[0]);
+  const results = fixesByCve.map((fixes) => (version ? getVersionStatus(fixes, version) : null));
+  const ownFixes = results.map((result) => result?.fixedVersion ?? null);
+  const isBranchKnown = results.some((result) => result !== null && result.status !== "unknown");
+  const bounds = isBranchKnown
+    ? fixesByCve.map((fixes) => listFixedVersions(fixes).sort(compareVersions)[0])
+    : [...listFixedVersions(rows), ...listRangeStarts(rows)];
   // Only the highest of these bounds matters, and it excludes most candidates before the per-CVE
   // check.
-  const minimums = uniq(compact([version, ...ownFixes, ...firstFixes]))
+  const minimums = uniq(compact([version, ...ownFixes, ...bounds]))
     .sort(compareVersions)
     .slice(-1);
   const hasReleases = uniq(rows.map(({ release }) => release)).length > 1;

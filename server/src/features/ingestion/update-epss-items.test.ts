@@ -113,6 +113,20 @@ test("a write that applies a new model's score before the job does matches no ru
   expect(await takeItemChanges(server)).toEqual([]);
 });
 
+test("a silent write that applies a score before the job does matches rules on the score alone", async () => {
+  const item = await insertItem(server, { cveIds: [CVE] });
+  await importDay(["2027-01-09", { [CVE]: 0.05 }]);
+  await host.importDay("2027-01-10", { [CVE]: 0.15 });
+  await saveCves(server.context, [{ id: CVE, cvssScore: 9.8 }], { shouldAlert: false });
+  expect(await takeItemChanges(server)).toMatchObject([
+    {
+      itemId: item.id,
+      previous: { epss: 0.05, severity: "critical" },
+      current: { epss: 0.15, severity: "critical" },
+    },
+  ]);
+});
+
 test("a changed score reaches the order of search results", async () => {
   await insertItem(server, { cveIds: [CVE] });
   await importDay(["2027-01-10", { [CVE]: 0.4 }]);

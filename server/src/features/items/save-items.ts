@@ -56,11 +56,24 @@ function ignoreEpssChange({ previous, current }: ItemWrite): ItemWrite {
   return { previous: previous && { ...previous, epss: current.epss }, current };
 }
 
+/**
+ * Any write applies the current EPSS scores, and `applyEpssScores` then finds no difference. So a
+ * write that alerts no one still passes on its change of score, and nothing else.
+ */
+function listEpssChanges(writes: ItemWrite[]): ItemWrite[] {
+  return writes.flatMap(({ previous, current }) =>
+    previous && previous.epss !== current.epss && isEqual(previous.cveIds, current.cveIds)
+      ? { previous: { ...current, epss: previous.epss }, current }
+      : [],
+  );
+}
+
 async function listAlertingChanges(
   tx: Transaction,
   writes: ItemWrite[],
   now: Date,
 ): Promise<ItemChange[]> {
+  if (writes.length === 0) return [];
   // A new EPSS model alerts no one, even where another write is the first to apply its scores.
   const comparableWrites = (await isRescoringItems(tx)) ? writes.map(ignoreEpssChange) : writes;
   return comparableWrites
@@ -88,7 +101,8 @@ async function enqueueAssignment(
   const itemIds = recentWrites
     .filter((write) => needsAssignment(write, now))
     .map(({ current }) => current.id);
-  const changes = shouldAlert ? await listAlertingChanges(tx, recentWrites, now) : [];
+  const alertingWrites = shouldAlert ? recentWrites : listEpssChanges(recentWrites);
+  const changes = await listAlertingChanges(tx, alertingWrites, now);
   if (itemIds.length === 0 && changes.length === 0) return;
   const priority = changes.length > 0 ? getBatchPriority(changes) : PRIORITIES.otherBurst;
   const request = { data: { itemIds, changes }, priority };

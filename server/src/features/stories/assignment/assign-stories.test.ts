@@ -100,6 +100,33 @@ describe("assignment", () => {
   });
 });
 
+describe("a failing assignment", () => {
+  async function storeReportsWhileFailing() {
+    const { db } = server.context;
+    await db.execute(sql`alter table ${storyDocuments} add constraint failure check (false)`);
+    try {
+      for (const index of range(2)) await storeReport(index);
+      for (const _ of range(2)) await assignAndMatchItems(server.context, await takeRequest());
+    } finally {
+      await db.execute(sql`alter table ${storyDocuments} drop constraint failure`);
+    }
+  }
+
+  it("does not delay matching", async () => {
+    await storeReportsWhileFailing();
+
+    const jobs = await server.context.jobQueue.fetch(matchItemsJob.name, { batchSize: 10 });
+    expect(jobs).toHaveLength(2);
+  });
+
+  it("is retried", async () => {
+    await storeReportsWhileFailing();
+    await server.runJobs();
+
+    expect(await countStories()).toBe(1);
+  });
+});
+
 describe("several workers", () => {
   it("that assign three reports immediately make one story", async () => {
     for (const index of range(3)) await storeReport(index);

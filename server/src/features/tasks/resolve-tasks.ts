@@ -10,9 +10,11 @@ import { type Change, recordDecisionEvents } from "../decisions/decision-events.
 import type { EventReason } from "../decisions/schemas.ts";
 import type { Follower } from "../follows/effective-follows.ts";
 import { followedProducts } from "../follows/tables.ts";
+import { removeAppliedAcknowledgements } from "./earlier-acknowledgements.ts";
 import { NO_DECISION } from "./plan-task.ts";
+import { saveTaskRows } from "./save-task-rows.ts";
 import type { TaskChange, TaskResolution } from "./schemas.ts";
-import { saveTaskRows, syncTasks } from "./sync-tasks.ts";
+import { syncTasks } from "./sync-tasks.ts";
 import { type TaskRow, tasks } from "./tables.ts";
 import { changeTaskList, requireTaskRows, type TaskList } from "./task-list.ts";
 
@@ -78,6 +80,7 @@ export async function reopenTaskRows(
   );
   const events = rows.map(({ id }) => ({ taskId: id, type: "reopened" as const, reason }));
   await recordDecisionEvents(tx, change, events);
+  await removeAppliedAcknowledgements(tx, change, rows, reason);
 
   // A CVE that was rejected meanwhile, or that does not list the version, must not stay open.
   const productIds = uniq(rows.map(({ productId }) => productId));

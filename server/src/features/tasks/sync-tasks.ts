@@ -1,16 +1,21 @@
 import { and, eq, gte, or, sql } from "drizzle-orm";
-import { compact, isEqual, omit, uniq } from "es-toolkit";
+import { compact, isEqual, uniq } from "es-toolkit";
 
-import { equalsAny, insertRows, upsertRows } from "../../db/bulk-rows.ts";
+import { equalsAny, insertRows } from "../../db/bulk-rows.ts";
 import type { Transaction } from "../../db/database.ts";
 import { mapInSlices } from "../../lib/map-in-slices.ts";
 import { buildEventRow } from "../decisions/decision-events.ts";
 import { decisionEvents } from "../decisions/tables.ts";
 import { loadLinkFixes } from "../follows/link-fixes.ts";
 import { cveProducts, followedProducts } from "../follows/tables.ts";
+import {
+  applyEarlierAcknowledgements,
+  removeAppliedAcknowledgements,
+} from "./earlier-acknowledgements.ts";
 import { loadTaskCves } from "./load-task-cves.ts";
 import { planTask, type TaskFollow, type TaskInput } from "./plan-task.ts";
-import { type TaskRow, tasks } from "./tables.ts";
+import { saveTaskRows } from "./save-task-rows.ts";
+import { tasks } from "./tables.ts";
 import { findOpeningReason, LOOKBACK_DAYS } from "./task-rules.ts";
 
 /** The tasks to sync: those of some follows, and with `cveIds` only of these CVEs. */
@@ -82,18 +87,13 @@ async function loadTaskInputs(tx: Transaction, scope: SyncScope): Promise<TaskIn
   return inputs.map((input) => ({ ...input, fixes: getFixes(input) }));
 }
 
-export function saveTaskRows(tx: Transaction, rows: TaskRow[]): Promise<void> {
-  const writableRows = rows.map((row) => omit(row, ["listId"]));
-  return upsertRows(tx, tasks, ["id"], writableRows);
-}
-
 /** Opens, updates and withdraws tasks by the stored CVEs. The follows' lists must be locked. */
 export async function syncTasks(tx: Transaction, scope: SyncScope, now: Date): Promise<void> {
   const inputs = await loadTaskInputs(tx, scope);
   const plans = compact(
     await mapInSlices(inputs, (input) => {
       const plan = planTask(input, now);
-      return isEqual(plan?.row, input.stored) ? null : plan;
+      return plan && !isEqual(plan.row, input.stored) ? { ...plan, stored: input.stored } : null;
     }),
   );
   await saveTaskRows(
@@ -104,4 +104,13 @@ export async function syncTasks(tx: Transaction, scope: SyncScope, now: Date): P
     event ? buildEventRow({ listId, authorId: null, at: now }, { taskId: id, ...event }) : [],
   );
   await insertRows(tx, decisionEvents, eventRows);
+
+  const openedRows = plans.flatMap(({ row, event }) =>
+    event?.type === "opened" && row.status === "open" ? row : [],
+  );
+  await applyEarlierAcknowledgements(tx, openedRows);
+  const reopenedRows = plans.flatMap(({ stored, event }) =>
+    event?.reason === "exploited" && stored?.status === "resolved" ? stored : [],
+  );
+  await removeAppliedAcknowledgements(tx, { authorId: null, at: now }, reopenedRows, "exploited");
 }

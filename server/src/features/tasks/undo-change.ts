@@ -13,8 +13,8 @@ import { decisionEvents } from "../decisions/tables.ts";
 import type { Follower } from "../follows/effective-follows.ts";
 import { followedProducts } from "../follows/tables.ts";
 import { createChange, reopenTaskRows, type UndoableChange } from "./resolve-tasks.ts";
+import { saveTaskRows } from "./save-task-rows.ts";
 import { type TaskChange, taskResolutionSchema } from "./schemas.ts";
-import { saveTaskRows } from "./sync-tasks.ts";
 import { type TaskRow, tasks } from "./tables.ts";
 import { changeTaskList } from "./task-list.ts";
 

@@ -163,12 +163,11 @@ export async function propagateWrites(
   await enqueueTaskSync(context, tx, listRatedCveIds(writes));
 }
 
-/** Stores items and updates all data derived from them. Call it inside `withItemWriteLock`. */
-export async function writeItems(
+/** Writes the rows of items and of their indexes. `propagateWrites` must follow. */
+export async function writeItemRows(
   context: Context,
   tx: Transaction,
   writes: ItemWrite[],
-  options: AlertOptions,
 ): Promise<void> {
   const rows = writes.map((write) => write.current);
   await upsertRows(tx, items, ["id"], rows);
@@ -176,7 +175,6 @@ export async function writeItems(
   await unindexItems(tx, updatedIds);
   await indexItems(tx, rows, context.clock.now());
   await updateCveLinks(tx, writes);
-  await propagateWrites(context, tx, writes, options);
 }
 
 /** Derives and writes any number of drafts. Call it inside `withItemWriteLock`. */
@@ -191,6 +189,8 @@ export async function saveItems(
       tx,
       uniq(batch.flatMap(({ content }) => content.cveIds)),
     );
-    await writeItems(context, tx, await deriveItemWrites(context, batch, factsByCveId), options);
+    const writes = await deriveItemWrites(context, batch, factsByCveId);
+    await writeItemRows(context, tx, writes);
+    await propagateWrites(context, tx, writes, options);
   }
 }

@@ -1,5 +1,5 @@
-import { and, eq, inArray, ne, or } from "drizzle-orm";
-import { groupBy, sum, uniq, uniqBy } from "es-toolkit";
+import { and, eq, ne, or, sql } from "drizzle-orm";
+import { groupBy, partition, sum, uniq, uniqBy } from "es-toolkit";
 
 import type { Context } from "../../context.ts";
 import { equalsAny, upsertRows } from "../../db/bulk-rows.ts";
@@ -19,7 +19,12 @@ import {
 } from "./merge-entries.ts";
 import { runPlannedWrite } from "./planned-write.ts";
 import { replaceEntryIds } from "./replace-entry-ids.ts";
-import { type AlertOptions, deriveItemWrites, writeItems } from "./save-items.ts";
+import {
+  type AlertOptions,
+  deriveItemWrites,
+  propagateWrites,
+  writeItemRows,
+} from "./save-items.ts";
 import { itemEntries, items } from "./tables.ts";
 
 /** The four counts add up to the number of entries. */
@@ -66,7 +71,7 @@ async function loadMergeTargets(
   const entryRows = await executor
     .select()
     .from(itemEntries)
-    .where(inArray(itemEntries.itemId, matchingItemIds))
+    .where(sql`${itemEntries.itemId} = any(array(${matchingItemIds}))`)
     .orderBy(itemEntries.sourceId, itemEntries.externalIdHash);
   if (entryRows.length === 0) return [];
 
@@ -98,10 +103,14 @@ async function writeEntries(
     },
     async buildPlan({ targets, factsByCveId }) {
       const { drafts, ...result } = await mergeEntries(entries, targets);
-      return { ...result, writes: await deriveItemWrites(context, drafts, factsByCveId) };
+      const writes = await deriveItemWrites(context, drafts, factsByCveId);
+      const [inserts, updates] = partition(writes, ({ previous }) => previous === null);
+      return { ...result, inserts, updates };
     },
-    async applyPlan(tx, { writes, entryRows }) {
-      await writeItems(context, tx, writes, options);
+    insertNewRows: (tx, { inserts }) => writeItemRows(context, tx, inserts),
+    async applyPlan(tx, { inserts, updates, entryRows }) {
+      await writeItemRows(context, tx, updates);
+      await propagateWrites(context, tx, [...inserts, ...updates], options);
       await upsertRows(tx, itemEntries, ["externalIdHash", "sourceId"], entryRows);
     },
   });

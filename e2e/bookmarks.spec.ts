@@ -5,7 +5,7 @@ import { goOffline, goOnline } from "./support/offline";
 
 const CVE_ID = "CVE-2021-22506";
 
-test("a bookmark made offline survives a restart and then reaches the server", async ({
+test("a bookmark created offline is sent after a restart and a reconnection", async ({
   page,
   signUp,
 }) => {

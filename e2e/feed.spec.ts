@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
 
-test("Acceptance check 5: An item carries a CVE with CVSS 7.5 that is in KEV. Opening the feed shows a High chip and a KEV badge, and the detail shows the due date.", async ({
+test("an item with a CVSS 7.5 CVE in KEV shows High and KEV on its card, and the due date in its detail", async ({
   page,
   signInAs,
 }) => {
@@ -10,7 +10,7 @@ test("Acceptance check 5: An item carries a CVE with CVSS 7.5 that is in KEV. Op
   if (!item) throw new Error("No item on the first pages of the feed names CVE-2021-22506.");
   const card = page.getByRole("button", { name: item.title });
 
-  // The list is virtualised: in a tall viewport, a card stays rendered for many steps.
+  // The list is virtualised: in a tall viewport, a card stays rendered for many scroll steps.
   await page.setViewportSize({ width: 390, height: 4000 });
   await expect(async () => {
     await page.mouse.move(200, 400);
@@ -26,7 +26,10 @@ test("Acceptance check 5: An item carries a CVE with CVSS 7.5 that is in KEV. Op
   await expect(page.getByRole("group", { name: "Due: 17 Nov 2021" })).toBeVisible();
 });
 
-test("a rising CVE opens on a chart that a drag scrubs", async ({ page, signInAs }) => {
+test("a drag on the EPSS chart of a rising CVE selects an earlier day", async ({
+  page,
+  signInAs,
+}) => {
   await signInAs("Free");
   await page.getByRole("button", { name: "Views" }).click();
   await page.getByTestId("dialog").getByText("Rising EPSS").click();

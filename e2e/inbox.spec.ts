@@ -1,108 +1,105 @@
-import { randomUUID } from "node:crypto";
-
-import type { Page } from "@playwright/test";
-
-import { unwrapData, type ApiClient } from "@/lib/api/client";
-
-import { publishItem, setPushFailing, setSubscription } from "./support/dev-controls";
-import { expect, test } from "./support/fixtures";
+import {
+  publishMatchingItem,
+  waitForDeviceRegistration,
+  waitForInboxEntry,
+  waitForUnreadCount,
+} from "./support/alert-steps";
+import { publishItem, setPushFailing } from "./support/dev-controls";
+import { JOB_TIMEOUT_MS } from "./support/environment";
+import { createAccount, expect, openSession, test, type Account } from "./support/fixtures";
+import { buildUniqueTitle, generateCveId, generateKeyword } from "./support/item-steps";
 import { setNotificationPermission } from "./support/notification-permission";
+import { clickButton, getButton } from "./support/page-steps";
+import { createRules } from "./support/rule-steps";
 import { swipeLeft } from "./support/swipe";
 
 const PUSH_TIMEOUT_MS = 120_000;
-const STEP_TIMEOUT_MS = 45_000;
 
-async function createPushRule(api: ApiClient, keyword: string): Promise<void> {
-  await unwrapData(
-    api.POST("/rules", {
-      body: {
-        name: "Watchlist",
-        keywords: [keyword],
-        severities: ["critical"],
-        channels: ["push"],
-      },
-    }),
-  );
-}
+test.describe.serial("a new critical item that contains a Pro rule's keyword", () => {
+  const title = buildUniqueTitle("Heap overflow in OpenSSL");
+  let account: Account;
 
-/** Publishes a critical item that matches only this account's new rule, and returns its title. */
-async function publishMatchingItem(api: ApiClient): Promise<string> {
-  const productName = `Product${randomUUID().slice(0, 8)}`;
-  const title = `Authentication bypass in ${productName}`;
-  await createPushRule(api, productName);
-  await publishItem({ title, severity: "critical" });
-  return title;
-}
+  test("is pushed within 2 minutes and appears in the open inbox", async ({ page, signUp }) => {
+    test.setTimeout(PUSH_TIMEOUT_MS + JOB_TIMEOUT_MS);
+    const registration = waitForDeviceRegistration(page);
+    account = await signUp("/inbox", "pro_monthly");
+    await registration;
+    await createRules(account.api, [{ name: "TLS", keywords: ["openssl"], channels: ["push"] }]);
+    await expect(page.getByText("No alerts yet")).toBeVisible();
 
-async function getUnreadCount(api: ApiClient): Promise<number> {
-  return (await unwrapData(api.GET("/alerts/unread-count"))).count;
-}
+    await publishItem({ title, severity: "critical" });
 
-async function waitForPushStatus(api: ApiClient, expectedStatus: string): Promise<void> {
-  const getStatus = async () =>
-    (await unwrapData(api.GET("/alerts"))).items[0]?.deliveries[0]?.status;
-  await expect.poll(getStatus, { timeout: STEP_TIMEOUT_MS }).toBe(expectedStatus);
-}
-
-/** Call it before the page loads, because the app registers as it starts. */
-function waitForRegistration(page: Page): Promise<unknown> {
-  return page.waitForResponse((response) => response.url().endsWith("/devices") && response.ok(), {
-    timeout: STEP_TIMEOUT_MS,
+    await expect(getButton(page, new RegExp(`^Notification: .*${title}`))).toBeVisible({
+      timeout: PUSH_TIMEOUT_MS,
+    });
+    await expect(getButton(page, new RegExp(`^Unread, .*${title}`))).toBeVisible();
   });
-}
 
-test('Acceptance check 4: A Pro user has a push rule for the keyword "openssl". A new critical item containing "OpenSSL" is ingested. A push arrives within 2 minutes and the item appears in the inbox.', async ({
-  page,
-  signUp,
-}) => {
-  test.setTimeout(PUSH_TIMEOUT_MS + STEP_TIMEOUT_MS);
-  const [{ email, api }] = await Promise.all([signUp("/inbox"), waitForRegistration(page)]);
-  await setSubscription(email, "pro_monthly", "active");
-  await createPushRule(api, "openssl");
-  await expect(page.getByText("No alerts yet")).toBeVisible();
-  const title = `Heap overflow in OpenSSL build ${randomUUID().slice(0, 8)}`;
+  test("has a card with the match reason and the delivery status", async ({ page }) => {
+    await openSession(page, account.tokens, "/inbox");
 
-  await publishItem({ title, severity: "critical" });
+    await expect(getButton(page, "“openssl” in the title, Pushed")).toBeVisible();
+  });
+});
 
-  const notification = page.getByRole("button", { name: new RegExp(`^Notification: .*${title}`) });
-  await expect(notification).toBeVisible({ timeout: PUSH_TIMEOUT_MS });
-  await expect(page.getByRole("button", { name: new RegExp(`^Unread, .*${title}`) })).toBeVisible();
-  await expect(page.getByText("“openssl” in the title", { exact: true })).toBeVisible();
-  await expect(page.getByText("Pushed", { exact: true })).toBeVisible();
+test("two rules and three articles about one flaw show one card", async ({ page }) => {
+  const { api, tokens } = await createAccount();
+  const [cveId, vendor, product] = [generateCveId(), generateKeyword(), generateKeyword()];
+  await createRules(api, [
+    { name: "Vendor", keywords: [vendor] },
+    { name: "Product", keywords: [product] },
+  ]);
+  for (const event of ["Advisory for", "Root cause of", "Patch released for"]) {
+    await publishItem({ title: `${event} ${cveId} in ${vendor} ${product}`, severity: "critical" });
+  }
+  await waitForInboxEntry(api, { alertCount: 6 });
+
+  await openSession(page, tokens, "/inbox");
+
+  await expect(getButton(page, /^3 updates, .*2 rules/)).toBeVisible();
+  await expect(getButton(page, new RegExp(cveId))).toHaveCount(1);
 });
 
 test("tapping a push opens its item and marks the alert read", async ({ page, signUp }) => {
-  const [{ api }] = await Promise.all([signUp("/feed"), waitForRegistration(page)]);
+  const [{ api }] = await Promise.all([signUp(), waitForDeviceRegistration(page)]);
   const title = await publishMatchingItem(api);
 
-  await page.getByRole("button", { name: /^Notification: / }).click({ timeout: STEP_TIMEOUT_MS });
+  await getButton(page, /^Notification: /).click({ timeout: JOB_TIMEOUT_MS });
 
   await expect(page.getByRole("heading", { name: title })).toBeVisible();
-  await expect.poll(() => getUnreadCount(api)).toBe(0);
+  await waitForUnreadCount(api, 0);
 });
 
-test("a denied permission still fills the inbox", async ({ page, signUp }) => {
-  await setNotificationPermission(page, "denied");
-  const { api } = await signUp();
-  const title = await publishMatchingItem(api);
-  await waitForPushStatus(api, "failed");
+test.describe("with the notification permission denied", () => {
+  test.beforeEach(({ page }) => setNotificationPermission(page, "denied"));
 
-  await page.goto("/inbox");
+  test("the inbox records the alert and why its push failed", async ({ page }) => {
+    const { api, tokens } = await createAccount();
+    const title = await publishMatchingItem(api);
+    await waitForInboxEntry(api, { push: { status: "failed" } });
 
-  await expect(page.getByRole("button", { name: title })).toBeVisible();
-  await page.getByRole("button", { name: "Push not delivered" }).click();
-  await expect(page.getByText("None of your devices allows notifications")).toBeVisible();
-  await expect(page.getByRole("button", { name: "Open Settings" })).toBeVisible();
+    await openSession(page, tokens, "/inbox");
+
+    await expect(page.getByRole("button", { name: title })).toBeVisible();
+    await clickButton(page, /Push not delivered$/);
+    await expect(page.getByText("None of your devices allows notifications")).toBeVisible();
+  });
+
+  test("the inbox links to the system settings", async ({ page, signUp }) => {
+    await signUp("/inbox");
+
+    await expect(getButton(page, "Open Settings")).toBeVisible();
+  });
 });
 
 test.describe("while the push gateway fails", () => {
   test.beforeEach(() => setPushFailing(true));
   test.afterEach(() => setPushFailing(false));
 
-  test("the inbox still fills and the push awaits a retry", async ({ page, signUp }) => {
-    const [{ api }] = await Promise.all([signUp(), waitForRegistration(page)]);
+  test("the inbox records the alert with a pending push", async ({ page, signUp }) => {
+    const [{ api }] = await Promise.all([signUp(), waitForDeviceRegistration(page)]);
     const title = await publishMatchingItem(api);
-    await waitForPushStatus(api, "pending");
+    await waitForInboxEntry(api, { push: { status: "pending" } });
 
     await page.goto("/inbox");
 
@@ -111,15 +108,15 @@ test.describe("while the push gateway fails", () => {
   });
 });
 
-test("a swipe marks an alert read without opening it", async ({ page, signUp }) => {
-  const { api } = await signUp();
+test("a swipe marks an alert read without opening it", async ({ page }) => {
+  const { api, tokens } = await createAccount();
   const title = await publishMatchingItem(api);
-  await expect.poll(() => getUnreadCount(api), { timeout: STEP_TIMEOUT_MS }).toBe(1);
-  await page.goto("/inbox");
+  await waitForInboxEntry(api, { push: { status: "failed" } });
+  await openSession(page, tokens, "/inbox");
 
   await swipeLeft(page.getByRole("button", { name: title }));
   await page.getByText("Mark read").click();
 
-  await expect.poll(() => getUnreadCount(api)).toBe(0);
+  await waitForUnreadCount(api, 0);
   await expect(page).toHaveURL(/\/inbox$/);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
 
-test("a visitor without a session does not reach the tabs", async ({ page }) => {
+test("the tabs are not shown without a session", async ({ page }) => {
   await page.goto("/settings");
 
   await expect(page.getByRole("heading").first()).toBeVisible();
@@ -13,7 +13,7 @@ test("a new account opens on the feed", async ({ page, signUp }) => {
   await expect(page.getByRole("tab", { name: "Feed", selected: true })).toBeVisible();
 });
 
-test("the session survives a reload", async ({ page, signInAs }) => {
+test("the session persists across a reload", async ({ page, signInAs }) => {
   await signInAs("Free");
   await page.getByRole("button", { name: "Settings" }).click();
   await expect(page).toHaveURL("/settings");

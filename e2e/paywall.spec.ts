@@ -1,5 +1,5 @@
 import { setSubscription, shareStoreAccount } from "./support/dev-controls";
-import { expect, test } from "./support/fixtures";
+import { createAccount, expect, openSession, test, type Account } from "./support/fixtures";
 import { clickButton } from "./support/page-steps";
 import { buildRuleInputs, createRules } from "./support/rule-steps";
 
@@ -28,23 +28,26 @@ test("a store account whose trial has expired is offered no second trial", async
   await expect(page.getByRole("button", { name: "Subscribe" })).toBeVisible();
 });
 
-test("restoring moves a running trial to this account and resumes its paused rules", async ({
-  page,
-  signUp,
-}) => {
-  const previousHolder = await signUp();
-  await setSubscription(previousHolder.email, "pro_yearly", "trial");
-  const { email, api } = await signUp();
-  await setSubscription(email, "pro_monthly", "active");
-  await createRules(api, buildRuleInputs(3));
-  await setSubscription(email, "pro_monthly", "expired");
-  await shareStoreAccount(email, previousHolder.email);
-  await page.goto("/alerts");
-  await expect(page.getByRole("switch", { name: "Rule 3" })).not.toBeChecked();
+test.describe.serial("restoring another account's running trial", () => {
+  let previousSubscriber: Account;
 
-  await clickButton(page, "Upgrade");
-  await clickButton(page, "Restore purchases");
+  test("resumes this account's paused rules", async ({ page }) => {
+    previousSubscriber = await createAccount();
+    await setSubscription(previousSubscriber.email, "pro_yearly", "trial");
+    const { email, api, tokens } = await createAccount("pro_monthly");
+    await createRules(api, buildRuleInputs(3));
+    await setSubscription(email, "pro_monthly", "expired");
+    await shareStoreAccount(email, previousSubscriber.email);
+    await openSession(page, tokens, "/alerts");
+    await expect(page.getByRole("switch", { name: "Rule 3" })).not.toBeChecked();
 
-  await expect(page.getByRole("switch", { name: "Rule 3" })).toBeChecked();
-  expect((await previousHolder.api.GET("/me")).data?.tier).toBe("free");
+    await clickButton(page, "Upgrade");
+    await clickButton(page, "Restore purchases");
+
+    await expect(page.getByRole("switch", { name: "Rule 3" })).toBeChecked();
+  });
+
+  test("downgrades the other account", async () => {
+    expect((await previousSubscriber.api.GET("/me")).data?.tier).toBe("free");
+  });
 });

@@ -1,26 +1,26 @@
 import { randomUUID } from "node:crypto";
 
-import type { Page } from "@playwright/test";
-
 import { unwrapData } from "@/lib/api/client";
 
-import { getDevState, publishCve, setSubscription } from "./support/dev-controls";
+import { submitSignUp } from "./support/account-steps";
+import { waitForDeviceRegistration } from "./support/alert-steps";
+import { getDevState, publishCve } from "./support/dev-controls";
+import { JOB_TIMEOUT_MS } from "./support/environment";
 import { expect, test } from "./support/fixtures";
 import { clickButton, fillField, getButton } from "./support/page-steps";
-import { EVERYDAY_NAMES, followNamedProducts, pasteProductList } from "./support/product-steps";
+import {
+  INFORMAL_PRODUCT_NAMES,
+  followNamedProducts,
+  pasteProductList,
+} from "./support/product-steps";
 import { swipeLeft } from "./support/swipe";
 
-async function submitSignUp(page: Page): Promise<void> {
-  await page.goto("/sign-up");
-  await fillField(page, "Email", `${randomUUID()}@example.com`);
-  await fillField(page, "Password", randomUUID());
-  await clickButton(page, "Create account");
-}
-
-test("a product picked at sign-up leads to a push that names it", async ({ page }) => {
+test("a CVE in a product selected at sign-up sends a push that names the product", async ({
+  page,
+}) => {
   const title = `Heap overflow in portal ${randomUUID().slice(0, 8)}`;
   const meResponse = page.waitForResponse((response) => response.url().endsWith("/me"));
-  const registration = page.waitForResponse((response) => response.url().endsWith("/devices"));
+  const registration = waitForDeviceRegistration(page);
   await submitSignUp(page);
   await page.getByRole("searchbox").fill("fortigate");
   await page.getByRole("checkbox", { name: /^FortiOS, Fortinet/ }).click();
@@ -43,11 +43,11 @@ test("a product picked at sign-up leads to a push that names it", async ({ page 
       .map((push) => `${push.title} ${push.body}`)
       .filter((text) => text.includes(title));
   await expect
-    .poll(getPushTexts, { timeout: 60_000 })
+    .poll(getPushTexts, { timeout: JOB_TIMEOUT_MS })
     .toContainEqual(expect.stringContaining("You follow FortiOS"));
 });
 
-test("a skipped picker leaves no rule and does not return", async ({ page }) => {
+test("skipping the product picker persists and creates no rule", async ({ page }) => {
   await submitSignUp(page);
   await clickButton(page, "Skip");
 
@@ -57,19 +57,23 @@ test("a skipped picker leaves no rule and does not return", async ({ page }) => 
   await expect(page.getByText("Create your first alert")).toBeVisible();
 });
 
-test("twelve everyday names are followed from one pasted list", async ({ page, signUp }) => {
-  const { email } = await signUp();
-  await setSubscription(email, "pro_yearly", "active");
-  await page.goto("/products");
+test("twelve informal product names are followed from one pasted list", async ({
+  page,
+  signUp,
+}) => {
+  await signUp("/products", "pro_yearly");
   await clickButton(page, "Add products");
-  await pasteProductList(page, EVERYDAY_NAMES);
+  await pasteProductList(page, INFORMAL_PRODUCT_NAMES);
 
   await clickButton(page, "Follow 12 products");
 
   await expect(page.getByText("12/200")).toBeVisible();
 });
 
-test("a saved version shows the one that fixes it", async ({ page, signUp }) => {
+test("a saved version marks a CVE as affected and shows its fixed version", async ({
+  page,
+  signUp,
+}) => {
   const { api } = await signUp();
   await publishCve({
     vendor: "Jenkins",

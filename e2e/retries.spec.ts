@@ -1,28 +1,15 @@
-import type { Page } from "@playwright/test";
-
 import { unwrapData } from "@/lib/api/client";
 
-import { API_URL } from "./support/environment";
 import { expect, test } from "./support/fixtures";
+import { dropNextResponse } from "./support/offline";
 import { getButton } from "./support/page-steps";
 
-/** The server receives and applies the next POST to `path`, and the app gets no response. */
-async function loseNextResponse(page: Page, path: string): Promise<void> {
-  let isLost = false;
-  await page.route(API_URL + path, async (route) => {
-    if (isLost || route.request().method() !== "POST") return route.fallback();
-    isLost = true;
-    await route.fetch();
-    await route.abort();
-  });
-}
-
-test("a rule that is edited and saved again after a lost response is stored once", async ({
+test("a rule that is edited and saved again after a dropped response is stored once", async ({
   page,
   signUp,
 }) => {
   const { api } = await signUp("/alerts");
-  await loseNextResponse(page, "/rules");
+  await dropNextResponse(page, "/rules");
   await getButton(page, "New rule").click();
   await page.getByLabel("Rule name").fill("First name");
   await getButton(page, "Save").click();

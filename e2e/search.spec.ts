@@ -4,20 +4,19 @@ import { subDays } from "date-fns";
 
 import { unwrapData } from "@/lib/api/client";
 
-import { publishItem, setSubscription } from "./support/dev-controls";
-import { expect, test } from "./support/fixtures";
+import { publishItem } from "./support/dev-controls";
+import { expect, openSession, test, type Account } from "./support/fixtures";
+import { buildUniqueTitle, generateKeyword } from "./support/item-steps";
 import { clickButton, getButton } from "./support/page-steps";
 
 /** Exactly 25 sample items contain this word, all from the last 30 days. */
 const CAMPAIGN_WORD = "Glassmoth";
 
-test.use({ timezoneId: "UTC" });
-
 function getIsoDateDaysAgo(dayCount: number): string {
   return subDays(new Date(), dayCount).toISOString().slice(0, 10);
 }
 
-test("Acceptance check 6: A Free user searches from 60 days ago. The date clamps to 30 days ago.", async ({
+test("a Free user's start date of 60 days ago is clamped to 30 days ago", async ({
   page,
   signInAs,
 }) => {
@@ -37,12 +36,8 @@ test("Acceptance check 6: A Free user searches from 60 days ago. The date clamps
   ).toBeVisible();
 });
 
-test("Acceptance check 7: A Pro user with 10 saved searches tries to save another. An error says the limit is reached.", async ({
-  page,
-  signUp,
-}) => {
-  const { email, api } = await signUp();
-  await setSubscription(email, "pro_monthly", "active");
+test("an eleventh saved search is rejected with the limit", async ({ page, signUp }) => {
+  const { api } = await signUp("/search", "pro_monthly");
   for (let index = 0; index < 10; index += 1) {
     const body = { name: `Search ${index}`, query: `word${index}` };
     await unwrapData(api.POST("/searches", { body }));
@@ -57,7 +52,7 @@ test("Acceptance check 7: A Pro user with 10 saved searches tries to save anothe
   await expect(page.getByText("10/10 used")).toBeVisible();
 });
 
-test("Acceptance check 8: A Pro user taps Export CSV on 25 results. A file with a header plus 25 rows opens the share sheet.", async ({
+test("Export CSV shares a header and one row for each of 25 results", async ({
   page,
   signInAs,
 }) => {
@@ -76,26 +71,34 @@ test("Acceptance check 8: A Pro user taps Export CSV on 25 results. A file with 
   expect(rows).toHaveLength(25);
 });
 
-test("a saved search counts a new match until it is run", async ({ page, signUp }) => {
-  const { email } = await signUp();
-  await setSubscription(email, "pro_monthly", "active");
-  const word = `w${Date.now()}`;
-  await page.goto(`/search?q=${word}`);
-  await clickButton(page, "Save search");
-  await clickButton(page, "Save");
-  await expect(getButton(page, "Saved")).toBeVisible();
-  await publishItem({ title: `Flaw in ${word}`, severity: "low" });
-  await page.goto("/search/saved");
+test.describe.serial("a saved search", () => {
+  const keyword = generateKeyword();
+  let account: Account;
 
-  await clickButton(page, /, 1 new$/);
+  test("is created from the current query", async ({ page, signUp }) => {
+    account = await signUp(`/search?q=${keyword}`, "pro_monthly");
 
-  await expect(getButton(page, new RegExp(`^Flaw in ${word}`))).toBeVisible();
-  await clickButton(page, "Saved searches");
-  await expect(getButton(page, `${word}, “${word}”`)).toBeVisible();
+    await clickButton(page, "Save search");
+    await clickButton(page, "Save");
+
+    await expect(getButton(page, "Saved")).toBeVisible();
+  });
+
+  test("counts a new match until it is run", async ({ page }) => {
+    const title = buildUniqueTitle(`Flaw in ${keyword}`);
+    await publishItem({ title, severity: "low" });
+    await openSession(page, account.tokens, "/search/saved");
+
+    await clickButton(page, /, 1 new$/);
+
+    await expect(getButton(page, new RegExp(`^${title}`))).toBeVisible();
+    await clickButton(page, "Saved searches");
+    await expect(getButton(page, `${keyword}, “${keyword}”`)).toBeVisible();
+  });
 });
 
 test("a tag on an item in the feed replaces the current search", async ({ page, signInAs }) => {
-  const title = `Ransomware attack on plant ${Date.now()}`;
+  const title = buildUniqueTitle("Ransomware attack on a plant");
   await publishItem({ title, severity: "low" });
   await signInAs("Free", "/search?q=openssl");
   await page.getByRole("tab", { name: "Feed" }).click();

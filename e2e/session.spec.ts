@@ -8,24 +8,23 @@ import {
   enableTwoFactor,
   generateTotpCode,
   openSignIn,
+  signOut,
   submitSignIn,
   waitForMailedCode,
 } from "./support/account-steps";
 import { expect, test } from "./support/fixtures";
-import { goOffline, goOnline, loseNextResponse } from "./support/offline";
+import { goOffline, goOnline, dropNextResponse } from "./support/offline";
 import { clickButton, fillField, getButton } from "./support/page-steps";
 
 async function signOutOffline(page: Page): Promise<void> {
   await expect(getButton(page, "Change password")).toBeVisible();
   await goOffline(page);
-  await clickButton(page, "Sign out");
-  await page.getByTestId("dialog").getByRole("button", { name: "Sign out" }).click();
-  await expect(page).toHaveURL("/welcome");
+  await signOut(page);
 }
 
-/** Runs `submit` with its response lost, then again. */
+/** Runs `submit` with its response dropped, then a second time. */
 async function submitTwice(page: Page, path: string, submit: () => Promise<void>): Promise<void> {
-  await loseNextResponse(page, path);
+  await dropNextResponse(page, path);
   await submit();
   await expect(page.getByText(/^Sevline can't be reached/).last()).toBeVisible();
   await submit();
@@ -54,7 +53,10 @@ test.describe("an offline sign-out ends the session on the server", () => {
   });
 });
 
-test("a link opened while signed out continues after the sign-in", async ({ page, signUp }) => {
+test("a sign-in redirects to the link that was opened while signed out", async ({
+  page,
+  signUp,
+}) => {
   const account = await signUp();
   const [item] = (await unwrapData(account.api.GET("/items"))).items;
   await openSignIn(page);
@@ -66,7 +68,7 @@ test("a link opened while signed out continues after the sign-in", async ({ page
   await expect(page).toHaveURL(`/share/items/${item!.id}`);
 });
 
-test("a session that a password change ended says so", async ({ page, signUp }) => {
+test("a session revoked by a password change shows the reason", async ({ page, signUp }) => {
   const { email, password, api } = await signUp();
   await openSignIn(page);
   await submitSignIn(page, { email, password });
@@ -78,7 +80,7 @@ test("a session that a password change ended says so", async ({ page, signUp }) 
   await expect(page.getByText(/^Your password was changed/)).toBeVisible();
 });
 
-test.describe("after a lost response, a retry", () => {
+test.describe("after a dropped response, a retry", () => {
   test("finishes a sign-up", async ({ page }) => {
     await page.goto("/sign-up");
     await fillField(page, "Email", `${randomUUID()}@example.com`);

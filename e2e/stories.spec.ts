@@ -3,13 +3,13 @@ import {
   enlargeViewport,
   getGatewayCard,
   getRecordGroupCard,
-  skipToNextPoll,
+  advanceClockToNextPoll,
 } from "./support/feed-steps";
 import { expect, test } from "./support/fixtures";
 import { goOffline, scrollToText, waitForStoredItems } from "./support/offline";
 import { clickButton, getButton } from "./support/page-steps";
 
-test("several publishers' articles are one card, whose item lists the others", async ({
+test("a story has one card, whose item lists the story's other articles", async ({
   page,
   signUp,
 }) => {
@@ -44,7 +44,7 @@ test("an opened story is still read after a restart", async ({ page, signUp }) =
   await expect(getGatewayCard(page)).toHaveAccessibleName(/, read$/);
 });
 
-test("holding a card bookmarks it", async ({ page, signUp }) => {
+test("a card's long-press menu bookmarks it", async ({ page, signUp }) => {
   await enlargeViewport(page);
   await signUp();
 
@@ -54,7 +54,10 @@ test("holding a card bookmarks it", async ({ page, signUp }) => {
   await expect(getGatewayCard(page)).toHaveAccessibleName(/, bookmarked$/);
 });
 
-test("the briefing ranks the exploited flaw first, also offline", async ({ page, signUp }) => {
+test("the stored briefing ranks the exploited flaw first while offline", async ({
+  page,
+  signUp,
+}) => {
   await signUp();
   await waitForStoredItems(page);
   await page.waitForFunction(() => localStorage.getItem("sevline.queries")?.includes('"reasons"'));
@@ -67,7 +70,7 @@ test("the briefing ranks the exploited flaw first, also offline", async ({ page,
   await expect(getButton(page, /^1\. .*Norvane VPN Gateway.*KEV/)).toBeVisible();
 });
 
-test.describe("a story that arrives above the reader", () => {
+test.describe("a new story above the scroll position", () => {
   const ROW_TEXT = "Grafana: 12 flaws";
 
   test.beforeEach(async ({ page, signUp }) => {
@@ -83,16 +86,16 @@ test.describe("a story that arrives above the reader", () => {
     await publishItem({ title: "Quillon scheduler leaks its job tokens", severity: "low" });
     const rowBox = await page.getByText(ROW_TEXT).last().boundingBox();
 
-    await skipToNextPoll(page);
+    await advanceClockToNextPoll(page);
 
     await expect(getButton(page, "1 new story")).toBeVisible();
     expect(await page.getByText(ROW_TEXT).last().boundingBox()).toEqual(rowBox);
   });
 
-  test("is shown by the pill, above the line of the visit", async ({ page }) => {
+  test("is shown above the last visit's divider when its button is pressed", async ({ page }) => {
     const title = "Ostrava printers accept unsigned firmware";
     await publishItem({ title, severity: "low" });
-    await skipToNextPoll(page);
+    await advanceClockToNextPoll(page);
 
     await clickButton(page, "1 new story");
 

@@ -3,18 +3,15 @@ import { readFile } from "node:fs/promises";
 import { unwrapData, type ApiClient } from "@/lib/api/client";
 import type { Task } from "@/lib/api/types";
 
-import { waitForMailedCode } from "./support/account-steps";
-import { publishCve, publishKevListing, setSubscription } from "./support/dev-controls";
-import { createAccount, expect, openSession, test } from "./support/fixtures";
+import { waitForDeviceRegistration } from "./support/alert-steps";
+import { publishCve, publishKevListing } from "./support/dev-controls";
+import { JOB_TIMEOUT_MS } from "./support/environment";
+import { createAccount, expect, openSession, test, type Account } from "./support/fixtures";
 import { goOffline } from "./support/offline";
+import { createAdmin, createMember } from "./support/organisation-steps";
 import { clickButton, fillField, getButton } from "./support/page-steps";
 import { followNamedProducts } from "./support/product-steps";
 import { swipeLeft } from "./support/swipe";
-
-type Account = Awaited<ReturnType<typeof createAccount>>;
-
-const JOB_TIMEOUT_MS = 60_000;
-const ORGANISATION_NAME = "Example Observability";
 
 async function listOpenTasks(api: ApiClient): Promise<Task[]> {
   return (await unwrapData(api.GET("/tasks"))).items;
@@ -24,25 +21,21 @@ async function waitForTaskCount(api: ApiClient, taskCount: number): Promise<void
   await expect.poll(() => listOpenTasks(api), { timeout: JOB_TIMEOUT_MS }).toHaveLength(taskCount);
 }
 
-test.describe.serial("from an alert to evidence", () => {
+test.describe.serial("a task's lifecycle", () => {
   const PRODUCT = { vendor: "Zabbix", product: "Zabbix" };
   const TITLE = "Command injection in the agent proxy";
   let admin: Account;
   let member: Account;
   let task: Task;
 
-  /** Matches who resolved the task and when. */
+  /** Matches the resolution's author and timestamp. */
   function getAuthorshipPattern(): RegExp {
     return new RegExp(`${member.email} · \\d+ \\w+ \\d{4}, \\d\\d:\\d\\d`);
   }
 
   test.beforeAll(async () => {
-    [admin, member] = await Promise.all([createAccount(), createAccount()]);
-    await setSubscription(admin.email, "enterprise", "active");
-    await unwrapData(admin.api.POST("/orgs", { body: { name: ORGANISATION_NAME } }));
-    await unwrapData(admin.api.POST("/orgs/current/invites", { body: { email: member.email } }));
-    const code = await waitForMailedCode(member.email, ORGANISATION_NAME);
-    await unwrapData(member.api.POST("/orgs/join", { body: { code } }));
+    admin = await createAdmin();
+    member = await createMember(admin.api);
     const rule = { name: "What we run", includesFollowedProducts: true };
     await unwrapData(member.api.POST("/rules", { body: rule }));
   });
@@ -68,7 +61,7 @@ test.describe.serial("from an alert to evidence", () => {
     await expect(getButton(page, "Plan a fix: 1")).toBeVisible();
   });
 
-  test("its KEV listing puts it at the head of Act now, with the reason, due date and fix", async ({
+  test("its KEV listing moves it to Act now, with the reason, due date and fix", async ({
     page,
   }) => {
     await publishKevListing({ ...PRODUCT, cveId: task.cveId, daysUntilDue: 3 });
@@ -84,12 +77,9 @@ test.describe.serial("from an alert to evidence", () => {
     );
   });
 
-  test("the admin's assignment reaches the member as a push that opens the task", async ({
-    page,
-    browser,
-  }) => {
+  test("an assignment sends the member a push that opens the task", async ({ page, browser }) => {
     const memberPage = await browser.newPage();
-    const registration = memberPage.waitForResponse(/\/devices$/);
+    const registration = waitForDeviceRegistration(memberPage);
     await openSession(memberPage, member.tokens, "/feed");
     await registration;
     await openSession(page, admin.tokens, `/tasks/${task.id}`);
@@ -116,19 +106,19 @@ test.describe.serial("from an alert to evidence", () => {
     await expect(page.getByText("Remediated: updated to 7.0.6")).toBeVisible();
   });
 
-  test("the resolved task says who and when", async ({ page }) => {
+  test("the resolved task shows the author and timestamp", async ({ page }) => {
     await openSession(page, admin.tokens, "/tasks?status=resolved");
 
     await expect(getButton(page, new RegExp(TITLE))).toHaveAccessibleName(getAuthorshipPattern());
   });
 
-  test("the CVE screen says who and when", async ({ page }) => {
+  test("the CVE screen shows the author and timestamp", async ({ page }) => {
     await openSession(page, admin.tokens, `/cves/${task.cveId}`);
 
     await expect(getButton(page, /Remediated · Zabbix/)).toContainText(getAuthorshipPattern());
   });
 
-  test("the inbox card says Remediated in place of the deadline", async ({ page }) => {
+  test("the inbox card shows Remediated instead of the deadline", async ({ page }) => {
     await openSession(page, member.tokens, "/inbox");
 
     const card = getButton(page, /you run Zabbix/).first();
@@ -136,7 +126,9 @@ test.describe.serial("from an alert to evidence", () => {
     await expect(card).not.toContainText("Due in");
   });
 
-  test("the dashboard lists it as acknowledged, with who and when", async ({ page }) => {
+  test("the dashboard lists it as acknowledged, with the author and timestamp", async ({
+    page,
+  }) => {
     await openSession(page, admin.tokens, "/review?framework=pci-dss&status=acknowledged");
 
     await expect(getButton(page, /you run Zabbix/).locator("..")).toContainText(
@@ -144,7 +136,7 @@ test.describe.serial("from an alert to evidence", () => {
     );
   });
 
-  test("the evidence has it as remediated, with who and when", async () => {
+  test("the evidence export lists it as remediated, with the author and timestamp", async () => {
     const csvText = await unwrapData(admin.api.GET("/compliance/export", { parseAs: "text" }));
 
     const row = csvText.split("\r\n").find((line) => line.includes(task.cveId));
@@ -153,7 +145,7 @@ test.describe.serial("from an alert to evidence", () => {
 });
 
 test.describe("a product with two tasks", () => {
-  const FOLDED_ROW = /^Kibana, 2 flaws/;
+  const COLLAPSED_ROW = /^Kibana, 2 flaws/;
 
   test.beforeAll(async () => {
     const product = { vendor: "Elastic", product: "Kibana" };
@@ -169,40 +161,39 @@ test.describe("a product with two tasks", () => {
   let account: Account;
 
   test.beforeEach(async ({ page }) => {
-    account = await createAccount();
-    await setSubscription(account.email, "pro_monthly", "active");
+    account = await createAccount("pro_monthly");
     await followNamedProducts(account.api, "Kibana 8.1.0");
     await waitForTaskCount(account.api, 2);
     await openSession(page, account.tokens, "/tasks");
   });
 
   test("is one row that names the version that fixes both", async ({ page }) => {
-    await expect(getButton(page, FOLDED_ROW)).toContainText("All fixed in 8.1.5");
+    await expect(getButton(page, COLLAPSED_ROW)).toContainText("All fixed in 8.1.5");
   });
 
-  test("comes back when a swipe that remediated it is undone", async ({ page }) => {
-    await swipeLeft(getButton(page, FOLDED_ROW));
+  test("is restored when a swipe that remediated it is undone", async ({ page }) => {
+    await swipeLeft(getButton(page, COLLAPSED_ROW));
     await page.getByText("Remediated", { exact: true }).click();
     await expect(page.getByText("Nothing to do")).toBeVisible();
 
     await clickButton(page, "Undo");
 
-    await expect(getButton(page, FOLDED_ROW)).toBeVisible();
+    await expect(getButton(page, COLLAPSED_ROW)).toBeVisible();
   });
 
-  test("unfolds offline after a restart", async ({ page }) => {
+  test("expands offline after a restart", async ({ page }) => {
     await page.waitForFunction(() =>
       localStorage.getItem("sevline.queries")?.includes("Path traversal"),
     );
     await goOffline(page);
     await page.reload();
 
-    await clickButton(page, FOLDED_ROW);
+    await clickButton(page, COLLAPSED_ROW);
 
     await expect(getButton(page, /^Kibana, Path traversal/)).toBeVisible();
   });
 
-  test("is exported with a row for each", async ({ page }) => {
+  test("is exported with a row for each task", async ({ page }) => {
     const downloadEvent = page.waitForEvent("download");
 
     await clickButton(page, "Export CSV");

@@ -3,7 +3,7 @@ import { API_URL } from "../support/environment";
 import { expect, test } from "../support/fixtures";
 
 const GATEWAY_CVE_PATH = "/cves/CVE-2026-900101";
-const WHOLE_SCREEN_HEIGHT = 3600;
+const FULL_SCREEN_HEIGHT = 3600;
 
 for (const [name, version] of Object.entries({
   affected: "10.2.6",
@@ -18,7 +18,7 @@ for (const [name, version] of Object.entries({
     await captureLoadedScreen(
       page,
       `cve-${name}`,
-      name === "affected" ? WHOLE_SCREEN_HEIGHT : undefined,
+      name === "affected" ? FULL_SCREEN_HEIGHT : undefined,
     );
   });
 }

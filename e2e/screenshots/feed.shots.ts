@@ -79,7 +79,7 @@ test("item states", async ({ page, signInAs }) => {
   await captureScreen(page, "item-loading");
 });
 
-test("scrubbed chart", async ({ page, signInAs }) => {
+test("chart with a selected day", async ({ page, signInAs }) => {
   await signInAs("Free", "/cves/CVE-2026-900102");
   await page.getByRole("radio", { name: "90 days" }).click();
   await page.getByRole("slider").hover({ position: { x: 150, y: 50 } });

@@ -43,7 +43,7 @@ test("offline lists", async ({ page, signInAs }) => {
 test("failed refresh", async ({ page, signInAs }) => {
   await signInAs("Pro", "/alerts");
   await waitForStoredItems(page);
-  await injectFault(page, "a 500");
+  await injectFault(page, "an HTTP 500");
 
   for (const name of ["alerts", "feed"]) {
     await page.goto(`/${name}`);

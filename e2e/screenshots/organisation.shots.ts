@@ -11,7 +11,7 @@ import {
   buildWebhook,
 } from "../../dev/in-memory-api/features/orgs";
 import { buildRule } from "../../dev/in-memory-api/features/rules";
-import { captureScreen } from "../support/capture-screen";
+import { captureScreen, captureScreenWithText } from "../support/capture-screen";
 import { setSubscription } from "../support/dev-controls";
 import { expect, test } from "../support/fixtures";
 
@@ -54,59 +54,49 @@ async function clickButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole("button", { name }).click();
 }
 
-async function captureWhenVisible(
-  page: Page,
-  text: string,
-  name: string,
-  height?: number,
-): Promise<void> {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, name, height);
-}
-
 test("without an organisation", async ({ page, signUp }) => {
   const { email } = await signUp("/organisation");
-  await captureWhenVisible(page, "Start your own", "organisation-locked", 920);
+  await captureScreenWithText(page, "Start your own", "organisation-locked", 920);
   await setSubscription(email, "enterprise", "active");
   await page.reload();
-  await captureWhenVisible(page, "Start an organisation", "organisation-create", 920);
+  await captureScreenWithText(page, "Start an organisation", "organisation-create", 920);
 });
 
 test("as an admin", async ({ page, signInAs }) => {
   await signInAs("Enterprise admin", "/organisation");
-  await captureWhenVisible(page, "Example Corp", "organisation", 1150);
+  await captureScreenWithText(page, "Example Corp", "organisation", 1150);
   await clickButton(page, "Invite someone");
-  await captureWhenVisible(page, "Send invite", "organisation-invite");
+  await captureScreenWithText(page, "Send invite", "organisation-invite");
   await clickButton(page, "Close");
   await clickButton(page, /^Security operations/);
-  await captureWhenVisible(page, "Failed deliveries", "team", 1150);
+  await captureScreenWithText(page, "Failed deliveries", "team", 1150);
   await clickButton(page, "Choose members");
-  await captureWhenVisible(page, "Save members", "team-members");
+  await captureScreenWithText(page, "Save members", "team-members");
 });
 
 test("a team without webhooks", async ({ page, signInAs }) => {
   await signInAs("Enterprise admin", "/organisation");
   await clickButton(page, /^Compliance,/);
-  await captureWhenVisible(page, "No routed rules yet", "team-empty", 1150);
+  await captureScreenWithText(page, "No routed rules yet", "team-empty", 1150);
   await clickButton(page, "Route one of your rules");
-  await captureWhenVisible(page, "Also post to", "team-route-rule");
+  await captureScreenWithText(page, "Also post to", "team-route-rule");
   await clickButton(page, "Close");
   await clickButton(page, "Connect Microsoft Teams");
   await page.getByRole("textbox", { name: "Webhook URL" }).fill("the general channel");
   await clickButton(page, "Save webhook");
-  await captureWhenVisible(page, "Paste the whole URL", "team-connect");
+  await captureScreenWithText(page, "Paste the whole URL", "team-connect");
   await clickButton(page, "Close");
-  await captureWhenVisible(page, "Discard your changes?", "team-connect-discard");
+  await captureScreenWithText(page, "Discard your changes?", "team-connect-discard");
   await clickButton(page, "Discard");
   await clickButton(page, "Failed deliveries");
-  await captureWhenVisible(page, "Nothing has failed", "failed-deliveries-empty");
+  await captureScreenWithText(page, "Nothing has failed", "failed-deliveries-empty");
 });
 
 test("as a member", async ({ page, signInAs }) => {
   await signInAs("Enterprise member", "/organisation");
-  await captureWhenVisible(page, "Example Corp", "organisation-member");
+  await captureScreenWithText(page, "Example Corp", "organisation-member");
   await clickButton(page, /^Security operations/);
-  await captureWhenVisible(page, "Channels", "team-member");
+  await captureScreenWithText(page, "Channels", "team-member");
 });
 
 test("seats exceeded, with long names", async ({ page, signInAs }) => {
@@ -120,13 +110,13 @@ test("seats exceeded, with long names", async ({ page, signInAs }) => {
     teams: [FAILING_TEAM],
   });
   await signInAs("Enterprise admin", "/organisation");
-  await captureWhenVisible(page, "More members than seats", "organisation-over-seats", 1400);
+  await captureScreenWithText(page, "More members than seats", "organisation-over-seats", 1400);
 });
 
-test("lapsed plan", async ({ page, signInAs }) => {
+test("expired plan", async ({ page, signInAs }) => {
   await stubOrganisation(page, { isEntitlementInForce: false });
   await signInAs("Free", "/organisation");
-  await captureWhenVisible(page, "The Enterprise plan has ended", "organisation-lapsed", 1150);
+  await captureScreenWithText(page, "The Enterprise plan has ended", "organisation-lapsed", 1150);
 });
 
 test("failing webhooks", async ({ page, signInAs }) => {
@@ -145,9 +135,9 @@ test("failing webhooks", async ({ page, signInAs }) => {
     route.fulfill({ json: { items, nextCursor: null } }),
   );
   await signInAs("Enterprise admin", TEAM_ROUTE);
-  await captureWhenVisible(page, "Stopped", "team-failing", 1150);
+  await captureScreenWithText(page, "Stopped", "team-failing", 1150);
   await clickButton(page, "Failed deliveries");
-  await captureWhenVisible(page, "Not delivered", "failed-deliveries");
+  await captureScreenWithText(page, "Not delivered", "failed-deliveries");
 });
 
 test("a stopped webhook in Settings and on its rule", async ({ page, signInAs }) => {
@@ -156,11 +146,11 @@ test("a stopped webhook in Settings and on its rule", async ({ page, signInAs })
   await stubOrganisation(page, { teams: [FAILING_TEAM] });
   await page.route("**/rules", (route) => route.fulfill({ json: { items, nextCursor: null } }));
   await signInAs("Enterprise admin", "/settings");
-  await captureWhenVisible(page, "Slack alerts have stopped", "settings-webhook-stopped");
+  await captureScreenWithText(page, "Slack alerts have stopped", "settings-webhook-stopped");
   await page.goto("/settings/delete-account");
-  await captureWhenVisible(page, "Your organisation carries on", "delete-account-admin");
+  await captureScreenWithText(page, "Your organisation carries on", "delete-account-admin");
   await page.goto("/alerts");
-  await captureWhenVisible(page, "Posts to Slack have stopped", "alerts-webhook-stopped");
+  await captureScreenWithText(page, "Posts to Slack have stopped", "alerts-webhook-stopped");
 });
 
 test("a repaired webhook, and one without a rule", async ({ page, signInAs }) => {
@@ -170,7 +160,7 @@ test("a repaired webhook, and one without a rule", async ({ page, signInAs }) =>
   ];
   await stubOrganisation(page, { teams: [buildTeam({ webhooks, rules: [SLACK_RULE] })] });
   await signInAs("Enterprise admin", TEAM_ROUTE);
-  await captureWhenVisible(page, "Slack missed 14 alerts", "team-repaired", 1250);
+  await captureScreenWithText(page, "Slack missed 14 alerts", "team-repaired", 1250);
 });
 
 test("loading", async ({ page, signInAs }) => {
@@ -183,5 +173,5 @@ test("loading", async ({ page, signInAs }) => {
 test("error", async ({ page, signInAs }) => {
   await page.route(ORGANISATION_URL, (route) => route.fulfill({ status: 500, json: {} }));
   await signInAs("Enterprise admin", "/organisation");
-  await captureWhenVisible(page, "This didn't load", "organisation-error");
+  await captureScreenWithText(page, "This didn't load", "organisation-error");
 });

@@ -1,21 +1,18 @@
 import { randomUUID } from "node:crypto";
 
-import type { Page } from "@playwright/test";
-
 import { unwrapData } from "@/lib/api/client";
 
-import { captureScreen } from "../support/capture-screen";
+import { captureScreen, captureScreenWithText } from "../support/capture-screen";
 import { setSubscription } from "../support/dev-controls";
 import { API_URL } from "../support/environment";
-import { expect, test } from "../support/fixtures";
+import { test } from "../support/fixtures";
 import { goOffline, waitForStoredItems } from "../support/offline";
 import { clickButton, fillField } from "../support/page-steps";
-import { EVERYDAY_NAMES, followNamedProducts, pasteProductList } from "../support/product-steps";
-
-async function captureWithText(page: Page, text: string | RegExp, name: string, height?: number) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name, height);
-}
+import {
+  INFORMAL_PRODUCT_NAMES,
+  followNamedProducts,
+  pasteProductList,
+} from "../support/product-steps";
 
 test("the picker after a sign-up", async ({ page }) => {
   await page.goto("/sign-up");
@@ -26,35 +23,35 @@ test("the picker after a sign-up", async ({ page }) => {
     await page.getByRole("checkbox", { name, exact: true }).click();
   }
   await page.getByRole("searchbox").scrollIntoViewIfNeeded();
-  await captureWithText(page, /for your products$/, "picker");
+  await captureScreenWithText(page, /for your products$/, "picker");
 
   await page.getByRole("searchbox").fill("forti");
-  await captureWithText(page, /^Not here/, "picker-search");
+  await captureScreenWithText(page, /^Not here/, "picker-search");
   await page.getByRole("searchbox").fill("Zzyzx Portal");
-  await captureWithText(page, "Make a keyword rule", "picker-unknown");
+  await captureScreenWithText(page, "Make a keyword rule", "picker-unknown");
   await clickButton(page, "Clear search");
   await clickButton(page, "More in Operating systems");
-  await captureWithText(page, /^Microsoft · /, "picker-category");
+  await captureScreenWithText(page, /^Microsoft · /, "picker-category");
 });
 
 test("the picker with a pasted list", async ({ page, signUp }) => {
   await signUp("/add-products");
   await clickButton(page, "Paste a list");
-  await captureWithText(page, "Find these products", "picker-paste");
+  await captureScreenWithText(page, "Find these products", "picker-paste");
   await page.reload();
-  await pasteProductList(page, `${EVERYDAY_NAMES}, Zzyzx Portal 2.1, cisco`);
-  await captureWithText(page, /for your products$/, "picker-pasted", 1400);
+  await pasteProductList(page, `${INFORMAL_PRODUCT_NAMES}, Zzyzx Portal 2.1, cisco`);
+  await captureScreenWithText(page, /for your products$/, "picker-pasted", 1400);
 });
 
 test("the Products tab", async ({ page, signUp }) => {
   const { api, email } = await signUp("/products");
-  await captureWithText(page, "Choose products", "products-empty");
+  await captureScreenWithText(page, "Choose products", "products-empty");
 
   await setSubscription(email, "pro_yearly", "active");
-  await followNamedProducts(api, EVERYDAY_NAMES);
+  await followNamedProducts(api, INFORMAL_PRODUCT_NAMES);
   await setSubscription(email, "pro_yearly", "expired");
   await page.reload();
-  await captureWithText(page, "12/10", "products-downgraded", 1600);
+  await captureScreenWithText(page, "12/10", "products-downgraded", 1600);
 });
 
 test("the Products tab of an organisation", async ({ page, signInAs }) => {
@@ -64,20 +61,20 @@ test("the Products tab of an organisation", async ({ page, signInAs }) => {
     await route.fulfill({ response, json: { ...(await response.json()), copyableCount: 3 } });
   });
   await page.reload();
-  await captureWithText(page, "Copy in", "products-shared", 1200);
+  await captureScreenWithText(page, "Copy in", "products-shared", 1200);
 });
 
 test("a followed product", async ({ page, signInAs }) => {
   const { api } = await signInAs("Pro", "/products");
-  await captureWithText(page, / open$/, "products", 1200);
+  await captureScreenWithText(page, / open$/, "products", 1200);
 
   const { items } = await unwrapData(api.GET("/me/products"));
   await page.goto(`/products/${items.find(({ version }) => version)!.id}`);
-  await captureWithText(page, /in 12 months$/, "product", 1100);
+  await captureScreenWithText(page, /in 12 months$/, "product", 1100);
   await page.getByRole("radio", { name: "News" }).click();
   await captureScreen(page, "product-news");
   await clickButton(page, "I've updated");
-  await captureWithText(page, /^Enter it in full/, "product-version");
+  await captureScreenWithText(page, /^Enter it in full/, "product-version");
 });
 
 test("a long name and version", async ({ page, signInAs }) => {
@@ -90,19 +87,19 @@ test("a long name and version", async ({ page, signInAs }) => {
     await route.fulfill({ response, body });
   });
   await signInAs("Pro", "/products");
-  await captureWithText(page, name, "products-long", 1200);
+  await captureScreenWithText(page, name, "products-long", 1200);
   await page.goto("/products/fortios");
-  await captureWithText(page, /in 12 months$/, "product-long");
+  await captureScreenWithText(page, /in 12 months$/, "product-long");
 });
 
 test("a product's other states", async ({ page, signInAs }) => {
   await signInAs("Free", "/products/ivanti-connect-secure");
-  await captureWithText(page, /in 12 months$/, "product-unfollowed");
+  await captureScreenWithText(page, /in 12 months$/, "product-unfollowed");
 
   await page.goto("/products/openssl");
-  await captureWithText(page, "Add your version", "product-no-version");
+  await captureScreenWithText(page, "Add your version", "product-no-version");
   await waitForStoredItems(page);
   await goOffline(page);
   await page.reload();
-  await captureWithText(page, "You're offline", "product-offline");
+  await captureScreenWithText(page, "You're offline", "product-offline");
 });

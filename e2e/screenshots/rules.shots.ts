@@ -74,7 +74,7 @@ test("first rule", async ({ page, signUp }) => {
   await captureScreen(page, "rule-editor-free", 1450);
 });
 
-test("noisy rule", async ({ page, signInAs }) => {
+test("a rule with more than 10 matches a day", async ({ page, signInAs }) => {
   await page.route(`${API_URL}/rules/preview`, async (route) => {
     const response = await route.fetch();
     await route.fulfill({
@@ -124,7 +124,7 @@ test("downgraded rules", async ({ page, signUp }) => {
   await captureScreen(page, "rule-editor-remove-warning");
 });
 
-test("a plan that ends while the editor is open", async ({ page, signUp }) => {
+test("a plan that expires while the editor is open", async ({ page, signUp }) => {
   const { email } = await signUp();
   await setSubscription(email, "pro_monthly", "active");
   await page.goto("/rule?template=edge-devices");

@@ -46,7 +46,7 @@ test("password reset and its email", async ({ page, signUp }) => {
   await captureScreen(page, "email-code");
 });
 
-test("challenge", async ({ page, signUp }) => {
+test("two-factor challenge", async ({ page, signUp }) => {
   const account = await signUp();
   await enableTwoFactor(account.api);
   await openSignIn(page);
@@ -90,7 +90,7 @@ test("password reset with two-factor on", async ({ page, signUp }) => {
   await captureScreen(page, "locked-after-reset");
 });
 
-test("ended session", async ({ page, signUp }) => {
+test("revoked session", async ({ page, signUp }) => {
   const { email, password, api } = await signUp();
   await openSignIn(page);
   await submitSignIn(page, { email, password });

@@ -5,7 +5,7 @@ import {
   enlargeViewport,
   getGatewayCard,
   getRecordGroupCard,
-  skipToNextPoll,
+  advanceClockToNextPoll,
 } from "../support/feed-steps";
 import { expect, test } from "../support/fixtures";
 import { goOffline } from "../support/offline";
@@ -55,7 +55,7 @@ test("record group", async ({ page, signInAs }) => {
   await captureLoadedScreen(page, "record-group");
 });
 
-test("card menu, pill and read state", async ({ page, signUp }) => {
+test("card menu, new-stories button and read state", async ({ page, signUp }) => {
   await page.clock.install();
   await enlargeViewport(page);
   await signUp();
@@ -64,7 +64,7 @@ test("card menu, pill and read state", async ({ page, signUp }) => {
   await page.getByTestId("dialog").getByText("Mark read").click();
 
   await publishItem({ title: "Quillon scheduler leaks its job tokens", severity: "medium" });
-  await skipToNextPoll(page);
+  await advanceClockToNextPoll(page);
   await expect(getButton(page, /^\d+ new stor/)).toBeVisible();
   await captureScreen(page, "feed-pill");
   await clickButton(page, /^\d+ new stor/);

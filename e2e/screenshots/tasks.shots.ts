@@ -1,15 +1,17 @@
-import type { Page } from "@playwright/test";
-
 import { unwrapData } from "@/lib/api/client";
 
-import { captureLoadedScreen, captureScreen } from "../support/capture-screen";
+import {
+  captureLoadedScreen,
+  captureScreen,
+  captureScreenWithText,
+} from "../support/capture-screen";
 import { setSubscription } from "../support/dev-controls";
 import { API_URL } from "../support/environment";
 import { expect, test } from "../support/fixtures";
 import { goOffline, injectFault } from "../support/offline";
 import { clickButton, fillField, getButton } from "../support/page-steps";
 
-const FOLLOWS = [
+const FOLLOWED_PRODUCTS = [
   { id: "norvane.vpngateway", version: "10.2.6" },
   { id: "halvern.mailserver", version: null },
   { id: "sorvex.buildserver", version: "3.12.4" },
@@ -17,17 +19,12 @@ const FOLLOWS = [
   { id: "openssl", version: null },
 ];
 
-async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test("a task from open to resolved", async ({ page, signUp }) => {
   test.slow();
   const { api, email } = await signUp();
   await setSubscription(email, "enterprise", "active");
   await unwrapData(api.POST("/orgs", { body: { name: "Example Corp" } }));
-  await unwrapData(api.POST("/me/products", { body: { products: FOLLOWS } }));
+  await unwrapData(api.POST("/me/products", { body: { products: FOLLOWED_PRODUCTS } }));
   const query = { productId: "norvane.vpngateway" };
   const task = (await unwrapData(api.GET("/tasks", { params: { query } }))).items[0]!;
 
@@ -40,17 +37,17 @@ test("a task from open to resolved", async ({ page, signUp }) => {
   await clickButton(page, "Resolve");
   await clickButton(page, /^Assign,/);
   await page.getByTestId("dialog").getByText("Me", { exact: true }).click();
-  await captureWithText(page, `Assigned to ${email}`, "tasks-sheet");
+  await captureScreenWithText(page, `Assigned to ${email}`, "tasks-sheet");
 
   await page.goto(`/tasks/${task.id}`);
   await captureLoadedScreen(page, "tasks-task");
   await clickButton(page, "I've updated");
-  await captureWithText(page, /^Enter it in full/, "tasks-version");
+  await captureScreenWithText(page, /^Enter it in full/, "tasks-version");
   await fillField(page, "Version", task.fixedVersion!);
   await clickButton(page, "Save");
-  await captureWithText(page, "Only correct the version", "tasks-version-preview");
+  await captureScreenWithText(page, "Only correct the version", "tasks-version-preview");
   await clickButton(page, /^Mark .* remediated$/);
-  await captureWithText(page, /^Remediated: updated/, "tasks-task-resolved");
+  await captureScreenWithText(page, /^Remediated: updated/, "tasks-task-resolved");
   await page.goto(`/cves/${task.cveId}`);
   await captureLoadedScreen(page, "tasks-cve-resolved");
   await page.goto("/feed?view=my_products");
@@ -59,7 +56,7 @@ test("a task from open to resolved", async ({ page, signUp }) => {
   await captureLoadedScreen(page, "tasks-resolved");
 });
 
-test("the list", async ({ page, signInAs }) => {
+test("the task list", async ({ page, signInAs }) => {
   await signInAs("Enterprise admin", "/tasks");
   await captureLoadedScreen(page, "tasks");
   await clickButton(page, "Select tasks");
@@ -68,17 +65,17 @@ test("the list", async ({ page, signInAs }) => {
   await clickButton(page, "Done");
   await goOffline(page);
   await page.goto("/tasks?productId=norvane.vpngateway");
-  await captureWithText(page, "You're offline", "tasks-offline");
+  await captureScreenWithText(page, "You're offline", "tasks-offline");
 });
 
-test("the list without tasks", async ({ page, signUp }) => {
+test("the empty task list", async ({ page, signUp }) => {
   await page.route(`${API_URL}/tasks/groups*`, () => {});
   await signUp("/tasks");
   await captureScreen(page, "tasks-loading");
   await page.unrouteAll();
   await page.reload();
-  await captureWithText(page, "Nothing to do", "tasks-empty");
-  await injectFault(page, "a 500");
+  await captureScreenWithText(page, "Nothing to do", "tasks-empty");
+  await injectFault(page, "an HTTP 500");
   await page.getByRole("radio", { name: "Resolved" }).click();
   await expect(getButton(page, "Try again")).toBeVisible();
   await captureScreen(page, "tasks-error");

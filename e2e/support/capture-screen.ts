@@ -6,18 +6,28 @@ const VARIANTS = [
   { suffix: "light", colorScheme: "light", width: 390 },
 ] as const;
 
-/** Long enough for lists to measure again and for sheets to finish moving. */
-const SETTLE_DURATION_MS = 400;
+/** Covers the relayout of lists and the animation of sheets. */
+const LAYOUT_DELAY_MS = 400;
 
-/** Writes `screenshots/<name>-{light,dark,narrow}.png`. Raise `height` to see a long screen whole. */
+/** Writes `screenshots/<name>-{light,dark,narrow}.png`. A larger `height` captures a long screen. */
 export async function captureScreen(page: Page, name: string, height = 844): Promise<void> {
   for (const { suffix, colorScheme, width } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
     await page.evaluate(() => document.fonts.ready);
-    await page.waitForTimeout(SETTLE_DURATION_MS);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({ path: `screenshots/${name}-${suffix}.png` });
   }
+}
+
+export async function captureScreenWithText(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+  height?: number,
+): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name, height);
 }
 
 export async function captureLoadedScreen(

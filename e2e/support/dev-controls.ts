@@ -63,7 +63,7 @@ export function setSubscription(
   return postControl("subscriptions", { email, product, state });
 }
 
-/** Signs the phone of `email` in to the store account of `otherEmail`. */
+/** Assigns the store account of `otherEmail` to the device of `email`. */
 export function shareStoreAccount(email: string, otherEmail: string): Promise<void> {
   return postControl("store-account", { email, otherEmail });
 }

@@ -5,3 +5,6 @@ export const DATABASE_NAME = process.env.E2E_DATABASE_NAME ?? `sevline_e2e_${API
 
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
+
+/** The timeout for a result that the server's job queue produces. */
+export const JOB_TIMEOUT_MS = 60_000;

@@ -15,6 +15,6 @@ export function enlargeViewport(page: Page): Promise<void> {
 }
 
 /** Runs the feed's poll for newer stories. It needs `page.clock.install()` before the app starts. */
-export function skipToNextPoll(page: Page): Promise<void> {
+export function advanceClockToNextPoll(page: Page): Promise<void> {
   return page.clock.fastForward("01:01");
 }

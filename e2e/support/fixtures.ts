@@ -5,14 +5,17 @@ import createClient from "openapi-fetch";
 
 import { unwrapData, type ApiClient } from "@/lib/api/client";
 import type { paths } from "@/lib/api/schema";
+import type { StoreEntitlement } from "@/services/billing-service";
 import type { Tokens } from "@/services/token-store";
 
 import testLogins from "../../server/dev/test-logins.json";
+import { setSubscription } from "./dev-controls";
 import { API_URL } from "./environment";
 
-interface Account {
+export interface Account {
   email: string;
   password: string;
+  tokens: Tokens;
   /** A client that calls the server as this account, to arrange and check data. */
   api: ApiClient;
 }
@@ -21,7 +24,7 @@ interface Fixtures {
   /** Signs in as the test login with `label` and opens `route`. Test logins are shared by all tests. */
   signInAs(label: string, route?: string): Promise<Account>;
   /** Signs in as a new account from `createAccount` and opens `route`. */
-  signUp(route?: string): Promise<Account>;
+  signUp(route?: string, product?: StoreEntitlement["product"]): Promise<Account>;
   failOnPageError: void;
 }
 
@@ -45,8 +48,8 @@ export async function openSession(page: Page, tokens: Tokens, route: string): Pr
   return createApiClient(tokens);
 }
 
-/** Creates a Free account that no other test uses, and skips its product picker. */
-export async function createAccount(): Promise<Account & { tokens: Tokens }> {
+/** Creates an account that skips the product picker. It is Free unless it subscribes to `product`. */
+export async function createAccount(product?: StoreEntitlement["product"]): Promise<Account> {
   const credentials = {
     email: `user-${randomUUID().slice(0, 8)}@example.com`,
     password: randomUUID(),
@@ -56,6 +59,7 @@ export async function createAccount(): Promise<Account & { tokens: Tokens }> {
   );
   const api = createApiClient(tokens);
   await unwrapData(api.PATCH("/me", { body: { hasSeenProductPicker: true } }));
+  if (product) await setSubscription(credentials.email, product, "active");
   return { ...credentials, api, tokens };
 }
 
@@ -68,11 +72,11 @@ export const test = baseTest.extend<Fixtures>({
       const session = await unwrapData(anonymousApi.POST("/auth/signin", { body: credentials }));
       if (!("accessToken" in session))
         throw new Error(`The test login "${label}" has 2FA turned on.`);
-      return { ...credentials, api: await openSession(page, session, route) };
+      return { ...credentials, tokens: session, api: await openSession(page, session, route) };
     }),
   signUp: ({ page }, provide) =>
-    provide(async (route = "/feed") => {
-      const account = await createAccount();
+    provide(async (route = "/feed", product) => {
+      const account = await createAccount(product);
       await openSession(page, account.tokens, route);
       return account;
     }),

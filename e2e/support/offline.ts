@@ -2,7 +2,7 @@ import type { Page, Route } from "@playwright/test";
 
 import { API_URL } from "./environment";
 
-/** Cuts off only the server, because a phone needs no network to load the app itself. */
+/** Aborts only API requests, because a phone loads the app bundle without a network. */
 export async function goOffline(page: Page): Promise<void> {
   await page.route(`${API_URL}/**`, (route) => route.abort("internetdisconnected"));
 }
@@ -10,14 +10,14 @@ export async function goOffline(page: Page): Promise<void> {
 const CORS_HEADERS = { "access-control-allow-origin": "*" };
 
 const FAULTS = {
-  "a hanging server": () => {},
-  "a 500": (route: Route) =>
+  "a timeout": () => {},
+  "an HTTP 500": (route: Route) =>
     route.fulfill({
       status: 500,
       headers: CORS_HEADERS,
       json: { status: 500, code: "internal_error", detail: "Something went wrong on our side." },
     }),
-  "a login page": (route: Route) =>
+  "a captive portal": (route: Route) =>
     route.fulfill({
       headers: CORS_HEADERS,
       contentType: "text/html",
@@ -25,7 +25,7 @@ const FAULTS = {
     }),
 };
 
-/** Answers every request to the server with `fault`, until `goOnline`. */
+/** Responds to every API request with `fault`, until `goOnline`. */
 export async function injectFault(page: Page, fault: keyof typeof FAULTS): Promise<void> {
   await page.route(`${API_URL}/**`, FAULTS[fault]);
 }
@@ -48,21 +48,20 @@ export async function scrollToText(page: Page, text: string): Promise<void> {
   await page.mouse.move(200, 400);
   while ((await target.count()) === 0) {
     await page.mouse.wheel(0, 300);
-    // The list draws its rows a frame after the scroll; a further step could pass the target.
+    // Rows render one frame after a scroll, and an earlier wheel event could skip `target`.
     await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
   await target.scrollIntoViewIfNeeded();
 }
 
-/** Lets the next request to `path` reach the server, and drops its response. */
-export async function loseNextResponse(page: Page, path: string): Promise<void> {
-  await page.route(
-    `${API_URL}${path}`,
-    async (route) => {
-      await route.fetch();
-      await route.abort("connectionreset");
-    },
-    { times: 1 },
-  );
+/** Forwards the next POST to `path` to the server, and drops its response. */
+export async function dropNextResponse(page: Page, path: string): Promise<void> {
+  let isDropped = false;
+  await page.route(`${API_URL}${path}`, async (route) => {
+    if (isDropped || route.request().method() !== "POST") return route.fallback();
+    isDropped = true;
+    await route.fetch();
+    await route.abort("connectionreset");
+  });
 }

@@ -4,7 +4,7 @@ import { unwrapData, type ApiClient } from "@/lib/api/client";
 
 import { clickButton, fillField } from "./page-steps";
 
-export const EVERYDAY_NAMES =
+export const INFORMAL_PRODUCT_NAMES =
   "FortiGate 7.4.2, cisco asa, Exchange, WINDOWS, vCenter, NetScaler\n" +
   "Ivanti Connect Secure\nopenssl, Chrome, Jenkins, WordPress, Confluence";
 

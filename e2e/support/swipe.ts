@@ -5,6 +5,7 @@ const STEP_DISTANCE = 20;
 
 /** Swipes by touch. A mouse drag would end in a click, which a phone does not send. */
 export async function swipeLeft(locator: Locator): Promise<void> {
+  await locator.waitFor();
   const box = await locator.boundingBox();
   if (!box) throw new Error("swipeLeft needs a visible locator.");
   const page = locator.page();

@@ -194,6 +194,6 @@ describe("after a downgrade", () => {
 
     await user.press(await findButton(/^Gateways/));
 
-    await waitFor(() => expect(String(getLastSearch(api))).toBe("sort=date&q=gateway"));
+    await waitFor(() => expect(String(getLastSearch(api))).toBe("sort=relevance&q=gateway"));
   });
 });

@@ -56,7 +56,7 @@ test("the export uses the query and filters of the results", async () => {
 
   await waitFor(() =>
     expect(String(api.getRequests("GET /items/export")[0]?.query)).toBe(
-      "tag=zero-day&sort=date&q=vpn",
+      "tag=zero-day&sort=relevance&q=vpn",
     ),
   );
 });

@@ -136,7 +136,7 @@ test("applying the sheet keeps a locked filter without sending it", async () => 
   await user.press(await findButton(APPLY_BUTTON_NAME));
 
   expect(await findButton("Remove HIPAA, locked")).toBeOnTheScreen();
-  expect(String(getLastSearch(api))).toBe("sourceType=vendor&sort=date&q=vpn");
+  expect(String(getLastSearch(api))).toBe("sourceType=vendor&sort=relevance&q=vpn");
 });
 
 test("a date before the window moves to the window's start, with a notice", async () => {

@@ -69,10 +69,19 @@ describe("results", () => {
   test("the sort menu changes the order", async () => {
     const { api, user } = await renderApp({ route: "/search?q=vpn", seed: seedResult });
 
-    await user.press(await findButton("Sort by, Newest"));
+    await user.press(await findButton("Sort by, Best match"));
     await user.press(await findChip("Highest EPSS"));
 
     await waitFor(() => expect(getLastSearch(api)?.get("sort")).toBe("epss"));
+  });
+
+  test("without a query, the sort menu does not offer the best match", async () => {
+    const { user } = await renderApp({ route: "/search?tag=zero-day", seed: seedResult });
+
+    await user.press(await findButton("Sort by, Newest"));
+
+    expect(await findChip("Highest EPSS")).toBeOnTheScreen();
+    expect(screen.queryByText("Best match")).toBeNull();
   });
 
   test("no results offers to clear the filters and keeps the query", async () => {
@@ -81,7 +90,7 @@ describe("results", () => {
 
     await user.press(await findButton("Clear filters"));
 
-    await waitFor(() => expect(String(getLastSearch(api))).toBe("sort=date&q=vpn"));
+    await waitFor(() => expect(String(getLastSearch(api))).toBe("sort=relevance&q=vpn"));
   });
 
   test("no results without a filter does not advise widening one", async () => {

@@ -30,10 +30,10 @@ export async function searchTitles(user: TestUser, query: object = {}): Promise<
   return page.items.map((item: { title: string }) => item.title);
 }
 
-/** Inserts `itemCount` items with the defaults of `insertItem`, in batches. */
-export async function insertManyItems(server: TestServer, itemCount: number) {
+/** Inserts `itemCount` items with `fields` and the defaults of `insertItem`, in batches. */
+export async function insertManyItems(server: TestServer, itemCount: number, fields: object = {}) {
   const { db, clock } = server.context;
-  const template = await insertItem(server);
+  const template = await insertItem(server, fields);
   const copies = range(itemCount - 1).map(() => {
     const id = randomUUID();
     return { ...template, id, storyId: id, contentHash: id, url: `https://news.example/${id}` };

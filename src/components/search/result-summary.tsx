@@ -7,6 +7,7 @@ import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { useSearch } from "@/hooks/search/use-search";
 import type { SearchSummary } from "@/hooks/search/use-search-results";
+import { getEffectiveSort } from "@/lib/search/filters";
 import { formatDateRange, formatResultCount, SORT_LABELS } from "@/lib/search/search-labels";
 import { useServices } from "@/services/services";
 
@@ -16,19 +17,21 @@ interface ResultSummaryProps {
   isUpdating: boolean;
 }
 
-const SORTS = ["date", "severity", "epss"] as const;
+const SORTS_WITHOUT_QUERY = ["date", "severity", "epss"] as const;
+const SORTS = ["relevance", ...SORTS_WITHOUT_QUERY] as const;
 
 /** The result count, the range that was searched and the sort menu. */
 export function ResultSummary({ summary, isUpdating }: ResultSummaryProps): ReactElement {
   const { dialogs } = useServices();
-  const { requestedFilters, setFilters } = useSearch();
-  const { sort: selectedSort = "date" } = requestedFilters;
+  const { criteria, requestedFilters, setFilters } = useSearch();
+  const sorts = criteria.query === "" ? SORTS_WITHOUT_QUERY : SORTS;
+  const selectedSort = getEffectiveSort(criteria);
   const sortLabel = SORT_LABELS[selectedSort];
 
   function showSortMenu(): void {
     dialogs.showActionMenu({
       title: "Sort by",
-      items: SORTS.map((sort) => ({
+      items: sorts.map((sort) => ({
         label: SORT_LABELS[sort],
         isChecked: sort === selectedSort,
         onPress: () => setFilters({ ...requestedFilters, sort }),

@@ -12,7 +12,7 @@ import { flattenPages } from "@/lib/api/pagination";
 import type { Schemas } from "@/lib/api/types";
 import { splitStoredItems } from "@/lib/offline/offline-feed";
 import { searchStoredItems } from "@/lib/offline/search-stored-items";
-import type { SearchCriteria } from "@/lib/search/filters";
+import { getEffectiveSort, type SearchCriteria } from "@/lib/search/filters";
 
 /** Running a search again is a request for current results. */
 const RESULTS_STALE_TIME_MS = 2000;
@@ -65,7 +65,7 @@ export function useSearchResults(criteria: SearchCriteria): SearchResults {
   }
 
   const summary = request.data?.pages[0];
-  const isByDate = (criteria.filters.sort ?? "date") === "date";
+  const isByDate = getEffectiveSort(criteria) === "date";
   if (!items || !hasNeededStoredData || !request.hasNextPage || !isByDate) {
     return { request, items, summary };
   }

@@ -13,7 +13,7 @@ const TABLE_ITEMS = table.items.map((item) =>
 );
 
 function searchIds(items, query, filters, windowDays = 30) {
-  const criteria = { query, filters: { ...EMPTY_FILTERS, ...filters } };
+  const criteria = { query, filters: { ...EMPTY_FILTERS, sort: "date", ...filters } };
   const page = searchStoredItems(items, criteria, windowDays, new Date(table.now));
   return page.items.map((item) => item.id);
 }

@@ -1,29 +1,46 @@
 import { subHours } from "date-fns";
+import { orderBy } from "es-toolkit/array";
+import { memoize } from "es-toolkit/function";
 
 import { isExploitationAtLeast } from "@/constants/exploitation";
 import { SEVERITIES } from "@/constants/severities";
 import type { OfflineItem, Schemas } from "@/lib/api/types";
 import { compareNewestFirst } from "@/lib/items/list-order";
-import type { SearchCriteria, SearchFilters } from "@/lib/search/filters";
+import { getEffectiveSort, type SearchCriteria, type SearchFilters } from "@/lib/search/filters";
+import { getRelevanceScore, getWeightedTimeMs } from "@/lib/search/relevance";
 import {
   createTermPredicate,
   parseExcludedTerms,
   parseSearchTerms,
+  type SearchTerm,
 } from "@/lib/search/search-terms";
 
 type SearchPage = Schemas["SearchPage"];
 
 const MAX_MATCHED_PRODUCT_COUNT = 3;
 
-const COMPARATORS: Record<
+/** The descending keys of each order. */
+const SORT_KEYS: Record<
   Schemas["SearchSort"],
-  (first: OfflineItem, second: OfflineItem) => number
+  ((item: OfflineItem, terms: SearchTerm[]) => number)[]
 > = {
-  date: compareNewestFirst,
-  severity: (first, second) =>
-    SEVERITIES.indexOf(first.severity) - SEVERITIES.indexOf(second.severity),
-  epss: (first, second) => (second.epss ?? -1) - (first.epss ?? -1),
+  relevance: [getRelevanceScore, getWeightedTimeMs],
+  date: [],
+  severity: [({ severity }) => -SEVERITIES.indexOf(severity)],
+  epss: [({ epss }) => epss ?? -1],
 };
+
+/** Ties are newest first. */
+function sortItems(
+  items: OfflineItem[],
+  sort: Schemas["SearchSort"],
+  terms: SearchTerm[],
+): OfflineItem[] {
+  const keyGetters = SORT_KEYS[sort].map((getKey) =>
+    memoize((item: OfflineItem) => getKey(item, terms)),
+  );
+  return orderBy([...items].sort(compareNewestFirst), keyGetters, ["desc"]);
+}
 
 function allowsAny<Value>(allowedValues: Value[], values: Value[]): boolean {
   return allowedValues.length === 0 || values.some((value) => allowedValues.includes(value));
@@ -80,7 +97,7 @@ export function searchStoredItems(
   const excludedTerms = parseExcludedTerms(filters.excludeKeyword);
   const isOnlyPunctuation = query !== "" && terms.length === 0;
   const range = getRange(filters, windowDays, now);
-  const items = (isOnlyPunctuation ? [] : storedItems)
+  const matches = (isOnlyPunctuation ? [] : storedItems)
     .filter(
       (item) => item.publishedAt >= range.from && (!filters.to || item.publishedAt <= range.to),
     )
@@ -88,18 +105,14 @@ export function searchStoredItems(
     .filter(({ title, summary, cveIds, productNames }) => {
       const containsTerm = createTermPredicate([title, summary, ...cveIds, ...productNames]);
       return terms.every(containsTerm) && !excludedTerms.some(containsTerm);
-    })
-    .sort(
-      (first, second) =>
-        COMPARATORS[filters.sort ?? "date"](first, second) || compareNewestFirst(first, second),
-    )
-    .map((item) => ({
-      ...item,
-      frameworkMatches: listFrameworkMatches(item, filters),
-      matchedProducts: item.productNames
-        .filter((name) => terms.some(createTermPredicate([name])))
-        .slice(0, MAX_MATCHED_PRODUCT_COUNT),
-    }));
+    });
+  const items = sortItems(matches, getEffectiveSort({ query, filters }), terms).map((item) => ({
+    ...item,
+    frameworkMatches: listFrameworkMatches(item, filters),
+    matchedProducts: item.productNames
+      .filter((name) => terms.some(createTermPredicate([name])))
+      .slice(0, MAX_MATCHED_PRODUCT_COUNT),
+  }));
 
   return {
     items,

@@ -19,7 +19,7 @@ export const EMPTY_FILTERS: SearchFilters = {
   framework: [],
   matchType: [],
   excludeKeyword: [],
-  sort: "date",
+  sort: "relevance",
 };
 
 /** Removes every filter and keeps the sort order. */
@@ -35,8 +35,14 @@ export function hasCriteria({ query, filters }: SearchCriteria): boolean {
   return query !== "" || hasFilters(filters);
 }
 
-export function toSearchParams({ query, filters }: SearchCriteria): SearchFilters & { q: string } {
-  return { ...filters, q: query };
+/** Relevance needs a query; without one, the results are newest first. */
+export function getEffectiveSort({ query, filters }: SearchCriteria): Schemas["SearchSort"] {
+  const { sort = "date" } = filters;
+  return sort === "relevance" && query === "" ? "date" : sort;
+}
+
+export function toSearchParams(criteria: SearchCriteria): SearchFilters & { q: string } {
+  return { ...criteria.filters, sort: getEffectiveSort(criteria), q: criteria.query };
 }
 
 export function isSameSearch(first: SearchCriteria, second: SearchCriteria): boolean {

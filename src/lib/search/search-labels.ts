@@ -7,6 +7,7 @@ import { formatDate, formatShortDate } from "@/lib/format/dates";
 type ResultCount = Pick<Schemas["SearchPage"], "totalCount" | "isTotalCountCapped">;
 
 export const SORT_LABELS: Record<Schemas["SearchSort"], string> = {
+  relevance: "Best match",
   date: "Newest",
   severity: "Most severe",
   epss: "Highest EPSS",

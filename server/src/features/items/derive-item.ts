@@ -22,7 +22,7 @@ import { findTags } from "./tags.ts";
  * Increase it with every change to the results of `deriveItem` or `buildCard`, the classifiers' data files or the search
  * tokeniser. Stored items are then updated, and never by a worker of a lower revision.
  */
-export const DERIVATION_REVISION = 5;
+export const DERIVATION_REVISION = 6;
 
 export const ESTIMATED_BASIS = "Estimated from the text";
 

@@ -32,7 +32,8 @@ function toSearchDocument(item: ItemRow): typeof searchDocuments.$inferInsert {
     epssRank: item.epss ?? UNSCORED_EPSS_RANK,
     severityRank: getSeverityRank(item.severity),
     searchVector: buildSearchVector(
-      [item.title, item.summary, ...item.productNames, ...item.cveIds],
+      item.title,
+      [item.summary, ...item.productNames, ...item.cveIds],
       {
         cve: item.cveIds,
         product: item.products.map(({ id }) => id),

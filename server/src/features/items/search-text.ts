@@ -9,6 +9,9 @@ const MAX_WORD_LENGTH = 100;
 /** Letters and digits, with the suffix that distinguishes `C++` from `C#`. */
 const WORD_PATTERN = /[\p{L}\p{N}]+(?:\+\+|#(?![\p{L}\p{N}]))?/gu;
 
+/** The `tsvector` weight of the title's positions. It shares their bytes, so it takes no space. */
+export const TITLE_WEIGHT = "A";
+
 export type FacetName =
   | "cve"
   | "product"
@@ -36,16 +39,21 @@ export function formatFacetLexeme(name: FacetName, value: string): string {
 }
 
 /**
- * Returns a `tsvector` literal with the words of `texts` and the values of `facets`. PostgreSQL's
- * own parser is bypassed, because it reads `Apache/Log4j` as a path and `C++` as `C`.
+ * Returns a `tsvector` literal with the words of an item's texts and the values of `facets`.
+ * PostgreSQL's own parser is bypassed, because it reads `Apache/Log4j` as a path and `C++` as `C`.
  */
-export function buildSearchVector(texts: string[], facets: Record<FacetName, string[]>): string {
+export function buildSearchVector(
+  title: string,
+  otherTexts: string[],
+  facets: Record<FacetName, string[]>,
+): string {
   const lexemes = [];
   let position = 0;
-  for (const text of texts) {
+  for (const [textIndex, text] of [title, ...otherTexts].entries()) {
+    const weight = textIndex === 0 ? TITLE_WEIGHT : "";
     for (const word of splitWords(normalizeSearchText(text))) {
       position += 1;
-      lexemes.push(`${word}:${Math.min(position, MAX_POSITION)}`);
+      lexemes.push(`${word}:${Math.min(position, MAX_POSITION)}${weight}`);
     }
     // The gap stops a phrase from spanning two texts.
     position += 1;

@@ -1,16 +1,17 @@
-import { and, eq } from "drizzle-orm";
+import { and } from "drizzle-orm";
 
 import type { Context } from "../../context.ts";
+import { equalsAny } from "../../db/bulk-rows.ts";
 import { buildCsvExport, MAX_EXPORT_ROW_COUNT, type CsvExport } from "../../lib/csv.ts";
 import { requireFeature } from "../entitlements/require-feature.ts";
 import type { Follower } from "../follows/effective-follows.ts";
 import { items } from "../items/tables.ts";
 import { checkFilters } from "./check-filters.ts";
+import { findMatches } from "./find-matches.ts";
 import type { SearchRequest } from "./schemas.ts";
 import { buildSearchCondition, loadSearchScopeCondition } from "./search-condition.ts";
-import { getSortOrder } from "./search-queries.ts";
+import { sortByMatches } from "./search-queries.ts";
 import { resolveSearchRange } from "./search-range.ts";
-import { searchDocuments } from "./tables.ts";
 
 const CSV_COLUMNS = [
   "publishedAt",
@@ -34,9 +35,14 @@ export async function exportItems(
   checkFilters(criteria, user.tier);
   const { range } = resolveSearchRange(criteria, user.tier, context.clock.now());
   const scopeCondition = await loadSearchScopeCondition(context, user, productScope);
+  const condition = and(buildSearchCondition(context, criteria, range), scopeCondition);
+  const { items: matches } = await findMatches(context.db, condition, criteria, {
+    limit: MAX_EXPORT_ROW_COUNT + 1,
+  });
 
   const rows = await context.db
     .select({
+      id: items.id,
       publishedAt: items.publishedAt,
       severity: items.severity,
       title: items.title,
@@ -47,13 +53,15 @@ export async function exportItems(
       kev: items.kev,
       url: items.url,
     })
-    .from(searchDocuments)
-    .innerJoin(items, eq(items.id, searchDocuments.itemId))
-    .where(and(buildSearchCondition(context, criteria, range), scopeCondition))
-    .orderBy(...getSortOrder(criteria.sort))
-    .limit(MAX_EXPORT_ROW_COUNT + 1);
+    .from(items)
+    .where(
+      equalsAny(
+        items.id,
+        matches.map(({ itemId }) => itemId),
+      ),
+    );
 
-  const records = rows.map((row) => ({
+  const records = sortByMatches(rows, matches).map((row) => ({
     source: row.sourceIds.map((id) => context.sources.get(id)?.name ?? id).join(", "),
     ...row,
     cveIds: row.cveIds.join(" "),

@@ -4,7 +4,7 @@ import type { Context } from "../../context.ts";
 import type { Executor } from "../../db/database.ts";
 import type { Tier } from "../entitlements/tier-limits.ts";
 import { buildSearchCondition } from "./search-condition.ts";
-import { findMatchingIds } from "./search-queries.ts";
+import { countMatches } from "./search-queries.ts";
 import { resolveSearchRange } from "./search-range.ts";
 import {
   type SavedSearchRow,
@@ -79,5 +79,5 @@ export async function countNewMatches(
     then ${searchDocuments.itemId} not in (select unnest(${snapshots.itemIds}) ${fromSnapshot})
     else ${gt(searchDocuments.fetchedAt, row.lastRunAt)} end`;
   const condition = and(buildMatchCondition(context, tier, row), isNew);
-  return (await findMatchingIds(context.db, condition, MAX_NEW_MATCH_COUNT)).length;
+  return countMatches(context.db, condition, MAX_NEW_MATCH_COUNT);
 }

@@ -10,9 +10,9 @@ import { sourceTypeSchema } from "../sources/source-definition.ts";
 const MAX_QUERY_LENGTH = 300;
 const MAX_KEYWORD_LENGTH = 80;
 
-const searchSortSchema = z.enum(["date", "severity", "epss"]).meta({ id: "SearchSort" });
-
-export type SearchSort = z.infer<typeof searchSortSchema>;
+const searchSortSchema = z
+  .enum(["date", "severity", "epss", "relevance"])
+  .meta({ id: "SearchSort" });
 
 export const queryTextSchema = z
   .string()

@@ -16,7 +16,7 @@ import type { SearchRange } from "./search-range.ts";
 import { formatTermQuery, parseExcludedTerms, parseSearchTerms } from "./search-terms.ts";
 import { searchDocuments } from "./tables.ts";
 
-function matchesQuery(queryText: string): SQL {
+export function matchesQuery(queryText: string): SQL {
   return sql`(${searchDocuments.searchVector} @@ ${queryText}::tsquery)`;
 }
 
@@ -57,7 +57,7 @@ export function buildSearchCondition(
     ? listLevelsFrom(criteria.minExploitation)
     : [];
   const requiredQueries = [
-    ...terms.map(formatTermQuery),
+    ...terms.map((term) => formatTermQuery(term)),
     ...formatFacetQueries("severity", criteria.severity),
     ...formatFacetQueries("exploitation", exploitationLevels),
     ...formatFacetQueries("source", sourceIds),
@@ -65,7 +65,9 @@ export function buildSearchCondition(
     ...formatFacetQueries("tag", criteria.tag),
     ...formatFacetQueries("framework", listFrameworkValues(criteria)),
   ];
-  const excludedQueries = parseExcludedTerms(criteria.excludeKeyword).map(formatTermQuery);
+  const excludedQueries = parseExcludedTerms(criteria.excludeKeyword).map((term) =>
+    formatTermQuery(term),
+  );
   return and(
     between(searchDocuments.publishedAt, range.from, range.to),
     requiredQueries.length > 0 ? matchesQuery(requiredQueries.join(" & ")) : undefined,

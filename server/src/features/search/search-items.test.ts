@@ -50,7 +50,7 @@ test.each([
   expect(await searchTitles(user, { sort })).toEqual(expected);
 });
 
-test.each(["date", "severity", "epss"])(
+test.each(["date", "severity", "epss", "relevance"])(
   "paging by %s skips and repeats nothing while items arrive",
   async (sort) => {
     const initialItems = await Promise.all(range(24).map(insertVariedItem));

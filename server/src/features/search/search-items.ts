@@ -1,30 +1,22 @@
-import { and, eq } from "drizzle-orm";
+import { and, sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Context } from "../../context.ts";
-import { equalsAny } from "../../db/bulk-rows.ts";
-import { buildPage, createPageSchema, type PageQuery } from "../../http/pagination.ts";
+import { definePreparedQuery } from "../../db/prepared-query.ts";
+import { createPageSchema, type PageQuery } from "../../http/pagination.ts";
 import type { Follower } from "../follows/effective-follows.ts";
 import { type FrameworkMatch, frameworkMatchSchema } from "../frameworks/schemas.ts";
 import { itemSummaryColumns, itemSummarySchema, toItemSummary } from "../items/item-summary.ts";
 import { items } from "../items/tables.ts";
 import { checkFilters } from "./check-filters.ts";
+import { findMatches } from "./find-matches.ts";
 import { findMatchedProducts } from "./matched-products.ts";
 import { listNamedCves, namedCveSchema } from "./named-cves.ts";
 import type { SearchRequest, SearchFilters } from "./schemas.ts";
 import { buildSearchCondition, loadSearchScopeCondition } from "./search-condition.ts";
-import {
-  buildCursorCondition,
-  findMatchingIds,
-  getSortKey,
-  getSortOrder,
-  sortKeyColumns,
-} from "./search-queries.ts";
+import { MAX_TOTAL_COUNT, sortByMatches } from "./search-queries.ts";
 import { resolveSearchRange } from "./search-range.ts";
 import { parseSearchTerms, searchTermSchema } from "./search-terms.ts";
-import { searchDocuments } from "./tables.ts";
-
-const MAX_TOTAL_COUNT = 1000;
 
 const searchResultSchema = z
   .object({
@@ -49,6 +41,17 @@ export const searchPageSchema = createPageSchema(searchResultSchema)
   })
   .meta({ id: "SearchPage" });
 
+const getResultRowsQuery = definePreparedQuery("search_results", (db) =>
+  db
+    .select({
+      ...itemSummaryColumns,
+      frameworkMatches: items.frameworkMatches,
+      productNames: items.productNames,
+    })
+    .from(items)
+    .where(sql`${items.id} = any(${sql.placeholder("itemIds")})`),
+);
+
 function filterFrameworkMatches(
   matches: FrameworkMatch[],
   { framework, matchType }: SearchFilters,
@@ -69,40 +72,26 @@ export async function searchItems(
   const condition = and(
     buildSearchCondition(context, criteria, range),
     await loadSearchScopeCondition(context, user, productScope),
-    buildCursorCondition(criteria.sort, cursor),
   );
 
-  // Few matches are sorted directly. Many are dense enough for a scan in sort order to end early.
-  const matchingIds = await findMatchingIds(context.db, condition, MAX_TOTAL_COUNT + 1);
-  const hasManyMatches = matchingIds.length > MAX_TOTAL_COUNT;
-  const rows = await context.db
-    .select({
-      key: sortKeyColumns,
-      item: itemSummaryColumns,
-      matches: items.frameworkMatches,
-      productNames: items.productNames,
-    })
-    .from(searchDocuments)
-    .innerJoin(items, eq(items.id, searchDocuments.itemId))
-    .where(hasManyMatches ? condition : equalsAny(searchDocuments.itemId, matchingIds))
-    .orderBy(...getSortOrder(criteria.sort))
-    .limit(limit + 1);
-  const page = buildPage(rows, limit, (row) => getSortKey(criteria.sort, row.key));
-  const isFirstPage = cursor === undefined;
+  const page = await findMatches(context.db, condition, criteria, { cursor, limit });
+  const itemIds = page.items.map(({ itemId }) => itemId);
+  const rows = sortByMatches(await getResultRowsQuery(context.db).execute({ itemIds }), page.items);
+  const { matchCount } = page;
   const terms = parseSearchTerms(criteria.q);
 
   return {
-    items: page.items.map(({ item, matches, productNames }) => ({
+    items: rows.map(({ frameworkMatches, productNames, ...item }) => ({
       ...toItemSummary(context, item),
-      frameworkMatches: filterFrameworkMatches(matches, criteria),
+      frameworkMatches: filterFrameworkMatches(frameworkMatches, criteria),
       matchedProducts: findMatchedProducts(productNames, terms),
     })),
     nextCursor: page.nextCursor,
     range,
     isClamped,
     terms,
-    namedCves: isFirstPage ? await listNamedCves(context.db, terms) : [],
-    totalCount: isFirstPage ? Math.min(matchingIds.length, MAX_TOTAL_COUNT) : null,
-    isTotalCountCapped: isFirstPage && hasManyMatches,
+    namedCves: cursor === undefined ? await listNamedCves(context.db, terms) : [],
+    totalCount: matchCount === null ? null : Math.min(matchCount, MAX_TOTAL_COUNT),
+    isTotalCountCapped: matchCount !== null && matchCount > MAX_TOTAL_COUNT,
   };
 }

@@ -1,64 +1,104 @@
-import { desc, type SQL, sql } from "drizzle-orm";
-import type { PgColumn } from "drizzle-orm/pg-core";
-import { z } from "zod";
+import { count, type SQL, sql, type SQLWrapper } from "drizzle-orm";
+import { compact, keyBy } from "es-toolkit";
 
-import type { Database } from "../../db/database.ts";
-import { decodeCursor, timeKeySchema } from "../../http/pagination.ts";
-import type { SearchSort } from "./schemas.ts";
+import { type Database, getOnlyRow } from "../../db/database.ts";
+import type { Page } from "../../http/pagination.ts";
 import { searchDocuments } from "./tables.ts";
 
-const { itemId, publishedAt, severityRank, epssRank } = searchDocuments;
+export const MAX_TOTAL_COUNT = 1000;
 
-/** The key of each order, which is descending and has an index of its own. */
-const SORT_KEYS = {
-  date: { columns: [publishedAt, itemId], schema: timeKeySchema },
-  severity: {
-    columns: [severityRank, publishedAt, itemId],
-    schema: z.tuple([z.int().min(0).max(10), ...timeKeySchema.def.items]),
-  },
-  epss: {
-    columns: [epssRank, publishedAt, itemId],
-    schema: z.tuple([z.number(), ...timeKeySchema.def.items]),
-  },
-} satisfies Record<SearchSort, { columns: PgColumn[]; schema: z.ZodType }>;
-
-export function getSortOrder(sort: SearchSort): SQL[] {
-  return SORT_KEYS[sort].columns.map((column) => desc(column));
+/** The descending keys of an order. The item's id is the last key of every order. */
+export interface SortKeys {
+  rank?: SQLWrapper;
+  time: SQLWrapper;
 }
 
-export const sortKeyColumns = { itemId, publishedAt, severityRank, epssRank };
-
-export function getSortKey(
-  sort: SearchSort,
-  document: Pick<typeof searchDocuments.$inferSelect, keyof typeof sortKeyColumns>,
-): unknown[] {
-  const ranks = { date: [], severity: [document.severityRank], epss: [document.epssRank] };
-  return [...ranks[sort], document.publishedAt, document.itemId];
+/** A document's values of `SortKeys`. `rank` is 0 in an order without one. */
+export interface Match {
+  rank: number;
+  time: Date;
+  itemId: string;
 }
 
-/** True for the documents that follow `cursor` in the order of `sort`. */
-export function buildCursorCondition(
-  sort: SearchSort,
-  cursor: string | undefined,
-): SQL | undefined {
-  const { columns, schema } = SORT_KEYS[sort];
-  const key = decodeCursor<unknown[]>(cursor, schema);
-  return key === null ? undefined : sql`${columns} < ${key}`;
+export interface MatchPage extends Page<Match> {
+  /** It stops at one more than `MAX_TOTAL_COUNT`. Null after the first page. */
+  matchCount: number | null;
+}
+
+const MATCH_COLUMNS = {
+  rank: sql<number>`rank`,
+  time: sql`time`.mapWith(searchDocuments.publishedAt),
+  itemId: sql<string>`item_id`,
+};
+
+const MATCH_ORDER = sql`rank desc, time desc, item_id desc`;
+
+function selectMatches(condition: SQL | undefined, { rank, time }: SortKeys): SQL {
+  return sql`(select ${rank ?? sql`0`} as rank, ${time} as time, item_id
+    from ${searchDocuments} where ${condition ?? sql`true`})`;
+}
+
+export function listKeyValues(keys: SortKeys, { rank, time, itemId }: Match): unknown[] {
+  return keys.rank === undefined ? [time, itemId] : [rank, time, itemId];
+}
+
+/** True for the documents that follow `match` in the order of `keys`. */
+export function followsMatch(keys: SortKeys, match: Match | null): SQL | undefined {
+  if (match === null) return undefined;
+  const columns = compact([keys.rank, keys.time, searchDocuments.itemId]);
+  return sql`${columns} < ${listKeyValues(keys, match)}`;
 }
 
 /**
- * Returns the ids of up to `maxCount` matches, in no order. PostgreSQL plans a materialised CTE for
+ * A `FROM` item with up to `maxCount` arbitrary matches. PostgreSQL plans a materialised CTE for
  * all of its rows, so it uses the GIN index, and still stops at the limit. With a plain `LIMIT` it
  * overestimates how common a prefix is and reads the whole table for a rare one.
  */
-export async function findMatchingIds(
+function selectSample(condition: SQL | undefined, keys: SortKeys, maxCount: number): SQL {
+  return sql`(with matches as materialized ${selectMatches(condition, keys)}
+    select * from matches limit ${maxCount}) as sample`;
+}
+
+export async function countMatches(
   db: Database,
   condition: SQL | undefined,
   maxCount: number,
-): Promise<string[]> {
-  const matches = db.select({ itemId }).from(searchDocuments).where(condition);
-  const { rows } = await db.execute<{ item_id: string }>(
-    sql`with matches as materialized ${matches} select item_id from matches limit ${maxCount}`,
-  );
-  return rows.map((row) => row.item_id);
+): Promise<number> {
+  const sample = selectSample(condition, { time: searchDocuments.publishedAt }, maxCount);
+  return getOnlyRow(await db.select({ matchCount: count() }).from(sample)).matchCount;
+}
+
+/** `matches` are the first `limit` of all only if `matchCount` is at most `MAX_TOTAL_COUNT`. */
+export async function sampleMatches(
+  db: Database,
+  condition: SQL | undefined,
+  keys: SortKeys,
+  limit: number,
+): Promise<{ matches: Match[]; matchCount: number }> {
+  const rows = await db
+    .select({ ...MATCH_COLUMNS, matchCount: sql`count(*) over ()`.mapWith(Number) })
+    .from(selectSample(condition, keys, MAX_TOTAL_COUNT + 1))
+    .orderBy(MATCH_ORDER)
+    .limit(limit);
+  return { matches: rows, matchCount: rows[0]?.matchCount ?? 0 };
+}
+
+/** Returns the first `limit` of all matches in the order of `keys`. */
+export function listSortedMatches(
+  db: Database,
+  condition: SQL | undefined,
+  keys: SortKeys,
+  limit: number,
+): Promise<Match[]> {
+  return db
+    .select(MATCH_COLUMNS)
+    .from(sql`${selectMatches(condition, keys)} as matches`)
+    .orderBy(MATCH_ORDER)
+    .limit(limit);
+}
+
+/** Returns the `rows` that were loaded for `matches`, in the order of `matches`. */
+export function sortByMatches<Row extends { id: string }>(rows: Row[], matches: Match[]): Row[] {
+  const rowsById = keyBy(rows, (row) => row.id);
+  return compact(matches.map(({ itemId }) => rowsById[itemId]));
 }

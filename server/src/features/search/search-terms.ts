@@ -56,13 +56,18 @@ export function parseExcludedTerms(keywords: string[]): SearchTerm[] {
     .filter((term) => term.words.length > 0);
 }
 
-/** Returns `tsquery` syntax. Words hold only letters, digits, `+` and `#`, so none is escaped. */
-export function formatTermQuery({ words, isPrefix }: SearchTerm): string {
-  const suffix = isPrefix ? ":*" : "";
-  const phraseQuery = words.join(" <-> ") + suffix;
+/**
+ * Returns `tsquery` syntax, which with `weight` matches only the positions that have it. Words hold
+ * only letters, digits, `+` and `#`, so none is escaped.
+ */
+export function formatTermQuery({ words, isPrefix }: SearchTerm, weight: string = ""): string {
+  const weightSuffix = weight === "" ? "" : `:${weight}`;
+  const suffix = isPrefix ? `:*${weight}` : weightSuffix;
+  const phraseQuery = words.join(`${weightSuffix} <-> `) + suffix;
 
   // A lexeme keeps 256 positions, so a phrase misses the later ids of an item with more CVEs.
   const cveNumber = /^(?:cve-)?(\d{4}-\d+)$/.exec(words.join("-"))?.[1];
-  if (cveNumber === undefined) return `(${phraseQuery})`;
+  // A facet has no position, so it would match every weight.
+  if (cveNumber === undefined || weight !== "") return `(${phraseQuery})`;
   return `(${phraseQuery} | ${formatFacetLexeme("cve", `CVE-${cveNumber}`)}${suffix})`;
 }

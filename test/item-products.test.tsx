@@ -48,6 +48,23 @@ describe("a card", () => {
     expect(screen.getByRole("button", { name: /you run FortiOS/ })).toBeOnTheScreen();
   });
 
+  it("has the badge for a product beyond the 20 that it names", async () => {
+    await renderItem("/feed", MANY_PRODUCT_FIELDS, [OPENSSL]);
+
+    expect(screen.getByText(BADGE_LABEL)).toBeOnTheScreen();
+  });
+
+  it("links once to products of the same name", async () => {
+    const products = [
+      { id: "acme.widget", name: "Widget" },
+      { id: "widget.widget", name: "widget" },
+    ];
+
+    await renderItem("/feed", toProductFields(products), []);
+
+    expect(screen.getAllByRole("link", { name: /widget/i })).toHaveLength(1);
+  });
+
   it("has no badge for another product", async () => {
     await renderItem("/feed", toProductFields([JENKINS]), [FORTIOS]);
 

@@ -75,6 +75,12 @@ describe("a story's card", () => {
 });
 
 describe("a product's records of one day", () => {
+  test("have the number of CVEs in their byline", async () => {
+    await renderStory(RECORD_GROUP);
+
+    expect(await screen.findByText(/· 12 CVEs ·/)).toBeOnTheScreen();
+  });
+
   test("are one card that counts them", async () => {
     await renderStory(RECORD_GROUP);
 

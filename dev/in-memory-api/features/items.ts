@@ -46,7 +46,7 @@ export function buildItem(overrides: Partial<ItemDetail> = {}): ItemDetail {
     feedViews: ["latest"],
     sourceTypes: ["international"],
     productNames: [],
-    productIds: [],
+    productIds: overrides.products?.map(({ id }) => id) ?? [],
     ...overrides,
   };
 }

@@ -25,6 +25,7 @@ export function buildLeadItem(
     cvssScore: null,
     epss: null,
     products: [],
+    productIds: storyOverrides.products?.map(({ id }) => id) ?? [],
     ...storyOverrides,
   };
   return { ...item, story };

@@ -38,7 +38,7 @@ export interface ReplayOptions {
 interface Timeline {
   /** The time at which the shifted captures end, within the day before the real time. */
   endTime: Date;
-  /** Null when each feed ends at `endTime`. */
+  /** Null when each feed ends in the day before the real time. */
   feedShiftMs: number | null;
 }
 
@@ -76,7 +76,7 @@ function createHandler(
     case "feed": {
       const body = captures.feedsBySourceId.get(source.id);
       if (body === undefined) return null;
-      const getDocument = createFeedReplay(body, source.timeZone, endTime, feedShiftMs);
+      const getDocument = createFeedReplay(body, source.timeZone, new Date(), feedShiftMs);
       return (_request, response) => void response.type("text").send(getDocument(clock.now()));
     }
     case "metasploit":

@@ -77,13 +77,7 @@ export default function ItemScreen(): ReactElement {
         />
       )}
       <ScrollPage hasServerData={detail !== undefined} onRefresh={refetch}>
-        {summary && (
-          <ItemOverview
-            item={summary}
-            severityBasis={detail?.severityBasis}
-            productIds={detail?.productIds}
-          />
-        )}
+        {summary && <ItemOverview item={summary} severityBasis={detail?.severityBasis} />}
         {summary ? renderSections() : renderPlaceholder()}
       </ScrollPage>
     </>

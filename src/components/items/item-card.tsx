@@ -78,7 +78,7 @@ export function ItemCard({
   const titleLineCount = Math.ceil(TITLE_LINE_COUNT * useUnistyles().rt.fontScale);
   const handlePress = onPress ?? openCard;
   const frameworkLabel = formatFrameworkLabel(item);
-  const followedProducts = useFollowedProducts(item.products.map(({ id }) => id));
+  const followedProducts = useFollowedProducts(item.productIds);
   const taskState = useItemTaskState(
     item.id,
     story ? "story" : "item",
@@ -118,7 +118,7 @@ export function ItemCard({
         <View style={styles.texts}>
           <View style={styles.byline}>
             {isUnread && <View style={styles.unreadDot} />}
-            {byline ?? <ItemByline item={item} />}
+            {byline ?? <ItemByline item={item} story={story} />}
             {isBookmarked && <Icon name="bookmarked" size={15} color="accent" />}
           </View>
           <View style={styles.title}>

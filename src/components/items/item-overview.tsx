@@ -23,18 +23,16 @@ interface ItemOverviewProps {
   item: ItemSummary;
   /** Undefined until the item's detail has loaded. */
   severityBasis: string | undefined;
-  /** Every product; the summary has only the first ones. Undefined until the detail has loaded. */
-  productIds: string[] | undefined;
 }
 
 /** A longer title uses the next smaller font size. */
 const MAX_HEADLINE_LENGTH = 110;
 
 /** The top of the detail screen, drawn from a summary so that it shows before the detail loads. */
-export function ItemOverview({ item, severityBasis, productIds }: ItemOverviewProps): ReactElement {
+export function ItemOverview({ item, severityBasis }: ItemOverviewProps): ReactElement {
   const now = useNow();
   const { openLink } = useServices();
-  const followedProducts = useFollowedProducts(productIds ?? item.products.map(({ id }) => id));
+  const followedProducts = useFollowedProducts(item.productIds);
   const taskState = useItemTaskState(item.id, "item", followedProducts.length > 0);
   const headline = item.headline ?? item.title;
   return (

@@ -1,4 +1,4 @@
-import { unionBy } from "es-toolkit";
+import { unionBy, uniqBy } from "es-toolkit";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -17,7 +17,12 @@ const MAX_LINK_COUNT = 2;
 
 /** The first products of a card, followed ones first. Place it in a row. */
 export function ProductLinks({ products, followedProducts }: ProductLinksProps): ReactElement {
-  const links = unionBy(followedProducts, products, ({ id }) => id).slice(0, MAX_LINK_COUNT);
+  // Records can name one product under two vendors, which gives two ids for one name.
+  const distinctProducts = uniqBy(
+    unionBy(followedProducts, products, ({ id }) => id),
+    ({ name }) => name.toLowerCase(),
+  );
+  const links = distinctProducts.slice(0, MAX_LINK_COUNT);
   return (
     <>
       {links.map(({ id, name }, index) => {
@@ -43,7 +48,7 @@ export function ProductLinks({ products, followedProducts }: ProductLinksProps):
           </Touchable>
         );
       })}
-      {products.length > MAX_LINK_COUNT && (
+      {distinctProducts.length > MAX_LINK_COUNT && (
         <Text variant="caption" color="secondaryText" style={styles.more}>
           and more
         </Text>

@@ -43,7 +43,7 @@ const ADDED_FIELDS: FieldDefaults = {
     includesFollowedProducts: false,
     minExploitation: null,
   }),
-  ItemSummary: ({ id, kev, kevDueDate }) => ({
+  ItemSummary: ({ id, kev, kevDueDate, products = [] }) => ({
     storyId: id,
     story: null,
     isPromotional: false,
@@ -54,9 +54,9 @@ const ADDED_FIELDS: FieldDefaults = {
     epssChange: null,
     fixedVersion: null,
     products: [],
+    productIds: products.map((product) => product.id),
     exploitation: kev ? "active" : "none",
   }),
-  ItemDetail: () => ({ productIds: [] }),
   TierLimits: ({ featureIds }) => ({ maxFollowedProducts: featureIds.length === 0 ? 10 : 200 }),
   Framework: () => ({ matchTypes: ["direct", "scope", "control"] }),
   CoveredRule: () => ({ teamName: null }),
@@ -117,7 +117,7 @@ export function upgradeBookmark(bookmark: Bookmark): Bookmark {
 
 export function upgradeItem(item: OfflineItem): OfflineItem {
   return {
-    ...addMissingFields("ItemSummary", addMissingFields("ItemDetail", item)),
+    ...addMissingFields("ItemSummary", item),
     cves: item.cves.map((cve) => addMissingFields("Cve", cve)),
     relatedItems: item.relatedItems.map((related) => addMissingFields("ItemSummary", related)),
   };

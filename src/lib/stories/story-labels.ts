@@ -27,6 +27,7 @@ export function applyStory(leadItem: ItemSummary, story: Story | null): ItemSumm
       "cvssScore",
       "epss",
       "products",
+      "productIds",
     ]),
     publishedAt: story.updatedAt,
     publishedDate: null,

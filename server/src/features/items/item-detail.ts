@@ -39,7 +39,6 @@ export const itemDetailSchema = z
     feedViews: z.array(feedViewSchema),
     sourceTypes: z.array(sourceTypeSchema),
     productNames: z.array(z.string()),
-    productIds: z.array(z.string()).describe("Of all affected products; `products` is bounded."),
   })
   .meta({ id: "ItemDetail" });
 
@@ -102,6 +101,5 @@ export async function getItemDetail(context: Context, itemId: string): Promise<I
     feedViews: item.feedViews,
     sourceTypes: uniq(item.sourceIds.flatMap((id) => context.sources.get(id)?.type ?? [])),
     productNames: item.productNames,
-    productIds: item.products.map(({ id }) => id),
   };
 }

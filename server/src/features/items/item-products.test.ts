@@ -67,6 +67,19 @@ describe("an item's products", () => {
     expect(await listProductIds()).toContainEqual(["tomcat", "acme.widget"]);
   });
 
+  it.each([
+    ["Mail Server", "Halvern Mail Server has a flaw.", "Halvern Mail Server"],
+    ["Mail Server", "The scanner has a flaw.", "Halvern Mail Server"],
+    ["Postwright", "Postwright has a flaw.", "Postwright"],
+  ])("name the uncurated %j, described as %j, %j", async (product, description, expectedName) => {
+    const affected = [{ vendor: "Halvern", product, versions: [] }];
+    await saveTestRecord(server, { id: "CVE-2027-1001", description, affected });
+
+    await storeTestEntries(server, [{ cveIds: ["CVE-2027-1001"] }]);
+
+    expect((await listStoredItems(server)).at(-1).products).toMatchObject([{ name: expectedName }]);
+  });
+
   it("come from the text of a KEV listing whose CVE has none", async () => {
     const summary = "Apple iOS and macOS contain an out-of-bounds write vulnerability.";
 

@@ -5,7 +5,7 @@ import { exploitationSchema } from "../../lib/exploitation.ts";
 import { severitySchema } from "../../lib/severity.ts";
 import { toUtcDate } from "../../lib/utc-date.ts";
 import { FRAMEWORKS } from "../frameworks/frameworks.ts";
-import { productRefsSchema } from "../products/schemas.ts";
+import { allProductIdsSchema, productRefsSchema } from "../products/schemas.ts";
 import { storySchema } from "./cards/schemas.ts";
 import { ITEM_KINDS } from "./entry.ts";
 import { type ItemRow, items } from "./tables.ts";
@@ -37,6 +37,7 @@ export const itemSummarySchema = z
     tags: z.array(z.string()),
     cveIds: z.array(z.string()),
     products: productRefsSchema,
+    productIds: allProductIdsSchema,
     frameworks: z.array(z.string()),
     frameworkNames: z.array(z.string()).describe("The short name of each of `frameworks`."),
     fixedVersion: z
@@ -95,7 +96,7 @@ function selectDueDate(dueDates: string[], now: Date): string | null {
   return dueDates.find((dueDate) => dueDate >= toUtcDate(now)) ?? dueDates.at(-1) ?? null;
 }
 
-export function toSourceRef(context: Context, id: string): ItemSummary["sources"][number] {
+function toSourceRef(context: Context, id: string): ItemSummary["sources"][number] {
   const source = context.sources.get(id);
   return { id, name: source?.shortName ?? source?.name ?? id };
 }
@@ -107,6 +108,7 @@ export function toItemSummary(context: Context, row: ItemSummaryRow): ItemSummar
   );
   const titleCveId = row.headline === null ? null : (row.cveIds[0] ?? null);
   const kevDueDate = selectDueDate(row.kevDueDates, context.clock.now());
+  const productIds = row.products.map(({ id }) => id);
   // V8 is several times slower when new keys follow a leading spread.
-  return { story: null, sources, frameworkNames, titleCveId, ...row, kevDueDate };
+  return { story: null, sources, frameworkNames, titleCveId, productIds, ...row, kevDueDate };
 }

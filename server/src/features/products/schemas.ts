@@ -17,3 +17,7 @@ export const productRefsSchema = z
   .array(productRefSchema)
   .overwrite((products) => products.slice(0, MAX_LISTED_PRODUCT_COUNT))
   .describe(`The first ${MAX_LISTED_PRODUCT_COUNT} affected products, curated ones first.`);
+
+export const allProductIdsSchema = z
+  .array(z.string())
+  .describe("Of all affected products; `products` is bounded.");

@@ -64,6 +64,8 @@ export const sourceDefinitionSchema = z
     name: z.string().min(1),
     /** The name on feed cards, where `name` is too long. */
     shortName: z.string().min(1).optional(),
+    /** The name that one publisher's sources share, so that a story counts them once. */
+    publisher: z.string().min(1).optional(),
     type: sourceTypeSchema,
     feedKind: feedKindSchema,
     url: httpUrlSchema,

@@ -1,7 +1,8 @@
+import { range } from "es-toolkit";
 import { describe, expect, it } from "vitest";
 
 import { FORTIOS } from "../../../../test/test-products.ts";
-import { TEST_SOURCES } from "../../../../test/test-sources.ts";
+import { buildSource, TEST_SOURCES } from "../../../../test/test-sources.ts";
 import { ESTIMATED_BASIS } from "../derive-item.ts";
 import { buildCard, type Member } from "./build-card.ts";
 
@@ -107,6 +108,12 @@ describe("a story's totals", () => {
     });
   });
 
+  it("hold the id of every product, and name the first 20", () => {
+    const products = range(30).map((index) => ({ id: `acme.model${index}`, name: "Model" }));
+    const { totals } = buildCardOf({}, { ...RECORD, products });
+    expect([totals.productIds.length, totals.products.length]).toEqual([31, 20]);
+  });
+
   it("count the Critical CVEs of a record group", () => {
     const critical = { ...RECORD, id: "other", severity: "critical", cveIds: ["CVE-2027-1002"] };
     expect(buildCardOf(RECORD, critical).totals).toMatchObject({
@@ -120,6 +127,16 @@ describe("a story's totals", () => {
 describe("a story's signals", () => {
   it("count neither KEV nor a per-CVE feed as a publisher", () => {
     expect(buildCardOf({}, ADVISORY, LISTING, RECORD).signals.publisherCount).toBe(2);
+  });
+
+  it("count the sources of one publisher once", () => {
+    const blog = buildSource({ id: "blog", publisher: "Example CERT" });
+    const members = [ADVISORY, { id: "post", sourceIds: [blog.id] }];
+    const card = buildCard(
+      members.map((fields) => ({ ...ARTICLE, ...fields })),
+      new Map([...SOURCES, [blog.id, blog]]),
+    );
+    expect(card.signals.publisherCount).toBe(1);
   });
 
   it.each([

@@ -46,7 +46,10 @@ export type CardContent = Omit<StoryCardRow, "validFrom" | "validTo"> & { produc
 
 export type HeadlineFields = Pick<Member, "kind" | "sourceId" | "title" | "products" | "feedViews">;
 
-export type Sources = ReadonlyMap<string, Pick<SourceDefinition, "type">>;
+export type Sources = ReadonlyMap<
+  string,
+  Pick<SourceDefinition, "type" | "name" | "shortName" | "publisher">
+>;
 
 /** Sorted by how suitable the headline is for a card, best first. */
 const LEAD_ORDER = [
@@ -59,6 +62,11 @@ const LEAD_ORDER = [
 ] as const;
 
 const ATTACK_TAG_IDS = ["exploited", "zero-day"];
+
+export function getPublisherName(sources: Sources, sourceId: string): string {
+  const source = sources.get(sourceId);
+  return source?.publisher ?? source?.shortName ?? source?.name ?? sourceId;
+}
 
 function isRecord(member: Pick<Member, "feedViews">): boolean {
   return member.feedViews.includes("all_cves");
@@ -129,6 +137,7 @@ function listProducts(members: TotalsFields[]): ProductRef[] {
 /** `members` starts with the lead item. */
 export function computeTotals(members: TotalsFields[]): StoryTotals {
   const criticalRecords = members.filter((item) => isRecord(item) && item.severity === "critical");
+  const products = listProducts(members);
   return {
     itemCount: members.length,
     sourceIds: uniq(members.flatMap((member) => member.sourceIds)),
@@ -140,16 +149,18 @@ export function computeTotals(members: TotalsFields[]): StoryTotals {
     exploitation: findHighestExploitation(members.map((member) => member.exploitation)),
     cvssScore: findHighest(members.map((member) => member.cvssScore)),
     epss: findHighest(members.map((member) => member.epss)),
-    products: listProducts(members).slice(0, MAX_LISTED_PRODUCT_COUNT),
+    products: products.slice(0, MAX_LISTED_PRODUCT_COUNT),
+    productIds: products.map(({ id }) => id),
   };
 }
 
-function computeSignals(members: Member[]): StorySignals | null {
+function computeSignals(members: Member[], sources: Sources): StorySignals | null {
   const news = members.filter((item) => !item.isPromotional && item.kind !== "epss_increase");
   if (news.length === 0) return null;
   const listings = news.filter((item) => item.kind === "kev_listing");
   // Every KEV listing matches the same frameworks, so its matches are not specific to its story.
   const otherItems = news.filter((item) => item.kind !== "kev_listing");
+  const publisherSourceIds = otherItems.flatMap((item) => (isRecord(item) ? [] : item.sourceIds));
   return {
     exploitation: findHighestExploitation(news.map((item) => item.exploitation)),
     kev: news.some((item) => item.kev),
@@ -157,8 +168,7 @@ function computeSignals(members: Member[]): StorySignals | null {
     isReportedExploited: news.some(
       (item) => item.cveIds.length > 0 && item.tags.some((tag) => ATTACK_TAG_IDS.includes(tag)),
     ),
-    publisherCount: uniq(otherItems.flatMap((item) => (isRecord(item) ? [] : item.sourceIds)))
-      .length,
+    publisherCount: uniqBy(publisherSourceIds, (id) => getPublisherName(sources, id)).length,
     frameworks: uniq(otherItems.flatMap((item) => item.frameworks)),
   };
 }
@@ -178,7 +188,7 @@ export function buildCard(members: Member[], sources: Sources): CardContent | nu
     updatedAt: new Date(Math.max(...times)),
     isInLatest: members.some(isInLatest),
     totals: members.length > 1 ? computeTotals(sortedMembers) : null,
-    signals: computeSignals(sortedMembers),
+    signals: computeSignals(sortedMembers, sources),
     productIds: uniq(members.flatMap(({ products }) => products.map(({ id }) => id))).toSorted(),
   };
 }

@@ -6,10 +6,9 @@ import {
   itemSummaryColumns,
   type ItemSummaryRow,
   toItemSummary,
-  toSourceRef,
 } from "../item-summary.ts";
 import { type ItemRow, items } from "../tables.ts";
-import { computeTotals } from "./build-card.ts";
+import { computeTotals, getPublisherName } from "./build-card.ts";
 import type { Story } from "./schemas.ts";
 import { type StoryCardRow, storyCards } from "./tables.ts";
 
@@ -27,7 +26,7 @@ interface CardRow extends Pick<ItemRow, "feedViews"> {
 
 function toStory(context: Context, { card, lead, feedViews }: CardRow): Story {
   const { sourceIds, ...totals } = card.totals ?? computeTotals([{ feedViews, ...lead }]);
-  const sources = sourceIds.map((id) => toSourceRef(context, id));
+  const sources = sourceIds.map((id) => ({ id, name: getPublisherName(context.sources, id) }));
   return { sources, updatedAt: card.updatedAt, ...totals };
 }
 

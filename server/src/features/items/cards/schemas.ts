@@ -1,14 +1,14 @@
 import { z } from "zod";
 
 import { type Exploitation, exploitationSchema } from "../../../lib/exploitation.ts";
-import { productRefsSchema } from "../../products/schemas.ts";
+import { allProductIdsSchema, productRefsSchema } from "../../products/schemas.ts";
 
 export const storySchema = z
   .object({
     itemCount: z.int(),
     sources: z
       .array(z.object({ id: z.string(), name: z.string() }))
-      .describe("Of all its items, starting with the lead item's."),
+      .describe("Of all its items, starting with the lead item's. `name` is the publisher's."),
     cveCount: z.int(),
     criticalCveCount: z.int().describe("How many of its per-CVE records are Critical."),
     isRecordGroup: z.boolean().describe("It has several items, and all are per-CVE records."),
@@ -19,6 +19,7 @@ export const storySchema = z
     cvssScore: z.number().nullable(),
     epss: z.number().nullable(),
     products: productRefsSchema,
+    productIds: allProductIdsSchema,
   })
   .describe("The items about one event, with the worst of their values.")
   .meta({ id: "Story" });

@@ -5,6 +5,7 @@ import { CAMPAIGN_ARTICLES } from "./data/campaign-articles.ts";
 import { COVERAGE_ARTICLES, PROMOTIONAL_ARTICLES } from "./data/coverage-articles.ts";
 import { FEATURED_ARTICLES, type SampleArticle } from "./data/featured-articles.ts";
 import type { SampleCve } from "./data/featured-cves.ts";
+import { HOUSE_STYLE_ARTICLES } from "./data/house-style-articles.ts";
 import { GENERAL_ARTICLES, SECTOR_ARTICLES } from "./data/news-articles.ts";
 import { REGULATORY_ARTICLES } from "./data/regulatory-articles.ts";
 import { pickElement } from "./pick-element.ts";
@@ -70,6 +71,7 @@ export const SAMPLE_ARTICLES: SampleArticle[] = [
   ...FEATURED_ARTICLES,
   ...COVERAGE_ARTICLES,
   ...PROMOTIONAL_ARTICLES,
+  ...HOUSE_STYLE_ARTICLES,
   bulletin,
   ...CAMPAIGN_ARTICLES,
   ...GENERATED_CVES.filter((_, index) => index % 3 !== 2).map(generateAdvisory),

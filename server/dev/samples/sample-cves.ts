@@ -4,6 +4,7 @@ import { formatProductName } from "../../src/features/cves/products.ts";
 import { FEATURED_CVES, type SampleCve } from "./data/featured-cves.ts";
 import { PRODUCTS, RECORD_GROUP_PRODUCT } from "./data/products.ts";
 import { WEAKNESSES } from "./data/weaknesses.ts";
+import { HOBBY_CVES } from "./hobby-cves.ts";
 import { pickElement } from "./pick-element.ts";
 
 const GENERATED_COUNT = 88;
@@ -83,6 +84,7 @@ export const SAMPLE_CVES: SampleCve[] = [
   ...GENERATED_CVES,
   ...BULLETIN_CVES,
   ...RECORD_GROUP_CVES,
+  ...HOBBY_CVES,
 ];
 
 export function getFixedVersion({ id, product }: SampleCve): string {

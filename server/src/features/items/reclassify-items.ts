@@ -23,6 +23,7 @@ function computeDerivationVersion({ sources }: Context): string {
       "id",
       "name",
       "shortName",
+      "publisher",
       "type",
       "tags",
       "frameworks",

@@ -1,7 +1,7 @@
-import { skipToken, useInfiniteQuery, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useInfiniteQuery, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useItemList, type ItemList } from "@/hooks/items/use-item-list";
-import { useOfflineItems } from "@/hooks/items/use-offline-items";
+import { useStoredCves } from "@/hooks/cves/use-stored-cves";
 import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
 import { cursorPagination } from "@/lib/api/pagination";
@@ -11,11 +11,7 @@ import type { Cve, Schemas } from "@/lib/api/types";
 /** Starts from the copy in a stored item or bookmark, which also stays when the request fails. */
 export function useCve(cveId: string): UseQueryResult<Cve> {
   const api = useApi();
-  const { data: bookmarkedCves = [] } = useQuery<Cve[]>({
-    queryKey: queryKeys.bookmarks.cves,
-    queryFn: skipToken,
-  });
-  const storedCves = [...useOfflineItems().flatMap((item) => item.cves), ...bookmarkedCves];
+  const storedCves = useStoredCves();
   return useQuery({
     initialData: storedCves.find((cve) => cve.id === cveId),
     initialDataUpdatedAt: 0,

@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 
+import { useStoredCves } from "@/hooks/cves/use-stored-cves";
 import { useOfflineItems, useSyncedItems } from "@/hooks/items/use-offline-items";
 import { useSearchQueryOptions } from "@/hooks/search/use-search-query-options";
 import { useSearchWindowDays } from "@/hooks/search/use-search-window-days";
@@ -10,6 +11,7 @@ import { useStoredFallback } from "@/hooks/use-stored-fallback";
 import type { ListQuery } from "@/lib/api/list-query";
 import { flattenPages } from "@/lib/api/pagination";
 import type { Schemas } from "@/lib/api/types";
+import { listNamedStoredCves } from "@/lib/offline/named-stored-cves";
 import { splitStoredItems } from "@/lib/offline/offline-feed";
 import { searchStoredItems } from "@/lib/offline/search-stored-items";
 import { getEffectiveSort, type SearchCriteria } from "@/lib/search/filters";
@@ -35,6 +37,7 @@ export function useSearchResults(criteria: SearchCriteria): SearchResults {
   const me = useMe();
   const storedItems = useOfflineItems();
   const syncedItems = useSyncedItems();
+  const storedCves = useStoredCves();
   const windowDays = useSearchWindowDays();
   const now = useNow();
   const request = useInfiniteQuery({
@@ -59,7 +62,7 @@ export function useSearchResults(criteria: SearchCriteria): SearchResults {
           isPlaceholderData: isOnline && isFetching,
         },
         items: page.items,
-        summary: page,
+        summary: { ...page, namedCves: listNamedStoredCves(storedCves, page.terms) },
       };
     }
   }

@@ -26,6 +26,7 @@ function buildCandidate(
       kev: false,
       kevListedAtMs: null,
       isReportedExploited: false,
+      attackNewsAtMs: null,
       publisherCount: 1,
       frameworks: [],
       ...signals,
@@ -43,6 +44,11 @@ describe("the ranking puts", () => {
     ],
     ["a new listing before an old one", NEW_LISTING, OLD_LISTING],
     ["reported attacks before an old listing", { isReportedExploited: true }, OLD_LISTING],
+    [
+      "an old listing with news of attacks in the period before one with earlier news",
+      { ...OLD_LISTING, attackNewsAtMs: PERIOD_START.getTime() },
+      { ...OLD_LISTING, attackNewsAtMs: PERIOD_START.getTime() - 1 },
+    ],
     ["attacks before a higher severity", { exploitation: "active" }, { severity: "critical" }],
     ["a module before a proof of concept", { exploitation: "weaponized" }, { exploitation: "poc" }],
     ["Critical before High", { severity: "critical" }, {}],
@@ -68,6 +74,10 @@ describe("a story's reasons", () => {
       { kind: "framework", label: "HIPAA" },
       { kind: "publishers", label: "4 publishers" },
     ]);
+  });
+
+  it("say that a listing predates the period", () => {
+    expect(listReasons(buildCandidate("a", OLD_LISTING), OPTIONS)[0].label).toBe("Already in KEV");
   });
 
   it("are never empty", () => {

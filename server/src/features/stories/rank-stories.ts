@@ -47,8 +47,11 @@ const EXPLOITATION_FACTORS = {
   newListing: { kind: "kev", label: "KEV", points: 45 },
   attacks: { kind: "exploitation", label: "Exploited", points: 40 },
   reportedAttacks: { kind: "exploitation", label: "Attacks reported", points: 40 },
-  // An article that mentions an old KEV listing does not indicate new exploitation.
-  oldListing: { kind: "kev", label: "KEV", points: 20 },
+  oldListingWithAttackNews: { kind: "kev", label: "Already in KEV", points: 35 },
+  // An advisory that mentions an old listing does not report a new attack.
+  oldListing: { kind: "kev", label: "Already in KEV", points: 20 },
+  // A round-up, whose listings are separate stories.
+  mentionedListing: { kind: "kev", label: "KEV", points: 20 },
   weaponized: { kind: "exploitation", label: "Weaponized", points: 12 },
   poc: { kind: "exploitation", label: "Proof of concept", points: 4 },
 } satisfies Record<string, RankingFactor>;
@@ -57,12 +60,20 @@ const POINTS_PER_FURTHER_PUBLISHER = 7;
 const MAX_PUBLISHER_POINTS = 35;
 const FRAMEWORK_POINTS = 15;
 
-function findExploitationFactor(signals: StorySignals, periodStart: Date): RankingFactor | null {
-  const { kev, kevListedAtMs, exploitation, isReportedExploited } = signals;
-  if (kev) {
-    const isNew = kevListedAtMs !== null && kevListedAtMs >= periodStart.getTime();
-    return isNew ? EXPLOITATION_FACTORS.newListing : EXPLOITATION_FACTORS.oldListing;
-  }
+function getListingFactor(
+  { kevListedAtMs, attackNewsAtMs }: StorySignals,
+  periodStart: Date,
+): Factor {
+  if (kevListedAtMs === null) return EXPLOITATION_FACTORS.mentionedListing;
+  if (kevListedAtMs >= periodStart.getTime()) return EXPLOITATION_FACTORS.newListing;
+  return attackNewsAtMs !== null && attackNewsAtMs >= periodStart.getTime()
+    ? EXPLOITATION_FACTORS.oldListingWithAttackNews
+    : EXPLOITATION_FACTORS.oldListing;
+}
+
+function findExploitationFactor(signals: StorySignals, periodStart: Date): Factor | null {
+  const { kev, exploitation, isReportedExploited } = signals;
+  if (kev) return getListingFactor(signals, periodStart);
   if (exploitation === "active") return EXPLOITATION_FACTORS.attacks;
   if (isReportedExploited) return EXPLOITATION_FACTORS.reportedAttacks;
   return exploitation === "none" ? null : EXPLOITATION_FACTORS[exploitation];

@@ -146,6 +146,12 @@ describe("a story's signals", () => {
     expect(buildCardOf({ cveIds, tags: ["zero-day"] }).signals.isReportedExploited).toBe(expected);
   });
 
+  it("date the news of attacks by news sources only", () => {
+    const tags = ["exploited"];
+    const card = buildCardOf({ tags }, { ...ADVISORY, tags, publishedAt: LATER });
+    expect(card.signals.attackNewsAtMs).toBe(EARLIER.getTime());
+  });
+
   it("omit the frameworks that every KEV listing matches", () => {
     const card = buildCardOf({ frameworks: ["hipaa"] }, { ...LISTING, frameworks: ["sox"] });
     expect(card.signals.frameworks).toEqual(["hipaa"]);

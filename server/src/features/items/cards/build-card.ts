@@ -160,14 +160,17 @@ function computeSignals(members: Member[], sources: Sources): StorySignals | nul
   const listings = news.filter((item) => item.kind === "kev_listing");
   // Every KEV listing matches the same frameworks, so its matches are not specific to its story.
   const otherItems = news.filter((item) => item.kind !== "kev_listing");
+  const attackReports = news.filter(
+    (item) => item.cveIds.length > 0 && item.tags.some((tag) => ATTACK_TAG_IDS.includes(tag)),
+  );
+  const attackNews = attackReports.filter((item) => classifyLead(item, sources) === "news");
   const publisherSourceIds = otherItems.flatMap((item) => (isRecord(item) ? [] : item.sourceIds));
   return {
     exploitation: findHighestExploitation(news.map((item) => item.exploitation)),
     kev: news.some((item) => item.kev),
     kevListedAtMs: findHighest(listings.map((listing) => listing.publishedAt.getTime())),
-    isReportedExploited: news.some(
-      (item) => item.cveIds.length > 0 && item.tags.some((tag) => ATTACK_TAG_IDS.includes(tag)),
-    ),
+    isReportedExploited: attackReports.length > 0,
+    attackNewsAtMs: findHighest(attackNews.map((item) => item.publishedAt.getTime())),
     publisherCount: uniqBy(publisherSourceIds, (id) => getPublisherName(sources, id)).length,
     frameworks: uniq(otherItems.flatMap((item) => item.frameworks)),
   };

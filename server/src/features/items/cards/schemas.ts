@@ -37,6 +37,8 @@ export interface StorySignals {
   kevListedAtMs: number | null;
   /** An item names a CVE and its text mentions exploitation or a zero-day. */
   isReportedExploited: boolean;
+  /** The publication time of the newest such item from a news source. */
+  attackNewsAtMs: number | null;
   /** KEV and per-CVE feeds are not counted. */
   publisherCount: number;
   frameworks: string[];

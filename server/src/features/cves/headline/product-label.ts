@@ -10,7 +10,7 @@ const MAX_SEARCH_LENGTH = 400;
 
 /** Product names that are ambiguous without their vendor. */
 const GENERIC_NAME_PATTERN =
-  /^(?:admin|agent|api|app|application|backend|blog|cli|client|cms|community|console|core|crm|dashboard|desktop|engine|erp|firmware|framework|frontend|gateway|kernel|manager|panel|platform|plugin|portal|router|sdk|server|studio|ui|web)$/i;
+  /^(?:admin|agent|api|app|application|backend|blog|cli|client|cms|community|console|core|crm|dashboard|desktop|engine|erp|firmware|framework|frontend|gateway|kernel|manager|panel|platform|plugin|portal|registry|router|sdk|server|studio|ui|web)$/i;
 
 /** A directory's listing adds a slogan: "Gallery – The Fastest Way to Show Photos". */
 const SLOGAN_PATTERN = /\s[-–—|]\s.*|:\s.*/;

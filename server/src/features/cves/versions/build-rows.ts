@@ -19,6 +19,9 @@ const UNSTATED_RANGE = "Versions not stated";
 
 const MAX_LIST_LENGTH = 4;
 
+/** A chip maker can state hundreds of model names as one version. */
+const NAME_LIST_PATTERN = /^(?:[^\s,]+, ){10}/;
+
 /** Statements that are shown as one row. */
 interface StatementGroup {
   text: string;
@@ -39,7 +42,8 @@ function formatSingleVersions(statements: Statement[]): string {
 }
 
 function formatStatement({ range, label = UNSTATED_RANGE }: Statement): string {
-  return range ? formatRange(range) : label;
+  if (range) return formatRange(range);
+  return NAME_LIST_PATTERN.test(label) ? formatList(label.split(", ")) : label;
 }
 
 /** Whether `other` has the same fix and covers all the versions of `statement`. */

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import { useItemList, type ItemList } from "@/hooks/items/use-item-list";
 import { useStoredCves } from "@/hooks/cves/use-stored-cves";
+import { useItemList, type ItemList } from "@/hooks/items/use-item-list";
 import { useApi } from "@/hooks/use-api";
 import { unwrapData } from "@/lib/api/client";
 import { cursorPagination } from "@/lib/api/pagination";

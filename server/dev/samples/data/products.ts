@@ -58,12 +58,27 @@ export const PRODUCTS = {
 
 /** Student projects, plug-ins and home devices, named as loosely as their records name them. */
 export const HOBBY_PRODUCTS = [
-  defineProduct("campus-coders", "Online Bakery Ordering and Delivery Management System", "1.0", "/admin/edit_cake.php, /cart/add.php, /login.php"),
+  defineProduct(
+    "campus-coders",
+    "Online Bakery Ordering and Delivery Management System",
+    "1.0",
+    "/admin/edit_cake.php, /cart/add.php, /login.php",
+  ),
   defineProduct("tinkerfox92", "notes-mcp", "0.3.1", "read_note, export_vault"),
   defineProduct("Lunwei", "LW-AC1200", "16.03.10", "setWanConfig, formPing"),
-  defineProduct("pixelmoss", "Sticky Banners – Popups, Countdown Timers & Announcement Bars", "2.4.7", "the banner shortcode, the import action"),
+  defineProduct(
+    "pixelmoss",
+    "Sticky Banners – Popups, Countdown Timers & Announcement Bars",
+    "2.4.7",
+    "the banner shortcode, the import action",
+  ),
   defineProduct("oakhollow", "CMS", "4.1", "/install/index.php, /upload.php"),
-  defineProduct("Brightnest", "Baby Monitor BM-2", "1.0.8", "the pairing service, the stream handler"),
+  defineProduct(
+    "Brightnest",
+    "Baby Monitor BM-2",
+    "1.0.8",
+    "the pairing service, the stream handler",
+  ),
   defineProduct("quietriver", "tiny-yaml-rs", "0.9.2", "parse_anchor, load_file"),
   defineProduct("campus-coders", "Hostel Laundry Tracker", "1.0", "/search.php, /profile.php"),
 ];

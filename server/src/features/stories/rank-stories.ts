@@ -63,7 +63,7 @@ const FRAMEWORK_POINTS = 15;
 function getListingFactor(
   { kevListedAtMs, attackNewsAtMs }: StorySignals,
   periodStart: Date,
-): Factor {
+): RankingFactor {
   if (kevListedAtMs === null) return EXPLOITATION_FACTORS.mentionedListing;
   if (kevListedAtMs >= periodStart.getTime()) return EXPLOITATION_FACTORS.newListing;
   return attackNewsAtMs !== null && attackNewsAtMs >= periodStart.getTime()
@@ -71,7 +71,7 @@ function getListingFactor(
     : EXPLOITATION_FACTORS.oldListing;
 }
 
-function findExploitationFactor(signals: StorySignals, periodStart: Date): Factor | null {
+function findExploitationFactor(signals: StorySignals, periodStart: Date): RankingFactor | null {
   const { kev, exploitation, isReportedExploited } = signals;
   if (kev) return getListingFactor(signals, periodStart);
   if (exploitation === "active") return EXPLOITATION_FACTORS.attacks;

@@ -37,7 +37,11 @@ describe("one entry", () => {
     [{ version: "All versions prior to and including 1.2" }, "1.2 and earlier → null"],
     [{ version: "12.2.3-12.2.15" }, "12.2.3 to 12.2.15 → null"],
     [
-      { version: range(100, 400).map((number) => `QX${number}A`).join(", ") },
+      {
+        version: range(100, 400)
+          .map((number) => `QX${number}A`)
+          .join(", "),
+      },
       "QX100A, QX101A, QX102A and 297 more → null",
     ],
     [{ version: "4.6.0-512" }, "4.6.0-512 → null"],

@@ -15,7 +15,7 @@ import type { Organisation } from "@/lib/api/types";
 import { isLastAdmin, LAST_ADMIN_MESSAGE } from "@/lib/orgs/membership";
 
 const DELETION_WARNING =
-  "Its teams, webhooks, invites and compliance acknowledgements are deleted for good.";
+  "Its teams, webhooks, invites, products, to-do list and compliance evidence are deleted for good. Export the evidence first if you need it.";
 
 export function ManageSection({ organisation }: { organisation: Organisation }): ReactElement {
   const { name, role, members } = organisation;

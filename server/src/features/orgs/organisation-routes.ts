@@ -52,7 +52,7 @@ const deleteOrganisationRoute = defineRoute({
   method: "delete",
   path: "/orgs/current",
   operationId: "deleteOrganisation",
-  summary: "Delete the organisation with its teams and acknowledgements (admin)",
+  summary: "Delete the organisation with its teams, products, tasks and acknowledgements (admin)",
   handle: ({ context, user }) => deleteOrganisation(context, user.id),
 });
 

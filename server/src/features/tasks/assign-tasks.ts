@@ -4,13 +4,13 @@ import { and, eq } from "drizzle-orm";
 import type { Context } from "../../context.ts";
 import { equalsAny } from "../../db/bulk-rows.ts";
 import type { Transaction } from "../../db/database.ts";
-import { ApiError, createFieldError } from "../../http/api-error.ts";
+import { createFieldError } from "../../http/api-error.ts";
 import { type ExpectedValues, requireExpectedValues } from "../../http/edit-conflict.ts";
 import { enqueueJobs } from "../../jobs/job-queue.ts";
 import { loadQuietPeriods } from "../alerts/quiet-hours.ts";
 import { type NewDecisionEvent, recordDecisionEvents } from "../decisions/decision-events.ts";
 import type { Follower } from "../follows/effective-follows.ts";
-import { findMembership } from "../orgs/membership.ts";
+import { createNoOrganisationError, findMembership } from "../orgs/membership.ts";
 import { type ReleaseAssignmentsRequest, notifyAssigneeJob } from "./jobs.ts";
 import { lockLists } from "./sync-follows.ts";
 import { type TaskRow, tasks } from "./tables.ts";
@@ -43,9 +43,7 @@ export function assignTasks(
 ): Promise<void> {
   return changeTaskList(context, user, async (tx, list) => {
     const rows = await requireTaskRows(tx, list, taskIds);
-    if (list.membership === null) {
-      throw new ApiError(404, "no_organisation", "You are not in an organisation.");
-    }
+    if (list.membership === null) throw createNoOrganisationError();
     if (assigneeId !== null && (await findMembership(tx, assigneeId))?.orgId !== list.id) {
       throw createFieldError("assigneeId", "Choose a member of your organisation.");
     }

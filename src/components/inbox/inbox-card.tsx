@@ -33,7 +33,7 @@ function EntryByline({ entry }: { entry: InboxEntry }): ReactElement {
 export function InboxCard({ entry }: { entry: InboxEntry }): ReactElement {
   const { dialogs } = useServices();
   const changeInbox = useChangeInbox();
-  const target = { storyId: entry.storyId, alertId: entry.id };
+  const target = { storyId: entry.storyId, alertId: entry.id, seenAt: entry.createdAt };
 
   async function deleteEntry(): Promise<void> {
     const isConfirmed = await dialogs.confirm({

@@ -18,11 +18,11 @@ function sendChange(api: ApiClient, change: InboxChange): Promise<unknown> {
   if (change.type === "readAll" || change.type === "itemOpened") {
     const query =
       change.type === "readAll"
-        ? { newestAlertId: change.newestAlert.id }
+        ? { newestAlertId: change.newestAlert.id, seenAt: change.newestAlert.createdAt }
         : { itemId: change.itemId };
     return unwrapData(api.POST("/alerts/read-all", { params: { query } }));
   }
-  const params = { path: { id: change.alertId } };
+  const params = { path: { id: change.alertId }, query: { seenAt: change.seenAt } };
   if (change.type === "delete") return unwrapData(api.DELETE("/alerts/{id}", { params }));
   return unwrapData(api.PATCH("/alerts/{id}", { params, body: { read: change.type === "read" } }));
 }

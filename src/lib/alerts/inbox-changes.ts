@@ -3,7 +3,7 @@ import { uniqBy } from "es-toolkit";
 import type { InboxEntry } from "@/lib/api/types";
 
 export type InboxChange =
-  | { type: "read" | "unread" | "delete"; storyId: string; alertId: string }
+  | { type: "read" | "unread" | "delete"; storyId: string; alertId: string; seenAt: string }
   | { type: "itemOpened"; storyId: string; itemId: string }
   | { type: "readAll"; newestAlert: Pick<InboxEntry, "id" | "createdAt"> };
 

@@ -1,12 +1,16 @@
 import { z } from "zod";
 
 import { createPageSchema, pageQuerySchema } from "../../http/pagination.ts";
-import { idParamsSchema } from "../../http/request-schemas.ts";
+import { idParamsSchema, timestampSchema } from "../../http/request-schemas.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { alertSchema, inboxEntrySchema } from "./inbox-schemas.ts";
 import { markAlertsRead, markAlertUnread, updateStoryAlerts } from "./inbox-state.ts";
 import { getAlertPosition, getInboxEntry, listEarlierAlerts, listInboxEntries } from "./inbox.ts";
 import { countUnreadAlerts, MAX_UNREAD_COUNT } from "./unread-count.ts";
+
+const seenAtSchema = timestampSchema
+  .optional()
+  .describe("The named alert's `createdAt` as listed. An escalation after it is left unchanged.");
 
 const listAlertsRoute = defineRoute({
   method: "get",
@@ -53,6 +57,7 @@ const markAlertsReadRoute = defineRoute({
   query: z.object({
     itemId: z.uuid().optional(),
     newestAlertId: z.uuid().optional().describe("Alerts created after this one stay unread."),
+    seenAt: seenAtSchema,
   }),
   handle: ({ context, user, query }) => markAlertsRead(context.db, user.id, query),
 });
@@ -63,11 +68,13 @@ const updateAlertRoute = defineRoute({
   operationId: "updateAlert",
   summary: "Mark an alert as unread, or it and its story's earlier alerts as read",
   params: idParamsSchema,
+  query: z.object({ seenAt: seenAtSchema }),
   body: z.object({ read: z.boolean() }),
   response: inboxEntrySchema,
-  async handle({ context, user, params, body }) {
+  async handle({ context, user, params, query, body }) {
     const alert = await getAlertPosition(context.db, user.id, params.id);
-    if (body.read) await updateStoryAlerts(context.db, user.id, alert, { read: true });
+    const seenAlert = { ...alert, createdAt: query.seenAt ?? alert.createdAt };
+    if (body.read) await updateStoryAlerts(context.db, user.id, seenAlert, { read: true });
     else await markAlertUnread(context.db, alert.id);
     return getInboxEntry(context, user.id, alert.storyId);
   },
@@ -79,9 +86,11 @@ const deleteAlertRoute = defineRoute({
   operationId: "deleteAlert",
   summary: "Remove an alert and its story's earlier alerts from the inbox",
   params: idParamsSchema,
-  async handle({ context, user, params }) {
+  query: z.object({ seenAt: seenAtSchema }),
+  async handle({ context, user, params, query }) {
     const alert = await getAlertPosition(context.db, user.id, params.id);
-    await updateStoryAlerts(context.db, user.id, alert, { read: true, isDeleted: true });
+    const seenAlert = { ...alert, createdAt: query.seenAt ?? alert.createdAt };
+    await updateStoryAlerts(context.db, user.id, seenAlert, { read: true, isDeleted: true });
   },
 });
 

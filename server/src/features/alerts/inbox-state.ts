@@ -36,7 +36,7 @@ export async function markAlertUnread(executor: Executor, alertId: string): Prom
 export async function markAlertsRead(
   executor: Executor,
   userId: string,
-  { itemId, newestAlertId }: { itemId?: string; newestAlertId?: string },
+  { itemId, newestAlertId, seenAt }: { itemId?: string; newestAlertId?: string; seenAt?: Date },
 ): Promise<void> {
   const isOwn = eq(alerts.userId, userId);
   const selectCreatedAt = (alertId: string) =>
@@ -65,6 +65,7 @@ export async function markAlertsRead(
         newestAlertId === undefined
           ? undefined
           : lte(alerts.createdAt, selectCreatedAt(newestAlertId)),
+        seenAt && lte(alerts.createdAt, seenAt),
       ),
     );
 }

@@ -63,6 +63,8 @@ export async function storeAlerts(
           changed_at = "changedAt", read = false, is_deleted = false, created_at = ${now}
       from ${toInputTable(renewals)}
       where (item_id, user_id, rule_id) = ("itemId", "userId", "ruleId") and match_reason <> reason
+        -- A burst's changes are matched seconds later than the single changes that follow them.
+        and (changed_at > "changedAt") is not true
       returning id, rule_id, item_id, user_id
     ), first_pushes as (
       insert into ${alertDeliveries} (alert_id, user_id, item_id, channel)

@@ -42,6 +42,19 @@ test("pages of tasks start with the most urgent", async () => {
   expect(await listCveIds({ limit: 1 })).toEqual([JENKINS_ID, SECOND_ID, FIRST_ID]);
 });
 
+test.each(["fortios", "jenkins"])("a title in %s has no product label", async (productId) => {
+  const cveId = "CVE-2027-0004";
+  const affected = [
+    { vendor: "Fortinet", product: "FortiOS", defaultStatus: "affected", versions: [] },
+    { vendor: "Jenkins", product: "Jenkins", defaultStatus: "affected", versions: [] },
+  ];
+  await publishCve(server, { id: cveId, affected, title: "Stack overflow in the login handler" });
+
+  expect(await listTasks(user, { cveId, productId })).toMatchObject([
+    { title: "Stack overflow in the login handler" },
+  ]);
+});
+
 test("pages of resolved tasks start with the newest decision", async () => {
   await resolveCve(JENKINS_ID);
   server.clock.advance({ minutes: 1 });

@@ -1,6 +1,6 @@
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { uniq, upperFirst } from "es-toolkit";
+import { compact, uniq, upperFirst } from "es-toolkit";
 import { z } from "zod";
 
 import type { Executor } from "../../db/database.ts";
@@ -30,12 +30,14 @@ export function getSortValue(status: TaskFilter["status"]): SQL<number> {
 }
 
 /** A task has a separate product field, so "OpenSSL: buffer overflow" becomes "Buffer overflow". */
-function removeProductLabel(title: string, productName: string): string {
+function removeProductLabel(title: string, productNames: string[]): string {
   const [, label = "", rest = ""] = /^(.+?): (.+)$/.exec(title) ?? [];
+  const labelKey = label.toLowerCase();
   const isProductLabel =
     label !== "" &&
-    (productName.toLowerCase().endsWith(label.toLowerCase()) ||
-      label.toLowerCase().endsWith(productName.toLowerCase()));
+    productNames
+      .map((name) => name.toLowerCase())
+      .some((nameKey) => nameKey.endsWith(labelKey) || labelKey.endsWith(nameKey));
   if (!isProductLabel) return title;
   // A kernel title starts with a subsystem, such as "net/sched: ", whose case must stay.
   return rest.includes(": ") ? rest : upperFirst(rest);
@@ -63,6 +65,8 @@ export async function loadTasks(
       row: tasks,
       sortValue,
       title: sql<string>`coalesce(${cves.headline}, ${cves.kevDescription}, ${tasks.cveId})`,
+      // A headline names the CVE's first product, which can differ from the task's.
+      headlineProductName: sql<string | null>`${cves.products} -> 0 ->> 'name'`,
       assignee: { id: assignees.id, email: assignees.email },
       resolver: { id: resolvers.id, email: resolvers.email },
     })
@@ -74,12 +78,12 @@ export async function loadTasks(
     .orderBy(sortValue, tasks.cveId, tasks.id)
     .limit(rowCount);
   const productsById = await loadProducts(executor, uniq(rows.map(({ row }) => row.productId)));
-  return rows.map(({ row, sortValue, title, assignee, resolver }) => {
+  return rows.map(({ row, sortValue, title, headlineProductName, assignee, resolver }) => {
     const product = productsById.get(row.productId);
     const productName = product ? getFullName(product) : row.productId;
     return {
       productName,
-      title: removeProductLabel(title, productName),
+      title: removeProductLabel(title, compact([productName, headlineProductName])),
       reason: formatPriorityReason(row),
       assignee,
       decision: toDecision(row, resolver),

@@ -5,11 +5,14 @@ import { chunk } from "es-toolkit";
 import type { Context } from "../../context.ts";
 import { equalsAny } from "../../db/bulk-rows.ts";
 import type { Transaction } from "../../db/database.ts";
+import { enqueueJobs, hasUnfinishedJobs } from "../../jobs/job-queue.ts";
 import { chunkBySize } from "../../lib/chunk-by-size.ts";
+import { createAlertsJob, PRIORITIES } from "../alerts/jobs.ts";
 import { users } from "../auth/tables.ts";
 import { epssScores } from "../epss/tables.ts";
 import { cveProducts, followedProducts } from "../follows/tables.ts";
 import { organisations } from "../orgs/tables.ts";
+import { syncCveTasksJob } from "./jobs.ts";
 import { isCandidateLink, isTaskOfFollow, syncTasks } from "./sync-tasks.ts";
 import { tasks } from "./tables.ts";
 
@@ -18,6 +21,7 @@ const FOLLOW_BATCH_SIZE = 25;
 const TASK_BATCH_SIZE = 1000;
 
 const CVE_BATCH_SIZE = 250;
+const BURST_DELAY_SECONDS = 30;
 
 interface FollowKey {
   id: string;
@@ -38,19 +42,17 @@ export async function lockLists(tx: Transaction, listIds: string[]): Promise<voi
   }
 }
 
-async function runInLockedBatches(
+function withLockedLists(
   { db }: Context,
-  batches: FollowKey[][],
+  follows: FollowKey[],
   run: (tx: Transaction, followIds: string[]) => Promise<void>,
 ): Promise<void> {
-  for (const batch of batches) {
-    const listIds = batch.map(({ listId }) => listId);
-    const followIds = batch.map(({ id }) => id);
-    await db.transaction(async (tx) => {
-      await lockLists(tx, listIds);
-      await run(tx, followIds);
-    });
-  }
+  const listIds = follows.map(({ listId }) => listId);
+  const followIds = follows.map(({ id }) => id);
+  return db.transaction(async (tx) => {
+    await lockLists(tx, listIds);
+    await run(tx, followIds);
+  });
 }
 
 /** Syncs the tasks of added and changed follows: those of `listId`, or else of every list. */
@@ -61,14 +63,16 @@ export async function syncOutdatedFollows(context: Context, listId?: string): Pr
     .from(followedProducts)
     .where(and(isOutdated, listId ? eq(followedProducts.listId, listId) : undefined))
     .orderBy(followedProducts.listId);
-  await runInLockedBatches(context, chunk(follows, FOLLOW_BATCH_SIZE), async (tx, batchIds) => {
-    const claimedRows = await tx
-      .update(followedProducts)
-      .set({ areTasksOutdated: false })
-      .where(and(isOutdated, equalsAny(followedProducts.id, batchIds)))
-      .returning({ id: followedProducts.id });
-    await syncTasks(tx, { followIds: claimedRows.map(({ id }) => id) }, context.clock.now());
-  });
+  for (const batch of chunk(follows, FOLLOW_BATCH_SIZE)) {
+    await withLockedLists(context, batch, async (tx, batchIds) => {
+      const claimedRows = await tx
+        .update(followedProducts)
+        .set({ areTasksOutdated: false })
+        .where(and(isOutdated, equalsAny(followedProducts.id, batchIds)))
+        .returning({ id: followedProducts.id });
+      await syncTasks(tx, { followIds: claimedRows.map(({ id }) => id) }, context.clock.now());
+    });
+  }
 }
 
 /** Applies the stored state of `cveIds` to every follow that has, or may get, a task for one. */
@@ -92,9 +96,19 @@ export async function syncCveTasks(context: Context, cveIds: string[]): Promise<
     .groupBy(pairs.listId, pairs.id)
     .orderBy(pairs.listId);
   const batches = chunkBySize(follows, ({ taskCount }) => taskCount, TASK_BATCH_SIZE);
-  await runInLockedBatches(context, batches, (tx, followIds) =>
-    syncTasks(tx, { followIds, cveIds }, clock.now()),
-  );
+  for (const batch of batches) {
+    // A large sync would delay a burst's pushes, which are more urgent than its tasks.
+    if (
+      batches.length > 1 &&
+      (await hasUnfinishedJobs(db, createAlertsJob, PRIORITIES.otherBurst))
+    ) {
+      const request = { data: { cveIds }, startAfter: BURST_DELAY_SECONDS };
+      return enqueueJobs(context.jobQueue, db, syncCveTasksJob, [request]);
+    }
+    await withLockedLists(context, batch, (tx, followIds) =>
+      syncTasks(tx, { followIds, cveIds }, clock.now()),
+    );
+  }
 }
 
 /**

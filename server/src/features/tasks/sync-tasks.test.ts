@@ -1,7 +1,9 @@
+import { range } from "es-toolkit";
 import { beforeEach, describe, expect, test } from "vitest";
 
 import { setUpEpssHost } from "../../../test/epss-host.ts";
 import { storeTestEntries } from "../../../test/test-items.ts";
+import { buildCveRecord } from "../../../test/test-records.ts";
 import { setUpTestServer } from "../../../test/test-server.ts";
 import {
   followProduct,
@@ -14,6 +16,9 @@ import {
   TASK_CVE_ID,
 } from "../../../test/test-tasks.ts";
 import { createTestUser, type TestUser } from "../../../test/test-users.ts";
+import { createAlertsJob } from "../alerts/jobs.ts";
+import { saveRecords } from "../ingestion/save-cves.ts";
+import { syncCveTasks } from "./sync-follows.ts";
 import { tasks } from "./tables.ts";
 
 const OLD_TIME = "2020-01-01T00:00:00.000Z";
@@ -242,5 +247,38 @@ describe("adding manually", () => {
     await followProduct(user);
 
     expect((await user.api.post("/tasks").send(body)).body.fieldErrors).toHaveProperty("cveId");
+  });
+});
+
+describe("a sync of several batches", () => {
+  const CVE_COUNT = 501;
+
+  beforeEach(async () => {
+    await followProduct(user);
+    await followProduct(await createTestUser(server));
+    const records = range(CVE_COUNT).map((index) =>
+      buildCveRecord({
+        id: `CVE-2027-${1000 + index}`,
+        metrics: [{ scorer: "nvd", version: "3.1", score: 9.8, vector: "" }],
+        affected: [{ vendor: "Fortinet", product: "FortiOS", versions: [] }],
+      }),
+    );
+    await saveRecords(server.context, "nvd", records, { shouldAlert: false });
+    await server.context.jobQueue.deleteAllJobs();
+    await server.context.jobQueue.send(createAlertsJob.name, { changes: [], priority: 0 });
+    await syncCveTasks(
+      server.context,
+      records.map(({ id }) => id),
+    );
+  });
+
+  test("waits while the alerts of a burst are being created", async () => {
+    expect(await server.context.db.$count(tasks)).toBe(0);
+  });
+
+  test("opens every task after the burst", async () => {
+    await server.runJobs({ withRetries: true });
+
+    expect(await server.context.db.$count(tasks)).toBe(2 * CVE_COUNT);
   });
 });

@@ -12,7 +12,7 @@ export function parseJson(body: Buffer, documentName: string): unknown {
   try {
     return JSON.parse(UTF8_DECODER.decode(body));
   } catch (error) {
-    throw new Error(`${documentName} is truncated or is not JSON`, { cause: error });
+    throw new Error(`${documentName} is not JSON, or is cut off`, { cause: error });
   }
 }
 

@@ -13,7 +13,7 @@ import { items } from "../items/tables.ts";
 import { createNoOrganisationError } from "../orgs/membership.ts";
 import {
   createChange,
-  markReopenedByHand,
+  markManuallyReopened,
   reopenTaskRows,
   resolveTaskRows,
   type UndoableChange,
@@ -239,7 +239,7 @@ export function reopenItem(
     }
     const taskRows = listLinkedTasks(decisions)
       .filter(({ status }) => status === "resolved")
-      .map(markReopenedByHand);
+      .map(markManuallyReopened);
     return removeDecisions(write, { itemIds: decisions.stored ? [itemId] : [], taskRows }, null);
   });
 }

@@ -10,7 +10,7 @@ import { decisionEvents } from "./tables.ts";
 type EventRow = typeof decisionEvents.$inferSelect;
 
 /** The fields that all events of one write share. */
-export interface Change {
+export interface DecisionChange {
   listId: string;
   /** Null for an automatic change. */
   authorId: string | null;
@@ -29,7 +29,7 @@ const authors = alias(users, "authors");
 const assignees = alias(users, "assignees");
 
 export function buildEventRow(
-  { listId, authorId, at, changeId }: Change,
+  { listId, authorId, at, changeId }: DecisionChange,
   event: NewDecisionEvent,
 ): typeof decisionEvents.$inferInsert {
   return {
@@ -53,7 +53,7 @@ export function buildEventRow(
 /** Appends `events`, in their order. Call it in the transaction that makes `change`. */
 export function recordDecisionEvents(
   executor: Executor,
-  change: Change,
+  change: DecisionChange,
   events: NewDecisionEvent[],
 ): Promise<void> {
   const rows = events.map((event) => buildEventRow(change, event));

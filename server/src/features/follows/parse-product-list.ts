@@ -72,13 +72,13 @@ function readVersion(words: string[]): string {
 /** Each split of `text` into a name and a version, the longest name first. */
 export function listNameVersionSplits(text: string): NameAndVersion[] {
   const words = text.trim().split(/\s+/);
-  const readings = words.slice(0, MAX_NAME_WORD_COUNT + 1).flatMap((word, index) => {
+  const splits = words.slice(0, MAX_NAME_WORD_COUNT + 1).flatMap((word, index) => {
     if (index === 0 || !VERSION_START_PATTERN.test(word)) return [];
     const version = readVersion(words.slice(index));
     const name = words.slice(0, index).join(" ");
     return version.length <= MAX_VERSION_LENGTH ? [{ name, version }] : [];
   });
-  return [{ name: text, version: null }, ...readings.toReversed()];
+  return [{ name: text, version: null }, ...splits.toReversed()];
 }
 
 /** Parses as much of `text` as possible as a version. */

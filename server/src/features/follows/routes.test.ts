@@ -168,8 +168,8 @@ describe("limits", () => {
     it("keeps the list and marks all but the oldest 10", async () => {
       const { items } = await getFollowList(user);
 
-      const beyondIds = items.filter((item) => item.isBeyondLimit).map(({ id }) => id);
-      expect(beyondIds).toEqual(CURATED_IDS.slice(10, 12));
+      const beyondLimitIds = items.filter((item) => item.isBeyondLimit).map(({ id }) => id);
+      expect(beyondLimitIds).toEqual(CURATED_IDS.slice(10, 12));
     });
 
     it("still edits a version", async () => {

@@ -79,7 +79,7 @@ test.each([
   expect(await listItems()).toEqual([]);
 });
 
-test("an item follows the highest score of its CVEs down as well as up", async () => {
+test("an item's score increases and decreases with the highest score of its CVEs", async () => {
   await insertItem(server, { cveIds: [CVE, OTHER_CVE] });
   await importDay(["2027-01-09", { [CVE]: 0.1, [OTHER_CVE]: 0.6 }]);
   expect(await listItems()).toMatchObject([{ epss: 0.6 }]);
@@ -113,7 +113,7 @@ test("a write that applies a new model's score before the job does matches no ru
   expect(await takeItemChanges(server)).toEqual([]);
 });
 
-test("a silent write that applies a score before the job does matches rules on the score alone", async () => {
+test("a write without alerts that applies a score before the job does matches rules on the score alone", async () => {
   const item = await insertItem(server, { cveIds: [CVE] });
   await importDay(["2027-01-09", { [CVE]: 0.05 }]);
   await host.importDay("2027-01-10", { [CVE]: 0.15 });
@@ -127,7 +127,7 @@ test("a silent write that applies a score before the job does matches rules on t
   ]);
 });
 
-test("a changed score reaches the order of search results", async () => {
+test("a changed score changes the order of search results", async () => {
   await insertItem(server, { cveIds: [CVE] });
   await importDay(["2027-01-10", { [CVE]: 0.4 }]);
   expect(await server.context.db.select().from(searchDocuments)).toMatchObject([{ epssRank: 0.4 }]);

@@ -59,7 +59,10 @@ function getDisplayName(source: SourceDefinition): string {
   return source.shortName ?? source.name;
 }
 
-/** The text of an EPSS increase and of a CVE record follows its CVE. An article keeps its title. */
+/**
+ * The text of an EPSS increase and of a CVE record is derived from its CVE. An article keeps its
+ * title.
+ */
 function deriveText(
   { kind, summary, cveIds: [cveId], epssChange }: ItemContent,
   cves: CveFacts[],
@@ -133,8 +136,8 @@ function listFeedViews(
 }
 
 /**
- * Computes everything that follows from an item's content, its sources and its CVEs. It is the
- * only place that does, whichever of the three changed. `sources` starts with the first publisher.
+ * Computes every derived field from an item's content, its sources and its CVEs. No other function
+ * derives them. `sources` starts with the first publisher.
  */
 export function deriveItem(
   content: ItemContent,

@@ -57,8 +57,8 @@ function ignoreEpssChange({ previous, current }: ItemWrite): ItemWrite {
 }
 
 /**
- * Any write applies the current EPSS scores, and `applyEpssScores` then finds no difference. So a
- * write that alerts no one still passes on its change of score, and nothing else.
+ * Any write applies the current EPSS scores, and `applyEpssScores` then finds no difference. A
+ * write without alerts therefore still sends its score changes, and no others, to rule matching.
  */
 function listEpssChanges(writes: ItemWrite[]): ItemWrite[] {
   return writes.flatMap(({ previous, current }) =>

@@ -55,7 +55,7 @@ export function buildSearchVector(
       position += 1;
       lexemes.push(`${word}:${Math.min(position, MAX_POSITION)}${weight}`);
     }
-    // The gap stops a phrase from spanning two texts.
+    // The position gap prevents a phrase from spanning two texts.
     position += 1;
   }
   for (const [name, values] of Object.entries(facets) as [FacetName, string[]][]) {

@@ -49,8 +49,8 @@ function createLastAdminError(): ApiError {
 async function deleteMember(context: Context, tx: Transaction, member: Membership): Promise<void> {
   const { orgId, userId } = member;
   const otherMembers = await listOtherMembers(tx, member);
-  const [longestStanding] = otherMembers;
-  if (longestStanding === undefined) return deleteOrganisationRows(context, tx, orgId, userId);
+  const [earliestMember] = otherMembers;
+  if (earliestMember === undefined) return deleteOrganisationRows(context, tx, orgId, userId);
 
   await releaseRoutedRules(tx, userId);
   await releaseEntitlements(context, tx, member);
@@ -61,7 +61,7 @@ async function deleteMember(context: Context, tx: Transaction, member: Membershi
   await tx
     .update(orgMembers)
     .set({ role: "admin" })
-    .where(eq(orgMembers.userId, longestStanding.userId));
+    .where(eq(orgMembers.userId, earliestMember.userId));
   await notifyOfPromotion(context, tx, orgId);
 }
 

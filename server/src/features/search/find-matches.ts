@@ -6,7 +6,7 @@ import { buildPage, decodeCursor, type PageQuery, timeKeySchema } from "../../ht
 import { findRankedMatches } from "./ranked-matches.ts";
 import type { SearchCriteria } from "./schemas.ts";
 import {
-  followsMatch,
+  isAfterMatch,
   listKeyValues,
   listSortedMatches,
   type Match,
@@ -26,7 +26,7 @@ function createRankCursorSchema(rankSchema: z.ZodNumber): z.ZodType<Match> {
     .transform(([rank, time, itemId]) => ({ rank, time, itemId }));
 }
 
-/** Each of these orders has an index of its own. */
+/** Each of these orders has its own index. */
 const INDEXED_ORDERS = {
   date: {
     keys: { time: publishedAt },
@@ -48,7 +48,7 @@ async function findIndexedMatches(
   { keys, cursorSchema }: { keys: SortKeys; cursorSchema: z.ZodType<Match> },
   { cursor, limit }: PageQuery,
 ): Promise<MatchPage> {
-  const condition = and(searchCondition, followsMatch(keys, decodeCursor(cursor, cursorSchema)));
+  const condition = and(searchCondition, isAfterMatch(keys, decodeCursor(cursor, cursorSchema)));
   // Few matches are sorted directly. Many are dense enough for a scan in sort order to end early.
   const sample = await sampleMatches(db, condition, keys, limit + 1);
   const matches =

@@ -13,7 +13,7 @@ import {
 import { timestampSchema } from "../../http/request-schemas.ts";
 import { affectsNamedProduct, buildRelevanceScore, weightedTime } from "./relevance.ts";
 import {
-  followsMatch,
+  isAfterMatch,
   listSortedMatches,
   type Match,
   type MatchPage,
@@ -27,7 +27,7 @@ import { searchDocuments } from "./tables.ts";
 /** No index has the relevance order, so a broad search scores only this many of its newest matches. */
 const BROAD_SEARCH_SCORED_COUNT = 300;
 
-/** `scoredFrom` stays that of the first page, so that arriving items do not change the order. */
+/** `scoredFrom` keeps the first page's value, so that arriving items do not change the order. */
 const cursorSchema = z
   .tuple([z.int32(), ...timeKeySchema.def.items, timestampSchema.nullable()])
   .transform(([rank, time, itemId, scoredFrom]) => ({ match: { rank, time, itemId }, scoredFrom }));
@@ -54,7 +54,10 @@ function buildSortKeys(terms: SearchTerm[], scoredFrom: Date | null): SortKeys {
   return { rank, time: weightedTime };
 }
 
-/** Reads the unscored matches, which can be most of the table, only if the scored ones run out. */
+/**
+ * Reads the unscored matches, which can be most of the table, only if the scored ones do not fill
+ * the page.
+ */
 async function listScoredFirst(
   db: Database,
   conditions: { all: SQL | undefined; scored: SQL | undefined },
@@ -97,7 +100,7 @@ async function rankLaterPage(
   limit: number,
 ): Promise<RankedMatches> {
   const keys = buildSortKeys(terms, scoredFrom);
-  const all = and(condition, followsMatch(keys, match));
+  const all = and(condition, isAfterMatch(keys, match));
   const scored = and(all, buildScoredCondition(terms, scoredFrom));
   return { matches: await listScoredFirst(db, { all, scored }, keys, limit), scoredFrom };
 }

@@ -15,7 +15,7 @@ const DAYS_PER_SEVERITY_LEVEL = 7;
 const MAX_PRODUCT_NAME_WORD_COUNT = 5;
 
 /**
- * Orders items with equal scores: a more severe item counts as newer. It does not depend on the
+ * Orders items with equal scores: a more severe item is treated as newer. It does not depend on the
  * current time, so a cursor stays valid.
  */
 export const weightedTime = sql`(${searchDocuments.publishedAt}
@@ -42,7 +42,7 @@ function containsTerms(terms: SearchTerm[], weight?: string): SQL {
   return matchesQuery(terms.map((term) => formatTermQuery(term, weight)).join(" & "));
 }
 
-/** The sum of the `SCORES` that a document earns. `terms` must not be empty. */
+/** The sum of the `SCORES` that apply to a document. `terms` must not be empty. */
 export function buildRelevanceScore(terms: SearchTerm[]): SQL {
   const wholeTerms = terms.map((term) => ({ ...term, isPrefix: false }));
   const phrase = { words: terms.flatMap((term) => term.words), isPrefix: true };

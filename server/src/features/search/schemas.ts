@@ -23,14 +23,14 @@ const keywordSchema = z
   .string()
   .trim()
   .max(MAX_KEYWORD_LENGTH, `Keep each exclusion to ${MAX_KEYWORD_LENGTH} characters or fewer.`)
-  // `jsonb` rejects an unpaired surrogate, which cutting an emoji in half leaves behind.
+  // `jsonb` rejects an unpaired surrogate, which results from truncating an emoji.
   .overwrite((keyword) => keyword.replaceAll(/\p{Cs}/gu, ""));
 
 export const dateBoundSchema = z
   .union([z.iso.date(), z.iso.datetime({ offset: true })], "Use a date such as 2027-01-31.")
   .describe("An inclusive bound: a timestamp with an offset, or a date, which is a whole UTC day.");
 
-/** Values of one filter are alternatives; all filters apply together. */
+/** The values of one filter are combined with OR, and the filters with AND. */
 export const searchFiltersSchema = z.object({
   severity: createRepeatedParamSchema(severitySchema),
   sourceType: createRepeatedParamSchema(sourceTypeSchema),

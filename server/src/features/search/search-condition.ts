@@ -77,7 +77,7 @@ export function buildSearchCondition(
   );
 }
 
-/** Leaves out the framework matches that are outside `productScope`. Other items are unaffected. */
+/** Omits the framework matches that are outside `productScope`. Other items are unaffected. */
 export async function loadSearchScopeCondition(
   { db }: Context,
   user: Follower,

@@ -21,7 +21,7 @@ export interface Match {
 }
 
 export interface MatchPage extends Page<Match> {
-  /** It stops at one more than `MAX_TOTAL_COUNT`. Null after the first page. */
+  /** Capped at `MAX_TOTAL_COUNT + 1`. Null after the first page. */
   matchCount: number | null;
 }
 
@@ -43,7 +43,7 @@ export function listKeyValues(keys: SortKeys, { rank, time, itemId }: Match): un
 }
 
 /** True for the documents that follow `match` in the order of `keys`. */
-export function followsMatch(keys: SortKeys, match: Match | null): SQL | undefined {
+export function isAfterMatch(keys: SortKeys, match: Match | null): SQL | undefined {
   if (match === null) return undefined;
   const columns = compact([keys.rank, keys.time, searchDocuments.itemId]);
   return sql`${columns} < ${listKeyValues(keys, match)}`;

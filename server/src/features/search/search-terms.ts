@@ -65,7 +65,8 @@ export function formatTermQuery({ words, isPrefix }: SearchTerm, weight: string 
   const suffix = isPrefix ? `:*${weight}` : weightSuffix;
   const phraseQuery = words.join(`${weightSuffix} <-> `) + suffix;
 
-  // A lexeme keeps 256 positions, so a phrase misses the later ids of an item with more CVEs.
+  // A lexeme stores at most 256 positions, so a phrase misses the later ids of an item with more
+  // CVEs.
   const cveNumber = /^(?:cve-)?(\d{4}-\d+)$/.exec(words.join("-"))?.[1];
   // A facet has no position, so it would match every weight.
   if (cveNumber === undefined || weight !== "") return `(${phraseQuery})`;

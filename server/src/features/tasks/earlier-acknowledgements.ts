@@ -8,7 +8,11 @@ import type { Transaction } from "../../db/database.ts";
 import { toUtcDate } from "../../lib/utc-date.ts";
 import { acknowledgements } from "../compliance/tables.ts";
 import { cves } from "../cves/tables.ts";
-import { buildEventRow, type Change, recordDecisionEvents } from "../decisions/decision-events.ts";
+import {
+  buildEventRow,
+  type DecisionChange,
+  recordDecisionEvents,
+} from "../decisions/decision-events.ts";
 import type { EventReason } from "../decisions/schemas.ts";
 import { decisionEvents } from "../decisions/tables.ts";
 import { itemCves, items } from "../items/tables.ts";
@@ -99,7 +103,7 @@ export async function applyEarlierAcknowledgements(
 /** Removes the acknowledgements that resolved `resolvedRows`. Call it when they are reopened. */
 export async function removeAppliedAcknowledgements(
   tx: Transaction,
-  change: Omit<Change, "listId">,
+  change: Omit<DecisionChange, "listId">,
   resolvedRows: TaskRow[],
   reason: EventReason | null,
 ): Promise<void> {

@@ -6,7 +6,7 @@ import { partition, uniq } from "es-toolkit";
 import type { Context } from "../../context.ts";
 import { equalsAny } from "../../db/bulk-rows.ts";
 import type { Transaction } from "../../db/database.ts";
-import { type Change, recordDecisionEvents } from "../decisions/decision-events.ts";
+import { type DecisionChange, recordDecisionEvents } from "../decisions/decision-events.ts";
 import type { EventReason } from "../decisions/schemas.ts";
 import type { Follower } from "../follows/effective-follows.ts";
 import { followedProducts } from "../follows/tables.ts";
@@ -19,7 +19,7 @@ import { type TaskRow, tasks } from "./tables.ts";
 import { changeTaskList, requireTaskRows, type TaskList } from "./task-list.ts";
 
 /** One write of a user, which can be undone as a whole. */
-export type UndoableChange = Change & { changeId: string };
+export type UndoableChange = DecisionChange & { changeId: string };
 
 interface Decision {
   resolution: TaskResolution;
@@ -29,7 +29,7 @@ interface Decision {
   version?: string;
 }
 
-interface Selection {
+interface TaskSelection {
   taskIds: string[];
   seenChangeIds?: string[];
 }
@@ -98,7 +98,7 @@ export async function reopenTaskRows(
 async function loadChangeableRows(
   tx: Transaction,
   list: TaskList,
-  { taskIds, seenChangeIds }: Selection,
+  { taskIds, seenChangeIds }: TaskSelection,
 ): Promise<{ rows: TaskRow[]; skippedCount: number }> {
   const seenIds = new Set<string | null>(seenChangeIds);
   const [rows, skippedRows] = partition(
@@ -112,7 +112,7 @@ async function loadChangeableRows(
 export function resolveTasks(
   context: Context,
   user: Follower,
-  { resolution, note = "", ...selection }: Selection & Pick<Decision, "resolution" | "note">,
+  { resolution, note = "", ...selection }: TaskSelection & Pick<Decision, "resolution" | "note">,
 ): Promise<TaskChange> {
   return changeTaskList(context, user, async (tx, list) => {
     const { rows, skippedCount } = await loadChangeableRows(tx, list, selection);
@@ -124,7 +124,7 @@ export function resolveTasks(
 }
 
 /** A task that a user reopens stays open, even if its CVE does not list their version. */
-export function markReopenedByHand(row: TaskRow): TaskRow {
+export function markManuallyReopened(row: TaskRow): TaskRow {
   return { ...row, isManual: row.isManual || row.versionStatus === "not_listed" };
 }
 
@@ -132,13 +132,15 @@ export function markReopenedByHand(row: TaskRow): TaskRow {
 export function reopenTasks(
   context: Context,
   user: Follower,
-  selection: Selection,
+  selection: TaskSelection,
 ): Promise<TaskChange> {
   return changeTaskList(context, user, async (tx, list) => {
     const { rows, skippedCount } = selection.seenChangeIds
       ? await loadChangeableRows(tx, list, selection)
       : { rows: await requireTaskRows(tx, list, selection.taskIds), skippedCount: 0 };
-    const changedRows = rows.filter(({ status }) => status === "resolved").map(markReopenedByHand);
+    const changedRows = rows
+      .filter(({ status }) => status === "resolved")
+      .map(markManuallyReopened);
     const change = createChange(context, list);
     await reopenTaskRows(tx, change, changedRows, null);
     return { changeId: change.changeId, changedCount: changedRows.length, skippedCount };

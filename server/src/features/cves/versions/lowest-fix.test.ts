@@ -38,11 +38,11 @@ describe("findLowestFixForAll", () => {
     expect(findLowestFixForAll([buildFlaw("7.2.0 before 7.2.7", "7.4.x")])).toBeNull();
   });
 
-  it("never names a downgrade", () => {
+  it("never returns a downgrade", () => {
     expect(findLowestFixForAll(flaws, "7.4.1")).toBe("7.4.5");
   });
 
-  it("leaves a branch that one flaw has no fix for", () => {
+  it("skips a branch that one flaw has no fix for", () => {
     const flaw = buildFlaw("7.2.x", "7.4.0 before 7.4.4");
 
     expect(findLowestFixForAll([...flaws, flaw], "7.2.1")).toBe("7.4.5");

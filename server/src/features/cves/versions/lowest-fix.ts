@@ -27,7 +27,7 @@ function isFixedBy(fixes: Fix[], candidate: string): boolean {
  * The lowest stated version that fixes every CVE, or null. `fixesByCve` has one product's rows for
  * each CVE. The result is an upgrade from `version`, when that is given. Unless `version`
  * identifies a branch, it is on the newest one, because an old branch's fix would make every later
- * version look safe.
+ * version appear unaffected.
  */
 export function findLowestFixForAll(fixesByCve: Fix[][], version?: string | null): string | null {
   const rows = fixesByCve.flat();

@@ -66,7 +66,7 @@ describe("assignment", () => {
     expect(await server.context.jobQueue.fetch(matchItemsJob.name)).toHaveLength(0);
   });
 
-  it("takes a small change before the queued batches of a first import", async () => {
+  it("processes a small change before the queued batches of a first import", async () => {
     await storeReport(0, false);
     await storeReport(1);
 
@@ -153,7 +153,7 @@ describe("several workers", () => {
 });
 
 describe("the index", () => {
-  it("forgets a merge that was rolled back", async () => {
+  it("discards a merge that was rolled back", async () => {
     for (const index of range(2)) await storeReport(index);
     await assignAndMatchItems(server.context, await takeRequest());
     const request = await takeRequest();

@@ -58,6 +58,7 @@ export function createKeywordIndex(keywords: Keyword[]): (item: KeywordFields) =
     const normalizedText = normalizeText(text);
     const foldedText = foldCase(normalizedText);
     const terms = findTerms(foldedText);
+    if (terms.length === 0) return [];
     const wholeWords = terms.filter(
       (term) => wholeWordTerms.has(term) && containsWholeWord(normalizedText, foldedText, term),
     );

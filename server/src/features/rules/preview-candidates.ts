@@ -1,31 +1,32 @@
-import { and, arrayOverlaps, desc, eq, gte, inArray, or, type SQL, sql } from "drizzle-orm";
+import {
+  and,
+  arrayOverlaps,
+  eq,
+  gte,
+  inArray,
+  or,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from "drizzle-orm";
 import { maxBy, partition, uniq } from "es-toolkit";
 
 import { equalsAny } from "../../db/bulk-rows.ts";
 import type { Executor } from "../../db/database.ts";
-import { selectJsonObject } from "../../db/json-object.ts";
 import { listLevelsFrom } from "../../lib/exploitation.ts";
-import type { MatchFields } from "../items/item-change.ts";
 import { itemProducts, items } from "../items/tables.ts";
-import type { ProductRef } from "../products/schemas.ts";
+import type { KeywordFields } from "./keyword-index.ts";
 import { parseKeyword } from "./keyword.ts";
 import { hasProductCondition } from "./product-condition.ts";
 import type { RuleConditions } from "./rule-matcher.ts";
 
-type PreviewCandidate = MatchFields & { id: string; publishedAtMs: number };
+type PreviewCandidate = KeywordFields & { id: string; publishedAtMs: number };
 
 /** Matching a batch occupies the event loop for a few milliseconds. */
 const BATCH_SIZE = 1000;
 
 /** SQL scans the text once for each keyword. Above this count, loading all text is faster. */
 const MAX_PREFILTER_KEYWORD_COUNT = 5;
-
-const EMPTY_KEYWORD_FIELDS = {
-  title: sql<string>`''`,
-  summary: sql<string>`''`,
-  productNames: sql<string[]>`'{}'::text[]`,
-  cveIds: sql<string[]>`'{}'::text[]`,
-};
 
 const itemText = sql`(concat_ws(' ', ${items.title}, ${items.summary},
   array_to_string(${items.productNames}, ' ')) collate "C")`;
@@ -63,6 +64,7 @@ function affectsProduct(productIds: string[], from: Date): SQL {
     where ${equalsAny(itemProducts.productId, productIds)} and ${gte(itemProducts.publishedAt, from)})`;
 }
 
+/** Exact for every condition except the keywords and exclusions, as preview.test.ts verifies. */
 function buildPrefilter(rule: RuleConditions, from: Date): SQL | undefined {
   const keywordCount = rule.keywords.length;
   return and(
@@ -81,31 +83,42 @@ function buildPrefilter(rule: RuleConditions, from: Date): SQL | undefined {
   );
 }
 
+/** Lists are joined by commas, because plain text is several times faster to read than arrays. */
+type CandidateRow = Record<"id" | "title" | "summary" | "productNames" | "cveIds", string> & {
+  publishedAtMs: number;
+};
+
+/** Selects the text that the keywords and exclusions of `rule` read, and "" for the rest. */
+function selectKeywordFields(rule: RuleConditions): SQL {
+  const modes = [...rule.keywords, ...rule.excludeKeywords].map((text) => parseKeyword(text).mode);
+  const needsText = modes.some((mode) => mode !== "cveId");
+  const selectIf = (isNeeded: boolean, field: SQLWrapper): SQLWrapper =>
+    isNeeded ? field : sql`''`;
+  return sql`${selectIf(needsText, items.title)} as title,
+    ${selectIf(needsText, items.summary)} as summary,
+    ${selectIf(needsText, sql`array_to_string(${items.productNames}, ',')`)} as "productNames",
+    ${selectIf(modes.includes("cveId"), sql`array_to_string(${items.cveIds}, ',')`)} as "cveIds"`;
+}
+
+function splitList(text: string): string[] {
+  return text === "" ? [] : text.split(",");
+}
+
+function toCandidate(row: CandidateRow): PreviewCandidate {
+  return { ...row, productNames: splitList(row.productNames), cveIds: splitList(row.cveIds) };
+}
+
 /**
- * Yields a superset of the items since `from` that match `rule`, newest first, in batches that each
- * use one statement. The text is left empty if the rule has no keyword or exclusion.
+ * Yields the items since `from` that match `rule` if their text satisfies its keywords and
+ * exclusions, newest first, in batches that each take one statement.
  */
 export async function* loadPreviewCandidates(
   executor: Executor,
   rule: RuleConditions,
   from: Date,
 ): AsyncGenerator<PreviewCandidate[]> {
-  const { id, publishedAt, sourceIds, severity, cvssScore, epss, kev, frameworks } = items;
-  const { title, summary, productNames, cveIds } = items;
-  const needsText = rule.keywords.length > 0 || rule.excludeKeywords.length > 0;
-  const fields = selectJsonObject({
-    id,
-    publishedAtMs: sql<number>`(date_part('epoch', ${publishedAt}) * 1000)::bigint`,
-    sourceIds,
-    severity,
-    cvssScore,
-    epss,
-    exploitation: items.exploitation,
-    kev,
-    frameworks,
-    products: hasProductCondition(rule) ? items.products : sql<ProductRef[]>`'[]'::jsonb`,
-    ...(needsText ? { title, summary, productNames, cveIds } : EMPTY_KEYWORD_FIELDS),
-  });
+  const { id, publishedAt } = items;
+  const keywordFields = selectKeywordFields(rule);
   const condition = and(
     gte(publishedAt, from),
     eq(items.isHidden, false),
@@ -114,15 +127,12 @@ export async function* loadPreviewCandidates(
 
   let cursorCondition: SQL | undefined;
   do {
-    const rows = await executor
-      .select({ fields })
-      .from(items)
-      .where(and(condition, cursorCondition))
-      .orderBy(desc(publishedAt), desc(id))
-      .limit(BATCH_SIZE);
-    const batch = rows.map((row) => row.fields);
-    yield batch;
-    const last = batch[BATCH_SIZE - 1];
+    const { rows } = await executor.execute<CandidateRow>(sql`
+      select ${id}, round(date_part('epoch', ${publishedAt}) * 1000) as "publishedAtMs", ${keywordFields}
+      from ${items} where ${and(condition, cursorCondition)}
+      order by ${publishedAt} desc, ${id} desc limit ${BATCH_SIZE}`);
+    yield rows.map(toCandidate);
+    const last = rows[BATCH_SIZE - 1];
     cursorCondition =
       last && sql`${[publishedAt, id]} < ${[new Date(last.publishedAtMs), last.id]}`;
   } while (cursorCondition !== undefined);

@@ -88,7 +88,7 @@ describe("POST /rules/preview", () => {
     expect(await getPreview(user, { keywords: [keyword] })).toMatchObject({ count: 1 });
   });
 
-  it("drops no match in its SQL prefilter", async () => {
+  it("counts the same items as the matcher that sends alerts", async () => {
     const sampledItems = fc.sample(itemArbitrary, { seed: 1, numRuns: 100 });
     for (const item of sampledItems) await insertItem(server, item);
     const user = await createTestUser(server, { tier: "pro" });

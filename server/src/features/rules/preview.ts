@@ -15,7 +15,7 @@ import { loadEffectiveFollows } from "../follows/effective-follows.ts";
 import { itemSummaryColumns, itemSummarySchema, toItemSummary } from "../items/item-summary.ts";
 import { items } from "../items/tables.ts";
 import { loadPreviewCandidates } from "./preview-candidates.ts";
-import { createRuleMatcher, EMPTY_CONDITIONS, type RuleConditions } from "./rule-matcher.ts";
+import { createKeywordPredicate, EMPTY_CONDITIONS, type RuleConditions } from "./rule-matcher.ts";
 import { restrictSeverities } from "./tier-restrictions.ts";
 
 const PREVIEW_DAY_COUNT = 30;
@@ -40,13 +40,13 @@ async function countMatches(
   days: Date[],
   signal: AbortSignal,
 ): Promise<{ dayCounts: number[]; latestIds: string[] }> {
-  const matchRules = createRuleMatcher([rule]);
+  const satisfiesKeywords = createKeywordPredicate(rule);
   const dayStartsMs = days.map((day) => day.getTime());
   const dayCounts = days.map(() => 0);
   const latestIds: string[] = [];
   for await (const batch of loadPreviewCandidates(db, rule, new Date(Math.min(...dayStartsMs)))) {
     signal.throwIfAborted();
-    for (const item of batch.filter((candidate) => matchRules(candidate).size > 0)) {
+    for (const item of batch.filter(satisfiesKeywords)) {
       const dayIndex = dayStartsMs.findLastIndex((startMs) => startMs <= item.publishedAtMs);
       dayCounts[dayIndex] = (dayCounts[dayIndex] ?? 0) + 1;
       if (latestIds.length < LATEST_ITEM_COUNT) latestIds.push(item.id);

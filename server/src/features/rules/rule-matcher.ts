@@ -2,7 +2,12 @@ import { memoize, partition } from "es-toolkit";
 
 import { isExploitationAtLeast } from "../../lib/exploitation.ts";
 import type { MatchFields } from "../items/item-change.ts";
-import { createKeywordIndex, type KeywordField, type KeywordHits } from "./keyword-index.ts";
+import {
+  createKeywordIndex,
+  type KeywordField,
+  type KeywordFields,
+  type KeywordHits,
+} from "./keyword-index.ts";
 import { type Keyword, parseKeyword } from "./keyword.ts";
 import {
   findProductMatch,
@@ -107,6 +112,21 @@ function findKeywordMatch(
   return null;
 }
 
+function satisfiesKeywords(parsedRule: ParsedRule<RuleConditions>, hits: KeywordHits): boolean {
+  const { keywords, exclusions } = parsedRule;
+  if (exclusions.some(({ key }) => hits.has(key))) return false;
+  return keywords.length === 0 || findKeywordMatch(parsedRule, hits) !== null;
+}
+
+/** Returns a test of only the keywords and exclusions of `rule`. */
+export function createKeywordPredicate(rule: RuleConditions): (item: KeywordFields) => boolean {
+  const keywords = rule.keywords.map(parseKeyword);
+  const exclusions = rule.excludeKeywords.map(parseKeyword);
+  if (keywords.length === 0 && exclusions.length === 0) return () => true;
+  const findKeywordHits = createKeywordIndex([...keywords, ...exclusions]);
+  return (item) => satisfiesKeywords({ rule, keywords, exclusions }, findKeywordHits(item));
+}
+
 function groupByKeys<Value>(
   values: Value[],
   listKeys: (value: Value) => string[],
@@ -128,11 +148,10 @@ function matchRule(
   hits: KeywordHits,
   latestFollowTime: number,
 ): RuleMatch | null {
-  const { rule, keywords, exclusions } = parsedRule;
+  const { rule } = parsedRule;
   if (!FIELD_PREDICATES.every((isSatisfied) => isSatisfied(rule, item))) return null;
-  if (exclusions.some(({ key }) => hits.has(key))) return null;
+  if (!satisfiesKeywords(parsedRule, hits)) return null;
   const keyword = findKeywordMatch(parsedRule, hits);
-  if (keywords.length > 0 && keyword === null) return null;
   if (!hasProductCondition(rule)) return { keyword, product: null };
   const product = findProductMatch(rule, item.products, latestFollowTime);
   return product && { keyword, product };

@@ -2,10 +2,10 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { RefreshControl, View } from "react-native";
 
 import { buildAlert } from "../dev/in-memory-api/features/alerts";
-import { buildOrganisation, setOrganisation } from "../dev/in-memory-api/features/orgs";
+import { buildOrganisation } from "../dev/in-memory-api/features/orgs";
 import { buildRule } from "../dev/in-memory-api/features/rules";
-import { createMe } from "../dev/in-memory-api/features/session";
 import { createMemoryNotifications } from "../dev/stand-ins/memory-notifications";
+import { createMe, seedOrganisation } from "./support/account-samples";
 import { buildRules, renderAlertsTab } from "./support/render-rules";
 import { TestSwitch } from "./support/test-switch";
 import {
@@ -93,7 +93,7 @@ describe("a rule's card", () => {
 
   it("does not count toward the limit when it is a team's", async () => {
     await renderAlertsTab([buildRule({ orgTeamId: "team-1", isRouted: true })], {
-      seed: (api) => setOrganisation(api.state, buildOrganisation()),
+      seed: (api) => seedOrganisation(api.state, buildOrganisation()),
     });
 
     expect(screen.getByText("0/10 used · 1 team rule")).toBeOnTheScreen();
@@ -101,7 +101,7 @@ describe("a rule's card", () => {
 
   it("shows the team that receives the rule", async () => {
     await renderAlertsTab([buildRule({ orgTeamId: "team-1", isRouted: true })], {
-      seed: (api) => setOrganisation(api.state, buildOrganisation()),
+      seed: (api) => seedOrganisation(api.state, buildOrganisation()),
     });
 
     expect(await screen.findByText("Sent to Security operations")).toBeOnTheScreen();

@@ -3,7 +3,11 @@ import { endOfDay, startOfDay } from "date-fns";
 
 import { buildDecisionEvent, buildTask } from "../dev/in-memory-api/features/tasks";
 import type { InMemoryApi } from "../dev/in-memory-api/in-memory-api";
-import { buildAcknowledgement, buildMatchedItem } from "./support/compliance-samples";
+import {
+  buildAcknowledgement,
+  buildMatchedItem,
+  seedDashboardCounts,
+} from "./support/compliance-samples";
 import { renderApp } from "./support/render-app";
 import { findButton, findChip, findDialog } from "./support/screen-queries";
 
@@ -14,6 +18,7 @@ function renderAsMember(route: string, seed?: (api: InMemoryApi) => void) {
     seed: (api) => {
       api.state.me.orgId = "org-1";
       api.state.items = [buildMatchedItem("a")];
+      seedDashboardCounts(api.state, { open: 1 });
       seed?.(api);
     },
   });

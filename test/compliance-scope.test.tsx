@@ -4,7 +4,7 @@ import type { Tier } from "@/lib/api/types";
 
 import { buildFollowedProduct } from "../dev/in-memory-api/features/products";
 import type { InMemoryApi } from "../dev/in-memory-api/in-memory-api";
-import { buildMatchedItem } from "./support/compliance-samples";
+import { buildMatchedItem, seedDashboardCounts } from "./support/compliance-samples";
 import { renderApp } from "./support/render-app";
 import { findButton, findChip } from "./support/screen-queries";
 import { advanceTime } from "./support/user-steps";
@@ -17,6 +17,7 @@ function renderAsFollower(route: string, tier: Tier, seed?: (api: InMemoryApi) =
       api.state.me.orgId = tier === "enterprise" ? "org-1" : null;
       api.state.followList.items = [buildFollowedProduct()];
       api.state.items = [buildMatchedItem("a")];
+      seedDashboardCounts(api.state, { open: 1 });
       seed?.(api);
     },
   });

@@ -2,7 +2,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { Acknowledgement, ItemDetail } from "@/lib/api/types";
 
-import { buildAcknowledgement, buildMatchedItem } from "./support/compliance-samples";
+import {
+  buildAcknowledgement,
+  buildMatchedItem,
+  seedDashboardCounts,
+} from "./support/compliance-samples";
 import { renderApp } from "./support/render-app";
 import { getDialog } from "./support/screen-queries";
 
@@ -24,6 +28,13 @@ function renderAsMember(route: string, { items, acknowledgements }: SampleData =
         buildMatchedItem("c"),
       ];
       state.acknowledgements = acknowledgements ?? [buildAcknowledgement("c")];
+      state.overdueItemIds = ["b"];
+      const acknowledged = state.acknowledgements.length;
+      seedDashboardCounts(state, {
+        open: state.items.length - acknowledged,
+        acknowledged,
+        overdueCount: 1,
+      });
     },
   });
 }
@@ -101,7 +112,10 @@ describe("the drill-down", () => {
   it("shows a notice when another member acknowledged the item first", async () => {
     const { api } = await renderAsMember("/review");
     await findCard("a");
-    api.state.acknowledgements.push(buildAcknowledgement("a"));
+    api.setHandler("POST /compliance/acknowledgements", () => ({
+      acknowledgedCount: 0,
+      at: new Date().toISOString(),
+    }));
 
     await markReviewed("a");
 
@@ -136,7 +150,7 @@ describe("the drill-down", () => {
       const items = Array.from({ length: openCount }, (_, index) =>
         buildMatchedItem(String(index)),
       );
-      const { user } = await renderAsMember("/review", { items });
+      const { user } = await renderAsMember("/review", { items, acknowledgements: [] });
       await screen.findByText("Skimmer 0");
 
       await user.press(screen.getByLabelText("Select items"));

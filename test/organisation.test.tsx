@@ -1,11 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import {
-  buildInvite,
-  buildOrganisation,
-  buildTeam,
-  setOrganisation,
-} from "../dev/in-memory-api/features/orgs";
+import { buildInvite, buildOrganisation, buildTeam } from "../dev/in-memory-api/features/orgs";
+import { seedOrganisation, seedTier } from "./support/account-samples";
 import { renderApp } from "./support/render-app";
 import { renderOrganisation } from "./support/render-organisation";
 import { advanceTime, enterText, pressButton, pressDialogButton } from "./support/user-steps";
@@ -141,7 +137,7 @@ describe("members", () => {
   test("an admin who was removed elsewhere loses the tier at their next action", async () => {
     const app = await renderOrganisation({ invites: [buildInvite()] });
     await pressButton(/^auditor@example.com/);
-    setOrganisation(app.api.state, null);
+    seedOrganisation(app.api.state, null);
 
     await pressDialogButton("Resend with a new code");
 
@@ -271,9 +267,10 @@ describe("managing the organisation", () => {
   });
 
   test("leaving locks the Enterprise features", async () => {
-    await renderOrganisation({ role: "member" });
-
+    const { api } = await renderOrganisation({ role: "member" });
     await pressButton("Leave organisation");
+    seedTier(api.state, "free");
+
     await pressDialogButton("Leave");
 
     expect(

@@ -3,8 +3,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 import type { Tier } from "@/lib/api/types";
 import type { BillingService, StoreEntitlement } from "@/services/billing-service";
 
-import { createMe } from "../dev/in-memory-api/features/session";
 import { buildPlans } from "../dev/stand-ins/fake-billing";
+import { createMe } from "./support/account-samples";
 import { renderApp } from "./support/render-app";
 import { findButton } from "./support/screen-queries";
 import { advanceTime, returnToForeground } from "./support/user-steps";

@@ -3,9 +3,9 @@ import { router } from "expo-router";
 
 import type { AlertRule, Organisation } from "@/lib/api/types";
 
-import { buildOrganisation, setOrganisation } from "../dev/in-memory-api/features/orgs";
+import { buildOrganisation } from "../dev/in-memory-api/features/orgs";
 import { buildRule } from "../dev/in-memory-api/features/rules";
-import { createMe } from "../dev/in-memory-api/features/session";
+import { createMe, seedOrganisation } from "./support/account-samples";
 import { renderEditor } from "./support/render-rules";
 import { getDialog } from "./support/screen-queries";
 import {
@@ -31,7 +31,7 @@ const PAID_OPTIONS: Partial<AlertRule> = {
 function renderEnterpriseEditor(role: Organisation["role"], fields?: Partial<AlertRule>) {
   return renderEditor({
     rule: buildRule(fields),
-    seed: (api) => setOrganisation(api.state, buildOrganisation({ role })),
+    seed: (api) => seedOrganisation(api.state, buildOrganisation({ role })),
   });
 }
 

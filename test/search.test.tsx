@@ -5,8 +5,8 @@ import { loadRecentQueries, saveRecentQueries } from "@/lib/search/recent-querie
 
 import { buildItem } from "../dev/in-memory-api/features/items";
 import { buildSearchResult } from "../dev/in-memory-api/features/search";
-import { createMe } from "../dev/in-memory-api/features/session";
 import type { InMemoryApi } from "../dev/in-memory-api/in-memory-api";
+import { createMe } from "./support/account-samples";
 import { renderApp } from "./support/render-app";
 import { findButton, findChip } from "./support/screen-queries";
 import { getLastSearch, getSearchBox, waitForDebounce } from "./support/search-screen";
@@ -50,7 +50,13 @@ describe("results", () => {
   });
 
   test("a match outside the title shows the summary", async () => {
-    await renderApp({ route: "/search?q=root", seed: seedResult });
+    await renderApp({
+      route: "/search?q=root",
+      seed(api) {
+        seedResult(api);
+        api.state.searchPageOverrides = { terms: [{ words: ["root"], isPrefix: true }] };
+      },
+    });
 
     expect(await screen.findByText(/runs commands as root/)).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { router, type Href } from "expo-router";
 import { buildAlert } from "../dev/in-memory-api/features/alerts";
 import { buildItem } from "../dev/in-memory-api/features/items";
 import { buildSearchResult } from "../dev/in-memory-api/features/search";
-import { createMe } from "../dev/in-memory-api/features/session";
+import { createMe } from "./support/account-samples";
 import { renderApp } from "./support/render-app";
 import { getSearchBox } from "./support/search-screen";
 import { advanceTime, pressButton, pullToRefresh } from "./support/user-steps";

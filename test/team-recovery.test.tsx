@@ -41,8 +41,10 @@ describe("a stopped webhook", () => {
   });
 
   test("offers its missed posts only after it is reconnected", async () => {
-    await renderSlackTeam({ ...STOPPED_WEBHOOK_FIELDS, missedPostCount: 3 });
+    const { api } = await renderSlackTeam({ ...STOPPED_WEBHOOK_FIELDS, missedPostCount: 3 });
     expect(screen.queryByText("Slack missed 3 alerts")).toBeNull();
+    const slackWebhook = api.state.organisation!.teams[0]!.webhooks[0]!;
+    Object.assign(slackWebhook, { state: "active", stoppedAt: null });
 
     await pressButton("Send test to Slack");
 

@@ -1,6 +1,7 @@
 import type { Acknowledgement, ItemDetail } from "@/lib/api/types";
 
 import { buildItem } from "../../dev/in-memory-api/features/items";
+import type { ApiState } from "../../dev/in-memory-api/registry";
 
 /** Returns an item, titled after its id, that is in the scope of PCI DSS. */
 export function buildMatchedItem(id: string, overrides: Partial<ItemDetail> = {}): ItemDetail {
@@ -37,4 +38,14 @@ export function buildAcknowledgement(
     canReopen: true,
     ...overrides,
   };
+}
+
+/** Seeds the dashboard's totals, and the same counts for PCI DSS. */
+export function seedDashboardCounts(
+  state: ApiState,
+  { open = 0, acknowledged = 0, overdueCount = 0 },
+): void {
+  const totals = { total: open + acknowledged, open, acknowledged };
+  state.dashboardCounts = { totals, overdueCount };
+  state.frameworkCounts = { "pci-dss": state.dashboardCounts };
 }

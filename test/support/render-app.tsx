@@ -7,8 +7,9 @@ import type { Tier } from "@/lib/api/types";
 import { createRuntime } from "@/runtime";
 import type { Services } from "@/services/services";
 
-import { createMe, SAMPLE_TOKENS } from "../../dev/in-memory-api/features/session";
+import { SAMPLE_TOKENS } from "../../dev/in-memory-api/features/session";
 import { createInMemoryApi, type InMemoryApi } from "../../dev/in-memory-api/in-memory-api";
+import { createMe } from "./account-samples";
 import { createTestServices } from "./test-services";
 import { advanceTime } from "./user-steps";
 

@@ -1,7 +1,8 @@
 import type { Organisation } from "@/lib/api/types";
 
-import { buildOrganisation, setOrganisation } from "../../dev/in-memory-api/features/orgs";
+import { buildOrganisation } from "../../dev/in-memory-api/features/orgs";
 import type { InMemoryApi } from "../../dev/in-memory-api/in-memory-api";
+import { seedOrganisation } from "./account-samples";
 import { renderApp } from "./render-app";
 import { advanceTime } from "./user-steps";
 
@@ -18,7 +19,7 @@ export async function renderOrganisation(
   const app = await renderApp({
     route,
     seed: (api) => {
-      setOrganisation(api.state, buildOrganisation(overrides));
+      seedOrganisation(api.state, buildOrganisation(overrides));
       seed?.(api);
     },
   });

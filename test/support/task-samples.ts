@@ -2,9 +2,10 @@ import { addDays, format } from "date-fns";
 
 import type { TaskDetail } from "@/lib/api/types";
 
-import { buildOrganisation, setOrganisation } from "../../dev/in-memory-api/features/orgs";
+import { buildOrganisation } from "../../dev/in-memory-api/features/orgs";
 import { buildTask, buildTaskGroup } from "../../dev/in-memory-api/features/tasks";
 import type { InMemoryApi } from "../../dev/in-memory-api/in-memory-api";
+import { seedOrganisation } from "./account-samples";
 import { FORTIOS, JENKINS, seedProducts } from "./product-samples";
 import { renderApp, type RenderAppOptions } from "./render-app";
 import { advanceTime } from "./user-steps";
@@ -45,7 +46,7 @@ export function seedTasks(api: InMemoryApi, overrides: Partial<TaskDetail> = {})
 }
 
 export function seedSharedList({ state }: InMemoryApi): void {
-  setOrganisation(state, buildOrganisation());
+  seedOrganisation(state, buildOrganisation());
   state.taskSummary.isShared = true;
 }
 

@@ -61,8 +61,7 @@ export const alertHandlers: Handlers<AlertsState> = {
   },
   "POST /alerts/read-all": ({ state, query }) => {
     const itemId = query.get("itemId");
-    const newestIndex = state.alerts.findIndex(({ id }) => id === query.get("newestAlertId"));
-    for (const alert of state.alerts.slice(Math.max(newestIndex, 0))) {
+    for (const alert of state.alerts) {
       if (itemId === null || alert.itemId === itemId) alert.read = true;
     }
   },

@@ -11,9 +11,25 @@ import type { FrameworksState } from "./frameworks";
 import type { ItemsState } from "./items";
 import type { SessionState } from "./session";
 
+interface DashboardCounts {
+  totals: ComplianceCounts;
+  overdueCount: number;
+}
+
+const ZERO_COUNTS: DashboardCounts = {
+  totals: { total: 0, open: 0, acknowledged: 0 },
+  overdueCount: 0,
+};
+
 export interface ComplianceState {
   acknowledgements: Acknowledgement[];
-  /** Of every item. */
+  /** Returned for every period and product scope. */
+  dashboardCounts: DashboardCounts;
+  /** By framework id. A framework without an entry has counts of 0. */
+  frameworkCounts: Record<string, DashboardCounts>;
+  /** The items of `GET /compliance/items?status=overdue`. */
+  overdueItemIds: string[];
+  /** Returned for every item id. */
   itemHistory: Schemas["ItemHistory"];
   taskClosures: Schemas["TaskClosures"];
 }
@@ -23,6 +39,9 @@ type State = ComplianceState & FrameworksState & ItemsState & SessionState;
 export function createComplianceState(): ComplianceState {
   return {
     acknowledgements: [],
+    dashboardCounts: ZERO_COUNTS,
+    frameworkCounts: {},
+    overdueItemIds: [],
     itemHistory: { events: [], linkedTaskCount: 0 },
     taskClosures: { itemCount: 0, frameworks: [] },
   };
@@ -56,46 +75,36 @@ function saveAcknowledgement(
   return acknowledgement;
 }
 
-/** Periods are ignored, and every open item with a KEV due date is overdue. */
-function listEntries(
-  state: State,
-  frameworkId: string | null,
-  status: string | null,
-): ComplianceItem[] {
-  return state.items
-    .map((item) => ({
-      item,
-      matches: item.frameworkMatches.filter(({ id }) => frameworkId === null || id === frameworkId),
-      acknowledgement: findAcknowledgement(state, item.id),
-    }))
-    .filter(({ matches }) => matches.length > 0)
-    .filter(({ item }) => status !== "overdue" || item.kevDueDates.length > 0)
-    .filter(
-      ({ acknowledgement }) =>
-        status === "all" || (status === "acknowledged") === (acknowledgement !== null),
-    );
-}
-
-function countEntries(state: State, frameworkId: string | null): ComplianceCounts {
-  const total = listEntries(state, frameworkId, "all").length;
-  const open = listEntries(state, frameworkId, "open").length;
-  return { total, open, acknowledged: total - open };
+/** Lists every stored item with its acknowledgement, filtered only by the `status` parameter. */
+function listEntries(state: State, status: string | null): ComplianceItem[] {
+  const entries = state.items.map((item) => ({
+    item,
+    matches: item.frameworkMatches,
+    acknowledgement: findAcknowledgement(state, item.id),
+  }));
+  switch (status) {
+    case "open":
+      return entries.filter(({ acknowledgement }) => acknowledgement === null);
+    case "acknowledged":
+      return entries.filter(({ acknowledgement }) => acknowledgement !== null);
+    case "overdue":
+      return entries.filter(({ item }) => state.overdueItemIds.includes(item.id));
+    default:
+      return entries;
+  }
 }
 
 export const complianceHandlers: Handlers<State> = {
   "GET /compliance/dashboard": ({ state, query }) => ({
     days: Number(query.get("days")),
-    totals: countEntries(state, null),
-    overdueCount: listEntries(state, null, "overdue").length,
-    frameworks: state.frameworks.map((framework) => ({
-      ...framework,
-      last30Days: countEntries(state, framework.id),
-      last90Days: countEntries(state, framework.id),
-      overdueCount: listEntries(state, framework.id, "overdue").length,
-    })),
+    ...state.dashboardCounts,
+    frameworks: state.frameworks.map((framework) => {
+      const { totals, overdueCount } = state.frameworkCounts[framework.id] ?? ZERO_COUNTS;
+      return { ...framework, last30Days: totals, last90Days: totals, overdueCount };
+    }),
   }),
   "GET /compliance/items": ({ state, query }) =>
-    getPage(listEntries(state, query.get("framework"), query.get("status")), query),
+    getPage(listEntries(state, query.get("status")), query),
   "GET /compliance/export": ({ state }) =>
     ["title", ...state.items.map(({ title }) => title)].join("\r\n"),
   "GET /compliance/items/{id}/acknowledgement": ({ state, params }) => ({
@@ -111,8 +120,7 @@ export const complianceHandlers: Handlers<State> = {
     for (const itemId of body.itemIds) deleteAcknowledgement(state, itemId);
   },
   "POST /compliance/acknowledgements": ({ state, body }) => {
-    const openItemIds = body.itemIds.filter((itemId) => !findAcknowledgement(state, itemId));
-    for (const itemId of openItemIds) saveAcknowledgement(state, itemId, body);
-    return { acknowledgedCount: openItemIds.length, at: new Date().toISOString() };
+    for (const itemId of body.itemIds) saveAcknowledgement(state, itemId, body);
+    return { acknowledgedCount: body.itemIds.length, at: new Date().toISOString() };
   },
 };

@@ -3,7 +3,7 @@ import { addDays } from "date-fns";
 import type { Organisation, Schemas, Team, TeamWebhook } from "@/lib/api/types";
 
 import { findById, getPage, ProblemError, type Handlers } from "../handler";
-import { createMe, type SessionState } from "./session";
+import type { SessionState } from "./session";
 
 export function buildWebhook(overrides: Partial<TeamWebhook> = {}): TeamWebhook {
   return {
@@ -96,17 +96,14 @@ export function createOrgsState(): OrgsState {
   return { organisation: null, failedDeliveries: [] };
 }
 
-/** Stores `organisation` and sets the user's membership and tier to match. */
-export function setOrganisation(
+/** Stores `organisation` and the user's membership of it. */
+export function storeOrganisation(
   state: OrgsState & SessionState,
   organisation: Organisation | null,
 ): void {
-  const { tier, limits } = createMe(organisation?.isEntitlementInForce ? "enterprise" : "free");
   state.organisation = organisation;
   state.me = {
     ...state.me,
-    tier,
-    limits,
     orgId: organisation?.id ?? null,
     orgRole: organisation?.role ?? null,
   };
@@ -132,18 +129,18 @@ function updateWebhook(
 
 export const orgHandlers: Handlers<OrgsState & SessionState> = {
   "POST /orgs": ({ state, body }) => {
-    setOrganisation(state, buildOrganisation({ ...body, teams: [] }));
+    storeOrganisation(state, buildOrganisation({ ...body, teams: [] }));
     return getOrganisation(state);
   },
   "POST /orgs/join": ({ state }) => {
-    setOrganisation(state, buildOrganisation({ role: "member" }));
+    storeOrganisation(state, buildOrganisation({ role: "member" }));
     return getOrganisation(state);
   },
   "GET /orgs/current": ({ state }) => getOrganisation(state),
   "PATCH /orgs/current": ({ state, body: { name } }) =>
     Object.assign(getOrganisation(state), { name }),
-  "DELETE /orgs/current": ({ state }) => setOrganisation(state, null),
-  "POST /orgs/current/leave": ({ state }) => setOrganisation(state, null),
+  "DELETE /orgs/current": ({ state }) => storeOrganisation(state, null),
+  "POST /orgs/current/leave": ({ state }) => storeOrganisation(state, null),
   "PATCH /orgs/current/members/{id}": ({ state, params, body }) => {
     Object.assign(findById(getOrganisation(state).members, params.id), body);
     return getOrganisation(state);
@@ -186,8 +183,6 @@ export const orgHandlers: Handlers<OrgsState & SessionState> = {
   },
   "POST /orgs/current/teams/{id}/webhooks/{channel}/test": ({ state, params }) =>
     updateWebhook(state, params, {
-      state: "active",
-      stoppedAt: null,
       lastResult: { status: "sent", at: new Date().toISOString(), error: null },
     }),
   "POST /orgs/current/teams/{id}/webhooks/{channel}/missed-posts": ({ state, params }) => {

@@ -27,7 +27,7 @@ export function buildSavedSearch(overrides: Partial<SavedSearch> = {}): SavedSea
 }
 
 export interface SearchState {
-  /** Every search returns these, narrowed only by `severity`. */
+  /** Returned for every query, filtered only by the `severity` parameter. */
   searchResults: SearchResult[];
   /** Replaces fields of every search response. */
   searchPageOverrides: Partial<Schemas["SearchPage"]>;
@@ -44,12 +44,11 @@ export const searchHandlers: Handlers<SearchState> = {
     const results = state.searchResults.filter(
       ({ severity }) => !query.has("severity") || query.getAll("severity").includes(severity),
     );
-    const words = query.get("q")?.toLowerCase().match(/\w+/g) ?? [];
     return {
       ...getPage(results, query),
       range: { from: "2025-03-01T12:00:00.000Z", to: "2025-03-31T12:00:00.000Z" },
       isClamped: false,
-      terms: words.map((word) => ({ words: [word], isPrefix: true })),
+      terms: [],
       namedCves: [],
       totalCount: results.length,
       isTotalCountCapped: false,

@@ -54,9 +54,11 @@ describe("the past-due count", () => {
   function seedOverdueItem({ state }: InMemoryApi): void {
     state.me.orgId = "org-1";
     state.items = [buildMatchedItem("a", { kev: true, kevDueDates: ["2020-01-01"] })];
+    state.overdueItemIds = ["a"];
+    seedDashboardCounts(state, { open: 1, overdueCount: 1 });
   }
 
-  test("suggests adding products to someone who follows none", async () => {
+  test("suggests adding products to a user without followed products", async () => {
     await renderApp({ route: "/compliance", tier: "enterprise", seed: seedOverdueItem });
 
     expect(await screen.findByText(/in every product\. Add the products/)).toBeOnTheScreen();
@@ -70,7 +72,7 @@ describe("the past-due count", () => {
     expect(await screen.findByText(/in every product\. Turn on/)).toBeOnTheScreen();
   });
 
-  test("leads a follower to a bulk selection", async () => {
+  test("opens a bulk selection for a user with followed products", async () => {
     const { user } = await renderAsFollower("/compliance", "enterprise", seedOverdueItem);
     await user.press(await findButton(/of any age in your products/));
 

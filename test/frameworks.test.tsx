@@ -80,7 +80,7 @@ describe("the Compliance tab on Pro", () => {
     expect(await screen.findByText("PCI DSS 4.0.1")).toBeOnTheScreen();
   });
 
-  it("asks an Enterprise user without an organisation to create one", async () => {
+  it("prompts an Enterprise user without an organisation to create one", async () => {
     const { user, getPathname } = await renderApp({ route: "/compliance", tier: "enterprise" });
 
     await user.press(await screen.findByRole("button", { name: /^Create your organisation/ }));

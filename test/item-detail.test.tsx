@@ -145,7 +145,7 @@ test("a reason that all framework matches share is stated once", async () => {
 test.each([
   ["pro", "/frameworks/pci-dss"],
   ["free", "/paywall"],
-] as const)("a framework match takes a %s user to %s", async (tier, expectedPathname) => {
+] as const)("a framework match navigates a %s user to %s", async (tier, expectedPathname) => {
   const { user, getPathname } = await renderItem({ frameworkMatches: [PCI_MATCH] }, tier);
 
   await user.press(await screen.findByRole("button", { name: /^PCI DSS/ }));

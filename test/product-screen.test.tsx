@@ -190,7 +190,7 @@ describe("the version", () => {
     },
   );
 
-  test("that someone else saved first is shown before it is replaced", async () => {
+  test("that another member saved first is shown before it is replaced", async () => {
     const { api } = await editVersion("7.4.9");
     api.failNext("PUT /me/products/{id}", {
       status: 409,

@@ -53,7 +53,7 @@ test("a time between two half hours is shown", async () => {
   expect(await screen.findByRole("button", { name: "Until, 06:45" })).toBeOnTheScreen();
 });
 
-test("exploited flaws can be held too", async () => {
+test("exploited flaws can be deferred too", async () => {
   const { api } = await renderQuietHours({ enabled: true });
 
   await setSwitch("Allow exploited flaws", false);

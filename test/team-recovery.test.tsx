@@ -55,7 +55,7 @@ describe("a stopped webhook", () => {
 test.each([
   ["Send now", "POST"],
   ["Don't send", "DELETE"],
-] as const)("answering the offer with “%s” sends a %s", async (label, method) => {
+] as const)("choosing “%s” sends a %s", async (label, method) => {
   const app = await renderSlackTeam({ missedPostCount: 3 });
 
   await pressButton("Review");

@@ -16,7 +16,7 @@ export function useOptimisticMutation<Change, Result>(
   return useMutation(buildOptimisticOptions(useQueryClient(), mutation));
 }
 
-/** `original` holds the values that the screen showed when the user chose `edited`. */
+/** `original` contains the values that the screen showed when the user chose `edited`. */
 export interface SettingsEdit<Fields> {
   original: Fields;
   edited: Partial<Fields>;

@@ -9,7 +9,7 @@ interface Action {
 }
 
 /**
- * Returns a function that asks for any confirmation, sends the request and shows its outcome. It
+ * Returns a function that requests any confirmation, sends the request and shows its outcome. It
  * resolves to whether the request was sent and succeeded.
  */
 export function useRunAction(): (action: Action) => Promise<boolean> {

@@ -16,9 +16,9 @@ interface Edit<Fields extends object, Result> {
 type SaveChanges = <Fields extends object, Result>(edit: Edit<Fields, Result>) => Promise<Result>;
 
 /**
- * Returns a function that saves only the edited fields. If someone else changed one of them first,
- * it shows their value and requests confirmation. It rejects when the user declines, so that the
- * form keeps its text.
+ * Returns a function that saves only the edited fields. If another client changed one of them
+ * first, it shows their value and requests confirmation. It rejects when the user declines, so that
+ * the form keeps its text.
  */
 export function useSaveChanges(): SaveChanges {
   const { dialogs } = useServices();

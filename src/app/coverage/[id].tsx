@@ -12,7 +12,7 @@ import { useCoverage } from "@/hooks/stories/use-coverage";
 import { isUnknownIdError } from "@/lib/api/errors";
 import { flattenPages } from "@/lib/api/pagination";
 
-/** Every item in the story of the item `id`, that one first. */
+/** Lists every item in the story of the item `id`, starting with that item. */
 export default function CoverageScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const cachedSummary = useCachedItemSummary(id);

@@ -52,7 +52,7 @@ export function BriefingPreviewRow({ item, rank }: BriefingPreviewRowProps): Rea
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: "row", gap: 8, minHeight: theme.minTouchSize, paddingVertical: 8 },
   separated: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: theme.colors.separator },
-  // Aligns the figure with the title's first line.
+  // Aligns the number with the title's first line.
   rank: { minWidth: 15, marginTop: -4 },
   texts: { flex: 1, gap: 1 },
 }));

@@ -12,7 +12,7 @@ import { getErrorMessage } from "@/lib/api/errors";
 import type { DecisionEvent } from "@/lib/api/types";
 import { describeDecisionEvent } from "@/lib/decisions/decision-events";
 
-/** `subject` names the task, in a history that covers several. */
+/** `subject` identifies the task, in a history that covers several. */
 type HistoryEvent = DecisionEvent & { subject?: string };
 
 interface DecisionHistoryProps {

@@ -4,7 +4,9 @@ import { SheetDraftContext } from "@/components/forms/sheet-draft";
 import { BottomSheet } from "@/components/ui/bottom-sheet";
 import { useServices } from "@/services/services";
 
-/** A sheet around a `Form`. It asks before the user closes it with unsaved changes. */
+/**
+ * A sheet around a `Form`. It requests confirmation before the user closes it with unsaved changes.
+ */
 export function FormSheet({
   onClose,
   children,

@@ -11,7 +11,7 @@ interface MatchReasonProps {
   match: Schemas["FrameworkMatch"];
 }
 
-/** Why an item matches a framework: the kind of match, the words that caused it and the control. */
+/** Why an item matches a framework: the match type, the words that caused it and the control. */
 export function MatchReason({
   match: { matchType, evidence, control },
 }: MatchReasonProps): ReactElement {

@@ -16,7 +16,7 @@ import { selectPeriod, type PeriodDays } from "@/lib/compliance/periods";
 interface MatchTypeFilterProps {
   framework: Framework;
   days: PeriodDays;
-  /** Null selects every kind of match. */
+  /** Null selects every match type. */
   value: MatchType | null;
   onChange: (matchType: MatchType | null) => void;
 }

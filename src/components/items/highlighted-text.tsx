@@ -9,7 +9,10 @@ interface HighlightedTextProps {
   terms: readonly string[];
 }
 
-/** Marks the words that start with one of `terms`. Render it inside a `Text`, whose font it takes. */
+/**
+ * Marks the words that start with one of `terms`. Render it inside a `Text`, whose font it
+ * inherits.
+ */
 export function HighlightedText({ text, terms }: HighlightedTextProps): ReactElement {
   return (
     <>

@@ -10,7 +10,7 @@ import type { HeaderAction } from "@/services/navigation-chrome";
 
 interface LinkHeaderActionsProps {
   title: string;
-  /** Adds Open in browser. A header with a title has no room for that third button. */
+  /** Adds Open in browser. A header with a title has no space for that third button. */
   originalUrl?: string;
   shareTarget: ShareTarget;
   bookmark: Bookmark;

@@ -31,7 +31,7 @@ interface NameFormProps extends NameFieldProps {
   onSubmit: (change: NameChange) => Promise<unknown>;
 }
 
-/** Names an organisation or a team. */
+/** The form for an organisation's or a team's name. */
 export function NameForm({
   initialName = "",
   submitLabel,

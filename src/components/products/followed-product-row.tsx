@@ -69,7 +69,7 @@ export function FollowedProductRow({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  // Opaque, because the swipe action lies beneath it.
+  // Opaque, because the swipe action is rendered beneath it.
   row: { backgroundColor: theme.colors.card },
   trailing: { maxWidth: "40%", marginRight: -6 },
 }));

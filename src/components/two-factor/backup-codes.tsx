@@ -13,7 +13,10 @@ import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import { useServices } from "@/services/services";
 
-/** Shows new backup codes, and asks before the screen closes unless they were copied. */
+/**
+ * Shows new backup codes, and requests confirmation before the screen closes unless they were
+ * copied.
+ */
 export function BackupCodes({ codes }: { codes: string[] }): ReactElement {
   const { dialogs, sharing } = useServices();
   const { showToast, showErrorToast } = useToast();

@@ -18,7 +18,7 @@ interface ChipProps {
   icon?: IconName;
   /** Shows a lock. The chip stays pressable so that `onPress` can offer the upgrade. */
   isLocked?: boolean;
-  /** Shows a cross and names the chip "Remove <label>"; `onPress` removes it. */
+  /** Shows a cross and labels the chip "Remove <label>"; `onPress` removes it. */
   isRemovable?: boolean;
   isDisabled?: boolean;
 }

@@ -5,8 +5,8 @@ import { useOpenLink } from "@/hooks/use-open-link";
 import { buildReviewUrl } from "@/lib/account/store-links";
 
 /**
- * Returns a function that opens the store's review page. The system's rating prompt has a quota
- * and may show nothing, so it serves only builds whose app config names no listing.
+ * Returns a function that opens the store's review page. The system's rating prompt has a quota and
+ * may show nothing, so it serves only builds whose app config has no store listing.
  */
 export function useRateApp(): () => void {
   const openLink = useOpenLink();

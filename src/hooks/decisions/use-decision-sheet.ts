@@ -25,7 +25,7 @@ interface DecisionSheetControls<Target> {
   sheetProps: (Target & SheetState) | null;
 }
 
-/** Holds a `DecisionSheet`'s target, and discards it once `onSubmit` succeeds. */
+/** Stores a `DecisionSheet`'s target, and discards it once `onSubmit` succeeds. */
 export function useDecisionSheet<
   Option extends Resolution,
   Target extends DecisionTarget<Option>,

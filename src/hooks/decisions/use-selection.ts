@@ -43,7 +43,7 @@ export function useSelection<Data, Item extends { id: string }>({
       selectableItems.length > 0 &&
       selectedItems.length === selectableItems.length);
 
-  // Back leaves the selection mode before it leaves the screen.
+  // Back exits the selection mode instead of the screen.
   usePreventRemove(selectedIds !== null, () => setSelectedIds(null));
 
   async function selectAll(): Promise<void> {

@@ -19,7 +19,7 @@ export function useSeverityFilter(): SeverityFilter {
   const dispatch = useAppDispatch();
   const { isLocked } = useFeatureGate("multiple_severities");
   const storedSeverities = useAppSelector((state) => state.filters.severities);
-  // A selection made before a downgrade can hold several severities, which the server rejects.
+  // A selection made before a downgrade can contain several severities, which the server rejects.
   const severities = isLocked ? storedSeverities.slice(0, 1) : storedSeverities;
 
   function toggleSeverity(toggledSeverity: Severity): void {

@@ -18,7 +18,7 @@ export interface RuleOffer {
   setIsAccepted: (isAccepted: boolean) => void;
   isSaving: boolean;
   /**
-   * Creates the rule and asks for the notification permission, if the offer is shown and accepted.
+   * Creates the rule and requests the notification permission, if the offer is shown and accepted.
    */
   saveIfAccepted: () => Promise<void>;
 }

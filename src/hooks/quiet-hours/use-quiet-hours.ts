@@ -31,7 +31,7 @@ export function useUpdateQuietHours(): UseMutationResult<
     queryKey: queryKeys.quietHours,
     async sendChanges(body) {
       await unwrapData(api.PUT("/me/quiet-hours", { body }));
-      // The inbox shows when held pushes are due.
+      // The inbox shows when deferred pushes are due.
       void queryClient.invalidateQueries({ queryKey: queryKeys.alerts.all, refetchType: "none" });
     },
     describeValues: describeQuietHoursFields,

@@ -4,7 +4,10 @@ import { useIsOnline } from "@/hooks/use-is-online";
 import { useRunAction } from "@/hooks/use-run-action";
 import type { AlertRule } from "@/lib/api/types";
 
-/** Returns a function that is true while online, and otherwise tells the user that edits are blocked. */
+/**
+ * Returns a function that is true while online, and otherwise shows a message that edits are
+ * blocked.
+ */
 export function useCheckOnline(): () => boolean {
   const isOnline = useIsOnline();
   const { showWarningToast } = useToast();

@@ -31,7 +31,7 @@ export function useSavedSearchActions(savedSearch: SavedSearch): SavedSearchActi
     return queryClient.invalidateQueries({ queryKey: queryKeys.search.saved });
   }
 
-  // A failure leaves the new-match count as it was. The results screen shows its own error.
+  // A failure leaves the new-match count unchanged. The results screen shows its own error.
   const runMutation = useMutation({
     mutationFn: async () => {
       await queryClient.fetchInfiniteQuery(resultsQuery);

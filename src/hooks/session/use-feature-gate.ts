@@ -10,7 +10,7 @@ interface FeatureGate {
   guardAction: (action: () => void) => () => void;
 }
 
-/** Opens the paywall, whose headline names `featureId`. */
+/** Opens the paywall, whose headline depends on `featureId`. */
 export function openPaywall(featureId?: FeatureId): void {
   router.navigate({ pathname: "/paywall", params: featureId ? { featureId } : {} });
 }

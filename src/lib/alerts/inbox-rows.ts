@@ -16,7 +16,7 @@ function formatDay(timestamp: string, now: Date): string {
   return dayCount < daysInWeek ? format(timestamp, "EEEE") : formatShortDate(timestamp, now);
 }
 
-/** Returns "19m" within the hour, and otherwise "06:40", since the heading names the day. */
+/** Returns "19m" within the hour, and otherwise "06:40", since the heading shows the day. */
 export function formatEntryTime(timestamp: string, now: Date): string {
   return differenceInHours(now, timestamp) < 1
     ? formatAge(timestamp, now)

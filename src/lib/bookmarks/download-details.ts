@@ -42,8 +42,8 @@ function getCurrentVersion(id: string): string {
 }
 
 /**
- * Makes `collection` hold the current details of exactly `ids`. An outdated detail stays until its
- * replacement has arrived.
+ * Makes `collection` contain the current details of exactly `ids`. An outdated detail stays until
+ * its replacement has arrived.
  */
 export async function downloadDetails<Detail extends { id: string }>(
   { queryKey, storage, getScreenQueryKey, fetchDetail }: DetailCollection<Detail>,

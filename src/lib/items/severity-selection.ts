@@ -1,7 +1,10 @@
 import { SEVERITIES } from "@/constants/severities";
 import type { Severity } from "@/lib/api/types";
 
-/** Returns `selection`, worst first, with `toggledSeverity` removed or added. If `isSingle`, adding replaces the rest. */
+/**
+ * Returns `selection`, in descending severity, with `toggledSeverity` removed or added. If
+ * `isSingle`, adding replaces the rest.
+ */
 export function toggleSeverityIn(
   selection: readonly Severity[],
   toggledSeverity: Severity,

@@ -44,7 +44,7 @@ function createItemStorage<Item extends { version: string }>(
     const newItems = items.filter((item) => !storedKeys.includes(getItemKey(item)));
     const obsoleteKeys = storedKeys.filter((key) => !keys.includes(key));
 
-    // Removal comes first: in a full database the write would fail, and nothing would free space.
+    // Removal runs first: in a full database the write would fail, and nothing would free space.
     if (obsoleteKeys.length > 0) await AsyncStorage.multiRemove(obsoleteKeys);
     if (newItems.length > 0) {
       await AsyncStorage.multiSet(newItems.map((item) => [getItemKey(item), JSON.stringify(item)]));

@@ -56,7 +56,7 @@ export function removeLockedOptions(
   };
 }
 
-/** Returns the question to ask if `allowedFields` lacks a condition that narrows `fields`. */
+/** Returns the confirmation prompt if `allowedFields` lacks a condition that narrows `fields`. */
 export function buildWideningWarning(
   fields: RuleFields,
   allowedFields: RuleFields,

@@ -29,7 +29,7 @@ export function listTaskIds(rows: TaskRow[]): string[] {
   return rows.flatMap(({ taskIds }) => taskIds);
 }
 
-/** Returns the task if `rows` hold exactly one. */
+/** Returns the task if `rows` contain exactly one. */
 export function findOnlyTask(rows: TaskRow[]): Task | undefined {
   return listTaskIds(rows).length === 1 ? rows[0]?.leadingTask : undefined;
 }

@@ -57,7 +57,10 @@ function VersionFields({ fixedVersion }: Pick<VersionSheetProps, "fixedVersion">
   );
 }
 
-/** Saves a product's version. If it closes open tasks, the sheet lists them and asks first. */
+/**
+ * Saves a product's version. If it closes open tasks, the sheet lists them and requests
+ * confirmation.
+ */
 export function VersionSheet({
   follow,
   isUpdate,

@@ -82,7 +82,7 @@ export function PickerFooter({ choices, followList, onFinish }: PickerFooterProp
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
-  // Large text must leave room for the products above.
+  // Large text must leave space for the products above.
   scroller: { flexGrow: 0, maxHeight: runtime.screen.height * 0.35 },
   notices: { gap: theme.spacing.cardGap },
   footer: (bottomInset: number) => ({

@@ -19,7 +19,7 @@ import type { RuleFormValues } from "@/lib/rules/rule-form";
 
 const PRODUCT_BENEFIT = "Products match all their names and skip mere mentions.";
 
-/** Returns a function that adds `products` to the rule and leaves it with `keywords`. */
+/** Returns a function that adds `products` to the rule and sets its keywords to `keywords`. */
 function useReplaceKeywords(): (
   products: ProductRef[],
   keywords: RuleFormValues["keywords"],
@@ -62,7 +62,7 @@ export function TypedProductOffer({ products }: { products: ProductSuggestion[] 
   );
 }
 
-/** Shown while any keyword chip is a product's name. It replaces all such chips at once. */
+/** Shown while any keyword chip is a product's name. It replaces all such chips immediately. */
 export function KeywordProductOffer(): ReactElement | null {
   const { value: draft } = useRuleField("keywords");
   const replaceKeywords = useReplaceKeywords();

@@ -48,7 +48,7 @@ describe("a card", () => {
     expect(screen.getByRole("button", { name: /you run FortiOS/ })).toBeOnTheScreen();
   });
 
-  it("has the badge for a product beyond the 20 that it names", async () => {
+  it("has the badge for a product beyond the 20 that it lists", async () => {
     await renderItem("/feed", MANY_PRODUCT_FIELDS, [OPENSSL]);
 
     expect(screen.getByText(BADGE_LABEL)).toBeOnTheScreen();

@@ -37,7 +37,7 @@ describe("saving", () => {
     });
   });
 
-  test("a long query is offered as a name that fits", async () => {
+  test("a long query is offered as a name within the length limit", async () => {
     const { user } = await renderApp({ route: `/search?q=${"gateway+".repeat(12)}`, tier: "pro" });
 
     await user.press(await findButton("Save search"));
@@ -47,7 +47,7 @@ describe("saving", () => {
     );
   });
 
-  test("a failed save asks again with the cause and the typed name", async () => {
+  test("a failed save prompts again with the cause and the typed name", async () => {
     const { api, user } = await renderNamePrompt();
     api.failNext("POST /searches");
 
@@ -73,7 +73,7 @@ describe("saving", () => {
     expect(api.state.savedSearches).toMatchObject([{ name: "vpn flaws" }]);
   });
 
-  test("the limit error leads to the saved searches", async () => {
+  test("the limit error navigates to the saved searches", async () => {
     const { api, user, getPathname } = await renderNamePrompt();
     const detail = "Limit reached.";
     api.failNext("POST /searches", { status: 409, code: "saved_search_limit", detail });
@@ -101,7 +101,7 @@ describe("the list", () => {
     expect(await screen.findByText("1/10 used")).toBeOnTheScreen();
   });
 
-  test("more than 99 new matches read 99+", async () => {
+  test("more than 99 new matches are shown as 99+", async () => {
     await renderSavedSearch("pro", { newMatchCount: 100 });
 
     expect(await screen.findByText("99+ new")).toBeOnTheScreen();
@@ -118,7 +118,7 @@ describe("the list", () => {
     expect(getSearchBox()).toHaveDisplayValue("gateway");
   });
 
-  test("running a search from the start state resets its new-match count", async () => {
+  test("running a search from the initial state resets its new-match count", async () => {
     const { api, user } = await renderApp({
       route: "/search",
       tier: "pro",

@@ -81,7 +81,7 @@ test("a double tap exports once", async () => {
   expect(api.getRequests("GET /items/export")).toHaveLength(1);
 });
 
-test("a truncated file is announced before it is shared", async () => {
+test("a truncated file requires confirmation before it is shared", async () => {
   const { user, services } = await renderResults("pro", addTruncationHeaders);
 
   await user.press(await findButton("Export CSV"));

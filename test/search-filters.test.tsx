@@ -98,7 +98,7 @@ test.each([
   expect(getSearchParams()).toEqual({ featureId });
 });
 
-test("the draft survives the paywall", async () => {
+test("the draft is preserved across the paywall", async () => {
   const { user } = await renderFilterSheet("free");
   await user.press(await findChip("Vendor"));
   await user.press(await findChip("90 days, locked"));
@@ -151,7 +151,7 @@ test("a date before the window moves to the window's start, with a notice", asyn
   await waitFor(() => expect(getLastSearch(api)?.get("from")).toBe(expectedStart));
 });
 
-test("a framework can be narrowed by kind of match", async () => {
+test("a framework can be filtered by match type", async () => {
   const { api, user } = await renderFilterSheet("pro");
 
   await user.press(await findChip("HIPAA"));
@@ -170,7 +170,7 @@ test("an exclusion that is still being typed is applied", async () => {
   expect(await findButton("Remove Not “webinar”")).toBeOnTheScreen();
 });
 
-test("a refused exclusion shows the reason beside the field", async () => {
+test("a rejected exclusion shows the reason beside the field", async () => {
   const { api } = await renderFilterSheet("pro");
   await findButton("Show 3 results");
   const detail = "Keep each exclusion to 80 characters or fewer.";

@@ -117,7 +117,7 @@ describe("results", () => {
     expect(await screen.findByText(detail)).toBeOnTheScreen();
   });
 
-  test("a refused query shows the reason instead of a retry", async () => {
+  test("a rejected query shows the reason instead of a retry", async () => {
     const detail = "Keep your search to 300 characters or fewer.";
     await renderApp({
       route: "/search?q=vpn",
@@ -174,7 +174,7 @@ describe("links", () => {
     expect(getLastSearch(api)?.has("framework")).toBe(false);
   });
 
-  test("a downgrade that the app has not seen yet ends in results", async () => {
+  test("a downgrade that is not cached yet reloads the tier and shows results", async () => {
     const { api } = await renderApp({ route: "/search", tier: "pro", seed: seedResult });
     api.state.me = createMe("free");
     api.failNext("GET /items/search", { status: 403, code: "tier_limit", detail: "Needs Pro." });
@@ -187,7 +187,7 @@ describe("links", () => {
 });
 
 describe("recent queries", () => {
-  test("a submitted query is listed in the start state", async () => {
+  test("a submitted query is listed in the initial state", async () => {
     const { user } = await renderApp({ route: "/search" });
 
     await user.type(getSearchBox(), "openssl", { submitEditing: true });

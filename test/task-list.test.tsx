@@ -241,7 +241,7 @@ describe("offline after a restart", () => {
   });
 });
 
-test("a row unfolds offline to tasks beyond the first page", async () => {
+test("a row expands offline to tasks beyond the first page", async () => {
   const urgentTasks = range(100).map((index) => ({ ...KEV_TASK, id: `urgent-${index}` }));
   await runAndCloseApp({
     route: "/feed",

@@ -94,13 +94,13 @@ describe("an inbox card", () => {
   test.each([
     [1, "By member@example.com · 5 Jan 2027, 09:30"],
     [2, "Latest by member@example.com · 5 Jan 2027, 09:30"],
-  ])("with %i resolved tasks reads %s", async (resolvedCount, expectedText) => {
+  ])("with %i resolved tasks is shown as %s", async (resolvedCount, expectedText) => {
     await renderInbox({ resolvedCount });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test("names no author while a task is open", async () => {
+  test("shows no author while a task is open", async () => {
     await renderInbox({ resolvedCount: 1, openCount: 1 });
 
     expect(screen.getByText("1 of 2 resolved")).toBeOnTheScreen();

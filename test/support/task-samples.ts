@@ -32,7 +32,7 @@ export const JENKINS_TASKS: [TaskDetail, TaskDetail] = [
   buildTask({ ...JENKINS_FIELDS, id: "jenkins-2", cveId: "CVE-2027-20002", title: "Stored XSS" }),
 ];
 
-/** Stores `KEV_TASK` with `overrides`, and a collapsed row of `JENKINS_TASKS`. */
+/** Stores `KEV_TASK` with `overrides`, and a grouped row of `JENKINS_TASKS`. */
 export function seedTasks(api: InMemoryApi, overrides: Partial<TaskDetail> = {}): void {
   const kevTask = { ...KEV_TASK, ...overrides };
   const [firstTask, secondTask] = [{ ...JENKINS_TASKS[0] }, { ...JENKINS_TASKS[1] }];

@@ -11,7 +11,7 @@ import { useScopeSwitch } from "@/hooks/frameworks/use-product-scope";
 import type { ComplianceDashboard } from "@/lib/api/types";
 import { getAcknowledgedPercent } from "@/lib/compliance/dashboard-counts";
 import {
-  explainOverdueCount,
+  describeOverdueCount,
   formatCoverage,
   formatOpenCount,
   formatProgress,
@@ -58,7 +58,7 @@ export function DashboardSummary({ dashboard, onOpenItems }: DashboardSummaryPro
             <Text variant="callout" weight="semibold" color="critical">
               {overdueCount.toLocaleString("en")} past CISA&apos;s due date
             </Text>
-            <Text variant="footnote">{explainOverdueCount(followedCount, isScoped)}</Text>
+            <Text variant="footnote">{describeOverdueCount(followedCount, isScoped)}</Text>
           </View>
           <Icon name="chevronRight" size={18} color="critical" />
         </Touchable>

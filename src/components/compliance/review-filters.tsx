@@ -10,7 +10,7 @@ import { ListSection } from "@/components/ui/list-section";
 import { useScopeSwitch } from "@/hooks/frameworks/use-product-scope";
 import type { ComplianceDashboard } from "@/lib/api/types";
 import { findCounts } from "@/lib/compliance/dashboard-counts";
-import { explainOverdueCount, formatCoverage } from "@/lib/compliance/labels";
+import { describeOverdueCount, formatCoverage } from "@/lib/compliance/labels";
 import type { ReviewFilter, ReviewStatus } from "@/lib/compliance/review-filter";
 
 interface ReviewFiltersProps {
@@ -74,7 +74,7 @@ export function ReviewFilters({
       {filter.status === "overdue" && Boolean(overdueCount) && (
         <Banner
           tone="neutral"
-          message={explainOverdueCount(followedCount, isScoped)}
+          message={describeOverdueCount(followedCount, isScoped)}
           action={
             isScoped && onStartSelection
               ? { label: "Select", onPress: onStartSelection }

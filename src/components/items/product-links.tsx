@@ -17,7 +17,7 @@ const MAX_LINK_COUNT = 2;
 
 /** The first products of a card, followed ones first. Place it in a row. */
 export function ProductLinks({ products, followedProducts }: ProductLinksProps): ReactElement {
-  // Records can name one product under two vendors, which gives two ids for one name.
+  // Records can list one product under two vendors, which gives two ids for one name.
   const distinctProducts = uniqBy(
     unionBy(followedProducts, products, ({ id }) => id),
     ({ name }) => name.toLowerCase(),

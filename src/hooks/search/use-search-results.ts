@@ -16,7 +16,7 @@ import { splitStoredItems } from "@/lib/offline/offline-feed";
 import { searchStoredItems } from "@/lib/offline/search-stored-items";
 import { getEffectiveSort, type SearchCriteria } from "@/lib/search/filters";
 
-/** Running a search again is a request for current results. */
+/** Running a search again must return current results. */
 const RESULTS_STALE_TIME_MS = 2000;
 
 export type SearchSummary = Omit<Schemas["SearchPage"], "items" | "nextCursor">;
@@ -30,8 +30,8 @@ interface SearchResults {
 
 /**
  * The only source of search results, for the list and for the filter sheet's count. The previous
- * results stay until those of `criteria` arrive. While the server does not answer, they come from the
- * stored items.
+ * results stay until those of `criteria` arrive. While the server does not respond, they come from
+ * the stored items.
  */
 export function useSearchResults(criteria: SearchCriteria): SearchResults {
   const me = useMe();
@@ -53,7 +53,7 @@ export function useSearchResults(criteria: SearchCriteria): SearchResults {
 
   if (needsStoredData && storedItems.length > 0 && (!items || isPlaceholderData)) {
     const page = searchStoredItems(storedItems, criteria, windowDays, now);
-    // While the server can still answer, "no results" among the stored items would mislead.
+    // While the server can still respond, "no results" among the stored items would mislead.
     if (page.items.length > 0 || !isOnline) {
       const listQuery = { isPending: false, error: null, refetch: request.refetch };
       return {
@@ -72,7 +72,8 @@ export function useSearchResults(criteria: SearchCriteria): SearchResults {
   if (!items || !hasNeededStoredData || !request.hasNextPage || !isByDate) {
     return { request, items, summary };
   }
-  // The reader may be among the stored results, which stay until the pages have reached them.
+  // The scroll position may be within the stored results, which stay until the pages have reached
+  // them.
   const storedPage = searchStoredItems(syncedItems, criteria, windowDays, now);
   const { olderItems } = splitStoredItems(storedPage.items, items);
   return {

@@ -24,7 +24,7 @@ function listStoredTasks(pages: StoredTaskPage[]): Task[] {
   return uniqBy(tasks, ({ id }) => id);
 }
 
-/** Synchronises the to-do list with the device while the app is open, and after each change. */
+/** Synchronises the task list with the device while the app is open, and after each change. */
 export function useTaskSync(): void {
   useQuery({ ...getSyncOptions(useApi()), refetchInterval: SYNC_INTERVAL_MS });
 }

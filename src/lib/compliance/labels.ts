@@ -55,8 +55,8 @@ export function formatEventSubject({ tasks }: Schemas["ItemEvent"]): string | un
     : formatCount(tasks.length, "task");
 }
 
-/** Says what the past-due count covers, and the step that reduces it. */
-export function explainOverdueCount(followedCount: number | undefined, isScoped: boolean): string {
+/** Describes the scope of the past-due count, and the action that reduces it. */
+export function describeOverdueCount(followedCount: number | undefined, isScoped: boolean): string {
   if (isScoped)
     return "Exploited flaws of any age in your products. Acknowledge those you have already fixed, many at a time.";
   const nextStep = followedCount === 0 ? "Add the products you run" : "Turn on “Only my products”";

@@ -10,12 +10,12 @@ function listNamedIds(query: string): string[] {
 }
 
 test.each(["CVE-2021-44228", "cve 2021 44228 patch", "2021-44228", "log4shell"])(
-  "%j names the stored CVE once",
+  "%j matches the stored CVE once",
   (query) => {
     expect(listNamedIds(query)).toEqual([LOG4SHELL.id]);
   },
 );
 
-test.each(["CVE-2021-4422", "log4", ""])("%j names no CVE", (query) => {
+test.each(["CVE-2021-4422", "log4", ""])("%j matches no CVE", (query) => {
   expect(listNamedIds(query)).toEqual([]);
 });

@@ -4,7 +4,7 @@ import type { Cve, Schemas } from "@/lib/api/types";
 import { listWords } from "@/lib/items/highlight";
 import type { SearchTerm } from "@/lib/search/search-terms";
 
-/** Returns those of `storedCves` that `terms` name by a whole id or by a well-known name. */
+/** Returns the `storedCves` whose full id or alias matches `terms`. */
 export function listNamedStoredCves(storedCves: Cve[], terms: SearchTerm[]): Schemas["NamedCve"][] {
   const termTexts = terms.map(({ words }) => words.join("-"));
   const queryText = termTexts.join("-");

@@ -18,7 +18,7 @@ function searchIds(items, query, filters, windowDays = 30) {
   return page.items.map((item) => item.id);
 }
 
-// The server's search runs the same table.
+// The server's search tests use the same cases.
 test.each(table.cases)("%j with the filters %j finds %j", (query, filters, expectedIds) => {
   expect(searchIds(TABLE_ITEMS, query, filters)).toEqual(expectedIds);
 });
@@ -32,7 +32,7 @@ test("an item matches the type of any of its sources", () => {
   expect(searchIds(items, "", { sourceType: ["vendor"] })).toEqual(["merged"]);
 });
 
-test("the tier's window limits an earlier start date", () => {
+test("the tier's window clamps an earlier start date", () => {
   const items = [buildOfflineItem({ id: "old", publishedAt: "2026-11-20T00:00:00.000Z" })];
   const filters = { from: "2026-01-01T00:00:00Z" };
 

@@ -30,7 +30,7 @@ const SORT_KEYS: Record<
   epss: [({ epss }) => epss ?? -1],
 };
 
-/** Ties are newest first. */
+/** Ties are sorted newest first. */
 function sortItems(
   items: OfflineItem[],
   sort: Schemas["SearchSort"],
@@ -42,7 +42,7 @@ function sortItems(
   return orderBy([...items].sort(compareNewestFirst), keyGetters, ["desc"]);
 }
 
-function allowsAny<Value>(allowedValues: Value[], values: Value[]): boolean {
+function matchesFilterValues<Value>(allowedValues: Value[], values: Value[]): boolean {
   return allowedValues.length === 0 || values.some((value) => allowedValues.includes(value));
 }
 
@@ -57,16 +57,17 @@ function listFrameworkMatches(
   if (!hasFrameworkFilter(filters)) return [];
   return item.frameworkMatches.filter(
     (match) =>
-      allowsAny(filters.framework, [match.id]) && allowsAny(filters.matchType, [match.matchType]),
+      matchesFilterValues(filters.framework, [match.id]) &&
+      matchesFilterValues(filters.matchType, [match.matchType]),
   );
 }
 
 function passesFilters(item: OfflineItem, filters: SearchFilters): boolean {
   return (
-    allowsAny(filters.severity, [item.severity]) &&
-    allowsAny(filters.sourceType, item.sourceTypes) &&
-    allowsAny(filters.productId, item.productIds) &&
-    allowsAny(filters.tag, item.tags) &&
+    matchesFilterValues(filters.severity, [item.severity]) &&
+    matchesFilterValues(filters.sourceType, item.sourceTypes) &&
+    matchesFilterValues(filters.productId, item.productIds) &&
+    matchesFilterValues(filters.tag, item.tags) &&
     (!filters.minExploitation ||
       isExploitationAtLeast(item.exploitation, filters.minExploitation)) &&
     (!filters.minEpss || (item.epss ?? 0) >= filters.minEpss) &&
@@ -86,7 +87,7 @@ function getRange(
   return { from: start.toISOString(), to: end.toISOString() };
 }
 
-/** Answers a search from the items on the phone, in the shape of the server's only page. */
+/** Searches the stored items, and returns the results as a single page in the server's format. */
 export function searchStoredItems(
   storedItems: OfflineItem[],
   { query, filters }: SearchCriteria,

@@ -49,7 +49,7 @@ export function isSameSearch(first: SearchCriteria, second: SearchCriteria): boo
   return hashKey([toSearchParams(first)]) === hashKey([toSearchParams(second)]);
 }
 
-/** Removes the filters that need a feature outside `featureIds`, which the server would refuse. */
+/** Removes the filters that need a feature outside `featureIds`, which the server would reject. */
 export function removeLockedFilters(
   filters: SearchFilters,
   featureIds: readonly FeatureId[],
@@ -65,7 +65,7 @@ export function removeLockedFilters(
   };
 }
 
-/** Returns `filters` with `framework`. A kind of match is removed with the last framework. */
+/** Returns `filters` with `framework`. The match type is removed with the last framework. */
 export function setFrameworks(filters: SearchFilters, framework: string[]): SearchFilters {
   return { ...filters, framework, matchType: framework.length > 0 ? filters.matchType : [] };
 }

@@ -13,7 +13,7 @@ export const SORT_LABELS: Record<Schemas["SearchSort"], string> = {
   epss: "Highest EPSS",
 };
 
-/** Returns "25 results", or "1,000+ results" when the server stopped counting. */
+/** Returns "25 results", or "1,000+ results" when the server capped the count. */
 export function formatResultCount({ totalCount, isTotalCountCapped }: ResultCount): string {
   const count = totalCount ?? 0;
   return isTotalCountCapped

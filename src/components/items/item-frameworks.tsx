@@ -24,7 +24,7 @@ export function ItemFrameworks({ matches }: ItemFrameworksProps): ReactElement {
   const reasons = matches.map(
     ({ matchType, evidence }) => `${MATCH_TYPE_DETAILS[matchType].label}: ${evidence}`,
   );
-  // A KEV listing matches ten frameworks for one reason, which is then stated once.
+  // A KEV listing matches several frameworks for one reason, which is then stated once.
   const sharedReason = reasons.length > 1 && new Set(reasons).size === 1 ? reasons[0] : undefined;
   return (
     <ListSection title="Frameworks" badge={isLocked ? "Pro" : undefined} footer={sharedReason}>

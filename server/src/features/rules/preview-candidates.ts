@@ -110,7 +110,7 @@ function toCandidate(row: CandidateRow): PreviewCandidate {
 
 /**
  * Yields the items since `from` that match `rule` if their text satisfies its keywords and
- * exclusions, newest first, in batches that each take one statement.
+ * exclusions, newest first, in batches that each use one statement.
  */
 export async function* loadPreviewCandidates(
   executor: Executor,

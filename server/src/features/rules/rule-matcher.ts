@@ -118,7 +118,7 @@ function satisfiesKeywords(parsedRule: ParsedRule<RuleConditions>, hits: Keyword
   return keywords.length === 0 || findKeywordMatch(parsedRule, hits) !== null;
 }
 
-/** Returns a test of only the keywords and exclusions of `rule`. */
+/** Returns a predicate for only the keywords and exclusions of `rule`. */
 export function createKeywordPredicate(rule: RuleConditions): (item: KeywordFields) => boolean {
   const keywords = rule.keywords.map(parseKeyword);
   const exclusions = rule.excludeKeywords.map(parseKeyword);

@@ -91,7 +91,7 @@ export const sourceDefinitionSchema = z
     tags: z.array(z.string()).default([]),
     /** Frameworks whose dedicated regulator publishes the source. */
     frameworks: z.array(z.string()).default([]),
-    /** The vendor whose advisories the source carries; it counts as a product of each item. */
+    /** The vendor whose advisories the source carries; it is added as a product of each item. */
     vendor: z.string().optional(),
     /** The source has an entry for each CVE, so Latest shows only its notable items. */
     isPerCveFeed: z.boolean().optional(),

@@ -76,7 +76,7 @@ describe("a story's reasons", () => {
     ]);
   });
 
-  it("say that a listing predates the period", () => {
+  it("report that a listing predates the period", () => {
     expect(listReasons(buildCandidate("a", OLD_LISTING), OPTIONS)[0].label).toBe("Already in KEV");
   });
 

@@ -4,13 +4,13 @@ import { describe, expect, it } from "vitest";
 import { FORTIOS } from "../../../../test/test-products.ts";
 import { buildSource, TEST_SOURCES } from "../../../../test/test-sources.ts";
 import { ESTIMATED_BASIS } from "../derive-item.ts";
-import { buildCard, type Member } from "./build-card.ts";
+import { buildCard, type StoryMember } from "./build-card.ts";
 
 const SOURCES = new Map(TEST_SOURCES.map((source) => [source.id, source]));
 const EARLIER = new Date("2027-01-09T08:00:00Z");
 const LATER = new Date("2027-01-10T08:00:00Z");
 
-const ARTICLE: Member = {
+const ARTICLE: StoryMember = {
   id: "article",
   storyId: "story",
   kind: "article",

@@ -40,11 +40,14 @@ export const MEMBER_FIELD_NAMES = [
 type TotalsFields = Pick<ItemRow, (typeof TOTALS_FIELD_NAMES)[number]>;
 
 /** A visible item of a story. */
-export type Member = Pick<ItemRow, (typeof MEMBER_FIELD_NAMES)[number]>;
+export type StoryMember = Pick<ItemRow, (typeof MEMBER_FIELD_NAMES)[number]>;
 
 export type CardContent = Omit<StoryCardRow, "validFrom" | "validTo"> & { productIds: string[] };
 
-export type HeadlineFields = Pick<Member, "kind" | "sourceId" | "title" | "products" | "feedViews">;
+export type HeadlineFields = Pick<
+  StoryMember,
+  "kind" | "sourceId" | "title" | "products" | "feedViews"
+>;
 
 export type Sources = ReadonlyMap<
   string,
@@ -68,21 +71,24 @@ export function getPublisherName(sources: Sources, sourceId: string): string {
   return source?.publisher ?? source?.shortName ?? source?.name ?? sourceId;
 }
 
-function isRecord(member: Pick<Member, "feedViews">): boolean {
+function isRecord(member: Pick<StoryMember, "feedViews">): boolean {
   return member.feedViews.includes("all_cves");
 }
 
-function isInLatest(member: Member): boolean {
+function isInLatest(member: StoryMember): boolean {
   return member.feedViews.includes("latest");
 }
 
 /** Returns the members that satisfy `predicate`, or all of them if none does. */
-function preferMembers(members: Member[], predicate: (member: Member) => boolean): Member[] {
+function preferMembers(
+  members: StoryMember[],
+  predicate: (member: StoryMember) => boolean,
+): StoryMember[] {
   return members.some(predicate) ? members.filter(predicate) : members;
 }
 
 /** The worst scored or stated severity, else the worst estimate. */
-function decideSeverity(members: Member[]): Severity {
+function decideSeverity(members: StoryMember[]): Severity {
   const ratedMembers = preferMembers(
     members,
     ({ severity, severityBasis }) => severity !== "unknown" && severityBasis !== ESTIMATED_BASIS,
@@ -111,7 +117,11 @@ export function rankHeadline(member: HeadlineFields, sources: Sources): number {
 }
 
 /** The first is the lead item. It has the story's severity, so its card and its detail agree. */
-function sortLeadFirst(members: Member[], severity: Severity, sources: Sources): Member[] {
+function sortLeadFirst(
+  members: StoryMember[],
+  severity: Severity,
+  sources: Sources,
+): StoryMember[] {
   return orderBy(
     members,
     [
@@ -154,7 +164,7 @@ export function computeTotals(members: TotalsFields[]): StoryTotals {
   };
 }
 
-function computeSignals(members: Member[], sources: Sources): StorySignals | null {
+function computeSignals(members: StoryMember[], sources: Sources): StorySignals | null {
   const news = members.filter((item) => !item.isPromotional && item.kind !== "epss_increase");
   if (news.length === 0) return null;
   const listings = news.filter((item) => item.kind === "kev_listing");
@@ -177,7 +187,7 @@ function computeSignals(members: Member[], sources: Sources): StorySignals | nul
 }
 
 /** Builds the card of the story whose visible items are `members`; null if there are none. */
-export function buildCard(members: Member[], sources: Sources): CardContent | null {
+export function buildCard(members: StoryMember[], sources: Sources): CardContent | null {
   const severity = decideSeverity(members);
   const sortedMembers = sortLeadFirst(members, severity, sources);
   const [lead] = sortedMembers;

@@ -86,5 +86,6 @@ export function VersionComparison({ version, checkQuery }: VersionComparisonProp
 
 const styles = StyleSheet.create({
   figures: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
-  figure: { flexGrow: 1, flexBasis: 80 },
+  // Sized by its content, so that the row wraps instead of a version.
+  figure: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -79,7 +79,7 @@ const FEATURE_OFFERS: Record<FeatureId, Offer> = {
   csv_export: {
     tier: "pro",
     headline: "Export to CSV",
-    message: "Take search results and your to-do list with you with Sevline Pro.",
+    message: "Sevline Pro exports search results and your to-do list.",
   },
   digests: {
     tier: "pro",

@@ -126,6 +126,12 @@ describe("the CVE screen", () => {
     expect(screen.getByText(`${cveId} · FortiOS`)).toBeOnTheScreen();
   });
 
+  test("keeps the deadline of an open task that is long overdue", async () => {
+    await renderCve({ kevDueDate: "2024-02-16" });
+
+    expect(screen.getByText("Was due 16 Feb 2024")).toBeOnTheScreen();
+  });
+
   test("shows a decision in place of the deadline", async () => {
     await renderCve({ status: "resolved", decision: buildTaskDecision() });
 

@@ -20,7 +20,7 @@ import type { Cve, Task } from "@/lib/api/types";
 import { listFixRows } from "@/lib/cves/fix-rows";
 import { describeFixStatus, describeFollowStatus } from "@/lib/cves/fix-status";
 import { getKevDeadline } from "@/lib/items/kev-deadline";
-import { describeTaskStatus } from "@/lib/tasks/task-labels";
+import { describeTaskStatus, formatTaskDeadline } from "@/lib/tasks/task-labels";
 
 interface FixSectionProps {
   cve: Cve;
@@ -65,13 +65,15 @@ function TaskStatus({ task }: { task: Task }): ReactElement {
 /** A CVE's remediation: the status of the user's version, the fix and the advisory link. */
 export function FixSection({ cve, canAddToAnyProduct = false }: FixSectionProps): ReactElement {
   const follows = useCveFollows(cve);
-  const deadline = getKevDeadline(cve.kevDueDate, useNow())?.label;
+  const now = useNow();
   const { tasks, addableProducts } = useCveTaskStatus(
     cve.id,
     follows,
     canAddToAnyProduct && cve.publishedAt !== null,
   );
   const openTasks = tasks.filter(({ decision }) => !decision);
+  const taskDeadline = openTasks[0] && formatTaskDeadline(openTasks[0], now);
+  const deadline = taskDeadline ?? getKevDeadline(cve.kevDueDate, now)?.label;
   // A decision replaces its product's status and deadline. A task added manually can have neither.
   const shownTasks = tasks.filter(
     ({ decision, productId }) => decision || !follows.some(({ id }) => id === productId),

@@ -1,9 +1,19 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 
-import { buildTaskDecision, SAMPLE_CHANGE_ID } from "../dev/in-memory-api/features/tasks";
+import {
+  buildTaskDecision,
+  buildTaskGroup,
+  SAMPLE_CHANGE_ID,
+} from "../dev/in-memory-api/features/tasks";
 import { runAndCloseApp, startOffline } from "./support/offline-steps";
-import { KEV_TASK, renderTasks, seedSharedList, seedTasks } from "./support/task-samples";
+import {
+  JENKINS_TASKS,
+  KEV_TASK,
+  renderTasks,
+  seedSharedList,
+  seedTasks,
+} from "./support/task-samples";
 import {
   advanceTime,
   pressButton,
@@ -116,6 +126,20 @@ describe("the list", () => {
     await pressRadio("Resolved");
 
     expect(screen.getByText(/^By member@example\.com · 6 Jan 2027/)).toBeOnTheScreen();
+  });
+
+  test("names the newest decision's author on a resolved row of several tasks", async () => {
+    const resolvedTasks = JENKINS_TASKS.map((task) => ({
+      ...task,
+      status: "resolved" as const,
+      decision: buildTaskDecision(),
+    }));
+    await renderTasks("/tasks?status=resolved", {
+      seed: ({ state }) =>
+        void (state.taskGroups = [buildTaskGroup([resolvedTasks[0]!, resolvedTasks[1]!])]),
+    });
+
+    expect(screen.getByText(/^Latest by member@example\.com · 6 Jan 2027/)).toBeOnTheScreen();
   });
 
   test("keeps a deadline that passed long ago", async () => {

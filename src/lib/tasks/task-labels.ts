@@ -56,8 +56,8 @@ export function formatRowTitle(row: TaskRow): string {
 /** Returns why the row has its priority, or who resolved it. */
 export function formatRowReason({ taskCount, leadingTask }: TaskRow): string {
   const { decision, reason, title } = leadingTask;
-  if (taskCount > 1) return `${decision ? "Latest" : "First"}: ${title}`;
-  return decision ? formatAuthorship(convertToDecisionRecord(decision)) : reason;
+  if (decision) return formatAuthorship(convertToDecisionRecord(decision), taskCount);
+  return taskCount > 1 ? `First: ${title}` : reason;
 }
 
 export function formatRowFix({ taskCount, fixedVersion }: TaskRow): string | null {

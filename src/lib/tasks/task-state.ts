@@ -1,5 +1,3 @@
-import { lowerFirst } from "es-toolkit";
-
 import type { IconName } from "@/constants/icons";
 import { RESOLUTION_DETAILS } from "@/constants/resolutions";
 import type { Tone } from "@/constants/theme";
@@ -47,6 +45,5 @@ export function formatStateAuthorship({
   resolvedBy,
 }: TaskState): string | null {
   if (openCount > 0 || resolvedAt === null) return null;
-  const authorship = formatAuthorship({ userEmail: resolvedBy?.email ?? null, at: resolvedAt });
-  return resolvedCount === 1 ? authorship : `Latest ${lowerFirst(authorship)}`;
+  return formatAuthorship({ userEmail: resolvedBy?.email ?? null, at: resolvedAt }, resolvedCount);
 }

@@ -54,6 +54,14 @@ describe("a card", () => {
     expect(screen.getByText(BADGE_LABEL)).toBeOnTheScreen();
   });
 
+  it("links to a followed product by the item's name for it", async () => {
+    const product = { id: "halvern.mailserver", name: "Halvern Mail Server" };
+
+    await renderItem("/feed", toProductFields([product]), [{ ...product, name: "Mail Server" }]);
+
+    expect(screen.getByRole("link", { name: "Halvern Mail Server" })).toBeOnTheScreen();
+  });
+
   it("links once to products of the same name", async () => {
     const products = [
       { id: "acme.widget", name: "Widget" },

@@ -17,9 +17,13 @@ const MAX_LINK_COUNT = 2;
 
 /** The first products of a card, followed ones first. Place it in a row. */
 export function ProductLinks({ products, followedProducts }: ProductLinksProps): ReactElement {
+  // The item's name for a product includes the vendor where that is needed.
+  const leadingProducts = followedProducts.map(
+    (followed) => products.find(({ id }) => id === followed.id) ?? followed,
+  );
   // Records can list one product under two vendors, which gives two ids for one name.
   const distinctProducts = uniqBy(
-    unionBy(followedProducts, products, ({ id }) => id),
+    unionBy(leadingProducts, products, ({ id }) => id),
     ({ name }) => name.toLowerCase(),
   );
   const links = distinctProducts.slice(0, MAX_LINK_COUNT);

@@ -67,7 +67,7 @@ export const GENERAL_ARTICLES: Record<string, string> = {
     "Edge devices now earn more than desktop browsers.",
   "A practical first step toward post-quantum encryption":
     "Start with an inventory of where keys are exchanged.",
-  "Voice phishing calls talk help desks into MFA resets":
+  "Voice phishing calls talk support staff into MFA resets":
     "The callers know employee numbers and managers' names.",
   "Police seize the leak site of a ransomware gang":
     "Decryption keys are being offered to past victims.",

@@ -40,5 +40,6 @@ test("a new follow renders only the card of its product", async () => {
   await pullToRefresh();
 
   expect(screen.getAllByText("You run this")).toHaveLength(2);
-  expect(mockRecordRender.mock.calls).toEqual([[["jenkins"]]]);
+  // The card renders once for the follow, and once more when its task state has loaded.
+  expect(mockRecordRender.mock.calls).toEqual([[["jenkins"]], [["jenkins"]]]);
 });

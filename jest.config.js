@@ -43,4 +43,7 @@ module.exports = {
   projects: [createProject("ios"), createProject("android"), createCompiledProject()],
   // A file's first test loads every route, which is slow with a cold transform cache.
   testTimeout: 300_000,
+  // A worker grows by about 100 MB per screen test file. With a heap of several GB, its exit can
+  // exceed Jest's 500 ms limit, which Jest reports as a worker that failed to exit.
+  workerIdleMemoryLimit: "1GB",
 };

@@ -144,7 +144,8 @@ test.describe.serial("a task's lifecycle", () => {
   });
 });
 
-test.describe("a product with two tasks", () => {
+// Serial, because `beforeAll` would publish the CVEs again after a failed test.
+test.describe.serial("a product with two tasks", () => {
   const COLLAPSED_ROW = /^Kibana, 2 flaws/;
 
   test.beforeAll(async () => {
@@ -183,7 +184,7 @@ test.describe("a product with two tasks", () => {
 
   test("expands offline after a restart", async ({ page }) => {
     await page.waitForFunction(() =>
-      localStorage.getItem("sevline.queries")?.includes("Path traversal"),
+      Object.values(localStorage).some((json) => json.includes("Path traversal") && json.includes("Kibana")),
     );
     await goOffline(page);
     await page.reload();

@@ -184,7 +184,9 @@ test.describe.serial("a product with two tasks", () => {
 
   test("expands offline after a restart", async ({ page }) => {
     await page.waitForFunction(() =>
-      Object.values(localStorage).some((json) => json.includes("Path traversal") && json.includes("Kibana")),
+      Object.values(localStorage).some(
+        (json) => json.includes("Path traversal") && json.includes("Kibana"),
+      ),
     );
     await goOffline(page);
     await page.reload();

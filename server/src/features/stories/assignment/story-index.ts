@@ -38,7 +38,7 @@ export function createStoryIndex(): StoryIndex {
   return { articlesById: new Map(), articlesByTerm: new Map(), articlesByStoryId: new Map() };
 }
 
-export function removeArticle(index: StoryIndex, itemId: string): void {
+function removeArticle(index: StoryIndex, itemId: string): void {
   const article = index.articlesById.get(itemId);
   if (article === undefined) return;
   index.articlesById.delete(itemId);

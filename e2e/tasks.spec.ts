@@ -183,10 +183,11 @@ test.describe.serial("a product with two tasks", () => {
   });
 
   test("expands offline after a restart", async ({ page }) => {
-    await page.waitForFunction(() =>
-      Object.values(localStorage).some(
-        (json) => json.includes("Path traversal") && json.includes("Kibana"),
-      ),
+    // The grouped list and the task pages are stored by separate writes.
+    await page.waitForFunction(
+      () =>
+        localStorage.getItem("sevline.queries")?.includes('"leadingTask"') &&
+        Object.keys(localStorage).some((key) => key.startsWith("sevline.taskPage.")),
     );
     await goOffline(page);
     await page.reload();

@@ -18,8 +18,8 @@ const MAX_FIRED_RULES_PER_JOB = 100_000;
  * An import commits in batches. These delays allow the first pushes of its later batches to be sent
  * first.
  */
-const URGENT_BURST_DELAY_SECONDS = 3;
-const OTHER_BURST_DELAY_SECONDS = 6;
+const URGENT_BURST_DELAY_SECONDS = 7;
+const OTHER_BURST_DELAY_SECONDS = 10;
 
 interface FiringChange {
   change: ItemChange;

@@ -1,9 +1,10 @@
 import { addHours } from "date-fns";
+import { range } from "es-toolkit";
 import { describe, expect, it } from "vitest";
 
 import { BREACH_REPORTS, listGroups } from "../../../../test/test-stories.ts";
 import { groupItems } from "./group-items.ts";
-import { createStoryIndex } from "./story-index.ts";
+import { createStoryIndex, MAX_SOURCE_ARTICLE_COUNT } from "./story-index.ts";
 import type { StoryItem } from "./story-item.ts";
 
 const START_TIME = new Date("2027-01-04T08:00:00Z");
@@ -192,4 +193,15 @@ describe("records", () => {
       ["b"],
     ]);
   });
+});
+
+it("indexes a limited number of one source's articles", async () => {
+  const index = createStoryIndex();
+  const articles = range(MAX_SOURCE_ARTICLE_COUNT + 1).map((number) =>
+    buildItem(`article${number}`, { sourceId: "oversized" }),
+  );
+
+  await groupItems(index, articles, []);
+
+  expect(index.articlesById.size).toBe(MAX_SOURCE_ARTICLE_COUNT);
 });

@@ -5,7 +5,7 @@ import { mapInSlices } from "../../../lib/map-in-slices.ts";
 import { chooseFlawStory } from "./choose-flaw-story.ts";
 import { extractTerms } from "./extract-terms.ts";
 import { findSimilarStory } from "./find-similar-story.ts";
-import { moveArticles, putArticle, type StoryIndex } from "./story-index.ts";
+import { canIndexArticle, moveArticles, putArticle, type StoryIndex } from "./story-index.ts";
 import { compareByPublication, isArticle, type StoryItem } from "./story-item.ts";
 
 /** After a longer gap, an article about a known flaw reports a new event. */
@@ -60,6 +60,7 @@ function mergeBySubject(state: GroupingState, article: StoryItem, items: StoryIt
 
 function mergeByText(state: GroupingState, item: StoryItem): void {
   const { id: itemId, sourceId, isFirstParty, subjectCveIds } = item;
+  if (!canIndexArticle(state.index, itemId, sourceId)) return;
   const terms = extractTerms(item.title, item.summary);
   const publishedAtMs = item.publishedAt.getTime();
   const document = { sourceId, isFirstParty, publishedAtMs, subjectCveIds, terms };

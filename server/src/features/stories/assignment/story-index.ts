@@ -1,5 +1,8 @@
 import type { TermWeight } from "./extract-terms.ts";
 
+/** The index is in memory, so one oversized feed must not make it grow without bound. */
+export const MAX_SOURCE_ARTICLE_COUNT = 1000;
+
 /** The fields of a news article that the similarity comparison uses. It is stored as JSON. */
 export interface StoryDocument {
   sourceId: string;
@@ -20,6 +23,7 @@ export interface StoryIndex {
   articlesById: Map<string, IndexedArticle>;
   articlesByTerm: Map<string, Set<IndexedArticle>>;
   articlesByStoryId: Map<string, Set<IndexedArticle>>;
+  articlesBySourceId: Map<string, Set<IndexedArticle>>;
 }
 
 type Postings = Map<string, Set<IndexedArticle>>;
@@ -35,7 +39,12 @@ function removePosting(postings: Postings, key: string, article: IndexedArticle)
 }
 
 export function createStoryIndex(): StoryIndex {
-  return { articlesById: new Map(), articlesByTerm: new Map(), articlesByStoryId: new Map() };
+  return {
+    articlesById: new Map(),
+    articlesByTerm: new Map(),
+    articlesByStoryId: new Map(),
+    articlesBySourceId: new Map(),
+  };
 }
 
 function removeArticle(index: StoryIndex, itemId: string): void {
@@ -43,7 +52,14 @@ function removeArticle(index: StoryIndex, itemId: string): void {
   if (article === undefined) return;
   index.articlesById.delete(itemId);
   removePosting(index.articlesByStoryId, article.storyId, article);
+  removePosting(index.articlesBySourceId, article.document.sourceId, article);
   for (const [term] of article.document.terms) removePosting(index.articlesByTerm, term, article);
+}
+
+/** False for a new article of a source that has `MAX_SOURCE_ARTICLE_COUNT` in the index. */
+export function canIndexArticle(index: StoryIndex, itemId: string, sourceId: string): boolean {
+  const articleCount = index.articlesBySourceId.get(sourceId)?.size ?? 0;
+  return articleCount < MAX_SOURCE_ARTICLE_COUNT || index.articlesById.has(itemId);
 }
 
 /** Adds `article`, or replaces the one with its `itemId`. */
@@ -51,6 +67,7 @@ export function putArticle(index: StoryIndex, article: IndexedArticle): void {
   removeArticle(index, article.itemId);
   index.articlesById.set(article.itemId, article);
   addPosting(index.articlesByStoryId, article.storyId, article);
+  addPosting(index.articlesBySourceId, article.document.sourceId, article);
   for (const [term] of article.document.terms) addPosting(index.articlesByTerm, term, article);
 }
 

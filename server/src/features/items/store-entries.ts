@@ -63,7 +63,7 @@ async function loadMergeTargets(
     .from(itemEntries)
     .where(
       or(
-        matchHash("externalIdHash"),
+        and(matchHash("externalIdHash"), eq(itemEntries.sourceId, sourceId)),
         matchHash("contentHash"),
         and(equalsAny(itemEntries.urlHash, urlHashes), ne(itemEntries.sourceId, sourceId)),
       ),

@@ -189,7 +189,7 @@ describe("failures", () => {
     const user = await createSubscriber(server);
     pushGateway.isFailing = true;
     await storeTestEntries(server, [{}]);
-    await expect(server.runJobs()).rejects.toThrow("refused 1 due items");
+    await expect(server.runJobs()).rejects.toThrow("rejected 1 due items");
     pushGateway.isFailing = false;
     await server.runJobs();
     expect(await listInbox(user)).toMatchObject([{ deliveries: [{ status: "pending" }] }]);

@@ -69,7 +69,7 @@ test("loading and errors", async ({ page, signInAs }) => {
   await page.route(`${API_URL}/items/search?*`, (route) =>
     route.fulfill({ status: 500, json: {} }),
   );
-  await submitQuery(page, "openssh");
+  await submitQuery(page, "openldap");
   await expect(page.getByText("This didn't load")).toBeVisible();
   await captureScreen(page, "search-error");
 
